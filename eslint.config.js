@@ -1,0 +1,83 @@
+import { readdirSync } from 'node:fs';
+import reactNative from '@react-native/eslint-config/flat';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
+
+const TESTS = ['test/**', 'bench/**', '**/__tests__/**'];
+
+// Many of these import in a browser without an error, so only this rule keeps them in src/device/.
+const NATIVE_LIBRARIES = [
+  '@bam.tech/*',
+  '@notifee/*',
+  '@react-native-async-storage/*',
+  '@react-native-community/*',
+  '@react-native-documents/*',
+  '@sentry/*',
+  'react-native-*',
+  '!react-native-gesture-handler',
+  '!react-native-reanimated',
+  '!react-native-safe-area-context',
+  '!react-native-toast-message',
+];
+
+const modulesApart = root =>
+  readdirSync(root).map(name => ({
+    target: `${root}/${name}`,
+    from: root,
+    except: [`./${name}`],
+    message: 'No module imports another.',
+  }));
+
+const zones = [
+  ...['src/modules', 'server/src/modules', 'tower/src/modules'].flatMap(modulesApart),
+  {
+    target: ['src', 'server', 'tower', 'contract', 'App.tsx', 'index.js'],
+    from: ['dev', 'test', 'bench'],
+  },
+  { target: ['src/core', 'src/shared', 'src/session', 'src/sync'], from: 'src/modules' },
+  { target: 'src/core', from: ['src/shared', 'src/session', 'src/store', 'src/sync'] },
+  { target: ['src/store', 'src/sync'], from: ['src/shared', 'src/session'] },
+  {
+    target: ['App.tsx', 'src/!(device)/**', 'src/*.ts'],
+    from: 'src/device',
+    message: 'Only index.js imports the adapters.',
+  },
+  { target: ['server/src/core', 'server/src/shared'], from: 'server/src/modules' },
+  { target: ['tower/src/core', 'tower/src/shared'], from: 'tower/src/modules' },
+  { target: 'contract', from: ['src', 'server', 'tower'] },
+];
+
+export default [
+  { ignores: ['**/dist', '**/.cache', '.data', 'android', 'ios', 'test-results'] },
+  ...reactNative,
+  {
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/resolver-next': [
+        createNodeResolver({ extensions: ['.ts', '.tsx', '.js', '.json'] }),
+      ],
+    },
+    rules: { 'import-x/no-duplicates': 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  { ignores: TESTS, rules: { 'import-x/no-restricted-paths': ['error', { zones }] } },
+  {
+    files: ['App.tsx', 'src/**'],
+    ignores: ['src/device/**', ...TESTS],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': ['error', { patterns: NATIVE_LIBRARIES }],
+      'no-restricted-globals': ['error', '__DEV__'],
+    },
+  },
+  { files: ['tower/**', 'dev/**'], rules: { 'react-native/no-inline-styles': 'off' } },
+  { files: TESTS, rules: { 'jest/valid-expect': ['error', { maxArgs: 2 }] } },
+];
