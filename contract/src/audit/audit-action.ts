@@ -1,0 +1,35 @@
+export const AUDIT_SUBJECTS = [
+  'trip',
+  'stop',
+  'import',
+  'expense',
+  'advance',
+  'deviation',
+  'driver',
+  'operator',
+  'vehicle',
+  'customer',
+  'occurrence_type',
+  'company',
+  'company_key',
+] as const;
+
+export const AUDIT_VERBS = [
+  'created',
+  'updated',
+  'removed',
+  'moved',
+  'reassigned',
+  'cancelled',
+  'reopened',
+  'closed',
+  'approved',
+  'rejected',
+  'corrected',
+  'deactivated',
+  'reactivated',
+  'password_reset',
+  'revoked',
+] as const;
+
+export type AuditAction = `${(typeof AUDIT_SUBJECTS)[number]}.${(typeof AUDIT_VERBS)[number]}`;

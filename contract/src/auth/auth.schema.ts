@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import { LIMITS } from '../core/limits';
+import { Email, NullableNumber, NullableString } from '../core/value.schema';
+import { LANGUAGES } from '../text/translate';
+
+export const STAFF_ROLES = ['operator', 'admin'] as const;
+export type Role = 'driver' | (typeof STAFF_ROLES)[number];
+
+export const DRIVING_RULES = ['brazil', 'eu', 'us', 'none'] as const;
+export type DrivingRules = (typeof DRIVING_RULES)[number];
+
+export const Secret = v.pipe(v.string(), v.nonEmpty('required'), v.maxLength(LIMITS.shortText));
+
+export const Credentials = v.object({ email: Email, password: Secret });
+export type Credentials = v.InferOutput<typeof Credentials>;
+
+export const Tokens = v.object({ token: v.string(), refreshToken: v.string() });
+export type Tokens = v.InferOutput<typeof Tokens>;
+
+export const Driver = v.object({
+  id: v.string(),
+  companyId: v.string(),
+  name: v.string(),
+  email: v.string(),
+  licenceNumber: v.string(),
+  defaultVehicleId: NullableString,
+});
+export type Driver = v.InferOutput<typeof Driver>;
+
+export const Vehicle = v.object({
+  id: v.string(),
+  plate: v.string(),
+  model: v.string(),
+  capacityKg: v.number(),
+  lastOdometer: NullableNumber,
+});
+export type Vehicle = v.InferOutput<typeof Vehicle>;
+
+export const Company = v.object({
+  id: v.string(),
+  name: v.string(),
+  country: v.string(),
+  currency: v.string(),
+  timeZone: v.string(),
+  language: v.picklist(LANGUAGES),
+  expenseLimit: v.string(),
+  drivingRules: v.picklist(DRIVING_RULES),
+});
+export type Company = v.InferOutput<typeof Company>;
+
+export const Profile = v.object({ driver: Driver, vehicle: v.nullable(Vehicle), company: Company });
+export type Profile = v.InferOutput<typeof Profile>;
+
+export const TowerSession = v.object({
+  account: v.object({
+    id: v.string(),
+    name: v.string(),
+    email: v.string(),
+    role: v.picklist(STAFF_ROLES),
+  }),
+  company: Company,
+});
+export type TowerSession = v.InferOutput<typeof TowerSession>;

@@ -1,0 +1,26 @@
+/** What changed. A Tower screen names the topics that it shows, and reloads when one arrives. */
+export type Topic =
+  | 'trips'
+  | `trip:${string}`
+  | 'returned-stops'
+  | 'deviations'
+  | 'expenses'
+  | 'conversations'
+  | `conversation:${string}`
+  | 'accounts'
+  | 'sync-reports'
+  | 'vehicles'
+  | 'customers'
+  | 'occurrence-types'
+  | 'company'
+  | 'company-keys'
+  | 'audit';
+
+export const LIVE_EVENTS = {
+  /** To the Tower, with a list of topics. */
+  changed: 'changed',
+  /** To a driver: one of their trips changed. */
+  tripChanged: 'trip:changed',
+  /** To a driver: their profile, the company's settings or its occurrence types changed. */
+  profileChanged: 'profile:changed',
+} as const;

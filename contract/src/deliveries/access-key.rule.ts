@@ -1,0 +1,21 @@
+const ACCESS_KEY = /^[0-9]{6}[0-9A-Z]{12}[0-9]{26}$/;
+
+/** A key as printed or scanned, without its grouping or the XML's `NFe` prefix. */
+export const bareAccessKey = (printed: string): string =>
+  printed.toUpperCase().replace(/^NFE|[\s./-]/g, '');
+
+export const isAccessKey = (key: string): boolean => ACCESS_KEY.test(key);
+
+/** The 44th character of a key, from the first 43. */
+export const checkDigitOf = (first43: string): string => {
+  const sum = [...first43]
+    .reverse()
+    .reduce(
+      (total, character, index) => total + (character.charCodeAt(0) - 48) * (2 + (index % 8)),
+      0,
+    );
+  return String(sum % 11 < 2 ? 0 : 11 - (sum % 11));
+};
+
+export const hasRightCheckDigit = (key: string): boolean =>
+  checkDigitOf(key.slice(0, 43)) === key[43];

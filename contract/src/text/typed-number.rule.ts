@@ -1,0 +1,42 @@
+import type { Language } from './translate';
+
+export type TypedNumber =
+  { value: string; problem?: undefined } | { value?: undefined; problem: string };
+
+const GROUPED = { '.': /^[1-9]\d{0,2}(\.\d{3})+$/, ',': /^[1-9]\d{0,2}(,\d{3})+$/ };
+
+type Mark = keyof typeof GROUPED;
+
+const otherMark = (mark: Mark): Mark => (mark === '.' ? ',' : '.');
+
+export const decimalMarkOf = (language: Language): Mark => (language === 'en' ? '.' : ',');
+
+const readWith = (typed: string, decimalMark: Mark): string | null => {
+  const [whole = '', fraction = '', ...extra] = typed.split(decimalMark);
+  const isWhole = /^\d*$/.test(whole) || GROUPED[otherMark(decimalMark)].test(whole);
+  if (extra.length > 0 || !isWhole || !/^\d*$/.test(fraction) || !/\d/.test(typed)) return null;
+  const digits = whole.replace(/\D/g, '').replace(/^0+/, '') || '0';
+  return fraction ? `${digits}.${fraction}` : digits;
+};
+
+/**
+ * Reads a number as people type it, into an exact decimal string. Either mark may be the decimal
+ * one. Where both readings are possible (`2.000`), the language decides.
+ */
+export const readTypedNumber = (
+  input: string,
+  language: Language,
+  maxDecimals: number,
+): TypedNumber => {
+  const typed = input.replace(/\s/g, '');
+  if (!typed) return { problem: 'required' };
+  const mark = decimalMarkOf(language);
+  const value = readWith(typed, mark) ?? readWith(typed, otherMark(mark));
+  if (value === null) return { problem: 'not_a_number' };
+  if ((value.split('.')[1] ?? '').length <= maxDecimals) return { value };
+  return { problem: maxDecimals === 0 ? 'not_whole' : `too_many_decimals:${maxDecimals}` };
+};
+
+/** A stored decimal as a form shows it, so that reading it back gives the same number. */
+export const toTypedNumber = (value: string, language: Language): string =>
+  value.replace('.', decimalMarkOf(language));

@@ -1,0 +1,61 @@
+import * as v from 'valibot';
+import { Vehicle } from '../auth/auth.schema';
+import { LIMITS } from '../core/limits';
+import {
+  Id,
+  Instant,
+  NullableNumber,
+  NullableString,
+  Odometer,
+  placeEntries,
+} from '../core/value.schema';
+import { Delivery } from '../deliveries/delivery.schema';
+import { Advance, Expense } from '../expenses/expense.schema';
+import { JourneyEvent } from '../journey/journey.schema';
+
+export const TRIP_STATUSES = ['available', 'in_progress', 'finished', 'cancelled'] as const;
+export type TripStatus = (typeof TRIP_STATUSES)[number];
+
+export const TripSummary = v.object({
+  id: v.string(),
+  code: v.string(),
+  status: v.picklist(TRIP_STATUSES),
+  /** Changes whenever anything in the trip does, so a phone fetches only what changed. */
+  revision: v.number(),
+  vehicleId: v.string(),
+  vehiclePlate: v.string(),
+  driverId: NullableString,
+  driverName: NullableString,
+  plannedStart: v.string(),
+  startedAt: NullableString,
+  endedAt: NullableString,
+  startOdometer: NullableNumber,
+  endOdometer: NullableNumber,
+  deliveryCount: v.number(),
+  resolvedCount: v.number(),
+});
+export type TripSummary = v.InferOutput<typeof TripSummary>;
+
+export const Trip = v.object({
+  ...TripSummary.entries,
+  startLat: NullableNumber,
+  startLng: NullableNumber,
+  endLat: NullableNumber,
+  endLng: NullableNumber,
+  vehicle: Vehicle,
+  deliveries: v.array(Delivery),
+  journeyEvents: v.array(JourneyEvent),
+  expenses: v.array(Expense),
+  advances: v.array(Advance),
+});
+export type Trip = v.InferOutput<typeof Trip>;
+
+export const TripStart = v.object({ id: Id, odometer: Odometer, at: Instant, ...placeEntries });
+export type TripStart = v.InferOutput<typeof TripStart>;
+
+export const TripEnd = v.object({
+  ...TripStart.entries,
+  /** The stops that the phone knew. A pending stop that is not listed goes back to the Tower. */
+  knownDeliveryIds: v.optional(v.pipe(v.array(Id), v.maxLength(LIMITS.deliveriesPerTrip))),
+});
+export type TripEnd = v.InferOutput<typeof TripEnd>;
