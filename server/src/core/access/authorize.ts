@@ -1,0 +1,40 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import { fastifyCookie } from '@fastify/cookie';
+import type { Access, Route } from '@haulnote/contract/core/route';
+import { ApiError, forbidden, unauthorized } from '../http/api-error';
+import { isCrossOrigin } from '../http/same-origin';
+import type { Services } from '../module';
+import type { Actor } from './actors';
+
+export const SESSION_COOKIE = 'haulnote_session';
+
+const ROLES: Record<Exclude<Access, 'public'>, readonly Actor['role'][]> = {
+  driver: ['driver'],
+  operator: ['operator', 'admin'],
+  admin: ['admin'],
+  member: ['driver', 'operator', 'admin'],
+  erp: ['erp'],
+};
+
+export const admits = (access: Exclude<Access, 'public'>, actor: Actor): boolean =>
+  ROLES[access].includes(actor.role);
+
+export const sessionCookieOf = (headers: IncomingHttpHeaders): string | undefined =>
+  fastifyCookie.parse(headers.cookie ?? '')[SESSION_COOKIE];
+
+export const authorize = async (
+  { actors, settings }: Services,
+  route: Route,
+  headers: IncomingHttpHeaders,
+): Promise<Actor | null> => {
+  const bearer = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+  if (!bearer && route.method !== 'GET' && isCrossOrigin(headers, settings.PUBLIC_URL)) {
+    throw new ApiError(403, 'cross_origin', 'Another site may not make this request.');
+  }
+  if (route.access === 'public') return null;
+  const token = bearer ?? sessionCookieOf(headers);
+  const actor = token && (await actors.bySessionToken(token));
+  if (!actor) throw unauthorized();
+  if (!admits(route.access, actor)) throw forbidden();
+  return actor;
+};

@@ -1,0 +1,60 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  sql,
+  type Expression,
+  type SqlBool,
+} from 'kysely';
+import pg from 'pg';
+import { SetupError } from '../setup-error';
+import type { Tables } from './tables';
+
+export type Database = Kysely<Tables>;
+
+const { TIMESTAMPTZ, DATE, INT8 } = pg.types.builtins;
+const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+
+// Rows come back in the contract's shapes: ISO times, plain dates and decimal strings.
+const types = new pg.TypeOverrides();
+types.setTypeParser(TIMESTAMPTZ, value => parseTimestamp(value).toISOString());
+types.setTypeParser(DATE, value => value);
+types.setTypeParser(INT8, Number);
+
+export const createPool = (
+  connectionString: string,
+  max: number,
+  onError: (error: Error) => void,
+): pg.Pool => {
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    types,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  });
+  // Unheard, a cut connection would end the process.
+  pool.on('error', onError);
+  pool.on('connect', client => client.on('error', onError));
+  return pool;
+};
+
+export const createDatabase = (pool: pg.Pool): Database =>
+  new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+
+export const unreachableDatabase = (url: string, cause: unknown): SetupError => {
+  const { message, code } = cause as NodeJS.ErrnoException;
+  const withoutSecrets = url.replace(/\/\/.*@/, '//').replace(/\?.*/, '');
+  return new SetupError(
+    `Cannot use PostgreSQL at ${withoutSecrets} (${message || code}). Start the database server, or set DATABASE_URL to the address of a running one.`,
+  );
+};
+
+/** `column = any(ids)`: one parameter however long the list, and valid when it is empty. */
+export const isAnyOf = (column: string, ids: readonly string[]): Expression<SqlBool> =>
+  sql<SqlBool>`${sql.ref(column)} = any(${ids}::uuid[])`;
+
+export const NOW = sql<string>`now()`;

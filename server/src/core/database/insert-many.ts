@@ -1,0 +1,29 @@
+import { sql, type Insertable, type InsertQueryBuilder, type InsertResult } from 'kysely';
+import type { Database } from './database';
+import type { Tables } from './tables';
+
+const toSnakeCase = (name: string): string =>
+  name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+
+/** An insert of any number of rows, sent as one parameter. There must be at least one. */
+export const insertMany = <Name extends keyof Tables>(
+  db: Database,
+  table: Name,
+  rows: readonly Insertable<Tables[Name]>[],
+): InsertQueryBuilder<Tables, Name, InsertResult> => {
+  const fields = Object.keys(rows[0] ?? {});
+  const columns = fields.map(toSnakeCase);
+  const json = JSON.stringify(
+    rows.map(row =>
+      Object.fromEntries(
+        fields.map((field, index) => [columns[index], row[field as keyof typeof row]]),
+      ),
+    ),
+  );
+  return db
+    .insertInto(table)
+    .columns(fields as never[])
+    .expression(
+      sql`select ${sql.join(columns.map(sql.ref))} from json_populate_recordset(null::${sql.table(table)}, ${json})`,
+    );
+};

@@ -1,0 +1,48 @@
+import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { sql } from 'kysely';
+import type pg from 'pg';
+import type { Database } from './database/database';
+import type { Job, Services } from './module';
+
+export const startJobs = (
+  services: Services,
+  pgPool: pg.Pool,
+  jobs: readonly Job[],
+): Promise<Runner> => {
+  const toTask =
+    (job: Job): Task =>
+    (payload, { job: { attempts, max_attempts } }) =>
+      job
+        .run(services, payload as never, { isLastAttempt: attempts >= max_attempts })
+        .catch(error => {
+          services.log.error({ err: error, job: job.name }, 'job failed');
+          // The runner stores and logs this message, and the real one may quote a customer's data.
+          throw new Error(`${job.name} failed`);
+        });
+
+  return run({
+    pgPool,
+    concurrency: 4,
+    noHandleSignals: true,
+    logger: new Logger(
+      () => (level, message) => services.log[level === 'error' ? 'warn' : 'debug'](message),
+    ),
+    taskList: Object.fromEntries(jobs.map(job => [job.name, toTask(job)])),
+    parsedCronItems: parseCronItems(
+      jobs.flatMap(({ name, cron }) =>
+        cron ? [{ task: name, match: cron, options: { maxAttempts: 1 } }] : [],
+      ),
+    ),
+  });
+};
+
+/** Queues a job in the caller's transaction, so that it exists exactly when its cause does. */
+export const queueJob = async <Payload>(
+  db: Database,
+  job: Job<Payload>,
+  payload: Payload,
+): Promise<void> => {
+  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttempts ?? 25}::int)`.execute(
+    db,
+  );
+};

@@ -1,0 +1,50 @@
+import type { Server as HttpServer } from 'node:http';
+import { LIMITS } from '@haulnote/contract/core/limits';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import { Server } from 'socket.io';
+import type { Actors } from '../access/actors';
+
+export const ROOMS = {
+  tower: (companyId: string): string => `tower:${companyId}`,
+  drivers: (companyId: string): string => `drivers:${companyId}`,
+  account: (accountId: string): string => `account:${accountId}`,
+  session: (sessionId: string): string => `session:${sessionId}`,
+};
+
+const SESSIONS_ENDED = 'sessions:ended';
+
+/** Reaches sockets on every server process. Call it after the commit. */
+export interface Live {
+  io: Server;
+  emit(rooms: string | string[], event: string, payload?: unknown): void;
+  dropSessions(sessionIds: readonly string[]): void;
+}
+
+export const createLive = (
+  http: HttpServer,
+  pool: pg.Pool,
+  actors: Actors,
+  onError: (error: Error) => void,
+): Live => {
+  const io = new Server(http, {
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.jsonBodyBytes,
+    adapter: createAdapter(pool, { errorHandler: onError }),
+  });
+  io.on(SESSIONS_ENDED, actors.forgetAll);
+
+  // Socket.IO reads an empty list of rooms as "everyone".
+  return {
+    io,
+    emit: (rooms, event, payload) => {
+      if (rooms.length > 0) io.to(rooms).emit(event, payload);
+    },
+    dropSessions: sessionIds => {
+      if (sessionIds.length === 0) return;
+      actors.forgetAll();
+      io.serverSideEmit(SESSIONS_ENDED);
+      io.in(sessionIds.map(ROOMS.session)).disconnectSockets(true);
+    },
+  };
+};

@@ -1,0 +1,58 @@
+import type { Socket } from 'socket.io';
+import type { Actor } from '../access/actors';
+import { admits, sessionCookieOf } from '../access/authorize';
+import { forbidden, parseOrRefuse, unauthorized } from '../http/api-error';
+import { isCrossOrigin } from '../http/same-origin';
+import { toApiError } from '../http/to-api-error';
+import type { Services, SocketEvent } from '../module';
+import { ROOMS } from './live';
+
+const identify = async (
+  { actors, settings }: Services,
+  { auth, headers }: Socket['handshake'],
+): Promise<Actor> => {
+  const cookie = isCrossOrigin(headers, settings.PUBLIC_URL) ? undefined : sessionCookieOf(headers);
+  const token = typeof auth.token === 'string' ? auth.token : cookie;
+  const actor = token && (await actors.bySessionToken(token));
+  if (!actor) throw unauthorized();
+  return actor;
+};
+
+export const acceptSockets = (services: Services, events: readonly SocketEvent[]): void => {
+  const { io } = services.live;
+
+  io.use((socket, next) => {
+    identify(services, socket.handshake).then(
+      actor => {
+        socket.data.actor = actor;
+        next();
+      },
+      error => next(new Error(toApiError(error, services.log).code)),
+    );
+  });
+
+  io.on('connection', socket => {
+    const actor: Actor = socket.data.actor;
+    const audience = actor.role === 'driver' ? ROOMS.drivers : ROOMS.tower;
+    socket.join([
+      audience(actor.companyId),
+      ROOMS.account(actor.id),
+      ROOMS.session(actor.sessionId),
+    ]);
+
+    for (const event of events) {
+      socket.on(event.name, async (sent: unknown) => {
+        try {
+          if (!admits(event.access, actor)) throw forbidden();
+          await event.handler(
+            { actor, socket, payload: parseOrRefuse(event.payload, sent) },
+            services,
+          );
+        } catch (error) {
+          const refusal = toApiError(error, services.log);
+          event.onRefusal?.(socket, sent, refusal);
+        }
+      });
+    }
+  });
+};

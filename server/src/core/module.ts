@@ -1,0 +1,72 @@
+import type { Access, Parsed, ReplyOf, Route } from '@haulnote/contract/core/route';
+import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type pg from 'pg';
+import type { Socket } from 'socket.io';
+import type { GenericSchema, InferOutput } from 'valibot';
+import type { Actor, Actors } from './access/actors';
+import type { Database } from './database/database';
+import type { ApiError } from './http/api-error';
+import type { Live } from './live/live';
+import type { Environment, Settings } from './settings';
+
+export interface Services {
+  settings: Settings;
+  /** For a module to read its own settings from, in `setUp`. */
+  environment: Environment;
+  db: Database;
+  /** The pool under `db`, for the few hot statements that are worth preparing. */
+  pool: pg.Pool;
+  actors: Actors;
+  live: Live;
+  log: FastifyBaseLogger;
+}
+
+export interface Call<R extends Route> {
+  actor: R['access'] extends 'public' ? null : Actor;
+  params: Parsed<R['params']>;
+  query: Parsed<R['query']>;
+  body: Parsed<R['body']>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+export interface Endpoint {
+  route: Route;
+  handler(call: never, services: Services): Promise<unknown>;
+}
+
+/** Binds a route of the contract to its handler. Access and input are checked before it runs. */
+export const handle = <R extends Route>(
+  route: R,
+  handler: (
+    call: Call<R>,
+    services: Services,
+  ) => Promise<R['reply'] extends GenericSchema ? ReplyOf<R> : unknown>,
+): Endpoint => ({ route, handler });
+
+export interface SocketEvent<S extends GenericSchema = GenericSchema> {
+  name: string;
+  access: Exclude<Access, 'public' | 'erp'>;
+  payload: S;
+  handler(
+    call: { actor: Actor; socket: Socket; payload: InferOutput<S> },
+    services: Services,
+  ): Promise<void>;
+  onRefusal?(socket: Socket, sent: unknown, refusal: ApiError): void;
+}
+
+export interface Job<Payload = never> {
+  name: string;
+  /** Runs on this schedule, once however many processes there are. */
+  cron?: string;
+  maxAttempts?: number;
+  run(services: Services, payload: Payload, attempt: { isLastAttempt: boolean }): Promise<void>;
+}
+
+export interface ServerModule {
+  endpoints?: Endpoint[];
+  socketEvents?: SocketEvent[];
+  jobs?: Job[];
+  /** For what a route cannot say: static files, body parsers and hooks. Runs before routes are added. */
+  setUp?(app: FastifyInstance, services: Services): Promise<void>;
+}

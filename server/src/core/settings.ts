@@ -1,0 +1,63 @@
+import { resolve } from 'node:path';
+import * as v from 'valibot';
+import { SetupError } from './setup-error';
+
+const wholeNumber = (min: number, max: number): v.GenericSchema<string, number> => {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return v.pipe(
+    v.string(),
+    v.digits(message),
+    v.transform(Number),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
+};
+
+const address = (scheme: RegExp, example: string): v.GenericSchema<string> =>
+  v.pipe(v.string(), v.regex(scheme, `must be an address such as ${example}`));
+
+const SettingsSchema = v.object({
+  DATABASE_URL: v.optional(
+    address(/^postgres(ql)?:\/\//, 'postgres://user:password@localhost:5432/haulnote'),
+    '',
+  ),
+  DATABASE_POOL_SIZE: v.optional(wholeNumber(2, 500), '10'),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  PORT: v.optional(wholeNumber(0, 65_535), '3000'),
+  PUBLIC_URL: v.optional(address(/^https?:\/\/[\w.:[\]-]+\/?$/, 'https://haulnote.example.com')),
+  MEDIA_DIR: v.optional(
+    v.pipe(
+      v.string(),
+      v.transform(path => resolve(path)),
+    ),
+    '.data/media',
+  ),
+  LOG_LEVEL: v.optional(
+    v.picklist(
+      ['silent', 'error', 'warn', 'info', 'debug'],
+      'must be silent, error, warn, info or debug',
+    ),
+    'info',
+  ),
+});
+
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+export type Environment = Record<string, string | undefined>;
+
+/** Reads settings from the environment, where an empty value counts as none. */
+export const parseEnvironment = <S extends v.GenericSchema>(
+  schema: S,
+  environment: Environment,
+): v.InferOutput<S> => {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = v.safeParse(schema, given, { abortPipeEarly: true });
+  if (result.success) return result.output;
+  const lines = result.issues.map(issue =>
+    [v.getDotPath(issue), `${issue.message}.`].filter(Boolean).join(' '),
+  );
+  throw new SetupError([...lines, 'Settings are listed in .env.example.'].join('\n'));
+};
+
+export const readSettings = (environment: Environment): Settings =>
+  parseEnvironment(SettingsSchema, environment);

@@ -1,0 +1,45 @@
+import type { Driver, Profile, TowerSession } from '@haulnote/contract/auth/auth.schema';
+import { NOW, type Database } from '../../core/database/database';
+import { loadCompany, loadVehicle } from '../../shared/company.query';
+import type { AccountRef } from './password.service';
+
+export const loadDriver = (db: Database, id: string): Promise<Driver> =>
+  db
+    .selectFrom('accounts')
+    .select(['id', 'companyId', 'name', 'email', 'licenceNumber', 'defaultVehicleId'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+
+export const loadProfile = async (db: Database, driverId: string): Promise<Profile> => {
+  const driver = await loadDriver(db, driverId);
+  const [company, vehicle] = await Promise.all([
+    loadCompany(db, driver.companyId),
+    driver.defaultVehicleId ? loadVehicle(db, driver.companyId, driver.defaultVehicleId) : null,
+  ]);
+  return { driver, vehicle, company };
+};
+
+export const loadTowerSession = async (
+  db: Database,
+  { id, companyId }: AccountRef,
+): Promise<TowerSession> => ({
+  account: await db
+    .selectFrom('accounts')
+    .select(['id', 'name', 'email', 'role'])
+    .where('id', '=', id)
+    .$castTo<TowerSession['account']>()
+    .executeTakeFirstOrThrow(),
+  company: await loadCompany(db, companyId),
+});
+
+export const saveSyncReport = async (
+  db: Database,
+  { id, companyId }: AccountRef,
+  counts: { pendingCount: number; failedCount: number },
+): Promise<void> => {
+  await db
+    .insertInto('syncReports')
+    .values({ driverId: id, companyId, ...counts })
+    .onConflict(earlier => earlier.column('driverId').doUpdateSet({ ...counts, reportedAt: NOW }))
+    .execute();
+};

@@ -1,0 +1,85 @@
+import { metresBetween } from '@haulnote/contract/core/place.util';
+import { isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
+import type { NewNote } from '@haulnote/contract/deliveries/note.schema';
+import type { Receipt } from '@haulnote/contract/trips/record.schema';
+import { isResolved } from '@haulnote/contract/trips/trip.rule';
+import {
+  flagArrival,
+  settleArrival,
+  type Arrival,
+  type DriverWork,
+} from '../../shared/records/arrival.service';
+import type { Answer } from '../../shared/records/write-once.service';
+import { holdStop } from './held-stop.service';
+import { checkNewNote } from './note-check.service';
+
+export const recordNote = async (work: DriverWork, note: NewNote): Promise<Answer<Receipt>> => {
+  const { db, companyId } = work;
+  const { attachments, items, ...fields } = note;
+  const { id, outcome, deliveryId } = note;
+  const stop = await holdStop(work, deliveryId, note.tripId);
+  const { trip, delivery } = stop;
+  const occurrence = await checkNewNote(work, note, stop);
+
+  // An attempt whose photos were slow may arrive after the delivery that followed it.
+  const isSecond = outcome !== 'attempted' && isResolved(delivery);
+  const flag = stop.lateFlag ?? (isSecond ? 'duplicate_note' : null);
+  const distanceMetres = metresBetween(note, delivery);
+
+  await db
+    .insertInto('deliveryNotes')
+    .values({
+      ...fields,
+      companyId,
+      flag,
+      distanceMetres,
+      tripId: trip.id,
+      driverId: work.actor.id,
+      items: JSON.stringify(outcome === 'partial' ? items : []),
+      occurrenceLabel: occurrence?.label,
+      acceptanceStatus: note.acceptancePhone ? 'pending' : 'none',
+      acceptanceMessage: note.acceptancePhone && flag ? 'withheld' : null,
+    })
+    .execute();
+  if (attachments.length > 0) {
+    await db
+      .insertInto('attachments')
+      .values(
+        attachments.map((attachment, position) => ({
+          ...attachment,
+          companyId,
+          noteId: id,
+          position,
+        })),
+      )
+      .execute();
+  }
+  if (!flag && outcome !== 'attempted') {
+    await db
+      .updateTable('deliveries')
+      .set({ status: outcome })
+      .where('id', '=', deliveryId)
+      .execute();
+    if (note.receiverName) {
+      await db
+        .updateTable('customers')
+        .set({ lastReceiverName: note.receiverName, lastReceiverDoc: note.receiverDoc })
+        .where('id', '=', delivery.customerId)
+        .execute();
+    }
+  }
+
+  const arrival: Arrival = {
+    id,
+    subject: 'note',
+    trip,
+    at: note.createdAt,
+    flag,
+    place: note,
+    deliveryId,
+  };
+  if (isFarFromPin(distanceMetres))
+    await flagArrival(work, arrival, 'far_from_pin', distanceMetres);
+  if (!flag && outcome !== 'delivered') await flagArrival(work, arrival, outcome);
+  return settleArrival(work, arrival);
+};

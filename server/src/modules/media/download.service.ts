@@ -1,0 +1,38 @@
+import { open } from 'node:fs/promises';
+import type { FastifyReply } from 'fastify';
+import type { Actor } from '../../core/access/actors';
+import { notFound } from '../../core/http/api-error';
+import type { Services } from '../../core/module';
+import { mediaPathOf } from '../../shared/media/media-files';
+
+// Anything else, HTML and SVG included, is only ever a download.
+const SHOWN_INLINE = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
+export const sendMedia = async (
+  { db, settings }: Services,
+  actor: Actor,
+  storageKey: string,
+  reply: FastifyReply,
+): Promise<FastifyReply> => {
+  const media = await db
+    .selectFrom('media')
+    .selectAll()
+    .where('id', '=', storageKey)
+    .where('companyId', '=', actor.companyId)
+    .executeTakeFirstOrThrow(notFound);
+  if (actor.role === 'driver' && ![media.uploaderId, media.sharedWith].includes(actor.id))
+    throw notFound();
+  const file = await open(mediaPathOf(settings.MEDIA_DIR, media));
+  const isInline = SHOWN_INLINE.includes(media.mime);
+  return reply
+    .headers({
+      'content-type':
+        isInline || media.mime === 'application/pdf' ? media.mime : 'application/octet-stream',
+      'content-length': media.sizeBytes,
+      'content-disposition': isInline ? 'inline' : 'attachment',
+      'content-security-policy': "default-src 'none'; sandbox",
+      'cache-control': 'private, max-age=86400, immutable',
+      vary: 'cookie, authorization',
+    })
+    .send(file.createReadStream());
+};

@@ -1,0 +1,13 @@
+import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
+import { handle, type ServerModule } from '../../core/module';
+import { sendMedia } from './download.service';
+import { receiveUpload } from './upload.service';
+
+export const mediaModule: ServerModule = {
+  endpoints: [
+    handle(uploadMedia, ({ actor, request }, services) => receiveUpload(services, actor, request)),
+    handle(getMedia, ({ actor, params, reply }, services) =>
+      sendMedia(services, actor, params.storageKey, reply),
+    ),
+  ],
+};

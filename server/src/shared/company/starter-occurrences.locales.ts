@@ -1,0 +1,38 @@
+import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
+import type { Language } from '@haulnote/contract/text/translate';
+
+/** Codes follow the PROCEDA OCOREN table, which Brazilian shippers' systems read. */
+const LABELS: [code: string, en: string, pt: string, es: string][] = [
+  ['03', 'No purchase order', 'Sem pedido de compra', 'Sin orden de compra'],
+  ['04', 'Order cancelled', 'Pedido cancelado', 'Pedido cancelado'],
+  ['05', 'No storage space', 'Sem espaço no depósito', 'Sin espacio en el almacén'],
+  ['06', 'Address not found', 'Endereço não localizado', 'Dirección no encontrada'],
+  ['08', 'Wrong price', 'Preço divergente', 'Precio incorrecto'],
+  ['09', 'Wrong goods', 'Mercadoria errada', 'Mercancía incorrecta'],
+  ['11', 'Poor packaging', 'Embalagem inadequada', 'Embalaje deficiente'],
+  ['19', 'Redelivery requested', 'Reentrega solicitada', 'Nueva entrega solicitada'],
+  ['20', 'Out of time', 'Fora do horário', 'Fuera de horario'],
+  ['21', 'Closed', 'Estabelecimento fechado', 'Local cerrado'],
+  ['26', 'Invoice held by inspectors', 'Nota retida na fiscalização', 'Factura retenida'],
+  ['27', 'Theft', 'Roubo de carga', 'Robo de carga'],
+  ['35', 'Wrong quantity', 'Quantidade divergente', 'Cantidad incorrecta'],
+  ['46', 'Receiver absent', 'Recebedor ausente', 'Receptor ausente'],
+  ['51', 'Goods expired', 'Mercadoria vencida', 'Mercancía caducada'],
+  ['58', 'Breakdown', 'Quebra do veículo', 'Avería del vehículo'],
+  ['60', 'Wrong address', 'Endereço errado', 'Dirección incorrecta'],
+  ['76', 'Road closed', 'Via interditada', 'Vía cortada'],
+  ['78', 'Total damage', 'Avaria total', 'Daño total'],
+  ['79', 'Partial damage', 'Avaria parcial', 'Daño parcial'],
+  ['80', 'Total loss', 'Extravio total', 'Pérdida total'],
+  ['81', 'Partial loss', 'Extravio parcial', 'Pérdida parcial'],
+  ['99', 'Other', 'Outra ocorrência', 'Otra incidencia'],
+];
+
+const NEED_PHOTO = ['11', '51', '78', '79'];
+
+export const starterOccurrences = (language: Language): OccurrenceType[] =>
+  LABELS.map(([code, en, pt, es]) => ({
+    code,
+    label: { en, pt, es }[language],
+    requiresPhoto: NEED_PHOTO.includes(code),
+  }));

@@ -1,0 +1,65 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { fileTypeFromFile } from 'file-type';
+
+export interface MediaContent {
+  sha256: string;
+  sizeBytes: number;
+  /** By the file's own bytes, never by what the sender claimed. */
+  mime: string;
+}
+
+export interface IncomingFile extends MediaContent {
+  path: string;
+}
+
+/** A file is named by its content, so that a repeated upload cannot replace different bytes. */
+export const mediaPathOf = (
+  mediaDir: string,
+  { companyId, sha256 }: { companyId: string; sha256: string },
+): string => join(mediaDir, companyId, sha256.slice(0, 2), sha256);
+
+/** Lends a scratch path on the media volume, and removes what is left there. */
+export const withScratchFile = async <Result>(
+  mediaDir: string,
+  run: (path: string) => Promise<Result>,
+): Promise<Result> => {
+  const path = join(mediaDir, 'incoming', randomUUID());
+  await mkdir(dirname(path), { recursive: true });
+  return run(path).finally(() => rm(path, { force: true }));
+};
+
+export const writeIncoming = async (
+  path: string,
+  chunks: AsyncIterable<Buffer> | Iterable<Buffer>,
+): Promise<IncomingFile> => {
+  const hash = createHash('sha256');
+  let sizeBytes = 0;
+  async function* measured(): AsyncGenerator<Buffer> {
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      sizeBytes += chunk.length;
+      yield chunk;
+    }
+  }
+  await writeFile(path, measured(), { flush: true });
+  // A damaged file is still evidence.
+  const type = await fileTypeFromFile(path).catch(() => undefined);
+  return {
+    path,
+    sizeBytes,
+    sha256: hash.digest('hex'),
+    mime: type?.mime ?? 'application/octet-stream',
+  };
+};
+
+/** Puts a file in its place for good: it survives a power cut from here on. */
+export const keepIncoming = async (file: IncomingFile, target: string): Promise<void> => {
+  await mkdir(dirname(target), { recursive: true });
+  await rename(file.path, target);
+  // Windows cannot sync a folder.
+  if (process.platform === 'win32') return;
+  const folder = await open(dirname(target), 'r');
+  await folder.sync().finally(() => folder.close());
+};
