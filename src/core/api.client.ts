@@ -1,0 +1,78 @@
+import { urlOf, type InputOf, type ReplyOf } from '@haulnote/contract/core/route';
+import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
+import { PHONE_TIME_HEADER } from '@haulnote/contract/trips/record.schema';
+import { isoNow, type Clock } from './clock';
+import type { DeviceServices } from './device.interface';
+import { asFailure, Failure, failureOf, readReply } from './failure';
+import { callServer, exchange, type JsonRoute, type Line } from './http.client';
+import type { TokenKeeper } from './tokens.service';
+
+/** The server as one signed-in driver. Every method rejects with a `Failure`. */
+export interface Api {
+  call<R extends JsonRoute>(route: R, input: InputOf<R>): Promise<ReplyOf<R>>;
+  /** Gives the storage key. */
+  upload(file: { id: string; path: string; mime: string; sizeBytes: number }): Promise<string>;
+  /** Fetches media into the cache, and gives its URI. */
+  download(storageKey: string): Promise<string>;
+}
+
+const TRANSFER_GRACE_MS = 60_000;
+const SLOWEST_BYTES_PER_MS = 4;
+const DOWNLOAD_DEADLINE_MS = 180_000;
+
+export const createApi = (
+  line: Line,
+  tokens: TokenKeeper,
+  clock: Clock,
+  { files, mediaCache }: Pick<DeviceServices, 'files' | 'mediaCache'>,
+): Api => {
+  const authorized = async <Result>(
+    request: (headers: Record<string, string>) => Promise<Result>,
+    mayRenew = true,
+  ): Promise<Result> => {
+    const { token } = tokens.current();
+    try {
+      return await request({
+        authorization: `Bearer ${token}`,
+        [PHONE_TIME_HEADER]: isoNow(clock),
+      });
+    } catch (error) {
+      if (asFailure(error).status !== 401) throw error;
+      if (!mayRenew) throw new Failure('outage');
+      await tokens.renew(token);
+      return authorized(request, false);
+    }
+  };
+
+  return {
+    call: (route, input) => authorized(headers => callServer(line, route, input, headers)),
+
+    upload: async ({ id, path, mime, sizeBytes }) => {
+      // Android would upload a missing file as an empty one.
+      if ((await files.sizeOf(path)) !== sizeBytes)
+        throw new Failure('rejected', { code: 'file_missing' });
+      const transfer = {
+        id,
+        path,
+        mime,
+        url: line.serverUrl + uploadMedia.path,
+        deadlineMs: TRANSFER_GRACE_MS + sizeBytes / SLOWEST_BYTES_PER_MS,
+      };
+      return authorized(async headers => {
+        const reply = await exchange(line.online, () => files.upload({ ...transfer, headers }));
+        return readReply(uploadMedia.reply, reply).storageKey;
+      });
+    },
+
+    download: storageKey =>
+      authorized(async headers => {
+        const url = line.serverUrl + urlOf(getMedia, { params: { storageKey } });
+        const reply = await exchange(line.online, () =>
+          mediaCache.download({ url, headers, name: storageKey, deadlineMs: DOWNLOAD_DEADLINE_MS }),
+        );
+        const uri = await mediaCache.find(storageKey);
+        if (!uri) throw failureOf(reply);
+        return uri;
+      }),
+  };
+};

@@ -1,0 +1,64 @@
+import { ApiErrorBody, type Problems } from '@haulnote/contract/core/problem';
+import * as v from 'valibot';
+import type { RawReply } from './device.interface';
+
+/**
+ * - `offline`: the phone knows that it has no connection.
+ * - `unreachable`: no answer, or one that is not our server's, such as a captive portal's.
+ * - `outage`: our server could not serve this now.
+ * - `rejected`: our server understood and refused. Sending the same again will not help.
+ * - `signed_out`: the session is over.
+ */
+export type FailureKind = 'offline' | 'unreachable' | 'outage' | 'rejected' | 'signed_out';
+
+export interface FailureFacts {
+  kind: FailureKind;
+  code: string;
+  fields?: Problems;
+}
+
+export class Failure extends Error implements FailureFacts {
+  readonly kind: FailureKind;
+  readonly code: string;
+  readonly fields?: Problems;
+  readonly status?: number;
+
+  constructor(
+    kind: FailureKind,
+    { code = kind, fields, status }: { code?: string; fields?: Problems; status?: number } = {},
+  ) {
+    super(code);
+    this.kind = kind;
+    this.code = code;
+    this.fields = fields;
+    this.status = status;
+  }
+}
+
+export const asFailure = (error: unknown): Failure =>
+  error instanceof Failure ? error : new Failure('unreachable');
+
+export const refusalOf = (status: number, { code, fields }: ApiErrorBody): Failure => {
+  // A redirect turns a POST into a GET of a route that does not exist.
+  const isPassing =
+    status >= 500 || status < 400 || status === 408 || status === 429 || code === 'no_such_route';
+  return new Failure(isPassing ? 'outage' : 'rejected', { code, fields, status });
+};
+
+const Json = v.pipe(v.string(), v.parseJson());
+
+/** What an unsuccessful reply means. Only our own JSON can refuse anything. */
+export const failureOf = ({ status, text }: RawReply): Failure => {
+  const { output: body } = v.safeParse(Json, text);
+  return v.is(ApiErrorBody, body) ? refusalOf(status, body) : new Failure('unreachable');
+};
+
+/** Success is a 2xx whose body has the shape that the contract promises, and nothing less. */
+export const readReply = <S extends v.GenericSchema>(
+  schema: S,
+  reply: RawReply,
+): v.InferOutput<S> => {
+  const { output: body } = v.safeParse(Json, reply.text);
+  if (reply.status >= 200 && reply.status < 300 && v.is(schema, body)) return body;
+  throw failureOf(reply);
+};

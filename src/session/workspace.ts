@@ -1,0 +1,125 @@
+import type { Socket } from 'socket.io-client';
+import { createApi, type Api } from '../core/api.client';
+import { ignore } from '../core/async.util';
+import type { Clock } from '../core/clock';
+import type { DeviceServices, Unsubscribe } from '../core/device.interface';
+import type { Line } from '../core/http.client';
+import { openLiveLink } from '../core/socket.client';
+import type { TokenKeeper } from '../core/tokens.service';
+import { draftsDropped } from '../store/drafts/drafts.slice';
+import { isUnsent, recordIdOf } from '../store/outbox/outbox.rule';
+import { itemsRemoved } from '../store/outbox/outbox.slice';
+import { openRows } from '../store/persistence/rows.service';
+import { workReducers } from '../store/root.reducer';
+import { openStore, type DriverStore } from '../store/store';
+import { createMediaRepository, type MediaRepository } from '../sync/media.repository';
+import type { Outbox } from '../sync/outbox.service';
+import { createSync, type Sync } from '../sync/sync.service';
+import { createTripsRepository, type TripsRepository } from '../sync/trips.repository';
+import { createPosition, type Position } from './position.service';
+
+/** Everything that belongs to one signed-in driver. Nothing in it outlives the sign-in. */
+export interface Workspace {
+  driverId: string;
+  device: DeviceServices;
+  clock: Clock;
+  api: Api;
+  socket: Socket;
+  store: DriverStore;
+  outbox: Outbox;
+  sync: Sync;
+  trips: TripsRepository;
+  media: MediaRepository;
+  position: Position;
+}
+
+/** A module's work outside React, which runs for as long as a driver is signed in. */
+export type Feature = (workspace: Workspace) => Unsubscribe;
+
+export interface OpenWorkspace extends Workspace {
+  close(options: { forgetSynced: boolean }): Promise<void>;
+}
+
+interface WorkspaceParts {
+  driverId: string;
+  device: DeviceServices;
+  clock: Clock;
+  line: Line;
+  tokens: TokenKeeper;
+  features: readonly Feature[];
+}
+
+/** Rejects if the driver's stored work cannot be read, leaving it untouched. */
+export const openWorkspace = async ({
+  driverId,
+  device,
+  clock,
+  line,
+  tokens,
+  features,
+}: WorkspaceParts): Promise<OpenWorkspace> => {
+  let isClosed = false;
+  const rows = openRows(device.storage, driverId);
+  const store = await openStore(rows, error =>
+    device.reportCrash({ kind: 'storage_failed', code: 'write', error }),
+  );
+  store.dispatch(draftsDropped(store.getState().outbox.items.map(({ id }) => id)));
+
+  const api = createApi(line, tokens, clock, device);
+  const media = createMediaRepository(api, store, device, driverId);
+  await media.sweep().catch(ignore);
+
+  // A fetch that ends after a sign-out must not put a trip back on the phone.
+  const tripRows = {
+    ...rows,
+    write: async (name: string, value: string) => (isClosed ? undefined : rows.write(name, value)),
+  };
+  const trips = createTripsRepository(api, store, tripRows, clock);
+  const link = openLiveLink(line, tokens, clock);
+  const { sync, outbox, start } = createSync({ device, clock, api, link, store, trips, media });
+  const workspace: Workspace = {
+    driverId,
+    device,
+    clock,
+    api,
+    socket: link.socket,
+    store,
+    outbox,
+    sync,
+    trips,
+    media,
+    position: createPosition(device, clock),
+  };
+
+  const stops = [...features.map(feature => feature(workspace)), start()];
+  trips.recallCurrent();
+
+  const forgetSyncedRecords = async (): Promise<void> => {
+    const { items } = store.getState().outbox;
+    const unsentIds = items.filter(isUnsent).map(({ id }) => id);
+    store.dispatch(
+      itemsRemoved(
+        items
+          .filter(item => !isUnsent(item) && !unsentIds.includes(recordIdOf(item)))
+          .map(({ id }) => id),
+      ),
+    );
+    await store.commit('outbox', 'drafts');
+    await media.sweep();
+  };
+
+  return {
+    ...workspace,
+    close: async ({ forgetSynced }) => {
+      isClosed = true;
+      stops.forEach(stop => stop());
+      if (forgetSynced) await forgetSyncedRecords().catch(ignore);
+      await store.close();
+      if (forgetSynced)
+        await Promise.allSettled([
+          rows.removeWhere(name => !(name in workReducers)),
+          device.mediaCache.clear(),
+        ]);
+    },
+  };
+};

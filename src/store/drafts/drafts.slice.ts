@@ -1,0 +1,41 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** A form's values. `id` is the record's, minted when the form first opened. */
+export interface Draft {
+  id: string;
+}
+
+export interface SavedRoute {
+  name: string;
+  params?: object;
+}
+
+export interface DraftsState {
+  byKey: Record<string, Draft>;
+  /** The way to the form that is open, to return there if the system kills the app. */
+  openForm: SavedRoute[] | null;
+}
+
+const initialState: DraftsState = { byKey: {}, openForm: null };
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    draftKept: (state, { payload }: PayloadAction<{ key: string; draft: Draft }>) => {
+      state.byKey[payload.key] = payload.draft;
+    },
+    draftsDropped: (state, { payload: recordIds }: PayloadAction<string[]>) => {
+      for (const [key, { id }] of Object.entries(state.byKey)) {
+        if (!recordIds.includes(id)) continue;
+        delete state.byKey[key];
+        state.openForm = null;
+      }
+    },
+    openFormChanged: (state, { payload }: PayloadAction<SavedRoute[] | null>) => {
+      state.openForm = payload;
+    },
+  },
+});
+
+export const { draftKept, draftsDropped, openFormChanged } = draftsSlice.actions;

@@ -1,0 +1,72 @@
+import { configureStore, type Middleware, type Reducer, type Store } from '@reduxjs/toolkit';
+import {
+  persistReducer,
+  persistStore,
+  REHYDRATE,
+  type Persistor,
+  type RehydrateAction,
+} from 'redux-persist';
+import { FORMAT_VERSION, migrationOf } from './persistence/migrations';
+import type { Rows } from './persistence/rows.service';
+import { guardStorage } from './persistence/storage-guard';
+import { reducers, storedReducers, type RootState, type StoredKey } from './root.reducer';
+
+export interface DriverStore extends Store<RootState> {
+  /** Resolves when these slices are on disk, and rejects if they cannot be written. */
+  commit(...keys: StoredKey[]): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Loads one driver's state. If any of it cannot be read this rejects, and nothing is written. */
+export const openStore = async (
+  rows: Rows,
+  onWriteFailure: (error: Error) => void,
+): Promise<DriverStore> => {
+  const storage = guardStorage(rows);
+  const persisted = Object.entries(storedReducers).map(([key, reducer]) => [
+    key,
+    persistReducer(
+      {
+        key,
+        keyPrefix: '',
+        storage,
+        timeout: 0,
+        version: FORMAT_VERSION,
+        migrate: migrationOf(key),
+        writeFailHandler: onWriteFailure,
+      },
+      reducer as Reducer,
+    ),
+  ]);
+
+  let loadError: unknown;
+  const watchLoad: Middleware = () => next => action => {
+    const { type, err } = action as RehydrateAction;
+    if (type === REHYDRATE) loadError ??= err;
+    return next(action);
+  };
+  const store = configureStore({
+    reducer: { ...reducers, ...Object.fromEntries(persisted) } as typeof reducers,
+    middleware: defaults =>
+      defaults({ thunk: false, immutableCheck: false, serializableCheck: false }).concat(watchLoad),
+    devTools: false,
+  });
+
+  const persistor = await new Promise<Persistor>(resolve => {
+    const loading: Persistor = persistStore(store, null, () => resolve(loading));
+  });
+  if (loadError) throw loadError;
+  storage.unlock();
+
+  return {
+    ...store,
+    commit: async (...keys) => {
+      await persistor.flush();
+      await Promise.all(keys.map(storage.settle));
+    },
+    close: async () => {
+      await persistor.flush();
+      await storage.lock();
+    },
+  };
+};

@@ -1,0 +1,81 @@
+import type { Api } from '../core/api.client';
+import type { DeviceServices } from '../core/device.interface';
+import { asFailure, type Failure } from '../core/failure';
+import type { Notice, OutboxItem } from '../store/outbox/outbox.interface';
+import { attachmentsOf, ATTEMPTS_BEFORE_FAILED, needsUpload } from '../store/outbox/outbox.rule';
+import type { OutboxService } from './outbox.service';
+import type { SendRecord } from './records.repository';
+
+/** Moves an item one step on: its upload, or its record. Gives the failed attempts if it must wait. */
+export type TakeStep = (item: OutboxItem) => Promise<{ attempts: number } | void>;
+
+interface StepParts extends Pick<DeviceServices, 'online' | 'reportCrash'> {
+  outbox: OutboxService;
+  upload: Api['upload'];
+  sendRecord: SendRecord;
+  notify(notice: Notice): void;
+}
+
+// With these the server has kept the record as evidence, so the item is done and the driver is told.
+const NOTICES: Record<string, Notice['reason']> = {
+  trip_cancelled: 'trip_cancelled',
+  trip_taken: 'trip_taken',
+  after_reassignment: 'trip_taken',
+  after_removal: 'stop_removed',
+};
+
+// A server restored from a backup may not know a file that it once took.
+const namesUnknownMedia = ({ fields = {} }: Failure): boolean =>
+  Object.entries(fields).some(([field, problem]) => field.endsWith('Key') && problem === 'unknown');
+
+export const createStep = ({
+  outbox,
+  upload,
+  sendRecord,
+  notify,
+  online,
+  reportCrash,
+}: StepParts): TakeStep => {
+  const finish = async (item: OutboxItem, outcome: string | null): Promise<void> => {
+    const reason = NOTICES[outcome ?? ''];
+    if (reason && item.trip) notify({ reason, tripCode: item.trip.code });
+    await outbox.progress(item, { state: 'synced', isUnconfirmed: false, lastError: null });
+  };
+
+  const fail = async (item: OutboxItem, failure: Failure): ReturnType<TakeStep> => {
+    const { kind, code, fields } = failure;
+    if (failure.status === 409 && code in NOTICES) return finish(item, code);
+    if (kind === 'offline' || kind === 'signed_out' || (kind === 'unreachable' && !online.get()))
+      return item;
+
+    const failed = { attempts: item.attempts + 1, lastError: { kind, code, fields } };
+    const isFinal = kind === 'rejected' && !namesUnknownMedia(failure);
+    if (isFinal || failed.attempts === ATTEMPTS_BEFORE_FAILED)
+      reportCrash({ kind: 'sync_failed', code, entity: item.entity, recordId: item.id });
+    if (isFinal)
+      return outbox.progress(item, { ...failed, state: 'rejected', isUnconfirmed: false });
+    if (kind === 'rejected') {
+      for (const part of [...attachmentsOf(outbox.items(), item.id), item])
+        await outbox.progress(part, { state: 'queued', storageKey: null });
+    }
+    await outbox.progress(item, failed);
+    return failed;
+  };
+
+  const advance = async (item: OutboxItem): Promise<void> => {
+    if (item.file && needsUpload(item)) {
+      const storageKey = await upload(item.file);
+      return outbox.progress(item, {
+        storageKey,
+        attempts: 0,
+        lastError: null,
+        state: item.entity === 'attachment' ? 'synced' : 'queued',
+      });
+    }
+    // An expense is the one record that can still be edited while it is queued.
+    const sendable = item.entity === 'expense' ? await outbox.markUnconfirmed(item) : item;
+    if (sendable) await finish(item, (await sendRecord(sendable, outbox.items())).flag);
+  };
+
+  return item => advance(item).catch(error => fail(item, asFailure(error)));
+};

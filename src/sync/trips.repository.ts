@@ -1,0 +1,127 @@
+import { getProfile } from '@haulnote/contract/auth/auth.route';
+import { listOccurrenceTypes } from '@haulnote/contract/deliveries/delivery.route';
+import { getTrip, listTrips } from '@haulnote/contract/trips/trip.route';
+import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { Semaphore } from 'async-mutex';
+import type { Api } from '../core/api.client';
+import type { Clock } from '../core/clock';
+import { noticeRaised } from '../store/outbox/outbox.slice';
+import { FORMAT_VERSION } from '../store/persistence/migrations';
+import type { Rows } from '../store/persistence/rows.service';
+import type { DriverStore } from '../store/store';
+import { catalogReceived, tripStored, tripsUnstored } from '../store/trips/catalog.slice';
+import { selectActiveTrip } from '../store/trips/trips.selector';
+import { tripLoaded } from '../store/trips/trips.slice';
+
+export interface TripsRepository {
+  /** Brings a trip from disk into memory. If it is not there, the next pull fetches it. */
+  recall(tripId: string): Promise<boolean>;
+  /** Recalls the trips that the driver is likely to open, the running one first. */
+  recallCurrent(): Promise<void>;
+  pullProfile(): Promise<void>;
+  /** Resolves once the server's present copy of every trip in use is on disk. */
+  pullTrips(): Promise<void>;
+}
+
+const PARALLEL_FETCHES = 3;
+
+// Driving clocks run across trips, so the last days' closed trips are kept whole too.
+const RECENT_MS = 48 * 3_600_000;
+
+// A row of an older format is simply not found, and is fetched again.
+const rowOf = (tripId: string): string => `trip/${FORMAT_VERSION}/${tripId}`;
+
+/** Whole trips lie one to a row, apart from the store's keys, and are read only when needed. */
+export const createTripsRepository = (
+  api: Api,
+  store: DriverStore,
+  rows: Rows,
+  clock: Clock,
+): TripsRepository => {
+  const opened = new Set<string>();
+  const fetches = new Semaphore(PARALLEL_FETCHES);
+
+  const isCurrent = ({ id, status, startedAt, endedAt }: TripSummary): boolean =>
+    status === 'available' ||
+    status === 'in_progress' ||
+    clock.now() - Date.parse(endedAt ?? startedAt ?? '') < RECENT_MS ||
+    store.getState().outbox.items.some(({ trip }) => trip?.id === id);
+
+  const recall = async (tripId: string): Promise<boolean> => {
+    opened.add(tripId);
+    const isInMemory = (): boolean => tripId in store.getState().trips;
+    if (isInMemory()) return true;
+    const trip = await rows
+      .read(rowOf(tripId))
+      .then(row => JSON.parse(row ?? 'null') as Trip | null)
+      .catch(() => null);
+    if (!isInMemory()) store.dispatch(trip ? tripLoaded(trip) : tripsUnstored([tripId]));
+    return isInMemory();
+  };
+
+  const fetchTrip = async (id: string): Promise<void> => {
+    const trip = await api.call(getTrip, { params: { id } });
+    store.dispatch(tripLoaded(trip));
+    await rows.write(rowOf(id), JSON.stringify(trip));
+    store.dispatch(tripStored({ id, revision: trip.revision }));
+  };
+
+  const tellIfActiveTripIsGone = (summaries: TripSummary[]): void => {
+    const active = selectActiveTrip(store.getState());
+    const listed = summaries.find(({ id }) => id === active?.id);
+    if (active && (!listed || listed.status === 'cancelled')) {
+      store.dispatch(
+        noticeRaised({ reason: listed ? 'trip_cancelled' : 'trip_taken', tripCode: active.code }),
+      );
+    }
+  };
+
+  return {
+    recall,
+
+    recallCurrent: async () => {
+      const active = selectActiveTrip(store.getState());
+      if (active) await recall(active.id);
+      for (const { id } of store.getState().catalog.summaries?.filter(isCurrent) ?? [])
+        await recall(id);
+    },
+
+    pullProfile: async () => {
+      const [profile, occurrenceTypes] = await Promise.all([
+        api.call(getProfile, {}),
+        api.call(listOccurrenceTypes, {}),
+      ]);
+      store.dispatch(catalogReceived({ profile, occurrenceTypes }));
+    },
+
+    pullTrips: async () => {
+      const summaries = await api.call(listTrips, {});
+      tellIfActiveTripIsGone(summaries);
+      const { summaries: known, storedRevisions } = store.getState().catalog;
+      if (JSON.stringify(known) !== JSON.stringify(summaries))
+        store.dispatch(catalogReceived({ summaries }));
+
+      const stale = summaries.filter(
+        trip =>
+          trip.revision !== storedRevisions[trip.id] &&
+          (isCurrent(trip) || opened.has(trip.id) || trip.id in storedRevisions),
+      );
+      // All must have ended before the next pull, or a slow old copy could land on a newer one.
+      const results = await Promise.allSettled(
+        stale.map(({ id }) => fetches.runExclusive(() => fetchTrip(id))),
+      );
+      for (const result of results) if (result.status === 'rejected') throw result.reason;
+
+      const gone = Object.keys(storedRevisions).filter(
+        storedId => !summaries.some(({ id }) => id === storedId),
+      );
+      if (gone.length > 0) {
+        await rows.removeWhere(
+          name => name.startsWith('trip/') && !summaries.some(({ id }) => rowOf(id) === name),
+        );
+        store.dispatch(tripsUnstored(gone));
+      }
+      await store.commit('catalog');
+    },
+  };
+};
