@@ -1,0 +1,50 @@
+import type { Invoice } from '@haulnote/contract/deliveries/delivery.schema';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { stopText } from '../../../shared/i18n/stop.locales';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { layout, palette, space, tones } from '../../../shared/theme';
+import { Card } from '../../../shared/ui/card.component';
+import { Text } from '../../../shared/ui/text.component';
+import { deliveriesText } from '../deliveries.locales';
+
+export const InvoiceCard = ({ invoice }: { invoice: Invoice }): ReactNode => {
+  const t = useText(deliveriesText);
+  const format = useFormat();
+  return (
+    <Card style={layout.stack}>
+      <View style={layout.row}>
+        <Text variant="title" style={layout.fill}>
+          {useText(stopText)('invoices', { count: 1, numbers: invoice.number })}
+        </Text>
+        <Text variant="title">{format.money(invoice.totalValue)}</Text>
+      </View>
+      {invoice.accessKey ? (
+        <Text variant="meta" selectable>
+          {t('accessKey')} {invoice.accessKey.replace(/.{4}(?=.)/g, '$& ')}
+        </Text>
+      ) : null}
+      {invoice.items.map(({ id, description, quantity, unit, deliveredQuantity }) => {
+        const ordered = `${format.number(quantity)} ${unit}`;
+        const isShort = deliveredQuantity !== null && Number(deliveredQuantity) < Number(quantity);
+        return (
+          <View key={id} style={styles.item}>
+            <Text style={layout.fill}>{description}</Text>
+            <Text variant="label" colour={isShort ? tones.occurrence.ink : palette.text}>
+              {isShort
+                ? t('quantityOf', {
+                    delivered: format.number(deliveredQuantity),
+                    quantity: ordered,
+                  })
+                : ordered}
+            </Text>
+          </View>
+        );
+      })}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  item: { ...layout.row, paddingTop: space.sm, borderTopWidth: 1, borderColor: palette.well },
+});

@@ -1,0 +1,87 @@
+import type { Attachment, Note } from '@haulnote/contract/deliveries/note.schema';
+import { termText } from '@haulnote/contract/text/term.locales';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '../../../shared/app.context';
+import { MediaImage } from '../../../shared/components/media-image.component';
+import { PhotoGrid } from '../../../shared/components/photo-grid.component';
+import { StatusPill } from '../../../shared/components/status-pill.component';
+import { SyncBadge } from '../../../shared/components/sync-badge.component';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { layout, palette, radius } from '../../../shared/theme';
+import { Banner } from '../../../shared/ui/banner.component';
+import { Button } from '../../../shared/ui/button.component';
+import { Card } from '../../../shared/ui/card.component';
+import { Text } from '../../../shared/ui/text.component';
+import { showToast } from '../../../shared/ui/toast.component';
+import { deliveriesText } from '../deliveries.locales';
+import { AcceptanceStatus } from './acceptance-status.component';
+
+/** A saved note, read-only. */
+export const NoteCard = ({ note, onResend }: { note: Note; onResend?(): void }): ReactNode => {
+  const t = useText(deliveriesText);
+  const term = useText(termText);
+  const format = useFormat();
+  const { media, device } = useWorkspace();
+  const receiver = [
+    note.receiverName && t('receivedBy', { name: note.receiverName }),
+    note.receiverDoc,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  const openFile = ({ storageKey, mime, name }: Attachment): Promise<void> =>
+    media
+      .uriOf(storageKey)
+      .then(uri => device.files.open(uri, { mime, name: name ?? t('file') }))
+      .catch(() => showToast(t('fileUnavailable'), 'failed'));
+
+  return (
+    <Card>
+      <View style={layout.wrap}>
+        <StatusPill status={note.outcome} />
+        <SyncBadge recordId={note.id} />
+        <Text variant="meta">{format.dateTime(note.createdAt)}</Text>
+      </View>
+      {note.flag && <Banner tone="occurrence" text={term(`flag.${note.flag}`)} />}
+      {note.occurrenceLabel ? <Text variant="title">{note.occurrenceLabel}</Text> : null}
+      {note.text ? <Text>{note.text}</Text> : null}
+      {note.signatureKey ? (
+        <MediaImage
+          source={note.signatureKey}
+          label={t('signature')}
+          fit="contain"
+          style={styles.signature}
+        />
+      ) : null}
+      {receiver ? <Text>{receiver}</Text> : null}
+      <PhotoGrid
+        photos={note.attachments
+          .filter(({ kind }) => kind === 'photo')
+          .map(({ storageKey }) => storageKey)}
+      />
+      {note.attachments
+        .filter(({ kind }) => kind === 'file')
+        .map(file => (
+          <Button
+            key={file.id}
+            variant="outline"
+            icon="document-outline"
+            label={file.name ?? t('file')}
+            onPress={() => openFile(file)}
+          />
+        ))}
+      <AcceptanceStatus note={note} onResend={onResend} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  signature: {
+    height: 110,
+    backgroundColor: palette.card,
+    borderRadius: radius.group,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+});

@@ -1,0 +1,88 @@
+import { toE164 } from '@haulnote/contract/deliveries/phone.rule';
+import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+import { TextField } from '../../../shared/forms/text-field.component';
+import { useText } from '../../../shared/i18n/text.hook';
+import { layout, palette } from '../../../shared/theme';
+import { Button } from '../../../shared/ui/button.component';
+import { Icon } from '../../../shared/ui/icon.component';
+import { Text } from '../../../shared/ui/text.component';
+import { Touchable } from '../../../shared/ui/touchable.component';
+import { deliveriesText } from '../deliveries.locales';
+import { isHandOver, type NoteDraft, type NoteSetting } from '../note-draft.rule';
+
+interface ReceiverFieldsProps {
+  control: Control<NoteDraft>;
+  setting: NoteSetting;
+  onChange(changes: Partial<NoteDraft>): void;
+}
+
+export const ReceiverFields = ({ control, setting, onChange }: ReceiverFieldsProps): ReactNode => {
+  const t = useText(deliveriesText);
+  const [outcome, receiverName, wantsAcceptance, typedPhone] = useWatch({
+    control,
+    name: ['outcome', 'receiverName', 'wantsAcceptance', 'phone'],
+  });
+  const { lastReceiverName, lastReceiverDoc } = setting.delivery.customer;
+  const phone = toE164(typedPhone, setting.country);
+  return (
+    <>
+      {lastReceiverName && !receiverName ? (
+        <Button
+          variant="outline"
+          icon="person-add-outline"
+          label={t('lastReceiver', { name: lastReceiverName })}
+          onPress={() =>
+            onChange({ receiverName: lastReceiverName, receiverDoc: lastReceiverDoc ?? '' })
+          }
+        />
+      ) : null}
+      <TextField
+        control={control}
+        name="receiverName"
+        label={t('receiverName')}
+        icon="person-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="receiverDoc"
+        label={t('receiverDoc')}
+        icon="card-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {isHandOver(outcome) && (
+        <View>
+          <Touchable
+            role="checkbox"
+            aria-checked={wantsAcceptance}
+            onPress={() => onChange({ wantsAcceptance: !wantsAcceptance })}
+            style={layout.row}
+          >
+            <Icon
+              name={wantsAcceptance ? 'checkbox' : 'square-outline'}
+              size={26}
+              colour={palette.link}
+            />
+            <Text variant="input" style={layout.fill}>
+              {t('requestAcceptance')}
+            </Text>
+          </Touchable>
+          {wantsAcceptance && (
+            <TextField
+              control={control}
+              name="phone"
+              label={t('mobile')}
+              hint={phone ? t('linkGoesTo', { phone }) : undefined}
+              icon="call-outline"
+              inputMode="tel"
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,137 @@
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Routes } from '../../../../navigation/routes';
+import { Screen } from '../../../../shared/components/screen.component';
+import { StatusPill } from '../../../../shared/components/status-pill.component';
+import { withTrip } from '../../../../shared/components/with-trip.component';
+import { useContact } from '../../../../shared/hooks/contact.hook';
+import { stopText } from '../../../../shared/i18n/stop.locales';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { layout } from '../../../../shared/theme';
+import { Button } from '../../../../shared/ui/button.component';
+import { Section } from '../../../../shared/ui/card.component';
+import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
+import { Row, RowGroup } from '../../../../shared/ui/row.component';
+import { Text } from '../../../../shared/ui/text.component';
+import { InvoiceCard } from '../../components/invoice-card.component';
+import { NoteCard } from '../../components/note-card.component';
+import { StopGone } from '../../components/stop-gone.component';
+import { deliveriesText } from '../../deliveries.locales';
+import { styles } from './delivery-detail.style';
+import { useDeliveryDetailViewModel } from './delivery-detail.view-model';
+
+const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }): ReactNode => {
+  const t = useText(deliveriesText);
+  const stop = useText(stopText);
+  const contact = useContact(delivery);
+  const model = useDeliveryDetailViewModel(trip, delivery);
+  const { customer, invoices, notes } = delivery;
+
+  return (
+    <Screen
+      title={t('stop', { sequence: delivery.sequence })}
+      subtitle={trip.code}
+      footer={
+        model.canRecord && (
+          <Button icon="create-outline" label={stop('record')} onPress={model.record} />
+        )
+      }
+    >
+      <ScrollView contentContainerStyle={layout.page}>
+        <View style={layout.row}>
+          <Text variant="figure" style={layout.fill}>
+            {customer.name}
+          </Text>
+          {delivery.status === 'pending' && <StatusPill status="pending" />}
+        </View>
+        {[...notes].reverse().map(note => (
+          <NoteCard key={note.id} note={note} onResend={model.resenderOf(note)} />
+        ))}
+        {model.canHandBack && (
+          <Button
+            variant="outline"
+            tone="unsent"
+            icon="return-up-back-outline"
+            label={t('handBack')}
+            onPress={model.askHandBack}
+          />
+        )}
+        <RowGroup>
+          <Row icon="location-outline" label={t('address')} value={delivery.addressText} />
+          {customer.taxId ? (
+            <Row icon="card-outline" label={t('document')} value={customer.taxId} />
+          ) : null}
+          {customer.phone ? (
+            <Row icon="call-outline" label={t('phone')} value={customer.phone} />
+          ) : null}
+          {customer.email ? (
+            <Row icon="mail-outline" label={t('email')} value={customer.email} />
+          ) : null}
+        </RowGroup>
+        <View style={layout.stack}>
+          <Button
+            variant="outline"
+            icon="navigate-outline"
+            label={t('openInNavigation')}
+            onPress={contact.navigate}
+          />
+          {contact.hasPhone && (
+            <View style={styles.contacts}>
+              <Button
+                variant="outline"
+                icon="call-outline"
+                label={stop('call')}
+                style={layout.fill}
+                onPress={contact.call}
+              />
+              <Button
+                variant="outline"
+                icon="chatbox-outline"
+                label={stop('message')}
+                style={layout.fill}
+                onPress={contact.message}
+              />
+            </View>
+          )}
+          {model.canRecord && (
+            <Button
+              variant="outline"
+              tone="unsent"
+              icon="refresh-outline"
+              label={t('attempt')}
+              onPress={() => model.record({ isAttempt: true })}
+            />
+          )}
+        </View>
+        {invoices.length > 0 && (
+          <Section title={t('invoices')}>
+            {invoices.map(invoice => (
+              <InvoiceCard key={invoice.id} invoice={invoice} />
+            ))}
+          </Section>
+        )}
+      </ScrollView>
+      {model.isConfirmingHandBack && (
+        <ConfirmSheet
+          icon="return-up-back-outline"
+          tone="unsent"
+          title={t('handBackTitle')}
+          text={t('handBackText', { customer: customer.name })}
+          confirm={{ label: t('handBackConfirm'), onPress: model.handBack }}
+          onCancel={model.cancelHandBack}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export const DeliveryDetailScreen = withTrip<Routes['DeliveryDetail']>(({ trip, deliveryId }) => {
+  const delivery = trip.deliveries.find(({ id }) => id === deliveryId);
+  return delivery ? (
+    <DeliveryDetail trip={trip} delivery={delivery} />
+  ) : (
+    <StopGone tripCode={trip.code} />
+  );
+});

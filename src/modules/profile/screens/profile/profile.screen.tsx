@@ -1,0 +1,126 @@
+import { LANGUAGE_NAMES, LANGUAGES } from '@haulnote/contract/text/translate';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useApp } from '../../../../shared/app.context';
+import { OutboxItemRow } from '../../../../shared/components/outbox-item.component';
+import { Screen } from '../../../../shared/components/screen.component';
+import { commonText } from '../../../../shared/i18n/common.locales';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { layout, palette } from '../../../../shared/theme';
+import { Button } from '../../../../shared/ui/button.component';
+import { Card, Section } from '../../../../shared/ui/card.component';
+import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
+import { OptionSheet } from '../../../../shared/ui/option-sheet.component';
+import { Row, RowGroup } from '../../../../shared/ui/row.component';
+import { Text } from '../../../../shared/ui/text.component';
+import { profileText } from '../../profile.locales';
+import { styles } from './profile.style';
+import { useProfileViewModel } from './profile.view-model';
+
+export const ProfileScreen = (): ReactNode => {
+  const t = useText(profileText);
+  const common = useText(commonText);
+  const navigation = useNavigation();
+  const { device, preferences } = useApp();
+  const { profile, vehicle, pendingItems, sheet, showSheet, chooseLanguage, signOut } =
+    useProfileViewModel();
+  const languages = [null, ...LANGUAGES].map(value => ({
+    value,
+    label: value ? LANGUAGE_NAMES[value] : t('phoneLanguage'),
+  }));
+  const hasUnsent = pendingItems.length > 0;
+
+  return (
+    <Screen title={common('profile')}>
+      <ScrollView contentContainerStyle={layout.page}>
+        {profile && (
+          <>
+            <Card style={layout.row}>
+              <View style={styles.avatar}>
+                <Text variant="figure" colour={palette.onFill} maxFontSizeMultiplier={1}>
+                  {[...profile.driver.name][0]}
+                </Text>
+              </View>
+              <View style={layout.grow}>
+                <Text variant="heading">{profile.driver.name}</Text>
+                <Text>{profile.driver.email}</Text>
+              </View>
+            </Card>
+            <Section title={t('driver')}>
+              <RowGroup>
+                <Row icon="business-outline" label={t('company')} value={profile.company.name} />
+                <Row
+                  icon="card-outline"
+                  label={t('licence')}
+                  value={profile.driver.licenceNumber || t('none')}
+                />
+                <Row
+                  icon="bus-outline"
+                  label={t('vehicle')}
+                  value={
+                    vehicle ? [vehicle.plate, vehicle.model].filter(Boolean).join(' · ') : t('none')
+                  }
+                />
+              </RowGroup>
+            </Section>
+          </>
+        )}
+        <Section title={t('settings')}>
+          <RowGroup>
+            <Row
+              icon="language-outline"
+              label={t('language')}
+              value={languages.find(({ value }) => value === preferences.language)?.label}
+              onPress={() => showSheet('language')}
+            />
+            <Row
+              icon="key-outline"
+              label={t('changePassword')}
+              onPress={() => navigation.navigate('PasswordForm')}
+            />
+            <Row
+              icon="shield-checkmark-outline"
+              label={t('permissions')}
+              onPress={() => device.permissions.openSettings()}
+            />
+          </RowGroup>
+        </Section>
+        <Button
+          variant="outline"
+          tone="failed"
+          icon="log-out-outline"
+          label={t('signOut')}
+          style={styles.signOut}
+          onPress={() => showSheet('signOut')}
+        />
+        <Text variant="meta" centred>
+          {t('version', { version: device.facts.appVersion })}
+        </Text>
+      </ScrollView>
+      {sheet === 'language' && (
+        <OptionSheet
+          title={t('language')}
+          options={languages}
+          chosen={preferences.language}
+          onChoose={chooseLanguage}
+          onClose={() => showSheet(null)}
+        />
+      )}
+      {sheet === 'signOut' && (
+        <ConfirmSheet
+          icon={hasUnsent ? 'warning-outline' : 'log-out-outline'}
+          tone="failed"
+          title={hasUnsent ? t('unsentTitle', { count: pendingItems.length }) : t('signOutTitle')}
+          text={t(hasUnsent ? 'unsentText' : 'signOutText')}
+          confirm={{ label: t(hasUnsent ? 'signOutAnyway' : 'signOut'), onPress: signOut }}
+          onCancel={() => showSheet(null)}
+        >
+          {pendingItems.map(item => (
+            <OutboxItemRow key={item.id} item={item} />
+          ))}
+        </ConfirmSheet>
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { FailureKind } from '../../../../core/failure';
+import { useWorkspace } from '../../../../shared/app.context';
+import { commonText } from '../../../../shared/i18n/common.locales';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { showToast } from '../../../../shared/ui/toast.component';
+import type { OutboxItem } from '../../../../store/outbox/outbox.interface';
+import { dependantsOf } from '../../../../store/outbox/outbox.rule';
+import { selectPendingItems } from '../../../../store/outbox/outbox.selector';
+import { useAppSelector } from '../../../../store/store.hook';
+import { setbackOf } from '../../../../sync/outbox.service';
+
+interface SyncStatusViewModel {
+  items: OutboxItem[];
+  lastSyncAt: string | null;
+  failure: FailureKind | null;
+  isRetrying: boolean;
+  /** The item that the driver is being asked about, then everything that would go with it. */
+  discarding: OutboxItem[];
+  retry(id?: string): Promise<void>;
+  /** Undefined for an item that has no form, or that the server may hold. */
+  correctorOf(item: OutboxItem): (() => void) | undefined;
+  askDiscard(id: string | null): void;
+  discard(): void;
+}
+
+export const useSyncStatusViewModel = (): SyncStatusViewModel => {
+  const common = useText(commonText);
+  const navigation = useNavigation();
+  const { sync, outbox } = useWorkspace();
+  const items = useAppSelector(selectPendingItems);
+  const [isRetrying, setIsRetrying] = useState(false);
+  const [discardId, askDiscard] = useState<string | null>(null);
+  const discarded = items.find(({ id }) => id === discardId);
+
+  const correctorOf: SyncStatusViewModel['correctorOf'] = item => {
+    if (item.state !== 'rejected' || !item.trip) return undefined;
+    const record = { tripId: item.trip.id, recordId: item.id };
+    switch (item.entity) {
+      case 'start':
+      case 'end':
+        return () => navigation.navigate('Odometer', { ...record, step: item.entity });
+      case 'note':
+        return () =>
+          navigation.navigate('NoteForm', { ...record, deliveryId: item.payload.deliveryId });
+      case 'journey_event':
+        return () => navigation.navigate('JourneyEventForm', record);
+      case 'expense':
+        return () => navigation.navigate('ExpenseForm', record);
+      default:
+        return undefined;
+    }
+  };
+
+  return {
+    items,
+    lastSyncAt: useAppSelector(state => state.catalog.lastSyncAt),
+    failure: useAppSelector(state => state.status.refreshFailure),
+    isRetrying,
+    discarding: discarded ? [discarded, ...dependantsOf(items, discarded)] : [],
+    retry: async id => {
+      setIsRetrying(true);
+      await sync.retry(id);
+      setIsRetrying(false);
+    },
+    correctorOf,
+    askDiscard,
+    discard: () => {
+      askDiscard(null);
+      if (discardId)
+        outbox
+          .discard(discardId)
+          .catch(error => showToast(common(`save.${setbackOf(error)}`), 'failed'));
+    },
+  };
+};

@@ -1,0 +1,116 @@
+import { defineText } from '@haulnote/contract/text/translate';
+
+export const syncText = defineText('sync', {
+  en: {
+    title: 'Sync status',
+    pending_one: '{{count}} pending item',
+    pending_other: '{{count}} pending items',
+    lastSync: 'Last sync: {{at}}',
+    neverSynced: 'Not synced yet',
+    allSent: 'Everything has been sent',
+    allSentHint: 'What you record is saved on this phone first, and goes up by itself.',
+    offline: 'No signal. Your work is safe here and goes up by itself.',
+    waiting: 'Waiting',
+    sending: 'Sending',
+    confirming: 'Confirming…',
+    failed: 'Failed',
+    retry: 'Retry',
+    correct: 'Correct',
+    discard: 'Discard',
+    discardTitle: 'Discard this item?',
+    discardText: 'It is deleted from this phone and is not sent to the Control Tower.',
+    discardAlso: 'These depend on it, and are discarded too:',
+    'cause.passing':
+      'The server has not answered after {{count}} attempts. Haulnote keeps trying by itself.',
+    'cause.refused': 'The server refused this item. Retry, or ask the Control Tower in Chat.',
+    'cause.invalid_input': 'The server did not accept a value. Correct it and save again.',
+    'cause.active_trip_exists':
+      'The server has another trip of yours in progress. End that one, then retry.',
+    'cause.trip_already_started':
+      'This trip was already started on another phone. Discard this item, and the rest goes up.',
+    'cause.trip_already_finished': 'This trip was already ended. You can discard this item.',
+    'cause.trip_not_started':
+      'The server has not seen this trip start. Start the trip, then retry.',
+    'cause.deliveries_pending':
+      'A stop is pending again. Discard this item, record that stop and end the trip again.',
+    'cause.file_missing': 'The file is no longer on this phone.',
+    'cause.too_large':
+      'The file is larger than the server accepts. Discard it, and the rest goes up.',
+    'cause.id_reused':
+      'The server already holds another version of this item. Ask the Control Tower before you discard it.',
+  },
+  pt: {
+    title: 'Sincronização',
+    pending_one: '{{count}} item pendente',
+    pending_other: '{{count}} itens pendentes',
+    lastSync: 'Última sincronização: {{at}}',
+    neverSynced: 'Ainda não sincronizado',
+    allSent: 'Tudo foi enviado',
+    allSentHint: 'O que você registra é salvo primeiro neste celular e sobe sozinho.',
+    offline: 'Sem sinal. Seu trabalho está seguro aqui e sobe sozinho.',
+    waiting: 'Na fila',
+    sending: 'Enviando',
+    confirming: 'Confirmando…',
+    failed: 'Falhou',
+    retry: 'Repetir',
+    correct: 'Corrigir',
+    discard: 'Descartar',
+    discardTitle: 'Descartar este item?',
+    discardText: 'Ele é apagado deste celular e não vai para a Torre de Controle.',
+    discardAlso: 'Estes dependem dele e também são descartados:',
+    'cause.passing':
+      'O servidor não respondeu após {{count}} tentativas. O Haulnote continua tentando sozinho.',
+    'cause.refused':
+      'O servidor recusou este item. Repita ou fale com a Torre de Controle pelo Chat.',
+    'cause.invalid_input': 'O servidor não aceitou um valor. Corrija e salve de novo.',
+    'cause.active_trip_exists': 'O servidor tem outra viagem sua em andamento. Encerre-a e repita.',
+    'cause.trip_already_started':
+      'Esta viagem já foi iniciada em outro celular. Descarte este item e o resto sobe.',
+    'cause.trip_already_finished': 'Esta viagem já foi encerrada. Você pode descartar este item.',
+    'cause.trip_not_started': 'O servidor não viu o início desta viagem. Inicie a viagem e repita.',
+    'cause.deliveries_pending':
+      'Uma parada voltou a ficar pendente. Descarte este item, registre a parada e encerre a viagem de novo.',
+    'cause.file_missing': 'O arquivo não está mais neste celular.',
+    'cause.too_large': 'O arquivo é maior do que o servidor aceita. Descarte-o e o resto sobe.',
+    'cause.id_reused':
+      'O servidor já tem outra versão deste item. Fale com a Torre de Controle antes de descartar.',
+  },
+  es: {
+    title: 'Sincronización',
+    pending_one: '{{count}} elemento pendiente',
+    pending_other: '{{count}} elementos pendientes',
+    lastSync: 'Última sincronización: {{at}}',
+    neverSynced: 'Aún sin sincronizar',
+    allSent: 'Todo se ha enviado',
+    allSentHint: 'Lo que registras se guarda primero en este teléfono y se envía solo.',
+    offline: 'Sin señal. Tu trabajo está a salvo aquí y se enviará solo.',
+    waiting: 'En cola',
+    sending: 'Enviando',
+    confirming: 'Confirmando…',
+    failed: 'Falló',
+    retry: 'Repetir',
+    correct: 'Corregir',
+    discard: 'Descartar',
+    discardTitle: '¿Descartar este elemento?',
+    discardText: 'Se borra de este teléfono y no se envía a la Torre de Control.',
+    discardAlso: 'Estos dependen de él y también se descartan:',
+    'cause.passing':
+      'El servidor no respondió tras {{count}} intentos. Haulnote sigue intentándolo solo.',
+    'cause.refused':
+      'El servidor rechazó este elemento. Repite o consulta a la Torre de Control por Chat.',
+    'cause.invalid_input': 'El servidor no aceptó un valor. Corrígelo y guarda de nuevo.',
+    'cause.active_trip_exists': 'El servidor tiene otro viaje tuyo en curso. Finalízalo y repite.',
+    'cause.trip_already_started':
+      'Este viaje ya se inició en otro teléfono. Descarta este elemento y el resto se envía.',
+    'cause.trip_already_finished': 'Este viaje ya se finalizó. Puedes descartar este elemento.',
+    'cause.trip_not_started':
+      'El servidor no vio el inicio de este viaje. Inicia el viaje y repite.',
+    'cause.deliveries_pending':
+      'Una parada vuelve a estar pendiente. Descarta este elemento, registra la parada y finaliza de nuevo.',
+    'cause.file_missing': 'El archivo ya no está en este teléfono.',
+    'cause.too_large':
+      'El archivo supera lo que acepta el servidor. Descártalo y el resto se envía.',
+    'cause.id_reused':
+      'El servidor ya tiene otra versión de este elemento. Consulta a la Torre de Control antes de descartarlo.',
+  },
+});

@@ -1,0 +1,61 @@
+import {
+  lastAttemptOf,
+  resolvingNoteOf,
+  stageOf,
+} from '@haulnote/contract/deliveries/delivery.rule';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StatusPill } from '../../../shared/components/status-pill.component';
+import { SyncBadge } from '../../../shared/components/sync-badge.component';
+import { useContact } from '../../../shared/hooks/contact.hook';
+import { stopText } from '../../../shared/i18n/stop.locales';
+import { useText } from '../../../shared/i18n/text.hook';
+import { layout, palette, space, TOUCH_TARGET } from '../../../shared/theme';
+import { Card } from '../../../shared/ui/card.component';
+import { IconButton } from '../../../shared/ui/icon-button.component';
+import { StopHeading, type StopProps } from './stop-heading.component';
+
+export const StopCard = memo(({ delivery, onOpen }: StopProps): ReactNode => {
+  const t = useText(stopText);
+  const contact = useContact(delivery);
+  const note = resolvingNoteOf(delivery) ?? lastAttemptOf(delivery);
+  const isPending = delivery.status === 'pending';
+  return (
+    <Card style={styles.card}>
+      <StopHeading delivery={delivery} onOpen={onOpen} />
+      <View style={styles.strip}>
+        <View style={[layout.wrap, layout.fill]}>
+          <StatusPill status={stageOf(delivery)} />
+          {note && <SyncBadge recordId={note.id} />}
+        </View>
+        {isPending && contact.hasPhone && (
+          <IconButton
+            icon="call-outline"
+            label={t('call')}
+            colour={palette.link}
+            onPress={contact.call}
+          />
+        )}
+        {isPending && (
+          <IconButton
+            icon="navigate-outline"
+            label={t('navigate')}
+            colour={palette.link}
+            onPress={contact.navigate}
+          />
+        )}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingBottom: 0 },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    borderTopWidth: 1,
+    borderColor: palette.well,
+  },
+});

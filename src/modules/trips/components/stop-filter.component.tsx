@@ -1,0 +1,124 @@
+import type { StopStage } from '@haulnote/contract/deliveries/delivery.rule';
+import { termText } from '@haulnote/contract/text/term.locales';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { boxStyles } from '../../../shared/forms/field.component';
+import { useText } from '../../../shared/i18n/text.hook';
+import { layout, palette, radius, space, statusTones, tones } from '../../../shared/theme';
+import { IconButton } from '../../../shared/ui/icon-button.component';
+import { Icon, type IconName } from '../../../shared/ui/icon.component';
+import { Text } from '../../../shared/ui/text.component';
+import { Touchable } from '../../../shared/ui/touchable.component';
+import { tripsText } from '../trips.locales';
+
+export type StopChip = StopStage | 'all';
+
+export interface StopFilterProps {
+  search: string;
+  chip: StopChip;
+  countOf(chip: StopChip): number;
+  onSearch(search: string): void;
+  onChip(chip: StopChip): void;
+  onScan(): void;
+}
+
+const CHIPS: [StopChip, IconName][] = [
+  ['all', 'list-outline'],
+  ['pending', 'time-outline'],
+  ['attempted', 'refresh-outline'],
+  ['delivered', 'checkmark-circle-outline'],
+  ['partial', 'remove-circle-outline'],
+  ['refused', 'close-circle-outline'],
+];
+
+export const StopFilter = ({
+  search,
+  chip,
+  countOf,
+  onSearch,
+  onChip,
+  onScan,
+}: StopFilterProps): ReactNode => {
+  const t = useText(tripsText);
+  const term = useText(termText);
+  return (
+    <View style={layout.stack}>
+      <View style={[boxStyles.box, styles.search]}>
+        <Icon name="search-outline" colour={palette.muted} />
+        <TextInput
+          aria-label={t('searchLabel')}
+          placeholder={t('search')}
+          placeholderTextColor={palette.muted}
+          value={search}
+          onChangeText={onSearch}
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={boxStyles.input}
+        />
+        {search ? (
+          <IconButton
+            icon="close-circle"
+            label={t('clearSearch')}
+            colour={palette.muted}
+            onPress={() => onSearch('')}
+          />
+        ) : (
+          <IconButton
+            icon="barcode-outline"
+            label={t('scan')}
+            colour={palette.link}
+            onPress={onScan}
+          />
+        )}
+      </View>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('stops')}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bleed}
+        contentContainerStyle={styles.chips}
+      >
+        {CHIPS.filter(([key]) => key === chip || countOf(key) > 0).map(([key, icon]) => {
+          const { solid, ink } = tones[key === 'all' ? 'neutral' : statusTones[key]];
+          const isChosen = key === chip;
+          return (
+            <Touchable
+              key={key}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChip(key)}
+              style={layout.centred}
+            >
+              <View
+                style={[styles.chip, isChosen && { backgroundColor: solid, borderColor: solid }]}
+              >
+                <Icon name={icon} size={16} colour={isChosen ? palette.onFill : ink} />
+                <Text variant="label" colour={isChosen ? palette.onFill : palette.text}>
+                  {key === 'all' ? t('all') : term(`status.${key}`)} {countOf(key)}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { gap: space.sm, paddingRight: 2 },
+  bleed: { marginHorizontal: -space.lg },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
+  chip: {
+    ...layout.row,
+    gap: 6,
+    minHeight: 38,
+    paddingHorizontal: space.md,
+    backgroundColor: palette.card,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+});

@@ -1,0 +1,56 @@
+import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { stopText } from '../../../shared/i18n/stop.locales';
+import { useText } from '../../../shared/i18n/text.hook';
+import { layout, palette, radius, space, statusTones, tones } from '../../../shared/theme';
+import { Icon } from '../../../shared/ui/icon.component';
+import { Text } from '../../../shared/ui/text.component';
+import { Touchable } from '../../../shared/ui/touchable.component';
+
+export interface StopProps {
+  delivery: Delivery;
+  onOpen(deliveryId: string): void;
+}
+
+/** A stop's number, customer and address. It opens Delivery detail. */
+export const StopHeading = ({ delivery, onOpen }: StopProps): ReactNode => {
+  const t = useText(stopText);
+  const { invoices } = delivery;
+  return (
+    <Touchable onPress={() => onOpen(delivery.id)} style={layout.row}>
+      <View
+        style={[styles.sequence, { backgroundColor: tones[statusTones[stageOf(delivery)]].solid }]}
+      >
+        <Text variant="title" colour={palette.onFill} maxFontSizeMultiplier={1.3}>
+          {delivery.sequence}
+        </Text>
+      </View>
+      <View style={layout.grow}>
+        <Text variant="title">{delivery.customer.name}</Text>
+        <Text>{delivery.addressText}</Text>
+        {invoices.length > 0 && (
+          <Text variant="meta" numberOfLines={2}>
+            {t('invoices', {
+              count: invoices.length,
+              numbers: invoices.map(({ number }) => number).join(', '),
+            })}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" colour={palette.decorative} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  sequence: {
+    ...layout.centred,
+    alignSelf: 'flex-start',
+    minWidth: 34,
+    minHeight: 34,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+  },
+});

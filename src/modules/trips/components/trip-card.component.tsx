@@ -1,0 +1,55 @@
+import type { TripStatus, TripSummary } from '@haulnote/contract/trips/trip.schema';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StatusPill } from '../../../shared/components/status-pill.component';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { layout, palette, statusTones } from '../../../shared/theme';
+import { Card } from '../../../shared/ui/card.component';
+import { Icon, IconDisc, type IconName } from '../../../shared/ui/icon.component';
+import { ProgressBar } from '../../../shared/ui/progress-bar.component';
+import { Text } from '../../../shared/ui/text.component';
+import { tripsText } from '../trips.locales';
+
+const ICONS: Record<TripStatus, IconName> = {
+  available: 'cube-outline',
+  in_progress: 'navigate-outline',
+  finished: 'checkmark-circle',
+  cancelled: 'close-circle-outline',
+};
+
+export const TripCard = ({ trip, onPress }: { trip: TripSummary; onPress(): void }): ReactNode => {
+  const t = useText(tripsText);
+  const format = useFormat();
+  const { status, deliveryCount, resolvedCount } = trip;
+  return (
+    <Card onPress={onPress} tone={status === 'finished' ? 'done' : undefined}>
+      <View style={layout.row}>
+        <IconDisc
+          name={ICONS[status]}
+          tone={status === 'available' ? 'action' : statusTones[status]}
+        />
+        <View style={layout.grow}>
+          <View style={layout.wrap}>
+            <Text variant="title" style={layout.shrink}>
+              {trip.code}
+            </Text>
+            <StatusPill status={status} />
+          </View>
+          <Text>
+            {trip.vehiclePlate} · {t('deliveries', { count: deliveryCount })}
+          </Text>
+          <Text variant="meta">{t('planned', { at: format.dateTime(trip.plannedStart) })}</Text>
+        </View>
+        <Icon name="chevron-forward" colour={palette.decorative} />
+      </View>
+      {status === 'in_progress' && (
+        <View style={layout.stack}>
+          <ProgressBar done={resolvedCount} total={deliveryCount} />
+          <Text variant="label">
+            {t('progress', { done: resolvedCount, total: deliveryCount })}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,84 @@
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StatusPill } from '../../../shared/components/status-pill.component';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { layout, palette, space } from '../../../shared/theme';
+import { Card } from '../../../shared/ui/card.component';
+import { Icon, type IconName } from '../../../shared/ui/icon.component';
+import { ProgressBar } from '../../../shared/ui/progress-bar.component';
+import { Text } from '../../../shared/ui/text.component';
+import { tripsText } from '../trips.locales';
+
+const Fact = ({ icon, text }: { icon: IconName; text: string }): ReactNode => (
+  <View style={styles.fact}>
+    <Icon name={icon} size={18} colour={palette.muted} />
+    <Text style={layout.fill}>{text}</Text>
+  </View>
+);
+
+export const TripProgress = ({ trip }: { trip: Trip }): ReactNode => {
+  const t = useText(tripsText);
+  const format = useFormat();
+  const {
+    deliveryCount: total,
+    resolvedCount: done,
+    vehicle,
+    deliveries,
+    startedAt,
+    endedAt,
+  } = trip;
+  const reading = (at: string, km: number | null): Record<string, string> => ({
+    at: format.dateTime(at),
+    km: format.number(km ?? 0),
+  });
+
+  const headline = (): string => {
+    if (trip.status === 'available') return t('deliveries', { count: total });
+    if (trip.status !== 'in_progress') return t('progress', { done, total });
+    return done < total ? t('left', { count: total - done }) : t('allResolved');
+  };
+
+  return (
+    <Card>
+      <View style={layout.row}>
+        <Text variant="heading" style={layout.fill}>
+          {headline()}
+        </Text>
+        <StatusPill status={trip.status} />
+      </View>
+      {startedAt ? <ProgressBar done={done} total={total} /> : null}
+      <View style={styles.facts}>
+        <Fact
+          icon="bus-outline"
+          text={[vehicle.plate, vehicle.model].filter(Boolean).join(' · ')}
+        />
+        {total > 1 && (
+          <Fact
+            icon="git-commit-outline"
+            text={t('route', {
+              first: deliveries[0]?.customer.name,
+              last: deliveries[deliveries.length - 1]?.customer.name,
+            })}
+          />
+        )}
+        <Fact
+          icon="time-outline"
+          text={
+            startedAt
+              ? t('started', reading(startedAt, trip.startOdometer))
+              : t('planned', { at: format.dateTime(trip.plannedStart) })
+          }
+        />
+        {endedAt ? (
+          <Fact icon="flag-outline" text={t('ended', reading(endedAt, trip.endOdometer))} />
+        ) : null}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  facts: { gap: 6 },
+  fact: { flexDirection: 'row', gap: space.sm },
+});

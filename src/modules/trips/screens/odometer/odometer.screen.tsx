@@ -1,0 +1,67 @@
+import { LONG_TRIP_KM } from '@haulnote/contract/trips/trip.rule';
+import type { Routes } from '../../../../navigation/routes';
+import { withTrip } from '../../../../shared/components/with-trip.component';
+import { FormScreen } from '../../../../shared/forms/form-screen.component';
+import { TextField } from '../../../../shared/forms/text-field.component';
+import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
+import { LocationExplainer } from '../../components/location-explainer.component';
+import { TripProgress } from '../../components/trip-progress.component';
+import { tripsText } from '../../trips.locales';
+import { useOdometerViewModel } from './odometer.view-model';
+
+export const OdometerScreen = withTrip<Routes['Odometer']>(function Odometer({ trip, ...params }) {
+  const t = useText(tripsText);
+  const { number } = useFormat();
+  const model = useOdometerViewModel(trip, params);
+  const { reading } = model;
+  const isStart = params.step === 'start';
+  const title = t(isStart ? 'startTrip' : 'endTrip');
+  const driven = (reading ?? 0) - (trip.startOdometer ?? 0);
+
+  const hint = (): string | undefined => {
+    if (reading !== null)
+      return t(isStart || driven < 0 ? 'readAs' : 'driven', {
+        km: number(reading),
+        driven: number(driven),
+      });
+    const known = isStart ? trip.vehicle.lastOdometer : trip.startOdometer;
+    return known === null
+      ? undefined
+      : t(isStart ? 'lastReading' : 'startReading', { km: number(known) });
+  };
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={trip.code}
+      saveLabel={title}
+      submission={model}
+      refusal={model.isBlocked ? t('finishCurrentFirst') : null}
+    >
+      <TextField
+        control={model.form.control}
+        name="odometer"
+        label={t(isStart ? 'odometer' : 'finalOdometer')}
+        hint={hint()}
+        icon="speedometer-outline"
+        unit="km"
+        inputMode="numeric"
+        onSubmitEditing={model.submit}
+      />
+      <TripProgress trip={trip} />
+      {isStart && <LocationExplainer />}
+      {model.isConfirming && (
+        <ConfirmSheet
+          icon="speedometer-outline"
+          tone="unsent"
+          title={t('longTitle', { km: number(driven) })}
+          text={t('longText', { limit: number(LONG_TRIP_KM) })}
+          confirm={{ label: t('longConfirm'), onPress: model.confirmDistance }}
+          cancelLabel={t('longCancel')}
+          onCancel={model.cancelConfirmation}
+        />
+      )}
+    </FormScreen>
+  );
+});

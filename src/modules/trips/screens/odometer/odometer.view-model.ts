@@ -1,0 +1,126 @@
+import { findProblems, type Problems } from '@haulnote/contract/core/problem';
+import { Odometer } from '@haulnote/contract/core/value.schema';
+import { readTypedNumber } from '@haulnote/contract/text/typed-number.rule';
+import { checkEndOdometer, needsDistanceConfirmation } from '@haulnote/contract/trips/trip.rule';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import type { Routes, StackNavigation } from '../../../../navigation/routes';
+import { useWorkspace } from '../../../../shared/app.context';
+import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
+import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
+import { useStamp } from '../../../../shared/forms/stamp.hook';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { showToast } from '../../../../shared/ui/toast.component';
+import { useAppSelector } from '../../../../store/store.hook';
+import { selectActiveTrip } from '../../../../store/trips/trips.selector';
+import { tripsText } from '../../trips.locales';
+
+interface OdometerValues {
+  id: string;
+  odometer: string;
+}
+
+interface OdometerViewModel extends RecordForm<OdometerValues> {
+  /** The typed reading, once it is a number. */
+  reading: number | null;
+  isBlocked: boolean;
+  isConfirming: boolean;
+  confirmDistance(): void;
+  cancelConfirmation(): void;
+}
+
+const Reading = v.object({ odometer: Odometer });
+
+export const useOdometerViewModel = (
+  trip: Trip,
+  { step, recordId }: Routes['Odometer'],
+): OdometerViewModel => {
+  const t = useText(tripsText);
+  const navigation = useNavigation<StackNavigation>();
+  const { outbox, device } = useWorkspace();
+  const corrected = useSavedItem(step, recordId);
+  const stamp = useStamp();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmed = useRef<number | null>(null);
+  const isBlocked = useAppSelector(
+    state => step === 'start' && !corrected && (selectActiveTrip(state)?.id ?? trip.id) !== trip.id,
+  );
+  const startOdometer = trip.startOdometer ?? 0;
+
+  // Whole kilometres have no decimals, so either mark groups thousands in any language.
+  const read = (typed: string): ReturnType<typeof readTypedNumber> =>
+    readTypedNumber(typed, typed.includes(',') ? 'en' : 'pt', 0);
+
+  const check = ({ odometer }: OdometerValues): Problems => {
+    const { value, problem } = read(odometer);
+    if (problem) return { odometer: problem };
+    return {
+      ...(step === 'end' && checkEndOdometer(startOdometer, Number(value))),
+      ...findProblems(Reading, { odometer: Number(value) }),
+    };
+  };
+
+  const save = async ({ id, odometer: typed }: OdometerValues): Promise<false | void> => {
+    const odometer = Number(read(typed).value);
+    const mustAsk =
+      step === 'end' &&
+      needsDistanceConfirmation(startOdometer, odometer) &&
+      confirmed.current !== odometer;
+    setIsConfirming(mustAsk);
+    if (mustAsk || isBlocked) return false;
+    const { at, lat, lng } = corrected?.payload ?? (await stamp());
+    const common = { id, trip: { id: trip.id, code: trip.code } };
+    const payload = { odometer, at, lat, lng };
+    // A stop that arrived while this form was open is one that the driver has not seen.
+    const knownDeliveryIds = trip.deliveries
+      .filter(({ status }) => status !== 'pending')
+      .map(stop => stop.id);
+    const item =
+      step === 'start'
+        ? { ...common, entity: step, payload }
+        : { ...common, entity: step, payload: { ...payload, knownDeliveryIds } };
+    return corrected ? outbox.replace(id, [item]) : outbox.save([item]);
+  };
+
+  const onSaved = (): void => {
+    if (corrected) return navigation.goBack();
+    const params = { tripId: trip.id };
+    const isStart = step === 'start';
+    showToast(t(isStart ? 'tripStarted' : 'tripEnded'));
+    const routes = [
+      { name: 'Trips' as const, params: { screen: isStart ? 'in_progress' : 'finished' } },
+      { name: 'TripDetail' as const, params },
+      ...(isStart ? [] : [{ name: 'Settlement' as const, params }]),
+    ];
+    navigation.reset({ index: routes.length - 1, routes });
+    if (isStart) device.permissions.request('notifications');
+  };
+
+  const recordForm = useRecordForm<OdometerValues>({
+    draftKey: `${step}/${recordId ?? trip.id}`,
+    blank: () =>
+      corrected
+        ? { id: corrected.id, odometer: String(corrected.payload.odometer) }
+        : { odometer: '' },
+    check,
+    save,
+    onSaved,
+  });
+  const { value } = read(useWatch({ control: recordForm.form.control, name: 'odometer' }));
+  const reading = value ? Number(value) : null;
+
+  return {
+    ...recordForm,
+    reading,
+    isBlocked,
+    isConfirming,
+    confirmDistance: () => {
+      confirmed.current = reading;
+      recordForm.submit();
+    },
+    cancelConfirmation: () => setIsConfirming(false),
+  };
+};

@@ -1,0 +1,89 @@
+import { useContext, useEffect, useRef } from 'react';
+import { FlatList, View } from 'react-native';
+import type { Routes } from '../../../../navigation/routes';
+import { useApp } from '../../../../shared/app.context';
+import { Screen } from '../../../../shared/components/screen.component';
+import { StatusBanners } from '../../../../shared/components/status-banners.component';
+import { TripAsideContext } from '../../../../shared/components/trip-aside.context';
+import { withTrip } from '../../../../shared/components/with-trip.component';
+import { usePullToRefresh } from '../../../../shared/hooks/pull-to-refresh.hook';
+import { commonText } from '../../../../shared/i18n/common.locales';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { layout } from '../../../../shared/theme';
+import { Banner } from '../../../../shared/ui/banner.component';
+import { Section } from '../../../../shared/ui/card.component';
+import { EmptyState } from '../../../../shared/ui/empty-state.component';
+import { NextStop } from '../../components/next-stop.component';
+import { StopCard } from '../../components/stop-card.component';
+import { StopFilter } from '../../components/stop-filter.component';
+import { TripAction } from '../../components/trip-action.component';
+import { TripLinks } from '../../components/trip-links.component';
+import { TripProgress } from '../../components/trip-progress.component';
+import { tripsText } from '../../trips.locales';
+import { styles } from './trip-detail.style';
+import { useTripDetailViewModel } from './trip-detail.view-model';
+
+export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDetail({
+  trip,
+  justRecorded,
+}) {
+  const t = useText(tripsText);
+  const common = useText(commonText);
+  const Aside = useContext(TripAsideContext);
+  const { KeyboardAvoider } = useApp().device.views;
+  const pullToRefresh = usePullToRefresh();
+  const { isWithdrawn, nextStop, stops, filter, openStop, recordStop } =
+    useTripDetailViewModel(trip);
+  const isCancelled = trip.status === 'cancelled';
+  const emptiness = trip.deliveryCount > 0 ? 'noMatch' : 'noStops';
+
+  // After a save the driver wants the next stop, wherever the list was scrolled to.
+  const list = useRef<FlatList>(null);
+  useEffect(() => {
+    if (justRecorded) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [justRecorded]);
+
+  const header = (
+    <View style={styles.header}>
+      {isCancelled && <Banner tone="neutral" icon="lock-closed-outline" text={t('cancelled')} />}
+      {isWithdrawn && (
+        <Banner tone="neutral" icon="lock-closed-outline" text={common('tripWithdrawn')} />
+      )}
+      {nextStop && <NextStop delivery={nextStop} onOpen={openStop} onRecord={recordStop} />}
+      <StatusBanners />
+      <TripProgress trip={trip} />
+      <TripLinks tripId={trip.id} />
+      <Aside trip={trip} />
+      <Section title={t('stops')}>
+        <StopFilter {...filter} />
+      </Section>
+    </View>
+  );
+
+  return (
+    <Screen
+      title={trip.code}
+      subtitle={t('progress', { done: trip.resolvedCount, total: trip.deliveryCount })}
+      footer={!isCancelled && !isWithdrawn && <TripAction trip={trip} />}
+    >
+      <KeyboardAvoider>
+        <FlatList
+          ref={list}
+          data={stops}
+          contentContainerStyle={layout.page}
+          initialNumToRender={4}
+          maxToRenderPerBatch={6}
+          windowSize={7}
+          removeClippedSubviews={false}
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item }) => <StopCard delivery={item} onOpen={openStop} />}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <EmptyState icon="search-outline" title={t(emptiness)} hint={t(`${emptiness}Hint`)} />
+          }
+          {...pullToRefresh}
+        />
+      </KeyboardAvoider>
+    </Screen>
+  );
+});

@@ -1,0 +1,57 @@
+import { inWorkingOrder, stageOf } from '@haulnote/contract/deliveries/delivery.rule';
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { isResolved } from '@haulnote/contract/trips/trip.rule';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import type { StackNavigation } from '../../../../navigation/routes';
+import { useIsRunning } from '../../../../shared/hooks/trip-access.hook';
+import { useAppSelector } from '../../../../store/store.hook';
+import { selectIsWithdrawn } from '../../../../store/trips/trips.selector';
+import type { StopChip, StopFilterProps } from '../../components/stop-filter.component';
+import { matchesSearch } from '../../stop-search.rule';
+
+interface TripDetailViewModel {
+  isWithdrawn: boolean;
+  nextStop: Delivery | undefined;
+  stops: Delivery[];
+  filter: StopFilterProps;
+  openStop(deliveryId: string): void;
+  recordStop(deliveryId: string): void;
+}
+
+export const useTripDetailViewModel = (trip: Trip): TripDetailViewModel => {
+  const navigation = useNavigation<StackNavigation>();
+  const isRunning = useIsRunning(trip);
+  const [search, onSearch] = useState('');
+  const [chip, onChip] = useState<StopChip>('all');
+  const sought = useDeferredValue(search.trim());
+  const { id: tripId, deliveries } = trip;
+
+  const ordered = useMemo(() => inWorkingOrder(deliveries), [deliveries]);
+  const found = useMemo(
+    () => (sought ? ordered.filter(stop => matchesSearch(stop, sought)) : ordered),
+    [ordered, sought],
+  );
+  const under = (key: StopChip): Delivery[] =>
+    key === 'all' ? found : found.filter(stop => stageOf(stop) === key);
+
+  return {
+    isWithdrawn: useAppSelector(state => selectIsWithdrawn(state, tripId)),
+    nextStop: isRunning ? ordered.find(stop => !isResolved(stop)) : undefined,
+    stops: under(chip),
+    filter: {
+      search,
+      chip,
+      onSearch,
+      onChip,
+      countOf: key => under(key).length,
+      onScan: () => navigation.navigate('Scanner', { tripId }),
+    },
+    openStop: useCallback(
+      deliveryId => navigation.navigate('DeliveryDetail', { tripId, deliveryId }),
+      [navigation, tripId],
+    ),
+    recordStop: deliveryId => navigation.navigate('NoteForm', { tripId, deliveryId }),
+  };
+};

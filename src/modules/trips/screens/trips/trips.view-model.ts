@@ -1,0 +1,26 @@
+import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
+import type { FailureKind } from '../../../../core/failure';
+import type { TripsTab } from '../../../../navigation/routes';
+import { useWorkspace } from '../../../../shared/app.context';
+import { useAppSelector } from '../../../../store/store.hook';
+import { selectTripSummaries } from '../../../../store/trips/trips.selector';
+
+interface TripsViewModel {
+  driverName: string | undefined;
+  /** Undefined until the first refresh. */
+  trips: TripSummary[] | undefined;
+  failure: FailureKind | null;
+  retry(): void;
+}
+
+const tabOf = ({ status }: TripSummary): TripsTab => (status === 'cancelled' ? 'finished' : status);
+
+export const useTripsViewModel = (tab: TripsTab): TripsViewModel => {
+  const trips = useAppSelector(selectTripSummaries)?.filter(trip => tabOf(trip) === tab);
+  return {
+    driverName: useAppSelector(state => state.catalog.profile?.driver.name),
+    trips: tab === 'finished' ? trips?.reverse() : trips,
+    failure: useAppSelector(state => state.status.refreshFailure),
+    retry: useWorkspace().sync.now,
+  };
+};

@@ -1,0 +1,71 @@
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { DeliveryDetailScreen } from '../modules/deliveries/screens/delivery-detail/delivery-detail.screen';
+import { NoteFormScreen } from '../modules/deliveries/screens/note-form/note-form.screen';
+import { ResendLinkScreen } from '../modules/deliveries/screens/resend-link/resend-link.screen';
+import { PasswordFormScreen } from '../modules/profile/screens/password-form/password-form.screen';
+import { ProfileScreen } from '../modules/profile/screens/profile/profile.screen';
+import { SyncAction } from '../modules/sync/components/sync-action.component';
+import { SyncStatusScreen } from '../modules/sync/screens/sync-status/sync-status.screen';
+import { OdometerScreen } from '../modules/trips/screens/odometer/odometer.screen';
+import { ScannerScreen } from '../modules/trips/screens/scanner/scanner.screen';
+import { TripDetailScreen } from '../modules/trips/screens/trip-detail/trip-detail.screen';
+import { useWorkspace } from '../shared/app.context';
+import { ErrorBoundary } from '../shared/components/error-boundary.component';
+import { BarActionsContext } from '../shared/components/screen.component';
+import { palette } from '../shared/theme';
+import type { Routes } from './routes';
+import { TripsTabs } from './trips-tabs.navigator';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: palette.link,
+    background: palette.page,
+    border: palette.border,
+  },
+};
+
+const BAR_ACTIONS = <SyncAction />;
+
+const guarded = ({ children }: PropsWithChildren): ReactElement => (
+  <ErrorBoundary>{children}</ErrorBoundary>
+);
+
+export const MainNavigator = (): ReactNode => {
+  const { store } = useWorkspace();
+  const [initialState] = useState((): InitialState | undefined => {
+    const routes = store.getState().drafts.openForm;
+    return routes ? { routes } : undefined;
+  });
+
+  return (
+    <BarActionsContext value={BAR_ACTIONS}>
+      <NavigationContainer
+        theme={THEME}
+        initialState={initialState}
+        documentTitle={{ enabled: false }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
+          <Stack.Screen name="Trips" component={TripsTabs} />
+          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+          <Stack.Screen name="DeliveryDetail" component={DeliveryDetailScreen} />
+          <Stack.Screen name="Scanner" component={ScannerScreen} />
+          <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          {/* No swipe closes a form: a signature's stroke would look like one. */}
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+            <Stack.Screen name="Odometer" component={OdometerScreen} />
+            <Stack.Screen name="NoteForm" component={NoteFormScreen} />
+            <Stack.Screen name="ResendLink" component={ResendLinkScreen} />
+            <Stack.Screen name="PasswordForm" component={PasswordFormScreen} />
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </BarActionsContext>
+  );
+};

@@ -1,0 +1,45 @@
+import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+export type TripsTab = Exclude<TripStatus, 'cancelled'>;
+
+export type TabRoutes = Record<TripsTab, undefined>;
+
+interface OfTrip {
+  tripId: string;
+}
+
+/** A form with `recordId` changes that saved record instead of making a new one. */
+interface RecordForm extends OfTrip {
+  recordId?: string;
+}
+
+/** Parameters are ids, never records, so that a restored route shows the present data. */
+export type Routes = {
+  Trips: NavigatorScreenParams<TabRoutes> | undefined;
+  TripDetail: OfTrip & { justRecorded?: string };
+  Odometer: RecordForm & { step: 'start' | 'end' };
+  DeliveryDetail: OfTrip & { deliveryId: string };
+  NoteForm: RecordForm & { deliveryId: string; isAttempt?: boolean };
+  ResendLink: OfTrip & { noteId: string };
+  Scanner: OfTrip;
+  DeliveriesMap: OfTrip;
+  Journey: OfTrip;
+  JourneyEventForm: RecordForm;
+  Expenses: OfTrip;
+  ExpenseForm: RecordForm;
+  Settlement: OfTrip;
+  Chat: { draft?: string } | undefined;
+  SyncStatus: undefined;
+  Profile: undefined;
+  PasswordForm: undefined;
+};
+
+export type StackNavigation = NativeStackNavigationProp<Routes>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

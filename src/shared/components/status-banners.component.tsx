@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { selectFailedCount, selectPendingCount } from '../../store/outbox/outbox.selector';
+import { noticeDismissed } from '../../store/outbox/outbox.slice';
+import { useAppSelector } from '../../store/store.hook';
+import { useWorkspace } from '../app.context';
+import { useSignal } from '../hooks/signal.hook';
+import { commonText } from '../i18n/common.locales';
+import { useText } from '../i18n/text.hook';
+import { Banner } from '../ui/banner.component';
+
+const SyncNotice = (): ReactNode => {
+  const t = useText(commonText);
+  const navigation = useNavigation();
+  const { sync, device } = useWorkspace();
+  const isOnline = useSignal(device.online);
+  const pending = useAppSelector(selectPendingCount);
+  const failed = useAppSelector(selectFailedCount);
+  const isSending = useAppSelector(state => state.status.sendingIds.length > 0);
+
+  if (failed > 0) {
+    return (
+      <Banner
+        tone="failed"
+        text={t('failedItems', { count: failed })}
+        action={{ label: t('review'), onPress: () => navigation.navigate('SyncStatus') }}
+      />
+    );
+  }
+  // While all goes well the app bar's count is enough; a banner that came and went would move buttons under a thumb.
+  if (pending > 0 && !isSending) {
+    return (
+      <Banner
+        tone="unsent"
+        icon={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'}
+        text={t('unsent', { count: pending })}
+        action={isOnline ? { label: t('retryNow'), onPress: sync.retry } : undefined}
+      />
+    );
+  }
+  return (
+    !isOnline && <Banner tone="neutral" icon="cloud-offline-outline" text={t('workingOffline')} />
+  );
+};
+
+/** What happened to the driver's trips, and what is still on the phone. Nothing when all is well. */
+export const StatusBanners = (): ReactNode => {
+  const t = useText(commonText);
+  const { store } = useWorkspace();
+  const notices = useAppSelector(state => state.outbox.notices);
+  return (
+    <>
+      {notices.map(notice => (
+        <Banner
+          key={notice.reason + notice.tripCode}
+          tone="occurrence"
+          text={t(`notice.${notice.reason}`, { code: notice.tripCode })}
+          onDismiss={() => store.dispatch(noticeDismissed(notice))}
+        />
+      ))}
+      <SyncNotice />
+    </>
+  );
+};

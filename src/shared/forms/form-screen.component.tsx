@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useApp } from '../app.context';
+import { commonText } from '../i18n/common.locales';
+import { useText } from '../i18n/text.hook';
+import { layout, palette, space } from '../theme';
+import { AppBar } from '../ui/app-bar.component';
+import { Banner } from '../ui/banner.component';
+import { Button } from '../ui/button.component';
+import { Footer } from '../ui/footer.component';
+import { IconButton } from '../ui/icon-button.component';
+import { RevealContext } from './field.component';
+import type { Submission } from './record-form.hook';
+
+interface FormScreenProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  submission: Submission;
+  saveLabel?: string;
+  /** Why the last save did not happen, where the form has its own reason. */
+  refusal?: string | null;
+  scrollEnabled?: boolean;
+}
+
+/** The one shell of every form: scrolling fields over a pinned Save. */
+export const FormScreen = ({
+  title,
+  subtitle,
+  submission,
+  saveLabel,
+  refusal,
+  scrollEnabled,
+  children,
+}: FormScreenProps): ReactNode => {
+  const t = useText(commonText);
+  const navigation = useNavigation();
+  const { FormScroll, KeyboardFooter } = useApp().device.views;
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const { submit, isSaving, setback, tries } = submission;
+
+  const revealTopmost = useMemo(() => {
+    let topmost = Infinity;
+    return (field: View): void => {
+      if (tries === 0 || !content.current) return;
+      field.measureLayout(content.current, (_, y) => {
+        topmost = Math.min(topmost, y);
+        scroll.current?.scrollTo({ y: Math.max(0, topmost - space.lg) });
+      });
+    };
+  }, [tries]);
+
+  const message = refusal ?? (setback && t(`save.${setback}`));
+  return (
+    <View style={styles.screen}>
+      <AppBar
+        title={title}
+        subtitle={subtitle}
+        left={<IconButton icon="close" label={t('close')} onPress={navigation.goBack} />}
+      />
+      <FormScroll ref={scroll} keyboardShouldPersistTaps="handled" scrollEnabled={scrollEnabled}>
+        <View ref={content} collapsable={false} style={styles.fields}>
+          <RevealContext value={revealTopmost}>{children}</RevealContext>
+        </View>
+      </FormScroll>
+      <KeyboardFooter>
+        <Footer>
+          {message ? <Banner tone="failed" text={message} /> : null}
+          <Button label={saveLabel ?? t('save')} busy={isSaving} onPress={submit} />
+        </Footer>
+      </KeyboardFooter>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { ...layout.fill, backgroundColor: palette.page },
+  fields: { padding: space.lg, gap: space.lg },
+});

@@ -1,0 +1,123 @@
+import type { Problems } from '@haulnote/contract/core/problem';
+import { problemResolver } from '@haulnote/contract/core/problem.resolver';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useForm, type DefaultValues, type UseFormReturn } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import { ignore } from '../../core/async.util';
+import type { Cancel } from '../../core/clock';
+import { draftKept, openFormChanged, type Draft } from '../../store/drafts/drafts.slice';
+import { setbackOf } from '../../sync/outbox.service';
+import { useWorkspace } from '../app.context';
+
+export interface RecordFormOptions<Values extends Draft> {
+  /** Names the draft: a form opened with the same key continues it. */
+  draftKey: string;
+  /** The values of a fresh form. Give an `id` only when correcting a saved record. */
+  blank(): Omit<Values, 'id'> & Partial<Draft>;
+  check(values: Values): Problems;
+  /** Writes the record to the outbox. Gives false to keep the form open, as when it must ask first. */
+  save(values: Values): Promise<false | void>;
+  onSaved(): void;
+}
+
+export interface Submission {
+  submit(): Promise<void>;
+  isSaving: boolean;
+  tries: number;
+  setback: 'invalid' | 'failed' | 'locked' | null;
+}
+
+export interface RecordForm<Values extends Draft> extends Submission {
+  form: UseFormReturn<Values>;
+  /** Puts the draft on disk now. Await it before anything behind which Android may kill the app. */
+  keepDraft(): Promise<void>;
+}
+
+const TYPING_PAUSE_MS = 300;
+
+/** A form whose record has its id from the start, and whose draft survives leaving it or a kill. */
+export const useRecordForm = <Values extends Draft>({
+  draftKey,
+  blank,
+  check,
+  save,
+  onSaved,
+}: RecordFormOptions<Values>): RecordForm<Values> => {
+  const { store, clock, device } = useWorkspace();
+  const navigation = useNavigation();
+  const [defaultValues] = useState(
+    () => store.getState().drafts.byKey[draftKey] ?? { id: uuid(), ...blank() },
+  );
+  const form = useForm<Values>({
+    defaultValues: defaultValues as DefaultValues<Values>,
+    resolver: problemResolver(check),
+    shouldFocusError: false,
+  });
+  const [failure, setFailure] = useState<Submission['setback']>(null);
+  const stage = useRef<'open' | 'saving' | 'saved'>('open');
+  const wasTried = useRef(false);
+  const { getValues, subscribe, trigger } = form;
+
+  const keepDraft = useCallback(async () => {
+    if (stage.current === 'saved') return;
+    // A copy, since the store freezes what it is given and the form goes on changing its own.
+    store.dispatch(draftKept({ key: draftKey, draft: JSON.parse(JSON.stringify(getValues())) }));
+    await store.commit('drafts').catch(ignore);
+  }, [draftKey, getValues, store]);
+
+  useEffect(() => {
+    let cancelPause: Cancel | null = null;
+    const keepChanges = (): void => {
+      if (!cancelPause) return;
+      cancelPause();
+      cancelPause = null;
+      keepDraft();
+    };
+    const onChange = (): void => {
+      // One field's change can mend another's problem, as a signature does for a missing acceptance.
+      if (wasTried.current) trigger();
+      cancelPause?.();
+      cancelPause = clock.after(TYPING_PAUSE_MS, keepChanges);
+    };
+    const stops = [
+      subscribe({ formState: { values: true }, callback: onChange }),
+      device.foreground.subscribe(keepChanges),
+      keepChanges,
+    ];
+    store.dispatch(
+      openFormChanged(
+        navigation.getState()?.routes.map(({ name, params }) => ({ name, params })) ?? null,
+      ),
+    );
+    return () => {
+      stops.forEach(stop => stop());
+      store.dispatch(openFormChanged(null));
+    };
+  }, [clock, device, keepDraft, navigation, store, subscribe, trigger]);
+
+  const saveOnce = async (values: Values): Promise<void> => {
+    if (stage.current !== 'open') return;
+    stage.current = 'saving';
+    setFailure(null);
+    const outcome = await save(values).catch(error => {
+      setFailure(setbackOf(error));
+      return false;
+    });
+    stage.current = outcome === false ? 'open' : 'saved';
+    if (outcome !== false) onSaved();
+  };
+
+  const { errors, isSubmitting, submitCount } = form.formState;
+  return {
+    form,
+    keepDraft,
+    submit: () => {
+      wasTried.current = true;
+      return form.handleSubmit(saveOnce)();
+    },
+    isSaving: isSubmitting,
+    tries: submitCount,
+    setback: Object.keys(errors).length > 0 ? 'invalid' : failure,
+  };
+};

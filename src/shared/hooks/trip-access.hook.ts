@@ -1,0 +1,7 @@
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { useAppSelector } from '../../store/store.hook';
+import { selectIsWithdrawn } from '../../store/trips/trips.selector';
+
+/** Whether the driver can add to this trip: it is running, and it is still theirs. */
+export const useIsRunning = (trip: Trip): boolean =>
+  !useAppSelector(state => selectIsWithdrawn(state, trip.id)) && trip.status === 'in_progress';

@@ -1,0 +1,40 @@
+import { defineText } from '@haulnote/contract/text/translate';
+
+export const outboxItemText = defineText('outboxItem', {
+  en: {
+    start: 'Trip start',
+    end: 'Trip end',
+    note: 'Delivery note',
+    photo: 'Photo',
+    file: 'File',
+    acceptance: 'Acceptance request',
+    hand_back: 'Stop handed back',
+    journey_event: 'Journey event',
+    expense: 'Expense',
+    chat_message: 'Chat message',
+  },
+  pt: {
+    start: 'Início da viagem',
+    end: 'Fim da viagem',
+    note: 'Registro de entrega',
+    photo: 'Foto',
+    file: 'Arquivo',
+    acceptance: 'Pedido de aceite',
+    hand_back: 'Parada devolvida',
+    journey_event: 'Evento de jornada',
+    expense: 'Despesa',
+    chat_message: 'Mensagem de chat',
+  },
+  es: {
+    start: 'Inicio del viaje',
+    end: 'Fin del viaje',
+    note: 'Registro de entrega',
+    photo: 'Foto',
+    file: 'Archivo',
+    acceptance: 'Solicitud de aceptación',
+    hand_back: 'Parada devuelta',
+    journey_event: 'Evento de jornada',
+    expense: 'Gasto',
+    chat_message: 'Mensaje de chat',
+  },
+});

@@ -1,0 +1,31 @@
+import { defineText } from '@haulnote/contract/text/translate';
+
+export const stopText = defineText('stop', {
+  en: {
+    navigate: 'Navigate',
+    call: 'Call',
+    message: 'Message',
+    record: 'Record delivery',
+    noApp: 'No app on this phone can open that.',
+    invoices_one: 'Invoice {{numbers}}',
+    invoices_other: 'Invoices {{numbers}}',
+  },
+  pt: {
+    navigate: 'Navegar',
+    call: 'Ligar',
+    message: 'Mensagem',
+    record: 'Registrar entrega',
+    noApp: 'Nenhum app deste celular abre isso.',
+    invoices_one: 'NF {{numbers}}',
+    invoices_other: 'NFs {{numbers}}',
+  },
+  es: {
+    navigate: 'Navegar',
+    call: 'Llamar',
+    message: 'Mensaje',
+    record: 'Registrar entrega',
+    noApp: 'Ninguna app de este teléfono puede abrirlo.',
+    invoices_one: 'Factura {{numbers}}',
+    invoices_other: 'Facturas {{numbers}}',
+  },
+});

@@ -1,0 +1,38 @@
+import { createFormat, type Format } from '@haulnote/contract/text/format';
+import {
+  currentLanguage,
+  i18n,
+  translator,
+  type Language,
+  type TextBundle,
+  type Translate,
+} from '@haulnote/contract/text/translate';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../store/store.hook';
+
+const OPTIONS = { i18n, useSuspense: false };
+
+export const useLanguage = (): Language => {
+  useTranslation(undefined, OPTIONS);
+  return currentLanguage();
+};
+
+export const useText = <Key extends string>(bundle: TextBundle<Key>): Translate<Key> => {
+  const language = useLanguage();
+  return useMemo(() => translator(bundle, language), [bundle, language]);
+};
+
+const formatFor = lruMemoize((language: Language, currency: string) =>
+  createFormat({ language, currency }),
+);
+
+// ISO 4217's code for "no currency", until the first refresh brings the company's.
+const NO_CURRENCY = 'XXX';
+
+export const useFormat = (): Format =>
+  formatFor(
+    useLanguage(),
+    useAppSelector(state => state.catalog.profile?.company.currency ?? NO_CURRENCY),
+  );
