@@ -1,0 +1,69 @@
+import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
+import type { Query } from '@tanstack/react-query';
+import { io } from 'socket.io-client';
+import { forgetSession, queryClient } from './query.client';
+
+const RETRY_MS = 2000;
+
+// A busy fleet changes many times a second. Each query rests for a multiple of its own cost.
+const REST_FACTOR = 3;
+const LONGEST_REST_MS = 1500;
+
+export const socket = io({ transports: ['websocket'], autoConnect: false });
+
+const reloading = new Map<Query, { isOutdated: boolean }>();
+
+/** Reloads at once, and once more if something changed while it did. */
+const reload = async (query: Query): Promise<void> => {
+  const running = reloading.get(query);
+  if (running) {
+    running.isOutdated = true;
+    return;
+  }
+  const state = { isOutdated: true };
+  reloading.set(query, state);
+  // A fetch that is already under way may have read the data before this change.
+  await query.promise?.catch(() => undefined);
+  while (state.isOutdated) {
+    state.isOutdated = false;
+    const startedAt = performance.now();
+    await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+    await new Promise(resolve =>
+      setTimeout(resolve, Math.min(LONGEST_REST_MS, (performance.now() - startedAt) * REST_FACTOR)),
+    );
+  }
+  reloading.delete(query);
+};
+
+const reloadWhere = (predicate: (query: Query) => boolean): void =>
+  queryClient.getQueryCache().findAll({ predicate }).forEach(reload);
+
+const topicsOf = (query: Query): Topic[] => (query.meta?.topics as Topic[] | undefined) ?? [];
+
+let isWanted = false;
+
+const connectIfWanted = (): unknown => isWanted && socket.connect();
+
+socket.on(LIVE_EVENTS.changed, (changed: Topic[]) =>
+  reloadWhere(query => topicsOf(query).some(topic => changed.includes(topic))),
+);
+
+// Whatever happened while the connection was down was announced to nobody.
+socket.on('connect', () => reloadWhere(query => topicsOf(query).length > 0));
+
+socket.on('disconnect', reason => reason === 'io server disconnect' && connectIfWanted());
+
+socket.on('connect_error', error => {
+  if (error.message === 'unauthorized') forgetSession();
+  else if (!socket.active) setTimeout(connectIfWanted, RETRY_MS);
+});
+
+/** Keeps the live feed open until the returned function is called. */
+export const openLiveFeed = (): (() => void) => {
+  isWanted = true;
+  socket.connect();
+  return () => {
+    isWanted = false;
+    socket.disconnect();
+  };
+};

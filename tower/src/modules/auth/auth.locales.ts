@@ -1,0 +1,43 @@
+import { defineText } from '@haulnote/contract/text/translate';
+
+export const authText = defineText('towerAuth', {
+  en: {
+    email: 'E-mail',
+    password: 'Password',
+    signIn: 'Sign in',
+    signOut: 'Sign out',
+    language: 'Language',
+    forgotten: 'Forgot your password? An administrator can reset it.',
+    'error.invalid_credentials': 'Invalid credentials',
+    changePassword: 'Change password',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    passwordChanged: 'Password changed',
+  },
+  pt: {
+    email: 'E-mail',
+    password: 'Senha',
+    signIn: 'Entrar',
+    signOut: 'Sair',
+    language: 'Idioma',
+    forgotten: 'Esqueceu a senha? Um administrador pode redefini-la.',
+    'error.invalid_credentials': 'E-mail ou senha inválidos',
+    changePassword: 'Alterar senha',
+    currentPassword: 'Senha atual',
+    newPassword: 'Nova senha',
+    passwordChanged: 'Senha alterada',
+  },
+  es: {
+    email: 'Correo',
+    password: 'Contraseña',
+    signIn: 'Entrar',
+    signOut: 'Cerrar sesión',
+    language: 'Idioma',
+    forgotten: '¿Olvidaste tu contraseña? Un administrador puede restablecerla.',
+    'error.invalid_credentials': 'Credenciales no válidas',
+    changePassword: 'Cambiar contraseña',
+    currentPassword: 'Contraseña actual',
+    newPassword: 'Nueva contraseña',
+    passwordChanged: 'Contraseña cambiada',
+  },
+});

@@ -1,0 +1,67 @@
+import { closeTowerSession } from '@haulnote/contract/auth/tower-session.route';
+import { LANGUAGE_NAMES, LANGUAGES } from '@haulnote/contract/text/translate';
+import { Avatar, Box, Group, Menu, Text, UnstyledButton } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { IoCheckmark, IoChevronDown, IoKeyOutline, IoLogOutOutline } from 'react-icons/io5';
+import { forgetSession } from '../../../core/query.client';
+import { useAction } from '../../../shared/hooks/action.hook';
+import { chooseLanguage, useLanguage, useText } from '../../../shared/i18n/text.hook';
+import { useSession } from '../../../shared/session.context';
+import { authText } from '../auth.locales';
+import { PasswordDialog } from './password-dialog.component';
+
+export const AccountMenu = (): ReactNode => {
+  const t = useText(authText);
+  const spoken = useLanguage();
+  const { account, company } = useSession();
+  const [isChangingPassword, passwordDialog] = useDisclosure();
+  const signOut = useAction(closeTowerSession, { onDone: forgetSession });
+  return (
+    <>
+      <Menu position="bottom-end" width={220} shadow="md">
+        <Menu.Target>
+          <UnstyledButton bdrs="md">
+            <Group gap="xs" wrap="nowrap">
+              <Avatar name={account.name} color="action" variant="filled" size={34} />
+              <Box maw={200} visibleFrom="sm">
+                <Text fw={600} lh={1.2} truncate>
+                  {account.name}
+                </Text>
+                <Text size="xs" c="dimmed" truncate>
+                  {company.name}
+                </Text>
+              </Box>
+              <IoChevronDown aria-hidden />
+            </Group>
+          </UnstyledButton>
+        </Menu.Target>
+        <Menu.Dropdown>
+          <Menu.Label>{t('language')}</Menu.Label>
+          {LANGUAGES.map(language => (
+            <Menu.Item
+              key={language}
+              lang={language}
+              rightSection={language === spoken && <IoCheckmark aria-hidden />}
+              onClick={() => chooseLanguage(language)}
+            >
+              {LANGUAGE_NAMES[language]}
+            </Menu.Item>
+          ))}
+          <Menu.Divider />
+          <Menu.Item leftSection={<IoKeyOutline aria-hidden />} onClick={passwordDialog.open}>
+            {t('changePassword')}
+          </Menu.Item>
+          <Menu.Item
+            color="failed"
+            leftSection={<IoLogOutOutline aria-hidden />}
+            onClick={() => signOut.mutate({})}
+          >
+            {t('signOut')}
+          </Menu.Item>
+        </Menu.Dropdown>
+      </Menu>
+      {isChangingPassword && <PasswordDialog onClose={passwordDialog.close} />}
+    </>
+  );
+};

@@ -1,0 +1,60 @@
+import { termText } from '@haulnote/contract/text/term.locales';
+import { TRIP_STATUSES, type TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { Anchor, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoCubeOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+import { TripProgress } from '../../../../shared/components/trip-progress.component';
+import { commonText } from '../../../../shared/i18n/common.locales';
+import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { Slot } from '../../../../shared/slot.component';
+import { FilterChips } from '../../../../shared/ui/filter-chips.component';
+import { Page } from '../../../../shared/ui/page.component';
+import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
+import { StatusPill } from '../../../../shared/ui/pill.component';
+import { tripsText } from '../../trips.locales';
+import { useTripsViewModel } from './trips.view-model';
+
+export const TripsScreen = (): ReactNode => {
+  const t = useText(tripsText);
+  const term = useText(termText);
+  const common = useText(commonText);
+  const format = useFormat();
+  const { filters, setFilters, trips } = useTripsViewModel();
+  const statuses = TRIP_STATUSES.map(value => ({ value, label: term(`status.${value}`) }));
+
+  const columns: Column<TripSummary>[] = [
+    {
+      title: t('code'),
+      render: trip => (
+        <Anchor component={Link} to={`/trips/${trip.id}`}>
+          {trip.code}
+        </Anchor>
+      ),
+    },
+    { title: t('status'), render: trip => <StatusPill status={trip.status} /> },
+    {
+      title: t('driver'),
+      render: trip => trip.driverName ?? <Text c="dimmed">{t('anyDriver')}</Text>,
+    },
+    { title: t('vehicle'), render: trip => trip.vehiclePlate },
+    { title: t('plannedStart'), render: trip => format.dateTime(trip.plannedStart) },
+    { title: t('progress'), width: 200, render: trip => <TripProgress trip={trip} /> },
+  ];
+
+  return (
+    <Page title={t('title')} actions={<Slot name="tripListActions" />}>
+      <FilterChips
+        label={t('status')}
+        options={[{ value: '', label: common('all') }, ...statuses]}
+        value={filters.status}
+        onChange={status => setFilters({ status })}
+      />
+      <PagedTable
+        query={trips}
+        columns={columns}
+        empty={{ icon: IoCubeOutline, title: t('empty'), hint: t('emptyHint') }}
+      />
+    </Page>
+  );
+};

@@ -1,0 +1,26 @@
+import { createBrowserRouter, Navigate } from 'react-router';
+import { Crashed, NotFound } from './fallback.screen';
+import { MODULES } from './modules';
+import { SessionGate } from './session-gate.component';
+
+const pages = MODULES.flatMap(module => module.routes ?? []);
+
+export const router = createBrowserRouter(
+  [
+    {
+      Component: SessionGate,
+      ErrorBoundary: Crashed,
+      children: [
+        {
+          ErrorBoundary: Crashed,
+          children: [
+            ...pages,
+            { index: true, element: <Navigate to="/trips" replace /> },
+            { path: '*', Component: NotFound },
+          ],
+        },
+      ],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL },
+);

@@ -1,0 +1,66 @@
+import { termText } from '@haulnote/contract/text/term.locales';
+import { AppShell, Box, Burger, Group, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { useEffect, type ReactNode } from 'react';
+import { Outlet, ScrollRestoration } from 'react-router';
+import { openLiveFeed } from '../core/live.client';
+import { AccountMenu } from '../modules/auth/components/account-menu.component';
+import { commonText } from '../shared/i18n/common.locales';
+import { useText } from '../shared/i18n/text.hook';
+import { Slot } from '../shared/slot.component';
+import { palette } from '../shared/theme';
+import { Logo } from '../shared/ui/logo.component';
+import { LiveIndicator } from './live-indicator.component';
+import { SideBar } from './side-bar.component';
+
+const SIDE_BAR_WIDTH = 216;
+
+export const Shell = (): ReactNode => {
+  const t = useText(commonText);
+  const term = useText(termText);
+  const [isMenuOpen, menu] = useDisclosure();
+  useEffect(openLiveFeed, []);
+
+  return (
+    <AppShell
+      header={{ height: 56 }}
+      navbar={{ width: SIDE_BAR_WIDTH, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
+      padding="lg"
+    >
+      <AppShell.Header>
+        <Group h="100%" px="md" wrap="nowrap">
+          <Burger
+            hiddenFrom="sm"
+            size="sm"
+            opened={isMenuOpen}
+            onClick={menu.toggle}
+            aria-label={t('menu')}
+          />
+          <Group gap="xs" w={SIDE_BAR_WIDTH - 12} wrap="nowrap" visibleFrom="sm">
+            <Logo size={34} />
+            <div>
+              <Text fw={800} size="md" lh={1.1}>
+                Haulnote
+              </Text>
+              <Text size="xs" c="dimmed">
+                {term('controlTower')}
+              </Text>
+            </div>
+          </Group>
+          <Box flex={1}>
+            <Slot name="header" />
+          </Box>
+          <LiveIndicator />
+          <AccountMenu />
+        </Group>
+      </AppShell.Header>
+      <AppShell.Navbar p="xs" style={{ overflowY: 'auto' }}>
+        <SideBar onNavigate={menu.close} />
+      </AppShell.Navbar>
+      <AppShell.Main bg={palette.page}>
+        <Outlet />
+      </AppShell.Main>
+      <ScrollRestoration />
+    </AppShell>
+  );
+};

@@ -1,0 +1,44 @@
+import { translator } from '@haulnote/contract/text/translate';
+import { NavLink, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { NavLink as RouterLink } from 'react-router';
+import { commonText } from '../shared/i18n/common.locales';
+import { useText } from '../shared/i18n/text.hook';
+import { NAV_SECTIONS } from '../shared/module.interface';
+import { useIsAdmin } from '../shared/session.context';
+import { MODULES } from './modules';
+
+const ENTRIES = MODULES.flatMap(module => module.nav ?? []).sort((a, b) => a.order - b.order);
+
+export const SideBar = ({ onNavigate }: { onNavigate(): void }): ReactNode => {
+  const t = useText(commonText);
+  const isAdmin = useIsAdmin();
+  return NAV_SECTIONS.map(section => {
+    const entries = ENTRIES.filter(
+      entry => entry.section === section && (isAdmin || !entry.isForAdmins),
+    );
+    return (
+      entries.length > 0 && (
+        <div key={section}>
+          <Text size="xs" fw={700} tt="uppercase" c="dimmed" lts={0.6} px="sm" pt="sm" pb={4}>
+            {t(`nav.${section}`)}
+          </Text>
+          {entries.map(({ to, icon: Icon, text, label, Badge }) => (
+            <NavLink
+              key={to}
+              component={RouterLink}
+              to={to}
+              label={translator(text)(label)}
+              leftSection={<Icon size={18} aria-hidden />}
+              rightSection={Badge && <Badge />}
+              onClick={onNavigate}
+              fw={600}
+              py={6}
+              bdrs="md"
+            />
+          ))}
+        </div>
+      )
+    );
+  });
+};

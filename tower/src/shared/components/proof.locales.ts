@@ -1,0 +1,40 @@
+import { defineText } from '@haulnote/contract/text/translate';
+
+export const proofText = defineText('towerProof', {
+  en: {
+    receiver: 'Receiver',
+    recorded: 'Recorded',
+    received: 'Received',
+    distance: 'From the pin',
+    noLocation: 'No location',
+    noPin: 'No pin',
+    signature: 'Signature',
+    photo: 'Photo {{number}}',
+    file: 'File',
+    acceptance: 'Acceptance by message',
+  },
+  pt: {
+    receiver: 'Recebedor',
+    recorded: 'Registrado',
+    received: 'Recebido',
+    distance: 'Distância do ponto',
+    noLocation: 'Sem localização',
+    noPin: 'Sem ponto',
+    signature: 'Assinatura',
+    photo: 'Foto {{number}}',
+    file: 'Arquivo',
+    acceptance: 'Aceite por mensagem',
+  },
+  es: {
+    receiver: 'Receptor',
+    recorded: 'Registrado',
+    received: 'Recibido',
+    distance: 'Distancia al punto',
+    noLocation: 'Sin ubicación',
+    noPin: 'Sin punto',
+    signature: 'Firma',
+    photo: 'Foto {{number}}',
+    file: 'Archivo',
+    acceptance: 'Aceptación por mensaje',
+  },
+});

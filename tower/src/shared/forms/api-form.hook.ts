@@ -1,0 +1,66 @@
+import type { Problems } from '@haulnote/contract/core/problem';
+import { problemResolver } from '@haulnote/contract/core/problem.resolver';
+import type { TextBundle } from '@haulnote/contract/text/translate';
+import { useMutation } from '@tanstack/react-query';
+import type { BaseSyntheticEvent } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { RequestError } from '../../core/api.client';
+import { queryClient } from '../../core/query.client';
+import { describeError } from '../i18n/describe-error.util';
+
+interface ApiFormOptions<Values, Reply> {
+  initial: Values;
+  /** Usually `findProblems(route.body, values)`. */
+  check(values: Values): Problems;
+  send(values: Values): Promise<Reply>;
+  onDone(reply: Reply): void;
+  /** Words the form's own `problem.<code>` and `error.<code>`. */
+  text?: TextBundle;
+}
+
+export interface ApiForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  submit(event?: BaseSyntheticEvent): void;
+  isSending: boolean;
+  /** Why the server did not take the last try. */
+  refusal: string | null;
+  text?: TextBundle;
+}
+
+/** A form that marks the fields that it or the server refuses, and keeps what was typed. */
+export const useApiForm = <Values extends FieldValues, Reply>({
+  initial,
+  check,
+  send,
+  onDone,
+  text,
+}: ApiFormOptions<Values, Reply>): ApiForm<Values> => {
+  const form = useForm<Values>({
+    defaultValues: initial as DefaultValues<Values>,
+    resolver: problemResolver(check),
+  });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: send,
+    onSuccess: reply => {
+      onDone(reply);
+      queryClient.invalidateQueries();
+    },
+    onError: failure => {
+      const fields = failure instanceof RequestError ? failure.fields : {};
+      for (const [path, message] of Object.entries(fields))
+        form.setError(path as Path<Values>, { message }, { shouldFocus: true });
+    },
+  });
+  return {
+    ...form,
+    text,
+    submit: form.handleSubmit(values => isPending || mutate(values)),
+    isSending: isPending,
+    refusal: error && describeError(error, text),
+  };
+};

@@ -1,0 +1,50 @@
+import { createFormat, LOCALES, type Format } from '@haulnote/contract/text/format';
+import {
+  currentLanguage,
+  i18n,
+  pickLanguage,
+  translator,
+  type Language,
+  type TextBundle,
+  type Translate,
+} from '@haulnote/contract/text/translate';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../session.context';
+
+const LANGUAGE_KEY = 'haulnote.language';
+const OPTIONS = { i18n, useSuspense: false };
+
+const speak = (language: Language): void => {
+  i18n.changeLanguage(language);
+  document.documentElement.lang = LOCALES[language];
+};
+
+speak(pickLanguage([localStorage.getItem(LANGUAGE_KEY) ?? '', ...navigator.languages]));
+
+export const chooseLanguage = (language: Language): void => {
+  localStorage.setItem(LANGUAGE_KEY, language);
+  speak(language);
+};
+
+export const useLanguage = (): Language => {
+  useTranslation(undefined, OPTIONS);
+  return currentLanguage();
+};
+
+export const useText = <Key extends string>(bundle: TextBundle<Key>): Translate<Key> => {
+  const language = useLanguage();
+  return useMemo(() => translator(bundle, language), [bundle, language]);
+};
+
+const formats = new Map<string, Format>();
+
+/** Times are in the company's zone, wherever the operator sits. */
+export const useFormat = (): Format => {
+  const language = useLanguage();
+  const { currency, timeZone } = useSession().company;
+  const key = [language, currency, timeZone].join();
+  const format = formats.get(key) ?? createFormat({ language, currency, timeZone });
+  formats.set(key, format);
+  return format;
+};

@@ -1,0 +1,39 @@
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import type { TextBundle } from '@haulnote/contract/text/translate';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import type { ComponentType } from 'react';
+import type { IconType } from 'react-icons';
+import type { RouteObject } from 'react-router';
+
+export const NAV_SECTIONS = ['operations', 'records', 'company'] as const;
+
+export interface NavEntry {
+  to: string;
+  icon: IconType;
+  text: TextBundle;
+  /** A key of `text`. */
+  label: string;
+  section: (typeof NAV_SECTIONS)[number];
+  order: number;
+  isForAdmins?: boolean;
+  Badge?: ComponentType;
+}
+
+/** Places on one module's page that other modules fill, with the props that each gives. */
+export interface Slots {
+  header: object;
+  tripListActions: object;
+  tripActions: { trip: Trip };
+  /** The trip page's side column, in this order. */
+  tripTrack: { trip: Trip };
+  tripDeviations: { trip: Trip };
+  tripSettlement: { trip: Trip };
+  deliveryActions: { delivery: Delivery };
+}
+
+/** A module exports this as `towerModule` from its `<name>.module.ts`. */
+export interface TowerModule {
+  routes?: RouteObject[];
+  nav?: NavEntry[];
+  slots?: { [Name in keyof Slots]?: ComponentType<Slots[Name]> };
+}

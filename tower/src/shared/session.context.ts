@@ -1,0 +1,24 @@
+import type { TowerSession } from '@haulnote/contract/auth/auth.schema';
+import { getTowerSession } from '@haulnote/contract/auth/tower-session.route';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
+import { callApi } from '../core/api.client';
+import { SESSION_KEY } from '../core/query.client';
+
+export const SessionContext = createContext<TowerSession | null>(null);
+
+/** Its data is null when nobody is signed in. */
+export const useSessionQuery = (): UseQueryResult<TowerSession | null> =>
+  useQuery({
+    queryKey: SESSION_KEY,
+    queryFn: () => callApi(getTowerSession, {}),
+    meta: { topics: ['company', 'accounts'] },
+  });
+
+export const useSession = (): TowerSession => {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('useSession needs a signed-in operator');
+  return session;
+};
+
+export const useIsAdmin = (): boolean => useSession().account.role === 'admin';

@@ -1,0 +1,14 @@
+import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
+import type { Slots, TowerModule } from './module.interface';
+
+export const ModulesContext = createContext<readonly TowerModule[]>([]);
+
+/** Shows what other modules have put in this place, so that no module imports another. */
+export const Slot = <Name extends keyof Slots>({
+  name,
+  ...props
+}: { name: Name } & Slots[Name]): ReactNode =>
+  useContext(ModulesContext).map((module, index) => {
+    const Filling = module.slots?.[name] as ComponentType | undefined;
+    return Filling && <Filling key={index} {...props} />;
+  });
