@@ -1,0 +1,19 @@
+import type { Browser } from '@playwright/test';
+import { findersOf } from './finders';
+
+export const openTower = async (browser: Browser, serverUrl: string, account, options = {}) => {
+  const context = await browser.newContext({
+    viewport: { width: 1366, height: 768 },
+    locale: 'en-US',
+    reducedMotion: 'reduce',
+    ...options,
+  });
+  if (account) {
+    const [name, value] = account.headers.cookie.split('=');
+    await context.addCookies([{ name, value, url: serverUrl }]);
+  }
+  const page = await context.newPage();
+  return { ...findersOf(page), visit: (path: string) => page.goto(`${serverUrl}/tower${path}`) };
+};
+
+export type Tower = Awaited<ReturnType<typeof openTower>>;

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { checkDigitOf } from '@haulnote/contract/deliveries/access-key.rule';
+
+export const now = () => new Date().toISOString();
+
+export const accessKeyOf = (invoiceNumber: number) => {
+  const key = `3327011122233300018155001${String(invoiceNumber).padStart(9, '0')}112345678`;
+  return key + checkDigitOf(key);
+};
+
+/** Stop n is "Customer n", with invoice 1000 + n and two items, in Maricá. */
+export const plannedStop = (n: number) => ({
+  customer: {
+    name: `Customer ${n}`,
+    taxId: `${String(n).padStart(8, '0')}000100`,
+    phone: '(21) 5555-0100',
+    email: null,
+  },
+  addressText: `Rua Álvares de Castro, ${n * 10} – Maricá`,
+  lat: -22.912 - (n % 23) * 0.001,
+  lng: -42.812 - (n % 19) * 0.001,
+  invoices: [
+    {
+      number: String(1000 + n),
+      accessKey: accessKeyOf(1000 + n),
+      totalValue: '1250.50',
+      issuedAt: '2026-12-01',
+      items: [
+        { description: 'Rice 5 kg', quantity: '10', unit: 'CX' },
+        { description: 'Cheese', quantity: '2.5', unit: 'KG' },
+      ],
+    },
+  ],
+});
+
+const HERE = { lat: -22.92, lng: -42.82 };
+
+export const readingBody = (odometer: number, fields = {}) => ({
+  id: randomUUID(),
+  odometer,
+  at: now(),
+  ...HERE,
+  ...fields,
+});
+
+/** A refusal, which needs no media. */
+export const noteBody = ({ id, lat, lng }, fields = {}) => ({
+  id: randomUUID(),
+  deliveryId: id,
+  outcome: 'refused',
+  occurrenceCode: '03',
+  lat,
+  lng,
+  createdAt: now(),
+  ...fields,
+});
+
+export const journeyEventBody = ({ id }, fields = {}) => ({
+  id: randomUUID(),
+  tripId: id,
+  type: 'driving_start',
+  at: now(),
+  ...HERE,
+  ...fields,
+});
+
+export const expenseBody = ({ id }, fields = {}) => ({
+  id: randomUUID(),
+  tripId: id,
+  category: 'toll',
+  amount: '12.50',
+  date: now().slice(0, 10),
+  ...fields,
+});
