@@ -1,7 +1,16 @@
+import { keepAliveFeature } from './modules/background/keep-alive.feature';
+import { chatFeature } from './modules/chat/chat.feature';
+import { breakWarningFeature } from './modules/journey/break-warning.feature';
+import { locationFeature } from './modules/location/location.feature';
 import { createSession, type Session, type SessionParts } from './session/session.service';
 import type { Feature } from './session/workspace';
 
-const FEATURES: readonly Feature[] = [];
+const FEATURES: readonly Feature[] = [
+  locationFeature,
+  chatFeature,
+  breakWarningFeature,
+  keepAliveFeature,
+];
 
 /** Starts everything that runs with or without a screen. */
 export const launchSession = (

@@ -5,10 +5,13 @@ import { transact } from '../../server/src/core/work';
 import type { RunningServer } from '../../server/src/server';
 import { insertTrip } from '../../server/src/shared/trips/plan.service';
 import accounts from '../accounts.json';
-import { signInDriver } from '../api-client';
+import { signInDriver, signInStaff } from '../api-client';
+import { seedAdvances } from './advances';
 import { insertCarrier, type DemoAccount } from './carrier';
+import { seedChat } from './chat';
 import { playRoadDay, type RoadDay } from './road-day';
 import { cityStops, longHaulStops } from './stops';
+import { seedTracks } from './tracks';
 
 interface DemoTrip {
   /** An index into the test logins. */
@@ -91,7 +94,8 @@ const demoTrips = (): DemoTrip[] => [
   { driver: 0, startsInHours: 24, deliveries: longHaulStops() },
 ];
 
-export const seedOnce = async ({ url, services }: RunningServer): Promise<void> => {
+export const seedOnce = async (server: RunningServer): Promise<void> => {
+  const { url, services } = server;
   const { db } = services;
   if (
     await db
@@ -132,4 +136,13 @@ export const seedOnce = async ({ url, services }: RunningServer): Promise<void> 
     await db.updateTable('trips').set(history).where('id', '=', tripId).execute();
     if (day) await playRoadDay(await signInDriver(url, account), tripId, day);
   }
+
+  const drivers = await Promise.all(
+    people
+      .filter(person => person.defaultVehicleId)
+      .map(async person => ({ id: person.id, ...(await signInDriver(url, person)) })),
+  );
+  const operator = await signInStaff(url, people.at(-1) as DemoAccount);
+  for (const step of [seedTracks, seedChat, seedAdvances])
+    await step({ server, drivers, operator });
 };

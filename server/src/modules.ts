@@ -1,22 +1,58 @@
 import type { ServerModule } from './core/module';
+import { acceptanceModule } from './modules/acceptance/acceptance.module';
+import { accountsModule } from './modules/accounts/accounts.module';
+import { auditModule } from './modules/audit/audit.module';
 import { authModule } from './modules/auth/auth.module';
+import { boardModule } from './modules/board/board.module';
+import { chatModule } from './modules/chat/chat.module';
+import { companyModule } from './modules/company/company.module';
+import { customersModule } from './modules/customers/customers.module';
 import { deliveriesModule } from './modules/deliveries/deliveries.module';
+import { deviationsModule } from './modules/deviations/deviations.module';
+import { erpModule } from './modules/erp/erp.module';
 import { expensesModule } from './modules/expenses/expenses.module';
+import { exportsModule } from './modules/exports/exports.module';
 import { healthModule } from './modules/health/health.module';
+import { importsModule } from './modules/imports/imports.module';
 import { journeyModule } from './modules/journey/journey.module';
+import { locationsModule } from './modules/locations/locations.module';
+import { mapsModule } from './modules/maps/maps.module';
 import { mediaModule } from './modules/media/media.module';
+import { openapiModule } from './modules/openapi/openapi.module';
 import { planningModule } from './modules/planning/planning.module';
+import { proofModule } from './modules/proof/proof.module';
+import { searchModule } from './modules/search/search.module';
+import { settlementModule } from './modules/settlement/settlement.module';
 import { siteModule } from './modules/site/site.module';
 import { tripsModule } from './modules/trips/trips.module';
+import { vehiclesModule } from './modules/vehicles/vehicles.module';
 
 export const MODULES: readonly ServerModule[] = [
+  acceptanceModule,
+  accountsModule,
+  auditModule,
   authModule,
+  boardModule,
+  chatModule,
+  companyModule,
+  customersModule,
   deliveriesModule,
+  deviationsModule,
+  erpModule,
   expensesModule,
+  exportsModule,
   healthModule,
+  importsModule,
   journeyModule,
+  locationsModule,
+  mapsModule,
   mediaModule,
+  openapiModule,
   planningModule,
+  proofModule,
+  searchModule,
+  settlementModule,
   siteModule,
   tripsModule,
+  vehiclesModule,
 ];

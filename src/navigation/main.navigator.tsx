@@ -1,9 +1,18 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { ChatAction } from '../modules/chat/components/chat-action.component';
+import { ChatScreen } from '../modules/chat/screens/chat/chat.screen';
 import { DeliveryDetailScreen } from '../modules/deliveries/screens/delivery-detail/delivery-detail.screen';
 import { NoteFormScreen } from '../modules/deliveries/screens/note-form/note-form.screen';
 import { ResendLinkScreen } from '../modules/deliveries/screens/resend-link/resend-link.screen';
+import { ExpenseFormScreen } from '../modules/expenses/screens/expense-form/expense-form.screen';
+import { ExpensesScreen } from '../modules/expenses/screens/expenses/expenses.screen';
+import { SettlementScreen } from '../modules/expenses/screens/settlement/settlement.screen';
+import { DrivingClock } from '../modules/journey/components/driving-clock.component';
+import { JourneyEventFormScreen } from '../modules/journey/screens/journey-event-form/journey-event-form.screen';
+import { JourneyScreen } from '../modules/journey/screens/journey/journey.screen';
+import { DeliveriesMapScreen } from '../modules/map/screens/deliveries-map/deliveries-map.screen';
 import { PasswordFormScreen } from '../modules/profile/screens/password-form/password-form.screen';
 import { ProfileScreen } from '../modules/profile/screens/profile/profile.screen';
 import { SyncAction } from '../modules/sync/components/sync-action.component';
@@ -14,7 +23,9 @@ import { TripDetailScreen } from '../modules/trips/screens/trip-detail/trip-deta
 import { useWorkspace } from '../shared/app.context';
 import { ErrorBoundary } from '../shared/components/error-boundary.component';
 import { BarActionsContext } from '../shared/components/screen.component';
+import { TripAsideContext } from '../shared/components/trip-aside.context';
 import { palette } from '../shared/theme';
+import { NotificationTaps } from './notification-taps.component';
 import type { Routes } from './routes';
 import { TripsTabs } from './trips-tabs.navigator';
 
@@ -30,7 +41,12 @@ const THEME = {
   },
 };
 
-const BAR_ACTIONS = <SyncAction />;
+const BAR_ACTIONS = (
+  <>
+    <ChatAction />
+    <SyncAction />
+  </>
+);
 
 const guarded = ({ children }: PropsWithChildren): ReactElement => (
   <ErrorBoundary>{children}</ErrorBoundary>
@@ -38,6 +54,7 @@ const guarded = ({ children }: PropsWithChildren): ReactElement => (
 
 export const MainNavigator = (): ReactNode => {
   const { store } = useWorkspace();
+  const [isReady, setIsReady] = useState(false);
   const [initialState] = useState((): InitialState | undefined => {
     const routes = store.getState().drafts.openForm;
     return routes ? { routes } : undefined;
@@ -45,27 +62,38 @@ export const MainNavigator = (): ReactNode => {
 
   return (
     <BarActionsContext value={BAR_ACTIONS}>
-      <NavigationContainer
-        theme={THEME}
-        initialState={initialState}
-        documentTitle={{ enabled: false }}
-      >
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
-          <Stack.Screen name="Trips" component={TripsTabs} />
-          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
-          <Stack.Screen name="DeliveryDetail" component={DeliveryDetailScreen} />
-          <Stack.Screen name="Scanner" component={ScannerScreen} />
-          <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
-          <Stack.Screen name="Profile" component={ProfileScreen} />
-          {/* No swipe closes a form: a signature's stroke would look like one. */}
-          <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
-            <Stack.Screen name="Odometer" component={OdometerScreen} />
-            <Stack.Screen name="NoteForm" component={NoteFormScreen} />
-            <Stack.Screen name="ResendLink" component={ResendLinkScreen} />
-            <Stack.Screen name="PasswordForm" component={PasswordFormScreen} />
-          </Stack.Group>
-        </Stack.Navigator>
-      </NavigationContainer>
+      <TripAsideContext value={DrivingClock}>
+        <NavigationContainer
+          onReady={() => setIsReady(true)}
+          theme={THEME}
+          initialState={initialState}
+          documentTitle={{ enabled: false }}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
+            <Stack.Screen name="Trips" component={TripsTabs} />
+            <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+            <Stack.Screen name="DeliveryDetail" component={DeliveryDetailScreen} />
+            <Stack.Screen name="Scanner" component={ScannerScreen} />
+            <Stack.Screen name="DeliveriesMap" component={DeliveriesMapScreen} />
+            <Stack.Screen name="Journey" component={JourneyScreen} />
+            <Stack.Screen name="Expenses" component={ExpensesScreen} />
+            <Stack.Screen name="Settlement" component={SettlementScreen} />
+            <Stack.Screen name="Chat" component={ChatScreen} />
+            <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            {/* No swipe closes a form: a signature's stroke would look like one. */}
+            <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+              <Stack.Screen name="Odometer" component={OdometerScreen} />
+              <Stack.Screen name="NoteForm" component={NoteFormScreen} />
+              <Stack.Screen name="ResendLink" component={ResendLinkScreen} />
+              <Stack.Screen name="JourneyEventForm" component={JourneyEventFormScreen} />
+              <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
+              <Stack.Screen name="PasswordForm" component={PasswordFormScreen} />
+            </Stack.Group>
+          </Stack.Navigator>
+          {isReady && <NotificationTaps />}
+        </NavigationContainer>
+      </TripAsideContext>
     </BarActionsContext>
   );
 };

@@ -1,4 +1,6 @@
 import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
+import { chatSlice } from '../modules/chat/store/chat.slice';
+import { pointsSlice } from '../modules/location/store/points.slice';
 import { draftsSlice } from './drafts/drafts.slice';
 import { outboxSlice } from './outbox/outbox.slice';
 import { statusSlice } from './status/status.slice';
@@ -9,12 +11,14 @@ import { tripsSlice } from './trips/trips.slice';
 export const workReducers = {
   outbox: outboxSlice.reducer,
   drafts: draftsSlice.reducer,
+  points: pointsSlice.reducer,
 };
 
 /** Each is stored under its own key, so that saving one never rewrites another. */
 export const storedReducers = {
   ...workReducers,
   catalog: catalogSlice.reducer,
+  chat: chatSlice.reducer,
 };
 
 export const reducers = {

@@ -1,0 +1,3 @@
+import type { DemoStep } from './demo.interface';
+
+export const seedChat: DemoStep = async () => {};

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../core/module';
+
+export const erpModule: ServerModule = {};

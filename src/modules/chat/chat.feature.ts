@@ -1,0 +1,3 @@
+import type { Feature } from '../../session/workspace';
+
+export const chatFeature: Feature = () => () => {};

@@ -1,0 +1,1 @@
+export const ChatScreen = (): null => null;

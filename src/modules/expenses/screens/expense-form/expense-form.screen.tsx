@@ -1,0 +1,1 @@
+export const ExpenseFormScreen = (): null => null;

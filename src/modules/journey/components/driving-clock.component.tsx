@@ -1,0 +1,1 @@
+export const DrivingClock = (): null => null;

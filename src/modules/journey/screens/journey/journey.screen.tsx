@@ -1,0 +1,1 @@
+export const JourneyScreen = (): null => null;

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const pointsSlice = createSlice({ name: 'points', initialState: {}, reducers: {} });
