@@ -1,0 +1,130 @@
+import 'leaflet/dist/leaflet.css';
+import './pin-map.css';
+import { palette } from '@haulnote/contract/core/palette';
+import type { Point } from '@haulnote/contract/core/place.util';
+import type { MapArea } from '@haulnote/contract/map/map.schema';
+import { MAX_LATITUDE } from '@haulnote/contract/map/tile.rule';
+import {
+  boundsOf,
+  closestOpeningZoom,
+  FRAME_MARGIN,
+  homeFrame,
+  LAND_COLOUR,
+  MAP_CREDIT,
+  MAX_ZOOM,
+  PIN_SIZE,
+} from '@haulnote/contract/map/view.rule';
+import { control, latLngBounds, map as createMap, polyline, type Control } from 'leaflet';
+import { PackLayer, type TileSet } from './pack-layer';
+import { createPinLayer, type Pin } from './pin-layer';
+
+export interface PinMapEvents {
+  onPinPress(id: string): void;
+  /** `nearStopId` names the stop that a thumb was probably aiming at. */
+  onGroundPress(point: Point, nearStopId: string | undefined): void;
+}
+
+export interface PinMap {
+  showTiles(tileSet: TileSet): void;
+  showPins(pins: Pin[]): void;
+  showTrack(points: Point[]): void;
+  showZoomButtons(labels: { zoomIn: string; zoomOut: string }): void;
+  /** Brings the points into view or, given none, the pack's own region. */
+  frame(points: Point[]): void;
+  remove(): void;
+}
+
+const CSS_VARIABLES = {
+  '--map-land': LAND_COLOUR,
+  '--map-card': palette.card,
+  '--map-text': palette.secondary,
+  '--map-focus': palette.focus,
+  '--map-pin-size': `${PIN_SIZE}px`,
+};
+
+/** The one Leaflet map, which both the Tower and the phone's map page show. */
+export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinMap => {
+  container.classList.add('pin-map');
+  for (const [name, value] of Object.entries(CSS_VARIABLES)) {
+    container.style.setProperty(name, value);
+  }
+  const map = createMap(container, {
+    center: [0, 0],
+    zoom: 2,
+    minZoom: 1,
+    maxZoom: MAX_ZOOM,
+    maxBounds: latLngBounds([-MAX_LATITUDE, -360], [MAX_LATITUDE, 360]),
+    zoomControl: false,
+    attributionControl: false,
+    fadeAnimation: false,
+    trackResize: false,
+  });
+  control.attribution({ prefix: false }).addAttribution(MAP_CREDIT).addTo(map);
+
+  const pins = createPinLayer(map, events.onPinPress);
+  const trackLines = [
+    polyline([], { color: palette.card, weight: 7, interactive: false }),
+    polyline([], { color: palette.action, weight: 3.5, interactive: false }),
+  ];
+  let areas: MapArea[] = [];
+  let ground: PackLayer | undefined;
+  let zoomButtons: Control | undefined;
+  /** Kept in view as the tiles arrive and the size settles, until the user takes over. */
+  let framed: Point[] | null = [];
+
+  const keepFramed = (): void => {
+    const points = framed?.length === 0 ? homeFrame(areas) : framed;
+    if (!points?.length) return;
+    const bounds = boundsOf(points);
+    const [west, south, east, north] = bounds;
+    map.fitBounds(latLngBounds([south, west], [north, east]), {
+      padding: [FRAME_MARGIN, FRAME_MARGIN],
+      maxZoom: areas.length ? closestOpeningZoom(areas, bounds) : undefined,
+      animate: false,
+    });
+  };
+
+  const listening = new AbortController();
+  for (const gesture of ['pointerdown', 'wheel', 'keydown']) {
+    container.addEventListener(gesture, () => (framed = null), {
+      capture: true,
+      passive: true,
+      signal: listening.signal,
+    });
+  }
+  map.on('click', ({ latlng }) => {
+    const { lat, lng } = latlng.wrap();
+    events.onGroundPress({ lat, lng }, pins.stopNear(latlng));
+  });
+  const resizing = new ResizeObserver(() => {
+    map.invalidateSize({ animate: false });
+    keepFramed();
+  });
+  resizing.observe(container);
+
+  return {
+    showTiles: tileSet => {
+      areas = tileSet.areas;
+      keepFramed();
+      ground?.remove();
+      ground = new PackLayer(tileSet).addTo(map);
+    },
+    showPins: pins.show,
+    showTrack: points => trackLines.forEach(line => line.setLatLngs(points).addTo(map)),
+    showZoomButtons: ({ zoomIn, zoomOut }) => {
+      zoomButtons?.remove();
+      zoomButtons = control
+        .zoom({ position: 'topright', zoomInTitle: zoomIn, zoomOutTitle: zoomOut })
+        .addTo(map);
+    },
+    frame: points => {
+      framed = points;
+      keepFramed();
+    },
+    remove: () => {
+      listening.abort();
+      resizing.disconnect();
+      map.remove();
+    },
+  };
+};
