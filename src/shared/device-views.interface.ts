@@ -39,9 +39,11 @@ export interface MapPin extends Point {
   colour: string;
 }
 
-/** Fills its parent, fitted to the pins. */
+/** Fills its parent. */
 export interface MapProps {
   pins: MapPin[];
+  /** What to bring into view. The map moves only when this array is replaced. */
+  frame: Point[];
   position: (Point & { label: string }) | null;
   onPinPress(id: string): void;
 }
