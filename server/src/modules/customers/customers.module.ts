@@ -1,3 +1,9 @@
-import type { ServerModule } from '../../core/module';
+import { listCustomers } from '@haulnote/contract/customers/customer.route';
+import { handle, type ServerModule } from '../../core/module';
+import { pageCustomers } from './customers.query';
 
-export const customersModule: ServerModule = {};
+export const customersModule: ServerModule = {
+  endpoints: [
+    handle(listCustomers, ({ actor, query }, { db }) => pageCustomers(db, actor.companyId, query)),
+  ],
+};

@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+import { STAFF_ROLES } from '../auth/auth.schema';
+import { searchEntries } from '../company/edit.schema';
+import { Email, Id, NullableString, orNull, requiredText } from '../core/value.schema';
+
+/** What a driver's phone last said about the work that it still holds. */
+export const SyncReport = v.object({
+  reportedAt: v.string(),
+  pendingCount: v.number(),
+  failedCount: v.number(),
+});
+export type SyncReport = v.InferOutput<typeof SyncReport>;
+
+const recordEntries = { id: v.string(), name: v.string(), email: v.string(), active: v.boolean() };
+
+const fieldEntries = { name: requiredText(), email: Email };
+
+export const DriverRecord = v.object({
+  ...recordEntries,
+  licenceNumber: v.string(),
+  defaultVehicleId: NullableString,
+  vehiclePlate: NullableString,
+  openTripCount: v.number(),
+  report: v.nullable(SyncReport),
+});
+export type DriverRecord = v.InferOutput<typeof DriverRecord>;
+
+export const DriverFields = v.object({
+  ...fieldEntries,
+  licenceNumber: requiredText(),
+  defaultVehicleId: orNull(Id),
+});
+export type DriverFields = v.InferOutput<typeof DriverFields>;
+
+export const DRIVER_STATES = ['active', 'unsent', 'inactive'] as const;
+
+export const DriverFilter = v.object({
+  status: v.optional(v.picklist(DRIVER_STATES)),
+  ...searchEntries,
+});
+export type DriverFilter = v.InferOutput<typeof DriverFilter>;
+
+export const OperatorRecord = v.object({ ...recordEntries, role: v.picklist(STAFF_ROLES) });
+export type OperatorRecord = v.InferOutput<typeof OperatorRecord>;
+
+export const OperatorFields = v.object({ ...fieldEntries, role: v.picklist(STAFF_ROLES) });
+export type OperatorFields = v.InferOutput<typeof OperatorFields>;
+
+export const OperatorFilter = v.object(searchEntries);
+export type OperatorFilter = v.InferOutput<typeof OperatorFilter>;

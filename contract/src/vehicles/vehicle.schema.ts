@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import { Vehicle } from '../auth/auth.schema';
+import { searchEntries } from '../company/edit.schema';
+import { requiredText, text } from '../core/value.schema';
+
+/** `abc-1234` and `ABC 1234` are one plate. */
+export const normalPlate = (typed: string): string => typed.replace(/[\s.·–-]/g, '').toUpperCase();
+
+export const VehicleRecord = v.object({ ...Vehicle.entries, active: v.boolean() });
+export type VehicleRecord = v.InferOutput<typeof VehicleRecord>;
+
+export const VehicleFields = v.object({
+  plate: v.pipe(text(20), v.transform(normalPlate), v.nonEmpty('required')),
+  model: requiredText(),
+  capacityKg: v.pipe(v.number(), v.minValue(1), v.maxValue(1_000_000)),
+  active: v.optional(v.boolean(), true),
+});
+export type VehicleFields = v.InferOutput<typeof VehicleFields>;
+
+export const VEHICLE_STATES = ['active', 'inactive'] as const;
+
+export const VehicleFilter = v.object({
+  status: v.optional(v.picklist(VEHICLE_STATES)),
+  ...searchEntries,
+});
+export type VehicleFilter = v.InferOutput<typeof VehicleFilter>;

@@ -1,0 +1,29 @@
+import type { Page } from '@haulnote/contract/core/page.schema';
+import type { VehicleFilter, VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../core/database/database';
+import { paginate } from '../../core/database/paginate';
+import type { Tables } from '../../core/database/tables';
+import { hasWords } from '../../shared/company/has-words.query';
+
+export const selectVehicles = (
+  db: Database,
+  companyId: string,
+): SelectQueryBuilder<Tables, 'vehicles', VehicleRecord> =>
+  db
+    .selectFrom('vehicles')
+    .select(['id', 'plate', 'model', 'capacityKg', 'lastOdometer', 'active'])
+    .where('companyId', '=', companyId);
+
+export const pageVehicles = (
+  db: Database,
+  companyId: string,
+  { q, status, after }: VehicleFilter,
+): Promise<Page<VehicleRecord>> => {
+  const vehicles = selectVehicles(db, companyId).where(hasWords('vehicles', q));
+  return paginate(status ? vehicles.where('active', '=', status === 'active') : vehicles, {
+    by: ['plate'],
+    direction: 'asc',
+    after,
+  });
+};
