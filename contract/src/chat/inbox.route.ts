@@ -1,0 +1,82 @@
+import * as v from 'valibot';
+import { pageEntries, pageOf } from '../core/page.schema';
+import { defineRoute } from '../core/route';
+import { Done, IdParams, NullableString, text } from '../core/value.schema';
+import { ChatHistory, ChatMessage, HistoryRange, NewChatMessage, ReadUpTo } from './chat.schema';
+
+const correspondentEntries = {
+  /** The driver's id. */
+  id: v.string(),
+  name: v.string(),
+  plate: NullableString,
+};
+
+export const InboxRow = v.object({
+  ...correspondentEntries,
+  unreadCount: v.number(),
+  /** With only the start of a long body. */
+  lastMessage: v.nullable(v.pick(ChatMessage, ['authorRole', 'body', 'sentAt'])),
+});
+export type InboxRow = v.InferOutput<typeof InboxRow>;
+
+/** Conversations come newest first. A search, or `drivers`, also finds those not begun, by name. */
+export const InboxFilter = v.object({
+  show: v.optional(v.picklist(['unread', 'drivers'])),
+  search: v.optional(text()),
+  ...pageEntries,
+});
+export type InboxFilter = v.InferOutput<typeof InboxFilter>;
+
+export const Correspondent = v.object({
+  ...correspondentEntries,
+  active: v.boolean(),
+  runningTrip: v.nullable(v.object({ id: v.string(), code: v.string() })),
+});
+export type Correspondent = v.InferOutput<typeof Correspondent>;
+
+export const listConversations = defineRoute({
+  method: 'GET',
+  path: '/tower/api/conversations',
+  summary: 'The chat inbox',
+  access: 'operator',
+  query: InboxFilter,
+  reply: pageOf(InboxRow),
+});
+
+export const countUnreadMessages = defineRoute({
+  method: 'GET',
+  path: '/tower/api/unread-messages',
+  summary: 'How many of the drivers’ messages no operator has read',
+  access: 'operator',
+  reply: v.object({ count: v.number() }),
+});
+
+export const getConversation = defineRoute({
+  method: 'GET',
+  path: '/tower/api/conversations/:id',
+  summary: 'A driver, and a page of the conversation with them',
+  access: 'operator',
+  params: IdParams,
+  query: HistoryRange,
+  reply: v.object({ ...ChatHistory.entries, driver: Correspondent }),
+});
+
+export const sendTowerMessage = defineRoute({
+  method: 'POST',
+  path: '/tower/api/conversations/:id/messages',
+  summary: 'Write to a driver',
+  access: 'operator',
+  params: IdParams,
+  body: NewChatMessage,
+  reply: ChatMessage,
+});
+
+export const markConversationRead = defineRoute({
+  method: 'POST',
+  path: '/tower/api/conversations/:id/read',
+  summary: 'Mark a driver’s messages read, up to a sequence number',
+  access: 'operator',
+  params: IdParams,
+  body: ReadUpTo,
+  reply: Done,
+});
