@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+import { defineRoute } from '../core/route';
+
+export const ANSWERS = ['accepted', 'declined'] as const;
+export type ReceiverAnswer = (typeof ANSWERS)[number];
+
+// The path is short because it travels in an SMS. Any token is let in, so that a mangled one gets a page.
+const link = {
+  path: '/a/:token',
+  access: 'public',
+  params: v.object({ token: v.string() }),
+} as const;
+
+export const showAcceptancePage = defineRoute({
+  ...link,
+  method: 'GET',
+  summary: 'The receiver’s page. Opening it changes nothing',
+});
+
+export const answerAcceptance = defineRoute({
+  ...link,
+  method: 'POST',
+  summary: 'Accept or decline a delivery, once, and return to the page',
+  body: v.object({ answer: v.picklist(ANSWERS) }),
+});

@@ -1,0 +1,42 @@
+import type { ReceiverAnswer } from '@haulnote/contract/acceptance/acceptance.route';
+import type { Services } from '../../core/module';
+import { transact } from '../../core/work';
+import { raiseDeviation } from '../../shared/deviations.service';
+import { holdNote } from './held-note.service';
+import { findLink } from './link.query';
+
+/** Takes the first answer through an open link, and ignores any other. */
+export const recordAnswer = async (
+  services: Services,
+  token: string,
+  answer: ReceiverAnswer,
+): Promise<void> => {
+  const link = await findLink(services.db, token);
+  if (link?.standing !== 'open') return;
+
+  await transact(services, link, async work => {
+    const note = await holdNote(work, link.noteId);
+    // Another answer, or a resend, may have held the lock first.
+    if ((await findLink(work.db, token))?.standing !== 'open') return;
+
+    // An answer proves that the message arrived, whatever the gateway said, so no more tries are due.
+    await work.db
+      .updateTable('acceptanceRequests')
+      .set({ state: 'settled' })
+      .where('id', '=', link.requestId)
+      .execute();
+    const acceptedAt = new Date().toISOString();
+    await note.change({ acceptanceStatus: answer, acceptanceMessage: 'sent', acceptedAt });
+    if (answer === 'declined') {
+      await raiseDeviation(work, {
+        kind: 'acceptance_declined',
+        tripId: note.tripId,
+        driverId: note.driverId,
+        deliveryId: note.deliveryId,
+        subject: 'note',
+        subjectId: note.id,
+        occurredAt: acceptedAt,
+      });
+    }
+  });
+};

@@ -1,0 +1,23 @@
+export interface TextMessage {
+  /** The same on every try, so that a gateway can drop a repeat. */
+  id: string;
+  /** In E.164. */
+  phone: string;
+  text: string;
+}
+
+/** Resolves once the gateway has taken the message, and rejects with a `SendFailure`. */
+export type Sender = (message: TextMessage) => Promise<void>;
+
+export const SEND_DEADLINE_MS = 10_000;
+
+/** Names only a code: a gateway's own words may quote the number or the link, and this is logged. */
+export class SendFailure extends Error {
+  constructor(
+    code: string | number,
+    /** Sending the same again will not help. */
+    readonly isFinal: boolean,
+  ) {
+    super(`The message gateway failed with ${code}.`);
+  }
+}
