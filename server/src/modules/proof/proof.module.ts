@@ -1,3 +1,32 @@
-import type { ServerModule } from '../../core/module';
+import { getDeliveryProof, getTripProof } from '@haulnote/contract/proof/proof.route';
+import { isAnyOf } from '../../core/database/database';
+import { notFound } from '../../core/http/api-error';
+import { handle, type ServerModule } from '../../core/module';
+import { asDownload } from '../../shared/download.util';
+import { loadDeliveries } from '../../shared/trips/deliveries.query';
+import { loadTrip } from '../../shared/trips/trip.query';
+import { gatherProof } from './proof.query';
+import { printProof } from './proof.document';
 
-export const proofModule: ServerModule = {};
+export const proofModule: ServerModule = {
+  endpoints: [
+    handle(getTripProof, async ({ actor: { companyId }, params, query, reply }, services) => {
+      const trip = await loadTrip(services.db, companyId, params.id, { withFormerStops: true });
+      const proof = await gatherProof(services, companyId, trip.deliveries, query.language);
+      return asDownload(reply, `${proof.t('title')} ${trip.code}`, 'pdf').send(
+        printProof(proof, trip),
+      );
+    }),
+
+    handle(getDeliveryProof, async ({ actor: { companyId }, params, query, reply }, services) => {
+      const [delivery] = await loadDeliveries(services.db, companyId, isAnyOf('id', [params.id]));
+      if (!delivery) throw notFound();
+      const proof = await gatherProof(services, companyId, [delivery], query.language);
+      return asDownload(
+        reply,
+        `${proof.t('title')} ${delivery.invoices[0]?.number ?? delivery.customer.name}`,
+        'pdf',
+      ).send(printProof(proof));
+    }),
+  ],
+};

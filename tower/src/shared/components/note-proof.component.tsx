@@ -2,6 +2,7 @@ import { acceptanceTones } from '@haulnote/contract/core/palette';
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { acceptanceStageOf, isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
+import { proofText } from '@haulnote/contract/proof/proof.locales';
 import { termText } from '@haulnote/contract/text/term.locales';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { useFormat, useText } from '../i18n/text.hook';
 import { Fact } from '../ui/fact.component';
 import { Pill, StatusPill } from '../ui/pill.component';
 import { MediaThumb } from './media-thumb.component';
-import { proofText } from './proof.locales';
 
 /** Everything that one delivery note proves. */
 export const NoteProof = ({ note }: { note: Note }): ReactNode => {

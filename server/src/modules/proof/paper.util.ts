@@ -1,0 +1,112 @@
+import { createRequire } from 'node:module';
+import { palette, tones, type Tone } from '@haulnote/contract/core/palette';
+import PDFDocument from 'pdfkit';
+
+export type Paper = PDFKit.PDFDocument;
+
+const { resolve } = createRequire(import.meta.url);
+
+// PDF's built-in fonts lack many letters that names hold.
+const REGULAR = resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf');
+const BOLD = resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf');
+
+export const MARGIN = 44;
+export const WIDTH = 595 - 2 * MARGIN;
+export const GAP = 10;
+
+const STYLES = {
+  title: { font: BOLD, size: 16, colour: palette.text },
+  heading: { font: BOLD, size: 11, colour: palette.text },
+  strong: { font: BOLD, size: 9, colour: palette.text },
+  body: { font: REGULAR, size: 9, colour: palette.text },
+  small: { font: REGULAR, size: 8, colour: palette.muted },
+};
+
+export type Style = keyof typeof STYLES;
+
+export const newPaper = (options: PDFKit.PDFDocumentOptions): Paper =>
+  new PDFDocument({
+    size: 'A4',
+    font: REGULAR,
+    autoFirstPage: false,
+    margins: { top: 76, bottom: 56, left: MARGIN, right: MARGIN },
+    ...options,
+  });
+
+export const pen = (paper: Paper, style: Style, colour: string = STYLES[style].colour): Paper =>
+  paper.font(STYLES[style].font).fontSize(STYLES[style].size).fillColor(colour);
+
+/** Turns the page unless this much still fits on it. */
+export const makeRoom = (paper: Paper, height: number): void => {
+  if (paper.y + height > paper.page.maxY()) paper.addPage();
+};
+
+export const paragraph = (paper: Paper, style: Style, text: string): Paper =>
+  pen(paper, style).text(text, MARGIN, paper.y, { width: WIDTH });
+
+export const rule = (paper: Paper, y: number = paper.y): Paper =>
+  paper
+    .moveTo(MARGIN, y)
+    .lineTo(MARGIN + WIDTH, y)
+    .lineWidth(0.5)
+    .stroke(palette.fieldBorder);
+
+export const band = (paper: Paper, tone: Tone, text: string): void => {
+  makeRoom(paper, 110);
+  const top = paper.y + GAP;
+  paper.roundedRect(MARGIN, top, WIDTH, 24, 6).fill(tones[tone].tint);
+  pen(paper, 'heading', tones[tone].ink).text(text, MARGIN + GAP, top + 4, { lineBreak: false });
+  paper.y = top + 24 + GAP / 2;
+};
+
+export interface Cell {
+  text: string;
+  /** Its part of the page's width. */
+  share: number;
+  style?: Style;
+  colour?: string;
+  align?: 'right';
+}
+
+/** Cells side by side, kept together on one page. */
+export const row = (paper: Paper, cells: Cell[], padding = 3): void => {
+  const boxOf = ({ share, align }: Cell): PDFKit.Mixins.TextOptions => ({
+    width: WIDTH * share - (align ? 0 : GAP),
+    align,
+  });
+  const height =
+    Math.max(
+      ...cells.map(cell => pen(paper, cell.style ?? 'body').heightOfString(cell.text, boxOf(cell))),
+    ) +
+    2 * padding;
+  makeRoom(paper, height);
+  const top = paper.y;
+  let left = MARGIN;
+  for (const cell of cells) {
+    pen(paper, cell.style ?? 'body', cell.colour).text(cell.text, left, top + padding, boxOf(cell));
+    left += WIDTH * cell.share;
+  }
+  paper.y = top + height;
+};
+
+export type Fact = [label: string, value: string | null | undefined];
+
+/** Labelled values, three to a line. One with no value is left out. */
+export const facts = (paper: Paper, all: Fact[]): void => {
+  const known = all.filter(([, value]) => value);
+  for (let first = 0; first < known.length; first += 3) {
+    const line = known.slice(first, first + 3);
+    makeRoom(paper, 44);
+    row(
+      paper,
+      line.map(([text]) => ({ text, share: 1 / 3, style: 'small' })),
+      0,
+    );
+    row(
+      paper,
+      line.map(([, text]) => ({ text: text ?? '', share: 1 / 3, style: 'strong' })),
+      0,
+    );
+    paper.y += GAP / 2;
+  }
+};

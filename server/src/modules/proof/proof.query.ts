@@ -1,0 +1,74 @@
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { proofText } from '@haulnote/contract/proof/proof.locales';
+import { createFormat, type Format } from '@haulnote/contract/text/format';
+import { termText } from '@haulnote/contract/text/term.locales';
+import { translator, type Language, type TranslateOf } from '@haulnote/contract/text/translate';
+import { isAnyOf } from '../../core/database/database';
+import type { Services } from '../../core/module';
+import { loadCompany } from '../../shared/company.query';
+import { mediaPathOf } from '../../shared/media/media-files';
+
+/** Everything that a proof prints. */
+export interface Proof {
+  carrier: string;
+  language: Language;
+  t: TranslateOf<typeof proofText>;
+  term: TranslateOf<typeof termText>;
+  format: Format;
+  deliveries: Delivery[];
+  /** By note id: a stop's notes may come from several trips and drivers. */
+  origins: Map<string, { code: string; plate: string; driver: string }>;
+  /** By storage key. */
+  files: Map<string, { path: string; sha256: string; mime: string }>;
+}
+
+export const gatherProof = async (
+  { db, settings }: Services,
+  companyId: string,
+  deliveries: Delivery[],
+  chosenLanguage?: Language,
+): Promise<Proof> => {
+  const notes = deliveries.flatMap(delivery => delivery.notes);
+  const keys = notes.flatMap(({ signatureKey, attachments }) =>
+    attachments.map(({ storageKey }) => storageKey).concat(signatureKey ?? []),
+  );
+  const [company, media, origins] = await Promise.all([
+    loadCompany(db, companyId),
+    db
+      .selectFrom('media')
+      .select(['id', 'sha256', 'mime'])
+      .where('companyId', '=', companyId)
+      .where(isAnyOf('id', keys))
+      .execute(),
+    db
+      .selectFrom('deliveryNotes as notes')
+      .innerJoin('trips', 'trips.id', 'notes.tripId')
+      .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
+      .innerJoin('accounts', 'accounts.id', 'notes.driverId')
+      .select(['notes.id', 'code', 'plate', 'name as driver'])
+      .where('notes.companyId', '=', companyId)
+      .where(
+        isAnyOf(
+          'notes.id',
+          notes.map(({ id }) => id),
+        ),
+      )
+      .execute(),
+  ]);
+  const language = chosenLanguage ?? company.language;
+  return {
+    carrier: company.name,
+    language,
+    t: translator(proofText, language),
+    term: translator(termText, language),
+    format: createFormat({ ...company, language }),
+    deliveries,
+    origins: new Map(origins.map(origin => [origin.id, origin])),
+    files: new Map(
+      media.map(({ id, sha256, mime }) => [
+        id,
+        { sha256, mime, path: mediaPathOf(settings.MEDIA_DIR, { companyId, sha256 }) },
+      ]),
+    ),
+  };
+};
