@@ -11,7 +11,6 @@ import { deliveriesModule } from './modules/deliveries/deliveries.module';
 import { deviationsModule } from './modules/deviations/deviations.module';
 import { erpModule } from './modules/erp/erp.module';
 import { expensesModule } from './modules/expenses/expenses.module';
-import { exportsModule } from './modules/exports/exports.module';
 import { healthModule } from './modules/health/health.module';
 import { importsModule } from './modules/imports/imports.module';
 import { journeyModule } from './modules/journey/journey.module';
@@ -40,7 +39,6 @@ export const MODULES: readonly ServerModule[] = [
   deviationsModule,
   erpModule,
   expensesModule,
-  exportsModule,
   healthModule,
   importsModule,
   journeyModule,

@@ -20,23 +20,41 @@ export class RequestError extends Error {
   }
 }
 
+const unreachable = (): never => {
+  throw new RequestError(0, 'unreachable');
+};
+
+/** A route's successful response, for a caller that reads the body itself. */
+export const request = async (
+  route: Route,
+  input: AnyInput & { form?: FormData },
+): Promise<Response> => {
+  const { body, form } = input;
+  const content =
+    body === undefined
+      ? { body: form }
+      : { body: JSON.stringify(body), headers: { 'content-type': 'application/json' } };
+  const response = await fetch(urlOf(route, input), { method: route.method, ...content }).catch(
+    unreachable,
+  );
+  if (response.ok) return response;
+  const refusal: unknown = await response.json().catch(unreachable);
+  throw v.is(ApiErrorBody, refusal)
+    ? new RequestError(response.status, refusal.code, refusal.fields)
+    : unreachable();
+};
+
 export const callApi = async <R extends Route>(
   route: R,
   input: InputOf<R> & { form?: FormData },
-): Promise<ReplyOf<R>> => {
-  const { body } = input as AnyInput;
-  const content =
-    body === undefined
-      ? { body: input.form }
-      : { body: JSON.stringify(body), headers: { 'content-type': 'application/json' } };
-  const response = await fetch(urlOf(route, input), { method: route.method, ...content }).catch(
-    () => undefined,
-  );
-  const reply: unknown = await response?.json().catch(() => undefined);
-  if (response?.ok && reply !== undefined) return reply as ReplyOf<R>;
-  throw response && v.is(ApiErrorBody, reply)
-    ? new RequestError(response.status, reply.code, reply.fields)
-    : new RequestError(0, 'unreachable');
+): Promise<ReplyOf<R>> => (await request(route, input)).json().catch(unreachable);
+
+export const saveFile = async (route: Route, input: AnyInput): Promise<void> => {
+  const response = await request(route, input);
+  const href = URL.createObjectURL(await response.blob().catch(unreachable));
+  const [, download] = response.headers.get('content-disposition')?.split('"') ?? [];
+  Object.assign(document.createElement('a'), { href, download }).click();
+  URL.revokeObjectURL(href);
 };
 
 export const mediaUrl = (storageKey: string): string => urlOf(getMedia, { params: { storageKey } });

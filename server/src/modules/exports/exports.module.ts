@@ -1,3 +1,0 @@
-import type { ServerModule } from '../../core/module';
-
-export const exportsModule: ServerModule = {};

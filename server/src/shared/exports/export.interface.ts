@@ -1,0 +1,27 @@
+import type { Page } from '@haulnote/contract/core/page.schema';
+import type { Language } from '@haulnote/contract/text/translate';
+
+/** `number` and `money` take decimal strings or numbers, `time` an instant, `day` a `YYYY-MM-DD`. */
+export type CellKind = 'text' | 'number' | 'money' | 'time' | 'day';
+
+export interface ExportColumn<Row> {
+  title: string;
+  /** Text when left out. Text never becomes a formula or a number. */
+  kind?: CellKind;
+  value(row: Row): string | number | null | undefined;
+}
+
+export interface ExportSource<Row> {
+  /** The start of the file's name. */
+  name: string;
+  columns(language: Language): ExportColumn<Row>[];
+  /** The list's own query, with these passed on to `paginate`. */
+  page(paging: { after: string | undefined; size: number }): Promise<Page<Row>>;
+}
+
+/** A table whose times are already `YYYY-MM-DD HH:mm:ss` on the company's clocks. An empty cell is ''. */
+export interface Sheet {
+  language: Language;
+  columns: { title: string; kind: CellKind }[];
+  batches: AsyncIterable<string[][]>;
+}
