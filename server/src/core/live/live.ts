@@ -1,9 +1,9 @@
 import type { Server as HttpServer } from 'node:http';
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import { Server } from 'socket.io';
 import type { Actors } from '../access/actors';
+import { createLiveAdapter } from './adapter';
 
 export const ROOMS = {
   tower: (companyId: string): string => `tower:${companyId}`,
@@ -21,16 +21,24 @@ export interface Live {
   dropSessions(sessionIds: readonly string[]): void;
 }
 
+const RECONNECT_SPACING_MS = 5;
+
+/** A client that reconnects proves its session again and fetches what it missed. */
+const reconnectAll = (io: Server): void =>
+  [...io.sockets.sockets.values()].forEach((socket, index) =>
+    setTimeout(() => socket.conn.close(), index * RECONNECT_SPACING_MS).unref(),
+  );
+
 export const createLive = (
   http: HttpServer,
   pool: pg.Pool,
   actors: Actors,
   onError: (error: Error) => void,
 ): Live => {
-  const io = new Server(http, {
+  const io: Server = new Server(http, {
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBodyBytes,
-    adapter: createAdapter(pool, { errorHandler: onError }),
+    adapter: createLiveAdapter(pool, { onError, onResume: () => reconnectAll(io) }),
   });
   io.on(SESSIONS_ENDED, actors.forgetAll);
 
