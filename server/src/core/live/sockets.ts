@@ -14,7 +14,7 @@ const identify = async (
   const cookie = isCrossOrigin(headers, settings.PUBLIC_URL) ? undefined : sessionCookieOf(headers);
   const token = typeof auth.token === 'string' ? auth.token : cookie;
   const actor = token && (await actors.bySessionToken(token));
-  if (!actor) throw unauthorized();
+  if (!actor || !admits('member', actor)) throw unauthorized();
   return actor;
 };
 

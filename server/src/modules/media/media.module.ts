@@ -1,6 +1,6 @@
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { handle, type ServerModule } from '../../core/module';
-import { sendMedia } from './download.service';
+import { sendMedia } from '../../shared/media/download.service';
 import { receiveUpload } from './upload.service';
 
 export const mediaModule: ServerModule = {

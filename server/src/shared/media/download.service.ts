@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import type { Actor } from '../../core/access/actors';
 import { notFound } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
-import { mediaPathOf } from '../../shared/media/media-files';
+import { mediaPathOf } from './media-files';
 
 // Anything else, HTML and SVG included, is only ever a download.
 const SHOWN_INLINE = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
