@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { checkEndOdometer } from '@haulnote/contract/trips/trip.rule';
 import type { TripEnd, TripStart } from '@haulnote/contract/trips/trip.schema';
+import { sql } from 'kysely';
 import { NOW } from '../../core/database/database';
 import { conflict, onViolation, refuseProblems } from '../../core/http/api-error';
 import {
@@ -80,6 +81,40 @@ export const recordStart = async (
   return accept(work, arrival, start.odometer);
 };
 
+/** A stop that the Tower added or reopened while the phone could not hear goes back to the Tower. */
+const returnUnseenStops = async (
+  work: DriverWork,
+  arrival: Arrival,
+  knownIds: string[] | undefined,
+): Promise<void> => {
+  const tripId = arrival.trip.id;
+  const pending = await work.db
+    .selectFrom('deliveries')
+    .select([
+      'id',
+      sql<boolean>`exists (
+      select from delivery_notes where delivery_id = deliveries.id and trip_id = ${tripId} and flag = 'reopened'
+    )`.as('wasReopened'),
+    ])
+    .where('tripId', '=', tripId)
+    .where('status', '=', 'pending')
+    .execute();
+  if (pending.some(({ id, wasReopened }) => !knownIds || (knownIds.includes(id) && !wasReopened))) {
+    throw conflict(
+      'deliveries_pending',
+      'Every delivery must be resolved before the trip can end.',
+    );
+  }
+  for (const { id: deliveryId, wasReopened } of pending) {
+    await returnStops(work, tripId, [deliveryId], wasReopened ? 'reopened' : 'unseen');
+    await flagArrival(
+      work,
+      { ...arrival, id: randomUUID(), subject: 'stop', deliveryId, context: {} },
+      'unseen_stop',
+    );
+  }
+};
+
 export const recordEnd = async (
   work: DriverWork,
   end: TripEnd,
@@ -91,28 +126,7 @@ export const recordEnd = async (
   if (trip.status !== 'in_progress')
     throw conflict('trip_already_finished', 'This trip has already been ended.');
   refuseProblems(checkEndOdometer(trip.startOdometer ?? 0, end.odometer));
-
-  const pending = await work.db
-    .selectFrom('deliveries')
-    .select('id')
-    .where('tripId', '=', id)
-    .where('status', '=', 'pending')
-    .execute();
-  const pendingIds = pending.map(delivery => delivery.id);
-  if (pendingIds.some(deliveryId => end.knownDeliveryIds?.includes(deliveryId) ?? true)) {
-    throw conflict(
-      'deliveries_pending',
-      'Every delivery must be resolved before the trip can end.',
-    );
-  }
-  await returnStops(work, id, pendingIds, 'unseen');
-  for (const deliveryId of pendingIds) {
-    await flagArrival(
-      work,
-      { ...arrival, id: randomUUID(), subject: 'stop', deliveryId, context: {} },
-      'unseen_stop',
-    );
-  }
+  await returnUnseenStops(work, arrival, end.knownDeliveryIds);
 
   await work.db
     .updateTable('trips')
