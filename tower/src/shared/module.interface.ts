@@ -22,6 +22,7 @@ export interface NavEntry {
 /** Places on one module's page that other modules fill, with the props that each gives. */
 export interface Slots {
   header: object;
+  boardDeviations: object;
   tripListActions: object;
   tripActions: { trip: Trip };
   /** The trip page's side column, in this order. */

@@ -32,6 +32,8 @@ export const createPool = (
     types,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // On a large table, compiling a query costs far more than running it.
+    options: '-c jit=off',
   });
   // Unheard, a cut connection would end the process.
   pool.on('error', onError);

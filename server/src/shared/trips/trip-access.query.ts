@@ -1,10 +1,12 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 /** A row of `trips` names the driver, or names nobody and is for the driver's vehicle. */
-export const isOfferedTo = (driverId: string): Expression<SqlBool> => sql<SqlBool>`(
+export const isOfferedTo = (
+  driverId: string | Expression<string>,
+): Expression<SqlBool> => sql<SqlBool>`(
   trips.driver_id = ${driverId}
   or (trips.driver_id is null and trips.vehicle_id = (select default_vehicle_id from accounts where id = ${driverId}))
 )`;
 
-export const wasOfferedTo = (driverId: string): Expression<SqlBool> =>
+export const wasOfferedTo = (driverId: string | Expression<string>): Expression<SqlBool> =>
   sql<SqlBool>`exists (select from former_drivers where trip_id = trips.id and former_drivers.driver_id = ${driverId})`;
