@@ -1,0 +1,38 @@
+interface Waiter<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+const LARGEST_GROUP = 100;
+const GROUPS_AT_ONCE = 2;
+
+/**
+ * Lets concurrent callers share one commit, and so one wait for the disk. Nobody waits for a group
+ * to fill: it holds whatever arrived while earlier ones were written. `commit` answers item by item.
+ */
+export const groupCommits = <Item, Result>(
+  commit: (items: Item[]) => Promise<Result[]>,
+): ((item: Item) => Promise<Result>) => {
+  const waiting: Waiter<Item, Result>[] = [];
+  let writers = 0;
+
+  const drain = async (): Promise<void> => {
+    while (waiting.length > 0) {
+      const group = waiting.splice(0, LARGEST_GROUP);
+      await commit(group.map(({ item }) => item)).then(
+        results => group.forEach(({ resolve }, index) => resolve(results[index] as Result)),
+        error => group.forEach(({ reject }) => reject(error)),
+      );
+    }
+    writers--;
+  };
+
+  return item =>
+    new Promise((resolve, reject) => {
+      waiting.push({ item, resolve, reject });
+      if (writers === GROUPS_AT_ONCE) return;
+      writers++;
+      setImmediate(drain);
+    });
+};

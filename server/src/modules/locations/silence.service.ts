@@ -1,0 +1,73 @@
+import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
+import { SILENCE_MINUTES } from '@haulnote/contract/locations/location.rule';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { NOW } from '../../core/database/database';
+import { ROOMS } from '../../core/live/live';
+import type { Services } from '../../core/module';
+
+interface Gap {
+  companyId: string;
+  tripId: string;
+  /** It has just opened or ended, and not merely grown. */
+  isNews: boolean;
+}
+
+const LONGEST_QUIET = sql`make_interval(mins => ${sql.lit(SILENCE_MINUTES)})`;
+
+// Rounded up, so that a gap just past the threshold does not read as the threshold itself.
+const minutesOf = (interval: Expression<unknown>): Expression<number> =>
+  sql`ceil(extract(epoch from ${interval}) / 60)`;
+
+/** A gap ends with its trip, or when a recent point arrives. Old points alone leave it running. */
+const measureGaps = (now: Expression<string>): RawBuilder<Gap> => sql`
+  with running as (
+    select deviations.id, least(trips.closed_at, (
+      select min(received_at) from location_points
+      where trip_id = trips.id and at > occurred_at and received_at - at <= ${LONGEST_QUIET}
+        and at <= (select at from trip_positions where trip_id = trips.id)
+    )) as ended_at
+    from deviations join trips on trips.id = deviations.trip_id
+    where kind = 'silence' and context ->> 'endedAt' is null
+    for no key update of deviations skip locked
+  )
+  update deviations
+  set figure = ${minutesOf(sql`coalesce(ended_at, ${now}) - occurred_at`)},
+    context = context || jsonb_build_object('endedAt', ended_at)
+  from running where running.id = deviations.id
+  returning company_id, trip_id, ended_at is not null as is_news`;
+
+/** A unique index allows a trip one running gap, and the next cannot begin before that one ended. */
+const openGaps = (now: Expression<string>): RawBuilder<Gap> => sql`
+  insert into deviations (company_id, trip_id, driver_id, kind, subject, subject_id, occurred_at, figure, context)
+  select trips.company_id, trips.id, driver_id, 'silence', 'gap', gen_random_uuid(), since,
+    ${minutesOf(sql`${now} - since`)},
+    jsonb_build_object('lat', lat, 'lng', lng, 'isNavigating', before_navigation is true, 'endedAt', null)
+  from trips
+  left join trip_positions on trip_id = trips.id,
+  lateral (select greatest(coalesce(at, start_received_at), least(started_at, start_received_at)) as heard_at) heard,
+  lateral (
+    select greatest(heard_at, max((context ->> 'endedAt')::timestamptz)) as since
+    from deviations where trip_id = trips.id and kind = 'silence'
+  ) gap
+  where status = 'in_progress' and ${now} - heard_at > ${LONGEST_QUIET} and ${now} - since > ${LONGEST_QUIET}
+  on conflict do nothing
+  returning company_id, trip_id, true as is_news`;
+
+/** Flags each running trip that has gone silent, and keeps the minutes of earlier flags right. */
+export const watchSilence = async (
+  { db, live }: Pick<Services, 'db' | 'live'>,
+  at: string | Expression<string> = NOW,
+): Promise<void> => {
+  const now = sql<string>`${at}::timestamptz`;
+  const measured = await measureGaps(now).execute(db);
+  const opened = await openGaps(now).execute(db);
+
+  const companies = new Map<string, Topic[]>();
+  for (const { companyId, tripId, isNews } of [...measured.rows, ...opened.rows]) {
+    const topics = companies.get(companyId) ?? ['deviations'];
+    if (isNews) topics.push(`trip:${tripId}`);
+    companies.set(companyId, topics);
+  }
+  for (const [companyId, topics] of companies)
+    live.emit(ROOMS.tower(companyId), LIVE_EVENTS.changed, topics);
+};
