@@ -1,11 +1,20 @@
 import * as v from 'valibot';
 import { pageEntries, pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
-import { IdParams } from '../core/value.schema';
-import { Trip, TRIP_STATUSES, TripSummary } from '../trips/trip.schema';
+import { Day, Done, Id, IdParams, text } from '../core/value.schema';
+import { TRIP_STATUSES, TripSummary } from '../trips/trip.schema';
+import { CompanyTrip, TripDetails } from './company-trip.schema';
+import { PlannedTrip } from './plan.schema';
 
 export const TripFilter = v.object({
-  status: v.optional(v.picklist(TRIP_STATUSES)),
+  /** `open` is available or in progress. */
+  status: v.optional(v.picklist([...TRIP_STATUSES, 'open'])),
+  /** Part of a code or a plate. */
+  q: v.optional(text()),
+  driverId: v.optional(Id),
+  vehicleId: v.optional(Id),
+  from: v.optional(Day),
+  to: v.optional(Day),
   ...pageEntries,
 });
 export type TripFilter = v.InferOutput<typeof TripFilter>;
@@ -25,5 +34,34 @@ export const getCompanyTrip = defineRoute({
   summary: 'A trip with all of its evidence',
   access: 'operator',
   params: IdParams,
-  reply: Trip,
+  reply: CompanyTrip,
+});
+
+export const createTrip = defineRoute({
+  method: 'POST',
+  path: '/tower/api/trips',
+  summary: 'Plan a trip',
+  access: 'operator',
+  body: PlannedTrip,
+  reply: v.object({ id: v.string() }),
+});
+
+export const editTrip = defineRoute({
+  method: 'PUT',
+  path: '/tower/api/trips/:id',
+  summary: 'Change or reassign a trip; 409 if a field in `to` no longer holds its value in `from`',
+  access: 'operator',
+  params: IdParams,
+  body: v.object({ from: v.partial(TripDetails), to: v.partial(TripDetails) }),
+  reply: Done,
+});
+
+export const cancelCompanyTrip = defineRoute({
+  method: 'POST',
+  path: '/tower/api/trips/:id/cancel',
+  summary: 'Cancel a trip; its pending stops wait to be planned again',
+  access: 'operator',
+  params: IdParams,
+  body: v.object({ reason: v.optional(text(), '') }),
+  reply: Done,
 });

@@ -1,13 +1,91 @@
-import { getCompanyTrip, listCompanyTrips } from '@haulnote/contract/planning/planning.route';
-import { handle, type ServerModule } from '../../core/module';
-import { loadTrip } from '../../shared/trips/trip.query';
+import { DONE } from '@haulnote/contract/core/value.schema';
+import {
+  cancelCompanyTrip,
+  createTrip,
+  editTrip,
+  getCompanyTrip,
+  listCompanyTrips,
+} from '@haulnote/contract/planning/planning.route';
+import {
+  addStop,
+  countReturnedStops,
+  editStop,
+  exportStops,
+  getStop,
+  listStops,
+  moveStops,
+  reopenStop,
+  reorderStop,
+  suggestCustomers,
+} from '@haulnote/contract/planning/stop.route';
+import type { Actor } from '../../core/access/actors';
+import { handle, type ServerModule, type Services } from '../../core/module';
+import { transact, type Work } from '../../core/work';
+import { sendExport } from '../../shared/exports/send-export.service';
+import { writeOnce } from '../../shared/records/write-once.service';
+import { cancelTrip } from '../../shared/trips/cancel-trip.service';
+import { loadCompanyTrip } from './company-trip.query';
+import { findKnownCustomers } from './known-customers.query';
+import { stopColumns } from './stop-export.columns';
+import { relocateStops } from './stop-move.service';
+import { placeStop } from './stop-order.service';
+import { appendStop, changeStop } from './stop-plan.service';
+import { setNoteAside } from './stop-reopen.service';
+import { countReturned, loadStop, pageStops } from './stop.query';
 import { pageTrips } from './trip-list.query';
+import { changeTrip, planTrip } from './trip-plan.service';
+
+/** The handler of a route that changes the trip or stop named in its path. */
+const changing =
+  <Body>(change: (work: Work, id: string, body: Body) => Promise<void>) =>
+  async (
+    { actor, params, body }: { actor: Actor; params: { id: string }; body: Body },
+    services: Services,
+  ): Promise<typeof DONE> => {
+    await transact(services, actor, work => change(work, params.id, body));
+    return DONE;
+  };
 
 export const planningModule: ServerModule = {
   endpoints: [
     handle(listCompanyTrips, ({ actor, query }, { db }) => pageTrips(db, actor.companyId, query)),
     handle(getCompanyTrip, ({ actor, params }, { db }) =>
-      loadTrip(db, actor.companyId, params.id, { withFormerStops: true }),
+      loadCompanyTrip(db, actor.companyId, params.id),
     ),
+    handle(createTrip, ({ actor, body }, services) =>
+      transact(services, actor, work => planTrip(work, body)),
+    ),
+    handle(editTrip, changing(changeTrip)),
+    handle(
+      cancelCompanyTrip,
+      changing((work, id, { reason }) => cancelTrip(work, id, reason)),
+    ),
+
+    handle(listStops, ({ actor, query }, { db }) => pageStops(db, actor.companyId, query)),
+    handle(exportStops, (call, { db }) =>
+      sendExport(call, db, {
+        name: 'deliveries',
+        columns: stopColumns,
+        page: paging => pageStops(db, call.actor.companyId, { ...call.query, ...paging }),
+      }),
+    ),
+    handle(countReturnedStops, ({ actor }, { db }) => countReturned(db, actor.companyId)),
+    handle(getStop, ({ actor, params }, { db }) => loadStop(db, actor.companyId, params.id)),
+    handle(suggestCustomers, ({ actor, query }, { db }) =>
+      findKnownCustomers(db, actor.companyId, query),
+    ),
+    handle(addStop, ({ actor, params, body: { requestId, ...plan } }, services) => {
+      const content = { id: requestId, write: addStop.path, params, plan };
+      return writeOnce(services, actor, content, async work => ({
+        reply: await appendStop(work, params.id, plan),
+      }));
+    }),
+    handle(editStop, changing(changeStop)),
+    handle(reorderStop, changing(placeStop)),
+    handle(reopenStop, changing(setNoteAside)),
+    handle(moveStops, async ({ actor, body }, services) => {
+      await transact(services, actor, work => relocateStops(work, body));
+      return DONE;
+    }),
   ],
 };

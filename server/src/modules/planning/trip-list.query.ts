@@ -1,19 +1,32 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
+import { OPEN_STATUSES } from '@haulnote/contract/planning/company-trip.rule';
 import type { TripFilter } from '@haulnote/contract/planning/planning.route';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
-import type { Database } from '../../core/database/database';
+import { isAnyOf, type Database } from '../../core/database/database';
+import { withinDays } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
+import { loadCompany } from '../../shared/company.query';
+import { codeHolds, selectVehiclesByPlate } from '../../shared/search/matching.query';
 import { selectTripSummaries } from '../../shared/trips/trip.query';
 
-export const pageTrips = (
+export const pageTrips = async (
   db: Database,
   companyId: string,
-  { status, after }: TripFilter,
+  { status, q, driverId, vehicleId, from, to, after }: TripFilter,
 ): Promise<Page<TripSummary>> => {
-  const trips = selectTripSummaries(db, companyId);
-  return paginate(status ? trips.where('status', '=', status) : trips, {
-    by: ['trips.plannedStart', 'trips.id'],
-    direction: 'desc',
-    after,
-  });
+  let trips = selectTripSummaries(db, companyId);
+  if (status) trips = trips.where('status', 'in', status === 'open' ? OPEN_STATUSES : [status]);
+  if (driverId) trips = trips.where('driverId', '=', driverId);
+  if (vehicleId) trips = trips.where('vehicleId', '=', vehicleId);
+  if (q) {
+    // Found first, so that the planner knows how many trips the plates stand for.
+    const vehicles = await selectVehiclesByPlate(db, companyId, q).select('id').execute();
+    const vehicleIds = vehicles.map(({ id }) => id);
+    trips = trips.where(eb => eb.or([codeHolds(q), isAnyOf('vehicleId', vehicleIds)]));
+  }
+  if (from || to) {
+    const { timeZone } = await loadCompany(db, companyId);
+    trips = trips.where(withinDays('plannedStart', { from, to }, timeZone));
+  }
+  return paginate(trips, { by: ['trips.plannedStart', 'trips.id'], direction: 'desc', after });
 };

@@ -1,0 +1,92 @@
+import * as v from 'valibot';
+import { LIMITS } from '../core/limits';
+import {
+  Id,
+  Latitude,
+  Longitude,
+  NullableNumber,
+  NullableString,
+  orNull,
+} from '../core/value.schema';
+import { Delivery, DELIVERY_STATUSES, RETURN_REASONS } from '../deliveries/delivery.schema';
+import { PlannedDelivery, PlannedInvoice, PlannedItem } from './plan.schema';
+
+/** A row that names its id keeps it, since a phone may have counted against it. */
+const keptId = { id: orNull(Id) };
+
+const EditedInvoice = v.object({
+  ...PlannedInvoice.entries,
+  ...keptId,
+  items: v.pipe(
+    v.array(v.object({ ...PlannedItem.entries, ...keptId })),
+    v.maxLength(LIMITS.itemsPerInvoice),
+  ),
+});
+export type EditedInvoice = v.InferOutput<typeof EditedInvoice>;
+
+/** What an operator decides about a stop. */
+export const StopPlan = v.object({
+  customer: PlannedDelivery.entries.customer,
+  addressText: PlannedDelivery.entries.addressText,
+  pin: v.nullable(v.object({ lat: Latitude, lng: Longitude })),
+  invoices: v.array(EditedInvoice),
+});
+export type StopPlan = v.InferOutput<typeof StopPlan>;
+
+/** Where a stop is. One on a cancelled trip has both that trip and a reason. */
+export const Whereabouts = v.object({
+  id: v.string(),
+  tripId: NullableString,
+  tripCode: NullableString,
+  returnReason: v.nullable(v.picklist(RETURN_REASONS)),
+});
+export type Whereabouts = v.InferOutput<typeof Whereabouts>;
+
+export const CompanyStop = v.object({ ...Delivery.entries, ...Whereabouts.entries });
+export type CompanyStop = v.InferOutput<typeof CompanyStop>;
+
+export const StopSummary = v.object({
+  ...Whereabouts.entries,
+  status: v.picklist(DELIVERY_STATUSES),
+  /** The planned start of its trip, or of the last one that it was on. */
+  plannedAt: v.string(),
+  customerName: v.string(),
+  customerTaxId: v.string(),
+  addressText: v.string(),
+  invoiceNumbers: v.array(v.string()),
+  totalValue: v.string(),
+  driverName: NullableString,
+  /** These come from the note that stands or, failing that, the last attempt since it was planned. */
+  recordedAt: NullableString,
+  occurrenceLabel: NullableString,
+  receiverName: NullableString,
+  receiverDoc: NullableString,
+});
+export type StopSummary = v.InferOutput<typeof StopSummary>;
+
+/** A customer, with the place of their latest stop. */
+export const KnownCustomer = v.object({
+  id: v.string(),
+  name: v.string(),
+  taxId: v.string(),
+  phone: v.string(),
+  email: NullableString,
+  addressText: NullableString,
+  lat: NullableNumber,
+  lng: NullableNumber,
+});
+export type KnownCustomer = v.InferOutput<typeof KnownCustomer>;
+
+/** The two places for a stop besides a trip: waiting to be planned again, or given up. */
+export const OFF_TRIP_PLACES = ['returned', 'dropped'] as const;
+
+export const StopMove = v.object({
+  /** Each with the trip on which the operator saw it. */
+  stops: v.pipe(
+    v.array(v.object({ id: Id, tripId: v.nullable(Id) })),
+    v.minLength(1),
+    v.maxLength(LIMITS.deliveriesPerTrip),
+  ),
+  to: v.union([v.picklist(OFF_TRIP_PLACES), v.object({ tripId: Id })]),
+});
+export type StopMove = v.InferOutput<typeof StopMove>;

@@ -1,0 +1,36 @@
+import type { KnownCustomer } from '@haulnote/contract/planning/stop.schema';
+import type { Database } from '../../core/database/database';
+import { selectCustomersByText } from '../../shared/search/matching.query';
+
+const MOST_SUGGESTIONS = 8;
+
+export const findKnownCustomers = (
+  db: Database,
+  companyId: string,
+  { q = '', id }: { q?: string; id?: string },
+): Promise<KnownCustomer[]> => {
+  const customers = id
+    ? db.selectFrom('customers').where(eb => eb.and({ companyId, id }))
+    : selectCustomersByText(db, companyId, q);
+  return db
+    .selectFrom(
+      customers
+        .select(['id', 'name', 'taxId', 'phone', 'email'])
+        .limit(MOST_SUGGESTIONS)
+        .as('known'),
+    )
+    .leftJoinLateral(
+      eb =>
+        eb
+          .selectFrom('deliveries')
+          .select(['addressText', 'lat', 'lng'])
+          .whereRef('customerId', '=', 'known.id')
+          .orderBy('plannedAt', 'desc')
+          .orderBy('entry', 'desc')
+          .limit(1)
+          .as('latest'),
+      join => join.onTrue(),
+    )
+    .selectAll()
+    .execute();
+};

@@ -1,0 +1,51 @@
+import type { DeliveryStatus, ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
+import { sql } from 'kysely';
+import { isAnyOf } from '../../core/database/database';
+import { notFound } from '../../core/http/api-error';
+import type { Work } from '../../core/work';
+import { lockTrip, type LockedTrip } from '../../shared/trips/lock-trip.service';
+import { stopChanged } from './refusals';
+
+export interface LockedStop {
+  id: string;
+  status: DeliveryStatus;
+  sequence: number;
+  returnReason: ReturnReason | null;
+  customerId: string;
+  customerName: string;
+  trip: LockedTrip | undefined;
+}
+
+/**
+ * Locks stops, after their trips and the trip that they are bound for. Both go in the order of
+ * their ids, so that two opposite moves cannot deadlock.
+ */
+export const lockStops = async (
+  work: Work,
+  ids: readonly string[],
+  targetTripId?: string,
+): Promise<LockedStop[]> => {
+  const stops = work.db
+    .selectFrom('deliveries')
+    .select('tripId')
+    .where('companyId', '=', work.companyId)
+    .where(isAnyOf('id', ids));
+  const placed = await stops.execute();
+  if (placed.length < new Set(ids).size) throw notFound();
+
+  const trips = new Map<string | null, LockedTrip | undefined>([[null, undefined]]);
+  for (const id of new Set([...placed.map(({ tripId }) => tripId), targetTripId].sort())) {
+    if (id) trips.set(id, await lockTrip(work, id));
+  }
+  const locked = await stops
+    .select(['id', 'status', 'sequence', 'returnReason', 'customerId'])
+    .select(sql<string>`(select name from customers where id = customer_id)`.as('customerName'))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  if (locked.some(({ tripId }) => !trips.has(tripId))) throw stopChanged();
+  return locked.map(({ tripId, ...stop }) => ({ ...stop, trip: trips.get(tripId) }));
+};
+
+export const lockStop = async (work: Work, id: string): Promise<LockedStop> =>
+  (await lockStops(work, [id]))[0] as LockedStop;

@@ -1,0 +1,32 @@
+import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stageOfSummary } from '@haulnote/contract/planning/stop.rule';
+import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
+import { termText } from '@haulnote/contract/text/term.locales';
+import { translator, type Language } from '@haulnote/contract/text/translate';
+import type { ExportColumn } from '../../shared/exports/export.interface';
+
+export const stopColumns = (language: Language): ExportColumn<StopSummary>[] => {
+  const t = translator(stopText, language);
+  const term = translator(termText, language);
+  return [
+    { title: t('plannedStart'), kind: 'time', value: stop => stop.plannedAt },
+    { title: t('trip'), value: stop => stop.tripCode },
+    { title: t('driver'), value: stop => stop.driverName },
+    { title: t('customer'), value: stop => stop.customerName },
+    { title: t('taxId'), value: stop => stop.customerTaxId },
+    { title: t('address'), value: stop => stop.addressText },
+    { title: t('invoices'), value: stop => stop.invoiceNumbers.join(', ') },
+    { title: t('value'), kind: 'money', value: stop => stop.totalValue },
+    {
+      title: t('status'),
+      value: stop =>
+        stop.returnReason
+          ? t(`returned.${stop.returnReason}`)
+          : term(`status.${stageOfSummary(stop)}`),
+    },
+    { title: t('recorded'), kind: 'time', value: stop => stop.recordedAt },
+    { title: t('occurrence'), value: stop => stop.occurrenceLabel },
+    { title: t('receiver'), value: stop => stop.receiverName },
+    { title: t('receiverDoc'), value: stop => stop.receiverDoc },
+  ];
+};

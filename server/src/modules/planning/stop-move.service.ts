@@ -1,0 +1,80 @@
+import type { AuditAction } from '@haulnote/contract/audit/audit-action';
+import type { StopMove } from '@haulnote/contract/planning/stop.schema';
+import { sql } from 'kysely';
+import { isAnyOf, NOW } from '../../core/database/database';
+import type { Work } from '../../core/work';
+import { audit } from '../../shared/audit.service';
+import { inOrderOf } from '../../shared/search/in-order.util';
+import { lockTrip, type LockedTrip } from '../../shared/trips/lock-trip.service';
+import { lockStops, type LockedStop } from './lock-stops.service';
+import { refuseResolved, stopChanged } from './refusals';
+import { claimSequence, closeGaps } from './stop-order.service';
+
+/** A trip's id, `returned` or `dropped`. */
+const placeOf = ({ trip, returnReason }: LockedStop): string =>
+  trip?.id ?? (returnReason === 'dropped' ? 'dropped' : 'returned');
+
+const actionOf = (stop: LockedStop, to: StopMove['to']): AuditAction => {
+  if (to === 'dropped') return 'stop.cancelled';
+  if (to === 'returned') return stop.trip ? 'stop.removed' : 'stop.reactivated';
+  return 'stop.moved';
+};
+
+const appendTo = async (work: Work, trip: LockedTrip, ids: string[]): Promise<void> => {
+  const first = await claimSequence(work, trip, ids.length);
+  await work.db
+    .updateTable('deliveries')
+    .set({
+      tripId: trip.id,
+      returnReason: null,
+      sequence: sql`array_position(${ids}::uuid[], id) + ${first - 1}`,
+    })
+    .where(isAnyOf('id', ids))
+    .execute();
+  work.touchTrip(trip.id);
+};
+
+const setAside = async ({ db }: Work, ids: string[], isDropped: boolean): Promise<void> => {
+  await db
+    .updateTable('deliveries')
+    .set({ tripId: null, returnReason: isDropped ? 'dropped' : 'removed', returnedAt: NOW })
+    .where(isAnyOf('id', ids))
+    .execute();
+};
+
+/** Moves all of the stops or none. A stop keeps its id and its evidence wherever it goes. */
+export const relocateStops = async (work: Work, { stops, to }: StopMove): Promise<void> => {
+  const targetId = typeof to === 'string' ? undefined : to.tripId;
+  const seenOn = new Map(stops.map(({ id, tripId }) => [id, tripId]));
+  const asked = [...seenOn.keys()];
+  const moving = inOrderOf(asked, await lockStops(work, asked, targetId)).filter(
+    stop => placeOf(stop) !== (targetId ?? to),
+  );
+  if (moving.length === 0) return;
+  for (const stop of moving) {
+    refuseResolved(stop);
+    // A stop that came back meanwhile is anyone's to plan. One that a colleague placed or dropped is not.
+    const isTaken = stop.trip
+      ? stop.trip.id !== seenOn.get(stop.id)
+      : stop.returnReason === 'dropped' && (to !== 'returned' || seenOn.get(stop.id) !== null);
+    if (isTaken) throw stopChanged();
+  }
+
+  const ids = moving.map(({ id }) => id);
+  const target = targetId ? await lockTrip(work, targetId) : undefined;
+  await (target ? appendTo(work, target, ids) : setAside(work, ids, to === 'dropped'));
+  for (const source of new Set(moving.flatMap(({ trip }) => trip ?? []))) {
+    await closeGaps(work, source);
+    work.touchTrip(source.id);
+  }
+  for (const stop of moving) {
+    await audit(work, {
+      action: actionOf(stop, to),
+      subjectId: stop.id,
+      subjectLabel: stop.customerName,
+      before: { trip: stop.trip?.code },
+      after: { trip: target?.code },
+    });
+  }
+  work.announce('returned-stops');
+};

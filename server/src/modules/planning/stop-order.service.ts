@@ -1,0 +1,65 @@
+import { LIMITS } from '@haulnote/contract/core/limits';
+import { resequence } from '@haulnote/contract/planning/stop.rule';
+import { sql } from 'kysely';
+import type { Work } from '../../core/work';
+import { audit } from '../../shared/audit.service';
+import type { LockedTrip } from '../../shared/trips/lock-trip.service';
+import { lockStop } from './lock-stops.service';
+import { refuseClosed, refuseResolved, stopChanged, tripFull } from './refusals';
+
+/** The number for the first of this many new stops, if the trip can take them. */
+export const claimSequence = async (
+  { db }: Work,
+  trip: LockedTrip,
+  newStops: number,
+): Promise<number> => {
+  refuseClosed(trip);
+  const { count, last } = await db
+    .selectFrom('deliveries')
+    .select(({ fn }) => [fn.countAll<number>().as('count'), fn.max('sequence').as('last')])
+    .where('tripId', '=', trip.id)
+    .executeTakeFirstOrThrow();
+  if (count + newStops > LIMITS.deliveriesPerTrip) throw tripFull();
+  return (last ?? 0) + 1;
+};
+
+/** Only before the start: on the road, a driver knows the stops by their numbers. */
+export const closeGaps = async ({ db }: Work, trip: LockedTrip): Promise<void> => {
+  if (trip.status !== 'available') return;
+  await sql`
+    update deliveries set sequence = place
+    from (select id, row_number() over (order by sequence) as place from deliveries where trip_id = ${trip.id}) ranked
+    where deliveries.id = ranked.id and sequence <> place`.execute(db);
+};
+
+export const placeStop = async (
+  work: Work,
+  id: string,
+  { tripId, sequence }: { tripId: string; sequence: number },
+): Promise<void> => {
+  const stop = await lockStop(work, id);
+  if (stop.trip?.id !== tripId) throw stopChanged();
+  refuseResolved(stop);
+  refuseClosed(stop.trip);
+  const pending = await work.db
+    .selectFrom('deliveries')
+    .select(['id', 'sequence'])
+    .where(eb => eb.and({ tripId, status: 'pending' }))
+    .orderBy('sequence')
+    .execute();
+  const shifted = resequence(pending, { id, sequence });
+  if (shifted.length === 0) return;
+
+  await sql`
+    update deliveries set sequence = shifted.sequence
+    from json_to_recordset(${JSON.stringify(shifted)}) as shifted (id uuid, sequence integer)
+    where deliveries.id = shifted.id`.execute(work.db);
+  await audit(work, {
+    action: 'stop.moved',
+    subjectId: id,
+    subjectLabel: stop.customerName,
+    before: { sequence: stop.sequence },
+    after: { sequence: shifted.find(other => other.id === id)?.sequence },
+  });
+  work.touchTrip(tripId);
+};

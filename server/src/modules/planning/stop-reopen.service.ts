@@ -1,0 +1,41 @@
+import type { Work } from '../../core/work';
+import { audit } from '../../shared/audit.service';
+import { returnStops } from '../../shared/trips/return-stops.service';
+import { lockStop } from './lock-stops.service';
+import { stopChanged } from './refusals';
+
+/** Sets a note aside, whole. Its stop is pending again: on its trip while that runs, else in the Tower. */
+export const setNoteAside = async (
+  work: Work,
+  id: string,
+  { noteId, reason }: { noteId: string; reason: string },
+): Promise<void> => {
+  const { db } = work;
+  const { trip, customerId, customerName } = await lockStop(work, id);
+  const note = await db
+    .updateTable('deliveryNotes')
+    .set({ flag: 'reopened' })
+    .where(eb => eb.and({ id: noteId, deliveryId: id }))
+    .where('flag', 'is', null)
+    .where('outcome', '<>', 'attempted')
+    .returning('receiverName')
+    .executeTakeFirst();
+  if (!note || !trip) throw stopChanged();
+
+  await db.updateTable('deliveries').set({ status: 'pending' }).where('id', '=', id).execute();
+  // Whoever signed at the wrong stop must not be suggested at this customer's next one.
+  await db
+    .updateTable('customers')
+    .set({ lastReceiverName: null, lastReceiverDoc: null })
+    .where('id', '=', customerId)
+    .where('lastReceiverName', '=', note.receiverName)
+    .execute();
+  if (trip.status !== 'in_progress') await returnStops(work, trip.id, [id], 'reopened');
+  await audit(work, {
+    action: 'stop.reopened',
+    subjectId: id,
+    subjectLabel: customerName,
+    after: { trip: trip.code, reason: reason || null },
+  });
+  work.touchTrip(trip.id);
+};

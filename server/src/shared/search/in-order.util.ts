@@ -1,0 +1,8 @@
+/** The rows with these ids, each once, in the order of the ids. */
+export const inOrderOf = <Row extends { id: string }>(
+  ids: readonly string[],
+  rows: readonly Row[],
+): Row[] => {
+  const byId = new Map(rows.map(row => [row.id, row]));
+  return [...new Set(ids)].flatMap(id => byId.get(id) ?? []);
+};

@@ -1,0 +1,37 @@
+import { normalPlate } from '@haulnote/contract/vehicles/vehicle.schema';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../../core/database/database';
+import { hasWords } from '../company/has-words.query';
+
+/** Whether a trip's code holds the typed text. A key has no wildcard left to escape. */
+export const codeHolds = (typed: string): RawBuilder<SqlBool> =>
+  sql<SqlBool>`trips.code_key like '%' || code_key(${typed}) || '%'`;
+
+/** A column of `invoices` as its index holds it. */
+export const invoiceKeyOf = (column: 'number' | 'accessKey'): RawBuilder<string> =>
+  sql<string>`invoice_key(${sql.ref(`invoices.${column}`)}) collate "C"`;
+
+/** The stops that carry an invoice with exactly this number or access key. */
+export const selectStopIdsByInvoice = (db: Database, companyId: string, typed: string) =>
+  db
+    .selectFrom('invoices')
+    .select('deliveryId')
+    .where('invoices.companyId', '=', companyId)
+    .where(
+      sql<SqlBool>`invoice_key(${typed}) in (${invoiceKeyOf('number')}, ${invoiceKeyOf('accessKey')})`,
+    );
+
+/** By name or tax id. Names that start with the text come first. */
+export const selectCustomersByText = (db: Database, companyId: string, typed: string) =>
+  db
+    .selectFrom('customers')
+    .where('companyId', '=', companyId)
+    .where(/[\p{L}\p{N}]/u.test(typed) ? hasWords('customers', typed) : sql.lit(false))
+    .orderBy(sql`starts_with(sort_name, fold(${typed}))`, 'desc')
+    .orderBy(sql`sort_name`);
+
+export const selectVehiclesByPlate = (db: Database, companyId: string, typed: string) =>
+  db
+    .selectFrom('vehicles')
+    .where('companyId', '=', companyId)
+    .where(sql<SqlBool>`strpos(plate, nullif(${normalPlate(typed)}, '')) > 0`);

@@ -1,0 +1,86 @@
+import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
+import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
+import { sql, type Generated, type SqlBool } from 'kysely';
+import { isAnyOf, type Database } from '../../core/database/database';
+import { inOrderOf } from '../search/in-order.util';
+
+declare module '../../core/database/tables' {
+  interface DeliveriesTable {
+    /** Its trip's planned start, kept by triggers. */
+    plannedAt: Generated<string>;
+    /** Rises with each new stop. */
+    entry: Generated<number>;
+  }
+}
+
+/** A company's stops and where each one is, for the caller to narrow and add to. */
+export const selectWhereabouts = (db: Database, companyId: string) =>
+  db
+    .selectFrom('deliveries')
+    .leftJoin('trips', 'trips.id', 'deliveries.tripId')
+    .select([
+      'deliveries.id',
+      'deliveries.tripId',
+      'trips.code as tripCode',
+      sql<ReturnReason | null>`case when returned_at is not null then coalesce(return_reason, 'cancelled') end`.as(
+        'returnReason',
+      ),
+    ])
+    .where('deliveries.companyId', '=', companyId);
+
+/** Rows for the stops that a list or a search has already chosen, in the order given. */
+export const loadStopSummaries = async (
+  db: Database,
+  companyId: string,
+  ids: readonly string[],
+): Promise<StopSummary[]> => {
+  if (ids.length === 0) return [];
+  const rows = await selectWhereabouts(db, companyId)
+    .innerJoin('customers', 'customers.id', 'deliveries.customerId')
+    .leftJoinLateral(
+      eb =>
+        eb
+          .selectFrom('deliveryNotes')
+          .select(['driverId', 'createdAt', 'occurrenceLabel', 'receiverName', 'receiverDoc'])
+          .whereRef('deliveryId', '=', 'deliveries.id')
+          .where('flag', 'is', null)
+          .where(sql<SqlBool>`(delivery_notes.trip_id = deliveries.trip_id) is not false`)
+          .orderBy(sql`outcome = 'attempted'`)
+          .orderBy('receivedAt', 'desc')
+          .limit(1)
+          .as('note'),
+      join => join.onTrue(),
+    )
+    .innerJoinLateral(
+      eb =>
+        eb
+          .selectFrom('invoices')
+          .select([
+            sql<string[]>`coalesce(json_agg(number order by position), '[]')`.as('invoiceNumbers'),
+            sql<string>`coalesce(sum(total_value), 0.00)`.as('totalValue'),
+          ])
+          .whereRef('deliveryId', '=', 'deliveries.id')
+          .as('billed'),
+      join => join.onTrue(),
+    )
+    .select([
+      'deliveries.status',
+      'plannedAt',
+      'addressText',
+      'customers.name as customerName',
+      'customers.taxId as customerTaxId',
+      'billed.invoiceNumbers',
+      'billed.totalValue',
+      'note.createdAt as recordedAt',
+      'note.occurrenceLabel',
+      'note.receiverName',
+      'note.receiverDoc',
+      sql<string | null>`(select name from accounts where id =
+        case when deliveries.status = 'pending' then trips.driver_id else note.driver_id end)`.as(
+        'driverName',
+      ),
+    ])
+    .where(isAnyOf('deliveries.id', ids))
+    .execute();
+  return inOrderOf(ids, rows);
+};
