@@ -3,6 +3,12 @@ import { sendLocations } from '@haulnote/contract/locations/location.route';
 export const minutesFromNow = (minutes: number) =>
   new Date(Date.now() + minutes * 60_000).toISOString();
 
+/** A time zone in which it is about noon, so that no test meets midnight. */
+export const zoneAtNoon = () => {
+  const hoursWest = new Date().getUTCHours() - 12 || 1;
+  return `Etc/GMT${hoursWest > 0 ? '+' : ''}${hoursWest}`;
+};
+
 /** A point in Maricá, this many minutes from now. Later ones lie further north. */
 export const pointAt = (minutes: number, fields = {}) => ({
   at: minutesFromNow(minutes),

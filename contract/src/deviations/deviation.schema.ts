@@ -1,3 +1,9 @@
+import * as v from 'valibot';
+import { NullableNumber, NullableString } from '../core/value.schema';
+import { Delivery } from '../deliveries/delivery.schema';
+import { Expense } from '../expenses/expense.schema';
+import { JOURNEY_TYPES, JourneyEvent } from '../journey/journey.schema';
+
 export const DEVIATION_KINDS = [
   'far_from_pin',
   'expense_over_limit',
@@ -30,3 +36,68 @@ export const DEVIATION_SUBJECTS = [
   'gap',
 ] as const;
 export type DeviationSubject = (typeof DEVIATION_SUBJECTS)[number];
+
+const DeviationContext = v.partial(
+  v.object({
+    /** Where a trip started or ended, or was last heard of. */
+    lat: NullableNumber,
+    lng: NullableNumber,
+    odometer: v.number(),
+    /** The company's expense limit at the time. */
+    limit: v.string(),
+    currency: v.string(),
+    /** The driving-time rule that was broken. */
+    rule: v.string(),
+    limitMinutes: v.number(),
+    /** Later journey notes showed that there was no breach. */
+    disproved: v.boolean(),
+    /** Null while a silence lasts. */
+    endedAt: NullableString,
+    isNavigating: v.boolean(),
+    /** What the driver had last logged when the silence grew too long. */
+    activity: v.nullable(v.picklist(JOURNEY_TYPES)),
+    /** Points that were taken during the silence, and arrived afterwards. */
+    latePoints: v.number(),
+  }),
+);
+
+export const Deviation = v.object({
+  id: v.string(),
+  kind: v.picklist(DEVIATION_KINDS),
+  subject: v.picklist(DEVIATION_SUBJECTS),
+  subjectId: v.string(),
+  /** Metres, an amount or minutes, by the kind. */
+  figure: NullableString,
+  context: DeviationContext,
+  occurredAt: v.string(),
+  raisedAt: v.string(),
+  tripId: v.string(),
+  tripCode: v.string(),
+  driverId: v.string(),
+  driverName: v.string(),
+  deliveryId: NullableString,
+  customerName: NullableString,
+  closedAt: NullableString,
+  closedByName: NullableString,
+  closingComment: NullableString,
+});
+export type Deviation = v.InferOutput<typeof Deviation>;
+
+export const DeviationDetail = v.object({
+  ...Deviation.entries,
+  delivery: v.nullable(Delivery),
+  expense: v.nullable(
+    v.pick(Expense, [
+      'id',
+      'category',
+      'amount',
+      'currency',
+      'date',
+      'note',
+      'receiptKey',
+      'reviewStatus',
+    ]),
+  ),
+  journeyEvent: v.nullable(v.pick(JourneyEvent, ['type', 'note', 'lat', 'lng'])),
+});
+export type DeviationDetail = v.InferOutput<typeof DeviationDetail>;

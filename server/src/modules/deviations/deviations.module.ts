@@ -1,3 +1,29 @@
-import type { ServerModule } from '../../core/module';
+import { DONE } from '@haulnote/contract/core/value.schema';
+import {
+  closeDeviation,
+  countOpenDeviations,
+  getDeviation,
+  listDeviations,
+} from '@haulnote/contract/deviations/deviation.route';
+import { handle, type ServerModule } from '../../core/module';
+import { transact } from '../../core/work';
+import { recordClosing } from './closing.service';
+import { countOpen, loadDeviation, pageDeviations } from './deviations.query';
+import { withEvidence } from './evidence.query';
 
-export const deviationsModule: ServerModule = {};
+export const deviationsModule: ServerModule = {
+  endpoints: [
+    handle(listDeviations, ({ actor, query }, { db }) =>
+      pageDeviations(db, actor.companyId, query),
+    ),
+    handle(countOpenDeviations, ({ actor }, { db }) => countOpen(db, actor.companyId)),
+    handle(getDeviation, async ({ actor, params }, { db }) =>
+      withEvidence(db, actor.companyId, await loadDeviation(db, actor.companyId, params.id)),
+    ),
+    handle(closeDeviation, ({ actor, params, body }, services) =>
+      transact(services, actor, work => recordClosing(work, params.id, body.comment)).then(
+        () => DONE,
+      ),
+    ),
+  ],
+};

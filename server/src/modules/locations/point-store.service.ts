@@ -18,7 +18,7 @@ export type StorePoints = (report: PointReport) => Promise<boolean>;
 
 type Admitted = { index: number } & (({ companyId: string } & TripPosition) | { companyId: null });
 
-const SENDER = sql.ref<string>('report.driver_id') as never;
+const SENDER = sql.ref<string>('report.driver_id');
 
 // Rows are written in key order, so that two groups cannot deadlock. The limit keeps the planner
 // from scanning all trips for a handful of reports.

@@ -31,7 +31,7 @@ const measureGaps = (now: Expression<string>): RawBuilder<Gap> => sql`
     for no key update of deviations skip locked
   )
   update deviations
-  set figure = ${minutesOf(sql`coalesce(ended_at, ${now}) - occurred_at`)},
+  set figure = greatest(figure, ${minutesOf(sql`coalesce(ended_at, ${now}) - occurred_at`)}),
     context = context || jsonb_build_object('endedAt', ended_at)
   from running where running.id = deviations.id
   returning company_id, trip_id, ended_at is not null as is_news`;

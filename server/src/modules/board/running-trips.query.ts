@@ -1,0 +1,62 @@
+import type { BoardFilter } from '@haulnote/contract/board/board.route';
+import type { BoardTrip, BoardVehicle } from '@haulnote/contract/board/board.schema';
+import type { Page } from '@haulnote/contract/core/page.schema';
+import { normalPlate } from '@haulnote/contract/vehicles/vehicle.schema';
+import { sql } from 'kysely';
+import type { Database } from '../../core/database/database';
+import { containsText } from '../../core/database/filters';
+import { paginate } from '../../core/database/paginate';
+import { selectTripSummaries } from '../../shared/trips/trip.query';
+
+const PAGE_SIZE = 20;
+
+export const pageRunningTrips = (
+  db: Database,
+  companyId: string,
+  { q = '', after }: BoardFilter,
+): Promise<Page<BoardTrip>> =>
+  paginate(
+    selectTripSummaries(db, companyId)
+      .select([
+        sql<string | null>`(select at from trip_positions where trip_id = trips.id)`.as(
+          'locatedAt',
+        ),
+        sql<number>`(select count(*) from deviations where trip_id = trips.id and deviations.closed_at is null)`.as(
+          'openDeviations',
+        ),
+        sql<BoardTrip['syncReport']>`(
+          select json_build_object('reportedAt', reported_at, 'pendingCount', pending_count, 'failedCount', failed_count)
+          from sync_reports where sync_reports.driver_id = trips.driver_id
+        )`.as('syncReport'),
+      ])
+      .where('status', '=', 'in_progress')
+      .$if(q !== '', trips =>
+        trips.where(eb =>
+          eb.or([
+            containsText('code', q),
+            containsText('plate', normalPlate(q)),
+            containsText('drivers.name', q),
+          ]),
+        ),
+      ),
+    { by: ['trips.plannedStart', 'trips.id'], direction: 'desc', after, size: PAGE_SIZE },
+  );
+
+export const listVehiclesOnRoad = (db: Database, companyId: string): Promise<BoardVehicle[]> =>
+  db
+    .selectFrom('trips')
+    .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
+    .innerJoin('accounts', 'accounts.id', 'trips.driverId')
+    .leftJoin('tripPositions', 'tripPositions.tripId', 'trips.id')
+    .select([
+      'trips.id as tripId',
+      'plate',
+      'accounts.name as driverName',
+      sql<string>`coalesce(at, least(started_at, start_received_at))`.as('at'),
+      sql<number>`coalesce(lat, start_lat)`.as('lat'),
+      sql<number>`coalesce(lng, start_lng)`.as('lng'),
+    ])
+    .where('trips.companyId', '=', companyId)
+    .where('status', '=', 'in_progress')
+    .where(sql<boolean>`(lat is not null or (start_lat, start_lng) is not null)`)
+    .execute();

@@ -1,0 +1,91 @@
+import type { Page } from '@haulnote/contract/core/page.schema';
+import {
+  MOST_DEVIATIONS_COUNTED,
+  type DeviationFilter,
+} from '@haulnote/contract/deviations/deviation.route';
+import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
+import { POINT_EVERY_MINUTES, SILENCE_MINUTES } from '@haulnote/contract/locations/location.rule';
+import { sql } from 'kysely';
+import type { Database } from '../../core/database/database';
+import { withinDays } from '../../core/database/filters';
+import { paginate } from '../../core/database/paginate';
+import { notFound } from '../../core/http/api-error';
+import { loadCompany } from '../../shared/company.query';
+
+// What explains a silence is often still on the phone when it is flagged, so it is read afresh.
+const CONTEXT = sql<Deviation['context']>`case when kind <> 'silence' then context
+  else context || jsonb_build_object(
+    'activity', (
+      select type from journey_events
+      where trip_id = deviations.trip_id and flag is null
+        and at <= occurred_at + make_interval(mins => ${sql.lit(SILENCE_MINUTES)})
+      order by at desc, received_at desc limit 1),
+    'latePoints', (
+      select count(*) from location_points
+      where trip_id = deviations.trip_id and driver_id = deviations.driver_id and at > occurred_at
+        and at < coalesce((context ->> 'endedAt')::timestamptz, now())
+          - make_interval(mins => ${sql.lit(POINT_EVERY_MINUTES)}))
+  ) end`;
+
+const selectDeviations = (db: Database, companyId: string) =>
+  db
+    .selectFrom('deviations')
+    .innerJoin('trips', 'trips.id', 'deviations.tripId')
+    .innerJoin('accounts as drivers', 'drivers.id', 'deviations.driverId')
+    .leftJoin('accounts as closers', 'closers.id', 'deviations.closedBy')
+    .leftJoin('deliveries', 'deliveries.id', 'deviations.deliveryId')
+    .leftJoin('customers', 'customers.id', 'deliveries.customerId')
+    .select([
+      'deviations.id',
+      'kind',
+      'subject',
+      'subjectId',
+      'figure',
+      CONTEXT.as('context'),
+      'occurredAt',
+      'raisedAt',
+      'deviations.tripId',
+      'trips.code as tripCode',
+      'deviations.driverId',
+      'drivers.name as driverName',
+      'deliveryId',
+      'customers.name as customerName',
+      'deviations.closedAt',
+      'closers.name as closedByName',
+      'closingComment',
+    ])
+    .where('deviations.companyId', '=', companyId);
+
+export const pageDeviations = async (
+  db: Database,
+  companyId: string,
+  { status, kind, driverId, tripId, from, to, after }: DeviationFilter,
+): Promise<Page<Deviation>> => {
+  let deviations = selectDeviations(db, companyId).where(eb =>
+    eb.and({ kind, 'deviations.driverId': driverId, 'deviations.tripId': tripId }),
+  );
+  if (status !== 'all')
+    deviations = deviations.where('deviations.closedAt', status ? 'is not' : 'is', null);
+  if (from || to) {
+    const { timeZone } = await loadCompany(db, companyId);
+    deviations = deviations.where(withinDays('raisedAt', { from, to }, timeZone));
+  }
+  return paginate(deviations, { by: ['raisedAt', 'deviations.id'], direction: 'desc', after });
+};
+
+export const loadDeviation = (db: Database, companyId: string, id: string): Promise<Deviation> =>
+  selectDeviations(db, companyId).where('deviations.id', '=', id).executeTakeFirstOrThrow(notFound);
+
+export const countOpen = (db: Database, companyId: string): Promise<{ count: number }> =>
+  db
+    .selectFrom(
+      db
+        .selectFrom('deviations')
+        .select('id')
+        .where('companyId', '=', companyId)
+        .where('closedAt', 'is', null)
+        .limit(MOST_DEVIATIONS_COUNTED + 1)
+        .as('open'),
+    )
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();

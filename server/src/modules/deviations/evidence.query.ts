@@ -1,0 +1,35 @@
+import type { Deviation, DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
+import { isAnyOf, type Database } from '../../core/database/database';
+import { loadDeliveries } from '../../shared/trips/deliveries.query';
+
+/** Adds the record that a deviation is about. A note comes inside its stop. */
+export const withEvidence = async (
+  db: Database,
+  companyId: string,
+  deviation: Deviation,
+): Promise<DeviationDetail> => {
+  const { deliveryId, subjectId: id } = deviation;
+  const [[delivery = null], expense = null, journeyEvent = null] = await Promise.all([
+    deliveryId ? loadDeliveries(db, companyId, isAnyOf('id', [deliveryId])) : [],
+    db
+      .selectFrom('expenses')
+      .select([
+        'id',
+        'category',
+        'amount',
+        'currency',
+        'date',
+        'note',
+        'receiptKey',
+        'reviewStatus',
+      ])
+      .where(eb => eb.and({ companyId, id }))
+      .executeTakeFirst(),
+    db
+      .selectFrom('journeyEvents')
+      .select(['type', 'note', 'lat', 'lng'])
+      .where(eb => eb.and({ companyId, id }))
+      .executeTakeFirst(),
+  ]);
+  return { ...deviation, delivery, expense, journeyEvent };
+};
