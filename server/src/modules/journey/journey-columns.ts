@@ -1,0 +1,23 @@
+import { journeyListText } from '@haulnote/contract/journey/journey-list.locales';
+import type { CompanyJourneyEvent } from '@haulnote/contract/journey/journey.route';
+import { termText } from '@haulnote/contract/text/term.locales';
+import { translator, type Language } from '@haulnote/contract/text/translate';
+import type { ExportColumn } from '../../shared/exports/export.interface';
+
+export const journeyColumns = (language: Language): ExportColumn<CompanyJourneyEvent>[] => {
+  const t = translator(journeyListText, language);
+  const term = translator(termText, language);
+  return [
+    { title: t('time'), kind: 'time', value: row => row.at },
+    { title: t('driver'), value: row => row.driverName },
+    { title: t('trip'), value: row => row.tripCode },
+    { title: t('vehicle'), value: row => row.vehiclePlate },
+    { title: t('event'), value: row => term(`journey.${row.type}`) },
+    { title: t('minutes'), kind: 'number', value: row => row.minutes },
+    { title: t('note'), value: row => row.note },
+    { title: t('lat'), kind: 'number', value: row => row.lat },
+    { title: t('lng'), kind: 'number', value: row => row.lng },
+    { title: t('receivedAt'), kind: 'time', value: row => row.receivedAt },
+    { title: t('flag'), value: row => row.flag && term(`flag.${row.flag}`) },
+  ];
+};

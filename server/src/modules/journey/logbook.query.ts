@@ -1,0 +1,41 @@
+import type { LoggedTrip } from '@haulnote/contract/journey/logbook.rule';
+import { sql } from 'kysely';
+import type { CompanyWork } from '../../core/work';
+
+/** A change to a driver's record, which can affect nothing before `since`. */
+export interface LogbookChange {
+  driverId: string;
+  tripId: string;
+  since: string;
+}
+
+/**
+ * The trips that the driver logged on in the two days before a change, or after it. Nothing happened
+ * later than it was received, which keeps a fast phone clock from inventing hours.
+ */
+export const loadLogbook = (
+  { db, companyId }: CompanyWork,
+  { driverId, tripId, since }: LogbookChange,
+): Promise<LoggedTrip[]> =>
+  db
+    .selectFrom('trips')
+    .select([
+      'id',
+      sql<boolean>`status = 'in_progress' and driver_id = ${driverId}`.as('isRunning'),
+      sql<
+        string | null
+      >`case when driver_id = ${driverId} and ended_at is not null then least(ended_at, closed_at) end`.as(
+        'endedAt',
+      ),
+      sql<LoggedTrip['journeyEvents']>`(
+        select json_agg(json_build_object('type', type, 'at', least(at, received_at)) order by at, received_at)
+        from journey_events where trip_id = trips.id and journey_events.driver_id = ${driverId}
+      )`.as('journeyEvents'),
+    ])
+    .where('companyId', '=', companyId)
+    .where(
+      sql<boolean>`id = any(${tripId}::uuid || array(
+        select distinct trip_id from journey_events
+        where journey_events.driver_id = ${driverId} and at > ${since}::timestamptz - interval '48 hours'))`,
+    )
+    .execute();
