@@ -32,19 +32,25 @@ export type Payer = (typeof PAYERS)[number];
 export const REVIEW_STATUSES = ['pending', 'approved', 'rejected'] as const;
 export type ReviewStatus = (typeof REVIEW_STATUSES)[number];
 
-export const NewExpense = v.object({
-  id: Id,
-  tripId: Id,
+/** What a driver enters, and the Tower can correct. */
+export const ExpenseFacts = v.object({
   category: v.picklist(EXPENSE_CATEGORIES),
   amount: Money,
-  /** The company's when left out. */
-  currency: v.optional(v.pipe(v.string(), v.regex(/^[A-Z]{3}$/))),
   date: Day,
   litres: orNull(Quantity),
   odometer: orNull(Odometer),
-  receiptKey: orNull(StorageKey),
   note: orNull(text(LIMITS.freeText)),
   paidBy: v.optional(v.picklist(PAYERS), 'driver'),
+});
+export type ExpenseFacts = v.InferOutput<typeof ExpenseFacts>;
+
+export const NewExpense = v.object({
+  id: Id,
+  tripId: Id,
+  ...ExpenseFacts.entries,
+  /** The company's when left out. */
+  currency: v.optional(v.pipe(v.string(), v.regex(/^[A-Z]{3}$/))),
+  receiptKey: orNull(StorageKey),
   createdAt: v.optional(Instant),
 });
 export type NewExpense = v.InferOutput<typeof NewExpense>;
@@ -71,7 +77,9 @@ export type Expense = v.InferOutput<typeof Expense>;
 /** Money that the company handed the driver for a trip. */
 export const Advance = v.object({
   id: v.string(),
+  driverId: v.string(),
   amount: v.string(),
+  currency: v.string(),
   note: NullableString,
   createdAt: v.string(),
 });

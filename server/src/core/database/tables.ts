@@ -209,7 +209,9 @@ export interface Tables {
   advances: OfCompany & {
     id: string;
     tripId: string;
+    driverId: string;
     amount: string;
+    currency: string;
     note: string | null;
     createdBy: string;
     createdAt: Generated<string>;

@@ -1,8 +1,39 @@
+import { DONE } from '@haulnote/contract/core/value.schema';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
+import {
+  correctExpense,
+  exportExpenses,
+  getExpense,
+  listExpenses,
+  reviewExpense,
+} from '@haulnote/contract/expenses/review.route';
 import { handle, type ServerModule } from '../../core/module';
+import { transact } from '../../core/work';
+import { sendExport } from '../../shared/exports/send-export.service';
 import { receiving } from '../../shared/records/arrival.service';
+import { expenseColumns } from './expense-columns';
+import { loadExpense, pageExpenses } from './expense-list.query';
 import { recordExpense } from './expense.service';
+import { correct, review } from './review.service';
 
 export const expensesModule: ServerModule = {
-  endpoints: [handle(createExpense, receiving(recordExpense))],
+  endpoints: [
+    handle(createExpense, receiving(recordExpense)),
+    handle(listExpenses, ({ actor, query }, { db }) => pageExpenses(db, actor.companyId, query)),
+    handle(exportExpenses, (call, { db }) =>
+      sendExport(call, db, {
+        name: 'expenses',
+        columns: expenseColumns,
+        page: ({ after, size }) =>
+          pageExpenses(db, call.actor.companyId, { ...call.query, after }, size),
+      }),
+    ),
+    handle(getExpense, ({ actor, params }, { db }) => loadExpense(db, actor.companyId, params.id)),
+    handle(reviewExpense, ({ actor, params, body }, services) =>
+      transact(services, actor, work => review(work, params.id, body)).then(() => DONE),
+    ),
+    handle(correctExpense, ({ actor, params, body }, services) =>
+      transact(services, actor, work => correct(work, params.id, body)).then(() => DONE),
+    ),
+  ],
 };

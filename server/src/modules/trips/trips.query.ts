@@ -27,5 +27,6 @@ export const loadDriverTrip = async (
     ...trip,
     journeyEvents: trip.journeyEvents.filter(isOwn),
     expenses: trip.expenses.filter(isOwn),
+    advances: trip.advances.filter(isOwn),
   };
 };

@@ -94,7 +94,7 @@ export const loadTrip = async (
       .execute(),
     db
       .selectFrom('advances')
-      .select(['id', 'amount', 'note', 'createdAt'])
+      .select(['id', 'driverId', 'amount', 'currency', 'note', 'createdAt'])
       .where('tripId', '=', tripId)
       .orderBy('createdAt')
       .execute(),

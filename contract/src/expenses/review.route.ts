@@ -1,0 +1,99 @@
+import * as v from 'valibot';
+import { exportEntries } from '../core/export.schema';
+import { LIMITS } from '../core/limits';
+import { pageEntries, pageOf } from '../core/page.schema';
+import { defineRoute } from '../core/route';
+import { Day, Done, Id, IdParams, NullableString, requiredText, text } from '../core/value.schema';
+import { Expense, EXPENSE_CATEGORIES, ExpenseFacts, REVIEW_STATUSES } from './expense.schema';
+
+/** An expense as the Tower sees it. */
+export const CompanyExpense = v.object({
+  ...Expense.entries,
+  tripCode: v.string(),
+  vehiclePlate: v.string(),
+  driverName: v.string(),
+  version: v.number(),
+  /** All that the driver entered, once the Tower has corrected it. */
+  original: v.nullable(ExpenseFacts),
+  reviewerName: NullableString,
+  reviewedAt: NullableString,
+});
+export type CompanyExpense = v.InferOutput<typeof CompanyExpense>;
+
+const filterEntries = {
+  status: v.optional(v.picklist(REVIEW_STATUSES)),
+  category: v.optional(v.picklist(EXPENSE_CATEGORIES)),
+  driverId: v.optional(Id),
+  tripId: v.optional(Id),
+  from: v.optional(Day),
+  to: v.optional(Day),
+};
+
+export const ExpenseFilter = v.object({ ...filterEntries, ...pageEntries });
+export type ExpenseFilter = v.InferOutput<typeof ExpenseFilter>;
+
+/** The version that the operator saw. Any other is answered with 409 `expense_changed`. */
+const version = v.pipe(v.number(), v.integer());
+
+export const ExpenseReview = v.variant('status', [
+  v.object({
+    status: v.literal('approved'),
+    version,
+    comment: v.optional(text(LIMITS.freeText), ''),
+  }),
+  v.object({ status: v.literal('rejected'), version, comment: requiredText(LIMITS.freeText) }),
+]);
+export type ExpenseReview = v.InferOutput<typeof ExpenseReview>;
+
+export const ExpenseCorrection = v.object({
+  ...ExpenseFacts.entries,
+  version,
+  comment: requiredText(LIMITS.freeText),
+});
+export type ExpenseCorrection = v.InferOutput<typeof ExpenseCorrection>;
+
+export const listExpenses = defineRoute({
+  method: 'GET',
+  path: '/tower/api/expenses',
+  summary: 'The company’s expenses, latest first',
+  access: 'operator',
+  query: ExpenseFilter,
+  reply: pageOf(CompanyExpense),
+});
+
+export const exportExpenses = defineRoute({
+  method: 'GET',
+  path: '/tower/api/expenses/export',
+  summary: 'The expenses that match the filters, as CSV or XLSX',
+  access: 'operator',
+  query: v.object({ ...filterEntries, ...exportEntries }),
+});
+
+export const getExpense = defineRoute({
+  method: 'GET',
+  path: '/tower/api/expenses/:id',
+  summary: 'An expense with its review and its original',
+  access: 'operator',
+  params: IdParams,
+  reply: CompanyExpense,
+});
+
+export const reviewExpense = defineRoute({
+  method: 'POST',
+  path: '/tower/api/expenses/:id/review',
+  summary: 'Approve an expense, or reject it with a reason',
+  access: 'operator',
+  params: IdParams,
+  body: ExpenseReview,
+  reply: Done,
+});
+
+export const correctExpense = defineRoute({
+  method: 'PUT',
+  path: '/tower/api/expenses/:id',
+  summary: 'Correct an expense and approve it, keeping what the driver entered',
+  access: 'operator',
+  params: IdParams,
+  body: ExpenseCorrection,
+  reply: Done,
+});

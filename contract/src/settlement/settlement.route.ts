@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+import { defineRoute } from '../core/route';
+import { Done, Id, IdParams, Money, orNull, text } from '../core/value.schema';
+
+export const NewAdvance = v.object({
+  /** Minted when the form opens, which makes a repeat harmless. */
+  id: Id,
+  /** Who takes the money. If the trip is no longer theirs, the answer is 409 `driver_changed`. */
+  driverId: Id,
+  amount: Money,
+  note: orNull(text()),
+});
+export type NewAdvance = v.InferOutput<typeof NewAdvance>;
+
+export const createAdvance = defineRoute({
+  method: 'POST',
+  path: '/tower/api/trips/:id/advances',
+  summary: 'Record money handed to a trip’s driver',
+  access: 'operator',
+  params: IdParams,
+  body: NewAdvance,
+  reply: Done,
+});
+
+export const removeAdvance = defineRoute({
+  method: 'DELETE',
+  path: '/tower/api/advances/:id',
+  summary: 'Remove an advance that was recorded by mistake',
+  access: 'operator',
+  params: IdParams,
+  reply: Done,
+});
+
+export const SettlingDriver = v.object({ id: v.string(), name: v.string() });
+export type SettlingDriver = v.InferOutput<typeof SettlingDriver>;
+
+export const listSettlingDrivers = defineRoute({
+  method: 'GET',
+  path: '/tower/api/trips/:id/settling-drivers',
+  summary: 'A trip’s driver, then any earlier one who took or spent money on it',
+  access: 'operator',
+  params: IdParams,
+  reply: v.array(SettlingDriver),
+});

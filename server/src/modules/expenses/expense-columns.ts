@@ -1,0 +1,27 @@
+import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
+import { termText } from '@haulnote/contract/text/term.locales';
+import { translator, type Language } from '@haulnote/contract/text/translate';
+import type { ExportColumn } from '../../shared/exports/export.interface';
+
+export const expenseColumns = (language: Language): ExportColumn<CompanyExpense>[] => {
+  const t = translator(expenseText, language);
+  const term = translator(termText, language);
+  return [
+    { title: t('date'), kind: 'day', value: row => row.date },
+    { title: t('driver'), value: row => row.driverName },
+    { title: t('trip'), value: row => row.tripCode },
+    { title: t('vehicle'), value: row => row.vehiclePlate },
+    { title: t('category'), value: row => term(`category.${row.category}`) },
+    { title: t('amount'), kind: 'money', value: row => row.amount },
+    { title: t('currency'), value: row => row.currency },
+    { title: t('paidBy'), value: row => term(`paidBy.${row.paidBy}`) },
+    { title: t('litres'), kind: 'number', value: row => row.litres },
+    { title: t('odometer'), kind: 'number', value: row => row.odometer },
+    { title: t('note'), value: row => row.note },
+    { title: t('review'), value: row => term(`review.${row.reviewStatus}`) },
+    { title: t('reviewer'), value: row => row.reviewerName },
+    { title: t('comment'), value: row => row.reviewComment },
+    { title: t('originalAmount'), kind: 'money', value: row => row.originalAmount },
+  ];
+};

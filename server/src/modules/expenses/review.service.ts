@@ -1,0 +1,85 @@
+import { checkExpense } from '@haulnote/contract/expenses/expense.rule';
+import { ExpenseFacts } from '@haulnote/contract/expenses/expense.schema';
+import type {
+  CompanyExpense,
+  ExpenseCorrection,
+  ExpenseReview,
+} from '@haulnote/contract/expenses/review.route';
+import type { Updateable } from 'kysely';
+import * as v from 'valibot';
+import { NOW } from '../../core/database/database';
+import type { ExpensesTable } from '../../core/database/tables';
+import { conflict, refuseProblems } from '../../core/http/api-error';
+import type { Work } from '../../core/work';
+import { audit, type AuditValues } from '../../shared/audit.service';
+import { loadExpense } from './expense-list.query';
+
+const factsOf = (expense: CompanyExpense): ExpenseFacts => v.parse(ExpenseFacts, expense);
+
+const auditValuesOf = (expense: CompanyExpense): AuditValues => ({
+  ...factsOf(expense),
+  reviewStatus: expense.reviewStatus,
+  comment: expense.reviewComment,
+});
+
+const amend = async (
+  work: Work,
+  { id, version }: { id: string; version: number },
+  verb: 'approved' | 'rejected' | 'corrected',
+  changesTo: (before: CompanyExpense) => Updateable<ExpensesTable>,
+): Promise<void> => {
+  const { db, companyId } = work;
+  await db
+    .selectFrom('trips')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', '=', db.selectFrom('expenses').select('tripId').where('id', '=', id))
+    .forNoKeyUpdate()
+    .execute();
+  const before = await loadExpense(db, companyId, id);
+  if (before.version !== version)
+    throw conflict('expense_changed', 'Someone changed this expense since you opened it.');
+
+  await db
+    .updateTable('expenses')
+    .set({ ...changesTo(before), version: version + 1, reviewedBy: work.actor.id, reviewedAt: NOW })
+    .where('id', '=', id)
+    .execute();
+  await audit(work, {
+    action: `expense.${verb}`,
+    subjectId: id,
+    subjectLabel: before.tripCode,
+    before: auditValuesOf(before),
+    after: auditValuesOf(await loadExpense(db, companyId, id)),
+  });
+  work.announce('expenses');
+  work.touchTrip(before.tripId);
+};
+
+export const review = (
+  work: Work,
+  id: string,
+  { version, status, comment }: ExpenseReview,
+): Promise<void> =>
+  amend(work, { id, version }, status, () => ({
+    reviewStatus: status,
+    reviewComment: comment || null,
+  }));
+
+export const correct = (
+  work: Work,
+  id: string,
+  { version, comment, ...facts }: ExpenseCorrection,
+): Promise<void> => {
+  refuseProblems(checkExpense(facts));
+  return amend(work, { id, version }, 'corrected', before => {
+    const original = before.original ?? factsOf(before);
+    return {
+      ...facts,
+      original: JSON.stringify(original),
+      originalAmount: original.amount,
+      reviewStatus: 'approved',
+      reviewComment: comment,
+    };
+  });
+};
