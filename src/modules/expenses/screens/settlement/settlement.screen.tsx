@@ -1,1 +1,110 @@
-export const SettlementScreen = (): null => null;
+import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { balanceLines, tripLines } from '@haulnote/contract/settlement/settlement-lines.util';
+import { settlementText } from '@haulnote/contract/settlement/settlement.locales';
+import { debtOf, type Account } from '@haulnote/contract/settlement/settlement.rule';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import type { Routes } from '../../../../navigation/routes';
+import { Screen } from '../../../../shared/components/screen.component';
+import { withTrip } from '../../../../shared/components/with-trip.component';
+import { usePullToRefresh } from '../../../../shared/hooks/pull-to-refresh.hook';
+import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { layout, tones } from '../../../../shared/theme';
+import { Banner } from '../../../../shared/ui/banner.component';
+import { Button } from '../../../../shared/ui/button.component';
+import { Card, Section } from '../../../../shared/ui/card.component';
+import { Row, RowGroup } from '../../../../shared/ui/row.component';
+import { Text } from '../../../../shared/ui/text.component';
+import { itemsOf } from '../../../../store/outbox/outbox.rule';
+import { selectPendingItems } from '../../../../store/outbox/outbox.selector';
+import { useAppSelector } from '../../../../store/store.hook';
+import { Lines } from '../../components/lines.component';
+import { expensesText } from '../../expenses.locales';
+import { useSettlement } from '../../hooks/settlement.hook';
+
+const BalanceCard = ({ account }: { account: Account }): ReactNode => {
+  const t = useText(expensesText);
+  const words = useText(settlementText);
+  const format = useFormat();
+  const { debtor, amount } = debtOf(account);
+  const tone = debtor === 'driver' ? 'action' : 'done';
+  return (
+    <Card tone={tone}>
+      <View accessible>
+        <Text variant="title" colour={tones[tone].ink}>
+          {debtor === 'nobody' ? words('even') : t(`owes.${debtor}`)}
+        </Text>
+        <Text variant="display">{format.money(amount, account.currency)}</Text>
+      </View>
+      <Lines lines={balanceLines(account, words, format)} />
+    </Card>
+  );
+};
+
+export const SettlementScreen = withTrip<Routes['Settlement']>(function Settlement({ trip }) {
+  const t = useText(expensesText);
+  const field = useText(expenseText);
+  const words = useText(settlementText);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const pullToRefresh = usePullToRefresh();
+  const settlement = useSettlement(trip);
+  const { accounts, advances, unreviewedCount } = settlement;
+  const unsentCount = useAppSelector(
+    state =>
+      itemsOf(selectPendingItems(state), 'expense').filter(item => item.trip.id === trip.id).length,
+  );
+
+  return (
+    <Screen
+      title={words('title')}
+      subtitle={trip.code}
+      footer={<Button label={t('done')} onPress={navigation.goBack} />}
+    >
+      <ScrollView
+        contentContainerStyle={layout.page}
+        refreshControl={<RefreshControl {...pullToRefresh} />}
+      >
+        {accounts.map(account => (
+          <BalanceCard key={account.currency} account={account} />
+        ))}
+        {unsentCount > 0 && (
+          <Banner
+            tone="unsent"
+            icon="phone-portrait-outline"
+            text={t('unsent', { count: unsentCount })}
+          />
+        )}
+        {unreviewedCount > 0 && (
+          <Text variant="meta">{words('unreviewed', { count: unreviewedCount })}</Text>
+        )}
+        <Section title={words('figures')}>
+          <Card>
+            <Lines lines={tripLines(settlement, words, format)} />
+            {trip.status === 'in_progress' && <Text variant="meta">{t('afterEnd')}</Text>}
+          </Card>
+        </Section>
+        {advances.length > 0 && (
+          <Section title={words('advanced')}>
+            <Card>
+              <Lines
+                lines={advances.map(({ createdAt, note, amount, currency }) => ({
+                  label: [format.date(createdAt), note].filter(Boolean).join(' · '),
+                  value: format.money(amount, currency),
+                }))}
+              />
+            </Card>
+          </Section>
+        )}
+        <RowGroup>
+          <Row
+            icon="wallet-outline"
+            label={field('title')}
+            onPress={() => navigation.navigate('Expenses', { tripId: trip.id }, { pop: true })}
+          />
+        </RowGroup>
+      </ScrollView>
+    </Screen>
+  );
+});

@@ -1,1 +1,61 @@
-export const JourneyEventFormScreen = (): null => null;
+import { JOURNEY_TYPES } from '@haulnote/contract/journey/journey.schema';
+import { termText } from '@haulnote/contract/text/term.locales';
+import type { Routes } from '../../../../navigation/routes';
+import { withTrip } from '../../../../shared/components/with-trip.component';
+import { ChoiceField } from '../../../../shared/forms/choice-field.component';
+import { DateField } from '../../../../shared/forms/date-field.component';
+import { FormScreen } from '../../../../shared/forms/form-screen.component';
+import { TextField } from '../../../../shared/forms/text-field.component';
+import { useNow } from '../../../../shared/hooks/now.hook';
+import { usePermission } from '../../../../shared/hooks/permission.hook';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { Banner } from '../../../../shared/ui/banner.component';
+import { JOURNEY_ICONS } from '../../components/timeline-event.component';
+import { journeyText } from '../../journey.locales';
+import { useJourneyEventFormViewModel } from './journey-event-form.view-model';
+
+export const JourneyEventFormScreen = withTrip<Routes['JourneyEventForm']>(
+  function JourneyEventForm({ trip, recordId }) {
+    const t = useText(journeyText);
+    const term = useText(termText);
+    const now = useNow();
+    const location = usePermission('location');
+    const model = useJourneyEventFormViewModel(trip, recordId);
+    const { control } = model.form;
+
+    return (
+      <FormScreen title={t(recordId ? 'correct' : 'add')} subtitle={trip.code} submission={model}>
+        <ChoiceField
+          control={control}
+          name="type"
+          label={t('type')}
+          problemText={journeyText}
+          choices={JOURNEY_TYPES.map(value => ({
+            value,
+            icon: JOURNEY_ICONS[value],
+            label: term(`journey.${value}`),
+          }))}
+        />
+        <DateField
+          control={control}
+          name="at"
+          mode="datetime"
+          min={new Date(model.tripStart)}
+          max={new Date(now)}
+          label={t('time')}
+          emptyLabel={t('now')}
+          hint={location.state === 'granted' ? t('withLocation') : undefined}
+        />
+        <TextField control={control} name="note" label={t('note')} multiline />
+        {location.isMissing && (
+          <Banner
+            tone="unsent"
+            icon="location-outline"
+            text={t('noLocation')}
+            action={location.remedy}
+          />
+        )}
+      </FormScreen>
+    );
+  },
+);

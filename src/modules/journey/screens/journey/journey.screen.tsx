@@ -1,1 +1,68 @@
-export const JourneyScreen = (): null => null;
+import { pauseMinutes } from '@haulnote/contract/journey/journey.rule';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { FlatList, View } from 'react-native';
+import type { Routes } from '../../../../navigation/routes';
+import { Screen } from '../../../../shared/components/screen.component';
+import { StatusBanners } from '../../../../shared/components/status-banners.component';
+import { withTrip } from '../../../../shared/components/with-trip.component';
+import { usePullToRefresh } from '../../../../shared/hooks/pull-to-refresh.hook';
+import { useTakesRecords } from '../../../../shared/hooks/takes-records.hook';
+import { useIsRunning } from '../../../../shared/hooks/trip-access.hook';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { layout } from '../../../../shared/theme';
+import { Button } from '../../../../shared/ui/button.component';
+import { EmptyState } from '../../../../shared/ui/empty-state.component';
+import { Text } from '../../../../shared/ui/text.component';
+import { DrivingClock } from '../../components/driving-clock.component';
+import { TimelineEvent } from '../../components/timeline-event.component';
+import { journeyText } from '../../journey.locales';
+
+export const JourneyScreen = withTrip<Routes['Journey']>(function Journey({ trip }) {
+  const t = useText(journeyText);
+  const navigation = useNavigation();
+  const pullToRefresh = usePullToRefresh();
+  const takesRecords = useTakesRecords(trip);
+  const isRunning = useIsRunning(trip);
+  const { journeyEvents } = trip;
+  const minutes = useMemo(() => pauseMinutes(journeyEvents), [journeyEvents]);
+  const latestFirst = useMemo(() => [...journeyEvents].reverse(), [journeyEvents]);
+
+  const footer = takesRecords ? (
+    <Button
+      icon="add"
+      label={t('add')}
+      onPress={() => navigation.navigate('JourneyEventForm', { tripId: trip.id })}
+    />
+  ) : (
+    <Text centred>{t(trip.status === 'available' ? 'notStarted' : 'closed')}</Text>
+  );
+
+  return (
+    <Screen title={t('title')} subtitle={trip.code} footer={footer}>
+      <FlatList
+        data={latestFirst}
+        contentContainerStyle={layout.page}
+        initialNumToRender={8}
+        renderItem={({ item, index }) => (
+          <TimelineEvent
+            event={item}
+            minutes={minutes.get(item.id)}
+            isCurrent={isRunning && index === 0}
+            isEarliest={index === latestFirst.length - 1}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={layout.stack}>
+            <StatusBanners />
+            <DrivingClock trip={trip} />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState icon="time-outline" title={t('empty')} hint={t('emptyHint')} />
+        }
+        {...pullToRefresh}
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,16 @@
+import type { Line } from '@haulnote/contract/settlement/settlement-lines.util';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../../shared/theme';
+import { Text } from '../../../shared/ui/text.component';
+
+export const Lines = ({ lines }: { lines: readonly Line[] }): ReactNode => (
+  <View style={layout.stack}>
+    {lines.map(({ label, value }, index) => (
+      <View key={index} accessible style={layout.row}>
+        <Text style={layout.fill}>{label}</Text>
+        <Text variant="title">{value}</Text>
+      </View>
+    ))}
+  </View>
+);

@@ -1,0 +1,115 @@
+import { isOverLimit, lastKnownOdometer } from '@haulnote/contract/expenses/expense.rule';
+import {
+  readTypedAmount,
+  readTypedExpense,
+  readTypedLitres,
+  toTypedExpense,
+  type TypedExpense,
+} from '@haulnote/contract/expenses/typed-expense.rule';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { isoNow } from '../../../../core/clock';
+import { useWorkspace } from '../../../../shared/app.context';
+import { dayOf } from '../../../../shared/forms/date-field.component';
+import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
+import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
+import { useLanguage, useText } from '../../../../shared/i18n/text.hook';
+import { showToast } from '../../../../shared/ui/toast.component';
+import type { LocalFile, NewItem } from '../../../../store/outbox/outbox.interface';
+import { useAppSelector } from '../../../../store/store.hook';
+import { expensesText } from '../../expenses.locales';
+import { useCurrency } from '../../hooks/currency.hook';
+
+interface ExpenseDraft extends TypedExpense {
+  id: string;
+  receipt: LocalFile | null;
+}
+
+interface ExpenseFormViewModel extends RecordForm<ExpenseDraft> {
+  isFuel: boolean;
+  currency: string;
+  /** What the typed numbers were read as, once they are numbers. */
+  amount: string | undefined;
+  litres: string | undefined;
+  isOdometerPrefilled: boolean;
+  /** The company's limit, while the amount is above it. */
+  passedLimit: string | null;
+  receipt: LocalFile | null;
+}
+
+export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseFormViewModel => {
+  const t = useText(expensesText);
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const { outbox, clock } = useWorkspace();
+  const edited = useSavedItem('expense', recordId);
+  const companyCurrency = useCurrency();
+  const limit = useAppSelector(state => state.catalog.profile?.company.expenseLimit);
+  const saved = trip.expenses.find(({ id }) => id === recordId);
+  const currency = saved?.currency ?? companyCurrency;
+  const knownOdometer = String(lastKnownOdometer(trip) ?? '');
+
+  const blank = (): Omit<ExpenseDraft, 'id'> & { id?: string } => {
+    const typed: TypedExpense = saved
+      ? toTypedExpense(saved, language)
+      : {
+          category: '',
+          amount: '',
+          date: dayOf(clock.now()),
+          litres: '',
+          odometer: '',
+          paidBy: 'driver',
+          note: '',
+        };
+    return {
+      ...typed,
+      ...(recordId && { id: recordId }),
+      odometer: typed.odometer || knownOdometer,
+      receipt: edited?.file ?? null,
+    };
+  };
+
+  const save = (draft: ExpenseDraft): Promise<void> => {
+    const item: NewItem = {
+      id: draft.id,
+      entity: 'expense',
+      trip: { id: trip.id, code: trip.code },
+      file: draft.receipt,
+      payload: {
+        ...readTypedExpense(draft, language).facts,
+        currency,
+        createdAt: saved?.createdAt ?? isoNow(clock),
+      },
+    };
+    // An edit of an expense that synced meanwhile is refused as locked, never saved as a second one.
+    return recordId ? outbox.replace(recordId, [item]) : outbox.save([item]);
+  };
+
+  const recordForm = useRecordForm<ExpenseDraft>({
+    draftKey: `expense/${recordId ?? trip.id}`,
+    blank,
+    check: draft => readTypedExpense(draft, language).problems,
+    save,
+    onSaved: () => {
+      showToast(t('saved'));
+      navigation.goBack();
+    },
+  });
+  const [category, typedAmount, litres, odometer, receipt] = useWatch({
+    control: recordForm.form.control,
+    name: ['category', 'amount', 'litres', 'odometer', 'receipt'],
+  });
+  const amount = readTypedAmount(typedAmount, language).value;
+
+  return {
+    ...recordForm,
+    isFuel: category === 'fuel',
+    currency,
+    amount,
+    litres: readTypedLitres(litres, language).value,
+    isOdometerPrefilled: odometer !== '' && odometer === knownOdometer,
+    passedLimit: amount && limit && isOverLimit(amount, limit) ? limit : null,
+    receipt,
+  };
+};

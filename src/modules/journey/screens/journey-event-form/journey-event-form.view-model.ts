@@ -1,0 +1,71 @@
+import { findProblems } from '@haulnote/contract/core/problem';
+import { cleanText } from '@haulnote/contract/core/value.schema';
+import { checkJourneyTime, fitJourneyTime } from '@haulnote/contract/journey/journey.rule';
+import { NewJourneyEvent, type JourneyType } from '@haulnote/contract/journey/journey.schema';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { useNavigation } from '@react-navigation/native';
+import * as v from 'valibot';
+import { useWorkspace } from '../../../../shared/app.context';
+import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
+import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
+import { useStamp } from '../../../../shared/forms/stamp.hook';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { showToast } from '../../../../shared/ui/toast.component';
+import type { NewItem } from '../../../../store/outbox/outbox.interface';
+import { journeyText } from '../../journey.locales';
+
+interface EventDraft {
+  id: string;
+  type: JourneyType | '';
+  /** Empty for the moment of saving, so that a draft left open does not keep an old time. */
+  at: string;
+  note: string;
+}
+
+const Entered = v.pick(NewJourneyEvent, ['type', 'note']);
+
+export const useJourneyEventFormViewModel = (
+  trip: Trip,
+  recordId?: string,
+): RecordForm<EventDraft> & { tripStart: number } => {
+  const t = useText(journeyText);
+  const navigation = useNavigation();
+  const { outbox, clock } = useWorkspace();
+  const corrected = useSavedItem('journey_event', recordId)?.payload;
+  const stampNow = useStamp();
+  const tripStart = Date.parse(trip.startedAt ?? trip.plannedStart);
+
+  const save = async ({ id, type, at, note }: EventDraft): Promise<void> => {
+    const stamp = corrected ?? (await stampNow());
+    const item: NewItem = {
+      id,
+      entity: 'journey_event',
+      trip: { id: trip.id, code: trip.code },
+      payload: {
+        ...stamp,
+        type: type as JourneyType,
+        at: at ? fitJourneyTime(Date.parse(at), tripStart, clock.now()) : stamp.at,
+        note: cleanText(note) || null,
+      },
+    };
+    return recordId ? outbox.replace(recordId, [item]) : outbox.save([item]);
+  };
+
+  const recordForm = useRecordForm<EventDraft>({
+    draftKey: `journey/${recordId ?? trip.id}`,
+    blank: () =>
+      corrected
+        ? { id: recordId, type: corrected.type, at: corrected.at, note: corrected.note ?? '' }
+        : { type: '', at: '', note: '' },
+    check: draft => ({
+      ...findProblems(Entered, draft),
+      ...(draft.at && checkJourneyTime(Date.parse(draft.at), tripStart, clock.now())),
+    }),
+    save,
+    onSaved: () => {
+      showToast(t('saved'));
+      navigation.goBack();
+    },
+  });
+  return { ...recordForm, tripStart };
+};
