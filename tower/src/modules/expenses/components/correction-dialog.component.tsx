@@ -1,0 +1,103 @@
+import { findProblems } from '@haulnote/contract/core/problem';
+import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { EXPENSE_CATEGORIES, PAYERS } from '@haulnote/contract/expenses/expense.schema';
+import { correctExpense, ExpenseCorrection } from '@haulnote/contract/expenses/review.route';
+import {
+  readTypedAmount,
+  readTypedExpense,
+  toTypedExpense,
+} from '@haulnote/contract/expenses/typed-expense.rule';
+import { termText } from '@haulnote/contract/text/term.locales';
+import { SimpleGrid } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { callApi } from '../../../core/api.client';
+import { useApiForm } from '../../../shared/forms/api-form.hook';
+import { LongTextField, SelectField, TextField } from '../../../shared/forms/fields.component';
+import { FormDialog } from '../../../shared/forms/form-dialog.component';
+import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
+import { showToast } from '../../../shared/ui/toast.util';
+import { reviewText } from '../review.locales';
+import { BesideReceipt, type ExpenseDialogProps } from './beside-receipt.component';
+
+export const CorrectionDialog = ({ expense, notice, onClose }: ExpenseDialogProps): ReactNode => {
+  const t = useText(reviewText);
+  const field = useText(expenseText);
+  const term = useText(termText);
+  const format = useFormat();
+  const language = useLanguage();
+  const { id, version, currency } = expense;
+  const form = useApiForm({
+    text: reviewText,
+    initial: { ...toTypedExpense(expense, language), comment: '' },
+    check: ({ comment, ...typed }) => {
+      const { facts, problems } = readTypedExpense(typed, language);
+      return { ...findProblems(ExpenseCorrection, { ...facts, version, comment }), ...problems };
+    },
+    send: ({ comment, ...typed }) =>
+      callApi(correctExpense, {
+        params: { id },
+        body: { ...readTypedExpense(typed, language).facts, version, comment },
+      }),
+    onDone: () => {
+      showToast(t('done.corrected'));
+      onClose();
+    },
+  });
+  const amount = readTypedAmount(form.watch('amount'), language).value;
+
+  return (
+    <FormDialog
+      title={t('correctTitle')}
+      size="xl"
+      form={form}
+      submitLabel={t('correctAndApprove')}
+      onClose={onClose}
+    >
+      {!form.isSending && notice}
+      <BesideReceipt receiptKey={expense.receiptKey}>
+        <SimpleGrid cols={2} spacing="sm">
+          <SelectField
+            form={form}
+            name="category"
+            label={field('category')}
+            data={EXPENSE_CATEGORIES.map(value => ({ value, label: term(`category.${value}`) }))}
+          />
+          <TextField
+            form={form}
+            name="amount"
+            inputMode="decimal"
+            label={field('amount')}
+            description={amount && field('readAs', { value: format.money(amount, currency) })}
+            data-autofocus
+          />
+          <TextField form={form} name="date" type="date" label={field('date')} />
+          <SelectField
+            form={form}
+            name="paidBy"
+            label={field('paidBy')}
+            data={PAYERS.map(value => ({ value, label: term(`paidBy.${value}`) }))}
+          />
+          {form.watch('category') === 'fuel' && (
+            <>
+              <TextField form={form} name="litres" inputMode="decimal" label={field('litres')} />
+              <TextField
+                form={form}
+                name="odometer"
+                inputMode="numeric"
+                label={field('odometer')}
+              />
+            </>
+          )}
+        </SimpleGrid>
+        <LongTextField form={form} name="note" rows={2} label={field('note')} />
+        <LongTextField
+          form={form}
+          name="comment"
+          rows={2}
+          label={field('comment')}
+          description={t('correctionHint')}
+        />
+      </BesideReceipt>
+    </FormDialog>
+  );
+};

@@ -1,0 +1,26 @@
+import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { isOverLimit, reviewTones } from '@haulnote/contract/expenses/expense.rule';
+import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
+import { termText } from '@haulnote/contract/text/term.locales';
+import { Group } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useText } from '../../../shared/i18n/text.hook';
+import { useSession } from '../../../shared/session.context';
+import { Pill } from '../../../shared/ui/pill.component';
+import { reviewText } from '../review.locales';
+
+export const ExpensePills = ({ expense }: { expense: CompanyExpense }): ReactNode => {
+  const t = useText(reviewText);
+  const field = useText(expenseText);
+  const term = useText(termText);
+  const { expenseLimit } = useSession().company;
+  const { reviewStatus, original, amount, flag } = expense;
+  return (
+    <Group gap={4}>
+      <Pill tone={reviewTones[reviewStatus]}>{term(`review.${reviewStatus}`)}</Pill>
+      {original && <Pill tone="action">{field('corrected')}</Pill>}
+      {isOverLimit(amount, expenseLimit) && <Pill tone="occurrence">{t('overLimit')}</Pill>}
+      {flag && <Pill tone="occurrence">{term(`flag.${flag}`)}</Pill>}
+    </Group>
+  );
+};

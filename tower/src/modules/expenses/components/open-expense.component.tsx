@@ -1,0 +1,64 @@
+import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { getExpense, type CompanyExpense } from '@haulnote/contract/expenses/review.route';
+import { Button } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { useText } from '../../../shared/i18n/text.hook';
+import { Banner } from '../../../shared/ui/banner.component';
+import { Dialog } from '../../../shared/ui/dialog.component';
+import { LoadFailure } from '../../../shared/ui/loaded.component';
+import { reviewText } from '../review.locales';
+import { CorrectionDialog } from './correction-dialog.component';
+import { ReviewDialog } from './review-dialog.component';
+
+interface OpenExpenseProps {
+  id: string;
+  /** Its row, if it is on the page, so that it opens without a wait. */
+  listed: CompanyExpense | undefined;
+  onClose(): void;
+}
+
+/** Holds still the copy that the operator is judging. Another operator's change is announced, never swapped in. */
+export const OpenExpense = ({ id, listed, onClose }: OpenExpenseProps): ReactNode => {
+  const t = useText(reviewText);
+  const field = useText(expenseText);
+  const {
+    data: latest,
+    error,
+    refetch,
+  } = useLiveQuery(getExpense, { params: { id } }, ['expenses']);
+  const [seen, setSeen] = useState(listed);
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  if (!seen && latest) setSeen(latest);
+  if (!seen)
+    return (
+      error && (
+        <Dialog title={field('one')} onClose={onClose}>
+          <LoadFailure error={error} onRetry={refetch} />
+        </Dialog>
+      )
+    );
+
+  const showLatest = (): void => {
+    setSeen(latest);
+    setIsCorrecting(false);
+  };
+  const notice = latest && latest.version > seen.version && (
+    <Banner
+      tone="unsent"
+      action={
+        <Button variant="default" size="xs" onClick={showLatest}>
+          {t('showLatest')}
+        </Button>
+      }
+    >
+      {t('changedBy', { name: latest.reviewerName })}
+    </Banner>
+  );
+  const dialog = { expense: seen, notice, onClose };
+  return isCorrecting ? (
+    <CorrectionDialog {...dialog} />
+  ) : (
+    <ReviewDialog {...dialog} onCorrect={() => setIsCorrecting(true)} />
+  );
+};

@@ -1,0 +1,86 @@
+import { findProblems } from '@haulnote/contract/core/problem';
+import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { ExpenseReview, reviewExpense } from '@haulnote/contract/expenses/review.route';
+import { Button, Group, Stack } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { callApi } from '../../../core/api.client';
+import { useApiForm } from '../../../shared/forms/api-form.hook';
+import { LongTextField } from '../../../shared/forms/fields.component';
+import { useText } from '../../../shared/i18n/text.hook';
+import { Banner } from '../../../shared/ui/banner.component';
+import { Dialog } from '../../../shared/ui/dialog.component';
+import { showToast } from '../../../shared/ui/toast.util';
+import { reviewText } from '../review.locales';
+import { BesideReceipt, type ExpenseDialogProps } from './beside-receipt.component';
+import { ExpenseFactList } from './expense-facts.component';
+import { ExpensePills } from './expense-pills.component';
+
+type Verdict = Omit<ExpenseReview, 'version'>;
+
+export const ReviewDialog = ({
+  expense,
+  notice,
+  onCorrect,
+  onClose,
+}: ExpenseDialogProps & { onCorrect(): void }): ReactNode => {
+  const t = useText(reviewText);
+  const field = useText(expenseText);
+  const { id, version, reviewStatus } = expense;
+  const form = useApiForm<Verdict, Verdict>({
+    text: reviewText,
+    initial: { status: 'approved', comment: '' },
+    check: verdict => findProblems(ExpenseReview, { ...verdict, version }),
+    send: verdict =>
+      callApi(reviewExpense, { params: { id }, body: { ...verdict, version } }).then(() => verdict),
+    onDone: ({ status }) => {
+      showToast(t(`done.${status}`));
+      onClose();
+    },
+  });
+  const isUntouched = form.watch('comment') === '';
+
+  const deciding = (status: Verdict['status']) => ({
+    disabled: status === reviewStatus,
+    loading: form.isSending && form.getValues('status') === status,
+    onClick: (): void => {
+      form.setValue('status', status);
+      form.submit();
+    },
+  });
+
+  return (
+    <Dialog
+      title={field('one')}
+      size="xl"
+      closeOnClickOutside={isUntouched}
+      closeOnEscape={isUntouched}
+      onClose={onClose}
+    >
+      <Stack gap="sm">
+        {!form.isSending && notice}
+        <BesideReceipt receiptKey={expense.receiptKey}>
+          <ExpensePills expense={expense} />
+          <ExpenseFactList expense={expense} />
+          <LongTextField
+            form={form}
+            name="comment"
+            rows={2}
+            label={field('comment')}
+            description={t('commentHint')}
+            data-autofocus
+          />
+        </BesideReceipt>
+        {form.refusal && <Banner tone="failed">{form.refusal}</Banner>}
+        <Group gap="xs" mt="xs">
+          <Button variant="default" mr="auto" onClick={onCorrect}>
+            {t('correct')}
+          </Button>
+          <Button variant="outline" color="failed" {...deciding('rejected')}>
+            {t('reject')}
+          </Button>
+          <Button {...deciding('approved')}>{t('approve')}</Button>
+        </Group>
+      </Stack>
+    </Dialog>
+  );
+};

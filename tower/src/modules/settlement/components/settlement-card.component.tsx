@@ -1,0 +1,81 @@
+import { settlementText } from '@haulnote/contract/settlement/settlement.locales';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { Anchor, Button, Card, Divider, Group, Stack, Title } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { IoAdd, IoPrintOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+import { UnsentWarning } from '../../../shared/components/phone-status.component';
+import { useText } from '../../../shared/i18n/text.hook';
+import { settlingText } from '../settling.locales';
+import { AdvanceDialog } from './advance-dialog.component';
+import { AdvanceRow } from './advance-row.component';
+import { EachSettlement, type DriverSettlement } from './each-settlement.component';
+import { Balance, TripFigures } from './figures.component';
+
+const DriverAccount = ({ trip, driver, settlement }: DriverSettlement): ReactNode => {
+  const t = useText(settlingText);
+  const words = useText(settlementText);
+  const [isAdding, adding] = useDisclosure();
+  const isPresentDriver = driver.id === trip.driverId;
+  return (
+    <>
+      {!isPresentDriver && (
+        <>
+          <Divider />
+          <Title order={3}>{t('earlierDriver', { name: driver.name })}</Title>
+        </>
+      )}
+      {trip.status !== 'available' && <UnsentWarning driverId={driver.id} />}
+      <Balance settlement={settlement} />
+      {trip.status !== 'available' && <TripFigures settlement={settlement} />}
+      {settlement.advances.length > 0 && (
+        <div>
+          <Title order={3}>{words('advanced')}</Title>
+          {settlement.advances.map(advance => (
+            <AdvanceRow key={advance.id} advance={advance} />
+          ))}
+        </div>
+      )}
+      {isPresentDriver && (
+        <Button
+          variant="default"
+          leftSection={<IoAdd size={18} aria-hidden />}
+          onClick={adding.open}
+        >
+          {t('record')}
+        </Button>
+      )}
+      {isAdding && <AdvanceDialog trip={trip} driver={driver} onClose={adding.close} />}
+    </>
+  );
+};
+
+export const SettlementCard = ({ trip }: { trip: Trip }): ReactNode => {
+  const t = useText(settlingText);
+  const title = useText(settlementText)('title');
+  return (
+    <Card component="section" aria-label={title}>
+      <Stack gap="sm">
+        <Group justify="space-between">
+          <Title order={2}>{title}</Title>
+          <Button
+            component={Link}
+            to={`/trips/${trip.id}/settlement`}
+            variant="default"
+            size="xs"
+            leftSection={<IoPrintOutline size={16} aria-hidden />}
+          >
+            {t('print')}
+          </Button>
+        </Group>
+        <EachSettlement trip={trip} as={DriverAccount} />
+        {trip.expenses.length > 0 && (
+          <Anchor component={Link} to={`/expenses?tripId=${trip.id}`} ta="center">
+            {t('seeExpenses')}
+          </Anchor>
+        )}
+      </Stack>
+    </Card>
+  );
+};

@@ -1,0 +1,39 @@
+import { getCompanyTrip } from '@haulnote/contract/planning/planning.route';
+import { settlementText } from '@haulnote/contract/settlement/settlement.locales';
+import { Button } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoPrintOutline } from 'react-icons/io5';
+import { Link, useParams } from 'react-router';
+import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { Loaded } from '../../../../shared/ui/loaded.component';
+import { Page } from '../../../../shared/ui/page.component';
+import { EachSettlement } from '../../components/each-settlement.component';
+import { SettlementSheet } from '../../components/settlement-sheet.component';
+import { settlingText } from '../../settling.locales';
+
+export const PrintScreen = (): ReactNode => {
+  const t = useText(settlingText);
+  const words = useText(settlementText);
+  const { id = '' } = useParams();
+  const query = useLiveQuery(getCompanyTrip, { params: { id } }, [`trip:${id}`]);
+  const actions = (
+    <>
+      <Button variant="default" component={Link} to={`/trips/${id}`}>
+        {t('backToTrip')}
+      </Button>
+      <Button
+        leftSection={<IoPrintOutline size={18} aria-hidden />}
+        disabled={!query.data}
+        onClick={() => window.print()}
+      >
+        {t('print')}
+      </Button>
+    </>
+  );
+  return (
+    <Page title={words('title')} actions={actions}>
+      <Loaded query={query}>{trip => <EachSettlement trip={trip} as={SettlementSheet} />}</Loaded>
+    </Page>
+  );
+};
