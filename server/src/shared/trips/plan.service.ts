@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isLocated, NOWHERE } from '@haulnote/contract/core/place.util';
+import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type {
   PlannedCustomer,
@@ -7,12 +8,18 @@ import type {
   PlannedInvoice,
   PlannedTrip,
 } from '@haulnote/contract/planning/plan.schema';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { insertMany } from '../../core/database/insert-many';
 import { conflict, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { CompanyWork } from '../../core/work';
+import { loadKnownPins, storePins } from './known-pins.service';
+import type { StopSources } from './stop-sources.table';
 
-export type PlacedDelivery = PlannedDelivery & { tripId: string; sequence: number };
+export type PlacedDelivery = PlannedDelivery & {
+  tripId: string;
+  sequence: number;
+  sources?: StopSources;
+};
 
 export type PlacedInvoice = PlannedInvoice & { deliveryId: string; position: number };
 
@@ -33,15 +40,27 @@ export const ensureCustomers = async (
       phone,
       email,
     }));
-  const stored = await insertMany(work.db, 'customers', rows)
-    .onConflict(known =>
-      known.columns(['companyId', 'identity']).doUpdateSet({
-        phone: sql`coalesce(nullif(customers.phone, ''), excluded.phone)`,
-        email: sql`coalesce(customers.email, excluded.email)`,
-      }),
-    )
-    .returning(['id', 'identity'])
+  // An upsert would lock every known customer, and drivers' notes would wait for a long import.
+  await insertMany(work.db, 'customers', rows)
+    .onConflict(known => known.columns(['companyId', 'identity']).doNothing())
     .execute();
+  const stored = await work.db
+    .selectFrom('customers')
+    .select(['id', 'identity', 'phone', 'email'])
+    .where('companyId', '=', work.companyId)
+    .where(sql<SqlBool>`identity = any(${[...byIdentity.keys()]})`)
+    .execute();
+  const gains = stored.flatMap(known => {
+    const { phone, email } = byIdentity.get(known.identity) as PlannedCustomer;
+    return (phone && !known.phone) || (email && !known.email) ? { id: known.id, phone, email } : [];
+  });
+  if (gains.length > 0) {
+    await sql`
+      update customers
+      set phone = coalesce(nullif(customers.phone, ''), gain.phone), email = coalesce(customers.email, gain.email)
+      from json_to_recordset(${JSON.stringify(gains)}) gain (id uuid, phone text, email text)
+      where customers.id = gain.id`.execute(work.db);
+  }
   work.announce('customers');
   return new Map(stored.map(({ id, identity }) => [identity, id]));
 };
@@ -77,43 +96,58 @@ export const insertInvoices = async (
   if (itemRows.length > 0) await insertMany(db, 'items', itemRows).execute();
 };
 
-/** Adds stops with their customers, invoices and items in four statements, and gives their ids. */
+const STOPS_PER_STATEMENT = 1000;
+
+/**
+ * Adds stops with their customers, invoices and items, and gives their ids. A stop without
+ * coordinates takes the pin on record for its customer and address.
+ */
 export const insertDeliveries = async (
   work: CompanyWork,
   placed: readonly PlacedDelivery[],
+  onProgress?: (stopsWritten: number) => void,
 ): Promise<string[]> => {
   if (placed.length === 0) return [];
   const customerIds = await ensureCustomers(
     work,
     placed.map(({ customer }) => customer),
   );
-  const deliveries = placed.map(delivery => ({ ...delivery, id: randomUUID() }));
-  await insertMany(
-    work.db,
-    'deliveries',
-    deliveries.map(delivery => {
-      const { id, tripId, sequence, addressText, customer } = delivery;
-      const { lat, lng } = isLocated(delivery) ? delivery : NOWHERE;
-      return {
-        id,
-        companyId: work.companyId,
-        tripId,
-        sequence,
-        addressText,
-        lat,
-        lng,
-        customerId: customerIds.get(customerIdentityOf(customer)) as string,
-      };
-    }),
-  ).execute();
-  await insertInvoices(
+  const knownPins = await loadKnownPins(
     work,
-    deliveries.flatMap(({ id, invoices }) =>
-      invoices.map((invoice, position) => ({ ...invoice, deliveryId: id, position })),
-    ),
+    placed.filter(delivery => !isLocated(delivery)),
   );
-  deliveries.forEach(({ tripId }) => work.touchTrip(tripId));
-  return deliveries.map(({ id }) => id);
+  const deliveries = placed.map(delivery => {
+    const { tripId, sequence, addressText, customer, invoices, sources = null } = delivery;
+    const { lat, lng } = isLocated(delivery)
+      ? delivery
+      : (knownPins.get(placeKeyOf(delivery)) ?? NOWHERE);
+    const customerId = customerIds.get(customerIdentityOf(customer)) as string;
+    const { companyId } = work;
+    const id = randomUUID();
+    work.touchTrip(tripId);
+    return {
+      invoices,
+      row: { id, companyId, tripId, sequence, customerId, addressText, lat, lng, sources },
+    };
+  });
+  for (let start = 0; start < deliveries.length; start += STOPS_PER_STATEMENT) {
+    const batch = deliveries.slice(start, start + STOPS_PER_STATEMENT);
+    await insertMany(
+      work.db,
+      'deliveries',
+      batch.map(({ row }) => row),
+    ).execute();
+    await insertInvoices(
+      work,
+      batch.flatMap(({ row, invoices }) =>
+        invoices.map((invoice, position) => ({ ...invoice, deliveryId: row.id, position })),
+      ),
+    );
+    onProgress?.(start + batch.length);
+  }
+  const rows = deliveries.map(({ row }) => row);
+  await storePins(work, rows, { isConfirmed: false });
+  return rows.map(({ id }) => id);
 };
 
 /** Refuses a vehicle or a driver that is not one of the company's active ones. */

@@ -1,0 +1,25 @@
+import { LIMITS } from '../core/limits';
+import { customerIdentityOf } from '../planning/customer.rule';
+
+export interface CustomerPlace {
+  customer: { name: string; taxId: string };
+  addressText: string;
+}
+
+/** Text without case, accents or punctuation, its words one space apart. */
+export const plainWords = (typed: string): string =>
+  typed
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+
+export const addressKeyOf = (addressText: string): string =>
+  plainWords(addressText)
+    .slice(0, LIMITS.address)
+    .replace(/\p{Cs}/u, '');
+
+/** The same for all stops of one customer at one address. */
+export const placeKeyOf = ({ customer, addressText }: CustomerPlace): string =>
+  `${customerIdentityOf(customer)}\n${addressKeyOf(addressText)}`;

@@ -1,0 +1,11 @@
+/**
+ * For each invoice of an imported stop, a digest of what the file said. It tells a mended file,
+ * which updates the stop, from the same file again, which must not undo an operator's edits.
+ */
+export type StopSources = Record<string, string>;
+
+declare module '../../core/database/tables' {
+  interface DeliveriesTable {
+    sources: StopSources | null;
+  }
+}
