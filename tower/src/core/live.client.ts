@@ -28,8 +28,9 @@ const reload = async (query: Query): Promise<void> => {
     state.isOutdated = false;
     const startedAt = performance.now();
     await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+    const earnedRestMs = Math.min(LONGEST_REST_MS, (performance.now() - startedAt) * REST_FACTOR);
     await new Promise(resolve =>
-      setTimeout(resolve, Math.min(LONGEST_REST_MS, (performance.now() - startedAt) * REST_FACTOR)),
+      setTimeout(resolve, Math.max(Number(query.meta?.restMs ?? 0), earnedRestMs)),
     );
   }
   reloading.delete(query);
