@@ -20,9 +20,9 @@ export interface DriverStore extends Store<RootState> {
 /** Loads one driver's state. If any of it cannot be read this rejects, and nothing is written. */
 export const openStore = async (
   rows: Rows,
-  onWriteFailure: (error: Error) => void,
+  onWriteFailure: (error: unknown) => void,
 ): Promise<DriverStore> => {
-  const storage = guardStorage(rows);
+  const storage = guardStorage(rows, onWriteFailure);
   const persisted = Object.entries(storedReducers).map(([key, reducer]) => [
     key,
     persistReducer(
@@ -33,7 +33,6 @@ export const openStore = async (
         timeout: 0,
         version: FORMAT_VERSION,
         migrate: migrationOf(key),
-        writeFailHandler: onWriteFailure,
       },
       reducer as Reducer,
     ),

@@ -15,7 +15,10 @@ export interface StorageGuard extends Storage {
  * Left alone, redux-persist answers a failed read by storing an empty state over the real one, and
  * its `flush()` resolves after a failed write. This stands between it and the disk.
  */
-export const guardStorage = (rows: Rows): StorageGuard => {
+export const guardStorage = (
+  rows: Rows,
+  onWriteFailure: (error: unknown) => void,
+): StorageGuard => {
   const unwritten = new Map<string, string>();
   const written = new Map<string, string | null>();
   const disk = new Mutex();
@@ -43,7 +46,7 @@ export const guardStorage = (rows: Rows): StorageGuard => {
     },
     setItem: (key: string, value: string) => {
       unwritten.set(key, value);
-      return isLocked ? Promise.resolve() : settle(key);
+      return isLocked ? Promise.resolve() : settle(key).catch(onWriteFailure);
     },
     removeItem: (key: string) => rows.removeWhere(name => name === key),
     settle,

@@ -1,0 +1,79 @@
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { LIMITS } from '@haulnote/contract/core/limits';
+import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
+import { expect, test } from 'vitest';
+import { uploadForm } from '../../../../../dev/api-client';
+import { drawCargoPhoto } from '../../../../../dev/demo/pictures';
+import { createCarrier } from '../../../../../test/support/carrier';
+import { openHeadlessPhone } from '../../../../../test/support/headless-phone';
+import { noteItems, startItem } from '../../../../../test/support/outbox-items';
+import { serverForSuite } from '../../../../../test/support/suite';
+
+const server = await serverForSuite({ LOG_LEVEL: 'silent' });
+const carrier = await createCarrier(server);
+const { driver, admin } = carrier;
+
+test('a file of 10 MB is taken; one byte more, or none, is refused by name', async () => {
+  const send = size => driver.attempt(uploadMedia, { form: uploadForm(Buffer.alloc(size, 7)) });
+  expect(await send(LIMITS.fileBytes)).toMatchObject({
+    status: 200,
+    body: { sizeBytes: LIMITS.fileBytes },
+  });
+  expect(await send(LIMITS.fileBytes + 1)).toMatchObject({
+    status: 413,
+    body: { message: 'A file may be at most 10 MB.' },
+  });
+  expect(await send(0)).toMatchObject({ status: 400, body: { fields: { file: 'required' } } });
+});
+
+test.each([
+  '<html><script>alert(1)</script></html>',
+  '<?xml version="1.0"?><svg xmlns="http://www.w3.org/2000/svg" onload="alert(1)"/>',
+])('uploaded markup is only ever a download: %s', async markup => {
+  const { headers } = await admin.fetch(getMedia, {
+    params: { storageKey: await driver.upload(Buffer.from(markup)) },
+  });
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'content-type': 'application/octet-stream',
+    'content-disposition': 'attachment',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+test('a file that happens to start like a compressed one comes back unchanged', async () => {
+  const bytes = Buffer.concat([Buffer.from([0x78, 0x9c]), Buffer.alloc(5000, 1)]);
+  const response = await driver.fetch(getMedia, {
+    params: { storageKey: await driver.upload(bytes) },
+  });
+  expect(bytes.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
+});
+
+test('the Tower reads a driver’s photo, and a colleague does not', async () => {
+  const params = { storageKey: await driver.upload(await drawCargoPhoto(1)) };
+  expect((await admin.fetch(getMedia, { params })).headers.get('content-type')).toBe('image/jpeg');
+  expect((await (await carrier.addDriver()).fetch(getMedia, { params })).status).toBe(404);
+});
+
+test('while the media folder cannot be written the phone keeps its photo, which arrives after the repair', async () => {
+  const trip = await carrier.addTrip();
+  const phone = await openHeadlessPhone(server.url, driver);
+  const obstacle = join(server.environment.MEDIA_DIR, 'incoming');
+  await rm(obstacle, { recursive: true, force: true });
+  await writeFile(obstacle, '');
+  await phone.save(
+    startItem(trip),
+    noteItems(trip, trip.deliveries[0], { photos: [await phone.photo()] }),
+  );
+  await phone.sync();
+  expect(phone.pending).toMatchObject([
+    { state: 'queued', lastError: { kind: 'outage' } },
+    { entity: 'note' },
+  ]);
+
+  await rm(obstacle);
+  await phone.sync();
+  expect((await carrier.readTrip(trip)).deliveries[0].notes).toMatchObject([
+    { attachments: [{ sizeBytes: 64 }] },
+  ]);
+});

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { withOutcome } from '@haulnote/contract/deliveries/delivery.rule';
+import { isResolved } from '@haulnote/contract/trips/trip.rule';
+import { starterOccurrences } from '../../server/src/shared/company/starter-occurrences.locales';
+import { now, plannedStop } from '../support/records';
+
+const UNSTARTED = {
+  startedAt: null,
+  endedAt: null,
+  startOdometer: null,
+  endOdometer: null,
+  startLat: null,
+  startLng: null,
+  endLat: null,
+  endLng: null,
+};
+
+const withId = fields => ({ id: randomUUID(), ...fields });
+
+const storedStop = (tripId, sequence) => {
+  const { customer, invoices, ...place } = plannedStop(sequence);
+  const stop = withId({ ...place, tripId, sequence, status: 'pending', notes: [] });
+  stop.customer = withId({ ...customer, lastReceiverName: null, lastReceiverDoc: null });
+  stop.customerId = stop.customer.id;
+  stop.invoices = invoices.map(withId).map(invoice => ({
+    ...invoice,
+    deliveryId: stop.id,
+    items: invoice.items.map(item =>
+      withId({ ...item, invoiceId: invoice.id, deliveredQuantity: null }),
+    ),
+  }));
+  return stop;
+};
+
+/** One company's data, and the Control Tower's ways of changing it. */
+export const createMemoryState = () => {
+  const company = withId({
+    name: 'Transportes Serra Mar',
+    country: 'BR',
+    currency: 'BRL',
+    timeZone: 'America/Sao_Paulo',
+    language: 'en',
+    expenseLimit: '500.00',
+    drivingRules: 'brazil',
+  });
+  const vehicle = withId({
+    plate: 'RIO2A18',
+    model: 'Iveco Daily',
+    capacityKg: 1500,
+    lastOdometer: null,
+  });
+  const drivers = [];
+  const trips = new Map();
+
+  const readTrip = ({ id }) => {
+    const trip = trips.get(id);
+    const deliveries = trip.deliveries.map(withOutcome);
+    return {
+      ...trip,
+      deliveries,
+      deliveryCount: deliveries.length,
+      resolvedCount: deliveries.filter(isResolved).length,
+    };
+  };
+
+  return {
+    company,
+    vehicle,
+    drivers,
+    trips,
+    readTrip,
+    occurrenceTypes: starterOccurrences('en'),
+    sessions: [],
+    answers: new Map(),
+    media: new Map(),
+
+    addDriver: () => {
+      const driver = withId({
+        companyId: company.id,
+        name: 'Davi Moreira',
+        email: `driver${drivers.length + 1}@serramar.example`,
+        password: randomUUID(),
+        licenceNumber: '04817320561',
+        defaultVehicleId: vehicle.id,
+      });
+      drivers.push(driver);
+      return driver;
+    },
+
+    addTrip: ({ driverId = null, stops = 2 } = {}) => {
+      const trip = withId({
+        ...UNSTARTED,
+        code: `T-${trips.size + 1}`,
+        status: 'available',
+        revision: 1,
+        plannedStart: now(),
+        vehicle,
+        vehicleId: vehicle.id,
+        vehiclePlate: vehicle.plate,
+        driverId,
+        driverName: null,
+        firstDriverId: driverId,
+        journeyEvents: [],
+        expenses: [],
+        advances: [],
+      });
+      trips.set(trip.id, {
+        ...trip,
+        deliveries: Array.from({ length: stops }, (_, index) => storedStop(trip.id, index + 1)),
+      });
+      return readTrip(trip);
+    },
+
+    changeTrip: ({ id }, changes) =>
+      Object.assign(trips.get(id), changes, { revision: trips.get(id).revision + 1 }),
+  };
+};

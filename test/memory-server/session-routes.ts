@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { getProfile, login, logout, refresh, reportSync } from '@haulnote/contract/auth/auth.route';
+import { getHealth } from '@haulnote/contract/core/health.route';
+import { DONE } from '@haulnote/contract/core/value.schema';
+import { ApiError } from '../../server/src/core/http/api-error';
+import { handle } from '../../server/src/core/module';
+
+const newTokens = () => ({ token: randomUUID(), refreshToken: randomUUID() });
+
+export const sessionRoutes = ({ drivers, sessions, vehicle, company }) => {
+  const findSession = ({ refreshToken }) =>
+    sessions.find(
+      session => !session.isOver && [session.refreshToken, session.previous].includes(refreshToken),
+    );
+  return [
+    handle(getHealth, () => ({ service: 'haulnote', ok: true, database: true, media: true })),
+    handle(login, ({ body }) => {
+      const driver = drivers.find(
+        ({ email, password }) => email === body.email && password === body.password,
+      );
+      if (!driver) throw new ApiError(401, 'invalid_credentials', 'Invalid credentials');
+      sessions.push({ driver, ...newTokens() });
+      return sessions.at(-1);
+    }),
+    handle(refresh, ({ body }) => {
+      const session = findSession(body);
+      if (!session) throw new ApiError(401, 'session_expired', 'The session has ended.');
+      if (session.refreshToken === body.refreshToken)
+        Object.assign(session, newTokens(), { previous: body.refreshToken });
+      return Object.assign(session, { isExpired: false });
+    }),
+    handle(logout, ({ body }) => {
+      Object.assign(findSession(body) ?? {}, { isOver: true, isExpired: true });
+      return DONE;
+    }),
+    handle(getProfile, ({ actor }) => ({ driver: actor, vehicle, company })),
+    handle(reportSync, () => DONE),
+  ];
+};

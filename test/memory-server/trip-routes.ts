@@ -1,0 +1,181 @@
+import { DONE } from '@haulnote/contract/core/value.schema';
+import {
+  createNote,
+  handBackDelivery,
+  listOccurrenceTypes,
+  requestAcceptance,
+} from '@haulnote/contract/deliveries/delivery.route';
+import { resolvingNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
+import { checkNote, checkPartialQuantities } from '@haulnote/contract/deliveries/note.rule';
+import { createExpense } from '@haulnote/contract/expenses/expense.route';
+import { checkExpense } from '@haulnote/contract/expenses/expense.rule';
+import { createJourneyEvent } from '@haulnote/contract/journey/journey.route';
+import { sendLocations } from '@haulnote/contract/locations/location.route';
+import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
+import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
+import { checkEndOdometer } from '@haulnote/contract/trips/trip.rule';
+import { conflict, invalid, notFound, refuseProblems } from '../../server/src/core/http/api-error';
+import { handle } from '../../server/src/core/module';
+
+const UNANSWERED = {
+  acceptanceStatus: 'none',
+  acceptanceMessage: null,
+  acceptanceExpiresAt: null,
+  acceptedAt: null,
+};
+
+const UNREVIEWED = { reviewStatus: 'pending', reviewComment: null, originalAmount: null };
+
+/** Runs a write once for its id, and gives a repeat the first answer. */
+export const once = ({ answers }, id, content, write) => {
+  const fingerprint = JSON.stringify(content);
+  if (!answers.has(id)) answers.set(id, { fingerprint, answer: write() });
+  if (answers.get(id).fingerprint !== fingerprint)
+    throw conflict('id_reused', 'This id was used before.');
+  return answers.get(id).answer;
+};
+
+const stopOf = (trip, deliveryId) => trip.deliveries.find(({ id }) => id === deliveryId);
+
+const noteOf = (trip, noteId) =>
+  trip.deliveries.flatMap(({ notes }) => notes).find(({ id }) => id === noteId);
+
+export const tripRoutes = state => {
+  const { trips, media, occurrenceTypes, company, readTrip, changeTrip } = state;
+  const tripsOf = actor =>
+    [...trips.values()].filter(({ driverId }) => (driverId ?? actor.id) === actor.id);
+
+  const record = (route, isOnTrip, write) =>
+    handle(route, ({ actor, params, body }) => {
+      const flag = once(state, body.id, [actor.id, route.path, params, body], () => {
+        const trip = [...trips.values()].find(candidate =>
+          isOnTrip(candidate, { ...body, ...params }),
+        );
+        const isOffered = tripsOf(actor).includes(trip);
+        if (!trip || (!isOffered && (trip.firstDriverId ?? actor.id) !== actor.id))
+          throw notFound();
+        const lateFlag =
+          (trip.status === 'cancelled' && 'after_cancellation') ||
+          (isOffered ? null : 'after_reassignment');
+        if (!lateFlag && trip.status === 'available' && route !== startTrip)
+          throw conflict('trip_not_started', 'Start the trip first.');
+        const stored = {
+          ...body,
+          tripId: trip.id,
+          driverId: actor.id,
+          receivedAt: new Date().toISOString(),
+          flag: lateFlag,
+        };
+        write(trip, stored, params);
+        changeTrip(trip, {});
+        return stored.flag;
+      });
+      if (flag === 'after_cancellation')
+        throw conflict('trip_cancelled', 'The trip was cancelled.');
+      if (flag && [startTrip, endTrip].includes(route))
+        throw conflict('trip_taken', 'Another driver has this trip.');
+      return { id: body.id, flag };
+    });
+  const isNamed = (trip, { id, tripId = id }) => trip.id === tripId;
+
+  return [
+    handle(listOccurrenceTypes, () => occurrenceTypes),
+    handle(listTrips, ({ actor }) => tripsOf(actor).map(readTrip)),
+    handle(getTrip, ({ actor, params }) => {
+      if (!tripsOf(actor).includes(trips.get(params.id))) throw notFound();
+      return readTrip(params);
+    }),
+    handle(sendLocations, () => DONE),
+
+    handle(uploadMedia, async ({ actor, request }) => {
+      const [id, bytes] = [request.body.id.value, await request.body.file.toBuffer()];
+      once(state, `media/${id}`, [actor.id, bytes.toString('base64')], () =>
+        media.set(id, { actor, bytes }),
+      );
+      return { id, storageKey: id, sizeBytes: bytes.length };
+    }),
+    handle(getMedia, ({ actor, params }) => {
+      if (media.get(params.storageKey)?.actor !== actor) throw notFound();
+      return media.get(params.storageKey).bytes;
+    }),
+
+    record(startTrip, isNamed, (trip, { flag, driverId, at, odometer }) => {
+      if (flag) return;
+      if (trip.status !== 'available')
+        throw conflict('trip_already_started', 'The trip has started.');
+      if (tripsOf({ id: driverId }).some(({ status }) => status === 'in_progress'))
+        throw conflict('active_trip_exists', 'Finish your current trip first');
+      changeTrip(trip, { status: 'in_progress', driverId, startedAt: at, startOdometer: odometer });
+    }),
+    record(endTrip, isNamed, (trip, { flag, at, odometer }) => {
+      if (flag) return;
+      refuseProblems(checkEndOdometer(trip.startOdometer, odometer));
+      if (!trip.deliveries.every(resolvingNoteOf))
+        throw conflict('deliveries_pending', 'A delivery is pending.');
+      changeTrip(trip, { status: 'finished', endedAt: at, endOdometer: odometer });
+    }),
+    record(
+      createNote,
+      (trip, { deliveryId }) => stopOf(trip, deliveryId),
+      (trip, note) => {
+        const stop = stopOf(trip, note.deliveryId);
+        const occurrence = occurrenceTypes.find(({ code }) => code === note.occurrenceCode);
+        if (note.occurrenceCode && !occurrence) throw invalid({ occurrenceCode: 'unknown' });
+        refuseProblems(
+          checkNote({
+            ...note,
+            occurrence,
+            isSigned: note.signatureKey !== null,
+            isAcceptanceRequested: note.acceptancePhone !== null,
+          }),
+        );
+        if (note.outcome === 'partial')
+          refuseProblems(
+            checkPartialQuantities(
+              note.items,
+              stop.invoices.flatMap(({ items }) => items),
+            ),
+          );
+        if (note.outcome !== 'attempted' && resolvingNoteOf(stop)) note.flag ??= 'duplicate_note';
+        const attachments = note.attachments.map(part => ({
+          ...part,
+          mime: 'image/jpeg',
+          sizeBytes: media.get(part.storageKey).bytes.length,
+        }));
+        stop.notes.push({
+          ...note,
+          ...UNANSWERED,
+          attachments,
+          occurrenceLabel: occurrence?.label ?? null,
+          distanceMetres: null,
+        });
+      },
+    ),
+    record(
+      requestAcceptance,
+      (trip, { id }) => noteOf(trip, id),
+      (trip, { phone }, { id }) =>
+        Object.assign(noteOf(trip, id), {
+          acceptancePhone: phone,
+          acceptanceStatus: 'pending',
+          acceptanceMessage: 'unavailable',
+        }),
+    ),
+    record(
+      handBackDelivery,
+      isNamed,
+      (trip, { flag }, { id }) =>
+        flag || changeTrip(trip, { deliveries: trip.deliveries.filter(stop => stop.id !== id) }),
+    ),
+    record(createJourneyEvent, isNamed, (trip, event) => trip.journeyEvents.push(event)),
+    record(createExpense, isNamed, (trip, expense) => {
+      refuseProblems(checkExpense(expense));
+      trip.expenses.push({
+        currency: company.currency,
+        createdAt: expense.receivedAt,
+        ...expense,
+        ...UNREVIEWED,
+      });
+    }),
+  ];
+};

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { blankDraft, toOutboxItems } from '../../src/modules/deliveries/note-draft.rule';
+import { now } from './records';
+
+const item = (entity, trip, payload, file = null) => ({
+  id: randomUUID(),
+  entity,
+  trip: trip && { id: trip.id, code: trip.code },
+  payload,
+  file,
+});
+
+const stamp = () => ({ at: now(), lat: -22.913, lng: -42.813 });
+
+export const startItem = (trip, fields = {}) =>
+  item('start', trip, { odometer: 12_000, ...stamp(), ...fields });
+
+export const endItem = (trip, fields = {}) =>
+  item('end', trip, {
+    odometer: 12_080,
+    ...stamp(),
+    knownDeliveryIds: trip.deliveries.map(({ id }) => id),
+    ...fields,
+  });
+
+export const journeyItem = (trip, fields = {}) =>
+  item('journey_event', trip, { type: 'waiting', note: null, ...stamp(), ...fields });
+
+export const expenseItem = (trip, fields = {}, receipt = null) =>
+  item(
+    'expense',
+    trip,
+    {
+      category: 'toll',
+      amount: '12.50',
+      currency: 'BRL',
+      date: now().slice(0, 10),
+      litres: null,
+      odometer: null,
+      note: null,
+      paidBy: 'driver',
+      createdAt: now(),
+      ...fields,
+    },
+    receipt,
+  );
+
+export const handBackItem = (trip, { id }) =>
+  item('hand_back', trip, { deliveryId: id, at: now() });
+
+export const chatItem = (body, image = null) =>
+  item('chat_message', null, { body, sentAt: now() }, image);
+
+/** The items that the Delivery note form would save. Without a signature it is a refusal. */
+export const noteItems = (trip, delivery, draft = {}, at = now()) => {
+  const setting = { trip, delivery, occurrenceTypes: [], country: 'BR', language: 'en' };
+  const blank = draft.signature
+    ? blankDraft(setting, 'delivered')
+    : { ...blankDraft(setting, 'refused'), occurrenceCode: '03' };
+  return toOutboxItems({ id: randomUUID(), ...blank, ...draft }, setting, { ...stamp(), at });
+};
