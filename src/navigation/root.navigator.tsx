@@ -6,7 +6,7 @@ import { useApp } from '../shared/app.context';
 import { commonText } from '../shared/i18n/common.locales';
 import { useText } from '../shared/i18n/text.hook';
 import { layout } from '../shared/theme';
-import { EmptyState } from '../shared/ui/empty-state.component';
+import { EmptyScreen } from '../shared/ui/empty-state.component';
 import { Logo } from '../shared/ui/logo.component';
 import { MainNavigator } from './main.navigator';
 
@@ -30,7 +30,7 @@ export const RootNavigator = (): ReactNode => {
   }
   if (phase === 'unreadable') {
     return (
-      <EmptyState
+      <EmptyScreen
         icon="file-tray-full-outline"
         tone="failed"
         title={t('unreadableTitle')}

@@ -42,6 +42,7 @@ export const TripsTabs = (): ReactNode => {
         headerShown: false,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize, fontWeight, fontFamily: 'System' },
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}

@@ -2,12 +2,12 @@ import { Component, type ContextType, type PropsWithChildren, type ReactNode } f
 import { AppContext } from '../app.context';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
-import { EmptyState } from '../ui/empty-state.component';
+import { EmptyScreen } from '../ui/empty-state.component';
 
 const Crashed = ({ onRetry }: { onRetry(): void }): ReactNode => {
   const t = useText(commonText);
   return (
-    <EmptyState
+    <EmptyScreen
       icon="construct-outline"
       tone="failed"
       title={t('crashTitle')}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { useApp } from '../app.context';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
@@ -51,6 +51,11 @@ export const FormScreen = ({
     };
   }, [tries]);
 
+  const save = (): void => {
+    Keyboard.dismiss();
+    submit();
+  };
+
   const message = refusal ?? (setback && t(`save.${setback}`));
   return (
     <View style={styles.screen}>
@@ -59,7 +64,12 @@ export const FormScreen = ({
         subtitle={subtitle}
         left={<IconButton icon="close" label={t('close')} onPress={navigation.goBack} />}
       />
-      <FormScroll ref={scroll} keyboardShouldPersistTaps="handled" scrollEnabled={scrollEnabled}>
+      <FormScroll
+        ref={scroll}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        scrollEnabled={scrollEnabled}
+      >
         <View ref={content} collapsable={false} style={styles.fields}>
           <RevealContext value={revealTopmost}>{children}</RevealContext>
         </View>
@@ -67,7 +77,7 @@ export const FormScreen = ({
       <KeyboardFooter>
         <Footer>
           {message ? <Banner tone="failed" text={message} /> : null}
-          <Button label={saveLabel ?? t('save')} busy={isSaving} onPress={submit} />
+          <Button label={saveLabel ?? t('save')} busy={isSaving} onPress={save} />
         </Footer>
       </KeyboardFooter>
     </View>

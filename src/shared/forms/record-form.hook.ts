@@ -92,7 +92,8 @@ export const useRecordForm = <Values extends Draft>({
     );
     return () => {
       stops.forEach(stop => stop());
-      store.dispatch(openFormChanged(null));
+      // Behind the camera it is Android that closes the form, not the driver.
+      if (device.foreground.get()) store.dispatch(openFormChanged(null));
     };
   }, [clock, device, keepDraft, navigation, store, subscribe, trigger]);
 

@@ -42,6 +42,10 @@ export const usePermission = (name: PermissionName): Permission => {
     return given === 'granted';
   };
 
+  // Android also says "blocked" of a prompt that was only dismissed. A truly blocked request is silent.
+  const unblock = async (): Promise<unknown> =>
+    (await request()) || device.permissions.openSettings();
+
   const state = checked === 'askable' && answer === 'blocked' ? 'blocked' : checked;
   return {
     state,
@@ -49,7 +53,7 @@ export const usePermission = (name: PermissionName): Permission => {
     isMissing: state === 'askable' || state === 'blocked',
     remedy:
       state === 'blocked'
-        ? { label: t('openSettings'), onPress: device.permissions.openSettings }
+        ? { label: t('openSettings'), onPress: unblock }
         : { label: t('allow'), onPress: request },
     request,
   };

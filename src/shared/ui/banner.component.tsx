@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
 import { layout, palette, radius, space, tones, type Tone } from '../theme';
@@ -26,6 +26,9 @@ export const Banner = ({
 }: BannerProps): ReactNode => {
   const t = useText(commonText);
   const { tint, edge, ink, solid } = tones[tone];
+  useEffect(() => {
+    if (tone === 'failed') AccessibilityInfo.announceForAccessibility(text);
+  }, [text, tone]);
   return (
     <View
       role={tone === 'failed' ? 'alert' : undefined}

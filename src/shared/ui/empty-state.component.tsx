@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { layout, space, type Tone } from '../theme';
 import { Button, type Action } from './button.component';
 import { IconDisc, type IconName } from './icon.component';
@@ -22,6 +22,13 @@ export const EmptyState = ({ icon, tone, title, hint, action }: EmptyStateProps)
     <Text centred>{hint}</Text>
     {action && <Button variant="outline" style={styles.action} {...action} />}
   </View>
+);
+
+/** An empty state outside any list. It scrolls, so that large text cannot push its button out of reach. */
+export const EmptyScreen = (props: EmptyStateProps): ReactNode => (
+  <ScrollView contentContainerStyle={layout.page}>
+    <EmptyState {...props} />
+  </ScrollView>
 );
 
 const styles = StyleSheet.create({

@@ -2,8 +2,8 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../i18n/common.locales';
@@ -28,6 +28,7 @@ const Handle = (): ReactNode => <View style={styles.handle} />;
 export const Sheet = ({ title, emblem, onClose, children }: SheetProps): ReactNode => {
   const t = useText(commonText);
   const insets = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { palette, radius, space, tones } from '../theme';
@@ -9,15 +9,17 @@ type ToastTone = 'done' | 'failed';
 
 const SHOWN_MS: Record<ToastTone, number> = { done: 2000, failed: 5000 };
 
-export const showToast = (text: string, tone: ToastTone = 'done'): void =>
+export const showToast = (text: string, tone: ToastTone = 'done'): void => {
   Toast.show({ text1: text, props: { tone }, visibilityTime: SHOWN_MS[tone] });
+  AccessibilityInfo.announceForAccessibility(text);
+};
 
 const config: ToastConfig = {
   success: ({ text1, props, isVisible }) =>
     isVisible && (
       <View
         role="alert"
-        aria-live="polite"
+
         style={[styles.toast, { borderLeftColor: tones[props.tone as ToastTone].solid }]}
       >
         <Text variant="title">{text1}</Text>

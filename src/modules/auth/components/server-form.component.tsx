@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { BackHandler, Platform } from 'react-native';
 import { useApp } from '../../../shared/app.context';
 import { TextField } from '../../../shared/forms/text-field.component';
 import { commonText } from '../../../shared/i18n/common.locales';
@@ -17,6 +18,15 @@ export const ServerForm = ({ onDone }: { onDone(): void }): ReactNode => {
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { address: serverUrl },
   });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !serverUrl) return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDone();
+      return true;
+    });
+    return () => back.remove();
+  }, [onDone, serverUrl]);
 
   const check = handleSubmit(async ({ address }) => {
     const problem = await chooseServer(session, address, device.facts.allowsPlainHttp);

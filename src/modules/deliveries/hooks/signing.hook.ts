@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useWorkspace } from '../../../shared/app.context';
 import type { Drawing, SignaturePadProps } from '../../../shared/device-views.interface';
 import type { LocalFile } from '../../../store/outbox/outbox.interface';
@@ -35,6 +36,7 @@ export const useSigning = (onChange: (signature: LocalFile | null) => Promise<vo
     onStrokeStart: () => setIsDrawing(true),
     onStrokeEnd: drawing => {
       setIsDrawing(false);
+      Keyboard.dismiss();
       const read = drawing.catch(() => null);
       queue.current = queue.current.then(() => read).then(store);
     },

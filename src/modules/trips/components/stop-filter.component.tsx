@@ -38,7 +38,8 @@ export const StopFilter = ({
   onSearch,
   onChip,
   onScan,
-}: StopFilterProps): ReactNode => {
+  onFocus,
+}: StopFilterProps & { onFocus(): void }): ReactNode => {
   const t = useText(tripsText);
   const term = useText(termText);
   return (
@@ -51,6 +52,8 @@ export const StopFilter = ({
           placeholderTextColor={palette.muted}
           value={search}
           onChangeText={onSearch}
+          onFocus={onFocus}
+          maxFontSizeMultiplier={2}
           autoCorrect={false}
           enterKeyHint="search"
           style={boxStyles.input}

@@ -7,7 +7,7 @@ import { withTrip } from '../../../../shared/components/with-trip.component';
 import { usePermission } from '../../../../shared/hooks/permission.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
-import { EmptyState } from '../../../../shared/ui/empty-state.component';
+import { EmptyScreen } from '../../../../shared/ui/empty-state.component';
 import { tripsText } from '../../trips.locales';
 import { styles } from './scanner.style';
 import { useScannerViewModel } from './scanner.view-model';
@@ -41,7 +41,7 @@ export const ScannerScreen = withTrip<Routes['Scanner']>(function InvoiceScanner
         </View>
       )}
       {!canScan && camera.state !== null && (
-        <EmptyState
+        <EmptyScreen
           icon="camera-outline"
           title={t('scanNeedsCamera')}
           hint={t('scanNeedsCameraHint')}

@@ -43,8 +43,18 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
     if (justRecorded) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [justRecorded]);
 
+  // At the top, the search box leaves room for its results above the keyboard.
+  const top = useRef<View>(null);
+  const stopsSection = useRef<View>(null);
+  const raiseSearch = (): void => {
+    if (top.current)
+      stopsSection.current?.measureLayout(top.current, (_, offset) =>
+        list.current?.scrollToOffset({ offset }),
+      );
+  };
+
   const header = (
-    <View style={styles.header}>
+    <View ref={top} collapsable={false} style={styles.header}>
       {isCancelled && <Banner tone="neutral" icon="lock-closed-outline" text={t('cancelled')} />}
       {isWithdrawn && (
         <Banner tone="neutral" icon="lock-closed-outline" text={common('tripWithdrawn')} />
@@ -54,9 +64,11 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
       <TripProgress trip={trip} />
       <TripLinks tripId={trip.id} />
       <Aside trip={trip} />
-      <Section title={t('stops')}>
-        <StopFilter {...filter} />
-      </Section>
+      <View ref={stopsSection} collapsable={false}>
+        <Section title={t('stops')}>
+          <StopFilter {...filter} onFocus={raiseSearch} />
+        </Section>
+      </View>
     </View>
   );
 
