@@ -10,6 +10,7 @@ import { pickers } from './stand-ins/pickers';
 import { secrets, storage } from './stand-ins/storage';
 import { foreground, online, permissions } from './stand-ins/system';
 import { DatePicker } from './views/date-picker.view';
+import { MapFrame } from './views/map.view';
 import { Passthrough } from './views/passthrough.view';
 import { Scanner } from './views/scanner.view';
 import { SignaturePad } from './views/signature-pad.view';
@@ -46,6 +47,6 @@ export const createBrowserDevice = (currentWorkspace: () => Workspace | null): D
     SignaturePad,
     DatePicker,
     Scanner,
-    Map: () => null,
+    Map: MapFrame,
   },
 });

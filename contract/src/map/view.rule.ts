@@ -7,8 +7,8 @@ export const LAND_COLOUR = '#F3F0E9';
 export const MAX_ZOOM = 18;
 export const PIN_SIZE = 32;
 
-/** Kept free between the outermost pins and the edge of the map. */
-export const FRAME_MARGIN = 40;
+/** Kept free between the outermost pins and the edges. The buttons are on the right. */
+export const FRAME_MARGIN = { top: 40, right: 76, bottom: 40, left: 40 };
 
 const STREET_ZOOM = 16;
 const GOLDEN_ANGLE = 2.4;

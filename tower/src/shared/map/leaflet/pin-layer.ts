@@ -1,16 +1,7 @@
 import type { Point } from '@haulnote/contract/core/place.util';
+import type { Pin } from '@haulnote/contract/map/map-page.interface';
 import { fanOut } from '@haulnote/contract/map/view.rule';
 import { divIcon, DomUtil, marker, type Map as LeafletMap, type Marker } from 'leaflet';
-
-export interface Pin extends Point {
-  id: string;
-  /** Drawn inside the pin. */
-  text: string;
-  /** Shown on hover, and read out by a screen reader. */
-  label: string;
-  colour: string;
-  kind: 'stop' | 'vehicle' | 'position';
-}
 
 type PlacedPin = Pin & { shift?: { x: number; y: number } };
 

@@ -2,6 +2,7 @@ import 'leaflet/dist/leaflet.css';
 import './pin-map.css';
 import { palette } from '@haulnote/contract/core/palette';
 import type { Point } from '@haulnote/contract/core/place.util';
+import type { Pin, ZoomLabels } from '@haulnote/contract/map/map-page.interface';
 import type { MapArea } from '@haulnote/contract/map/map.schema';
 import { MAX_LATITUDE } from '@haulnote/contract/map/tile.rule';
 import {
@@ -16,7 +17,7 @@ import {
 } from '@haulnote/contract/map/view.rule';
 import { control, latLngBounds, map as createMap, polyline, type Control } from 'leaflet';
 import { PackLayer, type TileSet } from './pack-layer';
-import { createPinLayer, type Pin } from './pin-layer';
+import { createPinLayer } from './pin-layer';
 
 export interface PinMapEvents {
   onPinPress(id: string): void;
@@ -28,7 +29,7 @@ export interface PinMap {
   showTiles(tileSet: TileSet): void;
   showPins(pins: Pin[]): void;
   showTrack(points: Point[]): void;
-  showZoomButtons(labels: { zoomIn: string; zoomOut: string }): void;
+  showZoomButtons(labels: ZoomLabels): void;
   /** Brings the points into view or, given none, the pack's own region. */
   frame(points: Point[]): void;
   remove(): void;
@@ -78,7 +79,8 @@ export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinM
     const bounds = boundsOf(points);
     const [west, south, east, north] = bounds;
     map.fitBounds(latLngBounds([south, west], [north, east]), {
-      padding: [FRAME_MARGIN, FRAME_MARGIN],
+      paddingTopLeft: [FRAME_MARGIN.left, FRAME_MARGIN.top],
+      paddingBottomRight: [FRAME_MARGIN.right, FRAME_MARGIN.bottom],
       maxZoom: areas.length ? closestOpeningZoom(areas, bounds) : undefined,
       animate: false,
     });
@@ -97,6 +99,8 @@ export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinM
     events.onGroundPress({ lat, lng }, pins.stopNear(latlng));
   });
   const resizing = new ResizeObserver(() => {
+    // A hidden map has no size, and should come back as it was.
+    if (!container.clientHeight) return;
     map.invalidateSize({ animate: false });
     keepFramed();
   });

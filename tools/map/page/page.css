@@ -1,0 +1,11 @@
+body {
+  margin: 0;
+  font-family: system-ui, sans-serif;
+}
+
+#map {
+  --map-button-size: 48px;
+  position: fixed;
+  width: 100%;
+  height: 100%;
+}
