@@ -11,7 +11,8 @@ const otherMark = (mark: Mark): Mark => (mark === '.' ? ',' : '.');
 
 export const decimalMarkOf = (language: Language): Mark => (language === 'en' ? '.' : ',');
 
-const readWith = (typed: string, decimalMark: Mark): string | null => {
+/** The number, if it can be read with this decimal mark. */
+export const readWith = (typed: string, decimalMark: Mark): string | null => {
   const [whole = '', fraction = '', ...extra] = typed.split(decimalMark);
   const isWhole = /^\d*$/.test(whole) || GROUPED[otherMark(decimalMark)].test(whole);
   if (extra.length > 0 || !isWhole || !/^\d*$/.test(fraction) || !/\d/.test(typed)) return null;
@@ -36,6 +37,10 @@ export const readTypedNumber = (
   if ((value.split('.')[1] ?? '').length <= maxDecimals) return { value };
   return { problem: maxDecimals === 0 ? 'not_whole' : `too_many_decimals:${maxDecimals}` };
 };
+
+/** A whole number has no decimals, so either mark groups thousands, whatever the language. */
+export const readTypedWhole = (typed: string): TypedNumber =>
+  readTypedNumber(typed, typed.includes(',') ? 'en' : 'pt', 0);
 
 /** A stored decimal as a form shows it, so that reading it back gives the same number. */
 export const toTypedNumber = (value: string, language: Language): string =>

@@ -1,6 +1,6 @@
 import { findProblems, type Problems } from '@haulnote/contract/core/problem';
 import { Odometer } from '@haulnote/contract/core/value.schema';
-import { readTypedNumber } from '@haulnote/contract/text/typed-number.rule';
+import { readTypedWhole } from '@haulnote/contract/text/typed-number.rule';
 import { checkEndOdometer, needsDistanceConfirmation } from '@haulnote/contract/trips/trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
@@ -50,12 +50,8 @@ export const useOdometerViewModel = (
   );
   const startOdometer = trip.startOdometer ?? 0;
 
-  // Whole kilometres have no decimals, so either mark groups thousands in any language.
-  const read = (typed: string): ReturnType<typeof readTypedNumber> =>
-    readTypedNumber(typed, typed.includes(',') ? 'en' : 'pt', 0);
-
   const check = ({ odometer }: OdometerValues): Problems => {
-    const { value, problem } = read(odometer);
+    const { value, problem } = readTypedWhole(odometer);
     if (problem) return { odometer: problem };
     return {
       ...(step === 'end' && checkEndOdometer(startOdometer, Number(value))),
@@ -64,7 +60,7 @@ export const useOdometerViewModel = (
   };
 
   const save = async ({ id, odometer: typed }: OdometerValues): Promise<false | void> => {
-    const odometer = Number(read(typed).value);
+    const odometer = Number(readTypedWhole(typed).value);
     const mustAsk =
       step === 'end' &&
       needsDistanceConfirmation(startOdometer, odometer) &&
@@ -109,7 +105,9 @@ export const useOdometerViewModel = (
     save,
     onSaved,
   });
-  const { value } = read(useWatch({ control: recordForm.form.control, name: 'odometer' }));
+  const { value } = readTypedWhole(
+    useWatch({ control: recordForm.form.control, name: 'odometer' }),
+  );
   const reading = value ? Number(value) : null;
 
   return {
