@@ -23,6 +23,8 @@ export interface MapViewProps {
   track?: Point[];
   /** The map fits its content when that first arrives, and again whenever this changes. */
   fitKey?: string;
+  /** What to fit instead of the content, whose arrival then moves nothing. */
+  frame?: Point[];
   onPinClick?(id: string): void;
   onMapClick?(point: Point): void;
 }
@@ -35,6 +37,7 @@ export const MapView = ({
   pins,
   track = NO_TRACK,
   fitKey,
+  frame,
   onPinClick,
   onMapClick,
 }: MapViewProps): ReactNode => {
@@ -45,9 +48,9 @@ export const MapView = ({
 
   const pressPin = useEffectEvent((id: string) => onPinClick?.(id));
   const pressGround = useEffectEvent((point: Point) => onMapClick?.(point));
-  const fit = useEffectEvent(() => map?.frame([...pins, ...track]));
-  const hasPins = pins.length > 0;
-  const hasTrack = track.length > 0;
+  const fit = useEffectEvent(() => map?.frame(frame ?? [...pins, ...track]));
+  const hasPins = !frame && pins.length > 0;
+  const hasTrack = !frame && track.length > 0;
 
   useEffect(() => {
     const created = createPinMap(container.current as HTMLElement, {

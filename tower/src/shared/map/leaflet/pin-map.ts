@@ -87,13 +87,15 @@ export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinM
   };
 
   const listening = new AbortController();
-  for (const gesture of ['pointerdown', 'wheel', 'keydown']) {
+  for (const gesture of ['pointerdown', 'click', 'wheel', 'keydown']) {
     container.addEventListener(gesture, () => (framed = null), {
       capture: true,
       passive: true,
       signal: listening.signal,
     });
   }
+  // Leaflet ignores a fit that comes while it is still zooming.
+  map.on('zoomend', keepFramed);
   map.on('click', ({ latlng }) => {
     const { lat, lng } = latlng.wrap();
     events.onGroundPress({ lat, lng }, pins.stopNear(latlng));
