@@ -40,7 +40,10 @@ export const withoutRegion = ({ manifest, tiles }: TilePack, name: string): Tile
 export const writePack = async (path: string, { manifest, tiles }: TilePack): Promise<number> => {
   const hash = createHash('sha256');
   tiles.forEach((png, name) => hash.update(name).update(png));
-  const versioned: MapManifest = { ...manifest, version: hash.digest('hex').slice(0, 12) };
+  const versioned: MapManifest = {
+    version: hash.digest('hex').slice(0, 12),
+    areas: manifest.areas,
+  };
   // PNGs are compressed already, and a fixed date makes equal tiles give an equal archive.
   const archive = zipSync(
     { [MANIFEST_FILE]: Buffer.from(JSON.stringify(versioned)), ...Object.fromEntries(tiles) },
