@@ -1,3 +1,27 @@
-import { createSlice } from '@reduxjs/toolkit';
+import type { NewPoint } from '@haulnote/contract/locations/location.schema';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const pointsSlice = createSlice({ name: 'points', initialState: {}, reducers: {} });
+export interface QueuedPoint extends NewPoint {
+  tripId: string;
+}
+
+/** The points that the server does not hold yet, in the order of taking. */
+const initialState: { queue: QueuedPoint[] } = { queue: [] };
+
+const keyOf = ({ tripId, at }: QueuedPoint): string => tripId + at;
+
+export const pointsSlice = createSlice({
+  name: 'points',
+  initialState,
+  reducers: {
+    pointQueued: (state, { payload }: PayloadAction<QueuedPoint>) => {
+      state.queue.push(payload);
+    },
+    pointsSettled: (state, { payload }: PayloadAction<QueuedPoint[]>) => {
+      const settled = new Set(payload.map(keyOf));
+      state.queue = state.queue.filter(point => !settled.has(keyOf(point)));
+    },
+  },
+});
+
+export const { pointQueued, pointsSettled } = pointsSlice.actions;
