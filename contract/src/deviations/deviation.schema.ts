@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { NullableNumber, NullableString } from '../core/value.schema';
 import { Delivery } from '../deliveries/delivery.schema';
 import { Expense } from '../expenses/expense.schema';
+import { LIMIT_RULES } from '../journey/driving-presets';
 import { JOURNEY_TYPES, JourneyEvent } from '../journey/journey.schema';
 
 export const DEVIATION_KINDS = [
@@ -47,7 +48,7 @@ const DeviationContext = v.partial(
     limit: v.string(),
     currency: v.string(),
     /** The driving-time rule that was broken. */
-    rule: v.string(),
+    rule: v.picklist(LIMIT_RULES),
     limitMinutes: v.number(),
     /** Later journey notes showed that there was no breach. */
     disproved: v.boolean(),

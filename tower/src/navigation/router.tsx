@@ -1,4 +1,4 @@
-import { createBrowserRouter, Navigate } from 'react-router';
+import { createBrowserRouter } from 'react-router';
 import { Crashed, NotFound } from './fallback.screen';
 import { MODULES } from './modules';
 import { SessionGate } from './session-gate.component';
@@ -13,11 +13,7 @@ export const router = createBrowserRouter(
       children: [
         {
           ErrorBoundary: Crashed,
-          children: [
-            ...pages,
-            { index: true, element: <Navigate to="/trips" replace /> },
-            { path: '*', Component: NotFound },
-          ],
+          children: [...pages, { path: '*', Component: NotFound }],
         },
       ],
     },

@@ -11,7 +11,7 @@ export interface PositionFeed {
 /** Sends each company's Tower the positions that moved, as at most two messages a second. */
 export const createPositionFeed = (live: Live): PositionFeed => {
   const companies = new Map<string, Map<string, TripPosition>>();
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   const flush = (): void => {
     clearTimeout(timer);

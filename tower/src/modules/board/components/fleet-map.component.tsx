@@ -1,0 +1,79 @@
+import { listBoardVehicles } from '@haulnote/contract/board/board.route';
+import { boundsOf } from '@haulnote/contract/map/view.rule';
+import { Box, Button } from '@mantine/core';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useNavigate } from 'react-router';
+import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { useText } from '../../../shared/i18n/text.hook';
+import { MapView, type MapViewPin } from '../../../shared/map/map-view.component';
+import { boardText } from '../board.locales';
+import { useNow } from '../hooks/now.hook';
+import { newerThan, useHeardPositions } from '../hooks/positions.hook';
+import { isSilent } from '../position.rule';
+
+// Pins move by the live feed. A reload only adds and removes them, and reads the whole fleet.
+const REST_MS_PER_TRIP = 3;
+
+const FRAME_STEP_DEGREES = 0.001;
+
+/** Keeps the whole fleet in view as it moves, until the operator takes hold of the map. */
+export const FleetMap = ({ fleetSize }: { fleetSize: number }): ReactNode => {
+  const t = useText(boardText);
+  const navigate = useNavigate();
+  const [view, setView] = useState<{ resets: number; heldAt?: string }>({ resets: 0 });
+  const now = useNow();
+  const heard = useHeardPositions();
+  const { data: vehicles } = useLiveQuery(listBoardVehicles, {}, ['trips'], {
+    restMs: fleetSize * REST_MS_PER_TRIP,
+  });
+
+  const pins = useMemo(
+    () =>
+      (vehicles ?? []).map((vehicle): MapViewPin => {
+        const { tripId, plate, driverName } = vehicle;
+        const { at, lat, lng } = newerThan(heard, tripId, vehicle.at) ?? vehicle;
+        const tone = isSilent(at, now) ? 'unsent' : 'action';
+        return {
+          id: tripId,
+          lat,
+          lng,
+          tone,
+          kind: 'vehicle',
+          text: plate,
+          label: `${plate} · ${driverName}`,
+        };
+      }),
+    [vehicles, heard, now],
+  );
+  const frame = boundsOf(pins)
+    .map(degrees => Math.round(degrees / FRAME_STEP_DEGREES))
+    .join();
+  const fitKey = view.heldAt ?? `${view.resets} ${frame}`;
+  const hold = (): void => setView({ ...view, heldAt: fitKey });
+
+  return (
+    <Box pos="relative" h="100%">
+      <Box h="100%" onPointerDownCapture={hold} onWheelCapture={hold} onKeyDownCapture={hold}>
+        <MapView
+          label={t('map')}
+          height="100%"
+          pins={pins}
+          fitKey={fitKey}
+          onPinClick={id => navigate(`/trips/${id}`)}
+        />
+      </Box>
+      {view.heldAt && (
+        <Button
+          variant="default"
+          size="xs"
+          pos="absolute"
+          top={10}
+          left={10}
+          onClick={() => setView({ resets: view.resets + 1 })}
+        >
+          {t('showAll')}
+        </Button>
+      )}
+    </Box>
+  );
+};

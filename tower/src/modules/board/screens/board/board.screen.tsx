@@ -1,0 +1,55 @@
+import { Grid, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { Slot } from '../../../../shared/slot.component';
+import { LoadFailure } from '../../../../shared/ui/loaded.component';
+import { Page } from '../../../../shared/ui/page.component';
+import { boardText } from '../../board.locales';
+import { DayFigures } from '../../components/day-figures.component';
+import { FleetMap } from '../../components/fleet-map.component';
+import { RunningTrips } from '../../components/running-trips.component';
+import { StartGuide } from '../../components/start-guide.component';
+import { useBoardViewModel } from './board.view-model';
+
+const MAP_ROW_HEIGHT = 300;
+
+export const BoardScreen = (): ReactNode => {
+  const t = useText(boardText);
+  const format = useFormat();
+  const { figures, fleetSize } = useBoardViewModel();
+  const { data, error, refetch } = figures;
+
+  const content = (): ReactNode => {
+    if (!data && error) return <LoadFailure error={error} onRetry={refetch} />;
+    if (data && !data.has.trip) return <StartGuide has={data.has} />;
+    return (
+      <>
+        <DayFigures figures={data} />
+        <Grid>
+          <Grid.Col span={{ base: 12, md: 7 }} h={MAP_ROW_HEIGHT}>
+            <FleetMap fleetSize={fleetSize} />
+          </Grid.Col>
+          <Grid.Col span={{ base: 12, md: 5 }} h={MAP_ROW_HEIGHT}>
+            <Slot name="boardDeviations" />
+          </Grid.Col>
+        </Grid>
+        <RunningTrips fleetSize={fleetSize} />
+      </>
+    );
+  };
+
+  return (
+    <Page
+      title={t('title')}
+      actions={
+        data && (
+          <Text c="dimmed" fw={600}>
+            {t('today', { day: format.day(data.day) })}
+          </Text>
+        )
+      }
+    >
+      {content()}
+    </Page>
+  );
+};

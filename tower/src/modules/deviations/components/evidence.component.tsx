@@ -1,0 +1,120 @@
+import { isLocated, NOWHERE } from '@haulnote/contract/core/place.util';
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { deliveredQuantityOf } from '@haulnote/contract/deliveries/note.rule';
+import type { Note } from '@haulnote/contract/deliveries/note.schema';
+import type { DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
+import { termText } from '@haulnote/contract/text/term.locales';
+import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Link } from 'react-router';
+import { MediaThumb } from '../../../shared/components/media-thumb.component';
+import { NoteProof } from '../../../shared/components/note-proof.component';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { MapView, type MapViewPin } from '../../../shared/map/map-view.component';
+import { Fact } from '../../../shared/ui/fact.component';
+import { deviationsText } from '../deviations.locales';
+import { kindText } from '../kind.locales';
+
+export const TypedText = ({ children }: PropsWithChildren): ReactNode =>
+  children && <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{children}</Text>;
+
+const Shortfall = ({ delivery, note }: { delivery: Delivery; note: Note }): ReactNode => {
+  const t = useText(kindText);
+  const { number } = useFormat();
+  return delivery.invoices
+    .flatMap(({ items }) => items)
+    .map(item => ({ ...item, delivered: deliveredQuantityOf(item, note) }))
+    .filter(({ delivered, quantity }) => Number(delivered) < Number(quantity))
+    .map(({ id, description, delivered, quantity, unit }) => (
+      <Fact key={id} label={description}>
+        {t('shortfall', { delivered: number(delivered ?? 0), quantity: number(quantity), unit })}
+      </Fact>
+    ));
+};
+
+const ExpenseProof = ({
+  expense,
+}: {
+  expense: NonNullable<DeviationDetail['expense']>;
+}): ReactNode => {
+  const t = useText(deviationsText);
+  const term = useText(termText);
+  const format = useFormat();
+  const { receiptKey } = expense;
+  return (
+    <Group align="flex-start" wrap="nowrap">
+      {receiptKey && (
+        <MediaThumb storageKey={receiptKey} label={t('receipt')} width={132} height={176} />
+      )}
+      <Stack gap={2} flex={1}>
+        <Anchor component={Link} to={`/expenses?expense=${expense.id}`}>
+          {term(`category.${expense.category}`)} · {format.money(expense.amount, expense.currency)}
+        </Anchor>
+        <Text c="dimmed">
+          {format.day(expense.date)} · {term(`review.${expense.reviewStatus}`)}
+          {!receiptKey && ` · ${t('noReceipt')}`}
+        </Text>
+        <TypedText>{expense.note}</TypedText>
+      </Stack>
+    </Group>
+  );
+};
+
+/** The record that a deviation is about, beside a map of where it was made. */
+export const Evidence = ({ deviation }: { deviation: DeviationDetail }): ReactNode => {
+  const t = useText(deviationsText);
+  const term = useText(termText);
+  const { id, delivery, expense, journeyEvent, context } = deviation;
+  const note =
+    deviation.subject === 'note'
+      ? delivery?.notes.find(candidate => candidate.id === deviation.subjectId)
+      : delivery?.notes.findLast(({ tripId }) => tripId === deviation.tripId);
+  const hasRecord = Boolean(delivery ?? expense ?? journeyEvent);
+
+  const pins: MapViewPin[] = [];
+  if (delivery && isLocated(delivery)) {
+    const { lat, lng, sequence, customer } = delivery;
+    pins.push({
+      id: delivery.id,
+      lat,
+      lng,
+      tone: 'action',
+      text: String(sequence),
+      label: customer.name,
+    });
+  }
+  const place = note ?? journeyEvent ?? { ...NOWHERE, ...context };
+  if (isLocated(place)) {
+    const text = t(deviation.kind === 'silence' ? 'lastSeenHere' : 'recordedHere');
+    pins.push({
+      id,
+      lat: place.lat,
+      lng: place.lng,
+      kind: 'vehicle',
+      tone: 'occurrence',
+      text,
+      label: text,
+    });
+  }
+  if (!hasRecord && pins.length === 0) return null;
+
+  return (
+    <Group align="flex-start">
+      {hasRecord && (
+        <Stack gap="xs" flex="1 1 380px" miw={0}>
+          {delivery && <Text c="dimmed">{delivery.addressText}</Text>}
+          {note && <NoteProof note={note} />}
+          {delivery && note?.outcome === 'partial' && <Shortfall delivery={delivery} note={note} />}
+          {expense && <ExpenseProof expense={expense} />}
+          {journeyEvent && <Text fw={700}>{term(`journey.${journeyEvent.type}`)}</Text>}
+          <TypedText>{journeyEvent?.note}</TypedText>
+        </Stack>
+      )}
+      {pins.length > 0 && (
+        <Box flex="1 1 320px">
+          <MapView label={t('map')} height={260} pins={pins} />
+        </Box>
+      )}
+    </Group>
+  );
+};

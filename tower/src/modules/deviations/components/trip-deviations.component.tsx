@@ -1,0 +1,25 @@
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { deviationsText } from '../deviations.locales';
+import { DeviationFeed } from './deviation-feed.component';
+
+export const TripDeviations = ({ trip }: { trip: Trip }): ReactNode => {
+  const t = useText(deviationsText);
+  const format = useFormat();
+  return (
+    <DeviationFeed
+      key={trip.id}
+      title={t('title')}
+      mah={400}
+      filter={{ tripId: trip.id, status: 'all' }}
+      leadOf={({ occurredAt }) => format.dateTime(occurredAt)}
+      empty={
+        <Text c="dimmed" px={6} pb={6}>
+          {t('noneOnTrip')}
+        </Text>
+      }
+    />
+  );
+};

@@ -1,0 +1,81 @@
+import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
+import { drivingText } from '@haulnote/contract/journey/driving.locales';
+import { termText } from '@haulnote/contract/text/term.locales';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { kindText } from '../kind.locales';
+
+interface Wording {
+  title: string;
+  /** The distance, amount or time. */
+  figure?: string;
+  limit?: string;
+  /** Short facts that put it in context. */
+  details: string[];
+  explanation: string;
+}
+
+interface Particulars {
+  figure?: string;
+  limit?: string;
+  details?: (string | false | null | undefined)[];
+}
+
+export const useWording = ({ kind, subject, figure: measured, context }: Deviation): Wording => {
+  const t = useText(kindText);
+  const term = useText(termText);
+  const driving = useText(drivingText);
+  const format = useFormat();
+  const value = Number(measured);
+
+  const particulars = (): Particulars => {
+    switch (kind) {
+      case 'far_from_pin':
+        return { figure: format.distance(value) };
+      case 'expense_over_limit':
+        return {
+          figure: format.money(measured ?? '', context.currency),
+          limit: format.money(context.limit ?? '', context.currency),
+        };
+      case 'silence': {
+        const { endedAt, isNavigating, activity, latePoints: count = 0 } = context;
+        return {
+          figure: format.duration(value),
+          details: [
+            !endedAt && t('stillSilent'),
+            isNavigating && t('navigating'),
+            activity && t('logged', { activity: term(`journey.${activity}`) }),
+            count > 0 && t('latePoints', { count }),
+          ],
+        };
+      }
+      case 'driving_breach':
+        return {
+          figure: format.duration(value),
+          limit: format.duration(context.limitMinutes ?? 0),
+          details: [context.rule && driving(`rule.${context.rule}`)],
+        };
+      case 'wrong_clock':
+      case 'no_location':
+      case 'after_cancellation':
+      case 'after_reassignment':
+      case 'after_removal':
+        return {
+          figure: value
+            ? t(value > 0 ? 'ahead' : 'behind', { duration: format.duration(Math.abs(value)) })
+            : undefined,
+          details: [subject !== 'stop' && subject !== 'gap' && t(`subject.${subject}`)],
+        };
+      default:
+        return {};
+    }
+  };
+
+  const { figure, limit, details = [] } = particulars();
+  return {
+    figure,
+    title: t(`title.${kind}`),
+    explanation: t(`why.${kind}`, { figure, limit }),
+    limit: limit && t('limit', { limit }),
+    details: details.filter(detail => typeof detail === 'string'),
+  };
+};

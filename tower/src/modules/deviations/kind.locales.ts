@@ -1,0 +1,186 @@
+import { defineText } from '@haulnote/contract/text/translate';
+
+export const kindText = defineText('towerDeviationKinds', {
+  en: {
+    'title.far_from_pin': 'Recorded far from the pin',
+    'title.expense_over_limit': 'Expense above the limit',
+    'title.silence': 'No location update',
+    'title.no_location': 'Recorded without a location',
+    'title.acceptance_declined': 'Acceptance declined',
+    'title.wrong_clock': 'Wrong phone clock',
+    'title.after_cancellation': 'Record on a cancelled trip',
+    'title.after_reassignment': 'Record from a former driver',
+    'title.after_removal': 'Record for a removed stop',
+    'title.duplicate_note': 'Second note for a stop',
+    'title.refused': 'Delivery refused',
+    'title.partial': 'Partial delivery',
+    'title.attempted': 'Could not deliver',
+    'title.handed_back': 'Stop handed back',
+    'title.unseen_stop': 'Stop that the driver never saw',
+    'title.driving_breach': 'Driving-time limit passed',
+    'why.far_from_pin': 'The driver was {{figure}} from the stop’s pin when recording this note.',
+    'why.expense_over_limit':
+      'The driver entered {{figure}}, above the company’s limit of {{limit}}.',
+    'why.silence':
+      'The phone sent no location for {{figure}}. It sends one only while the app is on screen and has signal.',
+    'why.no_location': 'Location was not allowed on the phone, or there was no GPS fix in time.',
+    'why.acceptance_declined':
+      'The receiver declined this delivery through the link. The driver’s note still stands.',
+    'why.wrong_clock':
+      'The phone’s clock was about {{figure}}, so the time on this record may be wrong.',
+    'why.after_cancellation':
+      'This was received after the trip was cancelled, and is kept as evidence.',
+    'why.after_reassignment':
+      'This was received after the trip went to another driver, and is kept as evidence.',
+    'why.after_removal':
+      'This was received after the stop left the trip. Check it before sending the goods again.',
+    'why.duplicate_note':
+      'The stop was already resolved. The first note stands, and this one is kept as evidence.',
+    'why.refused': 'The customer refused the whole delivery.',
+    'why.partial': 'Only part of the goods was delivered.',
+    'why.attempted': 'The driver could not deliver, and may try again later or hand the stop back.',
+    'why.handed_back':
+      'The driver gave this stop up after an attempt. It left the trip, to be planned again.',
+    'why.unseen_stop':
+      'The trip ended before the phone learned of this stop. It left the trip, to be planned again.',
+    'why.driving_breach': 'The journey notes add up to {{figure}}, where the limit is {{limit}}.',
+    'subject.start': 'Trip start',
+    'subject.end': 'Trip end',
+    'subject.note': 'Delivery note',
+    'subject.journey_event': 'Journey note',
+    'subject.expense': 'Expense',
+    'subject.hand_back': 'Hand-back',
+    ahead: '{{duration}} ahead',
+    behind: '{{duration}} behind',
+    limit: 'Limit {{limit}}',
+    stillSilent: 'Still silent',
+    navigating: 'Opened navigation',
+    logged: 'Logged: {{activity}}',
+    latePoints_one: '{{count}} point arrived late',
+    latePoints_other: '{{count}} points arrived late',
+    shortfall: '{{delivered}} of {{quantity}} {{unit}} delivered',
+  },
+  pt: {
+    'title.far_from_pin': 'Registro longe do ponto',
+    'title.expense_over_limit': 'Despesa acima do limite',
+    'title.silence': 'Sem atualização de posição',
+    'title.no_location': 'Registro sem localização',
+    'title.acceptance_declined': 'Aceite recusado',
+    'title.wrong_clock': 'Relógio do celular errado',
+    'title.after_cancellation': 'Registro em viagem cancelada',
+    'title.after_reassignment': 'Registro do motorista anterior',
+    'title.after_removal': 'Registro de parada removida',
+    'title.duplicate_note': 'Segundo registro da parada',
+    'title.refused': 'Entrega recusada',
+    'title.partial': 'Entrega parcial',
+    'title.attempted': 'Entrega não realizada',
+    'title.handed_back': 'Parada devolvida',
+    'title.unseen_stop': 'Parada que o motorista não viu',
+    'title.driving_breach': 'Limite de jornada excedido',
+    'why.far_from_pin':
+      'O motorista estava a {{figure}} do ponto da parada ao fazer este registro.',
+    'why.expense_over_limit':
+      'O motorista lançou {{figure}}, acima do limite de {{limit}} da empresa.',
+    'why.silence':
+      'O celular ficou {{figure}} sem enviar a posição. Ele só envia com o aplicativo na tela e com sinal.',
+    'why.no_location':
+      'A localização não estava permitida no celular, ou o GPS não respondeu a tempo.',
+    'why.acceptance_declined':
+      'O recebedor recusou esta entrega pelo link. O registro do motorista continua valendo.',
+    'why.wrong_clock':
+      'O relógio do celular estava cerca de {{figure}}, e a hora deste registro pode estar errada.',
+    'why.after_cancellation':
+      'Isto foi recebido após o cancelamento da viagem e fica guardado como evidência.',
+    'why.after_reassignment':
+      'Isto foi recebido após a viagem passar a outro motorista e fica guardado como evidência.',
+    'why.after_removal':
+      'Isto foi recebido após a parada sair da viagem. Confira antes de enviar a mercadoria de novo.',
+    'why.duplicate_note':
+      'A parada já estava concluída. Vale o primeiro registro, e este fica guardado como evidência.',
+    'why.refused': 'O cliente recusou toda a entrega.',
+    'why.partial': 'Só parte da mercadoria foi entregue.',
+    'why.attempted':
+      'O motorista não conseguiu entregar e pode tentar mais tarde ou devolver a parada.',
+    'why.handed_back':
+      'O motorista devolveu esta parada após uma tentativa. Ela saiu da viagem para ser replanejada.',
+    'why.unseen_stop':
+      'A viagem terminou antes de o celular receber esta parada. Ela saiu da viagem para ser replanejada.',
+    'why.driving_breach': 'Os registros de jornada somam {{figure}}, e o limite é de {{limit}}.',
+    'subject.start': 'Início da viagem',
+    'subject.end': 'Fim da viagem',
+    'subject.note': 'Registro de entrega',
+    'subject.journey_event': 'Registro de jornada',
+    'subject.expense': 'Despesa',
+    'subject.hand_back': 'Devolução',
+    ahead: '{{duration}} adiantado',
+    behind: '{{duration}} atrasado',
+    limit: 'Limite de {{limit}}',
+    stillSilent: 'Ainda sem posição',
+    navigating: 'Abriu a navegação',
+    logged: 'Registrou: {{activity}}',
+    latePoints_one: '{{count}} posição chegou depois',
+    latePoints_other: '{{count}} posições chegaram depois',
+    shortfall: 'Entregue: {{delivered}} de {{quantity}} {{unit}}',
+  },
+  es: {
+    'title.far_from_pin': 'Registro lejos del punto',
+    'title.expense_over_limit': 'Gasto por encima del límite',
+    'title.silence': 'Sin actualización de posición',
+    'title.no_location': 'Registro sin ubicación',
+    'title.acceptance_declined': 'Aceptación rechazada',
+    'title.wrong_clock': 'Reloj del teléfono desajustado',
+    'title.after_cancellation': 'Registro en un viaje cancelado',
+    'title.after_reassignment': 'Registro del conductor anterior',
+    'title.after_removal': 'Registro de una parada retirada',
+    'title.duplicate_note': 'Segundo registro de la parada',
+    'title.refused': 'Entrega rechazada',
+    'title.partial': 'Entrega parcial',
+    'title.attempted': 'No se pudo entregar',
+    'title.handed_back': 'Parada devuelta',
+    'title.unseen_stop': 'Parada que el conductor no vio',
+    'title.driving_breach': 'Límite de jornada superado',
+    'why.far_from_pin':
+      'El conductor estaba a {{figure}} del punto de la parada al hacer este registro.',
+    'why.expense_over_limit':
+      'El conductor anotó {{figure}}, por encima del límite de {{limit}} de la empresa.',
+    'why.silence':
+      'El teléfono estuvo {{figure}} sin enviar su posición. Solo la envía con la aplicación en pantalla y con señal.',
+    'why.no_location':
+      'La ubicación no estaba permitida en el teléfono, o el GPS no respondió a tiempo.',
+    'why.acceptance_declined':
+      'El receptor rechazó esta entrega desde el enlace. El registro del conductor sigue vigente.',
+    'why.wrong_clock':
+      'El reloj del teléfono iba cerca de {{figure}}, y la hora de este registro puede ser errónea.',
+    'why.after_cancellation': 'Se recibió tras cancelarse el viaje y se conserva como evidencia.',
+    'why.after_reassignment':
+      'Se recibió tras pasar el viaje a otro conductor y se conserva como evidencia.',
+    'why.after_removal':
+      'Se recibió tras salir la parada del viaje. Revísalo antes de volver a enviar la mercancía.',
+    'why.duplicate_note':
+      'La parada ya estaba resuelta. Vale el primer registro, y este se conserva como evidencia.',
+    'why.refused': 'El cliente rechazó toda la entrega.',
+    'why.partial': 'Solo se entregó parte de la mercancía.',
+    'why.attempted':
+      'El conductor no pudo entregar, y puede intentarlo más tarde o devolver la parada.',
+    'why.handed_back':
+      'El conductor devolvió esta parada tras un intento. Salió del viaje para planificarse de nuevo.',
+    'why.unseen_stop':
+      'El viaje terminó antes de que el teléfono recibiera esta parada. Salió del viaje para planificarse de nuevo.',
+    'why.driving_breach': 'Los registros de jornada suman {{figure}}, y el límite es de {{limit}}.',
+    'subject.start': 'Inicio del viaje',
+    'subject.end': 'Fin del viaje',
+    'subject.note': 'Registro de entrega',
+    'subject.journey_event': 'Registro de jornada',
+    'subject.expense': 'Gasto',
+    'subject.hand_back': 'Devolución',
+    ahead: '{{duration}} adelantado',
+    behind: '{{duration}} atrasado',
+    limit: 'Límite de {{limit}}',
+    stillSilent: 'Aún sin posición',
+    navigating: 'Abrió la navegación',
+    logged: 'Registró: {{activity}}',
+    latePoints_one: '{{count}} posición llegó después',
+    latePoints_other: '{{count}} posiciones llegaron después',
+    shortfall: 'Entregado: {{delivered}} de {{quantity}} {{unit}}',
+  },
+});
