@@ -19,10 +19,10 @@ export const InboxRow = v.object({
 });
 export type InboxRow = v.InferOutput<typeof InboxRow>;
 
-/** Conversations come newest first. A search, or `drivers`, also finds those not begun, by name. */
+/** Conversations come newest first. A search lists drivers by name, written to or not. */
 export const InboxFilter = v.object({
-  show: v.optional(v.picklist(['unread', 'drivers'])),
-  search: v.optional(text()),
+  show: v.optional(v.literal('unread')),
+  q: v.optional(text()),
   ...pageEntries,
 });
 export type InboxFilter = v.InferOutput<typeof InboxFilter>;

@@ -2,9 +2,9 @@ import type { Correspondent, InboxFilter, InboxRow } from '@haulnote/contract/ch
 import type { Page } from '@haulnote/contract/core/page.schema';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
-import { containsText } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
+import { hasWords } from '../../shared/company/has-words.query';
 
 const PLATE = sql<
   string | null
@@ -40,7 +40,7 @@ export const loadCorrespondent = (
 export const loadInbox = (
   db: Database,
   companyId: string,
-  { show, search, after }: InboxFilter,
+  { show, q, after }: InboxFilter,
 ): Promise<Page<InboxRow>> => {
   const rows = driversOf(db, companyId)
     .leftJoin('conversations', 'conversations.id', 'accounts.id')
@@ -48,13 +48,14 @@ export const loadInbox = (
       sql<number>`coalesce(unread_count, 0)`.as('unreadCount'),
       LAST_MESSAGE.as('lastMessage'),
     ])
-    .$if(show === 'unread', query => query.where('unreadCount', '>', 0))
-    .$if(Boolean(search), query => query.where(containsText('name', search ?? '')));
+    .$if(show === 'unread', query => query.where('unreadCount', '>', 0));
 
-  return search || show === 'drivers'
+  return q
     ? paginate(
-        rows.where(eb => eb('active', '=', true).or('lastSeq', 'is not', null)),
-        { by: ['name', 'accounts.id'], direction: 'asc', after },
+        rows
+          .where(hasWords('accounts', q))
+          .where(eb => eb('active', '=', true).or('lastSeq', 'is not', null)),
+        { by: ['sortName', 'accounts.id'], direction: 'asc', after },
       )
     : paginate(rows.where('conversations.companyId', '=', companyId), {
         by: ['lastReceivedAt', 'conversations.id'],
