@@ -1,0 +1,40 @@
+import { defineText } from '@haulnote/contract/text/translate';
+
+export const chatText = defineText('chat', {
+  en: {
+    topic: 'Chat messages',
+    sentPhoto: 'Sent you a photo',
+    emptyHint: 'Write to the Control Tower about anything on the road.',
+    notFetched: 'Earlier messages are not on this phone yet',
+    notFetchedHint: 'They come as soon as the server answers. You can already write.',
+    offline: 'No signal. Messages go out when it returns.',
+    notificationsOff: 'Notifications are off, so you may miss a reply.',
+    queued: 'Queued',
+    delivered: 'Delivered',
+    failed: 'Not sent',
+  },
+  pt: {
+    topic: 'Mensagens do chat',
+    sentPhoto: 'Enviou uma foto',
+    emptyHint: 'Fale com a Torre de Controle sobre o que acontecer na estrada.',
+    notFetched: 'As mensagens anteriores ainda não estão neste celular',
+    notFetchedHint: 'Elas chegam assim que o servidor responder. Você já pode escrever.',
+    offline: 'Sem sinal. As mensagens seguem quando ele voltar.',
+    notificationsOff: 'Sem notificações, você pode perder uma resposta.',
+    queued: 'Na fila',
+    delivered: 'Entregue',
+    failed: 'Não enviada',
+  },
+  es: {
+    topic: 'Mensajes del chat',
+    sentPhoto: 'Envió una foto',
+    emptyHint: 'Escriba a la Torre de Control sobre lo que ocurra en la ruta.',
+    notFetched: 'Los mensajes anteriores aún no están en este teléfono',
+    notFetchedHint: 'Llegarán en cuanto responda el servidor. Ya puede escribir.',
+    offline: 'Sin señal. Los mensajes saldrán cuando vuelva.',
+    notificationsOff: 'Sin notificaciones, puede perderse una respuesta.',
+    queued: 'En cola',
+    delivered: 'Entregado',
+    failed: 'No enviado',
+  },
+});
