@@ -1,5 +1,5 @@
-import { LIMITS } from '@haulnote/contract/core/limits';
 import type { PickedFile, Pickers } from '../../../src/core/device.interface';
+import { shrinkPhoto } from '../../../tower/src/shared/shrink-photo.util';
 
 const askForFiles = (options: {
   accept?: string;
@@ -27,19 +27,7 @@ const asPicked = (blob: Blob, name: string | null): PickedFile => ({
   sizeBytes: blob.size,
 });
 
-const resize = async (file: File): Promise<PickedFile> => {
-  const image = await createImageBitmap(file);
-  const scale = Math.min(1, LIMITS.photoLongSide / Math.max(image.width, image.height));
-  const canvas = new OffscreenCanvas(
-    Math.round(image.width * scale),
-    Math.round(image.height * scale),
-  );
-  canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return asPicked(
-    await canvas.convertToBlob({ type: 'image/jpeg', quality: LIMITS.photoQuality }),
-    null,
-  );
-};
+const resize = async (file: File): Promise<PickedFile> => asPicked(await shrinkPhoto(file), null);
 
 export const pickers: Pickers = {
   takePhoto: async () =>

@@ -1,0 +1,57 @@
+import { conversationText } from '@haulnote/contract/chat/chat.locales';
+import type { ChatMessage } from '@haulnote/contract/chat/chat.schema';
+import { Group, Stack, Text } from '@mantine/core';
+import { memo } from 'react';
+import { IoCheckmark, IoCheckmarkDone } from 'react-icons/io5';
+import { MediaThumb } from '../../../shared/components/media-thumb.component';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { palette, tones } from '../../../shared/theme';
+import { chatText } from '../chat.locales';
+
+const SIDES = {
+  driver: { mr: 'auto', bg: palette.card, bd: `1px solid ${palette.border}` },
+  tower: { ml: 'auto', bg: tones.action.tint, bd: `1px solid ${tones.action.edge}` },
+};
+
+export const MessageBubble = memo(
+  ({
+    authorRole,
+    authorName,
+    body,
+    mediaKey,
+    sentAt,
+    isRead,
+  }: ChatMessage & { isRead: boolean }) => {
+    const t = useText(chatText);
+    const shared = useText(conversationText);
+    const format = useFormat();
+    const Tick = isRead ? IoCheckmarkDone : IoCheckmark;
+    return (
+      <Stack
+        component="article"
+        aria-label={authorName}
+        {...SIDES[authorRole]}
+        maw="min(75%, 520px)"
+        gap={4}
+        px="sm"
+        py={8}
+        bdrs="lg"
+      >
+        {mediaKey && (
+          <MediaThumb storageKey={mediaKey} label={shared('photo')} width={220} height={165} />
+        )}
+        {body && <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{body}</Text>}
+        <Group gap={6} justify="flex-end" fz="xs" c={palette.secondary}>
+          {authorRole === 'tower' && `${authorName} · `}
+          {format.time(sentAt)}
+          {authorRole === 'tower' && (
+            <Group gap={2} c={isRead ? palette.link : undefined}>
+              <Tick size={15} aria-hidden />
+              {isRead ? shared('read') : t('sent')}
+            </Group>
+          )}
+        </Group>
+      </Stack>
+    );
+  },
+);

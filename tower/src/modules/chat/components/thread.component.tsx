@@ -1,0 +1,101 @@
+import { conversationText, describeDay } from '@haulnote/contract/chat/chat.locales';
+import { isRead } from '@haulnote/contract/chat/chat.rule';
+import type { Correspondent } from '@haulnote/contract/chat/inbox.route';
+import { Anchor, Avatar, Button, Divider, Flex, Group, Stack, Text, Title } from '@mantine/core';
+import { Fragment, useRef, type ReactNode } from 'react';
+import { IoChatbubbleOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { palette } from '../../../shared/theme';
+import { Banner } from '../../../shared/ui/banner.component';
+import { EmptyState } from '../../../shared/ui/empty-state.component';
+import { Loaded } from '../../../shared/ui/loaded.component';
+import { chatText } from '../chat.locales';
+import { useConversation } from '../hooks/conversation.hook';
+import { MessageBubble } from './message-bubble.component';
+import { ReplyBox } from './reply-box.component';
+
+const Heading = ({ name, plate, runningTrip }: Correspondent): ReactNode => {
+  const t = useText(chatText);
+  return (
+    <Group gap="sm" px="md" py="sm">
+      <Avatar name={name} color="neutral" aria-hidden />
+      <Stack gap={0} flex={1}>
+        <Title order={2}>{name}</Title>
+        <Text size="xs" c="dimmed">
+          {plate}
+        </Text>
+      </Stack>
+      {runningTrip && (
+        <Anchor component={Link} to={`/trips/${runningTrip.id}`}>
+          {t('onTrip', { code: runningTrip.code })}
+        </Anchor>
+      )}
+      <Anchor component={Link} to="/chat" hiddenFrom="md">
+        {t('conversations')}
+      </Anchor>
+    </Group>
+  );
+};
+
+export const Thread = ({ driverId }: { driverId: string }): ReactNode => {
+  const t = useText(chatText);
+  const shared = useText(conversationText);
+  const format = useFormat();
+  const scroller = useRef<HTMLDivElement>(null);
+  const { latest, messages, earlier } = useConversation(driverId);
+  const dates = messages.map(({ sentAt }) => format.date(sentAt));
+
+  const showSent = (): void => {
+    latest.refetch();
+    scroller.current?.scrollTo(0, 0);
+  };
+
+  return (
+    <Loaded query={latest}>
+      {({ driver, ...marks }) => (
+        <>
+          <Heading {...driver} />
+          <Divider />
+          {/* Reversed, the browser itself keeps the end in view and the place when earlier pages come. */}
+          <Flex
+            ref={scroller}
+            role="log"
+            aria-label={shared('messages')}
+            tabIndex={0}
+            direction="column-reverse"
+            flex={1}
+            bg={palette.page}
+            style={{ overflowY: 'auto' }}
+          >
+            <Stack gap={8} p="md" my={messages.length === 0 ? 'auto' : 0}>
+              {messages.length === 0 && (
+                <EmptyState
+                  icon={IoChatbubbleOutline}
+                  title={shared('empty')}
+                  hint={t('emptyHint', { name: driver.name })}
+                />
+              )}
+              {earlier && (
+                <Button variant="default" size="xs" mx="auto" {...earlier}>
+                  {shared('earlier')}
+                </Button>
+              )}
+              {messages.map((message, index) => (
+                <Fragment key={message.id}>
+                  {dates[index] !== dates[index - 1] && (
+                    <Divider label={describeDay(message.sentAt, Date.now(), format)} />
+                  )}
+                  <MessageBubble {...message} isRead={isRead(message, marks)} />
+                </Fragment>
+              ))}
+              {!driver.active && <Banner tone="unsent">{t('inactive')}</Banner>}
+            </Stack>
+          </Flex>
+          <Divider />
+          <ReplyBox driverId={driverId} onSent={showSent} />
+        </>
+      )}
+    </Loaded>
+  );
+};

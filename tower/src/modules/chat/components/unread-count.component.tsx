@@ -1,0 +1,21 @@
+import { countUnreadMessages } from '@haulnote/contract/chat/inbox.route';
+import { Badge } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { useText } from '../../../shared/i18n/text.hook';
+import { chatText } from '../chat.locales';
+
+export const UnreadCount = ({ count = 0 }: { count?: number }): ReactNode => {
+  const t = useText(chatText);
+  return (
+    count > 0 && (
+      <Badge role="img" aria-label={t('unreadCount', { count })} px={6} fz={12} flex="none">
+        {count > 99 ? '99+' : count}
+      </Badge>
+    )
+  );
+};
+
+export const UnreadTotal = (): ReactNode => (
+  <UnreadCount count={useLiveQuery(countUnreadMessages, {}, ['conversations']).data?.count} />
+);
