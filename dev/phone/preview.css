@@ -17,6 +17,11 @@ body,
   display: none;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* In a wide window the body is the phone. Its transform keeps sheets and modals inside the frame. */
 @media (min-width: 800px) {
   html {

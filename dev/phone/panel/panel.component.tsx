@@ -1,6 +1,7 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { controls, POSITIONS } from '../stand-ins/controls';
 import { sendTestPush, tapNotification } from '../stand-ins/notifications';
+import { SentMessages } from './sent-messages.component';
 
 const TOGGLES = [
   ['isOffline', 'Offline'],
@@ -16,6 +17,12 @@ const CHOICES = [
   ['camera', 'Camera permission', PERMISSION_STATES],
   ['notifications', 'Notification permission', PERMISSION_STATES],
 ] as const;
+
+// The app shows no notification while the driver is looking at it.
+const pushInBackground = (): void => {
+  controls.set({ isInBackground: true });
+  sendTestPush();
+};
 
 export const Panel = (): ReactNode => {
   const state = useSyncExternalStore(controls.subscribe, controls.get);
@@ -63,8 +70,9 @@ export const Panel = (): ReactNode => {
             At {new Date(at).toLocaleTimeString()}: {title}
           </p>
         ))}
-        <button onClick={sendTestPush}>Send a test push</button>
+        <button onClick={pushInBackground}>Send a test push</button>
       </section>
+      <SentMessages />
     </>
   );
 };
