@@ -1,9 +1,11 @@
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { TabActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import type { FailureKind } from '../../../../core/failure';
 import type { TripsTab } from '../../../../navigation/routes';
 import { useWorkspace } from '../../../../shared/app.context';
 import { useAppSelector } from '../../../../store/store.hook';
-import { selectTripSummaries } from '../../../../store/trips/trips.selector';
+import { selectActiveTrip, selectTripSummaries } from '../../../../store/trips/trips.selector';
 
 interface TripsViewModel {
   driverName: string | undefined;
@@ -17,6 +19,16 @@ const tabOf = ({ status }: TripSummary): TripsTab => (status === 'cancelled' ? '
 
 export const useTripsViewModel = (tab: TripsTab): TripsViewModel => {
   const trips = useAppSelector(selectTripSummaries)?.filter(trip => tabOf(trip) === tab);
+
+  // After a sign-in, only the first refresh can tell that a trip is under way.
+  const navigation = useNavigation();
+  const isOnTrip = useAppSelector(state => selectActiveTrip(state) !== undefined);
+  const isLoading = trips === undefined;
+  const wasLoading = useRef(isLoading);
+  useEffect(() => {
+    if (wasLoading.current && isOnTrip) navigation.dispatch(TabActions.jumpTo('in_progress'));
+    wasLoading.current = isLoading;
+  }, [isLoading, isOnTrip, navigation]);
   return {
     driverName: useAppSelector(state => state.catalog.profile?.driver.name),
     trips: tab === 'finished' ? trips?.reverse() : trips,
