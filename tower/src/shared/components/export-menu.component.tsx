@@ -11,7 +11,15 @@ import { useLanguage, useText } from '../i18n/text.hook';
 import { showToast } from '../ui/toast.util';
 
 /** Saves every page of a list, by its present filters and in the operator's language. */
-export const ExportMenu = ({ route, filters }: { route: Route; filters: object }): ReactNode => {
+export const ExportMenu = ({
+  route,
+  filters,
+  label,
+}: {
+  route: Route;
+  filters: object;
+  label?: string;
+}): ReactNode => {
   const t = useText(commonText);
   const language = useLanguage();
   const { mutate, isPending } = useMutation({
@@ -27,7 +35,7 @@ export const ExportMenu = ({ route, filters }: { route: Route; filters: object }
           loading={isPending}
           leftSection={<IoDownloadOutline size={18} aria-hidden />}
         >
-          {t('export')}
+          {label ?? t('export')}
         </Button>
       </Menu.Target>
       <Menu.Dropdown>

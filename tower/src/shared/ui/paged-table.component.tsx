@@ -18,6 +18,42 @@ export interface Column<Row> {
   render(row: Row): ReactNode;
 }
 
+export const RowsTable = <Row extends { id: string | number }>({
+  rows,
+  columns,
+}: {
+  rows: readonly Row[];
+  columns: Column<Row>[];
+}): ReactNode => {
+  const t = useText(commonText);
+  return (
+    <Table.ScrollContainer minWidth={720} type="native">
+      <Table highlightOnHover>
+        <Table.Thead>
+          <Table.Tr>
+            {columns.map(({ title, align, width }, index) => (
+              <Table.Th key={index} ta={align} w={width}>
+                {title ?? <VisuallyHidden>{t('actions')}</VisuallyHidden>}
+              </Table.Th>
+            ))}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rows.map(row => (
+            <Table.Tr key={row.id}>
+              {columns.map(({ align, render }, index) => (
+                <Table.Td key={index} ta={align}>
+                  {render(row)}
+                </Table.Td>
+              ))}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Table.ScrollContainer>
+  );
+};
+
 interface PagedTableProps<Row> {
   query: UseQueryResult<Page<Row>>;
   columns: Column<Row>[];
@@ -42,30 +78,7 @@ export const PagedTable = <Row extends { id: string | number }>({
             {rows.length === 0 ? (
               <EmptyState {...emptyState} />
             ) : (
-              <Table.ScrollContainer minWidth={720} type="native">
-                <Table highlightOnHover>
-                  <Table.Thead>
-                    <Table.Tr>
-                      {columns.map(({ title, align, width }, index) => (
-                        <Table.Th key={index} ta={align} w={width}>
-                          {title ?? <VisuallyHidden>{t('actions')}</VisuallyHidden>}
-                        </Table.Th>
-                      ))}
-                    </Table.Tr>
-                  </Table.Thead>
-                  <Table.Tbody>
-                    {rows.map(row => (
-                      <Table.Tr key={row.id}>
-                        {columns.map(({ align, render }, index) => (
-                          <Table.Td key={index} ta={align}>
-                            {render(row)}
-                          </Table.Td>
-                        ))}
-                      </Table.Tr>
-                    ))}
-                  </Table.Tbody>
-                </Table>
-              </Table.ScrollContainer>
+              <RowsTable rows={rows} columns={columns} />
             )}
             <Pager next={next} />
           </>
