@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingRight: 0,
   },
-  input: { maxHeight: 120, paddingTop: 14, paddingBottom: 14 },
+  input: { maxHeight: 120, paddingTop: space.lg, paddingBottom: 14 },
   wide: { minWidth: '100%', paddingRight: space.md, paddingBottom: 0 },
   buttons: { flexDirection: 'row' },
 });

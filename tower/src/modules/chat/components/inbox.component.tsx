@@ -30,7 +30,7 @@ const InboxEntry = ({ id, name, plate, unreadCount, lastMessage }: InboxRow): Re
       to={{ pathname: `/chat/${id}`, search }}
       px="md"
       py="xs"
-      leftSection={<Avatar name={name} color="neutral" aria-hidden />}
+      leftSection={<Avatar name={name} variant="default" aria-hidden />}
       label={
         <>
           <Group gap={6} wrap="nowrap" align="baseline">

@@ -31,14 +31,14 @@ export const MessageBubble = memo(
         component="article"
         aria-label={authorName}
         {...SIDES[authorRole]}
-        maw="min(75%, 520px)"
+        maw={mediaKey ? 306 : 'min(75%, 520px)'}
         gap={4}
         px="sm"
         py={8}
         bdrs="lg"
       >
         {mediaKey && (
-          <MediaThumb storageKey={mediaKey} label={shared('photo')} width={220} height={165} />
+          <MediaThumb storageKey={mediaKey} label={shared('photo')} width={280} height={190} />
         )}
         {body && <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{body}</Text>}
         <Group gap={6} justify="flex-end" fz="xs" c={palette.secondary}>

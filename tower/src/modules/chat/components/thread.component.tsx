@@ -19,7 +19,7 @@ const Heading = ({ name, plate, runningTrip }: Correspondent): ReactNode => {
   const t = useText(chatText);
   return (
     <Group gap="sm" px="md" py="sm">
-      <Avatar name={name} color="neutral" aria-hidden />
+      <Avatar name={name} variant="default" aria-hidden />
       <Stack gap={0} flex={1}>
         <Title order={2}>{name}</Title>
         <Text size="xs" c="dimmed">
