@@ -32,7 +32,7 @@ export const DriverFields = v.object({
 });
 export type DriverFields = v.InferOutput<typeof DriverFields>;
 
-export const DRIVER_STATES = ['active', 'unsent', 'inactive'] as const;
+export const DRIVER_STATES = ['active', 'inactive', 'unsent'] as const;
 
 export const DriverFilter = v.object({
   status: v.optional(v.picklist(DRIVER_STATES)),

@@ -1,7 +1,9 @@
+import * as v from 'valibot';
+import { editEntries } from '../company/edit.schema';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
-import { IdParams } from '../core/value.schema';
-import { DriverFilter, DriverRecord } from './account.schema';
+import { Done, IdParams, NewPassword } from '../core/value.schema';
+import { DriverFields, DriverFilter, DriverRecord } from './account.schema';
 
 export const listDrivers = defineRoute({
   method: 'GET',
@@ -19,4 +21,23 @@ export const getDriver = defineRoute({
   access: 'operator',
   params: IdParams,
   reply: DriverRecord,
+});
+
+export const createDriver = defineRoute({
+  method: 'POST',
+  path: '/tower/api/drivers',
+  summary: 'Add a driver',
+  access: 'admin',
+  body: v.object({ ...DriverFields.entries, password: NewPassword }),
+  reply: v.object({ id: v.string() }),
+});
+
+export const updateDriver = defineRoute({
+  method: 'PUT',
+  path: '/tower/api/drivers/:id',
+  summary: 'Edit a driver',
+  access: 'admin',
+  params: IdParams,
+  body: v.object({ ...DriverFields.entries, ...editEntries }),
+  reply: Done,
 });

@@ -1,5 +1,9 @@
+import * as v from 'valibot';
+import { editEntries } from '../company/edit.schema';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
+import { Done, IdParams } from '../core/value.schema';
+import { PlannedCustomer } from '../planning/plan.schema';
 import { CustomerFilter, CustomerRecord } from './customer.schema';
 
 export const listCustomers = defineRoute({
@@ -9,4 +13,23 @@ export const listCustomers = defineRoute({
   access: 'operator',
   query: CustomerFilter,
   reply: pageOf(CustomerRecord),
+});
+
+export const createCustomer = defineRoute({
+  method: 'POST',
+  path: '/tower/api/customers',
+  summary: 'Add a customer',
+  access: 'operator',
+  body: PlannedCustomer,
+  reply: v.object({ id: v.string() }),
+});
+
+export const updateCustomer = defineRoute({
+  method: 'PUT',
+  path: '/tower/api/customers/:id',
+  summary: 'Edit a customer, on all of their deliveries',
+  access: 'operator',
+  params: IdParams,
+  body: v.object({ ...PlannedCustomer.entries, ...editEntries }),
+  reply: Done,
 });

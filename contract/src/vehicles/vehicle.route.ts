@@ -1,7 +1,9 @@
+import * as v from 'valibot';
+import { editEntries } from '../company/edit.schema';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
-import { IdParams } from '../core/value.schema';
-import { VehicleFilter, VehicleRecord } from './vehicle.schema';
+import { Done, IdParams } from '../core/value.schema';
+import { VehicleFields, VehicleFilter, VehicleRecord } from './vehicle.schema';
 
 export const listVehicles = defineRoute({
   method: 'GET',
@@ -19,4 +21,23 @@ export const getVehicle = defineRoute({
   access: 'operator',
   params: IdParams,
   reply: VehicleRecord,
+});
+
+export const createVehicle = defineRoute({
+  method: 'POST',
+  path: '/tower/api/vehicles',
+  summary: 'Add a vehicle',
+  access: 'operator',
+  body: VehicleFields,
+  reply: v.object({ id: v.string() }),
+});
+
+export const updateVehicle = defineRoute({
+  method: 'PUT',
+  path: '/tower/api/vehicles/:id',
+  summary: 'Edit a vehicle, or take it out of service',
+  access: 'operator',
+  params: IdParams,
+  body: v.object({ ...VehicleFields.entries, ...editEntries }),
+  reply: Done,
 });

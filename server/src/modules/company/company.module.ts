@@ -1,3 +1,35 @@
-import type { ServerModule } from '../../core/module';
+import {
+  createOccurrenceType,
+  listOccurrenceRecords,
+  listTimeZones,
+  updateCompany,
+  updateOccurrenceType,
+} from '@haulnote/contract/company/company.route';
+import { DONE } from '@haulnote/contract/core/value.schema';
+import { handle, type ServerModule } from '../../core/module';
+import { transact } from '../../core/work';
+import {
+  addOccurrenceType,
+  editOccurrenceType,
+  pageOccurrenceTypes,
+} from './occurrence-types.service';
+import { editCompany } from './settings.service';
+import { loadTimeZones } from './time-zones.query';
 
-export const companyModule: ServerModule = {};
+export const companyModule: ServerModule = {
+  endpoints: [
+    handle(updateCompany, ({ actor, body }, services) =>
+      transact(services, actor, work => editCompany(work, body)).then(() => DONE),
+    ),
+    handle(listTimeZones, (_, { db }) => loadTimeZones(db)),
+    handle(listOccurrenceRecords, ({ actor, query }, { db }) =>
+      pageOccurrenceTypes(db, actor.companyId, query),
+    ),
+    handle(createOccurrenceType, ({ actor, body }, services) =>
+      transact(services, actor, work => addOccurrenceType(work, body)).then(() => DONE),
+    ),
+    handle(updateOccurrenceType, ({ actor, params, body }, services) =>
+      transact(services, actor, work => editOccurrenceType(work, params.id, body)).then(() => DONE),
+    ),
+  ],
+};

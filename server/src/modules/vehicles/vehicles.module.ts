@@ -1,6 +1,14 @@
-import { getVehicle, listVehicles } from '@haulnote/contract/vehicles/vehicle.route';
+import {
+  createVehicle,
+  getVehicle,
+  listVehicles,
+  updateVehicle,
+} from '@haulnote/contract/vehicles/vehicle.route';
+import { DONE } from '@haulnote/contract/core/value.schema';
 import { notFound } from '../../core/http/api-error';
 import { handle, type ServerModule } from '../../core/module';
+import { transact } from '../../core/work';
+import { addVehicle, editVehicle } from './vehicle.service';
 import { pageVehicles, selectVehicles } from './vehicles.query';
 
 export const vehiclesModule: ServerModule = {
@@ -10,6 +18,12 @@ export const vehiclesModule: ServerModule = {
       selectVehicles(db, actor.companyId)
         .where('id', '=', params.id)
         .executeTakeFirstOrThrow(notFound),
+    ),
+    handle(createVehicle, ({ actor, body }, services) =>
+      transact(services, actor, work => addVehicle(work, body)),
+    ),
+    handle(updateVehicle, ({ actor, params, body }, services) =>
+      transact(services, actor, work => editVehicle(work, params.id, body)).then(() => DONE),
     ),
   ],
 };

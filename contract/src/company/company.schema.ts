@@ -1,0 +1,49 @@
+import { getCountries } from 'libphonenumber-js/min';
+import * as v from 'valibot';
+import { DRIVING_RULES } from '../auth/auth.schema';
+import { Money, requiredText } from '../core/value.schema';
+import { OccurrenceType } from '../deliveries/note.schema';
+import { LANGUAGES } from '../text/translate';
+import { searchEntries } from './edit.schema';
+
+/** The countries whose phone numbers can be read. */
+export const COUNTRIES: readonly string[] = getCountries();
+
+export const CURRENCIES: readonly string[] = Intl.supportedValuesOf('currency');
+
+const codeAmong = (codes: readonly string[]): v.GenericSchema<string> =>
+  v.pipe(v.string(), v.trim(), v.toUpperCase(), v.values(codes, 'unknown'));
+
+export const CompanyFields = v.object({
+  name: requiredText(),
+  country: codeAmong(COUNTRIES),
+  currency: codeAmong(CURRENCIES),
+  timeZone: requiredText(),
+  language: v.picklist(LANGUAGES),
+  expenseLimit: Money,
+  drivingRules: v.picklist(DRIVING_RULES),
+});
+export type CompanyFields = v.InferOutput<typeof CompanyFields>;
+
+/** Its `id` is its code. */
+export const OccurrenceRecord = v.object({
+  id: v.string(),
+  ...OccurrenceType.entries,
+  active: v.boolean(),
+});
+export type OccurrenceRecord = v.InferOutput<typeof OccurrenceRecord>;
+
+export const OccurrenceCode = v.pipe(
+  requiredText(20),
+  v.regex(/^[A-Za-z\d][\w.-]*$/, 'not_a_code'),
+);
+
+export const OccurrenceFields = v.object({
+  label: requiredText(),
+  requiresPhoto: v.boolean(),
+  active: v.optional(v.boolean(), true),
+});
+export type OccurrenceFields = v.InferOutput<typeof OccurrenceFields>;
+
+export const OccurrenceFilter = v.object(searchEntries);
+export type OccurrenceFilter = v.InferOutput<typeof OccurrenceFilter>;

@@ -1,0 +1,30 @@
+import type { AuditFilter, AuditRecord } from '@haulnote/contract/audit/audit.route';
+import type { Page } from '@haulnote/contract/core/page.schema';
+import { sql } from 'kysely';
+import type { Database } from '../../core/database/database';
+import { withinDays } from '../../core/database/filters';
+import { paginate } from '../../core/database/paginate';
+import { loadCompany } from '../../shared/company.query';
+import { hasWords } from '../../shared/company/has-words.query';
+
+export const pageAuditEntries = async (
+  db: Database,
+  companyId: string,
+  { q, subject, after, ...days }: AuditFilter,
+): Promise<Page<AuditRecord>> => {
+  const { timeZone } = await loadCompany(db, companyId);
+  const entries = db
+    .selectFrom('auditEntries')
+    .select(['id', 'at', 'actorName', 'action', 'subjectId', 'subjectLabel', 'changes'])
+    .where('companyId', '=', companyId)
+    .where(withinDays('at', days, timeZone))
+    .where(hasWords('auditEntries', q));
+  return paginate(
+    subject ? entries.where(sql`split_part(action, '.', 1)`, '=', subject) : entries,
+    {
+      by: ['at', 'id'],
+      direction: 'desc',
+      after,
+    },
+  );
+};
