@@ -1,12 +1,14 @@
 import { createActors } from './core/access/actors';
-import { createDatabase, createPool, unreachableDatabase } from './core/database/database';
-import { migrate } from './core/database/migrate';
-import { createHttpApp, mountEndpoint, type LogSink } from './core/http/http-app';
+import { createPool } from './core/database/database';
+import { openDatabase } from './core/database/open-database';
+import { drainOnClose } from './core/http/drain-on-close';
+import { createHttpApp, mountEndpoint } from './core/http/http-app';
+import type { LogSink } from './core/http/logger';
 import { startJobs } from './core/jobs';
 import { createLive } from './core/live/live';
 import { acceptSockets } from './core/live/sockets';
 import type { Services } from './core/module';
-import { readSettings, type Environment } from './core/settings';
+import { readSettings, type Environment, type Settings } from './core/settings';
 import { SetupError } from './core/setup-error';
 import { MODULES } from './modules';
 
@@ -20,6 +22,13 @@ export interface RunningServer {
 // Two connections listen for ever; the rest carry notifications and claim jobs.
 const BACKGROUND_POOL_SIZE = 5;
 
+const cannotListen = ({ HOST, PORT }: Settings, code: string): SetupError =>
+  new SetupError(
+    code === 'EADDRINUSE'
+      ? `Port ${PORT} is in use. Set PORT to a free one.`
+      : `Cannot listen on ${HOST}:${PORT} (${code}). Check HOST and PORT.`,
+  );
+
 export const startServer = async (
   environment: Environment,
   logSink?: LogSink,
@@ -29,11 +38,7 @@ export const startServer = async (
   const onConnectionError = (err: Error): void => app.log.warn({ err }, 'database connection lost');
 
   const pool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, onConnectionError);
-  await pool.query('select 1').catch(error => {
-    throw unreachableDatabase(settings.DATABASE_URL, error);
-  });
-  const db = createDatabase(pool);
-  await migrate(db);
+  const db = await openDatabase(pool, settings.DATABASE_URL);
 
   const backgroundPool = createPool(settings.DATABASE_URL, BACKGROUND_POOL_SIZE, onConnectionError);
   const actors = createActors(db);
@@ -48,15 +53,7 @@ export const startServer = async (
     services,
     MODULES.flatMap(module => module.socketEvents ?? []),
   );
-  app.addHook('preClose', async () => {
-    live.io.engine.close();
-  });
-
-  const url = await app.listen({ host: settings.HOST, port: settings.PORT }).catch(error => {
-    throw error.code === 'EADDRINUSE'
-      ? new SetupError(`Port ${settings.PORT} is in use. Set PORT to a free one.`)
-      : error;
-  });
+  drainOnClose(app, live);
   const jobs = await startJobs(
     services,
     backgroundPool,
@@ -68,5 +65,11 @@ export const startServer = async (
     await live.io.close();
     await Promise.all([pool.end(), backgroundPool.end()]);
   };
+
+  // Last, so that no request arrives before the server can queue a job or stop gracefully.
+  const url = await app.listen({ host: settings.HOST, port: settings.PORT }).catch(async error => {
+    await stop();
+    throw error.syscall ? cannotListen(settings, error.code) : error;
+  });
   return { url, services, stop };
 };

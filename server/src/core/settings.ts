@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 import { SetupError } from './setup-error';
 
@@ -16,6 +17,20 @@ const wholeNumber = (min: number, max: number): v.GenericSchema<string, number> 
 const address = (scheme: RegExp, example: string): v.GenericSchema<string> =>
   v.pipe(v.string(), v.regex(scheme, `must be an address such as ${example}`));
 
+// A hop count would be read as the address 0.0.0.n, and a /0 would trust every caller.
+const isProxy = (name: string): boolean =>
+  name === 'loopback' ||
+  (!/^\d+$|\/0$/.test(name) && (ipaddr.isValid(name) || ipaddr.isValidCIDR(name)));
+
+const Proxies = v.pipe(
+  v.string(),
+  v.transform(list => list.split(',').map(proxy => proxy.trim())),
+  v.check(
+    proxies => proxies.every(isProxy),
+    'must list addresses, ranges or loopback, as in loopback,10.0.0.0/8',
+  ),
+);
+
 const SettingsSchema = v.object({
   DATABASE_URL: v.optional(
     address(/^postgres(ql)?:\/\//, 'postgres://user:password@localhost:5432/haulnote'),
@@ -25,6 +40,7 @@ const SettingsSchema = v.object({
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.optional(wholeNumber(0, 65_535), '3000'),
   PUBLIC_URL: v.optional(address(/^https?:\/\/[\w.:[\]-]+\/?$/, 'https://haulnote.example.com')),
+  TRUST_PROXY: v.optional(Proxies),
   MEDIA_DIR: v.optional(
     v.pipe(
       v.string(),

@@ -10,6 +10,8 @@ import * as v from 'valibot';
 const MOST_PROBLEMS_NAMED = 20;
 
 export class ApiError extends Error {
+  headers: Record<string, number | string> = {};
+
   constructor(
     readonly status: number,
     readonly code: string,
@@ -56,6 +58,12 @@ export const notFound = (): ApiError => new ApiError(404, 'not_found', 'There is
 
 export const conflict = (code: string, message: string, fields?: Problems): ApiError =>
   new ApiError(409, code, message, fields);
+
+export const rateLimited = (waitSeconds: number): ApiError =>
+  Object.assign(
+    new ApiError(429, 'rate_limited', `Too many tries. Wait ${Math.ceil(waitSeconds / 60)} min.`),
+    { headers: { 'retry-after': Math.ceil(waitSeconds) } },
+  );
 
 /** For `.catch()`: turns the violation of a named database constraint into its answer. */
 export const onViolation =

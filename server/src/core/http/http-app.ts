@@ -2,41 +2,43 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@haulnote/contract/core/limits';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import type { Route } from '@haulnote/contract/core/route';
+import Fastify, {
+  LogController,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import type { GenericSchema } from 'valibot';
 import { authorize } from '../access/authorize';
 import type { Endpoint, Services } from '../module';
 import type { Settings } from '../settings';
 import { ApiError, parseOrRefuse } from './api-error';
+import { describeRequest, loggerOptions, type LogSink } from './logger';
 import { toApiError } from './to-api-error';
 
-export interface LogSink {
-  write(line: string): void;
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    contract?: Route;
+  }
 }
 
-// A database error's message and detail quote the values that it refused, which are customers' data.
-const describeError = (
-  error: Error & { code?: string; severity?: string; constraint?: string },
-) => ({
-  type: error.name,
-  code: error.code,
-  constraint: error.constraint,
-  message: error.severity ? 'database error' : error.message,
-  stack: (error.stack ?? '')
-    .split('\n')
-    .filter(line => /^\s+at /.test(line))
-    .join('\n'),
-});
+const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
+  const { status, headers, body } = toApiError(error, request.log);
+  request.log.info({ ...describeRequest(request), status, code: body.code }, 'request refused');
+  return reply.status(status).headers(headers).type('application/json').send(body);
+};
 
 export const createHttpApp = async (
   settings: Settings,
   logSink?: LogSink,
 ): Promise<FastifyInstance> => {
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL, stream: logSink, serializers: { err: describeError } },
-    // Addresses hold acceptance tokens and search words, so only a route's pattern is logged.
+    logger: loggerOptions(settings, logSink),
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: settings.TRUST_PROXY,
+    frameworkErrors: refuse,
   });
   await app.register(cookie);
   await app.register(multipart);
@@ -55,14 +57,14 @@ export const createHttpApp = async (
       return { error: error as Error };
     }
   });
-  app.setErrorHandler((error, request, reply) => {
-    const { status, body } = toApiError(error, request.log);
-    request.log.info(
-      { method: request.method, route: request.routeOptions.url, status, code: body.code },
-      'request refused',
+  if (settings.LOG_LEVEL === 'debug')
+    app.addHook('onResponse', async (request, { statusCode: status, elapsedTime }) =>
+      request.log.debug(
+        { ...describeRequest(request), status, ms: Math.round(elapsedTime) },
+        'request answered',
+      ),
     );
-    return reply.status(status).type('application/json').send(body);
-  });
+  app.setErrorHandler(refuse);
   app.setNotFoundHandler(() => {
     throw new ApiError(404, 'no_such_route', 'There is no such route.');
   });
@@ -80,6 +82,8 @@ export const mountEndpoint = (
     url: route.path,
     schema: Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
     config: { contract: route },
+    // The plugin would label a file that merely starts like gzip as compressed, and so corrupt it.
+    ...(!route.reply && { compress: false }),
     // Before the body is read, so that a stranger's upload costs nothing.
     onRequest: async (request, reply) => {
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');

@@ -1,4 +1,11 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import type { FastifyRequest } from 'fastify';
+
+/** A trusted proxy or the browser says so, or the request is for the public HTTPS address. */
+export const isOverHttps = (request: FastifyRequest, publicUrl: string | undefined): boolean =>
+  request.protocol === 'https' ||
+  request.headers.origin?.startsWith('https:') ||
+  publicUrl?.replace(/\/$/, '') === `https://${request.host}`;
 
 /** Whether a browser sent this for another site's page. Its cookie must then count for nothing. */
 export const isCrossOrigin = (

@@ -6,6 +6,7 @@ import {
   refresh,
   reportSync,
 } from '@haulnote/contract/auth/auth.route';
+import { STAFF_ROLES } from '@haulnote/contract/auth/auth.schema';
 import {
   closeTowerSession,
   getTowerSession,
@@ -13,9 +14,11 @@ import {
 } from '@haulnote/contract/auth/tower-session.route';
 import { DONE } from '@haulnote/contract/core/value.schema';
 import { SESSION_COOKIE } from '../../core/access/authorize';
+import { isOverHttps } from '../../core/http/same-origin';
 import { handle, type ServerModule } from '../../core/module';
-import { checkCredentials, replacePassword } from './password.service';
-import { loadDriver, loadProfile, loadTowerSession, saveSyncReport } from './profile.query';
+import { sweepPasswordTries } from './password-tries.service';
+import { replacePassword, signIn } from './password.service';
+import { loadDriver, loadProfile, loadTowerSession } from './profile.query';
 import {
   endSessionById,
   endSessionByRefreshToken,
@@ -25,15 +28,14 @@ import {
   STAFF_SESSION_HOURS,
   sweepSessions,
 } from './session.service';
+import { saveSyncReport } from './sync-report.service';
 
 export const authModule: ServerModule = {
   endpoints: [
-    handle(login, async ({ body }, { db }) => {
-      const account = await checkCredentials(db, body, ['driver']);
-      return {
-        ...(await openDriverSession(db, account)),
-        driver: await loadDriver(db, account.id),
-      };
+    handle(login, async ({ body, request }, services) => {
+      const attempt = { ...body, address: request.ip, roles: ['driver'] as const };
+      const { account, session } = await signIn(services, attempt, openDriverSession);
+      return { ...session, driver: await loadDriver(services.db, account.id) };
     }),
     handle(refresh, ({ body }, { db }) => refreshSession(db, body.refreshToken)),
     handle(logout, ({ body }, services) =>
@@ -43,20 +45,21 @@ export const authModule: ServerModule = {
     handle(changePassword, ({ actor, body }, services) =>
       replacePassword(services, actor, body).then(() => DONE),
     ),
-    handle(reportSync, ({ actor, body }, { db }) =>
-      saveSyncReport(db, actor, body).then(() => DONE),
+    handle(reportSync, ({ actor, body }, services) =>
+      saveSyncReport(services, actor, body).then(() => DONE),
     ),
 
-    handle(openTowerSession, async ({ body, request, reply }, { db, settings }) => {
-      const account = await checkCredentials(db, body, ['operator', 'admin']);
-      reply.setCookie(SESSION_COOKIE, await openStaffSession(db, account), {
+    handle(openTowerSession, async ({ body, request, reply }, services) => {
+      const attempt = { ...body, address: request.ip, roles: STAFF_ROLES };
+      const { account, session } = await signIn(services, attempt, openStaffSession);
+      reply.setCookie(SESSION_COOKIE, session, {
         path: '/',
         httpOnly: true,
         sameSite: 'strict',
-        secure: request.protocol === 'https' || settings.PUBLIC_URL?.startsWith('https:'),
+        secure: isOverHttps(request, services.settings.PUBLIC_URL),
         maxAge: STAFF_SESSION_HOURS * 3600,
       });
-      return loadTowerSession(db, account);
+      return loadTowerSession(services.db, account);
     }),
     handle(getTowerSession, ({ actor }, { db }) => loadTowerSession(db, actor)),
     handle(closeTowerSession, async ({ actor, reply }, services) => {
@@ -65,5 +68,12 @@ export const authModule: ServerModule = {
       return DONE;
     }),
   ],
-  jobs: [{ name: 'sweep_sessions', cron: '17 * * * *', run: ({ db }) => sweepSessions(db) }],
+  jobs: [
+    { name: 'sweep_sessions', cron: '17 * * * *', run: ({ db }) => sweepSessions(db) },
+    {
+      name: 'sweep_password_tries',
+      cron: '18 * * * *',
+      run: ({ pool }) => sweepPasswordTries(pool),
+    },
+  ],
 };

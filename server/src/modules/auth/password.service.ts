@@ -6,45 +6,67 @@ import { ApiError, invalid } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { transact } from '../../core/work';
 import { endSessions } from '../../shared/sessions.service';
+import { limitSignIn, limitTries } from './password-tries.service';
 
 export type AccountRef = Pick<Actor, 'id' | 'companyId'>;
 
-export const checkCredentials = async (
-  db: Database,
-  { email, password }: Credentials,
-  roles: Role[],
-): Promise<AccountRef> => {
-  const account = await db
-    .selectFrom('accounts')
-    .select(['id', 'companyId', 'passwordHash'])
-    .where('email', '=', email)
-    .where('role', 'in', roles)
-    .where('active', '=', true)
-    .executeTakeFirst();
-  const isRight = await isRightPassword(account?.passwordHash, password);
-  if (!account || !isRight) throw new ApiError(401, 'invalid_credentials', 'Invalid credentials');
-  return { id: account.id, companyId: account.companyId };
+const invalidCredentials = (): ApiError =>
+  new ApiError(401, 'invalid_credentials', 'Invalid credentials');
+
+const wrongPassword = (): ApiError => invalid({ currentPassword: 'wrong_password' });
+
+export const signIn = async <Session>(
+  { db, pool }: Services,
+  { email, password, address, roles }: Credentials & { address: string; roles: readonly Role[] },
+  openSession: (db: Database, account: AccountRef) => Promise<Session>,
+): Promise<{ account: AccountRef; session: Session }> => {
+  const selectAccount = (from: Database) =>
+    from
+      .selectFrom('accounts')
+      .select(['id', 'companyId', 'passwordHash'])
+      .where(eb => eb.and({ email, active: true }))
+      .where('role', 'in', roles);
+
+  const passwordHash = (await selectAccount(db).executeTakeFirst())?.passwordHash;
+  const isRight = await limitSignIn(
+    pool,
+    { address, login: `${roles} ${email}`, passwordHash },
+    () => isRightPassword(passwordHash, password),
+  );
+  if (!passwordHash || !isRight) throw invalidCredentials();
+
+  return db.transaction().execute(async transaction => {
+    // A reset that lands while the password is being checked must not leave this session behind.
+    const account = await selectAccount(transaction)
+      .where('passwordHash', '=', passwordHash)
+      .forShare()
+      .executeTakeFirstOrThrow(invalidCredentials);
+    return { account, session: await openSession(transaction, account) };
+  });
 };
 
 export const replacePassword = async (
   services: Services,
   actor: Actor,
-  change: { currentPassword: string; newPassword: string },
+  { currentPassword, newPassword }: { currentPassword: string; newPassword: string },
 ): Promise<void> => {
-  const account = await services.db
+  const current = await services.db
     .selectFrom('accounts')
-    .select('passwordHash')
+    .select(['id', 'passwordHash'])
     .where('id', '=', actor.id)
     .executeTakeFirstOrThrow();
-  if (!(await isRightPassword(account.passwordHash, change.currentPassword)))
-    throw invalid({ currentPassword: 'wrong_password' });
-  const passwordHash = await hashPassword(change.newPassword);
+  const isRight = await limitTries(services.pool, actor.sessionId, () =>
+    isRightPassword(current.passwordHash, currentPassword),
+  );
+  if (!isRight) throw wrongPassword();
+  const passwordHash = await hashPassword(newPassword);
   await transact(services, actor, async work => {
     await work.db
       .updateTable('accounts')
       .set({ passwordHash })
-      .where('id', '=', actor.id)
-      .execute();
+      .where(eb => eb.and(current))
+      .returning('id')
+      .executeTakeFirstOrThrow(wrongPassword);
     await endSessions(work, actor.id, actor.sessionId);
   });
 };

@@ -1,5 +1,5 @@
 import type { Driver, Profile, TowerSession } from '@haulnote/contract/auth/auth.schema';
-import { NOW, type Database } from '../../core/database/database';
+import type { Database } from '../../core/database/database';
 import { loadCompany, loadVehicle } from '../../shared/company.query';
 import type { AccountRef } from './password.service';
 
@@ -31,15 +31,3 @@ export const loadTowerSession = async (
     .executeTakeFirstOrThrow(),
   company: await loadCompany(db, companyId),
 });
-
-export const saveSyncReport = async (
-  db: Database,
-  { id, companyId }: AccountRef,
-  counts: { pendingCount: number; failedCount: number },
-): Promise<void> => {
-  await db
-    .insertInto('syncReports')
-    .values({ driverId: id, companyId, ...counts })
-    .onConflict(earlier => earlier.column('driverId').doUpdateSet({ ...counts, reportedAt: NOW }))
-    .execute();
-};

@@ -1,0 +1,85 @@
+import { resetPassword } from '@haulnote/contract/accounts/account.route';
+import { changePassword, login } from '@haulnote/contract/auth/auth.route';
+import { openTowerSession } from '@haulnote/contract/auth/tower-session.route';
+import { afterAll, expect, test } from 'vitest';
+import { createApiClient } from '../../../../../dev/api-client';
+import { createCarrier } from '../../../../../test/support/carrier';
+import { serverForSuite } from '../../../../../test/support/suite';
+import { startServer } from '../../../server';
+import {
+  FAILURES_PER_NETWORK,
+  sweepPasswordTries,
+  TRIES_PER_PASSWORD,
+} from '../password-tries.service';
+
+const server = await serverForSuite({ TRUST_PROXY: 'loopback' });
+const withoutProxy = await startServer({ ...server.environment, TRUST_PROXY: '' });
+afterAll(withoutProxy.stop);
+
+const from = (address, { url } = server) => createApiClient(url, { 'x-forwarded-for': address });
+
+const signIn = async (client, { email, password }, route = login) =>
+  (await client.attempt(route, { body: { email, password } })).status;
+
+const times = (length, act) => Promise.all(Array.from({ length }, (_, index) => act(index)));
+
+const useUpTries = (clientFor, { email }, route = login) =>
+  times(TRIES_PER_PASSWORD, n => signIn(clientFor(n), { email, password: 'wrong' }, route));
+
+test('guessing stops at the limit, and locks out neither the depot nor the driver elsewhere', async () => {
+  const { driver, addDriver } = await createCarrier(server);
+  const depot = from('203.0.113.1');
+  const burst = await times(TRIES_PER_PASSWORD * 2, () =>
+    signIn(depot, { ...driver, password: 'wrong' }),
+  );
+  expect(burst.filter(status => status === 401)).toHaveLength(TRIES_PER_PASSWORD);
+
+  const refusal = await depot.fetch(login, { body: driver });
+  expect([refusal.status, (await refusal.json()).code]).toEqual([429, 'rate_limited']);
+  expect(Number(refusal.headers.get('retry-after'))).toBeGreaterThan(0);
+  expect(await signIn(depot, await addDriver())).toBe(200);
+  expect(await signIn(from('198.51.100.1'), driver)).toBe(200);
+});
+
+test('the limit holds across processes, and a forwarded address counts only from a trusted proxy', async () => {
+  const { admin } = await createCarrier(server);
+  await useUpTries(n => from(`203.0.113.${n}`, withoutProxy), admin, openTowerSession);
+  expect(await signIn(createApiClient(server.url), admin, openTowerSession)).toBe(429);
+});
+
+test('one IPv6 network counts as one address, and a password reset lifts the limit', async () => {
+  const { driver, admin } = await createCarrier(server);
+  await useUpTries(n => from(`2001:db8::${n}`), driver);
+  expect(await signIn(from('2001:db8::ffff'), driver)).toBe(429);
+  await admin.call(resetPassword, { params: driver, body: driver });
+  expect(await signIn(from('2001:db8::ffff'), driver)).toBe(200);
+});
+
+test('an address that fails on many accounts is refused, except for those who sign in there', async () => {
+  const { driver: regular, addDriver } = await createCarrier(server);
+  const depot = from('192.0.2.1');
+  await signIn(depot, regular);
+  await times(FAILURES_PER_NETWORK, n =>
+    signIn(depot, { email: `${n}@example.com`, password: 'wrong' }),
+  );
+  expect(await signIn(depot, await addDriver())).toBe(429);
+  expect(await signIn(depot, regular)).toBe(200);
+});
+
+test('guessing the current password is limited too, until the window has passed', async () => {
+  const { driver } = await createCarrier(server);
+  const change = async currentPassword =>
+    (
+      await driver.attempt(changePassword, {
+        body: { currentPassword, newPassword: 'another password' },
+      })
+    ).status;
+  await times(TRIES_PER_PASSWORD, () => change('wrong'));
+  expect(await change(driver.password)).toBe(429);
+
+  const { pool } = server.services;
+  await pool.query('update password_tries set expire = 1');
+  expect(await change(driver.password)).toBe(200);
+  await sweepPasswordTries(pool);
+  expect((await pool.query('select from password_tries')).rowCount).toBe(0);
+});

@@ -1,0 +1,65 @@
+import ipaddr from 'ipaddr.js';
+import type pg from 'pg';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { digest } from '../../core/access/secrets';
+import { rateLimited } from '../../core/http/api-error';
+
+const WINDOW_SECONDS = 15 * 60;
+const FAMILIAR_SECONDS = 90 * 24 * 3600;
+
+export const TRIES_PER_PASSWORD = 10;
+export const FAILURES_PER_NETWORK = 100;
+
+type Verify = () => Promise<boolean>;
+
+const countersIn = (pool: pg.Pool): RateLimiterPostgres =>
+  new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'password_tries',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    points: TRIES_PER_PASSWORD,
+    duration: WINDOW_SECONDS,
+  });
+
+/** One subscriber holds a whole IPv6 /64. */
+const networkOf = (address: string): string =>
+  ipaddr.isValid(address) ? ipaddr.process(address).toByteArray().slice(0, 8).join('.') : '';
+
+/** Allows a few wrong tries under one key. Each counts before it is checked, so a burst gains nothing. */
+export const limitTries = async (pool: pg.Pool, key: string, verify: Verify): Promise<boolean> => {
+  const counters = countersIn(pool);
+  const tries = await counters.penalty(digest(key));
+  if (tries.consumedPoints > TRIES_PER_PASSWORD) throw rateLimited(tries.msBeforeNext / 1000);
+  const isRight = await verify();
+  if (isRight) await counters.delete(digest(key));
+  return isRight;
+};
+
+/**
+ * Every count is per network, so that a stranger elsewhere locks nobody out. A network that fails
+ * on many accounts is refused too, but not for those that have signed in from it: it may be a depot.
+ * Tries count against one password, so resetting it lifts the limit.
+ */
+export const limitSignIn = async (
+  pool: pg.Pool,
+  attempt: { address: string; login: string; passwordHash: string | undefined },
+  verify: Verify,
+): Promise<boolean> => {
+  const counters = countersIn(pool);
+  const network = digest(networkOf(attempt.address));
+  const visitor = digest(`${network} ${attempt.login}`);
+
+  const failures = await counters.get(network);
+  if (failures && failures.consumedPoints >= FAILURES_PER_NETWORK && !(await counters.get(visitor)))
+    throw rateLimited(failures.msBeforeNext / 1000);
+
+  const isRight = await limitTries(pool, `${visitor} ${attempt.passwordHash}`, verify);
+  await (isRight ? counters.set(visitor, 1, FAMILIAR_SECONDS) : counters.penalty(network));
+  return isRight;
+};
+
+export const sweepPasswordTries = async (pool: pg.Pool): Promise<void> => {
+  await pool.query('delete from password_tries where expire < $1', [Date.now()]);
+};
