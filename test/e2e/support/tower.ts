@@ -12,6 +12,13 @@ export const openTower = async (browser: Browser, serverUrl: string, account, op
     const [name, value] = account.headers.cookie.split('=');
     await context.addCookies([{ name, value, url: serverUrl }]);
   }
+  await context.addInitScript(() =>
+    addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI, sourceFile }) => {
+      throw new Error(
+        `The content policy's ${violatedDirective} refused ${blockedURI} in ${sourceFile}`,
+      );
+    }),
+  );
   const page = await context.newPage();
   return { ...findersOf(page), visit: (path: string) => page.goto(`${serverUrl}/tower${path}`) };
 };
