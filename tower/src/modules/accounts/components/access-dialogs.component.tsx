@@ -1,0 +1,84 @@
+import { resetPassword, setAccountActive } from '@haulnote/contract/accounts/account.route';
+import type { DriverRecord, OperatorRecord } from '@haulnote/contract/accounts/account.schema';
+import { findProblems } from '@haulnote/contract/core/problem';
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoCubeOutline } from 'react-icons/io5';
+import { callApi } from '../../../core/api.client';
+import { UnsentWarning } from '../../../shared/components/phone-status.component';
+import { useApiForm } from '../../../shared/forms/api-form.hook';
+import { FormDialog } from '../../../shared/forms/form-dialog.component';
+import { useAction } from '../../../shared/hooks/action.hook';
+import { useText } from '../../../shared/i18n/text.hook';
+import { Banner } from '../../../shared/ui/banner.component';
+import { ConfirmDialog } from '../../../shared/ui/dialog.component';
+import { showToast } from '../../../shared/ui/toast.util';
+import { accountsText } from '../accounts.locales';
+import { GivenPasswordField } from './given-password-field.component';
+
+export type Account = DriverRecord | OperatorRecord;
+
+interface AccessDialogProps {
+  account: Account;
+  onClose(): void;
+}
+
+const isDriver = (account: Account): account is DriverRecord => 'report' in account;
+
+export const ResetPasswordDialog = ({ account, onClose }: AccessDialogProps): ReactNode => {
+  const t = useText(accountsText);
+  const form = useApiForm({
+    initial: { password: '' },
+    check: values => findProblems(resetPassword.body, values),
+    send: body => callApi(resetPassword, { params: account, body }),
+    onDone: () => {
+      showToast(t('passwordReset'));
+      onClose();
+    },
+  });
+  return (
+    <FormDialog
+      title={t('resetPassword')}
+      submitLabel={t('resetPassword')}
+      form={form}
+      onClose={onClose}
+    >
+      <Text>
+        {t('resetEffect', { name: account.name })} {isDriver(account) && t('resetKeepsWork')}
+      </Text>
+      {isDriver(account) && <UnsentWarning driverId={account.id} />}
+      <GivenPasswordField form={form} label={t('newPassword')} data-autofocus />
+    </FormDialog>
+  );
+};
+
+export const DeactivateDialog = ({ account, onClose }: AccessDialogProps): ReactNode => {
+  const t = useText(accountsText);
+  const deactivate = useAction(setAccountActive, {
+    text: accountsText,
+    onDone: () => {
+      showToast(t('deactivated'));
+      onClose();
+    },
+  });
+  return (
+    <ConfirmDialog
+      title={t('deactivateTitle', { name: account.name })}
+      label={t('deactivate')}
+      tone="failed"
+      isBusy={deactivate.isPending}
+      onConfirm={() => deactivate.mutate({ params: account, body: { active: false } })}
+      onCancel={onClose}
+    >
+      <Text>
+        {t('deactivateEffect')} {isDriver(account) && t('deactivateHoldsWork')}
+      </Text>
+      {isDriver(account) && <UnsentWarning driverId={account.id} />}
+      {isDriver(account) && account.openTripCount > 0 && (
+        <Banner tone="neutral" icon={IoCubeOutline}>
+          {t('tripsRemain', { count: account.openTripCount })}
+        </Banner>
+      )}
+    </ConfirmDialog>
+  );
+};

@@ -1,0 +1,95 @@
+import { DRIVER_STATES, type DriverRecord } from '@haulnote/contract/accounts/account.schema';
+import { listDrivers } from '@haulnote/contract/accounts/driver.route';
+import { Anchor, Group, Text } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { IoPeopleOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+import { PhoneStatus } from '../../../../shared/components/phone-status.component';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { useRecordList } from '../../../../shared/records/record-list.hook';
+import { ActivePill, AddButton } from '../../../../shared/records/record-parts.component';
+import { useIsAdmin } from '../../../../shared/session.context';
+import { FilterChips } from '../../../../shared/ui/filter-chips.component';
+import { Page } from '../../../../shared/ui/page.component';
+import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
+import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { accountsText } from '../../accounts.locales';
+import { AccountActions } from '../../components/account-actions.component';
+import { DriverDialog } from '../../components/driver-dialog.component';
+
+export const DriversScreen = (): ReactNode => {
+  const t = useText(accountsText);
+  const isAdmin = useIsAdmin();
+  const { filters, setFilters, page, dialog, openDialog } = useRecordList(listDrivers, [
+    'accounts',
+    'vehicles',
+    'sync-reports',
+  ]);
+  const [accessDialog, setAccessDialog] = useState<ReactNode>(null);
+
+  const columns: Column<DriverRecord>[] = [
+    {
+      title: t('name'),
+      render: ({ name, email }) => (
+        <>
+          <Text fw={600}>{name}</Text>
+          <Text size="xs" c="dimmed">
+            {email}
+          </Text>
+        </>
+      ),
+    },
+    { title: t('licenceNumber'), render: driver => driver.licenceNumber },
+    { title: t('vehicle'), render: driver => driver.vehiclePlate ?? '—' },
+    {
+      title: t('openTrips'),
+      render: ({ id, openTripCount: count }) =>
+        count > 0 ? (
+          <Anchor component={Link} to={`/trips?driverId=${id}`}>
+            {t('tripCount', { count })}
+          </Anchor>
+        ) : (
+          '—'
+        ),
+    },
+    { title: t('phoneStatus'), render: driver => <PhoneStatus report={driver.report} /> },
+    { title: t('status'), render: driver => <ActivePill isActive={driver.active} /> },
+  ];
+  if (isAdmin)
+    columns.push({
+      render: driver => (
+        <AccountActions
+          showDialog={setAccessDialog}
+          account={driver}
+          onEdit={() => openDialog(driver)}
+        />
+      ),
+    });
+
+  return (
+    <Page
+      title={t('drivers')}
+      actions={isAdmin && <AddButton label={t('addDriver')} onClick={() => openDialog(null)} />}
+    >
+      <Group gap="sm">
+        <SearchBox label={t('searchDrivers')} value={filters.q} onChange={q => setFilters({ q })} />
+        <FilterChips
+          label={t('status')}
+          options={[
+            { value: '', label: t('all') },
+            ...DRIVER_STATES.map(value => ({ value, label: t(value) })),
+          ]}
+          value={filters.status}
+          onChange={status => setFilters({ status })}
+        />
+      </Group>
+      <PagedTable
+        query={page}
+        columns={columns}
+        empty={{ icon: IoPeopleOutline, title: t('noDrivers'), hint: t('noDriversHint') }}
+      />
+      {accessDialog}
+      {dialog && <DriverDialog {...dialog} />}
+    </Page>
+  );
+};

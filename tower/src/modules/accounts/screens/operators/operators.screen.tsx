@@ -1,0 +1,68 @@
+import { listOperators } from '@haulnote/contract/accounts/account.route';
+import type { OperatorRecord } from '@haulnote/contract/accounts/account.schema';
+import { Group, Text } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { IoPeopleOutline } from 'react-icons/io5';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { useRecordList } from '../../../../shared/records/record-list.hook';
+import { ActivePill, AddButton } from '../../../../shared/records/record-parts.component';
+import { useSession } from '../../../../shared/session.context';
+import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
+import { Pill } from '../../../../shared/ui/pill.component';
+import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { accountsText } from '../../accounts.locales';
+import { AccountActions } from '../../components/account-actions.component';
+import { OperatorDialog } from '../../components/operator-dialog.component';
+
+export const OperatorsScreen = (): ReactNode => {
+  const t = useText(accountsText);
+  const ownId = useSession().account.id;
+  const { filters, setFilters, page, dialog, openDialog } = useRecordList(listOperators, [
+    'accounts',
+  ]);
+  const [accessDialog, setAccessDialog] = useState<ReactNode>(null);
+
+  const columns: Column<OperatorRecord>[] = [
+    {
+      title: t('name'),
+      render: ({ id, name }) => (
+        <Group gap="xs">
+          <Text fw={600}>{name}</Text>
+          {id === ownId && <Pill tone="action">{t('you')}</Pill>}
+        </Group>
+      ),
+    },
+    { title: t('email'), render: operator => operator.email },
+    { title: t('role'), render: operator => t(`role.${operator.role}`) },
+    { title: t('status'), render: operator => <ActivePill isActive={operator.active} /> },
+    {
+      render: operator => (
+        <AccountActions
+          showDialog={setAccessDialog}
+          account={operator}
+          onEdit={() => openDialog(operator)}
+        />
+      ),
+    },
+  ];
+
+  return (
+    <>
+      <Group justify="space-between">
+        <SearchBox
+          label={t('searchOperators')}
+          value={filters.q}
+          onChange={q => setFilters({ q })}
+        />
+        <AddButton label={t('addOperator')} onClick={() => openDialog(null)} />
+      </Group>
+      <PagedTable
+        query={page}
+        columns={columns}
+        empty={{ icon: IoPeopleOutline, title: t('addOperator'), hint: t('roleHint.operator') }}
+      />
+      {accessDialog}
+      {dialog && <OperatorDialog {...dialog} />}
+    </>
+  );
+};

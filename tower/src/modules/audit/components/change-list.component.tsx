@@ -1,0 +1,48 @@
+import type { AuditRecord } from '@haulnote/contract/audit/audit.route';
+import { termText } from '@haulnote/contract/text/term.locales';
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { useSettingNames } from '../../../shared/records/setting-names.hook';
+import { auditText } from '../audit.locales';
+
+const useValueWords = (): ((field: string, value: unknown) => string) => {
+  const t = useText<string>(auditText);
+  const term = useText<string>(termText);
+  const format = useFormat();
+  const byField: Record<string, (value: string) => string> = {
+    ...useSettingNames(),
+    role: role => t(`role.${role}`),
+    category: category => term(`category.${category}`),
+    paidBy: payer => term(`paidBy.${payer}`),
+    reviewStatus: status => term(`review.${status}`),
+    amount: format.money,
+    expenseLimit: format.number,
+    litres: format.number,
+    date: format.day,
+    plannedStart: format.dateTime,
+  };
+  return (field, value) => {
+    if (value === null || value === '') return t('none');
+    if (typeof value === 'boolean') return t(value ? 'yes' : 'no');
+    if (typeof value === 'number') return format.number(value);
+    return byField[field]?.(String(value)) ?? String(value);
+  };
+};
+
+export const ChangeList = ({ entry }: { entry: AuditRecord }): ReactNode => {
+  const t = useText<string>(auditText);
+  const wordsFor = useValueWords();
+  // A new record's name is in the sentence already.
+  const changes = Object.entries(entry.changes).filter(
+    ([, { from, to }]) => from !== null || (to !== '' && to !== entry.subjectLabel),
+  );
+  return changes.map(([field, { from, to }]) => (
+    <Text key={field} fz={13} style={{ overflowWrap: 'anywhere' }}>
+      <Text span inherit c="dimmed">
+        {t(field)}: {from !== null && `${wordsFor(field, from)} → `}
+      </Text>
+      {wordsFor(field, to)}
+    </Text>
+  ));
+};

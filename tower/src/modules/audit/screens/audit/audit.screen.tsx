@@ -1,0 +1,66 @@
+import { AUDIT_SUBJECTS } from '@haulnote/contract/audit/audit-action';
+import { listAuditEntries, type AuditRecord } from '@haulnote/contract/audit/audit.route';
+import { Group, Select, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoReaderOutline } from 'react-icons/io5';
+import { DaysFilter } from '../../../../shared/components/driver-days-filter.component';
+import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { useRecordList } from '../../../../shared/records/record-list.hook';
+import { Page } from '../../../../shared/ui/page.component';
+import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
+import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { actionText } from '../../action.locales';
+import { auditText } from '../../audit.locales';
+import { ActionSentence } from '../../components/action-sentence.component';
+import { ChangeList } from '../../components/change-list.component';
+
+export const AuditScreen = (): ReactNode => {
+  const t = useText(auditText);
+  const action = useText(actionText);
+  const format = useFormat();
+  const { filters, setFilters, page } = useRecordList(listAuditEntries, ['audit']);
+  const kinds = AUDIT_SUBJECTS.map(value => ({ value, label: action(`kind.${value}`) }));
+
+  const columns: Column<AuditRecord>[] = [
+    {
+      title: t('when'),
+      width: 140,
+      render: ({ at }) => (
+        <>
+          {format.date(at)}
+          <Text size="xs" c="dimmed">
+            {format.time(at)}
+          </Text>
+        </>
+      ),
+    },
+    {
+      title: t('who'),
+      width: 180,
+      render: entry => entry.actorName || <Text c="dimmed">{t('command')}</Text>,
+    },
+    { title: t('what'), width: 360, render: entry => <ActionSentence entry={entry} /> },
+    { title: t('details'), render: entry => <ChangeList entry={entry} /> },
+  ];
+
+  return (
+    <Page title={t('title')}>
+      <Group gap="sm">
+        <SearchBox label={t('search')} value={filters.q} onChange={q => setFilters({ q })} />
+        <Select
+          aria-label={t('kind')}
+          data={[{ value: '' as const, label: t('anyKind') }, ...kinds]}
+          value={filters.subject ?? ''}
+          onChange={subject => setFilters({ subject })}
+          maxDropdownHeight={500}
+        />
+        <DaysFilter filters={filters} setFilters={setFilters} />
+      </Group>
+      <PagedTable
+        query={page}
+        columns={columns}
+        empty={{ icon: IoReaderOutline, title: t('empty'), hint: t('emptyHint') }}
+      />
+    </Page>
+  );
+};

@@ -1,0 +1,53 @@
+import { listCustomers } from '@haulnote/contract/customers/customer.route';
+import type { CustomerRecord } from '@haulnote/contract/customers/customer.schema';
+import { Anchor, Group, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoStorefrontOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { useRecordList } from '../../../../shared/records/record-list.hook';
+import { AddButton, EditButton } from '../../../../shared/records/record-parts.component';
+import { Page } from '../../../../shared/ui/page.component';
+import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
+import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { CustomerDialog } from '../../components/customer-dialog.component';
+import { customersText } from '../../customers.locales';
+
+export const CustomersScreen = (): ReactNode => {
+  const t = useText(customersText);
+  const { filters, setFilters, page, dialog, openDialog } = useRecordList(listCustomers, [
+    'customers',
+  ]);
+
+  const columns: Column<CustomerRecord>[] = [
+    { title: t('name'), render: customer => <Text fw={600}>{customer.name}</Text> },
+    { title: t('taxId'), render: customer => customer.taxId || '—' },
+    { title: t('phone'), render: customer => customer.phone || '—' },
+    { title: t('email'), render: customer => customer.email ?? '—' },
+    {
+      render: customer => (
+        <Group justify="flex-end" wrap="nowrap">
+          <Anchor component={Link} to={`/deliveries?customerId=${customer.id}`}>
+            {t('deliveries')}
+          </Anchor>
+          <EditButton name={customer.name} onClick={() => openDialog(customer)} />
+        </Group>
+      ),
+    },
+  ];
+
+  return (
+    <Page
+      title={t('title')}
+      actions={<AddButton label={t('add')} onClick={() => openDialog(null)} />}
+    >
+      <SearchBox label={t('search')} value={filters.q} onChange={q => setFilters({ q })} />
+      <PagedTable
+        query={page}
+        columns={columns}
+        empty={{ icon: IoStorefrontOutline, title: t('empty'), hint: t('emptyHint') }}
+      />
+      {dialog && <CustomerDialog {...dialog} />}
+    </Page>
+  );
+};

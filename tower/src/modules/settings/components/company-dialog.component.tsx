@@ -1,0 +1,82 @@
+import { DRIVING_RULES, type Company } from '@haulnote/contract/auth/auth.schema';
+import { listTimeZones, updateCompany } from '@haulnote/contract/company/company.route';
+import { COUNTRIES, CURRENCIES } from '@haulnote/contract/company/company.schema';
+import { LANGUAGES } from '@haulnote/contract/text/translate';
+import { readTypedNumber, toTypedNumber } from '@haulnote/contract/text/typed-number.rule';
+import { SimpleGrid } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { SelectField, TextField } from '../../../shared/forms/fields.component';
+import { FormDialog } from '../../../shared/forms/form-dialog.component';
+import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
+import { useRecordForm } from '../../../shared/records/record-form.hook';
+import {
+  CHOSEN_SETTINGS,
+  useSettingNames,
+  type ChosenSetting,
+} from '../../../shared/records/setting-names.hook';
+import { settingsText } from '../settings.locales';
+
+export const CompanyDialog = ({
+  record,
+  onClose,
+}: {
+  record: Company;
+  onClose(): void;
+}): ReactNode => {
+  const t = useText(settingsText);
+  const language = useLanguage();
+  const format = useFormat();
+  const names = useSettingNames();
+  const form = useRecordForm({
+    record,
+    onClose,
+    text: settingsText,
+    route: updateCompany,
+    initial: { ...record, expenseLimit: toTypedNumber(record.expenseLimit, language) },
+    read: ({ expenseLimit }) => {
+      const { value, problem } = readTypedNumber(expenseLimit, language, 2);
+      return {
+        fields: { expenseLimit: value },
+        problems: problem ? { expenseLimit: problem } : undefined,
+      };
+    },
+  });
+  const [currency, typedLimit] = form.watch(['currency', 'expenseLimit']);
+  const limit = readTypedNumber(typedLimit, language, 2).value;
+  const choices: Record<ChosenSetting, readonly string[]> = {
+    country: COUNTRIES,
+    timeZone: useLiveQuery(listTimeZones, {}, []).data ?? [record.timeZone],
+    language: LANGUAGES,
+    drivingRules: DRIVING_RULES,
+    currency: CURRENCIES,
+  };
+
+  return (
+    <FormDialog title={t('editCompany')} size={720} form={form} onClose={onClose}>
+      <TextField form={form} name="name" label={t('name')} autoComplete="off" data-autofocus />
+      <SimpleGrid cols={{ base: 1, xs: 2 }} verticalSpacing="sm">
+        {CHOSEN_SETTINGS.map(setting => (
+          <SelectField
+            key={setting}
+            form={form}
+            name={setting}
+            label={t(setting)}
+            description={t(`hint.${setting}`)}
+            searchable
+            data={choices[setting]
+              .map(value => ({ value, label: names[setting](value) }))
+              .sort((a, b) => a.label.localeCompare(b.label))}
+          />
+        ))}
+        <TextField
+          form={form}
+          name="expenseLimit"
+          label={`${t('expenseLimit')} (${currency})`}
+          description={limit && t('hint.expenseLimit', { limit: format.money(limit, currency) })}
+          inputMode="decimal"
+        />
+      </SimpleGrid>
+    </FormDialog>
+  );
+};

@@ -1,0 +1,40 @@
+import { Button, Card, Group, SimpleGrid, Text, Title } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { IoBusinessOutline } from 'react-icons/io5';
+import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { CHOSEN_SETTINGS, useSettingNames } from '../../../../shared/records/setting-names.hook';
+import { useSession } from '../../../../shared/session.context';
+import { IconDisc } from '../../../../shared/ui/empty-state.component';
+import { Fact } from '../../../../shared/ui/fact.component';
+import { CompanyDialog } from '../../components/company-dialog.component';
+import { settingsText } from '../../settings.locales';
+
+export const CompanyScreen = (): ReactNode => {
+  const t = useText(settingsText);
+  const { company } = useSession();
+  const words = { ...useSettingNames(), expenseLimit: useFormat().money };
+  const [isEditing, editing] = useDisclosure();
+  return (
+    <Card padding="lg">
+      <Group mb="lg" wrap="nowrap">
+        <IconDisc icon={IoBusinessOutline} size={44} />
+        <Title order={2} flex={1}>
+          {company.name}
+        </Title>
+        <Button onClick={editing.open}>{t('editCompany')}</Button>
+      </Group>
+      <SimpleGrid cols={{ base: 1, sm: 2, lg: 3 }} spacing="xl">
+        {[...CHOSEN_SETTINGS, 'expenseLimit' as const].map(setting => (
+          <Fact key={setting} label={t(setting)}>
+            {words[setting](company[setting])}
+            <Text size="xs" c="dimmed" mt={4}>
+              {t(`hint.${setting}`, { limit: words.expenseLimit(company.expenseLimit) })}
+            </Text>
+          </Fact>
+        ))}
+      </SimpleGrid>
+      {isEditing && <CompanyDialog record={company} onClose={editing.close} />}
+    </Card>
+  );
+};

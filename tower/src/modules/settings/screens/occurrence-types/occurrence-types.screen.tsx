@@ -1,0 +1,57 @@
+import { listOccurrenceRecords } from '@haulnote/contract/company/company.route';
+import type { OccurrenceRecord } from '@haulnote/contract/company/company.schema';
+import { Group, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoWarningOutline } from 'react-icons/io5';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { useRecordList } from '../../../../shared/records/record-list.hook';
+import {
+  ActivePill,
+  AddButton,
+  EditButton,
+} from '../../../../shared/records/record-parts.component';
+import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
+import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { OccurrenceTypeDialog } from '../../components/occurrence-type-dialog.component';
+import { settingsText } from '../../settings.locales';
+
+export const OccurrenceTypesScreen = (): ReactNode => {
+  const t = useText(settingsText);
+  const { filters, setFilters, page, dialog, openDialog } = useRecordList(listOccurrenceRecords, [
+    'occurrence-types',
+  ]);
+
+  const columns: Column<OccurrenceRecord>[] = [
+    { title: t('code'), width: 110, render: type => type.code },
+    { title: t('label'), render: type => <Text fw={600}>{type.label}</Text> },
+    {
+      title: t('photo'),
+      render: type =>
+        type.requiresPhoto ? (
+          <Text fw={600}>{t('required')}</Text>
+        ) : (
+          <Text c="dimmed">{t('optional')}</Text>
+        ),
+    },
+    { title: t('status'), render: type => <ActivePill isActive={type.active} /> },
+    {
+      align: 'right',
+      render: type => <EditButton name={type.label} onClick={() => openDialog(type)} />,
+    },
+  ];
+
+  return (
+    <>
+      <Group justify="space-between">
+        <SearchBox label={t('searchTypes')} value={filters.q} onChange={q => setFilters({ q })} />
+        <AddButton label={t('addType')} onClick={() => openDialog(null)} />
+      </Group>
+      <PagedTable
+        query={page}
+        columns={columns}
+        empty={{ icon: IoWarningOutline, title: t('addType'), hint: t('typesHint') }}
+      />
+      {dialog && <OccurrenceTypeDialog {...dialog} />}
+    </>
+  );
+};

@@ -1,0 +1,80 @@
+import { listVehicles } from '@haulnote/contract/vehicles/vehicle.route';
+import { VEHICLE_STATES, type VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
+import { Anchor, Group, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoBusOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { useRecordList } from '../../../../shared/records/record-list.hook';
+import {
+  ActivePill,
+  AddButton,
+  EditButton,
+} from '../../../../shared/records/record-parts.component';
+import { FilterChips } from '../../../../shared/ui/filter-chips.component';
+import { Page } from '../../../../shared/ui/page.component';
+import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
+import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { VehicleDialog } from '../../components/vehicle-dialog.component';
+import { vehiclesText } from '../../vehicles.locales';
+
+export const VehiclesScreen = (): ReactNode => {
+  const t = useText(vehiclesText);
+  const format = useFormat();
+  const { filters, setFilters, page, dialog, openDialog } = useRecordList(listVehicles, [
+    'vehicles',
+  ]);
+
+  const columns: Column<VehicleRecord>[] = [
+    { title: t('plate'), render: vehicle => <Text fw={600}>{vehicle.plate}</Text> },
+    { title: t('model'), render: vehicle => vehicle.model },
+    { title: t('status'), render: vehicle => <ActivePill isActive={vehicle.active} /> },
+    {
+      title: t('capacityKg'),
+      align: 'right',
+      render: vehicle => format.number(vehicle.capacityKg),
+    },
+    {
+      title: t('lastOdometer'),
+      align: 'right',
+      render: ({ lastOdometer }) =>
+        lastOdometer === null ? '—' : `${format.number(lastOdometer)} km`,
+    },
+    {
+      render: vehicle => (
+        <Group justify="flex-end" wrap="nowrap">
+          <Anchor component={Link} to={`/trips?vehicleId=${vehicle.id}`}>
+            {t('trips')}
+          </Anchor>
+          <EditButton name={vehicle.plate} onClick={() => openDialog(vehicle)} />
+        </Group>
+      ),
+    },
+  ];
+
+  return (
+    <Page
+      title={t('title')}
+      actions={<AddButton label={t('add')} onClick={() => openDialog(null)} />}
+    >
+      <Group gap="sm">
+        <SearchBox label={t('search')} value={filters.q} onChange={q => setFilters({ q })} />
+        <FilterChips
+          label={t('status')}
+          options={[
+            { value: '', label: t('all') },
+            ...VEHICLE_STATES.map(value => ({ value, label: t(value) })),
+          ]}
+          value={filters.status}
+          onChange={status => setFilters({ status })}
+        />
+      </Group>
+      <PagedTable
+        query={page}
+        columns={columns}
+        empty={{ icon: IoBusOutline, title: t('empty'), hint: t('emptyHint') }}
+      />
+      {dialog && <VehicleDialog {...dialog} />}
+    </Page>
+  );
+};

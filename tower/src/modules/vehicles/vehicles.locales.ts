@@ -1,0 +1,41 @@
+import { defineText } from '@haulnote/contract/text/translate';
+import { recordText } from '../../shared/records/record.locales';
+
+export const vehiclesText = defineText('towerVehicles', {
+  en: {
+    ...recordText.en,
+    title: 'Vehicles',
+    search: 'Plate or model',
+    lastOdometer: 'Last odometer',
+    trips: 'Trips',
+    add: 'Add vehicle',
+    edit: 'Edit vehicle',
+    activeHint: 'An inactive vehicle keeps its trips, but cannot be chosen for new ones.',
+    empty: 'No vehicles yet',
+    emptyHint: 'Every trip needs a vehicle. Add the first one to start planning.',
+  },
+  pt: {
+    ...recordText.pt,
+    title: 'Veículos',
+    search: 'Placa ou modelo',
+    lastOdometer: 'Último hodômetro',
+    trips: 'Viagens',
+    add: 'Adicionar veículo',
+    edit: 'Editar veículo',
+    activeHint: 'Um veículo inativo mantém suas viagens, mas não pode ser escolhido para novas.',
+    empty: 'Nenhum veículo ainda',
+    emptyHint: 'Toda viagem precisa de um veículo. Adicione o primeiro para começar a planejar.',
+  },
+  es: {
+    ...recordText.es,
+    title: 'Vehículos',
+    search: 'Matrícula o modelo',
+    lastOdometer: 'Último odómetro',
+    trips: 'Viajes',
+    add: 'Añadir vehículo',
+    edit: 'Editar vehículo',
+    activeHint: 'Un vehículo inactivo conserva sus viajes, pero no se puede elegir para otros.',
+    empty: 'Aún no hay vehículos',
+    emptyHint: 'Todo viaje necesita un vehículo. Añade el primero para empezar a planificar.',
+  },
+});

@@ -1,0 +1,30 @@
+import { Button } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoAddOutline } from 'react-icons/io5';
+import { commonText } from '../i18n/common.locales';
+import { useText } from '../i18n/text.hook';
+import { Pill } from '../ui/pill.component';
+import { recordText } from './record.locales';
+
+export const AddButton = ({ label, onClick }: { label: string; onClick(): void }): ReactNode => (
+  <Button leftSection={<IoAddOutline size={18} aria-hidden />} onClick={onClick}>
+    {label}
+  </Button>
+);
+
+export const EditButton = ({ name, onClick }: { name: string; onClick(): void }): ReactNode => (
+  <Button
+    variant="default"
+    size="xs"
+    aria-label={useText(recordText)('editNamed', { name })}
+    onClick={onClick}
+  >
+    {useText(commonText)('edit')}
+  </Button>
+);
+
+export const ActivePill = ({ isActive }: { isActive: boolean }): ReactNode => (
+  <Pill tone={isActive ? 'done' : 'neutral'}>
+    {useText(recordText)(isActive ? 'active' : 'inactive')}
+  </Pill>
+);

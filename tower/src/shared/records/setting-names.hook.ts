@@ -1,0 +1,32 @@
+import type { DrivingRules } from '@haulnote/contract/auth/auth.schema';
+import { LOCALES } from '@haulnote/contract/text/format';
+import { LANGUAGE_NAMES, type Language } from '@haulnote/contract/text/translate';
+import { useMemo } from 'react';
+import { useLanguage, useText } from '../i18n/text.hook';
+import { recordText } from './record.locales';
+
+export const CHOSEN_SETTINGS = [
+  'country',
+  'timeZone',
+  'language',
+  'drivingRules',
+  'currency',
+] as const;
+export type ChosenSetting = (typeof CHOSEN_SETTINGS)[number];
+
+/** Puts the code that a company setting holds into the reader's words. */
+export const useSettingNames = (): Record<ChosenSetting, (code: string) => string> => {
+  const t = useText(recordText);
+  const locale = LOCALES[useLanguage()];
+  return useMemo(() => {
+    const regions = new Intl.DisplayNames(locale, { type: 'region' });
+    const currencies = new Intl.DisplayNames(locale, { type: 'currency' });
+    return {
+      country: code => regions.of(code) ?? code,
+      timeZone: code => code.replaceAll('_', ' '),
+      language: code => LANGUAGE_NAMES[code as Language],
+      drivingRules: code => t(`drivingRules.${code as DrivingRules}`),
+      currency: code => `${currencies.of(code)} (${code})`,
+    };
+  }, [t, locale]);
+};
