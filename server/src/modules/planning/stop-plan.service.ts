@@ -6,6 +6,7 @@ import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
 import { NOW } from '../../core/database/database';
 import type { Work } from '../../core/work';
 import { audit, type AuditValues } from '../../shared/audit.service';
+import { rememberPins } from '../../shared/trips/known-pins.service';
 import { lockTrip } from '../../shared/trips/lock-trip.service';
 import { ensureCustomers, insertDeliveries } from '../../shared/trips/plan.service';
 import { replaceInvoices } from './invoice-edit.service';
@@ -79,6 +80,7 @@ export const changeStop = async (work: Work, id: string, edit: Edit<StopPlan>): 
     })
     .where('id', '=', id)
     .execute();
+  if (changes.pin) await rememberPins(work, [id]);
   await audit(work, {
     action: 'stop.updated',
     subjectId: id,
