@@ -1,9 +1,12 @@
 import { termText } from '@haulnote/contract/text/term.locales';
 import { TRIP_STATUSES, type TripSummary } from '@haulnote/contract/trips/trip.schema';
-import { Anchor, Text } from '@mantine/core';
+import { Anchor, Button, Group, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { IoCubeOutline } from 'react-icons/io5';
+import { IoAddOutline, IoCubeOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
+import { DriverDaysFilter } from '../../../../shared/components/driver-days-filter.component';
+import { VehicleSelect } from '../../../../shared/components/fleet-selects.component';
 import { TripProgress } from '../../../../shared/components/trip-progress.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
@@ -12,6 +15,8 @@ import { FilterChips } from '../../../../shared/ui/filter-chips.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { StatusPill } from '../../../../shared/ui/pill.component';
+import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { NewTripDialog } from '../../components/trip-dialogs.component';
 import { tripsText } from '../../trips.locales';
 import { useTripsViewModel } from './trips.view-model';
 
@@ -21,6 +26,7 @@ export const TripsScreen = (): ReactNode => {
   const common = useText(commonText);
   const format = useFormat();
   const { filters, setFilters, trips } = useTripsViewModel();
+  const [isPlanning, planning] = useDisclosure();
   const statuses = TRIP_STATUSES.map(value => ({ value, label: term(`status.${value}`) }));
 
   const columns: Column<TripSummary>[] = [
@@ -43,18 +49,42 @@ export const TripsScreen = (): ReactNode => {
   ];
 
   return (
-    <Page title={t('title')} actions={<Slot name="tripListActions" />}>
+    <Page
+      title={t('title')}
+      actions={
+        <>
+          <Slot name="tripListActions" />
+          <Button leftSection={<IoAddOutline size={18} aria-hidden />} onClick={planning.open}>
+            {t('newTrip')}
+          </Button>
+        </>
+      }
+    >
       <FilterChips
         label={t('status')}
         options={[{ value: '', label: common('all') }, ...statuses]}
         value={filters.status}
         onChange={status => setFilters({ status })}
       />
+      <Group gap="xs">
+        <SearchBox label={t('searchHint')} value={filters.q} onChange={q => setFilters({ q })} />
+        <VehicleSelect
+          flex="1 1 150px"
+          maw={300}
+          clearable
+          aria-label={t('vehicle')}
+          placeholder={t('allVehicles')}
+          value={filters.vehicleId}
+          onChange={vehicleId => setFilters({ vehicleId })}
+        />
+        <DriverDaysFilter filters={filters} setFilters={setFilters} />
+      </Group>
       <PagedTable
         query={trips}
         columns={columns}
         empty={{ icon: IoCubeOutline, title: t('empty'), hint: t('emptyHint') }}
       />
+      {isPlanning && <NewTripDialog onClose={planning.close} />}
     </Page>
   );
 };

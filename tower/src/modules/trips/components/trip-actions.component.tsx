@@ -1,0 +1,67 @@
+import { LIMITS } from '@haulnote/contract/core/limits';
+import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
+import { isResolved } from '@haulnote/contract/trips/trip.rule';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { Button } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { IoAddOutline } from 'react-icons/io5';
+import { UnsentWarning } from '../../../shared/components/phone-status.component';
+import { useText } from '../../../shared/i18n/text.hook';
+import { Slot } from '../../../shared/slot.component';
+import { AddStopDialog } from '../../../shared/stops/form/stop-dialogs.component';
+import { stopFormText } from '../../../shared/stops/form/stop-form.locales';
+import { MoveDialog } from '../../../shared/stops/move-dialog.component';
+import { tripsText } from '../trips.locales';
+import { CancelTripDialog, EditTripDialog } from './trip-dialogs.component';
+
+export const TripActions = ({ trip }: { trip: Trip }): ReactNode => {
+  const t = useText(tripsText);
+  const stopForm = useText(stopFormText);
+  const [dialog, open] = useState<'edit' | 'cancel' | 'add' | 'move' | null>(null);
+  const close = (): void => open(null);
+  const pending = trip.deliveries.filter(stop => stop.tripId === trip.id && !isResolved(stop));
+  const isCancelled = trip.status === 'cancelled';
+  const isFull = trip.deliveryCount >= LIMITS.deliveriesPerTrip;
+
+  return (
+    <>
+      <Slot name="tripActions" trip={trip} />
+      {!isCancelled && (
+        <Button variant="default" c="failed.8" onClick={() => open('cancel')}>
+          {t('cancelTrip')}
+        </Button>
+      )}
+      <Button variant="default" onClick={() => open('edit')}>
+        {t(isOpen(trip) ? 'editOrReassign' : 'editTrip')}
+      </Button>
+      {pending.length > 0 && (
+        <Button variant={isCancelled ? 'filled' : 'default'} onClick={() => open('move')}>
+          {t('movePending')}
+        </Button>
+      )}
+      {isOpen(trip) && (
+        <Button
+          leftSection={<IoAddOutline size={18} aria-hidden />}
+          disabled={isFull}
+          title={isFull ? t('error.trip_full') : undefined}
+          onClick={() => open('add')}
+        >
+          {stopForm('addStop')}
+        </Button>
+      )}
+
+      {dialog === 'edit' && <EditTripDialog trip={trip} onClose={close} />}
+      {dialog === 'cancel' && <CancelTripDialog trip={trip} onClose={close} />}
+      {dialog === 'add' && <AddStopDialog trip={trip} onClose={close} />}
+      {dialog === 'move' && (
+        <MoveDialog
+          kind="move"
+          stops={pending.map(stop => ({ ...stop, customerName: stop.customer.name }))}
+          onClose={close}
+        >
+          {trip.driverId && <UnsentWarning driverId={trip.driverId} />}
+        </MoveDialog>
+      )}
+    </>
+  );
+};

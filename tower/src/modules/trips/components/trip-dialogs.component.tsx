@@ -1,0 +1,117 @@
+import { toWallTime } from '@haulnote/contract/core/company-time.util';
+import { findProblems } from '@haulnote/contract/core/problem';
+import { detailsOf } from '@haulnote/contract/planning/company-trip.rule';
+import { TripDetails } from '@haulnote/contract/planning/company-trip.schema';
+import {
+  cancelCompanyTrip,
+  createTrip,
+  editTrip,
+} from '@haulnote/contract/planning/planning.route';
+import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { Text } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useNavigate } from 'react-router';
+import { callApi } from '../../../core/api.client';
+import { UnsentWarning } from '../../../shared/components/phone-status.component';
+import { useApiForm } from '../../../shared/forms/api-form.hook';
+import { ClashNotice } from '../../../shared/forms/clash-notice.component';
+import { TextField } from '../../../shared/forms/fields.component';
+import { FormDialog } from '../../../shared/forms/form-dialog.component';
+import { useGuardedEdit } from '../../../shared/forms/guarded-edit.hook';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { useSession } from '../../../shared/session.context';
+import { stopActionsText } from '../../../shared/stops/stop-actions.locales';
+import { tripsText } from '../trips.locales';
+import { readTripValues, TripFields } from './trip-fields.component';
+
+const HOUR_MS = 3_600_000;
+
+interface TripDialogProps {
+  trip: TripSummary;
+  onClose(): void;
+}
+
+export const NewTripDialog = ({ onClose }: Omit<TripDialogProps, 'trip'>): ReactNode => {
+  const t = useText(tripsText);
+  const navigate = useNavigate();
+  const { timeZone } = useSession().company;
+  const nextHour = toWallTime(Date.now() + HOUR_MS, timeZone).replace(/\d\d$/, '00');
+  const form = useApiForm<TripDetails, { id: string }>({
+    initial: { code: '', driverId: null, vehicleId: '', plannedStart: nextHour },
+    text: tripsText,
+    check: values => findProblems(TripDetails, readTripValues(values, timeZone)),
+    send: values =>
+      callApi(createTrip, { body: { ...readTripValues(values, timeZone), deliveries: [] } }),
+    onDone: ({ id }) => navigate(`/trips/${id}`),
+  });
+  return (
+    <FormDialog title={t('newTrip')} submitLabel={t('create')} form={form} onClose={onClose}>
+      <TripFields form={form} status="available" />
+    </FormDialog>
+  );
+};
+
+export const EditTripDialog = ({ trip, onClose }: TripDialogProps): ReactNode => {
+  const t = useText(tripsText);
+  const format = useFormat();
+  const { timeZone } = useSession().company;
+  const read = (values: TripDetails): TripDetails => readTripValues(values, timeZone);
+  const [initial] = useState(() => ({
+    ...detailsOf(trip),
+    plannedStart: toWallTime(trip.plannedStart, timeZone),
+  }));
+  const edit = useGuardedEdit(detailsOf(trip), body => callApi(editTrip, { params: trip, body }));
+  const form = useApiForm({
+    initial,
+    text: tripsText,
+    check: values => findProblems(TripDetails, read(values)),
+    send: values => edit.send(read(initial), read(values)),
+    onDone: onClose,
+  });
+  const isChangingHands =
+    useWatch({ control: form.control, name: 'driverId' }) !== initial.driverId;
+  return (
+    <FormDialog title={t('editTrip')} form={form} onClose={onClose}>
+      <TripFields form={form} status={trip.status} />
+      {isChangingHands && trip.driverId && <UnsentWarning driverId={trip.driverId} />}
+      <ClashNotice
+        edit={edit}
+        onResend={form.submit}
+        stored={{
+          code: [t('tripCode'), trip.code],
+          driverId: [t('driver'), trip.driverName ?? t('anyDriver')],
+          vehicleId: [t('vehicle'), trip.vehiclePlate],
+          plannedStart: [t('plannedStart'), format.dateTime(trip.plannedStart)],
+        }}
+      />
+    </FormDialog>
+  );
+};
+
+export const CancelTripDialog = ({ trip, onClose }: TripDialogProps): ReactNode => {
+  const t = useText(tripsText);
+  const action = useText(stopActionsText);
+  const form = useApiForm({
+    initial: { reason: '' },
+    check: values => findProblems(cancelCompanyTrip.body, values),
+    send: body => callApi(cancelCompanyTrip, { params: trip, body }),
+    onDone: onClose,
+  });
+  const count = trip.deliveryCount - trip.resolvedCount;
+  return (
+    <FormDialog
+      title={t('cancelTitle', { code: trip.code })}
+      submitLabel={t('confirmCancel')}
+      tone="failed"
+      form={form}
+      onClose={onClose}
+    >
+      <Text>
+        {t('cancelHint')} {count > 0 && t('cancelStops', { count })}
+      </Text>
+      {trip.driverId && <UnsentWarning driverId={trip.driverId} />}
+      <TextField form={form} name="reason" label={action('reason')} data-autofocus />
+    </FormDialog>
+  );
+};

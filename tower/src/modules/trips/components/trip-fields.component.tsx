@@ -1,0 +1,71 @@
+import { getDriver } from '@haulnote/contract/accounts/driver.route';
+import { fromWallTime } from '@haulnote/contract/core/company-time.util';
+import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
+import type { TripDetails } from '@haulnote/contract/planning/company-trip.schema';
+import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
+import type { ReactNode } from 'react';
+import { callApi } from '../../../core/api.client';
+import { DriverSelect, VehicleSelect } from '../../../shared/components/fleet-selects.component';
+import type { ApiForm } from '../../../shared/forms/api-form.hook';
+import { TextField, useField } from '../../../shared/forms/fields.component';
+import { useText } from '../../../shared/i18n/text.hook';
+import { useSession } from '../../../shared/session.context';
+import { tripsText } from '../trips.locales';
+
+const WHOLE_TIME = /^[12]\d{3}-/;
+
+/** The form holds the planned start as the company's clocks show it. */
+export const readTripValues = (values: TripDetails, timeZone: string): TripDetails => ({
+  ...values,
+  plannedStart: WHOLE_TIME.test(values.plannedStart)
+    ? fromWallTime(values.plannedStart, timeZone)
+    : values.plannedStart,
+});
+
+export const TripFields = ({
+  form,
+  status,
+}: {
+  form: ApiForm<TripDetails>;
+  status: TripStatus;
+}): ReactNode => {
+  const t = useText(tripsText);
+  const { timeZone } = useSession().company;
+  const driver = useField({ form, name: 'driverId' });
+  const vehicle = useField({ form, name: 'vehicleId' });
+  const isWaiting = status === 'available';
+
+  const chooseDriver = async (id: string | null): Promise<void> => {
+    driver.onChange(id);
+    const chosen = id ? await callApi(getDriver, { params: { id } }).catch(() => null) : null;
+    if (chosen?.defaultVehicleId && !form.getValues('vehicleId'))
+      vehicle.onChange(chosen.defaultVehicleId);
+  };
+
+  return (
+    <>
+      <TextField form={form} name="code" label={t('tripCode')} data-autofocus />
+      <DriverSelect
+        {...driver}
+        label={t('driver')}
+        placeholder={t('anyDriver')}
+        clearable={isWaiting}
+        disabled={!isOpen({ status })}
+        onChange={chooseDriver}
+      />
+      <VehicleSelect
+        {...vehicle}
+        label={t('vehicle')}
+        disabled={!isWaiting && !form.formState.dirtyFields.vehicleId}
+        description={status === 'in_progress' && t('vehicleHint')}
+      />
+      <TextField
+        form={form}
+        name="plannedStart"
+        type="datetime-local"
+        label={t('plannedStart')}
+        description={t('inZone', { zone: timeZone.replaceAll('_', ' ') })}
+      />
+    </>
+  );
+};
