@@ -1,0 +1,35 @@
+import { countReturnedStops } from '@haulnote/contract/planning/stop.route';
+import { Button } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoArrowUndoOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { useText } from '../../../shared/i18n/text.hook';
+import { Banner } from '../../../shared/ui/banner.component';
+import { Pill } from '../../../shared/ui/pill.component';
+import { deliveriesText } from '../deliveries.locales';
+
+const useReturnedCount = (): number =>
+  useLiveQuery(countReturnedStops, {}, ['returned-stops']).data?.count ?? 0;
+
+export const ReturnedBadge = (): ReactNode => {
+  const count = useReturnedCount();
+  return count > 0 && <Pill tone="unsent">{count}</Pill>;
+};
+
+export const ReturnedBanner = (): ReactNode => {
+  const t = useText(deliveriesText);
+  const count = useReturnedCount();
+  const link = (
+    <Button component={Link} to="/deliveries?status=returned" variant="default" size="xs">
+      {t('show')}
+    </Button>
+  );
+  return (
+    count > 0 && (
+      <Banner tone="unsent" icon={IoArrowUndoOutline} action={link}>
+        {t('waiting', { count })}
+      </Banner>
+    )
+  );
+};

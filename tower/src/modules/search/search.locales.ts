@@ -1,0 +1,40 @@
+import { defineText } from '@haulnote/contract/text/translate';
+
+export const searchText = defineText('towerSearch', {
+  en: {
+    label: 'Search everything',
+    hint: 'Invoice, access key, customer, plate or trip code',
+    results: 'Results',
+    stops: 'Deliveries',
+    trips: 'Trips',
+    lists: 'Lists',
+    ofInvoice: 'All deliveries with invoice {{name}}',
+    ofCustomer: 'All deliveries to {{name}}',
+    ofVehicle: 'All trips of {{name}}',
+    nothing: 'Nothing matches “{{q}}”',
+  },
+  pt: {
+    label: 'Buscar em tudo',
+    hint: 'NF, chave de acesso, cliente, placa ou viagem',
+    results: 'Resultados',
+    stops: 'Entregas',
+    trips: 'Viagens',
+    lists: 'Listas',
+    ofInvoice: 'Todas as entregas com a NF {{name}}',
+    ofCustomer: 'Todas as entregas para {{name}}',
+    ofVehicle: 'Todas as viagens de {{name}}',
+    nothing: 'Nada encontrado para “{{q}}”',
+  },
+  es: {
+    label: 'Buscar en todo',
+    hint: 'Factura, clave de acceso, cliente, matrícula o viaje',
+    results: 'Resultados',
+    stops: 'Entregas',
+    trips: 'Viajes',
+    lists: 'Listas',
+    ofInvoice: 'Todas las entregas con la factura {{name}}',
+    ofCustomer: 'Todas las entregas a {{name}}',
+    ofVehicle: 'Todos los viajes de {{name}}',
+    nothing: 'Nada coincide con «{{q}}»',
+  },
+});
