@@ -1,3 +1,4 @@
+import { pathToFileURL } from 'node:url';
 import { tones } from '@haulnote/contract/core/palette';
 import { cityStops, longHaulStops } from '../../dev/demo/stops';
 import { plannedStop } from '../support/records';
@@ -156,4 +157,23 @@ test('Stops at one address can each be tapped, and a name with markup stays text
   await phone.button('Ver paradas').click();
   await expect(phone.button(/Sítio Recanto das Garças/)).toHaveCount(2);
   await inspectPhoneScreen(phone, 'map-no-pins');
+});
+
+test('The map page works from its bundled files, as an Android WebView opens it', async ({
+  page,
+}) => {
+  const point = { lat: -22.9174, lng: -42.8192 };
+  const pins = [{ ...point, id: 'a', kind: 'stop', text: '1', label: 'Stop 1', colour: 'navy' }];
+  await page.goto(pathToFileURL('.cache/phone-preview/map/index.html').href);
+  await page.evaluate(
+    data => {
+      window.ReactNativeWebView = { postMessage: id => (document.title = `Pressed ${id}`) };
+      document.dispatchEvent(new MessageEvent('message', { data }));
+    },
+    JSON.stringify({ frame: [point], pins }),
+  );
+  await page.getByRole('button', { name: 'Stop 1' }).press('Enter');
+
+  await expect(page).toHaveTitle('Pressed a');
+  await expect(page.locator('img').first()).toHaveJSProperty('naturalWidth', 256);
 });

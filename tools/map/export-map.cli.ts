@@ -1,4 +1,4 @@
-import { copyFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { build } from 'vite';
 import { runCommand, SetupError } from '../../server/src/core/setup-error';
@@ -15,6 +15,9 @@ await runCommand(async () => {
   const [parent] = process.argv.slice(2);
   if (!parent) throw new SetupError('Usage: node --import tsx tools/map/export-map.cli.ts FOLDER');
   const folder = resolve(parent, 'map');
+  if (existsSync(folder) && readdirSync(folder).length && !existsSync(join(folder, 'tiles'))) {
+    throw new SetupError(`${folder} holds files that this command did not write.`);
+  }
   const { manifest, tiles } = await openPack(BUNDLED_PACK);
 
   rmSync(folder, { recursive: true, force: true });

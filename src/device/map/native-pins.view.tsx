@@ -41,7 +41,7 @@ export const PositionMarker = ({ position }: Pick<MapProps, 'position'>): ReactN
       anchor={{ x: 0.5, y: 0.5 }}
       accessibilityLabel={position.label}
     >
-      <View style={[styles.target, styles.halo]}>
+      <View style={[styles.target, styles.disc, styles.ring]}>
         <View style={[styles.disc, styles.position]} />
       </View>
     </Marker>
@@ -49,7 +49,6 @@ export const PositionMarker = ({ position }: Pick<MapProps, 'position'>): ReactN
 
 const styles = StyleSheet.create({
   target: { ...layout.centred, width: TOUCH_TARGET, height: TOUCH_TARGET },
-  halo: { borderRadius: radius.round, backgroundColor: `${palette.backdrop}2E` },
   disc: {
     ...layout.centred,
     borderRadius: radius.round,
@@ -57,5 +56,6 @@ const styles = StyleSheet.create({
     borderColor: palette.card,
   },
   stop: { minWidth: PIN_SIZE, height: PIN_SIZE, paddingHorizontal: space.xs },
+  ring: { borderColor: palette.text, backgroundColor: `${palette.backdrop}24` },
   position: { width: 20, height: 20, backgroundColor: palette.text },
 });

@@ -1,6 +1,6 @@
 body {
   margin: 0;
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, Roboto, system-ui, sans-serif;
 }
 
 #map {

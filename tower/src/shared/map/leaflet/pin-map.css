@@ -65,14 +65,16 @@
   clip-path: polygon(0 0, 100% 0, 50% 100%);
 }
 
-/* Its halo is wider than a stop's pin, which may lie on top of it. */
+/* Its ring is wider than a stop's pin, which may lie on top of it. */
 .map-pin-position {
   width: 20px;
   height: 20px;
   border-width: 3px;
   box-shadow:
     var(--map-shadow),
-    0 0 0 16px rgb(15 23 42 / 18%);
+    0 0 0 16px rgb(15 23 42 / 14%);
+  outline: 2px solid rgb(15 23 42 / 70%);
+  outline-offset: 15px;
 }
 
 .pin-map.leaflet-container .leaflet-control-attribution {
