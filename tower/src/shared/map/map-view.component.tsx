@@ -67,8 +67,9 @@ export const MapView = ({
   useEffect(() => {
     map?.showPins(
       pins.map(({ tone, kind = 'stop', ...pin }) => ({ ...pin, kind, colour: tones[tone].solid })),
+      count => text('vehicles', { count }),
     );
-  }, [map, pins]);
+  }, [map, pins, text]);
   useEffect(() => map?.showTrack(track), [map, track]);
   useEffect(() => {
     map?.showZoomButtons({ zoomIn: text('zoomIn'), zoomOut: text('zoomOut') });

@@ -1,9 +1,10 @@
-import type { Point } from '@haulnote/contract/core/place.util';
 import type { Pin } from '@haulnote/contract/map/map-page.interface';
 import { fanOut } from '@haulnote/contract/map/view.rule';
 import { divIcon, DomUtil, marker, type Map as LeafletMap, type Marker } from 'leaflet';
 
-type PlacedPin = Pin & { shift?: { x: number; y: number } };
+export interface LayerPin extends Omit<Pin, 'kind'> {
+  kind: Pin['kind'] | 'group';
+}
 
 interface Drawn {
   marker: Marker;
@@ -12,67 +13,53 @@ interface Drawn {
   look?: string;
 }
 
-export interface PinLayer {
-  show(pins: Pin[]): void;
-  /** The id of the closest stop within a thumb's reach of a point. */
-  stopNear(point: Point): string | undefined;
-}
+const STACKING = { position: -10_000, stop: 0, vehicle: 10_000, group: 20_000 };
 
-const THUMB_REACH = 24;
-const STACKING = { position: -10_000, stop: 0, vehicle: 10_000 };
-
-const paint = (drawn: Drawn, { text, label, colour, shift }: PlacedPin): void => {
-  const look = [text, label, colour, shift?.x].join('\n');
+const paint = (drawn: Drawn, pin: LayerPin & { shift: { x: number; y: number } }): void => {
+  const { text, label, colour, shift } = pin;
+  const look = [text, label, colour, shift.x].join('\n');
   if (look === drawn.look) return;
   drawn.look = look;
   const { face } = drawn;
   face.textContent = text;
   face.title = label;
   face.setAttribute('aria-label', label);
-  face.style.backgroundColor = colour;
-  if (shift) face.style.margin = `${shift.y}px ${shift.x}px`;
+  face.style.setProperty('--pin-colour', colour);
+  face.style.setProperty('--pin-x', `${shift.x}px`);
+  face.style.setProperty('--pin-y', `${shift.y}px`);
 };
 
-export const createPinLayer = (map: LeafletMap, onPress: (id: string) => void): PinLayer => {
+/** Gives a function that shows a list of pins, touching only those that changed. */
+export const createPinLayer = (
+  map: LeafletMap,
+  onPress?: (id: string) => void,
+): ((pins: LayerPin[]) => void) => {
   let drawnById = new Map<string, Drawn>();
-  let stops: Pin[] = [];
 
-  const add = ({ id, kind, lat, lng }: Pin): Drawn => {
-    const interactive = kind !== 'position';
-    const face = DomUtil.create(interactive ? 'button' : 'div', `map-pin map-pin-${kind}`);
-    if (interactive) face.setAttribute('type', 'button');
+  const add = ({ id, kind, lat, lng }: LayerPin): Drawn => {
+    const face = DomUtil.create(onPress ? 'button' : 'div', `map-pin map-pin-${kind}`);
+    if (onPress) face.setAttribute('type', 'button');
     else face.setAttribute('role', 'img');
     const added = marker([lat, lng], {
       icon: divIcon({ html: face, className: '', iconSize: [0, 0] }),
-      interactive,
+      interactive: Boolean(onPress),
       keyboard: false,
       riseOnHover: true,
       zIndexOffset: STACKING[kind],
     });
-    return { face, marker: added.on('click', () => onPress(id)).addTo(map) };
+    return { face, marker: added.on('click', () => onPress?.(id)).addTo(map) };
   };
 
-  return {
-    show: pins => {
-      stops = pins.filter(({ kind }) => kind === 'stop');
-      const stale = drawnById;
-      drawnById = new Map();
-      for (const pin of [...fanOut(stops), ...pins.filter(({ kind }) => kind !== 'stop')]) {
-        const key = `${pin.kind} ${pin.id}`;
-        const drawn = stale.get(key) ?? drawnById.get(key) ?? add(pin);
-        stale.delete(key);
-        drawnById.set(key, drawn);
-        if (!drawn.marker.getLatLng().equals(pin)) drawn.marker.setLatLng(pin);
-        paint(drawn, pin);
-      }
-      stale.forEach(gone => gone.marker.remove());
-    },
-    stopNear: point => {
-      const pressed = map.project(point);
-      return stops
-        .map(stop => ({ id: stop.id, gap: map.project(stop).distanceTo(pressed) }))
-        .filter(({ gap }) => gap <= THUMB_REACH)
-        .sort((a, b) => a.gap - b.gap)[0]?.id;
-    },
+  return pins => {
+    const stale = drawnById;
+    drawnById = new Map();
+    for (const pin of fanOut(pins)) {
+      const drawn = stale.get(pin.id) ?? drawnById.get(pin.id) ?? add(pin);
+      stale.delete(pin.id);
+      drawnById.set(pin.id, drawn);
+      if (!drawn.marker.getLatLng().equals(pin)) drawn.marker.setLatLng(pin);
+      paint(drawn, pin);
+    }
+    stale.forEach(gone => gone.marker.remove());
   };
 };

@@ -17,9 +17,11 @@
 .map-pin {
   position: absolute;
   box-sizing: border-box;
+  margin: var(--pin-y) var(--pin-x);
   padding: 0 4px;
   border: 2px solid var(--map-card);
   border-radius: 999px;
+  background: var(--pin-colour);
   box-shadow: var(--map-shadow);
   color: var(--map-card);
   font-family: inherit;
@@ -48,6 +50,7 @@
 .map-pin-vehicle {
   min-width: 26px;
   height: 26px;
+  margin-left: calc(var(--pin-x) * 2.4);
   padding: 0 7px;
   border-radius: 8px;
   font-size: 12px;
@@ -63,6 +66,15 @@
   height: 9px;
   background-color: inherit;
   clip-path: polygon(0 0, 100% 0, 50% 100%);
+}
+
+.map-pin-group {
+  width: 48px;
+  height: 48px;
+  padding: 0;
+  background: radial-gradient(var(--map-card) 16.5px, transparent 17.5px), var(--pin-colour);
+  color: var(--map-text);
+  font-size: 13px;
 }
 
 /* Its ring is wider than a stop's pin, which may lie on top of it. */

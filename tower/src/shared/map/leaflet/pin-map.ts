@@ -15,7 +15,8 @@ import {
   MAX_ZOOM,
   PIN_SIZE,
 } from '@haulnote/contract/map/view.rule';
-import { control, latLngBounds, map as createMap, polyline, type Control } from 'leaflet';
+import { control, latLngBounds, Map as LeafletMap, polyline, type Control } from 'leaflet';
+import { createFleetLayer, type GroupNamer } from './fleet-layer';
 import { PackLayer, type TileSet } from './pack-layer';
 import { createPinLayer } from './pin-layer';
 
@@ -27,7 +28,7 @@ export interface PinMapEvents {
 
 export interface PinMap {
   showTiles(tileSet: TileSet): void;
-  showPins(pins: Pin[]): void;
+  showPins(pins: Pin[], nameGroup?: GroupNamer): void;
   showTrack(points: Point[]): void;
   showZoomButtons(labels: ZoomLabels): void;
   /** Brings the points into view or, given none, the pack's own region. */
@@ -43,13 +44,21 @@ const CSS_VARIABLES = {
   '--map-pin-size': `${PIN_SIZE}px`,
 };
 
+const THUMB_REACH = 24;
+
+const stopNear = (map: LeafletMap, stops: Pin[], point: Point): string | undefined =>
+  stops
+    .map(stop => ({ id: stop.id, gap: map.project(stop).distanceTo(map.project(point)) }))
+    .filter(({ gap }) => gap <= THUMB_REACH)
+    .sort((a, b) => a.gap - b.gap)[0]?.id;
+
 /** The one Leaflet map, which both the Tower and the phone's map page show. */
 export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinMap => {
   container.classList.add('pin-map');
   for (const [name, value] of Object.entries(CSS_VARIABLES)) {
     container.style.setProperty(name, value);
   }
-  const map = createMap(container, {
+  const map = new LeafletMap(container, {
     center: [0, 0],
     zoom: 2,
     minZoom: 1,
@@ -62,11 +71,14 @@ export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinM
   });
   control.attribution({ prefix: false }).addAttribution(MAP_CREDIT).addTo(map);
 
-  const pins = createPinLayer(map, events.onPinPress);
+  const showPosition = createPinLayer(map);
+  const showStops = createPinLayer(map, events.onPinPress);
+  const showFleet = createFleetLayer(map, events.onPinPress);
   const trackLines = [
     polyline([], { color: palette.card, weight: 7, interactive: false }),
     polyline([], { color: palette.action, weight: 3.5, interactive: false }),
   ];
+  let stops: Pin[] = [];
   let areas: MapArea[] = [];
   let ground: PackLayer | undefined;
   let zoomButtons: Control | undefined;
@@ -98,7 +110,7 @@ export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinM
   map.on('zoomend', keepFramed);
   map.on('click', ({ latlng }) => {
     const { lat, lng } = latlng.wrap();
-    events.onGroundPress({ lat, lng }, pins.stopNear(latlng));
+    events.onGroundPress({ lat, lng }, stopNear(map, stops, latlng));
   });
   const resizing = new ResizeObserver(() => {
     // A hidden map has no size, and should come back as it was.
@@ -115,7 +127,13 @@ export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinM
       ground?.remove();
       ground = new PackLayer(tileSet).addTo(map);
     },
-    showPins: pins.show,
+    showPins: (pins, nameGroup = String) => {
+      const ofKind = (wanted: Pin['kind']): Pin[] => pins.filter(({ kind }) => kind === wanted);
+      stops = ofKind('stop');
+      showStops(stops);
+      showPosition(ofKind('position'));
+      showFleet(ofKind('vehicle'), nameGroup);
+    },
     showTrack: points => trackLines.forEach(line => line.setLatLngs(points).addTo(map)),
     showZoomButtons: ({ zoomIn, zoomOut }) => {
       zoomButtons?.remove();
