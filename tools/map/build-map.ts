@@ -67,8 +67,10 @@ export const buildMap = async (args: string[], say: Say): Promise<void> => {
   const { kept, drawings } = await planFor(options);
   const jobs = drawings.flatMap(({ area, paint }) => tilesOf(area).map(tile => ({ tile, paint })));
 
+  const tiles = new Map(kept.tiles);
+  jobs.forEach(({ tile }) => tiles.delete(tilePath(tile)));
   const added = await estimateBytes(jobs);
-  const total = added + packedSizeOf(kept.tiles.values());
+  const total = added + packedSizeOf(tiles.values());
   say(
     `Estimate: ${jobs.length} tiles to draw, about ${megabytes(added)}; the pack will be about ${megabytes(total)}.`,
   );
@@ -79,7 +81,6 @@ export const buildMap = async (args: string[], say: Say): Promise<void> => {
   }
   if (options.estimate) return;
 
-  const tiles = new Map(kept.tiles);
   await drawInto(tiles, jobs, say);
   const areas = [...kept.manifest.areas, ...drawings.map(({ area }) => area)];
   const size = await writePack(options.pack, { manifest: { ...kept.manifest, areas }, tiles });

@@ -22,23 +22,30 @@ const PALETTE: Rgb[] = [
   ...[0.4, 0.6, 0.8].map(share => blend(LABELS.street.colour, HALO, share)),
 ];
 
-const snapped = new Map<number, number>();
+const PALETTE_PIXELS = new Int32Array(
+  Uint8Array.from(PALETTE.flatMap(rgb => [...rgb, 255])).buffer,
+);
 
-const snap = (pixel: number): number => {
-  const known = snapped.get(pixel);
-  if (known !== undefined) return known;
-  const word = Int32Array.of(pixel);
-  const channels = new Uint8Array(word.buffer);
-  const [red = 0, green = 0, blue = 0] = channels;
-  const gapTo = ([r, g, b]: Rgb): number => (r - red) ** 2 + (g - green) ** 2 + (b - blue) ** 2;
-  channels.set(PALETTE.reduce((best, colour) => (gapTo(colour) < gapTo(best) ? colour : best)));
-  snapped.set(pixel, word[0] as number);
-  return word[0] as number;
+const UNKNOWN = 255;
+const nearestByColour = new Uint8Array(2 ** 24).fill(UNKNOWN);
+
+const findNearest = (red: number, green: number, blue: number): number => {
+  const gaps = PALETTE.map(([r, g, b]) => (r - red) ** 2 + (g - green) ** 2 + (b - blue) ** 2);
+  return gaps.indexOf(Math.min(...gaps));
+};
+
+const snap = (red = 0, green = 0, blue = 0): number => {
+  const colour = (red * 256 + green) * 256 + blue;
+  if (nearestByColour[colour] === UNKNOWN) nearestByColour[colour] = findNearest(red, green, blue);
+  return PALETTE_PIXELS[nearestByColour[colour] as number] as number;
 };
 
 /** One small palette for every tile keeps the files small, and the colours equal across seams. */
 export const encodeTile = (rgba: Uint8ClampedArray): Promise<Buffer> => {
-  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, TILE_SIZE ** 2).map(snap);
+  const pixels = new Int32Array(TILE_SIZE ** 2);
+  for (let index = 0; index < pixels.length; index++) {
+    pixels[index] = snap(rgba[4 * index], rgba[4 * index + 1], rgba[4 * index + 2]);
+  }
   const raw = { width: TILE_SIZE, height: TILE_SIZE, channels: 4 } as const;
   return sharp(new Uint8Array(pixels.buffer), { raw })
     .removeAlpha()
