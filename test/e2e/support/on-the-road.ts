@@ -1,0 +1,20 @@
+/** A trip in progress, open on the signed-in phone. */
+export const onTheRoad = async (carrier, phone, plan = {}) => {
+  const trip = await carrier.addTrip(plan);
+  await carrier.driver.start(trip);
+  await phone.signIn(carrier.driver);
+  await phone.openTrip(trip);
+  await phone.button('End trip').waitFor();
+  return trip;
+};
+
+export const chooseOccurrence = async (phone, label) => {
+  await phone.button(/^Occurrence/).click();
+  await phone.role('radio', label).click();
+};
+
+export const recordSigned = async phone => {
+  await phone.button('Record delivery').click();
+  await phone.sign();
+  await phone.button('Save').click();
+};
