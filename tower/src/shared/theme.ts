@@ -17,7 +17,7 @@ export { palette, statusTones, tones, type Tone } from '@haulnote/contract/core/
 const colors = Object.fromEntries(
   Object.entries(tones).map(([name, { tint, edge, solid, ink }]): [string, MantineColorsTuple] => [
     name,
-    [tint, tint, edge, edge, solid, solid, solid, ink, ink, ink],
+    [tint, tint, tint, edge, solid, solid, solid, ink, ink, ink],
   ]),
 );
 
