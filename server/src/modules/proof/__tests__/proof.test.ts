@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { getDeliveryProof, getTripProof } from '@haulnote/contract/proof/proof.route';
-import { extractImages, extractText, getDocumentProxy } from 'unpdf';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { drawCargoPhoto, drawSignature } from '../../../../../dev/demo/pictures';
 import { createCarrier } from '../../../../../test/support/carrier';
@@ -25,12 +26,26 @@ await driver.note(refused, {
 });
 
 const open = async response => {
-  const pdf = await getDocumentProxy(new Uint8Array(await response.arrayBuffer()));
-  return { pdf, text: (await extractText(pdf, { mergePages: true })).text.replace(/\s+/g, ' ') };
+  const bytes = Buffer.from(await response.arrayBuffer());
+  const pdf = await getDocument({ data: new Uint8Array(bytes) }).promise;
+  const pages = await Promise.all(
+    Array.from({ length: pdf.numPages }, async (_, index) =>
+      (await pdf.getPage(index + 1)).getTextContent(),
+    ),
+  );
+  return {
+    text: pages
+      .flatMap(({ items }) => items.map(({ str }) => str))
+      .join(' ')
+      .replace(/\s+/g, ' '),
+    jpegs: [...bytes.toString('latin1').matchAll(/(?<=stream\n)\xff\xd8/g)].map(({ index }) =>
+      bytes.subarray(index),
+    ),
+  };
 };
 
 test('a delivery’s proof holds its evidence, with accents, and the hash of each file', async () => {
-  const { pdf, text } = await open(await admin.fetch(getDeliveryProof, { params: partial }));
+  const { jpegs, text } = await open(await admin.fetch(getDeliveryProof, { params: partial }));
   const hashes = [await drawSignature(1), await drawCargoPhoto(0), await drawCargoPhoto(1)].map(
     bytes => createHash('sha256').update(bytes).digest('hex'),
   );
@@ -45,11 +60,11 @@ test('a delivery’s proof holds its evidence, with accents, and the hash of eac
   ]) {
     expect(text).toContain(words);
   }
-  const [signature, ...photos] = await extractImages(pdf, 1);
-  expect(photos).toHaveLength(2);
-  expect(signature.data[0], 'the transparent ground prints white').toBeGreaterThan(245);
+  expect(jpegs).toHaveLength(3);
+  const signature = await sharp(jpegs[0]).raw().toBuffer();
+  expect(signature[0], 'the transparent ground prints white').toBeGreaterThan(245);
   expect(
-    signature.data.some(level => level < 60),
+    signature.some(level => level < 60),
     'the ink prints dark',
   ).toBe(true);
 });
