@@ -38,7 +38,7 @@ export const NewPassword = v.pipe(
 // Date.parse rolls 30 February over into March; PostgreSQL refuses it.
 const startsWithRealDay = (value: string): boolean => {
   const day = value.slice(0, 10);
-  return day >= '1900' && day < '3000' && new Date(day).toJSON()?.slice(0, 10) === day;
+  return day >= '1900' && day < '3000' && new Date(day).getUTCDate() === Number(day.slice(8));
 };
 
 export const Day = v.pipe(

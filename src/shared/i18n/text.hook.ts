@@ -31,8 +31,7 @@ const formatFor = lruMemoize((language: Language, currency: string) =>
 // ISO 4217's code for "no currency", until the first refresh brings the company's.
 const NO_CURRENCY = 'XXX';
 
-export const useFormat = (): Format =>
-  formatFor(
-    useLanguage(),
-    useAppSelector(state => state.catalog.profile?.company.currency ?? NO_CURRENCY),
-  );
+export const useCurrency = (): string =>
+  useAppSelector(state => state.catalog.profile?.company.currency ?? NO_CURRENCY);
+
+export const useFormat = (): Format => formatFor(useLanguage(), useCurrency());
