@@ -1,0 +1,118 @@
+import * as v from 'valibot';
+import { Id, Instant, NullableNumber, NullableString, text } from '../core/value.schema';
+import { columnText } from './column.locales';
+
+export type ImportField = keyof typeof columnText.en;
+export const IMPORT_FIELDS = Object.keys(columnText.en) as ImportField[];
+
+/** What a file may leave open, with the two answers to each. */
+export const CONVENTIONS = {
+  dateOrder: ['day-first', 'month-first'],
+  decimalMark: ['point', 'comma'],
+} as const;
+export type Convention = keyof typeof CONVENTIONS;
+
+const FieldOrNone = v.nullable(v.picklist(IMPORT_FIELDS));
+
+const conventionEntries = {
+  dateOrder: v.optional(v.picklist(CONVENTIONS.dateOrder)),
+  decimalMark: v.optional(v.picklist(CONVENTIONS.decimalMark)),
+};
+
+/** How to read the tables that have one set of column names. What it leaves out is recognised. */
+export const Layout = v.object({
+  columns: v.optional(v.record(text(), FieldOrNone)),
+  ...conventionEntries,
+});
+export type Layout = v.InferOutput<typeof Layout>;
+
+export const TripChoice = v.partial(
+  v.object({ code: text(), vehicleId: Id, driverId: v.nullable(Id), plannedStart: Instant }),
+);
+export type TripChoice = v.InferOutput<typeof TripChoice>;
+
+export const ImportChoices = v.object({
+  /** By the id of the layout. */
+  layouts: v.optional(v.record(text(), Layout), {}),
+  /** By the key of the trip. */
+  trips: v.optional(v.record(v.string(), TripChoice), {}),
+  /** For every trip that has no other. */
+  plannedStart: v.optional(Instant),
+  /** The names of files to pass over. */
+  leftOut: v.optional(v.array(v.string()), []),
+});
+export type ImportChoices = v.InferOutput<typeof ImportChoices>;
+
+/** An error or a warning. In XML the row is a line and the column an element. */
+export const Finding = v.object({
+  problem: v.string(),
+  file: v.string(),
+  row: NullableNumber,
+  column: NullableString,
+  value: NullableString,
+});
+export type Finding = v.InferOutput<typeof Finding>;
+
+export const LayoutReport = v.object({
+  id: v.string(),
+  /** The first file that has it. */
+  file: v.string(),
+  columns: v.array(
+    v.object({ key: v.string(), title: v.string(), sample: v.string(), field: FieldOrNone }),
+  ),
+  /** What the files' own values did not settle. */
+  questions: v.array(v.picklist(Object.keys(CONVENTIONS) as Convention[])),
+  ...conventionEntries,
+});
+export type LayoutReport = v.InferOutput<typeof LayoutReport>;
+
+export const StopCounts = v.object({ added: v.number(), updated: v.number(), kept: v.number() });
+export type StopCounts = v.InferOutput<typeof StopCounts>;
+export type StopFate = keyof StopCounts;
+
+export const StopReport = v.object({
+  fate: v.keyof(StopCounts),
+  pin: v.picklist(['given', 'known', 'none']),
+  customerName: v.string(),
+  addressText: v.string(),
+  invoiceNumbers: v.array(v.string()),
+  itemCount: v.number(),
+  totalValue: v.string(),
+});
+export type StopReport = v.InferOutput<typeof StopReport>;
+
+export const TripReport = v.object({
+  key: v.string(),
+  code: NullableString,
+  isStored: v.boolean(),
+  vehiclePlate: NullableString,
+  driverName: NullableString,
+  plannedStart: NullableString,
+  /** What the operator may choose, because the files do not settle it. */
+  open: v.array(v.keyof(TripChoice)),
+  /** What the operator still must choose. */
+  unsettled: v.array(v.keyof(TripChoice)),
+  ...StopCounts.entries,
+  /** Empty for the later trips of a very large import. */
+  stops: v.array(StopReport),
+});
+export type TripReport = v.InferOutput<typeof TripReport>;
+
+/** The lists are cut short; the counts are whole. */
+export const ImportReport = v.object({
+  isReady: v.boolean(),
+  ...StopCounts.entries,
+  tripCount: v.number(),
+  invoiceCount: v.number(),
+  unpinnedCount: v.number(),
+  errorCount: v.number(),
+  warningCount: v.number(),
+  errors: v.array(Finding),
+  warnings: v.array(Finding),
+  layouts: v.array(LayoutReport),
+  trips: v.array(TripReport),
+});
+export type ImportReport = v.InferOutput<typeof ImportReport>;
+
+/** To the session that is importing, with the share of the stops written so far, from 0 to 1. */
+export const IMPORT_PROGRESS_EVENT = 'import:progress';

@@ -1,0 +1,170 @@
+import { randomUUID } from 'node:crypto';
+import type { Place } from '@haulnote/contract/core/place.util';
+import type { TripChoice } from '@haulnote/contract/imports/import.schema';
+import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
+import { sql } from 'kysely';
+import { isAnyOf } from '../../core/database/database';
+import { insertMany } from '../../core/database/insert-many';
+import { takeTurn } from '../../core/database/take-turn';
+import { conflict } from '../../core/http/api-error';
+import type { CompanyWork } from '../../core/work';
+import { storePins } from '../trips/known-pins.service';
+import {
+  ensureCustomers,
+  insertDeliveries,
+  insertInvoices,
+  refuseTakenCode,
+} from '../trips/plan.service';
+import { storedPlaceKeyOf, type StopMatch } from './match-stops';
+import { hasWrites, matchTrips, type Intake, type Match } from './match-trips.service';
+import type { StoredStop } from './stored-plan.query';
+
+type Placed = StopMatch & Place & { tripId: string; sequence: number };
+
+type Update = Placed & { stored: StoredStop };
+
+/**
+ * A match that stays true until the commit. A company's imports take turns, and only the trips
+ * that change are locked, so that the drivers of the others never wait.
+ */
+export const holdMatch = async (work: CompanyWork, intake: Intake): Promise<Match> => {
+  const { db, companyId } = work;
+  await takeTurn(db, `intake:${companyId}`);
+  const locked = new Set<string>();
+  for (;;) {
+    const match = await matchTrips(db, intake);
+    const unlocked = match.trips
+      .filter(hasWrites)
+      .flatMap(({ stored, stops }) => [stored?.id, ...stops.map(stop => stop.stored?.tripId)])
+      .flatMap(id => (id && !locked.has(id) ? id : []));
+    if (unlocked.length === 0) return match;
+    await db
+      .selectFrom('trips')
+      .select('id')
+      .where(isAnyOf('id', unlocked))
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute();
+    unlocked.forEach(id => locked.add(id));
+  }
+};
+
+const updateStops = async (work: CompanyWork, updates: readonly Update[]): Promise<void> => {
+  if (updates.length === 0) return;
+  const customerIds = await ensureCustomers(
+    work,
+    updates.map(({ stop }) => stop.customer),
+  );
+  const rows = updates.map(({ stop, stored, tripId, sequence, lat, lng, sources }) => ({
+    id: stored.id,
+    formerTripId: stored.tripId,
+    tripId,
+    sequence,
+    customerId: customerIds.get(customerIdentityOf(stop.customer)) as string,
+    addressText: stop.addressText,
+    keepsPin: lat === null && storedPlaceKeyOf(stored) === stop.key,
+    lat,
+    lng,
+    sources: { ...stored.sources, ...sources },
+  }));
+  const { numAffectedRows } = await sql`
+    update deliveries set
+      trip_id = "tripId", sequence = mended.sequence, customer_id = "customerId", address_text = "addressText",
+      lat = case when "keepsPin" then deliveries.lat else mended.lat end,
+      lng = case when "keepsPin" then deliveries.lng else mended.lng end,
+      sources = mended.sources, return_reason = null, edited_at = now()
+    from json_to_recordset(${JSON.stringify(rows)}) mended (
+      id uuid, "formerTripId" uuid, "tripId" uuid, sequence int, "customerId" uuid, "addressText" text,
+      "keepsPin" bool, lat float8, lng float8, sources jsonb)
+    where deliveries.id = mended.id and status = 'pending' and trip_id is not distinct from "formerTripId"
+  `.execute(work.db);
+  // A stop on no trip has no trip to lock.
+  if (Number(numAffectedRows) < rows.length)
+    throw conflict('changed_meanwhile', 'One of these stops was planned meanwhile. Try again.');
+
+  const replaced = updates.flatMap(({ invoices }) =>
+    invoices.flatMap(({ replaces }) => replaces?.id ?? []),
+  );
+  await work.db.deleteFrom('invoices').where(isAnyOf('id', replaced)).execute();
+  await insertInvoices(
+    work,
+    updates.flatMap(({ stored, invoices }) =>
+      invoices.map(({ invoice, replaces }, index) => ({
+        ...invoice,
+        deliveryId: stored.id,
+        position: replaces?.position ?? Math.max(-1, ...stored.invoicePositions) + 1 + index,
+      })),
+    ),
+  );
+  await storePins(work, rows, { isConfirmed: false });
+  for (const { tripId, formerTripId } of rows)
+    [tripId, formerTripId ?? tripId].forEach(work.touchTrip);
+  work.announce('returned-stops');
+};
+
+/** Writes a held match that is ready, and gives the id of each trip that it changed. */
+export const writeMatch = async (
+  work: CompanyWork,
+  match: Match,
+  onProgress?: (share: number) => void,
+): Promise<string[]> => {
+  const trips = match.trips
+    .filter(hasWrites)
+    .map(trip => ({ ...trip, id: trip.stored?.id ?? randomUUID() }));
+  const tripRows = trips
+    .filter(({ stored }) => !stored)
+    .map(({ id, values }) => {
+      const { code, vehicleId, driverId = null, plannedStart } = values as Required<TripChoice>;
+      return { id, companyId: work.companyId, code, vehicleId, driverId, plannedStart };
+    });
+  if (tripRows.length > 0)
+    await insertMany(work.db, 'trips', tripRows).execute().catch(refuseTakenCode);
+
+  const ends = await work.db
+    .selectFrom('deliveries')
+    .select(eb => ['tripId', eb.fn.max('sequence').as('last')])
+    .where(
+      isAnyOf(
+        'tripId',
+        trips.flatMap(({ stored }) => stored?.id ?? []),
+      ),
+    )
+    .groupBy('tripId')
+    .execute();
+  const lastSequences = new Map(ends.map(({ tripId, last }) => [tripId, last]));
+  const placed = trips.flatMap(({ id: tripId, stops }) => {
+    let last = lastSequences.get(tripId) ?? 0;
+    return stops
+      .filter(({ fate }) => fate !== 'kept')
+      .map((change): Placed => {
+        const { stop, stored } = change;
+        const { lat, lng } = match.knownPinOf(stop) ?? stop;
+        return {
+          ...change,
+          tripId,
+          lat,
+          lng,
+          sequence: stored?.tripId === tripId ? stored.sequence : ++last,
+        };
+      });
+  });
+
+  await updateStops(
+    work,
+    placed.filter((change): change is Update => change.stored !== undefined),
+  );
+  const additions = placed
+    .filter(({ stored }) => !stored)
+    .map(({ stop: { customer, addressText }, tripId, sequence, lat, lng, sources, invoices }) => ({
+      customer,
+      addressText,
+      tripId,
+      sequence,
+      lat,
+      lng,
+      sources,
+      invoices: invoices.map(({ invoice }) => invoice),
+    }));
+  await insertDeliveries(work, additions, written => onProgress?.(written / additions.length));
+  return trips.map(({ id }) => id);
+};
