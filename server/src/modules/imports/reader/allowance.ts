@@ -1,0 +1,34 @@
+import { LIMITS } from '@haulnote/contract/core/limits';
+
+/** A zip often holds a PDF and an event beside each invoice. */
+export const MOST_FILES = 3 * LIMITS.importInvoices;
+
+const ALLOWED = {
+  bytes: LIMITS.importBytes,
+  rows: LIMITS.importRows,
+  invoices: LIMITS.importInvoices,
+  files: MOST_FILES,
+};
+
+type Measure = keyof typeof ALLOWED;
+
+/** Ends the reading at once. */
+export class LimitPassed extends Error {
+  constructor(
+    measure: Measure,
+    readonly file: string,
+  ) {
+    super(`too_many_${measure}`);
+  }
+}
+
+export type Spend = (measure: Measure, amount: number, file: string) => void;
+
+/** Counts one import's files against its limits. */
+export const createAllowance = (): Spend => {
+  const left: Record<Measure, number> = { ...ALLOWED };
+  return (measure, amount, file) => {
+    left[measure] -= amount;
+    if (left[measure] < 0) throw new LimitPassed(measure, file);
+  };
+};
