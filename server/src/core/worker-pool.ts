@@ -1,0 +1,48 @@
+import { Tinypool } from 'tinypool';
+import { ApiError } from './http/api-error';
+
+export interface WorkerPool<Task, Result, Message> {
+  /** `onMessage` hears what the worker sends with `process.send` during this task. */
+  run(task: Task, onMessage?: (message: Message) => void): Promise<Result>;
+  stop(): Promise<void>;
+}
+
+const MOST_PROCESSES = 2;
+const IDLE_MS = 5 * 60_000;
+const HEAP_MEGABYTES = 512;
+
+/**
+ * Runs the default export of `src/<name>.worker.ts` in child processes, which start on demand.
+ * A thread that ran out of memory could take the server with it.
+ */
+export const createWorkerPool = <Task, Result, Message = never>(
+  name: string,
+  onError: (error: Error) => void,
+): WorkerPool<Task, Result, Message> => {
+  const here = String(import.meta.url);
+  const isSource = here.endsWith('.ts');
+  const pool = new Tinypool({
+    filename: new URL(isSource ? `../${name}.worker.ts` : `${name}.worker.js`, here).href,
+    execArgv: [`--max-old-space-size=${HEAP_MEGABYTES}`, ...(isSource ? ['--import', 'tsx'] : [])],
+    runtime: 'child_process',
+    minThreads: 0,
+    maxThreads: MOST_PROCESSES,
+    idleTimeout: IDLE_MS,
+  });
+  pool.on('error', onError);
+
+  return {
+    run: (task, onMessage) =>
+      pool.run(task, { channel: { postMessage: onMessage } }).catch(error => {
+        if (error.message === 'Worker exited unexpectedly') {
+          onError(error);
+          throw new ApiError(413, 'too_large', 'This needs more memory than one task may take.');
+        }
+        // An error crosses between processes as plain data.
+        throw error.status
+          ? new ApiError(error.status, error.code, error.message, error.fields)
+          : error;
+      }),
+    stop: () => pool.destroy(),
+  };
+};

@@ -1,0 +1,99 @@
+import {
+  TripChoice,
+  type Finding,
+  type ImportReport,
+  type StopReport,
+  type TripReport,
+} from '@haulnote/contract/imports/import.schema';
+import Big from 'big.js';
+import type { StopMatch } from '../../shared/intake/match-stops';
+import {
+  countStops,
+  hasWrites,
+  type Match,
+  type TripMatch,
+} from '../../shared/intake/match-trips.service';
+import type { Reading } from './reader/import.reader';
+
+const MOST_FINDINGS = 200;
+const MOST_TRIPS = 100;
+const MOST_STOPS = 3000;
+
+const CHOOSABLE = Object.keys(TripChoice.entries) as (keyof TripChoice)[];
+
+const inFileOrder = (findings: Finding[]): Finding[] =>
+  findings
+    .sort((a, b) => (a.file === b.file ? (a.row ?? 0) - (b.row ?? 0) : a.file < b.file ? -1 : 1))
+    .slice(0, MOST_FINDINGS);
+
+const pinOf = ({ stop }: StopMatch, { knownPinOf }: Match): StopReport['pin'] => {
+  if (knownPinOf(stop)) return 'known';
+  return stop.lat === null ? 'none' : 'given';
+};
+
+const reportStop = (change: StopMatch, match: Match): StopReport => {
+  const { customer, addressText, invoices } = change.stop;
+  return {
+    fate: change.fate,
+    pin: pinOf(change, match),
+    customerName: customer.name,
+    addressText,
+    invoiceNumbers: invoices.map(({ number }) => number),
+    itemCount: invoices.reduce((count, { items }) => count + items.length, 0),
+    totalValue: invoices.reduce((sum, { totalValue }) => sum.plus(totalValue), Big(0)).toFixed(2),
+  };
+};
+
+const openFieldsOf = (trip: TripMatch): TripReport['open'] => {
+  const { stored, given, values, unsettled } = trip;
+  const isCodeOpen = !given.code || given.code !== values.code || unsettled.includes('code');
+  if (!hasWrites(trip)) return isCodeOpen && values.code ? ['code'] : [];
+  return CHOOSABLE.filter(field => (field === 'code' ? isCodeOpen : !stored && !given[field]));
+};
+
+const reportTrip = (trip: TripMatch, stops: StopReport[]): TripReport => {
+  const { incoming, stored, values, unsettled } = trip;
+  return {
+    key: incoming.key,
+    code: values.code || null,
+    isStored: stored !== undefined,
+    vehiclePlate: (stored ?? incoming).vehiclePlate || null,
+    driverName: stored ? stored.driverName : incoming.driver || null,
+    plannedStart: (stored ?? values).plannedStart ?? null,
+    open: openFieldsOf(trip),
+    unsettled,
+    ...countStops(trip.stops),
+    stops,
+  };
+};
+
+/** What the operator sees before and after an import. */
+export const reportImport = (reading: Reading, match: Match): ImportReport => {
+  const stops = match.trips.flatMap(trip => trip.stops);
+  const errors = reading.errors.concat(match.findings.errors);
+  const warnings = reading.warnings.concat(match.findings.warnings);
+  let stopsListed = 0;
+  return {
+    isReady: errors.length === 0 && match.isReady,
+    ...countStops(stops),
+    tripCount: match.trips.length,
+    invoiceCount: stops.reduce((count, { stop }) => count + stop.invoices.length, 0),
+    unpinnedCount: stops.filter(stop => stop.fate === 'added' && pinOf(stop, match) === 'none')
+      .length,
+    errorCount: errors.length,
+    warningCount: warnings.length,
+    errors: inFileOrder(errors),
+    warnings: inFileOrder(warnings),
+    layouts: reading.layouts,
+    trips: match.trips
+      .filter(({ unsettled }, index) => index < MOST_TRIPS || unsettled.length > 0)
+      .slice(0, 2 * MOST_TRIPS)
+      .map(trip => {
+        stopsListed += trip.stops.length;
+        return reportTrip(
+          trip,
+          stopsListed > MOST_STOPS ? [] : trip.stops.map(stop => reportStop(stop, match)),
+        );
+      }),
+  };
+};

@@ -1,0 +1,52 @@
+import { columnText } from '@haulnote/contract/imports/column.locales';
+import type { ImportField } from '@haulnote/contract/imports/import.schema';
+import { translator } from '@haulnote/contract/text/translate';
+import type { CellKind, ExportSource } from '../../shared/exports/export.interface';
+
+type Example = Partial<Record<ImportField, string>>;
+
+const KINDS: Partial<Record<ImportField, CellKind>> = {
+  plannedStart: 'time',
+  lat: 'number',
+  lng: 'number',
+  totalValue: 'money',
+  issuedAt: 'day',
+  quantity: 'number',
+};
+
+// The key is in groups, as printed, which no spreadsheet takes for a number.
+const EXAMPLE: Example = {
+  tripCode: 'R-0001',
+  vehiclePlate: 'ABC1D23',
+  driver: '',
+  plannedStart: '2027-01-18T11:00:00Z',
+  customerName: 'ACME',
+  taxId: '11.222.333/0001-81',
+  phone: '(21) 5555-0100',
+  email: 'acme@example.com',
+  addressText: 'Rua Álvares de Castro, 100, Maricá, RJ',
+  lat: '-22.9194',
+  lng: '-42.8186',
+  invoiceNumber: '12',
+  accessKey: '3517 0458 7165 2300 0119 5500 1000 0000 1210 0012 3458',
+  totalValue: '1250.50',
+  issuedAt: '2027-01-15',
+  description: 'Chocolate 90 g',
+  quantity: '120',
+  unit: 'UN',
+};
+
+/** One invoice with two items, which shows that a row is an item. */
+export const IMPORT_TEMPLATE: ExportSource<Example> = {
+  name: 'import-template',
+  columns: language =>
+    (Object.keys(EXAMPLE) as ImportField[]).map(field => ({
+      title: translator(columnText, language)(field),
+      kind: KINDS[field],
+      value: row => row[field],
+    })),
+  page: async () => ({
+    rows: [EXAMPLE, { ...EXAMPLE, description: 'Banana', quantity: '42.5', unit: 'KG' }],
+    next: null,
+  }),
+};

@@ -1,0 +1,66 @@
+import { writeFile } from 'node:fs/promises';
+import { LIMITS } from '@haulnote/contract/core/limits';
+import { cleanText } from '@haulnote/contract/core/value.schema';
+import { ImportChoices } from '@haulnote/contract/imports/import.schema';
+import type { FastifyRequest } from 'fastify';
+import * as v from 'valibot';
+import { ApiError, invalid, parseOrRefuse } from '../../core/http/api-error';
+import { explainProblem } from '../../shared/intake/findings';
+import { MOST_FILES } from './reader/allowance';
+
+export interface Upload {
+  /** Holds the files end to end. */
+  path: string;
+  files: { name: string; start: number; end: number }[];
+  choices: ImportChoices;
+}
+
+const PART_HEADER_BYTES = 300;
+
+const Fields = v.object({ choices: v.pipe(v.string(), v.parseJson(), ImportChoices) });
+
+const pastLimit = (problem: string): ApiError =>
+  new ApiError(413, problem, explainProblem(problem).message);
+
+/** Writes a request's files to disk, so that the server's own memory never holds them. */
+export const receiveFiles = async (request: FastifyRequest, path: string): Promise<Upload> => {
+  if (
+    Number(request.headers['content-length']) >
+    LIMITS.importBytes + MOST_FILES * PART_HEADER_BYTES
+  )
+    throw pastLimit('too_many_bytes');
+  const limits = {
+    fileSize: LIMITS.importBytes + 1,
+    fieldSize: LIMITS.jsonBodyBytes,
+    fields: 1,
+    parts: Infinity,
+  };
+  const files: Upload['files'] = [];
+  let choices: unknown = '{}';
+
+  async function* contents(): AsyncGenerator<Buffer> {
+    let end = 0;
+    try {
+      for await (const part of request.parts({ limits })) {
+        if (part.type === 'field') {
+          choices = part.value;
+          continue;
+        }
+        const start = end;
+        for await (const chunk of part.file) {
+          end += chunk.length;
+          if (end > LIMITS.importBytes) throw pastLimit('too_many_bytes');
+          yield chunk;
+        }
+        const name = cleanText(part.filename?.slice(-LIMITS.shortText) ?? '');
+        if (files.push({ name, start, end }) > MOST_FILES) throw pastLimit('too_many_files');
+      }
+    } catch (error) {
+      if (error instanceof ApiError) throw error;
+      throw new ApiError(400, 'bad_request', 'Send a multipart body with choices and files.');
+    }
+  }
+  await writeFile(path, contents());
+  if (files.length === 0) throw invalid({ file: 'required' });
+  return { path, files, ...parseOrRefuse(Fields, { choices }) };
+};
