@@ -1,4 +1,6 @@
 import type { Role } from '@haulnote/contract/auth/auth.schema';
+import { COMPANY_KEY_PREFIX } from '@haulnote/contract/erp/company-key.route';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { NOW, type Database } from '../database/database';
 import { digest } from './secrets';
@@ -13,6 +15,7 @@ export interface Actor {
 }
 
 export interface Actors {
+  /** Takes a company key too. */
   bySessionToken(token: string): Promise<Actor | undefined>;
   /** Makes the next call of every session ask the database again. */
   forgetAll(): void;
@@ -20,6 +23,19 @@ export interface Actors {
 
 // Ending a session clears this in every process. The lifetime bounds a missed signal.
 const CACHE_MS = 5000;
+
+// Never cached, so that a revoked key stops at once in every process.
+const loadCompanyKey = async (db: Database, secret: string): Promise<Actor | undefined> => {
+  const { rows } = await sql<Actor>`
+    with found as (
+      select * from company_keys where secret_hash = ${digest(secret)} and revoked_at is null
+    ), used as (
+      update company_keys set last_used_at = now() from found
+      where company_keys.id = found.id and coalesce(found.last_used_at < now() - interval '1 minute', true)
+    )
+    select id, company_id, 'erp' as role, name, id as session_id from found`.execute(db);
+  return rows[0];
+};
 
 export const createActors = (db: Database): Actors => {
   const cache = new LRUCache<string, Promise<Actor | undefined>>({ max: 20_000, ttl: CACHE_MS });
@@ -39,7 +55,10 @@ export const createActors = (db: Database): Actors => {
   };
 
   return {
-    bySessionToken: token => cache.get(token) ?? load(token),
+    bySessionToken: token =>
+      token.startsWith(COMPANY_KEY_PREFIX)
+        ? loadCompanyKey(db, token)
+        : (cache.get(token) ?? load(token)),
     forgetAll: () => cache.clear(),
   };
 };

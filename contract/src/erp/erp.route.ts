@@ -1,0 +1,69 @@
+import * as v from 'valibot';
+import { defineRoute } from '../core/route';
+import { IdParams, orNull, requiredText, text } from '../core/value.schema';
+import { StopCounts } from '../imports/import.schema';
+import { getMedia } from '../media/media.route';
+import { PlannedTrip } from '../planning/plan.schema';
+import { Trip, TripSummary } from '../trips/trip.schema';
+
+const { code, plannedStart, deliveries } = PlannedTrip.entries;
+
+export const ErpTrip = v.object({
+  code,
+  vehiclePlate: requiredText(),
+  /** An e-mail address, a licence number or a name. Without one, any driver of the vehicle. */
+  driver: orNull(text()),
+  plannedStart,
+  deliveries: v.pipe(deliveries, v.minLength(1)),
+});
+export type ErpTrip = v.InferOutput<typeof ErpTrip>;
+
+export const ErpReceipt = v.object({
+  id: v.string(),
+  ...StopCounts.entries,
+  warnings: v.array(v.object({ field: v.string(), code: v.string(), message: v.string() })),
+});
+export type ErpReceipt = v.InferOutput<typeof ErpReceipt>;
+
+export const TripChanges = v.object({
+  trips: v.array(TripSummary),
+  /** Pass it as `after` next time. */
+  cursor: v.string(),
+  hasMore: v.boolean(),
+});
+export type TripChanges = v.InferOutput<typeof TripChanges>;
+
+export const sendErpTrip = defineRoute({
+  method: 'POST',
+  path: '/erp/trips',
+  summary: 'Create a trip, or add to the one with this code. It is safe to repeat',
+  access: 'erp',
+  body: ErpTrip,
+  reply: ErpReceipt,
+});
+
+export const getErpTrip = defineRoute({
+  method: 'GET',
+  path: '/erp/trips/:id',
+  summary: 'A trip with its results',
+  access: 'erp',
+  params: IdParams,
+  reply: Trip,
+});
+
+export const listErpChanges = defineRoute({
+  method: 'GET',
+  path: '/erp/changes',
+  summary: 'The trips that changed after a cursor',
+  access: 'erp',
+  query: v.object({ after: v.optional(v.pipe(v.string(), v.regex(/^\d{1,15}$/)), '0') }),
+  reply: TripChanges,
+});
+
+export const getErpMedia = defineRoute({
+  method: 'GET',
+  path: '/erp/media/:storageKey',
+  summary: 'A signature, photo or file',
+  access: 'erp',
+  params: getMedia.params,
+});

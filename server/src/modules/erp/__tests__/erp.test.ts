@@ -1,0 +1,156 @@
+import { readFileSync } from 'node:fs';
+import {
+  createCompanyKey,
+  listCompanyKeys,
+  revokeCompanyKey,
+} from '@haulnote/contract/erp/company-key.route';
+import {
+  getErpMedia,
+  getErpTrip,
+  listErpChanges,
+  sendErpTrip,
+} from '@haulnote/contract/erp/erp.route';
+import { uploadMedia } from '@haulnote/contract/media/media.route';
+import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
+import { listTrips } from '@haulnote/contract/trips/trip.route';
+import { expect, test } from 'vitest';
+import { createApiClient } from '../../../../../dev/api-client';
+import { createCarrier } from '../../../../../test/support/carrier';
+import { plannedStop } from '../../../../../test/support/records';
+import { connectSocket } from '../../../../../test/support/socket';
+import { serverForSuite } from '../../../../../test/support/suite';
+
+const server = await serverForSuite();
+const { db } = server.services;
+
+const [example, receipt, result] = [
+  ...readFileSync('docs/api.md', 'utf8').matchAll(/```json\n(.*?)```/gs),
+].map(([, json]) => JSON.parse(json, (_, value) => (value === '…' ? expect.any(String) : value)));
+
+const connectErp = async () => {
+  const carrier = await createCarrier(server);
+  const key = await carrier.admin.call(createCompanyKey, { body: { name: 'Billing' } });
+  const erp = createApiClient(server.url, { authorization: `Bearer ${key.secret}` });
+  return {
+    ...carrier,
+    key,
+    erp,
+    changes: (after?) => erp.call(listErpChanges, { query: { after } }),
+  };
+};
+
+test('the documented example creates a trip, and reads its result and signature', async () => {
+  const { erp, driver, changes, readTrip } = await connectErp();
+  const created = await erp.call(sendErpTrip, { body: example });
+  expect(created).toEqual(receipt);
+  const { cursor } = await changes();
+  await driver.start(created);
+  await driver.deliver((await readTrip(created)).deliveries[0]);
+
+  expect((await changes(cursor)).trips).toMatchObject([
+    { id: created.id, code: example.code, resolvedCount: 1 },
+  ]);
+  const trip = await erp.call(getErpTrip, { params: created });
+  expect(trip).toMatchObject(result);
+  const params = { storageKey: trip.deliveries[0].notes[0].signatureKey };
+  expect((await erp.fetch(getErpMedia, { params })).headers.get('content-type')).toBe('image/png');
+
+  const stranger = await connectErp();
+  expect((await stranger.erp.attempt(getErpTrip, { params: created })).status).toBe(404);
+  expect((await stranger.erp.attempt(getErpMedia, { params })).status).toBe(404);
+  expect((await stranger.changes()).trips).toEqual([]);
+});
+
+test('a trip that is sent five times at once is created once', async () => {
+  const { erp, readTrip } = await connectErp();
+  const receipts = await Promise.all(
+    Array.from({ length: 5 }, () => erp.call(sendErpTrip, { body: example })),
+  );
+  expect(new Set(receipts.map(({ id }) => id)).size).toBe(1);
+  expect(receipts.map(({ added }) => added).sort()).toEqual([0, 0, 0, 0, 1]);
+  expect((await readTrip(receipts[0])).deliveries).toHaveLength(1);
+});
+
+test('a refusal or a warning names its field', async () => {
+  const { erp, changeTrip } = await connectErp();
+  const send = async changes =>
+    (await erp.attempt(sendErpTrip, { body: { ...example, ...changes } })).body;
+  expect((await send({ vehiclePlate: '-', driver: 'Nobody' })).fields).toEqual({
+    vehiclePlate: 'unknown_vehicle',
+    driver: 'unknown_driver',
+  });
+  const created = await send({
+    deliveries: [{ ...example.deliveries[0], lat: -42.8, lng: -22.9 }],
+  });
+  expect(created.warnings).toMatchObject([{ field: 'deliveries.0.lat', code: 'pin_swapped' }]);
+  expect((await send({ code: 'Another' })).code).toBe('already_planned');
+  await changeTrip(created, { status: 'cancelled' });
+  expect((await send({ deliveries: [plannedStop(2)] })).code).toBe('trip_closed');
+});
+
+test('the feed misses no change that commits after a later one', async () => {
+  const { addTrip, changeTrip, changes } = await connectErp();
+  const [slow, quick] = [await addTrip(), await addTrip()];
+  let { cursor } = await changes();
+  await db.transaction().execute(async transaction => {
+    await transaction.updateTable('trips').set({ revision: 9 }).where('id', '=', slow.id).execute();
+    await changeTrip(quick, { code: 'Quick' });
+    const first = await changes(cursor);
+    expect(first.trips).toMatchObject([{ id: quick.id }]);
+    cursor = first.cursor;
+  });
+  const second = await changes(cursor);
+  expect(second.trips).toMatchObject([{ id: slow.id, revision: 9 }]);
+  expect(await changes(cursor)).toEqual(second);
+  expect(await changes(second.cursor)).toEqual({
+    trips: [],
+    cursor: second.cursor,
+    hasMore: false,
+  });
+});
+
+test('a long feed comes in pages', async () => {
+  const { companyId, vehicle, changes } = await connectErp();
+  const trips = Array.from({ length: 150 }, (_, n) => ({
+    companyId,
+    code: `T-${n}`,
+    vehicleId: vehicle.id,
+    plannedStart: example.plannedStart,
+  }));
+  await db.insertInto('trips').values(trips).execute();
+  await db.updateTable('trips').set({ revision: 2 }).where('companyId', '=', companyId).execute();
+  const first = await changes();
+  const second = await changes(first.cursor);
+  expect([first.hasMore, second.hasMore]).toEqual([true, false]);
+  expect(new Set([...first.trips, ...second.trips].map(({ code }) => code)).size).toBe(150);
+});
+
+test('a key opens no socket, and no route of the Tower or a driver', async () => {
+  const { erp, key, admin } = await connectErp();
+  for (const route of [listTrips, listCompanyTrips, listCompanyKeys, uploadMedia])
+    expect((await erp.attempt(route)).status).toBe(403);
+  await expect(connectSocket(server.url, { token: key.secret })).rejects.toThrow('unauthorized');
+  expect((await admin.attempt(listErpChanges)).status).toBe(403);
+});
+
+test('a key is stored only as a hash, and stops the moment that its own administrator revokes it', async () => {
+  const [{ erp, key, admin, addStaff }, other] = await Promise.all([
+    connectErp(),
+    createCarrier(server),
+  ]);
+  expect(
+    (await (await addStaff('operator')).attempt(revokeCompanyKey, { params: key })).status,
+  ).toBe(403);
+  expect((await other.admin.attempt(revokeCompanyKey, { params: key })).status).toBe(404);
+  expect((await erp.attempt(listErpChanges)).status).toBe(200);
+  await admin.call(revokeCompanyKey, { params: key });
+  expect((await erp.attempt(listErpChanges)).status).toBe(401);
+
+  const { rows } = await admin.call(listCompanyKeys);
+  expect(rows).toMatchObject([
+    { name: 'Billing', lastUsedAt: expect.any(String), revokedAt: expect.any(String) },
+  ]);
+  expect(
+    JSON.stringify([rows, await db.selectFrom('companyKeys').selectAll().execute()]),
+  ).not.toContain(key.secret);
+});

@@ -1,0 +1,52 @@
+import type { Page } from '@haulnote/contract/core/page.schema';
+import { COMPANY_KEY_PREFIX, type CompanyKey } from '@haulnote/contract/erp/company-key.route';
+import { digest, newToken } from '../../core/access/secrets';
+import { NOW, type Database } from '../../core/database/database';
+import { paginate } from '../../core/database/paginate';
+import { notFound } from '../../core/http/api-error';
+import type { Work } from '../../core/work';
+import { audit } from '../../shared/audit.service';
+
+const COLUMNS = ['id', 'name', 'ending', 'createdAt', 'lastUsedAt', 'revokedAt'] as const;
+
+const selectKeys = (db: Database, companyId: string) =>
+  db.selectFrom('companyKeys').select(COLUMNS).where('companyId', '=', companyId);
+
+export const pageKeys = (
+  db: Database,
+  companyId: string,
+  after?: string,
+): Promise<Page<CompanyKey>> =>
+  paginate(selectKeys(db, companyId), { by: ['createdAt', 'id'], direction: 'desc', after });
+
+export const createKey = async (
+  work: Work,
+  name: string,
+): Promise<CompanyKey & { secret: string }> => {
+  const secret = COMPANY_KEY_PREFIX + newToken();
+  const key = await work.db
+    .insertInto('companyKeys')
+    .values({
+      companyId: work.companyId,
+      name,
+      secretHash: digest(secret),
+      ending: secret.slice(-4),
+    })
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow();
+  await audit(work, { action: 'company_key.created', subjectId: key.id, subjectLabel: name });
+  work.announce('company-keys');
+  return { ...key, secret };
+};
+
+export const revokeKey = async (work: Work, id: string): Promise<void> => {
+  const { db, companyId } = work;
+  const key = await selectKeys(db, companyId)
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
+  if (key.revokedAt) return;
+  await db.updateTable('companyKeys').set({ revokedAt: NOW }).where('id', '=', id).execute();
+  await audit(work, { action: 'company_key.revoked', subjectId: id, subjectLabel: key.name });
+  work.announce('company-keys');
+};

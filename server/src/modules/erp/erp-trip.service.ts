@@ -1,0 +1,96 @@
+import type { ErpReceipt, ErpTrip } from '@haulnote/contract/erp/erp.route';
+import type { Finding } from '@haulnote/contract/imports/import.schema';
+import { normalPlate } from '@haulnote/contract/vehicles/vehicle.schema';
+import { ApiError, conflict } from '../../core/http/api-error';
+import type { Work } from '../../core/work';
+import { audit } from '../../shared/audit.service';
+import { loadCompany } from '../../shared/company.query';
+import { checkAccessKey } from '../../shared/intake/access-key-check';
+import { createFindings, explainProblem, type Findings } from '../../shared/intake/findings';
+import { groupLines } from '../../shared/intake/group-lines';
+import type { Line, Origin } from '../../shared/intake/intake.interface';
+import { countStops, type TripMatch } from '../../shared/intake/match-trips.service';
+import { holdMatch, writeMatch } from '../../shared/intake/write-trips.service';
+
+/** A request's fields stand where a file's columns would. */
+const originOf = (delivery: string, invoice: string): Origin => ({
+  row: null,
+  source: {
+    file: invoice,
+    columns: {
+      tripCode: 'code',
+      vehiclePlate: 'vehiclePlate',
+      driver: 'driver',
+      addressText: `${delivery}.addressText`,
+      lat: `${delivery}.lat`,
+      invoiceNumber: `${invoice}.number`,
+      accessKey: `${invoice}.accessKey`,
+      totalValue: `${invoice}.totalValue`,
+      issuedAt: `${invoice}.issuedAt`,
+    },
+  },
+});
+
+const linesOf = ({ deliveries, ...sent }: ErpTrip, findings: Findings): Line[] => {
+  const trip = {
+    ...sent,
+    vehiclePlate: normalPlate(sent.vehiclePlate) || sent.vehiclePlate,
+    driver: sent.driver ?? '',
+  };
+  return deliveries.flatMap(({ invoices, ...stop }, at) =>
+    (invoices.length > 0 ? invoices : [null]).map((given, index) => {
+      const origin = originOf(`deliveries.${at}`, `deliveries.${at}.invoices.${index}`);
+      const invoice = given && {
+        ...given,
+        accessKey: checkAccessKey(given.accessKey, origin, findings),
+      };
+      return { origin, trip, stop: { ...stop, sequence: null }, invoice };
+    }),
+  );
+};
+
+const explain = ({ column, problem }: Finding) => ({
+  field: column ?? 'body',
+  ...explainProblem(problem),
+});
+
+const refusalOf = (errors: Finding[]): ApiError => {
+  const explained = errors.map(explain);
+  const message = explained.map(error => `${error.field}: ${error.message}`).join(' ');
+  const fields = Object.fromEntries(explained.map(({ field, code }) => [field, code]));
+  return fields.code === 'trip_closed'
+    ? conflict('trip_closed', message, fields)
+    : new ApiError(400, 'invalid_input', message, fields);
+};
+
+/** Takes a trip by the rules of an import, so that sending it again changes nothing. */
+export const takeTrip = async (work: Work, sent: ErpTrip): Promise<ErpReceipt> => {
+  const { code } = sent;
+  const company = await loadCompany(work.db, work.companyId);
+  const findings = createFindings();
+  const trips = groupLines(linesOf(sent, findings), company.country, findings);
+  // Named as a choice, the code stands for one trip whatever its day.
+  const choices = { trips: Object.fromEntries(trips.map(({ key }) => [key, { code }])) };
+  const match = await holdMatch(work, { company, trips, choices });
+  const errors = [...findings.errors, ...match.findings.errors];
+  if (errors.length > 0) throw refusalOf(errors);
+
+  const [{ stored, stops }] = match.trips as [TripMatch];
+  const [changedId] = await writeMatch(work, match);
+  const id = changedId ?? stored?.id;
+  if (!id) throw conflict('already_planned', 'Every invoice of this trip is on another one.');
+  const counts = countStops(stops);
+  if (changedId) {
+    await audit(work, {
+      action: stored ? 'trip.updated' : 'trip.created',
+      subjectId: id,
+      subjectLabel: code,
+      after: { stops: counts.added + counts.updated },
+    });
+  }
+  return {
+    id,
+    ...counts,
+    warnings: [...findings.warnings, ...match.findings.warnings].map(explain),
+  };
+};
