@@ -1,0 +1,82 @@
+import {
+  listCompanyKeys,
+  revokeCompanyKey,
+  type CompanyKey,
+} from '@haulnote/contract/erp/company-key.route';
+import { Button, Code, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { useState, type ReactNode } from 'react';
+import { IoAddOutline, IoKeyOutline } from 'react-icons/io5';
+import { useAction } from '../../../../shared/hooks/action.hook';
+import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
+import { useUrlFilters } from '../../../../shared/hooks/url-filters.hook';
+import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { ConfirmDialog } from '../../../../shared/ui/dialog.component';
+import { Page } from '../../../../shared/ui/page.component';
+import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
+import { Pill } from '../../../../shared/ui/pill.component';
+import { NewKeyDialog } from '../../components/new-key-dialog.component';
+import { erpText } from '../../erp.locales';
+
+export const KeysScreen = (): ReactNode => {
+  const t = useText(erpText);
+  const format = useFormat();
+  const [query] = useUrlFilters(listCompanyKeys.query);
+  const keys = useLiveQuery(listCompanyKeys, { query }, ['company-keys']);
+  const [isAdding, adding] = useDisclosure();
+  const [revoking, setRevoking] = useState<CompanyKey | null>(null);
+  const revoke = useAction(revokeCompanyKey, { onDone: () => setRevoking(null) });
+
+  const columns: Column<CompanyKey>[] = [
+    { title: t('name'), render: key => <Text fw={600}>{key.name}</Text> },
+    { title: t('key'), render: key => <Code>••••{key.ending}</Code> },
+    { title: t('created'), render: key => format.date(key.createdAt) },
+    {
+      title: t('lastUsed'),
+      render: key => (key.lastUsedAt ? format.dateTime(key.lastUsedAt) : t('never')),
+    },
+    {
+      title: t('status'),
+      render: ({ revokedAt }) => (
+        <Pill tone={revokedAt ? 'neutral' : 'done'}>{t(revokedAt ? 'revoked' : 'active')}</Pill>
+      ),
+    },
+    {
+      align: 'right',
+      render: key =>
+        !key.revokedAt && (
+          <Button variant="default" size="xs" onClick={() => setRevoking(key)}>
+            {t('revoke')}
+          </Button>
+        ),
+    },
+  ];
+
+  const addButton = keys.data && (
+    <Button leftSection={<IoAddOutline size={18} aria-hidden />} onClick={adding.open}>
+      {t('add')}
+    </Button>
+  );
+  return (
+    <Page title={t('title')} subtitle={t('subtitle')} actions={addButton}>
+      <PagedTable
+        query={keys}
+        columns={columns}
+        empty={{ icon: IoKeyOutline, title: t('empty'), hint: t('emptyHint') }}
+      />
+      {isAdding && <NewKeyDialog onClose={adding.close} />}
+      {revoking && (
+        <ConfirmDialog
+          title={t('revokeTitle', { name: revoking.name })}
+          label={t('revoke')}
+          tone="failed"
+          isBusy={revoke.isPending}
+          onConfirm={() => revoke.mutate({ params: revoking })}
+          onCancel={() => setRevoking(null)}
+        >
+          <Text>{t('revokeHint')}</Text>
+        </ConfirmDialog>
+      )}
+    </Page>
+  );
+};

@@ -1,0 +1,40 @@
+import { LIMITS } from '@haulnote/contract/core/limits';
+import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
+import { Autocomplete, Text, type AutocompleteProps } from '@mantine/core';
+import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+
+const TYPING_PAUSE_MS = 120;
+
+/** Takes a new code, and offers the open trips to add to. */
+export const TripCodeInput = (props: AutocompleteProps): ReactNode => {
+  const [wasFocused, { open }] = useDisclosure();
+  const [q] = useDebouncedValue(props.value, TYPING_PAUSE_MS);
+  const found = useLiveQuery(listCompanyTrips, { query: { status: 'open', q } }, ['trips'], {
+    enabled: wasFocused,
+  });
+  const hints = new Map(
+    found.data?.rows.map(trip => [
+      trip.code,
+      [trip.vehiclePlate, trip.driverName].filter(Boolean).join(' · '),
+    ]),
+  );
+  return (
+    <Autocomplete
+      maxLength={LIMITS.shortText}
+      data={[...hints.keys()]}
+      filter={({ options }) => options}
+      onFocus={open}
+      renderOption={({ option }) => (
+        <div>
+          <Text fw={600}>{option.value}</Text>
+          <Text size="xs" c="dimmed">
+            {hints.get(option.value)}
+          </Text>
+        </div>
+      )}
+      {...props}
+    />
+  );
+};
