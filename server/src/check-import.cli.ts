@@ -39,7 +39,7 @@ const readArguments = (): { paths: string[]; country: string; layout: Layout } =
       },
     });
     const columns = values.column.map(pair => {
-      const [title = '', field] = pair.split(/=(?=\w*$)/);
+      const [title = '', field] = pair.split(/[=](?=\w*$)/);
       return [columnKeyOf(title), field === '' ? null : field];
     });
     const layout = v.parse(Layout, {

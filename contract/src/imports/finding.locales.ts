@@ -18,6 +18,7 @@ export const findingText = defineText('importFindings', {
     'problem.no_invoice_column': 'Items and values need a column with the invoice number',
     'problem.no_customer_column':
       'No column names the customer, so each stop takes its address as its name',
+    'problem.half_an_item': 'Items need a description and a quantity column, so none are read',
     'problem.sheet_error': 'A spreadsheet error stands in place of the value',
     'problem.ambiguous_date': 'Nothing in the file shows whether the day or the month comes first',
     'problem.ambiguous_number':
@@ -73,6 +74,8 @@ export const findingText = defineText('importFindings', {
     'problem.no_invoice_column': 'Itens e valores precisam de uma coluna com o número da nota',
     'problem.no_customer_column':
       'Nenhuma coluna traz o cliente, então cada parada usa o endereço como nome',
+    'problem.half_an_item':
+      'Itens precisam das colunas de descrição e quantidade, então nenhum é lido',
     'problem.sheet_error': 'Há um erro de planilha no lugar do valor',
     'problem.ambiguous_date': 'Nada no arquivo mostra se vem primeiro o dia ou o mês',
     'problem.ambiguous_number': 'Nada no arquivo mostra se este sinal separa decimais ou milhares',
@@ -126,6 +129,8 @@ export const findingText = defineText('importFindings', {
       'Los artículos e importes necesitan una columna con el número de factura',
     'problem.no_customer_column':
       'Ninguna columna trae el cliente, así que cada parada usa su dirección como nombre',
+    'problem.half_an_item':
+      'Los artículos necesitan columnas de descripción y cantidad, así que no se leen',
     'problem.sheet_error': 'Hay un error de hoja de cálculo en lugar del valor',
     'problem.ambiguous_date': 'Nada en el archivo indica si va primero el día o el mes',
     'problem.ambiguous_number': 'Nada en el archivo indica si este signo separa decimales o miles',

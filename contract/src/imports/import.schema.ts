@@ -84,7 +84,8 @@ export type StopReport = v.InferOutput<typeof StopReport>;
 export const TripReport = v.object({
   key: v.string(),
   code: NullableString,
-  isStored: v.boolean(),
+  /** `none` makes no trip: its stops are on others, or join an earlier one of this import. */
+  kind: v.picklist(['new', 'existing', 'none']),
   vehiclePlate: NullableString,
   driverName: NullableString,
   plannedStart: NullableString,

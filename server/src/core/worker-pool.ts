@@ -24,6 +24,7 @@ export const createWorkerPool = <Task, Result, Message = never>(
   const pool = new Tinypool({
     filename: new URL(isSource ? `../${name}.worker.ts` : `${name}.worker.js`, here).href,
     execArgv: [`--max-old-space-size=${HEAP_MEGABYTES}`, ...(isSource ? ['--import', 'tsx'] : [])],
+    env: process.env as Record<string, string>,
     runtime: 'child_process',
     minThreads: 0,
     maxThreads: MOST_PROCESSES,

@@ -47,8 +47,13 @@ const reportStop = (change: StopMatch, match: Match): StopReport => {
 const openFieldsOf = (trip: TripMatch): TripReport['open'] => {
   const { stored, given, values, unsettled } = trip;
   const isCodeOpen = !given.code || given.code !== values.code || unsettled.includes('code');
-  if (!hasWrites(trip)) return isCodeOpen && values.code ? ['code'] : [];
+  if (!hasWrites(trip) || trip.isFollower) return isCodeOpen && values.code ? ['code'] : [];
   return CHOOSABLE.filter(field => (field === 'code' ? isCodeOpen : !stored && !given[field]));
+};
+
+const kindOf = (trip: TripMatch): TripReport['kind'] => {
+  if (trip.stored) return 'existing';
+  return hasWrites(trip) && !trip.isFollower ? 'new' : 'none';
 };
 
 const reportTrip = (trip: TripMatch, stops: StopReport[]): TripReport => {
@@ -56,7 +61,7 @@ const reportTrip = (trip: TripMatch, stops: StopReport[]): TripReport => {
   return {
     key: incoming.key,
     code: values.code || null,
-    isStored: stored !== undefined,
+    kind: kindOf(trip),
     vehiclePlate: (stored ?? incoming).vehiclePlate || null,
     driverName: stored ? stored.driverName : incoming.driver || null,
     plannedStart: (stored ?? values).plannedStart ?? null,

@@ -97,6 +97,7 @@ export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMat
     // Once a trip has started, an offline phone may already have resolved any of its stops.
     const isChangeable = (stored: StoredStop): boolean =>
       stored.status === 'pending' &&
+      !stored.wasCounted &&
       !claimed.has(stored) &&
       (stored.isReturned
         ? !stored.tripIds.includes(trip?.id ?? '')

@@ -26,6 +26,10 @@ export interface Intake {
 export interface TripMatch {
   incoming: IncomingTrip;
   stored: TripSummary | undefined;
+  /** An earlier part of this import creates the trip, and this one was given its code. */
+  isFollower: boolean;
+  /** How many stops the trip has once these have joined it. */
+  size: number;
   /** What the files settle by themselves. */
   given: TripChoice;
   /** The same, with the operator's choices. */
@@ -68,12 +72,12 @@ const givenBy = (incoming: IncomingTrip, fleet: Fleet, timeZone: string): TripCh
 
 /** What stands between a trip and its being written. What the file got wrong is an error too. */
 const findUnsettled = (
-  { incoming, stored, values, stops }: Omit<TripMatch, 'unsettled'>,
+  { incoming, stored, isFollower, size, values, stops }: Omit<TripMatch, 'unsettled'>,
   fleet: Fleet,
   findings: Findings,
 ): TripMatch['unsettled'] => {
   const { origin, vehiclePlate, driver } = incoming;
-  const refuse = (problem: string, field: ImportField, value: string): void =>
+  const refuse = (problem: string, field: ImportField, value?: string): void =>
     findings.error(problem, origin, field, value);
   const assignment = ['vehicleId', 'driverId', 'plannedStart'] as const;
   if (
@@ -84,14 +88,13 @@ const findUnsettled = (
     findings.warn('trip_kept', origin, 'tripCode', stored.code);
   if (!hasWrites({ stops })) return [];
 
-  if (stored) {
-    const joining = stops.filter(stop => stop.fate !== 'kept' && stop.stored?.tripId !== stored.id);
-    const isClosed = stored.status === 'finished' || stored.status === 'cancelled';
-    if (!isClosed && stored.deliveryCount + joining.length <= LIMITS.deliveriesPerTrip) return [];
+  const isClosed = stored?.status === 'finished' || stored?.status === 'cancelled';
+  if (stored || isFollower) {
+    if (!isClosed && size <= LIMITS.deliveriesPerTrip) return [];
     refuse(
       isClosed ? 'trip_closed' : `too_many_stops:${LIMITS.deliveriesPerTrip}`,
       'tripCode',
-      stored.code,
+      values.code,
     );
     return ['code'];
   }
@@ -139,6 +142,7 @@ export const matchTrips = async (
       : incoming.code;
   };
 
+  const sizes = new Map<string, number>();
   const matches = trips.map((incoming): TripMatch => {
     const given = givenBy(incoming, fleet, timeZone);
     const chosen = fleet.vet(choices.trips[incoming.key]);
@@ -146,7 +150,12 @@ export const matchTrips = async (
     const stored = byCode.get(code);
     const plannedStart = given.plannedStart ?? choices.plannedStart;
     const values = stored ? { ...given, code } : { ...given, plannedStart, ...chosen, code };
-    const trip = { incoming, stored, given, values, stops: matcher.match(incoming, stored) };
+    const stops = matcher.match(incoming, stored);
+    const joining = stops.filter(stop => stop.fate !== 'kept' && stop.stored?.tripCode !== code);
+    const size = (sizes.get(code) ?? stored?.deliveryCount ?? 0) + joining.length;
+    const isFollower = !stored && sizes.has(code);
+    if (code && joining.length > 0) sizes.set(code, size);
+    const trip = { incoming, stored, isFollower, size, given, values, stops };
     return { ...trip, unsettled: findUnsettled(trip, fleet, findings) };
   });
   return {

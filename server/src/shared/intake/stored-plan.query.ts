@@ -17,6 +17,8 @@ export interface StoredStop {
   status: DeliveryStatus;
   /** It is on no trip, or on a cancelled one. */
   isReturned: boolean;
+  /** A partial delivery, since set aside, refers to its items. */
+  wasCounted: boolean;
   identity: string;
   addressText: string;
   sources: StopSources | null;
@@ -75,6 +77,7 @@ export const loadStoredPlan = async (
   const tripIds = trips.map(({ id }) => id);
   const { rows: stops } = await sql<StoredStop>`
     select id, trip_id, sequence, status, address_text, sources, returned_at is not null as is_returned,
+      (select count(*) > 0 from delivery_notes where delivery_id = deliveries.id and outcome = 'partial') as was_counted,
       (select code from trips where id = trip_id) as trip_code,
       (select identity from customers where id = customer_id) as identity,
       to_json(array_remove(trip_id || array(select trip_id from former_stops where delivery_id = deliveries.id), null)) as trip_ids,

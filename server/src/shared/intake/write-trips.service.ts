@@ -16,7 +16,13 @@ import {
   refuseTakenCode,
 } from '../trips/plan.service';
 import { storedPlaceKeyOf, type StopMatch } from './match-stops';
-import { hasWrites, matchTrips, type Intake, type Match } from './match-trips.service';
+import {
+  hasWrites,
+  matchTrips,
+  type Intake,
+  type Match,
+  type TripMatch,
+} from './match-trips.service';
 import type { StoredStop } from './stored-plan.query';
 
 type Placed = StopMatch & Place & { tripId: string; sequence: number };
@@ -102,15 +108,28 @@ const updateStops = async (work: CompanyWork, updates: readonly Update[]): Promi
   work.announce('returned-stops');
 };
 
+/** An operator may give several parts of an import one code. */
+const joinByCode = (parts: readonly TripMatch[]): (TripMatch & { id: string })[] => {
+  const trips = new Map<string | undefined, TripMatch & { id: string }>();
+  for (const part of parts) {
+    const trip = trips.get(part.values.code) ?? {
+      ...part,
+      id: part.stored?.id ?? randomUUID(),
+      stops: [],
+    };
+    trip.stops.push(...part.stops);
+    trips.set(part.values.code, trip);
+  }
+  return [...trips.values()];
+};
+
 /** Writes a held match that is ready, and gives the id of each trip that it changed. */
 export const writeMatch = async (
   work: CompanyWork,
   match: Match,
   onProgress?: (share: number) => void,
 ): Promise<string[]> => {
-  const trips = match.trips
-    .filter(hasWrites)
-    .map(trip => ({ ...trip, id: trip.stored?.id ?? randomUUID() }));
+  const trips = joinByCode(match.trips.filter(hasWrites));
   const tripRows = trips
     .filter(({ stored }) => !stored)
     .map(({ id, values }) => {

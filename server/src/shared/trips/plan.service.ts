@@ -8,10 +8,10 @@ import type {
   PlannedInvoice,
   PlannedTrip,
 } from '@haulnote/contract/planning/plan.schema';
-import { sql, type SqlBool } from 'kysely';
 import { insertMany } from '../../core/database/insert-many';
 import { conflict, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { CompanyWork } from '../../core/work';
+import { addCustomers } from './add-customers.service';
 import { loadKnownPins, storePins } from './known-pins.service';
 import type { StopSources } from './stop-sources.table';
 
@@ -28,41 +28,9 @@ export const ensureCustomers = async (
   work: CompanyWork,
   customers: readonly PlannedCustomer[],
 ): Promise<Map<string, string>> => {
-  const byIdentity = new Map(customers.map(customer => [customerIdentityOf(customer), customer]));
-  // In one order, so that two plans with the same customers cannot deadlock.
-  const rows = [...byIdentity]
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([identity, { name, taxId, phone, email }]) => ({
-      companyId: work.companyId,
-      identity,
-      name,
-      taxId,
-      phone,
-      email,
-    }));
-  // An upsert would lock every known customer, and drivers' notes would wait for a long import.
-  await insertMany(work.db, 'customers', rows)
-    .onConflict(known => known.columns(['companyId', 'identity']).doNothing())
-    .execute();
-  const stored = await work.db
-    .selectFrom('customers')
-    .select(['id', 'identity', 'phone', 'email'])
-    .where('companyId', '=', work.companyId)
-    .where(sql<SqlBool>`identity = any(${[...byIdentity.keys()]})`)
-    .execute();
-  const gains = stored.flatMap(known => {
-    const { phone, email } = byIdentity.get(known.identity) as PlannedCustomer;
-    return (phone && !known.phone) || (email && !known.email) ? { id: known.id, phone, email } : [];
-  });
-  if (gains.length > 0) {
-    await sql`
-      update customers
-      set phone = coalesce(nullif(customers.phone, ''), gain.phone), email = coalesce(customers.email, gain.email)
-      from json_to_recordset(${JSON.stringify(gains)}) gain (id uuid, phone text, email text)
-      where customers.id = gain.id`.execute(work.db);
-  }
-  work.announce('customers');
-  return new Map(stored.map(({ id, identity }) => [identity, id]));
+  const { ids, complete } = await addCustomers(work, customers);
+  await complete();
+  return ids;
 };
 
 export const insertInvoices = async (
@@ -108,7 +76,7 @@ export const insertDeliveries = async (
   onProgress?: (stopsWritten: number) => void,
 ): Promise<string[]> => {
   if (placed.length === 0) return [];
-  const customerIds = await ensureCustomers(
+  const customers = await addCustomers(
     work,
     placed.map(({ customer }) => customer),
   );
@@ -121,7 +89,7 @@ export const insertDeliveries = async (
     const { lat, lng } = isLocated(delivery)
       ? delivery
       : (knownPins.get(placeKeyOf(delivery)) ?? NOWHERE);
-    const customerId = customerIds.get(customerIdentityOf(customer)) as string;
+    const customerId = customers.ids.get(customerIdentityOf(customer)) as string;
     const { companyId } = work;
     const id = randomUUID();
     work.touchTrip(tripId);
@@ -146,6 +114,7 @@ export const insertDeliveries = async (
     onProgress?.(start + batch.length);
   }
   const rows = deliveries.map(({ row }) => row);
+  await customers.complete();
   await storePins(work, rows, { isConfirmed: false });
   return rows.map(({ id }) => id);
 };

@@ -203,6 +203,14 @@ test('the operator chooses what the files leave open, or a trip to add to', asyn
   expect(numbersOf(trip)).toEqual(['1001,1003', '1002']);
 });
 
+test('parts of an import that are given one code become one trip', async () => {
+  const { preview, commit, trips } = await createImporter();
+  const files = [xmlOf(2), csvOf([rowOf(1)])];
+  const { key } = (await preview(files)).trips[1];
+  await commit(files, { trips: { [key]: { code: 'R-1' } } });
+  expect(await trips()).toMatchObject([{ deliveries: [{ sequence: 1 }, { sequence: 2 }] }]);
+});
+
 test('an unknown plate, a shared name and another company’s vehicle are all refused', async () => {
   const [{ preview, addDriver }, other] = await Promise.all([
     createImporter(),

@@ -1,3 +1,4 @@
+import { LIMITS } from '@haulnote/contract/core/limits';
 import {
   CONVENTIONS,
   type Convention,
@@ -53,7 +54,8 @@ export const createConventionReader = (
     for (const field of columns) {
       for (const { cells } of rows) {
         const cell = cells[indexes[field] ?? -1];
-        const [first, second] = typeof cell === 'string' ? readingsOf(cell) : [];
+        const [first, second] =
+          typeof cell === 'string' && cell.length <= LIMITS.shortText ? readingsOf(cell) : [];
         if (!first !== !second) proven.add(ways[first ? 0 : 1]);
       }
     }

@@ -87,11 +87,17 @@ export const mapTable = (
 
   const { columns } = source;
   const atHeader = { source, row: header.row };
-  const orphan = (['description', 'totalValue'] as const).find(field => columns[field]);
   if (!columns.addressText) {
     findings.error('no_address_column', atHeader);
     return null;
   }
+  if (!columns.description !== !columns.quantity) {
+    findings.warn('half_an_item', atHeader, columns.quantity ? 'quantity' : 'description');
+    indexes.description = indexes.quantity = undefined;
+  }
+  const orphan = (['description', 'totalValue'] as const).find(
+    field => indexes[field] !== undefined,
+  );
   if (orphan && !columns.invoiceNumber && !columns.accessKey) {
     findings.error('no_invoice_column', atHeader, orphan);
     return null;

@@ -103,8 +103,7 @@ const readSequence = (row: RowValues): number | null => {
 };
 
 const readItems = (row: RowValues): PlannedItem[] => {
-  const { columns } = row.origin.source;
-  if (!columns.description || !(row.raw('description') || row.raw('quantity'))) return [];
+  if (!row.raw('description') && !row.raw('quantity')) return [];
   row.require('description');
   row.require('quantity');
   return [

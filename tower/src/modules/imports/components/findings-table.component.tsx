@@ -40,8 +40,9 @@ export const FindingsTable = ({ findings, total, onLeaveOut }: FindingsTableProp
   if (onLeaveOut) {
     columns.push({
       align: 'right',
-      render: ({ id, file }) =>
-        findings[id - 1]?.file !== file && (
+      render: ({ id, file, problem }) =>
+        findings[id - 1]?.file !== file &&
+        problem !== 'too_many_bytes' && (
           <Button variant="default" size="xs" onClick={() => onLeaveOut(file)}>
             {t('leaveOut')}
           </Button>

@@ -49,11 +49,7 @@ export const StopsDialog = ({
   ];
   return (
     <Dialog title={trip.code ?? t('stops')} size={960} onClose={onClose}>
-      <ShortTable
-        rows={trip.stops.map((stop, id) => ({ ...stop, id }))}
-        columns={columns}
-        total={trip.stops.length}
-      />
+      <ShortTable rows={trip.stops} columns={columns} total={trip.stops.length} />
     </Dialog>
   );
 };

@@ -26,6 +26,11 @@ interface TripsTableProps {
 // While its year is being typed, the input reports the years 2, 20 and 202.
 const WHOLE_START = /^2\d{3}-/;
 
+const ifTrip =
+  (render: (trip: TripReport) => ReactNode) =>
+  (trip: TripReport): ReactNode =>
+    trip.kind === 'none' ? '—' : render(trip);
+
 /** The trips that the files hold, with an input wherever they leave something open. */
 export const TripsTable = ({ report, choices, onChoose }: TripsTableProps): ReactNode => {
   const t = useText(importsText);
@@ -51,7 +56,7 @@ export const TripsTable = ({ report, choices, onChoose }: TripsTableProps): Reac
       ) : (
         <Text fw={700}>{trip.code ?? '—'}</Text>
       )}
-      {trip.isStored && <Pill tone="neutral">{t('existing')}</Pill>}
+      {trip.kind === 'existing' && <Pill tone="neutral">{t('existing')}</Pill>}
     </Group>
   );
 
@@ -87,16 +92,16 @@ export const TripsTable = ({ report, choices, onChoose }: TripsTableProps): Reac
     if (!trip.open.includes('plannedStart'))
       return plannedStart ? format.dateTime(plannedStart) : '—';
     const { value, onChange, ...input } = inputOf(trip, 'plannedStart');
+    const wallTime = plannedStart ? toWallTime(value || plannedStart, timeZone) : '';
     return (
       <TextInput
         {...input}
         type="datetime-local"
-        defaultValue={plannedStart ? toWallTime(plannedStart, timeZone) : ''}
+        defaultValue={wallTime}
         onChange={({ target }) =>
-          onChange(
-            WHOLE_START.test(target.value) ? fromWallTime(target.value, timeZone) : undefined,
-          )
+          WHOLE_START.test(target.value) && onChange(fromWallTime(target.value, timeZone))
         }
+        onBlur={({ target }) => (target.value = wallTime)}
       />
     );
   };
@@ -114,15 +119,16 @@ export const TripsTable = ({ report, choices, onChoose }: TripsTableProps): Reac
 
   const columns: Column<TripReport>[] = [
     { title: t('code'), render: code },
-    { title: t('vehicleId'), width: 170, render: vehicle },
-    { title: t('driverId'), width: 290, render: driver },
-    { title: t('plannedStart'), width: 230, render: start },
+    { title: t('vehicleId'), width: 170, render: ifTrip(vehicle) },
+    { title: t('driverId'), width: 290, render: ifTrip(driver) },
+    { title: t('plannedStart'), width: 230, render: ifTrip(start) },
     { title: t('stops'), width: 130, align: 'right', render: stops },
   ];
   return (
     <>
       <ShortTable
-        rows={report.trips.map(trip => ({ ...trip, id: trip.key }))}
+        rows={report.trips}
+        idOf={trip => trip.key}
         columns={columns}
         total={report.tripCount}
       />

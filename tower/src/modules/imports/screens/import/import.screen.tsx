@@ -1,5 +1,5 @@
 import { getImportTemplate } from '@haulnote/contract/imports/import.route';
-import { Button, Card, Group, Progress, Stack, Text } from '@mantine/core';
+import { Button, Card, Group, Progress, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmarkOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
