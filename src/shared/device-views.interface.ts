@@ -1,5 +1,5 @@
 import type { Point } from '@haulnote/contract/core/place.util';
-import type { ComponentType, PropsWithChildren, Ref } from 'react';
+import type { ComponentType, PropsWithChildren, ReactNode, Ref } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import type { DeviceServices } from '../core/device.interface';
 
@@ -55,7 +55,7 @@ export interface ScannerProps {
 }
 
 export interface DeviceViews {
-  KeyboardProvider: ComponentType<PropsWithChildren>;
+  KeyboardProvider: ComponentType<{ children: ReactNode }>;
   /** Fills its parent, less the part that the keyboard covers. */
   KeyboardAvoider: ComponentType<PropsWithChildren>;
   /** Keeps the focused field above the keyboard and the form's footer. */

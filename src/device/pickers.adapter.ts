@@ -1,0 +1,60 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { LIMITS } from '@haulnote/contract/core/limits';
+import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
+import { ignore } from '../core/async.util';
+import type { PickedFile, Pickers } from '../core/device.interface';
+import { discard, pathOfUri } from './files/disk.util';
+
+/** The resizer turns a photo upright, and drops its metadata. */
+const shrink = async (original: string): Promise<PickedFile> => {
+  const { uri, size } = await ImageResizer.createResizedImage(
+    original,
+    LIMITS.photoLongSide,
+    LIMITS.photoLongSide,
+    'JPEG',
+    Math.round(LIMITS.photoQuality * 100),
+    0,
+    null,
+    false,
+    { mode: 'contain', onlyScaleDown: true },
+  );
+  // The picker's temporary copy, which would otherwise outlive a sign-out.
+  discard(pathOfUri(original)).catch(ignore);
+  return { uri, mime: 'image/jpeg', name: null, sizeBytes: size };
+};
+
+const photosOf = async ({ assets = [], errorCode }: ImagePickerResponse): Promise<PickedFile[]> => {
+  if (errorCode) throw new Error(`The photo picker failed: ${errorCode}`);
+  const photos: PickedFile[] = [];
+  // One at a time: ten decoded photos do not fit in a cheap phone's memory.
+  for (const { uri } of assets) {
+    if (!uri) throw new Error('The photo picker gave no file');
+    photos.push(await shrink(uri));
+  }
+  return photos;
+};
+
+export const pickers: Pickers = {
+  takePhoto: () => launchCamera({ mediaType: 'photo', cameraType: 'back' }).then(photosOf),
+  choosePhotos: selectionLimit =>
+    launchImageLibrary({ mediaType: 'photo', selectionLimit }).then(photosOf),
+  chooseDocuments: async () => {
+    try {
+      const documents = await pick({ mode: 'import', allowMultiSelection: true });
+      return documents.map(({ uri, type, name, size }) => ({
+        uri,
+        mime: type ?? 'application/octet-stream',
+        name,
+        sizeBytes: size,
+      }));
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
+      throw error;
+    }
+  },
+};
