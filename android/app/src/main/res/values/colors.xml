@@ -1,0 +1,5 @@
+<resources>
+    <!-- From contract/src/core/palette.ts. -->
+    <color name="page">#F8FAFC</color>
+    <color name="action">#0E7BB0</color>
+</resources>
