@@ -1,0 +1,91 @@
+import { act, configure, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../../App';
+import { launchSession } from '../../src/launch';
+import { startMemoryServer } from '../memory-server/memory-server';
+import { createFakeDevice } from '../support/fake-device';
+import { views } from './views';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The bottom sheet draws a warning meant for its own authors from every one of its animations.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// The server answers in its own time, so no act() could wrap every update.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+const SMALL_PHONE = {
+  frame: { x: 0, y: 0, width: 360, height: 640 },
+  insets: { top: 24, right: 0, bottom: 16, left: 0 },
+};
+
+const cleanUps = [];
+afterEach(async () => {
+  while (cleanUps.length > 0) await cleanUps.pop()();
+});
+
+export const find = (name, role = 'button') => screen.findByRole(role, { name });
+
+export const press = async (name, role = 'button') =>
+  fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+
+export const type = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+
+/** The whole App on React Native's renderer, at Sign-in, with one trip waiting on the server. */
+export const openApp = async ({ stops = 2 } = {}) => {
+  const server = await startMemoryServer();
+  const driver = server.addDriver();
+  const trip = server.addTrip({ driverId: driver.id, stops });
+  const device = { ...createFakeDevice(server.url), views };
+  let session = launchSession(device);
+  const close = () => session.getState().workspace?.close({ forgetSynced: false });
+  cleanUps.push(server.stop, close);
+
+  const show = () =>
+    render(
+      <SafeAreaProvider initialMetrics={SMALL_PHONE}>
+        <App device={device} session={session} />
+      </SafeAreaProvider>,
+    );
+  show();
+
+  return {
+    server,
+    driver,
+    trip,
+    device,
+    signIn: async (password = driver.password) => {
+      await type('E-mail', driver.email);
+      await type('Password', password);
+      await press('Sign in');
+    },
+    openTrip: () => press(new RegExp(`^${trip.code}\\b`)),
+    setOnline: isOnline => act(() => device.online.set(isOnline)),
+    restart: async () => {
+      await act(close);
+      screen.unmount();
+      session = launchSession(device);
+      show();
+    },
+  };
+};
+
+export const enterOdometer = async (action, reading) => {
+  await press(action);
+  await type(/odometer$/i, reading);
+  await press(action);
+};
+
+export const openAppOnTrip = async options => {
+  const app = await openApp(options);
+  await app.signIn();
+  await app.openTrip();
+  await enterOdometer('Start trip', '12000');
+  await find('End trip');
+  await find('Sync status, 0 pending');
+  return app;
+};

@@ -1,0 +1,42 @@
+import { mkdir, rm } from 'node:fs/promises';
+import { buildBundle, compileBytecode, findIntruders } from './bundles';
+import { findHermesGaps } from './hermes-gaps';
+import { findUnlinked, runCodegen } from './linking';
+import { OUTPUT, PLATFORMS, type Platform } from './run-tool';
+
+const LARGEST_ANDROID_BYTECODE = 5_500_000;
+
+const megabytes = (bytes: number): string => `${(bytes / 1e6).toFixed(2)} MB`;
+
+const report = (claim: string, problems: string[] = []): void => {
+  console.log(`${problems.length > 0 ? '✗' : '✓'} ${claim}`);
+  problems.forEach(problem => console.log(`    ${problem}`));
+  if (problems.length > 0) process.exitCode = 1;
+};
+
+const checkLinking = async (): Promise<void> => {
+  report('Every native library links on both platforms', await findUnlinked());
+  for (const platform of PLATFORMS) {
+    await runCodegen(platform);
+    report(`${platform}: codegen accepts every library`);
+  }
+};
+
+const checkBundle = async (platform: Platform): Promise<void> => {
+  const bundle = await buildBundle(platform);
+  const ours = bundle.sources.filter(({ path }) => /^(?!.*node_modules).*\.(js|tsx?)$/.test(path));
+  report(`${platform}: the bundle holds no development code or login`, findIntruders(bundle));
+  report(`${platform}: our code uses nothing that Hermes lacks`, ours.flatMap(findHermesGaps));
+  const size = await compileBytecode(bundle);
+  report(
+    `${platform}: ${megabytes(size)} of bytecode`,
+    platform === 'android' && size > LARGEST_ANDROID_BYTECODE
+      ? [`The limit is ${megabytes(LARGEST_ANDROID_BYTECODE)}.`]
+      : [],
+  );
+};
+
+await rm(OUTPUT, { recursive: true, force: true });
+await mkdir(OUTPUT, { recursive: true });
+await checkLinking();
+await Promise.all(PLATFORMS.map(checkBundle));
