@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Breach } from '@haulnote/contract/journey/driving-clock.rule';
 import type { DrivingPreset } from '@haulnote/contract/journey/driving-presets';
-import { sql } from 'kysely';
+import { sql, type Selectable, type UpdateObject } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
+import type { DeviationsTable, Tables } from '../../core/database/tables';
 import type { CompanyWork } from '../../core/work';
 import { raiseDeviation } from '../../shared/deviations.service';
 
@@ -10,6 +11,8 @@ import { raiseDeviation } from '../../shared/deviations.service';
 export interface Findings {
   driverId: string;
   tripIds: string[];
+  /** Cancelled or reassigned with no word from the driver since, which disproves nothing. */
+  cutShortTripIds: string[];
   preset: DrivingPreset;
   breaches: Breach[];
   /** What ended before this was settled earlier, and is left alone. */
@@ -18,48 +21,64 @@ export interface Findings {
   provenUntil: number;
 }
 
+type Raised = Pick<Selectable<DeviationsTable>, 'tripId' | 'figure' | 'context' | 'occurredAt'>;
+
+const isUnder = ({ context }: Raised, limit: DrivingPreset['limits'][number]): boolean =>
+  limit.rule === context.rule && limit.limitMinutes === context.limitMinutes;
+
+// A late event can move a breach, so it is known by the count that it falls in.
+const isAbout = (deviation: Raised, breach: Breach): boolean => {
+  const at = Date.parse(deviation.occurredAt);
+  return isUnder(deviation, breach) && breach.since <= at && at < breach.until;
+};
+
+/** Withdrawing and restoring never touch an operator's own closing. */
+const revisionOf = (
+  deviation: Raised,
+  breach: Breach | undefined,
+  { preset, since, cutShortTripIds }: Findings,
+): UpdateObject<Tables, 'deviations'> | null => {
+  const { disproved, ...context } = deviation.context;
+  const at = Date.parse(deviation.occurredAt);
+  if (breach) {
+    if (!disproved && Number(deviation.figure) === breach.minutes && at === breach.at) return null;
+    return {
+      figure: String(breach.minutes),
+      occurredAt: new Date(breach.at).toISOString(),
+      context: JSON.stringify(context),
+      closedAt: sql`case when closed_by is not null then closed_at end`,
+    };
+  }
+  if (disproved || at < since || cutShortTripIds.includes(deviation.tripId)) return null;
+  // One raised under the company's earlier rules is not these rules' to disprove.
+  if (!preset.limits.some(limit => isUnder(deviation, limit))) return null;
+  return {
+    context: JSON.stringify({ ...context, disproved: true }),
+    closedAt: sql`coalesce(closed_at, now())`,
+  };
+};
+
 /** Makes the driver's deviations say what their logbook does: one for each breach, and no other. */
-export const reconcileBreaches = async (
-  work: CompanyWork,
-  { driverId, tripIds, preset, breaches, since, provenUntil }: Findings,
-): Promise<void> => {
+export const reconcileBreaches = async (work: CompanyWork, findings: Findings): Promise<void> => {
+  const { driverId, tripIds, since, provenUntil } = findings;
   const raised = await work.db
     .selectFrom('deviations')
     .select(['id', 'tripId', 'figure', 'context', 'occurredAt'])
     .where(isAnyOf('tripId', tripIds))
     .where('driverId', '=', driverId)
     .where('kind', '=', 'driving_breach')
-    .where(sql<boolean>`context->'disproved' is null`)
+    .orderBy(sql`context->'disproved' is not null`)
     .orderBy('occurredAt')
     .execute();
-  const unraised = new Set(breaches);
+  const unraised = new Set(findings.breaches);
 
-  for (const { id, tripId, figure, context, occurredAt } of raised) {
-    const at = Date.parse(occurredAt);
-    const isSameLimit = ({ rule, limitMinutes }: DrivingPreset['limits'][number]): boolean =>
-      rule === context.rule && limitMinutes === context.limitMinutes;
-    // A late event can move a breach, so it is known by the count that it falls in.
-    const breach = [...unraised].find(
-      found => isSameLimit(found) && found.since <= at && at < found.until,
-    );
-    const deviation = work.db.updateTable('deviations').where('id', '=', id);
-    if (breach) {
-      unraised.delete(breach);
-      if (Number(figure) === breach.minutes && at === breach.at) continue;
-      await deviation
-        .set({ figure: String(breach.minutes), occurredAt: new Date(breach.at).toISOString() })
-        .execute();
-    } else {
-      // One raised under the company's earlier rules is not these rules' to disprove.
-      if (at < since || !preset.limits.some(isSameLimit)) continue;
-      await deviation
-        .set({
-          context: JSON.stringify({ ...context, disproved: true }),
-          closedAt: sql`coalesce(closed_at, now())`,
-        })
-        .execute();
-    }
-    work.announce('deviations', `trip:${tripId}`);
+  for (const deviation of raised) {
+    const breach = [...unraised].find(found => isAbout(deviation, found));
+    if (breach) unraised.delete(breach);
+    const revision = revisionOf(deviation, breach, findings);
+    if (!revision) continue;
+    await work.db.updateTable('deviations').set(revision).where('id', '=', deviation.id).execute();
+    work.announce('deviations', `trip:${deviation.tripId}`);
   }
 
   for (const { tripId, rule, limitMinutes, minutes, at, until } of unraised) {

@@ -69,6 +69,10 @@ export const checkDrivingTime = async (
     preset,
     since,
     tripIds: trips.map(({ id }) => id),
+    cutShortTripIds: trips
+      .filter(({ isRunning, endedAt }) => !isRunning && !endedAt)
+      .map(({ id }) => id)
+      .filter(id => upTo === 'now' || id !== change.tripId),
     breaches: clocks.breaches,
     provenUntil: upTo === 'now' ? now : (clocks.current?.from ?? now),
   });
