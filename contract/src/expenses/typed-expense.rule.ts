@@ -2,7 +2,12 @@ import * as v from 'valibot';
 import { findProblems, type Problems } from '../core/problem';
 import { cleanText } from '../core/value.schema';
 import type { Language } from '../text/translate';
-import { readTypedNumber, toTypedNumber, type TypedNumber } from '../text/typed-number.rule';
+import {
+  readTypedNumber,
+  readTypedWhole,
+  toTypedNumber,
+  type TypedNumber,
+} from '../text/typed-number.rule';
 import { checkExpense } from './expense.rule';
 import { ExpenseFacts, type ExpenseCategory, type Payer } from './expense.schema';
 
@@ -35,7 +40,7 @@ export const readTypedExpense = (
     amount: readTypedAmount(typed.amount, language),
     ...(typed.category === 'fuel' && {
       litres: readTypedLitres(typed.litres, language),
-      odometer: readTypedNumber(typed.odometer, typed.odometer.includes(',') ? 'en' : 'pt', 0),
+      odometer: readTypedWhole(typed.odometer),
     }),
   };
   const facts = {

@@ -58,6 +58,9 @@ export const ExpenseSummary = ({ expense }: { expense: Expense }): ReactNode => 
           <Pill tone={reviewTones[reviewStatus]} label={term(`review.${reviewStatus}`)} />
         )}
         {originalAmount !== null && <Pill tone="action" label={field('corrected')} />}
+        {expense.receiptKey !== null && (
+          <Pill tone="neutral" icon="receipt-outline" label={field('receipt')} />
+        )}
       </View>
       {originalAmount !== null && originalAmount !== amount && (
         <Text variant="meta">

@@ -2,7 +2,7 @@ import { settle, type Settlement } from '@haulnote/contract/settlement/settlemen
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useMemo } from 'react';
 import { useWorkspace } from '../../../shared/app.context';
-import { useCurrency } from './currency.hook';
+import { useCurrency } from '../../../shared/i18n/text.hook';
 
 export const useSettlement = (trip: Trip): Settlement => {
   const { driverId } = useWorkspace();

@@ -90,7 +90,10 @@ const RunningClock = ({ trip, preset }: { trip: Trip; preset: DrivingPreset }): 
         />
       </View>
       {gauges
-        .filter(({ rule, usedMinutes }) => rule !== 'break' && usedMinutes > 0)
+        .filter(
+          ({ rule, usedMinutes }) =>
+            usedMinutes > 0 && (rule !== 'break' || type !== 'driving_start'),
+        )
         .map(gauge => (
           <Meter key={gauge.rule} gauge={gauge} />
         ))}

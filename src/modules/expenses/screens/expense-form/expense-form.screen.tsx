@@ -89,6 +89,7 @@ export const ExpenseFormScreen = withTrip<Routes['ExpenseForm']>(function Expens
         mode="date"
         max={new Date(now)}
         label={field('date')}
+        emptyLabel={t('today')}
       />
       <TextField control={control} name="note" label={field('note')} multiline />
     </FormScreen>

@@ -14,12 +14,11 @@ import { useWorkspace } from '../../../../shared/app.context';
 import { dayOf } from '../../../../shared/forms/date-field.component';
 import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
 import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
-import { useLanguage, useText } from '../../../../shared/i18n/text.hook';
+import { useCurrency, useLanguage, useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
 import type { LocalFile, NewItem } from '../../../../store/outbox/outbox.interface';
 import { useAppSelector } from '../../../../store/store.hook';
 import { expensesText } from '../../expenses.locales';
-import { useCurrency } from '../../hooks/currency.hook';
 
 interface ExpenseDraft extends TypedExpense {
   id: string;
@@ -38,6 +37,16 @@ interface ExpenseFormViewModel extends RecordForm<ExpenseDraft> {
   receipt: LocalFile | null;
 }
 
+const UNTYPED: TypedExpense = {
+  category: '',
+  amount: '',
+  date: '',
+  litres: '',
+  odometer: '',
+  paidBy: 'driver',
+  note: '',
+};
+
 export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseFormViewModel => {
   const t = useText(expensesText);
   const language = useLanguage();
@@ -51,17 +60,7 @@ export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseF
   const knownOdometer = String(lastKnownOdometer(trip) ?? '');
 
   const blank = (): Omit<ExpenseDraft, 'id'> & { id?: string } => {
-    const typed: TypedExpense = saved
-      ? toTypedExpense(saved, language)
-      : {
-          category: '',
-          amount: '',
-          date: dayOf(clock.now()),
-          litres: '',
-          odometer: '',
-          paidBy: 'driver',
-          note: '',
-        };
+    const typed = saved ? toTypedExpense(saved, language) : UNTYPED;
     return {
       ...typed,
       ...(recordId && { id: recordId }),
@@ -70,6 +69,10 @@ export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseF
     };
   };
 
+  // No date means the day of saving, so that a draft left from yesterday does not backdate.
+  const read = (draft: ExpenseDraft): ReturnType<typeof readTypedExpense> =>
+    readTypedExpense({ ...draft, date: draft.date || dayOf(clock.now()) }, language);
+
   const save = (draft: ExpenseDraft): Promise<void> => {
     const item: NewItem = {
       id: draft.id,
@@ -77,7 +80,7 @@ export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseF
       trip: { id: trip.id, code: trip.code },
       file: draft.receipt,
       payload: {
-        ...readTypedExpense(draft, language).facts,
+        ...read(draft).facts,
         currency,
         createdAt: saved?.createdAt ?? isoNow(clock),
       },
@@ -89,7 +92,7 @@ export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseF
   const recordForm = useRecordForm<ExpenseDraft>({
     draftKey: `expense/${recordId ?? trip.id}`,
     blank,
-    check: draft => readTypedExpense(draft, language).problems,
+    check: draft => read(draft).problems,
     save,
     onSaved: () => {
       showToast(t('saved'));

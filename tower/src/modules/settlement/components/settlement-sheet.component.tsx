@@ -4,7 +4,6 @@ import type { Settlement } from '@haulnote/contract/settlement/settlement.rule';
 import { termText } from '@haulnote/contract/text/term.locales';
 import { Card, Divider, Group, SimpleGrid, Stack, Table, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { UnsentWarning } from '../../../shared/components/phone-status.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
 import { palette } from '../../../shared/theme';
@@ -99,7 +98,6 @@ export const SettlementSheet = ({ trip, driver, settlement }: DriverSettlement):
         {(trip.status === 'available' || trip.status === 'in_progress') && (
           <Banner tone="neutral">{t('provisional')}</Banner>
         )}
-        <UnsentWarning driverId={driver.id} />
         <Ledger settlement={settlement} />
         <SimpleGrid cols={2} spacing={40} verticalSpacing={72} style={{ breakInside: 'avoid' }}>
           <TripFigures settlement={settlement} />

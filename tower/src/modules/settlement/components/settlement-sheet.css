@@ -38,7 +38,7 @@ article.settlement-sheet {
     overflow: visible;
   }
 
-  .settlement-sheet + .settlement-sheet {
+  .settlement-sheet ~ .settlement-sheet {
     break-before: page;
   }
 }

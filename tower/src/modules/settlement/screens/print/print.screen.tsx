@@ -4,13 +4,21 @@ import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoPrintOutline } from 'react-icons/io5';
 import { Link, useParams } from 'react-router';
+import { UnsentWarning } from '../../../../shared/components/phone-status.component';
 import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { Loaded } from '../../../../shared/ui/loaded.component';
 import { Page } from '../../../../shared/ui/page.component';
-import { EachSettlement } from '../../components/each-settlement.component';
+import { EachSettlement, type DriverSettlement } from '../../components/each-settlement.component';
 import { SettlementSheet } from '../../components/settlement-sheet.component';
 import { settlingText } from '../../settling.locales';
+
+const Preview = (props: DriverSettlement): ReactNode => (
+  <>
+    <UnsentWarning driverId={props.driver.id} />
+    <SettlementSheet {...props} />
+  </>
+);
 
 export const PrintScreen = (): ReactNode => {
   const t = useText(settlingText);
@@ -33,7 +41,7 @@ export const PrintScreen = (): ReactNode => {
   );
   return (
     <Page title={words('title')} actions={actions}>
-      <Loaded query={query}>{trip => <EachSettlement trip={trip} as={SettlementSheet} />}</Loaded>
+      <Loaded query={query}>{trip => <EachSettlement trip={trip} as={Preview} />}</Loaded>
     </Page>
   );
 };
