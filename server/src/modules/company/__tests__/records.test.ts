@@ -44,6 +44,16 @@ test('a plate or a tax id is the same however it is typed', async () => {
   expect(await find(admin, listCustomers, '11222333')).toMatchObject([{ name: 'Padaria' }]);
 });
 
+test('a search for customers pages in order', async () => {
+  const { admin, addTrip } = await createCarrier(server);
+  const { deliveries } = await addTrip({ stops: 60 });
+  const first = await admin.call(listCustomers, { query: { q: 'customer' } });
+  const second = await admin.call(listCustomers, { query: { q: 'customer', after: first.next } });
+  expect([...first.rows, ...second.rows].map(({ name }) => name)).toEqual(
+    deliveries.map(({ customer }) => customer.name).sort(),
+  );
+});
+
 test('a corrected plate or customer reaches the phone’s open trips, and no others are touched', async () => {
   const { admin, driver, vehicle, addTrip, readTrip } = await createCarrier(server);
   const [trip, unrelated] = [await addTrip({ stops: 2 }), await addTrip({ stops: 1 })];
