@@ -24,7 +24,7 @@ export const Composer = ({ onSent }: { onSent(): void }): ReactNode => {
   const { pickers } = useWorkspace().device;
   const camera = usePermission('camera');
   const [hasFocus, setHasFocus] = useState(false);
-  const { draft, canSend, setback, edit, attach, send } = useComposer(onSent);
+  const { draft, isSuggested, canSend, setback, edit, attach, send } = useComposer(onSent);
   const isTooLong = draft.body.length > LIMITS.freeText;
 
   return (
@@ -40,6 +40,7 @@ export const Composer = ({ onSent }: { onSent(): void }): ReactNode => {
       <View style={[boxStyles.box, hasFocus && boxStyles.focused, styles.box]}>
         <TextInput
           multiline
+          autoFocus={isSuggested}
           aria-label={t('message')}
           placeholder={t('message')}
           placeholderTextColor={palette.muted}

@@ -18,6 +18,8 @@ interface ChatDraft extends Draft {
 
 interface Composer {
   draft: ChatDraft;
+  /** Another screen opened the chat with the start of a message. */
+  isSuggested: boolean;
   canSend: boolean;
   setback: 'pickFailed' | 'save.failed' | null;
   edit(changes: Partial<ChatDraft>): void;
@@ -63,6 +65,7 @@ export const useComposer = (onSent: () => void): Composer => {
     draft,
     setback,
     edit,
+    isSuggested: Boolean(suggested),
     canSend: body !== '' || draft.photo !== null,
 
     attach: async pick => {
