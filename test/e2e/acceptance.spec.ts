@@ -5,6 +5,7 @@ import { test as base, expect } from './support/fixtures';
 import { inspectPhoneScreen } from './support/inspect';
 
 const test = base.extend({
+  // Other `serverSettings` would cost a second worker, with its own server and browser.
   gateway: async ({ server: { services } }, provide) => {
     const gateway = await startLocalGateway();
     Object.assign(services.environment, { SMS_GATEWAY_URL: gateway.url, PUBLIC_URL });

@@ -8,6 +8,7 @@ import { pickLanguage } from '@haulnote/contract/text/translate';
 import { errorCodes, type FastifyRequest } from 'fastify';
 import { handle, type ServerModule } from '../../core/module';
 import { writeOnce } from '../../shared/records/write-once.service';
+import './acceptance.table';
 import { recordAnswer } from './answer.service';
 import { gatewayOf, hasGateway } from './gateway/gateway.service';
 import { findLink } from './link.query';

@@ -2,7 +2,7 @@ import type { Generated } from 'kysely';
 import type { OfCompany } from '../../core/database/tables';
 
 /** `settled`: its message was sent, or will not be. */
-export type RequestState = 'waiting' | 'settled' | 'replaced';
+type RequestState = 'waiting' | 'settled' | 'replaced';
 
 interface AcceptanceRequestsTable extends OfCompany {
   id: string;

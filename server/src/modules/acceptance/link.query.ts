@@ -2,7 +2,6 @@ import type { ReceiverAnswer } from '@haulnote/contract/acceptance/acceptance.ro
 import { sql } from 'kysely';
 import { digest } from '../../core/access/secrets';
 import type { Database } from '../../core/database/database';
-import type { RequestState } from './acceptance.table';
 
 export interface Link {
   companyId: string;
@@ -13,7 +12,7 @@ export interface Link {
   hasExpired: boolean;
   answeredAt: string | null;
   /** `withdrawn`: the Tower has set the note aside. */
-  standing: 'open' | ReceiverAnswer | 'expired' | Extract<RequestState, 'replaced'> | 'withdrawn';
+  standing: 'open' | ReceiverAnswer | 'expired' | 'replaced' | 'withdrawn';
 }
 
 export const findLink = async (db: Database, token: string): Promise<Link | undefined> => {

@@ -19,7 +19,8 @@ h2 { font-size: 15.5px }
 p, dt { color: ${palette.secondary} }
 section { display: grid; gap: 8px; padding: 16px; background: ${palette.card};
   border: 1px solid ${palette.border}; border-radius: 14px }
-.verdict { display: grid; gap: 8px; justify-items: center; padding: 24px 8px 12px; text-align: center }
+.verdict { display: grid; gap: 8px; justify-items: center; padding: 24px 8px 12px }
+.verdict, form p { text-align: center; text-wrap: balance }
 .verdict:only-child { margin-top: 14vh }
 .verdict svg { width: 72px; height: 72px; margin-bottom: 4px; padding: 18px; border-radius: 50%; fill: none;
   stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round }
@@ -30,7 +31,7 @@ dd { flex: none; max-width: 60%; font-weight: 600; text-align: right }
 .short { color: ${tones.occurrence.ink} }
 form { position: sticky; bottom: 0; display: grid; grid-template-columns: 2fr 3fr; gap: 10px 12px;
   padding-top: 10px; background: ${palette.card}; border-top: 1px solid ${palette.border} }
-form p { grid-column: span 2; font-size: 12.5px; text-align: center }
+form p { grid-column: span 2; font-size: 12.5px }
 button { min-height: 54px; font: 700 16.5px system-ui, sans-serif; color: ${tones.failed.ink};
   background: ${palette.card}; border: 1px solid ${palette.fieldBorder}; border-radius: 14px; cursor: pointer }
 button[value=accepted] { color: ${palette.onFill}; background: ${palette.action}; border: 0 }
