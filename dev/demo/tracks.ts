@@ -1,3 +1,4 @@
+import { reportSync } from '@haulnote/contract/auth/auth.route';
 import { isLocated, type Point } from '@haulnote/contract/core/place.util';
 import { sendLocations } from '@haulnote/contract/locations/location.route';
 import { POINT_EVERY_MINUTES } from '@haulnote/contract/locations/location.rule';
@@ -47,6 +48,7 @@ const trackOf = ({ plannedStart, endedAt, deliveries }: Trip): NewPoint[] => {
 
 export const seedTracks: DemoStep = async ({ drivers }) => {
   for (const driver of drivers) {
+    await driver.call(reportSync, { body: { pendingCount: 0, failedCount: 0 } });
     for (const { id, startedAt } of await driver.call(listTrips)) {
       if (!startedAt) continue;
       const points = trackOf(await driver.call(getTrip, { params: { id } }));

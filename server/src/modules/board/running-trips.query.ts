@@ -1,11 +1,11 @@
 import type { BoardFilter } from '@haulnote/contract/board/board.route';
 import type { BoardTrip, BoardVehicle } from '@haulnote/contract/board/board.schema';
 import type { Page } from '@haulnote/contract/core/page.schema';
-import { normalPlate } from '@haulnote/contract/vehicles/vehicle.schema';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { containsText } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
+import { hasWords } from '../../shared/company/has-words.query';
 import { selectTripSummaries } from '../../shared/trips/trip.query';
 
 const PAGE_SIZE = 20;
@@ -34,8 +34,16 @@ export const pageRunningTrips = (
         trips.where(eb =>
           eb.or([
             containsText('code', q),
-            containsText('plate', normalPlate(q)),
-            containsText('drivers.name', q),
+            hasWords('vehicles', q),
+            eb(
+              'driverId',
+              'in',
+              eb
+                .selectFrom('accounts')
+                .select('accounts.id')
+                .where('accounts.companyId', '=', companyId)
+                .where(hasWords('accounts', q)),
+            ),
           ]),
         ),
       ),

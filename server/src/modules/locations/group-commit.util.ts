@@ -5,17 +5,16 @@ interface Waiter<Item, Result> {
 }
 
 const LARGEST_GROUP = 100;
-const GROUPS_AT_ONCE = 2;
 
 /**
  * Lets concurrent callers share one commit, and so one wait for the disk. Nobody waits for a group
- * to fill: it holds whatever arrived while earlier ones were written. `commit` answers item by item.
+ * to fill: it holds whatever arrived while the last one was written. `commit` answers item by item.
  */
 export const groupCommits = <Item, Result>(
   commit: (items: Item[]) => Promise<Result[]>,
 ): ((item: Item) => Promise<Result>) => {
   const waiting: Waiter<Item, Result>[] = [];
-  let writers = 0;
+  let isWriting = false;
 
   const drain = async (): Promise<void> => {
     while (waiting.length > 0) {
@@ -25,14 +24,14 @@ export const groupCommits = <Item, Result>(
         error => group.forEach(({ reject }) => reject(error)),
       );
     }
-    writers--;
+    isWriting = false;
   };
 
   return item =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (writers === GROUPS_AT_ONCE) return;
-      writers++;
+      if (isWriting) return;
+      isWriting = true;
       setImmediate(drain);
     });
 };

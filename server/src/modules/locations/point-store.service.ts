@@ -18,9 +18,12 @@ export type StorePoints = (report: PointReport) => Promise<boolean>;
 
 type Admitted = { index: number } & (({ companyId: string } & TripPosition) | { companyId: null });
 
+// A connection that hangs would otherwise hold up every later group.
+const DEADLINE_MS = 15_000;
+
 const SENDER = sql.ref<string>('report.driver_id');
 
-// Rows are written in key order, so that two groups cannot deadlock. The limit keeps the planner
+// Rows are written in key order, so that two processes cannot deadlock. The limit keeps the planner
 // from scanning all trips for a handful of reports.
 const STORE_POINTS = sql`
   with admitted as (
@@ -58,7 +61,11 @@ const STORE_POINTS = sql`
 
 /** Access is decided report by report inside the statement, so a refusal fails nobody else. */
 export const createPointStore = ({ db, pool }: Services, feed: PositionFeed): StorePoints => {
-  const statement = { name: 'store_points', text: STORE_POINTS.compile(db).sql };
+  const statement = {
+    name: 'store_points',
+    text: STORE_POINTS.compile(db).sql,
+    query_timeout: DEADLINE_MS,
+  };
 
   return groupCommits(async reports => {
     const { rows } = await pool.query<Admitted>({

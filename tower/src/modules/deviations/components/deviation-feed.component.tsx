@@ -13,6 +13,8 @@ import { deviationsText } from '../deviations.locales';
 import { DeviationDialog } from './deviation-dialog.component';
 import { DeviationButton } from './deviation-button.component';
 
+const MOST_SHOWN = 15;
+
 interface DeviationFeedProps extends Pick<CardProps, 'h' | 'mah'> {
   title: string;
   badge?: ReactNode;
@@ -51,14 +53,16 @@ export const DeviationFeed = ({
           {({ rows }) =>
             rows.length === 0
               ? empty
-              : rows.map(row => (
-                  <DeviationButton
-                    key={row.id}
-                    deviation={row}
-                    lead={leadOf(row)}
-                    onOpen={setOpenId}
-                  />
-                ))
+              : rows
+                  .slice(0, MOST_SHOWN)
+                  .map(row => (
+                    <DeviationButton
+                      key={row.id}
+                      deviation={row}
+                      lead={leadOf(row)}
+                      onOpen={setOpenId}
+                    />
+                  ))
           }
         </Loaded>
       </Box>
