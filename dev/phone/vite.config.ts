@@ -1,6 +1,21 @@
+import { execFile } from 'node:child_process';
+import { resolve } from 'node:path';
+import { promisify } from 'node:util';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
-import { mapFolder } from './views/map-folder.plugin';
+import { defineConfig, type Plugin } from 'vite';
+
+const ROOT = resolve(import.meta.dirname, '../..');
+const ASSETS = resolve(ROOT, '.cache/phone-assets');
+
+/** Serves the map folder, written by the same command that Gradle and Xcode run. */
+const mapFolder = (): Plugin => ({
+  name: 'map-folder',
+  config: async (_, { isPreview }) => {
+    const command = ['--import', 'tsx', 'tools/map/export-map.cli.ts', ASSETS];
+    if (!isPreview) await promisify(execFile)(process.execPath, command, { cwd: ROOT });
+    return { publicDir: ASSETS, server: { watch: { ignored: [`${ASSETS}/**`] } } };
+  },
+});
 
 // The libraries ship their own browser builds under these endings. Haulnote has none.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
