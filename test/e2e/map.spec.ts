@@ -1,6 +1,7 @@
 import { pathToFileURL } from 'node:url';
 import { tones } from '@haulnote/contract/core/palette';
 import { cityStops, longHaulStops } from '../../dev/demo/stops';
+import { pointAt, report } from '../support/points';
 import { plannedStop } from '../support/records';
 import { expect, test } from './support/fixtures';
 import { inspectPhoneScreen } from './support/inspect';
@@ -176,4 +177,18 @@ test('The map page works from its bundled files, as an Android WebView opens it'
 
   await expect(page).toHaveTitle('Pressed a');
   await expect(page.locator('img').first()).toHaveJSProperty('naturalWidth', 256);
+});
+
+test('The Tower draws its map from its own server alone', async ({ carrier, server, tower }) => {
+  const trip = await carrier.addTrip();
+  await carrier.driver.start(trip);
+  await report(carrier.driver, trip, pointAt(0));
+  const hosts = new Set();
+  tower.page.on('request', request => hosts.add(new URL(request.url()).host));
+  await tower.visit('/');
+
+  const map = tower.page.getByRole('group').filter({ hasText: CREDIT });
+  await expect(map.getByRole('button', { name: carrier.vehicle.plate })).toBeInViewport();
+  await expect(map.locator('img[src*="/tiles/16/"]').first()).toHaveJSProperty('naturalWidth', 256);
+  expect([...hosts]).toEqual([new URL(server.url).host]);
 });
