@@ -12,6 +12,7 @@ import type { ExpensesTable } from '../../core/database/tables';
 import { conflict, refuseProblems } from '../../core/http/api-error';
 import type { Work } from '../../core/work';
 import { audit, type AuditValues } from '../../shared/audit.service';
+import { lockTrip } from '../../shared/trips/lock-trip.service';
 import { loadExpense } from './expense-list.query';
 
 const factsOf = (expense: CompanyExpense): ExpenseFacts => v.parse(ExpenseFacts, expense);
@@ -29,13 +30,8 @@ const amend = async (
   changesTo: (before: CompanyExpense) => Updateable<ExpensesTable>,
 ): Promise<void> => {
   const { db, companyId } = work;
-  await db
-    .selectFrom('trips')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where('id', '=', db.selectFrom('expenses').select('tripId').where('id', '=', id))
-    .forNoKeyUpdate()
-    .execute();
+  await lockTrip(work, (await loadExpense(db, companyId, id)).tripId);
+  // Read again, since another operator may have held the lock.
   const before = await loadExpense(db, companyId, id);
   if (before.version !== version)
     throw conflict('expense_changed', 'Someone changed this expense since you opened it.');

@@ -3,18 +3,7 @@ import type { NewAdvance } from '@haulnote/contract/settlement/settlement.route'
 import { conflict, notFound, refuseProblems } from '../../core/http/api-error';
 import type { Work } from '../../core/work';
 import { audit } from '../../shared/audit.service';
-
-const lockTrip = (
-  { db, companyId }: Work,
-  tripId: string,
-): Promise<{ code: string; driverId: string | null }> =>
-  db
-    .selectFrom('trips')
-    .select(['code', 'driverId'])
-    .where('id', '=', tripId)
-    .where('companyId', '=', companyId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
+import { lockTrip } from '../../shared/trips/lock-trip.service';
 
 const loadAdvance = (
   { db, companyId }: Work,
