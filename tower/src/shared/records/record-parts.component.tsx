@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { IoAddOutline } from 'react-icons/io5';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
+import { FilterChips } from '../ui/filter-chips.component';
 import { Pill } from '../ui/pill.component';
 import { recordText } from './record.locales';
 
@@ -28,3 +29,24 @@ export const ActivePill = ({ isActive }: { isActive: boolean }): ReactNode => (
     {useText(recordText)(isActive ? 'active' : 'inactive')}
   </Pill>
 );
+
+interface StatusChipsProps<State> {
+  states: readonly State[];
+  value: State | undefined;
+  onChange(state: State | ''): void;
+}
+
+export const StatusChips = <State extends 'active' | 'inactive' | 'unsent'>({
+  states,
+  ...props
+}: StatusChipsProps<State>): ReactNode => {
+  const t = useText(recordText);
+  const options = states.map(value => ({ value, label: t(value) }));
+  return (
+    <FilterChips<State>
+      label={t('status')}
+      options={[{ value: '', label: t('all') }, ...options]}
+      {...props}
+    />
+  );
+};

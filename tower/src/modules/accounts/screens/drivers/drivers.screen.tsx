@@ -7,9 +7,12 @@ import { Link } from 'react-router';
 import { PhoneStatus } from '../../../../shared/components/phone-status.component';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { useRecordList } from '../../../../shared/records/record-list.hook';
-import { ActivePill, AddButton } from '../../../../shared/records/record-parts.component';
+import {
+  ActivePill,
+  AddButton,
+  StatusChips,
+} from '../../../../shared/records/record-parts.component';
 import { useIsAdmin } from '../../../../shared/session.context';
-import { FilterChips } from '../../../../shared/ui/filter-chips.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
@@ -73,12 +76,8 @@ export const DriversScreen = (): ReactNode => {
     >
       <Group gap="sm">
         <SearchBox label={t('searchDrivers')} value={filters.q} onChange={q => setFilters({ q })} />
-        <FilterChips
-          label={t('status')}
-          options={[
-            { value: '', label: t('all') },
-            ...DRIVER_STATES.map(value => ({ value, label: t(value) })),
-          ]}
+        <StatusChips
+          states={DRIVER_STATES}
           value={filters.status}
           onChange={status => setFilters({ status })}
         />

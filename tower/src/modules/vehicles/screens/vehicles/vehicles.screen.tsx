@@ -10,8 +10,8 @@ import {
   ActivePill,
   AddButton,
   EditButton,
+  StatusChips,
 } from '../../../../shared/records/record-parts.component';
-import { FilterChips } from '../../../../shared/ui/filter-chips.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
@@ -59,12 +59,8 @@ export const VehiclesScreen = (): ReactNode => {
     >
       <Group gap="sm">
         <SearchBox label={t('search')} value={filters.q} onChange={q => setFilters({ q })} />
-        <FilterChips
-          label={t('status')}
-          options={[
-            { value: '', label: t('all') },
-            ...VEHICLE_STATES.map(value => ({ value, label: t(value) })),
-          ]}
+        <StatusChips
+          states={VEHICLE_STATES}
           value={filters.status}
           onChange={status => setFilters({ status })}
         />
