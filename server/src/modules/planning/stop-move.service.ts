@@ -1,10 +1,10 @@
+import { inOrderOf } from '@haulnote/contract/core/in-order.util';
 import type { AuditAction } from '@haulnote/contract/audit/audit-action';
 import type { StopMove } from '@haulnote/contract/planning/stop.schema';
 import { sql } from 'kysely';
 import { isAnyOf, NOW } from '../../core/database/database';
 import type { Work } from '../../core/work';
 import { audit } from '../../shared/audit.service';
-import { inOrderOf } from '../../shared/search/in-order.util';
 import { lockTrip, type LockedTrip } from '../../shared/trips/lock-trip.service';
 import { lockStops, type LockedStop } from './lock-stops.service';
 import { refuseResolved, stopChanged } from './refusals';

@@ -30,10 +30,7 @@ export const pageStops = async (
   if (status) stops = stops.where(hasStatus(status));
   if (invoice) stops = stops.where('id', 'in', selectStopIdsByInvoice(db, companyId, invoice));
   if (customerId) stops = stops.where('customerId', '=', customerId);
-  if (driverId) {
-    const driven = db.selectFrom('trips').select('id').where('driverId', '=', driverId);
-    stops = stops.where('tripId', 'in', driven);
-  }
+  if (driverId) stops = stops.where('tripDriverId', '=', driverId);
   if (from || to) {
     const { timeZone } = await loadCompany(db, companyId);
     stops = stops.where(withinDays('plannedAt', { from, to }, timeZone));

@@ -1,7 +1,7 @@
+import { inOrderOf } from '@haulnote/contract/core/in-order.util';
 import type { SearchHits } from '@haulnote/contract/search/search.route';
 import { sql } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
-import { inOrderOf } from '../../shared/search/in-order.util';
 import { codeHolds, selectVehiclesByPlate } from '../../shared/search/matching.query';
 import { selectTripSummaries } from '../../shared/trips/trip.query';
 

@@ -1,13 +1,14 @@
+import { inOrderOf } from '@haulnote/contract/core/in-order.util';
 import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
 import { sql, type Generated, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
-import { inOrderOf } from '../search/in-order.util';
 
 declare module '../../core/database/tables' {
   interface DeliveriesTable {
-    /** Its trip's planned start, kept by triggers. */
+    /** The planned start and the driver of its trip, or of the last one. Triggers keep them. */
     plannedAt: Generated<string>;
+    tripDriverId: Generated<string | null>;
     /** Rises with each new stop. */
     entry: Generated<number>;
   }

@@ -1,4 +1,4 @@
-/** The rows with these ids, each once, in the order of the ids. */
+/** The rows with these ids, each once, in the order of the ids. Of two with one id, the later counts. */
 export const inOrderOf = <Row extends { id: string }>(
   ids: readonly string[],
   rows: readonly Row[],
