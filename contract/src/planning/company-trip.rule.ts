@@ -1,6 +1,7 @@
+import { inOrderOf } from '../core/in-order.util';
 import type { Problems } from '../core/problem';
 import type { TripStatus } from '../trips/trip.schema';
-import type { TripDetails } from './company-trip.schema';
+import type { CompanyTrip, TripDetails } from './company-trip.schema';
 
 export const OPEN_STATUSES: readonly TripStatus[] = ['available', 'in_progress'];
 
@@ -17,6 +18,12 @@ export const detailsOf = ({
   vehicleId,
   driverId,
   plannedStart,
+});
+
+/** Makes whole a trip that was read `since` an earlier reading. */
+export const withEarlierStops = (trip: CompanyTrip, earlier?: CompanyTrip): CompanyTrip => ({
+  ...trip,
+  deliveries: inOrderOf(trip.stopIds, [...(earlier?.deliveries ?? []), ...trip.deliveries]),
 });
 
 /** A running trip needs a driver, and keeps the vehicle on whose odometer it started. */

@@ -25,6 +25,10 @@ export type FormerStop = v.InferOutput<typeof FormerStop>;
 /** Its `deliveries` include the former stops that hold evidence recorded on this trip. */
 export const CompanyTrip = v.object({
   ...Trip.entries,
+  /** Pass it as `since` to get, in `deliveries`, only the stops that may have changed. */
+  asOf: v.string(),
+  /** Every stop, changed or not, in sequence. */
+  stopIds: v.array(v.string()),
   cancelledAt: NullableString,
   formerStops: v.array(FormerStop),
 });

@@ -37,6 +37,16 @@ export const getCompanyTrip = defineRoute({
   reply: CompanyTrip,
 });
 
+export const getTripChanges = defineRoute({
+  method: 'GET',
+  path: '/tower/api/trips/:id/changes',
+  summary: 'A trip with only the stops that may have changed since an earlier reading',
+  access: 'operator',
+  params: IdParams,
+  query: v.object({ since: v.optional(v.pipe(v.string(), v.regex(/^[1-9]\d{0,17}$/))) }),
+  reply: CompanyTrip,
+});
+
 export const createTrip = defineRoute({
   method: 'POST',
   path: '/tower/api/trips',

@@ -4,6 +4,7 @@ import {
   createTrip,
   editTrip,
   getCompanyTrip,
+  getTripChanges,
   listCompanyTrips,
 } from '@haulnote/contract/planning/planning.route';
 import {
@@ -51,6 +52,9 @@ export const planningModule: ServerModule = {
     handle(listCompanyTrips, ({ actor, query }, { db }) => pageTrips(db, actor.companyId, query)),
     handle(getCompanyTrip, ({ actor, params }, { db }) =>
       loadCompanyTrip(db, actor.companyId, params.id),
+    ),
+    handle(getTripChanges, ({ actor, params, query }, { db }) =>
+      loadCompanyTrip(db, actor.companyId, params.id, query.since),
     ),
     handle(createTrip, ({ actor, body }, services) =>
       transact(services, actor, work => planTrip(work, body)),

@@ -1,6 +1,6 @@
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Database } from '../../core/database/database';
+import { isAnyOf, type Database } from '../../core/database/database';
 import { notFound } from '../../core/http/api-error';
 import { loadVehicle } from '../company.query';
 import { loadDeliveries } from './deliveries.query';
@@ -50,18 +50,28 @@ export const selectTripSummaries = (db: Database, companyId: string) =>
     ])
     .where('trips.companyId', '=', companyId);
 
+/** The trip's stops, and those that have left it but hold evidence recorded on it. */
+export const isOrWasOn = (
+  tripId: string,
+): Expression<SqlBool> => sql<SqlBool>`deliveries.id = any(array(
+  select id from deliveries where trip_id = ${tripId}
+  union all select delivery_id from former_stops join delivery_notes using (delivery_id, trip_id) where trip_id = ${tripId}
+))`;
+
 export interface TripReading {
   /** A further condition on the row of `trips`; without a match the answer is 404. */
   onlyIf?: Expression<SqlBool>;
   /** Adds the stops that have left the trip but hold evidence recorded on it. */
   withFormerStops?: boolean;
+  /** Reads these stops in place of the trip's own. */
+  stopIds?: readonly string[];
 }
 
 export const loadTrip = async (
   db: Database,
   companyId: string,
   tripId: string,
-  { onlyIf = sql.lit(true), withFormerStops }: TripReading = {},
+  { onlyIf = sql.lit(true), withFormerStops, stopIds }: TripReading = {},
 ): Promise<Trip> => {
   // The revision is read first, so the rest is never older than it says.
   const trip = await selectTripSummaries(db, companyId)
@@ -70,15 +80,11 @@ export const loadTrip = async (
     .where(onlyIf)
     .executeTakeFirstOrThrow(notFound);
 
-  const stops = withFormerStops
-    ? sql<SqlBool>`deliveries.id in (
-        select id from deliveries where trip_id = ${tripId}
-        union select delivery_id from former_stops join delivery_notes using (delivery_id, trip_id) where trip_id = ${tripId})`
-    : sql<SqlBool>`deliveries.trip_id = ${tripId}`;
+  const stops = withFormerStops ? isOrWasOn(tripId) : sql<SqlBool>`deliveries.trip_id = ${tripId}`;
 
   const [vehicle, deliveries, journeyEvents, expenses, advances] = await Promise.all([
     loadVehicle(db, companyId, trip.vehicleId),
-    loadDeliveries(db, companyId, stops),
+    loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
     db
       .selectFrom('journeyEvents')
       .select([...RECORD_COLUMNS, 'type', 'at', 'lat', 'lng', 'note'])

@@ -1,8 +1,6 @@
-import { getCompanyTrip } from '@haulnote/contract/planning/planning.route';
 import { Grid, Stack, Tabs } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
-import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { Slot } from '../../../../shared/slot.component';
 import { Loaded } from '../../../../shared/ui/loaded.component';
@@ -13,13 +11,14 @@ import { TripFacts } from '../../components/trip-facts.component';
 import { TripStops } from '../../components/trip-stops.component';
 import { TripTimeline } from '../../components/trip-timeline.component';
 import { tripsText } from '../../trips.locales';
+import { useLiveTrip } from './live-trip.hook';
 import { useTripView } from './trip.view-model';
 
 export const TripScreen = (): ReactNode => {
   const t = useText(tripsText);
   const { id = '' } = useParams();
   const { view = 'stops', show } = useTripView();
-  const query = useLiveQuery(getCompanyTrip, { params: { id } }, [`trip:${id}`, 'returned-stops']);
+  const query = useLiveTrip(id);
   return (
     <Loaded key={id} query={query}>
       {trip => (
