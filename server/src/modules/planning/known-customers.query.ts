@@ -11,14 +11,9 @@ export const findKnownCustomers = (
 ): Promise<KnownCustomer[]> => {
   const customers = id
     ? db.selectFrom('customers').where(eb => eb.and({ companyId, id }))
-    : selectCustomersByText(db, companyId, q);
+    : selectCustomersByText(db, companyId, q, MOST_SUGGESTIONS);
   return db
-    .selectFrom(
-      customers
-        .select(['id', 'name', 'taxId', 'phone', 'email'])
-        .limit(MOST_SUGGESTIONS)
-        .as('known'),
-    )
+    .selectFrom(customers.select(['id', 'name', 'taxId', 'phone', 'email']).as('known'))
     .leftJoinLateral(
       eb =>
         eb

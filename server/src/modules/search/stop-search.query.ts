@@ -32,9 +32,8 @@ export const searchStops = async (
       .orderBy(invoiceKeyOf('number'))
       .limit(MOST_STOPS)
       .execute(),
-    selectCustomersByText(db, companyId, typed)
+    selectCustomersByText(db, companyId, typed, MOST_CUSTOMERS)
       .select(['id', 'name', 'taxId'])
-      .limit(MOST_CUSTOMERS)
       .execute(),
   ]);
   const visits = await Promise.all(

@@ -13,14 +13,11 @@ export const searchTrips = async (
   companyId: string,
   typed: string,
 ): Promise<Pick<SearchHits, 'trips' | 'vehicles'>> => {
-  const few = db.selectFrom('trips').select('id').limit(MOST_TRIPS);
-  const [coded, vehicles] = await Promise.all([
-    few
-      .where('companyId', '=', companyId)
-      .where(codeHolds(typed))
-      .orderBy(sql`code_key <> code_key(${typed})`)
-      .orderBy('plannedStart', 'desc')
-      .execute(),
+  const ours = db.selectFrom('trips').select('id').where('companyId', '=', companyId);
+  const latest = ours.orderBy('plannedStart', 'desc').limit(MOST_TRIPS);
+  const [exact, coded, vehicles] = await Promise.all([
+    ours.where(sql<SqlBool>`code_key = code_key(${typed})`).execute(),
+    latest.where(codeHolds(typed)).execute(),
     selectVehiclesByPlate(db, companyId, typed)
       .select(['id', 'plate', 'model'])
       .orderBy('plate')
@@ -28,11 +25,9 @@ export const searchTrips = async (
       .execute(),
   ]);
   const driven = await Promise.all(
-    vehicles.map(({ id }) =>
-      few.where('vehicleId', '=', id).orderBy('plannedStart', 'desc').execute(),
-    ),
+    vehicles.map(({ id }) => latest.where('vehicleId', '=', id).execute()),
   );
-  const ids = [...coded, ...driven.flat()].map(({ id }) => id);
+  const ids = [...exact, ...coded, ...driven.flat()].map(({ id }) => id);
   const trips = await selectTripSummaries(db, companyId).where(isAnyOf('trips.id', ids)).execute();
   return { trips: inOrderOf(ids, trips).slice(0, MOST_TRIPS), vehicles };
 };

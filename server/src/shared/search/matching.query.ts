@@ -21,14 +21,29 @@ export const selectStopIdsByInvoice = (db: Database, companyId: string, typed: s
       sql<SqlBool>`invoice_key(${typed}) in (${invoiceKeyOf('number')}, ${invoiceKeyOf('accessKey')})`,
     );
 
-/** By name or tax id. Names that start with the text come first. */
-export const selectCustomersByText = (db: Database, companyId: string, typed: string) =>
-  db
+/** A few customers by name or tax id. Names that start with the text come first. */
+export const selectCustomersByText = (
+  db: Database,
+  companyId: string,
+  typed: string,
+  most: number,
+) => {
+  const startsAlike = sql<SqlBool>`starts_with(sort_name, fold(${typed}))`;
+  // Two walks of an index that stop early cost far less than ranking every match.
+  const matching = db
     .selectFrom('customers')
+    .select('id')
     .where('companyId', '=', companyId)
     .where(/[\p{L}\p{N}]/u.test(typed) ? hasWords('customers', typed) : sql.lit(false))
-    .orderBy(sql`starts_with(sort_name, fold(${typed}))`, 'desc')
-    .orderBy(sql`sort_name`);
+    .orderBy(sql`sort_name`)
+    .limit(most);
+  return db
+    .selectFrom('customers')
+    .where(sql<SqlBool>`id = any(array${matching.where(startsAlike)} || array${matching})`)
+    .orderBy(startsAlike, 'desc')
+    .orderBy(sql`sort_name`)
+    .limit(most);
+};
 
 export const selectVehiclesByPlate = (db: Database, companyId: string, typed: string) =>
   db
