@@ -12,6 +12,9 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
 import { tripsText } from '../trips.locales';
 
+// Unlike a disabled field, this stays legible.
+const FIXED = { readOnly: true, variant: 'filled' };
+
 const WHOLE_TIME = /^[12]\d{3}-/;
 
 /** The form holds the planned start as the company's clocks show it. */
@@ -50,13 +53,13 @@ export const TripFields = ({
         label={t('driver')}
         placeholder={t('anyDriver')}
         clearable={isWaiting}
-        disabled={!isOpen({ status })}
+        {...(!isOpen({ status }) && FIXED)}
         onChange={chooseDriver}
       />
       <VehicleSelect
         {...vehicle}
         label={t('vehicle')}
-        disabled={!isWaiting && !form.formState.dirtyFields.vehicleId}
+        {...(!isWaiting && !form.formState.dirtyFields.vehicleId && FIXED)}
         description={status === 'in_progress' && t('vehicleHint')}
       />
       <TextField
