@@ -1,6 +1,6 @@
 import { inOrderOf } from '@haulnote/contract/core/in-order.util';
 import type { SearchHits } from '@haulnote/contract/search/search.route';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
 import { codeHolds, selectVehiclesByPlate } from '../../shared/search/matching.query';
 import { selectTripSummaries } from '../../shared/trips/trip.query';
