@@ -1,6 +1,6 @@
 import { listBoardVehicles } from '@haulnote/contract/board/board.route';
 import { boundsOf } from '@haulnote/contract/map/view.rule';
-import { Box, Button } from '@mantine/core';
+import { Box, Button, Skeleton } from '@mantine/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
@@ -23,7 +23,7 @@ export const FleetMap = ({ fleetSize }: { fleetSize: number }): ReactNode => {
   const [view, setView] = useState<{ resets: number; heldAt?: string }>({ resets: 0 });
   const now = useNow();
   const heard = useHeardPositions();
-  const { data: vehicles } = useLiveQuery(listBoardVehicles, {}, ['trips'], {
+  const { data: vehicles, isPending } = useLiveQuery(listBoardVehicles, {}, ['trips'], {
     restMs: fleetSize * REST_MS_PER_TRIP,
   });
 
@@ -45,6 +45,8 @@ export const FleetMap = ({ fleetSize }: { fleetSize: number }): ReactNode => {
       }),
     [vehicles, heard, now],
   );
+  if (isPending) return <Skeleton h="100%" radius="lg" />;
+
   const frame = boundsOf(pins)
     .map(degrees => Math.round(degrees / FRAME_STEP_DEGREES))
     .join();

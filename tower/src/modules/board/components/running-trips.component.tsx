@@ -46,7 +46,7 @@ export const RunningTrips = ({ fleetSize }: { fleetSize: number }): ReactNode =>
           <Anchor component={Link} to={`/trips/${id}`}>
             {code}
           </Anchor>
-          <Text size="xs" c="dimmed">
+          <Text size="xs" c="dimmed" miw={90}>
             {startedAt && t('started', { when: format.dateTime(startedAt) })}
           </Text>
         </>

@@ -1,9 +1,9 @@
 import { DEVIATION_KINDS, type Deviation } from '@haulnote/contract/deviations/deviation.schema';
-import { Anchor, Button, Group, Select, Text, TextInput } from '@mantine/core';
+import { Anchor, Button, Group, Select, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmarkDoneOutline, IoFunnelOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { DriverSelect } from '../../../../shared/components/fleet-selects.component';
+import { DriverDaysFilter } from '../../../../shared/components/driver-days-filter.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
@@ -55,7 +55,7 @@ export const DeviationsScreen = (): ReactNode => {
 
   return (
     <Page title={t('title')}>
-      <Group justify="space-between" align="flex-end">
+      <Group justify="space-between">
         <FilterChips
           label={t('status')}
           options={[
@@ -70,29 +70,13 @@ export const DeviationsScreen = (): ReactNode => {
           <Select
             clearable
             w={240}
-            label={t('kind')}
-            placeholder={common('all')}
+            aria-label={t('kind')}
+            placeholder={t('allKinds')}
             data={DEVIATION_KINDS.map(value => ({ value, label: kindName(`title.${value}`) }))}
             value={filters.kind ?? null}
             onChange={kind => setFilters({ kind })}
           />
-          <DriverSelect
-            clearable
-            w={190}
-            label={t('driver')}
-            placeholder={common('all')}
-            value={filters.driverId}
-            onChange={driverId => setFilters({ driverId })}
-          />
-          {(['from', 'to'] as const).map(end => (
-            <TextInput
-              key={end}
-              type="date"
-              label={t(end)}
-              defaultValue={filters[end]}
-              onChange={({ target }) => setFilters({ [end]: target.value })}
-            />
-          ))}
+          <DriverDaysFilter filters={filters} setFilters={setFilters} />
         </Group>
       </Group>
       {filters.tripId && (
