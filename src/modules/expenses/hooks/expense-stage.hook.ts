@@ -6,9 +6,9 @@ import { useAppSelector } from '../../../store/store.hook';
 /** `confirming`: it was sent and no answer came, so the server may hold it. */
 export type ExpenseStage = 'editable' | 'confirming' | 'locked';
 
-export const useExpenseStage = ({ id, receivedAt }: Expense): ExpenseStage =>
+export const useExpenseStage = ({ id }: Expense): ExpenseStage =>
   useAppSelector(state => {
     const item = selectPendingItems(state).find(pending => pending.id === id);
-    if (!item || receivedAt !== null) return 'locked';
+    if (!item) return 'locked';
     return isEditable(item) ? 'editable' : 'confirming';
   });
