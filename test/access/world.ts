@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { createApiClient } from '../../dev/api-client';
+import { createCarrier } from '../support/carrier';
+import { now, plannedStop } from '../support/records';
+import { ROUTES } from './samples';
+
+/** A company with one of everything. All its texts hold `word`, so that a leak shows. */
+export const createWorld = async (server, word) => {
+  const carrier = await createCarrier(server, { name: word });
+  const { admin } = carrier;
+  const post = (client, path, input) =>
+    client.call(
+      ROUTES.find(route => route.method === 'POST' && route.path === path),
+      input,
+    );
+  const vehicle = await carrier.addVehicle(word);
+  const driver = await carrier.addDriver({ name: word, defaultVehicleId: vehicle.id });
+  const deliveries = [1, 2]
+    .map(plannedStop)
+    .map(stop => ({ ...stop, customer: { ...stop.customer, name: word } }));
+  const trip = await carrier.addTrip({
+    code: word,
+    driverId: driver.id,
+    vehicleId: vehicle.id,
+    deliveries,
+  });
+  const [resolved, pending] = trip.deliveries;
+  const advanceId = randomUUID();
+
+  await driver.start(trip);
+  const note = await driver.note(resolved, { text: word });
+  const expense = await driver.spend(trip, { note: word });
+  await driver.log(trip, { note: word });
+  await post(driver, '/trips/:id/locations', {
+    params: trip,
+    body: { points: [{ at: now(), lat: 1, lng: 2 }] },
+  });
+  await post(admin, '/tower/api/conversations/:id/messages', {
+    params: driver,
+    body: { id: randomUUID(), body: word },
+  });
+  await post(admin, '/tower/api/trips/:id/advances', {
+    params: trip,
+    body: { id: advanceId, driverId: driver.id, amount: '50', note: word },
+  });
+  await post(admin, '/tower/api/occurrence-types', {
+    body: { code: word, label: word, requiresPhoto: false, active: true },
+  });
+  const [key, spareKey] = await Promise.all(
+    [1, 2].map(number => post(admin, '/tower/api/company-keys', { body: { name: word + number } })),
+  );
+
+  return {
+    ...carrier,
+    colleague: carrier.driver,
+    callers: {
+      driver,
+      admin,
+      operator: await carrier.addStaff('operator'),
+      erp: createApiClient(server.url, { authorization: `Bearer ${key.secret}` }),
+    },
+    ids: {
+      companyId: carrier.companyId,
+      tripId: trip.id,
+      deliveryId: pending.id,
+      customerId: pending.customerId,
+      noteId: note.id,
+      expenseId: expense.id,
+      advanceId,
+      driverId: driver.id,
+      vehicleId: vehicle.id,
+      keyId: spareKey.id,
+      occurrenceCode: word,
+      spareId: (await carrier.addStaff('operator', word)).id,
+      deviationId: (await carrier.deviations())[0].id,
+      storageKey: await driver.upload(Buffer.from(word)),
+    },
+  };
+};
+
+export const ADMITTED = {
+  driver: ['driver'],
+  operator: ['admin', 'operator'],
+  admin: ['admin'],
+  member: ['driver', 'admin', 'operator'],
+  erp: ['erp'],
+};
