@@ -28,7 +28,7 @@ export interface ApiClient {
 export const uploadForm = (bytes: Uint8Array, id: string = randomUUID()): FormData => {
   const form = new FormData();
   form.set('id', id);
-  form.set('file', new Blob([bytes as BlobPart]), 'upload');
+  form.set('file', new Blob([bytes]), 'upload');
   return form;
 };
 
