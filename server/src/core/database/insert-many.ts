@@ -14,11 +14,11 @@ export const insertMany = <Name extends keyof Tables>(
   const fields = Object.keys(rows[0] ?? {});
   const columns = fields.map(toSnakeCase);
   const json = JSON.stringify(
-    rows.map(row =>
-      Object.fromEntries(
-        fields.map((field, index) => [columns[index], row[field as keyof typeof row]]),
-      ),
-    ),
+    rows.map(row => {
+      const named: Record<string, unknown> = {};
+      columns.forEach((column, index) => (named[column] = row[fields[index] as keyof typeof row]));
+      return named;
+    }),
   );
   return db
     .insertInto(table)

@@ -6,6 +6,7 @@ import type { FastifyReply } from 'fastify';
 import type { Actor } from '../../core/access/actors';
 import type { Database } from '../../core/database/database';
 import { ApiError } from '../../core/http/api-error';
+import { createWorkerPool } from '../../core/worker-pool';
 import { loadCompany } from '../company.query';
 import { asDownload } from '../download.util';
 import { writeCsv } from './csv.writer';
@@ -52,6 +53,18 @@ const collect = async (batches: Sheet['batches']): Promise<string[][]> => {
   return rows;
 };
 
+/** A workbook is written in one go, so a large one is left to another process. */
+const buildXlsx = async (
+  sheet: Parameters<typeof writeXlsx>[0],
+  { log }: FastifyReply,
+): Promise<Buffer> => {
+  if (sheet.rows.length <= PAGE_SIZE) return writeXlsx(sheet);
+  const worker = createWorkerPool<typeof sheet, string>('xlsx', err =>
+    log.warn({ err }, 'export worker ended'),
+  );
+  return Buffer.from(await worker.run(sheet).finally(worker.stop), 'base64');
+};
+
 /** Answers an export route with every row of a list. CSV streams, and has no limit. */
 export const sendExport = async <Row>(
   { actor, query, reply }: { actor: Actor; query: ExportOptions; reply: FastifyReply },
@@ -66,7 +79,7 @@ export const sendExport = async <Row>(
   const file =
     format === 'csv'
       ? Readable.from(writeCsv({ language, columns, batches }))
-      : await writeXlsx({ columns, rows: await collect(batches) });
+      : await buildXlsx({ columns, rows: await collect(batches) }, reply);
   return asDownload(
     reply,
     `${source.name}-${toWallTime(Date.now(), company.timeZone).slice(0, 10)}`,
