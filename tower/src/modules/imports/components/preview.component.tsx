@@ -25,6 +25,7 @@ const Verdict = ({ report }: Pick<PreviewProps, 'report'>): ReactNode => {
   return (
     <Banner tone="done" icon={IoCheckmarkCircleOutline}>
       {t(report.added + report.updated > 0 ? 'ready' : 'nothingNew')}
+      {report.warningCount > 0 && ` ${t('seeWarnings', { count: report.warningCount })}`}
     </Banner>
   );
 };

@@ -62,7 +62,10 @@ export const TripsTable = ({ report, choices, onChoose }: TripsTableProps): Reac
 
   const vehicle = (trip: TripReport): ReactNode =>
     trip.open.includes('vehicleId') ? (
-      <VehicleSelect {...inputOf(trip, 'vehicleId')} placeholder={trip.vehiclePlate ?? undefined} />
+      <VehicleSelect
+        {...inputOf(trip, 'vehicleId')}
+        placeholder={trip.vehiclePlate ?? t('vehicleHint')}
+      />
     ) : (
       (trip.vehiclePlate ?? '—')
     );
