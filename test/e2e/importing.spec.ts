@@ -16,15 +16,13 @@ R-102;RIO-2A18;;04/02/2027 13:00;Bar do Zé;Rua Abreu Rangel, 7;-42,8190;-22,917
 `;
 
 const upload = (tower, ...files) =>
-  tower.page
-    .locator('input[type=file]')
-    .setInputFiles(
-      files.map(({ name, bytes }) => ({
-        name,
-        buffer: bytes,
-        mimeType: 'application/octet-stream',
-      })),
-    );
+  tower.page.locator('input[type=file]').setInputFiles(
+    files.map(({ name, bytes }) => ({
+      name,
+      buffer: bytes,
+      mimeType: 'application/octet-stream',
+    })),
+  );
 
 const downloadBy = async (tower, link) =>
   (await Promise.all([tower.page.waitForEvent('download'), link.click()]))[0];
@@ -44,7 +42,7 @@ test('A morning’s file is imported and delivered, and its invoice leads to the
   await tower.role('tab', /^Columns/).click();
   await tower.field('Local').selectOption('Address');
   await tower.text('Day/month/year').click();
-  await expect(tower.text('Ready to import.')).toBeVisible();
+  await expect(tower.text('Ready to import. See the warning below.')).toBeVisible();
   await inspectPage(tower, 'import-columns');
   await tower.role('tab', /^Warnings/).click();
   await expect(

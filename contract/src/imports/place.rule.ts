@@ -10,15 +10,13 @@ export interface CustomerPlace {
 export const plainWords = (typed: string): string =>
   typed
     .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .replace(/[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/g, ' ')
     .trim();
 
 export const addressKeyOf = (addressText: string): string =>
-  plainWords(addressText)
-    .slice(0, LIMITS.address)
-    .replace(/\p{Cs}/u, '');
+  plainWords(addressText).slice(0, LIMITS.address);
 
 /** The same for all stops of one customer at one address. */
 export const placeKeyOf = ({ customer, addressText }: CustomerPlace): string =>

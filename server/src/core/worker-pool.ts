@@ -9,7 +9,13 @@ export interface WorkerPool<Task, Result, Message> {
 
 const MOST_PROCESSES = 2;
 const IDLE_MS = 5 * 60_000;
-const HEAP_MEGABYTES = 512;
+
+// Left alone, V8 lets garbage grow to several times the live data.
+const HEAP_FLAGS = [
+  '--max-old-space-size=512',
+  '--max-semi-space-size=8',
+  '--heap-growing-percent=20',
+];
 
 /**
  * Runs the default export of `src/<name>.worker.ts` in child processes, which start on demand.
@@ -23,7 +29,7 @@ export const createWorkerPool = <Task, Result, Message = never>(
   const isSource = here.endsWith('.ts');
   const pool = new Tinypool({
     filename: new URL(isSource ? `../${name}.worker.ts` : `${name}.worker.js`, here).href,
-    execArgv: [`--max-old-space-size=${HEAP_MEGABYTES}`, ...(isSource ? ['--import', 'tsx'] : [])],
+    execArgv: [...HEAP_FLAGS, ...(isSource ? ['--import', 'tsx'] : [])],
     env: process.env as Record<string, string>,
     runtime: 'child_process',
     minThreads: 0,

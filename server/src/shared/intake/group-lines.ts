@@ -82,7 +82,7 @@ const finishTrip = (trip: IncomingTrip, country: string, findings: Findings): vo
   });
 };
 
-/** Gathers lines into trips. The invoices of one customer and address become one stop. */
+/** Builds trips out of the lines' own objects. The invoices of one customer and address become one stop. */
 export const groupLines = (
   lines: Iterable<Line>,
   country: string,
@@ -118,7 +118,7 @@ export const groupLines = (
         mergeInvoice(seen, given, line, findings);
         if (seen.stopKey !== stopKey) continue;
       } else {
-        added = { ...given, origin };
+        added = Object.assign(given, { origin });
         const itemSource = given.items.length > 0 ? origin.source : undefined;
         const entry = { invoice: added, stopKey, itemSource, lastSource: origin.source };
         invoices.set(numberKey, entry);
@@ -132,7 +132,7 @@ export const groupLines = (
 
     let stop = stops.get(stopKey);
     if (!stop) {
-      stop = { ...line.stop, origin, key: placeKey, invoices: [] };
+      stop = Object.assign(line.stop, { origin, key: placeKey, invoices: [] });
       stops.set(stopKey, stop);
       trip.deliveries.push(stop);
     }

@@ -1,9 +1,9 @@
+import { hash } from 'node:crypto';
 import { hasRightCheckDigit } from '@haulnote/contract/deliveries/access-key.rule';
 import type { StopFate } from '@haulnote/contract/imports/import.schema';
 import { addressKeyOf } from '@haulnote/contract/imports/place.rule';
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
-import { digest } from '../../core/access/secrets';
 import type { StopSources } from '../trips/stop-sources.table';
 import type { Findings } from './findings';
 import { dayOf } from './group-lines';
@@ -34,18 +34,13 @@ export const storedPlaceKeyOf = ({ identity, addressText }: StoredStop): string 
 /** Each invoice of a stop, or the bare stop, with a digest of what was said about it. */
 const partsOf = ({ customer, addressText, lat, lng, invoices }: IncomingStop, trip: IncomingTrip) =>
   (invoices.length > 0 ? invoices : [undefined]).map(invoice => {
-    const said = [
-      dayOf(trip.plannedStart),
-      customer,
-      addressText,
-      lat,
-      lng,
-      { ...invoice, origin: 0 },
-    ];
+    const { number = '', accessKey, totalValue, issuedAt, items } = invoice ?? {};
+    const place = [dayOf(trip.plannedStart), customer, addressText, lat, lng];
+    const said = JSON.stringify([place, number, accessKey, totalValue, issuedAt, items]);
     return {
       invoice,
-      name: `#${invoice?.accessKey || (invoice?.number ?? '')}`,
-      print: digest(JSON.stringify(said)).slice(0, DIGEST_LENGTH),
+      name: `#${accessKey || number}`,
+      print: hash('sha256', said, 'base64url').slice(0, DIGEST_LENGTH),
     };
   });
 
@@ -107,10 +102,13 @@ export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMat
       const result: StopMatch = { stop, fate: 'kept', invoices: [], sources: {} };
       const parts = partsOf(stop, incoming)
         .filter(({ print }) => !prints.has(print))
-        .map(part => ({
-          ...part,
-          replaces: part.invoice && findInvoice(part.invoice, stop, trip),
+        .map(({ invoice, name, print }) => ({
+          invoice,
+          name,
+          print,
+          replaces: invoice && findInvoice(invoice, stop, trip),
         }));
+      if (parts.length === 0) return result;
       // A stored stop moves to another address only with all of its invoices.
       const canBecome = (stored: StoredStop): boolean =>
         storedPlaceKeyOf(stored) === stop.key ||

@@ -25,7 +25,7 @@ import {
 } from './match-trips.service';
 import type { StoredStop } from './stored-plan.query';
 
-type Placed = StopMatch & Place & { tripId: string; sequence: number };
+type Placed = Omit<StopMatch, 'fate'> & Place & { tripId: string; sequence: number };
 
 type Update = Placed & { stored: StoredStop };
 
@@ -155,11 +155,13 @@ export const writeMatch = async (
     let last = lastSequences.get(tripId) ?? 0;
     return stops
       .filter(({ fate }) => fate !== 'kept')
-      .map((change): Placed => {
-        const { stop, stored } = change;
+      .map(({ stop, stored, invoices, sources }): Placed => {
         const { lat, lng } = match.knownPinOf(stop) ?? stop;
         return {
-          ...change,
+          stop,
+          stored,
+          invoices,
+          sources,
           tripId,
           lat,
           lng,

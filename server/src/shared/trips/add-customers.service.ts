@@ -1,6 +1,7 @@
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { sql, type SqlBool } from 'kysely';
+import { batchesOf } from '../../core/database/batches';
 import { insertMany } from '../../core/database/insert-many';
 import type { CompanyWork } from '../../core/work';
 
@@ -29,9 +30,11 @@ export const addCustomers = async (
       email,
     }));
   // An upsert would lock every known customer, and drivers' notes would wait for a long import.
-  await insertMany(work.db, 'customers', rows)
-    .onConflict(known => known.columns(['companyId', 'identity']).doNothing())
-    .execute();
+  for (const batch of batchesOf(rows)) {
+    await insertMany(work.db, 'customers', batch)
+      .onConflict(known => known.columns(['companyId', 'identity']).doNothing())
+      .execute();
+  }
   const stored = await work.db
     .selectFrom('customers')
     .select(['id', 'identity', 'phone', 'email'])

@@ -2,6 +2,7 @@ import { isLocated, type Place, type Point } from '@haulnote/contract/core/place
 import { addressKeyOf, type CustomerPlace } from '@haulnote/contract/imports/place.rule';
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import { sql, type SqlBool } from 'kysely';
+import { batchesOf } from '../../core/database/batches';
 import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import type { CompanyWork } from '../../core/work';
@@ -39,18 +40,19 @@ export const storePins = async (
     const addressKey = addressKeyOf(addressText);
     pins.set(customerId + addressKey, { companyId, customerId, addressKey, lat, lng, isConfirmed });
   }
-  if (pins.size === 0) return;
   // In one order, so that two plans with the same places cannot deadlock.
   const rows = [...pins.keys()].sort().map(key => pins.get(key) as CustomerPinsTable);
-  await insertMany(db, 'customerPins', rows)
-    .onConflict(known =>
-      known
-        .columns(['customerId', 'addressKey'])
-        .doUpdateSet({ lat: sql`excluded.lat`, lng: sql`excluded.lng`, isConfirmed })
-        .where(sql<SqlBool>`excluded.is_confirmed or not customer_pins.is_confirmed
+  for (const batch of batchesOf(rows)) {
+    await insertMany(db, 'customerPins', batch)
+      .onConflict(known =>
+        known
+          .columns(['customerId', 'addressKey'])
+          .doUpdateSet({ lat: sql`excluded.lat`, lng: sql`excluded.lng`, isConfirmed })
+          .where(sql<SqlBool>`excluded.is_confirmed or not customer_pins.is_confirmed
           and (customer_pins.lat, customer_pins.lng) <> (excluded.lat, excluded.lng)`),
-    )
-    .execute();
+      )
+      .execute();
+  }
 };
 
 /** Keeps the pins that an operator has set on these stops, for their customers' next ones. */

@@ -8,6 +8,7 @@ import type {
   PlannedInvoice,
   PlannedTrip,
 } from '@haulnote/contract/planning/plan.schema';
+import { batchesOf } from '../../core/database/batches';
 import { insertMany } from '../../core/database/insert-many';
 import { conflict, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { CompanyWork } from '../../core/work';
@@ -37,8 +38,8 @@ export const insertInvoices = async (
   { db, companyId }: CompanyWork,
   placed: readonly PlacedInvoice[],
 ): Promise<void> => {
-  const invoices = placed.map(invoice => ({ ...invoice, id: randomUUID() }));
-  const itemRows = invoices.flatMap(({ id, items }) =>
+  const invoices = placed.map(invoice => ({ id: randomUUID(), invoice }));
+  const itemRows = invoices.flatMap(({ id, invoice: { items } }) =>
     items.map(({ description, quantity, unit }, position) => ({
       companyId,
       invoiceId: id,
@@ -49,7 +50,7 @@ export const insertInvoices = async (
     })),
   );
   const invoiceRows = invoices.map(
-    ({ id, deliveryId, position, number, accessKey, totalValue, issuedAt }) => ({
+    ({ id, invoice: { deliveryId, position, number, accessKey, totalValue, issuedAt } }) => ({
       id,
       companyId,
       deliveryId,
@@ -63,8 +64,6 @@ export const insertInvoices = async (
   if (invoiceRows.length > 0) await insertMany(db, 'invoices', invoiceRows).execute();
   if (itemRows.length > 0) await insertMany(db, 'items', itemRows).execute();
 };
-
-const STOPS_PER_STATEMENT = 1000;
 
 /**
  * Adds stops with their customers, invoices and items, and gives their ids. A stop without
@@ -98,8 +97,8 @@ export const insertDeliveries = async (
       row: { id, companyId, tripId, sequence, customerId, addressText, lat, lng, sources },
     };
   });
-  for (let start = 0; start < deliveries.length; start += STOPS_PER_STATEMENT) {
-    const batch = deliveries.slice(start, start + STOPS_PER_STATEMENT);
+  let written = 0;
+  for (const batch of batchesOf(deliveries)) {
     await insertMany(
       work.db,
       'deliveries',
@@ -111,7 +110,7 @@ export const insertDeliveries = async (
         invoices.map((invoice, position) => ({ ...invoice, deliveryId: row.id, position })),
       ),
     );
-    onProgress?.(start + batch.length);
+    onProgress?.((written += batch.length));
   }
   const rows = deliveries.map(({ row }) => row);
   await customers.complete();

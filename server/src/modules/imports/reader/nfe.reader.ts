@@ -26,6 +26,9 @@ const CANCELLED = ['101', '151', '155'];
 const CANCELLING_EVENTS = ['110111', '110112'];
 const REGISTERED_EVENTS = ['135', '136', '155', ''];
 
+// Most of an invoice's bytes, and nothing that a delivery needs.
+const TAXES_AND_SIGNATURES = /<(imposto|Signature)[ >].*?(?:<\/\1>|$)/gs;
+
 const parser = new XMLParser({
   // As numbers, keys and tax ids would lose digits.
   parseTagValue: false,
@@ -35,7 +38,6 @@ const parser = new XMLParser({
   htmlEntities: true,
   ignoreAttributes: name => name !== 'Id',
   attributeNamePrefix: '@',
-  stopNodes: ['*.imposto', '*.Signature'],
 });
 
 const isElement = (node: unknown): node is Record<string, unknown> =>
@@ -146,16 +148,17 @@ const invoiceLinesOf = (text: string): number[] => {
 
 const parse = (text: string): object | null => {
   try {
-    return parser.parse(text);
+    const lean = text.replace(TAXES_AND_SIGNATURES, '').trim();
+    return XMLValidator.validate(lean) === true ? parser.parse(lean) : null;
   } catch {
     return null;
   }
 };
 
 export const readXml = (file: string, text: string, findings: Findings): XmlReading => {
-  const validity = XMLValidator.validate(text.trim());
-  const document = validity === true && parse(text);
+  const document = parse(text);
   if (!document) {
+    const validity = XMLValidator.validate(text);
     findings.error('damaged_file', wholeFile(file, validity === true ? null : validity.err.line));
     return { invoices: [], refusals: [] };
   }

@@ -58,7 +58,7 @@ export const readXlsx = async (
   bytes: Buffer,
   findings: Findings,
 ): Promise<Table[]> => {
-  const sheets = await readExcelFile(new Blob([bytes])).catch(() => null);
+  const sheets = await readExcelFile(bytes).catch(() => null);
   if (!sheets) {
     findings.error('damaged_file', wholeFile(file));
     return [];
