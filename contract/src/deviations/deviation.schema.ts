@@ -21,6 +21,7 @@ export const DEVIATION_KINDS = [
   'attempted',
   'handed_back',
   'unseen_stop',
+  'unseen_edit',
   'driving_breach',
 ] as const;
 export type DeviationKind = (typeof DEVIATION_KINDS)[number];

@@ -17,6 +17,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.attempted': 'Could not deliver',
     'title.handed_back': 'Stop handed back',
     'title.unseen_stop': 'Stop that the driver never saw',
+    'title.unseen_edit': 'Edit that the driver never saw',
     'title.driving_breach': 'Driving-time limit passed',
     'why.far_from_pin': 'The driver was {{figure}} from the stop’s pin when recording this note.',
     'why.expense_over_limit':
@@ -43,6 +44,8 @@ export const kindText = defineText('towerDeviationKinds', {
       'The driver gave this stop up after an attempt. It left the trip, to be planned again.',
     'why.unseen_stop':
       'The trip ended before the phone learned of this stop. It left the trip, to be planned again.',
+    'why.unseen_edit':
+      'The stop was edited, and the driver recorded it as it was before. Check what was really delivered.',
     'why.driving_breach': 'The journey notes add up to {{figure}}, where the limit is {{limit}}.',
     'subject.start': 'Trip start',
     'subject.end': 'Trip end',
@@ -76,6 +79,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.attempted': 'Entrega não realizada',
     'title.handed_back': 'Parada devolvida',
     'title.unseen_stop': 'Parada que o motorista não viu',
+    'title.unseen_edit': 'Alteração que o motorista não viu',
     'title.driving_breach': 'Limite de jornada excedido',
     'why.far_from_pin':
       'O motorista estava a {{figure}} do ponto da parada ao fazer este registro.',
@@ -105,6 +109,8 @@ export const kindText = defineText('towerDeviationKinds', {
       'O motorista devolveu esta parada após uma tentativa. Ela saiu da viagem para ser replanejada.',
     'why.unseen_stop':
       'A viagem terminou antes de o celular receber esta parada. Ela saiu da viagem para ser replanejada.',
+    'why.unseen_edit':
+      'A parada foi alterada, e o motorista a registrou como era antes. Confira o que foi entregue de fato.',
     'why.driving_breach': 'Os registros de jornada somam {{figure}}, e o limite é de {{limit}}.',
     'subject.start': 'Início da viagem',
     'subject.end': 'Fim da viagem',
@@ -138,6 +144,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.attempted': 'No se pudo entregar',
     'title.handed_back': 'Parada devuelta',
     'title.unseen_stop': 'Parada que el conductor no vio',
+    'title.unseen_edit': 'Cambio que el conductor no vio',
     'title.driving_breach': 'Límite de jornada superado',
     'why.far_from_pin':
       'El conductor estaba a {{figure}} del punto de la parada al hacer este registro.',
@@ -166,6 +173,8 @@ export const kindText = defineText('towerDeviationKinds', {
       'El conductor devolvió esta parada tras un intento. Salió del viaje para planificarse de nuevo.',
     'why.unseen_stop':
       'El viaje terminó antes de que el teléfono recibiera esta parada. Salió del viaje para planificarse de nuevo.',
+    'why.unseen_edit':
+      'La parada se modificó y el conductor la registró como era antes. Comprueba qué se entregó realmente.',
     'why.driving_breach': 'Los registros de jornada suman {{figure}}, y el límite es de {{limit}}.',
     'subject.start': 'Inicio del viaje',
     'subject.end': 'Fin del viaje',

@@ -43,6 +43,7 @@ const LOOKS: Record<DeviationKind, [IconType, Tone]> = {
   attempted: [IoRefreshOutline, 'unsent'],
   handed_back: [IoReturnUpBackOutline, 'occurrence'],
   unseen_stop: [IoEyeOffOutline, 'occurrence'],
+  unseen_edit: [IoEyeOffOutline, 'occurrence'],
   driving_breach: [IoHourglassOutline, 'failed'],
 };
 
