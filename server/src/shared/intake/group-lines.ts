@@ -138,7 +138,8 @@ export const groupLines = (
     }
     if (!isLocated(stop) && isLocated(line.stop))
       [stop.lat, stop.lng] = [line.stop.lat, line.stop.lng];
-    if (added) stop.invoices.push(added);
+    // A push would reserve room for 17, and most stops have one.
+    if (added) stop.invoices = stop.invoices.concat(added);
   }
 
   trips.forEach(trip => finishTrip(trip, country, findings));

@@ -134,7 +134,7 @@ export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMat
         result.fate = target ? 'updated' : 'added';
         result.stored = target;
         result.sources[name] = print;
-        if (invoice) result.invoices.push({ invoice, replaces });
+        if (invoice) result.invoices = result.invoices.concat({ invoice, replaces });
         if (target) claimed.add(target);
       }
       return result;

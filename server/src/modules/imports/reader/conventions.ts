@@ -49,11 +49,13 @@ export const createConventionReader = (
     return readings;
   };
 
+  const evidence = new Map(
+    fields.map(field => [field, new Set(rows.map(({ cells }) => cells[indexes[field] ?? -1]))]),
+  );
   const provenIn = (columns: readonly ImportField[]): string | undefined => {
     const proven = new Set<string | undefined>();
     for (const field of columns) {
-      for (const { cells } of rows) {
-        const cell = cells[indexes[field] ?? -1];
+      for (const cell of evidence.get(field) ?? []) {
         const [first, second] =
           typeof cell === 'string' && cell.length <= LIMITS.shortText ? readingsOf(cell) : [];
         if (!first !== !second) proven.add(ways[first ? 0 : 1]);

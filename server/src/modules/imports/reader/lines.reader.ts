@@ -129,7 +129,7 @@ const readInvoice = (row: RowValues, findings: Findings): PlannedInvoice | null 
   return null;
 };
 
-/** The rows of these tables as lines, one at a time. */
+/** Turns rows into lines, and empties the tables as it goes so that memory never holds both. */
 export function* readLines(
   tables: readonly MappedTable[],
   country: string,
@@ -137,7 +137,8 @@ export function* readLines(
 ): Generator<Line> {
   for (const table of tables) {
     const valuesOf = createRowReader(table, findings);
-    for (const cells of table.rows) {
+    const unread = table.rows.reverse();
+    for (let cells = unread.pop(); cells; cells = unread.pop()) {
       const row = valuesOf(cells);
       yield {
         origin: row.origin,
