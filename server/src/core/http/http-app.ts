@@ -36,6 +36,7 @@ export const createHttpApp = async (
   const app = Fastify({
     logger: loggerOptions(settings, logSink),
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: logger => logger,
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: settings.TRUST_PROXY,
     frameworkErrors: refuse,
@@ -82,8 +83,8 @@ export const mountEndpoint = (
     url: route.path,
     schema: Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
     config: { contract: route },
-    // The plugin would label a file that merely starts like gzip as compressed, and so corrupt it.
-    ...(!route.reply && { compress: false }),
+    // The plugin would corrupt a file that merely starts like gzip, and a write's answer is tiny.
+    ...((!route.reply || route.method !== 'GET') && { compress: false }),
     // Before the body is read, so that a stranger's upload costs nothing.
     onRequest: async (request, reply) => {
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');

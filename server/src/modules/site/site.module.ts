@@ -53,6 +53,7 @@ export const siteModule: ServerModule = {
         prefix: '/tower/assets/',
         maxAge: '1y',
         immutable: true,
+        preCompressed: true,
       });
       for (const path of ['/', '/tower']) site.get(path, (_, reply) => reply.redirect('/tower/'));
       site.get('/tower/api/*', (_, reply) => reply.callNotFound());
