@@ -53,6 +53,9 @@ create table delivery_notes (
   lat double precision,
   lng double precision,
   distance_metres integer,
+  missed_edit boolean not null default false,
+  -- Who and what the note is about, as named when it arrived.
+  names jsonb not null default '{}',
   items jsonb not null,
   created_at timestamptz not null
 );
@@ -60,6 +63,8 @@ create table delivery_notes (
 create unique index delivery_notes_one_stands on delivery_notes (delivery_id)
   where flag is null and outcome <> 'attempted';
 create index delivery_notes_by_delivery on delivery_notes (delivery_id);
+create index delivery_notes_standing_by_day on delivery_notes (company_id, outcome, created_at)
+  where flag is null;
 
 create table attachments (
   company_id uuid not null,
@@ -72,76 +77,29 @@ create table attachments (
   primary key (note_id, position)
 );
 
-create table journey_events (
+-- One row for each message that a driver asked for. The hourly limits count these.
+create table acceptance_requests (
   id uuid primary key,
   company_id uuid not null,
-  trip_id uuid not null references trips,
+  note_id uuid not null references delivery_notes,
   driver_id uuid not null references accounts,
-  flag text,
-  received_at timestamptz not null default clock_timestamp(),
-  type text not null,
-  at timestamptz not null,
-  lat double precision,
-  lng double precision,
-  note text
+  phone text not null,
+  state text not null check (state in ('waiting', 'settled', 'replaced')),
+  requested_at timestamptz not null default now(),
+  -- Set while a process is talking to the gateway.
+  claimed_at timestamptz
 );
 
-create index journey_events_by_trip on journey_events (trip_id);
-create index journey_events_by_driver on journey_events (driver_id, at);
+create unique index acceptance_requests_one_stands on acceptance_requests (note_id)
+  where state <> 'replaced';
+create index acceptance_requests_by_driver on acceptance_requests (driver_id, requested_at);
+create index acceptance_requests_by_phone on acceptance_requests (phone, requested_at);
+create index acceptance_requests_waiting on acceptance_requests (requested_at) where state = 'waiting';
 
-create table expenses (
-  id uuid primary key,
+-- Each try at sending mints a link. All stay good, since a try that timed out may have been delivered.
+create table acceptance_links (
+  token_hash text primary key,
   company_id uuid not null,
-  trip_id uuid not null references trips,
-  driver_id uuid not null references accounts,
-  flag text,
-  received_at timestamptz(3) not null default clock_timestamp(),
-  category text not null,
-  amount numeric(15, 2) not null check (amount > 0),
-  currency text not null,
-  date date not null,
-  litres numeric,
-  odometer integer,
-  receipt_key uuid references media,
-  note text,
-  paid_by text not null check (paid_by in ('driver', 'company')),
-  created_at timestamptz not null,
-  review_status text not null default 'pending' check (review_status in ('pending', 'approved', 'rejected')),
-  review_comment text,
-  original_amount numeric(15, 2)
+  request_id uuid not null references acceptance_requests,
+  expires_at timestamptz not null
 );
-
-create index expenses_by_trip on expenses (trip_id);
-
-create table advances (
-  id uuid primary key,
-  company_id uuid not null,
-  trip_id uuid not null references trips,
-  amount numeric(15, 2) not null check (amount > 0),
-  note text,
-  created_by uuid not null references accounts,
-  created_at timestamptz not null default now()
-);
-
-create index advances_by_trip on advances (trip_id);
-
-create table deviations (
-  id uuid primary key default gen_random_uuid(),
-  company_id uuid not null,
-  trip_id uuid not null references trips,
-  driver_id uuid not null references accounts,
-  delivery_id uuid references deliveries,
-  kind text not null,
-  subject text not null,
-  subject_id uuid not null,
-  figure numeric,
-  context jsonb not null,
-  occurred_at timestamptz not null,
-  raised_at timestamptz(3) not null default clock_timestamp(),
-  closed_at timestamptz,
-  closed_by uuid references accounts,
-  closing_comment text,
-  unique (subject_id, kind)
-);
-
-create index deviations_by_trip on deviations (trip_id);

@@ -1,3 +1,11 @@
+-- How an operator said to read the tables that have one set of column names.
+create table import_layouts (
+  company_id uuid not null references companies,
+  layout_id text not null,
+  layout jsonb not null,
+  primary key (company_id, layout_id)
+);
+
 create table company_keys (
   id uuid primary key default gen_random_uuid(),
   company_id uuid not null references companies,
@@ -21,8 +29,6 @@ create table trip_changes (
 
 create sequence trip_change_positions;
 create index trip_changes_in_order on trip_changes (company_id, position);
-
-insert into trip_changes select id, company_id from trips;
 
 create function note_trip_change() returns trigger language plpgsql as $$
 begin

@@ -18,6 +18,7 @@ create table vehicles (
   capacity_kg double precision not null,
   last_odometer integer,
   active boolean not null default true,
+  search_text text generated always as (search_key(plate || ' ' || model)) stored,
   unique (company_id, id),
   constraint vehicles_plate_taken unique (company_id, plate)
 );
@@ -33,6 +34,9 @@ create table accounts (
   default_vehicle_id uuid,
   active boolean not null default true,
   created_at timestamptz not null default now(),
+  -- Stored, because folding every row would cost a search more than all the rest.
+  sort_name text collate "C" generated always as (left(fold(name), 100)) stored,
+  search_text text generated always as (search_key(name || ' ' || email || ' ' || licence_number)) stored,
   unique (company_id, id),
   foreign key (company_id, default_vehicle_id) references vehicles (company_id, id)
 );
@@ -40,6 +44,7 @@ create table accounts (
 -- Sign-in names no company. An owner who also drives may use one address for both accounts.
 create unique index accounts_email_taken on accounts (email, (role = 'driver'));
 create index accounts_by_vehicle on accounts (default_vehicle_id);
+create index accounts_in_order on accounts (company_id, sort_name, id);
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
@@ -54,6 +59,13 @@ create table sessions (
 );
 
 create index sessions_by_account on sessions (account_id);
+
+-- In the shape that rate-limiter-flexible expects. Unlogged: a crash may forget the counts.
+create unlogged table password_tries (
+  key text primary key,
+  points integer not null default 0,
+  expire bigint
+);
 
 create table sync_reports (
   driver_id uuid primary key references accounts,
@@ -72,8 +84,11 @@ create table audit_entries (
   subject_id text not null,
   subject_label text not null,
   changes jsonb not null,
-  at timestamptz not null default now()
+  at timestamptz not null default now(),
+  search_text text generated always as (search_key(actor_name || ' ' || subject_label)) stored
 );
 
-create index audit_entries_by_company on audit_entries (company_id, id);
 create index audit_entries_by_subject on audit_entries (company_id, subject_id, id);
+create index audit_entries_by_time on audit_entries (company_id, at, id);
+create index audit_entries_by_kind on audit_entries (company_id, split_part(action, '.', 1), at, id);
+create index audit_entries_by_words on audit_entries using gin (search_text gin_trgm_ops);

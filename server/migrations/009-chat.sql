@@ -31,3 +31,10 @@ create table chat_messages (
   primary key (conversation_id, seq),
   unique (id)
 );
+
+-- The Socket.IO adapter parks here the messages that are too large for NOTIFY.
+create table socket_io_attachments (
+  id bigserial unique,
+  created_at timestamptz default now(),
+  payload bytea
+);
