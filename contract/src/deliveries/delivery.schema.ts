@@ -59,6 +59,8 @@ export const Delivery = v.object({
   customerId: v.string(),
   customer: Customer,
   invoices: v.array(Invoice),
+  /** When its customer or its invoices last changed. */
+  editedAt: v.nullish(v.string()),
   /** In the order that they arrived. */
   notes: v.array(Note),
 });

@@ -80,6 +80,7 @@ export const loadDeliveries = async (
       'lng',
       'addressText',
       'customerId',
+      'editedAt',
       CUSTOMER.as('customer'),
       INVOICES.as('invoices'),
     ])
