@@ -1,9 +1,20 @@
-import { createBrowserRouter } from 'react-router';
+import { createBrowserRouter, type RouteObject } from 'react-router';
 import { Crashed, NotFound } from './fallback.screen';
 import { MODULES } from './modules';
 import { SessionGate } from './session-gate.component';
 
 const pages = MODULES.flatMap(module => module.routes ?? []);
+
+const PRELOAD_AFTER_MS = 10_000;
+
+const preload = ({ lazy, children = [] }: RouteObject): void => {
+  // Opening the page reports the failure.
+  if (typeof lazy === 'function') lazy().catch(() => undefined);
+  children.forEach(preload);
+};
+
+// Once the first page is in use, so that an outage or a new release strands no open tab.
+setTimeout(() => navigator.onLine && pages.forEach(preload), PRELOAD_AFTER_MS);
 
 export const router = createBrowserRouter(
   [
@@ -13,6 +24,8 @@ export const router = createBrowserRouter(
       children: [
         {
           ErrorBoundary: Crashed,
+          // Lets the session load beside the first page's code, not after it.
+          HydrateFallback: () => null,
           children: [...pages, { path: '*', Component: NotFound }],
         },
       ],

@@ -1,16 +1,22 @@
 import { IoPeopleOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { SettingsPage } from '../../shared/records/settings-page.component';
 import { accountsText } from './accounts.locales';
-import { DriversScreen } from './screens/drivers/drivers.screen';
-import { OperatorsScreen } from './screens/operators/operators.screen';
 
 export const towerModule: TowerModule = {
   routes: [
-    { path: 'drivers', Component: DriversScreen },
     {
-      Component: SettingsPage,
-      children: [{ path: 'settings/operators', Component: OperatorsScreen }],
+      path: 'drivers',
+      lazy: lazyPage(() => import('./screens/drivers/drivers.screen'), 'DriversScreen'),
+    },
+    {
+      lazy: lazyPage(() => import('../../shared/records/settings-page.component'), 'SettingsPage'),
+      children: [
+        {
+          path: 'settings/operators',
+          lazy: lazyPage(() => import('./screens/operators/operators.screen'), 'OperatorsScreen'),
+        },
+      ],
     },
   ],
   nav: [

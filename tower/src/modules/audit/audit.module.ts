@@ -1,10 +1,12 @@
 import { IoReaderOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
 import { auditText } from './audit.locales';
-import { AuditScreen } from './screens/audit/audit.screen';
 
 export const towerModule: TowerModule = {
-  routes: [{ path: 'audit', Component: AuditScreen }],
+  routes: [
+    { path: 'audit', lazy: lazyPage(() => import('./screens/audit/audit.screen'), 'AuditScreen') },
+  ],
   nav: [
     {
       to: '/audit',

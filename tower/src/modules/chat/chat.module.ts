@@ -1,11 +1,16 @@
 import { IoChatbubblesOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
 import { chatText } from './chat.locales';
 import { UnreadTotal } from './components/unread-count.component';
-import { ChatScreen } from './screens/chat/chat.screen';
 
 export const towerModule: TowerModule = {
-  routes: [{ path: 'chat/:driverId?', Component: ChatScreen }],
+  routes: [
+    {
+      path: 'chat/:driverId?',
+      lazy: lazyPage(() => import('./screens/chat/chat.screen'), 'ChatScreen'),
+    },
+  ],
   nav: [
     {
       to: '/chat',

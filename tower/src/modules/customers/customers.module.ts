@@ -1,10 +1,15 @@
 import { IoStorefrontOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
 import { customersText } from './customers.locales';
-import { CustomersScreen } from './screens/customers/customers.screen';
 
 export const towerModule: TowerModule = {
-  routes: [{ path: 'customers', Component: CustomersScreen }],
+  routes: [
+    {
+      path: 'customers',
+      lazy: lazyPage(() => import('./screens/customers/customers.screen'), 'CustomersScreen'),
+    },
+  ],
   nav: [
     {
       to: '/customers',

@@ -1,14 +1,19 @@
 import { IoLocationOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
 import { ReturnedBadge } from './components/returned-stops.component';
 import { deliveriesText } from './deliveries.locales';
-import { DeliveriesScreen } from './screens/deliveries/deliveries.screen';
-import { DeliveryScreen } from './screens/delivery/delivery.screen';
 
 export const towerModule: TowerModule = {
   routes: [
-    { path: 'deliveries', Component: DeliveriesScreen },
-    { path: 'deliveries/:id', Component: DeliveryScreen },
+    {
+      path: 'deliveries',
+      lazy: lazyPage(() => import('./screens/deliveries/deliveries.screen'), 'DeliveriesScreen'),
+    },
+    {
+      path: 'deliveries/:id',
+      lazy: lazyPage(() => import('./screens/delivery/delivery.screen'), 'DeliveryScreen'),
+    },
   ],
   nav: [
     {

@@ -1,13 +1,18 @@
 import { IoWarningOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
 import { BoardDeviations } from './components/board-deviations.component';
 import { OpenCount } from './components/open-count.component';
 import { TripDeviations } from './components/trip-deviations.component';
 import { deviationsText } from './deviations.locales';
-import { DeviationsScreen } from './screens/deviations/deviations.screen';
 
 export const towerModule: TowerModule = {
-  routes: [{ path: 'deviations', Component: DeviationsScreen }],
+  routes: [
+    {
+      path: 'deviations',
+      lazy: lazyPage(() => import('./screens/deviations/deviations.screen'), 'DeviationsScreen'),
+    },
+  ],
   nav: [
     {
       to: '/deviations',

@@ -1,10 +1,12 @@
 import { IoKeyOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
 import { erpText } from './erp.locales';
-import { KeysScreen } from './screens/keys/keys.screen';
 
 export const towerModule: TowerModule = {
-  routes: [{ path: 'erp-keys', Component: KeysScreen }],
+  routes: [
+    { path: 'erp-keys', lazy: lazyPage(() => import('./screens/keys/keys.screen'), 'KeysScreen') },
+  ],
   nav: [
     {
       to: '/erp-keys',

@@ -1,10 +1,15 @@
 import { expenseText } from '@haulnote/contract/expenses/expense.locales';
 import { IoWalletOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { ExpensesScreen } from './screens/expenses/expenses.screen';
 
 export const towerModule: TowerModule = {
-  routes: [{ path: 'expenses', Component: ExpensesScreen }],
+  routes: [
+    {
+      path: 'expenses',
+      lazy: lazyPage(() => import('./screens/expenses/expenses.screen'), 'ExpensesScreen'),
+    },
+  ],
   nav: [
     {
       to: '/expenses',

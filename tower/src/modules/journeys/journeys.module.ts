@@ -1,10 +1,15 @@
 import { journeyListText } from '@haulnote/contract/journey/journey-list.locales';
 import { IoTimeOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { JourneysScreen } from './screens/journeys/journeys.screen';
 
 export const towerModule: TowerModule = {
-  routes: [{ path: 'journeys', Component: JourneysScreen }],
+  routes: [
+    {
+      path: 'journeys',
+      lazy: lazyPage(() => import('./screens/journeys/journeys.screen'), 'JourneysScreen'),
+    },
+  ],
   nav: [
     {
       to: '/journeys',

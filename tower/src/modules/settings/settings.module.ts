@@ -1,17 +1,24 @@
 import { IoSettingsOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { SettingsPage } from '../../shared/records/settings-page.component';
 import { settingsPageText } from '../../shared/records/settings-page.locales';
-import { CompanyScreen } from './screens/company/company.screen';
-import { OccurrenceTypesScreen } from './screens/occurrence-types/occurrence-types.screen';
 
 export const towerModule: TowerModule = {
   routes: [
     {
-      Component: SettingsPage,
+      lazy: lazyPage(() => import('../../shared/records/settings-page.component'), 'SettingsPage'),
       children: [
-        { path: 'settings', Component: CompanyScreen },
-        { path: 'settings/occurrence-types', Component: OccurrenceTypesScreen },
+        {
+          path: 'settings',
+          lazy: lazyPage(() => import('./screens/company/company.screen'), 'CompanyScreen'),
+        },
+        {
+          path: 'settings/occurrence-types',
+          lazy: lazyPage(
+            () => import('./screens/occurrence-types/occurrence-types.screen'),
+            'OccurrenceTypesScreen',
+          ),
+        },
       ],
     },
   ],

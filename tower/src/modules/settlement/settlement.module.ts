@@ -1,8 +1,13 @@
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
 import { SettlementCard } from './components/settlement-card.component';
-import { PrintScreen } from './screens/print/print.screen';
 
 export const towerModule: TowerModule = {
-  routes: [{ path: 'trips/:id/settlement', Component: PrintScreen }],
+  routes: [
+    {
+      path: 'trips/:id/settlement',
+      lazy: lazyPage(() => import('./screens/print/print.screen'), 'PrintScreen'),
+    },
+  ],
   slots: { tripSettlement: SettlementCard },
 };

@@ -1,13 +1,12 @@
 import { IoCubeOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { TripScreen } from './screens/trip/trip.screen';
-import { TripsScreen } from './screens/trips/trips.screen';
 import { tripsText } from './trips.locales';
 
 export const towerModule: TowerModule = {
   routes: [
-    { path: 'trips', Component: TripsScreen },
-    { path: 'trips/:id', Component: TripScreen },
+    { path: 'trips', lazy: lazyPage(() => import('./screens/trips/trips.screen'), 'TripsScreen') },
+    { path: 'trips/:id', lazy: lazyPage(() => import('./screens/trip/trip.screen'), 'TripScreen') },
   ],
   nav: [
     {

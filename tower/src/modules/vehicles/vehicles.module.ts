@@ -1,10 +1,15 @@
 import { IoBusOutline } from 'react-icons/io5';
+import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { VehiclesScreen } from './screens/vehicles/vehicles.screen';
 import { vehiclesText } from './vehicles.locales';
 
 export const towerModule: TowerModule = {
-  routes: [{ path: 'vehicles', Component: VehiclesScreen }],
+  routes: [
+    {
+      path: 'vehicles',
+      lazy: lazyPage(() => import('./screens/vehicles/vehicles.screen'), 'VehiclesScreen'),
+    },
+  ],
   nav: [
     {
       to: '/vehicles',
