@@ -1,7 +1,7 @@
 import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import type { Query } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
-import { forgetSession, queryClient } from './query.client';
+import { queryClient, suspendSession } from './query.client';
 
 const RETRY_MS = 2000;
 
@@ -55,7 +55,7 @@ socket.on('connect', () => reloadWhere(query => topicsOf(query).length > 0));
 socket.on('disconnect', reason => reason === 'io server disconnect' && connectIfWanted());
 
 socket.on('connect_error', error => {
-  if (error.message === 'unauthorized') forgetSession();
+  if (error.message === 'unauthorized') suspendSession();
   else if (!socket.active) setTimeout(connectIfWanted, RETRY_MS);
 });
 

@@ -1,3 +1,4 @@
+import type { TowerSession } from '@haulnote/contract/auth/auth.schema';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { RequestError } from './api.client';
 
@@ -9,8 +10,23 @@ export const forgetSession = (): void => {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY[0] });
 };
 
+export type HeldSession = TowerSession & { hasEnded?: boolean };
+
+/** Asks for a new sign-in, and keeps the page beneath it for the same person's return. */
+export const suspendSession = (): void => {
+  queryClient.setQueryData<HeldSession | null>(SESSION_KEY, held =>
+    held ? { ...held, hasEnded: true } : null,
+  );
+};
+
+export const beginSession = (session: TowerSession): void => {
+  if (queryClient.getQueryData<HeldSession>(SESSION_KEY)?.account.id !== session.account.id)
+    forgetSession();
+  queryClient.setQueryData(SESSION_KEY, session);
+};
+
 const onError = (error: Error): void => {
-  if (error instanceof RequestError && error.code === 'unauthorized') forgetSession();
+  if (error instanceof RequestError && error.code === 'unauthorized') suspendSession();
 };
 
 export const isPassing = (error: Error): boolean =>

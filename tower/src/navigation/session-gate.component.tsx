@@ -1,6 +1,7 @@
 import { Center, Loader } from '@mantine/core';
-import type { ReactNode } from 'react';
-import { SignInScreen } from '../modules/auth/screens/sign-in/sign-in.screen';
+import { useEffect, type ReactNode } from 'react';
+import { openLiveFeed } from '../core/live.client';
+import { SignInAgain, SignInScreen } from '../modules/auth/screens/sign-in/sign-in.screen';
 import { commonText } from '../shared/i18n/common.locales';
 import { useText } from '../shared/i18n/text.hook';
 import { SessionContext, useSessionQuery } from '../shared/session.context';
@@ -13,6 +14,9 @@ import { Shell } from './shell.component';
 export const SessionGate = (): ReactNode => {
   const t = useText(commonText);
   const query = useSessionQuery();
+  const isSignedIn = Boolean(query.data && !query.data.hasEnded);
+  useEffect(() => (isSignedIn ? openLiveFeed() : undefined), [isSignedIn]);
+
   if (query.data === null) return <SignInScreen />;
   if (!query.data)
     return (
@@ -27,8 +31,9 @@ export const SessionGate = (): ReactNode => {
   return (
     <SessionContext value={query.data}>
       <ModulesContext value={MODULES}>
-        <Shell />
+        <Shell key={query.data.account.id} />
       </ModulesContext>
+      {query.data.hasEnded && <SignInAgain />}
     </SessionContext>
   );
 };

@@ -1,9 +1,8 @@
 import { termText } from '@haulnote/contract/text/term.locales';
 import { AppShell, Box, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
-import { openLiveFeed } from '../core/live.client';
 import { AccountMenu } from '../modules/auth/components/account-menu.component';
 import { commonText } from '../shared/i18n/common.locales';
 import { useText } from '../shared/i18n/text.hook';
@@ -19,7 +18,6 @@ export const Shell = (): ReactNode => {
   const t = useText(commonText);
   const term = useText(termText);
   const [isMenuOpen, menu] = useDisclosure();
-  useEffect(openLiveFeed, []);
 
   return (
     <AppShell

@@ -3,12 +3,12 @@ import { getTowerSession } from '@haulnote/contract/auth/tower-session.route';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { callApi } from '../core/api.client';
-import { SESSION_KEY } from '../core/query.client';
+import { SESSION_KEY, type HeldSession } from '../core/query.client';
 
 export const SessionContext = createContext<TowerSession | null>(null);
 
 /** Its data is null when nobody is signed in. */
-export const useSessionQuery = (): UseQueryResult<TowerSession | null> =>
+export const useSessionQuery = (): UseQueryResult<HeldSession | null> =>
   useQuery({
     queryKey: SESSION_KEY,
     queryFn: () => callApi(getTowerSession, {}),

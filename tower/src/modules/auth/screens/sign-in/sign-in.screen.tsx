@@ -1,16 +1,17 @@
 import { termText } from '@haulnote/contract/text/term.locales';
-import { Button, Card, Center, Stack, Text, Title } from '@mantine/core';
+import { Button, Card, Center, getDefaultZIndex, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoLockClosedOutline, IoMailOutline } from 'react-icons/io5';
 import { PasswordField, TextField } from '../../../../shared/forms/fields.component';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { palette } from '../../../../shared/theme';
 import { Banner } from '../../../../shared/ui/banner.component';
+import { Dialog } from '../../../../shared/ui/dialog.component';
 import { Logo } from '../../../../shared/ui/logo.component';
 import { authText } from '../../auth.locales';
 import { useSignInViewModel } from './sign-in.view-model';
 
-export const SignInScreen = (): ReactNode => {
+export const SignInScreen = ({ notice }: { notice?: string }): ReactNode => {
   const t = useText(authText);
   const term = useText(termText);
   const form = useSignInViewModel();
@@ -28,6 +29,7 @@ export const SignInScreen = (): ReactNode => {
         </Stack>
         <Card component="form" padding="xl" noValidate onSubmit={form.submit}>
           <Stack>
+            {notice && <Banner tone="unsent">{notice}</Banner>}
             {form.refusal && <Banner tone="failed">{form.refusal}</Banner>}
             <TextField
               form={form}
@@ -57,5 +59,23 @@ export const SignInScreen = (): ReactNode => {
         </Text>
       </Stack>
     </Center>
+  );
+};
+
+/** Covers the page without unmounting it, so that a half-filled form outlives the session. */
+export const SignInAgain = (): ReactNode => {
+  const t = useText(authText);
+  return (
+    <Dialog
+      fullScreen
+      padding={0}
+      radius={0}
+      zIndex={getDefaultZIndex('max')}
+      withCloseButton={false}
+      attributes={{ content: { 'aria-label': t('signIn') } }}
+      onClose={() => undefined}
+    >
+      <SignInScreen notice={t('sessionEnded')} />
+    </Dialog>
   );
 };

@@ -2,7 +2,7 @@ import { Credentials } from '@haulnote/contract/auth/auth.schema';
 import { openTowerSession } from '@haulnote/contract/auth/tower-session.route';
 import { findProblems } from '@haulnote/contract/core/problem';
 import { callApi } from '../../../../core/api.client';
-import { queryClient, SESSION_KEY } from '../../../../core/query.client';
+import { beginSession } from '../../../../core/query.client';
 import { useApiForm, type ApiForm } from '../../../../shared/forms/api-form.hook';
 import { authText } from '../../auth.locales';
 
@@ -12,5 +12,5 @@ export const useSignInViewModel = (): ApiForm<Credentials> =>
     initial: { email: '', password: '' },
     check: values => findProblems(Credentials, values),
     send: body => callApi(openTowerSession, { body }),
-    onDone: session => queryClient.setQueryData(SESSION_KEY, session),
+    onDone: beginSession,
   });
