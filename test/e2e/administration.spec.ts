@@ -18,7 +18,7 @@ const strandNote = async (phone, { driver, addTrip }) => {
 };
 
 const chooseAction = async (tower, { name }, action) => {
-  await tower.button(`More actions for ${name}`).click();
+  await tower.button(`Actions for ${name}`).click();
   await tower.role('menuitem', action).click();
 };
 
@@ -46,7 +46,7 @@ test('The Tower sees what is still on the phone, and warns before a driver is de
   await expect(warning).toBeHidden();
   await tower.button('Deactivate').click();
   await expect(row).toContainText(/All sent.*Inactive/);
-  await expect(tower.button('More actions for Davi Moreira')).toBeFocused();
+  await expect(tower.button('Actions for Davi Moreira')).toBeFocused();
   await expect(phone.button('Sign in')).toBeVisible();
 });
 

@@ -134,7 +134,7 @@ test('A running trip is edited beside a colleague, reassigned and cancelled', as
   await expect(tower.text('Trip code: HERS')).toBeVisible();
   await inspectPage(tower, 'trip-clash');
   await confirm(tower, 'Keep theirs');
-  await tower.button('Cancel trip').click();
+  await act(tower, 'HERS', 'Cancel trip');
   await inspectPage(tower, 'trip-cancel');
   await confirm(tower, 'Yes, cancel the trip');
 

@@ -3,6 +3,7 @@ import { Group, Text, TextInput } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import type { SetFilters } from '../hooks/url-filters.hook';
 import { useText } from '../i18n/text.hook';
+import { palette } from '../theme';
 import { DriverSelect } from './fleet-selects.component';
 
 const filterText = defineText('driverDaysFilter', {
@@ -31,6 +32,7 @@ const DayFilter = ({
   return (
     <TextInput
       type="date"
+      styles={{ input: { color: (typed ?? filters[end]) ? undefined : palette.muted } }}
       aria-label={useText(filterText)(end)}
       value={typed ?? filters[end] ?? ''}
       onChange={({ target: { value } }) => {

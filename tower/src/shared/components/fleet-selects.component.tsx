@@ -3,15 +3,13 @@ import { getDriver, listDrivers } from '@haulnote/contract/accounts/driver.route
 import { getVehicle, listVehicles } from '@haulnote/contract/vehicles/vehicle.route';
 import type { VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
 import { Select, Text, type SelectProps } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useLiveQuery } from '../hooks/live-query.hook';
+import { useSettledText } from '../hooks/settled-text.hook';
 import { commonText } from '../i18n/common.locales';
 import { describeError } from '../i18n/describe-error.util';
 import { useText } from '../i18n/text.hook';
 import { fleetText } from './fleet.locales';
-
-const TYPING_PAUSE_MS = 120;
 
 const SOURCES = {
   drivers: { list: listDrivers, one: getDriver, topic: 'accounts' },
@@ -29,7 +27,7 @@ const FleetSelect = ({ of, ...props }: SelectProps & { of: keyof typeof SOURCES 
   const common = useText(commonText);
   const { list, one, topic } = SOURCES[of];
   const [typed, setTyped] = useState('');
-  const [q] = useDebouncedValue(typed, TYPING_PAUSE_MS);
+  const q = useSettledText(typed);
   const found = useLiveQuery(list, { query: { q, status: 'active' } }, [topic]);
   const matches = found.data?.rows.map(toOption) ?? [];
 
@@ -50,7 +48,7 @@ const FleetSelect = ({ of, ...props }: SelectProps & { of: keyof typeof SOURCES 
       nothingFoundMessage={
         found.error ? describeError(found.error) : common(found.data ? 'noMatch' : 'loading')
       }
-      clearButtonProps={{ 'aria-label': t('clear') }}
+      clearButtonProps={{ 'aria-label': common('clear') }}
       renderOption={({ option, checked }) => (
         <Text fw={checked ? 700 : 500} truncate>
           {option.label}{' '}

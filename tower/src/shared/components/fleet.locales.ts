@@ -2,7 +2,6 @@ import { defineText } from '@haulnote/contract/text/translate';
 
 export const fleetText = defineText('towerFleet', {
   en: {
-    clear: 'Clear',
     more: 'Type to find the others',
     neverSynced: 'Never synced',
     lastSync: 'Last sync {{when}}',
@@ -17,7 +16,6 @@ export const fleetText = defineText('towerFleet', {
       '{{name}}’s phone has not synced since {{when}}. Anything recorded after that has not arrived.',
   },
   pt: {
-    clear: 'Limpar',
     more: 'Digite para encontrar os demais',
     neverSynced: 'Nunca sincronizou',
     lastSync: 'Última sincronização {{when}}',
@@ -34,7 +32,6 @@ export const fleetText = defineText('towerFleet', {
       'O celular de {{name}} não sincroniza desde {{when}}. O que foi registrado depois ainda não chegou.',
   },
   es: {
-    clear: 'Borrar',
     more: 'Escribe para encontrar los demás',
     neverSynced: 'Nunca sincronizó',
     lastSync: 'Última sincronización {{when}}',

@@ -11,6 +11,7 @@ import { mediaUrl } from '../../core/api.client';
 import { useFormat, useText } from '../i18n/text.hook';
 import { Fact } from '../ui/fact.component';
 import { Pill, StatusPill } from '../ui/pill.component';
+import { TypedText } from '../ui/text.component';
 import { MediaThumb } from './media-thumb.component';
 
 /** Everything that one delivery note proves. */
@@ -39,9 +40,7 @@ export const NoteProof = ({ note }: { note: Note }): ReactNode => {
           )}
         </Group>
       )}
-      {note.text && (
-        <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{note.text}</Text>
-      )}
+      <TypedText>{note.text}</TypedText>
       <Group gap="lg" align="flex-start" style={{ rowGap: 6 }}>
         {(note.receiverName || note.receiverDoc) && (
           <Fact label={t('receiver')}>

@@ -1,10 +1,11 @@
 import { defineText } from '@haulnote/contract/text/translate';
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
 import { useText } from '../i18n/text.hook';
 import { Banner } from '../ui/banner.component';
 import { bringIntoView } from '../ui/bring-into-view.util';
+import { TypedText } from '../ui/text.component';
 import type { GuardedEdit } from './guarded-edit.hook';
 
 const clashText = defineText('towerClash', {
@@ -37,9 +38,9 @@ export const ClashNotice = <Plan,>({
       {edit.clashes
         .map(field => stored[field])
         .map(([label, value]) => (
-          <Text key={label} style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
+          <TypedText key={label}>
             {label}: {value || '—'}
-          </Text>
+          </TypedText>
         ))}
       <Group ref={bringIntoView} gap="xs" my={6} style={{ scrollMargin: 160 }}>
         {(['theirs', 'mine'] as const).map(winner => (

@@ -1,17 +1,10 @@
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { IoAddOutline } from 'react-icons/io5';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
 import { FilterChips } from '../ui/filter-chips.component';
 import { Pill } from '../ui/pill.component';
 import { recordText } from './record.locales';
-
-export const AddButton = ({ label, onClick }: { label: string; onClick(): void }): ReactNode => (
-  <Button leftSection={<IoAddOutline size={18} aria-hidden />} onClick={onClick}>
-    {label}
-  </Button>
-);
 
 export const EditButton = ({ name, onClick }: { name: string; onClick(): void }): ReactNode => (
   <Button
@@ -41,11 +34,12 @@ export const StatusChips = <State extends 'active' | 'inactive' | 'unsent'>({
   ...props
 }: StatusChipsProps<State>): ReactNode => {
   const t = useText(recordText);
+  const common = useText(commonText);
   const options = states.map(value => ({ value, label: t(value) }));
   return (
     <FilterChips<State>
       label={t('status')}
-      options={[{ value: '', label: t('all') }, ...options]}
+      options={[{ value: '', label: common('all') }, ...options]}
       {...props}
     />
   );

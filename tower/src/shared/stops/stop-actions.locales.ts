@@ -4,7 +4,6 @@ import { refusalText } from './refusal.locales';
 export const stopActionsText = defineText('towerStopActions', {
   en: {
     ...refusalText.en,
-    menu: 'Actions for {{name}}',
     noPin: 'No pin',
     deliveredOf: '{{delivered}} of {{ordered}}',
     allItems: 'Show all {{total}} items',
@@ -41,7 +40,6 @@ export const stopActionsText = defineText('towerStopActions', {
   },
   pt: {
     ...refusalText.pt,
-    menu: 'Ações para {{name}}',
     noPin: 'Sem ponto',
     deliveredOf: '{{delivered}} de {{ordered}}',
     allItems: 'Mostrar os {{total}} itens',
@@ -78,7 +76,6 @@ export const stopActionsText = defineText('towerStopActions', {
   },
   es: {
     ...refusalText.es,
-    menu: 'Acciones para {{name}}',
     noPin: 'Sin punto',
     deliveredOf: '{{delivered}} de {{ordered}}',
     allItems: 'Mostrar los {{total}} artículos',

@@ -1,6 +1,5 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { ActionIcon, Menu } from '@mantine/core';
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import {
   IoArrowDownOutline,
@@ -8,13 +7,14 @@ import {
   IoArrowUndoOutline,
   IoArrowUpOutline,
   IoCreateOutline,
-  IoEllipsisHorizontal,
   IoRefreshOutline,
   IoRemoveCircleOutline,
   IoSwapVerticalOutline,
   IoTrashOutline,
 } from 'react-icons/io5';
+import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
+import { ActionMenu } from '../ui/action-menu.component';
 import { stopActionsText } from './stop-actions.locales';
 import type { StopTask } from './stop-task.rule';
 import type { StartTask } from './stop-tasks.hook';
@@ -39,38 +39,16 @@ export interface StopMenuProps {
 
 export const StopMenu = ({ stop, tasks, onTask }: StopMenuProps): ReactNode => {
   const t = useText(stopActionsText);
-  const button = useRef<HTMLButtonElement>(null);
-  // A dialog gives the focus back to what held it, and the menu's item is gone by then.
-  const start = (task: StopTask): void => {
-    button.current?.focus();
-    onTask(task, stop);
-  };
+  const common = useText(commonText);
   return (
-    <Menu position="bottom-end" shadow="md" withInitialFocusPlaceholder={false}>
-      <Menu.Target>
-        <ActionIcon
-          ref={button}
-          variant="default"
-          size={30}
-          aria-label={t('menu', { name: stop.customer.name })}
-        >
-          <IoEllipsisHorizontal aria-hidden />
-        </ActionIcon>
-      </Menu.Target>
-      <Menu.Dropdown>
-        {tasks.map(task => {
-          const Icon = ICONS[task];
-          return (
-            <Menu.Item
-              key={task}
-              leftSection={<Icon size={16} aria-hidden />}
-              onClick={() => start(task)}
-            >
-              {t(`task.${task}`)}
-            </Menu.Item>
-          );
-        })}
-      </Menu.Dropdown>
-    </Menu>
+    <ActionMenu
+      label={common('actionsFor', { name: stop.customer.name })}
+      actions={tasks.map(task => ({
+        label: t(`task.${task}`),
+        icon: ICONS[task],
+        isDestructive: task === 'drop',
+        run: () => onTask(task, stop),
+      }))}
+    />
   );
 };

@@ -1,10 +1,11 @@
 import { BoardFilter, listBoardTrips } from '@haulnote/contract/board/board.route';
 import type { BoardTrip } from '@haulnote/contract/board/board.schema';
-import { Anchor, Button, Group, Stack, Text, Title } from '@mantine/core';
+import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoNavigateOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { PhoneStatus } from '../../../shared/components/phone-status.component';
+import { TripLink } from '../../../shared/components/trip-link.component';
 import { TripProgress } from '../../../shared/components/trip-progress.component';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useUrlFilters } from '../../../shared/hooks/url-filters.hook';
@@ -12,6 +13,7 @@ import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { PagedTable, type Column } from '../../../shared/ui/paged-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { SearchBox } from '../../../shared/ui/search-box.component';
+import { TwoLines } from '../../../shared/ui/text.component';
 import { boardText } from '../board.locales';
 import { useOnPositions } from '../hooks/positions.hook';
 import { PositionAge } from './position-age.component';
@@ -42,25 +44,15 @@ export const RunningTrips = ({ fleetSize }: { fleetSize: number }): ReactNode =>
     {
       title: t('trip'),
       render: ({ id, code, startedAt }) => (
-        <>
-          <Anchor component={Link} to={`/trips/${id}`}>
-            {code}
-          </Anchor>
-          <Text size="xs" c="dimmed" miw={90}>
-            {startedAt && t('started', { when: format.dateTime(startedAt) })}
-          </Text>
-        </>
+        <TwoLines detail={startedAt && t('started', { when: format.dateTime(startedAt) })}>
+          <TripLink id={id} code={code} />
+        </TwoLines>
       ),
     },
     {
       title: t('driver'),
       render: ({ driverName, vehiclePlate }) => (
-        <>
-          <Text>{driverName}</Text>
-          <Text size="xs" c="dimmed">
-            {vehiclePlate}
-          </Text>
-        </>
+        <TwoLines detail={vehiclePlate}>{driverName}</TwoLines>
       ),
     },
     { title: t('progress'), width: 190, render: trip => <TripProgress trip={trip} /> },

@@ -1,11 +1,12 @@
 import { conversationText } from '@haulnote/contract/chat/chat.locales';
 import type { ChatMessage } from '@haulnote/contract/chat/chat.schema';
-import { Group, Stack, Text } from '@mantine/core';
+import { Group, Stack } from '@mantine/core';
 import { memo } from 'react';
 import { IoCheckmark, IoCheckmarkDone } from 'react-icons/io5';
 import { MediaThumb } from '../../../shared/components/media-thumb.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { palette, tones } from '../../../shared/theme';
+import { TypedText } from '../../../shared/ui/text.component';
 import { chatText } from '../chat.locales';
 
 const SIDES = {
@@ -40,7 +41,7 @@ export const MessageBubble = memo(
         {mediaKey && (
           <MediaThumb storageKey={mediaKey} label={shared('photo')} width={280} height={190} />
         )}
-        {body && <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{body}</Text>}
+        <TypedText>{body}</TypedText>
         <Group gap={6} justify="flex-end" fz="xs" c={palette.secondary}>
           {authorRole === 'tower' && `${authorName} · `}
           {format.time(sentAt)}

@@ -3,8 +3,8 @@ import { suggestCustomers } from '@haulnote/contract/planning/stop.route';
 import type { KnownCustomer } from '@haulnote/contract/planning/stop.schema';
 import { Select, type ComboboxItem } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { fleetText } from '../../../shared/components/fleet.locales';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { useCustomerSuggestions } from '../../../shared/stops/customer-suggestions.hook';
 import { deliveriesText } from '../deliveries.locales';
@@ -38,7 +38,7 @@ export const CustomerFilter = ({
       aria-label={useText(stopText)('customer')}
       placeholder={t('allCustomers')}
       nothingFoundMessage={t('customerHint')}
-      clearButtonProps={{ 'aria-label': useText(fleetText)('clear') }}
+      clearButtonProps={{ 'aria-label': useText(commonText)('clear') }}
       comboboxProps={{ width: 380, position: 'bottom-start' }}
       data={[...matches, ...unlisted].map(toOption)}
       filter={() => matches.map(toOption)}

@@ -9,9 +9,10 @@ import { palette } from '../../../shared/theme';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Fact } from '../../../shared/ui/fact.component';
 import { Pill } from '../../../shared/ui/pill.component';
+import { TypedText } from '../../../shared/ui/text.component';
 import { deviationsText } from '../deviations.locales';
 import { useWording } from '../hooks/wording.hook';
-import { Evidence, TypedText } from './evidence.component';
+import { Evidence } from './evidence.component';
 
 interface DeviationFactsProps {
   deviation: DeviationDetail;

@@ -5,18 +5,16 @@ import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
 import { termText } from '@haulnote/contract/text/term.locales';
 import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { MediaThumb } from '../../../shared/components/media-thumb.component';
 import { NoteProof } from '../../../shared/components/note-proof.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { MapView, type MapViewPin } from '../../../shared/map/map-view.component';
 import { Fact } from '../../../shared/ui/fact.component';
+import { TypedText } from '../../../shared/ui/text.component';
 import { deviationsText } from '../deviations.locales';
 import { kindText } from '../kind.locales';
-
-export const TypedText = ({ children }: PropsWithChildren): ReactNode =>
-  children && <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{children}</Text>;
 
 const Shortfall = ({ delivery, note }: { delivery: Delivery; note: Note }): ReactNode => {
   const t = useText(kindText);

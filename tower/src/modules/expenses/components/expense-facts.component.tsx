@@ -6,6 +6,7 @@ import { SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Fact } from '../../../shared/ui/fact.component';
+import { TypedText } from '../../../shared/ui/text.component';
 import { reviewText } from '../review.locales';
 
 /** Each field as it stands, over what the driver entered where the two differ. */
@@ -51,7 +52,7 @@ export const ExpenseFactList = ({ expense }: { expense: CompanyExpense }): React
       {expense.reviewedAt && (
         <Fact label={field('reviewer')}>
           {expense.reviewerName} · {format.dateTime(expense.reviewedAt)}
-          <Text>{expense.reviewComment}</Text>
+          <TypedText>{expense.reviewComment}</TypedText>
         </Fact>
       )}
     </>

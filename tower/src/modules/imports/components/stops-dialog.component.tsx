@@ -1,24 +1,15 @@
 import type { StopFate, StopReport, TripReport } from '@haulnote/contract/imports/import.schema';
-import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import type { Tone } from '../../../shared/theme';
 import { Dialog } from '../../../shared/ui/dialog.component';
 import type { Column } from '../../../shared/ui/paged-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
+import { TwoLines } from '../../../shared/ui/text.component';
 import { importsText } from '../imports.locales';
 import { ShortTable } from './short-table.component';
 
 const FATE_TONES: Record<StopFate, Tone> = { added: 'done', updated: 'action', kept: 'neutral' };
-
-const twoLines = (main: string, detail: string): ReactNode => (
-  <>
-    <Text fw={600}>{main}</Text>
-    <Text size="xs" c="dimmed">
-      {detail}
-    </Text>
-  </>
-);
 
 export const StopsDialog = ({
   trip,
@@ -30,11 +21,21 @@ export const StopsDialog = ({
   const t = useText(importsText);
   const format = useFormat();
   const columns: Column<StopReport>[] = [
-    { title: t('customer'), render: stop => twoLines(stop.customerName, stop.addressText) },
+    {
+      title: t('customer'),
+      render: stop => (
+        <TwoLines fw={600} detail={stop.addressText}>
+          {stop.customerName}
+        </TwoLines>
+      ),
+    },
     {
       title: t('invoices'),
-      render: stop =>
-        twoLines(stop.invoiceNumbers.join(', ') || '—', t('items', { count: stop.itemCount })),
+      render: stop => (
+        <TwoLines fw={600} detail={t('items', { count: stop.itemCount })}>
+          {stop.invoiceNumbers.join(', ')}
+        </TwoLines>
+      ),
     },
     { title: t('value'), align: 'right', render: stop => format.money(stop.totalValue) },
     {

@@ -1,16 +1,15 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
 import { Autocomplete, Text, type AutocompleteProps } from '@mantine/core';
-import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
+import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
-
-const TYPING_PAUSE_MS = 120;
+import { useSettledText } from '../../../shared/hooks/settled-text.hook';
 
 /** Takes a new code, and offers the open trips to add to. */
 export const TripCodeInput = (props: AutocompleteProps): ReactNode => {
   const [wasFocused, { open }] = useDisclosure();
-  const [q] = useDebouncedValue(props.value, TYPING_PAUSE_MS);
+  const q = useSettledText(props.value ?? '');
   const found = useLiveQuery(listCompanyTrips, { query: { status: 'open', q } }, ['trips'], {
     enabled: wasFocused,
   });

@@ -3,10 +3,11 @@ import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { Anchor, Button, Card, Divider, Group, Stack, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { IoAdd, IoPrintOutline } from 'react-icons/io5';
+import { IoPrintOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { UnsentWarning } from '../../../shared/components/phone-status.component';
 import { useText } from '../../../shared/i18n/text.hook';
+import { AddButton } from '../../../shared/ui/add-button.component';
 import { settlingText } from '../settling.locales';
 import { AdvanceDialog } from './advance-dialog.component';
 import { AdvanceRow } from './advance-row.component';
@@ -38,13 +39,9 @@ const DriverAccount = ({ trip, driver, settlement }: DriverSettlement): ReactNod
         </div>
       )}
       {isPresentDriver && (
-        <Button
-          variant="default"
-          leftSection={<IoAdd size={18} aria-hidden />}
-          onClick={adding.open}
-        >
+        <AddButton variant="default" w="100%" onClick={adding.open}>
           {t('record')}
-        </Button>
+        </AddButton>
       )}
       {isAdding && <AdvanceDialog trip={trip} driver={driver} onClose={adding.close} />}
     </>

@@ -90,7 +90,7 @@ export const useMomentView = (moment: Moment): MomentView => {
       return {
         icon: IoCashOutline,
         tone: 'neutral',
-        title: [t('moment.advance'), format.money(moment.advance.amount)],
+        title: [t('moment.advance'), format.money(moment.advance.amount, moment.advance.currency)],
         note: moment.advance.note,
       };
     case 'expense': {

@@ -4,19 +4,23 @@ import { isResolved } from '@haulnote/contract/trips/trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { IoAddOutline } from 'react-icons/io5';
+import { IoArrowRedoOutline, IoBanOutline } from 'react-icons/io5';
 import { UnsentWarning } from '../../../shared/components/phone-status.component';
+import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { Slot } from '../../../shared/slot.component';
 import { AddStopDialog } from '../../../shared/stops/form/stop-dialogs.component';
 import { stopFormText } from '../../../shared/stops/form/stop-form.locales';
 import { MoveDialog } from '../../../shared/stops/move-dialog.component';
+import { ActionMenu } from '../../../shared/ui/action-menu.component';
+import { AddButton } from '../../../shared/ui/add-button.component';
 import { tripsText } from '../trips.locales';
 import { CancelTripDialog, EditTripDialog } from './trip-dialogs.component';
 
 export const TripActions = ({ trip }: { trip: Trip }): ReactNode => {
   const t = useText(tripsText);
   const stopForm = useText(stopFormText);
+  const common = useText(commonText);
   const [dialog, open] = useState<'edit' | 'cancel' | 'add' | 'move' | null>(null);
   const close = (): void => open(null);
   const pending = trip.deliveries.filter(stop => stop.tripId === trip.id && !isResolved(stop));
@@ -26,28 +30,39 @@ export const TripActions = ({ trip }: { trip: Trip }): ReactNode => {
   return (
     <>
       <Slot name="tripActions" trip={trip} />
-      {!isCancelled && (
-        <Button variant="default" c="failed.8" onClick={() => open('cancel')}>
-          {t('cancelTrip')}
-        </Button>
-      )}
       <Button variant="default" onClick={() => open('edit')}>
         {t(isOpen(trip) ? 'editOrReassign' : 'editTrip')}
       </Button>
-      {pending.length > 0 && (
-        <Button variant={isCancelled ? 'filled' : 'default'} onClick={() => open('move')}>
-          {t('movePending')}
-        </Button>
+      {isCancelled && pending.length > 0 && (
+        <Button onClick={() => open('move')}>{t('movePending')}</Button>
       )}
       {isOpen(trip) && (
-        <Button
-          leftSection={<IoAddOutline size={18} aria-hidden />}
+        <AddButton
           disabled={isFull}
           title={isFull ? t('error.trip_full') : undefined}
           onClick={() => open('add')}
         >
           {stopForm('addStop')}
-        </Button>
+        </AddButton>
+      )}
+      {!isCancelled && (
+        <ActionMenu
+          size="input-sm"
+          label={common('actionsFor', { name: trip.code })}
+          actions={[
+            pending.length > 0 && {
+              label: t('movePending'),
+              icon: IoArrowRedoOutline,
+              run: () => open('move'),
+            },
+            {
+              label: t('cancelTrip'),
+              icon: IoBanOutline,
+              isDestructive: true,
+              run: () => open('cancel'),
+            },
+          ]}
+        />
       )}
 
       {dialog === 'edit' && <EditTripDialog trip={trip} onClose={close} />}

@@ -11,6 +11,7 @@ import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { palette } from '../../../shared/theme';
 import { EmptyState, IconDisc } from '../../../shared/ui/empty-state.component';
 import { Pill } from '../../../shared/ui/pill.component';
+import { TypedText } from '../../../shared/ui/text.component';
 import { useTripView } from '../screens/trip/trip.view-model';
 import { tripsText } from '../trips.locales';
 import { useMomentView } from './moment-view.hook';
@@ -43,7 +44,7 @@ const Entry = ({ entry, next }: { entry: TimelineEntry; next?: TimelineEntry }):
             {format.dateTime(entry.at)}
           </Text>
         </Group>
-        {note && <Text style={{ whiteSpace: 'pre-wrap' }}>{note}</Text>}
+        <TypedText>{note}</TypedText>
         {body}
         {next && next.metres > 0 && (
           <Group gap={6} c="dimmed">

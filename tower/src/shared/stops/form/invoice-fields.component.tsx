@@ -1,13 +1,14 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { stopText } from '@haulnote/contract/planning/stop.locales';
-import { ActionIcon, Button, Card, Group, Stack, type ButtonProps } from '@mantine/core';
+import { ActionIcon, Button, Card, Group, Stack } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { IoAddOutline, IoTrashOutline } from 'react-icons/io5';
+import { IoTrashOutline } from 'react-icons/io5';
 import { TextField } from '../../forms/fields.component';
 import { useText } from '../../i18n/text.hook';
 import { useSession } from '../../session.context';
 import { palette } from '../../theme';
+import { AddButton } from '../../ui/add-button.component';
 import { stopFormText } from './stop-form.locales';
 import { BLANK_INVOICE, BLANK_ITEM, type StopForm } from './stop-values.rule';
 
@@ -15,10 +16,6 @@ import { BLANK_INVOICE, BLANK_ITEM, type StopForm } from './stop-values.rule';
 const MOST_ITEMS_UNASKED = 20;
 
 const LABEL_HEIGHT = 25;
-
-const AddButton = (props: ButtonProps & { onClick(): void }): ReactNode => (
-  <Button w="fit-content" leftSection={<IoAddOutline size={16} aria-hidden />} {...props} />
-);
 
 const RemoveButton = (props: { 'aria-label': string; mt?: number; onClick(): void }): ReactNode => (
   <ActionIcon variant="subtle" color="neutral" size="input-sm" {...props}>

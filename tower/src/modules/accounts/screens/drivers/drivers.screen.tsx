@@ -1,21 +1,19 @@
 import { DRIVER_STATES, type DriverRecord } from '@haulnote/contract/accounts/account.schema';
 import { listDrivers } from '@haulnote/contract/accounts/driver.route';
-import { Anchor, Group, Text } from '@mantine/core';
+import { Anchor, Group } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { PhoneStatus } from '../../../../shared/components/phone-status.component';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { useRecordList } from '../../../../shared/records/record-list.hook';
-import {
-  ActivePill,
-  AddButton,
-  StatusChips,
-} from '../../../../shared/records/record-parts.component';
+import { ActivePill, StatusChips } from '../../../../shared/records/record-parts.component';
 import { useIsAdmin } from '../../../../shared/session.context';
+import { AddButton } from '../../../../shared/ui/add-button.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { TwoLines } from '../../../../shared/ui/text.component';
 import { accountsText } from '../../accounts.locales';
 import { AccountActions } from '../../components/account-actions.component';
 import { DriverDialog } from '../../components/driver-dialog.component';
@@ -34,12 +32,9 @@ export const DriversScreen = (): ReactNode => {
     {
       title: t('name'),
       render: ({ name, email }) => (
-        <>
-          <Text fw={600}>{name}</Text>
-          <Text size="xs" c="dimmed">
-            {email}
-          </Text>
-        </>
+        <TwoLines fw={600} detail={email}>
+          {name}
+        </TwoLines>
       ),
     },
     { title: t('licenceNumber'), render: driver => driver.licenceNumber },
@@ -72,7 +67,7 @@ export const DriversScreen = (): ReactNode => {
   return (
     <Page
       title={t('drivers')}
-      actions={isAdmin && <AddButton label={t('addDriver')} onClick={() => openDialog(null)} />}
+      actions={isAdmin && <AddButton onClick={() => openDialog(null)}>{t('addDriver')}</AddButton>}
     >
       <Group gap="sm">
         <SearchBox label={t('searchDrivers')} value={filters.q} onChange={q => setFilters({ q })} />

@@ -5,8 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { useRecordList } from '../../../../shared/records/record-list.hook';
-import { ActivePill, AddButton } from '../../../../shared/records/record-parts.component';
+import { ActivePill } from '../../../../shared/records/record-parts.component';
 import { useSession } from '../../../../shared/session.context';
+import { AddButton } from '../../../../shared/ui/add-button.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { Pill } from '../../../../shared/ui/pill.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
@@ -54,7 +55,7 @@ export const OperatorsScreen = (): ReactNode => {
           value={filters.q}
           onChange={q => setFilters({ q })}
         />
-        <AddButton label={t('addOperator')} onClick={() => openDialog(null)} />
+        <AddButton onClick={() => openDialog(null)}>{t('addOperator')}</AddButton>
       </Group>
       <PagedTable
         query={page}

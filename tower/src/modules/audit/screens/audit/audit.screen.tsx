@@ -1,14 +1,16 @@
 import { AUDIT_SUBJECTS } from '@haulnote/contract/audit/audit-action';
 import { listAuditEntries, type AuditRecord } from '@haulnote/contract/audit/audit.route';
-import { Group, Select, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoReaderOutline } from 'react-icons/io5';
 import { DaysFilter } from '../../../../shared/components/driver-days-filter.component';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { useRecordList } from '../../../../shared/records/record-list.hook';
+import { FilterSelect } from '../../../../shared/ui/filter-select.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { TwoLines } from '../../../../shared/ui/text.component';
 import { actionText } from '../../action.locales';
 import { auditText } from '../../audit.locales';
 import { ActionSentence } from '../../components/action-sentence.component';
@@ -19,20 +21,12 @@ export const AuditScreen = (): ReactNode => {
   const action = useText(actionText);
   const format = useFormat();
   const { filters, setFilters, page } = useRecordList(listAuditEntries, ['audit']);
-  const kinds = AUDIT_SUBJECTS.map(value => ({ value, label: action(`kind.${value}`) }));
 
   const columns: Column<AuditRecord>[] = [
     {
       title: t('when'),
       width: 140,
-      render: ({ at }) => (
-        <>
-          {format.date(at)}
-          <Text size="xs" c="dimmed">
-            {format.time(at)}
-          </Text>
-        </>
-      ),
+      render: ({ at }) => <TwoLines detail={format.time(at)}>{format.date(at)}</TwoLines>,
     },
     {
       title: t('who'),
@@ -45,14 +39,15 @@ export const AuditScreen = (): ReactNode => {
 
   return (
     <Page title={t('title')}>
-      <Group gap="sm">
+      <Group gap="xs">
         <SearchBox label={t('search')} value={filters.q} onChange={q => setFilters({ q })} />
-        <Select
-          aria-label={t('kind')}
-          data={[{ value: '' as const, label: t('anyKind') }, ...kinds]}
-          value={filters.subject ?? ''}
+        <FilterSelect
+          label={t('kind')}
+          placeholder={t('anyKind')}
+          values={AUDIT_SUBJECTS}
+          nameOf={subject => action(`kind.${subject}`)}
+          value={filters.subject}
           onChange={subject => setFilters({ subject })}
-          maxDropdownHeight={500}
         />
         <DaysFilter filters={filters} setFilters={setFilters} />
       </Group>

@@ -6,7 +6,8 @@ import { IoStorefrontOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { useRecordList } from '../../../../shared/records/record-list.hook';
-import { AddButton, EditButton } from '../../../../shared/records/record-parts.component';
+import { EditButton } from '../../../../shared/records/record-parts.component';
+import { AddButton } from '../../../../shared/ui/add-button.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
@@ -39,7 +40,7 @@ export const CustomersScreen = (): ReactNode => {
   return (
     <Page
       title={t('title')}
-      actions={<AddButton label={t('add')} onClick={() => openDialog(null)} />}
+      actions={<AddButton onClick={() => openDialog(null)}>{t('add')}</AddButton>}
     >
       <SearchBox label={t('search')} value={filters.q} onChange={q => setFilters({ q })} />
       <PagedTable

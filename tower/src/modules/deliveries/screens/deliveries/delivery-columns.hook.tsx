@@ -1,25 +1,15 @@
 import { stopText } from '@haulnote/contract/planning/stop.locales';
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
 import { Anchor, Checkbox, Text } from '@mantine/core';
-import type { ReactNode } from 'react';
 import { Link } from 'react-router';
+import { TripLink } from '../../../../shared/components/trip-link.component';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { pathOfStop } from '../../../../shared/stops/stop-task.rule';
 import { StopPill } from '../../../../shared/stops/whereabouts.component';
 import type { Column } from '../../../../shared/ui/paged-table.component';
+import { TwoLines } from '../../../../shared/ui/text.component';
 import { deliveriesText } from '../../deliveries.locales';
 import type { Selection } from './deliveries.view-model';
-
-const twoLines = (first: ReactNode, second: string | null): ReactNode => (
-  <>
-    <Text component="div" lineClamp={2} style={{ overflowWrap: 'anywhere' }}>
-      {first || '—'}
-    </Text>
-    <Text size="xs" c="dimmed" lineClamp={1}>
-      {second}
-    </Text>
-  </>
-);
 
 export const useDeliveryColumns = (selection: Selection | undefined): Column<StopSummary>[] => {
   const t = useText(deliveriesText);
@@ -43,49 +33,49 @@ export const useDeliveryColumns = (selection: Selection | undefined): Column<Sto
     ...(selection ? [tickColumn(selection)] : []),
     {
       title: label('customer'),
-      render: stop =>
-        twoLines(
+      render: stop => (
+        <TwoLines detail={stop.addressText}>
           <Anchor component={Link} to={pathOfStop(stop)}>
             {stop.customerName}
-          </Anchor>,
-          stop.addressText,
-        ),
+          </Anchor>
+        </TwoLines>
+      ),
     },
     {
       title: label('invoices'),
       width: 160,
-      render: ({ invoiceNumbers, totalValue }) =>
-        twoLines(
-          invoiceNumbers.join(', '),
-          invoiceNumbers.length > 0 ? format.money(totalValue) : null,
-        ),
+      render: ({ invoiceNumbers, totalValue }) => (
+        <TwoLines detail={invoiceNumbers.length > 0 && format.money(totalValue)}>
+          <Text lineClamp={2}>{invoiceNumbers.join(', ') || '—'}</Text>
+        </TwoLines>
+      ),
     },
     {
       title: label('status'),
       width: 220,
-      render: stop => twoLines(<StopPill stop={stop} />, stop.occurrenceLabel ?? stop.receiverName),
+      render: stop => (
+        <TwoLines detail={stop.occurrenceLabel ?? stop.receiverName}>
+          <StopPill stop={stop} />
+        </TwoLines>
+      ),
     },
     {
       title: label('trip'),
       width: 170,
-      render: ({ tripId, tripCode, driverName }) =>
-        twoLines(
-          tripId && (
-            <Anchor component={Link} to={`/trips/${tripId}`}>
-              {tripCode}
-            </Anchor>
-          ),
-          driverName,
-        ),
+      render: ({ tripId, tripCode, driverName }) => (
+        <TwoLines detail={driverName}>
+          {tripId && <TripLink id={tripId} code={tripCode} />}
+        </TwoLines>
+      ),
     },
     {
       title: label('plannedStart'),
       width: 190,
-      render: ({ plannedAt, recordedAt }) =>
-        twoLines(
-          format.date(plannedAt),
-          recordedAt && `${label('recorded')} ${format.dateTime(recordedAt)}`,
-        ),
+      render: ({ plannedAt, recordedAt }) => (
+        <TwoLines detail={recordedAt && `${label('recorded')} ${format.dateTime(recordedAt)}`}>
+          {format.date(plannedAt)}
+        </TwoLines>
+      ),
     },
   ];
 };

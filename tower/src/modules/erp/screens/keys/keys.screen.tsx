@@ -6,11 +6,12 @@ import {
 import { Button, Code, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
-import { IoAddOutline, IoKeyOutline } from 'react-icons/io5';
+import { IoKeyOutline } from 'react-icons/io5';
 import { useAction } from '../../../../shared/hooks/action.hook';
 import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
 import { useUrlFilters } from '../../../../shared/hooks/url-filters.hook';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { AddButton } from '../../../../shared/ui/add-button.component';
 import { ConfirmDialog } from '../../../../shared/ui/dialog.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
@@ -52,11 +53,7 @@ export const KeysScreen = (): ReactNode => {
     },
   ];
 
-  const addButton = keys.data && (
-    <Button leftSection={<IoAddOutline size={18} aria-hidden />} onClick={adding.open}>
-      {t('add')}
-    </Button>
-  );
+  const addButton = keys.data && <AddButton onClick={adding.open}>{t('add')}</AddButton>;
   return (
     <Page title={t('title')} subtitle={t('subtitle')} actions={addButton}>
       <PagedTable

@@ -1,23 +1,21 @@
 import { expenseText } from '@haulnote/contract/expenses/expense.locales';
-import {
-  EXPENSE_CATEGORIES,
-  REVIEW_STATUSES,
-  type ExpenseCategory,
-} from '@haulnote/contract/expenses/expense.schema';
+import { EXPENSE_CATEGORIES, REVIEW_STATUSES } from '@haulnote/contract/expenses/expense.schema';
 import { exportExpenses, type CompanyExpense } from '@haulnote/contract/expenses/review.route';
 import { termText } from '@haulnote/contract/text/term.locales';
-import { Anchor, Button, Chip, Group, Select, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { IoClose, IoWalletOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
+import { IoWalletOutline } from 'react-icons/io5';
 import { DriverDaysFilter } from '../../../../shared/components/driver-days-filter.component';
 import { ExportMenu } from '../../../../shared/components/export-menu.component';
 import { MediaThumb } from '../../../../shared/components/media-thumb.component';
+import { OneTripFilter, TripLink } from '../../../../shared/components/trip-link.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { FilterChips } from '../../../../shared/ui/filter-chips.component';
+import { FilterSelect } from '../../../../shared/ui/filter-select.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
+import { TwoLines } from '../../../../shared/ui/text.component';
 import { ExpensePills } from '../../components/expense-pills.component';
 import { OpenExpense } from '../../components/open-expense.component';
 import { reviewText } from '../../review.locales';
@@ -44,36 +42,24 @@ const useColumns = (open: (id: string) => void): Column<CompanyExpense>[] => {
     {
       title: field('one'),
       render: ({ category, litres, date }) => (
-        <>
-          <Text fw={600}>
-            {term(`category.${category}`)}
-            {litres && ` · ${format.number(litres)} L`}
-          </Text>
-          <Text size="xs" c="dimmed">
-            {format.day(date)}
-          </Text>
-        </>
+        <TwoLines fw={600} detail={format.day(date)}>
+          {term(`category.${category}`)}
+          {litres && ` · ${format.number(litres)} L`}
+        </TwoLines>
       ),
     },
     { title: field('driver'), render: expense => expense.driverName },
     {
       title: field('trip'),
-      render: expense => (
-        <Anchor component={Link} to={`/trips/${expense.tripId}`}>
-          {expense.tripCode}
-        </Anchor>
-      ),
+      render: expense => <TripLink id={expense.tripId} code={expense.tripCode} />,
     },
     {
       title: field('amount'),
       align: 'right',
       render: ({ amount, currency, paidBy }) => (
-        <>
-          <Text fw={700}>{format.money(amount, currency)}</Text>
-          <Text size="xs" c="dimmed">
-            {term(`paidBy.${paidBy}`)}
-          </Text>
-        </>
+        <TwoLines fw={700} detail={term(`paidBy.${paidBy}`)}>
+          {format.money(amount, currency)}
+        </TwoLines>
       ),
     },
     { title: field('review'), width: 280, render: expense => <ExpensePills expense={expense} /> },
@@ -97,7 +83,6 @@ export const ExpensesScreen = (): ReactNode => {
   const columns = useColumns(open);
   const rows = expenses.data?.rows ?? [];
   const statuses = REVIEW_STATUSES.map(value => ({ value, label: term(`review.${value}`) }));
-  const categories = EXPENSE_CATEGORIES.map(value => ({ value, label: term(`category.${value}`) }));
 
   return (
     <Page title={field('title')} actions={<ExportMenu route={exportExpenses} filters={filters} />}>
@@ -108,23 +93,20 @@ export const ExpensesScreen = (): ReactNode => {
         onChange={status => setFilters({ status })}
       />
       <Group gap="xs">
-        <Select
-          aria-label={field('category')}
-          allowDeselect={false}
-          data={[{ value: '', label: t('allCategories') }, ...categories]}
-          value={filters.category ?? ''}
-          onChange={category => setFilters({ category: category as ExpenseCategory | '' })}
+        <FilterSelect
+          label={field('category')}
+          placeholder={t('allCategories')}
+          values={EXPENSE_CATEGORIES}
+          nameOf={category => term(`category.${category}`)}
+          value={filters.category}
+          onChange={category => setFilters({ category })}
         />
         <DriverDaysFilter filters={filters} setFilters={setFilters} />
-        {filters.tripId && (
-          <Chip
-            checked
-            icon={<IoClose aria-hidden />}
-            onChange={() => setFilters({ tripId: null })}
-          >
-            {rows.find(({ tripId }) => tripId === filters.tripId)?.tripCode ?? t('oneTrip')}
-          </Chip>
-        )}
+        <OneTripFilter
+          id={filters.tripId}
+          rows={rows}
+          onClear={() => setFilters({ tripId: null })}
+        />
       </Group>
       <PagedTable
         query={expenses}

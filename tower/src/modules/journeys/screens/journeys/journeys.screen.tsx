@@ -6,18 +6,19 @@ import {
   listJourneyEvents,
   type CompanyJourneyEvent,
 } from '@haulnote/contract/journey/journey.route';
-import { JOURNEY_TYPES, type JourneyType } from '@haulnote/contract/journey/journey.schema';
+import { JOURNEY_TYPES } from '@haulnote/contract/journey/journey.schema';
 import { ACTIVITIES, activityTones } from '@haulnote/contract/journey/logbook.rule';
 import { termText } from '@haulnote/contract/text/term.locales';
-import { Anchor, Group, Select, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoTimeOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
 import { DriverDaysFilter } from '../../../../shared/components/driver-days-filter.component';
 import { ExportMenu } from '../../../../shared/components/export-menu.component';
+import { TripLink } from '../../../../shared/components/trip-link.component';
 import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
 import { useUrlFilters } from '../../../../shared/hooks/url-filters.hook';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { FilterSelect } from '../../../../shared/ui/filter-select.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { Pill } from '../../../../shared/ui/pill.component';
@@ -28,7 +29,6 @@ export const JourneysScreen = (): ReactNode => {
   const format = useFormat();
   const [filters, setFilters] = useUrlFilters(JourneyFilter);
   const events = useLiveQuery(listJourneyEvents, { query: filters }, ['trips']);
-  const types = JOURNEY_TYPES.map(value => ({ value, label: term(`journey.${value}`) }));
 
   const columns: Column<CompanyJourneyEvent>[] = [
     { title: t('time'), width: 160, render: ({ at }) => format.dateTime(at) },
@@ -47,11 +47,7 @@ export const JourneysScreen = (): ReactNode => {
     { title: t('driver'), render: ({ driverName }) => driverName },
     {
       title: t('trip'),
-      render: ({ tripId, tripCode }) => (
-        <Anchor component={Link} to={`/trips/${tripId}`}>
-          {tripCode}
-        </Anchor>
-      ),
+      render: ({ tripId, tripCode }) => <TripLink id={tripId} code={tripCode} />,
     },
     {
       title: t('note'),
@@ -73,12 +69,13 @@ export const JourneysScreen = (): ReactNode => {
   return (
     <Page title={t('title')} actions={<ExportMenu route={exportJourneyEvents} filters={filters} />}>
       <Group gap="xs">
-        <Select
-          aria-label={t('event')}
-          allowDeselect={false}
-          data={[{ value: '', label: t('allEvents') }, ...types]}
-          value={filters.type ?? ''}
-          onChange={type => setFilters({ type: type as JourneyType | '' })}
+        <FilterSelect
+          label={t('event')}
+          placeholder={t('allEvents')}
+          values={JOURNEY_TYPES}
+          nameOf={type => term(`journey.${type}`)}
+          value={filters.type}
+          onChange={type => setFilters({ type })}
         />
         <DriverDaysFilter filters={filters} setFilters={setFilters} />
       </Group>

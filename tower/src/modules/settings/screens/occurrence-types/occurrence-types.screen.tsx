@@ -5,11 +5,8 @@ import type { ReactNode } from 'react';
 import { IoWarningOutline } from 'react-icons/io5';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { useRecordList } from '../../../../shared/records/record-list.hook';
-import {
-  ActivePill,
-  AddButton,
-  EditButton,
-} from '../../../../shared/records/record-parts.component';
+import { ActivePill, EditButton } from '../../../../shared/records/record-parts.component';
+import { AddButton } from '../../../../shared/ui/add-button.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
 import { OccurrenceTypeDialog } from '../../components/occurrence-type-dialog.component';
@@ -44,7 +41,7 @@ export const OccurrenceTypesScreen = (): ReactNode => {
     <>
       <Group justify="space-between">
         <SearchBox label={t('searchTypes')} value={filters.q} onChange={q => setFilters({ q })} />
-        <AddButton label={t('addType')} onClick={() => openDialog(null)} />
+        <AddButton onClick={() => openDialog(null)}>{t('addType')}</AddButton>
       </Group>
       <PagedTable
         query={page}

@@ -1,16 +1,17 @@
 import { termText } from '@haulnote/contract/text/term.locales';
 import { TRIP_STATUSES, type TripSummary } from '@haulnote/contract/trips/trip.schema';
-import { Anchor, Button, Group, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { IoAddOutline, IoCubeOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
+import { IoCubeOutline } from 'react-icons/io5';
 import { DriverDaysFilter } from '../../../../shared/components/driver-days-filter.component';
 import { VehicleSelect } from '../../../../shared/components/fleet-selects.component';
+import { TripLink } from '../../../../shared/components/trip-link.component';
 import { TripProgress } from '../../../../shared/components/trip-progress.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Slot } from '../../../../shared/slot.component';
+import { AddButton } from '../../../../shared/ui/add-button.component';
 import { FilterChips } from '../../../../shared/ui/filter-chips.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
@@ -32,11 +33,7 @@ export const TripsScreen = (): ReactNode => {
   const columns: Column<TripSummary>[] = [
     {
       title: t('code'),
-      render: trip => (
-        <Anchor component={Link} to={`/trips/${trip.id}`}>
-          {trip.code}
-        </Anchor>
-      ),
+      render: trip => <TripLink id={trip.id} code={trip.code} />,
     },
     { title: t('status'), render: trip => <StatusPill status={trip.status} /> },
     {
@@ -54,9 +51,7 @@ export const TripsScreen = (): ReactNode => {
       actions={
         <>
           <Slot name="tripListActions" />
-          <Button leftSection={<IoAddOutline size={18} aria-hidden />} onClick={planning.open}>
-            {t('newTrip')}
-          </Button>
+          <AddButton onClick={planning.open}>{t('newTrip')}</AddButton>
         </>
       }
     >

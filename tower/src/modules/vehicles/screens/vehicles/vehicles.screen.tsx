@@ -8,10 +8,10 @@ import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { useRecordList } from '../../../../shared/records/record-list.hook';
 import {
   ActivePill,
-  AddButton,
   EditButton,
   StatusChips,
 } from '../../../../shared/records/record-parts.component';
+import { AddButton } from '../../../../shared/ui/add-button.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
@@ -55,7 +55,7 @@ export const VehiclesScreen = (): ReactNode => {
   return (
     <Page
       title={t('title')}
-      actions={<AddButton label={t('add')} onClick={() => openDialog(null)} />}
+      actions={<AddButton onClick={() => openDialog(null)}>{t('add')}</AddButton>}
     >
       <Group gap="sm">
         <SearchBox label={t('search')} value={filters.q} onChange={q => setFilters({ q })} />
