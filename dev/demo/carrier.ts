@@ -4,6 +4,8 @@ import type { Database } from '../../server/src/core/database/database';
 import { insertCompany } from '../../server/src/shared/company/create-company.service';
 import accounts from '../accounts.json';
 
+export const TIME_ZONE = 'America/Sao_Paulo';
+
 const NAMES = [
   'Marcos Tavares',
   'Juliana Prado',
@@ -32,7 +34,7 @@ export const insertCarrier = async (db: Database): Promise<DemoAccount[]> => {
     name: 'Transportes Lagoa Azul',
     country: 'BR',
     currency: 'BRL',
-    timeZone: 'America/Sao_Paulo',
+    timeZone: TIME_ZONE,
     language: 'pt',
     expenseLimit: '500',
     drivingRules: 'brazil',

@@ -1,3 +1,4 @@
+import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import { randomUUID } from 'node:crypto';
 import { createNote } from '@haulnote/contract/deliveries/delivery.route';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
@@ -9,6 +10,7 @@ import type { JourneyType } from '@haulnote/contract/journey/journey.schema';
 import { endTrip, getTrip, startTrip } from '@haulnote/contract/trips/trip.route';
 import dayjs from 'dayjs';
 import type { ApiClient } from '../api-client';
+import { TIME_ZONE } from './carrier';
 import { drawCargoPhoto, drawReceipt, drawSignature } from './pictures';
 
 export const DEPOT = { lat: -22.9126, lng: -42.8201 };
@@ -101,7 +103,7 @@ export const playRoadDay = async (
         id: randomUUID(),
         tripId,
         createdAt,
-        date: createdAt.slice(0, 10),
+        date: toWallTime(createdAt, TIME_ZONE).slice(0, 10),
         receiptKey: await driver.upload(await drawReceipt(index)),
         ...expense,
       },

@@ -7,6 +7,7 @@ import { insertTrip } from '../../server/src/shared/trips/plan.service';
 import accounts from '../accounts.json';
 import { signInDriver, signInStaff } from '../api-client';
 import { seedAdvances } from './advances';
+import { backdateArrivals } from './arrivals';
 import { insertCarrier, type DemoAccount } from './carrier';
 import { seedChat } from './chat';
 import { playRoadDay, type RoadDay } from './road-day';
@@ -143,6 +144,6 @@ export const seedOnce = async (server: RunningServer): Promise<void> => {
       .map(async person => ({ id: person.id, ...(await signInDriver(url, person)) })),
   );
   const operator = await signInStaff(url, people.at(-1) as DemoAccount);
-  for (const step of [seedTracks, seedChat, seedAdvances])
+  for (const step of [seedTracks, seedChat, seedAdvances, backdateArrivals])
     await step({ server, drivers, operator });
 };
