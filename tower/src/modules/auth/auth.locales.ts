@@ -1,12 +1,12 @@
 import { defineText } from '@haulnote/contract/text/translate';
+import { nounText } from '../../shared/i18n/noun.locales';
 
 export const authText = defineText('towerAuth', {
   en: {
-    email: 'E-mail',
+    ...nounText.en,
     password: 'Password',
     signIn: 'Sign in',
     signOut: 'Sign out',
-    language: 'Language',
     sessionEnded: 'Your session has ended. Sign in to go on where you were.',
     forgotten: 'Forgot your password? An administrator can reset it.',
     'error.invalid_credentials': 'Invalid credentials',
@@ -16,11 +16,10 @@ export const authText = defineText('towerAuth', {
     passwordChanged: 'Password changed',
   },
   pt: {
-    email: 'E-mail',
+    ...nounText.pt,
     password: 'Senha',
     signIn: 'Entrar',
     signOut: 'Sair',
-    language: 'Idioma',
     sessionEnded: 'Sua sessão terminou. Entre para continuar de onde parou.',
     forgotten: 'Esqueceu a senha? Um administrador pode redefini-la.',
     'error.invalid_credentials': 'E-mail ou senha inválidos',
@@ -30,11 +29,10 @@ export const authText = defineText('towerAuth', {
     passwordChanged: 'Senha alterada',
   },
   es: {
-    email: 'Correo',
+    ...nounText.es,
     password: 'Contraseña',
     signIn: 'Entrar',
     signOut: 'Cerrar sesión',
-    language: 'Idioma',
     sessionEnded: 'Tu sesión terminó. Entra para seguir donde estabas.',
     forgotten: '¿Olvidaste tu contraseña? Un administrador puede restablecerla.',
     'error.invalid_credentials': 'Credenciales no válidas',

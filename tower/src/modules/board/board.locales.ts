@@ -1,7 +1,9 @@
 import { defineText } from '@haulnote/contract/text/translate';
+import { nounText } from '../../shared/i18n/noun.locales';
 
 export const boardText = defineText('towerBoard', {
   en: {
+    ...nounText.en,
     title: 'Live board',
     today: 'Today, {{day}}',
     running: 'Trips in progress',
@@ -15,9 +17,6 @@ export const boardText = defineText('towerBoard', {
     map: 'Vehicles on the road',
     showAll: 'Show all vehicles',
     search: 'Trip, plate or driver',
-    trip: 'Trip',
-    driver: 'Driver',
-    progress: 'Progress',
     lastPosition: 'Last position',
     phone: 'Phone',
     deviations: 'Deviations',
@@ -46,6 +45,7 @@ export const boardText = defineText('towerBoard', {
     'go.trip': 'Go to Trips',
   },
   pt: {
+    ...nounText.pt,
     title: 'Painel ao vivo',
     today: 'Hoje, {{day}}',
     running: 'Viagens em andamento',
@@ -59,9 +59,6 @@ export const boardText = defineText('towerBoard', {
     map: 'Veículos em rota',
     showAll: 'Mostrar todos os veículos',
     search: 'Viagem, placa ou motorista',
-    trip: 'Viagem',
-    driver: 'Motorista',
-    progress: 'Andamento',
     lastPosition: 'Última posição',
     phone: 'Celular',
     deviations: 'Desvios',
@@ -90,6 +87,7 @@ export const boardText = defineText('towerBoard', {
     'go.trip': 'Ir para Viagens',
   },
   es: {
+    ...nounText.es,
     title: 'Panel en vivo',
     today: 'Hoy, {{day}}',
     running: 'Viajes en curso',
@@ -103,9 +101,6 @@ export const boardText = defineText('towerBoard', {
     map: 'Vehículos en ruta',
     showAll: 'Mostrar todos los vehículos',
     search: 'Viaje, matrícula o conductor',
-    trip: 'Viaje',
-    driver: 'Conductor',
-    progress: 'Avance',
     lastPosition: 'Última posición',
     phone: 'Teléfono',
     deviations: 'Desvíos',

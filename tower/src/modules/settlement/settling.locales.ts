@@ -1,7 +1,9 @@
 import { defineText } from '@haulnote/contract/text/translate';
+import { nounText } from '../../shared/i18n/noun.locales';
 
 export const settlingText = defineText('settling', {
   en: {
+    ...nounText.en,
     'owes.driver': 'The driver owes the company',
     'owes.company': 'The company owes the driver',
     noDriver: 'Assign a driver to record advances and settle this trip.',
@@ -17,14 +19,13 @@ export const settlingText = defineText('settling', {
     seeExpenses: 'Review expenses',
     print: 'Print',
     backToTrip: 'Back to trip',
-    started: 'Started',
-    ended: 'Ended',
     issued: 'Issued {{at}}',
     provisional: 'The trip has not ended, so this settlement is provisional.',
     'error.driver_changed': 'This trip has just gone to another driver. Close this and try again.',
     'error.id_reused': 'Your first try was recorded after all. Close this and check the advances.',
   },
   pt: {
+    ...nounText.pt,
     'owes.driver': 'O motorista deve à empresa',
     'owes.company': 'A empresa deve ao motorista',
     noDriver: 'Defina um motorista para lançar adiantamentos e acertar esta viagem.',
@@ -40,8 +41,6 @@ export const settlingText = defineText('settling', {
     seeExpenses: 'Analisar despesas',
     print: 'Imprimir',
     backToTrip: 'Voltar à viagem',
-    started: 'Início',
-    ended: 'Fim',
     issued: 'Emitido em {{at}}',
     provisional: 'A viagem não terminou, por isso este acerto é provisório.',
     'error.driver_changed':
@@ -49,6 +48,7 @@ export const settlingText = defineText('settling', {
     'error.id_reused': 'A primeira tentativa foi lançada. Feche e confira os adiantamentos.',
   },
   es: {
+    ...nounText.es,
     'owes.driver': 'El conductor debe a la empresa',
     'owes.company': 'La empresa debe al conductor',
     noDriver: 'Asigna un conductor para registrar anticipos y liquidar este viaje.',
@@ -64,8 +64,6 @@ export const settlingText = defineText('settling', {
     seeExpenses: 'Revisar gastos',
     print: 'Imprimir',
     backToTrip: 'Volver al viaje',
-    started: 'Inicio',
-    ended: 'Fin',
     issued: 'Emitida el {{at}}',
     provisional: 'El viaje no ha terminado, así que esta liquidación es provisional.',
     'error.driver_changed':

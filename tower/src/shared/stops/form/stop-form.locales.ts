@@ -1,8 +1,10 @@
 import { defineText } from '@haulnote/contract/text/translate';
+import { nounText } from '../../i18n/noun.locales';
 import { refusalText } from '../refusal.locales';
 
 export const stopFormText = defineText('towerStopForm', {
   en: {
+    ...nounText.en,
     ...refusalText.en,
     addStop: 'Add stop',
     added: 'Stop added',
@@ -12,8 +14,6 @@ export const stopFormText = defineText('towerStopForm', {
     knownCustomer: 'A known customer. Their details are edited under Customers.',
     twin: '{{name}} is already on record, and gets this stop.',
     useTwin: 'Use their details',
-    phone: 'Phone',
-    email: 'E-mail',
     pin: 'Pin',
     pinHint: 'Click the map, or type latitude, longitude. It may stay empty.',
     map: 'Map for placing the pin',
@@ -32,6 +32,7 @@ export const stopFormText = defineText('towerStopForm', {
     'problem.wrong_check_digit': 'A digit is wrong: the key fails its own check',
   },
   pt: {
+    ...nounText.pt,
     ...refusalText.pt,
     addStop: 'Adicionar parada',
     added: 'Parada adicionada',
@@ -41,8 +42,6 @@ export const stopFormText = defineText('towerStopForm', {
     knownCustomer: 'Cliente cadastrado. Os dados dele são editados em Clientes.',
     twin: '{{name}} já tem cadastro e fica com esta parada.',
     useTwin: 'Usar o cadastro',
-    phone: 'Telefone',
-    email: 'E-mail',
     pin: 'Ponto',
     pinHint: 'Clique no mapa ou digite latitude, longitude. Pode ficar vazio.',
     map: 'Mapa para marcar o ponto',
@@ -61,6 +60,7 @@ export const stopFormText = defineText('towerStopForm', {
     'problem.wrong_check_digit': 'Há um dígito errado: o verificador não confere',
   },
   es: {
+    ...nounText.es,
     ...refusalText.es,
     addStop: 'Añadir parada',
     added: 'Parada añadida',
@@ -70,8 +70,6 @@ export const stopFormText = defineText('towerStopForm', {
     knownCustomer: 'Cliente registrado. Sus datos se editan en Clientes.',
     twin: '{{name}} ya está registrado y recibe esta parada.',
     useTwin: 'Usar sus datos',
-    phone: 'Teléfono',
-    email: 'Correo',
     pin: 'Punto',
     pinHint: 'Haz clic en el mapa o escribe latitud, longitud. Puede quedar vacío.',
     map: 'Mapa para marcar el punto',
