@@ -74,7 +74,7 @@ test('A morning’s file is imported and delivered, and its invoice leads to the
   await tower.role('option', /^Padaria São João/).click();
   const stop = tower.role('article', 'Padaria São João');
   await expect(stop).toContainText('Ana Conceição');
-  const proof = await downloadBy(tower, stop.getByRole('link', { name: 'Proof PDF' }));
+  const proof = await downloadBy(tower, stop.getByRole('button', { name: 'Proof PDF' }));
   expect((await readFile(await proof.path())).toString('latin1')).toMatch(
     /^%PDF.*\/Subtype \/Image/s,
   );

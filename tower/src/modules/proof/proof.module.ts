@@ -1,6 +1,6 @@
 import type { TowerModule } from '../../shared/module.interface';
-import { DeliveryProofLink, TripProofLink } from './components/proof-links.component';
+import { DeliveryProofButton, TripProofButton } from './components/proof-buttons.component';
 
 export const towerModule: TowerModule = {
-  slots: { tripActions: TripProofLink, deliveryActions: DeliveryProofLink },
+  slots: { tripActions: TripProofButton, deliveryActions: DeliveryProofButton },
 };

@@ -1,0 +1,49 @@
+import { type Route } from '@haulnote/contract/core/route';
+import { proofText } from '@haulnote/contract/proof/proof.locales';
+import { getDeliveryProof, getTripProof } from '@haulnote/contract/proof/proof.route';
+import { Button, type ButtonProps } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoDocumentTextOutline } from 'react-icons/io5';
+import { useDownload } from '../../../shared/hooks/download.hook';
+import { useText } from '../../../shared/i18n/text.hook';
+import type { Slots } from '../../../shared/module.interface';
+
+const ProofButton = ({
+  route,
+  id,
+  ...button
+}: { route: Route; id: string } & ButtonProps): ReactNode => {
+  const { mutate, isPending } = useDownload(route);
+  return (
+    <Button
+      loading={isPending}
+      onClick={() => mutate({ params: { id } })}
+      variant="default"
+      flex="none"
+      leftSection={<IoDocumentTextOutline size={16} aria-hidden />}
+      {...button}
+    />
+  );
+};
+
+export const TripProofButton = ({ trip }: Slots['tripActions']): ReactNode => {
+  const t = useText(proofText);
+  return (
+    trip.deliveries.some(({ notes }) => notes.length > 0) && (
+      <ProofButton route={getTripProof} id={trip.id}>
+        {t('downloadTrip')}
+      </ProofButton>
+    )
+  );
+};
+
+export const DeliveryProofButton = ({ delivery }: Slots['deliveryActions']): ReactNode => {
+  const t = useText(proofText);
+  return (
+    delivery.notes.length > 0 && (
+      <ProofButton route={getDeliveryProof} id={delivery.id} size="xs">
+        {t('download')}
+      </ProofButton>
+    )
+  );
+};
