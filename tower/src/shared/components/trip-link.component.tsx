@@ -6,7 +6,13 @@ import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
 
 export const TripLink = ({ id, code }: { id: string; code: string | null }): ReactNode => (
-  <Anchor component={Link} to={`/trips/${id}`}>
+  <Anchor
+    component={Link}
+    to={`/trips/${id}`}
+    display="inline-block"
+    maw={160}
+    style={{ overflowWrap: 'break-word' }}
+  >
     {code}
   </Anchor>
 );

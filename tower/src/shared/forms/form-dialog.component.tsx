@@ -13,6 +13,7 @@ interface FormDialogProps<Values extends FieldValues>
   title: string;
   form: ApiForm<Values>;
   submitLabel?: string;
+  cancelLabel?: string;
   tone?: Tone;
 }
 
@@ -20,6 +21,7 @@ interface FormDialogProps<Values extends FieldValues>
 export const FormDialog = <Values extends FieldValues>({
   form,
   submitLabel,
+  cancelLabel,
   tone,
   children,
   ...dialog
@@ -38,6 +40,7 @@ export const FormDialog = <Values extends FieldValues>({
         {form.refusal && <Banner tone="failed">{form.refusal}</Banner>}
         <DialogButtons
           label={submitLabel ?? t('save')}
+          cancelLabel={cancelLabel}
           tone={tone}
           isBusy={form.isSending}
           onCancel={dialog.onClose}

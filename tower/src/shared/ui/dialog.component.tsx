@@ -14,6 +14,7 @@ export const Dialog = (props: Omit<ModalProps, 'opened'>): ReactNode => {
 
 interface DialogButtonsProps {
   label: string;
+  cancelLabel?: string;
   tone?: Tone;
   isBusy?: boolean;
   /** Left out inside a form, which the button then submits. */
@@ -23,25 +24,29 @@ interface DialogButtonsProps {
 
 export const DialogButtons = ({
   label,
+  cancelLabel,
   tone,
   isBusy,
   onConfirm,
   onCancel,
-}: DialogButtonsProps): ReactNode => (
-  <Group justify="flex-end" gap="xs" mt="xs">
-    <Button variant="default" onClick={onCancel}>
-      {useText(commonText)('cancel')}
-    </Button>
-    <Button
-      type={onConfirm ? 'button' : 'submit'}
-      color={tone}
-      loading={isBusy}
-      onClick={onConfirm}
-    >
-      {label}
-    </Button>
-  </Group>
-);
+}: DialogButtonsProps): ReactNode => {
+  const t = useText(commonText);
+  return (
+    <Group justify="flex-end" gap="xs" mt="xs">
+      <Button variant="default" onClick={onCancel}>
+        {cancelLabel ?? t('cancel')}
+      </Button>
+      <Button
+        type={onConfirm ? 'button' : 'submit'}
+        color={tone}
+        loading={isBusy}
+        onClick={onConfirm}
+      >
+        {label}
+      </Button>
+    </Group>
+  );
+};
 
 export const ConfirmDialog = ({
   title,

@@ -27,7 +27,7 @@ const Heading = ({ name, plate, runningTrip }: Correspondent): ReactNode => {
         </Text>
       </Stack>
       {runningTrip && (
-        <Anchor component={Link} to={`/trips/${runningTrip.id}`}>
+        <Anchor component={Link} to={`/trips/${runningTrip.id}`} maw="35%" truncate>
           {t('onTrip', { code: runningTrip.code })}
         </Anchor>
       )}

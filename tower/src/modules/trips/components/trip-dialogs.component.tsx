@@ -103,6 +103,7 @@ export const CancelTripDialog = ({ trip, onClose }: TripDialogProps): ReactNode 
     <FormDialog
       title={t('cancelTitle', { code: trip.code })}
       submitLabel={t('confirmCancel')}
+      cancelLabel={t('keepTrip')}
       tone="failed"
       form={form}
       onClose={onClose}
