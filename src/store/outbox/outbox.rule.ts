@@ -89,15 +89,21 @@ export const readyItems = (items: readonly OutboxItem[]): OutboxItem[] => {
 };
 
 /**
- * What cannot stand without an item, and so is discarded with it: a note's own parts, and the end
- * of a trip that would no longer be complete. Everything else that waited is released.
+ * What cannot stand without an item, and so is discarded with it: a note's own parts, the hand-back
+ * of its stop, and the end of a trip that would no longer be complete. The rest is released.
  */
 export const dependantsOf = (items: readonly OutboxItem[], discarded: OutboxItem): OutboxItem[] => {
   const { holds } = gatesOf(discarded);
+  const waits = (item: OutboxItem): boolean =>
+    isUnsent(item) && gatesOf(item).waitsFor.some(gate => holds.includes(gate));
+  const isItsHandBack = (item: OutboxItem): boolean =>
+    discarded.entity === 'note' && item.entity === 'hand_back' && waits(item);
+  const leavesTripIncomplete =
+    discarded.entity === 'note'
+      ? stopResolvedBy(discarded) !== null || items.some(isItsHandBack)
+      : discarded.lastError?.code !== 'trip_already_started';
   const cannotStand = (item: OutboxItem): boolean =>
-    (item.entity === 'end' || (item.entity === 'hand_back' && discarded.entity === 'note')) &&
-    isUnsent(item) &&
-    gatesOf(item).waitsFor.some(gate => holds.includes(gate));
+    isItsHandBack(item) || (item.entity === 'end' && leavesTripIncomplete && waits(item));
   return items.filter(
     item => item.id !== discarded.id && (recordIdOf(item) === discarded.id || cannotStand(item)),
   );
