@@ -82,7 +82,7 @@ export const createSync = ({
     engine.pump();
   };
 
-  const pull = coalesced(async () => {
+  const pullInTurn = coalesced(async () => {
     if (isStopped) return;
     // Only what was acknowledged before this pull began is sure to be in the copy that it brings.
     const syncedIds = outbox
@@ -106,6 +106,11 @@ export const createSync = ({
       store.dispatch(statusChanged({ refreshFailure: asFailure(error).kind }));
     }
   });
+
+  const pull = (): Promise<void> => {
+    trips.expectNews();
+    return pullInTurn();
+  };
 
   const run = async (): Promise<void> => {
     const started = [...tasks].map(task => task().catch(ignore));

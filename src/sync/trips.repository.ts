@@ -21,6 +21,8 @@ export interface TripsRepository {
   pullProfile(): Promise<void>;
   /** Resolves once the server's present copy of every trip in use is on disk. */
   pullTrips(): Promise<void>;
+  /** Makes a long pull look at the list again, so that news of the running trip does not wait for its end. */
+  expectNews(): void;
 }
 
 const PARALLEL_FETCHES = 3;
@@ -40,6 +42,8 @@ export const createTripsRepository = (
 ): TripsRepository => {
   const opened = new Set<string>();
   const fetches = new Semaphore(PARALLEL_FETCHES);
+  let lastOpenedId = '';
+  let hasNews = false;
 
   const isCurrent = ({ id, status, startedAt, endedAt }: TripSummary): boolean =>
     status === 'available' ||
@@ -49,6 +53,7 @@ export const createTripsRepository = (
 
   const recall = async (tripId: string): Promise<boolean> => {
     opened.add(tripId);
+    lastOpenedId = tripId;
     const isInMemory = (): boolean => tripId in store.getState().trips;
     if (isInMemory()) return true;
     const trip = await rows
@@ -66,6 +71,30 @@ export const createTripsRepository = (
     store.dispatch(tripStored({ id, revision: trip.revision }));
   };
 
+  /** The running trip and the one on screen go first. Gives false if news cut it short. */
+  const fetchTrips = async (stale: TripSummary[]): Promise<boolean> => {
+    const urgency = ({ id, status }: TripSummary): number =>
+      Number(status === 'in_progress' || id === lastOpenedId);
+    // All must have ended before the next pull, or a slow old copy could land on a newer one.
+    const results = await Promise.allSettled(
+      stale
+        .sort((a, b) => urgency(b) - urgency(a))
+        .map(({ id }, place) =>
+          fetches.runExclusive(async () => {
+            const isDue = place < PARALLEL_FETCHES || !hasNews;
+            if (isDue) await fetchTrip(id);
+            return isDue;
+          }),
+        ),
+    );
+    let isWhole = true;
+    for (const result of results) {
+      if (result.status === 'rejected') throw result.reason;
+      isWhole &&= result.value;
+    }
+    return isWhole;
+  };
+
   const tellIfActiveTripIsGone = (summaries: TripSummary[]): void => {
     const active = selectActiveTrip(store.getState());
     const listed = summaries.find(({ id }) => id === active?.id);
@@ -76,8 +105,12 @@ export const createTripsRepository = (
     }
   };
 
-  return {
+  const repository: TripsRepository = {
     recall,
+
+    expectNews: () => {
+      hasNews = true;
+    },
 
     recallCurrent: async () => {
       const active = selectActiveTrip(store.getState());
@@ -95,6 +128,7 @@ export const createTripsRepository = (
     },
 
     pullTrips: async () => {
+      hasNews = false;
       const summaries = await api.call(listTrips, {});
       tellIfActiveTripIsGone(summaries);
       const { summaries: known, storedRevisions } = store.getState().catalog;
@@ -106,11 +140,7 @@ export const createTripsRepository = (
           trip.revision !== storedRevisions[trip.id] &&
           (isCurrent(trip) || opened.has(trip.id) || trip.id in storedRevisions),
       );
-      // All must have ended before the next pull, or a slow old copy could land on a newer one.
-      const results = await Promise.allSettled(
-        stale.map(({ id }) => fetches.runExclusive(() => fetchTrip(id))),
-      );
-      for (const result of results) if (result.status === 'rejected') throw result.reason;
+      if (!(await fetchTrips(stale))) return repository.pullTrips();
 
       const gone = Object.keys(storedRevisions).filter(
         storedId => !summaries.some(({ id }) => id === storedId),
@@ -124,4 +154,5 @@ export const createTripsRepository = (
       await store.commit('catalog');
     },
   };
+  return repository;
 };

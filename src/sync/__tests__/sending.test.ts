@@ -5,6 +5,7 @@ import {
   chatItem,
   endItem,
   expenseItem,
+  handBackItem,
   journeyItem,
   noteItems,
   startItem,
@@ -218,4 +219,45 @@ test('a cancelled trip’s records are still sent, then leave the queue with a n
   expect(phone.pending).toMatchObject([{ entity: 'journey_event', state: 'rejected' }]);
   await phone.workspace.sync.retry();
   expect(phone.pending).toEqual([]);
+});
+
+test('the end of a trip outlives a discarded attempt, unless its stop was handed back', async () => {
+  const { server, trip, phone, stop } = await onTrip();
+  const [attempt] = noteItems(trip, stop, { outcome: 'attempted', occurrenceCode: 'no such code' });
+  const gone = dependantsOf([attempt, handBackItem(trip, stop), endItem(trip)], attempt);
+  expect(gone).toMatchObject([{ entity: 'hand_back' }, { entity: 'end' }]);
+
+  await phone.save(attempt, noteItems(trip, stop), endItem(trip));
+  await phone.sync();
+  await phone.workspace.outbox.discard(attempt.id);
+  await phone.sync();
+  expect(server.readTrip(trip).status).toBe('finished');
+});
+
+test('discarding a start that another phone made first lets the rest go up, the end too', async () => {
+  const { server, trip, phone, stop } = await onTrip();
+  const secondStart = startItem(trip);
+  await phone.save(secondStart, noteItems(trip, stop), endItem(trip));
+  await phone.sync();
+  expect(phone.pending[0].lastError.code).toBe('trip_already_started');
+  await phone.workspace.outbox.discard(secondStart.id);
+  await phone.sync();
+  expect(server.readTrip(trip).status).toBe('finished');
+});
+
+test('news of the running trip does not wait for a long fetch of other trips', async () => {
+  const { server, driver, trip, phone } = await onTrip();
+  const ahead = Array.from({ length: 20 }, () => server.addTrip({ driverId: driver.id }));
+  phone.requests.length = 0;
+  phone.wire = ({ line }, send) => {
+    if (line === `GET /trips/${ahead[0].id}`) {
+      server.changeTrip(trip, { code: 'Renamed' });
+      phone.workspace.sync.pull();
+    }
+    return send();
+  };
+  await phone.sync();
+  const fetched = phone.requests.filter(line => line.startsWith('GET /trips/'));
+  expect(fetched.indexOf(`GET /trips/${trip.id}`)).toBe(3);
+  expect(fetched).toHaveLength(21);
 });
