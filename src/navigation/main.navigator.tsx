@@ -1,6 +1,12 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ChatAction } from '../modules/chat/components/chat-action.component';
 import { ChatScreen } from '../modules/chat/screens/chat/chat.screen';
 import { DeliveryDetailScreen } from '../modules/deliveries/screens/delivery-detail/delivery-detail.screen';
@@ -25,6 +31,7 @@ import { ErrorBoundary } from '../shared/components/error-boundary.component';
 import { BarActionsContext } from '../shared/components/screen.component';
 import { TripAsideContext } from '../shared/components/trip-aside.context';
 import { palette } from '../shared/theme';
+import { openFormChanged } from '../store/drafts/drafts.slice';
 import { NotificationTaps } from './notification-taps.component';
 import type { Routes } from './routes';
 import { TripsTabs } from './trips-tabs.navigator';
@@ -59,6 +66,10 @@ export const MainNavigator = (): ReactNode => {
     const routes = store.getState().drafts.openForm;
     return routes ? { routes } : undefined;
   });
+  // A form that opens notes the way again. One that cannot, its trip being gone, must not greet every launch.
+  useLayoutEffect(() => {
+    store.dispatch(openFormChanged(null));
+  }, [store]);
 
   return (
     <BarActionsContext value={BAR_ACTIONS}>

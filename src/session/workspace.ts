@@ -6,6 +6,7 @@ import type { DeviceServices, Unsubscribe } from '../core/device.interface';
 import type { Line } from '../core/http.client';
 import { openLiveLink } from '../core/socket.client';
 import type { TokenKeeper } from '../core/tokens.service';
+import { spentDraftIds } from '../store/drafts/drafts.rule';
 import { draftsDropped } from '../store/drafts/drafts.slice';
 import { isUnsent, recordIdOf } from '../store/outbox/outbox.rule';
 import { itemsRemoved } from '../store/outbox/outbox.slice';
@@ -63,7 +64,8 @@ export const openWorkspace = async ({
   const store = await openStore(rows, error =>
     device.reportCrash({ kind: 'storage_failed', code: 'write', error }),
   );
-  store.dispatch(draftsDropped(store.getState().outbox.items.map(({ id }) => id)));
+  const stored = store.getState();
+  store.dispatch(draftsDropped(spentDraftIds(stored.drafts, stored.outbox.items)));
 
   const api = createApi(line, tokens, clock, device);
   const media = createMediaRepository(api, store, device, driverId);

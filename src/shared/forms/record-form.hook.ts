@@ -11,7 +11,7 @@ import { setbackOf } from '../../sync/outbox.service';
 import { useWorkspace } from '../app.context';
 
 export interface RecordFormOptions<Values extends Draft> {
-  /** Names the draft: a form opened with the same key continues it. */
+  /** Names the draft: a form opened with the same key continues it. A correction's ends in its record's id. */
   draftKey: string;
   /** The values of a fresh form. Give an `id` only when correcting a saved record. */
   blank(): Omit<Values, 'id'> & Partial<Draft>;

@@ -63,7 +63,7 @@ export const useNoteFormViewModel = (
     setFarMetres(mustAsk ? metres : null);
     if (mustAsk) return false;
     const items = toOutboxItems(draft, setting, stamp);
-    await (corrected ? outbox.replace(draft.id, items) : outbox.save(items));
+    await (recordId ? outbox.replace(recordId, items) : outbox.save(items));
     showToast(t(draft.outcome === 'attempted' ? 'attemptSaved' : 'saved'));
   };
 
@@ -105,6 +105,7 @@ export const useNoteFormViewModel = (
     farMetres,
     saveAnyway: () => {
       isDistanceAccepted.current = true;
+      setFarMetres(null);
       submit();
     },
     dismissDistance: () => setFarMetres(null),

@@ -78,7 +78,7 @@ export const useOdometerViewModel = (
       step === 'start'
         ? { ...common, entity: step, payload }
         : { ...common, entity: step, payload: { ...payload, knownDeliveryIds } };
-    return corrected ? outbox.replace(id, [item]) : outbox.save([item]);
+    return recordId ? outbox.replace(recordId, [item]) : outbox.save([item]);
   };
 
   const onSaved = (): void => {
