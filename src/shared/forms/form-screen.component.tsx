@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useMemo, useReducer, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { useApp } from '../app.context';
 import { commonText } from '../i18n/common.locales';
@@ -10,6 +10,7 @@ import { Banner } from '../ui/banner.component';
 import { Button } from '../ui/button.component';
 import { Footer } from '../ui/footer.component';
 import { IconButton } from '../ui/icon-button.component';
+import { AttachingContext } from './attaching.hook';
 import { RevealContext } from './field.component';
 import type { Submission } from './record-form.hook';
 
@@ -39,6 +40,7 @@ export const FormScreen = ({
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const { submit, isSaving, setback, tries } = submission;
+  const [attaching, countAttaching] = useReducer((count: number, by: number) => count + by, 0);
 
   const revealTopmost = useMemo(() => {
     let topmost = Infinity;
@@ -71,13 +73,15 @@ export const FormScreen = ({
         scrollEnabled={scrollEnabled}
       >
         <View ref={content} collapsable={false} style={styles.fields}>
-          <RevealContext value={revealTopmost}>{children}</RevealContext>
+          <RevealContext value={revealTopmost}>
+            <AttachingContext value={countAttaching}>{children}</AttachingContext>
+          </RevealContext>
         </View>
       </FormScroll>
       <KeyboardFooter>
         <Footer>
           {message ? <Banner tone="failed" text={message} /> : null}
-          <Button label={saveLabel ?? t('save')} busy={isSaving} onPress={save} />
+          <Button label={saveLabel ?? t('save')} busy={isSaving || attaching > 0} onPress={save} />
         </Footer>
       </KeyboardFooter>
     </View>

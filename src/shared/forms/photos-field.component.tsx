@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PickedFile } from '../../core/device.interface';
 import type { LocalFile } from '../../store/outbox/outbox.interface';
@@ -10,6 +10,7 @@ import { useText } from '../i18n/text.hook';
 import { layout } from '../theme';
 import { Button } from '../ui/button.component';
 import { showToast } from '../ui/toast.component';
+import { useAttaching } from './attaching.hook';
 import { Field, type FieldProps } from './field.component';
 
 interface PhotosFieldProps extends FieldProps {
@@ -30,21 +31,14 @@ export const PhotosField = ({
   const t = useText(commonText);
   const { device, media } = useWorkspace();
   const camera = usePermission('camera');
-  const [isAdding, setIsAdding] = useState(false);
+  const { isAttaching, attach } = useAttaching(keepDraft);
   const room = limit - photos.length;
 
-  const add = async (pick: () => Promise<PickedFile[]>): Promise<void> => {
-    setIsAdding(true);
-    try {
-      await keepDraft();
+  const add = (pick: () => Promise<PickedFile[]>): Promise<void> =>
+    attach(async () => {
       const kept = await Promise.all((await pick()).slice(0, room).map(media.keep));
       onChange([...photos, ...kept]);
-      await keepDraft();
-    } catch {
-      showToast(t('pickFailed'), 'failed');
-    }
-    setIsAdding(false);
-  };
+    }).catch(() => showToast(t('pickFailed'), 'failed'));
 
   const takePhoto = async (): Promise<PickedFile[]> =>
     (await camera.request()) ? device.pickers.takePhoto() : [];
@@ -62,7 +56,7 @@ export const PhotosField = ({
               variant="outline"
               icon="camera-outline"
               label={t('takePhoto')}
-              disabled={isAdding}
+              disabled={isAttaching}
               style={layout.fill}
               onPress={() => add(takePhoto)}
             />
@@ -71,7 +65,7 @@ export const PhotosField = ({
             variant="outline"
             icon="images-outline"
             label={t('fromGallery')}
-            disabled={isAdding}
+            disabled={isAttaching}
             style={layout.fill}
             onPress={() => add(() => device.pickers.choosePhotos(room))}
           />

@@ -2,6 +2,7 @@ import { LIMITS } from '@haulnote/contract/core/limits';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWorkspace } from '../../../shared/app.context';
+import { useAttaching } from '../../../shared/forms/attaching.hook';
 import { Field } from '../../../shared/forms/field.component';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -26,13 +27,13 @@ export const FilesField = ({ files, onChange, keepDraft }: FilesFieldProps): Rea
   const format = useFormat();
   const { device, media } = useWorkspace();
   const [refusals, setRefusals] = useState<string[]>([]);
+  const { isAttaching, attach } = useAttaching(keepDraft);
   const limit = LIMITS.filesPerNote;
 
-  const attach = async (): Promise<void> => {
+  const pickAndKeep = async (): Promise<void> => {
     const kept = [...files];
     const refused: string[] = [];
     try {
-      await keepDraft();
       const picked = await device.pickers.chooseDocuments();
       if (picked.length + kept.length > limit) refused.push(t('tooManyFiles', { limit }));
       for (const document of picked.slice(0, limit - kept.length)) {
@@ -49,7 +50,6 @@ export const FilesField = ({ files, onChange, keepDraft }: FilesFieldProps): Rea
     }
     setRefusals(refused);
     onChange(kept);
-    await keepDraft();
   };
 
   return (
@@ -71,7 +71,13 @@ export const FilesField = ({ files, onChange, keepDraft }: FilesFieldProps): Rea
       ))}
       {refusals.length > 0 && <Banner tone="failed" text={refusals.join(' ')} />}
       {files.length < limit && (
-        <Button variant="outline" icon="attach-outline" label={t('attachFile')} onPress={attach} />
+        <Button
+          variant="outline"
+          icon="attach-outline"
+          label={t('attachFile')}
+          disabled={isAttaching}
+          onPress={() => attach(pickAndKeep)}
+        />
       )}
     </Field>
   );
