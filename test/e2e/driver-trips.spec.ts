@@ -114,3 +114,23 @@ test('A stop is found by its status, its words or its invoice’s barcode', asyn
     .poll(() => phone.page.evaluate(() => window.handedOver))
     .toBe(`geo:0,0?q=${encodeURIComponent(trip.deliveries[2].addressText)}`);
 });
+
+test('A double tap on End trip does not close the summary that it opens', async ({
+  carrier,
+  phone,
+}) => {
+  const trip = await onTheRoad(carrier, phone, { stops: 1 });
+  await carrier.driver.deliver(trip.deliveries[0]);
+  await phone.button('End trip').click();
+  await phone.field('Final odometer').fill('12080');
+  await phone.button('End trip').hover();
+  // With timers slowed, the second tap is a quick one on any machine.
+  await phone.page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (run, ms) => setTimeout(run, ms > 300 ? 60_000 : ms);
+  });
+  await phone.button('End trip').click();
+  await phone.button('Done').click({ force: true });
+  await phone.expectPending(0);
+  await expect(phone.button('Done')).toBeVisible();
+});
