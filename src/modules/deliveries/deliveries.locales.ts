@@ -53,6 +53,8 @@ export const deliveriesText = defineText('deliveries', {
     sendLink: 'Send new link',
     resendHint: 'The new link works for 24 hours, and the old one stops working.',
     quantities: 'Delivered quantities',
+    findItem: 'Find an item',
+    noItem: 'No item matches',
     ordered: 'of {{quantity}}',
     noLocation:
       'Location is off. This note is saved without a place, and the Control Tower is told.',
@@ -115,6 +117,8 @@ export const deliveriesText = defineText('deliveries', {
     sendLink: 'Enviar novo link',
     resendHint: 'O novo link vale por 24 horas e o anterior deixa de funcionar.',
     quantities: 'Quantidades entregues',
+    findItem: 'Buscar item',
+    noItem: 'Nenhum item encontrado',
     ordered: 'de {{quantity}}',
     noLocation: 'A localização está desligada. O registro é salvo sem local e a Torre é avisada.',
     farTitle: 'Você está a {{distance}} desta parada',
@@ -176,6 +180,8 @@ export const deliveriesText = defineText('deliveries', {
     sendLink: 'Enviar nuevo enlace',
     resendHint: 'El nuevo enlace vale 24 horas y el anterior deja de funcionar.',
     quantities: 'Cantidades entregadas',
+    findItem: 'Buscar artículo',
+    noItem: 'Ningún artículo coincide',
     ordered: 'de {{quantity}}',
     noLocation:
       'La ubicación está desactivada. El registro se guarda sin lugar y se avisa a la Torre.',

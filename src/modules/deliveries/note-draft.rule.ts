@@ -64,6 +64,9 @@ const attachmentsOfDraft = ({
   ...files.map(file => ({ kind: 'file' as const, file })),
 ];
 
+export const typedQuantityOf = ({ quantity }: Item, language: Language): string =>
+  toTypedNumber(String(Number(quantity)), language);
+
 export const blankDraft = (
   { delivery, language }: NoteSetting,
   outcome: Outcome,
@@ -79,10 +82,7 @@ export const blankDraft = (
   wantsAcceptance: false,
   phone: '',
   quantities: Object.fromEntries(
-    itemsOfStop(delivery).map(({ id, quantity }) => [
-      id,
-      toTypedNumber(String(Number(quantity)), language),
-    ]),
+    itemsOfStop(delivery).map(item => [item.id, typedQuantityOf(item, language)]),
   ),
 });
 

@@ -1,14 +1,9 @@
 import { bareAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { fold } from '../../core/fold.util';
 
 // Any few digits turn up somewhere in a 44-character key.
 const SHORTEST_KEY_PART = 8;
-
-const fold = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f.]/g, '')
-    .toLowerCase();
 
 /** Whether every typed word is in the stop's customer, address or invoices, whatever its case and accents. */
 export const matchesSearch = (

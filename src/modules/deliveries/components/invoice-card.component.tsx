@@ -5,6 +5,7 @@ import { stopText } from '../../../shared/i18n/stop.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space, tones } from '../../../shared/theme';
 import { Card } from '../../../shared/ui/card.component';
+import { FirstFew } from '../../../shared/ui/first-few.component';
 import { Text } from '../../../shared/ui/text.component';
 import { deliveriesText } from '../deliveries.locales';
 
@@ -24,23 +25,26 @@ export const InvoiceCard = ({ invoice }: { invoice: Invoice }): ReactNode => {
           {t('accessKey')} {invoice.accessKey.replace(/.{4}(?=.)/g, '$& ')}
         </Text>
       ) : null}
-      {invoice.items.map(({ id, description, quantity, unit, deliveredQuantity }) => {
-        const ordered = `${format.number(quantity)} ${unit}`;
-        const isShort = deliveredQuantity !== null && Number(deliveredQuantity) < Number(quantity);
-        return (
-          <View key={id} style={styles.item}>
-            <Text style={layout.fill}>{description}</Text>
-            <Text variant="label" colour={isShort ? tones.occurrence.ink : palette.text}>
-              {isShort
-                ? t('quantityOf', {
-                    delivered: format.number(deliveredQuantity),
-                    quantity: ordered,
-                  })
-                : ordered}
-            </Text>
-          </View>
-        );
-      })}
+      <FirstFew count={20}>
+        {invoice.items.map(({ id, description, quantity, unit, deliveredQuantity }) => {
+          const ordered = `${format.number(quantity)} ${unit}`;
+          const isShort =
+            deliveredQuantity !== null && Number(deliveredQuantity) < Number(quantity);
+          return (
+            <View key={id} style={styles.item}>
+              <Text style={layout.fill}>{description}</Text>
+              <Text variant="label" colour={isShort ? tones.occurrence.ink : palette.text}>
+                {isShort
+                  ? t('quantityOf', {
+                      delivered: format.number(deliveredQuantity),
+                      quantity: ordered,
+                    })
+                  : ordered}
+              </Text>
+            </View>
+          );
+        })}
+      </FirstFew>
     </Card>
   );
 };

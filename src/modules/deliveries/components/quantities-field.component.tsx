@@ -1,37 +1,71 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { memo, type ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import { memo, useMemo, type ReactNode } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { fold } from '../../../core/fold.util';
 import { Field } from '../../../shared/forms/field.component';
 import { TextField } from '../../../shared/forms/text-field.component';
-import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { Card } from '../../../shared/ui/card.component';
+import { FirstFew } from '../../../shared/ui/first-few.component';
 import { deliveriesText } from '../deliveries.locales';
-import { itemsOfStop, type NoteDraft } from '../note-draft.rule';
+import { itemsOfStop, typedQuantityOf, type NoteDraft } from '../note-draft.rule';
 
 interface QuantitiesFieldProps {
-  control: Control<NoteDraft>;
+  form: UseFormReturn<NoteDraft>;
   delivery: Delivery;
   problem?: string;
 }
 
+const SHORT_LIST = 10;
+
 export const QuantitiesField = memo(
-  ({ control, delivery, problem }: QuantitiesFieldProps): ReactNode => {
+  ({ form: { control, getValues }, delivery, problem }: QuantitiesFieldProps): ReactNode => {
     const t = useText(deliveriesText);
     const format = useFormat();
+    const language = useLanguage();
+    const finder = useForm({ defaultValues: { sought: '' } }).control;
+    const sought = useWatch({ control: finder, name: 'sought' });
+    const items = useMemo(() => itemsOfStop(delivery), [delivery]);
+    const isLong = items.length > SHORT_LIST;
+
+    // Changed items come first, so that none hides in a long list. They hold still while one is typed in.
+    const listed = useMemo(() => {
+      if (!isLong) return items;
+      const typed = getValues('quantities');
+      const words = fold(sought).split(/\s+/);
+      const found = items.filter(({ description }) =>
+        words.every(word => fold(description).includes(word)),
+      );
+      const changed = found.filter(item => typed[item.id] !== typedQuantityOf(item, language));
+      return [...new Set([...changed, ...found])];
+    }, [getValues, isLong, items, language, sought]);
+
     return (
       <Card>
         <Field label={t('quantities')} problem={problem} />
-        {itemsOfStop(delivery).map(({ id, description, quantity, unit }) => (
+        {isLong && (
           <TextField
-            key={id}
-            control={control}
-            name={`quantities.${id}`}
-            label={description}
-            unit={t('ordered', { quantity: `${format.number(quantity)} ${unit}` })}
-            inputMode="decimal"
-            selectTextOnFocus
+            control={finder}
+            name="sought"
+            label={t('findItem')}
+            hint={listed.length === 0 ? t('noItem') : undefined}
+            icon="search-outline"
+            autoCorrect={false}
           />
-        ))}
+        )}
+        <FirstFew count={SHORT_LIST}>
+          {listed.map(({ id, description, quantity, unit }) => (
+            <TextField
+              key={id}
+              control={control}
+              name={`quantities.${id}`}
+              label={description}
+              unit={t('ordered', { quantity: `${format.number(quantity)} ${unit}` })}
+              inputMode="decimal"
+              selectTextOnFocus
+            />
+          ))}
+        </FirstFew>
       </Card>
     );
   },

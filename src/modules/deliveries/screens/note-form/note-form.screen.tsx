@@ -91,7 +91,9 @@ const NoteForm = ({
       {!isDelivered && occurrence}
       {outcome === 'partial' && (
         <QuantitiesField
-          control={control}
+          // A try to save clears its search, which could hide a marked field.
+          key={model.tries}
+          form={model.form}
           delivery={delivery}
           problem={errors.quantities?.all?.message}
         />

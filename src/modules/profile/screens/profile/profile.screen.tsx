@@ -11,6 +11,7 @@ import { layout, palette } from '../../../../shared/theme';
 import { Button } from '../../../../shared/ui/button.component';
 import { Card, Section } from '../../../../shared/ui/card.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
+import { FirstFew } from '../../../../shared/ui/first-few.component';
 import { OptionSheet } from '../../../../shared/ui/option-sheet.component';
 import { Row, RowGroup } from '../../../../shared/ui/row.component';
 import { Text } from '../../../../shared/ui/text.component';
@@ -116,9 +117,11 @@ export const ProfileScreen = (): ReactNode => {
           confirm={{ label: t(hasUnsent ? 'signOutAnyway' : 'signOut'), onPress: signOut }}
           onCancel={() => showSheet(null)}
         >
-          {pendingItems.map(item => (
-            <OutboxItemRow key={item.id} item={item} />
-          ))}
+          <FirstFew count={3}>
+            {pendingItems.map(item => (
+              <OutboxItemRow key={item.id} item={item} />
+            ))}
+          </FirstFew>
         </ConfirmSheet>
       )}
     </Screen>
