@@ -80,3 +80,17 @@ test('one short item among 990 is found by name, and a wrong count never hides',
     ]),
   );
 });
+
+test('a form closed while it waits for GPS still saves, and closes no other screen', async () => {
+  const { device } = await openAppOnTrip();
+  await press(/^Journey/);
+  await press('Add event');
+  await press('Waiting', 'radio');
+  device.locator.locate = jest.fn(() => new Promise(() => {}));
+  const close = await find('Close');
+  await press('Save');
+  await waitFor(() => expect(device.locator.locate).toHaveBeenCalled());
+  fireEvent.press(close);
+  await screen.findByText('synced');
+  expect(await find('Add event')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import type { Problems } from '@haulnote/contract/core/problem';
 import { problemResolver } from '@haulnote/contract/core/problem.resolver';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type UseFormReturn } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
@@ -57,6 +57,7 @@ export const useRecordForm = <Values extends Draft>({
   const [failure, setFailure] = useState<Submission['setback']>(null);
   const stage = useRef<'open' | 'saving' | 'saved'>('open');
   const wasTried = useRef(false);
+  const { key } = useRoute();
   const { getValues, subscribe, trigger } = form;
 
   const keepDraft = useCallback(async () => {
@@ -106,7 +107,9 @@ export const useRecordForm = <Values extends Draft>({
       return false;
     });
     stage.current = outcome === false ? 'open' : 'saved';
-    if (outcome !== false) onSaved();
+    // Closed during the wait for GPS, it must not close the screen beneath as well.
+    const isOpen = navigation.getState()?.routes.some(route => route.key === key);
+    if (outcome !== false && isOpen) onSaved();
   };
 
   const { errors, isSubmitting, submitCount } = form.formState;
