@@ -6,12 +6,13 @@ import { commonText } from '../../../../shared/i18n/common.locales';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
 import type { OutboxItem } from '../../../../store/outbox/outbox.interface';
-import { dependantsOf } from '../../../../store/outbox/outbox.rule';
+import { dependantsOf, isFailed } from '../../../../store/outbox/outbox.rule';
 import { selectPendingItems } from '../../../../store/outbox/outbox.selector';
 import { useAppSelector } from '../../../../store/store.hook';
 import { setbackOf } from '../../../../sync/outbox.service';
 
 interface SyncStatusViewModel {
+  /** Failed ones first, since only they need the driver. */
   items: OutboxItem[];
   lastSyncAt: string | null;
   failure: FailureKind | null;
@@ -54,7 +55,7 @@ export const useSyncStatusViewModel = (): SyncStatusViewModel => {
   };
 
   return {
-    items,
+    items: [...items.filter(isFailed), ...items.filter(item => !isFailed(item))],
     lastSyncAt: useAppSelector(state => state.catalog.lastSyncAt),
     failure: useAppSelector(state => state.status.refreshFailure),
     isRetrying,
