@@ -261,3 +261,15 @@ test('news of the running trip does not wait for a long fetch of other trips', a
   expect(fetched.indexOf(`GET /trips/${trip.id}`)).toBe(3);
   expect(fetched).toHaveLength(21);
 });
+
+test('an acknowledged note stays on screen, and is sent once, while every refresh fails', async () => {
+  const { server, trip, phone, count, stop } = await onTrip();
+  server.spoil('GET /trips/:id', { status: 500, times: 99 });
+  await phone.save(noteItems(trip, stop));
+  await phone.sync();
+  await phone.restart();
+  await phone.sync();
+  expect(phone.state.status.refreshFailure).toBe('outage');
+  expect(phone.trip(trip).resolvedCount).toBe(1);
+  expect(count('POST /delivery-notes')).toBe(1);
+});
