@@ -5,3 +5,8 @@ import { selectIsWithdrawn } from '../../store/trips/trips.selector';
 /** Whether the driver can add to this trip: it is running, and it is still theirs. */
 export const useIsRunning = (trip: Trip): boolean =>
   !useAppSelector(state => selectIsWithdrawn(state, trip.id)) && trip.status === 'in_progress';
+
+/** Whether the driver can add expenses and journey events. A finished trip still takes late ones. */
+export const useTakesRecords = ({ id, status }: Trip): boolean =>
+  !useAppSelector(state => selectIsWithdrawn(state, id)) &&
+  (status === 'in_progress' || status === 'finished');

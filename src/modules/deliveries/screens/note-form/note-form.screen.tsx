@@ -9,12 +9,11 @@ import type { Routes } from '../../../../navigation/routes';
 import { withTrip } from '../../../../shared/components/with-trip.component';
 import { ChoiceField } from '../../../../shared/forms/choice-field.component';
 import { FormScreen } from '../../../../shared/forms/form-screen.component';
+import { NoLocation } from '../../../../shared/forms/no-location.component';
 import { PhotosField } from '../../../../shared/forms/photos-field.component';
 import { TextField } from '../../../../shared/forms/text-field.component';
-import { usePermission } from '../../../../shared/hooks/permission.hook';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { statusTones } from '../../../../shared/theme';
-import { Banner } from '../../../../shared/ui/banner.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
 import { FilesField } from '../../components/files-field.component';
 import { OccurrenceField } from '../../components/occurrence-field.component';
@@ -38,7 +37,6 @@ const NoteForm = ({
   const t = useText(deliveriesText);
   const term = useText(termText);
   const format = useFormat();
-  const location = usePermission('location');
   const model = useNoteFormViewModel(trip, delivery, params);
   const {
     form: {
@@ -115,14 +113,7 @@ const NoteForm = ({
       />
       {isDelivered && occurrence}
       <TextField control={control} name="text" label={t('text')} multiline />
-      {location.isMissing && (
-        <Banner
-          tone="unsent"
-          icon="location-outline"
-          text={t('noLocation')}
-          action={location.remedy}
-        />
-      )}
+      <NoLocation text={t('noLocation')} />
       {model.farMetres !== null && (
         <ConfirmSheet
           icon="location-outline"

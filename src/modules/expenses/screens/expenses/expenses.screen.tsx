@@ -7,7 +7,7 @@ import { Screen } from '../../../../shared/components/screen.component';
 import { StatusBanners } from '../../../../shared/components/status-banners.component';
 import { withTrip } from '../../../../shared/components/with-trip.component';
 import { usePullToRefresh } from '../../../../shared/hooks/pull-to-refresh.hook';
-import { useTakesRecords } from '../../../../shared/hooks/takes-records.hook';
+import { useTakesRecords } from '../../../../shared/hooks/trip-access.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { layout } from '../../../../shared/theme';
 import { Button } from '../../../../shared/ui/button.component';

@@ -5,11 +5,11 @@ import { withTrip } from '../../../../shared/components/with-trip.component';
 import { ChoiceField } from '../../../../shared/forms/choice-field.component';
 import { DateField } from '../../../../shared/forms/date-field.component';
 import { FormScreen } from '../../../../shared/forms/form-screen.component';
+import { NoLocation } from '../../../../shared/forms/no-location.component';
 import { TextField } from '../../../../shared/forms/text-field.component';
 import { useNow } from '../../../../shared/hooks/now.hook';
 import { usePermission } from '../../../../shared/hooks/permission.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
-import { Banner } from '../../../../shared/ui/banner.component';
 import { JOURNEY_ICONS } from '../../components/timeline-event.component';
 import { journeyText } from '../../journey.locales';
 import { useJourneyEventFormViewModel } from './journey-event-form.view-model';
@@ -47,14 +47,7 @@ export const JourneyEventFormScreen = withTrip<Routes['JourneyEventForm']>(
           hint={location.state === 'granted' ? t('withLocation') : undefined}
         />
         <TextField control={control} name="note" label={t('note')} multiline />
-        {location.isMissing && (
-          <Banner
-            tone="unsent"
-            icon="location-outline"
-            text={t('noLocation')}
-            action={location.remedy}
-          />
-        )}
+        <NoLocation text={t('noLocation')} />
       </FormScreen>
     );
   },
