@@ -42,6 +42,8 @@ export interface NoteSetting {
   language: Language;
 }
 
+type NoteStamp = Stamp & { seenEditedAt?: string | null };
+
 const QUANTITY_DECIMALS = 4;
 
 const FreeText = v.pick(NewNote, ['text', 'receiverName', 'receiverDoc']);
@@ -166,7 +168,8 @@ export const checkDraft = (draft: NoteDraft, setting: NoteSetting): Problems => 
 export const toOutboxItems = (
   draft: NoteDraft,
   setting: NoteSetting,
-  { at, lat, lng }: Stamp,
+  // A correction keeps what the driver saw at the door.
+  { at, lat, lng, seenEditedAt = setting.delivery.editedAt ?? null }: NoteStamp,
 ): NewItem[] => {
   const { id, outcome } = draft;
   const { delivery, trip } = setting;
@@ -179,6 +182,7 @@ export const toOutboxItems = (
     lat,
     lng,
     createdAt: at,
+    seenEditedAt,
     occurrenceCode: draft.occurrenceCode || null,
     text: cleanText(draft.text) || null,
     receiverName: cleanText(receiver.receiverName) || null,
