@@ -38,6 +38,9 @@ export const proofText = defineText('proof', {
     file: 'File',
     acceptance: 'Acceptance by message',
     notAPicture: 'This file could not be read as a picture.',
+    fileMissing: 'This file is missing from the server’s media folder.',
+    missedEdit:
+      'This stop was edited without the driver’s knowing. The record is of the stop as it was before.',
   },
   pt: {
     title: 'Comprovante de entrega',
@@ -75,6 +78,9 @@ export const proofText = defineText('proof', {
     file: 'Arquivo',
     acceptance: 'Aceite por mensagem',
     notAPicture: 'Não foi possível ler este arquivo como imagem.',
+    fileMissing: 'Este arquivo não está na pasta de mídia do servidor.',
+    missedEdit:
+      'Esta parada foi alterada sem o motorista saber. O registro é da parada como era antes.',
   },
   es: {
     title: 'Comprobante de entrega',
@@ -112,5 +118,8 @@ export const proofText = defineText('proof', {
     file: 'Archivo',
     acceptance: 'Aceptación por mensaje',
     notAPicture: 'No se pudo leer este archivo como imagen.',
+    fileMissing: 'Este archivo falta en la carpeta de archivos del servidor.',
+    missedEdit:
+      'Esta parada se modificó sin que el conductor lo supiera. El registro es de la parada como era antes.',
   },
 });

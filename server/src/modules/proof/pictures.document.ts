@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { palette } from '@haulnote/contract/core/palette';
 import sharp from 'sharp';
 import { GAP, makeRoom, MARGIN, pen, WIDTH, type Paper } from './paper.util';
@@ -22,17 +23,22 @@ const asJpeg = async (path: string): Promise<Buffer> =>
     .jpeg({ quality: 75 })
     .toBuffer();
 
+/** The picture, or the words to print in its place. */
+const loadPicture = async ({ files, t }: Proof, storageKey: string): Promise<Buffer | string> => {
+  const file = files.get(storageKey);
+  if (!file || !existsSync(file.path)) return t('fileMissing');
+  // The type comes from the file's bytes, and is never an image type for an SVG.
+  const image = file.mime.startsWith('image/') && (await asJpeg(file.path).catch(() => null));
+  return image || t('notAPicture');
+};
+
 export const printPictures = async (
   paper: Paper,
-  { files, t }: Proof,
+  proof: Proof,
   pictures: NamedFile[],
 ): Promise<void> => {
   const images = await Promise.all(
-    pictures.map(({ storageKey }) => {
-      const file = files.get(storageKey);
-      // The type comes from the file's bytes, and is never an image type for an SVG.
-      return file?.mime.startsWith('image/') ? asJpeg(file.path).catch(() => null) : null;
-    }),
+    pictures.map(({ storageKey }) => loadPicture(proof, storageKey)),
   );
   let top = 0;
   pictures.forEach(({ label }, index) => {
@@ -41,15 +47,15 @@ export const printPictures = async (
       top = paper.y + GAP / 2;
     }
     const left = MARGIN + (index % PER_LINE) * (FRAME.width + GAP);
-    const image = images[index];
-    if (image)
+    const image = images[index] ?? '';
+    if (typeof image !== 'string')
       paper.image(image, left, top, {
         fit: [FRAME.width, FRAME.height],
         align: 'center',
         valign: 'center',
       });
     else
-      pen(paper, 'small').text(t('notAPicture'), left + GAP, top + GAP, {
+      pen(paper, 'small').text(image, left + GAP, top + GAP, {
         width: FRAME.width - 2 * GAP,
       });
     paper.rect(left, top, FRAME.width, FRAME.height).lineWidth(0.5).stroke(palette.fieldBorder);

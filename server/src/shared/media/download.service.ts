@@ -1,7 +1,7 @@
 import { open } from 'node:fs/promises';
 import type { FastifyReply } from 'fastify';
 import type { Actor } from '../../core/access/actors';
-import { notFound } from '../../core/http/api-error';
+import { ApiError, notFound } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { mediaPathOf } from './media-files';
 
@@ -9,7 +9,7 @@ import { mediaPathOf } from './media-files';
 const SHOWN_INLINE = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 
 export const sendMedia = async (
-  { db, settings }: Services,
+  { db, settings, log }: Services,
   actor: Actor,
   storageKey: string,
   reply: FastifyReply,
@@ -22,7 +22,11 @@ export const sendMedia = async (
     .executeTakeFirstOrThrow(notFound);
   if (actor.role === 'driver' && ![media.uploaderId, media.sharedWith].includes(actor.id))
     throw notFound();
-  const file = await open(mediaPathOf(settings.MEDIA_DIR, media));
+  const file = await open(mediaPathOf(settings.MEDIA_DIR, media)).catch(err => {
+    if (err.code !== 'ENOENT') throw err;
+    log.error({ err, storageKey }, 'media file missing');
+    throw new ApiError(404, 'file_missing', 'This file is missing from the server’s media folder.');
+  });
   const isInline = SHOWN_INLINE.includes(media.mime);
   return reply
     .headers({
