@@ -1,4 +1,4 @@
-import type { Delivery, DeliveryStatus } from './delivery.schema';
+import type { Delivery, DeliveryStatus, Item } from './delivery.schema';
 import { deliveredQuantityOf } from './note.rule';
 import type { Note } from './note.schema';
 
@@ -18,6 +18,10 @@ export const lastAttemptOf = ({
 export const stageOf = (delivery: Delivery): StopStage =>
   delivery.status === 'pending' && lastAttemptOf(delivery) ? 'attempted' : delivery.status;
 
+// "In full" says nothing of goods that were edited without the driver's knowing.
+const isWitnessed = (item: Item, { missedEdit, outcome, items }: Note): boolean =>
+  !missedEdit || outcome === 'refused' || items.some(({ id }) => id === item.id);
+
 /** The stop with its status and delivered quantities as its notes give them. */
 export const withOutcome = (delivery: Delivery): Delivery => {
   const note = resolvingNoteOf(delivery);
@@ -29,7 +33,7 @@ export const withOutcome = (delivery: Delivery): Delivery => {
       ...invoice,
       items: invoice.items.map(item => ({
         ...item,
-        deliveredQuantity: deliveredQuantityOf(item, note),
+        deliveredQuantity: isWitnessed(item, note) ? deliveredQuantityOf(item, note) : null,
       })),
     })),
   };

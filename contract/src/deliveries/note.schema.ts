@@ -38,6 +38,8 @@ export const NewNote = v.object({
   deliveryId: Id,
   /** The trip that the stop was on when the driver recorded it. */
   tripId: v.optional(Id),
+  /** The stop's `editedAt` as the phone had it. Left out, the phone is taken to have been up to date. */
+  seenEditedAt: v.nullish(Instant),
   outcome: v.picklist(OUTCOMES),
   occurrenceCode: orNull(text()),
   text: orNull(text(LIMITS.freeText)),
@@ -92,6 +94,8 @@ export const Note = v.object({
   lng: NullableNumber,
   /** From the pin as it stood when the note arrived. */
   distanceMetres: NullableNumber,
+  /** The driver recorded the stop as it was before an edit. Only the server knows. */
+  missedEdit: v.optional(v.boolean()),
   createdAt: v.string(),
   attachments: v.array(Attachment),
   items: v.array(v.object({ id: v.string(), deliveredQuantity: v.string() })),

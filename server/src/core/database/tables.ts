@@ -147,8 +147,11 @@ export interface MediaTable extends OfCompany {
   receivedAt: Generated<string>;
 }
 
+export type NoteNames = Record<'customer' | 'taxId' | 'driver' | 'trip' | 'plate', string>;
+
 export interface DeliveryNotesTable extends Received<Omit<Note, 'attachments' | 'items'>> {
   items: JSONColumnType<Note['items']>;
+  names: JSONColumnType<NoteNames>;
 }
 
 export interface ExpensesTable extends Received<Omit<Expense, 'reviewStatus'>> {

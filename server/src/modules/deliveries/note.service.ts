@@ -3,6 +3,7 @@ import { isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
 import type { NewNote } from '@haulnote/contract/deliveries/note.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { isResolved } from '@haulnote/contract/trips/trip.rule';
+import { sql, type Expression } from 'kysely';
 import {
   flagArrival,
   settleArrival,
@@ -10,12 +11,19 @@ import {
   type DriverWork,
 } from '../../shared/records/arrival.service';
 import type { Answer } from '../../shared/records/write-once.service';
-import { holdStop } from './held-stop.service';
+import { holdStop, type HeldStop } from './held-stop.service';
 import { checkNewNote } from './note-check.service';
+
+/** Kept with the note, so that a later change to a customer, driver or vehicle rewrites no proof. */
+const namesAt = ({ trip, delivery }: HeldStop, driverId: string): Expression<string> => sql`(
+  select jsonb_build_object('customer', customers.name, 'taxId', tax_id, 'driver', accounts.name, 'trip', ${trip.code}::text, 'plate', plate)
+  from customers, accounts, vehicles
+  where customers.id = ${delivery.customerId} and accounts.id = ${driverId} and vehicles.id = ${trip.vehicleId}
+)`;
 
 export const recordNote = async (work: DriverWork, note: NewNote): Promise<Answer<Receipt>> => {
   const { db, companyId } = work;
-  const { attachments, items, ...fields } = note;
+  const { attachments, items, seenEditedAt = note.createdAt, ...fields } = note;
   const { id, outcome, deliveryId } = note;
   const stop = await holdStop(work, deliveryId, note.tripId);
   const { trip, delivery } = stop;
@@ -25,6 +33,7 @@ export const recordNote = async (work: DriverWork, note: NewNote): Promise<Answe
   const isSecond = outcome !== 'attempted' && isResolved(delivery);
   const flag = stop.lateFlag ?? (isSecond ? 'duplicate_note' : null);
   const distanceMetres = metresBetween(note, delivery);
+  const missedEdit = (delivery.editedAt ?? '') > (seenEditedAt ?? '');
 
   await db
     .insertInto('deliveryNotes')
@@ -33,6 +42,8 @@ export const recordNote = async (work: DriverWork, note: NewNote): Promise<Answe
       companyId,
       flag,
       distanceMetres,
+      missedEdit,
+      names: namesAt(stop, work.actor.id),
       tripId: trip.id,
       driverId: work.actor.id,
       items: JSON.stringify(outcome === 'partial' ? items : []),

@@ -9,8 +9,8 @@ import type { Proof } from './proof.query';
 export const joined = (...parts: (string | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-const factsOf = (note: Note, { t, term, format, origins }: Proof): Fact[] => {
-  const origin = origins.get(note.id);
+const factsOf = (note: Note, { t, term, format, names }: Proof): Fact[] => {
+  const origin = names.get(note.id);
   const stage = acceptanceStageOf(note, Date.now());
   const distance = note.distanceMetres === null ? t('noPin') : format.distance(note.distanceMetres);
   return [
@@ -18,7 +18,7 @@ const factsOf = (note: Note, { t, term, format, origins }: Proof): Fact[] => {
     [t('received'), note.receivedAt && format.timestamp(note.receivedAt)],
     [t('distance'), isLocated(note) ? distance : t('noLocation')],
     [t('driver'), origin?.driver],
-    [joined(t('trip'), t('vehicle')), joined(origin?.code, origin?.plate)],
+    [joined(t('trip'), t('vehicle')), joined(origin?.trip, origin?.plate)],
     [t('place'), isLocated(note) ? `${note.lat.toFixed(5)}, ${note.lng.toFixed(5)}` : null],
     [t('receiver'), joined(note.receiverName, note.receiverDoc)],
     [t('occurrence'), joined(note.occurrenceCode, note.occurrenceLabel)],
@@ -42,6 +42,7 @@ export const printNote = async (paper: Paper, proof: Proof, note: Note): Promise
     joined(term(`status.${note.outcome}`), note.flag && term(`flag.${note.flag}`)),
   );
   facts(paper, factsOf(note, proof));
+  if (note.missedEdit) paragraph(paper, 'strong', t('missedEdit'));
   if (note.text) {
     paragraph(paper, 'small', t('text'));
     paragraph(paper, 'body', note.text);

@@ -104,23 +104,27 @@ const printInvoice = async (
   }
 };
 
+/** A resolved stop keeps the customer as named when it was recorded. */
+const customerOf = (delivery: Delivery, { names }: Proof): { name: string; taxId: string } => {
+  const recorded = names.get(resolvingNoteOf(delivery)?.id ?? '');
+  return recorded ? { name: recorded.customer, taxId: recorded.taxId } : delivery.customer;
+};
+
 const printDelivery = async (paper: Paper, proof: Proof, delivery: Delivery): Promise<void> => {
   const { t } = proof;
-  const { customer, notes } = delivery;
-  paragraph(paper.addPage(), 'title', customer.name);
-  paragraph(
-    paper,
-    'body',
-    joined(customer.taxId && `${t('document')} ${customer.taxId}`, delivery.addressText),
-  );
-  if (notes.length === 0) band(paper, 'neutral', t('noRecord'));
+  const { notes } = delivery;
   const standing = resolvingNoteOf(delivery);
+  const { name, taxId } = customerOf(delivery, proof);
+  paragraph(paper.addPage(), 'title', name);
+  paragraph(paper, 'body', joined(taxId && `${t('document')} ${taxId}`, delivery.addressText));
+  if (notes.length === 0) band(paper, 'neutral', t('noRecord'));
   for (const note of notes.toSorted((a, b) => Number(b === standing) - Number(a === standing)))
     await printNote(paper, proof, note);
   for (const invoice of delivery.invoices) await printInvoice(paper, proof, invoice);
 };
 
-const printCover = async (paper: Paper, { t, term, format }: Proof, trip: Trip): Promise<void> => {
+const printCover = async (paper: Paper, proof: Proof, trip: Trip): Promise<void> => {
+  const { t, term, format } = proof;
   const reading = (at: string | null, km: number | null): string | null =>
     at && `${format.timestamp(at)}\n${format.number(km ?? 0)} km`;
   paragraph(paper.addPage(), 'title', `${t('trip')} ${trip.code}`);
@@ -144,7 +148,12 @@ const printCover = async (paper: Paper, { t, term, format }: Proof, trip: Trip):
       delivery.tripId === trip.id
         ? [String(delivery.sequence), term(`status.${stageOf(delivery)}`)]
         : ['—', t('leftTrip')];
-    tableRow(paper, STOP_COLUMNS, [sequence, delivery.customer.name, numbers.join(', '), status]);
+    tableRow(paper, STOP_COLUMNS, [
+      sequence,
+      customerOf(delivery, proof).name,
+      numbers.join(', '),
+      status,
+    ]);
     await nextTurn();
   }
 };

@@ -4,6 +4,7 @@ import { createFormat, type Format } from '@haulnote/contract/text/format';
 import { termText } from '@haulnote/contract/text/term.locales';
 import { translator, type Language, type TranslateOf } from '@haulnote/contract/text/translate';
 import { isAnyOf } from '../../core/database/database';
+import type { NoteNames } from '../../core/database/tables';
 import type { Services } from '../../core/module';
 import { loadCompany } from '../../shared/company.query';
 import { mediaPathOf } from '../../shared/media/media-files';
@@ -17,7 +18,7 @@ export interface Proof {
   format: Format;
   deliveries: Delivery[];
   /** By note id: a stop's notes may come from several trips and drivers. */
-  origins: Map<string, { code: string; plate: string; driver: string }>;
+  names: Map<string, NoteNames>;
   /** By storage key. */
   files: Map<string, { path: string; sha256: string; mime: string }>;
 }
@@ -29,10 +30,11 @@ export const gatherProof = async (
   chosenLanguage?: Language,
 ): Promise<Proof> => {
   const notes = deliveries.flatMap(delivery => delivery.notes);
+  const noteIds = notes.map(({ id }) => id);
   const keys = notes.flatMap(({ signatureKey, attachments }) =>
     attachments.map(({ storageKey }) => storageKey).concat(signatureKey ?? []),
   );
-  const [company, media, origins] = await Promise.all([
+  const [company, media, named] = await Promise.all([
     loadCompany(db, companyId),
     db
       .selectFrom('media')
@@ -41,18 +43,10 @@ export const gatherProof = async (
       .where(isAnyOf('id', keys))
       .execute(),
     db
-      .selectFrom('deliveryNotes as notes')
-      .innerJoin('trips', 'trips.id', 'notes.tripId')
-      .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
-      .innerJoin('accounts', 'accounts.id', 'notes.driverId')
-      .select(['notes.id', 'code', 'plate', 'name as driver'])
-      .where('notes.companyId', '=', companyId)
-      .where(
-        isAnyOf(
-          'notes.id',
-          notes.map(({ id }) => id),
-        ),
-      )
+      .selectFrom('deliveryNotes')
+      .select(['id', 'names'])
+      .where('companyId', '=', companyId)
+      .where(isAnyOf('id', noteIds))
       .execute(),
   ]);
   const language = chosenLanguage ?? company.language;
@@ -63,7 +57,7 @@ export const gatherProof = async (
     term: translator(termText, language),
     format: createFormat({ ...company, language }),
     deliveries,
-    origins: new Map(origins.map(origin => [origin.id, origin])),
+    names: new Map(named.map(({ id, names }) => [id, names])),
     files: new Map(
       media.map(({ id, sha256, mime }) => [
         id,

@@ -25,11 +25,7 @@ const ATTACHMENTS = sql<Attachment[]>`to_json(array(
   from attachments join media on media.id = storage_key where note_id = delivery_notes.id order by position
 ))`;
 
-export const loadNotes = (
-  db: Database,
-  companyId: string,
-  which: Expression<SqlBool>,
-): Promise<Note[]> =>
+const loadNotes = (db: Database, companyId: string, which: Expression<SqlBool>): Promise<Note[]> =>
   db
     .selectFrom('deliveryNotes')
     .select([
@@ -54,6 +50,7 @@ export const loadNotes = (
       'lat',
       'lng',
       'distanceMetres',
+      'missedEdit',
       'items',
       'createdAt',
       ATTACHMENTS.as('attachments'),

@@ -1,13 +1,21 @@
 import { createHash } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { updateCustomer } from '@haulnote/contract/customers/customer.route';
+import { getMedia } from '@haulnote/contract/media/media.route';
+import { editStop } from '@haulnote/contract/planning/stop.route';
+import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import { getDeliveryProof, getTripProof } from '@haulnote/contract/proof/proof.route';
+import { updateVehicle } from '@haulnote/contract/vehicles/vehicle.route';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { drawCargoPhoto, drawSignature } from '../../../../../dev/demo/pictures';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { editOf } from '../../../../../test/support/edits';
 import { serverForSuite } from '../../../../../test/support/suite';
 
-const server = await serverForSuite();
+const server = await serverForSuite({ LOG_LEVEL: 'silent' });
 const { driver, admin, addTrip } = await createCarrier(server, { name: 'Viação São João' });
 const trip = await addTrip({ code: 'Rota "Ação"\r\n1', stops: 3 });
 const [partial, refused] = trip.deliveries;
@@ -80,4 +88,80 @@ test('a trip’s proof covers every stop in the chosen language, whatever its fi
   );
   expect(text).toContain('Não foi possível ler este arquivo como imagem.');
   expect(text.match(/fechado/g)).toHaveLength(250);
+});
+
+const onTheRoad = async () => {
+  const carrier = await createCarrier(server);
+  const running = await carrier.addTrip({ stops: 3 });
+  await carrier.driver.start(running);
+  return {
+    ...carrier,
+    stops: async () => (await carrier.readTrip(running)).deliveries,
+    print: async params =>
+      (await open(await carrier.admin.fetch(getDeliveryProof, { params }))).text,
+  };
+};
+
+test('a later edit of the customer or the vehicle rewrites no proof', async () => {
+  const road = await onTheRoad();
+  const [stop] = await road.stops();
+  await road.driver.deliver(stop);
+  await road.admin.call(
+    updateCustomer,
+    editOf(stop.customer, { name: 'New Owner', taxId: '987654321' }),
+  );
+  await road.admin.call(updateVehicle, editOf(road.vehicle, { plate: 'NEW9Z99' }));
+
+  const text = await road.print(stop);
+  for (const name of [stop.customer.name, stop.customer.taxId, 'Davi Moreira', 'T-1 · RIO2A18'])
+    expect(text).toContain(name);
+  expect(text).not.toMatch(/New Owner|987654321|NEW9Z99/);
+});
+
+test('a signature proves no goods that were added without the driver’s knowing', async () => {
+  const road = await onTheRoad();
+  const beforeTheEdit = new Date(Date.now() - 60_000).toISOString();
+  for (const stop of await road.stops()) {
+    const { invoices } = planOfStop(stop);
+    const added = {
+      number: '9',
+      items: [{ description: 'Television', quantity: '3', unit: 'UN' }],
+    };
+    await road.admin.call(editStop, {
+      params: stop,
+      body: { from: { invoices }, to: { invoices: [...invoices, added] } },
+    });
+  }
+  const [earlier, offline, informed] = await road.stops();
+  await road.driver.deliver(earlier, { createdAt: beforeTheEdit });
+  await road.driver.deliver(offline, { seenEditedAt: null });
+  await road.driver.deliver(informed, { seenEditedAt: informed.editedAt });
+
+  expect(
+    (await road.stops()).map(({ status, invoices }) => [
+      status,
+      invoices.at(-1).items[0].deliveredQuantity,
+    ]),
+  ).toEqual([
+    ['delivered', null],
+    ['delivered', null],
+    ['delivered', '3'],
+  ]);
+  expect(await road.print(offline)).toMatch(
+    /edited without the driver’s knowing.*Television 3 UN —/,
+  );
+});
+
+test('a file that is gone from the media folder is called missing, on paper and on download', async () => {
+  const road = await onTheRoad();
+  await road.driver.deliver((await road.stops())[0]);
+  await rm(join(server.environment.MEDIA_DIR, road.companyId), { recursive: true });
+
+  const [stop] = await road.stops();
+  expect(await road.print(stop)).toContain('This file is missing');
+  const params = { storageKey: stop.notes[0].signatureKey };
+  expect(await road.admin.attempt(getMedia, { params })).toMatchObject({
+    status: 404,
+    body: { code: 'file_missing' },
+  });
 });
