@@ -116,7 +116,7 @@ export interface DeliveriesTable extends CompanyRow {
   addressText: string;
   returnReason: ReturnReason | null;
   returnedAt: string | null;
-  /** Set when its items change, after which a phone may hold other quantities. */
+  /** Set when its customer or its invoices change, after which a phone may hold others. */
   editedAt: string | null;
 }
 

@@ -91,6 +91,7 @@ export const recordNote = async (work: DriverWork, note: NewNote): Promise<Answe
   };
   if (isFarFromPin(distanceMetres))
     await flagArrival(work, arrival, 'far_from_pin', distanceMetres);
+  if (missedEdit && outcome !== 'attempted') await flagArrival(work, arrival, 'unseen_edit');
   if (!flag && outcome !== 'delivered') await flagArrival(work, arrival, outcome);
   return settleArrival(work, arrival);
 };

@@ -76,7 +76,7 @@ export const changeStop = async (work: Work, id: string, edit: Edit<StopPlan>): 
       customerId,
       addressText: next.addressText,
       ...(next.pin ?? NOWHERE),
-      editedAt: changes.invoices && NOW,
+      editedAt: (changes.invoices ?? changes.customer) && NOW,
     })
     .where('id', '=', id)
     .execute();

@@ -147,6 +147,10 @@ test('a signature proves no goods that were added without the driver’s knowing
     ['delivered', null],
     ['delivered', '3'],
   ]);
+  const flagged = (await road.deviations()).filter(({ kind }) => kind === 'unseen_edit');
+  expect(new Set(flagged.map(({ deliveryId }) => deliveryId))).toEqual(
+    new Set([earlier.id, offline.id]),
+  );
   expect(await road.print(offline)).toMatch(
     /edited without the driver’s knowing.*Television 3 UN —/,
   );
