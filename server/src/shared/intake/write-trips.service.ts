@@ -9,12 +9,7 @@ import { takeTurn } from '../../core/database/take-turn';
 import { conflict } from '../../core/http/api-error';
 import type { CompanyWork } from '../../core/work';
 import { storePins } from '../trips/known-pins.service';
-import {
-  ensureCustomers,
-  insertDeliveries,
-  insertInvoices,
-  refuseTakenCode,
-} from '../trips/plan.service';
+import { ensureCustomers, insertDeliveries, refuseTakenCode } from '../trips/plan.service';
 import { storedPlaceKeyOf, type StopMatch } from './match-stops';
 import {
   hasWrites,
@@ -23,6 +18,7 @@ import {
   type Match,
   type TripMatch,
 } from './match-trips.service';
+import { mendInvoices } from './mend-invoices.service';
 import type { StoredStop } from './stored-plan.query';
 
 type Placed = Omit<StopMatch, 'fate'> & Place & { tripId: string; sequence: number };
@@ -88,20 +84,7 @@ const updateStops = async (work: CompanyWork, updates: readonly Update[]): Promi
   if (Number(numAffectedRows) < rows.length)
     throw conflict('changed_meanwhile', 'One of these stops was planned meanwhile. Try again.');
 
-  const replaced = updates.flatMap(({ invoices }) =>
-    invoices.flatMap(({ replaces }) => replaces?.id ?? []),
-  );
-  await work.db.deleteFrom('invoices').where(isAnyOf('id', replaced)).execute();
-  await insertInvoices(
-    work,
-    updates.flatMap(({ stored, invoices }) =>
-      invoices.map(({ invoice, replaces }, index) => ({
-        ...invoice,
-        deliveryId: stored.id,
-        position: replaces?.position ?? Math.max(-1, ...stored.invoicePositions) + 1 + index,
-      })),
-    ),
-  );
+  await mendInvoices(work, updates);
   await storePins(work, rows, { isConfirmed: false });
   for (const { tripId, formerTripId } of rows)
     [tripId, formerTripId ?? tripId].forEach(work.touchTrip);

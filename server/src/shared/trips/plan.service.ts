@@ -6,6 +6,7 @@ import type {
   PlannedCustomer,
   PlannedDelivery,
   PlannedInvoice,
+  PlannedItem,
   PlannedTrip,
 } from '@haulnote/contract/planning/plan.schema';
 import { batchesOf } from '../../core/database/batches';
@@ -22,7 +23,14 @@ export type PlacedDelivery = PlannedDelivery & {
   sources?: StopSources;
 };
 
-export type PlacedInvoice = PlannedInvoice & { deliveryId: string; position: number };
+/** A row that replaces another keeps its id, since a phone may have counted against it. */
+type Kept<Row> = Row & { id?: string };
+
+export interface PlacedInvoice extends Kept<PlannedInvoice> {
+  deliveryId: string;
+  position: number;
+  items: Kept<PlannedItem>[];
+}
 
 /** Customer ids by identity. A known customer keeps its details, and gains the ones that it lacks. */
 export const ensureCustomers = async (
@@ -38,9 +46,10 @@ export const insertInvoices = async (
   { db, companyId }: CompanyWork,
   placed: readonly PlacedInvoice[],
 ): Promise<void> => {
-  const invoices = placed.map(invoice => ({ id: randomUUID(), invoice }));
+  const invoices = placed.map(invoice => ({ id: invoice.id ?? randomUUID(), invoice }));
   const itemRows = invoices.flatMap(({ id, invoice: { items } }) =>
-    items.map(({ description, quantity, unit }, position) => ({
+    items.map(({ id: itemId = randomUUID(), description, quantity, unit }, position) => ({
+      id: itemId,
       companyId,
       invoiceId: id,
       position,

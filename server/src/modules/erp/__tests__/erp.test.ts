@@ -154,3 +154,24 @@ test('a key is stored only as a hash, and stops the moment that its own administ
     JSON.stringify([rows, await db.selectFrom('companyKeys').selectAll().execute()]),
   ).not.toContain(key.secret);
 });
+
+test('a shortfall that was counted offline survives the invoice being sent again with a new item', async () => {
+  const { erp, driver, readTrip } = await connectErp();
+  const trip = await erp.call(sendErpTrip, { body: example });
+  const [onThePhone] = (await readTrip(trip)).deliveries;
+  const mended = structuredClone(example);
+  mended.deliveries[0].invoices[0].items.unshift({ description: 'Fermento', quantity: '2' });
+  expect(await erp.call(sendErpTrip, { body: mended })).toMatchObject({ updated: 1 });
+
+  await driver.start(trip);
+  await driver.note(onThePhone, {
+    outcome: 'partial',
+    seenEditedAt: onThePhone.editedAt,
+    items: [{ id: onThePhone.invoices[0].items[0].id, deliveredQuantity: '7' }],
+  });
+  const { deliveries } = await erp.call(getErpTrip, { params: trip });
+  expect(deliveries[0].invoices[0].items).toMatchObject([
+    { description: 'Fermento', deliveredQuantity: null },
+    { description: 'Farinha 25 kg', deliveredQuantity: '7' },
+  ]);
+});
