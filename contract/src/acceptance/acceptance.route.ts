@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineRoute } from '../core/route';
 
-export const ANSWERS = ['accepted', 'declined'] as const;
+const ANSWERS = ['accepted', 'declined'] as const;
 export type ReceiverAnswer = (typeof ANSWERS)[number];
 
 // The path is short because it travels in an SMS. Any token is let in, so that a mangled one gets a page.

@@ -17,7 +17,7 @@ export const CHAT_EVENTS = {
 
 export const CHAT_PAGE_SIZE = 100;
 
-export const AUTHOR_ROLES = ['driver', 'tower'] as const;
+const AUTHOR_ROLES = ['driver', 'tower'] as const;
 export type AuthorRole = (typeof AUTHOR_ROLES)[number];
 
 export const NewChatMessage = v.pipe(

@@ -12,7 +12,7 @@ export type ApiErrorBody = v.InferOutput<typeof ApiErrorBody>;
 
 const PROBLEM_CODE = /^[a-z_]+(:.*)?$/;
 
-export const problemOf = (issue: v.BaseIssue<unknown>): string => {
+const problemOf = (issue: v.BaseIssue<unknown>): string => {
   if (PROBLEM_CODE.test(issue.message)) return issue.message;
   if (issue.input === undefined || issue.input === null || issue.input === '') return 'required';
   const isList = Array.isArray(issue.input);

@@ -11,7 +11,7 @@ import type {
   Outcome,
 } from './note.schema';
 
-export const PIN_TOLERANCE_METRES = 500;
+const PIN_TOLERANCE_METRES = 500;
 
 export interface NoteFacts {
   outcome: Outcome;

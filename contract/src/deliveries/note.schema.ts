@@ -20,11 +20,11 @@ export const RESOLVING_OUTCOMES = ['delivered', 'partial', 'refused'] as const;
 export const OUTCOMES = [...RESOLVING_OUTCOMES, 'attempted'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-export const ACCEPTANCE_STATUSES = ['none', 'pending', 'accepted', 'declined'] as const;
+const ACCEPTANCE_STATUSES = ['none', 'pending', 'accepted', 'declined'] as const;
 export type AcceptanceStatus = (typeof ACCEPTANCE_STATUSES)[number];
 
 /** What became of the message that carries the link. */
-export const MESSAGE_STATES = ['queued', 'sent', 'failed', 'unavailable', 'withheld'] as const;
+const MESSAGE_STATES = ['queued', 'sent', 'failed', 'unavailable', 'withheld'] as const;
 export type MessageState = (typeof MESSAGE_STATES)[number];
 
 const AttachmentKind = v.picklist(['photo', 'file']);

@@ -27,7 +27,7 @@ export const DEVIATION_KINDS = [
 export type DeviationKind = (typeof DEVIATION_KINDS)[number];
 
 /** The kind of record that a deviation is about. */
-export const DEVIATION_SUBJECTS = [
+const DEVIATION_SUBJECTS = [
   'start',
   'end',
   'note',

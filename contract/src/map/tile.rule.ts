@@ -36,7 +36,7 @@ export const cornerTiles = ([west, south, east, north]: Bounds, z: number): [Til
 export const zoomsOf = ({ minZoom, maxZoom }: MapArea): number[] =>
   Array.from({ length: maxZoom - minZoom + 1 }, (_, index) => minZoom + index);
 
-export const tilesWithin = (bounds: Bounds, z: number): Tile[] => {
+const tilesWithin = (bounds: Bounds, z: number): Tile[] => {
   const [first, last] = cornerTiles(bounds, z);
   const tiles: Tile[] = [];
   for (let x = first.x; x <= last.x; x++) {

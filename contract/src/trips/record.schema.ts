@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 /** Why a record was kept as evidence without taking effect on its trip. */
-export const LATE_FLAGS = ['after_cancellation', 'after_reassignment'] as const;
+const LATE_FLAGS = ['after_cancellation', 'after_reassignment'] as const;
 export type LateFlag = (typeof LATE_FLAGS)[number];
 
 export const NOTE_FLAGS = [...LATE_FLAGS, 'after_removal', 'duplicate_note', 'reopened'] as const;

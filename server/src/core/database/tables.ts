@@ -118,6 +118,11 @@ export interface DeliveriesTable extends CompanyRow {
   returnedAt: string | null;
   /** Set when its customer or its invoices change, after which a phone may hold others. */
   editedAt: string | null;
+  /** The planned start and the driver of its trip, or of the last one. Triggers keep them. */
+  plannedAt: Generated<string>;
+  tripDriverId: Generated<string | null>;
+  /** Rises with each new stop. */
+  entry: Generated<number>;
 }
 
 export interface InvoicesTable extends CompanyRow {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { takeTurn } from '../../core/database/take-turn';
 import { ApiError } from '../../core/http/api-error';
 import type { Work } from '../../core/work';
 
@@ -12,10 +13,7 @@ export const checkMessageLimits = async (
   phone: string,
 ): Promise<void> => {
   // Held to the commit, so that racing requests on any process count each other.
-  for (const key of [actor.id, phone])
-    await sql`select pg_advisory_xact_lock(hashtextextended(${`acceptance:${key}`}, 0))`.execute(
-      db,
-    );
+  for (const key of [actor.id, phone]) await takeTurn(db, `acceptance:${key}`);
   const recent = await db
     .selectFrom('acceptanceRequests')
     .select(['noteId', 'phone', 'driverId'])

@@ -11,7 +11,7 @@ import {
   listDrivers,
   updateDriver,
 } from '@haulnote/contract/accounts/driver.route';
-import { DONE } from '@haulnote/contract/core/value.schema';
+import { changing } from '../../core/changing';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/work';
 import { assignPassword, switchAccount } from './account.service';
@@ -26,27 +26,21 @@ export const accountsModule: ServerModule = {
     handle(createDriver, ({ actor, body }, services) =>
       transact(services, actor, work => addDriver(work, body)),
     ),
-    handle(updateDriver, ({ actor, params, body }, services) =>
-      transact(services, actor, work => editDriver(work, params.id, body)).then(() => DONE),
-    ),
+    handle(updateDriver, changing(editDriver)),
 
     handle(listOperators, ({ actor, query }, { db }) => pageOperators(db, actor.companyId, query)),
     handle(createOperator, ({ actor, body }, services) =>
       transact(services, actor, work => addOperator(work, body)),
     ),
-    handle(updateOperator, ({ actor, params, body }, services) =>
-      transact(services, actor, work => editOperator(work, params.id, body)).then(() => DONE),
-    ),
+    handle(updateOperator, changing(editOperator)),
 
-    handle(resetPassword, ({ actor, params, body }, services) =>
-      transact(services, actor, work => assignPassword(work, params.id, body.password)).then(
-        () => DONE,
-      ),
+    handle(
+      resetPassword,
+      changing((work, id, { password }) => assignPassword(work, id, password)),
     ),
-    handle(setAccountActive, ({ actor, params, body }, services) =>
-      transact(services, actor, work => switchAccount(work, params.id, body.active)).then(
-        () => DONE,
-      ),
+    handle(
+      setAccountActive,
+      changing((work, id, { active }) => switchAccount(work, id, active)),
     ),
   ],
 };

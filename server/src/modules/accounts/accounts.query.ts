@@ -3,7 +3,6 @@ import type {
   DriverRecord,
   OperatorFilter,
   OperatorRecord,
-  SyncReport,
 } from '@haulnote/contract/accounts/account.schema';
 import type { Page } from '@haulnote/contract/core/page.schema';
 import { sql } from 'kysely';
@@ -11,6 +10,7 @@ import type { Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
 import { hasWords } from '../../shared/company/has-words.query';
+import { syncReportOf } from '../../shared/sync-report.query';
 
 const BY_NAME = { by: ['accounts.sortName', 'accounts.id'], direction: 'asc' } as const;
 
@@ -30,10 +30,7 @@ const selectDrivers = (db: Database, companyId: string) =>
       sql<number>`(select count(*) from trips where driver_id = accounts.id and closed_at is null)`.as(
         'openTripCount',
       ),
-      sql<SyncReport | null>`(
-        select json_build_object('reportedAt', reported_at, 'pendingCount', pending_count, 'failedCount', failed_count)
-        from sync_reports where driver_id = accounts.id
-      )`.as('report'),
+      syncReportOf('accounts.id').as('report'),
     ])
     .where(eb => eb.and({ companyId, role: 'driver' }));
 

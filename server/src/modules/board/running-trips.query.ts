@@ -6,6 +6,7 @@ import type { Database } from '../../core/database/database';
 import { containsText } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
 import { hasWords } from '../../shared/company/has-words.query';
+import { syncReportOf } from '../../shared/sync-report.query';
 import { selectTripSummaries } from '../../shared/trips/trip.query';
 
 const PAGE_SIZE = 20;
@@ -24,10 +25,7 @@ export const pageRunningTrips = (
         sql<number>`(select count(*) from deviations where trip_id = trips.id and deviations.closed_at is null)`.as(
           'openDeviations',
         ),
-        sql<BoardTrip['syncReport']>`(
-          select json_build_object('reportedAt', reported_at, 'pendingCount', pending_count, 'failedCount', failed_count)
-          from sync_reports where sync_reports.driver_id = trips.driver_id
-        )`.as('syncReport'),
+        syncReportOf('trips.driverId').as('syncReport'),
       ])
       .where('status', '=', 'in_progress')
       .$if(q !== '', trips =>

@@ -6,6 +6,7 @@ import {
   updateOccurrenceType,
 } from '@haulnote/contract/company/company.route';
 import { DONE } from '@haulnote/contract/core/value.schema';
+import { changing } from '../../core/changing';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/work';
 import {
@@ -28,8 +29,6 @@ export const companyModule: ServerModule = {
     handle(createOccurrenceType, ({ actor, body }, services) =>
       transact(services, actor, work => addOccurrenceType(work, body)).then(() => DONE),
     ),
-    handle(updateOccurrenceType, ({ actor, params, body }, services) =>
-      transact(services, actor, work => editOccurrenceType(work, params.id, body)).then(() => DONE),
-    ),
+    handle(updateOccurrenceType, changing(editOccurrenceType)),
   ],
 };

@@ -3,7 +3,7 @@ import {
   listCustomers,
   updateCustomer,
 } from '@haulnote/contract/customers/customer.route';
-import { DONE } from '@haulnote/contract/core/value.schema';
+import { changing } from '../../core/changing';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/work';
 import { addCustomer, editCustomer } from './customer.service';
@@ -15,8 +15,6 @@ export const customersModule: ServerModule = {
     handle(createCustomer, ({ actor, body }, services) =>
       transact(services, actor, work => addCustomer(work, body)),
     ),
-    handle(updateCustomer, ({ actor, params, body }, services) =>
-      transact(services, actor, work => editCustomer(work, params.id, body)).then(() => DONE),
-    ),
+    handle(updateCustomer, changing(editCustomer)),
   ],
 };

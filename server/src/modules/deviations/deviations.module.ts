@@ -1,12 +1,11 @@
-import { DONE } from '@haulnote/contract/core/value.schema';
 import {
   closeDeviation,
   countOpenDeviations,
   getDeviation,
   listDeviations,
 } from '@haulnote/contract/deviations/deviation.route';
+import { changing } from '../../core/changing';
 import { handle, type ServerModule } from '../../core/module';
-import { transact } from '../../core/work';
 import { recordClosing } from './closing.service';
 import { countOpen, loadDeviation, pageDeviations } from './deviations.query';
 import { withEvidence } from './evidence.query';
@@ -20,10 +19,9 @@ export const deviationsModule: ServerModule = {
     handle(getDeviation, async ({ actor, params }, { db }) =>
       withEvidence(db, actor.companyId, await loadDeviation(db, actor.companyId, params.id)),
     ),
-    handle(closeDeviation, ({ actor, params, body }, services) =>
-      transact(services, actor, work => recordClosing(work, params.id, body.comment)).then(
-        () => DONE,
-      ),
+    handle(
+      closeDeviation,
+      changing((work, id, { comment }) => recordClosing(work, id, comment)),
     ),
   ],
 };

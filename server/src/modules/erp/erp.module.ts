@@ -1,4 +1,3 @@
-import { DONE } from '@haulnote/contract/core/value.schema';
 import {
   createCompanyKey,
   listCompanyKeys,
@@ -11,6 +10,7 @@ import {
   sendErpTrip,
 } from '@haulnote/contract/erp/erp.route';
 import { Semaphore } from 'async-mutex';
+import { changing } from '../../core/changing';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/work';
 import { sendMedia } from '../../shared/media/download.service';
@@ -42,9 +42,6 @@ export const erpModule: ServerModule = {
     handle(createCompanyKey, ({ actor, body }, services) =>
       transact(services, actor, work => createKey(work, body.name)),
     ),
-    handle(revokeCompanyKey, async ({ actor, params }, services) => {
-      await transact(services, actor, work => revokeKey(work, params.id));
-      return DONE;
-    }),
+    handle(revokeCompanyKey, changing(revokeKey)),
   ],
 };

@@ -1,4 +1,3 @@
-import { DONE } from '@haulnote/contract/core/value.schema';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
 import {
   correctExpense,
@@ -7,8 +6,8 @@ import {
   listExpenses,
   reviewExpense,
 } from '@haulnote/contract/expenses/review.route';
+import { changing } from '../../core/changing';
 import { handle, type ServerModule } from '../../core/module';
-import { transact } from '../../core/work';
 import { sendExport } from '../../shared/exports/send-export.service';
 import { receiving } from '../../shared/records/arrival.service';
 import { expenseColumns } from './expense-columns';
@@ -29,11 +28,7 @@ export const expensesModule: ServerModule = {
       }),
     ),
     handle(getExpense, ({ actor, params }, { db }) => loadExpense(db, actor.companyId, params.id)),
-    handle(reviewExpense, ({ actor, params, body }, services) =>
-      transact(services, actor, work => review(work, params.id, body)).then(() => DONE),
-    ),
-    handle(correctExpense, ({ actor, params, body }, services) =>
-      transact(services, actor, work => correct(work, params.id, body)).then(() => DONE),
-    ),
+    handle(reviewExpense, changing(review)),
+    handle(correctExpense, changing(correct)),
   ],
 };

@@ -19,9 +19,9 @@ import {
   reorderStop,
   suggestCustomers,
 } from '@haulnote/contract/planning/stop.route';
-import type { Actor } from '../../core/access/actors';
-import { handle, type ServerModule, type Services } from '../../core/module';
-import { transact, type Work } from '../../core/work';
+import { changing } from '../../core/changing';
+import { handle, type ServerModule } from '../../core/module';
+import { transact } from '../../core/work';
 import { sendExport } from '../../shared/exports/send-export.service';
 import { writeOnce } from '../../shared/records/write-once.service';
 import { cancelTrip } from '../../shared/trips/cancel-trip.service';
@@ -35,17 +35,6 @@ import { setNoteAside } from './stop-reopen.service';
 import { countReturned, loadStop, pageStops } from './stop.query';
 import { pageTrips } from './trip-list.query';
 import { changeTrip, planTrip } from './trip-plan.service';
-
-/** The handler of a route that changes the trip or stop named in its path. */
-const changing =
-  <Body>(change: (work: Work, id: string, body: Body) => Promise<void>) =>
-  async (
-    { actor, params, body }: { actor: Actor; params: { id: string }; body: Body },
-    services: Services,
-  ): Promise<typeof DONE> => {
-    await transact(services, actor, work => change(work, params.id, body));
-    return DONE;
-  };
 
 export const planningModule: ServerModule = {
   endpoints: [

@@ -4,8 +4,8 @@ import {
   listSettlingDrivers,
   removeAdvance,
 } from '@haulnote/contract/settlement/settlement.route';
+import { changing } from '../../core/changing';
 import { handle, type ServerModule } from '../../core/module';
-import { transact } from '../../core/work';
 import { writeOnce } from '../../shared/records/write-once.service';
 import { eraseAdvance, recordAdvance } from './advance.service';
 import { loadSettlingDrivers } from './settling-drivers.query';
@@ -18,9 +18,7 @@ export const settlementModule: ServerModule = {
         return { reply: DONE };
       }),
     ),
-    handle(removeAdvance, ({ actor, params }, services) =>
-      transact(services, actor, work => eraseAdvance(work, params.id)).then(() => DONE),
-    ),
+    handle(removeAdvance, changing(eraseAdvance)),
     handle(listSettlingDrivers, ({ actor, params }, { db }) =>
       loadSettlingDrivers(db, actor.companyId, params.id),
     ),

@@ -4,7 +4,7 @@ import {
   listVehicles,
   updateVehicle,
 } from '@haulnote/contract/vehicles/vehicle.route';
-import { DONE } from '@haulnote/contract/core/value.schema';
+import { changing } from '../../core/changing';
 import { notFound } from '../../core/http/api-error';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/work';
@@ -22,8 +22,6 @@ export const vehiclesModule: ServerModule = {
     handle(createVehicle, ({ actor, body }, services) =>
       transact(services, actor, work => addVehicle(work, body)),
     ),
-    handle(updateVehicle, ({ actor, params, body }, services) =>
-      transact(services, actor, work => editVehicle(work, params.id, body)).then(() => DONE),
-    ),
+    handle(updateVehicle, changing(editVehicle)),
   ],
 };

@@ -1,4 +1,5 @@
 import { LIVE_EVENTS } from '@haulnote/contract/core/live';
+import { OPEN_STATUSES } from '@haulnote/contract/planning/company-trip.rule';
 import type { Expression, SqlBool } from 'kysely';
 import { ROOMS } from '../../core/live/live';
 import type { CompanyWork } from '../../core/work';
@@ -24,7 +25,7 @@ export const holdOpenTrips = async (
     .selectFrom('trips')
     .select('id')
     .where('companyId', '=', companyId)
-    .where('status', 'in', ['available', 'in_progress'])
+    .where('status', 'in', OPEN_STATUSES)
     .where(showingRecord)
     .orderBy('id')
     .forNoKeyUpdate()

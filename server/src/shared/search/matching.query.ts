@@ -1,6 +1,7 @@
 import { normalPlate } from '@haulnote/contract/vehicles/vehicle.schema';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../core/database/database';
+import type { Tables } from '../../core/database/tables';
 import { hasWords } from '../company/has-words.query';
 
 /** Whether a trip's code holds the typed text. A key has no wildcard left to escape. */
@@ -12,7 +13,11 @@ export const invoiceKeyOf = (column: 'number' | 'accessKey'): RawBuilder<string>
   sql<string>`invoice_key(${sql.ref(`invoices.${column}`)}) collate "C"`;
 
 /** The stops that carry an invoice with exactly this number or access key. */
-export const selectStopIdsByInvoice = (db: Database, companyId: string, typed: string) =>
+export const selectStopIdsByInvoice = (
+  db: Database,
+  companyId: string,
+  typed: string,
+): SelectQueryBuilder<Tables, 'invoices', { deliveryId: string }> =>
   db
     .selectFrom('invoices')
     .select('deliveryId')
@@ -27,7 +32,7 @@ export const selectCustomersByText = (
   companyId: string,
   typed: string,
   most: number,
-) => {
+): SelectQueryBuilder<Tables, 'customers', object> => {
   const startsAlike = sql<SqlBool>`starts_with(sort_name, fold(${typed}))`;
   // Two walks of an index that stop early cost far less than ranking every match.
   const matching = db
@@ -45,7 +50,11 @@ export const selectCustomersByText = (
     .limit(most);
 };
 
-export const selectVehiclesByPlate = (db: Database, companyId: string, typed: string) =>
+export const selectVehiclesByPlate = (
+  db: Database,
+  companyId: string,
+  typed: string,
+): SelectQueryBuilder<Tables, 'vehicles', object> =>
   db
     .selectFrom('vehicles')
     .where('companyId', '=', companyId)

@@ -1,21 +1,19 @@
 import { inOrderOf } from '@haulnote/contract/core/in-order.util';
 import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
-import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
-import { sql, type Generated, type SqlBool } from 'kysely';
+import type { StopSummary, Whereabouts } from '@haulnote/contract/planning/stop.schema';
+import { sql, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
+import type { Tables } from '../../core/database/tables';
 
-declare module '../../core/database/tables' {
-  interface DeliveriesTable {
-    /** The planned start and the driver of its trip, or of the last one. Triggers keep them. */
-    plannedAt: Generated<string>;
-    tripDriverId: Generated<string | null>;
-    /** Rises with each new stop. */
-    entry: Generated<number>;
-  }
-}
+type WithOptionalTrip = {
+  [Name in keyof Tables]: Name extends 'trips' ? Nullable<Tables[Name]> : Tables[Name];
+};
 
 /** A company's stops and where each one is, for the caller to narrow and add to. */
-export const selectWhereabouts = (db: Database, companyId: string) =>
+export const selectWhereabouts = (
+  db: Database,
+  companyId: string,
+): SelectQueryBuilder<WithOptionalTrip, 'deliveries' | 'trips', Whereabouts> =>
   db
     .selectFrom('deliveries')
     .leftJoin('trips', 'trips.id', 'deliveries.tripId')

@@ -1,6 +1,7 @@
-import type { Trip } from '@haulnote/contract/trips/trip.schema';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { sql, type Expression, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
+import type { AccountsTable, Tables } from '../../core/database/tables';
 import { notFound } from '../../core/http/api-error';
 import { loadVehicle } from '../company.query';
 import { loadDeliveries } from './deliveries.query';
@@ -24,7 +25,14 @@ const EXPENSE_FIELDS = [
 ] as const;
 
 /** A company's trips as summaries, for the caller to narrow and order. */
-export const selectTripSummaries = (db: Database, companyId: string) =>
+export const selectTripSummaries = (
+  db: Database,
+  companyId: string,
+): SelectQueryBuilder<
+  Tables & { drivers: Nullable<AccountsTable> },
+  'trips' | 'vehicles' | 'drivers',
+  TripSummary
+> =>
   db
     .selectFrom('trips')
     .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
