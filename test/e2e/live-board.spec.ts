@@ -1,3 +1,5 @@
+import { editStop } from '@haulnote/contract/planning/stop.route';
+import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import { randomUUID } from 'node:crypto';
 import { reportSync } from '@haulnote/contract/auth/auth.route';
 import { handBackDelivery, requestAcceptance } from '@haulnote/contract/deliveries/delivery.route';
@@ -87,8 +89,8 @@ test('Every kind of deviation arrives on the board live, with its figure', async
   tower,
 }) => {
   const { driver } = carrier;
-  const trip = await carrier.addTrip({ stops: 6 });
-  const [far, short, refused, declined, closed, unseen] = trip.deliveries;
+  const trip = await carrier.addTrip({ stops: 7 });
+  const [far, short, refused, declined, closed, unseen, edited] = trip.deliveries;
   await driver.start(trip);
   await tower.visit('/');
   await expect(tower.text('No open deviations')).toBeVisible();
@@ -140,6 +142,12 @@ test('Every kind of deviation arrives on the board live, with its figure', async
     /Wrong phone clock.*Expense.*3 h ahead/,
     driver.spend(trip, { createdAt: minutesFromNow(180) }),
   );
+  const { invoices } = planOfStop(edited);
+  await carrier.admin.call(editStop, {
+    params: edited,
+    body: { from: { invoices }, to: { invoices: [...invoices, { number: '9', items: [] }] } },
+  });
+  await arrives(/Edit that the driver never saw/, driver.deliver(edited, { seenEditedAt: null }));
   const knownDeliveryIds = trip.deliveries.filter(stop => stop !== unseen).map(({ id }) => id);
   await arrives(/never saw.*Customer 6/, driver.end(trip, { knownDeliveryIds }));
 

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { IoDocumentOutline } from 'react-icons/io5';
 import { mediaUrl } from '../../core/api.client';
 import { useFormat, useText } from '../i18n/text.hook';
+import { Banner } from '../ui/banner.component';
 import { Fact } from '../ui/fact.component';
 import { Pill, StatusPill } from '../ui/pill.component';
 import { TypedText } from '../ui/text.component';
@@ -40,6 +41,7 @@ export const NoteProof = ({ note }: { note: Note }): ReactNode => {
           )}
         </Group>
       )}
+      {note.missedEdit && <Banner tone="occurrence">{t('missedEdit')}</Banner>}
       <TypedText>{note.text}</TypedText>
       <Group gap="lg" align="flex-start" style={{ rowGap: 6 }}>
         {(note.receiverName || note.receiverDoc) && (

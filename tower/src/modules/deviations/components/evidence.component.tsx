@@ -22,7 +22,7 @@ const Shortfall = ({ delivery, note }: { delivery: Delivery; note: Note }): Reac
   return delivery.invoices
     .flatMap(({ items }) => items)
     .map(item => ({ ...item, delivered: deliveredQuantityOf(item, note) }))
-    .filter(({ delivered, quantity }) => Number(delivered) < Number(quantity))
+    .filter(({ delivered, quantity }) => delivered !== null && Number(delivered) < Number(quantity))
     .map(({ id, description, delivered, quantity, unit }) => (
       <Fact key={id} label={description}>
         {t('shortfall', { delivered: number(delivered ?? 0), quantity: number(quantity), unit })}
