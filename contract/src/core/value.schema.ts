@@ -51,7 +51,10 @@ export const Instant = v.pipe(
   v.string(),
   v.isoTimestamp('not_a_time'),
   v.check(value => startsWithRealDay(value) && !Number.isNaN(Date.parse(value)), 'not_a_time'),
-  v.transform(value => new Date(value).toISOString()),
+  // Formatting a date is slow, and phones already send this form.
+  v.transform(value =>
+    /\.\d{3}Z$/.test(value) && value[10] === 'T' ? value : new Date(value).toISOString(),
+  ),
 );
 
 export const Money = v.pipe(v.string(), v.regex(/^\d{1,13}(\.\d{1,2})?$/, 'not_an_amount'));

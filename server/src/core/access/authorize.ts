@@ -1,12 +1,10 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { fastifyCookie } from '@fastify/cookie';
 import type { Access, Route } from '@haulnote/contract/core/route';
 import { ApiError, forbidden, unauthorized } from '../http/api-error';
 import { isCrossOrigin } from '../http/same-origin';
 import type { Services } from '../module';
 import type { Actor } from './actors';
-
-export const SESSION_COOKIE = 'haulnote_session';
+import { sessionCookieOf } from './session-cookie';
 
 const ROLES: Record<Exclude<Access, 'public'>, readonly Actor['role'][]> = {
   driver: ['driver'],
@@ -18,9 +16,6 @@ const ROLES: Record<Exclude<Access, 'public'>, readonly Actor['role'][]> = {
 
 export const admits = (access: Exclude<Access, 'public'>, actor: Actor): boolean =>
   ROLES[access].includes(actor.role);
-
-export const sessionCookieOf = (headers: IncomingHttpHeaders): string | undefined =>
-  fastifyCookie.parse(headers.cookie ?? '')[SESSION_COOKIE];
 
 export const authorize = async (
   { actors, settings }: Services,

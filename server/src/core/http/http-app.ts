@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import type { Route } from '@haulnote/contract/core/route';
@@ -41,7 +40,6 @@ export const createHttpApp = async (
     trustProxy: settings.TRUST_PROXY,
     frameworkErrors: refuse,
   });
-  await app.register(cookie);
   await app.register(multipart);
   await app.register(compress, {
     threshold: 2048,

@@ -1,6 +1,7 @@
 import type { Socket } from 'socket.io';
 import type { Actor } from '../access/actors';
-import { admits, sessionCookieOf } from '../access/authorize';
+import { admits } from '../access/authorize';
+import { sessionCookieOf } from '../access/session-cookie';
 import { forbidden, parseOrRefuse, unauthorized } from '../http/api-error';
 import { isCrossOrigin } from '../http/same-origin';
 import { toApiError } from '../http/to-api-error';

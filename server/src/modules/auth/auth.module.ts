@@ -13,7 +13,7 @@ import {
   openTowerSession,
 } from '@haulnote/contract/auth/tower-session.route';
 import { DONE } from '@haulnote/contract/core/value.schema';
-import { SESSION_COOKIE } from '../../core/access/authorize';
+import { setSessionCookie } from '../../core/access/session-cookie';
 import { isOverHttps } from '../../core/http/same-origin';
 import { handle, type ServerModule } from '../../core/module';
 import { sweepPasswordTries } from './password-tries.service';
@@ -52,19 +52,14 @@ export const authModule: ServerModule = {
     handle(openTowerSession, async ({ body, request, reply }, services) => {
       const attempt = { ...body, address: request.ip, roles: STAFF_ROLES };
       const { account, session } = await signIn(services, attempt, openStaffSession);
-      reply.setCookie(SESSION_COOKIE, session, {
-        path: '/',
-        httpOnly: true,
-        sameSite: 'strict',
-        secure: isOverHttps(request, services.settings.PUBLIC_URL),
-        maxAge: STAFF_SESSION_HOURS * 3600,
-      });
+      const secure = isOverHttps(request, services.settings.PUBLIC_URL);
+      setSessionCookie(reply, session, { secure, maxAge: STAFF_SESSION_HOURS * 3600 });
       return loadTowerSession(services.db, account);
     }),
     handle(getTowerSession, ({ actor }, { db }) => loadTowerSession(db, actor)),
     handle(closeTowerSession, async ({ actor, reply }, services) => {
       await endSessionById(services, actor.sessionId);
-      reply.clearCookie(SESSION_COOKIE, { path: '/' });
+      setSessionCookie(reply, '', { maxAge: 0 });
       return DONE;
     }),
   ],

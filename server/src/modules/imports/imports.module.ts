@@ -1,4 +1,3 @@
-import { DONE } from '@haulnote/contract/core/value.schema';
 import {
   commitImport,
   getImportTemplate,
@@ -9,7 +8,7 @@ import {
 import type { ImportReport } from '@haulnote/contract/imports/import.schema';
 import { ROOMS, type Live } from '../../core/live/live';
 import { handle, type Call, type ServerModule, type Services } from '../../core/module';
-import { transact } from '../../core/work';
+import { changing } from '../../core/changing';
 import { createWorkerPool, type WorkerPool } from '../../core/worker-pool';
 import type { ImportTask } from '../../import.worker';
 import { sendExport } from '../../shared/exports/send-export.service';
@@ -55,9 +54,6 @@ export const importsModule: ServerModule = {
     handle(listPinOffers, async ({ actor, params }, { db }) => ({
       deliveryIds: await findPinOffers(db, actor.companyId, params.id),
     })),
-    handle(keepDeliveredPin, async ({ actor, params }, services) => {
-      await transact(services, actor, work => keepOfferedPin(work, params.id));
-      return DONE;
-    }),
+    handle(keepDeliveredPin, changing(keepOfferedPin)),
   ],
 };

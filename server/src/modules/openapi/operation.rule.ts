@@ -2,7 +2,7 @@ import type { Access, Route } from '@haulnote/contract/core/route';
 import { toJsonSchema, type JsonSchema } from '@valibot/to-json-schema';
 import type { FastifySchema } from 'fastify';
 import type { GenericSchema } from 'valibot';
-import { SESSION_COOKIE } from '../../core/access/authorize';
+import { SESSION_COOKIE } from '../../core/access/session-cookie';
 
 export const SECURITY_SCHEMES = {
   driverToken: { type: 'http', scheme: 'bearer', description: 'The token from /auth/login.' },
