@@ -5,15 +5,16 @@ import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 
 const ROOT = resolve(import.meta.dirname, '../..');
-const ASSETS = resolve(ROOT, '.cache/phone-assets');
 
 /** Serves the map folder, written by the same command that Gradle and Xcode run. */
 const mapFolder = (): Plugin => ({
   name: 'map-folder',
-  config: async (_, { isPreview }) => {
-    const command = ['--import', 'tsx', 'tools/map/export-map.cli.ts', ASSETS];
+  config: async (_, { isPreview, mode }) => {
+    // Apart, so that tests can build while the dev server runs.
+    const assets = resolve(ROOT, '.cache/phone-assets', mode);
+    const command = ['--import', 'tsx', 'tools/map/export-map.cli.ts', assets];
     if (!isPreview) await promisify(execFile)(process.execPath, command, { cwd: ROOT });
-    return { publicDir: ASSETS, server: { watch: { ignored: [`${ASSETS}/**`] } } };
+    return { publicDir: assets, server: { watch: { ignored: [`${assets}/**`] } } };
   },
 });
 
