@@ -2,7 +2,8 @@ import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import { sql } from 'kysely';
 import type { Actor } from './access/actors';
 import { isAnyOf, type Database } from './database/database';
-import { ROOMS, type Live } from './live/live';
+import type { Live } from './live/live';
+import { ROOMS } from './live/rooms';
 import type { Services } from './module';
 
 type Author = Pick<Actor, 'companyId'>;

@@ -13,7 +13,7 @@ const IDLE_MS = 5 * 60_000;
 // Left alone, V8 lets garbage grow to several times the live data.
 const HEAP_FLAGS = [
   '--max-old-space-size=512',
-  '--max-semi-space-size=4',
+  '--max-semi-space-size=8',
   '--heap-growing-percent=15',
 ];
 

@@ -1,7 +1,23 @@
 const ROWS_PER_STATEMENT = 1000;
 
-/** Splits a long insert, so that no statement's copy of its rows is large. */
-export function* batchesOf<Row>(rows: readonly Row[]): Generator<Row[]> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT)
-    yield rows.slice(start, start + ROWS_PER_STATEMENT);
-}
+// One connection runs statements in turn, but the next ones can be built meanwhile.
+const BATCHES_AHEAD = 2;
+
+/** Splits a long insert in a transaction, so that no statement's copy of its rows is large. */
+export const inBatches = async <Row>(
+  rows: readonly Row[],
+  write: (batch: Row[]) => Promise<unknown>,
+): Promise<void> => {
+  const errors: unknown[] = [];
+  let taken = 0;
+  const keepWriting = async (): Promise<void> => {
+    while (taken < rows.length && errors.length === 0) {
+      await write(rows.slice(taken, (taken += ROWS_PER_STATEMENT))).catch(error =>
+        errors.push(error),
+      );
+    }
+  };
+  // Every writer must have stopped before the rollback, or one could write after it.
+  await Promise.all(Array.from({ length: BATCHES_AHEAD }, keepWriting));
+  if (errors.length > 0) throw errors[0];
+};

@@ -4,13 +4,7 @@ import type pg from 'pg';
 import { Server } from 'socket.io';
 import type { Actors } from '../access/actors';
 import { createLiveAdapter } from './adapter';
-
-export const ROOMS = {
-  tower: (companyId: string): string => `tower:${companyId}`,
-  drivers: (companyId: string): string => `drivers:${companyId}`,
-  account: (accountId: string): string => `account:${accountId}`,
-  session: (sessionId: string): string => `session:${sessionId}`,
-};
+import { ROOMS } from './rooms';
 
 const SESSIONS_ENDED = 'sessions:ended';
 

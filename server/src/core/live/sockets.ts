@@ -6,7 +6,7 @@ import { forbidden, parseOrRefuse, unauthorized } from '../http/api-error';
 import { isCrossOrigin } from '../http/same-origin';
 import { toApiError } from '../http/to-api-error';
 import type { Services, SocketEvent } from '../module';
-import { ROOMS } from './live';
+import { ROOMS } from './rooms';
 
 const identify = async (
   { actors, settings }: Services,

@@ -1,5 +1,5 @@
 import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
-import { ROOMS } from '../../core/live/live';
+import { ROOMS } from '../../core/live/rooms';
 import type { Services } from '../../core/module';
 import type { AccountRef } from './password.service';
 

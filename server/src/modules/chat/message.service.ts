@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actors';
 import { NOW } from '../../core/database/database';
 import { invalid } from '../../core/http/api-error';
-import { ROOMS } from '../../core/live/live';
+import { ROOMS } from '../../core/live/rooms';
 import type { Services } from '../../core/module';
 import { transact, type Work } from '../../core/work';
 import { checkOwnMedia } from '../../shared/media/media.query';

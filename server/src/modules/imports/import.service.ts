@@ -25,6 +25,7 @@ export interface ImportRequest extends Upload {
 type Layouts = ImportChoices['layouts'];
 
 const NAMES_IN_AUDIT = 3;
+const STOPS_THAT_OUTDATE_STATISTICS = 2000;
 
 /** The company's remembered layouts, with the operator's present choices laid over them. */
 const loadLayouts = async (db: Database, companyId: string, chosen: Layouts): Promise<Layouts> => {
@@ -103,6 +104,9 @@ export const runImport = async (
         after: { trips: tripIds.length, stops: report.added + report.updated },
       });
     }
+    // By the old statistics, PostgreSQL could read every stop for each trip that a driver lists.
+    if (report.added > STOPS_THAT_OUTDATE_STATISTICS)
+      await sql`analyze (skip_locked) deliveries (trip_id)`.execute(work.db);
     return report;
   });
 };

@@ -6,7 +6,8 @@ import {
   previewImport,
 } from '@haulnote/contract/imports/import.route';
 import type { ImportReport } from '@haulnote/contract/imports/import.schema';
-import { ROOMS, type Live } from '../../core/live/live';
+import type { Live } from '../../core/live/live';
+import { ROOMS } from '../../core/live/rooms';
 import { handle, type Call, type ServerModule, type Services } from '../../core/module';
 import { changing } from '../../core/changing';
 import { createWorkerPool, type WorkerPool } from '../../core/worker-pool';

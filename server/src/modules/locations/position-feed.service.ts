@@ -1,5 +1,6 @@
 import { POSITIONS_EVENT, type TripPosition } from '@haulnote/contract/locations/location.schema';
-import { ROOMS, type Live } from '../../core/live/live';
+import type { Live } from '../../core/live/live';
+import { ROOMS } from '../../core/live/rooms';
 
 const GATHER_MS = 500;
 

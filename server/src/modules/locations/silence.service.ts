@@ -2,7 +2,7 @@ import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import { SILENCE_MINUTES } from '@haulnote/contract/locations/location.rule';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { NOW } from '../../core/database/database';
-import { ROOMS } from '../../core/live/live';
+import { ROOMS } from '../../core/live/rooms';
 import type { Services } from '../../core/module';
 
 interface Gap {

@@ -6,13 +6,16 @@ import { asDownload } from '../../shared/download.util';
 import { loadDeliveries } from '../../shared/trips/deliveries.query';
 import { loadTrip } from '../../shared/trips/trip.query';
 import { gatherProof } from './proof.query';
-import { printProof } from './proof.document';
+
+// The PDF and picture libraries are large, and a process may never print a proof.
+const loadPrinter = () => import('./proof.document');
 
 export const proofModule: ServerModule = {
   endpoints: [
     handle(getTripProof, async ({ actor: { companyId }, params, query, reply }, services) => {
       const trip = await loadTrip(services.db, companyId, params.id, { withFormerStops: true });
       const proof = await gatherProof(services, companyId, trip.deliveries, query.language);
+      const { printProof } = await loadPrinter();
       return asDownload(reply, `${proof.t('title')} ${trip.code}`, 'pdf').send(
         printProof(proof, trip),
       );
@@ -22,6 +25,7 @@ export const proofModule: ServerModule = {
       const [delivery] = await loadDeliveries(services.db, companyId, isAnyOf('id', [params.id]));
       if (!delivery) throw notFound();
       const proof = await gatherProof(services, companyId, [delivery], query.language);
+      const { printProof } = await loadPrinter();
       return asDownload(
         reply,
         `${proof.t('title')} ${delivery.invoices[0]?.number ?? delivery.customer.name}`,

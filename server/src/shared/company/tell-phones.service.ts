@@ -1,7 +1,7 @@
 import { LIVE_EVENTS } from '@haulnote/contract/core/live';
 import { OPEN_STATUSES } from '@haulnote/contract/planning/company-trip.rule';
 import type { Expression, SqlBool } from 'kysely';
-import { ROOMS } from '../../core/live/live';
+import { ROOMS } from '../../core/live/rooms';
 import type { CompanyWork } from '../../core/work';
 
 /** Has these drivers' phones, or all of the company's, fetch their profile and catalogue again. */

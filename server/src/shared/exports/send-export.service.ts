@@ -11,7 +11,7 @@ import { loadCompany } from '../company.query';
 import { asDownload } from '../download.util';
 import { writeCsv } from './csv.writer';
 import type { ExportColumn, ExportSource, Sheet } from './export.interface';
-import { writeXlsx } from './xlsx.writer';
+import type { writeXlsx } from './xlsx.writer';
 
 // Small enough that drivers' requests get their turn between pages.
 const PAGE_SIZE = 500;
@@ -58,7 +58,7 @@ const buildXlsx = async (
   sheet: Parameters<typeof writeXlsx>[0],
   { log }: FastifyReply,
 ): Promise<Buffer> => {
-  if (sheet.rows.length <= PAGE_SIZE) return writeXlsx(sheet);
+  if (sheet.rows.length <= PAGE_SIZE) return (await import('./xlsx.writer')).writeXlsx(sheet);
   const worker = createWorkerPool<typeof sheet, string>('xlsx', err =>
     log.warn({ err }, 'export worker ended'),
   );

@@ -1,7 +1,7 @@
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { sql, type SqlBool } from 'kysely';
-import { batchesOf } from '../../core/database/batches';
+import { inBatches } from '../../core/database/batches';
 import { insertMany } from '../../core/database/insert-many';
 import type { CompanyWork } from '../../core/work';
 
@@ -19,31 +19,33 @@ export const addCustomers = async (
 ): Promise<Customers> => {
   const byIdentity = new Map(customers.map(customer => [customerIdentityOf(customer), customer]));
   // In one order, so that two plans with the same customers cannot deadlock.
-  const rows = [...byIdentity]
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([identity, { name, taxId, phone, email }]) => ({
-      companyId: work.companyId,
-      identity,
-      name,
-      taxId,
-      phone,
-      email,
-    }));
-  // An upsert would lock every known customer, and drivers' notes would wait for a long import.
-  for (const batch of batchesOf(rows)) {
-    await insertMany(work.db, 'customers', batch)
+  const identities = [...byIdentity.keys()].sort();
+  const { db, companyId } = work;
+  const ids = new Map<string, string>();
+  const gains: { id: string; phone: string; email: string | null }[] = [];
+  await inBatches(identities, async batch => {
+    const rows = batch.map(identity => {
+      const { name, taxId, phone, email } = byIdentity.get(identity) as PlannedCustomer;
+      return { companyId, identity, name, taxId, phone, email };
+    });
+    // An upsert would lock every known customer, and drivers' notes would wait for a long import.
+    const added = await insertMany(db, 'customers', rows)
       .onConflict(known => known.columns(['companyId', 'identity']).doNothing())
+      .returning(['id', 'identity'])
       .execute();
-  }
-  const stored = await work.db
-    .selectFrom('customers')
-    .select(['id', 'identity', 'phone', 'email'])
-    .where('companyId', '=', work.companyId)
-    .where(sql<SqlBool>`identity = any(${[...byIdentity.keys()]})`)
-    .execute();
-  const gains = stored.flatMap(known => {
-    const { phone, email } = byIdentity.get(known.identity) as PlannedCustomer;
-    return (phone && !known.phone) || (email && !known.email) ? { id: known.id, phone, email } : [];
+    added.forEach(({ id, identity }) => ids.set(identity, id));
+    const stored = await db
+      .selectFrom('customers')
+      .select(['id', 'identity', 'phone', 'email'])
+      .where('companyId', '=', companyId)
+      .where(sql<SqlBool>`identity = any(${batch.filter(identity => !ids.has(identity))})`)
+      .execute();
+    for (const known of stored) {
+      const { phone, email } = byIdentity.get(known.identity) as PlannedCustomer;
+      ids.set(known.identity, known.id);
+      if ((phone && !known.phone) || (email && !known.email))
+        gains.push({ id: known.id, phone, email });
+    }
   });
   const complete = async (): Promise<void> => {
     if (gains.length === 0) return;
@@ -51,8 +53,8 @@ export const addCustomers = async (
       update customers
       set phone = coalesce(nullif(customers.phone, ''), gain.phone), email = coalesce(customers.email, gain.email)
       from json_to_recordset(${JSON.stringify(gains)}) gain (id uuid, phone text, email text)
-      where customers.id = gain.id`.execute(work.db);
+      where customers.id = gain.id`.execute(db);
   };
   work.announce('customers');
-  return { ids: new Map(stored.map(({ id, identity }) => [identity, id])), complete };
+  return { ids, complete };
 };

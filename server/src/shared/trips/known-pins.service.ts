@@ -2,7 +2,7 @@ import { isLocated, type Place, type Point } from '@haulnote/contract/core/place
 import { addressKeyOf, type CustomerPlace } from '@haulnote/contract/imports/place.rule';
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import { sql, type SqlBool } from 'kysely';
-import { batchesOf } from '../../core/database/batches';
+import { inBatches } from '../../core/database/batches';
 import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import type { CompanyWork } from '../../core/work';
@@ -35,15 +35,25 @@ export const storePins = async (
   stops: readonly (Place & { customerId: string; addressText: string })[],
   { isConfirmed }: { isConfirmed: boolean },
 ): Promise<void> => {
-  const pins = new Map<string, CustomerPinsTable>();
-  for (const { customerId, addressText, lat, lng } of stops.filter(isLocated)) {
-    const addressKey = addressKeyOf(addressText);
-    pins.set(customerId + addressKey, { companyId, customerId, addressKey, lat, lng, isConfirmed });
-  }
   // In one order, so that two plans with the same places cannot deadlock.
-  const rows = [...pins.keys()].sort().map(key => pins.get(key) as CustomerPinsTable);
-  for (const batch of batchesOf(rows)) {
-    await insertMany(db, 'customerPins', batch)
+  const located = stops
+    .filter(isLocated)
+    .sort((a, b) => Number(a.customerId > b.customerId) - Number(a.customerId < b.customerId));
+  await inBatches(located, async batch => {
+    const pins = new Map<string, CustomerPinsTable>();
+    for (const { customerId, addressText, lat, lng } of batch) {
+      const addressKey = addressKeyOf(addressText);
+      pins.set(customerId + addressKey, {
+        companyId,
+        customerId,
+        addressKey,
+        lat,
+        lng,
+        isConfirmed,
+      });
+    }
+    const rows = [...pins.keys()].sort().map(key => pins.get(key) as CustomerPinsTable);
+    await insertMany(db, 'customerPins', rows)
       .onConflict(known =>
         known
           .columns(['customerId', 'addressKey'])
@@ -52,7 +62,7 @@ export const storePins = async (
           and (customer_pins.lat, customer_pins.lng) <> (excluded.lat, excluded.lng)`),
       )
       .execute();
-  }
+  });
 };
 
 /** Keeps the pins that an operator has set on these stops, for their customers' next ones. */

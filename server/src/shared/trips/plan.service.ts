@@ -9,7 +9,7 @@ import type {
   PlannedItem,
   PlannedTrip,
 } from '@haulnote/contract/planning/plan.schema';
-import { batchesOf } from '../../core/database/batches';
+import { inBatches } from '../../core/database/batches';
 import { insertMany } from '../../core/database/insert-many';
 import { conflict, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { CompanyWork } from '../../core/work';
@@ -92,36 +92,34 @@ export const insertDeliveries = async (
     work,
     placed.filter(delivery => !isLocated(delivery)),
   );
-  const deliveries = placed.map(delivery => {
-    const { tripId, sequence, addressText, customer, invoices, sources = null } = delivery;
+  const { db, companyId } = work;
+  const rowOf = (delivery: PlacedDelivery) => {
+    const { tripId, sequence, addressText, customer, sources = null } = delivery;
     const { lat, lng } = isLocated(delivery)
       ? delivery
       : (knownPins.get(placeKeyOf(delivery)) ?? NOWHERE);
     const customerId = customers.ids.get(customerIdentityOf(customer)) as string;
-    const { companyId } = work;
-    const id = randomUUID();
-    work.touchTrip(tripId);
-    return {
-      invoices,
-      row: { id, companyId, tripId, sequence, customerId, addressText, lat, lng, sources },
-    };
-  });
-  let written = 0;
-  for (const batch of batchesOf(deliveries)) {
-    await insertMany(
-      work.db,
-      'deliveries',
-      batch.map(({ row }) => row),
-    ).execute();
+    const id: string = randomUUID();
+    return { id, companyId, tripId, sequence, customerId, addressText, lat, lng, sources };
+  };
+  const rows: ReturnType<typeof rowOf>[] = [];
+  await inBatches(placed, async batch => {
+    const added = batch.map(rowOf);
+    const written = rows.push(...added);
+    await insertMany(db, 'deliveries', added).execute();
     await insertInvoices(
       work,
-      batch.flatMap(({ row, invoices }) =>
-        invoices.map((invoice, position) => ({ ...invoice, deliveryId: row.id, position })),
+      added.flatMap(({ id: deliveryId }, index) =>
+        (batch[index]?.invoices ?? []).map((invoice, position) => ({
+          ...invoice,
+          deliveryId,
+          position,
+        })),
       ),
     );
-    onProgress?.((written += batch.length));
-  }
-  const rows = deliveries.map(({ row }) => row);
+    onProgress?.(written);
+  });
+  rows.forEach(({ tripId }) => work.touchTrip(tripId));
   await customers.complete();
   await storePins(work, rows, { isConfirmed: false });
   return rows.map(({ id }) => id);
