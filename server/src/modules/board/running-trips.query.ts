@@ -48,21 +48,26 @@ export const pageRunningTrips = (
     { by: ['trips.plannedStart', 'trips.id'], direction: 'desc', after, size: PAGE_SIZE },
   );
 
-export const listVehiclesOnRoad = (db: Database, companyId: string): Promise<BoardVehicle[]> =>
-  db
+/** As one JSON value: reading a large fleet row by row would hold up every driver's request. */
+export const listVehiclesOnRoad = async (
+  db: Database,
+  companyId: string,
+): Promise<BoardVehicle[]> => {
+  const { onRoad } = await db
     .selectFrom('trips')
     .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
     .innerJoin('accounts', 'accounts.id', 'trips.driverId')
     .leftJoin('tripPositions', 'tripPositions.tripId', 'trips.id')
-    .select([
-      'trips.id as tripId',
-      'plate',
-      'accounts.name as driverName',
-      sql<string>`coalesce(at, least(started_at, start_received_at))`.as('at'),
-      sql<number>`coalesce(lat, start_lat)`.as('lat'),
-      sql<number>`coalesce(lng, start_lng)`.as('lng'),
-    ])
+    .select(
+      sql<BoardVehicle[] | null>`json_agg(json_build_object(
+        'tripId', trips.id, 'plate', plate, 'driverName', accounts.name,
+        'at', to_char(coalesce(at, least(started_at, start_received_at)) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+        'lat', coalesce(lat, start_lat), 'lng', coalesce(lng, start_lng)
+      ))`.as('onRoad'),
+    )
     .where('trips.companyId', '=', companyId)
     .where('status', '=', 'in_progress')
     .where(sql<boolean>`(lat is not null or (start_lat, start_lng) is not null)`)
-    .execute();
+    .executeTakeFirstOrThrow();
+  return onRoad ?? [];
+};
