@@ -6,6 +6,7 @@ export default defineConfig({
     include: ['{contract,server,tower,src,test,tools}/**/*.test.ts'],
     globalSetup: 'test/support/require-database.ts',
     setupFiles: 'test/support/seed-properties.ts',
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },
