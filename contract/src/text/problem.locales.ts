@@ -6,7 +6,7 @@ import {
   type TextBundle,
 } from './translate';
 
-export const problemText = defineText('problems', {
+const problemText = defineText('problems', {
   en: {
     required: 'Fill this in',
     invalid: 'This value is not valid',

@@ -24,8 +24,7 @@ const unreachable = (): never => {
   throw new RequestError(0, 'unreachable');
 };
 
-/** A route's successful response, for a caller that reads the body itself. */
-export const request = async (
+const request = async (
   route: Route,
   input: AnyInput & { form?: FormData },
 ): Promise<Response> => {

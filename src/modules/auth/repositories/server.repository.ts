@@ -6,7 +6,7 @@ import type { Session } from '../../../session/session.service';
 const SERVER_URL = /^https?:\/\/[\w.-]+(:\d+)?(\/[\w./-]*)?$/;
 
 /** People paste the Tower's address, or leave the scheme out. */
-export const toServerUrl = (typed: string): string =>
+const toServerUrl = (typed: string): string =>
   typed
     .trim()
     .replace(/^(\w+:\/\/)?/, scheme => scheme.toLowerCase() || 'https://')
