@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light only" />
-    <link rel="icon" href="../assets/brand/logo.svg" />
+    <link rel="icon" href="data:," />
     <title>Haulnote</title>
   </head>
   <body>

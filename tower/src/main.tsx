@@ -7,6 +7,7 @@ import { setNonce } from 'get-nonce';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
+import logo from '../../assets/brand/logo.svg';
 import { queryClient } from './core/query.client';
 import { router } from './navigation/router';
 import { cssVariables, theme } from './shared/theme';
@@ -17,6 +18,7 @@ setNonce(nonce);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
+    <link rel="icon" href={logo} />
     <MantineProvider
       theme={theme}
       cssVariablesResolver={cssVariables}
