@@ -1,6 +1,7 @@
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { handle, type ServerModule } from '../../core/module';
 import { sendMedia } from '../../shared/media/download.service';
+import { sweepScratchFiles } from '../../shared/media/media-files';
 import { receiveUpload } from './upload.service';
 
 export const mediaModule: ServerModule = {
@@ -9,5 +10,12 @@ export const mediaModule: ServerModule = {
     handle(getMedia, ({ actor, params, reply }, services) =>
       sendMedia(services, actor, params.storageKey, reply),
     ),
+  ],
+  jobs: [
+    {
+      name: 'sweep_scratch_files',
+      cron: '19 * * * *',
+      run: ({ settings }) => sweepScratchFiles(settings.MEDIA_DIR),
+    },
   ],
 };

@@ -1,4 +1,4 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
@@ -9,6 +9,7 @@ import { createCarrier } from '../../../../../test/support/carrier';
 import { openHeadlessPhone } from '../../../../../test/support/headless-phone';
 import { noteItems, startItem } from '../../../../../test/support/outbox-items';
 import { serverForSuite } from '../../../../../test/support/suite';
+import { sweepScratchFiles } from '../../../shared/media/media-files';
 
 const server = await serverForSuite({ LOG_LEVEL: 'silent' });
 const carrier = await createCarrier(server);
@@ -53,6 +54,15 @@ test('the Tower reads a driver’s photo, and a colleague does not', async () =>
   const params = { storageKey: await driver.upload(await drawCargoPhoto(1)) };
   expect((await admin.fetch(getMedia, { params })).headers.get('content-type')).toBe('image/jpeg');
   expect((await (await carrier.addDriver()).fetch(getMedia, { params })).status).toBe(404);
+});
+
+test('half an upload that a killed process left is swept, and one under way is not', async () => {
+  await driver.upload(Buffer.from('whole'));
+  const folder = join(server.environment.MEDIA_DIR, 'incoming');
+  for (const name of ['abandoned', 'arriving']) await writeFile(join(folder, name), 'half');
+  await utimes(join(folder, 'abandoned'), 0, 0);
+  await sweepScratchFiles(server.environment.MEDIA_DIR);
+  expect(await readdir(folder)).toEqual(['arriving']);
 });
 
 test('while the media folder cannot be written the phone keeps its photo, which arrives after the repair', async () => {
