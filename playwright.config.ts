@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/support/chromium';
 
@@ -6,7 +7,8 @@ export default defineConfig({
   globalSetup: './test/e2e/support/prepare.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   // Deadlines only end a hung test. No test measures time.
   timeout: 120_000,

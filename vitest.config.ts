@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,7 +7,8 @@ export default defineConfig({
     include: ['{contract,server,tower,src,test,tools}/**/*.test.ts'],
     globalSetup: 'test/support/require-database.ts',
     setupFiles: 'test/support/seed-properties.ts',
-    maxWorkers: '100%',
+    // Each worker runs a server or two, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },
