@@ -74,7 +74,10 @@ export const openWorkspace = async ({
   // A fetch that ends after a sign-out must not put a trip back on the phone.
   const tripRows = {
     ...rows,
-    write: async (name: string, value: string) => (isClosed ? undefined : rows.write(name, value)),
+    write: async (name: string, value: string) => {
+      if (isClosed) throw new Error('The workspace is closed');
+      await rows.write(name, value);
+    },
   };
   const trips = createTripsRepository(api, store, tripRows, clock);
   const link = openLiveLink(line, tokens, clock);
@@ -96,7 +99,11 @@ export const openWorkspace = async ({
   const stops = [...features.map(feature => feature(workspace)), start()];
   trips.recallCurrent();
 
+  const forgetServerCopies = (): Promise<void> => rows.removeWhere(name => !(name in workReducers));
+
   const forgetSyncedRecords = async (): Promise<void> => {
+    // An old copy of a trip that outlived these records would offer its stops a second time.
+    await forgetServerCopies();
     const { items } = store.getState().outbox;
     const unsentIds = items.filter(isUnsent).map(({ id }) => id);
     store.dispatch(
@@ -117,11 +124,7 @@ export const openWorkspace = async ({
       stops.forEach(stop => stop());
       if (forgetSynced) await forgetSyncedRecords().catch(ignore);
       await store.close();
-      if (forgetSynced)
-        await Promise.allSettled([
-          rows.removeWhere(name => !(name in workReducers)),
-          device.mediaCache.clear(),
-        ]);
+      if (forgetSynced) await Promise.allSettled([forgetServerCopies(), device.mediaCache.clear()]);
     },
   };
 };

@@ -213,3 +213,18 @@ test('an old fix counts as none, and a GPS that never answers does not hold up a
   phone.clock.advance(3000);
   expect(await place).toEqual({ lat: null, lng: null });
 });
+
+test('a sign-out that cannot clear the cached trips never shows a synced stop as pending again', async () => {
+  const { carrier, trip, phone, stop } = await offlineOnTrip();
+  await phone.save(noteItems(trip, stop));
+  phone.wire = async ({ method }, send) => (method === 'GET' ? { status: 502, text: '' } : send());
+  phone.device.online.set(true);
+  await phone.sync();
+  expect(phone.pending).toEqual([]);
+
+  vi.spyOn(phone.device.storage, 'removeMany').mockRejectedValue(new Error('I/O'));
+  await phone.session.signOut();
+  await phone.signIn(carrier.driver);
+  await phone.workspace.trips.recallCurrent();
+  expect(phone.trip(trip).deliveries[0].status).toBe('refused');
+});
