@@ -41,7 +41,7 @@ export const startServer = async (
   const db = await openDatabase(pool, settings.DATABASE_URL);
 
   const backgroundPool = createPool(settings.DATABASE_URL, BACKGROUND_POOL_SIZE, onConnectionError);
-  const actors = createActors(db);
+  const actors = createActors({ db, pool });
   const live = createLive(app.server, backgroundPool, actors, onConnectionError);
   const services: Services = { settings, environment, db, pool, actors, live, log: app.log };
 

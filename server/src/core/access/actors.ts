@@ -3,6 +3,7 @@ import { COMPANY_KEY_PREFIX } from '@haulnote/contract/erp/company-key.route';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { NOW, type Database } from '../database/database';
+import { prepared, type Connections } from '../database/prepared';
 import { digest } from './secrets';
 
 /** Who is calling: a signed-in account, or a company key. */
@@ -37,18 +38,21 @@ const loadCompanyKey = async (db: Database, secret: string): Promise<Actor | und
   return rows[0];
 };
 
-export const createActors = (db: Database): Actors => {
+const findSession = prepared('find_session', (db, { tokenHash }: { tokenHash: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
+    .select(['accounts.id', 'accounts.companyId', 'role', 'name', 'sessions.id as sessionId'])
+    .where('tokenHash', '=', tokenHash)
+    .where('tokenExpiresAt', '>', NOW)
+    .where('active', '=', true),
+);
+
+export const createActors = (connections: Connections): Actors => {
   const cache = new LRUCache<string, Promise<Actor | undefined>>({ max: 20_000, ttl: CACHE_MS });
 
   const load = (token: string): Promise<Actor | undefined> => {
-    const actor = db
-      .selectFrom('sessions')
-      .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-      .select(['accounts.id', 'accounts.companyId', 'role', 'name', 'sessions.id as sessionId'])
-      .where('tokenHash', '=', digest(token))
-      .where('tokenExpiresAt', '>', NOW)
-      .where('active', '=', true)
-      .executeTakeFirst();
+    const actor = findSession(connections, { tokenHash: digest(token) }).then(([found]) => found);
     cache.set(token, actor);
     actor.catch(() => cache.delete(token));
     return actor;
@@ -57,7 +61,7 @@ export const createActors = (db: Database): Actors => {
   return {
     bySessionToken: token =>
       token.startsWith(COMPANY_KEY_PREFIX)
-        ? loadCompanyKey(db, token)
+        ? loadCompanyKey(connections.db, token)
         : (cache.get(token) ?? load(token)),
     forgetAll: () => cache.clear(),
   };

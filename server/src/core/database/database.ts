@@ -41,10 +41,12 @@ export const createPool = (
   return pool;
 };
 
+export const CAMEL_CASE = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+
 export const createDatabase = (pool: pg.Pool): Database =>
   new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [CAMEL_CASE],
   });
 
 export const unreachableDatabase = (url: string, cause: unknown): SetupError => {

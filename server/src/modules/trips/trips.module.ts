@@ -6,7 +6,7 @@ import { listDriverTrips, loadDriverTrip } from './trips.query';
 
 export const tripsModule: ServerModule = {
   endpoints: [
-    handle(listTrips, ({ actor }, { db }) => listDriverTrips(db, actor)),
+    handle(listTrips, ({ actor }, services) => listDriverTrips(services, actor)),
     handle(getTrip, ({ actor, params }, { db }) => loadDriverTrip(db, actor, params.id)),
     handle(startTrip, receiving(recordStart)),
     handle(endTrip, receiving(recordEnd)),

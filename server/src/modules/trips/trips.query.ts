@@ -2,18 +2,21 @@ import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../core/access/actors';
 import type { Database } from '../../core/database/database';
+import { prepared } from '../../core/database/prepared';
 import { isOfferedTo } from '../../shared/trips/trip-access.query';
 import { loadTrip, selectTripSummaries } from '../../shared/trips/trip.query';
 
 const IS_OPEN_OR_RECENT = sql<SqlBool>`(closed_at is null or closed_at > now() - interval '14 days')`;
 
-export const listDriverTrips = (db: Database, driver: Actor): Promise<TripSummary[]> =>
-  selectTripSummaries(db, driver.companyId)
-    .where(isOfferedTo(driver.id))
-    .where(IS_OPEN_OR_RECENT)
-    .orderBy('plannedStart')
-    .orderBy('code')
-    .execute();
+export const listDriverTrips = prepared<'id' | 'companyId', TripSummary>(
+  'list_driver_trips',
+  (db, driver) =>
+    selectTripSummaries(db, driver.companyId)
+      .where(isOfferedTo(driver.id))
+      .where(IS_OPEN_OR_RECENT)
+      .orderBy('plannedStart')
+      .orderBy('code'),
+);
 
 /** A driver who takes over a trip sees its stops, but not the previous driver's hours or spending. */
 export const loadDriverTrip = async (
