@@ -94,3 +94,20 @@ test('a form closed while it waits for GPS still saves, and closes no other scre
   await screen.findByText('synced');
   expect(await find('Add event')).toBeOnTheScreen();
 });
+
+test('a screen that crashes is reported, and works again on another try', async () => {
+  const { device } = await openAppOnTrip();
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { SignaturePad } = device.views;
+  device.views.SignaturePad = () => {
+    throw new Error('The pad broke');
+  };
+  await press('Record delivery');
+  await screen.findByText('This screen stopped working');
+  expect(device.system.crashes).toMatchObject([{ kind: 'screen_crashed' }]);
+
+  device.views.SignaturePad = SignaturePad;
+  quiet.mockRestore();
+  await press('Try again');
+  expect(await find('Save')).toBeEnabled();
+});
