@@ -24,10 +24,7 @@ const unreachable = (): never => {
   throw new RequestError(0, 'unreachable');
 };
 
-const request = async (
-  route: Route,
-  input: AnyInput & { form?: FormData },
-): Promise<Response> => {
+const request = async (route: Route, input: AnyInput & { form?: FormData }): Promise<Response> => {
   const { body, form } = input;
   const content =
     body === undefined
