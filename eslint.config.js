@@ -3,6 +3,8 @@ import reactNative from '@react-native/eslint-config/flat';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 
 const TESTS = ['test/**', 'bench/**', '**/__tests__/**'];
+const PROGRAMS = ['src', 'server', 'tower'];
+const LIBRARIES = ['contract', 'presentation', 'pin-map'];
 
 // Many of these import in a browser without an error, so only this rule keeps them in src/device/.
 const NATIVE_LIBRARIES = [
@@ -30,7 +32,7 @@ const modulesApart = root =>
 const zones = [
   ...['src/modules', 'server/src/modules', 'tower/src/modules'].flatMap(modulesApart),
   {
-    target: ['src', 'server', 'tower', 'contract', 'App.tsx', 'index.js'],
+    target: ['src', 'server', 'tower', ...LIBRARIES, 'App.tsx', 'index.js'],
     from: ['dev', 'test', 'bench'],
   },
   { target: ['src/core', 'src/shared', 'src/session', 'src/sync'], from: 'src/modules' },
@@ -43,7 +45,14 @@ const zones = [
   },
   { target: ['server/src/core', 'server/src/shared'], from: 'server/src/modules' },
   { target: ['tower/src/core', 'tower/src/shared'], from: 'tower/src/modules' },
-  { target: 'contract', from: ['src', 'server', 'tower'] },
+  { target: LIBRARIES, from: PROGRAMS },
+  { target: 'contract', from: ['presentation', 'pin-map'] },
+  { target: 'presentation', from: 'pin-map' },
+  ...PROGRAMS.map(program => ({
+    target: program,
+    from: PROGRAMS.filter(other => other !== program),
+  })),
+  { target: 'tools/map/page', from: PROGRAMS },
 ];
 
 export default [

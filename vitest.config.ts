@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     // Tests that render the phone's screens end in .tsx, and run in Jest.
-    include: ['{contract,server,tower,src,test,tools}/**/*.test.ts'],
+    include: ['{contract,presentation,pin-map,server,tower,src,test,tools}/**/*.test.ts'],
     globalSetup: 'test/support/require-database.ts',
     setupFiles: 'test/support/seed-properties.ts',
     // Each worker runs a server or two, and PostgreSQL allows 100 connections by default.

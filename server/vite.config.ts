@@ -7,7 +7,7 @@ const entries = readdirSync(`${root}/src`).filter(name => /\.(cli|worker)\.ts$/.
 
 export default defineConfig({
   root,
-  ssr: { noExternal: ['@haulnote/contract'] },
+  ssr: { noExternal: [/^@haulnote\//] },
   build: {
     ssr: true,
     target: 'node20',

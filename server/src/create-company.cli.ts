@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { OperatorFields } from '@haulnote/contract/accounts/account.schema';
 import { CompanyFields } from '@haulnote/contract/company/company.schema';
-import { pickLanguage } from '@haulnote/contract/text/translate';
+import { pickLanguage } from '@haulnote/presentation/text/translate';
 import * as v from 'valibot';
 import { createAsker, type Asker } from './commands/ask';
 import { commandActor, withServices } from './commands/with-services';

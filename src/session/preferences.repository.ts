@@ -1,4 +1,4 @@
-import type { Language } from '@haulnote/contract/text/translate';
+import type { Language } from '@haulnote/contract/core/language';
 import type { KeyValueStorage, PermissionName, PermissionState } from '../core/device.interface';
 
 /** What belongs to the phone and not to a driver. Null means the build's or the system's choice. */

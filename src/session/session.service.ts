@@ -1,6 +1,6 @@
 import { login, logout } from '@haulnote/contract/auth/auth.route';
 import type { Credentials, Tokens } from '@haulnote/contract/auth/auth.schema';
-import { i18n, pickLanguage } from '@haulnote/contract/text/translate';
+import { i18n, pickLanguage } from '@haulnote/presentation/text/translate';
 import { Mutex } from 'async-mutex';
 import { ignore } from '../core/async.util';
 import { systemClock, type Clock } from '../core/clock';

@@ -1,7 +1,8 @@
-import { palette } from '@haulnote/contract/core/palette';
+import { palette } from '@haulnote/presentation/look/palette';
 import { StyleSheet } from 'react-native';
 
-export { palette, statusTones, tones, type Tone } from '@haulnote/contract/core/palette';
+export { statusTones } from '@haulnote/presentation/look/state-tones';
+export { palette, tones, type Tone } from '@haulnote/presentation/look/palette';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 

@@ -1,5 +1,5 @@
 import { pathToFileURL } from 'node:url';
-import { tones } from '@haulnote/contract/core/palette';
+import { tones } from '@haulnote/presentation/look/palette';
 import { cityStops, longHaulStops } from '../../dev/demo/stops';
 import { pointAt, report } from '../support/points';
 import { plannedStop } from '../support/records';

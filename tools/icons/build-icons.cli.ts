@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { palette } from '@haulnote/contract/core/palette';
+import { palette } from '@haulnote/presentation/look/palette';
 import type { Sharp } from 'sharp';
 import { drawLogo, drawStencil, drawTruck } from './artwork';
 

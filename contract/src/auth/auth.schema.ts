@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LIMITS } from '../core/limits';
 import { Email, NullableNumber, NullableString } from '../core/value.schema';
-import { LANGUAGES } from '../text/translate';
+import { LANGUAGES } from '../core/language';
 
 export const STAFF_ROLES = ['operator', 'admin'] as const;
 export type Role = 'driver' | (typeof STAFF_ROLES)[number];

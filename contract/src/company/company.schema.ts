@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { DRIVING_RULES } from '../auth/auth.schema';
 import { Money, requiredText } from '../core/value.schema';
 import { OccurrenceType } from '../deliveries/note.schema';
-import { LANGUAGES } from '../text/translate';
+import { LANGUAGES } from '../core/language';
 import { searchEntries } from './edit.schema';
 
 /** The countries whose phone numbers can be read. */

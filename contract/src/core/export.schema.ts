@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { LANGUAGES } from '../text/translate';
+import { LANGUAGES } from './language';
 
 export const EXPORT_FORMATS = ['xlsx', 'csv'] as const;
 

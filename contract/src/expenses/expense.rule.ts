@@ -1,16 +1,9 @@
 import Big from 'big.js';
-import type { Tone } from '../core/palette';
 import type { Problems } from '../core/problem';
 import type { Trip } from '../trips/trip.schema';
-import type { NewExpense, ReviewStatus } from './expense.schema';
+import type { NewExpense } from './expense.schema';
 
 const AMOUNT = { min: '0.01', max: '100000' };
-
-export const reviewTones: Record<ReviewStatus, Tone> = {
-  pending: 'neutral',
-  approved: 'done',
-  rejected: 'failed',
-};
 
 export const checkAmount = (amount: string): Problems =>
   Big(amount).lt(AMOUNT.min) || Big(amount).gt(AMOUNT.max) ? { amount: 'amount_out_of_range' } : {};

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import { findProblems, type Problems } from '../core/problem';
 import { cleanText } from '../core/value.schema';
-import type { Language } from '../text/translate';
+import type { Language } from '../core/language';
 import {
   readTypedNumber,
   readTypedWhole,
   toTypedNumber,
   type TypedNumber,
-} from '../text/typed-number.rule';
+} from '../core/typed-number.rule';
 import { checkExpense } from './expense.rule';
 import { ExpenseFacts, type ExpenseCategory, type Payer } from './expense.schema';
 

@@ -1,9 +1,36 @@
 import * as v from 'valibot';
 import { Id, Instant, NullableNumber, NullableString, text } from '../core/value.schema';
-import { columnText } from './column.locales';
 
-export type ImportField = keyof typeof columnText.en;
-export const IMPORT_FIELDS = Object.keys(columnText.en) as ImportField[];
+/** What a column can hold. */
+export const IMPORT_FIELDS = [
+  'tripCode',
+  'vehiclePlate',
+  'driver',
+  'plannedStart',
+  'plannedTime',
+  'sequence',
+  'customerName',
+  'taxId',
+  'phone',
+  'email',
+  'addressText',
+  'houseNumber',
+  'addressExtra',
+  'district',
+  'city',
+  'state',
+  'postalCode',
+  'lat',
+  'lng',
+  'invoiceNumber',
+  'accessKey',
+  'totalValue',
+  'issuedAt',
+  'description',
+  'quantity',
+  'unit',
+] as const;
+export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 /** What a file may leave open, with the two answers to each. */
 export const CONVENTIONS = {

@@ -1,4 +1,3 @@
-import type { Tone } from '../core/palette';
 import type { JourneyEvent, JourneyType } from './journey.schema';
 
 export type Activity = 'driving' | 'working' | 'resting';
@@ -12,12 +11,6 @@ export const ACTIVITIES: Record<JourneyType, Activity> = {
   unloading: 'working',
   fuel_stop: 'working',
   driving_end: 'resting',
-};
-
-export const activityTones: Record<Activity, Tone> = {
-  driving: 'action',
-  working: 'neutral',
-  resting: 'done',
 };
 
 /** One driver's part in a trip. */

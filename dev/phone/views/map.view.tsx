@@ -1,4 +1,4 @@
-import { mapText } from '@haulnote/contract/map/map.locales';
+import { mapText } from '@haulnote/presentation/map/map.locales';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useMapPage } from '../../../src/device/map/map-page.hook';
 import type { MapProps } from '../../../src/shared/device-views.interface';

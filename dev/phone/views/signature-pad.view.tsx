@@ -1,4 +1,4 @@
-import { palette } from '@haulnote/contract/core/palette';
+import { palette } from '@haulnote/presentation/look/palette';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import Pad from 'signature_pad';
 import type { SignaturePadProps } from '../../../src/shared/device-views.interface';

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import * as prompts from '@clack/prompts';
 import { findProblems } from '@haulnote/contract/core/problem';
 import { NewPassword } from '@haulnote/contract/core/value.schema';
-import { describeProblem } from '@haulnote/contract/text/problem.locales';
+import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import * as v from 'valibot';
 import { SetupError } from '../core/setup-error';
 

@@ -1,6 +1,6 @@
-import { palette } from '@haulnote/contract/core/palette';
+import { palette } from '@haulnote/presentation/look/palette';
 import type { MapPageUpdate, Pin } from '@haulnote/contract/map/map-page.interface';
-import { mapText } from '@haulnote/contract/map/map.locales';
+import { mapText } from '@haulnote/presentation/map/map.locales';
 import { useEffect, useEffectEvent, useReducer } from 'react';
 import type { MapProps } from '../../shared/device-views.interface';
 import { useText } from '../../shared/i18n/text.hook';

@@ -1,4 +1,4 @@
-import { palette } from '@haulnote/contract/core/palette';
+import { palette } from '@haulnote/presentation/look/palette';
 import type { NotificationAndroid } from '@notifee/react-native';
 import { Platform } from 'react-native';
 

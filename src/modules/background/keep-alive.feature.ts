@@ -1,4 +1,4 @@
-import { translator } from '@haulnote/contract/text/translate';
+import { translator } from '@haulnote/presentation/text/translate';
 import { coalesced, ignore } from '../../core/async.util';
 import type { Feature } from '../../session/workspace';
 import { selectActiveTrip } from '../../store/trips/trips.selector';

@@ -1,5 +1,5 @@
-import { termText } from '@haulnote/contract/text/term.locales';
-import { translator } from '@haulnote/contract/text/translate';
+import { termText } from '@haulnote/presentation/text/term.locales';
+import { translator } from '@haulnote/presentation/text/translate';
 import { ignore } from '../../core/async.util';
 import type { DeviceServices, PushMessage } from '../../core/device.interface';
 import { chatText } from './chat.locales';

@@ -10,8 +10,8 @@ import {
   type Outcome,
 } from '@haulnote/contract/deliveries/note.schema';
 import { toE164 } from '@haulnote/contract/deliveries/phone.rule';
-import type { Language } from '@haulnote/contract/text/translate';
-import { readTypedNumber, toTypedNumber } from '@haulnote/contract/text/typed-number.rule';
+import type { Language } from '@haulnote/contract/core/language';
+import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import type { Stamp } from '../../shared/forms/stamp.hook';

@@ -1,8 +1,8 @@
 import { readDrivingClocks } from '@haulnote/contract/journey/driving-clock.rule';
 import { LIMIT_RULES, type LimitRule } from '@haulnote/contract/journey/driving-presets';
-import { drivingText } from '@haulnote/contract/journey/driving.locales';
-import { createFormat } from '@haulnote/contract/text/format';
-import { currentLanguage, i18n, translator } from '@haulnote/contract/text/translate';
+import { drivingText } from '@haulnote/presentation/journey/driving.locales';
+import { createFormat } from '@haulnote/presentation/text/format';
+import { currentLanguage, i18n, translator } from '@haulnote/presentation/text/translate';
 import { createSelector } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { ignore } from '../../core/async.util';

@@ -1,4 +1,4 @@
-import type { Tone } from '@haulnote/contract/core/palette';
+import type { Tone } from '@haulnote/presentation/look/palette';
 import type { DrivingClocks, Gauge } from '@haulnote/contract/journey/driving-clock.rule';
 import type { LimitRule } from '@haulnote/contract/journey/driving-presets';
 import { MINUTE_MS } from '@haulnote/contract/journey/journey.rule';

@@ -1,4 +1,4 @@
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { OutboxItem } from '../../store/outbox/outbox.interface';

@@ -1,4 +1,4 @@
-import { LOCALES } from '@haulnote/contract/text/format';
+import { LOCALES } from '@haulnote/presentation/text/format';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';

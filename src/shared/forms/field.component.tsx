@@ -1,5 +1,5 @@
-import { describeProblem } from '@haulnote/contract/text/problem.locales';
-import type { TextBundle } from '@haulnote/contract/text/translate';
+import { describeProblem } from '@haulnote/presentation/text/problem.locales';
+import type { TextBundle } from '@haulnote/presentation/text/translate';
 import {
   createContext,
   useContext,

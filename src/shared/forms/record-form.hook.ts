@@ -1,5 +1,5 @@
 import type { Problems } from '@haulnote/contract/core/problem';
-import { problemResolver } from '@haulnote/contract/core/problem.resolver';
+import { problemResolver } from '@haulnote/presentation/forms/problem.resolver';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type UseFormReturn } from 'react-hook-form';

@@ -1,12 +1,12 @@
-import { createFormat, type Format } from '@haulnote/contract/text/format';
+import { createFormat, type Format } from '@haulnote/presentation/text/format';
+import type { Language } from '@haulnote/contract/core/language';
 import {
   currentLanguage,
   i18n,
   translator,
-  type Language,
   type TextBundle,
   type Translate,
-} from '@haulnote/contract/text/translate';
+} from '@haulnote/presentation/text/translate';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -2,7 +2,7 @@ import './page.css';
 import type { MapPageUpdate } from '@haulnote/contract/map/map-page.interface';
 import type { MapArea } from '@haulnote/contract/map/map.schema';
 import { tilePath } from '@haulnote/contract/map/tile.rule';
-import { createPinMap } from '../../../tower/src/shared/map/leaflet/pin-map';
+import { createPinMap } from '@haulnote/pin-map/pin-map';
 
 /** Written in by the export, since a page opened from a file may not fetch the manifest. */
 declare const MAP_AREAS: MapArea[];

@@ -1,4 +1,4 @@
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { AppShell, Box, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { translator } from '@haulnote/contract/text/translate';
+import { translator } from '@haulnote/presentation/text/translate';
 import { NavLink, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { NavLink as RouterLink } from 'react-router';

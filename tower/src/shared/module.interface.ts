@@ -1,5 +1,5 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import type { TextBundle } from '@haulnote/contract/text/translate';
+import type { TextBundle } from '@haulnote/presentation/text/translate';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { ComponentType } from 'react';
 import type { IconType } from 'react-icons';

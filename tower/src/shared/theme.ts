@@ -1,4 +1,4 @@
-import { palette, tones } from '@haulnote/contract/core/palette';
+import { palette, tones } from '@haulnote/presentation/look/palette';
 import {
   Anchor,
   Card,
@@ -11,7 +11,8 @@ import {
   type MantineColorsTuple,
 } from '@mantine/core';
 
-export { palette, statusTones, tones, type Tone } from '@haulnote/contract/core/palette';
+export { statusTones } from '@haulnote/presentation/look/state-tones';
+export { palette, tones, type Tone } from '@haulnote/presentation/look/palette';
 
 // Every tone is a Mantine colour too: `color="failed"`, `c="done.8"`.
 const colors = Object.fromEntries(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { LANGUAGES } from '../../text/translate';
+import { LANGUAGES } from '../../core/language';
 import { lastKnownOdometer } from '../expense.rule';
 import { readTypedExpense, toTypedExpense } from '../typed-expense.rule';
 

@@ -4,7 +4,7 @@ import {
   type ApiErrorBody,
   type Problems,
 } from '@haulnote/contract/core/problem';
-import { describeProblem } from '@haulnote/contract/text/problem.locales';
+import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import * as v from 'valibot';
 
 const MOST_PROBLEMS_NAMED = 20;

@@ -1,4 +1,4 @@
-import { defineText } from '@haulnote/contract/text/translate';
+import { defineText } from '@haulnote/presentation/text/translate';
 
 // `message` keeps to the GSM alphabet: one other letter would more than halve what an SMS holds.
 export const acceptanceText = defineText('acceptance', {

@@ -4,7 +4,7 @@ import {
 } from '@haulnote/contract/acceptance/acceptance.route';
 import { urlOf } from '@haulnote/contract/core/route';
 import { requestAcceptance } from '@haulnote/contract/deliveries/delivery.route';
-import { pickLanguage } from '@haulnote/contract/text/translate';
+import { pickLanguage } from '@haulnote/presentation/text/translate';
 import { errorCodes, type FastifyRequest } from 'fastify';
 import { handle, type ServerModule } from '../../core/module';
 import { writeOnce } from '../../shared/records/write-once.service';

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { showAcceptancePage } from '@haulnote/contract/acceptance/acceptance.route';
 import { urlOf } from '@haulnote/contract/core/route';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
-import { translator } from '@haulnote/contract/text/translate';
+import { translator } from '@haulnote/presentation/text/translate';
 import { sql } from 'kysely';
 import { digest } from '../../core/access/secrets';
 import { NOW, type Database } from '../../core/database/database';

@@ -1,7 +1,8 @@
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
-import { termText } from '@haulnote/contract/text/term.locales';
-import { translator, type Language } from '@haulnote/contract/text/translate';
+import { termText } from '@haulnote/presentation/text/term.locales';
+import type { Language } from '@haulnote/contract/core/language';
+import { translator } from '@haulnote/presentation/text/translate';
 import type { ExportColumn } from '../../shared/exports/export.interface';
 
 export const expenseColumns = (language: Language): ExportColumn<CompanyExpense>[] => {

@@ -1,6 +1,6 @@
-import { columnText } from '@haulnote/contract/imports/column.locales';
+import { columnText } from '@haulnote/presentation/imports/column.locales';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
-import { translator } from '@haulnote/contract/text/translate';
+import { translator } from '@haulnote/presentation/text/translate';
 import type { CellKind, ExportSource } from '../../shared/exports/export.interface';
 
 type Example = Partial<Record<ImportField, string>>;

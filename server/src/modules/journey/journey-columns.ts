@@ -1,7 +1,8 @@
-import { journeyListText } from '@haulnote/contract/journey/journey-list.locales';
+import { journeyListText } from '@haulnote/presentation/journey/journey-list.locales';
 import type { CompanyJourneyEvent } from '@haulnote/contract/journey/journey.route';
-import { termText } from '@haulnote/contract/text/term.locales';
-import { translator, type Language } from '@haulnote/contract/text/translate';
+import { termText } from '@haulnote/presentation/text/term.locales';
+import type { Language } from '@haulnote/contract/core/language';
+import { translator } from '@haulnote/presentation/text/translate';
 import type { ExportColumn } from '../../shared/exports/export.interface';
 
 export const journeyColumns = (language: Language): ExportColumn<CompanyJourneyEvent>[] => {

@@ -1,8 +1,9 @@
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { stageOfSummary } from '@haulnote/contract/planning/stop.rule';
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
-import { translator, type Language } from '@haulnote/contract/text/translate';
+import { termText } from '@haulnote/presentation/text/term.locales';
+import type { Language } from '@haulnote/contract/core/language';
+import { translator } from '@haulnote/presentation/text/translate';
 import type { ExportColumn } from '../../shared/exports/export.interface';
 
 export const stopColumns = (language: Language): ExportColumn<StopSummary>[] => {

@@ -1,4 +1,4 @@
-import { statusTones } from '@haulnote/contract/core/palette';
+import { statusTones } from '@haulnote/presentation/look/state-tones';
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';

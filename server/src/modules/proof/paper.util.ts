@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { palette, tones, type Tone } from '@haulnote/contract/core/palette';
+import { palette, tones, type Tone } from '@haulnote/presentation/look/palette';
 import PDFDocument from 'pdfkit';
 
 export type Paper = PDFKit.PDFDocument;

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { palette } from '@haulnote/contract/core/palette';
+import { palette } from '@haulnote/presentation/look/palette';
 import sharp from 'sharp';
 import { GAP, makeRoom, MARGIN, pen, WIDTH, type Paper } from './paper.util';
 import type { Proof } from './proof.query';

@@ -1,9 +1,10 @@
 import { PassThrough, type Readable } from 'node:stream';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
-import { palette, statusTones, tones } from '@haulnote/contract/core/palette';
+import { statusTones } from '@haulnote/presentation/look/state-tones';
+import { palette, tones } from '@haulnote/presentation/look/palette';
 import { resolvingNoteOf, stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.schema';
-import { LOCALES } from '@haulnote/contract/text/format';
+import { LOCALES } from '@haulnote/presentation/text/format';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { joined, printNote } from './note.document';
 import {

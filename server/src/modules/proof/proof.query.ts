@@ -1,8 +1,9 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { proofText } from '@haulnote/contract/proof/proof.locales';
-import { createFormat, type Format } from '@haulnote/contract/text/format';
-import { termText } from '@haulnote/contract/text/term.locales';
-import { translator, type Language, type TranslateOf } from '@haulnote/contract/text/translate';
+import { proofText } from '@haulnote/presentation/proof/proof.locales';
+import { createFormat, type Format } from '@haulnote/presentation/text/format';
+import { termText } from '@haulnote/presentation/text/term.locales';
+import type { Language } from '@haulnote/contract/core/language';
+import { translator, type TranslateOf } from '@haulnote/presentation/text/translate';
 import { isAnyOf } from '../../core/database/database';
 import type { NoteNames } from '../../core/database/tables';
 import type { Services } from '../../core/module';

@@ -1,5 +1,5 @@
 import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
-import type { Language } from '@haulnote/contract/text/translate';
+import type { Language } from '@haulnote/contract/core/language';
 
 /** Codes follow the PROCEDA OCOREN table, which Brazilian shippers' systems read. */
 const LABELS: [code: string, en: string, pt: string, es: string][] = [

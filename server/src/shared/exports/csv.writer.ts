@@ -1,4 +1,4 @@
-import { decimalMarkOf, toTypedNumber } from '@haulnote/contract/text/typed-number.rule';
+import { decimalMarkOf, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
 import Papa from 'papaparse';
 import type { CellKind, Sheet } from './export.interface';
 

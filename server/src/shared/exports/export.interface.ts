@@ -1,5 +1,5 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
-import type { Language } from '@haulnote/contract/text/translate';
+import type { Language } from '@haulnote/contract/core/language';
 
 /** `number` and `money` take decimal strings or numbers, `time` an instant, `day` a `YYYY-MM-DD`. */
 export type CellKind = 'text' | 'number' | 'money' | 'time' | 'day';

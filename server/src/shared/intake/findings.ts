@@ -1,6 +1,6 @@
-import { findingText } from '@haulnote/contract/imports/finding.locales';
+import { findingText } from '@haulnote/presentation/imports/finding.locales';
 import type { Finding, ImportField } from '@haulnote/contract/imports/import.schema';
-import { describeProblem } from '@haulnote/contract/text/problem.locales';
+import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import type { Origin } from './intake.interface';
 
 const LONGEST_QUOTE = 80;

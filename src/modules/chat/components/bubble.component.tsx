@@ -1,4 +1,4 @@
-import { conversationText } from '@haulnote/contract/chat/chat.locales';
+import { conversationText } from '@haulnote/presentation/chat/chat.locales';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

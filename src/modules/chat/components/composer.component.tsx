@@ -1,6 +1,6 @@
-import { conversationText } from '@haulnote/contract/chat/chat.locales';
+import { conversationText } from '@haulnote/presentation/chat/chat.locales';
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { describeProblem } from '@haulnote/contract/text/problem.locales';
+import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useWorkspace } from '../../../shared/app.context';

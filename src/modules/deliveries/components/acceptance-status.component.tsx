@@ -1,7 +1,7 @@
 import { acceptanceStageOf, type AcceptanceStage } from '@haulnote/contract/deliveries/note.rule';
-import { acceptanceTones } from '@haulnote/contract/core/palette';
+import { acceptanceTones } from '@haulnote/presentation/look/state-tones';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../../shared/hooks/now.hook';

@@ -1,5 +1,5 @@
 import type { Attachment, Note } from '@haulnote/contract/deliveries/note.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '../../../shared/app.context';

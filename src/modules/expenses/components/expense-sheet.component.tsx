@@ -1,6 +1,6 @@
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import type { Expense } from '@haulnote/contract/expenses/expense.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWorkspace } from '../../../shared/app.context';

@@ -1,7 +1,7 @@
-import { reviewTones } from '@haulnote/contract/expenses/expense.rule';
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { reviewTones } from '@haulnote/presentation/look/state-tones';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import type { Expense, ExpenseCategory } from '@haulnote/contract/expenses/expense.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncBadge } from '../../../shared/components/sync-badge.component';

@@ -1,4 +1,4 @@
-import type { Line } from '@haulnote/contract/settlement/settlement-lines.util';
+import type { Line } from '@haulnote/presentation/settlement/settlement-lines.util';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../../shared/theme';

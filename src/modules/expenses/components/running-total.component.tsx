@@ -1,4 +1,4 @@
-import { settlementText } from '@haulnote/contract/settlement/settlement.locales';
+import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import { debtOf, type Account } from '@haulnote/contract/settlement/settlement.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';

@@ -1,9 +1,9 @@
 import { readDrivingClocks, type Gauge } from '@haulnote/contract/journey/driving-clock.rule';
 import type { DrivingPreset } from '@haulnote/contract/journey/driving-presets';
-import { drivingText } from '@haulnote/contract/journey/driving.locales';
+import { drivingText } from '@haulnote/presentation/journey/driving.locales';
 import { isPause, MINUTE_MS, wholeMinutes } from '@haulnote/contract/journey/journey.rule';
 import type { JourneyType } from '@haulnote/contract/journey/journey.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

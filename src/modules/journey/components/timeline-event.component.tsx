@@ -1,7 +1,8 @@
 import { isPause, wholeMinutes } from '@haulnote/contract/journey/journey.rule';
 import type { JourneyEvent, JourneyType } from '@haulnote/contract/journey/journey.schema';
-import { ACTIVITIES, activityTones } from '@haulnote/contract/journey/logbook.rule';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { activityTones } from '@haulnote/presentation/look/state-tones';
+import { ACTIVITIES } from '@haulnote/contract/journey/logbook.rule';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncBadge } from '../../../shared/components/sync-badge.component';

@@ -1,4 +1,4 @@
-import { describeProblem } from '@haulnote/contract/text/problem.locales';
+import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OutboxItemRow } from '../../../shared/components/outbox-item.component';

@@ -1,5 +1,5 @@
 import type { StopStage } from '@haulnote/contract/deliveries/delivery.rule';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { boxStyles } from '../../../shared/forms/field.component';

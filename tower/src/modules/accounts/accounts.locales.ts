@@ -1,4 +1,4 @@
-import { defineText } from '@haulnote/contract/text/translate';
+import { defineText } from '@haulnote/presentation/text/translate';
 import { recordText } from '../../shared/records/record.locales';
 
 export const accountsText = defineText('towerAccounts', {

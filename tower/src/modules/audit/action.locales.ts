@@ -1,4 +1,4 @@
-import { defineText } from '@haulnote/contract/text/translate';
+import { defineText } from '@haulnote/presentation/text/translate';
 
 /** An action reads as its verb, its subject and the record's name. */
 export const actionText = defineText('towerAuditActions', {

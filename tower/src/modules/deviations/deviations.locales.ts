@@ -1,4 +1,4 @@
-import { defineText } from '@haulnote/contract/text/translate';
+import { defineText } from '@haulnote/presentation/text/translate';
 import { nounText } from '../../shared/i18n/noun.locales';
 
 export const deviationsText = defineText('towerDeviations', {

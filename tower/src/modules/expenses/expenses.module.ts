@@ -1,4 +1,4 @@
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { IoWalletOutline } from 'react-icons/io5';
 import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';

@@ -1,4 +1,4 @@
-import { journeyListText } from '@haulnote/contract/journey/journey-list.locales';
+import { journeyListText } from '@haulnote/presentation/journey/journey-list.locales';
 import { IoTimeOutline } from 'react-icons/io5';
 import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';

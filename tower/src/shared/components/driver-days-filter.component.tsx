@@ -1,4 +1,4 @@
-import { defineText } from '@haulnote/contract/text/translate';
+import { defineText } from '@haulnote/presentation/text/translate';
 import { Group, Text, TextInput } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import type { SetFilters } from '../hooks/url-filters.hook';

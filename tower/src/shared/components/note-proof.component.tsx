@@ -1,9 +1,9 @@
-import { acceptanceTones } from '@haulnote/contract/core/palette';
+import { acceptanceTones } from '@haulnote/presentation/look/state-tones';
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { acceptanceStageOf, isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
-import { proofText } from '@haulnote/contract/proof/proof.locales';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { proofText } from '@haulnote/presentation/proof/proof.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoDocumentOutline } from 'react-icons/io5';

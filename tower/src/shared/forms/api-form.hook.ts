@@ -1,6 +1,6 @@
 import type { Problems } from '@haulnote/contract/core/problem';
-import { problemResolver } from '@haulnote/contract/core/problem.resolver';
-import type { TextBundle } from '@haulnote/contract/text/translate';
+import { problemResolver } from '@haulnote/presentation/forms/problem.resolver';
+import type { TextBundle } from '@haulnote/presentation/text/translate';
 import { useMutation } from '@tanstack/react-query';
 import type { BaseSyntheticEvent } from 'react';
 import {

@@ -1,4 +1,4 @@
-import { defineText } from '@haulnote/contract/text/translate';
+import { defineText } from '@haulnote/presentation/text/translate';
 import { Button, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';

@@ -1,4 +1,4 @@
-import { describeProblem } from '@haulnote/contract/text/problem.locales';
+import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import {
   Checkbox,
   PasswordInput,

@@ -1,5 +1,5 @@
 import type { InputOf, ReplyOf, Route } from '@haulnote/contract/core/route';
-import type { TextBundle } from '@haulnote/contract/text/translate';
+import type { TextBundle } from '@haulnote/presentation/text/translate';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { callApi } from '../../core/api.client';
 import { queryClient } from '../../core/query.client';

@@ -1,4 +1,4 @@
-import { translator, type TextBundle } from '@haulnote/contract/text/translate';
+import { translator, type TextBundle } from '@haulnote/presentation/text/translate';
 import { RequestError } from '../../core/api.client';
 import { commonText } from './common.locales';
 

@@ -1,4 +1,4 @@
-import { defineText } from '@haulnote/contract/text/translate';
+import { defineText } from '@haulnote/presentation/text/translate';
 
 /** What many pages label. Their bundles start from this, so that a thing has one name. */
 export const nounText = defineText('towerNouns', {

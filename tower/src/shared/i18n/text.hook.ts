@@ -1,13 +1,13 @@
-import { createFormat, LOCALES, type Format } from '@haulnote/contract/text/format';
+import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/format';
+import type { Language } from '@haulnote/contract/core/language';
 import {
   currentLanguage,
   i18n,
   pickLanguage,
   translator,
-  type Language,
   type TextBundle,
   type Translate,
-} from '@haulnote/contract/text/translate';
+} from '@haulnote/presentation/text/translate';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../session.context';

@@ -2,7 +2,7 @@ import { urlOf } from '@haulnote/contract/core/route';
 import { getMapManifest, getMapTile } from '@haulnote/contract/map/map.route';
 import { useMemo } from 'react';
 import { useLiveQuery } from '../hooks/live-query.hook';
-import type { TileSet } from './leaflet/pack-layer';
+import type { TileSet } from '@haulnote/pin-map/pack-layer';
 
 /** The server's tile pack, once its manifest has arrived. */
 export const useTileSet = (): TileSet | undefined => {

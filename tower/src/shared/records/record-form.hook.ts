@@ -1,7 +1,7 @@
 import type { Edit } from '@haulnote/contract/company/edit.schema';
 import { findProblems, type Problems } from '@haulnote/contract/core/problem';
 import type { InputOf, Route } from '@haulnote/contract/core/route';
-import type { TextBundle } from '@haulnote/contract/text/translate';
+import type { TextBundle } from '@haulnote/presentation/text/translate';
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';

@@ -1,4 +1,4 @@
-import { defineText } from '@haulnote/contract/text/translate';
+import { defineText } from '@haulnote/presentation/text/translate';
 import { nounText } from '../i18n/noun.locales';
 
 /** The records' fields, named alike on their pages and in the audit trail, whose bundles start from this. */

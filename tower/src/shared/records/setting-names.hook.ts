@@ -1,6 +1,7 @@
 import type { DrivingRules } from '@haulnote/contract/auth/auth.schema';
-import { LOCALES } from '@haulnote/contract/text/format';
-import { LANGUAGE_NAMES, type Language } from '@haulnote/contract/text/translate';
+import { LOCALES } from '@haulnote/presentation/text/format';
+import type { Language } from '@haulnote/contract/core/language';
+import { LANGUAGE_NAMES } from '@haulnote/presentation/text/translate';
 import { useMemo } from 'react';
 import { useLanguage, useText } from '../i18n/text.hook';
 import { recordText } from './record.locales';

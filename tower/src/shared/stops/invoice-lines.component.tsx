@@ -1,5 +1,5 @@
 import type { Invoice, Item } from '@haulnote/contract/deliveries/delivery.schema';
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { Anchor, Box, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useText } from '../i18n/text.hook';

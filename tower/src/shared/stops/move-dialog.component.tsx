@@ -1,5 +1,5 @@
 import type { Problems } from '@haulnote/contract/core/problem';
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { moveStops } from '@haulnote/contract/planning/stop.route';
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
 import { Text } from '@mantine/core';

@@ -1,7 +1,7 @@
 import { findProblems } from '@haulnote/contract/core/problem';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { reorderStop } from '@haulnote/contract/planning/stop.route';
-import { readTypedNumber } from '@haulnote/contract/text/typed-number.rule';
+import { readTypedNumber } from '@haulnote/contract/core/typed-number.rule';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { callApi } from '../../core/api.client';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { defineText } from '@haulnote/contract/text/translate';
+import { defineText } from '@haulnote/presentation/text/translate';
 
 /** Why a change to a trip or a stop was refused. Each planning form's bundle includes these. */
 export const refusalText = defineText('towerPlanningRefusals', {

@@ -1,4 +1,4 @@
-import { defineText } from '@haulnote/contract/text/translate';
+import { defineText } from '@haulnote/presentation/text/translate';
 import { refusalText } from './refusal.locales';
 
 export const stopActionsText = defineText('towerStopActions', {

@@ -1,5 +1,5 @@
 import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { stageOfSummary } from '@haulnote/contract/planning/stop.rule';
 import type { StopSummary, Whereabouts } from '@haulnote/contract/planning/stop.schema';
 import { Anchor } from '@mantine/core';

@@ -1,4 +1,4 @@
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Box } from '@mantine/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useText } from '../i18n/text.hook';

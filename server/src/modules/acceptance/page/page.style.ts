@@ -1,4 +1,4 @@
-import { palette, tones } from '@haulnote/contract/core/palette';
+import { palette, tones } from '@haulnote/presentation/look/palette';
 
 const TONE_CLASSES = Object.entries(tones)
   .map(

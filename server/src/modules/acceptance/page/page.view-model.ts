@@ -1,10 +1,12 @@
-import { statusTones, type Tone } from '@haulnote/contract/core/palette';
+import { statusTones } from '@haulnote/presentation/look/state-tones';
+import type { Tone } from '@haulnote/presentation/look/palette';
 import type { Delivery, Item } from '@haulnote/contract/deliveries/delivery.schema';
 import { deliveredQuantityOf } from '@haulnote/contract/deliveries/note.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
-import { createFormat, LOCALES, type Format } from '@haulnote/contract/text/format';
-import { termText } from '@haulnote/contract/text/term.locales';
-import { translator, type Language } from '@haulnote/contract/text/translate';
+import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/format';
+import { termText } from '@haulnote/presentation/text/term.locales';
+import type { Language } from '@haulnote/contract/core/language';
+import { translator } from '@haulnote/presentation/text/translate';
 import { isAnyOf, type Database } from '../../../core/database/database';
 import { loadCompany } from '../../../shared/company.query';
 import { loadDeliveries } from '../../../shared/trips/deliveries.query';

@@ -1,8 +1,8 @@
 import { cleanText, Day } from '@haulnote/contract/core/value.schema';
 import type { Layout } from '@haulnote/contract/imports/import.schema';
 import { plainWords } from '@haulnote/contract/imports/place.rule';
-import { LOCALES } from '@haulnote/contract/text/format';
-import { readWith } from '@haulnote/contract/text/typed-number.rule';
+import { LOCALES } from '@haulnote/presentation/text/format';
+import { readWith } from '@haulnote/contract/core/typed-number.rule';
 import * as v from 'valibot';
 
 const NEEDS_CLEANING = /[^!-~ À-ÿ]|^[ =']| $| {2}/;

@@ -1,8 +1,8 @@
 import { cleanText } from '@haulnote/contract/core/value.schema';
-import { columnText } from '@haulnote/contract/imports/column.locales';
+import { columnText } from '@haulnote/presentation/imports/column.locales';
 import { IMPORT_FIELDS, type ImportField } from '@haulnote/contract/imports/import.schema';
 import { plainWords } from '@haulnote/contract/imports/place.rule';
-import { LANGUAGES } from '@haulnote/contract/text/translate';
+import { LANGUAGES } from '@haulnote/contract/core/language';
 
 /** Other titles that ERPs use. Of two columns for one field, the one named earlier here wins. */
 const ALIASES: Record<ImportField, string> = {

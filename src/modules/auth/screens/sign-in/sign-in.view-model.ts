@@ -1,6 +1,6 @@
 import { Credentials } from '@haulnote/contract/auth/auth.schema';
 import { findProblems } from '@haulnote/contract/core/problem';
-import { problemResolver } from '@haulnote/contract/core/problem.resolver';
+import { problemResolver } from '@haulnote/presentation/forms/problem.resolver';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Failure } from '../../../../core/failure';

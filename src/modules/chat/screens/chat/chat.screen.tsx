@@ -1,5 +1,5 @@
-import { conversationText, describeDay } from '@haulnote/contract/chat/chat.locales';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { conversationText, describeDay } from '@haulnote/presentation/chat/chat.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import dayjs from 'dayjs';
 import { useRef, type ReactNode } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';

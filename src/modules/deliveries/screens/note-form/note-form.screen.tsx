@@ -1,7 +1,7 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { OUTCOMES } from '@haulnote/contract/deliveries/note.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -1,6 +1,6 @@
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { EXPENSE_CATEGORIES, PAYERS } from '@haulnote/contract/expenses/expense.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Routes } from '../../../../navigation/routes';
 import { withTrip } from '../../../../shared/components/with-trip.component';
 import { ChoiceField } from '../../../../shared/forms/choice-field.component';

@@ -1,6 +1,6 @@
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
-import { balanceLines, tripLines } from '@haulnote/contract/settlement/settlement-lines.util';
-import { settlementText } from '@haulnote/contract/settlement/settlement.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
+import { balanceLines, tripLines } from '@haulnote/presentation/settlement/settlement-lines.util';
+import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import { debtOf, type Account } from '@haulnote/contract/settlement/settlement.rule';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import { JOURNEY_TYPES } from '@haulnote/contract/journey/journey.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Routes } from '../../../../navigation/routes';
 import { withTrip } from '../../../../shared/components/with-trip.component';
 import { ChoiceField } from '../../../../shared/forms/choice-field.component';

@@ -1,6 +1,6 @@
 import { changePassword } from '@haulnote/contract/auth/auth.route';
 import { findProblems } from '@haulnote/contract/core/problem';
-import { problemResolver } from '@haulnote/contract/core/problem.resolver';
+import { problemResolver } from '@haulnote/presentation/forms/problem.resolver';
 import type { InputOf } from '@haulnote/contract/core/route';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';

@@ -1,4 +1,5 @@
-import { LANGUAGE_NAMES, LANGUAGES } from '@haulnote/contract/text/translate';
+import { LANGUAGES } from '@haulnote/contract/core/language';
+import { LANGUAGE_NAMES } from '@haulnote/presentation/text/translate';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';

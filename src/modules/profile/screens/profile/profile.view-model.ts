@@ -1,5 +1,5 @@
 import type { Profile } from '@haulnote/contract/auth/auth.schema';
-import type { Language } from '@haulnote/contract/text/translate';
+import type { Language } from '@haulnote/contract/core/language';
 import { useState } from 'react';
 import { useApp } from '../../../../shared/app.context';
 import { commonText } from '../../../../shared/i18n/common.locales';

@@ -1,6 +1,6 @@
 import { findProblems, type Problems } from '@haulnote/contract/core/problem';
 import { Odometer } from '@haulnote/contract/core/value.schema';
-import { readTypedWhole } from '@haulnote/contract/text/typed-number.rule';
+import { readTypedWhole } from '@haulnote/contract/core/typed-number.rule';
 import { checkEndOdometer, needsDistanceConfirmation } from '@haulnote/contract/trips/trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';

@@ -1,5 +1,6 @@
 import { closeTowerSession } from '@haulnote/contract/auth/tower-session.route';
-import { LANGUAGE_NAMES, LANGUAGES } from '@haulnote/contract/text/translate';
+import { LANGUAGES } from '@haulnote/contract/core/language';
+import { LANGUAGE_NAMES } from '@haulnote/presentation/text/translate';
 import { Avatar, Box, Group, Menu, Text, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';

@@ -1,7 +1,7 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import { getTripTrack } from '@haulnote/contract/locations/location.route';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { Card, Group, Title } from '@mantine/core';
 import { useMemo, type ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { conversationText, describeDay } from '@haulnote/contract/chat/chat.locales';
+import { conversationText, describeDay } from '@haulnote/presentation/chat/chat.locales';
 import { InboxFilter, listConversations, type InboxRow } from '@haulnote/contract/chat/inbox.route';
 import { Avatar, Box, Divider, Group, NavLink, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';

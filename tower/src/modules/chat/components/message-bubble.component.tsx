@@ -1,4 +1,4 @@
-import { conversationText } from '@haulnote/contract/chat/chat.locales';
+import { conversationText } from '@haulnote/presentation/chat/chat.locales';
 import type { ChatMessage } from '@haulnote/contract/chat/chat.schema';
 import { Group, Stack } from '@mantine/core';
 import { memo } from 'react';

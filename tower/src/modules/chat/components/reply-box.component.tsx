@@ -1,4 +1,4 @@
-import { conversationText } from '@haulnote/contract/chat/chat.locales';
+import { conversationText } from '@haulnote/presentation/chat/chat.locales';
 import { ActionIcon, Button, CloseButton, FileButton, Group, Stack, Textarea } from '@mantine/core';
 import { useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { IoImageOutline, IoSend } from 'react-icons/io5';

@@ -1,4 +1,4 @@
-import { conversationText, describeDay } from '@haulnote/contract/chat/chat.locales';
+import { conversationText, describeDay } from '@haulnote/presentation/chat/chat.locales';
 import { isRead } from '@haulnote/contract/chat/chat.rule';
 import type { Correspondent } from '@haulnote/contract/chat/inbox.route';
 import { Anchor, Avatar, Button, Divider, Flex, Group, Stack, Text, Title } from '@mantine/core';

@@ -2,7 +2,7 @@ import { sendTowerMessage } from '@haulnote/contract/chat/inbox.route';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { cleanText } from '@haulnote/contract/core/value.schema';
 import { uploadMedia } from '@haulnote/contract/media/media.route';
-import { describeProblem } from '@haulnote/contract/text/problem.locales';
+import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';

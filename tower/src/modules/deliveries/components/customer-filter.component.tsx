@@ -1,4 +1,4 @@
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { suggestCustomers } from '@haulnote/contract/planning/stop.route';
 import type { KnownCustomer } from '@haulnote/contract/planning/stop.schema';
 import { Select, type ComboboxItem } from '@mantine/core';

@@ -1,5 +1,5 @@
 import type { DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
-import { drivingText } from '@haulnote/contract/journey/driving.locales';
+import { drivingText } from '@haulnote/presentation/journey/driving.locales';
 import { Anchor, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmarkCircleOutline } from 'react-icons/io5';

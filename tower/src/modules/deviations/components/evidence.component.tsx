@@ -3,7 +3,7 @@ import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { deliveredQuantityOf } from '@haulnote/contract/deliveries/note.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';

@@ -1,6 +1,6 @@
 import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
-import { drivingText } from '@haulnote/contract/journey/driving.locales';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { drivingText } from '@haulnote/presentation/journey/driving.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { kindText } from '../kind.locales';
 

@@ -1,4 +1,4 @@
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
 import { Center, Grid, Image, Stack, Text } from '@mantine/core';
 import type { PropsWithChildren, ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import { findProblems } from '@haulnote/contract/core/problem';
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { EXPENSE_CATEGORIES, PAYERS } from '@haulnote/contract/expenses/expense.schema';
 import { correctExpense, ExpenseCorrection } from '@haulnote/contract/expenses/review.route';
 import {
@@ -7,7 +7,7 @@ import {
   readTypedExpense,
   toTypedExpense,
 } from '@haulnote/contract/expenses/typed-expense.rule';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { callApi } from '../../../core/api.client';

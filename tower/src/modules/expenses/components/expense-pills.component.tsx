@@ -1,7 +1,8 @@
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
-import { isOverLimit, reviewTones } from '@haulnote/contract/expenses/expense.rule';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
+import { reviewTones } from '@haulnote/presentation/look/state-tones';
+import { isOverLimit } from '@haulnote/contract/expenses/expense.rule';
 import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useText } from '../../../shared/i18n/text.hook';

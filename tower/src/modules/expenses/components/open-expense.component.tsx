@@ -1,4 +1,4 @@
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { getExpense, type CompanyExpense } from '@haulnote/contract/expenses/review.route';
 import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';

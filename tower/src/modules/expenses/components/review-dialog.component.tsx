@@ -1,5 +1,5 @@
 import { findProblems } from '@haulnote/contract/core/problem';
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { ExpenseReview, reviewExpense } from '@haulnote/contract/expenses/review.route';
 import { Button, Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';

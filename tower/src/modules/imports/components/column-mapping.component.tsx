@@ -1,4 +1,4 @@
-import { columnText } from '@haulnote/contract/imports/column.locales';
+import { columnText } from '@haulnote/presentation/imports/column.locales';
 import {
   IMPORT_FIELDS,
   type ImportField,

@@ -1,6 +1,6 @@
-import { findingText } from '@haulnote/contract/imports/finding.locales';
+import { findingText } from '@haulnote/presentation/imports/finding.locales';
 import type { Finding } from '@haulnote/contract/imports/import.schema';
-import { describeProblem } from '@haulnote/contract/text/problem.locales';
+import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import { Button, Code, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useText } from '../../../shared/i18n/text.hook';

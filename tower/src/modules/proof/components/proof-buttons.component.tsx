@@ -1,5 +1,5 @@
 import { type Route } from '@haulnote/contract/core/route';
-import { proofText } from '@haulnote/contract/proof/proof.locales';
+import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { getDeliveryProof, getTripProof } from '@haulnote/contract/proof/proof.route';
 import { Button, type ButtonProps } from '@mantine/core';
 import type { ReactNode } from 'react';

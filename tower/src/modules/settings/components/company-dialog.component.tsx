@@ -1,8 +1,8 @@
 import { DRIVING_RULES, type Company } from '@haulnote/contract/auth/auth.schema';
 import { listTimeZones, updateCompany } from '@haulnote/contract/company/company.route';
 import { COUNTRIES, CURRENCIES } from '@haulnote/contract/company/company.schema';
-import { LANGUAGES } from '@haulnote/contract/text/translate';
-import { readTypedNumber, toTypedNumber } from '@haulnote/contract/text/typed-number.rule';
+import { LANGUAGES } from '@haulnote/contract/core/language';
+import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
 import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { SelectField, TextField } from '../../../shared/forms/fields.component';

@@ -1,5 +1,5 @@
 import { findProblems } from '@haulnote/contract/core/problem';
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { checkAmount } from '@haulnote/contract/expenses/expense.rule';
 import { readTypedAmount } from '@haulnote/contract/expenses/typed-expense.rule';
 import {

@@ -2,8 +2,8 @@ import {
   balanceLines,
   tripLines,
   type Line,
-} from '@haulnote/contract/settlement/settlement-lines.util';
-import { settlementText } from '@haulnote/contract/settlement/settlement.locales';
+} from '@haulnote/presentation/settlement/settlement-lines.util';
+import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import { debtOf, type Settlement } from '@haulnote/contract/settlement/settlement.rule';
 import { Box, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';

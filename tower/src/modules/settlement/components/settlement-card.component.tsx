@@ -1,4 +1,4 @@
-import { settlementText } from '@haulnote/contract/settlement/settlement.locales';
+import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { Anchor, Button, Card, Divider, Group, Stack, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';

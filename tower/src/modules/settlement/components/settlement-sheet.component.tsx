@@ -1,7 +1,7 @@
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
-import { settlementText } from '@haulnote/contract/settlement/settlement.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
+import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import type { Settlement } from '@haulnote/contract/settlement/settlement.rule';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Card, Divider, Group, SimpleGrid, Stack, Table, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';

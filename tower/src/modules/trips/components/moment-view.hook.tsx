@@ -1,6 +1,6 @@
-import { reviewTones } from '@haulnote/contract/expenses/expense.rule';
+import { reviewTones } from '@haulnote/presentation/look/state-tones';
 import type { Moment } from '@haulnote/contract/planning/timeline.rule';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { LateFlag } from '@haulnote/contract/trips/record.schema';
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';

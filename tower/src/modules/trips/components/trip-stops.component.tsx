@@ -1,7 +1,7 @@
 import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import type { CompanyTrip } from '@haulnote/contract/planning/company-trip.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Card, Group, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoLocationOutline } from 'react-icons/io5';

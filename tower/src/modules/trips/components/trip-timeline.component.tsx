@@ -1,7 +1,7 @@
 import { getTripTrack } from '@haulnote/contract/locations/location.route';
 import type { CompanyTrip } from '@haulnote/contract/planning/company-trip.schema';
 import { timelineOf, type TimelineEntry } from '@haulnote/contract/planning/timeline.rule';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Anchor, Box, Card, Group, Stack, Text } from '@mantine/core';
 import { useMemo, type ReactNode } from 'react';
 import { IoNavigateOutline, IoTimeOutline } from 'react-icons/io5';

@@ -1,4 +1,4 @@
-import { readTypedNumber, toTypedNumber } from '@haulnote/contract/text/typed-number.rule';
+import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
 import { createVehicle, updateVehicle } from '@haulnote/contract/vehicles/vehicle.route';
 import type { VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
 import type { ReactNode } from 'react';

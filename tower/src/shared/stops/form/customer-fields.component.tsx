@@ -1,5 +1,5 @@
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import type { KnownCustomer } from '@haulnote/contract/planning/stop.schema';
 import { Button, Combobox, Group, Text, TextInput, useCombobox } from '@mantine/core';
 import type { ReactNode } from 'react';

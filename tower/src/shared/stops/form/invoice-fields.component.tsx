@@ -1,5 +1,5 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { ActionIcon, Button, Card, Group, Stack } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';

@@ -1,6 +1,6 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { addStop, editStop, getStop } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';

@@ -1,5 +1,5 @@
 import type { Point } from '@haulnote/contract/core/place.util';
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { pinOf } from '@haulnote/contract/planning/stop.rule';
 import type { KnownCustomer } from '@haulnote/contract/planning/stop.schema';
 import { readTypedPin, toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';

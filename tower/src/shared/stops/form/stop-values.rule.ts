@@ -7,8 +7,8 @@ import {
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { StopPlan, type EditedInvoice } from '@haulnote/contract/planning/stop.schema';
 import { readTypedPin, toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
-import type { Language } from '@haulnote/contract/text/translate';
-import { readTypedNumber, toTypedNumber } from '@haulnote/contract/text/typed-number.rule';
+import type { Language } from '@haulnote/contract/core/language';
+import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
 import type { ApiForm } from '../../forms/api-form.hook';
 
 type TypedInvoice = EditedInvoice & { issuedAt: string };

@@ -1,4 +1,4 @@
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Button, Card, Center, getDefaultZIndex, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoLockClosedOutline, IoMailOutline } from 'react-icons/io5';

@@ -1,8 +1,8 @@
 import { DELIVERY_STATUSES } from '@haulnote/contract/deliveries/delivery.schema';
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { exportStops } from '@haulnote/contract/planning/stop.route';
 import { OFF_TRIP_PLACES } from '@haulnote/contract/planning/stop.schema';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoLocationOutline } from 'react-icons/io5';

@@ -1,4 +1,4 @@
-import { stopText } from '@haulnote/contract/planning/stop.locales';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
 import { Anchor, Checkbox, Text } from '@mantine/core';
 import { Link } from 'react-router';

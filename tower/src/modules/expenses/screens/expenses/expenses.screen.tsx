@@ -1,7 +1,7 @@
-import { expenseText } from '@haulnote/contract/expenses/expense.locales';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { EXPENSE_CATEGORIES, REVIEW_STATUSES } from '@haulnote/contract/expenses/expense.schema';
 import { exportExpenses, type CompanyExpense } from '@haulnote/contract/expenses/review.route';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Button, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoWalletOutline } from 'react-icons/io5';

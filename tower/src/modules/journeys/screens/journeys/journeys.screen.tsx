@@ -1,5 +1,5 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
-import { journeyListText } from '@haulnote/contract/journey/journey-list.locales';
+import { journeyListText } from '@haulnote/presentation/journey/journey-list.locales';
 import {
   exportJourneyEvents,
   JourneyFilter,
@@ -7,8 +7,9 @@ import {
   type CompanyJourneyEvent,
 } from '@haulnote/contract/journey/journey.route';
 import { JOURNEY_TYPES } from '@haulnote/contract/journey/journey.schema';
-import { ACTIVITIES, activityTones } from '@haulnote/contract/journey/logbook.rule';
-import { termText } from '@haulnote/contract/text/term.locales';
+import { activityTones } from '@haulnote/presentation/look/state-tones';
+import { ACTIVITIES } from '@haulnote/contract/journey/logbook.rule';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoTimeOutline } from 'react-icons/io5';

@@ -1,5 +1,5 @@
 import { getCompanyTrip } from '@haulnote/contract/planning/planning.route';
-import { settlementText } from '@haulnote/contract/settlement/settlement.locales';
+import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoPrintOutline } from 'react-icons/io5';

@@ -1,4 +1,4 @@
-import { termText } from '@haulnote/contract/text/term.locales';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { TRIP_STATUSES, type TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';

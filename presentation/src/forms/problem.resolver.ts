@@ -1,5 +1,5 @@
 import { set, type FieldValues, type Resolver } from 'react-hook-form';
-import { hasProblems, type Problems } from './problem';
+import { hasProblems, type Problems } from '@haulnote/contract/core/problem';
 
 /** Lets a form be checked by the contract's schemas and rules. An error's message is its problem code. */
 export const problemResolver =

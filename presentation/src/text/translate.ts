@@ -1,7 +1,5 @@
+import { LANGUAGES, type Language } from '@haulnote/contract/core/language';
 import { createInstance } from 'i18next';
-
-export const LANGUAGES = ['en', 'pt', 'es'] as const;
-export type Language = (typeof LANGUAGES)[number];
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',

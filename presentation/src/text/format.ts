@@ -1,5 +1,5 @@
-import { MEGABYTE } from '../core/limits';
-import type { Language } from './translate';
+import { MEGABYTE } from '@haulnote/contract/core/limits';
+import type { Language } from '@haulnote/contract/core/language';
 
 type Moment = string | number | Date;
 

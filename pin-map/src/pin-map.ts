@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 import './pin-map.css';
-import { palette } from '@haulnote/contract/core/palette';
+import { palette } from '@haulnote/presentation/look/palette';
 import type { Point } from '@haulnote/contract/core/place.util';
 import type { Pin, ZoomLabels } from '@haulnote/contract/map/map-page.interface';
 import type { MapArea } from '@haulnote/contract/map/map.schema';

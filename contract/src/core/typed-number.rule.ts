@@ -1,4 +1,4 @@
-import type { Language } from './translate';
+import type { Language } from './language';
 
 export type TypedNumber =
   { value: string; problem?: undefined } | { value?: undefined; problem: string };

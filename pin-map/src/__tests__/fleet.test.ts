@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { groupVehicles } from '../leaflet/fleet.rule';
+import { groupVehicles } from '../fleet.rule';
 
 const parked = (count, lng) =>
   Array.from({ length: count }, (_, index) => ({ id: `${lng} ${index}`, lat: -22.9, lng }));

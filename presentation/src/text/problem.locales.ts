@@ -1,10 +1,5 @@
-import {
-  currentLanguage,
-  defineText,
-  translator,
-  type Language,
-  type TextBundle,
-} from './translate';
+import type { Language } from '@haulnote/contract/core/language';
+import { currentLanguage, defineText, translator, type TextBundle } from './translate';
 
 const problemText = defineText('problems', {
   en: {

@@ -1,7 +1,7 @@
 import type { Format } from '../text/format';
 import type { TranslateOf } from '../text/translate';
 import type { settlementText } from './settlement.locales';
-import type { Account, Settlement } from './settlement.rule';
+import type { Account, Settlement } from '@haulnote/contract/settlement/settlement.rule';
 
 /** The phone, the Tower and the printed sheet all draw these same lines. */
 export interface Line {

@@ -27,27 +27,3 @@ export const tones = {
 } as const;
 
 export type Tone = keyof typeof tones;
-
-export const acceptanceTones = {
-  queued: 'unsent',
-  sent: 'action',
-  accepted: 'done',
-  declined: 'failed',
-  expired: 'occurrence',
-  failed: 'failed',
-  unavailable: 'occurrence',
-  withheld: 'neutral',
-} as const satisfies Record<string, Tone>;
-
-/** Lists, pills and map pins share these. */
-export const statusTones = {
-  available: 'neutral',
-  in_progress: 'action',
-  finished: 'done',
-  cancelled: 'failed',
-  pending: 'action',
-  attempted: 'unsent',
-  delivered: 'done',
-  partial: 'occurrence',
-  refused: 'failed',
-} as const satisfies Record<string, Tone>;

@@ -1,7 +1,8 @@
+import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import { defineText } from '../text/translate';
 
-/** What a column can hold. These are also the template's titles, and the reader knows them. */
-export const columnText = defineText('importColumns', {
+/** These are also the template's titles, and the reader knows them. */
+export const columnText = defineText<ImportField>('importColumns', {
   en: {
     tripCode: 'Trip',
     vehiclePlate: 'Vehicle plate',

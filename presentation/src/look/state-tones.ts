@@ -1,0 +1,39 @@
+import type { ReviewStatus } from '@haulnote/contract/expenses/expense.schema';
+import type { Activity } from '@haulnote/contract/journey/logbook.rule';
+import type { Tone } from './palette';
+
+export const acceptanceTones = {
+  queued: 'unsent',
+  sent: 'action',
+  accepted: 'done',
+  declined: 'failed',
+  expired: 'occurrence',
+  failed: 'failed',
+  unavailable: 'occurrence',
+  withheld: 'neutral',
+} as const satisfies Record<string, Tone>;
+
+/** Lists, pills and map pins share these. */
+export const statusTones = {
+  available: 'neutral',
+  in_progress: 'action',
+  finished: 'done',
+  cancelled: 'failed',
+  pending: 'action',
+  attempted: 'unsent',
+  delivered: 'done',
+  partial: 'occurrence',
+  refused: 'failed',
+} as const satisfies Record<string, Tone>;
+
+export const reviewTones: Record<ReviewStatus, Tone> = {
+  pending: 'neutral',
+  approved: 'done',
+  rejected: 'failed',
+};
+
+export const activityTones: Record<Activity, Tone> = {
+  driving: 'action',
+  working: 'neutral',
+  resting: 'done',
+};
