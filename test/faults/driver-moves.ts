@@ -1,79 +1,81 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
-import { isoNow } from '../../src/core/clock';
-import { isEditable } from '../../src/store/outbox/outbox.rule';
-import {
-  selectActiveTrip,
-  selectTrip,
-  selectTripSummaries,
-} from '../../src/store/trips/trips.selector';
-import {
-  chatItem,
-  endItem,
-  expenseItem,
-  handBackItem,
-  journeyItem,
-  noteItems,
-  startItem,
-} from '../support/outbox-items';
+import { randomBytes } from 'node:crypto';
+import { KINDS } from './record-kinds';
+
+/** The running trip, or else the next one, as the app shows it. */
+const openTrip = async (version, { store, trips }) => {
+  const summary =
+    version.selectActiveTrip(store.getState()) ??
+    version.selectTripSummaries(store.getState())?.find(({ status }) => status === 'available');
+  return summary && (await trips.recall(summary.id))
+    ? version.selectTrip(store.getState(), summary.id)
+    : undefined;
+};
+
+/** What a form can do, each noted in the ledger. */
+const formActions = (version, { store, outbox, media, device, driverId }, values, ledger) => {
+  const recordOf = (item, savedTogether = [item]) => {
+    const kind = KINDS[version.kindNameOf(item)];
+    const fields = {
+      driverId,
+      ...(item.trip && { tripId: item.trip.id }),
+      ...structuredClone(item.payload),
+      ...kind.sentWith?.(item, savedTogether),
+    };
+    return { kind, id: item.id, fields, fileId: item.file?.id };
+  };
+  const saveItems = items =>
+    ledger.trackSave(
+      items.map(item => recordOf(item, items)),
+      () => outbox.save(items),
+    );
+
+  return {
+    saveItems,
+    save: (kindName, trip, payload, file = null) =>
+      saveItems([
+        version.newItem(kindName, {
+          trip: trip && { id: trip.id, code: trip.code },
+          payload,
+          file,
+        }),
+      ]),
+    replace: (item, payload, file) => {
+      const edited = { ...item, payload, file };
+      return ledger.trackSave([recordOf(edited)], () => outbox.replace(item.id, [edited]));
+    },
+    discard: item => ledger.trackDiscard(recordOf(item), () => outbox.discard(item.id)),
+    findEditable: kindName =>
+      version
+        .selectPendingItems(store.getState())
+        // A record that the server refused stays, to be reported.
+        .filter(item => version.kindNameOf(item) === kindName && item.state !== 'rejected')
+        .find(item => version.isEditable(item)),
+    keepFile: async () => {
+      const bytes = randomBytes(values.whole(1, 3000));
+      const kept = await media.keep({ ...device.pick(bytes), name: values.maybe(values.text) });
+      ledger.bytes.set(kept.id, bytes);
+      return kept;
+    },
+  };
+};
 
 /** One thing that a driver could do next, going only by what the app shows. */
-export const makeMove = async (
-  { store, outbox, media, trips, device, clock, driverId },
-  weather,
-  ledger,
-) => {
-  const { random, pick } = weather;
-  const at = isoNow(clock);
-  const amount = (1 + random() * 400).toFixed(2);
-  const file = async () => {
-    const bytes = randomBytes(1 + Math.floor(random() * 3000));
-    const kept = await media.keep(device.pick(bytes));
-    ledger.bytes.set(kept.id, bytes);
-    return kept;
+export const makeMove = async (version, workspace, values, ledger) => {
+  const shown = await openTrip(version, workspace);
+  const trip = shown?.status === 'in_progress' ? shown : null;
+  const turn = {
+    version,
+    values,
+    at: new Date(workspace.clock.now()).toISOString(),
+    /** The trip in progress, and one of its pending stops. */
+    trip,
+    stop: trip && values.pick(trip.deliveries.filter(({ status }) => status === 'pending')),
+    nextTrip: shown?.status === 'available' ? shown : null,
+    ...formActions(version, workspace, values, ledger),
   };
-  const maybeFile = () => (random() < 0.4 ? file() : null);
-  const save = (...items) => ledger.track(driverId, items, () => outbox.save(items));
-
-  const roll = random();
-  if (roll < 0.12) return save(chatItem(randomUUID(), await maybeFile()));
-
-  const editable = store
-    .getState()
-    .outbox.items.find(item => item.entity === 'expense' && isEditable(item));
-  if (editable && roll < 0.22)
-    return ledger.track(driverId, [{ ...editable, payload: null }], () =>
-      outbox.discard(editable.id),
-    );
-  if (editable && roll < 0.4) {
-    const edited = {
-      ...editable,
-      payload: { ...editable.payload, amount },
-      file: await maybeFile(),
-    };
-    return ledger.track(driverId, [edited], () => outbox.replace(edited.id, [edited]));
-  }
-
-  const summary =
-    selectActiveTrip(store.getState()) ??
-    selectTripSummaries(store.getState())?.find(({ status }) => status === 'available');
-  if (!summary || !(await trips.recall(summary.id))) return;
-  const trip = selectTrip(store.getState(), summary.id);
-  if (trip.status === 'available') return save(startItem(trip, { at }));
-  if (trip.status !== 'in_progress') return;
-  if (roll > 0.87) return save(journeyItem(trip, { at, note: randomUUID() }));
-  if (roll > 0.7) return save(expenseItem(trip, { amount, createdAt: at }, await maybeFile()));
-
-  const stop = pick(trip.deliveries.filter(({ status }) => status === 'pending'));
-  if (!stop) return save(endItem(trip, { at }));
-  if (stageOf(stop) === 'attempted' && random() < 0.4) return save(handBackItem(trip, stop));
-  const photos = await Promise.all(Array.from({ length: pick([0, 1, 2]) }, file));
-  const outcome = pick([
-    { outcome: 'attempted' },
-    {},
-    { outcome: 'delivered', wantsAcceptance: true, phone: '21998765432' },
-    null,
-    null,
-  ]) ?? { signature: await file() };
-  return save(...noteItems(trip, stop, { ...outcome, photos, text: randomUUID() }, at));
+  const moves = version.kindNames.flatMap(name => KINDS[name]?.moves?.(turn) ?? []).filter(Boolean);
+  // Weights that add up to less than 100 leave a chance that the driver does nothing.
+  const total = moves.reduce((sum, { weight }) => sum + weight, 0);
+  let draw = values.random() * Math.max(total, 100);
+  await moves.find(({ weight }) => (draw -= weight) < 0)?.make();
 };

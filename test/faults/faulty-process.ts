@@ -1,7 +1,4 @@
 import { CHAT_EVENTS } from '@haulnote/contract/chat/chat.schema';
-import { networkTransport } from '../../src/core/transport';
-import { launchSession } from '../../src/launch';
-import { createFakeDevice } from '../support/fake-device';
 import { createManualClock } from '../support/manual-clock';
 
 const KILLS = { 'kill before a step': 0.004, 'kill after a step': 0.004 };
@@ -14,13 +11,21 @@ const WIRE = {
   ...KILLS,
 };
 const CHAT = { 'dropped request': 0.15, 'reply lost after commit': 0.15 };
+const LOST_REPLY = { 'reply lost after commit': 1 };
 const READS = { 'failed storage read': 0.05, ...KILLS };
 const WRITES = { 'failed storage write': 0.2, 'failed write that landed': 0.08, ...KILLS };
 
 const never = () => new Promise(() => {});
 
+/** No fault throws these, so they are mistakes in the code, and must not pass for bad weather. */
+const unlessMistake = (error: unknown) => {
+  if (error instanceof TypeError || error instanceof ReferenceError) throw error;
+  return false;
+};
+
 /** One life of the app's process, with a fault possible at every call out. Once killed, none of its calls returns. */
-export const startFaultyProcess = (serverUrl, disk, weather) => {
+export const startFaultyProcess = (version, serverUrl, disk, weather) => {
+  const { createFakeDevice, launchSession, networkTransport } = version;
   const device = createFakeDevice(serverUrl, disk);
   const clock = createManualClock();
   const sockets = [];
@@ -40,7 +45,8 @@ export const startFaultyProcess = (serverUrl, disk, weather) => {
     (chances, call) =>
     async (...input) => {
       if (app.isDead) return never();
-      const fault = weather.fault(chances);
+      const recordId = input[0]?.body?.id;
+      const fault = weather.fault(recordId && weather.isLosingReplies ? LOST_REPLY : chances);
       if (fault === 'kill before a step') return kill();
       if (['dropped request', 'failed storage read', 'failed storage write'].includes(fault))
         throw new Error(fault);
@@ -58,6 +64,8 @@ export const startFaultyProcess = (serverUrl, disk, weather) => {
         input[0] = { ...input[0], headers: { authorization: 'Bearer expired' } };
       const result = await call(...input);
       if (app.isDead || fault === 'kill after a step') return kill();
+      if (fault === 'reply lost after commit' && recordId && result.status < 300)
+        weather.lostReplyIds.add(recordId);
       if (fault === 'reply lost after commit' || fault === 'failed write that landed')
         throw new Error(fault);
       return result;
@@ -77,7 +85,8 @@ export const startFaultyProcess = (serverUrl, disk, weather) => {
     const socket = networkTransport.openSocket(origin, options);
     const emit = socket.emit.bind(socket);
     socket.emit = (event, payload) => {
-      const fault = event === CHAT_EVENTS.send && weather.fault(CHAT);
+      const fault =
+        event === CHAT_EVENTS.send && weather.fault(weather.isLosingReplies ? LOST_REPLY : CHAT);
       if (fault !== 'dropped request') emit(event, payload);
       if (fault) socket.io.engine.close();
     };
@@ -93,12 +102,6 @@ export const startFaultyProcess = (serverUrl, disk, weather) => {
     }),
     /** Whether something that the driver did was seen to succeed. */
     succeeds: action =>
-      Promise.race([
-        action.then(
-          () => true,
-          () => false,
-        ),
-        death.then(() => false),
-      ]),
+      Promise.race([action.then(() => true, unlessMistake), death.then(() => false)]),
   });
 };

@@ -12,7 +12,7 @@ const { values } = parseArgs({
 
 await requireDatabase();
 const server = await startTestServer({ LOG_LEVEL: 'silent' });
-const { faults, records, breaches, dealt } = await simulate(server, {
+const { faults, coverage, breaches, dealt } = await simulate(server, {
   faults: Number(values.faults),
   seed: Number(values.seed),
   onProgress: count =>
@@ -21,6 +21,8 @@ const { faults, records, breaches, dealt } = await simulate(server, {
 await server.stop();
 
 console.table(faults);
-console.table(records);
-console.log([...breaches, `${dealt} faults, ${breaches.length} breaches`].join('\n'));
-process.exit(breaches.length > 0 ? 1 : 0);
+console.table(coverage.records);
+console.table(coverage.situations);
+const problems = breaches.length > 0 ? breaches : coverage.gaps();
+console.log([...problems, `${dealt} faults, ${breaches.length} breaches`].join('\n'));
+process.exit(problems.length > 0 ? 1 : 0);

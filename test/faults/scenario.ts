@@ -1,105 +1,120 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { transact } from '../../server/src/core/work';
-import { endSessions } from '../../server/src/shared/sessions.service';
-import { selectPendingItems } from '../../src/store/outbox/outbox.selector';
-import { createCarrier } from '../support/carrier';
-import { createDisk } from '../support/fake-device';
+import { plannedStop } from '../support/records';
+import { findBreaches } from './comparison';
 import { makeMove } from './driver-moves';
-import { startFaultyProcess } from './faulty-process';
 import { createLedger } from './ledger';
+import { createOffice } from './office';
+import { createSharedPhone } from './shared-phone';
+import { readTower } from './tower-reading';
+import { createValues } from './values';
 import { createWeather } from './weather';
 
-const STEPS = 80;
-const TRIPS = 8;
-const DRAIN_DEADLINE_MS = 30_000;
+const TRIPS = 16;
+const MOST_STEPS_TO_LOSE_A_REPLY = 12;
 
-const EVENTS = {
+const PHONE_EVENTS = {
   'signal lost or found': 0.1,
   'wrong clock': 0.03,
-  cancellation: 0.02,
-  reassignment: 0.02,
   'change of driver': 0.03,
-  'session ended': 0.01,
   'cache emptied': 0.02,
 };
 
-/** Two drivers share one phone through whole trips in bad weather. Then it clears, and the books are checked. */
-export const runScenario = async (server, seed, tally) => {
-  const { db } = server.services;
-  const weather = createWeather(seed, tally);
-  const ledger = createLedger();
-  const disk = createDisk();
-  const carrier = await createCarrier(server);
+const OFFICE_EVENTS = {
+  cancellation: 0.02,
+  reassignment: 0.02,
+  'stop edited': 0.1,
+  'stop added': 0.03,
+  'stop removed': 0.02,
+  'session ended': 0.01,
+};
+
+const planCompany = async (version, server) => {
+  const carrier = await version.createCarrier(server);
   const drivers = [carrier.driver, await carrier.addDriver()];
-  for (let count = 0; count < TRIPS; count++)
-    await carrier.addTrip({ stops: 2, driverId: drivers[count % 2].id });
+  const plannedTrips = [];
+  for (let count = 0; count < TRIPS; count++) {
+    const deliveries = [1, 2].map(place => plannedStop(count * 2 + place));
+    plannedTrips.push(await carrier.addTrip({ deliveries, driverId: drivers[count % 2].id }));
+  }
+  return { admin: carrier.admin, drivers, plannedTrips, formerDriverIds: new Map() };
+};
 
-  const changeRunningTrip = async changesOf => {
-    const trip = await db
-      .selectFrom('trips')
-      .select('id')
-      .where('driverId', '=', drivers[0].id)
-      .where('status', 'in', ['available', 'in_progress'])
-      .orderBy('plannedStart')
-      .executeTakeFirst();
-    if (trip) await carrier.changeTrip(trip, await changesOf());
+/** Two drivers share one phone through whole trips in bad weather. App and server start at `version`. */
+export const openScenario = async (version, server, seed: string, report) => {
+  const weather = createWeather(seed, report.countFault);
+  const values = createValues(weather);
+  const ledger = createLedger();
+  const company = await planCompany(version, server);
+  const { drivers } = company;
+  const phone = createSharedPhone(version, server.url, weather);
+  let office = createOffice(version, company, values);
+
+  // A change matters most on a trip whose records are still on their way.
+  const recentTripId = () => {
+    const tripIds = [...ledger.entries.values()].flatMap(({ tripId }) => tripId ?? []);
+    return values.pick(tripIds.slice(-3)) ?? company.plannedTrips[0].id;
   };
+
   const happenings = {
-    'signal lost or found': () => app.device.online.set(weather.random() < 0.7),
-    'wrong clock': () => (app.clock.skew = (weather.random() - 0.5) * 400 * 86_400_000),
-    cancellation: () => changeRunningTrip(() => ({ status: 'cancelled' })),
-    reassignment: () =>
-      changeRunningTrip(async () => ({ driverId: (await carrier.addDriver()).id })),
+    'signal lost or found': () => phone.app.device.online.set(weather.random() < 0.7),
+    'wrong clock': () => (phone.app.clock.skew = (weather.random() - 0.5) * 400 * 86_400_000),
     'change of driver': async () =>
-      (await app.succeeds(app.session.signOut())) && drivers.reverse(),
-    'session ended': () =>
-      transact(server.services, carrier, work => endSessions(work, drivers[0].id)),
-    'cache emptied': () => disk.cache.clear(),
+      (await phone.app.succeeds(phone.app.session.signOut())) && drivers.reverse(),
+    'cache emptied': () => phone.disk.cache.clear(),
+    cancellation: () => office.cancelTrip(recentTripId()),
+    reassignment: () => office.reassignTrip(recentTripId()),
+    'stop edited': () => office.editStop(recentTripId()),
+    'stop added': () => office.addStop(recentTripId()),
+    'stop removed': () => office.removeStop(recentTripId()),
+    'session ended': () => office.endSessions(drivers[0]),
   };
 
-  let app = startFaultyProcess(server.url, disk, weather);
-  const openApp = async ({ email, password }) => {
-    if (app.isDead) app = startFaultyProcess(server.url, disk, weather);
-    const { session, succeeds } = app;
-    await succeeds(session.launch());
-    if (['signed_out', 'expired'].includes(session.getState().phase))
-      await succeeds(session.signIn({ email, password }));
-    return app.isDead ? null : session.getState().workspace;
+  /** The driver waits for the sync that follows for so long, and no longer. */
+  const takeTurn = async (patienceMs: number) => {
+    const workspace = await phone.open(drivers[0]);
+    if (!workspace) return;
+    const { succeeds, clock } = phone.app;
+    await succeeds(makeMove(phone.version, workspace, values, ledger));
+    clock.advance(weather.random() * 40_000);
+    if (patienceMs > 0) await Promise.race([succeeds(workspace.sync.now()), sleep(patienceMs)]);
   };
 
-  for (let step = 0; step < STEPS; step++) {
-    const workspace = await openApp(drivers[0]);
-    if (workspace) {
-      await app.succeeds(makeMove(workspace, weather, ledger));
-      app.clock.advance(weather.random() * 40_000);
-      // The driver does not wait for a sync to end.
-      if (weather.random() < 0.5)
-        await Promise.race([workspace.sync.now(), sleep(weather.random() * 150)]);
-    }
-    await happenings[weather.fault(EVENTS)]?.();
-  }
-
-  weather.isCalm = true;
-  app.kill();
-  const stuck = [];
-  for (const driver of drivers) {
-    await openApp(driver);
-    await app.session.signOut();
-    const { store, sync } = await openApp(driver);
-    const pending = () => selectPendingItems(store.getState());
-    const deadline = Date.now() + DRAIN_DEADLINE_MS;
-    while (pending().length > 0 && Date.now() < deadline)
-      await Promise.race([sync.now(), sleep(1000)]);
-    stuck.push(
-      ...pending().map(
-        ({ entity, id, lastError }) => `${entity} ${id} never left the phone (${lastError?.code})`,
-      ),
-    );
-  }
-  await app.session.signOut();
-  const breaches = [...stuck, ...(await ledger.findBreaches(db, carrier))];
   return {
-    entities: [...ledger.entries.values()].map(({ entity }) => entity),
-    breaches: breaches.map(breach => `seed ${seed}: ${breach}`),
+    drive: async (steps: number) => {
+      weather.isLosingReplies = false;
+      for (let step = 0; step < steps; step++) {
+        await takeTurn(values.pick([0, weather.random() * 150]));
+        await happenings[weather.fault(PHONE_EVENTS)]?.();
+        const officeEvent = weather.draw(OFFICE_EVENTS);
+        if (await happenings[officeEvent]?.()) report.countFault(officeEvent);
+      }
+    },
+
+    /** Heads for the worst moment to upgrade. Replies go on being lost until the next drive. */
+    loseRepliesBefore: async (upgrade: string) => {
+      weather.isLosingReplies = true;
+      for (let step = 0; step < MOST_STEPS_TO_LOSE_A_REPLY; step++) {
+        phone.app.device.online.set(true);
+        await takeTurn(300);
+        if (phone.isMidTripWithReplyLost()) {
+          report.coverage.situations[upgrade]++;
+          return;
+        }
+      }
+    },
+
+    upgradeApp: phone.install,
+
+    upgradeOffice: newVersion => (office = createOffice(newVersion, company, values)),
+
+    /** The weather clears, the phone sends what it holds, and the server is held to the ledger. */
+    finish: async () => {
+      weather.isCalm = true;
+      phone.app.kill();
+      const breaches = [];
+      for (const driver of drivers) breaches.push(...(await phone.drain(driver)));
+      breaches.push(...(await findBreaches(ledger, await readTower(company), report.coverage)));
+      report.breaches.push(...breaches.map(breach => `seed ${seed}, ${breach}`));
+    },
   };
 };

@@ -1,20 +1,20 @@
-import { runScenario } from './scenario';
+import { createReport } from './report';
+import { runPlainRound, runUpgradeRound } from './rounds';
 
-const PHONES_AT_ONCE = 4;
+const MOST_EXTRA_FAULTS = 6000;
 
-/** Runs scenarios from `seed` upward until that many faults are dealt, or the promise is broken. */
-export const simulate = async (server, { faults, seed, onProgress = () => {} }) => {
-  const report = { faults: {}, records: {}, breaches: [] };
-  const dealt = () => Object.values(report.faults).reduce((sum, count) => sum + count, 0);
-  let nextSeed = seed;
-  const keepRunning = async () => {
-    while (dealt() < faults && report.breaches.length === 0) {
-      const { entities, breaches } = await runScenario(server, nextSeed++, report.faults);
-      for (const entity of entities) report.records[entity] = (report.records[entity] ?? 0) + 1;
-      report.breaches.push(...breaches);
-      onProgress(dealt());
-    }
-  };
-  await Promise.all(Array.from({ length: PHONES_AT_ONCE }, keepRunning));
-  return { ...report, dealt: dealt() };
+const hasUpgrades = (seed: number) => seed % 3 === 1;
+
+/**
+ * Runs a round for each seed from `seed` upward, until that many faults are dealt or the promise is
+ * broken. It goes on for a while if chance has left a gap in what was tried.
+ */
+export const simulate = async (server, { faults, seed, onProgress = (_dealt: number) => {} }) => {
+  const report = createReport();
+  const target = () => faults + (report.coverage.gaps().length > 0 ? MOST_EXTRA_FAULTS : 0);
+  for (let next = seed; report.dealt < target() && report.breaches.length === 0; next++) {
+    await (hasUpgrades(next) ? runUpgradeRound(next, report) : runPlainRound(server, next, report));
+    onProgress(report.dealt);
+  }
+  return report;
 };

@@ -1,0 +1,27 @@
+import { requestAcceptance } from '@haulnote/contract/deliveries/delivery.route';
+import type { SimulatedKind } from '../record-kinds';
+
+/** The note's form saves the first request. The move here is a resend to another number. */
+export const kind: SimulatedKind = {
+  name: 'acceptance',
+  schema: requestAcceptance.body,
+  moves: ({ trip, values, save }) =>
+    (trip?.deliveries ?? [])
+      .flatMap(({ notes }) => notes)
+      .filter(({ acceptancePhone }) => acceptancePhone)
+      .map(note => ({
+        weight: 10,
+        make: () => save('acceptance', trip, { noteId: note.id, phone: values.phone() }),
+      })),
+  keyOf: ({ noteId }) => noteId,
+  isReplacedByLater: true,
+  read: ({ notes }) =>
+    notes
+      .filter(({ acceptanceMessage }) => acceptanceMessage)
+      .map(({ id, tripId, driverId, acceptancePhone }) => ({
+        noteId: id,
+        tripId,
+        driverId,
+        phone: acceptancePhone,
+      })),
+};

@@ -1,0 +1,42 @@
+import { TripEnd } from '@haulnote/contract/trips/trip.schema';
+import type { SimulatedKind } from '../record-kinds';
+
+export const kind: SimulatedKind = {
+  name: 'end',
+  schema: TripEnd,
+  moves: ({ trip, stop, at, values, save }) => [
+    trip &&
+      !stop && {
+        weight: 60,
+        make: () =>
+          save('end', trip, {
+            odometer: trip.startOdometer + values.whole(1, 900),
+            at,
+            ...values.place(),
+            knownDeliveryIds: trip.deliveries.map(({ id }) => id),
+          }),
+      },
+  ],
+  keyOf: ({ tripId }) => tripId,
+  read: ({ trips, keptAsDeviations }) => [
+    ...trips
+      .filter(({ endedAt }) => endedAt)
+      .map(trip => ({
+        tripId: trip.id,
+        driverId: trip.driverId,
+        at: trip.endedAt,
+        odometer: trip.endOdometer,
+        lat: trip.endLat,
+        lng: trip.endLng,
+        keptStops: trip.deliveries.filter(({ tripId }) => tripId === trip.id),
+        unseenStops: trip.formerStops.filter(({ returnReason }) => returnReason === 'unseen'),
+      })),
+    ...keptAsDeviations('end').map(end => ({ ...end, keptStops: [], unseenStops: [] })),
+  ],
+  agrees: {
+    // The list is not stored. It decides which stops stay on the trip and which go back unseen.
+    knownDeliveryIds: (known, { keptStops, unseenStops }) =>
+      keptStops.every(({ id }) => known.includes(id)) &&
+      !unseenStops.some(({ id }) => known.includes(id)),
+  },
+};

@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+// All that the simulation uses of the code in this clone. `released.ts` gives the same of a release.
+
+export { resetPassword } from '@haulnote/contract/accounts/account.route';
+export { createDriver } from '@haulnote/contract/accounts/driver.route';
+export { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
+export {
+  cancelCompanyTrip,
+  editTrip,
+  getCompanyTrip,
+} from '@haulnote/contract/planning/planning.route';
+export { addStop, editStop, moveStops } from '@haulnote/contract/planning/stop.route';
+export { planOfStop } from '@haulnote/contract/planning/stop.rule';
+export { startServer } from '../../../server/src/server';
+export { networkTransport } from '../../../src/core/transport';
+export { launchSession } from '../../../src/launch';
+export { blankDraft, toOutboxItems } from '../../../src/modules/deliveries/note-draft.rule';
+export { isEditable } from '../../../src/store/outbox/outbox.rule';
+export { selectPendingItems } from '../../../src/store/outbox/outbox.selector';
+export {
+  selectActiveTrip,
+  selectTrip,
+  selectTripSummaries,
+} from '../../../src/store/trips/trips.selector';
+export { createCarrier } from '../../support/carrier';
+export { createFakeDevice } from '../../support/fake-device';
+
+/** The kinds of outbox record that the app declares. */
+export const kindNames = [
+  'start',
+  'end',
+  'note',
+  'attachment',
+  'acceptance',
+  'hand_back',
+  'journey_event',
+  'expense',
+  'chat_message',
+];
+
+export const kindNameOf = item => item.entity;
+
+export const newItem = (entity, fields) => ({ id: randomUUID(), entity, ...fields });
+
+/** The body of a request that changes some fields of a trip or a stop. */
+export const editBody = (from, to) => ({ from, to });
