@@ -2,7 +2,14 @@ import { readFile, stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { relative, sep } from 'node:path';
 import accounts from '../../dev/accounts.json';
-import { OUTPUT, PLATFORMS, runReactNative, runTool, type Platform } from './run-tool';
+import {
+  hermesProgram,
+  OUTPUT,
+  PLATFORMS,
+  runReactNative,
+  runTool,
+  type Platform,
+} from './run-tool';
 
 export interface Source {
   /** From the project's root. */
@@ -21,12 +28,6 @@ const SETTINGS = {
   HAULNOTE_SERVER_URL: 'https://haulnote.example',
   HAULNOTE_SENTRY_DSN: 'https://key@sentry.example/1',
   HAULNOTE_GOOGLE_MAPS_KEY: 'key',
-};
-
-const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
 };
 
 /** Android's are those in android/app/build.gradle. */
@@ -76,7 +77,7 @@ export const compileBytecode = async ({
   path,
   platform,
 }: Omit<Bundle, 'sources'>): Promise<number> => {
-  await runTool(`node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`, [
+  await runTool(hermesProgram('hermes-compiler/hermesc', 'hermesc'), [
     ...HERMES_FLAGS[platform],
     ...['-w', '-max-diagnostic-width=120', '-emit-binary', '-out', `${path}.hbc`, path],
   ]);

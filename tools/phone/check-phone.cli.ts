@@ -1,6 +1,7 @@
 import { mkdir, rm } from 'node:fs/promises';
 import { buildBundle, compileBytecode, findIntruders } from './bundles';
 import { findHermesGaps } from './hermes-gaps';
+import { findHermesTests, runOnHermes } from './hermes/run-tests';
 import { findUnlinked, runCodegen } from './linking';
 import { OUTPUT, PLATFORMS, type Platform } from './run-tool';
 
@@ -36,7 +37,16 @@ const checkBundle = async (platform: Platform): Promise<void> => {
   );
 };
 
+const checkOnHermes = async (): Promise<void> => {
+  const results = await runOnHermes(findHermesTests(), `${OUTPUT}/tests.js`);
+  report(
+    `Hermes: ${results.passed} tests pass, with ${results.assertions} assertions`,
+    results.failed,
+  );
+  results.skipped.forEach(title => console.log(`    Skipped ${title}`));
+};
+
 await rm(OUTPUT, { recursive: true, force: true });
 await mkdir(OUTPUT, { recursive: true });
 await checkLinking();
-await Promise.all(PLATFORMS.map(checkBundle));
+await Promise.all([...PLATFORMS.map(checkBundle), checkOnHermes()]);

@@ -6,6 +6,15 @@ export type Platform = (typeof PLATFORMS)[number];
 
 export const OUTPUT = '.cache/check-phone';
 
+const HERMES_FOLDERS: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin',
+  linux: 'linux64-bin',
+  win32: 'win64-bin',
+};
+
+export const hermesProgram = (packageFolder: string, name: string): string =>
+  `node_modules/${packageFolder}/${HERMES_FOLDERS[process.platform]}/${name}`;
+
 /** Gives what the tool printed. Rejects, with its messages, if it fails. */
 export const runTool = async (
   program: string,

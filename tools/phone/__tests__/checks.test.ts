@@ -6,6 +6,7 @@ import accounts from '../../../dev/accounts.json';
 import { readBuildSettings } from '../build-settings.cjs';
 import { compileBytecode, findIntruders } from '../bundles';
 import { findHermesGaps } from '../hermes-gaps';
+import { runOnHermes } from '../hermes/run-tests';
 
 const folder = mkdtempSync(join(tmpdir(), 'haulnote-phone-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -44,6 +45,28 @@ describe('the Hermes check', () => {
     await expect(
       compileBytecode({ platform: 'android', path: fileWith('print(/[\\w--a]/v);') }),
     ).rejects.toThrow(/Invalid regular expression/);
+  });
+});
+
+test('a test file runs on Hermes itself, where a wrong value fails and only Intl or Node excuses it', async () => {
+  const path = join(folder, 'sample.test.ts');
+  writeFileSync(
+    path,
+    `import { randomUUID } from 'node:crypto';
+    import { expect, test } from 'vitest';
+    test('engine', () => expect(typeof HermesInternal).toBe('object'));
+    test.each([[1], [2]])('value', async n => expect({ n: await n }).toEqual({ n: 1 }));
+    test('format', () => new Intl.NumberFormat());
+    test('id', () => randomUUID());`,
+  );
+  expect(await runOnHermes([path], join(folder, 'tests.js'))).toEqual({
+    passed: 2,
+    assertions: 3,
+    failed: [expect.stringMatching(/value \(row 2\): .*expected \{ n: 2 \} to deeply equal/)],
+    skipped: [
+      expect.stringMatching(/format: needs Intl/),
+      expect.stringMatching(/id: needs node:/),
+    ],
   });
 });
 

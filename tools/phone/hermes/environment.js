@@ -1,0 +1,36 @@
+// What a phone's Hermes has and this older one lacks.
+import 'core-js/es/array/at';
+import 'core-js/es/promise/all-settled';
+import 'core-js/es/promise/any';
+import 'core-js/es/string/at';
+// What only tests use. The type check and findHermesGaps keep these out of the app.
+import 'core-js/es/array/to-reversed';
+import 'core-js/es/array/to-sorted';
+import 'core-js/es/array/to-spliced';
+import 'core-js/es/array/with';
+import 'core-js/stable/structured-clone';
+
+/** Skips the test that meets it. */
+export class Unavailable extends Error {}
+
+const refuse = name =>
+  function () {
+    throw new Unavailable(name);
+  };
+
+export const unavailable = name => new Proxy({}, { get: () => refuse(name) });
+
+Object.assign(globalThis, {
+  console: { log: globalThis.print, warn: globalThis.print, error: globalThis.print },
+  process: { env: { NODE_ENV: 'production' } },
+  Intl: unavailable('Intl'),
+  // Chai announces its plugins with these, and nothing listens.
+  Event: class {},
+  EventTarget: class {
+    addEventListener() {}
+    dispatchEvent() {}
+  },
+});
+
+// Without Intl these would ignore the locale in silence.
+for (const { prototype } of [Number, Date]) prototype.toLocaleString = refuse('Intl');
