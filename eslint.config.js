@@ -1,6 +1,9 @@
-import { readdirSync } from 'node:fs';
 import reactNative from '@react-native/eslint-config/flat';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
+import serverDependencies from './server/module-dependencies.js';
+import appDependencies from './src/module-dependencies.js';
+import { moduleZones } from './tools/lint/module-zones.js';
+import towerDependencies from './tower/module-dependencies.js';
 
 const TESTS = ['test/**', 'bench/**', '**/__tests__/**'];
 const PROGRAMS = ['src', 'server', 'tower'];
@@ -21,16 +24,10 @@ const NATIVE_LIBRARIES = [
   '!react-native-toast-message',
 ];
 
-const modulesApart = root =>
-  readdirSync(root).map(name => ({
-    target: `${root}/${name}`,
-    from: root,
-    except: [`./${name}`],
-    message: 'No module imports another.',
-  }));
-
 const zones = [
-  ...['src/modules', 'server/src/modules', 'tower/src/modules'].flatMap(modulesApart),
+  ...moduleZones('server/src/modules', serverDependencies),
+  ...moduleZones('src/modules', appDependencies),
+  ...moduleZones('tower/src/modules', towerDependencies),
   {
     target: ['src', 'server', 'tower', ...LIBRARIES, 'App.tsx', 'index.js'],
     from: ['dev', 'test', 'bench'],

@@ -1,9 +1,9 @@
 import type { PlannedDelivery } from '@haulnote/contract/planning/plan.schema';
 import dayjs from 'dayjs';
 import { NOW } from '../../server/src/core/database/database';
-import { transact } from '../../server/src/core/work';
+import { transact } from '../../server/src/core/transaction';
 import type { RunningServer } from '../../server/src/server';
-import { insertTrip } from '../../server/src/shared/trips/plan.service';
+import { insertTrip } from '../../server/src/modules/trips/insert-trip.service';
 import accounts from '../accounts.json';
 import { signInDriver, signInStaff } from '../api-client';
 import { seedAdvances } from './advances';
@@ -128,7 +128,7 @@ export const seedOnce = async (server: RunningServer): Promise<void> => {
       plannedStart: start.toISOString(),
       deliveries,
     };
-    const tripId = await transact(services, account, work => insertTrip(work, plan));
+    const tripId = await transact(services, account, tx => insertTrip(tx, plan));
     // Records older than their trip would be flagged as a wrong clock.
     const history = {
       createdAt: now.subtract(2, 'day').toISOString(),

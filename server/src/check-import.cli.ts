@@ -8,7 +8,7 @@ import { runCommand, SetupError } from './core/setup-error';
 import { columnKeyOf } from './modules/imports/reader/column-names';
 import { readImport } from './modules/imports/reader/import.reader';
 import type { InputFile } from './modules/imports/reader/reader.interface';
-import { explainProblem } from './shared/intake/findings';
+import { explainProblem } from './modules/intake/findings';
 
 const FLAGS: Record<string, string> = {
   ambiguous_date: '--dates day-first|month-first',

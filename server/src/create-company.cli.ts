@@ -6,11 +6,11 @@ import * as v from 'valibot';
 import { createAsker, type Asker } from './commands/ask';
 import { commandActor, withServices } from './commands/with-services';
 import { runCommand } from './core/setup-error';
-import { transact } from './core/work';
+import { transact } from './core/transaction';
 import { addOperator } from './modules/accounts/operator.service';
 import { loadTimeZones } from './modules/company/time-zones.query';
-import { audit } from './shared/audit.service';
-import { insertCompany } from './shared/company/create-company.service';
+import { audit } from './modules/audit/audit.service';
+import { insertCompany } from './modules/company/create-company.service';
 
 const FLAGS = {
   name: 'Company name',
@@ -66,15 +66,15 @@ await runCommand(async () => {
       password: await ask.newPassword(),
     };
     const id = randomUUID();
-    await transact(services, commandActor(id), async work => {
-      await insertCompany(work.db, { id, ...company });
-      await audit(work, {
+    await transact(services, commandActor(id), async tx => {
+      await insertCompany(tx.db, { id, ...company });
+      await audit(tx, {
         action: 'company.created',
         subjectId: id,
         subjectLabel: company.name,
         after: company,
       });
-      await addOperator(work, { ...admin, role: 'admin' });
+      await addOperator(tx, { ...admin, role: 'admin' });
     });
     console.log(
       `Created ${company.name} (${company.currency}, ${company.timeZone}, language ${company.language}, driving rules ${company.drivingRules}).`,

@@ -7,8 +7,8 @@ import { boardModule } from './modules/board/board.module';
 import { chatModule } from './modules/chat/chat.module';
 import { companyModule } from './modules/company/company.module';
 import { customersModule } from './modules/customers/customers.module';
-import { deliveriesModule } from './modules/deliveries/deliveries.module';
 import { deviationsModule } from './modules/deviations/deviations.module';
+import { driverTripsModule } from './modules/driver-trips/driver-trips.module';
 import { erpModule } from './modules/erp/erp.module';
 import { expensesModule } from './modules/expenses/expenses.module';
 import { healthModule } from './modules/health/health.module';
@@ -17,13 +17,13 @@ import { journeyModule } from './modules/journey/journey.module';
 import { locationsModule } from './modules/locations/locations.module';
 import { mapsModule } from './modules/maps/maps.module';
 import { mediaModule } from './modules/media/media.module';
+import { notesModule } from './modules/notes/notes.module';
 import { openapiModule } from './modules/openapi/openapi.module';
 import { planningModule } from './modules/planning/planning.module';
 import { proofModule } from './modules/proof/proof.module';
 import { searchModule } from './modules/search/search.module';
 import { settlementModule } from './modules/settlement/settlement.module';
 import { siteModule } from './modules/site/site.module';
-import { tripsModule } from './modules/trips/trips.module';
 import { vehiclesModule } from './modules/vehicles/vehicles.module';
 
 export const MODULES: readonly ServerModule[] = [
@@ -35,8 +35,8 @@ export const MODULES: readonly ServerModule[] = [
   chatModule,
   companyModule,
   customersModule,
-  deliveriesModule,
   deviationsModule,
+  driverTripsModule,
   erpModule,
   expensesModule,
   healthModule,
@@ -45,12 +45,12 @@ export const MODULES: readonly ServerModule[] = [
   locationsModule,
   mapsModule,
   mediaModule,
+  notesModule,
   openapiModule,
   planningModule,
   proofModule,
   searchModule,
   settlementModule,
   siteModule,
-  tripsModule,
   vehiclesModule,
 ];

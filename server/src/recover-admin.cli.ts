@@ -2,7 +2,7 @@ import { Email } from '@haulnote/contract/core/value.schema';
 import { createAsker } from './commands/ask';
 import { commandActor, withServices } from './commands/with-services';
 import { runCommand, SetupError } from './core/setup-error';
-import { transact } from './core/work';
+import { transact } from './core/transaction';
 import { assignPassword } from './modules/accounts/account.service';
 
 await runCommand(async () => {
@@ -28,8 +28,8 @@ await runCommand(async () => {
       );
 
     const password = await ask.newPassword();
-    await transact(services, commandActor(admin.companyId), work =>
-      assignPassword(work, admin.id, password),
+    await transact(services, commandActor(admin.companyId), tx =>
+      assignPassword(tx, admin.id, password),
     );
     console.log(`${email} has a new password, and was signed out everywhere.`);
   });

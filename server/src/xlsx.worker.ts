@@ -1,4 +1,4 @@
-import { writeXlsx } from './shared/exports/xlsx.writer';
+import { writeXlsx } from './modules/exports/xlsx.writer';
 
 /** Gives base64, since results cross between processes as JSON. */
 export default async (sheet: Parameters<typeof writeXlsx>[0]): Promise<string> =>

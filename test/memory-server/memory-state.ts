@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { withOutcome } from '@haulnote/contract/deliveries/delivery.rule';
 import { isResolved } from '@haulnote/contract/trips/trip.rule';
-import { starterOccurrences } from '../../server/src/shared/company/starter-occurrences.locales';
+import { starterOccurrences } from '../../server/src/modules/company/starter-occurrences.locales';
 import { now, plannedStop } from '../support/records';
 
 const UNSTARTED = {

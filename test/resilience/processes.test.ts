@@ -7,8 +7,8 @@ import { listTrips } from '@haulnote/contract/trips/trip.route';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../../dev/api-client';
 import { startLocalGateway } from '../../dev/sms-gateway';
-import { transact } from '../../server/src/core/work';
-import { endSessions } from '../../server/src/shared/sessions.service';
+import { transact } from '../../server/src/core/transaction';
+import { endSessions } from '../../server/src/modules/auth/end-sessions.service';
 import { launchSession } from '../../src/launch';
 import { selectPendingCount } from '../../src/store/outbox/outbox.selector';
 import { createCarrier } from '../support/carrier';
@@ -147,7 +147,7 @@ test('chat, the live board and an ended session cross between processes, and eac
 
   const throughSecond = createApiClient(second.url, driver.headers);
   await throughSecond.call(listTrips);
-  await transact(first.services, carrier, work => endSessions(work, driver.id));
+  await transact(first.services, carrier, tx => endSessions(tx, driver.id));
   await expect.poll(() => phone.connected).toBe(false);
   await expect.poll(() => throughSecond.attempt(listTrips)).toMatchObject({ status: 401 });
 });

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { signInDriver, signInStaff } from '../../dev/api-client';
 import { hashPassword } from '../../server/src/core/access/secrets';
-import { transact } from '../../server/src/core/work';
+import { transact } from '../../server/src/core/transaction';
 import type { RunningServer } from '../../server/src/server';
-import { insertCompany } from '../../server/src/shared/company/create-company.service';
-import { insertTrip } from '../../server/src/shared/trips/plan.service';
-import { loadTrip } from '../../server/src/shared/trips/trip.query';
+import { insertCompany } from '../../server/src/modules/company/create-company.service';
+import { insertTrip } from '../../server/src/modules/trips/insert-trip.service';
+import { loadTrip } from '../../server/src/modules/trips/trip.query';
 import { driverActions } from './driver-actions';
 import { plannedStop } from './records';
 
@@ -78,15 +78,15 @@ export const createCarrier = async (
       ...plan,
     };
     return readTrip({
-      id: await transact(services, { companyId }, work => insertTrip(work, trip)),
+      id: await transact(services, { companyId }, tx => insertTrip(tx, trip)),
     });
   };
 
   /** Sets a trip's columns directly, as in `{ status: 'cancelled' }` or `{ driverId }`. */
   const changeTrip = ({ id }, changes) =>
-    transact(services, { companyId }, async work => {
-      await work.db.updateTable('trips').set(changes).where('id', '=', id).execute();
-      work.touchTrip(id);
+    transact(services, { companyId }, async tx => {
+      await tx.db.updateTable('trips').set(changes).where('id', '=', id).execute();
+      tx.touchTrip(id);
     });
 
   const deviations = () =>

@@ -7,8 +7,7 @@ import { requestAcceptance } from '@haulnote/contract/deliveries/delivery.route'
 import { pickLanguage } from '@haulnote/presentation/text/translate';
 import { errorCodes, type FastifyRequest } from 'fastify';
 import { handle, type ServerModule } from '../../core/module';
-import { writeOnce } from '../../shared/records/write-once.service';
-import './acceptance.table';
+import { writeOnce } from '../../shared/write-once.service';
 import { recordAnswer } from './answer.service';
 import { gatewayOf, hasGateway } from './gateway/gateway.service';
 import { findLink } from './link.query';
@@ -16,6 +15,7 @@ import { sendPage } from './page/page.view';
 import { describeLink, describeUnknownLink } from './page/page.view-model';
 import { recordRequest } from './request.service';
 import { rescueLinksJob, sendLinkJob } from './send-link.job';
+import './acceptance.table';
 
 /** The receiver's page has no script, so its route, and no other, reads a form. */
 const parseAnswerForm = async (request: FastifyRequest, body: string): Promise<object> => {
@@ -37,8 +37,8 @@ export const acceptanceModule: ServerModule = {
   endpoints: [
     handle(requestAcceptance, ({ actor, params, body }, services) => {
       const request = { ...body, noteId: params.id, write: requestAcceptance.path };
-      return writeOnce(services, actor, request, work =>
-        recordRequest(work, request, { hasGateway: hasGateway(services.environment) }),
+      return writeOnce(services, actor, request, tx =>
+        recordRequest(tx, request, { hasGateway: hasGateway(services.environment) }),
       );
     }),
     handle(showAcceptancePage, async ({ params, request, reply }, { db }) => {

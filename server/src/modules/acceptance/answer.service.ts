@@ -1,9 +1,9 @@
 import type { ReceiverAnswer } from '@haulnote/contract/acceptance/acceptance.route';
 import type { Services } from '../../core/module';
-import { transact } from '../../core/work';
-import { raiseDeviation } from '../../shared/deviations.service';
-import { holdNote } from './held-note.service';
+import { transact } from '../../core/transaction';
+import { raiseDeviation } from '../deviations';
 import { findLink } from './link.query';
+import { lockNote } from './lock-note.service';
 
 /** Takes the first answer through an open link, and ignores any other. */
 export const recordAnswer = async (
@@ -14,13 +14,13 @@ export const recordAnswer = async (
   const link = await findLink(services.db, token);
   if (link?.standing !== 'open') return;
 
-  await transact(services, link, async work => {
-    const note = await holdNote(work, link.noteId);
+  await transact(services, link, async tx => {
+    const note = await lockNote(tx, link.noteId);
     // Another answer, or a resend, may have held the lock first.
-    if ((await findLink(work.db, token))?.standing !== 'open') return;
+    if ((await findLink(tx.db, token))?.standing !== 'open') return;
 
     // An answer proves that the message arrived, whatever the gateway said, so no more tries are due.
-    await work.db
+    await tx.db
       .updateTable('acceptanceRequests')
       .set({ state: 'settled' })
       .where('id', '=', link.requestId)
@@ -28,7 +28,7 @@ export const recordAnswer = async (
     const acceptedAt = new Date().toISOString();
     await note.change({ acceptanceStatus: answer, acceptanceMessage: 'sent', acceptedAt });
     if (answer === 'declined') {
-      await raiseDeviation(work, {
+      await raiseDeviation(tx, {
         kind: 'acceptance_declined',
         tripId: note.tripId,
         driverId: note.driverId,

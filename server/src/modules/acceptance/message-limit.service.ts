@@ -1,19 +1,19 @@
 import { sql } from 'kysely';
-import { takeTurn } from '../../core/database/take-turn';
+import { lockName } from '../../core/database/lock-name';
 import { ApiError } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
+import type { Transaction } from '../../core/transaction';
 
 // Nothing is counted by address, so a depot behind one router is never locked out together.
 export const HOURLY_LIMITS = { note: 5, phone: 20, driver: 120 };
 
 /** Refuses a message past an hourly limit. The phone keeps the request and tries it again later. */
 export const checkMessageLimits = async (
-  { db, actor, companyId }: Work,
+  { db, actor, companyId }: Transaction,
   noteId: string,
   phone: string,
 ): Promise<void> => {
   // Held to the commit, so that racing requests on any process count each other.
-  for (const key of [actor.id, phone]) await takeTurn(db, `acceptance:${key}`);
+  for (const key of [actor.id, phone]) await lockName(db, `acceptance:${key}`);
   const recent = await db
     .selectFrom('acceptanceRequests')
     .select(['noteId', 'phone', 'driverId'])

@@ -2,9 +2,9 @@ import type { MessageState } from '@haulnote/contract/deliveries/note.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { notFound } from '../../core/http/api-error';
 import { queueJob } from '../../core/jobs';
-import type { Work } from '../../core/work';
-import type { Answer } from '../../shared/records/write-once.service';
-import { holdNote } from './held-note.service';
+import type { Transaction } from '../../core/transaction';
+import type { Answer } from '../../shared/write-once.service';
+import { lockNote } from './lock-note.service';
 import { checkMessageLimits } from './message-limit.service';
 import { sendLinkJob } from './send-link.job';
 
@@ -16,12 +16,12 @@ interface AcceptanceRequest {
 
 /** Voids the note's earlier link, and queues a new one if it can go out. */
 export const recordRequest = async (
-  work: Work,
+  tx: Transaction,
   { id, noteId, phone }: AcceptanceRequest,
   { hasGateway }: { hasGateway: boolean },
 ): Promise<Answer<Receipt>> => {
-  const { db, actor, companyId } = work;
-  const note = await holdNote(work, noteId);
+  const { db, actor, companyId } = tx;
+  const note = await lockNote(tx, noteId);
   if (note.driverId !== actor.id) throw notFound();
   const reply = { id, flag: note.flag };
   // A resend that crossed the receiver's answer has nothing left to do.
@@ -36,7 +36,7 @@ export const recordRequest = async (
   const ifAllowed: MessageState = hasGateway ? 'queued' : 'unavailable';
   const acceptanceMessage = note.maySendLink ? ifAllowed : 'withheld';
   if (acceptanceMessage === 'queued') {
-    await checkMessageLimits(work, noteId, phone);
+    await checkMessageLimits(tx, noteId, phone);
     await db
       .insertInto('acceptanceRequests')
       .values({ id, companyId, noteId, phone, driverId: actor.id, state: 'waiting' })

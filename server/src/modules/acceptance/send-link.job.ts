@@ -8,12 +8,12 @@ import { digest } from '../../core/access/secrets';
 import { NOW, type Database } from '../../core/database/database';
 import { queueJob } from '../../core/jobs';
 import type { Job, Services } from '../../core/module';
-import { transact } from '../../core/work';
-import { loadCompany } from '../../shared/company.query';
+import { transact } from '../../core/transaction';
+import { loadCompany } from '../company';
 import { acceptanceText } from './acceptance.locales';
 import { gatewayOf } from './gateway/gateway.service';
 import { SendFailure } from './gateway/sender.interface';
-import { holdNote } from './held-note.service';
+import { lockNote } from './lock-note.service';
 
 const LINK_HOURS = 24;
 
@@ -40,7 +40,7 @@ const sendLink = async (services: Services, claim: Claim): Promise<Sending> => {
   const { id, companyId, noteId, phone } = claim;
   const gateway = gatewayOf(services.environment);
   if (!gateway) return { acceptanceMessage: 'unavailable' };
-  const { maySendLink } = await transact(services, claim, work => holdNote(work, noteId));
+  const { maySendLink } = await transact(services, claim, tx => lockNote(tx, noteId));
   if (!maySendLink) return { acceptanceMessage: 'withheld' };
 
   // The token is born here and leaves only in the message.
@@ -67,9 +67,9 @@ const sendLink = async (services: Services, claim: Claim): Promise<Sending> => {
 
 /** Tells the note how its message fared, unless a resend has replaced the request meanwhile. */
 const settle = (services: Services, claim: Claim, sending: Sending): Promise<void> =>
-  transact(services, claim, async work => {
-    const note = await holdNote(work, claim.noteId);
-    const { numUpdatedRows: stillStands } = await whileWaiting(work.db, claim.id)
+  transact(services, claim, async tx => {
+    const note = await lockNote(tx, claim.noteId);
+    const { numUpdatedRows: stillStands } = await whileWaiting(tx.db, claim.id)
       .set({ state: 'settled' })
       .executeTakeFirstOrThrow();
     if (stillStands) await note.change(sending);

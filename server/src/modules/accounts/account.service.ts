@@ -3,10 +3,10 @@ import type { Selectable, Updateable } from 'kysely';
 import { hashPassword } from '../../core/access/secrets';
 import type { AccountsTable } from '../../core/database/tables';
 import { conflict, notFound, onViolation } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit, type AuditEntry, type AuditValues } from '../../shared/audit.service';
-import { holdCompany } from '../../shared/company/hold-company.service';
-import { endSessions } from '../../shared/sessions.service';
+import type { Transaction } from '../../core/transaction';
+import { audit, type AuditEntry, type AuditValues } from '../audit';
+import { endSessions } from '../auth';
+import { lockCompany } from '../company';
 
 type Account = Selectable<AccountsTable>;
 
@@ -20,14 +20,14 @@ const refuseTakenEmail = onViolation({
 });
 
 export const auditAccount = (
-  work: Work,
+  tx: Transaction,
   { id, role, name }: Pick<Account, 'id' | 'role' | 'name'>,
   verb: 'created' | 'updated' | 'deactivated' | 'reactivated' | 'password_reset',
   values?: Pick<AuditEntry, 'before' | 'after'>,
 ): Promise<void> => {
-  work.announce('accounts');
+  tx.announce('accounts');
   const subject = role === 'driver' ? 'driver' : 'operator';
-  return audit(work, {
+  return audit(tx, {
     action: `${subject}.${verb}`,
     subjectId: id,
     subjectLabel: name,
@@ -35,19 +35,23 @@ export const auditAccount = (
   });
 };
 
-export const holdAccount = async (work: Work, id: string, roles = ANY_ROLE): Promise<Account> => {
-  await holdCompany(work);
-  return work.db
+export const lockAccount = async (
+  tx: Transaction,
+  id: string,
+  roles = ANY_ROLE,
+): Promise<Account> => {
+  await lockCompany(tx);
+  return tx.db
     .selectFrom('accounts')
     .selectAll()
-    .where(eb => eb.and({ companyId: work.companyId, id }))
+    .where(eb => eb.and({ companyId: tx.companyId, id }))
     .where('role', 'in', roles)
     .executeTakeFirstOrThrow(notFound);
 };
 
-/** Changes a held account, unless that would leave the company with nobody to manage it. */
+/** Changes a locked account, unless that would leave the company with nobody to manage it. */
 export const storeAccount = async (
-  { db, companyId }: Work,
+  { db, companyId }: Transaction,
   account: Account,
   changes: Updateable<AccountsTable>,
 ): Promise<void> => {
@@ -69,32 +73,40 @@ export const storeAccount = async (
 };
 
 export const addAccount = async (
-  work: Work,
+  tx: Transaction,
   { password, ...account }: NewAccount,
   described: AuditValues,
 ): Promise<{ id: string }> => {
-  const { id } = await work.db
+  const { id } = await tx.db
     .insertInto('accounts')
-    .values({ ...account, companyId: work.companyId, passwordHash: await hashPassword(password) })
+    .values({ ...account, companyId: tx.companyId, passwordHash: await hashPassword(password) })
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(refuseTakenEmail);
-  await auditAccount(work, { ...account, id }, 'created', { after: described });
+  await auditAccount(tx, { ...account, id }, 'created', { after: described });
   return { id };
 };
 
-export const assignPassword = async (work: Work, id: string, password: string): Promise<void> => {
+export const assignPassword = async (
+  tx: Transaction,
+  id: string,
+  password: string,
+): Promise<void> => {
   const passwordHash = await hashPassword(password);
-  const account = await holdAccount(work, id);
-  await storeAccount(work, account, { passwordHash });
-  await endSessions(work, id);
-  await auditAccount(work, account, 'password_reset');
+  const account = await lockAccount(tx, id);
+  await storeAccount(tx, account, { passwordHash });
+  await endSessions(tx, id);
+  await auditAccount(tx, account, 'password_reset');
 };
 
-export const switchAccount = async (work: Work, id: string, active: boolean): Promise<void> => {
-  const account = await holdAccount(work, id);
+export const switchAccount = async (
+  tx: Transaction,
+  id: string,
+  active: boolean,
+): Promise<void> => {
+  const account = await lockAccount(tx, id);
   if (account.active === active) return;
-  await storeAccount(work, account, { active });
-  await endSessions(work, id);
-  await auditAccount(work, account, active ? 'reactivated' : 'deactivated');
+  await storeAccount(tx, account, { active });
+  await endSessions(tx, id);
+  await auditAccount(tx, account, active ? 'reactivated' : 'deactivated');
 };

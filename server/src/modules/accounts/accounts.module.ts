@@ -11,9 +11,9 @@ import {
   listDrivers,
   updateDriver,
 } from '@haulnote/contract/accounts/driver.route';
-import { changing } from '../../core/changing';
+import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
-import { transact } from '../../core/work';
+import { transact } from '../../core/transaction';
 import { assignPassword, switchAccount } from './account.service';
 import { findDriver, pageDrivers, pageOperators } from './accounts.query';
 import { addDriver, editDriver } from './driver.service';
@@ -24,23 +24,23 @@ export const accountsModule: ServerModule = {
     handle(listDrivers, ({ actor, query }, { db }) => pageDrivers(db, actor.companyId, query)),
     handle(getDriver, ({ actor, params }, { db }) => findDriver(db, actor.companyId, params.id)),
     handle(createDriver, ({ actor, body }, services) =>
-      transact(services, actor, work => addDriver(work, body)),
+      transact(services, actor, tx => addDriver(tx, body)),
     ),
-    handle(updateDriver, changing(editDriver)),
+    handle(updateDriver, changeHandler(editDriver)),
 
     handle(listOperators, ({ actor, query }, { db }) => pageOperators(db, actor.companyId, query)),
     handle(createOperator, ({ actor, body }, services) =>
-      transact(services, actor, work => addOperator(work, body)),
+      transact(services, actor, tx => addOperator(tx, body)),
     ),
-    handle(updateOperator, changing(editOperator)),
+    handle(updateOperator, changeHandler(editOperator)),
 
     handle(
       resetPassword,
-      changing((work, id, { password }) => assignPassword(work, id, password)),
+      changeHandler((tx, id, { password }) => assignPassword(tx, id, password)),
     ),
     handle(
       setAccountActive,
-      changing((work, id, { active }) => switchAccount(work, id, active)),
+      changeHandler((tx, id, { active }) => switchAccount(tx, id, active)),
     ),
   ],
 };

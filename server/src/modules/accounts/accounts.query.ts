@@ -9,8 +9,8 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
-import { hasWords } from '../../shared/company/has-words.query';
-import { syncReportOf } from '../../shared/sync-report.query';
+import { hasWords } from '../../shared/has-words.query';
+import { syncReportOf } from '../auth';
 
 const BY_NAME = { by: ['accounts.sortName', 'accounts.id'], direction: 'asc' } as const;
 

@@ -1,14 +1,14 @@
 import type { DriverFields } from '@haulnote/contract/accounts/account.schema';
 import type { Edit } from '@haulnote/contract/company/edit.schema';
 import { invalid } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import type { AuditValues } from '../../shared/audit.service';
-import { loadVehicle } from '../../shared/company.query';
-import { changesOf } from '../../shared/company/merge-edit.rule';
-import { refreshProfiles } from '../../shared/company/tell-phones.service';
-import { addAccount, auditAccount, holdAccount, storeAccount } from './account.service';
+import type { Transaction } from '../../core/transaction';
+import { changesOf } from '../../shared/merge-edit.rule';
+import type { AuditValues } from '../audit';
+import { refreshProfiles } from '../company';
+import { loadVehicle } from '../vehicles';
+import { addAccount, auditAccount, lockAccount, storeAccount } from './account.service';
 
-const checkVehicle = async ({ db, companyId }: Work, id?: string | null): Promise<void> => {
+const checkVehicle = async ({ db, companyId }: Transaction, id?: string | null): Promise<void> => {
   if (!id) return;
   await db
     .selectFrom('vehicles')
@@ -18,7 +18,7 @@ const checkVehicle = async ({ db, companyId }: Work, id?: string | null): Promis
 };
 
 const describe = async (
-  { db, companyId }: Work,
+  { db, companyId }: Transaction,
   { name, email, licenceNumber, defaultVehicleId }: DriverFields,
 ): Promise<AuditValues> => ({
   name,
@@ -28,28 +28,28 @@ const describe = async (
 });
 
 export const addDriver = async (
-  work: Work,
+  tx: Transaction,
   driver: DriverFields & { password: string },
 ): Promise<{ id: string }> => {
-  await checkVehicle(work, driver.defaultVehicleId);
-  return addAccount(work, { ...driver, role: 'driver' }, await describe(work, driver));
+  await checkVehicle(tx, driver.defaultVehicleId);
+  return addAccount(tx, { ...driver, role: 'driver' }, await describe(tx, driver));
 };
 
 export const editDriver = async (
-  work: Work,
+  tx: Transaction,
   id: string,
   edit: Edit<DriverFields>,
 ): Promise<void> => {
-  const stored = await holdAccount(work, id, ['driver']);
+  const stored = await lockAccount(tx, id, ['driver']);
   const changes = changesOf<DriverFields>(stored, edit);
   if (!changes) return;
-  await checkVehicle(work, changes.defaultVehicleId);
-  await storeAccount(work, stored, changes);
+  await checkVehicle(tx, changes.defaultVehicleId);
+  await storeAccount(tx, stored, changes);
   const edited = { ...stored, ...changes };
-  await auditAccount(work, edited, 'updated', {
-    before: await describe(work, stored),
-    after: await describe(work, edited),
+  await auditAccount(tx, edited, 'updated', {
+    before: await describe(tx, stored),
+    after: await describe(tx, edited),
   });
-  work.announce('trips');
-  refreshProfiles(work, [id]);
+  tx.announce('trips');
+  refreshProfiles(tx, [id]);
 };

@@ -1,26 +1,26 @@
 import type { OperatorFields } from '@haulnote/contract/accounts/account.schema';
 import { STAFF_ROLES } from '@haulnote/contract/auth/auth.schema';
 import type { Edit } from '@haulnote/contract/company/edit.schema';
-import type { Work } from '../../core/work';
-import { changesOf } from '../../shared/company/merge-edit.rule';
-import { endSessions } from '../../shared/sessions.service';
-import { addAccount, auditAccount, holdAccount, storeAccount } from './account.service';
+import type { Transaction } from '../../core/transaction';
+import { changesOf } from '../../shared/merge-edit.rule';
+import { endSessions } from '../auth';
+import { addAccount, auditAccount, lockAccount, storeAccount } from './account.service';
 
 export const addOperator = (
-  work: Work,
+  tx: Transaction,
   { password, ...fields }: OperatorFields & { password: string },
-): Promise<{ id: string }> => addAccount(work, { ...fields, password }, fields);
+): Promise<{ id: string }> => addAccount(tx, { ...fields, password }, fields);
 
 export const editOperator = async (
-  work: Work,
+  tx: Transaction,
   id: string,
   edit: Edit<OperatorFields>,
 ): Promise<void> => {
-  const stored = await holdAccount(work, id, STAFF_ROLES);
+  const stored = await lockAccount(tx, id, STAFF_ROLES);
   const before = { name: stored.name, email: stored.email, role: stored.role } as OperatorFields;
   const changes = changesOf<OperatorFields>(before, edit);
   if (!changes) return;
-  await storeAccount(work, stored, changes);
-  if (changes.role) await endSessions(work, id);
-  await auditAccount(work, { ...stored, ...changes }, 'updated', { before, after: changes });
+  await storeAccount(tx, stored, changes);
+  if (changes.role) await endSessions(tx, id);
+  await auditAccount(tx, { ...stored, ...changes }, 'updated', { before, after: changes });
 };

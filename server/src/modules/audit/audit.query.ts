@@ -4,15 +4,18 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { withinDays } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
-import { loadCompany } from '../../shared/company.query';
-import { hasWords } from '../../shared/company/has-words.query';
+import { hasWords } from '../../shared/has-words.query';
 
 export const pageAuditEntries = async (
   db: Database,
   companyId: string,
   { q, subject, after, ...days }: AuditFilter,
 ): Promise<Page<AuditRecord>> => {
-  const { timeZone } = await loadCompany(db, companyId);
+  const { timeZone } = await db
+    .selectFrom('companies')
+    .select('timeZone')
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
   const entries = db
     .selectFrom('auditEntries')
     .select(['id', 'at', 'actorName', 'action', 'subjectId', 'subjectLabel', 'changes'])

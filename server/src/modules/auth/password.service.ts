@@ -4,8 +4,8 @@ import { hashPassword, isRightPassword } from '../../core/access/secrets';
 import type { Database } from '../../core/database/database';
 import { ApiError, invalid } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
-import { transact } from '../../core/work';
-import { endSessions } from '../../shared/sessions.service';
+import { transact } from '../../core/transaction';
+import { endSessions } from './end-sessions.service';
 import { limitSignIn, limitTries } from './password-tries.service';
 
 export type AccountRef = Pick<Actor, 'id' | 'companyId'>;
@@ -60,13 +60,13 @@ export const replacePassword = async (
   );
   if (!isRight) throw wrongPassword();
   const passwordHash = await hashPassword(newPassword);
-  await transact(services, actor, async work => {
-    await work.db
+  await transact(services, actor, async tx => {
+    await tx.db
       .updateTable('accounts')
       .set({ passwordHash })
       .where(eb => eb.and(current))
       .returning('id')
       .executeTakeFirstOrThrow(wrongPassword);
-    await endSessions(work, actor.id, actor.sessionId);
+    await endSessions(tx, actor.id, actor.sessionId);
   });
 };

@@ -1,6 +1,7 @@
 import type { Driver, Profile, TowerSession } from '@haulnote/contract/auth/auth.schema';
 import type { Database } from '../../core/database/database';
-import { loadCompany, loadVehicle } from '../../shared/company.query';
+import { loadCompany } from '../company';
+import { loadVehicle } from '../vehicles';
 import type { AccountRef } from './password.service';
 
 export const loadDriver = (db: Database, id: string): Promise<Driver> =>

@@ -4,7 +4,7 @@ import type { Outcome } from '@haulnote/contract/deliveries/note.schema';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { withinDays } from '../../core/database/filters';
-import { loadCompany } from '../../shared/company.query';
+import { loadCompany } from '../company';
 
 /** A stop or a trip counts on the day on which the driver recorded it, however late it was synced. */
 export const loadFigures = async (db: Database, companyId: string): Promise<BoardFigures> => {

@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { containsText } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
-import { hasWords } from '../../shared/company/has-words.query';
-import { syncReportOf } from '../../shared/sync-report.query';
-import { selectTripSummaries } from '../../shared/trips/trip.query';
+import { hasWords } from '../../shared/has-words.query';
+import { syncReportOf } from '../auth';
+import { selectTripSummaries } from '../trips';
 
 const PAGE_SIZE = 20;
 

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
-import { hasWords } from '../../shared/company/has-words.query';
+import { hasWords } from '../../shared/has-words.query';
 
 const PLATE = sql<
   string | null

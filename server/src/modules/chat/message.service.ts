@@ -10,15 +10,19 @@ import { NOW } from '../../core/database/database';
 import { invalid } from '../../core/http/api-error';
 import { ROOMS } from '../../core/live/rooms';
 import type { Services } from '../../core/module';
-import { transact, type Work } from '../../core/work';
-import { checkOwnMedia } from '../../shared/media/media.query';
-import { writeOnce } from '../../shared/records/write-once.service';
+import { transact, type Transaction } from '../../core/transaction';
+import { writeOnce } from '../../shared/write-once.service';
+import { checkOwnMedia } from '../media';
 import { MESSAGE_COLUMNS, READ_MARK_COLUMNS } from './chat.table';
 
 const sideOf = ({ role }: Actor): AuthorRole => (role === 'driver' ? 'driver' : 'tower');
 
 /** An upload goes to one driver: sharing it again would take it from the first. */
-const shareImage = async ({ db }: Work, mediaKey: string, driverId: string): Promise<void> => {
+const shareImage = async (
+  { db }: Transaction,
+  mediaKey: string,
+  driverId: string,
+): Promise<void> => {
   await db
     .updateTable('media')
     .set({ sharedWith: driverId })
@@ -30,14 +34,14 @@ const shareImage = async ({ db }: Work, mediaKey: string, driverId: string): Pro
 };
 
 const appendMessage = async (
-  work: Work,
+  tx: Transaction,
   driverId: string,
   { id, body, mediaKey, sentAt }: NewChatMessage,
 ): Promise<ChatMessage> => {
-  const { db, actor, companyId } = work;
+  const { db, actor, companyId } = tx;
   const authorRole = sideOf(actor);
-  await checkOwnMedia(work, { mediaKey });
-  if (mediaKey && authorRole === 'tower') await shareImage(work, mediaKey, driverId);
+  await checkOwnMedia(tx, { mediaKey });
+  if (mediaKey && authorRole === 'tower') await shareImage(tx, mediaKey, driverId);
 
   // The row stays locked until the commit, so no reader sees a number before all lower ones.
   const unreadCount = authorRole === 'driver' ? 1 : 0;
@@ -53,7 +57,7 @@ const appendMessage = async (
     )
     .returning('lastSeq')
     .executeTakeFirstOrThrow();
-  work.announce('conversations', `conversation:${driverId}`);
+  tx.announce('conversations', `conversation:${driverId}`);
   return db
     .insertInto('chatMessages')
     .values({
@@ -80,9 +84,9 @@ export const postMessage = (
   sent: NewChatMessage,
 ): Promise<ChatMessage> => {
   const content = { ...sent, write: CHAT_EVENTS.send, driverId };
-  return writeOnce(services, actor, content, async work => {
-    const message = await appendMessage(work, driverId, sent);
-    work.afterCommit(({ io }) =>
+  return writeOnce(services, actor, content, async tx => {
+    const message = await appendMessage(tx, driverId, sent);
+    tx.afterCommit(({ io }) =>
       io.to(ROOMS.account(driverId)).except(fromSocket).emit(CHAT_EVENTS.message, message),
     );
     return { reply: message };

@@ -6,9 +6,9 @@ import {
   updateOccurrenceType,
 } from '@haulnote/contract/company/company.route';
 import { DONE } from '@haulnote/contract/core/value.schema';
-import { changing } from '../../core/changing';
+import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
-import { transact } from '../../core/work';
+import { transact } from '../../core/transaction';
 import {
   addOccurrenceType,
   editOccurrenceType,
@@ -20,15 +20,15 @@ import { loadTimeZones } from './time-zones.query';
 export const companyModule: ServerModule = {
   endpoints: [
     handle(updateCompany, ({ actor, body }, services) =>
-      transact(services, actor, work => editCompany(work, body)).then(() => DONE),
+      transact(services, actor, tx => editCompany(tx, body)).then(() => DONE),
     ),
     handle(listTimeZones, (_, { db }) => loadTimeZones(db)),
     handle(listOccurrenceRecords, ({ actor, query }, { db }) =>
       pageOccurrenceTypes(db, actor.companyId, query),
     ),
     handle(createOccurrenceType, ({ actor, body }, services) =>
-      transact(services, actor, work => addOccurrenceType(work, body)).then(() => DONE),
+      transact(services, actor, tx => addOccurrenceType(tx, body)).then(() => DONE),
     ),
-    handle(updateOccurrenceType, changing(editOccurrenceType)),
+    handle(updateOccurrenceType, changeHandler(editOccurrenceType)),
   ],
 };

@@ -9,11 +9,11 @@ import { NOW, type Database } from '../../core/database/database';
 import { containsText } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
 import { conflict, notFound, onViolation } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit, type AuditEntry } from '../../shared/audit.service';
-import { holdCompany } from '../../shared/company/hold-company.service';
-import { changesOf } from '../../shared/company/merge-edit.rule';
-import { refreshProfiles } from '../../shared/company/tell-phones.service';
+import type { Transaction } from '../../core/transaction';
+import { changesOf } from '../../shared/merge-edit.rule';
+import { audit, type AuditEntry } from '../audit';
+import { lockCompany } from './lock-company.service';
+import { refreshProfiles } from './refresh-profiles.service';
 
 const selectTypes = (db: Database, companyId: string) =>
   db
@@ -33,19 +33,19 @@ export const pageOccurrenceTypes = (
     { by: ['code'], direction: 'asc', after },
   );
 
-const publish = (work: Work, entry: AuditEntry): Promise<void> => {
-  work.announce('occurrence-types');
-  refreshProfiles(work);
-  return audit(work, entry);
+const publish = (tx: Transaction, entry: AuditEntry): Promise<void> => {
+  tx.announce('occurrence-types');
+  refreshProfiles(tx);
+  return audit(tx, entry);
 };
 
 export const addOccurrenceType = async (
-  work: Work,
+  tx: Transaction,
   type: OccurrenceFields & { code: string },
 ): Promise<void> => {
-  await work.db
+  await tx.db
     .insertInto('occurrenceTypes')
-    .values({ ...type, companyId: work.companyId })
+    .values({ ...type, companyId: tx.companyId })
     .execute()
     .catch(
       onViolation({
@@ -53,7 +53,7 @@ export const addOccurrenceType = async (
           conflict('taken', 'Another occurrence type has this code.', { code: 'taken' }),
       }),
     );
-  await publish(work, {
+  await publish(tx, {
     action: 'occurrence_type.created',
     subjectId: type.code,
     subjectLabel: type.label,
@@ -62,12 +62,12 @@ export const addOccurrenceType = async (
 };
 
 export const editOccurrenceType = async (
-  work: Work,
+  tx: Transaction,
   code: string,
   edit: Edit<OccurrenceFields>,
 ): Promise<void> => {
-  const { db, companyId } = work;
-  await holdCompany(work);
+  const { db, companyId } = tx;
+  await lockCompany(tx);
   const types = selectTypes(db, companyId);
   const stored = await types.where('code', '=', code).executeTakeFirstOrThrow(notFound);
   const changes = changesOf<OccurrenceFields>(stored, edit);
@@ -85,7 +85,7 @@ export const editOccurrenceType = async (
     .executeTakeFirstOrThrow(() =>
       conflict('last_occurrence_type', 'Drivers need at least one occurrence type to choose.'),
     );
-  await publish(work, {
+  await publish(tx, {
     action: 'occurrence_type.updated',
     subjectId: code,
     subjectLabel: changes.label ?? stored.label,

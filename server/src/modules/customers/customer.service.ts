@@ -3,10 +3,10 @@ import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { sql } from 'kysely';
 import { conflict, notFound, onViolation } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
-import { changesOf } from '../../shared/company/merge-edit.rule';
-import { holdOpenTrips } from '../../shared/company/tell-phones.service';
+import type { Transaction } from '../../core/transaction';
+import { changesOf } from '../../shared/merge-edit.rule';
+import { audit } from '../audit';
+import { lockOpenTrips } from '../trips';
 import { selectCustomers } from './customers.query';
 
 const refuseDuplicateOf = ({ taxId }: PlannedCustomer) =>
@@ -16,54 +16,54 @@ const refuseDuplicateOf = ({ taxId }: PlannedCustomer) =>
   });
 
 export const addCustomer = async (
-  work: Work,
+  tx: Transaction,
   customer: PlannedCustomer,
 ): Promise<{ id: string }> => {
-  const { id } = await work.db
+  const { id } = await tx.db
     .insertInto('customers')
-    .values({ ...customer, companyId: work.companyId, identity: customerIdentityOf(customer) })
+    .values({ ...customer, companyId: tx.companyId, identity: customerIdentityOf(customer) })
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(refuseDuplicateOf(customer));
-  await audit(work, {
+  await audit(tx, {
     action: 'customer.created',
     subjectId: id,
     subjectLabel: customer.name,
     after: customer,
   });
-  work.announce('customers');
+  tx.announce('customers');
   return { id };
 };
 
 export const editCustomer = async (
-  work: Work,
+  tx: Transaction,
   id: string,
   edit: Edit<PlannedCustomer>,
 ): Promise<void> => {
-  const tripIds = await holdOpenTrips(
-    work,
+  const tripIds = await lockOpenTrips(
+    tx,
     sql`id in (select trip_id from deliveries where customer_id = ${id})`,
   );
-  const stored = await selectCustomers(work.db, work.companyId)
+  const stored = await selectCustomers(tx.db, tx.companyId)
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
   const changes = changesOf<PlannedCustomer>(stored, edit);
   if (!changes) return;
   const edited = { ...stored, ...changes };
-  await work.db
+  await tx.db
     .updateTable('customers')
     .set({ ...changes, identity: customerIdentityOf(edited) })
     .where('id', '=', id)
     .execute()
     .catch(refuseDuplicateOf(edited));
-  await audit(work, {
+  await audit(tx, {
     action: 'customer.updated',
     subjectId: id,
     subjectLabel: edited.name,
     before: stored,
     after: changes,
   });
-  work.announce('customers');
-  tripIds.forEach(work.touchTrip);
+  tx.announce('customers');
+  tripIds.forEach(tx.touchTrip);
 };

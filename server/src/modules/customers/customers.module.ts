@@ -3,9 +3,9 @@ import {
   listCustomers,
   updateCustomer,
 } from '@haulnote/contract/customers/customer.route';
-import { changing } from '../../core/changing';
+import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
-import { transact } from '../../core/work';
+import { transact } from '../../core/transaction';
 import { addCustomer, editCustomer } from './customer.service';
 import { pageCustomers } from './customers.query';
 
@@ -13,8 +13,8 @@ export const customersModule: ServerModule = {
   endpoints: [
     handle(listCustomers, ({ actor, query }, { db }) => pageCustomers(db, actor.companyId, query)),
     handle(createCustomer, ({ actor, body }, services) =>
-      transact(services, actor, work => addCustomer(work, body)),
+      transact(services, actor, tx => addCustomer(tx, body)),
     ),
-    handle(updateCustomer, changing(editCustomer)),
+    handle(updateCustomer, changeHandler(editCustomer)),
   ],
 };

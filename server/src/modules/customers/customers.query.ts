@@ -4,7 +4,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
 import type { Tables } from '../../core/database/tables';
-import { hasWords } from '../../shared/company/has-words.query';
+import { hasWords } from '../../shared/has-words.query';
 
 const COLUMNS = ['id', 'name', 'taxId', 'phone', 'email'] as const;
 

@@ -1,11 +1,15 @@
 import { NOW } from '../../core/database/database';
 import { conflict, notFound } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
+import type { Transaction } from '../../core/transaction';
+import { audit } from '../audit';
 
 /** The first closing stands. Its own repeat, after a lost reply, is no conflict. */
-export const recordClosing = async (work: Work, id: string, comment: string): Promise<void> => {
-  const { db, actor, companyId } = work;
+export const recordClosing = async (
+  tx: Transaction,
+  id: string,
+  comment: string,
+): Promise<void> => {
+  const { db, actor, companyId } = tx;
   const { tripId, code, closedBy, closingComment } = await db
     .selectFrom('deviations')
     .innerJoin('trips', 'trips.id', 'deviations.tripId')
@@ -22,11 +26,11 @@ export const recordClosing = async (work: Work, id: string, comment: string): Pr
     .set({ closedAt: NOW, closedBy: actor.id, closingComment: comment })
     .where('id', '=', id)
     .execute();
-  await audit(work, {
+  await audit(tx, {
     action: 'deviation.closed',
     subjectId: id,
     subjectLabel: code,
     after: { comment },
   });
-  work.announce('deviations', `trip:${tripId}`);
+  tx.announce('deviations', `trip:${tripId}`);
 };

@@ -4,7 +4,7 @@ import {
   getDeviation,
   listDeviations,
 } from '@haulnote/contract/deviations/deviation.route';
-import { changing } from '../../core/changing';
+import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
 import { recordClosing } from './closing.service';
 import { countOpen, loadDeviation, pageDeviations } from './deviations.query';
@@ -21,7 +21,7 @@ export const deviationsModule: ServerModule = {
     ),
     handle(
       closeDeviation,
-      changing((work, id, { comment }) => recordClosing(work, id, comment)),
+      changeHandler((tx, id, { comment }) => recordClosing(tx, id, comment)),
     ),
   ],
 };

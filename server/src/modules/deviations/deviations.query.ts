@@ -10,7 +10,7 @@ import type { Database } from '../../core/database/database';
 import { withinDays } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
-import { loadCompany } from '../../shared/company.query';
+import { loadCompany } from '../company';
 
 // What explains a silence is often still on the phone when it is flagged, so it is read afresh.
 const CONTEXT = sql<Deviation['context']>`case when kind <> 'silence' then context

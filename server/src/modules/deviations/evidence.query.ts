@@ -1,6 +1,6 @@
 import type { Deviation, DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
 import { isAnyOf, type Database } from '../../core/database/database';
-import { loadDeliveries } from '../../shared/trips/deliveries.query';
+import { loadDeliveries } from '../stops';
 
 /** Adds the record that a deviation is about. A note comes inside its stop. */
 export const withEvidence = async (

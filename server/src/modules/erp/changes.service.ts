@@ -1,8 +1,8 @@
 import type { TripChanges } from '@haulnote/contract/erp/erp.route';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
-import { takeTurn } from '../../core/database/take-turn';
-import { selectTripSummaries } from '../../shared/trips/trip.query';
+import { lockName } from '../../core/database/lock-name';
+import { selectTripSummaries } from '../trips';
 
 const PAGE_SIZE = 100;
 
@@ -13,7 +13,7 @@ export const readChanges = (
   after: string,
 ): Promise<TripChanges> =>
   database.transaction().execute(async db => {
-    await takeTurn(db, `changes:${companyId}`);
+    await lockName(db, `changes:${companyId}`);
     // A locked row belongs to a change that has not committed, and is numbered next time.
     await sql`
       update trip_changes set position = nextval('trip_change_positions')

@@ -4,8 +4,8 @@ import { digest, newToken } from '../../core/access/secrets';
 import { NOW, type Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
+import type { Transaction } from '../../core/transaction';
+import { audit } from '../audit';
 
 const COLUMNS = ['id', 'name', 'ending', 'createdAt', 'lastUsedAt', 'revokedAt'] as const;
 
@@ -20,33 +20,33 @@ export const pageKeys = (
   paginate(selectKeys(db, companyId), { by: ['createdAt', 'id'], direction: 'desc', after });
 
 export const createKey = async (
-  work: Work,
+  tx: Transaction,
   name: string,
 ): Promise<CompanyKey & { secret: string }> => {
   const secret = COMPANY_KEY_PREFIX + newToken();
-  const key = await work.db
+  const key = await tx.db
     .insertInto('companyKeys')
     .values({
-      companyId: work.companyId,
+      companyId: tx.companyId,
       name,
       secretHash: digest(secret),
       ending: secret.slice(-4),
     })
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
-  await audit(work, { action: 'company_key.created', subjectId: key.id, subjectLabel: name });
-  work.announce('company-keys');
+  await audit(tx, { action: 'company_key.created', subjectId: key.id, subjectLabel: name });
+  tx.announce('company-keys');
   return { ...key, secret };
 };
 
-export const revokeKey = async (work: Work, id: string): Promise<void> => {
-  const { db, companyId } = work;
+export const revokeKey = async (tx: Transaction, id: string): Promise<void> => {
+  const { db, companyId } = tx;
   const key = await selectKeys(db, companyId)
     .where('id', '=', id)
     .forUpdate()
     .executeTakeFirstOrThrow(notFound);
   if (key.revokedAt) return;
   await db.updateTable('companyKeys').set({ revokedAt: NOW }).where('id', '=', id).execute();
-  await audit(work, { action: 'company_key.revoked', subjectId: id, subjectLabel: key.name });
-  work.announce('company-keys');
+  await audit(tx, { action: 'company_key.revoked', subjectId: id, subjectLabel: key.name });
+  tx.announce('company-keys');
 };

@@ -2,15 +2,22 @@ import type { ErpReceipt, ErpTrip } from '@haulnote/contract/erp/erp.route';
 import type { Finding } from '@haulnote/contract/imports/import.schema';
 import { normalPlate } from '@haulnote/contract/vehicles/vehicle.schema';
 import { ApiError, conflict } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
-import { loadCompany } from '../../shared/company.query';
-import { checkAccessKey } from '../../shared/intake/access-key-check';
-import { createFindings, explainProblem, type Findings } from '../../shared/intake/findings';
-import { groupLines } from '../../shared/intake/group-lines';
-import type { Line, Origin } from '../../shared/intake/intake.interface';
-import { countStops, type TripMatch } from '../../shared/intake/match-trips.service';
-import { holdMatch, writeMatch } from '../../shared/intake/write-trips.service';
+import type { Transaction } from '../../core/transaction';
+import { audit } from '../audit';
+import { loadCompany } from '../company';
+import {
+  checkAccessKey,
+  countStops,
+  createFindings,
+  explainProblem,
+  groupRows,
+  matchAndLock,
+  writeMatch,
+  type Findings,
+  type IncomingRow,
+  type Origin,
+  type TripMatch,
+} from '../intake';
 
 /** A request's fields stand where a file's columns would. */
 const originOf = (delivery: string, invoice: string): Origin => ({
@@ -31,7 +38,7 @@ const originOf = (delivery: string, invoice: string): Origin => ({
   },
 });
 
-const linesOf = ({ deliveries, ...sent }: ErpTrip, findings: Findings): Line[] => {
+const rowsOf = ({ deliveries, ...sent }: ErpTrip, findings: Findings): IncomingRow[] => {
   const trip = {
     ...sent,
     vehiclePlate: normalPlate(sent.vehiclePlate) || sent.vehiclePlate,
@@ -64,24 +71,24 @@ const refusalOf = (errors: Finding[]): ApiError => {
 };
 
 /** Takes a trip by the rules of an import, so that sending it again changes nothing. */
-export const takeTrip = async (work: Work, sent: ErpTrip): Promise<ErpReceipt> => {
+export const takeTrip = async (tx: Transaction, sent: ErpTrip): Promise<ErpReceipt> => {
   const { code } = sent;
-  const company = await loadCompany(work.db, work.companyId);
+  const company = await loadCompany(tx.db, tx.companyId);
   const findings = createFindings();
-  const trips = groupLines(linesOf(sent, findings), company.country, findings);
+  const trips = groupRows(rowsOf(sent, findings), company.country, findings);
   // Named as a choice, the code stands for one trip whatever its day.
   const choices = { trips: Object.fromEntries(trips.map(({ key }) => [key, { code }])) };
-  const match = await holdMatch(work, { company, trips, choices });
+  const match = await matchAndLock(tx, { company, trips, choices });
   const errors = [...findings.errors, ...match.findings.errors];
   if (errors.length > 0) throw refusalOf(errors);
 
   const [{ stored, stops }] = match.trips as [TripMatch];
-  const [changedId] = await writeMatch(work, match);
+  const [changedId] = await writeMatch(tx, match);
   const id = changedId ?? stored?.id;
   if (!id) throw conflict('already_planned', 'Every invoice of this trip is on another one.');
   const counts = countStops(stops);
   if (changedId) {
-    await audit(work, {
+    await audit(tx, {
       action: stored ? 'trip.updated' : 'trip.created',
       subjectId: id,
       subjectLabel: code,

@@ -10,11 +10,11 @@ import {
   sendErpTrip,
 } from '@haulnote/contract/erp/erp.route';
 import { Semaphore } from 'async-mutex';
-import { changing } from '../../core/changing';
+import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
-import { transact } from '../../core/work';
-import { sendMedia } from '../../shared/media/download.service';
-import { loadTrip } from '../../shared/trips/trip.query';
+import { transact } from '../../core/transaction';
+import { sendMedia } from '../media';
+import { loadTrip } from '../trips';
 import { readChanges } from './changes.service';
 import { createKey, pageKeys, revokeKey } from './company-key.service';
 import { takeTrip } from './erp-trip.service';
@@ -25,7 +25,7 @@ const tripWriters = new Semaphore(2);
 export const erpModule: ServerModule = {
   endpoints: [
     handle(sendErpTrip, ({ actor, body }, services) =>
-      tripWriters.runExclusive(() => transact(services, actor, work => takeTrip(work, body))),
+      tripWriters.runExclusive(() => transact(services, actor, tx => takeTrip(tx, body))),
     ),
     handle(getErpTrip, ({ actor, params }, { db }) =>
       loadTrip(db, actor.companyId, params.id, { withFormerStops: true }),
@@ -40,8 +40,8 @@ export const erpModule: ServerModule = {
       pageKeys(db, actor.companyId, query.after),
     ),
     handle(createCompanyKey, ({ actor, body }, services) =>
-      transact(services, actor, work => createKey(work, body.name)),
+      transact(services, actor, tx => createKey(tx, body.name)),
     ),
-    handle(revokeCompanyKey, changing(revokeKey)),
+    handle(revokeCompanyKey, changeHandler(revokeKey)),
   ],
 };

@@ -3,7 +3,7 @@ import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Language } from '@haulnote/contract/core/language';
 import { translator } from '@haulnote/presentation/text/translate';
-import type { ExportColumn } from '../../shared/exports/export.interface';
+import type { ExportColumn } from '../exports';
 
 export const expenseColumns = (language: Language): ExportColumn<CompanyExpense>[] => {
   const t = translator(expenseText, language);

@@ -2,42 +2,42 @@ import { checkExpense, isOverLimit } from '@haulnote/contract/expenses/expense.r
 import type { NewExpense } from '@haulnote/contract/expenses/expense.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { refuseProblems } from '../../core/http/api-error';
-import { loadCompany } from '../../shared/company.query';
-import { checkOwnMedia } from '../../shared/media/media.query';
+import type { Answer } from '../../shared/write-once.service';
+import { loadCompany } from '../company';
 import {
-  flagArrival,
-  settleArrival,
-  type Arrival,
-  type DriverWork,
-} from '../../shared/records/arrival.service';
-import { holdStartedTrip } from '../../shared/records/held-trip.service';
-import type { Answer } from '../../shared/records/write-once.service';
+  acknowledgeRecord,
+  flagRecord,
+  lockStartedTrip,
+  type DriverRecord,
+  type DriverTransaction,
+} from '../driver-records';
+import { checkOwnMedia } from '../media';
 
 export const recordExpense = async (
-  work: DriverWork,
+  tx: DriverTransaction,
   expense: NewExpense,
 ): Promise<Answer<Receipt>> => {
-  const trip = await holdStartedTrip(work, expense.tripId);
+  const trip = await lockStartedTrip(tx, expense.tripId);
   refuseProblems(checkExpense(expense));
-  await checkOwnMedia(work, { receiptKey: expense.receiptKey });
+  await checkOwnMedia(tx, { receiptKey: expense.receiptKey });
 
-  const company = await loadCompany(work.db, work.companyId);
+  const company = await loadCompany(tx.db, tx.companyId);
   const { id, amount, currency = company.currency, createdAt = new Date().toISOString() } = expense;
   const flag = trip.lateFlag;
-  await work.db
+  await tx.db
     .insertInto('expenses')
     .values({
       ...expense,
       currency,
       createdAt,
-      companyId: work.companyId,
-      driverId: work.actor.id,
+      companyId: tx.companyId,
+      driverId: tx.actor.id,
       flag,
     })
     .execute();
-  work.announce('expenses');
+  tx.announce('expenses');
 
-  const arrival: Arrival = {
+  const record: DriverRecord = {
     id,
     subject: 'expense',
     trip,
@@ -46,6 +46,6 @@ export const recordExpense = async (
     context: { limit: company.expenseLimit, currency },
   };
   if (isOverLimit(amount, company.expenseLimit))
-    await flagArrival(work, arrival, 'expense_over_limit', amount);
-  return settleArrival(work, arrival);
+    await flagRecord(tx, record, 'expense_over_limit', amount);
+  return acknowledgeRecord(tx, record);
 };

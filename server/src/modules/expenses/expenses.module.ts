@@ -6,10 +6,10 @@ import {
   listExpenses,
   reviewExpense,
 } from '@haulnote/contract/expenses/review.route';
-import { changing } from '../../core/changing';
+import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
-import { sendExport } from '../../shared/exports/send-export.service';
-import { receiving } from '../../shared/records/arrival.service';
+import { driverRecordHandler } from '../driver-records';
+import { sendExport } from '../exports';
 import { expenseColumns } from './expense-columns';
 import { loadExpense, pageExpenses } from './expense-list.query';
 import { recordExpense } from './expense.service';
@@ -17,7 +17,7 @@ import { correct, review } from './review.service';
 
 export const expensesModule: ServerModule = {
   endpoints: [
-    handle(createExpense, receiving(recordExpense)),
+    handle(createExpense, driverRecordHandler(recordExpense)),
     handle(listExpenses, ({ actor, query }, { db }) => pageExpenses(db, actor.companyId, query)),
     handle(exportExpenses, (call, { db }) =>
       sendExport(call, db, {
@@ -28,7 +28,7 @@ export const expensesModule: ServerModule = {
       }),
     ),
     handle(getExpense, ({ actor, params }, { db }) => loadExpense(db, actor.companyId, params.id)),
-    handle(reviewExpense, changing(review)),
-    handle(correctExpense, changing(correct)),
+    handle(reviewExpense, changeHandler(review)),
+    handle(correctExpense, changeHandler(correct)),
   ],
 };

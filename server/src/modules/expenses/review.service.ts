@@ -10,9 +10,9 @@ import * as v from 'valibot';
 import { NOW } from '../../core/database/database';
 import type { ExpensesTable } from '../../core/database/tables';
 import { conflict, refuseProblems } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit, type AuditValues } from '../../shared/audit.service';
-import { lockTrip } from '../../shared/trips/lock-trip.service';
+import type { Transaction } from '../../core/transaction';
+import { audit, type AuditValues } from '../audit';
+import { lockTrip } from '../trips';
 import { loadExpense } from './expense-list.query';
 
 const factsOf = (expense: CompanyExpense): ExpenseFacts => v.parse(ExpenseFacts, expense);
@@ -24,13 +24,13 @@ const auditValuesOf = (expense: CompanyExpense): AuditValues => ({
 });
 
 const amend = async (
-  work: Work,
+  tx: Transaction,
   { id, version }: { id: string; version: number },
   verb: 'approved' | 'rejected' | 'corrected',
   changesTo: (before: CompanyExpense) => Updateable<ExpensesTable>,
 ): Promise<void> => {
-  const { db, companyId } = work;
-  await lockTrip(work, (await loadExpense(db, companyId, id)).tripId);
+  const { db, companyId } = tx;
+  await lockTrip(tx, (await loadExpense(db, companyId, id)).tripId);
   // Read again, since another operator may have held the lock.
   const before = await loadExpense(db, companyId, id);
   if (before.version !== version)
@@ -38,37 +38,37 @@ const amend = async (
 
   await db
     .updateTable('expenses')
-    .set({ ...changesTo(before), version: version + 1, reviewedBy: work.actor.id, reviewedAt: NOW })
+    .set({ ...changesTo(before), version: version + 1, reviewedBy: tx.actor.id, reviewedAt: NOW })
     .where('id', '=', id)
     .execute();
-  await audit(work, {
+  await audit(tx, {
     action: `expense.${verb}`,
     subjectId: id,
     subjectLabel: before.tripCode,
     before: auditValuesOf(before),
     after: auditValuesOf(await loadExpense(db, companyId, id)),
   });
-  work.announce('expenses');
-  work.touchTrip(before.tripId);
+  tx.announce('expenses');
+  tx.touchTrip(before.tripId);
 };
 
 export const review = (
-  work: Work,
+  tx: Transaction,
   id: string,
   { version, status, comment }: ExpenseReview,
 ): Promise<void> =>
-  amend(work, { id, version }, status, () => ({
+  amend(tx, { id, version }, status, () => ({
     reviewStatus: status,
     reviewComment: comment || null,
   }));
 
 export const correct = (
-  work: Work,
+  tx: Transaction,
   id: string,
   { version, comment, ...facts }: ExpenseCorrection,
 ): Promise<void> => {
   refuseProblems(checkExpense(facts));
-  return amend(work, { id, version }, 'corrected', before => {
+  return amend(tx, { id, version }, 'corrected', before => {
     const original = before.original ?? factsOf(before);
     return {
       ...facts,

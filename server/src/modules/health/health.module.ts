@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { getHealth } from '@haulnote/contract/core/health.route';
 import { handle, type ServerModule } from '../../core/module';
-import { withScratchFile } from '../../shared/media/media-files';
+import { withScratchFile } from '../media';
 
 const works = (probe: Promise<unknown>): Promise<boolean> =>
   probe.then(

@@ -7,11 +7,10 @@ import type { Database } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import { conflict } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
-import { transact, type Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
-import { loadCompany } from '../../shared/company.query';
-import { matchTrips } from '../../shared/intake/match-trips.service';
-import { holdMatch, writeMatch } from '../../shared/intake/write-trips.service';
+import { transact, type Transaction } from '../../core/transaction';
+import { audit } from '../audit';
+import { loadCompany } from '../company';
+import { matchAndLock, matchTrips, writeMatch } from '../intake';
 import { readImport, type Reading } from './reader/import.reader';
 import type { InputFile } from './reader/reader.interface';
 import { reportImport } from './report';
@@ -43,7 +42,7 @@ const loadLayouts = async (db: Database, companyId: string, chosen: Layouts): Pr
 };
 
 const rememberLayouts = async (
-  { db, companyId }: Work,
+  { db, companyId }: Transaction,
   reading: Reading,
   layouts: Layouts,
 ): Promise<void> => {
@@ -89,15 +88,15 @@ export const runImport = async (
   const intake = { company, trips: reading.trips, choices };
   if (request.step === 'preview') return reportImport(reading, await matchTrips(db, intake));
 
-  return transact(services, actor, async work => {
-    const match = await holdMatch(work, intake);
+  return transact(services, actor, async tx => {
+    const match = await matchAndLock(tx, intake);
     const report = reportImport(reading, match);
     if (!report.isReady)
       throw conflict('import_not_ready', 'Nothing was imported. The preview says why.');
-    const tripIds = await writeMatch(work, match, onProgress);
-    await rememberLayouts(work, reading, layouts);
+    const tripIds = await writeMatch(tx, match, onProgress);
+    await rememberLayouts(tx, reading, layouts);
     if (tripIds.length > 0) {
-      await audit(work, {
+      await audit(tx, {
         action: 'import.created',
         subjectId: randomUUID(),
         subjectLabel: labelOf(request),
@@ -106,7 +105,7 @@ export const runImport = async (
     }
     // By the old statistics, PostgreSQL could read every stop for each trip that a driver lists.
     if (report.added > STOPS_THAT_OUTDATE_STATISTICS)
-      await sql`analyze (skip_locked) deliveries (trip_id)`.execute(work.db);
+      await sql`analyze (skip_locked) deliveries (trip_id)`.execute(tx.db);
     return report;
   });
 };

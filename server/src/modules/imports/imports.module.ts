@@ -6,14 +6,14 @@ import {
   previewImport,
 } from '@haulnote/contract/imports/import.route';
 import type { ImportReport } from '@haulnote/contract/imports/import.schema';
+import { changeHandler } from '../../core/change-handler';
 import type { Live } from '../../core/live/live';
 import { ROOMS } from '../../core/live/rooms';
 import { handle, type Call, type ServerModule, type Services } from '../../core/module';
-import { changing } from '../../core/changing';
 import { createWorkerPool, type WorkerPool } from '../../core/worker-pool';
 import type { ImportTask } from '../../import.worker';
-import { sendExport } from '../../shared/exports/send-export.service';
-import { withScratchFile } from '../../shared/media/media-files';
+import { sendExport } from '../exports';
+import { withScratchFile } from '../media';
 import { findPinOffers, keepOfferedPin } from './pin-offer.service';
 import { IMPORT_TEMPLATE } from './template';
 import { receiveFiles } from './upload.service';
@@ -55,6 +55,6 @@ export const importsModule: ServerModule = {
     handle(listPinOffers, async ({ actor, params }, { db }) => ({
       deliveryIds: await findPinOffers(db, actor.companyId, params.id),
     })),
-    handle(keepDeliveredPin, changing(keepOfferedPin)),
+    handle(keepDeliveredPin, changeHandler(keepOfferedPin)),
   ],
 };

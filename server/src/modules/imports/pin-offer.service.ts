@@ -4,10 +4,10 @@ import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { conflict, notFound } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
-import { loadDeliveries } from '../../shared/trips/deliveries.query';
-import { loadKnownPins, storePins } from '../../shared/trips/known-pins.service';
+import type { Transaction } from '../../core/transaction';
+import { loadKnownPins, storePins } from '../address-book';
+import { audit } from '../audit';
+import { loadDeliveries } from '../stops';
 
 export const findPinOffers = async (
   db: Database,
@@ -32,17 +32,17 @@ export const findPinOffers = async (
 };
 
 /** The stop itself keeps its pin, since its proof was measured from there. */
-export const keepOfferedPin = async (work: Work, deliveryId: string): Promise<void> => {
-  const [stop] = await loadDeliveries(work.db, work.companyId, sql`id = ${deliveryId}`);
+export const keepOfferedPin = async (tx: Transaction, deliveryId: string): Promise<void> => {
+  const [stop] = await loadDeliveries(tx.db, tx.companyId, sql`id = ${deliveryId}`);
   if (!stop) throw notFound();
   const place = offeredPinOf(stop);
   if (!place) throw conflict('nothing_to_keep', 'This stop was not delivered away from its pin.');
-  await storePins(work, [{ ...stop, ...place }], { isConfirmed: true });
-  await audit(work, {
+  await storePins(tx, [{ ...stop, ...place }], { isConfirmed: true });
+  await audit(tx, {
     action: 'customer.updated',
     subjectId: stop.customerId,
     subjectLabel: stop.customer.name,
     after: { pin: `${place.lat}, ${place.lng}` },
   });
-  work.announce('customers');
+  tx.announce('customers');
 };

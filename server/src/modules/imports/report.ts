@@ -6,13 +6,7 @@ import {
   type TripReport,
 } from '@haulnote/contract/imports/import.schema';
 import Big from 'big.js';
-import type { StopMatch } from '../../shared/intake/match-stops';
-import {
-  countStops,
-  hasWrites,
-  type Match,
-  type TripMatch,
-} from '../../shared/intake/match-trips.service';
+import { countStops, hasWrites, type Match, type StopMatch, type TripMatch } from '../intake';
 import type { Reading } from './reader/import.reader';
 
 const MOST_FINDINGS = 200;
@@ -34,7 +28,7 @@ const pinOf = ({ stop }: StopMatch, { knownPinOf }: Match): StopReport['pin'] =>
 const reportStop = (change: StopMatch, match: Match): StopReport => {
   const { customer, addressText, invoices } = change.stop;
   return {
-    fate: change.fate,
+    fate: change.action,
     pin: pinOf(change, match),
     customerName: customer.name,
     addressText,
@@ -83,7 +77,7 @@ export const reportImport = (reading: Reading, match: Match): ImportReport => {
     ...countStops(stops),
     tripCount: match.trips.length,
     invoiceCount: stops.reduce((count, { stop }) => count + stop.invoices.length, 0),
-    unpinnedCount: stops.filter(stop => stop.fate === 'added' && pinOf(stop, match) === 'none')
+    unpinnedCount: stops.filter(stop => stop.action === 'added' && pinOf(stop, match) === 'none')
       .length,
     errorCount: errors.length,
     warningCount: warnings.length,

@@ -1,7 +1,7 @@
 import { columnText } from '@haulnote/presentation/imports/column.locales';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import { translator } from '@haulnote/presentation/text/translate';
-import type { CellKind, ExportSource } from '../../shared/exports/export.interface';
+import type { CellKind, ExportSource } from '../exports';
 
 type Example = Partial<Record<ImportField, string>>;
 

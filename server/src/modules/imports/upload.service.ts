@@ -5,7 +5,7 @@ import { ImportChoices } from '@haulnote/contract/imports/import.schema';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { ApiError, invalid, parseOrRefuse } from '../../core/http/api-error';
-import { explainProblem } from '../../shared/intake/findings';
+import { explainProblem } from '../intake';
 import { MOST_FILES } from './reader/allowance';
 
 export interface Upload {

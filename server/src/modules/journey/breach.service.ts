@@ -4,8 +4,8 @@ import type { DrivingPreset } from '@haulnote/contract/journey/driving-presets';
 import { sql, type Selectable, type UpdateObject } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
 import type { DeviationsTable, Tables } from '../../core/database/tables';
-import type { CompanyWork } from '../../core/work';
-import { raiseDeviation } from '../../shared/deviations.service';
+import type { CompanyTransaction } from '../../core/transaction';
+import { raiseDeviation } from '../deviations';
 
 /** What a driver's logbook now shows. Times are milliseconds since the epoch. */
 export interface Findings {
@@ -59,9 +59,12 @@ const revisionOf = (
 };
 
 /** Makes the driver's deviations say what their logbook does: one for each breach, and no other. */
-export const reconcileBreaches = async (work: CompanyWork, findings: Findings): Promise<void> => {
+export const reconcileBreaches = async (
+  tx: CompanyTransaction,
+  findings: Findings,
+): Promise<void> => {
   const { driverId, tripIds, since, provenUntil } = findings;
-  const raised = await work.db
+  const raised = await tx.db
     .selectFrom('deviations')
     .select(['id', 'tripId', 'figure', 'context', 'occurredAt'])
     .where(isAnyOf('tripId', tripIds))
@@ -77,13 +80,13 @@ export const reconcileBreaches = async (work: CompanyWork, findings: Findings): 
     if (breach) unraised.delete(breach);
     const revision = revisionOf(deviation, breach, findings);
     if (!revision) continue;
-    await work.db.updateTable('deviations').set(revision).where('id', '=', deviation.id).execute();
-    work.announce('deviations', `trip:${deviation.tripId}`);
+    await tx.db.updateTable('deviations').set(revision).where('id', '=', deviation.id).execute();
+    tx.announce('deviations', `trip:${deviation.tripId}`);
   }
 
   for (const { tripId, rule, limitMinutes, minutes, at, until } of unraised) {
     if (until < since || at >= provenUntil) continue;
-    await raiseDeviation(work, {
+    await raiseDeviation(tx, {
       kind: 'driving_breach',
       tripId,
       driverId,

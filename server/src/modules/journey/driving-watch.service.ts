@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@haulnote/contract/journey/journey.rule';
 import { sql } from 'kysely';
 import { NOW } from '../../core/database/database';
 import type { Job } from '../../core/module';
-import { transact, type CompanyWork } from '../../core/work';
+import { transact, type CompanyTransaction } from '../../core/transaction';
 import { reconcileBreaches } from './breach.service';
 import { loadLogbook, type LogbookChange } from './logbook.query';
 
@@ -15,7 +15,7 @@ import { loadLogbook, type LogbookChange } from './logbook.query';
 const RECHECK_MS = 2 * MINUTE_MS;
 
 const setWatch = async (
-  { db, companyId }: CompanyWork,
+  { db, companyId }: CompanyTransaction,
   driverId: string,
   { current, gauges }: DrivingClocks,
 ): Promise<void> => {
@@ -38,21 +38,21 @@ const setWatch = async (
  * the time after it, since the next may be right behind; `now` takes silence as carrying on.
  */
 export const checkDrivingTime = async (
-  work: CompanyWork,
+  tx: CompanyTransaction,
   change: LogbookChange,
   upTo: 'last_event' | 'now',
 ): Promise<void> => {
   const { driverId } = change;
   // The clocks run across trips, so a trip's lock does not cover them.
-  const { drivingRules } = await work.db
+  const { drivingRules } = await tx.db
     .selectFrom('companies')
     .select([
       'drivingRules',
       sql`pg_advisory_xact_lock(hashtextextended(${`logbook ${driverId}`}, 0))`.as('lock'),
     ])
-    .where('id', '=', work.companyId)
+    .where('id', '=', tx.companyId)
     .executeTakeFirstOrThrow();
-  const unsettled = await work.db
+  const unsettled = await tx.db
     .deleteFrom('drivingWatches')
     .where('driverId', '=', driverId)
     .returning('since')
@@ -62,9 +62,9 @@ export const checkDrivingTime = async (
 
   const now = Date.now();
   const since = Math.min(now, ...[change, ...unsettled].map(open => Date.parse(open.since)));
-  const trips = await loadLogbook(work, { ...change, since: new Date(since).toISOString() });
+  const trips = await loadLogbook(tx, { ...change, since: new Date(since).toISOString() });
   const clocks = readDrivingClocks(trips, preset, now);
-  await reconcileBreaches(work, {
+  await reconcileBreaches(tx, {
     driverId,
     preset,
     since,
@@ -76,7 +76,7 @@ export const checkDrivingTime = async (
     breaches: clocks.breaches,
     provenUntil: upTo === 'now' ? now : (clocks.current?.from ?? now),
   });
-  await setWatch(work, driverId, clocks);
+  await setWatch(tx, driverId, clocks);
 };
 
 /** Reads only the drivers whose limit has come, however many are on the road. */
@@ -91,7 +91,7 @@ export const drivingWatchJob: Job<void> = {
       .orderBy('checkAt')
       .execute();
     for (const watch of due)
-      await transact(services, watch, work => checkDrivingTime(work, watch, 'now')).catch(err =>
+      await transact(services, watch, tx => checkDrivingTime(tx, watch, 'now')).catch(err =>
         services.log.error({ err, driverId: watch.driverId }, 'driving time check failed'),
       );
   },

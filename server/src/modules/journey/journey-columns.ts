@@ -3,7 +3,7 @@ import type { CompanyJourneyEvent } from '@haulnote/contract/journey/journey.rou
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Language } from '@haulnote/contract/core/language';
 import { translator } from '@haulnote/presentation/text/translate';
-import type { ExportColumn } from '../../shared/exports/export.interface';
+import type { ExportColumn } from '../exports';
 
 export const journeyColumns = (language: Language): ExportColumn<CompanyJourneyEvent>[] => {
   const t = translator(journeyListText, language);

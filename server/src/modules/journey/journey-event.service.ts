@@ -1,24 +1,23 @@
 import type { NewJourneyEvent } from '@haulnote/contract/journey/journey.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
-import { settleArrival, type DriverWork } from '../../shared/records/arrival.service';
-import { holdStartedTrip } from '../../shared/records/held-trip.service';
-import type { Answer } from '../../shared/records/write-once.service';
+import type { Answer } from '../../shared/write-once.service';
+import { acknowledgeRecord, lockStartedTrip, type DriverTransaction } from '../driver-records';
 import { checkDrivingTime } from './driving-watch.service';
 
 /** The form enforces the time limits. Here an odd time is flagged, since the clock may be at fault. */
 export const recordJourneyEvent = async (
-  work: DriverWork,
+  tx: DriverTransaction,
   event: NewJourneyEvent,
 ): Promise<Answer<Receipt>> => {
-  const trip = await holdStartedTrip(work, event.tripId);
+  const trip = await lockStartedTrip(tx, event.tripId);
   const flag = trip.lateFlag;
-  await work.db
+  await tx.db
     .insertInto('journeyEvents')
-    .values({ ...event, companyId: work.companyId, driverId: work.actor.id, flag })
+    .values({ ...event, companyId: tx.companyId, driverId: tx.actor.id, flag })
     .execute();
-  const change = { driverId: work.actor.id, tripId: trip.id, since: event.at };
-  await checkDrivingTime(work, change, 'last_event');
-  return settleArrival(work, {
+  const change = { driverId: tx.actor.id, tripId: trip.id, since: event.at };
+  await checkDrivingTime(tx, change, 'last_event');
+  return acknowledgeRecord(tx, {
     id: event.id,
     subject: 'journey_event',
     trip,

@@ -4,9 +4,9 @@ import {
   listJourneyEvents,
 } from '@haulnote/contract/journey/journey.route';
 import { handle, type ServerModule } from '../../core/module';
-import { loadCompany } from '../../shared/company.query';
-import { sendExport } from '../../shared/exports/send-export.service';
-import { receiving } from '../../shared/records/arrival.service';
+import { loadCompany } from '../company';
+import { driverRecordHandler } from '../driver-records';
+import { sendExport } from '../exports';
 import { drivingWatchJob } from './driving-watch.service';
 import { journeyColumns } from './journey-columns';
 import { recordJourneyEvent } from './journey-event.service';
@@ -14,7 +14,7 @@ import { pageJourneyEvents } from './journey-list.query';
 
 export const journeyModule: ServerModule = {
   endpoints: [
-    handle(createJourneyEvent, receiving(recordJourneyEvent)),
+    handle(createJourneyEvent, driverRecordHandler(recordJourneyEvent)),
     handle(listJourneyEvents, async ({ actor, query }, { db }) =>
       pageJourneyEvents(db, await loadCompany(db, actor.companyId), query),
     ),

@@ -1,6 +1,6 @@
 import type { LoggedTrip } from '@haulnote/contract/journey/logbook.rule';
 import { sql } from 'kysely';
-import type { CompanyWork } from '../../core/work';
+import type { CompanyTransaction } from '../../core/transaction';
 
 /** A change to a driver's record, which can affect nothing before `since`. */
 export interface LogbookChange {
@@ -15,7 +15,7 @@ const END_TIME = sql`case when ended_at is not null then least(ended_at, closed_
 
 /** The trips that the driver logged on in the two days before a change, or after it. */
 export const loadLogbook = (
-  { db, companyId }: CompanyWork,
+  { db, companyId }: CompanyTransaction,
   { driverId, tripId, since }: LogbookChange,
 ): Promise<LoggedTrip[]> =>
   db

@@ -1,7 +1,7 @@
 import type { NewPoint, TripPosition } from '@haulnote/contract/locations/location.schema';
 import { sql } from 'kysely';
 import type { Services } from '../../core/module';
-import { isOfferedTo, wasOfferedTo } from '../../shared/trips/trip-access.query';
+import { isOfferedTo, wasOfferedTo } from '../trips';
 import { groupCommits } from './group-commit.util';
 import type { PositionFeed } from './position-feed.service';
 

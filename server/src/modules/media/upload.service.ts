@@ -5,14 +5,14 @@ import type { FastifyRequest } from 'fastify';
 import type { Actor } from '../../core/access/actors';
 import { ApiError, invalid, parseOrRefuse } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
+import { idReused } from '../../shared/write-once.service';
 import {
   keepIncoming,
   mediaPathOf,
   withScratchFile,
   writeIncoming,
   type IncomingFile,
-} from '../../shared/media/media-files';
-import { idReused } from '../../shared/records/write-once.service';
+} from './media-files';
 
 const readParts = async (
   request: FastifyRequest,

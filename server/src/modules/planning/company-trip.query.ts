@@ -1,8 +1,8 @@
 import type { CompanyTrip } from '@haulnote/contract/planning/company-trip.schema';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../core/database/database';
-import { selectWhereabouts } from '../../shared/trips/stop-summary.query';
-import { isOrWasOn, loadTrip } from '../../shared/trips/trip.query';
+import { selectWhereabouts } from '../stops';
+import { isOrWasOn, loadTrip } from '../trips';
 
 interface StopChanges extends Pick<CompanyTrip, 'asOf' | 'stopIds'> {
   changedIds: string[];

@@ -1,10 +1,10 @@
 import type { EditedInvoice } from '@haulnote/contract/planning/stop.schema';
-import type { Work } from '../../core/work';
-import { insertInvoices } from '../../shared/trips/plan.service';
+import type { Transaction } from '../../core/transaction';
+import { insertInvoices } from '../stops';
 
 /** Rewrites a locked stop's invoices. An id is kept if the stop already had it, and only once. */
 export const replaceInvoices = async (
-  work: Work,
+  tx: Transaction,
   deliveryId: string,
   stored: readonly EditedInvoice[],
   edited: readonly EditedInvoice[],
@@ -14,9 +14,9 @@ export const replaceInvoices = async (
   );
   const claim = (id: string | null): string | undefined =>
     id && unclaimed.delete(id) ? id : undefined;
-  await work.db.deleteFrom('invoices').where('deliveryId', '=', deliveryId).execute();
+  await tx.db.deleteFrom('invoices').where('deliveryId', '=', deliveryId).execute();
   await insertInvoices(
-    work,
+    tx,
     edited.map((invoice, position) => ({
       ...invoice,
       id: claim(invoice.id),

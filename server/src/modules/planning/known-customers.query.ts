@@ -1,6 +1,6 @@
 import type { KnownCustomer } from '@haulnote/contract/planning/stop.schema';
 import type { Database } from '../../core/database/database';
-import { selectCustomersByText } from '../../shared/search/matching.query';
+import { selectCustomersByText } from '../search';
 
 const MOST_SUGGESTIONS = 8;
 

@@ -2,8 +2,8 @@ import type { DeliveryStatus, ReturnReason } from '@haulnote/contract/deliveries
 import { sql } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
 import { notFound } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { lockTrip, type LockedTrip } from '../../shared/trips/lock-trip.service';
+import type { Transaction } from '../../core/transaction';
+import { lockTrip, type LockedTrip } from '../trips';
 import { stopChanged } from './refusals';
 
 export interface LockedStop {
@@ -21,21 +21,21 @@ export interface LockedStop {
  * their ids, so that two opposite moves cannot deadlock.
  */
 export const lockStops = async (
-  work: Work,
+  tx: Transaction,
   ids: readonly string[],
   targetTripId?: string,
 ): Promise<LockedStop[]> => {
-  const stops = work.db
+  const stops = tx.db
     .selectFrom('deliveries')
     .select('tripId')
-    .where('companyId', '=', work.companyId)
+    .where('companyId', '=', tx.companyId)
     .where(isAnyOf('id', ids));
   const placed = await stops.execute();
   if (placed.length < new Set(ids).size) throw notFound();
 
   const trips = new Map<string | null, LockedTrip | undefined>([[null, undefined]]);
   for (const id of new Set([...placed.map(({ tripId }) => tripId), targetTripId].sort())) {
-    if (id) trips.set(id, await lockTrip(work, id));
+    if (id) trips.set(id, await lockTrip(tx, id));
   }
   const locked = await stops
     .select(['id', 'status', 'sequence', 'returnReason', 'customerId'])
@@ -47,5 +47,5 @@ export const lockStops = async (
   return locked.map(({ tripId, ...stop }) => ({ ...stop, trip: trips.get(tripId) }));
 };
 
-export const lockStop = async (work: Work, id: string): Promise<LockedStop> =>
-  (await lockStops(work, [id]))[0] as LockedStop;
+export const lockStop = async (tx: Transaction, id: string): Promise<LockedStop> =>
+  (await lockStops(tx, [id]))[0] as LockedStop;

@@ -19,12 +19,12 @@ import {
   reorderStop,
   suggestCustomers,
 } from '@haulnote/contract/planning/stop.route';
-import { changing } from '../../core/changing';
+import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
-import { transact } from '../../core/work';
-import { sendExport } from '../../shared/exports/send-export.service';
-import { writeOnce } from '../../shared/records/write-once.service';
-import { cancelTrip } from '../../shared/trips/cancel-trip.service';
+import { transact } from '../../core/transaction';
+import { writeOnce } from '../../shared/write-once.service';
+import { sendExport } from '../exports';
+import { cancelTrip } from '../trips';
 import { loadCompanyTrip } from './company-trip.query';
 import { findKnownCustomers } from './known-customers.query';
 import { stopColumns } from './stop-export.columns';
@@ -46,12 +46,12 @@ export const planningModule: ServerModule = {
       loadCompanyTrip(db, actor.companyId, params.id, query.since),
     ),
     handle(createTrip, ({ actor, body }, services) =>
-      transact(services, actor, work => planTrip(work, body)),
+      transact(services, actor, tx => planTrip(tx, body)),
     ),
-    handle(editTrip, changing(changeTrip)),
+    handle(editTrip, changeHandler(changeTrip)),
     handle(
       cancelCompanyTrip,
-      changing((work, id, { reason }) => cancelTrip(work, id, reason)),
+      changeHandler((tx, id, { reason }) => cancelTrip(tx, id, reason)),
     ),
 
     handle(listStops, ({ actor, query }, { db }) => pageStops(db, actor.companyId, query)),
@@ -69,15 +69,15 @@ export const planningModule: ServerModule = {
     ),
     handle(addStop, ({ actor, params, body: { requestId, ...plan } }, services) => {
       const content = { id: requestId, write: addStop.path, params, plan };
-      return writeOnce(services, actor, content, async work => ({
-        reply: await appendStop(work, params.id, plan),
+      return writeOnce(services, actor, content, async tx => ({
+        reply: await appendStop(tx, params.id, plan),
       }));
     }),
-    handle(editStop, changing(changeStop)),
-    handle(reorderStop, changing(placeStop)),
-    handle(reopenStop, changing(setNoteAside)),
+    handle(editStop, changeHandler(changeStop)),
+    handle(reorderStop, changeHandler(placeStop)),
+    handle(reopenStop, changeHandler(setNoteAside)),
     handle(moveStops, async ({ actor, body }, services) => {
-      await transact(services, actor, work => relocateStops(work, body));
+      await transact(services, actor, tx => relocateStops(tx, body));
       return DONE;
     }),
   ],

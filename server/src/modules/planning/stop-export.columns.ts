@@ -4,7 +4,7 @@ import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Language } from '@haulnote/contract/core/language';
 import { translator } from '@haulnote/presentation/text/translate';
-import type { ExportColumn } from '../../shared/exports/export.interface';
+import type { ExportColumn } from '../exports';
 
 export const stopColumns = (language: Language): ExportColumn<StopSummary>[] => {
   const t = translator(stopText, language);

@@ -3,9 +3,9 @@ import type { AuditAction } from '@haulnote/contract/audit/audit-action';
 import type { StopMove } from '@haulnote/contract/planning/stop.schema';
 import { sql } from 'kysely';
 import { isAnyOf, NOW } from '../../core/database/database';
-import type { Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
-import { lockTrip, type LockedTrip } from '../../shared/trips/lock-trip.service';
+import type { Transaction } from '../../core/transaction';
+import { audit } from '../audit';
+import { lockTrip, type LockedTrip } from '../trips';
 import { lockStops, type LockedStop } from './lock-stops.service';
 import { refuseResolved, stopChanged } from './refusals';
 import { claimSequence, closeGaps } from './stop-order.service';
@@ -20,9 +20,9 @@ const actionOf = (stop: LockedStop, to: StopMove['to']): AuditAction => {
   return 'stop.moved';
 };
 
-const appendTo = async (work: Work, trip: LockedTrip, ids: string[]): Promise<void> => {
-  const first = await claimSequence(work, trip, ids.length);
-  await work.db
+const appendTo = async (tx: Transaction, trip: LockedTrip, ids: string[]): Promise<void> => {
+  const first = await claimSequence(tx, trip, ids.length);
+  await tx.db
     .updateTable('deliveries')
     .set({
       tripId: trip.id,
@@ -31,10 +31,10 @@ const appendTo = async (work: Work, trip: LockedTrip, ids: string[]): Promise<vo
     })
     .where(isAnyOf('id', ids))
     .execute();
-  work.touchTrip(trip.id);
+  tx.touchTrip(trip.id);
 };
 
-const setAside = async ({ db }: Work, ids: string[], isDropped: boolean): Promise<void> => {
+const setAside = async ({ db }: Transaction, ids: string[], isDropped: boolean): Promise<void> => {
   await db
     .updateTable('deliveries')
     .set({ tripId: null, returnReason: isDropped ? 'dropped' : 'removed', returnedAt: NOW })
@@ -43,11 +43,11 @@ const setAside = async ({ db }: Work, ids: string[], isDropped: boolean): Promis
 };
 
 /** Moves all of the stops or none. A stop keeps its id and its evidence wherever it goes. */
-export const relocateStops = async (work: Work, { stops, to }: StopMove): Promise<void> => {
+export const relocateStops = async (tx: Transaction, { stops, to }: StopMove): Promise<void> => {
   const targetId = typeof to === 'string' ? undefined : to.tripId;
   const seenOn = new Map(stops.map(({ id, tripId }) => [id, tripId]));
   const asked = [...seenOn.keys()];
-  const moving = inOrderOf(asked, await lockStops(work, asked, targetId)).filter(
+  const moving = inOrderOf(asked, await lockStops(tx, asked, targetId)).filter(
     stop => placeOf(stop) !== (targetId ?? to),
   );
   if (moving.length === 0) return;
@@ -61,14 +61,14 @@ export const relocateStops = async (work: Work, { stops, to }: StopMove): Promis
   }
 
   const ids = moving.map(({ id }) => id);
-  const target = targetId ? await lockTrip(work, targetId) : undefined;
-  await (target ? appendTo(work, target, ids) : setAside(work, ids, to === 'dropped'));
+  const target = targetId ? await lockTrip(tx, targetId) : undefined;
+  await (target ? appendTo(tx, target, ids) : setAside(tx, ids, to === 'dropped'));
   for (const source of new Set(moving.flatMap(({ trip }) => trip ?? []))) {
-    await closeGaps(work, source);
-    work.touchTrip(source.id);
+    await closeGaps(tx, source);
+    tx.touchTrip(source.id);
   }
   for (const stop of moving) {
-    await audit(work, {
+    await audit(tx, {
       action: actionOf(stop, to),
       subjectId: stop.id,
       subjectLabel: stop.customerName,
@@ -76,5 +76,5 @@ export const relocateStops = async (work: Work, { stops, to }: StopMove): Promis
       after: { trip: target?.code },
     });
   }
-  work.announce('returned-stops');
+  tx.announce('returned-stops');
 };

@@ -1,15 +1,15 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { resequence } from '@haulnote/contract/planning/stop.rule';
 import { sql } from 'kysely';
-import type { Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
-import type { LockedTrip } from '../../shared/trips/lock-trip.service';
+import type { Transaction } from '../../core/transaction';
+import { audit } from '../audit';
+import type { LockedTrip } from '../trips';
 import { lockStop } from './lock-stops.service';
 import { refuseClosed, refuseResolved, stopChanged, tripFull } from './refusals';
 
 /** The number for the first of this many new stops, if the trip can take them. */
 export const claimSequence = async (
-  { db }: Work,
+  { db }: Transaction,
   trip: LockedTrip,
   newStops: number,
 ): Promise<number> => {
@@ -24,7 +24,7 @@ export const claimSequence = async (
 };
 
 /** Only before the start: on the road, a driver knows the stops by their numbers. */
-export const closeGaps = async ({ db }: Work, trip: LockedTrip): Promise<void> => {
+export const closeGaps = async ({ db }: Transaction, trip: LockedTrip): Promise<void> => {
   if (trip.status !== 'available') return;
   await sql`
     update deliveries set sequence = place
@@ -33,15 +33,15 @@ export const closeGaps = async ({ db }: Work, trip: LockedTrip): Promise<void> =
 };
 
 export const placeStop = async (
-  work: Work,
+  tx: Transaction,
   id: string,
   { tripId, sequence }: { tripId: string; sequence: number },
 ): Promise<void> => {
-  const stop = await lockStop(work, id);
+  const stop = await lockStop(tx, id);
   if (stop.trip?.id !== tripId) throw stopChanged();
   refuseResolved(stop);
   refuseClosed(stop.trip);
-  const pending = await work.db
+  const pending = await tx.db
     .selectFrom('deliveries')
     .select(['id', 'sequence'])
     .where(eb => eb.and({ tripId, status: 'pending' }))
@@ -53,13 +53,13 @@ export const placeStop = async (
   await sql`
     update deliveries set sequence = shifted.sequence
     from json_to_recordset(${JSON.stringify(shifted)}) as shifted (id uuid, sequence integer)
-    where deliveries.id = shifted.id`.execute(work.db);
-  await audit(work, {
+    where deliveries.id = shifted.id`.execute(tx.db);
+  await audit(tx, {
     action: 'stop.moved',
     subjectId: id,
     subjectLabel: stop.customerName,
     before: { sequence: stop.sequence },
     after: { sequence: shifted.find(other => other.id === id)?.sequence },
   });
-  work.touchTrip(tripId);
+  tx.touchTrip(tripId);
 };

@@ -4,11 +4,11 @@ import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import type { StopPlan } from '@haulnote/contract/planning/stop.schema';
 import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
 import { NOW } from '../../core/database/database';
-import type { Work } from '../../core/work';
-import { audit, type AuditValues } from '../../shared/audit.service';
-import { rememberPins } from '../../shared/trips/known-pins.service';
-import { lockTrip } from '../../shared/trips/lock-trip.service';
-import { ensureCustomers, insertDeliveries } from '../../shared/trips/plan.service';
+import type { Transaction } from '../../core/transaction';
+import { rememberPins } from '../address-book';
+import { audit, type AuditValues } from '../audit';
+import { ensureCustomers, insertDeliveries } from '../stops';
+import { lockTrip } from '../trips';
 import { replaceInvoices } from './invoice-edit.service';
 import { lockStop } from './lock-stops.service';
 import { refuseClashes, refuseResolved } from './refusals';
@@ -38,17 +38,17 @@ const readablePlan = (plan: StopPlan, other?: StopPlan): AuditValues => {
 };
 
 export const appendStop = async (
-  work: Work,
+  tx: Transaction,
   tripId: string,
   plan: StopPlan,
 ): Promise<{ id: string }> => {
-  const trip = await lockTrip(work, tripId);
-  const sequence = await claimSequence(work, trip, 1);
-  const [id] = (await insertDeliveries(work, [
+  const trip = await lockTrip(tx, tripId);
+  const sequence = await claimSequence(tx, trip, 1);
+  const [id] = (await insertDeliveries(tx, [
     { ...plan, ...(plan.pin ?? NOWHERE), invoices: [], tripId, sequence },
   ])) as [string];
-  await replaceInvoices(work, id, [], plan.invoices);
-  await audit(work, {
+  await replaceInvoices(tx, id, [], plan.invoices);
+  await audit(tx, {
     action: 'stop.created',
     subjectId: id,
     subjectLabel: plan.customer.name,
@@ -57,20 +57,24 @@ export const appendStop = async (
   return { id };
 };
 
-export const changeStop = async (work: Work, id: string, edit: Edit<StopPlan>): Promise<void> => {
-  const stop = await lockStop(work, id);
+export const changeStop = async (
+  tx: Transaction,
+  id: string,
+  edit: Edit<StopPlan>,
+): Promise<void> => {
+  const stop = await lockStop(tx, id);
   refuseResolved(stop);
-  const stored = planOfStop(await loadStop(work.db, work.companyId, id));
+  const stored = planOfStop(await loadStop(tx.db, tx.companyId, id));
   refuseClashes(stored, edit);
   const next = { ...stored, ...edit.to };
   const { to: changes } = editBetween(stored, next);
   if (Object.keys(changes).length === 0) return;
 
   const [customerId] = changes.customer
-    ? (await ensureCustomers(work, [changes.customer])).values()
+    ? (await ensureCustomers(tx, [changes.customer])).values()
     : [];
-  if (changes.invoices) await replaceInvoices(work, id, stored.invoices, changes.invoices);
-  await work.db
+  if (changes.invoices) await replaceInvoices(tx, id, stored.invoices, changes.invoices);
+  await tx.db
     .updateTable('deliveries')
     .set({
       customerId,
@@ -80,14 +84,14 @@ export const changeStop = async (work: Work, id: string, edit: Edit<StopPlan>): 
     })
     .where('id', '=', id)
     .execute();
-  if (changes.pin) await rememberPins(work, [id]);
-  await audit(work, {
+  if (changes.pin) await rememberPins(tx, [id]);
+  await audit(tx, {
     action: 'stop.updated',
     subjectId: id,
     subjectLabel: next.customer.name,
     before: readablePlan(stored, next),
     after: readablePlan(next, stored),
   });
-  if (stop.trip) work.touchTrip(stop.trip.id);
-  else work.announce('returned-stops');
+  if (stop.trip) tx.touchTrip(stop.trip.id);
+  else tx.announce('returned-stops');
 };

@@ -1,17 +1,17 @@
-import type { Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
-import { returnStops } from '../../shared/trips/return-stops.service';
+import type { Transaction } from '../../core/transaction';
+import { audit } from '../audit';
+import { returnStops } from '../stops';
 import { lockStop } from './lock-stops.service';
 import { stopChanged } from './refusals';
 
 /** Sets a note aside, whole. Its stop is pending again: on its trip while that runs, else in the Tower. */
 export const setNoteAside = async (
-  work: Work,
+  tx: Transaction,
   id: string,
   { noteId, reason }: { noteId: string; reason: string },
 ): Promise<void> => {
-  const { db } = work;
-  const { trip, customerId, customerName } = await lockStop(work, id);
+  const { db } = tx;
+  const { trip, customerId, customerName } = await lockStop(tx, id);
   const note = await db
     .updateTable('deliveryNotes')
     .set({ flag: 'reopened' })
@@ -30,12 +30,12 @@ export const setNoteAside = async (
     .where('id', '=', customerId)
     .where('lastReceiverName', '=', note.receiverName)
     .execute();
-  if (trip.status !== 'in_progress') await returnStops(work, trip.id, [id], 'reopened');
-  await audit(work, {
+  if (trip.status !== 'in_progress') await returnStops(tx, trip.id, [id], 'reopened');
+  await audit(tx, {
     action: 'stop.reopened',
     subjectId: id,
     subjectLabel: customerName,
     after: { trip: trip.code, reason: reason || null },
   });
-  work.touchTrip(trip.id);
+  tx.touchTrip(trip.id);
 };

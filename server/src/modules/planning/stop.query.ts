@@ -6,10 +6,9 @@ import { isAnyOf, type Database } from '../../core/database/database';
 import { withinDays } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
-import { loadCompany } from '../../shared/company.query';
-import { selectStopIdsByInvoice } from '../../shared/search/matching.query';
-import { loadDeliveries } from '../../shared/trips/deliveries.query';
-import { loadStopSummaries, selectWhereabouts } from '../../shared/trips/stop-summary.query';
+import { loadCompany } from '../company';
+import { selectStopIdsByInvoice } from '../search';
+import { loadDeliveries, loadStopSummaries, selectWhereabouts } from '../stops';
 
 // Worded as the partial indexes are, so that the planner can use them.
 const IS_RETURNED = sql<SqlBool>`returned_at is not null and return_reason is distinct from 'dropped'`;

@@ -5,9 +5,9 @@ import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { isAnyOf, type Database } from '../../core/database/database';
 import { withinDays } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
-import { loadCompany } from '../../shared/company.query';
-import { codeHolds, selectVehiclesByPlate } from '../../shared/search/matching.query';
-import { selectTripSummaries } from '../../shared/trips/trip.query';
+import { loadCompany } from '../company';
+import { codeContains, selectVehiclesByPlate } from '../search';
+import { selectTripSummaries } from '../trips';
 
 export const pageTrips = async (
   db: Database,
@@ -22,7 +22,7 @@ export const pageTrips = async (
     // Found first, so that the planner knows how many trips the plates stand for.
     const vehicles = await selectVehiclesByPlate(db, companyId, q).select('id').execute();
     const vehicleIds = vehicles.map(({ id }) => id);
-    trips = trips.where(eb => eb.or([codeHolds(q), isAnyOf('vehicleId', vehicleIds)]));
+    trips = trips.where(eb => eb.or([codeContains(q), isAnyOf('vehicleId', vehicleIds)]));
   }
   if (from || to) {
     const { timeZone } = await loadCompany(db, companyId);

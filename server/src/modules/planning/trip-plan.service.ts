@@ -3,33 +3,41 @@ import type { TripDetails } from '@haulnote/contract/planning/company-trip.schem
 import { editBetween, type Edit } from '@haulnote/contract/planning/edit.rule';
 import type { PlannedTrip } from '@haulnote/contract/planning/plan.schema';
 import { ApiError, conflict, onViolation, refuseProblems } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit, type AuditValues } from '../../shared/audit.service';
-import { lockTrip, type LockedTrip } from '../../shared/trips/lock-trip.service';
-import { checkAssignment, insertTrip, refuseTakenCode } from '../../shared/trips/plan.service';
-import { selectTripSummaries } from '../../shared/trips/trip.query';
+import type { Transaction } from '../../core/transaction';
+import { audit, type AuditValues } from '../audit';
+import {
+  checkAssignment,
+  insertTrip,
+  lockTrip,
+  refuseTakenCode,
+  selectTripSummaries,
+  type LockedTrip,
+} from '../trips';
 import { refuseClashes, refuseClosed } from './refusals';
 
-const readableDetails = async ({ db, companyId }: Work, id: string): Promise<AuditValues> => {
+const readableDetails = async (
+  { db, companyId }: Transaction,
+  id: string,
+): Promise<AuditValues> => {
   const { code, vehiclePlate, driverName, plannedStart } = await selectTripSummaries(db, companyId)
     .where('trips.id', '=', id)
     .executeTakeFirstOrThrow();
   return { code, vehicle: vehiclePlate, driver: driverName, plannedStart };
 };
 
-export const planTrip = async (work: Work, plan: PlannedTrip): Promise<{ id: string }> => {
-  const id = await insertTrip(work, plan);
-  await audit(work, {
+export const planTrip = async (tx: Transaction, plan: PlannedTrip): Promise<{ id: string }> => {
+  const id = await insertTrip(tx, plan);
+  await audit(tx, {
     action: 'trip.created',
     subjectId: id,
     subjectLabel: plan.code,
-    after: await readableDetails(work, id),
+    after: await readableDetails(tx, id),
   });
   return { id };
 };
 
 const checkNewAssignment = async (
-  work: Work,
+  tx: Transaction,
   trip: LockedTrip,
   changes: Partial<TripDetails>,
 ): Promise<void> => {
@@ -37,7 +45,7 @@ const checkNewAssignment = async (
   refuseClosed(trip);
   refuseProblems(checkReassignment(trip, next));
   // A vehicle that was retired on the road must not stop its trip from changing hands.
-  await checkAssignment(work, next).catch(error => {
+  await checkAssignment(tx, next).catch(error => {
     const refused = error instanceof ApiError && error.fields;
     if (!refused || Object.keys(refused).some(field => field in changes)) throw error;
   });
@@ -51,32 +59,32 @@ const refuseBusyDriver = onViolation({
 });
 
 export const changeTrip = async (
-  work: Work,
+  tx: Transaction,
   id: string,
   edit: Edit<TripDetails>,
 ): Promise<void> => {
-  const trip = await lockTrip(work, id);
+  const trip = await lockTrip(tx, id);
   const stored = detailsOf(trip);
   refuseClashes(stored, edit);
   const { to: changes } = editBetween(stored, { ...stored, ...edit.to });
   if (Object.keys(changes).length === 0) return;
   const isReassigned = 'driverId' in changes || 'vehicleId' in changes;
-  if (isReassigned) await checkNewAssignment(work, trip, changes);
+  if (isReassigned) await checkNewAssignment(tx, trip, changes);
 
-  const before = await readableDetails(work, id);
-  await work.db
+  const before = await readableDetails(tx, id);
+  await tx.db
     .updateTable('trips')
     .set(changes)
     .where('id', '=', id)
     .execute()
     .catch(refuseTakenCode)
     .catch(refuseBusyDriver);
-  await audit(work, {
+  await audit(tx, {
     action: isReassigned ? 'trip.reassigned' : 'trip.updated',
     subjectId: id,
     subjectLabel: changes.code ?? trip.code,
     before,
-    after: await readableDetails(work, id),
+    after: await readableDetails(tx, id),
   });
-  work.touchTrip(id);
+  tx.touchTrip(id);
 };

@@ -3,8 +3,8 @@ import { isAnyOf } from '../../core/database/database';
 import { notFound } from '../../core/http/api-error';
 import { handle, type ServerModule } from '../../core/module';
 import { asDownload } from '../../shared/download.util';
-import { loadDeliveries } from '../../shared/trips/deliveries.query';
-import { loadTrip } from '../../shared/trips/trip.query';
+import { loadDeliveries } from '../stops';
+import { loadTrip } from '../trips';
 import { gatherProof } from './proof.query';
 
 // The PDF and picture libraries are large, and a process may never print a proof.

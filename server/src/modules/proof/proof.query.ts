@@ -7,8 +7,8 @@ import { translator, type TranslateOf } from '@haulnote/presentation/text/transl
 import { isAnyOf } from '../../core/database/database';
 import type { NoteNames } from '../../core/database/tables';
 import type { Services } from '../../core/module';
-import { loadCompany } from '../../shared/company.query';
-import { mediaPathOf } from '../../shared/media/media-files';
+import { loadCompany } from '../company';
+import { mediaPathOf } from '../media';
 
 /** Everything that a proof prints. */
 export interface Proof {

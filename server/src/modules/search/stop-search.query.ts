@@ -1,12 +1,8 @@
 import type { SearchHits } from '@haulnote/contract/search/search.route';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../core/database/database';
-import {
-  invoiceKeyOf,
-  selectCustomersByText,
-  selectStopIdsByInvoice,
-} from '../../shared/search/matching.query';
-import { loadStopSummaries } from '../../shared/trips/stop-summary.query';
+import { loadStopSummaries } from '../stops';
+import { invoiceKeyOf, selectCustomersByText, selectStopIdsByInvoice } from './matching.query';
 
 const MOST_STOPS = 5;
 const MOST_CUSTOMERS = 3;

@@ -2,8 +2,8 @@ import { inOrderOf } from '@haulnote/contract/core/in-order.util';
 import type { SearchHits } from '@haulnote/contract/search/search.route';
 import { sql, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
-import { codeHolds, selectVehiclesByPlate } from '../../shared/search/matching.query';
-import { selectTripSummaries } from '../../shared/trips/trip.query';
+import { selectTripSummaries } from '../trips';
+import { codeContains, selectVehiclesByPlate } from './matching.query';
 
 const MOST_TRIPS = 4;
 const MOST_VEHICLES = 2;
@@ -17,7 +17,7 @@ export const searchTrips = async (
   const latest = ours.orderBy('plannedStart', 'desc').limit(MOST_TRIPS);
   const [exact, coded, vehicles] = await Promise.all([
     ours.where(sql<SqlBool>`code_key = code_key(${typed})`).execute(),
-    latest.where(codeHolds(typed)).execute(),
+    latest.where(codeContains(typed)).execute(),
     selectVehiclesByPlate(db, companyId, typed)
       .select(['id', 'plate', 'model'])
       .orderBy('plate')

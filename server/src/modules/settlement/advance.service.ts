@@ -1,12 +1,12 @@
 import { checkAmount } from '@haulnote/contract/expenses/expense.rule';
 import type { NewAdvance } from '@haulnote/contract/settlement/settlement.route';
 import { conflict, notFound, refuseProblems } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
-import { lockTrip } from '../../shared/trips/lock-trip.service';
+import type { Transaction } from '../../core/transaction';
+import { audit } from '../audit';
+import { lockTrip } from '../trips';
 
 const loadAdvance = (
-  { db, companyId }: Work,
+  { db, companyId }: Transaction,
   id: string,
 ): Promise<{ tripId: string; driver: string; amount: string; note: string | null }> =>
   db
@@ -18,12 +18,12 @@ const loadAdvance = (
     .executeTakeFirstOrThrow(notFound);
 
 export const recordAdvance = async (
-  work: Work,
+  tx: Transaction,
   tripId: string,
   advance: NewAdvance,
 ): Promise<void> => {
-  const { db, companyId, actor } = work;
-  const trip = await lockTrip(work, tripId);
+  const { db, companyId, actor } = tx;
+  const trip = await lockTrip(tx, tripId);
   refuseProblems(checkAmount(advance.amount));
   if (trip.driverId !== advance.driverId)
     throw conflict('driver_changed', 'This trip is not assigned to that driver.');
@@ -33,30 +33,30 @@ export const recordAdvance = async (
     .insertInto('advances')
     .values({ ...advance, companyId, tripId, currency, createdBy: actor.id })
     .execute();
-  const { tripId: _, ...after } = await loadAdvance(work, advance.id);
-  await audit(work, {
+  const { tripId: _, ...after } = await loadAdvance(tx, advance.id);
+  await audit(tx, {
     action: 'advance.created',
     subjectId: advance.id,
     subjectLabel: trip.code,
     after,
   });
-  work.touchTrip(tripId);
+  tx.touchTrip(tripId);
 };
 
-export const eraseAdvance = async (work: Work, id: string): Promise<void> => {
-  const { tripId, ...before } = await loadAdvance(work, id);
-  const trip = await lockTrip(work, tripId);
-  await work.db
+export const eraseAdvance = async (tx: Transaction, id: string): Promise<void> => {
+  const { tripId, ...before } = await loadAdvance(tx, id);
+  const trip = await lockTrip(tx, tripId);
+  await tx.db
     .deleteFrom('advances')
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirstOrThrow(notFound);
-  await audit(work, {
+  await audit(tx, {
     action: 'advance.removed',
     subjectId: id,
     subjectLabel: trip.code,
     before,
     after: { driver: null, amount: null, note: null },
   });
-  work.touchTrip(tripId);
+  tx.touchTrip(tripId);
 };

@@ -4,21 +4,21 @@ import {
   listSettlingDrivers,
   removeAdvance,
 } from '@haulnote/contract/settlement/settlement.route';
-import { changing } from '../../core/changing';
+import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
-import { writeOnce } from '../../shared/records/write-once.service';
+import { writeOnce } from '../../shared/write-once.service';
 import { eraseAdvance, recordAdvance } from './advance.service';
 import { loadSettlingDrivers } from './settling-drivers.query';
 
 export const settlementModule: ServerModule = {
   endpoints: [
     handle(createAdvance, ({ actor, params, body }, services) =>
-      writeOnce(services, actor, { ...body, write: `advance ${params.id}` }, async work => {
-        await recordAdvance(work, params.id, body);
+      writeOnce(services, actor, { ...body, write: `advance ${params.id}` }, async tx => {
+        await recordAdvance(tx, params.id, body);
         return { reply: DONE };
       }),
     ),
-    handle(removeAdvance, changing(eraseAdvance)),
+    handle(removeAdvance, changeHandler(eraseAdvance)),
     handle(listSettlingDrivers, ({ actor, params }, { db }) =>
       loadSettlingDrivers(db, actor.companyId, params.id),
     ),

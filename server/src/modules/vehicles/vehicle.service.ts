@@ -2,10 +2,11 @@ import type { Edit } from '@haulnote/contract/company/edit.schema';
 import type { VehicleFields } from '@haulnote/contract/vehicles/vehicle.schema';
 import { sql } from 'kysely';
 import { conflict, notFound, onViolation } from '../../core/http/api-error';
-import type { Work } from '../../core/work';
-import { audit } from '../../shared/audit.service';
-import { changesOf } from '../../shared/company/merge-edit.rule';
-import { holdOpenTrips, refreshProfiles } from '../../shared/company/tell-phones.service';
+import type { Transaction } from '../../core/transaction';
+import { changesOf } from '../../shared/merge-edit.rule';
+import { audit } from '../audit';
+import { refreshProfiles } from '../company';
+import { lockOpenTrips } from '../trips';
 import { selectVehicles } from './vehicles.query';
 
 const refuseTakenPlate = onViolation({
@@ -13,30 +14,33 @@ const refuseTakenPlate = onViolation({
     conflict('taken', 'Another vehicle has this plate.', { plate: 'taken' }),
 });
 
-export const addVehicle = async (work: Work, vehicle: VehicleFields): Promise<{ id: string }> => {
-  const { id } = await work.db
+export const addVehicle = async (
+  tx: Transaction,
+  vehicle: VehicleFields,
+): Promise<{ id: string }> => {
+  const { id } = await tx.db
     .insertInto('vehicles')
-    .values({ ...vehicle, companyId: work.companyId })
+    .values({ ...vehicle, companyId: tx.companyId })
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(refuseTakenPlate);
-  await audit(work, {
+  await audit(tx, {
     action: 'vehicle.created',
     subjectId: id,
     subjectLabel: vehicle.plate,
     after: vehicle,
   });
-  work.announce('vehicles');
+  tx.announce('vehicles');
   return { id };
 };
 
 export const editVehicle = async (
-  work: Work,
+  tx: Transaction,
   id: string,
   edit: Edit<VehicleFields>,
 ): Promise<void> => {
-  const { db, companyId } = work;
-  const tripIds = await holdOpenTrips(work, sql`vehicle_id = ${id}`);
+  const { db, companyId } = tx;
+  const tripIds = await lockOpenTrips(tx, sql`vehicle_id = ${id}`);
   const stored = await selectVehicles(db, companyId)
     .where('id', '=', id)
     .forNoKeyUpdate()
@@ -49,7 +53,7 @@ export const editVehicle = async (
     .where('id', '=', id)
     .execute()
     .catch(refuseTakenPlate);
-  await audit(work, {
+  await audit(tx, {
     action: 'vehicle.updated',
     subjectId: id,
     subjectLabel: changes.plate ?? stored.plate,
@@ -57,15 +61,15 @@ export const editVehicle = async (
     after: changes,
   });
 
-  work.announce('vehicles');
-  tripIds.forEach(work.touchTrip);
+  tx.announce('vehicles');
+  tripIds.forEach(tx.touchTrip);
   const drivers = await db
     .selectFrom('accounts')
     .select('id')
     .where('defaultVehicleId', '=', id)
     .execute();
   refreshProfiles(
-    work,
+    tx,
     drivers.map(driver => driver.id),
   );
 };

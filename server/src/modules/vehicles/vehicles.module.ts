@@ -4,10 +4,10 @@ import {
   listVehicles,
   updateVehicle,
 } from '@haulnote/contract/vehicles/vehicle.route';
-import { changing } from '../../core/changing';
+import { changeHandler } from '../../core/change-handler';
 import { notFound } from '../../core/http/api-error';
 import { handle, type ServerModule } from '../../core/module';
-import { transact } from '../../core/work';
+import { transact } from '../../core/transaction';
 import { addVehicle, editVehicle } from './vehicle.service';
 import { pageVehicles, selectVehicles } from './vehicles.query';
 
@@ -20,8 +20,8 @@ export const vehiclesModule: ServerModule = {
         .executeTakeFirstOrThrow(notFound),
     ),
     handle(createVehicle, ({ actor, body }, services) =>
-      transact(services, actor, work => addVehicle(work, body)),
+      transact(services, actor, tx => addVehicle(tx, body)),
     ),
-    handle(updateVehicle, changing(editVehicle)),
+    handle(updateVehicle, changeHandler(editVehicle)),
   ],
 };

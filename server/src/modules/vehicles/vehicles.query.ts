@@ -1,10 +1,11 @@
+import type { Vehicle } from '@haulnote/contract/auth/auth.schema';
 import type { Page } from '@haulnote/contract/core/page.schema';
 import type { VehicleFilter, VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
 import type { Tables } from '../../core/database/tables';
-import { hasWords } from '../../shared/company/has-words.query';
+import { hasWords } from '../../shared/has-words.query';
 
 export const selectVehicles = (
   db: Database,
@@ -27,3 +28,11 @@ export const pageVehicles = (
     after,
   });
 };
+
+export const loadVehicle = (db: Database, companyId: string, vehicleId: string): Promise<Vehicle> =>
+  db
+    .selectFrom('vehicles')
+    .select(['id', 'plate', 'model', 'capacityKg', 'lastOdometer'])
+    .where('companyId', '=', companyId)
+    .where('id', '=', vehicleId)
+    .executeTakeFirstOrThrow();

@@ -8,8 +8,8 @@ import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Language } from '@haulnote/contract/core/language';
 import { translator } from '@haulnote/presentation/text/translate';
 import { isAnyOf, type Database } from '../../../core/database/database';
-import { loadCompany } from '../../../shared/company.query';
-import { loadDeliveries } from '../../../shared/trips/deliveries.query';
+import { loadCompany } from '../../company';
+import { loadDeliveries } from '../../stops';
 import { acceptanceText } from '../acceptance.locales';
 import type { Link } from '../link.query';
 

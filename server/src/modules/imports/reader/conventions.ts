@@ -4,8 +4,7 @@ import {
   type Convention,
   type ImportField,
 } from '@haulnote/contract/imports/import.schema';
-import type { Findings } from '../../../shared/intake/findings';
-import type { Origin } from '../../../shared/intake/intake.interface';
+import type { Findings, Origin } from '../../intake';
 import { readMoment, readNumber } from './cell.rule';
 import type { MappedTable } from './reader.interface';
 

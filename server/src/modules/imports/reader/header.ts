@@ -1,7 +1,6 @@
 import type { Layout, LayoutReport } from '@haulnote/contract/imports/import.schema';
 import { digest } from '../../../core/access/secrets';
-import type { Findings } from '../../../shared/intake/findings';
-import type { Source } from '../../../shared/intake/intake.interface';
+import type { Findings, Source } from '../../intake';
 import { assignFields, columnKeyOf, isKnownTitle } from './column-names';
 import type { Cell, MappedTable, Row, Table } from './reader.interface';
 

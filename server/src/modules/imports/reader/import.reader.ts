@@ -1,12 +1,16 @@
 import type { Finding, Layout, LayoutReport } from '@haulnote/contract/imports/import.schema';
-import { createFindings, wholeFile, type Findings } from '../../../shared/intake/findings';
-import { groupLines } from '../../../shared/intake/group-lines';
-import type { IncomingTrip } from '../../../shared/intake/intake.interface';
+import {
+  createFindings,
+  groupRows,
+  wholeFile,
+  type Findings,
+  type IncomingTrip,
+} from '../../intake';
 import { createAllowance, LimitPassed } from './allowance';
 import { describeLayout, findHeader, mapTable } from './header';
-import { readLines } from './lines.reader';
 import { readXml, type XmlInvoice } from './nfe.reader';
 import type { InputFile, MappedTable, Table } from './reader.interface';
+import { readIncomingRows } from './rows.reader';
 import { readCsv, readXlsx } from './tables.reader';
 import { unpack } from './unpack';
 
@@ -95,7 +99,7 @@ export const readImport = async (
   const counts = ({ file }: Finding): boolean => !leftOut.has(file);
   try {
     const { tables, layouts } = await collectTables(files, options, findings);
-    const trips = groupLines(readLines(tables, country, findings), country, findings);
+    const trips = groupRows(readIncomingRows(tables, country, findings), country, findings);
     if (trips.length + findings.errors.length === 0)
       files.forEach(({ name }) => findings.error('no_rows', wholeFile(name)));
     return {

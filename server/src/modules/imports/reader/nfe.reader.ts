@@ -1,9 +1,7 @@
 import { bareAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import { problemOfModel } from '../../../shared/intake/access-key-check';
-import { wholeFile, type Findings } from '../../../shared/intake/findings';
-import type { Origin } from '../../../shared/intake/intake.interface';
+import { problemOfModel, wholeFile, type Findings, type Origin } from '../../intake';
 import { cleanCell } from './cell.rule';
 import type { MappedTable } from './reader.interface';
 

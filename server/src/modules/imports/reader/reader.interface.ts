@@ -1,5 +1,5 @@
 import type { Convention, ImportField, Layout } from '@haulnote/contract/imports/import.schema';
-import type { Source } from '../../../shared/intake/intake.interface';
+import type { Source } from '../../intake';
 
 export interface InputFile {
   name: string;

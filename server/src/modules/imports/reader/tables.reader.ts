@@ -1,7 +1,7 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
-import { wholeFile, type Findings } from '../../../shared/intake/findings';
+import { wholeFile, type Findings } from '../../intake';
 import { LimitPassed } from './allowance';
 import { cleanCell, fromSheetTime } from './cell.rule';
 import { HEADER_ROWS, headerScoreOf } from './header';

@@ -2,7 +2,7 @@ import { finished } from 'node:stream/promises';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import yauzl, { type Entry } from 'yauzl';
-import { wholeFile, type Findings } from '../../../shared/intake/findings';
+import { wholeFile, type Findings } from '../../intake';
 import { LimitPassed, type Spend } from './allowance';
 import type { InputFile } from './reader.interface';
 

@@ -9,7 +9,7 @@ import { createCarrier } from '../../../../../test/support/carrier';
 import { openHeadlessPhone } from '../../../../../test/support/headless-phone';
 import { noteItems, startItem } from '../../../../../test/support/outbox-items';
 import { serverForSuite } from '../../../../../test/support/suite';
-import { sweepScratchFiles } from '../../../shared/media/media-files';
+import { sweepScratchFiles } from '../media-files';
 
 const server = await serverForSuite({ LOG_LEVEL: 'silent' });
 const carrier = await createCarrier(server);

@@ -1,0 +1,39 @@
+import type { Selectable, Updateable } from 'kysely';
+import type { DeliveryNotesTable } from '../../core/database/tables';
+import { notFound } from '../../core/http/api-error';
+import type { CompanyTransaction } from '../../core/transaction';
+
+export interface LockedNote extends Selectable<DeliveryNotesTable> {
+  isTripCancelled: boolean;
+  /** Only the note that resolves its stop, on a trip that stands, may ask for acceptance. */
+  maySendLink: boolean;
+  change(changes: Updateable<DeliveryNotesTable>): Promise<void>;
+}
+
+/** Locks a note's trip, so that a request, its job and the receiver's answer take turns. */
+export const lockNote = async (
+  { db, companyId, touchTrip }: CompanyTransaction,
+  noteId: string,
+): Promise<LockedNote> => {
+  const row = db
+    .selectFrom('deliveryNotes')
+    .where('id', '=', noteId)
+    .where('companyId', '=', companyId);
+  const trip = await db
+    .selectFrom('trips')
+    .select('status')
+    .where('id', '=', row.select('tripId'))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+  const note = await row.selectAll().executeTakeFirstOrThrow();
+  const isTripCancelled = trip.status === 'cancelled';
+  return {
+    ...note,
+    isTripCancelled,
+    maySendLink: !isTripCancelled && !note.flag && note.outcome !== 'attempted',
+    change: async changes => {
+      await db.updateTable('deliveryNotes').set(changes).where('id', '=', noteId).execute();
+      touchTrip(note.tripId);
+    },
+  };
+};

@@ -1,0 +1,1 @@
+export { audit, type AuditEntry, type AuditValues } from './audit.service';

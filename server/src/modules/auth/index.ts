@@ -1,0 +1,2 @@
+export { endSessions } from './end-sessions.service';
+export { syncReportOf } from './sync-report.query';

@@ -1,0 +1,3 @@
+export { loadCompany } from './company.query';
+export { lockCompany } from './lock-company.service';
+export { refreshProfiles } from './refresh-profiles.service';

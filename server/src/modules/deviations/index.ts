@@ -1,0 +1,1 @@
+export { raiseDeviation, type NewDeviation } from './raise-deviation.service';

@@ -1,0 +1,8 @@
+export {
+  acknowledgeRecord,
+  driverRecordHandler,
+  flagRecord,
+  type DriverRecord,
+  type DriverTransaction,
+} from './driver-record.service';
+export { lockDriverTrip, lockStartedTrip, type LockedDriverTrip } from './lock-driver-trip.service';

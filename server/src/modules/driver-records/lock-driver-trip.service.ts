@@ -1,0 +1,45 @@
+import type { LateFlag } from '@haulnote/contract/trips/record.schema';
+import { sql, type Selectable, type SqlBool } from 'kysely';
+import type { TripsTable } from '../../core/database/tables';
+import { conflict, notFound } from '../../core/http/api-error';
+import type { Transaction } from '../../core/transaction';
+import { isOfferedTo, wasOfferedTo } from '../trips';
+
+export interface LockedDriverTrip extends Selectable<TripsTable> {
+  /** Set when the driver's records can no longer take effect on this trip. */
+  lateFlag: LateFlag | null;
+}
+
+/**
+ * Locks a trip that is, or once was, the driver's. Every change to a trip or its stops takes this
+ * row's lock first, so they never interleave.
+ */
+export const lockDriverTrip = async (
+  { db, actor }: Transaction,
+  tripId: string,
+): Promise<LockedDriverTrip> => {
+  const row = db
+    .selectFrom('trips')
+    .where('id', '=', tripId)
+    .where('companyId', '=', actor.companyId);
+  const { isOffered, ...trip } = await row
+    .selectAll()
+    .select(sql<SqlBool>`${isOfferedTo(actor.id)}`.as('isOffered'))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+  // A separate statement sees a claim that committed while this one waited for the lock.
+  if (!isOffered)
+    await row.select('id').where(wasOfferedTo(actor.id)).executeTakeFirstOrThrow(notFound);
+  if (trip.status === 'cancelled') return { ...trip, lateFlag: 'after_cancellation' };
+  return { ...trip, lateFlag: isOffered ? null : 'after_reassignment' };
+};
+
+export const lockStartedTrip = async (
+  tx: Transaction,
+  tripId: string,
+): Promise<LockedDriverTrip> => {
+  const trip = await lockDriverTrip(tx, tripId);
+  if (!trip.lateFlag && trip.status === 'available')
+    throw conflict('trip_not_started', 'Start the trip first.');
+  return trip;
+};

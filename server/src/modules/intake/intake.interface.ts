@@ -1,0 +1,54 @@
+import type { Place } from '@haulnote/contract/core/place.util';
+import type { ImportField } from '@haulnote/contract/imports/import.schema';
+import type { PlannedCustomer, PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
+
+/** A table or an XML invoice, with its own name for each field. */
+export interface Source {
+  file: string;
+  columns: Partial<Record<ImportField, string>>;
+}
+
+export interface Origin {
+  source: Source;
+  row: number | null;
+}
+
+/** A trip as its source names it. Each part is empty when not given. */
+export interface TripHeading {
+  code: string;
+  vehiclePlate: string;
+  /** A name, an e-mail address or a licence number. */
+  driver: string;
+  /** `YYYY-MM-DDTHH:mm` on the company's clocks, unless it ends in an offset. */
+  plannedStart: string;
+}
+
+export interface StopHeading extends Place {
+  sequence: number | null;
+  customer: PlannedCustomer;
+  addressText: string;
+}
+
+/** One row: a stop, perhaps with an invoice and some of its items. An empty value is ''. */
+export interface IncomingRow {
+  origin: Origin;
+  trip: TripHeading;
+  stop: StopHeading;
+  invoice: PlannedInvoice | null;
+}
+
+export type IncomingInvoice = PlannedInvoice & { origin: Origin };
+
+export interface IncomingStop extends StopHeading {
+  origin: Origin;
+  /** Its `placeKeyOf`. */
+  key: string;
+  invoices: IncomingInvoice[];
+}
+
+export interface IncomingTrip extends TripHeading {
+  origin: Origin;
+  /** The same each time that these files are read. */
+  key: string;
+  deliveries: IncomingStop[];
+}

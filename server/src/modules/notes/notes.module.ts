@@ -1,0 +1,25 @@
+import {
+  createNote,
+  handBackDelivery,
+  listOccurrenceTypes,
+} from '@haulnote/contract/deliveries/delivery.route';
+import { handle, type ServerModule } from '../../core/module';
+import { driverRecordHandler } from '../driver-records';
+import { recordHandBack } from './hand-back.service';
+import { recordNote } from './note.service';
+
+export const notesModule: ServerModule = {
+  endpoints: [
+    handle(listOccurrenceTypes, ({ actor }, { db }) =>
+      db
+        .selectFrom('occurrenceTypes')
+        .select(['code', 'label', 'requiresPhoto'])
+        .where('companyId', '=', actor.companyId)
+        .where('active', '=', true)
+        .orderBy('code')
+        .execute(),
+    ),
+    handle(createNote, driverRecordHandler(recordNote)),
+    handle(handBackDelivery, driverRecordHandler(recordHandBack)),
+  ],
+};

@@ -1,0 +1,6 @@
+export {
+  codeContains,
+  selectCustomersByText,
+  selectStopIdsByInvoice,
+  selectVehiclesByPlate,
+} from './matching.query';

@@ -1,0 +1,23 @@
+import { NOW } from '../../core/database/database';
+import type { Transaction } from '../../core/transaction';
+import { audit } from '../audit';
+import { lockTrip } from './lock-trip.service';
+
+/** The database releases the trip's pending stops, to be planned again. A repeat changes nothing. */
+export const cancelTrip = async (tx: Transaction, tripId: string, reason = ''): Promise<void> => {
+  const { status, code } = await lockTrip(tx, tripId);
+  if (status === 'cancelled') return;
+  await tx.db
+    .updateTable('trips')
+    .set({ status: 'cancelled', closedAt: NOW })
+    .where('id', '=', tripId)
+    .execute();
+  await audit(tx, {
+    action: 'trip.cancelled',
+    subjectId: tripId,
+    subjectLabel: code,
+    after: { reason: reason || null },
+  });
+  tx.touchTrip(tripId);
+  tx.announce('returned-stops');
+};

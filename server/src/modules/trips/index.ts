@@ -1,0 +1,5 @@
+export { cancelTrip } from './cancel-trip.service';
+export { checkAssignment, insertTrip, refuseTakenCode } from './insert-trip.service';
+export { lockOpenTrips, lockTrip, type LockedTrip } from './lock-trip.service';
+export { isOfferedTo, wasOfferedTo } from './trip-access.query';
+export { isOrWasOn, loadTrip, selectTripSummaries } from './trip.query';

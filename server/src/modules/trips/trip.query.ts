@@ -1,0 +1,116 @@
+import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { sql, type Expression, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { isAnyOf, type Database } from '../../core/database/database';
+import type { AccountsTable, Tables } from '../../core/database/tables';
+import { notFound } from '../../core/http/api-error';
+import { loadDeliveries } from '../stops';
+
+const RECORD_COLUMNS = ['id', 'tripId', 'driverId', 'flag', 'receivedAt'] as const;
+
+const EXPENSE_FIELDS = [
+  'category',
+  'amount',
+  'currency',
+  'date',
+  'litres',
+  'odometer',
+  'receiptKey',
+  'note',
+  'paidBy',
+  'createdAt',
+  'reviewStatus',
+  'reviewComment',
+  'originalAmount',
+] as const;
+
+/** A company's trips as summaries, for the caller to narrow and order. */
+export const selectTripSummaries = (
+  db: Database,
+  companyId: string,
+): SelectQueryBuilder<
+  Tables & { drivers: Nullable<AccountsTable> },
+  'trips' | 'vehicles' | 'drivers',
+  TripSummary
+> =>
+  db
+    .selectFrom('trips')
+    .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
+    .leftJoin('accounts as drivers', 'drivers.id', 'trips.driverId')
+    .select([
+      'trips.id',
+      'code',
+      'status',
+      'revision',
+      'vehicleId',
+      'plate as vehiclePlate',
+      'driverId',
+      'drivers.name as driverName',
+      'plannedStart',
+      'startedAt',
+      'endedAt',
+      'startOdometer',
+      'endOdometer',
+      sql<number>`(select count(*) from deliveries where trip_id = trips.id)`.as('deliveryCount'),
+      sql<number>`(select count(*) from deliveries where trip_id = trips.id and status <> 'pending')`.as(
+        'resolvedCount',
+      ),
+    ])
+    .where('trips.companyId', '=', companyId);
+
+/** The trip's stops, and those that have left it but hold evidence recorded on it. */
+export const isOrWasOn = (
+  tripId: string,
+): Expression<SqlBool> => sql<SqlBool>`deliveries.id = any(array(
+  select id from deliveries where trip_id = ${tripId}
+  union all select delivery_id from former_stops join delivery_notes using (delivery_id, trip_id) where trip_id = ${tripId}
+))`;
+
+export interface TripReading {
+  /** A further condition on the row of `trips`; without a match the answer is 404. */
+  onlyIf?: Expression<SqlBool>;
+  /** Adds the stops that have left the trip but hold evidence recorded on it. */
+  withFormerStops?: boolean;
+  /** Reads these stops in place of the trip's own. */
+  stopIds?: readonly string[];
+}
+
+export const loadTrip = async (
+  db: Database,
+  companyId: string,
+  tripId: string,
+  { onlyIf = sql.lit(true), withFormerStops, stopIds }: TripReading = {},
+): Promise<Trip> => {
+  // The revision is read first, so the rest is never older than it says.
+  const { model, capacityKg, lastOdometer, ...trip } = await selectTripSummaries(db, companyId)
+    .select(['startLat', 'startLng', 'endLat', 'endLng', 'model', 'capacityKg', 'lastOdometer'])
+    .where('trips.id', '=', tripId)
+    .where(onlyIf)
+    .executeTakeFirstOrThrow(notFound);
+
+  const stops = withFormerStops ? isOrWasOn(tripId) : sql<SqlBool>`deliveries.trip_id = ${tripId}`;
+
+  const [deliveries, journeyEvents, expenses, advances] = await Promise.all([
+    loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
+    db
+      .selectFrom('journeyEvents')
+      .select([...RECORD_COLUMNS, 'type', 'at', 'lat', 'lng', 'note'])
+      .where('tripId', '=', tripId)
+      .orderBy('at')
+      .orderBy('receivedAt')
+      .execute(),
+    db
+      .selectFrom('expenses')
+      .select([...RECORD_COLUMNS, ...EXPENSE_FIELDS])
+      .where('tripId', '=', tripId)
+      .orderBy('receivedAt')
+      .execute(),
+    db
+      .selectFrom('advances')
+      .select(['id', 'driverId', 'amount', 'currency', 'note', 'createdAt'])
+      .where('tripId', '=', tripId)
+      .orderBy('createdAt')
+      .execute(),
+  ]);
+  const vehicle = { id: trip.vehicleId, plate: trip.vehiclePlate, model, capacityKg, lastOdometer };
+  return { ...trip, vehicle, deliveries, journeyEvents, expenses, advances };
+};

@@ -1,0 +1,1 @@
+export { loadVehicle } from './vehicles.query';

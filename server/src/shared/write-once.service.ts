@@ -1,0 +1,52 @@
+import type { Actor } from '../core/access/actors';
+import { digest } from '../core/access/secrets';
+import { conflict, type ApiError } from '../core/http/api-error';
+import type { Services } from '../core/module';
+import { transact, type Transaction } from '../core/transaction';
+
+/** A refusal here is answered with 409 after the commit, unlike a thrown one, which rolls back. */
+export type Answer<Reply> = { reply: Reply } | { refusal: { code: string; message: string } };
+
+export const idReused = (): ApiError =>
+  conflict('id_reused', 'This id was already used for something else.');
+
+/**
+ * Runs a client's write once. A repeat gets the first answer, whatever has become of the trip
+ * since; a racing repeat waits on the primary key until the first has committed.
+ */
+export const writeOnce = async <Reply>(
+  services: Services,
+  actor: Actor,
+  content: { id: string; write: string },
+  write: (tx: Transaction) => Promise<Answer<Reply>>,
+): Promise<Reply> => {
+  const { id } = content;
+  const fingerprint = digest(JSON.stringify(content));
+
+  const answer = await transact(services, actor, async tx => {
+    const { numInsertedOrUpdatedRows: isFirst } = await tx.db
+      .insertInto('clientWrites')
+      .values({ id, companyId: actor.companyId, accountId: actor.id, fingerprint })
+      .onConflict(existing => existing.doNothing())
+      .executeTakeFirstOrThrow();
+    if (!isFirst) {
+      const first = await tx.db
+        .selectFrom('clientWrites')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+      if (first.accountId !== actor.id || first.fingerprint !== fingerprint) throw idReused();
+      return first.answer as Answer<Reply>;
+    }
+    const fresh = await write(tx);
+    await tx.db
+      .updateTable('clientWrites')
+      .set({ answer: JSON.stringify(fresh) })
+      .where('id', '=', id)
+      .execute();
+    return fresh;
+  });
+
+  if ('refusal' in answer) throw conflict(answer.refusal.code, answer.refusal.message);
+  return answer.reply;
+};
