@@ -45,7 +45,7 @@ export const startMemoryServer = async () => {
         dropReply,
       } = faults.get(`${route.method} ${route.path}`)?.shift() ?? {};
       if (delayMs) await sleep(delayMs);
-      if (status) throw new ApiError(status, code, 'The test asked for this.');
+      if (status) throw Object.assign(new ApiError('server_error'), { status, code });
       const actor = driverOf(request.headers.authorization?.split(' ')[1]);
       if (route.access !== 'public' && !actor) throw unauthorized();
       const [params, query, body] = ['params', 'query', 'body'].map(

@@ -18,13 +18,13 @@ export const sessionRoutes = ({ drivers, sessions, vehicle, company }) => {
       const driver = drivers.find(
         ({ email, password }) => email === body.email && password === body.password,
       );
-      if (!driver) throw new ApiError(401, 'invalid_credentials', 'Invalid credentials');
+      if (!driver) throw new ApiError('invalid_credentials');
       sessions.push({ driver, ...newTokens() });
       return sessions.at(-1);
     }),
     handle(refresh, ({ body }) => {
       const session = findSession(body);
-      if (!session) throw new ApiError(401, 'session_expired', 'The session has ended.');
+      if (!session) throw new ApiError('session_expired');
       if (session.refreshToken === body.refreshToken)
         Object.assign(session, newTokens(), { previous: body.refreshToken });
       return Object.assign(session, { isExpired: false });

@@ -14,7 +14,7 @@ import { sendLocations } from '@haulnote/contract/locations/location.route';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
 import { checkEndOdometer } from '@haulnote/contract/trips/trip.rule';
-import { conflict, invalid, notFound, refuseProblems } from '../../server/src/core/http/api-error';
+import { ApiError, invalid, notFound, refuseProblems } from '../../server/src/core/http/api-error';
 import { handle } from '../../server/src/core/module';
 
 const UNANSWERED = {
@@ -31,7 +31,7 @@ export const once = ({ answers }, id, content, write) => {
   const fingerprint = JSON.stringify(content);
   if (!answers.has(id)) answers.set(id, { fingerprint, answer: write() });
   if (answers.get(id).fingerprint !== fingerprint)
-    throw conflict('id_reused', 'This id was used before.');
+    throw new ApiError('id_reused');
   return answers.get(id).answer;
 };
 
@@ -58,7 +58,7 @@ export const tripRoutes = state => {
           (trip.status === 'cancelled' && 'after_cancellation') ||
           (isOffered ? null : 'after_reassignment');
         if (!lateFlag && trip.status === 'available' && route !== startTrip)
-          throw conflict('trip_not_started', 'Start the trip first.');
+          throw new ApiError('trip_not_started');
         const stored = {
           ...body,
           tripId: trip.id,
@@ -71,9 +71,9 @@ export const tripRoutes = state => {
         return stored.flag;
       });
       if (flag === 'after_cancellation')
-        throw conflict('trip_cancelled', 'The trip was cancelled.');
+        throw new ApiError('trip_cancelled');
       if (flag && [startTrip, endTrip].includes(route))
-        throw conflict('trip_taken', 'Another driver has this trip.');
+        throw new ApiError('trip_taken');
       return { id: body.id, flag };
     });
   const isNamed = (trip, { id, tripId = id }) => trip.id === tripId;
@@ -102,16 +102,16 @@ export const tripRoutes = state => {
     record(startTrip, isNamed, (trip, { flag, driverId, at, odometer }) => {
       if (flag) return;
       if (trip.status !== 'available')
-        throw conflict('trip_already_started', 'The trip has started.');
+        throw new ApiError('trip_already_started');
       if (tripsOf({ id: driverId }).some(({ status }) => status === 'in_progress'))
-        throw conflict('active_trip_exists', 'Finish your current trip first');
+        throw new ApiError('active_trip_exists');
       changeTrip(trip, { status: 'in_progress', driverId, startedAt: at, startOdometer: odometer });
     }),
     record(endTrip, isNamed, (trip, { flag, at, odometer }) => {
       if (flag) return;
       refuseProblems(checkEndOdometer(trip.startOdometer, odometer));
       if (!trip.deliveries.every(resolvingNoteOf))
-        throw conflict('deliveries_pending', 'A delivery is pending.');
+        throw new ApiError('deliveries_pending');
       changeTrip(trip, { status: 'finished', endedAt: at, endOdometer: odometer });
     }),
     record(

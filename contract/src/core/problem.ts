@@ -1,10 +1,12 @@
 import * as v from 'valibot';
+import type { ErrorCode } from './error-catalogue';
 
 /** A field's dotted path to its problem: a code, with its limit after a colon (`too_long:4000`). */
 export type Problems = Record<string, string>;
 
 export const ApiErrorBody = v.object({
-  code: v.pipe(v.string(), v.regex(/^[a-z_]+$/)),
+  // A newer server may send a code that this catalogue lacks. It is still a refusal.
+  code: v.pipe(v.string(), v.regex(/^[a-z_]+$/)) as v.GenericSchema<ErrorCode>,
   message: v.string(),
   fields: v.optional(v.record(v.string(), v.string())),
 });

@@ -43,11 +43,11 @@ export const createWorkerPool = <Task, Result, Message = never>(
       pool.run(task, { channel: { postMessage: onMessage } }).catch(error => {
         if (error.message === 'Worker exited unexpectedly') {
           onError(error);
-          throw new ApiError(413, 'too_large', 'This needs more memory than one task may take.');
+          throw new ApiError('too_large', { message: 'This needs more memory than one task may take.' });
         }
         // An error crosses between processes as plain data.
         throw error.status
-          ? new ApiError(error.status, error.code, error.message, error.fields)
+          ? new ApiError(error.code, error)
           : error;
       }),
     stop: () => pool.destroy(),

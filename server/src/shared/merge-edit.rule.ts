@@ -1,7 +1,7 @@
 import type { Edit } from '@haulnote/contract/company/edit.schema';
 import { hasProblems } from '@haulnote/contract/core/problem';
 import { editBetween, findClashes } from '@haulnote/contract/planning/edit.rule';
-import { conflict } from '../core/http/api-error';
+import { ApiError } from '../core/http/api-error';
 
 /** What an edit changes in a locked row, or null for nothing. Refuses to replace an unseen change. */
 export const changesOf = <Fields extends object>(
@@ -11,7 +11,7 @@ export const changesOf = <Fields extends object>(
   const edit = editBetween<Fields>({ ...stored, ...seen }, typed as Fields);
   const clashes = findClashes(stored, edit);
   if (hasProblems(clashes))
-    throw conflict('changed_meanwhile', 'Someone else has changed these fields.', clashes);
+    throw new ApiError('changed_meanwhile', { fields: clashes });
   const { to } = editBetween(stored, { ...stored, ...edit.to });
   return Object.keys(to).length > 0 ? to : null;
 };

@@ -1,14 +1,15 @@
+import type { ErrorCode } from '@haulnote/contract/core/error-catalogue';
 import type { Actor } from '../core/access/actors';
 import { digest } from '../core/access/secrets';
-import { conflict, type ApiError } from '../core/http/api-error';
+import { ApiError } from '../core/http/api-error';
 import type { Services } from '../core/module';
 import { transact, type Transaction } from '../core/transaction';
 
-/** A refusal here is answered with 409 after the commit, unlike a thrown one, which rolls back. */
-export type Answer<Reply> = { reply: Reply } | { refusal: { code: string; message: string } };
+/** A refusal here is answered after the commit, unlike a thrown one, which rolls back. */
+export type Answer<Reply> = { reply: Reply } | { refusal: { code: ErrorCode; message?: string } };
 
 export const idReused = (): ApiError =>
-  conflict('id_reused', 'This id was already used for something else.');
+  new ApiError('id_reused');
 
 /**
  * Runs a client's write once. A repeat gets the first answer, whatever has become of the trip
@@ -47,6 +48,6 @@ export const writeOnce = async <Reply>(
     return fresh;
   });
 
-  if ('refusal' in answer) throw conflict(answer.refusal.code, answer.refusal.message);
+  if ('refusal' in answer) throw new ApiError(answer.refusal.code, answer.refusal);
   return answer.reply;
 };

@@ -24,7 +24,7 @@ export const authorize = async (
 ): Promise<Actor | null> => {
   const bearer = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
   if (!bearer && route.method !== 'GET' && isCrossOrigin(headers, settings.PUBLIC_URL)) {
-    throw new ApiError(403, 'cross_origin', 'Another site may not make this request.');
+    throw new ApiError('cross_origin');
   }
   if (route.access === 'public') return null;
   const token = bearer ?? sessionCookieOf(headers);

@@ -1,3 +1,4 @@
+import { ERRORS, type ErrorCode } from '@haulnote/contract/core/error-catalogue';
 import {
   hasProblems,
   problemsOf,
@@ -9,16 +10,26 @@ import * as v from 'valibot';
 
 const MOST_PROBLEMS_NAMED = 20;
 
+interface ErrorDetails {
+  /** In place of the catalogue's, where more can be said. */
+  message?: string;
+  fields?: Problems;
+  headers?: Record<string, number | string>;
+}
+
 export class ApiError extends Error {
-  headers: Record<string, number | string> = {};
+  readonly status: number;
+  readonly fields?: Problems;
+  readonly headers: NonNullable<ErrorDetails['headers']>;
 
   constructor(
-    readonly status: number,
-    readonly code: string,
-    message: string,
-    readonly fields?: Problems,
+    readonly code: ErrorCode,
+    { message = ERRORS[code].message, fields, headers = {} }: ErrorDetails = {},
   ) {
     super(message);
+    this.status = ERRORS[code].status;
+    this.fields = fields;
+    this.headers = headers;
   }
 
   get body(): ApiErrorBody {
@@ -31,7 +42,7 @@ export const invalid = (problems: Problems): ApiError => {
   const message = named
     .map(([field, problem]) => `${field}: ${describeProblem(problem, undefined, 'en')}.`)
     .join(' ');
-  return new ApiError(400, 'invalid_input', message, Object.fromEntries(named));
+  return new ApiError('invalid_input', { message, fields: Object.fromEntries(named) });
 };
 
 export const refuseProblems = (problems: Problems): void => {
@@ -48,22 +59,17 @@ export const parseOrRefuse = <S extends v.GenericSchema>(
 };
 
 export const unauthorized = (): ApiError =>
-  new ApiError(401, 'unauthorized', 'Sign in to continue.');
+  new ApiError('unauthorized');
 
 export const forbidden = (): ApiError =>
-  new ApiError(403, 'forbidden', 'This account may not do that.');
+  new ApiError('forbidden');
 
 /** Also the answer for what belongs to someone else, so that its existence stays private. */
-export const notFound = (): ApiError => new ApiError(404, 'not_found', 'There is no such record.');
-
-export const conflict = (code: string, message: string, fields?: Problems): ApiError =>
-  new ApiError(409, code, message, fields);
+export const notFound = (): ApiError => new ApiError('not_found');
 
 export const rateLimited = (waitSeconds: number): ApiError =>
-  Object.assign(
-    new ApiError(429, 'rate_limited', `Too many tries. Wait ${Math.ceil(waitSeconds / 60)} min.`),
-    { headers: { 'retry-after': Math.ceil(waitSeconds) } },
-  );
+  new ApiError('rate_limited', {
+ message: `Too many tries. Wait ${Math.ceil(waitSeconds / 60)} min.`, headers: { 'retry-after': Math.ceil(waitSeconds) } });
 
 /** For `.catch()`: turns the violation of a named database constraint into its answer. */
 export const onViolation =

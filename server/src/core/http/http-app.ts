@@ -65,7 +65,7 @@ export const createHttpApp = async (
     );
   app.setErrorHandler(refuse);
   app.setNotFoundHandler(() => {
-    throw new ApiError(404, 'no_such_route', 'There is no such route.');
+    throw new ApiError('no_such_route');
   });
   return app;
 };

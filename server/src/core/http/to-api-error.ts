@@ -10,12 +10,9 @@ export const toApiError = (error: unknown, log: FastifyBaseLogger): ApiError => 
     message,
   } = error as Error & { statusCode?: number; code?: string };
   if (code === 'FST_ERR_CTP_BODY_TOO_LARGE')
-    return new ApiError(413, 'too_large', 'A JSON body may be at most 1 MB.');
-  if (statusCode < 500) return new ApiError(statusCode, 'bad_request', message);
+    return new ApiError('too_large');
+  // Fastify's own status is more exact, as with 415 for a body of an unknown type.
+  if (statusCode < 500) return Object.assign(new ApiError('bad_request', { message }), { status: statusCode });
   log.error({ err: error }, 'request failed');
-  return new ApiError(
-    500,
-    'server_error',
-    'The server could not finish this. It is safe to try again.',
-  );
+  return new ApiError('server_error');
 };

@@ -2,7 +2,7 @@ import type { Role } from '@haulnote/contract/auth/auth.schema';
 import type { Selectable, Updateable } from 'kysely';
 import { hashPassword } from '../../core/access/secrets';
 import type { AccountsTable } from '../../core/database/tables';
-import { conflict, notFound, onViolation } from '../../core/http/api-error';
+import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { audit, type AuditEntry, type AuditValues } from '../audit';
 import { endSessions } from '../auth';
@@ -16,7 +16,7 @@ const ANY_ROLE: readonly Role[] = ['driver', 'operator', 'admin'];
 
 const refuseTakenEmail = onViolation({
   accounts_email_taken: () =>
-    conflict('taken', 'Another account has this e-mail address.', { email: 'taken' }),
+    new ApiError('taken', { message: 'Another account has this e-mail address.', fields: { email: 'taken' } }),
 });
 
 export const auditAccount = (
@@ -68,7 +68,7 @@ export const storeAccount = async (
     .where(eb => eb.and({ companyId, role: 'admin', active: true }))
     .limit(1)
     .executeTakeFirstOrThrow(() =>
-      conflict('last_administrator', 'A company needs at least one active administrator.'),
+      new ApiError('last_administrator'),
     );
 };
 

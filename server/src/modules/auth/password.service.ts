@@ -11,7 +11,7 @@ import { limitSignIn, limitTries } from './password-tries.service';
 export type AccountRef = Pick<Actor, 'id' | 'companyId'>;
 
 const invalidCredentials = (): ApiError =>
-  new ApiError(401, 'invalid_credentials', 'Invalid credentials');
+  new ApiError('invalid_credentials');
 
 const wrongPassword = (): ApiError => invalid({ currentPassword: 'wrong_password' });
 

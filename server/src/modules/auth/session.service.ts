@@ -25,7 +25,7 @@ const columnsOf = ({ token, refreshToken }: Tokens) => ({
 });
 
 const sessionExpired = (): ApiError =>
-  new ApiError(401, 'session_expired', 'The session has ended. Sign in again.');
+  new ApiError('session_expired');
 
 export const openDriverSession = async (
   db: Database,

@@ -8,7 +8,7 @@ import type { Page } from '@haulnote/contract/core/page.schema';
 import { NOW, type Database } from '../../core/database/database';
 import { containsText } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
-import { conflict, notFound, onViolation } from '../../core/http/api-error';
+import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/merge-edit.rule';
 import { audit, type AuditEntry } from '../audit';
@@ -50,7 +50,7 @@ export const addOccurrenceType = async (
     .catch(
       onViolation({
         occurrence_types_code_taken: () =>
-          conflict('taken', 'Another occurrence type has this code.', { code: 'taken' }),
+          new ApiError('taken', { message: 'Another occurrence type has this code.', fields: { code: 'taken' } }),
       }),
     );
   await publish(tx, {
@@ -83,7 +83,7 @@ export const editOccurrenceType = async (
     .where('active', '=', true)
     .limit(1)
     .executeTakeFirstOrThrow(() =>
-      conflict('last_occurrence_type', 'Drivers need at least one occurrence type to choose.'),
+      new ApiError('last_occurrence_type'),
     );
   await publish(tx, {
     action: 'occurrence_type.updated',

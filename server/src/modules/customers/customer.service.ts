@@ -2,7 +2,7 @@ import type { Edit } from '@haulnote/contract/company/edit.schema';
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { sql } from 'kysely';
-import { conflict, notFound, onViolation } from '../../core/http/api-error';
+import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/merge-edit.rule';
 import { audit } from '../audit';
@@ -12,7 +12,7 @@ import { selectCustomers } from './customers.query';
 const refuseDuplicateOf = ({ taxId }: PlannedCustomer) =>
   onViolation({
     customers_identity_taken: () =>
-      conflict('taken', 'This customer exists already.', { [taxId ? 'taxId' : 'name']: 'taken' }),
+      new ApiError('taken', { message: 'This customer exists already.', fields: { [taxId ? 'taxId' : 'name']: 'taken' } }),
   });
 
 export const addCustomer = async (

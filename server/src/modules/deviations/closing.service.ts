@@ -1,5 +1,5 @@
 import { NOW } from '../../core/database/database';
-import { conflict, notFound } from '../../core/http/api-error';
+import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { audit } from '../audit';
 
@@ -19,7 +19,7 @@ export const recordClosing = async (
     .forNoKeyUpdate('deviations')
     .executeTakeFirstOrThrow(notFound);
   if (closedBy === actor.id && closingComment === comment) return;
-  if (closedBy) throw conflict('already_closed', 'This deviation has already been closed.');
+  if (closedBy) throw new ApiError('already_closed');
 
   await db
     .updateTable('deviations')

@@ -92,11 +92,6 @@ export const acknowledgeRecord = async (
   tx.touchTrip(trip.id);
   // The phone discards the item on this code, which is safe only because the record commits first.
   return flag === 'after_cancellation'
-    ? {
-        refusal: {
-          code: 'trip_cancelled',
-          message: 'The trip was cancelled. The Control Tower has kept this record.',
-        },
-      }
+    ? { refusal: { code: 'trip_cancelled' } }
     : { reply: { id, flag } };
 };

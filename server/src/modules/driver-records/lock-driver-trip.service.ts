@@ -1,7 +1,7 @@
 import type { LateFlag } from '@haulnote/contract/trips/record.schema';
 import { sql, type Selectable, type SqlBool } from 'kysely';
 import type { TripsTable } from '../../core/database/tables';
-import { conflict, notFound } from '../../core/http/api-error';
+import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { isOfferedTo, wasOfferedTo } from '../trips';
 
@@ -40,6 +40,6 @@ export const lockStartedTrip = async (
 ): Promise<LockedDriverTrip> => {
   const trip = await lockDriverTrip(tx, tripId);
   if (!trip.lateFlag && trip.status === 'available')
-    throw conflict('trip_not_started', 'Start the trip first.');
+    throw new ApiError('trip_not_started');
   return trip;
 };

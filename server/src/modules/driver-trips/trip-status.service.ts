@@ -4,7 +4,7 @@ import { checkEndOdometer } from '@haulnote/contract/trips/trip.rule';
 import type { TripEnd, TripStart } from '@haulnote/contract/trips/trip.schema';
 import { sql } from 'kysely';
 import { NOW } from '../../core/database/database';
-import { conflict, onViolation, refuseProblems } from '../../core/http/api-error';
+import { ApiError, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { Answer } from '../../shared/write-once.service';
 import {
   acknowledgeRecord,
@@ -38,7 +38,7 @@ const refuseLate = async (
   const answer = await acknowledgeRecord(tx, record);
   return 'refusal' in answer
     ? answer
-    : { refusal: { code: 'trip_taken', message: 'This trip now belongs to another driver.' } };
+    : { refusal: { code: 'trip_taken' } };
 };
 
 const accept = async (
@@ -63,7 +63,7 @@ export const recordStart = async (
   const record = recordOf('start', trip, start);
   if (trip.lateFlag) return refuseLate(tx, record);
   if (trip.status !== 'available')
-    throw conflict('trip_already_started', 'This trip has already been started.');
+    throw new ApiError('trip_already_started');
 
   await tx.db
     .updateTable('trips')
@@ -80,7 +80,7 @@ export const recordStart = async (
     .execute()
     .catch(
       onViolation({
-        trips_one_active: () => conflict('active_trip_exists', 'Finish your current trip first'),
+        trips_one_active: () => new ApiError('active_trip_exists'),
       }),
     );
   return accept(tx, record, start.odometer);
@@ -105,10 +105,7 @@ const returnUnseenStops = async (
     .where('status', '=', 'pending')
     .execute();
   if (pending.some(({ id, wasReopened }) => !knownIds || (knownIds.includes(id) && !wasReopened))) {
-    throw conflict(
-      'deliveries_pending',
-      'Every delivery must be resolved before the trip can end.',
-    );
+    throw new ApiError('deliveries_pending');
   }
   for (const { id: deliveryId, wasReopened } of pending) {
     await returnStops(tx, tripId, [deliveryId], wasReopened ? 'reopened' : 'unseen');
@@ -129,7 +126,7 @@ export const recordEnd = async (
   const record = recordOf('end', trip, end);
   if (trip.lateFlag) return refuseLate(tx, record);
   if (trip.status !== 'in_progress')
-    throw conflict('trip_already_finished', 'This trip has already been ended.');
+    throw new ApiError('trip_already_finished');
   refuseProblems(checkEndOdometer(trip.startOdometer ?? 0, end.odometer));
   await returnUnseenStops(tx, record, end.knownDeliveryIds);
 

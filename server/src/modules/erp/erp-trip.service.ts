@@ -1,7 +1,7 @@
 import type { ErpReceipt, ErpTrip } from '@haulnote/contract/erp/erp.route';
 import type { Finding } from '@haulnote/contract/imports/import.schema';
 import { normalPlate } from '@haulnote/contract/vehicles/vehicle.schema';
-import { ApiError, conflict } from '../../core/http/api-error';
+import { ApiError } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { audit } from '../audit';
 import { loadCompany } from '../company';
@@ -66,8 +66,8 @@ const refusalOf = (errors: Finding[]): ApiError => {
   const message = explained.map(error => `${error.field}: ${error.message}`).join(' ');
   const fields = Object.fromEntries(explained.map(({ field, code }) => [field, code]));
   return fields.code === 'trip_closed'
-    ? conflict('trip_closed', message, fields)
-    : new ApiError(400, 'invalid_input', message, fields);
+    ? new ApiError('trip_closed', { message, fields })
+    : new ApiError('invalid_input', { message, fields });
 };
 
 /** Takes a trip by the rules of an import, so that sending it again changes nothing. */
@@ -85,7 +85,7 @@ export const takeTrip = async (tx: Transaction, sent: ErpTrip): Promise<ErpRecei
   const [{ stored, stops }] = match.trips as [TripMatch];
   const [changedId] = await writeMatch(tx, match);
   const id = changedId ?? stored?.id;
-  if (!id) throw conflict('already_planned', 'Every invoice of this trip is on another one.');
+  if (!id) throw new ApiError('already_planned');
   const counts = countStops(stops);
   if (changedId) {
     await audit(tx, {

@@ -9,7 +9,7 @@ import type { Updateable } from 'kysely';
 import * as v from 'valibot';
 import { NOW } from '../../core/database/database';
 import type { ExpensesTable } from '../../core/database/tables';
-import { conflict, refuseProblems } from '../../core/http/api-error';
+import { ApiError, refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { audit, type AuditValues } from '../audit';
 import { lockTrip } from '../trips';
@@ -34,7 +34,7 @@ const amend = async (
   // Read again, since another operator may have held the lock.
   const before = await loadExpense(db, companyId, id);
   if (before.version !== version)
-    throw conflict('expense_changed', 'Someone changed this expense since you opened it.');
+    throw new ApiError('expense_changed');
 
   await db
     .updateTable('expenses')

@@ -43,11 +43,7 @@ const collect = async (batches: Sheet['batches']): Promise<string[][]> => {
   const rows: string[][] = [];
   for await (const batch of batches) {
     if (rows.push(...batch) > LIMITS.xlsxExportRows) {
-      throw new ApiError(
-        413,
-        'too_many_rows',
-        `An XLSX export holds at most ${LIMITS.xlsxExportRows} rows. Narrow the filters, or export CSV.`,
-      );
+      throw new ApiError('too_many_rows');
     }
   }
   return rows;

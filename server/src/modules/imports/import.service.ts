@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actors';
 import type { Database } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
-import { conflict } from '../../core/http/api-error';
+import { ApiError } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { transact, type Transaction } from '../../core/transaction';
 import { audit } from '../audit';
@@ -92,7 +92,7 @@ export const runImport = async (
     const match = await matchAndLock(tx, intake);
     const report = reportImport(reading, match);
     if (!report.isReady)
-      throw conflict('import_not_ready', 'Nothing was imported. The preview says why.');
+      throw new ApiError('import_not_ready');
     const tripIds = await writeMatch(tx, match, onProgress);
     await rememberLayouts(tx, reading, layouts);
     if (tripIds.length > 0) {

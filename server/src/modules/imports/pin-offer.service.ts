@@ -3,7 +3,7 @@ import { missesPlace, offeredPinOf } from '@haulnote/contract/imports/pin-offer.
 import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
-import { conflict, notFound } from '../../core/http/api-error';
+import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { loadKnownPins, storePins } from '../address-book';
 import { audit } from '../audit';
@@ -36,7 +36,7 @@ export const keepOfferedPin = async (tx: Transaction, deliveryId: string): Promi
   const [stop] = await loadDeliveries(tx.db, tx.companyId, sql`id = ${deliveryId}`);
   if (!stop) throw notFound();
   const place = offeredPinOf(stop);
-  if (!place) throw conflict('nothing_to_keep', 'This stop was not delivered away from its pin.');
+  if (!place) throw new ApiError('nothing_to_keep');
   await storePins(tx, [{ ...stop, ...place }], { isConfirmed: true });
   await audit(tx, {
     action: 'customer.updated',

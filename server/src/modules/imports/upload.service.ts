@@ -19,8 +19,8 @@ const PART_HEADER_BYTES = 300;
 
 const Fields = v.object({ choices: v.pipe(v.string(), v.parseJson(), ImportChoices) });
 
-const pastLimit = (problem: string): ApiError =>
-  new ApiError(413, problem, explainProblem(problem).message);
+const pastLimit = (problem: 'too_many_bytes' | 'too_many_files'): ApiError =>
+  new ApiError(problem, { message: explainProblem(problem).message });
 
 /** Writes a request's files to disk, so that the server's own memory never holds them. */
 export const receiveFiles = async (request: FastifyRequest, path: string): Promise<Upload> => {
@@ -57,7 +57,7 @@ export const receiveFiles = async (request: FastifyRequest, path: string): Promi
       }
     } catch (error) {
       if (error instanceof ApiError) throw error;
-      throw new ApiError(400, 'bad_request', 'Send a multipart body with choices and files.');
+      throw new ApiError('bad_request', { message: 'Send a multipart body with choices and files.' });
     }
   }
   await writeFile(path, contents());

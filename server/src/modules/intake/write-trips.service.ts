@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import { lockName } from '../../core/database/lock-name';
-import { conflict } from '../../core/http/api-error';
+import { ApiError } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
 import { storePins } from '../address-book';
 import { ensureCustomers, insertDeliveries } from '../stops';
@@ -83,7 +83,7 @@ const updateStops = async (tx: CompanyTransaction, updates: readonly Update[]): 
   `.execute(tx.db);
   // A stop on no trip has no trip to lock.
   if (Number(numAffectedRows) < rows.length)
-    throw conflict('changed_meanwhile', 'One of these stops was planned meanwhile. Try again.');
+    throw new ApiError('changed_meanwhile', { message: 'One of these stops was planned meanwhile. Try again.' });
 
   await mendInvoices(tx, updates);
   await storePins(tx, rows, { isConfirmed: false });

@@ -19,7 +19,7 @@ export const mapsModule: ServerModule = {
     handle(getMapTile, async ({ params, query, reply }) => {
       const { manifest, tiles } = await openPack();
       const png = tiles.get(tilePath(params));
-      if (!png) throw new ApiError(404, 'not_found', 'The map has no such tile.');
+      if (!png) throw new ApiError('not_found', { message: 'The map has no such tile.' });
       if (query.version === manifest.version) {
         reply.header('cache-control', 'public, max-age=31536000, immutable');
       }

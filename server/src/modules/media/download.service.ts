@@ -25,7 +25,7 @@ export const sendMedia = async (
   const file = await open(mediaPathOf(settings.MEDIA_DIR, media)).catch(err => {
     if (err.code !== 'ENOENT') throw err;
     log.error({ err, storageKey }, 'media file missing');
-    throw new ApiError(404, 'file_missing', 'This file is missing from the server’s media folder.');
+    throw new ApiError('file_missing');
   });
   const isInline = SHOWN_INLINE.includes(media.mime);
   return reply

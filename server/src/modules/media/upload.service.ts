@@ -28,13 +28,13 @@ const readParts = async (
       if (part.type === 'file') file = await writeIncoming(path, part.file);
       else if (part.fieldname === 'id') id = part.value;
       if (file && file.sizeBytes > LIMITS.fileBytes)
-        throw new ApiError(413, 'too_large', 'A file may be at most 10 MB.');
+        throw new ApiError('too_large', { message: 'A file may be at most 10 MB.' });
     }
   } catch (error) {
     const isDiskFault = 'syscall' in (error as Error);
     throw error instanceof ApiError || isDiskFault
       ? error
-      : new ApiError(400, 'bad_request', 'Send a multipart body with an id and one file.');
+      : new ApiError('bad_request', { message: 'Send a multipart body with an id and one file.' });
   }
   if (!file?.sizeBytes) throw invalid({ file: 'required' });
   return { ...parseOrRefuse(IdParams, { id }), file };

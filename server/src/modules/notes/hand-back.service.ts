@@ -1,7 +1,7 @@
 import type { HandBack } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { isResolved } from '@haulnote/contract/trips/trip.rule';
-import { conflict } from '../../core/http/api-error';
+import { ApiError } from '../../core/http/api-error';
 import type { Answer } from '../../shared/write-once.service';
 import {
   acknowledgeRecord,
@@ -25,7 +25,7 @@ export const recordHandBack = async (
       .select('id')
       .where(eb => eb.and({ deliveryId, tripId, outcome: 'attempted' }))
       .executeTakeFirstOrThrow(() =>
-        conflict('attempt_required', 'Record an attempt before handing a stop back.'),
+        new ApiError('attempt_required'),
       );
     await returnStops(tx, tripId, [deliveryId], 'handed_back');
     await flagRecord(tx, record, 'handed_back');

@@ -2,7 +2,7 @@ import { checkReassignment, detailsOf } from '@haulnote/contract/planning/compan
 import type { TripDetails } from '@haulnote/contract/planning/company-trip.schema';
 import { editBetween, type Edit } from '@haulnote/contract/planning/edit.rule';
 import type { PlannedTrip } from '@haulnote/contract/planning/plan.schema';
-import { ApiError, conflict, onViolation, refuseProblems } from '../../core/http/api-error';
+import { ApiError, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { audit, type AuditValues } from '../audit';
 import {
@@ -53,9 +53,9 @@ const checkNewAssignment = async (
 
 const refuseBusyDriver = onViolation({
   trips_one_active: () =>
-    conflict('driver_busy', 'This driver has another trip in progress.', {
+    new ApiError('driver_busy', { fields: {
       driverId: 'driver_busy',
-    }),
+    } }),
 });
 
 export const changeTrip = async (

@@ -1,6 +1,6 @@
 import { checkAmount } from '@haulnote/contract/expenses/expense.rule';
 import type { NewAdvance } from '@haulnote/contract/settlement/settlement.route';
-import { conflict, notFound, refuseProblems } from '../../core/http/api-error';
+import { ApiError, notFound, refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { audit } from '../audit';
 import { lockTrip } from '../trips';
@@ -26,7 +26,7 @@ export const recordAdvance = async (
   const trip = await lockTrip(tx, tripId);
   refuseProblems(checkAmount(advance.amount));
   if (trip.driverId !== advance.driverId)
-    throw conflict('driver_changed', 'This trip is not assigned to that driver.');
+    throw new ApiError('driver_changed');
 
   const currency = db.selectFrom('companies').select('currency').where('id', '=', companyId);
   await db

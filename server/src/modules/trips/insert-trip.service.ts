@@ -1,5 +1,5 @@
 import type { PlannedTrip } from '@haulnote/contract/planning/plan.schema';
-import { conflict, onViolation, refuseProblems } from '../../core/http/api-error';
+import { ApiError, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
 import { insertDeliveries } from '../stops';
 
@@ -27,7 +27,7 @@ export const checkAssignment = async (
 };
 
 export const refuseTakenCode = onViolation({
-  trips_code_taken: () => conflict('code_taken', 'Another trip has this code.', { code: 'taken' }),
+  trips_code_taken: () => new ApiError('code_taken', { fields: { code: 'taken' } }),
 });
 
 export const insertTrip = async (

@@ -1,7 +1,7 @@
 import type { Edit } from '@haulnote/contract/company/edit.schema';
 import type { VehicleFields } from '@haulnote/contract/vehicles/vehicle.schema';
 import { sql } from 'kysely';
-import { conflict, notFound, onViolation } from '../../core/http/api-error';
+import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/merge-edit.rule';
 import { audit } from '../audit';
@@ -11,7 +11,7 @@ import { selectVehicles } from './vehicles.query';
 
 const refuseTakenPlate = onViolation({
   vehicles_plate_taken: () =>
-    conflict('taken', 'Another vehicle has this plate.', { plate: 'taken' }),
+    new ApiError('taken', { message: 'Another vehicle has this plate.', fields: { plate: 'taken' } }),
 });
 
 export const addVehicle = async (

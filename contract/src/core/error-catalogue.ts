@@ -1,0 +1,61 @@
+import { LIMITS } from './limits';
+
+const error = (status: number, message: string): { status: number; message: string } => ({
+  status,
+  message,
+});
+
+/** Every error that the server answers with. A released code keeps its name and its status. */
+export const ERRORS = {
+  bad_request: error(400, 'The request cannot be read.'),
+  invalid_input: error(400, 'A field breaks a rule.'),
+
+  invalid_credentials: error(401, 'Invalid credentials'),
+  session_expired: error(401, 'The session has ended. Sign in again.'),
+  unauthorized: error(401, 'Sign in to continue.'),
+
+  cross_origin: error(403, 'Another site may not make this request.'),
+  forbidden: error(403, 'This account may not do that.'),
+
+  file_missing: error(404, 'This file is missing from the server’s media folder.'),
+  no_such_route: error(404, 'There is no such route.'),
+  not_found: error(404, 'There is no such record.'),
+
+  active_trip_exists: error(409, 'Finish your current trip first'),
+  already_closed: error(409, 'This deviation has already been closed.'),
+  already_planned: error(409, 'Every invoice of this trip is on another one.'),
+  attempt_required: error(409, 'Record an attempt before handing a stop back.'),
+  changed_meanwhile: error(409, 'Someone else has changed these fields.'),
+  code_taken: error(409, 'Another trip has this code.'),
+  deliveries_pending: error(409, 'Every delivery must be resolved before the trip can end.'),
+  driver_busy: error(409, 'This driver has another trip in progress.'),
+  driver_changed: error(409, 'This trip is not assigned to that driver.'),
+  edit_conflict: error(409, 'Someone else has changed the same fields.'),
+  expense_changed: error(409, 'Someone changed this expense since you opened it.'),
+  id_reused: error(409, 'This id was already used for something else.'),
+  import_not_ready: error(409, 'Nothing was imported. The preview says why.'),
+  last_administrator: error(409, 'A company needs at least one active administrator.'),
+  last_occurrence_type: error(409, 'Drivers need at least one occurrence type to choose.'),
+  nothing_to_keep: error(409, 'This stop was not delivered away from its pin.'),
+  stop_changed: error(409, 'Someone else has moved or reopened this stop.'),
+  stop_resolved: error(409, 'The driver has recorded this stop. Reopen it to change it.'),
+  taken: error(409, 'Another record has this value.'),
+  trip_already_finished: error(409, 'This trip has already been ended.'),
+  trip_already_started: error(409, 'This trip has already been started.'),
+  trip_cancelled: error(409, 'The trip was cancelled. The Control Tower has kept this record.'),
+  trip_closed: error(409, 'This trip has finished or was cancelled.'),
+  trip_full: error(409, `A trip may have at most ${LIMITS.deliveriesPerTrip} stops.`),
+  trip_not_started: error(409, 'Start the trip first.'),
+  trip_taken: error(409, 'This trip now belongs to another driver.'),
+
+  too_large: error(413, 'A JSON body may be at most 1 MB.'),
+  too_many_bytes: error(413, 'This import is too large.'),
+  too_many_files: error(413, 'This import has too many files.'),
+  too_many_rows: error(413, `An XLSX export holds at most ${LIMITS.xlsxExportRows} rows. Narrow the filters, or export CSV.`),
+
+  rate_limited: error(429, 'Too many tries. Wait and try again.'),
+
+  server_error: error(500, 'The server could not finish this. It is safe to try again.'),
+};
+
+export type ErrorCode = keyof typeof ERRORS;
