@@ -30,8 +30,7 @@ const UNREVIEWED = { reviewStatus: 'pending', reviewComment: null, originalAmoun
 export const once = ({ answers }, id, content, write) => {
   const fingerprint = JSON.stringify(content);
   if (!answers.has(id)) answers.set(id, { fingerprint, answer: write() });
-  if (answers.get(id).fingerprint !== fingerprint)
-    throw new ApiError('id_reused');
+  if (answers.get(id).fingerprint !== fingerprint) throw new ApiError('id_reused');
   return answers.get(id).answer;
 };
 
@@ -70,10 +69,8 @@ export const tripRoutes = state => {
         changeTrip(trip, {});
         return stored.flag;
       });
-      if (flag === 'after_cancellation')
-        throw new ApiError('trip_cancelled');
-      if (flag && [startTrip, endTrip].includes(route))
-        throw new ApiError('trip_taken');
+      if (flag === 'after_cancellation') throw new ApiError('trip_cancelled');
+      if (flag && [startTrip, endTrip].includes(route)) throw new ApiError('trip_taken');
       return { id: body.id, flag };
     });
   const isNamed = (trip, { id, tripId = id }) => trip.id === tripId;
@@ -101,8 +98,7 @@ export const tripRoutes = state => {
 
     record(startTrip, isNamed, (trip, { flag, driverId, at, odometer }) => {
       if (flag) return;
-      if (trip.status !== 'available')
-        throw new ApiError('trip_already_started');
+      if (trip.status !== 'available') throw new ApiError('trip_already_started');
       if (tripsOf({ id: driverId }).some(({ status }) => status === 'in_progress'))
         throw new ApiError('active_trip_exists');
       changeTrip(trip, { status: 'in_progress', driverId, startedAt: at, startOdometer: odometer });
@@ -110,8 +106,7 @@ export const tripRoutes = state => {
     record(endTrip, isNamed, (trip, { flag, at, odometer }) => {
       if (flag) return;
       refuseProblems(checkEndOdometer(trip.startOdometer, odometer));
-      if (!trip.deliveries.every(resolvingNoteOf))
-        throw new ApiError('deliveries_pending');
+      if (!trip.deliveries.every(resolvingNoteOf)) throw new ApiError('deliveries_pending');
       changeTrip(trip, { status: 'finished', endedAt: at, endOdometer: odometer });
     }),
     record(

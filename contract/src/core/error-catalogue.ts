@@ -51,7 +51,10 @@ export const ERRORS = {
   too_large: error(413, 'A JSON body may be at most 1 MB.'),
   too_many_bytes: error(413, 'This import is too large.'),
   too_many_files: error(413, 'This import has too many files.'),
-  too_many_rows: error(413, `An XLSX export holds at most ${LIMITS.xlsxExportRows} rows. Narrow the filters, or export CSV.`),
+  too_many_rows: error(
+    413,
+    `An XLSX export holds at most ${LIMITS.xlsxExportRows} rows. Narrow the filters, or export CSV.`,
+  ),
 
   rate_limited: error(429, 'Too many tries. Wait and try again.'),
 

@@ -43,12 +43,12 @@ export const createWorkerPool = <Task, Result, Message = never>(
       pool.run(task, { channel: { postMessage: onMessage } }).catch(error => {
         if (error.message === 'Worker exited unexpectedly') {
           onError(error);
-          throw new ApiError('too_large', { message: 'This needs more memory than one task may take.' });
+          throw new ApiError('too_large', {
+            message: 'This needs more memory than one task may take.',
+          });
         }
         // An error crosses between processes as plain data.
-        throw error.status
-          ? new ApiError(error.code, error)
-          : error;
+        throw error.status ? new ApiError(error.code, error) : error;
       }),
     stop: () => pool.destroy(),
   };

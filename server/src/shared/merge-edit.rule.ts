@@ -10,8 +10,7 @@ export const changesOf = <Fields extends object>(
 ): Partial<Fields> | null => {
   const edit = editBetween<Fields>({ ...stored, ...seen }, typed as Fields);
   const clashes = findClashes(stored, edit);
-  if (hasProblems(clashes))
-    throw new ApiError('changed_meanwhile', { fields: clashes });
+  if (hasProblems(clashes)) throw new ApiError('changed_meanwhile', { fields: clashes });
   const { to } = editBetween(stored, { ...stored, ...edit.to });
   return Object.keys(to).length > 0 ? to : null;
 };

@@ -8,8 +8,7 @@ import { transact, type Transaction } from '../core/transaction';
 /** A refusal here is answered after the commit, unlike a thrown one, which rolls back. */
 export type Answer<Reply> = { reply: Reply } | { refusal: { code: ErrorCode; message?: string } };
 
-export const idReused = (): ApiError =>
-  new ApiError('id_reused');
+export const idReused = (): ApiError => new ApiError('id_reused');
 
 /**
  * Runs a client's write once. A repeat gets the first answer, whatever has become of the trip

@@ -1,15 +1,26 @@
-import { sql, type Insertable, type InsertQueryBuilder, type InsertResult } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type InsertQueryBuilder,
+  type InsertResult,
+  type Selectable,
+} from 'kysely';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
 const toSnakeCase = (name: string): string =>
   name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
+/** A row as it is read, so a JSON column takes its value and not a string. */
+type NewRow<Table> = {
+  [Column in keyof Insertable<Table>]: Selectable<Table>[Column & keyof Selectable<Table>];
+};
+
 /** An insert of any number of rows, sent as one parameter. There must be at least one. */
 export const insertMany = <Name extends keyof Tables>(
   db: Database,
   table: Name,
-  rows: readonly Insertable<Tables[Name]>[],
+  rows: readonly NewRow<Tables[Name]>[],
 ): InsertQueryBuilder<Tables, Name, InsertResult> => {
   const fields = Object.keys(rows[0] ?? {});
   const columns = fields.map(toSnakeCase);

@@ -1,228 +1,473 @@
-import type { Company, Role } from '@haulnote/contract/auth/auth.schema';
-import type { DeliveryStatus, ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
-import type {
-  AttachmentKind,
-  Note,
-  OccurrenceType,
-} from '@haulnote/contract/deliveries/note.schema';
-import type {
-  DeviationKind,
-  DeviationSubject,
-} from '@haulnote/contract/deviations/deviation.schema';
-import type { Expense, ReviewStatus } from '@haulnote/contract/expenses/expense.schema';
-import type { JourneyEvent } from '@haulnote/contract/journey/journey.schema';
-import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
-import type { Generated, JSONColumnType } from 'kysely';
+// Written by `npm run db:types` from the migrations and tools/database/column-types.ts.
 
-export interface OfCompany {
+import type { ColumnType } from 'kysely';
+
+export type Generated<T> =
+  T extends ColumnType<infer S, infer I, infer U>
+    ? ColumnType<S, I | undefined, U>
+    : ColumnType<T, T | undefined, T>;
+
+export interface AcceptanceLinksTable {
   companyId: string;
-}
-
-export interface CompanyRow extends OfCompany {
-  id: Generated<string>;
-}
-
-type Received<Record> = Omit<Record, 'receivedAt'> & OfCompany & { receivedAt: Generated<string> };
-
-export interface CompaniesTable extends Omit<Company, 'id'> {
-  id: Generated<string>;
-  createdAt: Generated<string>;
-}
-
-export interface VehiclesTable extends CompanyRow {
-  plate: string;
-  model: string;
-  capacityKg: number;
-  lastOdometer: number | null;
-  active: Generated<boolean>;
-}
-
-export interface AccountsTable extends CompanyRow {
-  role: Role;
-  name: string;
-  email: string;
-  passwordHash: string;
-  licenceNumber: Generated<string>;
-  defaultVehicleId: string | null;
-  active: Generated<boolean>;
-  createdAt: Generated<string>;
-}
-
-export interface SessionsTable extends CompanyRow {
-  accountId: string;
-  tokenHash: string;
-  tokenExpiresAt: string;
-  refreshHash: string | null;
-  previousRefreshHash: string | null;
-  salt: string;
   expiresAt: string;
+  requestId: string;
+  tokenHash: string;
 }
 
-export interface SyncReportsTable extends OfCompany {
+export interface AcceptanceRequestsTable {
+  claimedAt: string | null;
+  companyId: string;
   driverId: string;
-  pendingCount: number;
-  failedCount: number;
-  reportedAt: Generated<string>;
+  id: string;
+  noteId: string;
+  phone: string;
+  requestedAt: Generated<string>;
+  state: 'waiting' | 'settled' | 'replaced';
 }
 
-export interface AuditEntriesTable extends OfCompany {
-  id: Generated<number>;
+export interface AccountsTable {
+  active: Generated<boolean>;
+  companyId: string;
+  createdAt: Generated<string>;
+  defaultVehicleId: string | null;
+  email: string;
+  id: Generated<string>;
+  licenceNumber: Generated<string>;
+  name: string;
+  passwordHash: string;
+  role: import('@haulnote/contract/auth/auth.schema').Role;
+  searchText: Generated<string | null>;
+  sortName: Generated<string | null>;
+}
+
+export interface AdvancesTable {
+  amount: string;
+  companyId: string;
+  createdAt: Generated<string>;
+  createdBy: string;
+  currency: string;
+  driverId: string;
+  id: string;
+  note: string | null;
+  tripId: string;
+}
+
+export interface AttachmentsTable {
+  companyId: string;
+  id: string;
+  kind: import('@haulnote/contract/deliveries/note.schema').AttachmentKind;
+  name: string | null;
+  noteId: string;
+  position: number;
+  storageKey: string;
+}
+
+export interface AuditEntriesTable {
+  action: string;
   actorId: string;
   actorName: string;
-  action: string;
+  at: Generated<string>;
+  changes: ColumnType<Record<string, { from: unknown; to: unknown }>, string, string>;
+  companyId: string;
+  id: Generated<number>;
+  searchText: Generated<string | null>;
   subjectId: string;
   subjectLabel: string;
-  changes: JSONColumnType<Record<string, { from: unknown; to: unknown }>>;
-  at: Generated<string>;
 }
 
-export interface CustomersTable extends CompanyRow {
-  name: string;
-  taxId: string;
-  phone: string;
-  email: string | null;
-  identity: string;
-  lastReceiverName: string | null;
-  lastReceiverDoc: string | null;
+export interface ChatMessagesTable {
+  authorId: string;
+  authorName: string;
+  authorRole: import('@haulnote/contract/chat/chat.schema').AuthorRole;
+  body: string;
+  companyId: string;
+  conversationId: string;
+  id: string;
+  mediaKey: string | null;
+  readAt: string | null;
+  receivedAt: Generated<string>;
+  sentAt: string;
+  seq: number;
 }
 
-export interface TripsTable extends CompanyRow {
-  code: string;
-  vehicleId: string;
-  driverId: string | null;
-  status: Generated<TripStatus>;
-  plannedStart: string;
-  startedAt: string | null;
-  endedAt: string | null;
-  startOdometer: number | null;
-  endOdometer: number | null;
-  startLat: number | null;
-  startLng: number | null;
-  endLat: number | null;
-  endLng: number | null;
-  revision: Generated<number>;
+export interface ClientWritesTable {
+  accountId: string;
+  answer: ColumnType<object | null, string | null, string | null>;
+  companyId: string;
+  fingerprint: string;
+  id: string;
+  receivedAt: Generated<string>;
+}
+
+export interface CompaniesTable {
+  country: string;
   createdAt: Generated<string>;
-  startReceivedAt: string | null;
-  closedAt: string | null;
+  currency: string;
+  drivingRules: import('@haulnote/contract/auth/auth.schema').Company['drivingRules'];
+  expenseLimit: string;
+  id: Generated<string>;
+  language: import('@haulnote/contract/core/language').Language;
+  name: string;
+  timeZone: string;
 }
 
-export interface DeliveriesTable extends CompanyRow {
-  tripId: string | null;
-  sequence: number;
+export interface CompanyKeysTable {
+  companyId: string;
+  createdAt: Generated<string>;
+  ending: string;
+  id: Generated<string>;
+  lastUsedAt: string | null;
+  name: string;
+  revokedAt: string | null;
+  secretHash: string;
+}
+
+export interface ConversationsTable {
+  companyId: string;
+  driverReadSeq: Generated<number>;
+  id: string;
+  lastReceivedAt: string;
+  lastSeq: number;
+  towerReadSeq: Generated<number>;
+  unreadCount: number;
+}
+
+export interface CustomerPinsTable {
+  addressKey: string;
+  companyId: string;
   customerId: string;
-  status: Generated<DeliveryStatus>;
+  isConfirmed: boolean;
+  lat: number;
+  lng: number;
+}
+
+export interface CustomersTable {
+  companyId: string;
+  email: string | null;
+  id: Generated<string>;
+  identity: string;
+  lastReceiverDoc: string | null;
+  lastReceiverName: string | null;
+  name: string;
+  phone: string;
+  searchText: Generated<string | null>;
+  sortName: Generated<string | null>;
+  taxId: string;
+}
+
+export interface DeliveriesTable {
+  addressText: string;
+  companyId: string;
+  customerId: string;
+  editedAt: string | null;
+  entry: Generated<number>;
+  id: Generated<string>;
   lat: number | null;
   lng: number | null;
-  addressText: string;
-  returnReason: ReturnReason | null;
-  returnedAt: string | null;
-  /** Set when its customer or its invoices change, after which a phone may hold others. */
-  editedAt: string | null;
-  /** The planned start and the driver of its trip, or of the last one. Triggers keep them. */
   plannedAt: Generated<string>;
-  tripDriverId: Generated<string | null>;
-  /** Rises with each new stop. */
-  entry: Generated<number>;
+  returnedAt: string | null;
+  returnReason: import('@haulnote/contract/deliveries/delivery.schema').ReturnReason | null;
+  sequence: number;
+  sources: ColumnType<Record<string, string> | null, string | null, string | null>;
+  status: Generated<import('@haulnote/contract/deliveries/delivery.schema').DeliveryStatus>;
+  tripDriverId: string | null;
+  tripId: string | null;
 }
 
-export interface InvoicesTable extends CompanyRow {
+export interface DeliveryNotesTable {
+  acceptanceExpiresAt: string | null;
+  acceptanceMessage: import('@haulnote/contract/deliveries/note.schema').MessageState | null;
+  acceptancePhone: string | null;
+  acceptanceStatus: import('@haulnote/contract/deliveries/note.schema').Note['acceptanceStatus'];
+  acceptedAt: string | null;
+  companyId: string;
+  createdAt: string;
   deliveryId: string;
-  position: number;
-  number: string;
-  accessKey: string;
-  totalValue: string;
-  issuedAt: string | null;
+  distanceMetres: number | null;
+  driverId: string;
+  flag: import('@haulnote/contract/trips/record.schema').NoteFlag | null;
+  id: string;
+  items: ColumnType<
+    import('@haulnote/contract/deliveries/note.schema').Note['items'],
+    string,
+    string
+  >;
+  lat: number | null;
+  lng: number | null;
+  missedEdit: Generated<boolean>;
+  names: ColumnType<
+    Record<'customer' | 'taxId' | 'driver' | 'trip' | 'plate', string>,
+    string | undefined,
+    string
+  >;
+  occurrenceCode: string | null;
+  occurrenceLabel: string | null;
+  outcome: import('@haulnote/contract/deliveries/note.schema').Outcome;
+  receivedAt: Generated<string>;
+  receiverDoc: string | null;
+  receiverName: string | null;
+  signatureKey: string | null;
+  text: string | null;
+  tripId: string;
 }
 
-export interface ItemsTable extends CompanyRow {
+export interface DeviationsTable {
+  closedAt: string | null;
+  closedBy: string | null;
+  closingComment: string | null;
+  companyId: string;
+  context: ColumnType<Record<string, unknown>, string, string>;
+  deliveryId: string | null;
+  driverId: string;
+  figure: string | null;
+  id: Generated<string>;
+  kind: import('@haulnote/contract/deviations/deviation.schema').DeviationKind;
+  occurredAt: string;
+  raisedAt: Generated<string>;
+  subject: import('@haulnote/contract/deviations/deviation.schema').DeviationSubject;
+  subjectId: string;
+  tripId: string;
+}
+
+export interface DrivingWatchesTable {
+  checkAt: string;
+  companyId: string;
+  driverId: string;
+  since: string;
+  tripId: string;
+}
+
+export interface ExpensesTable {
+  amount: string;
+  category: import('@haulnote/contract/expenses/expense.schema').Expense['category'];
+  companyId: string;
+  createdAt: string;
+  currency: string;
+  date: string;
+  driverId: string;
+  flag: import('@haulnote/contract/trips/record.schema').LateFlag | null;
+  id: string;
+  litres: string | null;
+  note: string | null;
+  odometer: number | null;
+  original: ColumnType<
+    import('@haulnote/contract/expenses/expense.schema').ExpenseFacts | null,
+    string | null,
+    string | null
+  >;
+  originalAmount: string | null;
+  paidBy: import('@haulnote/contract/expenses/expense.schema').Expense['paidBy'];
+  receiptKey: string | null;
+  receivedAt: Generated<string>;
+  reviewComment: string | null;
+  reviewedAt: string | null;
+  reviewedBy: string | null;
+  reviewStatus: Generated<import('@haulnote/contract/expenses/expense.schema').ReviewStatus>;
+  tripId: string;
+  version: Generated<number>;
+}
+
+export interface FormerDriversTable {
+  companyId: string;
+  driverId: string;
+  tripId: string;
+}
+
+export interface FormerStopsTable {
+  companyId: string;
+  deliveryId: string;
+  leftAt: Generated<string>;
+  tripId: string;
+}
+
+export interface ImportLayoutsTable {
+  companyId: string;
+  layout: ColumnType<import('@haulnote/contract/imports/import.schema').Layout, string, string>;
+  layoutId: string;
+}
+
+export interface InvoicesTable {
+  accessKey: string;
+  companyId: string;
+  deliveryId: string;
+  id: Generated<string>;
+  issuedAt: string | null;
+  number: string;
+  position: number;
+  totalValue: string;
+}
+
+export interface ItemsTable {
+  companyId: string;
+  description: string;
+  id: Generated<string>;
   invoiceId: string;
   position: number;
-  description: string;
   quantity: string;
   unit: string;
 }
 
-export interface MediaTable extends OfCompany {
-  id: string;
-  uploaderId: string;
-  sharedWith: string | null;
-  mime: string;
-  sizeBytes: number;
-  sha256: string;
-  receivedAt: Generated<string>;
-}
-
-export type NoteNames = Record<'customer' | 'taxId' | 'driver' | 'trip' | 'plate', string>;
-
-export interface DeliveryNotesTable extends Received<Omit<Note, 'attachments' | 'items'>> {
-  items: JSONColumnType<Note['items']>;
-  names: JSONColumnType<NoteNames>;
-}
-
-export interface ExpensesTable extends Received<Omit<Expense, 'reviewStatus'>> {
-  reviewStatus: Generated<ReviewStatus>;
-}
-
-export interface DeviationsTable extends CompanyRow {
-  tripId: string;
+export interface JourneyEventsTable {
+  at: string;
+  companyId: string;
   driverId: string;
-  deliveryId: string | null;
-  kind: DeviationKind;
-  subject: DeviationSubject;
-  subjectId: string;
-  figure: string | null;
-  context: JSONColumnType<Record<string, unknown>>;
-  occurredAt: string;
-  raisedAt: Generated<string>;
-  closedAt: string | null;
-  closedBy: string | null;
-  closingComment: string | null;
+  flag: import('@haulnote/contract/trips/record.schema').LateFlag | null;
+  id: string;
+  lat: number | null;
+  lng: number | null;
+  note: string | null;
+  receivedAt: Generated<string>;
+  tripId: string;
+  type: import('@haulnote/contract/journey/journey.schema').JourneyEvent['type'];
 }
 
-/** The tables that several modules use. A module adds its own by merging into this interface. */
+export interface LocationPointsTable {
+  at: string;
+  beforeNavigation: boolean;
+  companyId: string;
+  driverId: string;
+  lat: number;
+  lng: number;
+  phoneAt: string;
+  receivedAt: Generated<string>;
+  tripId: string;
+}
+
+export interface MediaTable {
+  companyId: string;
+  id: string;
+  mime: string;
+  receivedAt: Generated<string>;
+  sha256: string;
+  sharedWith: string | null;
+  sizeBytes: number;
+  uploaderId: string;
+}
+
+export interface OccurrenceTypesTable {
+  active: Generated<boolean>;
+  code: string;
+  companyId: string;
+  editedAt: string | null;
+  label: string;
+  requiresPhoto: boolean;
+}
+
+export interface PasswordTriesTable {
+  expire: number | null;
+  key: string;
+  points: Generated<number>;
+}
+
+export interface SessionsTable {
+  accountId: string;
+  companyId: string;
+  expiresAt: string;
+  id: Generated<string>;
+  previousRefreshHash: string | null;
+  refreshHash: string | null;
+  salt: string;
+  tokenExpiresAt: string;
+  tokenHash: string;
+}
+
+export interface SocketIoAttachmentsTable {
+  createdAt: Generated<string | null>;
+  id: Generated<number>;
+  payload: Buffer | null;
+}
+
+export interface SyncReportsTable {
+  companyId: string;
+  driverId: string;
+  failedCount: number;
+  pendingCount: number;
+  reportedAt: Generated<string>;
+}
+
+export interface TripChangesTable {
+  companyId: string;
+  position: number | null;
+  tripId: string;
+}
+
+export interface TripPositionsTable {
+  at: string;
+  beforeNavigation: boolean;
+  companyId: string;
+  lat: number;
+  lng: number;
+  tripId: string;
+}
+
+export interface TripsTable {
+  closedAt: string | null;
+  code: string;
+  codeKey: Generated<string | null>;
+  companyId: string;
+  createdAt: Generated<string>;
+  driverId: string | null;
+  endedAt: string | null;
+  endLat: number | null;
+  endLng: number | null;
+  endOdometer: number | null;
+  id: Generated<string>;
+  plannedStart: string;
+  revision: Generated<number>;
+  startedAt: string | null;
+  startLat: number | null;
+  startLng: number | null;
+  startOdometer: number | null;
+  startReceivedAt: string | null;
+  status: Generated<import('@haulnote/contract/trips/trip.schema').TripStatus>;
+  vehicleId: string;
+}
+
+export interface VehiclesTable {
+  active: Generated<boolean>;
+  capacityKg: number;
+  companyId: string;
+  id: Generated<string>;
+  lastOdometer: number | null;
+  model: string;
+  plate: string;
+  searchText: Generated<string | null>;
+}
+
 export interface Tables {
-  companies: CompaniesTable;
-  vehicles: VehiclesTable;
+  acceptanceLinks: AcceptanceLinksTable;
+  acceptanceRequests: AcceptanceRequestsTable;
   accounts: AccountsTable;
-  sessions: SessionsTable;
-  syncReports: SyncReportsTable;
+  advances: AdvancesTable;
+  attachments: AttachmentsTable;
   auditEntries: AuditEntriesTable;
+  chatMessages: ChatMessagesTable;
+  clientWrites: ClientWritesTable;
+  companies: CompaniesTable;
+  companyKeys: CompanyKeysTable;
+  conversations: ConversationsTable;
+  customerPins: CustomerPinsTable;
   customers: CustomersTable;
-  trips: TripsTable;
   deliveries: DeliveriesTable;
+  deliveryNotes: DeliveryNotesTable;
+  deviations: DeviationsTable;
+  drivingWatches: DrivingWatchesTable;
+  expenses: ExpensesTable;
+  formerDrivers: FormerDriversTable;
+  formerStops: FormerStopsTable;
+  importLayouts: ImportLayoutsTable;
   invoices: InvoicesTable;
   items: ItemsTable;
-  formerDrivers: OfCompany & { tripId: string; driverId: string };
-  formerStops: OfCompany & { deliveryId: string; tripId: string; leftAt: string };
-  clientWrites: OfCompany & {
-    id: string;
-    accountId: string;
-    fingerprint: string;
-    answer: JSONColumnType<object | null, undefined>;
-  };
+  journeyEvents: JourneyEventsTable;
+  locationPoints: LocationPointsTable;
   media: MediaTable;
-  occurrenceTypes: OfCompany &
-    OccurrenceType & { active: Generated<boolean>; editedAt: string | null };
-  deliveryNotes: DeliveryNotesTable;
-  attachments: OfCompany & {
-    noteId: string;
-    position: number;
-    id: string;
-    kind: AttachmentKind;
-    name: string | null;
-    storageKey: string;
-  };
-  journeyEvents: Received<JourneyEvent>;
-  expenses: ExpensesTable;
-  advances: OfCompany & {
-    id: string;
-    tripId: string;
-    driverId: string;
-    amount: string;
-    currency: string;
-    note: string | null;
-    createdBy: string;
-    createdAt: Generated<string>;
-  };
-  deviations: DeviationsTable;
+  occurrenceTypes: OccurrenceTypesTable;
+  passwordTries: PasswordTriesTable;
+  sessions: SessionsTable;
+  socketIoAttachments: SocketIoAttachmentsTable;
+  syncReports: SyncReportsTable;
+  tripChanges: TripChangesTable;
+  tripPositions: TripPositionsTable;
+  trips: TripsTable;
+  vehicles: VehiclesTable;
 }

@@ -58,18 +58,18 @@ export const parseOrRefuse = <S extends v.GenericSchema>(
   return result.output;
 };
 
-export const unauthorized = (): ApiError =>
-  new ApiError('unauthorized');
+export const unauthorized = (): ApiError => new ApiError('unauthorized');
 
-export const forbidden = (): ApiError =>
-  new ApiError('forbidden');
+export const forbidden = (): ApiError => new ApiError('forbidden');
 
 /** Also the answer for what belongs to someone else, so that its existence stays private. */
 export const notFound = (): ApiError => new ApiError('not_found');
 
 export const rateLimited = (waitSeconds: number): ApiError =>
   new ApiError('rate_limited', {
- message: `Too many tries. Wait ${Math.ceil(waitSeconds / 60)} min.`, headers: { 'retry-after': Math.ceil(waitSeconds) } });
+    message: `Too many tries. Wait ${Math.ceil(waitSeconds / 60)} min.`,
+    headers: { 'retry-after': Math.ceil(waitSeconds) },
+  });
 
 /** For `.catch()`: turns the violation of a named database constraint into its answer. */
 export const onViolation =

@@ -9,10 +9,10 @@ export const toApiError = (error: unknown, log: FastifyBaseLogger): ApiError => 
     code,
     message,
   } = error as Error & { statusCode?: number; code?: string };
-  if (code === 'FST_ERR_CTP_BODY_TOO_LARGE')
-    return new ApiError('too_large');
+  if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') return new ApiError('too_large');
   // Fastify's own status is more exact, as with 415 for a body of an unknown type.
-  if (statusCode < 500) return Object.assign(new ApiError('bad_request', { message }), { status: statusCode });
+  if (statusCode < 500)
+    return Object.assign(new ApiError('bad_request', { message }), { status: statusCode });
   log.error({ err: error }, 'request failed');
   return new ApiError('server_error');
 };

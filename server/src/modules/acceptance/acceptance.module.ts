@@ -15,7 +15,6 @@ import { sendPage } from './page/page.view';
 import { describeLink, describeUnknownLink } from './page/page.view-model';
 import { recordRequest } from './request.service';
 import { rescueLinksJob, sendLinkJob } from './send-link.job';
-import './acceptance.table';
 
 /** The receiver's page has no script, so its route, and no other, reads a form. */
 const parseAnswerForm = async (request: FastifyRequest, body: string): Promise<object> => {

@@ -26,6 +26,8 @@ export const checkMessageLimits = async (
     recent.filter(other => other.phone === phone).length >= HOURLY_LIMITS.phone ||
     recent.filter(other => other.driverId === actor.id).length >= HOURLY_LIMITS.driver
   ) {
-    throw new ApiError('rate_limited', { message: `An hour allows ${HOURLY_LIMITS.note} links for a note, ${HOURLY_LIMITS.phone} to a number and ${HOURLY_LIMITS.driver} from a driver.` });
+    throw new ApiError('rate_limited', {
+      message: `An hour allows ${HOURLY_LIMITS.note} links for a note, ${HOURLY_LIMITS.phone} to a number and ${HOURLY_LIMITS.driver} from a driver.`,
+    });
   }
 };

@@ -16,7 +16,10 @@ const ANY_ROLE: readonly Role[] = ['driver', 'operator', 'admin'];
 
 const refuseTakenEmail = onViolation({
   accounts_email_taken: () =>
-    new ApiError('taken', { message: 'Another account has this e-mail address.', fields: { email: 'taken' } }),
+    new ApiError('taken', {
+      message: 'Another account has this e-mail address.',
+      fields: { email: 'taken' },
+    }),
 });
 
 export const auditAccount = (
@@ -67,9 +70,7 @@ export const storeAccount = async (
     .select('id')
     .where(eb => eb.and({ companyId, role: 'admin', active: true }))
     .limit(1)
-    .executeTakeFirstOrThrow(() =>
-      new ApiError('last_administrator'),
-    );
+    .executeTakeFirstOrThrow(() => new ApiError('last_administrator'));
 };
 
 export const addAccount = async (

@@ -5,8 +5,8 @@ import { sql, type SqlBool } from 'kysely';
 import { inBatches } from '../../core/database/batches';
 import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
+import type { CustomerPinsTable } from '../../core/database/tables';
 import type { CompanyTransaction } from '../../core/transaction';
-import type { CustomerPinsTable } from './known-pins.table';
 
 export type KnownPin = Point & { isConfirmed: boolean };
 

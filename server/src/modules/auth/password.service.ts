@@ -10,8 +10,7 @@ import { limitSignIn, limitTries } from './password-tries.service';
 
 export type AccountRef = Pick<Actor, 'id' | 'companyId'>;
 
-const invalidCredentials = (): ApiError =>
-  new ApiError('invalid_credentials');
+const invalidCredentials = (): ApiError => new ApiError('invalid_credentials');
 
 const wrongPassword = (): ApiError => invalid({ currentPassword: 'wrong_password' });
 

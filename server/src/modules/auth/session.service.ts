@@ -24,8 +24,7 @@ const columnsOf = ({ token, refreshToken }: Tokens) => ({
   expiresAt: inHours(REFRESH_HOURS),
 });
 
-const sessionExpired = (): ApiError =>
-  new ApiError('session_expired');
+const sessionExpired = (): ApiError => new ApiError('session_expired');
 
 export const openDriverSession = async (
   db: Database,

@@ -5,7 +5,7 @@ import {
   type HistoryRange,
 } from '@haulnote/contract/chat/chat.schema';
 import type { Database } from '../../core/database/database';
-import { MESSAGE_COLUMNS, READ_MARK_COLUMNS } from './chat.table';
+import { MESSAGE_COLUMNS, READ_MARK_COLUMNS } from './chat.columns';
 
 /** Messages are numbered without gaps, so a page is a range of numbers. */
 export const loadHistory = async (

@@ -13,7 +13,7 @@ import type { Services } from '../../core/module';
 import { transact, type Transaction } from '../../core/transaction';
 import { writeOnce } from '../../shared/write-once.service';
 import { checkOwnMedia } from '../media';
-import { MESSAGE_COLUMNS, READ_MARK_COLUMNS } from './chat.table';
+import { MESSAGE_COLUMNS, READ_MARK_COLUMNS } from './chat.columns';
 
 const sideOf = ({ role }: Actor): AuthorRole => (role === 'driver' ? 'driver' : 'tower');
 

@@ -50,7 +50,10 @@ export const addOccurrenceType = async (
     .catch(
       onViolation({
         occurrence_types_code_taken: () =>
-          new ApiError('taken', { message: 'Another occurrence type has this code.', fields: { code: 'taken' } }),
+          new ApiError('taken', {
+            message: 'Another occurrence type has this code.',
+            fields: { code: 'taken' },
+          }),
       }),
     );
   await publish(tx, {
@@ -82,9 +85,7 @@ export const editOccurrenceType = async (
   await types
     .where('active', '=', true)
     .limit(1)
-    .executeTakeFirstOrThrow(() =>
-      new ApiError('last_occurrence_type'),
-    );
+    .executeTakeFirstOrThrow(() => new ApiError('last_occurrence_type'));
   await publish(tx, {
     action: 'occurrence_type.updated',
     subjectId: code,

@@ -12,7 +12,10 @@ import { selectCustomers } from './customers.query';
 const refuseDuplicateOf = ({ taxId }: PlannedCustomer) =>
   onViolation({
     customers_identity_taken: () =>
-      new ApiError('taken', { message: 'This customer exists already.', fields: { [taxId ? 'taxId' : 'name']: 'taken' } }),
+      new ApiError('taken', {
+        message: 'This customer exists already.',
+        fields: { [taxId ? 'taxId' : 'name']: 'taken' },
+      }),
   });
 
 export const addCustomer = async (

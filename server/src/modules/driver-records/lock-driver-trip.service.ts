@@ -39,7 +39,6 @@ export const lockStartedTrip = async (
   tripId: string,
 ): Promise<LockedDriverTrip> => {
   const trip = await lockDriverTrip(tx, tripId);
-  if (!trip.lateFlag && trip.status === 'available')
-    throw new ApiError('trip_not_started');
+  if (!trip.lateFlag && trip.status === 'available') throw new ApiError('trip_not_started');
   return trip;
 };

@@ -36,9 +36,7 @@ const refuseLate = async (
   record: DriverRecord,
 ): Promise<Answer<Receipt>> => {
   const answer = await acknowledgeRecord(tx, record);
-  return 'refusal' in answer
-    ? answer
-    : { refusal: { code: 'trip_taken' } };
+  return 'refusal' in answer ? answer : { refusal: { code: 'trip_taken' } };
 };
 
 const accept = async (
@@ -62,8 +60,7 @@ export const recordStart = async (
   const trip = await lockDriverTrip(tx, id);
   const record = recordOf('start', trip, start);
   if (trip.lateFlag) return refuseLate(tx, record);
-  if (trip.status !== 'available')
-    throw new ApiError('trip_already_started');
+  if (trip.status !== 'available') throw new ApiError('trip_already_started');
 
   await tx.db
     .updateTable('trips')
@@ -125,8 +122,7 @@ export const recordEnd = async (
   const trip = await lockStartedTrip(tx, id);
   const record = recordOf('end', trip, end);
   if (trip.lateFlag) return refuseLate(tx, record);
-  if (trip.status !== 'in_progress')
-    throw new ApiError('trip_already_finished');
+  if (trip.status !== 'in_progress') throw new ApiError('trip_already_finished');
   refuseProblems(checkEndOdometer(trip.startOdometer ?? 0, end.odometer));
   await returnUnseenStops(tx, record, end.knownDeliveryIds);
 

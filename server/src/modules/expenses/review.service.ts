@@ -33,8 +33,7 @@ const amend = async (
   await lockTrip(tx, (await loadExpense(db, companyId, id)).tripId);
   // Read again, since another operator may have held the lock.
   const before = await loadExpense(db, companyId, id);
-  if (before.version !== version)
-    throw new ApiError('expense_changed');
+  if (before.version !== version) throw new ApiError('expense_changed');
 
   await db
     .updateTable('expenses')

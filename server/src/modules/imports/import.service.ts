@@ -91,8 +91,7 @@ export const runImport = async (
   return transact(services, actor, async tx => {
     const match = await matchAndLock(tx, intake);
     const report = reportImport(reading, match);
-    if (!report.isReady)
-      throw new ApiError('import_not_ready');
+    if (!report.isReady) throw new ApiError('import_not_ready');
     const tripIds = await writeMatch(tx, match, onProgress);
     await rememberLayouts(tx, reading, layouts);
     if (tripIds.length > 0) {

@@ -57,7 +57,9 @@ export const receiveFiles = async (request: FastifyRequest, path: string): Promi
       }
     } catch (error) {
       if (error instanceof ApiError) throw error;
-      throw new ApiError('bad_request', { message: 'Send a multipart body with choices and files.' });
+      throw new ApiError('bad_request', {
+        message: 'Send a multipart body with choices and files.',
+      });
     }
   }
   await writeFile(path, contents());

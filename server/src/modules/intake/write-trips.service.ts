@@ -83,7 +83,9 @@ const updateStops = async (tx: CompanyTransaction, updates: readonly Update[]): 
   `.execute(tx.db);
   // A stop on no trip has no trip to lock.
   if (Number(numAffectedRows) < rows.length)
-    throw new ApiError('changed_meanwhile', { message: 'One of these stops was planned meanwhile. Try again.' });
+    throw new ApiError('changed_meanwhile', {
+      message: 'One of these stops was planned meanwhile. Try again.',
+    });
 
   await mendInvoices(tx, updates);
   await storePins(tx, rows, { isConfirmed: false });

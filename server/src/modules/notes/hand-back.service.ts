@@ -24,9 +24,7 @@ export const recordHandBack = async (
       .selectFrom('deliveryNotes')
       .select('id')
       .where(eb => eb.and({ deliveryId, tripId, outcome: 'attempted' }))
-      .executeTakeFirstOrThrow(() =>
-        new ApiError('attempt_required'),
-      );
+      .executeTakeFirstOrThrow(() => new ApiError('attempt_required'));
     await returnStops(tx, tripId, [deliveryId], 'handed_back');
     await flagRecord(tx, record, 'handed_back');
   }

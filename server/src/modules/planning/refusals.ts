@@ -1,4 +1,3 @@
-import { LIMITS } from '@haulnote/contract/core/limits';
 import { hasProblems } from '@haulnote/contract/core/problem';
 import type { DeliveryStatus } from '@haulnote/contract/deliveries/delivery.schema';
 import { findClashes, type Edit } from '@haulnote/contract/planning/edit.rule';
@@ -7,23 +6,19 @@ import { isResolved } from '@haulnote/contract/trips/trip.rule';
 import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
 import { ApiError } from '../../core/http/api-error';
 
-export const stopChanged = (): ApiError =>
-  new ApiError('stop_changed');
+export const stopChanged = (): ApiError => new ApiError('stop_changed');
 
-export const tripFull = (): ApiError =>
-  new ApiError('trip_full');
+export const tripFull = (): ApiError => new ApiError('trip_full');
 
 export const refuseClosed = (trip: { status: TripStatus }): void => {
   if (!isOpen(trip)) throw new ApiError('trip_closed');
 };
 
 export const refuseResolved = (stop: { status: DeliveryStatus }): void => {
-  if (isResolved(stop))
-    throw new ApiError('stop_resolved');
+  if (isResolved(stop)) throw new ApiError('stop_resolved');
 };
 
 export const refuseClashes = <Plan extends object>(stored: Plan, edit: Edit<Plan>): void => {
   const clashes = findClashes(stored, edit);
-  if (hasProblems(clashes))
-    throw new ApiError('edit_conflict', { fields: clashes });
+  if (hasProblems(clashes)) throw new ApiError('edit_conflict', { fields: clashes });
 };

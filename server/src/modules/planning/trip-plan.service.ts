@@ -53,9 +53,11 @@ const checkNewAssignment = async (
 
 const refuseBusyDriver = onViolation({
   trips_one_active: () =>
-    new ApiError('driver_busy', { fields: {
-      driverId: 'driver_busy',
-    } }),
+    new ApiError('driver_busy', {
+      fields: {
+        driverId: 'driver_busy',
+      },
+    }),
 });
 
 export const changeTrip = async (

@@ -4,8 +4,9 @@ import { createFormat, type Format } from '@haulnote/presentation/text/format';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Language } from '@haulnote/contract/core/language';
 import { translator, type TranslateOf } from '@haulnote/presentation/text/translate';
+import type { Selectable } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
-import type { NoteNames } from '../../core/database/tables';
+import type { DeliveryNotesTable } from '../../core/database/tables';
 import type { Services } from '../../core/module';
 import { loadCompany } from '../company';
 import { mediaPathOf } from '../media';
@@ -19,7 +20,7 @@ export interface Proof {
   format: Format;
   deliveries: Delivery[];
   /** By note id: a stop's notes may come from several trips and drivers. */
-  names: Map<string, NoteNames>;
+  names: Map<string, Selectable<DeliveryNotesTable>['names']>;
   /** By storage key. */
   files: Map<string, { path: string; sha256: string; mime: string }>;
 }

@@ -25,8 +25,7 @@ export const recordAdvance = async (
   const { db, companyId, actor } = tx;
   const trip = await lockTrip(tx, tripId);
   refuseProblems(checkAmount(advance.amount));
-  if (trip.driverId !== advance.driverId)
-    throw new ApiError('driver_changed');
+  if (trip.driverId !== advance.driverId) throw new ApiError('driver_changed');
 
   const currency = db.selectFrom('companies').select('currency').where('id', '=', companyId);
   await db

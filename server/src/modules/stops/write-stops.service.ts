@@ -12,7 +12,7 @@ import { inBatches } from '../../core/database/batches';
 import { insertMany } from '../../core/database/insert-many';
 import type { CompanyTransaction } from '../../core/transaction';
 import { addCustomers, loadKnownPins, storePins } from '../address-book';
-import type { StopSources } from './stop-sources.table';
+import type { StopSources } from './stop.interface';
 
 export type PlacedDelivery = PlannedDelivery & {
   tripId: string;

@@ -11,7 +11,10 @@ import { selectVehicles } from './vehicles.query';
 
 const refuseTakenPlate = onViolation({
   vehicles_plate_taken: () =>
-    new ApiError('taken', { message: 'Another vehicle has this plate.', fields: { plate: 'taken' } }),
+    new ApiError('taken', {
+      message: 'Another vehicle has this plate.',
+      fields: { plate: 'taken' },
+    }),
 });
 
 export const addVehicle = async (

@@ -3,9 +3,3 @@
  * which updates the stop, from the same file again, which must not undo an operator's edits.
  */
 export type StopSources = Record<string, string>;
-
-declare module '../../core/database/tables' {
-  interface DeliveriesTable {
-    sources: StopSources | null;
-  }
-}
