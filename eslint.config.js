@@ -24,6 +24,13 @@ const NATIVE_LIBRARIES = [
   '!react-native-toast-message',
 ];
 
+const STOP_TABLES = '(deliveries|invoices|items)';
+const STOP_WRITES = [
+  `CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/] > Literal[value=/^${STOP_TABLES}$/]`,
+  `CallExpression[callee.name=/^(insertMany|updateMany)$/] > Literal[value=/^${STOP_TABLES}$/]`,
+  `TemplateElement[value.raw=/(insert into|update|delete from) ${STOP_TABLES}\\b/]`,
+].map(selector => ({ selector, message: 'Only the stops module writes a stop’s rows.' }));
+
 const zones = [
   ...moduleZones('server/src/modules', serverDependencies),
   ...moduleZones('src/modules', appDependencies),
@@ -83,6 +90,11 @@ export default [
       'no-restricted-imports': ['error', { patterns: NATIVE_LIBRARIES }],
       'no-restricted-globals': ['error', '__DEV__'],
     },
+  },
+  {
+    files: ['server/**'],
+    ignores: ['server/src/modules/stops/**', ...TESTS],
+    rules: { 'no-restricted-syntax': ['error', ...STOP_WRITES] },
   },
   { files: ['tower/**', 'dev/**'], rules: { 'react-native/no-inline-styles': 'off' } },
   { files: TESTS, rules: { 'jest/valid-expect': ['error', { maxArgs: 2 }] } },

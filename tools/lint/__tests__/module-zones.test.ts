@@ -4,7 +4,7 @@ import { moduleZones } from '../module-zones.js';
 
 const RULE = 'import-x/no-restricted-paths';
 
-const eslint = new ESLint({ ruleFilter: ({ ruleId }) => ruleId === RULE });
+const eslint = new ESLint({ ruleFilter: ({ ruleId }) => ruleId.includes('no-restricted') });
 
 test.each([
   ['a declared module’s entry file', 'modules/trips', '../stops', []],
@@ -25,3 +25,13 @@ test('a table with a cycle or an unknown module stops the lint', () => {
   );
   expect(zonesOf({ trips: ['stop'] })).toThrow('"stop"');
 });
+
+test.each(["db.updateTable('deliveries')", "insertMany(db, 'invoices')", 'sql`delete from items`'])(
+  'only the stops module may run %s',
+  async code => {
+    const errorsIn = async name =>
+      (await eslint.lintText(code, { filePath: `server/src/modules/${name}/example.ts` }))[0]
+        .errorCount;
+    expect([await errorsIn('planning'), await errorsIn('stops')]).toEqual([1, 0]);
+  },
+);

@@ -8,7 +8,7 @@ import {
 import type { Database } from './database';
 import type { Tables } from './tables';
 
-const toSnakeCase = (name: string): string =>
+export const toSnakeCase = (name: string): string =>
   name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
 /** A row as it is read, so a JSON column takes its value and not a string. */

@@ -55,6 +55,6 @@ export const addCustomers = async (
       from json_to_recordset(${JSON.stringify(gains)}) gain (id uuid, phone text, email text)
       where customers.id = gain.id`.execute(db);
   };
-  tx.announce('customers');
+  if (customers.length > 0) tx.announce('customers');
   return { ids, complete };
 };

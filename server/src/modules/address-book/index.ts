@@ -1,2 +1,2 @@
 export { addCustomers } from './add-customers.service';
-export { loadKnownPins, rememberPins, storePins, type KnownPin } from './known-pins.service';
+export { loadKnownPins, storePins, type KnownPin } from './known-pins.service';

@@ -3,7 +3,6 @@ import { addressKeyOf, type CustomerPlace } from '@haulnote/contract/imports/pla
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import { sql, type SqlBool } from 'kysely';
 import { inBatches } from '../../core/database/batches';
-import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import type { CustomerPinsTable } from '../../core/database/tables';
 import type { CompanyTransaction } from '../../core/transaction';
@@ -63,18 +62,4 @@ export const storePins = async (
       )
       .execute();
   });
-};
-
-/** Keeps the pins that an operator has set on these stops, for their customers' next ones. */
-export const rememberPins = async (
-  tx: CompanyTransaction,
-  deliveryIds: readonly string[],
-): Promise<void> => {
-  const stops = await tx.db
-    .selectFrom('deliveries')
-    .select(['customerId', 'addressText', 'lat', 'lng'])
-    .where('companyId', '=', tx.companyId)
-    .where(isAnyOf('id', deliveryIds))
-    .execute();
-  await storePins(tx, stops, { isConfirmed: true });
 };

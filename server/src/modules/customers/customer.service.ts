@@ -6,6 +6,7 @@ import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/merge-edit.rule';
 import { audit } from '../audit';
+import { republishCustomerStops } from '../stops';
 import { lockOpenTrips } from '../trips';
 import { selectCustomers } from './customers.query';
 
@@ -68,5 +69,5 @@ export const editCustomer = async (
     after: changes,
   });
   tx.announce('customers');
-  tripIds.forEach(tx.touchTrip);
+  await republishCustomerStops(tx, id, tripIds);
 };

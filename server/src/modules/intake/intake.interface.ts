@@ -1,6 +1,6 @@
-import type { Place } from '@haulnote/contract/core/place.util';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
-import type { PlannedCustomer, PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
+import type { PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
+import type { StopFields } from '../stops';
 
 /** A table or an XML invoice, with its own name for each field. */
 export interface Source {
@@ -23,10 +23,8 @@ export interface TripHeading {
   plannedStart: string;
 }
 
-export interface StopHeading extends Place {
+export interface StopHeading extends StopFields {
   sequence: number | null;
-  customer: PlannedCustomer;
-  addressText: string;
 }
 
 /** One row: a stop, perhaps with an invoice and some of its items. An empty value is ''. */

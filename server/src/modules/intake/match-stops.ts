@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { hasRightCheckDigit } from '@haulnote/contract/deliveries/access-key.rule';
 import type { StopFate } from '@haulnote/contract/imports/import.schema';
 import { addressKeyOf } from '@haulnote/contract/imports/place.rule';
@@ -6,8 +5,8 @@ import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import type { StopSources } from '../stops';
 import type { Findings } from './findings';
-import { dayOf } from './group-rows';
 import type { IncomingInvoice, IncomingStop, IncomingTrip } from './intake.interface';
+import { partsOf } from './stop-parts';
 import type { StoredInvoice, StoredPlan, StoredStop } from './stored-plan.query';
 
 export interface StopMatch {
@@ -26,23 +25,8 @@ export interface StopMatcher {
   match(incoming: IncomingTrip, trip: TripSummary | undefined): StopMatch[];
 }
 
-const DIGEST_LENGTH = 16;
-
 export const storedPlaceKeyOf = ({ identity, addressText }: StoredStop): string =>
   `${identity}\n${addressKeyOf(addressText)}`;
-
-/** Each invoice of a stop, or the bare stop, with a digest of what was said about it. */
-const partsOf = ({ customer, addressText, lat, lng, invoices }: IncomingStop, trip: IncomingTrip) =>
-  (invoices.length > 0 ? invoices : [undefined]).map(invoice => {
-    const { number = '', accessKey, totalValue, issuedAt, items } = invoice ?? {};
-    const place = [dayOf(trip.plannedStart), customer, addressText, lat, lng];
-    const said = JSON.stringify([place, number, accessKey, totalValue, issuedAt, items]);
-    return {
-      invoice,
-      name: `#${accessKey || number}`,
-      digest: hash('sha256', said, 'base64url').slice(0, DIGEST_LENGTH),
-    };
-  });
 
 const indexBy = <Row>(
   rows: readonly Row[],

@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Place } from '@haulnote/contract/core/place.util';
 import type { TripChoice } from '@haulnote/contract/imports/import.schema';
-import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
-import { sql } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import { lockName } from '../../core/database/lock-name';
-import { ApiError } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
-import { storePins } from '../address-book';
-import { ensureCustomers, insertDeliveries } from '../stops';
+import { insertStops } from '../stops';
 import { refuseTakenCode } from '../trips';
-import { storedPlaceKeyOf, type StopMatch } from './match-stops';
 import {
   hasWrites,
   matchTrips,
@@ -19,12 +13,7 @@ import {
   type Match,
   type TripMatch,
 } from './match-trips.service';
-import { mendInvoices } from './mend-invoices.service';
-import type { StoredStop } from './stored-plan.query';
-
-type Placed = Omit<StopMatch, 'action'> & Place & { tripId: string; sequence: number };
-
-type Update = Placed & { stored: StoredStop };
+import { mendStops, type Mend, type PlacedMatch } from './mend-stops.service';
 
 /**
  * A match that stays true until the commit. A company's imports take turns, and only the trips
@@ -50,48 +39,6 @@ export const matchAndLock = async (tx: CompanyTransaction, intake: Intake): Prom
       .execute();
     unlocked.forEach(id => locked.add(id));
   }
-};
-
-const updateStops = async (tx: CompanyTransaction, updates: readonly Update[]): Promise<void> => {
-  if (updates.length === 0) return;
-  const customerIds = await ensureCustomers(
-    tx,
-    updates.map(({ stop }) => stop.customer),
-  );
-  const rows = updates.map(({ stop, stored, tripId, sequence, lat, lng, sources }) => ({
-    id: stored.id,
-    formerTripId: stored.tripId,
-    tripId,
-    sequence,
-    customerId: customerIds.get(customerIdentityOf(stop.customer)) as string,
-    addressText: stop.addressText,
-    keepsPin: lat === null && storedPlaceKeyOf(stored) === stop.key,
-    lat,
-    lng,
-    sources: { ...stored.sources, ...sources },
-  }));
-  const { numAffectedRows } = await sql`
-    update deliveries set
-      trip_id = "tripId", sequence = mended.sequence, customer_id = "customerId", address_text = "addressText",
-      lat = case when "keepsPin" then deliveries.lat else mended.lat end,
-      lng = case when "keepsPin" then deliveries.lng else mended.lng end,
-      sources = mended.sources, return_reason = null, edited_at = now()
-    from json_to_recordset(${JSON.stringify(rows)}) mended (
-      id uuid, "formerTripId" uuid, "tripId" uuid, sequence int, "customerId" uuid, "addressText" text,
-      "keepsPin" bool, lat float8, lng float8, sources jsonb)
-    where deliveries.id = mended.id and status = 'pending' and trip_id is not distinct from "formerTripId"
-  `.execute(tx.db);
-  // A stop on no trip has no trip to lock.
-  if (Number(numAffectedRows) < rows.length)
-    throw new ApiError('changed_meanwhile', {
-      message: 'One of these stops was planned meanwhile. Try again.',
-    });
-
-  await mendInvoices(tx, updates);
-  await storePins(tx, rows, { isConfirmed: false });
-  for (const { tripId, formerTripId } of rows)
-    [tripId, formerTripId ?? tripId].forEach(tx.touchTrip);
-  tx.announce('returned-stops');
 };
 
 /** An operator may give several parts of an import one code. */
@@ -141,37 +88,34 @@ export const writeMatch = async (
     let last = lastSequences.get(tripId) ?? 0;
     return stops
       .filter(({ action }) => action !== 'kept')
-      .map(({ stop, stored, invoices, sources }): Placed => {
-        const { lat, lng } = match.knownPinOf(stop) ?? stop;
+      .map(({ stop, stored, invoices, sources }): PlacedMatch => {
+        const pin = match.knownPinOf(stop);
         return {
           stop,
           stored,
           invoices,
           sources,
           tripId,
-          lat,
-          lng,
+          fields: pin ? { ...stop, lat: pin.lat, lng: pin.lng } : stop,
           sequence: stored?.tripId === tripId ? stored.sequence : ++last,
         };
       });
   });
 
-  await updateStops(
+  await mendStops(
     tx,
-    placed.filter((change): change is Update => change.stored !== undefined),
+    placed.filter((change): change is Mend => change.stored !== undefined),
   );
   const additions = placed
     .filter(({ stored }) => !stored)
-    .map(({ stop: { customer, addressText }, tripId, sequence, lat, lng, sources, invoices }) => ({
-      customer,
-      addressText,
+    .map(({ fields, tripId, sequence, sources, invoices }) => ({
+      fields,
       tripId,
       sequence,
-      lat,
-      lng,
       sources,
-      invoices: invoices.map(({ invoice }) => invoice),
+      // In place, since a copy of every invoice would double a large import's memory.
+      invoices: invoices.map(({ invoice }, position) => Object.assign(invoice, { position })),
     }));
-  await insertDeliveries(tx, additions, written => onProgress?.(written / additions.length));
+  await insertStops(tx, additions, written => onProgress?.(written / additions.length));
   return trips.map(({ id }) => id);
 };

@@ -11,6 +11,7 @@ import {
   type DriverRecord,
   type DriverTransaction,
 } from '../driver-records';
+import { setStopStatus } from '../stops';
 import { lockDriverStop, type LockedDriverStop } from './lock-driver-stop.service';
 import { checkNewNote } from './note-check.service';
 
@@ -72,11 +73,7 @@ export const recordNote = async (
       .execute();
   }
   if (!flag && outcome !== 'attempted') {
-    await db
-      .updateTable('deliveries')
-      .set({ status: outcome })
-      .where('id', '=', deliveryId)
-      .execute();
+    await setStopStatus(tx, deliveryId, outcome);
     if (note.receiverName) {
       await db
         .updateTable('customers')

@@ -29,7 +29,7 @@ import { loadCompanyTrip } from './company-trip.query';
 import { findKnownCustomers } from './known-customers.query';
 import { stopColumns } from './stop-export.columns';
 import { relocateStops } from './stop-move.service';
-import { placeStop } from './stop-order.service';
+import { renumberStop } from './stop-order.service';
 import { appendStop, changeStop } from './stop-plan.service';
 import { setNoteAside } from './stop-reopen.service';
 import { countReturned, loadStop, pageStops } from './stop.query';
@@ -74,7 +74,7 @@ export const planningModule: ServerModule = {
       }));
     }),
     handle(editStop, changeHandler(changeStop)),
-    handle(reorderStop, changeHandler(placeStop)),
+    handle(reorderStop, changeHandler(renumberStop)),
     handle(reopenStop, changeHandler(setNoteAside)),
     handle(moveStops, async ({ actor, body }, services) => {
       await transact(services, actor, tx => relocateStops(tx, body));

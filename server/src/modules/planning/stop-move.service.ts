@@ -1,14 +1,13 @@
 import { inOrderOf } from '@haulnote/contract/core/in-order.util';
 import type { AuditAction } from '@haulnote/contract/audit/audit-action';
 import type { StopMove } from '@haulnote/contract/planning/stop.schema';
-import { sql } from 'kysely';
-import { isAnyOf, NOW } from '../../core/database/database';
 import type { Transaction } from '../../core/transaction';
 import { audit } from '../audit';
+import { closeSequenceGaps, placeStops, setStopsAside } from '../stops';
 import { lockTrip, type LockedTrip } from '../trips';
 import { lockStops, type LockedStop } from './lock-stops.service';
 import { refuseResolved, stopChanged } from './refusals';
-import { claimSequence, closeGaps } from './stop-order.service';
+import { claimSequence } from './stop-order.service';
 
 /** A trip's id, `returned` or `dropped`. */
 const placeOf = ({ trip, returnReason }: LockedStop): string =>
@@ -22,24 +21,10 @@ const actionOf = (stop: LockedStop, to: StopMove['to']): AuditAction => {
 
 const appendTo = async (tx: Transaction, trip: LockedTrip, ids: string[]): Promise<void> => {
   const first = await claimSequence(tx, trip, ids.length);
-  await tx.db
-    .updateTable('deliveries')
-    .set({
-      tripId: trip.id,
-      returnReason: null,
-      sequence: sql`array_position(${ids}::uuid[], id) + ${first - 1}`,
-    })
-    .where(isAnyOf('id', ids))
-    .execute();
-  tx.touchTrip(trip.id);
-};
-
-const setAside = async ({ db }: Transaction, ids: string[], isDropped: boolean): Promise<void> => {
-  await db
-    .updateTable('deliveries')
-    .set({ tripId: null, returnReason: isDropped ? 'dropped' : 'removed', returnedAt: NOW })
-    .where(isAnyOf('id', ids))
-    .execute();
+  await placeStops(
+    tx,
+    ids.map((id, index) => ({ id, tripId: trip.id, sequence: first + index })),
+  );
 };
 
 /** Moves all of the stops or none. A stop keeps its id and its evidence wherever it goes. */
@@ -62,9 +47,11 @@ export const relocateStops = async (tx: Transaction, { stops, to }: StopMove): P
 
   const ids = moving.map(({ id }) => id);
   const target = targetId ? await lockTrip(tx, targetId) : undefined;
-  await (target ? appendTo(tx, target, ids) : setAside(tx, ids, to === 'dropped'));
+  if (target) await appendTo(tx, target, ids);
+  else await setStopsAside(tx, ids, to === 'dropped' ? 'dropped' : 'removed');
   for (const source of new Set(moving.flatMap(({ trip }) => trip ?? []))) {
-    await closeGaps(tx, source);
+    // On the road, a driver knows the stops by their numbers.
+    if (source.status === 'available') await closeSequenceGaps(tx, source.id);
     tx.touchTrip(source.id);
   }
   for (const stop of moving) {

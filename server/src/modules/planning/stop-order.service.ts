@@ -1,8 +1,8 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { resequence } from '@haulnote/contract/planning/stop.rule';
-import { sql } from 'kysely';
 import type { Transaction } from '../../core/transaction';
 import { audit } from '../audit';
+import { placeStops } from '../stops';
 import type { LockedTrip } from '../trips';
 import { lockStop } from './lock-stops.service';
 import { refuseClosed, refuseResolved, stopChanged, tripFull } from './refusals';
@@ -23,16 +23,7 @@ export const claimSequence = async (
   return (last ?? 0) + 1;
 };
 
-/** Only before the start: on the road, a driver knows the stops by their numbers. */
-export const closeGaps = async ({ db }: Transaction, trip: LockedTrip): Promise<void> => {
-  if (trip.status !== 'available') return;
-  await sql`
-    update deliveries set sequence = place
-    from (select id, row_number() over (order by sequence) as place from deliveries where trip_id = ${trip.id}) ranked
-    where deliveries.id = ranked.id and sequence <> place`.execute(db);
-};
-
-export const placeStop = async (
+export const renumberStop = async (
   tx: Transaction,
   id: string,
   { tripId, sequence }: { tripId: string; sequence: number },
@@ -50,10 +41,10 @@ export const placeStop = async (
   const shifted = resequence(pending, { id, sequence });
   if (shifted.length === 0) return;
 
-  await sql`
-    update deliveries set sequence = shifted.sequence
-    from json_to_recordset(${JSON.stringify(shifted)}) as shifted (id uuid, sequence integer)
-    where deliveries.id = shifted.id`.execute(tx.db);
+  await placeStops(
+    tx,
+    shifted.map(other => ({ ...other, tripId })),
+  );
   await audit(tx, {
     action: 'stop.moved',
     subjectId: id,

@@ -1,18 +1,16 @@
-import { NOWHERE } from '@haulnote/contract/core/place.util';
 import { editBetween, type Edit } from '@haulnote/contract/planning/edit.rule';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import type { StopPlan } from '@haulnote/contract/planning/stop.schema';
 import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
-import { NOW } from '../../core/database/database';
 import type { Transaction } from '../../core/transaction';
-import { rememberPins } from '../address-book';
+import { noFieldLeft } from '../../shared/no-field-left.util';
 import { audit, type AuditValues } from '../audit';
-import { ensureCustomers, insertDeliveries } from '../stops';
+import { changeStops, insertStops } from '../stops';
 import { lockTrip } from '../trips';
-import { replaceInvoices } from './invoice-edit.service';
 import { lockStop } from './lock-stops.service';
 import { refuseClashes, refuseResolved } from './refusals';
 import { claimSequence } from './stop-order.service';
+import { fieldChangesOf, fieldsOfPlan, invoiceChangesBetween } from './stop-plan.rule';
 import { loadStop } from './stop.query';
 
 const invoiceLinesOf = (plan?: StopPlan): string[] =>
@@ -25,14 +23,16 @@ const invoiceLinesOf = (plan?: StopPlan): string[] =>
 
 /** Of the invoices, only the lines that the other plan lacks. */
 const readablePlan = (plan: StopPlan, other?: StopPlan): AuditValues => {
+  const { customer, addressText, pin, invoices, ...rest } = plan;
+  noFieldLeft(rest);
   const shared = new Set(invoiceLinesOf(other));
   const lines = other
     ? invoiceLinesOf(plan).filter(line => !shared.has(line))
-    : plan.invoices.map(({ number }) => number);
+    : invoices.map(({ number }) => number);
   return {
-    customer: plan.customer.name,
-    address: plan.addressText,
-    pin: toTypedPin(plan.pin) || null,
+    customer: customer.name,
+    address: addressText,
+    pin: toTypedPin(pin) || null,
     invoices: lines.join('; ') || null,
   };
 };
@@ -44,10 +44,9 @@ export const appendStop = async (
 ): Promise<{ id: string }> => {
   const trip = await lockTrip(tx, tripId);
   const sequence = await claimSequence(tx, trip, 1);
-  const [id] = (await insertDeliveries(tx, [
-    { ...plan, ...(plan.pin ?? NOWHERE), invoices: [], tripId, sequence },
-  ])) as [string];
-  await replaceInvoices(tx, id, [], plan.invoices);
+  const { written: invoices } = invoiceChangesBetween([], plan.invoices);
+  const stop = { fields: fieldsOfPlan(plan), invoices, tripId, sequence };
+  const [id] = (await insertStops(tx, [stop])) as [string];
   await audit(tx, {
     action: 'stop.created',
     subjectId: id,
@@ -70,21 +69,13 @@ export const changeStop = async (
   const { to: changes } = editBetween(stored, next);
   if (Object.keys(changes).length === 0) return;
 
-  const [customerId] = changes.customer
-    ? (await ensureCustomers(tx, [changes.customer])).values()
-    : [];
-  if (changes.invoices) await replaceInvoices(tx, id, stored.invoices, changes.invoices);
-  await tx.db
-    .updateTable('deliveries')
-    .set({
-      customerId,
-      addressText: next.addressText,
-      ...(next.pin ?? NOWHERE),
-      editedAt: (changes.invoices ?? changes.customer) && NOW,
-    })
-    .where('id', '=', id)
-    .execute();
-  if (changes.pin) await rememberPins(tx, [id]);
+  const change = {
+    id,
+    seenTripId: stop.trip?.id ?? null,
+    fields: fieldChangesOf(changes),
+    invoices: changes.invoices && invoiceChangesBetween(stored.invoices, changes.invoices),
+  };
+  await changeStops(tx, [change], { arePinsConfirmed: true });
   await audit(tx, {
     action: 'stop.updated',
     subjectId: id,
@@ -92,6 +83,4 @@ export const changeStop = async (
     before: readablePlan(stored, next),
     after: readablePlan(next, stored),
   });
-  if (stop.trip) tx.touchTrip(stop.trip.id);
-  else tx.announce('returned-stops');
 };

@@ -1,6 +1,6 @@
 import type { Transaction } from '../../core/transaction';
 import { audit } from '../audit';
-import { returnStops } from '../stops';
+import { returnStops, setStopStatus } from '../stops';
 import { lockStop } from './lock-stops.service';
 import { stopChanged } from './refusals';
 
@@ -22,7 +22,7 @@ export const setNoteAside = async (
     .executeTakeFirst();
   if (!note || !trip) throw stopChanged();
 
-  await db.updateTable('deliveries').set({ status: 'pending' }).where('id', '=', id).execute();
+  await setStopStatus(tx, id, 'pending');
   // Whoever signed at the wrong stop must not be suggested at this customer's next one.
   await db
     .updateTable('customers')

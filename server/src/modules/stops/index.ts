@@ -1,5 +1,18 @@
 export { loadDeliveries } from './deliveries.query';
-export { returnStops } from './return-stops.service';
-export type { StopSources } from './stop.interface';
+export {
+  closeSequenceGaps,
+  placeStops,
+  returnStops,
+  setStopsAside,
+  setStopStatus,
+} from './place-stops.service';
 export { loadStopSummaries, selectWhereabouts } from './stop-summary.query';
-export { ensureCustomers, insertDeliveries, insertInvoices } from './write-stops.service';
+export type {
+  InvoiceChanges,
+  Placement,
+  StopChange,
+  StopFieldChanges,
+  StopFields,
+  StopSources,
+} from './stop.interface';
+export { changeStops, insertStops, republishCustomerStops } from './write-stops.service';

@@ -1,7 +1,7 @@
 import type { PlannedTrip } from '@haulnote/contract/planning/plan.schema';
 import { ApiError, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
-import { insertDeliveries } from '../stops';
+import { insertStops } from '../stops';
 
 /** Refuses a vehicle or a driver that is not one of the company's active ones. */
 export const checkAssignment = async (
@@ -41,9 +41,14 @@ export const insertTrip = async (
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(refuseTakenCode);
-  await insertDeliveries(
+  await insertStops(
     tx,
-    deliveries.map((delivery, index) => ({ ...delivery, tripId: id, sequence: index + 1 })),
+    deliveries.map(({ invoices, ...fields }, index) => ({
+      fields,
+      invoices: invoices.map((invoice, position) => ({ ...invoice, position })),
+      tripId: id,
+      sequence: index + 1,
+    })),
   );
   tx.touchTrip(id);
   return id;
