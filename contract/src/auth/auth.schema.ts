@@ -61,3 +61,6 @@ export const TowerSession = v.object({
   company: Company,
 });
 export type TowerSession = v.InferOutput<typeof TowerSession>;
+
+/** A browser's tabs share one cookie, so each Tower request names the account that its page belongs to. */
+export const ACCOUNT_HEADER = 'x-haulnote-account';

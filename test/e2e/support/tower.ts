@@ -19,8 +19,11 @@ export const openTower = async (browser: Browser, serverUrl: string, account, op
       );
     }),
   );
-  const page = await context.newPage();
-  return { ...findersOf(page), visit: (path: string) => page.goto(`${serverUrl}/tower${path}`) };
+  const openTab = async () => {
+    const page = await context.newPage();
+    return { ...findersOf(page), visit: (path: string) => page.goto(`${serverUrl}/tower${path}`) };
+  };
+  return { ...(await openTab()), openTab };
 };
 
 export type Tower = Awaited<ReturnType<typeof openTower>>;

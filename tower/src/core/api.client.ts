@@ -1,4 +1,6 @@
-import { ApiErrorBody, type Problems } from '@haulnote/contract/core/problem';
+import { ACCOUNT_HEADER } from '@haulnote/contract/auth/auth.schema';
+import { getTowerSession } from '@haulnote/contract/auth/tower-session.route';
+import { ApiErrorBody } from '@haulnote/contract/core/problem';
 import {
   urlOf,
   type AnyInput,
@@ -8,31 +10,29 @@ import {
 } from '@haulnote/contract/core/route';
 import { getMedia } from '@haulnote/contract/media/media.route';
 import * as v from 'valibot';
-
-/** Status 0 means that our server gave no answer. */
-export class RequestError extends Error {
-  constructor(
-    readonly status: number,
-    readonly code: string,
-    readonly fields: Problems = {},
-  ) {
-    super(code);
-  }
-}
+import { RequestError } from './request-error';
 
 const unreachable = (): never => {
   throw new RequestError(0, 'unreachable');
 };
 
+let pageOwnerId = '';
+
+/** The server refuses every later request if the cookie has become another account's. */
+export const sendRequestsAs = (accountId: string): void => {
+  pageOwnerId = accountId;
+};
+
 const request = async (route: Route, input: AnyInput & { form?: FormData }): Promise<Response> => {
   const { body, form } = input;
-  const content =
-    body === undefined
-      ? { body: form }
-      : { body: JSON.stringify(body), headers: { 'content-type': 'application/json' } };
-  const response = await fetch(urlOf(route, input), { method: route.method, ...content }).catch(
-    unreachable,
-  );
+  const headers = new Headers();
+  if (route !== getTowerSession) headers.set(ACCOUNT_HEADER, pageOwnerId);
+  if (body !== undefined) headers.set('content-type', 'application/json');
+  const response = await fetch(urlOf(route, input), {
+    method: route.method,
+    headers,
+    body: form ?? JSON.stringify(body),
+  }).catch(unreachable);
   if (response.ok) return response;
   const refusal: unknown = await response.json().catch(unreachable);
   throw v.is(ApiErrorBody, refusal)

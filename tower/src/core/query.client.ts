@@ -1,14 +1,8 @@
 import type { TowerSession } from '@haulnote/contract/auth/auth.schema';
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { RequestError } from './api.client';
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { isPassing, RequestError } from './request-error';
 
 export const SESSION_KEY = ['session'];
-
-/** Shows Sign-in, and drops everything that the last operator could see. */
-export const forgetSession = (): void => {
-  queryClient.setQueryData(SESSION_KEY, null);
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY[0] });
-};
 
 export type HeldSession = TowerSession & { hasEnded?: boolean };
 
@@ -19,22 +13,22 @@ export const suspendSession = (): void => {
   );
 };
 
-export const beginSession = (session: TowerSession): void => {
-  if (queryClient.getQueryData<HeldSession>(SESSION_KEY)?.account.id !== session.account.id)
-    forgetSession();
-  queryClient.setQueryData(SESSION_KEY, session);
+export const recheckSession = (): void => {
+  queryClient.invalidateQueries({ queryKey: SESSION_KEY });
 };
 
-const onError = (error: Error): void => {
-  if (error instanceof RequestError && error.code === 'unauthorized') suspendSession();
-};
+export const isSessionKey = (queryKey?: QueryKey): boolean => queryKey?.[0] === SESSION_KEY[0];
 
-export const isPassing = (error: Error): boolean =>
-  error instanceof RequestError && (error.status === 0 || error.status >= 500);
+const onError = (error: Error, queryKey?: QueryKey): void => {
+  if (!(error instanceof RequestError && error.code === 'unauthorized')) return;
+  suspendSession();
+  // The cookie may be good, but someone else's.
+  if (!isSessionKey(queryKey)) recheckSession();
+};
 
 export const queryClient: QueryClient = new QueryClient({
-  queryCache: new QueryCache({ onError }),
-  mutationCache: new MutationCache({ onError }),
+  queryCache: new QueryCache({ onError: (error, query) => onError(error, query.queryKey) }),
+  mutationCache: new MutationCache({ onError: error => onError(error) }),
   defaultOptions: {
     // "always" turns a lost connection into an error that shows, not a wait that does not.
     queries: {

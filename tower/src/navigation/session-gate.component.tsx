@@ -1,7 +1,9 @@
 import { Center, Loader } from '@mantine/core';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { sendRequestsAs } from '../core/api.client';
 import { openLiveFeed } from '../core/live.client';
-import { SignInAgain, SignInScreen } from '../modules/auth/screens/sign-in/sign-in.screen';
+import { viewerOf } from '../core/session.client';
+import { SignInAgain, SignInScreen } from '../modules/auth';
 import { commonText } from '../shared/i18n/common.locales';
 import { useText } from '../shared/i18n/text.hook';
 import { SessionContext, useSessionQuery } from '../shared/session.context';
@@ -14,8 +16,14 @@ import { Shell } from './shell.component';
 export const SessionGate = (): ReactNode => {
   const t = useText(commonText);
   const query = useSessionQuery();
-  const isSignedIn = Boolean(query.data && !query.data.hasEnded);
-  useEffect(() => (isSignedIn ? openLiveFeed() : undefined), [isSignedIn]);
+  const accountId = query.data?.account.id;
+  const viewer = query.data && viewerOf(query.data);
+  const liveViewer = query.data?.hasEnded ? null : viewer;
+  // In the commit that removes the last viewer's forms, and before the next one's queries start.
+  useLayoutEffect(() => {
+    if (accountId) sendRequestsAs(accountId);
+  }, [accountId]);
+  useEffect(() => (liveViewer ? openLiveFeed() : undefined), [liveViewer]);
 
   if (query.data === null) return <SignInScreen />;
   if (!query.data)
@@ -31,7 +39,7 @@ export const SessionGate = (): ReactNode => {
   return (
     <SessionContext value={query.data}>
       <ModulesContext value={MODULES}>
-        <Shell key={query.data.account.id} />
+        <Shell key={viewer} />
       </ModulesContext>
       {query.data.hasEnded && <SignInAgain />}
     </SessionContext>

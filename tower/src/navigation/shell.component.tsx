@@ -3,7 +3,7 @@ import { AppShell, Box, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
-import { AccountMenu } from '../modules/auth/components/account-menu.component';
+import { AccountMenu } from '../modules/auth';
 import { commonText } from '../shared/i18n/common.locales';
 import { useText } from '../shared/i18n/text.hook';
 import { Slot } from '../shared/slot.component';

@@ -1,9 +1,8 @@
 import type { TowerSession } from '@haulnote/contract/auth/auth.schema';
-import { getTowerSession } from '@haulnote/contract/auth/tower-session.route';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
-import { callApi } from '../core/api.client';
 import { SESSION_KEY, type HeldSession } from '../core/query.client';
+import { fetchSession } from '../core/session.client';
 
 export const SessionContext = createContext<TowerSession | null>(null);
 
@@ -11,7 +10,7 @@ export const SessionContext = createContext<TowerSession | null>(null);
 export const useSessionQuery = (): UseQueryResult<HeldSession | null> =>
   useQuery({
     queryKey: SESSION_KEY,
-    queryFn: () => callApi(getTowerSession, {}),
+    queryFn: fetchSession,
     meta: { topics: ['company', 'accounts'] },
   });
 

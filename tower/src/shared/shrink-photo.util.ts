@@ -1,5 +1,5 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { palette } from '@haulnote/presentation/look/palette';
+import { palette } from './theme';
 
 /** An upright JPEG within the photo limits. Rejects if the file is not an image that the browser reads. */
 export const shrinkPhoto = async (file: Blob): Promise<Blob> => {

@@ -1,4 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import { ACCOUNT_HEADER } from '@haulnote/contract/auth/auth.schema';
 import type { Access, Route } from '@haulnote/contract/core/route';
 import { ApiError, forbidden, unauthorized } from '../http/api-error';
 import { isCrossOrigin } from '../http/same-origin';
@@ -30,6 +31,8 @@ export const authorize = async (
   const token = bearer ?? sessionCookieOf(headers);
   const actor = token && (await actors.bySessionToken(token));
   if (!actor) throw unauthorized();
+  const meantAccountId = headers[ACCOUNT_HEADER];
+  if (meantAccountId && meantAccountId !== actor.id) throw unauthorized();
   if (!admits(route.access, actor)) throw forbidden();
   return actor;
 };

@@ -10,8 +10,8 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import { RequestError } from '../../core/api.client';
 import { queryClient } from '../../core/query.client';
+import { RequestError } from '../../core/request-error';
 import { describeError } from '../i18n/describe-error.util';
 
 interface ApiFormOptions<Values, Reply> {

@@ -1,7 +1,7 @@
 import { editBetween, type Edit } from '@haulnote/contract/planning/edit.rule';
 import { useRef, useState } from 'react';
-import { RequestError } from '../../core/api.client';
 import { queryClient } from '../../core/query.client';
+import { RequestError } from '../../core/request-error';
 
 export interface GuardedEdit<Plan> {
   /** The fields that someone else changed too. Nothing was saved. */

@@ -1,5 +1,5 @@
 import { translator, type TextBundle } from '@haulnote/presentation/text/translate';
-import { RequestError } from '../../core/api.client';
+import { RequestError } from '../../core/request-error';
 import { commonText } from './common.locales';
 
 /** A failed request in words. A feature's own codes stand in its bundle as `error.<code>`. */

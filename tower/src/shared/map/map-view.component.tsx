@@ -1,9 +1,9 @@
 import type { Point } from '@haulnote/contract/core/place.util';
+import { createPinMap, type PinMap } from '@haulnote/pin-map/pin-map';
 import { mapText } from '@haulnote/presentation/map/map.locales';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useText } from '../i18n/text.hook';
 import { palette, tones, type Tone } from '../theme';
-import { createPinMap, type PinMap } from '@haulnote/pin-map/pin-map';
 import { useTileSet } from './tile-set.hook';
 
 export interface MapViewPin extends Point {

@@ -2,7 +2,7 @@ import { Button, Skeleton, Stack } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { IoAlertCircleOutline, IoCloudOfflineOutline } from 'react-icons/io5';
-import { isPassing } from '../../core/query.client';
+import { isDenied, isPassing } from '../../core/request-error';
 import { commonText } from '../i18n/common.locales';
 import { describeError } from '../i18n/describe-error.util';
 import { useText } from '../i18n/text.hook';
@@ -27,7 +27,7 @@ export const LoadFailure = ({ error, onRetry }: { error: Error; onRetry(): void 
   );
 };
 
-/** A query's loading and failed states. Data that was once loaded stays in view through a failure. */
+/** A query's loading and failed states. Data that was once loaded stays in view through an outage. */
 export const Loaded = <Data,>({
   query,
   children,
@@ -36,7 +36,7 @@ export const Loaded = <Data,>({
   children(data: Data): ReactNode;
 }): ReactNode => {
   const t = useText(commonText);
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined && !isDenied(query.error)) return children(query.data);
   if (query.error) return <LoadFailure error={query.error} onRetry={query.refetch} />;
   return (
     <Stack role="progressbar" aria-label={t('loading')} p="md" gap="sm">

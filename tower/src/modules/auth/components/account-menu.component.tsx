@@ -5,7 +5,7 @@ import { Avatar, Box, Group, Menu, Text, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoCheckmark, IoChevronDown, IoKeyOutline, IoLogOutOutline } from 'react-icons/io5';
-import { forgetSession } from '../../../core/query.client';
+import { endSession } from '../../../core/session.client';
 import { useAction } from '../../../shared/hooks/action.hook';
 import { chooseLanguage, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
@@ -17,7 +17,7 @@ export const AccountMenu = (): ReactNode => {
   const spoken = useLanguage();
   const { account, company } = useSession();
   const [isChangingPassword, passwordDialog] = useDisclosure();
-  const signOut = useAction(closeTowerSession, { onDone: forgetSession });
+  const signOut = useAction(closeTowerSession, { onDone: endSession });
   return (
     <>
       <Menu position="bottom-end" width={220} shadow="md">

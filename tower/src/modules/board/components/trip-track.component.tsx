@@ -1,8 +1,8 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import { getTripTrack } from '@haulnote/contract/locations/location.route';
-import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Card, Group, Title } from '@mantine/core';
 import { useMemo, type ReactNode } from 'react';
 import { useSearchParams } from 'react-router';

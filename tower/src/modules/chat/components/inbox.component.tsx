@@ -1,5 +1,5 @@
-import { conversationText, describeDay } from '@haulnote/presentation/chat/chat.locales';
 import { InboxFilter, listConversations, type InboxRow } from '@haulnote/contract/chat/inbox.route';
+import { conversationText, describeDay } from '@haulnote/presentation/chat/chat.locales';
 import { Avatar, Box, Divider, Group, NavLink, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoChatbubblesOutline, IoSearchOutline } from 'react-icons/io5';

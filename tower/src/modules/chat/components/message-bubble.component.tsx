@@ -1,5 +1,5 @@
-import { conversationText } from '@haulnote/presentation/chat/chat.locales';
 import type { ChatMessage } from '@haulnote/contract/chat/chat.schema';
+import { conversationText } from '@haulnote/presentation/chat/chat.locales';
 import { Group, Stack } from '@mantine/core';
 import { memo } from 'react';
 import { IoCheckmark, IoCheckmarkDone } from 'react-icons/io5';

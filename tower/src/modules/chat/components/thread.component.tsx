@@ -1,6 +1,6 @@
-import { conversationText, describeDay } from '@haulnote/presentation/chat/chat.locales';
 import { isRead } from '@haulnote/contract/chat/chat.rule';
 import type { Correspondent } from '@haulnote/contract/chat/inbox.route';
+import { conversationText, describeDay } from '@haulnote/presentation/chat/chat.locales';
 import { Anchor, Avatar, Button, Divider, Flex, Group, Stack, Text, Title } from '@mantine/core';
 import { Fragment, useRef, type ReactNode } from 'react';
 import { IoChatbubbleOutline } from 'react-icons/io5';

@@ -1,5 +1,5 @@
-import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { Center, Grid, Image, Stack, Text } from '@mantine/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { mediaUrl } from '../../../core/api.client';

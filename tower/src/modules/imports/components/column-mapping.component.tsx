@@ -1,10 +1,10 @@
-import { columnText } from '@haulnote/presentation/imports/column.locales';
 import {
   IMPORT_FIELDS,
   type ImportField,
   type Layout,
   type LayoutReport,
 } from '@haulnote/contract/imports/import.schema';
+import { columnText } from '@haulnote/presentation/imports/column.locales';
 import { NativeSelect, SimpleGrid, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useText } from '../../../shared/i18n/text.hook';

@@ -1,10 +1,10 @@
+import { debtOf, type Settlement } from '@haulnote/contract/settlement/settlement.rule';
 import {
   balanceLines,
   tripLines,
   type Line,
 } from '@haulnote/presentation/settlement/settlement-lines.util';
 import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
-import { debtOf, type Settlement } from '@haulnote/contract/settlement/settlement.rule';
 import { Box, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';

@@ -1,6 +1,6 @@
+import type { Settlement } from '@haulnote/contract/settlement/settlement.rule';
 import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
-import type { Settlement } from '@haulnote/contract/settlement/settlement.rule';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Card, Divider, Group, SimpleGrid, Stack, Table, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';

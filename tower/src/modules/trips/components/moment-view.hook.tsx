@@ -1,7 +1,7 @@
-import { reviewTones } from '@haulnote/presentation/look/state-tones';
 import type { Moment } from '@haulnote/contract/planning/timeline.rule';
-import { termText } from '@haulnote/presentation/text/term.locales';
 import type { LateFlag } from '@haulnote/contract/trips/record.schema';
+import { reviewTones } from '@haulnote/presentation/look/state-tones';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';

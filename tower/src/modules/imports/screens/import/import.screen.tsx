@@ -3,7 +3,7 @@ import { Button, Card, Group, Progress, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmarkOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { isPassing } from '../../../../core/query.client';
+import { isPassing } from '../../../../core/request-error';
 import { ExportMenu } from '../../../../shared/components/export-menu.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { describeError } from '../../../../shared/i18n/describe-error.util';

@@ -16,8 +16,9 @@ import {
 } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { useEffect, useState } from 'react';
-import { callApi, RequestError } from '../../../../core/api.client';
+import { callApi } from '../../../../core/api.client';
 import { socket } from '../../../../core/live.client';
+import { RequestError } from '../../../../core/request-error';
 import { sizeOf } from '../../components/file-drop.component';
 
 interface Draft {
