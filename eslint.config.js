@@ -3,6 +3,7 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import serverDependencies from './server/module-dependencies.js';
 import appDependencies from './src/module-dependencies.js';
 import { moduleZones } from './tools/lint/module-zones.js';
+import { towerLayers } from './tools/lint/tower-layers.js';
 import towerDependencies from './tower/module-dependencies.js';
 
 const TESTS = ['test/**', 'bench/**', '**/__tests__/**'];
@@ -96,6 +97,7 @@ export default [
     ignores: ['server/src/modules/stops/**', ...TESTS],
     rules: { 'no-restricted-syntax': ['error', ...STOP_WRITES] },
   },
+  ...towerLayers,
   { files: ['tower/**', 'dev/**'], rules: { 'react-native/no-inline-styles': 'off' } },
   { files: TESTS, rules: { 'jest/valid-expect': ['error', { maxArgs: 2 }] } },
 ];

@@ -1,2 +1,17 @@
 // The modules that each module may import, through their index.ts. The linter refuses a cycle.
-export default {};
+export default {
+  accounts: ['settings', 'vehicles'],
+  audit: ['accounts', 'settings', 'vehicles'],
+  board: ['accounts', 'map', 'trips'],
+  chat: ['accounts', 'media'],
+  deliveries: ['accounts', 'customers', 'stops', 'trips'],
+  deviations: ['accounts', 'map', 'media', 'proof', 'trips'],
+  expenses: ['accounts', 'media', 'trips'],
+  imports: ['accounts', 'map', 'trips', 'vehicles'],
+  journeys: ['accounts', 'trips'],
+  proof: ['media'],
+  search: ['stops'],
+  settlement: ['accounts', 'trips'],
+  stops: ['accounts', 'customers', 'map', 'proof'],
+  trips: ['accounts', 'media', 'proof', 'stops', 'vehicles'],
+};

@@ -1,5 +1,5 @@
 import type { PickedFile, Pickers } from '../../../src/core/device.interface';
-import { shrinkPhoto } from '../../../tower/src/shared/shrink-photo.util';
+import { shrinkPhoto } from '@haulnote/presentation/browser/shrink-photo.util';
 
 const askForFiles = (options: {
   accept?: string;

@@ -8,7 +8,6 @@ import {
   type ReplyOf,
   type Route,
 } from '@haulnote/contract/core/route';
-import { getMedia } from '@haulnote/contract/media/media.route';
 import * as v from 'valibot';
 import { RequestError } from './request-error';
 
@@ -52,5 +51,3 @@ export const saveFile = async (route: Route, input: AnyInput): Promise<void> => 
   Object.assign(document.createElement('a'), { href, download }).click();
   URL.revokeObjectURL(href);
 };
-
-export const mediaUrl = (storageKey: string): string => urlOf(getMedia, { params: { storageKey } });

@@ -68,3 +68,10 @@ export const openLiveFeed = (): (() => void) => {
     socket.disconnect();
   };
 };
+
+export const isLiveFeedConnected = (): boolean => socket.connected;
+
+export const watchLiveFeed = (onChange: () => void): (() => void) => {
+  socket.on('connect', onChange).on('disconnect', onChange);
+  return () => socket.off('connect', onChange).off('disconnect', onChange);
+};

@@ -1,6 +1,6 @@
 import type { TowerSession } from '@haulnote/contract/auth/auth.schema';
 import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
-import { isPassing, RequestError } from './request-error';
+import { isTemporary, RequestError } from './request-error';
 
 export const SESSION_KEY = ['session'];
 
@@ -33,7 +33,7 @@ export const queryClient: QueryClient = new QueryClient({
     // "always" turns a lost connection into an error that shows, not a wait that does not.
     queries: {
       networkMode: 'always',
-      retry: (failures, error) => failures < 1 && isPassing(error),
+      retry: (failures, error) => failures < 1 && isTemporary(error),
     },
     mutations: { networkMode: 'always' },
   },

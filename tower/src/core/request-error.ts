@@ -11,7 +11,7 @@ export class RequestError extends Error {
   }
 }
 
-export const isPassing = (error: Error): boolean =>
+export const isTemporary = (error: Error): boolean =>
   error instanceof RequestError && (error.status === 0 || error.status >= 500);
 
 /** The server says that this is not, or is not any more, for this person to see. */

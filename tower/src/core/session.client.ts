@@ -34,10 +34,16 @@ const forgetSession = (): void => {
 otherTabs.onmessage = ({ data }) => (data === 'signed-out' ? forgetSession() : recheckSession());
 
 /** Whoever the browser's cookie belongs to, which another tab may have changed. */
-export const fetchSession = async (): Promise<TowerSession> => {
+const fetchSession = async (): Promise<TowerSession> => {
   const session = await callApi(getTowerSession, {});
   dropOtherViewerData(session);
   return session;
+};
+
+export const sessionQuery = {
+  queryKey: SESSION_KEY,
+  queryFn: fetchSession,
+  meta: { topics: ['company', 'accounts'] },
 };
 
 export const beginSession = (session: TowerSession): void => {

@@ -1,9 +1,11 @@
 import { defineText } from '@haulnote/presentation/text/translate';
-import { recordText } from '../../shared/records/record.locales';
+import { rowText } from '../../shared/lists/row.locales';
+import { accountFieldText } from './account-field.locales';
 
 export const accountsText = defineText('towerAccounts', {
   en: {
-    ...recordText.en,
+    ...rowText.en,
+    ...accountFieldText.en,
     drivers: 'Drivers',
     searchDrivers: 'Name, e-mail or licence',
     searchOperators: 'Name or e-mail',
@@ -43,7 +45,8 @@ export const accountsText = defineText('towerAccounts', {
       'This is the only active administrator. Make someone else an administrator first.',
   },
   pt: {
-    ...recordText.pt,
+    ...rowText.pt,
+    ...accountFieldText.pt,
     drivers: 'Motoristas',
     searchDrivers: 'Nome, e-mail ou CNH',
     searchOperators: 'Nome ou e-mail',
@@ -86,7 +89,8 @@ export const accountsText = defineText('towerAccounts', {
       'Este é o único administrador ativo. Antes, torne outra pessoa administradora.',
   },
   es: {
-    ...recordText.es,
+    ...rowText.es,
+    ...accountFieldText.es,
     drivers: 'Conductores',
     searchDrivers: 'Nombre, correo o licencia',
     searchOperators: 'Nombre o correo',

@@ -1,6 +1,7 @@
 import { IoPeopleOutline } from 'react-icons/io5';
 import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
+import { lazySettingsLayout } from '../settings';
 import { accountsText } from './accounts.locales';
 
 export const towerModule: TowerModule = {
@@ -10,7 +11,7 @@ export const towerModule: TowerModule = {
       lazy: lazyPage(() => import('./screens/drivers/drivers.screen'), 'DriversScreen'),
     },
     {
-      lazy: lazyPage(() => import('../../shared/records/settings-page.component'), 'SettingsPage'),
+      lazy: lazySettingsLayout,
       children: [
         {
           path: 'settings/operators',

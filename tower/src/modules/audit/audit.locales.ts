@@ -1,10 +1,16 @@
 import { defineText } from '@haulnote/presentation/text/translate';
-import { recordText } from '../../shared/records/record.locales';
+import { rowText } from '../../shared/lists/row.locales';
+import { accountFieldText } from '../accounts';
+import { settingFieldText } from '../settings';
+import { vehicleFieldText } from '../vehicles';
 
 /** A recorded field is worded by the key of its own name. */
 export const auditText = defineText('towerAudit', {
   en: {
-    ...recordText.en,
+    ...rowText.en,
+    ...accountFieldText.en,
+    ...vehicleFieldText.en,
+    ...settingFieldText.en,
     title: 'Audit trail',
     search: 'Person or record',
     kind: 'Kind of record',
@@ -32,7 +38,10 @@ export const auditText = defineText('towerAudit', {
     comment: 'Comment',
   },
   pt: {
-    ...recordText.pt,
+    ...rowText.pt,
+    ...accountFieldText.pt,
+    ...vehicleFieldText.pt,
+    ...settingFieldText.pt,
     title: 'Auditoria',
     search: 'Pessoa ou registro',
     kind: 'Tipo de registro',
@@ -60,7 +69,10 @@ export const auditText = defineText('towerAudit', {
     comment: 'Comentário',
   },
   es: {
-    ...recordText.es,
+    ...rowText.es,
+    ...accountFieldText.es,
+    ...vehicleFieldText.es,
+    ...settingFieldText.es,
     title: 'Auditoría',
     search: 'Persona o registro',
     kind: 'Tipo de registro',

@@ -1,9 +1,9 @@
 import { defineText } from '@haulnote/presentation/text/translate';
-import { recordText } from '../../shared/records/record.locales';
+import { rowText } from '../../shared/lists/row.locales';
 
 export const customersText = defineText('towerCustomers', {
   en: {
-    ...recordText.en,
+    ...rowText.en,
     title: 'Customers',
     search: 'Name or tax id',
     deliveries: 'Deliveries',
@@ -14,7 +14,7 @@ export const customersText = defineText('towerCustomers', {
     emptyHint: 'Customers appear here as you plan or import trips. You can also add one now.',
   },
   pt: {
-    ...recordText.pt,
+    ...rowText.pt,
     title: 'Clientes',
     search: 'Nome ou CNPJ/CPF',
     deliveries: 'Entregas',
@@ -26,7 +26,7 @@ export const customersText = defineText('towerCustomers', {
       'Os clientes aparecem aqui ao planejar ou importar viagens. Você também pode adicionar um agora.',
   },
   es: {
-    ...recordText.es,
+    ...rowText.es,
     title: 'Clientes',
     search: 'Nombre o identificación fiscal',
     deliveries: 'Entregas',

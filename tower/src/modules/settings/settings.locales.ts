@@ -1,9 +1,11 @@
 import { defineText } from '@haulnote/presentation/text/translate';
-import { recordText } from '../../shared/records/record.locales';
+import { rowText } from '../../shared/lists/row.locales';
+import { settingFieldText } from './setting-field.locales';
 
 export const settingsText = defineText('towerSettings', {
   en: {
-    ...recordText.en,
+    ...rowText.en,
+    ...settingFieldText.en,
     editCompany: 'Edit company',
     'hint.country': 'Completes phone numbers typed without a country code.',
     'hint.currency': 'Fixed once an invoice, expense or advance is stored.',
@@ -25,7 +27,8 @@ export const settingsText = defineText('towerSettings', {
     'error.last_occurrence_type': 'Drivers need at least one active occurrence type.',
   },
   pt: {
-    ...recordText.pt,
+    ...rowText.pt,
+    ...settingFieldText.pt,
     editCompany: 'Editar empresa',
     'hint.country': 'Completa os telefones digitados sem o código do país.',
     'hint.currency': 'Fica fixa após a primeira nota, despesa ou adiantamento.',
@@ -48,7 +51,8 @@ export const settingsText = defineText('towerSettings', {
       'Os motoristas precisam de pelo menos um tipo de ocorrência ativo.',
   },
   es: {
-    ...recordText.es,
+    ...rowText.es,
+    ...settingFieldText.es,
     editCompany: 'Editar empresa',
     'hint.country': 'Completa los teléfonos escritos sin código de país.',
     'hint.currency': 'Queda fija tras la primera factura, gasto o anticipo.',

@@ -1,12 +1,13 @@
 import { IoSettingsOutline } from 'react-icons/io5';
 import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { settingsPageText } from '../../shared/records/settings-page.locales';
+import { lazySettingsLayout } from './settings-layout';
+import { settingsPageText } from './settings-page.locales';
 
 export const towerModule: TowerModule = {
   routes: [
     {
-      lazy: lazyPage(() => import('../../shared/records/settings-page.component'), 'SettingsPage'),
+      lazy: lazySettingsLayout,
       children: [
         {
           path: 'settings',

@@ -1,6 +1,6 @@
 import { defineText } from '@haulnote/presentation/text/translate';
 import { nounText } from '../../shared/i18n/noun.locales';
-import { refusalText } from '../../shared/stops/refusal.locales';
+import { refusalText } from '../stops';
 
 export const tripsText = defineText('towerTrips', {
   en: {

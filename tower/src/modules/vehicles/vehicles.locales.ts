@@ -1,9 +1,11 @@
 import { defineText } from '@haulnote/presentation/text/translate';
-import { recordText } from '../../shared/records/record.locales';
+import { rowText } from '../../shared/lists/row.locales';
+import { vehicleFieldText } from './vehicle-field.locales';
 
 export const vehiclesText = defineText('towerVehicles', {
   en: {
-    ...recordText.en,
+    ...rowText.en,
+    ...vehicleFieldText.en,
     title: 'Vehicles',
     search: 'Plate or model',
     lastOdometer: 'Last odometer',
@@ -15,7 +17,8 @@ export const vehiclesText = defineText('towerVehicles', {
     emptyHint: 'Every trip needs a vehicle. Add the first one to start planning.',
   },
   pt: {
-    ...recordText.pt,
+    ...rowText.pt,
+    ...vehicleFieldText.pt,
     title: 'Veículos',
     search: 'Placa ou modelo',
     lastOdometer: 'Último hodômetro',
@@ -27,7 +30,8 @@ export const vehiclesText = defineText('towerVehicles', {
     emptyHint: 'Toda viagem precisa de um veículo. Adicione o primeiro para começar a planejar.',
   },
   es: {
-    ...recordText.es,
+    ...rowText.es,
+    ...vehicleFieldText.es,
     title: 'Vehículos',
     search: 'Matrícula o modelo',
     lastOdometer: 'Último odómetro',

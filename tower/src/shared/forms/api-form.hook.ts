@@ -17,7 +17,7 @@ import { describeError } from '../i18n/describe-error.util';
 interface ApiFormOptions<Values, Reply> {
   initial: Values;
   /** Usually `findProblems(route.body, values)`. */
-  check(values: Values): Problems;
+  check(values: NoInfer<Values>): Problems;
   send(values: Values): Promise<Reply>;
   onDone(reply: Reply): void;
   /** Words the form's own `problem.<code>` and `error.<code>`. */

@@ -1,13 +1,5 @@
-import type { Topic } from '@haulnote/contract/core/live';
-import {
-  urlOf,
-  type AnyInput,
-  type InputOf,
-  type ReplyOf,
-  type Route,
-} from '@haulnote/contract/core/route';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi } from '../../core/api.client';
+import type { Read } from '../../core/repository';
 
 // A server that dies between a commit and its announcement tells nobody.
 const SAFETY_RELOAD_MS = 60_000;
@@ -19,23 +11,21 @@ interface LiveQueryOptions {
   restMs?: number;
 }
 
-/** Reads a route, and again whenever the server announces one of the topics. */
-export const useLiveQuery = <R extends Route>(
-  route: R,
-  input: InputOf<R>,
-  topics: Topic[],
+/** Reads from a repository, and again whenever the server announces one of the read's topics. */
+export const useLiveQuery = <Input, Reply>(
+  read: Read<Input, Reply>,
+  input: NoInfer<Input>,
   { restMs, ...options }: LiveQueryOptions = {},
-): UseQueryResult<ReplyOf<R>> => {
-  const { params, query } = input as AnyInput;
-  const path = urlOf(route, { params });
+): UseQueryResult<Reply> => {
+  const queryKey = read.keyOf(input);
   return useQuery<unknown>({
-    queryKey: [path, query],
-    queryFn: () => callApi(route, input),
-    meta: { topics, restMs },
+    queryKey,
+    queryFn: () => read.send(input),
+    meta: { topics: read.topicsOf(input), restMs },
     refetchInterval: SAFETY_RELOAD_MS,
-    // A list stays in view while its filters change; one record never stands in for another.
+    // A list stays in view while its filters change; one trip or chat never stands in for another.
     placeholderData: (previous: unknown, previousQuery?: { queryKey: readonly unknown[] }) =>
-      previousQuery?.queryKey[0] === path ? previous : undefined,
+      previousQuery?.queryKey[0] === queryKey[0] ? previous : undefined,
     ...options,
-  }) as UseQueryResult<ReplyOf<R>>;
+  }) as UseQueryResult<Reply>;
 };

@@ -23,6 +23,7 @@ export const nounText = defineText('towerNouns', {
     email: 'E-mail',
     phone: 'Phone',
     language: 'Language',
+    taxId: 'Tax id',
   },
   pt: {
     trip: 'Viagem',
@@ -45,6 +46,7 @@ export const nounText = defineText('towerNouns', {
     email: 'E-mail',
     phone: 'Telefone',
     language: 'Idioma',
+    taxId: 'CNPJ/CPF',
   },
   es: {
     trip: 'Viaje',
@@ -67,5 +69,6 @@ export const nounText = defineText('towerNouns', {
     email: 'Correo',
     phone: 'Teléfono',
     language: 'Idioma',
+    taxId: 'Identificación fiscal',
   },
 });

@@ -2,7 +2,7 @@ import { Button, Skeleton, Stack } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { IoAlertCircleOutline, IoCloudOfflineOutline } from 'react-icons/io5';
-import { isDenied, isPassing } from '../../core/request-error';
+import { isDenied, isTemporary } from '../../core/request-error';
 import { commonText } from '../i18n/common.locales';
 import { describeError } from '../i18n/describe-error.util';
 import { useText } from '../i18n/text.hook';
@@ -10,7 +10,7 @@ import { EmptyState } from './empty-state.component';
 
 export const LoadFailure = ({ error, onRetry }: { error: Error; onRetry(): void }): ReactNode => {
   const t = useText(commonText);
-  const canRetry = isPassing(error);
+  const canRetry = isTemporary(error);
   return (
     <EmptyState
       icon={canRetry ? IoCloudOfflineOutline : IoAlertCircleOutline}

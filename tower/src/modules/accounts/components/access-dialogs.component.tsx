@@ -1,20 +1,18 @@
-import { resetPassword, setAccountActive } from '@haulnote/contract/accounts/account.route';
 import type { DriverRecord, OperatorRecord } from '@haulnote/contract/accounts/account.schema';
-import { findProblems } from '@haulnote/contract/core/problem';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCubeOutline } from 'react-icons/io5';
-import { callApi } from '../../../core/api.client';
-import { UnsentWarning } from '../../../shared/components/phone-status.component';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
-import { useAction } from '../../../shared/hooks/action.hook';
+import { useRequest } from '../../../shared/hooks/request.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { ConfirmDialog } from '../../../shared/ui/dialog.component';
 import { showToast } from '../../../shared/ui/toast.util';
 import { accountsText } from '../accounts.locales';
+import { accountsRepository } from '../accounts.repository';
 import { GivenPasswordField } from './given-password-field.component';
+import { UnsentWarning } from './phone-status.component';
 
 export type Account = DriverRecord | OperatorRecord;
 
@@ -29,8 +27,8 @@ export const ResetPasswordDialog = ({ account, onClose }: AccessDialogProps): Re
   const t = useText(accountsText);
   const form = useApiForm({
     initial: { password: '' },
-    check: values => findProblems(resetPassword.body, values),
-    send: body => callApi(resetPassword, { params: account, body }),
+    check: accountsRepository.resetPassword.check,
+    send: body => accountsRepository.resetPassword.send({ params: account, body }),
     onDone: () => {
       showToast(t('passwordReset'));
       onClose();
@@ -54,7 +52,7 @@ export const ResetPasswordDialog = ({ account, onClose }: AccessDialogProps): Re
 
 export const DeactivateDialog = ({ account, onClose }: AccessDialogProps): ReactNode => {
   const t = useText(accountsText);
-  const deactivate = useAction(setAccountActive, {
+  const deactivate = useRequest(accountsRepository.setActive, {
     text: accountsText,
     onDone: () => {
       showToast(t('deactivated'));

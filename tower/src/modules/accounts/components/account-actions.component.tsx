@@ -1,15 +1,15 @@
-import { setAccountActive } from '@haulnote/contract/accounts/account.route';
 import { Group } from '@mantine/core';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { IoBanOutline, IoKeyOutline, IoRefreshOutline } from 'react-icons/io5';
-import { useAction } from '../../../shared/hooks/action.hook';
+import { useRequest } from '../../../shared/hooks/request.hook';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
-import { EditButton } from '../../../shared/records/record-parts.component';
+import { EditButton } from '../../../shared/lists/row-parts.component';
 import { useSession } from '../../../shared/session.context';
 import { ActionMenu } from '../../../shared/ui/action-menu.component';
 import { showToast } from '../../../shared/ui/toast.util';
 import { accountsText } from '../accounts.locales';
+import { accountsRepository } from '../accounts.repository';
 import { DeactivateDialog, ResetPasswordDialog, type Account } from './access-dialogs.component';
 
 interface AccountActionsProps {
@@ -23,7 +23,9 @@ export const AccountActions = ({ account, onEdit, showDialog }: AccountActionsPr
   const t = useText(accountsText);
   const isOwn = useSession().account.id === account.id;
   const common = useText(commonText);
-  const reactivate = useAction(setAccountActive, { onDone: () => showToast(t('reactivated')) });
+  const reactivate = useRequest(accountsRepository.setActive, {
+    onDone: () => showToast(t('reactivated')),
+  });
 
   const open = (AccessDialog: typeof DeactivateDialog): void =>
     showDialog(<AccessDialog account={account} onClose={() => showDialog(null)} />);

@@ -3,7 +3,7 @@ import { termText } from '@haulnote/presentation/text/term.locales';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
-import { useSettingNames } from '../../../shared/records/setting-names.hook';
+import { useSettingNames } from '../../settings';
 import { auditText } from '../audit.locales';
 
 const useValueWords = (): ((field: string, value: unknown) => string) => {

@@ -1,15 +1,13 @@
-import { closeTowerSession } from '@haulnote/contract/auth/tower-session.route';
 import { LANGUAGES } from '@haulnote/contract/core/language';
 import { LANGUAGE_NAMES } from '@haulnote/presentation/text/translate';
 import { Avatar, Box, Group, Menu, Text, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoCheckmark, IoChevronDown, IoKeyOutline, IoLogOutOutline } from 'react-icons/io5';
-import { endSession } from '../../../core/session.client';
-import { useAction } from '../../../shared/hooks/action.hook';
 import { chooseLanguage, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
 import { authText } from '../auth.locales';
+import { useSignOut } from '../hooks/sign-out.hook';
 import { PasswordDialog } from './password-dialog.component';
 
 export const AccountMenu = (): ReactNode => {
@@ -17,7 +15,7 @@ export const AccountMenu = (): ReactNode => {
   const spoken = useLanguage();
   const { account, company } = useSession();
   const [isChangingPassword, passwordDialog] = useDisclosure();
-  const signOut = useAction(closeTowerSession, { onDone: endSession });
+  const signOut = useSignOut();
   return (
     <>
       <Menu position="bottom-end" width={220} shadow="md">
@@ -53,11 +51,7 @@ export const AccountMenu = (): ReactNode => {
           <Menu.Item leftSection={<IoKeyOutline aria-hidden />} onClick={passwordDialog.open}>
             {t('changePassword')}
           </Menu.Item>
-          <Menu.Item
-            color="failed"
-            leftSection={<IoLogOutOutline aria-hidden />}
-            onClick={() => signOut.mutate({})}
-          >
+          <Menu.Item color="failed" leftSection={<IoLogOutOutline aria-hidden />} onClick={signOut}>
             {t('signOut')}
           </Menu.Item>
         </Menu.Dropdown>

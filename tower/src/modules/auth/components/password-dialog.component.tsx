@@ -1,20 +1,18 @@
-import { changePassword } from '@haulnote/contract/auth/auth.route';
-import { findProblems } from '@haulnote/contract/core/problem';
 import type { ReactNode } from 'react';
-import { callApi } from '../../../core/api.client';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { PasswordField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.util';
 import { authText } from '../auth.locales';
+import { authRepository } from '../auth.repository';
 
 export const PasswordDialog = ({ onClose }: { onClose(): void }): ReactNode => {
   const t = useText(authText);
   const form = useApiForm({
     initial: { currentPassword: '', newPassword: '' },
-    check: values => findProblems(changePassword.body, values),
-    send: body => callApi(changePassword, { body }),
+    check: authRepository.changePassword.check,
+    send: body => authRepository.changePassword.send({ body }),
     onDone: () => {
       showToast(t('passwordChanged'));
       onClose();

@@ -1,12 +1,12 @@
-import { listBoardVehicles } from '@haulnote/contract/board/board.route';
 import { boundsOf } from '@haulnote/contract/map/view.rule';
 import { Box, Button, Skeleton } from '@mantine/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useText } from '../../../shared/i18n/text.hook';
-import { MapView, type MapViewPin } from '../../../shared/map/map-view.component';
+import { MapView, type MapViewPin } from '../../map';
 import { boardText } from '../board.locales';
+import { boardRepository } from '../board.repository';
 import { useNow } from '../hooks/now.hook';
 import { newerThan, useHeardPositions } from '../hooks/positions.hook';
 import { isSilent } from '../position.rule';
@@ -23,9 +23,13 @@ export const FleetMap = ({ fleetSize }: { fleetSize: number }): ReactNode => {
   const [view, setView] = useState<{ resets: number; heldAt?: string }>({ resets: 0 });
   const now = useNow();
   const heard = useHeardPositions();
-  const { data: vehicles, isPending } = useLiveQuery(listBoardVehicles, {}, ['trips'], {
-    restMs: fleetSize * REST_MS_PER_TRIP,
-  });
+  const { data: vehicles, isPending } = useLiveQuery(
+    boardRepository.vehicles,
+    {},
+    {
+      restMs: fleetSize * REST_MS_PER_TRIP,
+    },
+  );
 
   const pins = useMemo(
     () =>

@@ -1,21 +1,21 @@
-import { BoardFilter, listBoardTrips } from '@haulnote/contract/board/board.route';
+import { BoardFilter } from '@haulnote/contract/board/board.route';
 import type { BoardTrip } from '@haulnote/contract/board/board.schema';
 import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoNavigateOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { PhoneStatus } from '../../../shared/components/phone-status.component';
-import { TripLink } from '../../../shared/components/trip-link.component';
-import { TripProgress } from '../../../shared/components/trip-progress.component';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { useSocketEvent } from '../../../shared/hooks/socket-event.hook';
 import { useUrlFilters } from '../../../shared/hooks/url-filters.hook';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { PagedTable, type Column } from '../../../shared/ui/paged-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { SearchBox } from '../../../shared/ui/search-box.component';
 import { TwoLines } from '../../../shared/ui/text.component';
+import { PhoneStatus } from '../../accounts';
+import { TripLink, TripProgress } from '../../trips';
 import { boardText } from '../board.locales';
-import { useOnPositions } from '../hooks/positions.hook';
+import { boardRepository } from '../board.repository';
 import { PositionAge } from './position-age.component';
 
 const LONGEST_REST_MS = 1000;
@@ -23,7 +23,7 @@ const LONGEST_REST_MS = 1000;
 /** Follows the live feed by itself, so that a moving fleet does not redraw the table. */
 const LastPosition = ({ trip }: { trip: BoardTrip }): ReactNode => {
   const [heardAt, setHeardAt] = useState('');
-  useOnPositions(moved =>
+  useSocketEvent(boardRepository.positions, moved =>
     setHeardAt(moved.find(({ tripId }) => tripId === trip.id)?.at ?? heardAt),
   );
   return <PositionAge at={heardAt > (trip.locatedAt ?? '') ? heardAt : trip.locatedAt} />;
@@ -34,9 +34,8 @@ export const RunningTrips = ({ fleetSize }: { fleetSize: number }): ReactNode =>
   const format = useFormat();
   const [filters, setFilters] = useUrlFilters(BoardFilter);
   const trips = useLiveQuery(
-    listBoardTrips,
+    boardRepository.trips,
     { query: filters },
-    ['trips', 'deviations', 'sync-reports'],
     { restMs: Math.min(fleetSize, LONGEST_REST_MS) },
   );
 

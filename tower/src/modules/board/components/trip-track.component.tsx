@@ -1,17 +1,18 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
-import { getTripTrack } from '@haulnote/contract/locations/location.route';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Card, Group, Title } from '@mantine/core';
 import { useMemo, type ReactNode } from 'react';
 import { useSearchParams } from 'react-router';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { useSocketEvent } from '../../../shared/hooks/socket-event.hook';
 import { useText } from '../../../shared/i18n/text.hook';
-import { MapView, type MapViewPin } from '../../../shared/map/map-view.component';
 import { statusTones } from '../../../shared/theme';
+import { MapView, type MapViewPin } from '../../map';
+import { tripsRepository } from '../../trips';
 import { boardText } from '../board.locales';
-import { useOnPositions } from '../hooks/positions.hook';
+import { boardRepository } from '../board.repository';
 import { PositionAge } from './position-age.component';
 
 export const TripTrack = ({ trip }: { trip: Trip }): ReactNode => {
@@ -20,8 +21,11 @@ export const TripTrack = ({ trip }: { trip: Trip }): ReactNode => {
   const [, setSearch] = useSearchParams();
   const { id, deliveries, vehiclePlate: plate } = trip;
   const isRunning = trip.status === 'in_progress';
-  const { data: track, refetch } = useLiveQuery(getTripTrack, { params: { id } }, [`trip:${id}`]);
-  useOnPositions(moved => moved.some(({ tripId }) => tripId === id) && refetch());
+  const { data: track, refetch } = useLiveQuery(tripsRepository.track, { params: { id } });
+  useSocketEvent(
+    boardRepository.positions,
+    moved => moved.some(({ tripId }) => tripId === id) && refetch(),
+  );
   const position = isRunning ? track?.position : null;
 
   const pins = useMemo((): MapViewPin[] => {

@@ -1,17 +1,7 @@
-import { POSITIONS_EVENT, type TripPosition } from '@haulnote/contract/locations/location.schema';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { socket } from '../../../core/live.client';
-
-export const useOnPositions = (listener: (moved: TripPosition[]) => void): void => {
-  const onMoved = useEffectEvent(listener);
-  useEffect(() => {
-    const hear = (moved: TripPosition[]): void => onMoved(moved);
-    socket.on(POSITIONS_EVENT, hear);
-    return () => {
-      socket.off(POSITIONS_EVENT, hear);
-    };
-  }, []);
-};
+import type { TripPosition } from '@haulnote/contract/locations/location.schema';
+import { useState } from 'react';
+import { useSocketEvent } from '../../../shared/hooks/socket-event.hook';
+import { boardRepository } from '../board.repository';
 
 export type Positions = ReadonlyMap<string, TripPosition>;
 
@@ -28,7 +18,7 @@ export const newerThan = (
 /** Each trip's newest position heard so far. Kept apart from queries, so that a slow reply undoes none. */
 export const useHeardPositions = (): Positions => {
   const [heard, setHeard] = useState<Positions>(new Map());
-  useOnPositions(moved =>
+  useSocketEvent(boardRepository.positions, moved =>
     setHeard(known => {
       const next = new Map(known);
       for (const position of moved)

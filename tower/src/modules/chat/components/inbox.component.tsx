@@ -1,4 +1,4 @@
-import { InboxFilter, listConversations, type InboxRow } from '@haulnote/contract/chat/inbox.route';
+import { InboxFilter, type InboxRow } from '@haulnote/contract/chat/inbox.route';
 import { conversationText, describeDay } from '@haulnote/presentation/chat/chat.locales';
 import { Avatar, Box, Divider, Group, NavLink, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -15,6 +15,7 @@ import { Loaded } from '../../../shared/ui/loaded.component';
 import { Pager } from '../../../shared/ui/pager.component';
 import { SearchBox } from '../../../shared/ui/search-box.component';
 import { chatText } from '../chat.locales';
+import { chatRepository } from '../chat.repository';
 import { UnreadCount } from './unread-count.component';
 
 const InboxEntry = ({ id, name, plate, unreadCount, lastMessage }: InboxRow): ReactNode => {
@@ -60,7 +61,7 @@ export const Inbox = (): ReactNode => {
   const t = useText(chatText);
   const common = useText(commonText);
   const [filters, setFilters] = useUrlFilters(InboxFilter);
-  const inbox = useLiveQuery(listConversations, { query: filters }, ['conversations', 'accounts']);
+  const inbox = useLiveQuery(chatRepository.inbox, { query: filters });
   const empty = filters.q
     ? { icon: IoSearchOutline, title: common('noMatch'), hint: common('noMatchHint') }
     : {

@@ -3,10 +3,10 @@ import { conversationText } from '@haulnote/presentation/chat/chat.locales';
 import { Group, Stack } from '@mantine/core';
 import { memo } from 'react';
 import { IoCheckmark, IoCheckmarkDone } from 'react-icons/io5';
-import { MediaThumb } from '../../../shared/components/media-thumb.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { palette, tones } from '../../../shared/theme';
 import { TypedText } from '../../../shared/ui/text.component';
+import { MediaThumb } from '../../media';
 import { chatText } from '../chat.locales';
 
 const SIDES = {

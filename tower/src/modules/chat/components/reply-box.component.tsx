@@ -2,9 +2,9 @@ import { conversationText } from '@haulnote/presentation/chat/chat.locales';
 import { ActionIcon, Button, CloseButton, FileButton, Group, Stack, Textarea } from '@mantine/core';
 import { useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { IoImageOutline, IoSend } from 'react-icons/io5';
-import { MediaThumb } from '../../../shared/components/media-thumb.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
+import { MediaThumb } from '../../media';
 import { chatText } from '../chat.locales';
 import { useReply } from '../hooks/reply.hook';
 

@@ -1,9 +1,9 @@
-import { countUnreadMessages } from '@haulnote/contract/chat/inbox.route';
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import { chatText } from '../chat.locales';
+import { chatRepository } from '../chat.repository';
 
 export const UnreadCount = ({ count = 0 }: { count?: number }): ReactNode => {
   const t = useText(chatText);
@@ -17,5 +17,5 @@ export const UnreadCount = ({ count = 0 }: { count?: number }): ReactNode => {
 };
 
 export const UnreadTotal = (): ReactNode => (
-  <UnreadCount count={useLiveQuery(countUnreadMessages, {}, ['conversations']).data?.count} />
+  <UnreadCount count={useLiveQuery(chatRepository.unreadCount, {}).data?.count} />
 );

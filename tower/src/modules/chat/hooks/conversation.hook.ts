@@ -1,31 +1,26 @@
 import { earlierCursorOf, withEarlier } from '@haulnote/contract/chat/chat.rule';
 import type { ChatMessage } from '@haulnote/contract/chat/chat.schema';
-import { getConversation, markConversationRead } from '@haulnote/contract/chat/inbox.route';
-import type { ReplyOf } from '@haulnote/contract/core/route';
 import { useDocumentVisibility } from '@mantine/hooks';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { callApi } from '../../../core/api.client';
-import { useAction } from '../../../shared/hooks/action.hook';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { useRequest } from '../../../shared/hooks/request.hook';
+import { chatRepository, type ConversationPage } from '../chat.repository';
 
 interface Conversation {
-  latest: UseQueryResult<ReplyOf<typeof getConversation>>;
+  latest: UseQueryResult<ConversationPage>;
   messages: ChatMessage[];
   /** Null at the conversation's start. */
   earlier: { loading: boolean; onClick(): void } | null;
 }
 
 export const useConversation = (id: string): Conversation => {
-  const latest = useLiveQuery(getConversation, { params: { id }, query: {} }, [
-    `conversation:${id}`,
-    'accounts',
-  ]);
+  const latest = useLiveQuery(chatRepository.conversation, { params: { id }, query: {} });
   const { data, dataUpdatedAt } = latest;
   const [pagedIn, setPagedIn] = useState<ChatMessage[]>([]);
   const messages = withEarlier(pagedIn, data?.messages ?? []);
   const before = earlierCursorOf(messages);
-  const paging = useAction(getConversation, {
+  const paging = useRequest(chatRepository.conversation, {
     onDone: page => setPagedIn([...page.messages, ...messages]),
   });
 
@@ -35,7 +30,7 @@ export const useConversation = (id: string): Conversation => {
   const isMarkDue = isInView && seq > (data?.towerReadSeq ?? 0);
   useEffect(() => {
     if (isMarkDue)
-      callApi(markConversationRead, { params: { id }, body: { seq } }).catch(() => undefined);
+      chatRepository.markRead.send({ params: { id }, body: { seq } }).catch(() => undefined);
   }, [isMarkDue, id, seq, dataUpdatedAt]);
 
   return {

@@ -1,17 +1,15 @@
-import { sendTowerMessage } from '@haulnote/contract/chat/inbox.route';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { cleanText } from '@haulnote/contract/core/value.schema';
-import { uploadMedia } from '@haulnote/contract/media/media.route';
 import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { callApi } from '../../../core/api.client';
 import { queryClient } from '../../../core/query.client';
 import { describeError } from '../../../shared/i18n/describe-error.util';
 import { useText } from '../../../shared/i18n/text.hook';
-import { shrinkPhoto } from '../../../shared/shrink-photo.util';
+import { mediaRepository } from '../../media';
 import { chatText } from '../chat.locales';
+import { chatRepository } from '../chat.repository';
 
 interface Draft {
   /** New with each edit, so that sending the same draft again after a lost answer stores it once. */
@@ -37,13 +35,6 @@ const BLANK: Draft = { id: '', body: '', mediaKey: null };
 const DRAFTS = 'chat-draft';
 queryClient.setQueryDefaults([DRAFTS], { gcTime: Infinity });
 
-const uploadPhoto = async (file: File): Promise<string> => {
-  const form = new FormData();
-  form.set('id', uuid());
-  form.set('file', await shrinkPhoto(file));
-  return (await callApi(uploadMedia, { form })).storageKey;
-};
-
 export const useReply = (driverId: string, onSent: () => void): Reply => {
   const t = useText(chatText);
 
@@ -56,11 +47,11 @@ export const useReply = (driverId: string, onSent: () => void): Reply => {
   };
 
   const attaching = useMutation({
-    mutationFn: uploadPhoto,
+    mutationFn: mediaRepository.uploadPhoto,
     onSuccess: mediaKey => edit({ mediaKey }),
   });
   const sending = useMutation({
-    mutationFn: (body: Draft) => callApi(sendTowerMessage, { params: { id: driverId }, body }),
+    mutationFn: (body: Draft) => chatRepository.reply.send({ params: { id: driverId }, body }),
     onMutate: () => attaching.reset(),
     // What was typed on while it travelled stays.
     onSuccess: (_, sent) => {

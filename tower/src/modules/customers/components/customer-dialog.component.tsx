@@ -1,27 +1,24 @@
-import { createCustomer, updateCustomer } from '@haulnote/contract/customers/customer.route';
 import type { CustomerRecord } from '@haulnote/contract/customers/customer.schema';
 import type { ReactNode } from 'react';
 import { TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
-import { useRecordForm, type RecordDialogProps } from '../../../shared/records/record-form.hook';
+import { useRowForm, type RowDialogProps } from '../../../shared/lists/row-form.hook';
 import { customersText } from '../customers.locales';
+import { customersRepository } from '../customers.repository';
 
-export const CustomerDialog = ({
-  record,
-  onClose,
-}: RecordDialogProps<CustomerRecord>): ReactNode => {
+export const CustomerDialog = ({ row, onClose }: RowDialogProps<CustomerRecord>): ReactNode => {
   const t = useText(customersText);
-  const form = useRecordForm({
-    record,
+  const form = useRowForm({
+    row,
     onClose,
     text: customersText,
-    route: record ? updateCustomer : createCustomer,
-    initial: { name: '', taxId: '', phone: '', ...record, email: record?.email ?? '' },
+    write: row ? customersRepository.edit : customersRepository.create,
+    initial: { name: '', taxId: '', phone: '', ...row, email: row?.email ?? '' },
     read: ({ email }) => ({ fields: { email: email.trim() || null } }),
   });
   return (
-    <FormDialog title={t(record ? 'edit' : 'add')} form={form} onClose={onClose}>
+    <FormDialog title={t(row ? 'edit' : 'add')} form={form} onClose={onClose}>
       <TextField form={form} name="name" label={t('name')} autoComplete="off" data-autofocus />
       <TextField
         form={form}

@@ -1,4 +1,3 @@
-import { countReturnedStops } from '@haulnote/contract/planning/stop.route';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoArrowUndoOutline } from 'react-icons/io5';
@@ -8,9 +7,10 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { deliveriesText } from '../deliveries.locales';
+import { deliveriesRepository } from '../deliveries.repository';
 
 const useReturnedCount = (): number =>
-  useLiveQuery(countReturnedStops, {}, ['returned-stops']).data?.count ?? 0;
+  useLiveQuery(deliveriesRepository.returnedCount, {}).data?.count ?? 0;
 
 export const ReturnedBadge = (): ReactNode => {
   const count = useReturnedCount();

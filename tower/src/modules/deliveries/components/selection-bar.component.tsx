@@ -1,15 +1,14 @@
 import { Button, Checkbox, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useText } from '../../../shared/i18n/text.hook';
-import { MoveDialog, type MoveKind } from '../../../shared/stops/move-dialog.component';
-import { stopActionsText } from '../../../shared/stops/stop-actions.locales';
+import { MoveDialog, stopActionsText, type MoveKind } from '../../stops';
 import { deliveriesText } from '../deliveries.locales';
 import type { Selection } from '../screens/deliveries/deliveries.view-model';
 
 /** The first of `moves` is the main one. */
 export const SelectionBar = ({ rows, chosen, choose, moves }: Selection): ReactNode => {
   const t = useText(deliveriesText);
-  const action = useText(stopActionsText);
+  const stopWords = useText(stopActionsText);
   const [kind, setKind] = useState<MoveKind | null>(null);
   const count = chosen.length;
   return (
@@ -31,7 +30,7 @@ export const SelectionBar = ({ rows, chosen, choose, moves }: Selection): ReactN
           disabled={count === 0}
           onClick={() => setKind(move)}
         >
-          {action(`task.${move}`)}
+          {stopWords(`action.${move}`)}
         </Button>
       ))}
       {kind && <MoveDialog kind={kind} stops={chosen} onClose={() => setKind(null)} />}

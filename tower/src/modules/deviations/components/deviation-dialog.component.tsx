@@ -1,8 +1,5 @@
-import { findProblems } from '@haulnote/contract/core/problem';
-import { closeDeviation, getDeviation } from '@haulnote/contract/deviations/deviation.route';
 import { Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { callApi } from '../../../core/api.client';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { LongTextField } from '../../../shared/forms/fields.component';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
@@ -12,6 +9,7 @@ import { Dialog, DialogButtons } from '../../../shared/ui/dialog.component';
 import { Loaded } from '../../../shared/ui/loaded.component';
 import { showToast } from '../../../shared/ui/toast.util';
 import { deviationsText } from '../deviations.locales';
+import { deviationsRepository } from '../deviations.repository';
 import { kindText } from '../kind.locales';
 import { DeviationFacts } from './deviation-facts.component';
 
@@ -19,12 +17,12 @@ import { DeviationFacts } from './deviation-facts.component';
 export const DeviationDialog = ({ id, onClose }: { id: string; onClose(): void }): ReactNode => {
   const t = useText(deviationsText);
   const kind = useText(kindText);
-  const query = useLiveQuery(getDeviation, { params: { id } }, ['deviations']);
+  const query = useLiveQuery(deviationsRepository.one, { params: { id } });
   const form = useApiForm({
     initial: { comment: '' },
     text: deviationsText,
-    check: body => findProblems(closeDeviation.body, body),
-    send: body => callApi(closeDeviation, { params: { id }, body }),
+    check: deviationsRepository.close.check,
+    send: body => deviationsRepository.close.send({ params: { id }, body }),
     onDone: () => {
       showToast(t('wasClosed'));
       onClose();

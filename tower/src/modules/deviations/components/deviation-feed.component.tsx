@@ -1,7 +1,4 @@
-import {
-  listDeviations,
-  type DeviationFilter,
-} from '@haulnote/contract/deviations/deviation.route';
+import type { DeviationFilter } from '@haulnote/contract/deviations/deviation.route';
 import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
 import { Anchor, Box, Card, Group, Title, type CardProps } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
@@ -10,8 +7,9 @@ import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import { Loaded } from '../../../shared/ui/loaded.component';
 import { deviationsText } from '../deviations.locales';
-import { DeviationDialog } from './deviation-dialog.component';
+import { deviationsRepository } from '../deviations.repository';
 import { DeviationButton } from './deviation-button.component';
+import { DeviationDialog } from './deviation-dialog.component';
 
 const MOST_SHOWN = 15;
 
@@ -34,9 +32,7 @@ export const DeviationFeed = ({
 }: DeviationFeedProps): ReactNode => {
   const t = useText(deviationsText);
   const [openId, setOpenId] = useState<string | null>(null);
-  const deviations = useLiveQuery(listDeviations, { query: filter }, [
-    filter.tripId ? `trip:${filter.tripId}` : 'deviations',
-  ]);
+  const deviations = useLiveQuery(deviationsRepository.feed, { query: filter });
   return (
     <Card component="section" aria-label={title} padding={0} {...size}>
       <Group gap="xs" px="md" pt="md" pb={6}>

@@ -7,12 +7,12 @@ import { termText } from '@haulnote/presentation/text/term.locales';
 import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { MediaThumb } from '../../../shared/components/media-thumb.component';
-import { NoteProof } from '../../../shared/components/note-proof.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
-import { MapView, type MapViewPin } from '../../../shared/map/map-view.component';
 import { Fact } from '../../../shared/ui/fact.component';
 import { TypedText } from '../../../shared/ui/text.component';
+import { MapView, type MapViewPin } from '../../map';
+import { MediaThumb } from '../../media';
+import { NoteProof } from '../../proof';
 import { deviationsText } from '../deviations.locales';
 import { kindText } from '../kind.locales';
 

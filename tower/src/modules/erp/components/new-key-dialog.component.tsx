@@ -1,9 +1,6 @@
-import { findProblems } from '@haulnote/contract/core/problem';
-import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
 import { Button, Group, Stack, TextInput } from '@mantine/core';
 import { useClipboard } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
-import { callApi } from '../../../core/api.client';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
@@ -11,6 +8,7 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Dialog } from '../../../shared/ui/dialog.component';
 import { erpText } from '../erp.locales';
+import { keysRepository } from '../keys.repository';
 
 /** Asks for a name, then shows the secret this once. */
 export const NewKeyDialog = ({ onClose }: { onClose(): void }): ReactNode => {
@@ -19,8 +17,8 @@ export const NewKeyDialog = ({ onClose }: { onClose(): void }): ReactNode => {
   const [made, setMade] = useState<{ name: string; secret: string }>();
   const form = useApiForm({
     initial: { name: '' },
-    check: values => findProblems(createCompanyKey.body, values),
-    send: body => callApi(createCompanyKey, { body }),
+    check: keysRepository.create.check,
+    send: body => keysRepository.create.send({ body }),
     onDone: key => setMade(key),
   });
 

@@ -2,9 +2,9 @@ import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
 import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { Center, Grid, Image, Stack, Text } from '@mantine/core';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { mediaUrl } from '../../../core/api.client';
 import { useText } from '../../../shared/i18n/text.hook';
 import { palette } from '../../../shared/theme';
+import { mediaRepository } from '../../media';
 import { reviewText } from '../review.locales';
 
 export interface ExpenseDialogProps {
@@ -21,7 +21,7 @@ export const BesideReceipt = ({
 }: PropsWithChildren<{ receiptKey: string | null }>): ReactNode => {
   const t = useText(reviewText);
   const field = useText(expenseText);
-  const url = receiptKey && mediaUrl(receiptKey);
+  const url = receiptKey && mediaRepository.urlOf(receiptKey);
   return (
     <Grid>
       <Grid.Col span={{ base: 12, xs: 5 }}>

@@ -1,21 +1,21 @@
 import { findProblems } from '@haulnote/contract/core/problem';
-import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { EXPENSE_CATEGORIES, PAYERS } from '@haulnote/contract/expenses/expense.schema';
-import { correctExpense, ExpenseCorrection } from '@haulnote/contract/expenses/review.route';
+import { ExpenseCorrection } from '@haulnote/contract/expenses/review.route';
 import {
   readTypedAmount,
   readTypedExpense,
   toTypedExpense,
 } from '@haulnote/contract/expenses/typed-expense.rule';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { callApi } from '../../../core/api.client';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { LongTextField, SelectField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.util';
+import { expensesRepository } from '../expenses.repository';
 import { reviewText } from '../review.locales';
 import { BesideReceipt, type ExpenseDialogProps } from './beside-receipt.component';
 
@@ -34,7 +34,7 @@ export const CorrectionDialog = ({ expense, notice, onClose }: ExpenseDialogProp
       return { ...findProblems(ExpenseCorrection, { ...facts, version, comment }), ...problems };
     },
     send: ({ comment, ...typed }) =>
-      callApi(correctExpense, {
+      expensesRepository.correct.send({
         params: { id },
         body: { ...readTypedExpense(typed, language).facts, version, comment },
       }),

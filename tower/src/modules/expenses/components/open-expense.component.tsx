@@ -1,5 +1,5 @@
+import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
 import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
-import { getExpense, type CompanyExpense } from '@haulnote/contract/expenses/review.route';
 import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
@@ -7,6 +7,7 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Dialog } from '../../../shared/ui/dialog.component';
 import { LoadFailure } from '../../../shared/ui/loaded.component';
+import { expensesRepository } from '../expenses.repository';
 import { reviewText } from '../review.locales';
 import { CorrectionDialog } from './correction-dialog.component';
 import { ReviewDialog } from './review-dialog.component';
@@ -22,11 +23,7 @@ interface OpenExpenseProps {
 export const OpenExpense = ({ id, listed, onClose }: OpenExpenseProps): ReactNode => {
   const t = useText(reviewText);
   const field = useText(expenseText);
-  const {
-    data: latest,
-    error,
-    refetch,
-  } = useLiveQuery(getExpense, { params: { id } }, ['expenses']);
+  const { data: latest, error, refetch } = useLiveQuery(expensesRepository.one, { params: { id } });
   const [seen, setSeen] = useState(listed);
   const [isCorrecting, setIsCorrecting] = useState(false);
   if (!seen && latest) setSeen(latest);

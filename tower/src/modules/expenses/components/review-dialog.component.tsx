@@ -1,15 +1,15 @@
 import { findProblems } from '@haulnote/contract/core/problem';
+import { ExpenseReview } from '@haulnote/contract/expenses/review.route';
 import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
-import { ExpenseReview, reviewExpense } from '@haulnote/contract/expenses/review.route';
 import { Button, Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { callApi } from '../../../core/api.client';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { LongTextField } from '../../../shared/forms/fields.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Dialog } from '../../../shared/ui/dialog.component';
 import { showToast } from '../../../shared/ui/toast.util';
+import { expensesRepository } from '../expenses.repository';
 import { reviewText } from '../review.locales';
 import { BesideReceipt, type ExpenseDialogProps } from './beside-receipt.component';
 import { ExpenseFactList } from './expense-facts.component';
@@ -31,7 +31,9 @@ export const ReviewDialog = ({
     initial: { status: 'approved', comment: '' },
     check: verdict => findProblems(ExpenseReview, { ...verdict, version }),
     send: verdict =>
-      callApi(reviewExpense, { params: { id }, body: { ...verdict, version } }).then(() => verdict),
+      expensesRepository.review
+        .send({ params: { id }, body: { ...verdict, version } })
+        .then(() => verdict),
     onDone: ({ status }) => {
       showToast(t(`done.${status}`));
       onClose();

@@ -4,6 +4,7 @@ import { IoCloudUploadOutline, IoDocumentsOutline } from 'react-icons/io5';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { palette, tones } from '../../../shared/theme';
 import { EmptyState, IconDisc } from '../../../shared/ui/empty-state.component';
+import { sizeOf } from '../file-size.rule';
 import { importsText } from '../imports.locales';
 
 const NAMES_SHOWN = 12;
@@ -12,9 +13,6 @@ interface FileDropProps extends PropsWithChildren {
   files: readonly File[];
   onChoose(files: File[]): void;
 }
-
-export const sizeOf = (files: readonly File[]): number =>
-  files.reduce((total, { size }) => total + size, 0);
 
 /** Invites files, and shrinks to one line that names them once there are some. */
 export const FileDrop = ({ files, onChoose, children }: FileDropProps): ReactNode => {

@@ -1,18 +1,18 @@
 import { isLocated, type Point } from '@haulnote/contract/core/place.util';
-import { keepDeliveredPin, listPinOffers } from '@haulnote/contract/imports/import.route';
 import { offeredPinOf } from '@haulnote/contract/imports/pin-offer.rule';
 import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoLocationOutline } from 'react-icons/io5';
-import { useAction } from '../../../shared/hooks/action.hook';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { useRequest } from '../../../shared/hooks/request.hook';
 import { useText } from '../../../shared/i18n/text.hook';
-import { MapView } from '../../../shared/map/map-view.component';
 import type { Slots } from '../../../shared/module.interface';
 import { ConfirmDialog } from '../../../shared/ui/dialog.component';
 import { showToast } from '../../../shared/ui/toast.util';
+import { MapView } from '../../map';
 import { importsText } from '../imports.locales';
+import { importsRepository } from '../imports.repository';
 
 const Offer = ({
   delivery,
@@ -21,11 +21,8 @@ const Offer = ({
 }: Slots['deliveryActions'] & { tripId: string; place: Point }): ReactNode => {
   const t = useText(importsText);
   const [isAsking, { open, close }] = useDisclosure();
-  const offers = useLiveQuery(listPinOffers, { params: { id: tripId } }, [
-    `trip:${tripId}`,
-    'customers',
-  ]);
-  const keep = useAction(keepDeliveredPin, {
+  const offers = useLiveQuery(importsRepository.pinOffers, { params: { id: tripId } });
+  const keep = useRequest(importsRepository.keepPin, {
     onDone: () => {
       close();
       showToast(t('pinKept'));

@@ -1,18 +1,22 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
 import { Autocomplete, Text, type AutocompleteProps } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useSettledText } from '../../../shared/hooks/settled-text.hook';
+import { tripsRepository } from '../../trips';
 
 /** Takes a new code, and offers the open trips to add to. */
 export const TripCodeInput = (props: AutocompleteProps): ReactNode => {
   const [wasFocused, { open }] = useDisclosure();
   const q = useSettledText(props.value ?? '');
-  const found = useLiveQuery(listCompanyTrips, { query: { status: 'open', q } }, ['trips'], {
-    enabled: wasFocused,
-  });
+  const found = useLiveQuery(
+    tripsRepository.list,
+    { query: { status: 'open', q } },
+    {
+      enabled: wasFocused,
+    },
+  );
   const hints = new Map(
     found.data?.rows.map(trip => [
       trip.code,

@@ -7,11 +7,12 @@ import type {
 } from '@haulnote/contract/imports/import.schema';
 import { Anchor, Group, Text, TextInput } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { DriverSelect, VehicleSelect } from '../../../shared/components/fleet-selects.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
 import type { Column } from '../../../shared/ui/paged-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
+import { DriverSelect } from '../../accounts';
+import { VehicleSelect } from '../../vehicles';
 import { importsText } from '../imports.locales';
 import { ShortTable } from './short-table.component';
 import { StopsDialog } from './stops-dialog.component';

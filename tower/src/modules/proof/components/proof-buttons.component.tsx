@@ -1,19 +1,19 @@
-import { type Route } from '@haulnote/contract/core/route';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
-import { getDeliveryProof, getTripProof } from '@haulnote/contract/proof/proof.route';
 import { Button, type ButtonProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoDocumentTextOutline } from 'react-icons/io5';
+import type { Download } from '../../../core/repository';
 import { useDownload } from '../../../shared/hooks/download.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import type { Slots } from '../../../shared/module.interface';
+import { proofRepository } from '../proof.repository';
 
 const ProofButton = ({
-  route,
+  download,
   id,
   ...button
-}: { route: Route; id: string } & ButtonProps): ReactNode => {
-  const { mutate, isPending } = useDownload(route);
+}: { download: Download; id: string } & ButtonProps): ReactNode => {
+  const { mutate, isPending } = useDownload(download);
   return (
     <Button
       loading={isPending}
@@ -30,7 +30,7 @@ export const TripProofButton = ({ trip }: Slots['tripActions']): ReactNode => {
   const t = useText(proofText);
   return (
     trip.deliveries.some(({ notes }) => notes.length > 0) && (
-      <ProofButton route={getTripProof} id={trip.id}>
+      <ProofButton download={proofRepository.ofTrip} id={trip.id}>
         {t('downloadTrip')}
       </ProofButton>
     )
@@ -41,7 +41,7 @@ export const DeliveryProofButton = ({ delivery }: Slots['deliveryActions']): Rea
   const t = useText(proofText);
   return (
     delivery.notes.length > 0 && (
-      <ProofButton route={getDeliveryProof} id={delivery.id} size="xs">
+      <ProofButton download={proofRepository.ofStop} id={delivery.id} size="xs">
         {t('download')}
       </ProofButton>
     )

@@ -1,5 +1,4 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { search } from '@haulnote/contract/search/search.route';
 import { Box, Combobox, Group, Kbd, Text, TextInput, useCombobox } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
@@ -10,8 +9,9 @@ import { useSettledText } from '../../../shared/hooks/settled-text.hook';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { describeError } from '../../../shared/i18n/describe-error.util';
 import { useText } from '../../../shared/i18n/text.hook';
+import { useHitGroups, type Hit } from '../hooks/hit-groups.hook';
 import { searchText } from '../search.locales';
-import { useHitGroups, type Hit } from './hit-groups.hook';
+import { searchRepository } from '../search.repository';
 
 const HitOption = ({ to, title, details, pill }: Hit): ReactNode => (
   <Combobox.Option value={to} py={4}>
@@ -39,9 +39,13 @@ export const HeaderSearch = (): ReactNode => {
   const isEnterWaiting = useRef(false);
   const [typed, setTyped] = useState('');
   const q = useSettledText(typed);
-  const { data, error, isPlaceholderData } = useLiveQuery(search, { query: { q } }, [], {
-    enabled: q !== '',
-  });
+  const { data, error, isPlaceholderData } = useLiveQuery(
+    searchRepository.hits,
+    { query: { q } },
+    {
+      enabled: q !== '',
+    },
+  );
   const groups = useHitGroups(q, q ? data : undefined);
   const isAnswered = q === typed.trim() && data !== undefined && !isPlaceholderData;
   const best = isAnswered ? groups[0]?.hits[0]?.to : undefined;

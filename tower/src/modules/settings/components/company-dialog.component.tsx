@@ -1,5 +1,4 @@
 import { DRIVING_RULES, type Company } from '@haulnote/contract/auth/auth.schema';
-import { listTimeZones, updateCompany } from '@haulnote/contract/company/company.route';
 import { COUNTRIES, CURRENCIES } from '@haulnote/contract/company/company.schema';
 import { LANGUAGES } from '@haulnote/contract/core/language';
 import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
@@ -9,31 +8,22 @@ import { SelectField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
-import { useRecordForm } from '../../../shared/records/record-form.hook';
-import {
-  CHOSEN_SETTINGS,
-  useSettingNames,
-  type ChosenSetting,
-} from '../../../shared/records/setting-names.hook';
+import { useRowForm } from '../../../shared/lists/row-form.hook';
+import { companyRepository } from '../company.repository';
+import { CHOSEN_SETTINGS, useSettingNames, type ChosenSetting } from '../hooks/setting-names.hook';
 import { settingsText } from '../settings.locales';
 
-export const CompanyDialog = ({
-  record,
-  onClose,
-}: {
-  record: Company;
-  onClose(): void;
-}): ReactNode => {
+export const CompanyDialog = ({ row, onClose }: { row: Company; onClose(): void }): ReactNode => {
   const t = useText(settingsText);
   const language = useLanguage();
   const format = useFormat();
   const names = useSettingNames();
-  const form = useRecordForm({
-    record,
+  const form = useRowForm({
+    row,
     onClose,
     text: settingsText,
-    route: updateCompany,
-    initial: { ...record, expenseLimit: toTypedNumber(record.expenseLimit, language) },
+    write: companyRepository.edit,
+    initial: { ...row, expenseLimit: toTypedNumber(row.expenseLimit, language) },
     read: ({ expenseLimit }) => {
       const { value, problem } = readTypedNumber(expenseLimit, language, 2);
       return {
@@ -46,7 +36,7 @@ export const CompanyDialog = ({
   const limit = readTypedNumber(typedLimit, language, 2).value;
   const choices: Record<ChosenSetting, readonly string[]> = {
     country: COUNTRIES,
-    timeZone: useLiveQuery(listTimeZones, {}, []).data ?? [record.timeZone],
+    timeZone: useLiveQuery(companyRepository.timeZones, {}).data ?? [row.timeZone],
     language: LANGUAGES,
     drivingRules: DRIVING_RULES,
     currency: CURRENCIES,

@@ -1,29 +1,26 @@
-import {
-  createOccurrenceType,
-  updateOccurrenceType,
-} from '@haulnote/contract/company/company.route';
 import type { OccurrenceRecord } from '@haulnote/contract/company/company.schema';
 import type { ReactNode } from 'react';
 import { CheckField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
-import { useRecordForm, type RecordDialogProps } from '../../../shared/records/record-form.hook';
+import { useRowForm, type RowDialogProps } from '../../../shared/lists/row-form.hook';
+import { occurrenceTypesRepository } from '../occurrence-types.repository';
 import { settingsText } from '../settings.locales';
 
 export const OccurrenceTypeDialog = ({
-  record,
+  row,
   onClose,
-}: RecordDialogProps<OccurrenceRecord>): ReactNode => {
+}: RowDialogProps<OccurrenceRecord>): ReactNode => {
   const t = useText(settingsText);
-  const form = useRecordForm({
-    record,
+  const form = useRowForm({
+    row,
     onClose,
     text: settingsText,
-    route: record ? updateOccurrenceType : createOccurrenceType,
-    initial: { code: '', label: '', requiresPhoto: false, active: true, ...record },
+    write: row ? occurrenceTypesRepository.edit : occurrenceTypesRepository.create,
+    initial: { code: '', label: '', requiresPhoto: false, active: true, ...row },
   });
   return (
-    <FormDialog title={t(record ? 'editType' : 'addType')} form={form} onClose={onClose}>
+    <FormDialog title={t(row ? 'editType' : 'addType')} form={form} onClose={onClose}>
       <TextField form={form} name="label" label={t('label')} autoComplete="off" data-autofocus />
       <TextField
         form={form}
@@ -31,10 +28,10 @@ export const OccurrenceTypeDialog = ({
         label={t('code')}
         description={t('codeHint')}
         autoComplete="off"
-        disabled={record !== null}
+        disabled={row !== null}
       />
       <CheckField form={form} name="requiresPhoto" label={t('requiresPhoto')} />
-      {record && (
+      {row && (
         <CheckField form={form} name="active" label={t('active')} description={t('activeHint')} />
       )}
     </FormDialog>

@@ -1,22 +1,18 @@
 import { findProblems } from '@haulnote/contract/core/problem';
-import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { checkAmount } from '@haulnote/contract/expenses/expense.rule';
 import { readTypedAmount } from '@haulnote/contract/expenses/typed-expense.rule';
-import {
-  createAdvance,
-  NewAdvance,
-  type SettlingDriver,
-} from '@haulnote/contract/settlement/settlement.route';
+import { NewAdvance, type SettlingDriver } from '@haulnote/contract/settlement/settlement.route';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
-import { callApi } from '../../../core/api.client';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.util';
+import { settlementRepository } from '../settlement.repository';
 import { settlingText } from '../settling.locales';
 
 interface AdvanceDialogProps {
@@ -49,7 +45,8 @@ export const AdvanceDialog = ({ trip, driver, onClose }: AdvanceDialogProps): Re
         ...(value === undefined ? { amount: problem } : checkAmount(value)),
       };
     },
-    send: values => callApi(createAdvance, { params: { id: trip.id }, body: bodyOf(values) }),
+    send: values =>
+      settlementRepository.createAdvance.send({ params: { id: trip.id }, body: bodyOf(values) }),
     onDone: () => {
       showToast(t('recorded'));
       onClose();

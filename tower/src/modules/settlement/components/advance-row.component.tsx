@@ -1,15 +1,15 @@
 import type { Advance } from '@haulnote/contract/expenses/expense.schema';
-import { removeAdvance } from '@haulnote/contract/settlement/settlement.route';
 import { ActionIcon, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoTrashOutline } from 'react-icons/io5';
-import { useAction } from '../../../shared/hooks/action.hook';
+import { useRequest } from '../../../shared/hooks/request.hook';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { palette } from '../../../shared/theme';
 import { ConfirmDialog } from '../../../shared/ui/dialog.component';
 import { showToast } from '../../../shared/ui/toast.util';
+import { settlementRepository } from '../settlement.repository';
 import { settlingText } from '../settling.locales';
 
 export const AdvanceRow = ({ advance }: { advance: Advance }): ReactNode => {
@@ -17,7 +17,7 @@ export const AdvanceRow = ({ advance }: { advance: Advance }): ReactNode => {
   const common = useText(commonText);
   const format = useFormat();
   const [isAsking, ask] = useDisclosure();
-  const remove = useAction(removeAdvance, {
+  const remove = useRequest(settlementRepository.removeAdvance, {
     onDone: () => {
       showToast(t('removed'));
       ask.close();

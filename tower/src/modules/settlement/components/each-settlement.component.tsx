@@ -1,7 +1,4 @@
-import {
-  listSettlingDrivers,
-  type SettlingDriver,
-} from '@haulnote/contract/settlement/settlement.route';
+import type { SettlingDriver } from '@haulnote/contract/settlement/settlement.route';
 import { settle, type Settlement } from '@haulnote/contract/settlement/settlement.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { Text } from '@mantine/core';
@@ -10,6 +7,7 @@ import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
 import { Loaded } from '../../../shared/ui/loaded.component';
+import { settlementRepository } from '../settlement.repository';
 import { settlingText } from '../settling.locales';
 
 export interface DriverSettlement {
@@ -28,7 +26,7 @@ export const EachSettlement = ({
 }): ReactNode => {
   const t = useText(settlingText);
   const { currency } = useSession().company;
-  const query = useLiveQuery(listSettlingDrivers, { params: { id: trip.id } }, [`trip:${trip.id}`]);
+  const query = useLiveQuery(settlementRepository.drivers, { params: { id: trip.id } });
   return (
     <Loaded query={query}>
       {drivers =>

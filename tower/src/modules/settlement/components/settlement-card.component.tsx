@@ -1,13 +1,13 @@
-import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import { Anchor, Button, Card, Divider, Group, Stack, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoPrintOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { UnsentWarning } from '../../../shared/components/phone-status.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { AddButton } from '../../../shared/ui/add-button.component';
+import { UnsentWarning } from '../../accounts';
 import { settlingText } from '../settling.locales';
 import { AdvanceDialog } from './advance-dialog.component';
 import { AdvanceRow } from './advance-row.component';

@@ -5,15 +5,13 @@ import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoArrowRedoOutline, IoBanOutline } from 'react-icons/io5';
-import { UnsentWarning } from '../../../shared/components/phone-status.component';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { Slot } from '../../../shared/slot.component';
-import { AddStopDialog } from '../../../shared/stops/form/stop-dialogs.component';
-import { stopFormText } from '../../../shared/stops/form/stop-form.locales';
-import { MoveDialog } from '../../../shared/stops/move-dialog.component';
 import { ActionMenu } from '../../../shared/ui/action-menu.component';
 import { AddButton } from '../../../shared/ui/add-button.component';
+import { UnsentWarning } from '../../accounts';
+import { AddStopDialog, MoveDialog, stopFormText } from '../../stops';
 import { tripsText } from '../trips.locales';
 import { CancelTripDialog, EditTripDialog } from './trip-dialogs.component';
 

@@ -2,18 +2,11 @@ import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import { findProblems } from '@haulnote/contract/core/problem';
 import { detailsOf } from '@haulnote/contract/planning/company-trip.rule';
 import { TripDetails } from '@haulnote/contract/planning/company-trip.schema';
-import {
-  cancelCompanyTrip,
-  createTrip,
-  editTrip,
-} from '@haulnote/contract/planning/planning.route';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
-import { callApi } from '../../../core/api.client';
-import { UnsentWarning } from '../../../shared/components/phone-status.component';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { ClashNotice } from '../../../shared/forms/clash-notice.component';
 import { TextField } from '../../../shared/forms/fields.component';
@@ -21,8 +14,10 @@ import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useGuardedEdit } from '../../../shared/forms/guarded-edit.hook';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
-import { stopActionsText } from '../../../shared/stops/stop-actions.locales';
+import { UnsentWarning } from '../../accounts';
+import { stopActionsText } from '../../stops';
 import { tripsText } from '../trips.locales';
+import { tripsRepository } from '../trips.repository';
 import { readTripValues, TripFields } from './trip-fields.component';
 
 const HOUR_MS = 3_600_000;
@@ -42,7 +37,9 @@ export const NewTripDialog = ({ onClose }: Omit<TripDialogProps, 'trip'>): React
     text: tripsText,
     check: values => findProblems(TripDetails, readTripValues(values, timeZone)),
     send: values =>
-      callApi(createTrip, { body: { ...readTripValues(values, timeZone), deliveries: [] } }),
+      tripsRepository.create.send({
+        body: { ...readTripValues(values, timeZone), deliveries: [] },
+      }),
     onDone: ({ id }) => navigate(`/trips/${id}`),
   });
   return (
@@ -61,7 +58,9 @@ export const EditTripDialog = ({ trip, onClose }: TripDialogProps): ReactNode =>
     ...detailsOf(trip),
     plannedStart: toWallTime(trip.plannedStart, timeZone),
   }));
-  const edit = useGuardedEdit(detailsOf(trip), body => callApi(editTrip, { params: trip, body }));
+  const edit = useGuardedEdit(detailsOf(trip), body =>
+    tripsRepository.edit.send({ params: trip, body }),
+  );
   const form = useApiForm({
     initial,
     text: tripsText,
@@ -91,11 +90,11 @@ export const EditTripDialog = ({ trip, onClose }: TripDialogProps): ReactNode =>
 
 export const CancelTripDialog = ({ trip, onClose }: TripDialogProps): ReactNode => {
   const t = useText(tripsText);
-  const action = useText(stopActionsText);
+  const stopWords = useText(stopActionsText);
   const form = useApiForm({
     initial: { reason: '' },
-    check: values => findProblems(cancelCompanyTrip.body, values),
-    send: body => callApi(cancelCompanyTrip, { params: trip, body }),
+    check: tripsRepository.cancel.check,
+    send: body => tripsRepository.cancel.send({ params: trip, body }),
     onDone: onClose,
   });
   const count = trip.deliveryCount - trip.resolvedCount;
@@ -112,7 +111,7 @@ export const CancelTripDialog = ({ trip, onClose }: TripDialogProps): ReactNode 
         {t('cancelHint')} {count > 0 && t('cancelStops', { count })}
       </Text>
       {trip.driverId && <UnsentWarning driverId={trip.driverId} />}
-      <TextField form={form} name="reason" label={action('reason')} data-autofocus />
+      <TextField form={form} name="reason" label={stopWords('reason')} data-autofocus />
     </FormDialog>
   );
 };

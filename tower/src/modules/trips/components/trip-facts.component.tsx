@@ -1,7 +1,7 @@
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { Card, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { TripProgress } from '../../../shared/components/trip-progress.component';
+import { TripProgress } from './trip-progress.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Fact } from '../../../shared/ui/fact.component';
 import { tripsText } from '../trips.locales';

@@ -1,15 +1,14 @@
-import { getDriver } from '@haulnote/contract/accounts/driver.route';
 import { fromWallTime } from '@haulnote/contract/core/company-time.util';
 import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import type { TripDetails } from '@haulnote/contract/planning/company-trip.schema';
 import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
 import type { ReactNode } from 'react';
-import { callApi } from '../../../core/api.client';
-import { DriverSelect, VehicleSelect } from '../../../shared/components/fleet-selects.component';
 import type { ApiForm } from '../../../shared/forms/api-form.hook';
 import { TextField, useField } from '../../../shared/forms/fields.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
+import { DriverSelect, driversRepository } from '../../accounts';
+import { VehicleSelect } from '../../vehicles';
 import { tripsText } from '../trips.locales';
 
 // Unlike a disabled field, this stays legible.
@@ -40,7 +39,9 @@ export const TripFields = ({
 
   const chooseDriver = async (id: string | null): Promise<void> => {
     driver.onChange(id);
-    const chosen = id ? await callApi(getDriver, { params: { id } }).catch(() => null) : null;
+    const chosen = id
+      ? await driversRepository.one.send({ params: { id } }).catch(() => null)
+      : null;
     if (chosen?.defaultVehicleId && !form.getValues('vehicleId'))
       vehicle.onChange(chosen.defaultVehicleId);
   };

@@ -7,24 +7,26 @@ import type { ReactNode } from 'react';
 import { IoLocationOutline } from 'react-icons/io5';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
-import { stopActionsText } from '../../../shared/stops/stop-actions.locales';
-import { StopCard } from '../../../shared/stops/stop-card.component';
-import { tasksFor } from '../../../shared/stops/stop-task.rule';
-import { useStopTasks } from '../../../shared/stops/stop-tasks.hook';
-import { WhereaboutsLink } from '../../../shared/stops/whereabouts.component';
 import { EmptyState } from '../../../shared/ui/empty-state.component';
 import { FilterChips } from '../../../shared/ui/filter-chips.component';
-import { STAGES, useTripView } from '../screens/trip/trip.view-model';
+import {
+  stopActionsFor,
+  stopActionsText,
+  StopCard,
+  useStopActions,
+  WhereaboutsLink,
+} from '../../stops';
+import { STAGES, useTripView } from '../hooks/trip-view.hook';
 import { tripsText } from '../trips.locales';
-import { pageHolding, Pages } from './pages.component';
+import { PagedList, pageHolding } from './paged-list.component';
 
 export const TripStops = ({ trip }: { trip: CompanyTrip }): ReactNode => {
   const t = useText(tripsText);
   const term = useText(termText);
   const common = useText(commonText);
-  const action = useText(stopActionsText);
+  const stopWords = useText(stopActionsText);
   const { stage, stopId, page, show, turnTo } = useTripView();
-  const tasks = useStopTasks(trip);
+  const actions = useStopActions(trip);
 
   const departures = new Map(trip.formerStops.map(stop => [stop.id, stop]));
   const current = trip.deliveries.filter(({ tripId }) => tripId === trip.id);
@@ -53,7 +55,7 @@ export const TripStops = ({ trip }: { trip: CompanyTrip }): ReactNode => {
           <EmptyState icon={IoLocationOutline} title={t('noStops')} hint={t('noStopsHint')} />
         </Card>
       )}
-      <Pages
+      <PagedList
         rows={stops}
         page={page ?? pageHolding(stops.findIndex(({ id }) => id === stopId))}
         onTurn={turnTo}
@@ -66,15 +68,15 @@ export const TripStops = ({ trip }: { trip: CompanyTrip }): ReactNode => {
               tripId={trip.id}
               departure={departures.get(stop.id)}
               isChosen={stop.id === stopId}
-              tasks={tasksFor(stop, trip)}
-              onTask={tasks.start}
+              actions={stopActionsFor(stop, trip)}
+              onAction={actions.start}
             />
           ))
         }
-      </Pages>
+      </PagedList>
       {!stage && traceless.length > 0 && (
-        <Card component="section" aria-label={action('left')}>
-          <Title order={2}>{action('left')}</Title>
+        <Card component="section" aria-label={stopWords('left')}>
+          <Title order={2}>{stopWords('left')}</Title>
           {traceless.map(stop => (
             <Group key={stop.id} justify="space-between" mt={6}>
               <Text>{stop.customerName}</Text>
@@ -83,7 +85,7 @@ export const TripStops = ({ trip }: { trip: CompanyTrip }): ReactNode => {
           ))}
         </Card>
       )}
-      {tasks.dialog}
+      {actions.dialog}
     </Stack>
   );
 };

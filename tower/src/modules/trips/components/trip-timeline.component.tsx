@@ -1,4 +1,3 @@
-import { getTripTrack } from '@haulnote/contract/locations/location.route';
 import type { CompanyTrip } from '@haulnote/contract/planning/company-trip.schema';
 import { timelineOf, type TimelineEntry } from '@haulnote/contract/planning/timeline.rule';
 import { termText } from '@haulnote/presentation/text/term.locales';
@@ -12,10 +11,11 @@ import { palette } from '../../../shared/theme';
 import { EmptyState, IconDisc } from '../../../shared/ui/empty-state.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { TypedText } from '../../../shared/ui/text.component';
-import { useTripView } from '../screens/trip/trip.view-model';
+import { useMomentView } from '../hooks/moment-view.hook';
+import { useTripView } from '../hooks/trip-view.hook';
 import { tripsText } from '../trips.locales';
-import { useMomentView } from './moment-view.hook';
-import { Pages } from './pages.component';
+import { tripsRepository } from '../trips.repository';
+import { PagedList } from './paged-list.component';
 
 const Entry = ({ entry, next }: { entry: TimelineEntry; next?: TimelineEntry }): ReactNode => {
   const t = useText(tripsText);
@@ -61,7 +61,7 @@ export const TripTimeline = ({ trip }: { trip: CompanyTrip }): ReactNode => {
   const t = useText(tripsText);
   const { page = 1, turnTo } = useTripView();
   const { id } = trip;
-  const track = useLiveQuery(getTripTrack, { params: { id } }, [`trip:${id}`]).data?.points;
+  const track = useLiveQuery(tripsRepository.track, { params: { id } }).data?.points;
   const rows = useMemo(
     () =>
       timelineOf(trip, track ?? []).map((entry, index, all) => ({ entry, next: all[index + 1] })),
@@ -69,7 +69,7 @@ export const TripTimeline = ({ trip }: { trip: CompanyTrip }): ReactNode => {
   );
   return (
     <Stack gap="sm">
-      <Pages rows={rows} page={page} onTurn={turnTo}>
+      <PagedList rows={rows} page={page} onTurn={turnTo}>
         {shown =>
           shown.length === 0 ? (
             <Card>
@@ -88,7 +88,7 @@ export const TripTimeline = ({ trip }: { trip: CompanyTrip }): ReactNode => {
             </Card>
           )
         }
-      </Pages>
+      </PagedList>
     </Stack>
   );
 };

@@ -1,23 +1,23 @@
 import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
-import { createVehicle, updateVehicle } from '@haulnote/contract/vehicles/vehicle.route';
 import type { VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
 import type { ReactNode } from 'react';
 import { CheckField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useLanguage, useText } from '../../../shared/i18n/text.hook';
-import { useRecordForm, type RecordDialogProps } from '../../../shared/records/record-form.hook';
+import { useRowForm, type RowDialogProps } from '../../../shared/lists/row-form.hook';
 import { vehiclesText } from '../vehicles.locales';
+import { vehiclesRepository } from '../vehicles.repository';
 
-export const VehicleDialog = ({ record, onClose }: RecordDialogProps<VehicleRecord>): ReactNode => {
+export const VehicleDialog = ({ row, onClose }: RowDialogProps<VehicleRecord>): ReactNode => {
   const t = useText(vehiclesText);
   const language = useLanguage();
-  const capacityKg = toTypedNumber(String(record?.capacityKg ?? ''), language);
-  const form = useRecordForm({
-    record,
+  const capacityKg = toTypedNumber(String(row?.capacityKg ?? ''), language);
+  const form = useRowForm({
+    row,
     onClose,
     text: vehiclesText,
-    route: record ? updateVehicle : createVehicle,
-    initial: { plate: '', model: '', active: true, ...record, capacityKg },
+    write: row ? vehiclesRepository.edit : vehiclesRepository.create,
+    initial: { plate: '', model: '', active: true, ...row, capacityKg },
     read: values => {
       const { value, problem } = readTypedNumber(values.capacityKg, language, 2);
       return {
@@ -27,11 +27,11 @@ export const VehicleDialog = ({ record, onClose }: RecordDialogProps<VehicleReco
     },
   });
   return (
-    <FormDialog title={t(record ? 'edit' : 'add')} form={form} onClose={onClose}>
+    <FormDialog title={t(row ? 'edit' : 'add')} form={form} onClose={onClose}>
       <TextField form={form} name="plate" label={t('plate')} autoComplete="off" data-autofocus />
       <TextField form={form} name="model" label={t('model')} />
       <TextField form={form} name="capacityKg" label={t('capacityKg')} inputMode="decimal" />
-      {record && (
+      {row && (
         <CheckField form={form} name="active" label={t('active')} description={t('activeHint')} />
       )}
     </FormDialog>

@@ -1,14 +1,10 @@
 import { DRIVER_STATES, type DriverRecord } from '@haulnote/contract/accounts/account.schema';
-import { listDrivers } from '@haulnote/contract/accounts/driver.route';
 import { Anchor, Group } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { PhoneStatus } from '../../../../shared/components/phone-status.component';
 import { useText } from '../../../../shared/i18n/text.hook';
-import { useRecordList } from '../../../../shared/records/record-list.hook';
-import { ActivePill, StatusChips } from '../../../../shared/records/record-parts.component';
-import { useIsAdmin } from '../../../../shared/session.context';
+import { ActivePill, StatusChips } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
@@ -17,16 +13,13 @@ import { TwoLines } from '../../../../shared/ui/text.component';
 import { accountsText } from '../../accounts.locales';
 import { AccountActions } from '../../components/account-actions.component';
 import { DriverDialog } from '../../components/driver-dialog.component';
+import { PhoneStatus } from '../../components/phone-status.component';
+import { useDriversViewModel } from './drivers.view-model';
 
 export const DriversScreen = (): ReactNode => {
   const t = useText(accountsText);
-  const isAdmin = useIsAdmin();
-  const { filters, setFilters, page, dialog, openDialog } = useRecordList(listDrivers, [
-    'accounts',
-    'vehicles',
-    'sync-reports',
-  ]);
-  const [accessDialog, setAccessDialog] = useState<ReactNode>(null);
+  const { filters, setFilters, page, dialog, openDialog, isAdmin, accessDialog, setAccessDialog } =
+    useDriversViewModel();
 
   const columns: Column<DriverRecord>[] = [
     {

@@ -1,12 +1,9 @@
-import { listOperators } from '@haulnote/contract/accounts/account.route';
 import type { OperatorRecord } from '@haulnote/contract/accounts/account.schema';
 import { Group, Text } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
 import { useText } from '../../../../shared/i18n/text.hook';
-import { useRecordList } from '../../../../shared/records/record-list.hook';
-import { ActivePill } from '../../../../shared/records/record-parts.component';
-import { useSession } from '../../../../shared/session.context';
+import { ActivePill } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { Pill } from '../../../../shared/ui/pill.component';
@@ -14,14 +11,12 @@ import { SearchBox } from '../../../../shared/ui/search-box.component';
 import { accountsText } from '../../accounts.locales';
 import { AccountActions } from '../../components/account-actions.component';
 import { OperatorDialog } from '../../components/operator-dialog.component';
+import { useOperatorsViewModel } from './operators.view-model';
 
 export const OperatorsScreen = (): ReactNode => {
   const t = useText(accountsText);
-  const ownId = useSession().account.id;
-  const { filters, setFilters, page, dialog, openDialog } = useRecordList(listOperators, [
-    'accounts',
-  ]);
-  const [accessDialog, setAccessDialog] = useState<ReactNode>(null);
+  const { filters, setFilters, page, dialog, openDialog, ownId, accessDialog, setAccessDialog } =
+    useOperatorsViewModel();
 
   const columns: Column<OperatorRecord>[] = [
     {

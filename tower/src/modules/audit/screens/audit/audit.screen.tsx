@@ -1,11 +1,10 @@
 import { AUDIT_SUBJECTS } from '@haulnote/contract/audit/audit-action';
-import { listAuditEntries, type AuditRecord } from '@haulnote/contract/audit/audit.route';
+import type { AuditRecord } from '@haulnote/contract/audit/audit.route';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoReaderOutline } from 'react-icons/io5';
-import { DaysFilter } from '../../../../shared/components/driver-days-filter.component';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
-import { useRecordList } from '../../../../shared/records/record-list.hook';
+import { DaysFilter } from '../../../../shared/ui/days-filter.component';
 import { FilterSelect } from '../../../../shared/ui/filter-select.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
@@ -15,12 +14,13 @@ import { actionText } from '../../action.locales';
 import { auditText } from '../../audit.locales';
 import { ActionSentence } from '../../components/action-sentence.component';
 import { ChangeList } from '../../components/change-list.component';
+import { useAuditViewModel } from './audit.view-model';
 
 export const AuditScreen = (): ReactNode => {
   const t = useText(auditText);
   const action = useText(actionText);
   const format = useFormat();
-  const { filters, setFilters, page } = useRecordList(listAuditEntries, ['audit']);
+  const { filters, setFilters, page } = useAuditViewModel();
 
   const columns: Column<AuditRecord>[] = [
     {

@@ -1,16 +1,14 @@
-import { Credentials } from '@haulnote/contract/auth/auth.schema';
-import { openTowerSession } from '@haulnote/contract/auth/tower-session.route';
-import { findProblems } from '@haulnote/contract/core/problem';
-import { callApi } from '../../../../core/api.client';
+import type { Credentials } from '@haulnote/contract/auth/auth.schema';
 import { beginSession } from '../../../../core/session.client';
 import { useApiForm, type ApiForm } from '../../../../shared/forms/api-form.hook';
 import { authText } from '../../auth.locales';
+import { authRepository } from '../../auth.repository';
 
 export const useSignInViewModel = (): ApiForm<Credentials> =>
   useApiForm({
     text: authText,
     initial: { email: '', password: '' },
-    check: values => findProblems(Credentials, values),
-    send: body => callApi(openTowerSession, { body }),
+    check: authRepository.signIn.check,
+    send: body => authRepository.signIn.send({ body }),
     onDone: beginSession,
   });

@@ -1,8 +1,8 @@
-import { getBoardFigures } from '@haulnote/contract/board/board.route';
 import type { BoardFigures } from '@haulnote/contract/board/board.schema';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
+import { boardRepository } from '../../board.repository';
 
 // Totals cost more, and matter less by the second, the larger the fleet.
 const REST_MS_PER_TRIP = 1;
@@ -14,9 +14,13 @@ interface BoardViewModel {
 
 export const useBoardViewModel = (): BoardViewModel => {
   const [fleetSize, setFleetSize] = useState(0);
-  const figures = useLiveQuery(getBoardFigures, {}, ['trips', 'vehicles', 'accounts', 'company'], {
-    restMs: fleetSize * REST_MS_PER_TRIP,
-  });
+  const figures = useLiveQuery(
+    boardRepository.figures,
+    {},
+    {
+      restMs: fleetSize * REST_MS_PER_TRIP,
+    },
+  );
   const running = figures.data?.tripsInProgress ?? 0;
   if (running !== fleetSize) setFleetSize(running);
   return { figures, fleetSize };

@@ -1,24 +1,21 @@
-import { listCustomers } from '@haulnote/contract/customers/customer.route';
 import type { CustomerRecord } from '@haulnote/contract/customers/customer.schema';
 import { Anchor, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoStorefrontOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useText } from '../../../../shared/i18n/text.hook';
-import { useRecordList } from '../../../../shared/records/record-list.hook';
-import { EditButton } from '../../../../shared/records/record-parts.component';
+import { EditButton } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
 import { CustomerDialog } from '../../components/customer-dialog.component';
 import { customersText } from '../../customers.locales';
+import { useCustomersViewModel } from './customers.view-model';
 
 export const CustomersScreen = (): ReactNode => {
   const t = useText(customersText);
-  const { filters, setFilters, page, dialog, openDialog } = useRecordList(listCustomers, [
-    'customers',
-  ]);
+  const { filters, setFilters, page, dialog, openDialog } = useCustomersViewModel();
 
   const columns: Column<CustomerRecord>[] = [
     { title: t('name'), render: customer => <Text fw={600}>{customer.name}</Text> },

@@ -1,20 +1,19 @@
 import { DELIVERY_STATUSES } from '@haulnote/contract/deliveries/delivery.schema';
-import { stopText } from '@haulnote/presentation/planning/stop.locales';
-import { exportStops } from '@haulnote/contract/planning/stop.route';
 import { OFF_TRIP_PLACES } from '@haulnote/contract/planning/stop.schema';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoLocationOutline } from 'react-icons/io5';
-import { DriverDaysFilter } from '../../../../shared/components/driver-days-filter.component';
-import { ExportMenu } from '../../../../shared/components/export-menu.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useText } from '../../../../shared/i18n/text.hook';
+import { ExportMenu } from '../../../../shared/ui/export-menu.component';
 import { FilterChips } from '../../../../shared/ui/filter-chips.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
-import { CustomerFilter } from '../../components/customer-filter.component';
+import { DriverDaysFilter } from '../../../accounts';
+import { CustomerSelect } from '../../components/customer-select.component';
 import { ReturnedBanner } from '../../components/returned-stops.component';
 import { SelectionBar } from '../../components/selection-bar.component';
 import { deliveriesText } from '../../deliveries.locales';
@@ -26,11 +25,11 @@ export const DeliveriesScreen = (): ReactNode => {
   const term = useText(termText);
   const label = useText(stopText);
   const common = useText(commonText);
-  const { filters, setFilters, stops, selection } = useDeliveriesViewModel();
+  const { filters, setFilters, page, selection, exportList } = useDeliveriesViewModel();
   const columns = useDeliveryColumns(selection);
 
   return (
-    <Page title={t('title')} actions={<ExportMenu route={exportStops} filters={filters} />}>
+    <Page title={t('title')} actions={<ExportMenu download={exportList} filters={filters} />}>
       <FilterChips
         label={label('status')}
         options={[
@@ -47,7 +46,7 @@ export const DeliveriesScreen = (): ReactNode => {
           value={filters.invoice}
           onChange={invoice => setFilters({ invoice })}
         />
-        <CustomerFilter
+        <CustomerSelect
           id={filters.customerId}
           onChange={customerId => setFilters({ customerId })}
         />
@@ -56,7 +55,7 @@ export const DeliveriesScreen = (): ReactNode => {
       {filters.status !== 'returned' && <ReturnedBanner />}
       {selection && <SelectionBar {...selection} />}
       <PagedTable
-        query={stops}
+        query={page}
         columns={columns}
         empty={{ icon: IoLocationOutline, title: t('empty'), hint: t('emptyHint') }}
       />

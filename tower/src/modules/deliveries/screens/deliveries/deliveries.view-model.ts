@@ -1,12 +1,11 @@
-import type { Page } from '@haulnote/contract/core/page.schema';
-import { listStops, StopFilter } from '@haulnote/contract/planning/stop.route';
+import { StopFilter } from '@haulnote/contract/planning/stop.route';
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useLocation } from 'react-router';
-import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
-import { useUrlFilters, type SetFilters } from '../../../../shared/hooks/url-filters.hook';
-import type { MoveKind } from '../../../../shared/stops/move-dialog.component';
+import type { Download } from '../../../../core/repository';
+import { useFilteredList, type FilteredList } from '../../../../shared/lists/list.hook';
+import type { MoveKind } from '../../../stops';
+import { deliveriesRepository } from '../../deliveries.repository';
 
 const MOVES: Partial<Record<NonNullable<StopFilter['status']>, readonly MoveKind[]>> = {
   returned: ['move', 'drop'],
@@ -21,25 +20,23 @@ export interface Selection {
   moves: readonly MoveKind[];
 }
 
-interface DeliveriesViewModel {
-  filters: StopFilter;
-  setFilters: SetFilters<StopFilter>;
-  stops: UseQueryResult<Page<StopSummary>>;
+interface DeliveriesViewModel extends FilteredList<StopFilter, StopSummary> {
+  exportList: Download;
   /** Only where the rows can be acted on together. */
   selection: Selection | undefined;
 }
 
 export const useDeliveriesViewModel = (): DeliveriesViewModel => {
-  const [filters, setFilters] = useUrlFilters(StopFilter);
-  const stops = useLiveQuery(listStops, { query: filters }, ['trips', 'returned-stops']);
+  const { filters, setFilters, page } = useFilteredList(deliveriesRepository.list, StopFilter);
   const visit = useLocation().key;
   const [ticks, setTicks] = useState({ visit, ids: [] as string[] });
-  const rows = (!stops.isPlaceholderData && stops.data?.rows) || [];
+  const rows = (!page.isPlaceholderData && page.data?.rows) || [];
   const moves = filters.status && rows.length > 0 ? MOVES[filters.status] : undefined;
   return {
     filters,
     setFilters,
-    stops,
+    page,
+    exportList: deliveriesRepository.export,
     selection: moves && {
       rows,
       moves,

@@ -1,13 +1,12 @@
-import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { Anchor, Checkbox, Text } from '@mantine/core';
 import { Link } from 'react-router';
-import { TripLink } from '../../../../shared/components/trip-link.component';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
-import { pathOfStop } from '../../../../shared/stops/stop-task.rule';
-import { StopPill } from '../../../../shared/stops/whereabouts.component';
 import type { Column } from '../../../../shared/ui/paged-table.component';
 import { TwoLines } from '../../../../shared/ui/text.component';
+import { pathOfStop, StopPill } from '../../../stops';
+import { TripLink } from '../../../trips';
 import { deliveriesText } from '../../deliveries.locales';
 import type { Selection } from './deliveries.view-model';
 

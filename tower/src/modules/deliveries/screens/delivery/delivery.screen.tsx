@@ -1,25 +1,18 @@
-import { getStop } from '@haulnote/contract/planning/stop.route';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Navigate, useParams } from 'react-router';
-import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
+import { Navigate } from 'react-router';
 import { useText } from '../../../../shared/i18n/text.hook';
-import { stopActionsText } from '../../../../shared/stops/stop-actions.locales';
-import { StopCard } from '../../../../shared/stops/stop-card.component';
-import { pathOfStop, tasksFor } from '../../../../shared/stops/stop-task.rule';
-import { useStopTasks } from '../../../../shared/stops/stop-tasks.hook';
-import { ReturnPill } from '../../../../shared/stops/whereabouts.component';
 import { Loaded } from '../../../../shared/ui/loaded.component';
 import { Page } from '../../../../shared/ui/page.component';
+import { pathOfStop, ReturnPill, stopActionsFor, stopActionsText, StopCard } from '../../../stops';
 import { deliveriesText } from '../../deliveries.locales';
+import { useDeliveryViewModel } from './delivery.view-model';
 
 /** A stop's lasting address: it shows one that is on no trip, and leads to the trip of any other. */
 export const DeliveryScreen = (): ReactNode => {
   const t = useText(deliveriesText);
-  const action = useText(stopActionsText);
-  const { id = '' } = useParams();
-  const query = useLiveQuery(getStop, { params: { id } }, ['trips', 'returned-stops']);
-  const { start, dialog } = useStopTasks();
+  const stopWords = useText(stopActionsText);
+  const { query, start, dialog } = useDeliveryViewModel();
   return (
     <>
       <Loaded query={query}>
@@ -29,14 +22,16 @@ export const DeliveryScreen = (): ReactNode => {
             return (
               query.isFetchedAfterMount && !dialog && <Navigate to={pathOfStop(stop)} replace />
             );
-          const task = stop.returnReason === 'dropped' ? 'restore' : 'move';
+          const action = stop.returnReason === 'dropped' ? 'restore' : 'move';
           return (
             <Page
               title={t('offTrip')}
               badge={stop.returnReason && <ReturnPill reason={stop.returnReason} />}
-              actions={<Button onClick={() => start(task, stop)}>{action(`task.${task}`)}</Button>}
+              actions={
+                <Button onClick={() => start(action, stop)}>{stopWords(`action.${action}`)}</Button>
+              }
             >
-              <StopCard stop={stop} tasks={tasksFor(stop, undefined)} onTask={start} />
+              <StopCard stop={stop} actions={stopActionsFor(stop, undefined)} onAction={start} />
             </Page>
           );
         }}

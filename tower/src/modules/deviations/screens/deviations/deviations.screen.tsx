@@ -2,8 +2,6 @@ import { DEVIATION_KINDS, type Deviation } from '@haulnote/contract/deviations/d
 import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
-import { DriverDaysFilter } from '../../../../shared/components/driver-days-filter.component';
-import { OneTripFilter, TripLink } from '../../../../shared/components/trip-link.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { FilterChips } from '../../../../shared/ui/filter-chips.component';
@@ -12,6 +10,8 @@ import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { Pill } from '../../../../shared/ui/pill.component';
 import { TwoLines } from '../../../../shared/ui/text.component';
+import { DriverDaysFilter } from '../../../accounts';
+import { OneTripFilter, TripLink } from '../../../trips';
 import { DeviationButton } from '../../components/deviation-button.component';
 import { DeviationDialog } from '../../components/deviation-dialog.component';
 import { deviationsText } from '../../deviations.locales';
@@ -23,7 +23,7 @@ export const DeviationsScreen = (): ReactNode => {
   const kindName = useText(kindText);
   const common = useText(commonText);
   const format = useFormat();
-  const { filters, setFilters, deviations, openId, open } = useDeviationsViewModel();
+  const { filters, setFilters, page, openId, open } = useDeviationsViewModel();
 
   const columns: Column<Deviation>[] = [
     {
@@ -71,12 +71,12 @@ export const DeviationsScreen = (): ReactNode => {
         <DriverDaysFilter filters={filters} setFilters={setFilters} />
         <OneTripFilter
           id={filters.tripId}
-          rows={deviations.data?.rows}
+          rows={page.data?.rows}
           onClear={() => setFilters({ tripId: null })}
         />
       </Group>
       <PagedTable
-        query={deviations}
+        query={page}
         columns={columns}
         empty={{
           icon: IoCheckmarkDoneOutline,

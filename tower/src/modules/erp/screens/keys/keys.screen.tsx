@@ -1,15 +1,7 @@
-import {
-  listCompanyKeys,
-  revokeCompanyKey,
-  type CompanyKey,
-} from '@haulnote/contract/erp/company-key.route';
+import type { CompanyKey } from '@haulnote/contract/erp/company-key.route';
 import { Button, Code, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { IoKeyOutline } from 'react-icons/io5';
-import { useAction } from '../../../../shared/hooks/action.hook';
-import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
-import { useUrlFilters } from '../../../../shared/hooks/url-filters.hook';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { AddButton } from '../../../../shared/ui/add-button.component';
 import { ConfirmDialog } from '../../../../shared/ui/dialog.component';
@@ -18,15 +10,12 @@ import { PagedTable, type Column } from '../../../../shared/ui/paged-table.compo
 import { Pill } from '../../../../shared/ui/pill.component';
 import { NewKeyDialog } from '../../components/new-key-dialog.component';
 import { erpText } from '../../erp.locales';
+import { useKeysViewModel } from './keys.view-model';
 
 export const KeysScreen = (): ReactNode => {
   const t = useText(erpText);
   const format = useFormat();
-  const [query] = useUrlFilters(listCompanyKeys.query);
-  const keys = useLiveQuery(listCompanyKeys, { query }, ['company-keys']);
-  const [isAdding, adding] = useDisclosure();
-  const [revoking, setRevoking] = useState<CompanyKey | null>(null);
-  const revoke = useAction(revokeCompanyKey, { onDone: () => setRevoking(null) });
+  const { page, isAdding, adding, revoking, setRevoking, isRevoking, revoke } = useKeysViewModel();
 
   const columns: Column<CompanyKey>[] = [
     { title: t('name'), render: key => <Text fw={600}>{key.name}</Text> },
@@ -53,11 +42,11 @@ export const KeysScreen = (): ReactNode => {
     },
   ];
 
-  const addButton = keys.data && <AddButton onClick={adding.open}>{t('add')}</AddButton>;
+  const addButton = page.data && <AddButton onClick={adding.open}>{t('add')}</AddButton>;
   return (
     <Page title={t('title')} subtitle={t('subtitle')} actions={addButton}>
       <PagedTable
-        query={keys}
+        query={page}
         columns={columns}
         empty={{ icon: IoKeyOutline, title: t('empty'), hint: t('emptyHint') }}
       />
@@ -67,8 +56,8 @@ export const KeysScreen = (): ReactNode => {
           title={t('revokeTitle', { name: revoking.name })}
           label={t('revoke')}
           tone="failed"
-          isBusy={revoke.isPending}
-          onConfirm={() => revoke.mutate({ params: revoking })}
+          isBusy={isRevoking}
+          onConfirm={() => revoke(revoking)}
           onCancel={() => setRevoking(null)}
         >
           <Text>{t('revokeHint')}</Text>

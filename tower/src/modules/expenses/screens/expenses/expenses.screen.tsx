@@ -1,21 +1,21 @@
-import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { EXPENSE_CATEGORIES, REVIEW_STATUSES } from '@haulnote/contract/expenses/expense.schema';
-import { exportExpenses, type CompanyExpense } from '@haulnote/contract/expenses/review.route';
+import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Button, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoWalletOutline } from 'react-icons/io5';
-import { DriverDaysFilter } from '../../../../shared/components/driver-days-filter.component';
-import { ExportMenu } from '../../../../shared/components/export-menu.component';
-import { MediaThumb } from '../../../../shared/components/media-thumb.component';
-import { OneTripFilter, TripLink } from '../../../../shared/components/trip-link.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { ExportMenu } from '../../../../shared/ui/export-menu.component';
 import { FilterChips } from '../../../../shared/ui/filter-chips.component';
 import { FilterSelect } from '../../../../shared/ui/filter-select.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { TwoLines } from '../../../../shared/ui/text.component';
+import { DriverDaysFilter } from '../../../accounts';
+import { MediaThumb } from '../../../media';
+import { OneTripFilter, TripLink } from '../../../trips';
 import { ExpensePills } from '../../components/expense-pills.component';
 import { OpenExpense } from '../../components/open-expense.component';
 import { reviewText } from '../../review.locales';
@@ -79,13 +79,13 @@ export const ExpensesScreen = (): ReactNode => {
   const field = useText(expenseText);
   const term = useText(termText);
   const common = useText(commonText);
-  const { filters, setFilters, expenses, openId, open } = useExpensesViewModel();
+  const { filters, setFilters, page, openId, open, exportList } = useExpensesViewModel();
   const columns = useColumns(open);
-  const rows = expenses.data?.rows ?? [];
+  const rows = page.data?.rows ?? [];
   const statuses = REVIEW_STATUSES.map(value => ({ value, label: term(`review.${value}`) }));
 
   return (
-    <Page title={field('title')} actions={<ExportMenu route={exportExpenses} filters={filters} />}>
+    <Page title={field('title')} actions={<ExportMenu download={exportList} filters={filters} />}>
       <FilterChips
         label={field('review')}
         options={[{ value: '', label: common('all') }, ...statuses]}
@@ -109,7 +109,7 @@ export const ExpensesScreen = (): ReactNode => {
         />
       </Group>
       <PagedTable
-        query={expenses}
+        query={page}
         columns={columns}
         empty={{ icon: IoWalletOutline, title: t('empty'), hint: t('emptyHint') }}
       />

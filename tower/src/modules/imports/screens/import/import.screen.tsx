@@ -1,15 +1,14 @@
-import { getImportTemplate } from '@haulnote/contract/imports/import.route';
 import { Button, Card, Group, Progress, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmarkOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { isPassing } from '../../../../core/request-error';
-import { ExportMenu } from '../../../../shared/components/export-menu.component';
+import { isTemporary } from '../../../../core/request-error';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { describeError } from '../../../../shared/i18n/describe-error.util';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
+import { ExportMenu } from '../../../../shared/ui/export-menu.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { FileDrop } from '../../components/file-drop.component';
 import { Preview } from '../../components/preview.component';
@@ -40,7 +39,7 @@ const Review = ({ model }: { model: ImportViewModel }): ReactNode => {
   const common = useText(commonText);
   const { files, choices, preview, report, commit } = model;
   const error = files.length > 0 && (preview.error ?? commit.error);
-  const retry = preview.error && isPassing(preview.error) && (
+  const retry = preview.error && isTemporary(preview.error) && (
     <Button
       variant="default"
       size="xs"
@@ -107,7 +106,7 @@ export const ImportScreen = (): ReactNode => {
 
   const actions = (
     <>
-      <ExportMenu route={getImportTemplate} filters={{}} label={t('template')} />
+      <ExportMenu download={model.template} filters={{}} label={t('template')} />
       {changes.count > 0 && (
         <Button
           disabled={!report?.isReady}

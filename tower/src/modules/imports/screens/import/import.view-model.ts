@@ -1,11 +1,8 @@
-import { LIMITS } from '@haulnote/contract/core/limits';
-import { commitImport, previewImport } from '@haulnote/contract/imports/import.route';
-import {
-  IMPORT_PROGRESS_EVENT,
-  type ImportChoices,
-  type ImportReport,
-  type Layout,
-  type TripChoice,
+import type {
+  ImportChoices,
+  ImportReport,
+  Layout,
+  TripChoice,
 } from '@haulnote/contract/imports/import.schema';
 import { useDebouncedValue } from '@mantine/hooks';
 import {
@@ -15,16 +12,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import { useEffect, useState } from 'react';
-import { callApi } from '../../../../core/api.client';
-import { socket } from '../../../../core/live.client';
-import { RequestError } from '../../../../core/request-error';
-import { sizeOf } from '../../components/file-drop.component';
+import { useState } from 'react';
+import type { Download } from '../../../../core/repository';
+import { useSocketEvent } from '../../../../shared/hooks/socket-event.hook';
+import { importsRepository, type ImportUpload } from '../../imports.repository';
 
-interface Draft {
+interface Draft extends ImportUpload {
   chosenAt: number;
-  files: File[];
-  choices: ImportChoices;
 }
 
 export interface ImportViewModel extends Draft {
@@ -35,6 +29,7 @@ export interface ImportViewModel extends Draft {
   commit: UseMutationResult<ImportReport, Error, void>;
   /** The share of the stops written so far. */
   progress: number;
+  template: Download;
   chooseFiles(files: File[]): void;
   chooseLayout(id: string, changes: Layout): void;
   chooseTrip(key: string, changes: TripChoice): void;
@@ -55,23 +50,6 @@ const draftOf = (files: File[], layouts: ImportChoices['layouts'] = {}): Draft =
   },
 });
 
-const send = async (
-  route: typeof previewImport | typeof commitImport,
-  { files, choices }: Draft,
-): Promise<ImportReport> => {
-  if (sizeOf(files) > LIMITS.importBytes) throw new RequestError(413, 'too_many_bytes');
-  const form = new FormData();
-  form.set('choices', JSON.stringify(choices));
-  files.forEach(file => form.append('file', file));
-  return callApi(route, { form }).catch(async error => {
-    // A browser will not send a file that changed after it was chosen, and says only that the request failed.
-    const reads = await Promise.allSettled(files.map(file => file.slice(0, 1).arrayBuffer()));
-    throw reads.some(({ status }) => status === 'rejected')
-      ? new RequestError(400, 'file_changed')
-      : error;
-  });
-};
-
 export const useImportViewModel = (): ImportViewModel => {
   const [draft, setDraft] = useState(() => draftOf([]));
   const [asked] = useDebouncedValue(draft, TYPING_PAUSE_MS, { leading: true });
@@ -79,7 +57,7 @@ export const useImportViewModel = (): ImportViewModel => {
 
   const preview = useQuery({
     queryKey: ['import', asked.chosenAt, asked.choices],
-    queryFn: () => send(previewImport, asked),
+    queryFn: () => importsRepository.preview(asked),
     enabled: asked.files.length > 0,
     gcTime: 0,
     // The operator may have gone to add a missing vehicle or driver.
@@ -90,19 +68,14 @@ export const useImportViewModel = (): ImportViewModel => {
   });
 
   const commit = useMutation({
-    mutationFn: () => send(commitImport, draft),
+    mutationFn: () => importsRepository.commit(draft),
     onMutate: () => setProgress(0),
     onError: () => {
       preview.refetch();
     },
   });
 
-  useEffect(() => {
-    socket.on(IMPORT_PROGRESS_EVENT, setProgress);
-    return () => {
-      socket.off(IMPORT_PROGRESS_EVENT, setProgress);
-    };
-  }, []);
+  useSocketEvent(importsRepository.progress, setProgress);
 
   const { layouts, trips, leftOut } = draft.choices;
   const change = (next: Draft): void => {
@@ -119,6 +92,7 @@ export const useImportViewModel = (): ImportViewModel => {
     isCurrent: asked === draft && !preview.isFetching,
     commit,
     progress,
+    template: importsRepository.template,
     chooseFiles: files => change(draftOf(files, layouts)),
     chooseLayout: (id, changes) =>
       choose({ layouts: { ...layouts, [id]: { ...layouts[id], ...changes } } }),

@@ -1,35 +1,28 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
-import { journeyListText } from '@haulnote/presentation/journey/journey-list.locales';
-import {
-  exportJourneyEvents,
-  JourneyFilter,
-  listJourneyEvents,
-  type CompanyJourneyEvent,
-} from '@haulnote/contract/journey/journey.route';
+import type { CompanyJourneyEvent } from '@haulnote/contract/journey/journey.route';
 import { JOURNEY_TYPES } from '@haulnote/contract/journey/journey.schema';
-import { activityTones } from '@haulnote/presentation/look/state-tones';
 import { ACTIVITIES } from '@haulnote/contract/journey/logbook.rule';
+import { journeyListText } from '@haulnote/presentation/journey/journey-list.locales';
+import { activityTones } from '@haulnote/presentation/look/state-tones';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoTimeOutline } from 'react-icons/io5';
-import { DriverDaysFilter } from '../../../../shared/components/driver-days-filter.component';
-import { ExportMenu } from '../../../../shared/components/export-menu.component';
-import { TripLink } from '../../../../shared/components/trip-link.component';
-import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
-import { useUrlFilters } from '../../../../shared/hooks/url-filters.hook';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { ExportMenu } from '../../../../shared/ui/export-menu.component';
 import { FilterSelect } from '../../../../shared/ui/filter-select.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { Pill } from '../../../../shared/ui/pill.component';
+import { DriverDaysFilter } from '../../../accounts';
+import { TripLink } from '../../../trips';
+import { useJourneysViewModel } from './journeys.view-model';
 
 export const JourneysScreen = (): ReactNode => {
   const t = useText(journeyListText);
   const term = useText(termText);
   const format = useFormat();
-  const [filters, setFilters] = useUrlFilters(JourneyFilter);
-  const events = useLiveQuery(listJourneyEvents, { query: filters }, ['trips']);
+  const { filters, setFilters, page, exportList } = useJourneysViewModel();
 
   const columns: Column<CompanyJourneyEvent>[] = [
     { title: t('time'), width: 160, render: ({ at }) => format.dateTime(at) },
@@ -68,7 +61,7 @@ export const JourneysScreen = (): ReactNode => {
   ];
 
   return (
-    <Page title={t('title')} actions={<ExportMenu route={exportJourneyEvents} filters={filters} />}>
+    <Page title={t('title')} actions={<ExportMenu download={exportList} filters={filters} />}>
       <Group gap="xs">
         <FilterSelect
           label={t('event')}
@@ -81,7 +74,7 @@ export const JourneysScreen = (): ReactNode => {
         <DriverDaysFilter filters={filters} setFilters={setFilters} />
       </Group>
       <PagedTable
-        query={events}
+        query={page}
         columns={columns}
         empty={{ icon: IoTimeOutline, title: t('empty'), hint: t('emptyHint') }}
       />

@@ -1,20 +1,18 @@
 import { Button, Card, Group, SimpleGrid, Text, Title } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoBusinessOutline } from 'react-icons/io5';
-import { useFormat, useText } from '../../../../shared/i18n/text.hook';
-import { CHOSEN_SETTINGS, useSettingNames } from '../../../../shared/records/setting-names.hook';
-import { useSession } from '../../../../shared/session.context';
+import { useText } from '../../../../shared/i18n/text.hook';
 import { IconDisc } from '../../../../shared/ui/empty-state.component';
 import { Fact } from '../../../../shared/ui/fact.component';
 import { CompanyDialog } from '../../components/company-dialog.component';
+import { CHOSEN_SETTINGS } from '../../hooks/setting-names.hook';
 import { settingsText } from '../../settings.locales';
+import { useCompanyViewModel } from './company.view-model';
 
 export const CompanyScreen = (): ReactNode => {
   const t = useText(settingsText);
-  const { company } = useSession();
-  const words = { ...useSettingNames(), expenseLimit: useFormat().money };
-  const [isEditing, editing] = useDisclosure();
+  const { company, words, isEditing, editing } = useCompanyViewModel();
+
   return (
     <Card padding="lg">
       <Group mb="lg" wrap="nowrap">
@@ -34,7 +32,7 @@ export const CompanyScreen = (): ReactNode => {
           </Fact>
         ))}
       </SimpleGrid>
-      {isEditing && <CompanyDialog record={company} onClose={editing.close} />}
+      {isEditing && <CompanyDialog row={company} onClose={editing.close} />}
     </Card>
   );
 };

@@ -1,22 +1,19 @@
-import { listOccurrenceRecords } from '@haulnote/contract/company/company.route';
 import type { OccurrenceRecord } from '@haulnote/contract/company/company.schema';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoWarningOutline } from 'react-icons/io5';
 import { useText } from '../../../../shared/i18n/text.hook';
-import { useRecordList } from '../../../../shared/records/record-list.hook';
-import { ActivePill, EditButton } from '../../../../shared/records/record-parts.component';
+import { ActivePill, EditButton } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
 import { OccurrenceTypeDialog } from '../../components/occurrence-type-dialog.component';
 import { settingsText } from '../../settings.locales';
+import { useOccurrenceTypesViewModel } from './occurrence-types.view-model';
 
 export const OccurrenceTypesScreen = (): ReactNode => {
   const t = useText(settingsText);
-  const { filters, setFilters, page, dialog, openDialog } = useRecordList(listOccurrenceRecords, [
-    'occurrence-types',
-  ]);
+  const { filters, setFilters, page, dialog, openDialog } = useOccurrenceTypesViewModel();
 
   const columns: Column<OccurrenceRecord>[] = [
     { title: t('code'), width: 110, render: type => type.code },

@@ -1,17 +1,16 @@
-import { getCompanyTrip } from '@haulnote/contract/planning/planning.route';
 import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoPrintOutline } from 'react-icons/io5';
-import { Link, useParams } from 'react-router';
-import { UnsentWarning } from '../../../../shared/components/phone-status.component';
-import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
+import { Link } from 'react-router';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { Loaded } from '../../../../shared/ui/loaded.component';
 import { Page } from '../../../../shared/ui/page.component';
+import { UnsentWarning } from '../../../accounts';
 import { EachSettlement, type DriverSettlement } from '../../components/each-settlement.component';
 import { SettlementSheet } from '../../components/settlement-sheet.component';
 import { settlingText } from '../../settling.locales';
+import { usePrintViewModel } from './print.view-model';
 
 const Preview = (props: DriverSettlement): ReactNode => (
   <>
@@ -23,8 +22,7 @@ const Preview = (props: DriverSettlement): ReactNode => (
 export const PrintScreen = (): ReactNode => {
   const t = useText(settlingText);
   const words = useText(settlementText);
-  const { id = '' } = useParams();
-  const query = useLiveQuery(getCompanyTrip, { params: { id } }, [`trip:${id}`]);
+  const { id, query } = usePrintViewModel();
   const actions = (
     <>
       <Button variant="default" component={Link} to={`/trips/${id}`}>

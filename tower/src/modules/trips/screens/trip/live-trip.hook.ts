@@ -1,8 +1,7 @@
 import { withEarlierStops } from '@haulnote/contract/planning/company-trip.rule';
 import type { CompanyTrip } from '@haulnote/contract/planning/company-trip.schema';
-import { getTripChanges } from '@haulnote/contract/planning/planning.route';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { callApi } from '../../../../core/api.client';
+import { tripsRepository } from '../../trips.repository';
 
 // Bounds the life of anything that was announced to nobody, or restored from a backup.
 const WHOLE_RELOAD_MS = 60_000;
@@ -11,12 +10,12 @@ const WHOLE_RELOAD_MS = 60_000;
 export const useLiveTrip = (id: string): UseQueryResult<CompanyTrip> =>
   useQuery({
     queryKey: ['live-trip', id],
-    meta: { topics: [`trip:${id}`, 'returned-stops'] },
+    meta: { topics: tripsRepository.changes.topicsOf({ params: { id }, query: {} }) },
     refetchInterval: WHOLE_RELOAD_MS,
     queryFn: async ({ client, queryKey }) => {
       const held = client.getQueryData<CompanyTrip & { wholeAt: number }>(queryKey);
       const earlier = held && Date.now() - held.wholeAt < WHOLE_RELOAD_MS ? held : undefined;
-      const trip = await callApi(getTripChanges, {
+      const trip = await tripsRepository.changes.send({
         params: { id },
         query: { since: earlier?.asOf },
       });

@@ -1,6 +1,5 @@
 import { Grid, Stack, Tabs } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useParams } from 'react-router';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { Slot } from '../../../../shared/slot.component';
 import { Loaded } from '../../../../shared/ui/loaded.component';
@@ -11,14 +10,11 @@ import { TripFacts } from '../../components/trip-facts.component';
 import { TripStops } from '../../components/trip-stops.component';
 import { TripTimeline } from '../../components/trip-timeline.component';
 import { tripsText } from '../../trips.locales';
-import { useLiveTrip } from './live-trip.hook';
-import { useTripView } from './trip.view-model';
+import { useTripViewModel } from './trip.view-model';
 
 export const TripScreen = (): ReactNode => {
   const t = useText(tripsText);
-  const { id = '' } = useParams();
-  const { view = 'stops', show } = useTripView();
-  const query = useLiveTrip(id);
+  const { id, query, tab, showTab } = useTripViewModel();
   return (
     <Loaded key={id} query={query}>
       {trip => (
@@ -30,11 +26,7 @@ export const TripScreen = (): ReactNode => {
           <TripFacts trip={trip} />
           <Grid>
             <Grid.Col span={{ base: 12, md: 8 }}>
-              <Tabs
-                value={view}
-                keepMounted={false}
-                onChange={tab => show({ view: tab === 'timeline' ? tab : null })}
-              >
+              <Tabs value={tab} keepMounted={false} onChange={showTab}>
                 <Tabs.List mb="sm" fw={600}>
                   <Tabs.Tab value="stops">{t('stops')}</Tabs.Tab>
                   <Tabs.Tab value="timeline">{t('timeline')}</Tabs.Tab>

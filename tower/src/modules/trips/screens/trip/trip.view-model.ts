@@ -1,37 +1,23 @@
-import { Id } from '@haulnote/contract/core/value.schema';
-import { RESOLVING_OUTCOMES } from '@haulnote/contract/deliveries/note.schema';
-import * as v from 'valibot';
-import { useUrlFilters, type SetFilters } from '../../../../shared/hooks/url-filters.hook';
+import type { CompanyTrip } from '@haulnote/contract/planning/company-trip.schema';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useParams } from 'react-router';
+import { useTripView } from '../../hooks/trip-view.hook';
+import { useLiveTrip } from './live-trip.hook';
 
-export const STAGES = ['pending', 'attempted', ...RESOLVING_OUTCOMES] as const;
-
-const Address = v.object({
-  view: v.optional(v.literal('timeline')),
-  stage: v.optional(v.picklist(STAGES)),
-  stop: v.optional(Id),
-  page: v.optional(v.pipe(v.string(), v.digits())),
-});
-type Address = v.InferOutput<typeof Address>;
-
-interface TripView extends Pick<Address, 'view' | 'stage'> {
-  stopId: string | undefined;
-  page: number | undefined;
-  show: SetFilters<Pick<Address, 'view' | 'stage'>>;
-  turnTo(page: number): void;
+interface TripViewModel {
+  id: string;
+  query: UseQueryResult<CompanyTrip>;
+  tab: 'stops' | 'timeline';
+  showTab(tab: string | null): void;
 }
 
-/** What part of a trip is in view, kept in the address. */
-export const useTripView = (): TripView => {
-  const [{ view, stage, stop, page }, setAddress] = useUrlFilters(Address);
+export const useTripViewModel = (): TripViewModel => {
+  const { id = '' } = useParams();
+  const { view, show } = useTripView();
   return {
-    view,
-    stage,
-    stopId: stop,
-    page: page ? Number(page) : undefined,
-    show: changes => setAddress({ stop: null, page: null, ...changes }),
-    turnTo: next => {
-      setAddress({ stop: null, page: String(next) });
-      window.scrollTo(0, 0);
-    },
+    id,
+    query: useLiveTrip(id),
+    tab: view ?? 'stops',
+    showTab: tab => show({ view: tab === 'timeline' ? tab : null }),
   };
 };

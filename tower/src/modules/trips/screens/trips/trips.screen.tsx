@@ -1,13 +1,8 @@
-import { termText } from '@haulnote/presentation/text/term.locales';
 import { TRIP_STATUSES, type TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoCubeOutline } from 'react-icons/io5';
-import { DriverDaysFilter } from '../../../../shared/components/driver-days-filter.component';
-import { VehicleSelect } from '../../../../shared/components/fleet-selects.component';
-import { TripLink } from '../../../../shared/components/trip-link.component';
-import { TripProgress } from '../../../../shared/components/trip-progress.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Slot } from '../../../../shared/slot.component';
@@ -17,7 +12,11 @@ import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { StatusPill } from '../../../../shared/ui/pill.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { DriverDaysFilter } from '../../../accounts';
+import { VehicleSelect } from '../../../vehicles';
 import { NewTripDialog } from '../../components/trip-dialogs.component';
+import { TripLink } from '../../components/trip-link.component';
+import { TripProgress } from '../../components/trip-progress.component';
 import { tripsText } from '../../trips.locales';
 import { useTripsViewModel } from './trips.view-model';
 
@@ -26,8 +25,7 @@ export const TripsScreen = (): ReactNode => {
   const term = useText(termText);
   const common = useText(commonText);
   const format = useFormat();
-  const { filters, setFilters, trips } = useTripsViewModel();
-  const [isPlanning, planning] = useDisclosure();
+  const { filters, setFilters, page, isPlanning, planning } = useTripsViewModel();
   const statuses = TRIP_STATUSES.map(value => ({ value, label: term(`status.${value}`) }));
 
   const columns: Column<TripSummary>[] = [
@@ -75,7 +73,7 @@ export const TripsScreen = (): ReactNode => {
         <DriverDaysFilter filters={filters} setFilters={setFilters} />
       </Group>
       <PagedTable
-        query={trips}
+        query={page}
         columns={columns}
         empty={{ icon: IoCubeOutline, title: t('empty'), hint: t('emptyHint') }}
       />

@@ -1,21 +1,15 @@
-import type { Page } from '@haulnote/contract/core/page.schema';
-import { listCompanyTrips, TripFilter } from '@haulnote/contract/planning/planning.route';
+import { TripFilter } from '@haulnote/contract/planning/planning.route';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
-import { useUrlFilters, type SetFilters } from '../../../../shared/hooks/url-filters.hook';
+import { useDisclosure } from '@mantine/hooks';
+import { useFilteredList, type FilteredList } from '../../../../shared/lists/list.hook';
+import { tripsRepository } from '../../trips.repository';
 
-interface TripsViewModel {
-  filters: TripFilter;
-  setFilters: SetFilters<TripFilter>;
-  trips: UseQueryResult<Page<TripSummary>>;
+interface TripsViewModel extends FilteredList<TripFilter, TripSummary> {
+  isPlanning: boolean;
+  planning: { open(): void; close(): void };
 }
 
 export const useTripsViewModel = (): TripsViewModel => {
-  const [filters, setFilters] = useUrlFilters(TripFilter);
-  return {
-    filters,
-    setFilters,
-    trips: useLiveQuery(listCompanyTrips, { query: filters }, ['trips']),
-  };
+  const [isPlanning, planning] = useDisclosure();
+  return { ...useFilteredList(tripsRepository.list, TripFilter), isPlanning, planning };
 };

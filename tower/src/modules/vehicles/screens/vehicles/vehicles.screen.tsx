@@ -1,29 +1,22 @@
-import { listVehicles } from '@haulnote/contract/vehicles/vehicle.route';
 import { VEHICLE_STATES, type VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
 import { Anchor, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoBusOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
-import { useRecordList } from '../../../../shared/records/record-list.hook';
-import {
-  ActivePill,
-  EditButton,
-  StatusChips,
-} from '../../../../shared/records/record-parts.component';
+import { ActivePill, EditButton, StatusChips } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
 import { VehicleDialog } from '../../components/vehicle-dialog.component';
 import { vehiclesText } from '../../vehicles.locales';
+import { useVehiclesViewModel } from './vehicles.view-model';
 
 export const VehiclesScreen = (): ReactNode => {
   const t = useText(vehiclesText);
   const format = useFormat();
-  const { filters, setFilters, page, dialog, openDialog } = useRecordList(listVehicles, [
-    'vehicles',
-  ]);
+  const { filters, setFilters, page, dialog, openDialog } = useVehiclesViewModel();
 
   const columns: Column<VehicleRecord>[] = [
     { title: t('plate'), render: vehicle => <Text fw={600}>{vehicle.plate}</Text> },

@@ -1,0 +1,66 @@
+import type { Topic } from '@haulnote/contract/core/live';
+import { findProblems, type Problems } from '@haulnote/contract/core/problem';
+import {
+  urlOf,
+  type AnyInput,
+  type InputOf,
+  type ReplyOf,
+  type Route,
+} from '@haulnote/contract/core/route';
+import { callApi, saveFile } from './api.client';
+import { socket } from './live.client';
+
+/** One call to the server. */
+export interface Call<Input, Reply> {
+  send(input: Input): Promise<Reply>;
+}
+
+export interface Read<Input, Reply> extends Call<Input, Reply> {
+  keyOf(input: Input): [path: string, query: unknown];
+  /** What the server announces when the reply may have changed. */
+  topicsOf(input: Input): Topic[];
+}
+
+export interface Write<Input, Reply> extends Call<Input, Reply> {
+  /** What the server would refuse in this body. */
+  check(body: unknown): Problems;
+}
+
+/** Saves a file from the server. */
+export type Download = (input: AnyInput) => Promise<void>;
+
+/** Listens until the returned function is called. */
+export type SocketEvent<Payload> = (listener: (payload: Payload) => void) => () => void;
+
+export const defineRead = <R extends Route>(
+  route: R,
+  topics: Topic[] | ((input: InputOf<R>) => Topic[]),
+): Read<InputOf<R>, ReplyOf<R>> => ({
+  send: input => callApi(route, input),
+  keyOf: input => {
+    const { params, query } = input as AnyInput;
+    return [urlOf(route, { params }), query];
+  },
+  topicsOf: input => (Array.isArray(topics) ? topics : topics(input)),
+});
+
+export const defineWrite = <R extends Route>(
+  route: R,
+): Write<InputOf<R> & { form?: FormData }, ReplyOf<R>> => ({
+  send: input => callApi(route, input),
+  check: body => (route.body ? findProblems(route.body, body) : {}),
+});
+
+export const defineDownload =
+  (route: Route): Download =>
+  input =>
+    saveFile(route, input);
+
+export const defineSocketEvent =
+  <Payload>(name: string): SocketEvent<Payload> =>
+  listener => {
+    socket.on(name, listener);
+    return () => {
+      socket.off(name, listener);
+    };
+  };

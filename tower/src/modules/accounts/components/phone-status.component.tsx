@@ -1,0 +1,60 @@
+import type { SyncReport } from '@haulnote/contract/accounts/account.schema';
+import { Group, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { IoCloudOfflineOutline, IoPhonePortraitOutline } from 'react-icons/io5';
+import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { Banner } from '../../../shared/ui/banner.component';
+import { Pill } from '../../../shared/ui/pill.component';
+import { driversRepository } from '../drivers.repository';
+import { phoneStatusText } from '../phone-status.locales';
+
+// A phone with the app open reports every minute.
+const LONG_SILENCE_MS = 30 * 60_000;
+
+export const PhoneStatus = ({ report }: { report: SyncReport | null }): ReactNode => {
+  const t = useText(phoneStatusText);
+  const format = useFormat();
+  if (!report) return <Text c="dimmed">{t('neverSynced')}</Text>;
+  const { reportedAt, pendingCount, failedCount } = report;
+  return (
+    <div>
+      <Group gap={4}>
+        {pendingCount > 0 ? (
+          <Pill tone="unsent">{t('pending', { count: pendingCount })}</Pill>
+        ) : (
+          <Pill tone="done">{t('allSent')}</Pill>
+        )}
+        {failedCount > 0 && <Pill tone="failed">{t('failed', { count: failedCount })}</Pill>}
+      </Group>
+      <Text size="xs" c="dimmed" mt={2}>
+        {t('lastSync', { when: format.dateTime(reportedAt) })}
+      </Text>
+    </div>
+  );
+};
+
+/** Shows nothing while the driver's phone is known to have sent everything. */
+export const UnsentWarning = ({ driverId }: { driverId: string }): ReactNode => {
+  const t = useText(phoneStatusText);
+  const format = useFormat();
+  const { data: driver, dataUpdatedAt } = useLiveQuery(driversRepository.withSyncReport, {
+    params: { id: driverId },
+  });
+  if (!driver?.report) return null;
+  const { reportedAt, pendingCount: count } = driver.report;
+  const values = { name: driver.name, when: format.dateTime(reportedAt) };
+  if (count > 0)
+    return (
+      <Banner tone="unsent" icon={IoPhonePortraitOutline}>
+        {t('unsent', { ...values, count })}
+      </Banner>
+    );
+  return (
+    dataUpdatedAt - Date.parse(reportedAt) > LONG_SILENCE_MS && (
+      <Banner tone="unsent" icon={IoCloudOfflineOutline}>
+        {t('silent', values)}
+      </Banner>
+    )
+  );
+};

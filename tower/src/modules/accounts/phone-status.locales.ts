@@ -1,0 +1,47 @@
+import { defineText } from '@haulnote/presentation/text/translate';
+
+export const phoneStatusText = defineText('towerPhoneStatus', {
+  en: {
+    neverSynced: 'Never synced',
+    lastSync: 'Last sync {{when}}',
+    allSent: 'All sent',
+    pending_one: '{{count}} on the phone',
+    pending_other: '{{count}} on the phone',
+    failed_one: '{{count}} failed',
+    failed_other: '{{count}} failed',
+    unsent_one: '{{count}} item is still on {{name}}’s phone, as of its last sync ({{when}}).',
+    unsent_other: '{{count}} items are still on {{name}}’s phone, as of its last sync ({{when}}).',
+    silent:
+      '{{name}}’s phone has not synced since {{when}}. Anything recorded after that has not arrived.',
+  },
+  pt: {
+    neverSynced: 'Nunca sincronizou',
+    lastSync: 'Última sincronização {{when}}',
+    allSent: 'Tudo enviado',
+    pending_one: '{{count}} no celular',
+    pending_other: '{{count}} no celular',
+    failed_one: '{{count}} com falha',
+    failed_other: '{{count}} com falha',
+    unsent_one:
+      '{{count}} item ainda está no celular de {{name}}, segundo a última sincronização ({{when}}).',
+    unsent_other:
+      '{{count}} itens ainda estão no celular de {{name}}, segundo a última sincronização ({{when}}).',
+    silent:
+      'O celular de {{name}} não sincroniza desde {{when}}. O que foi registrado depois ainda não chegou.',
+  },
+  es: {
+    neverSynced: 'Nunca sincronizó',
+    lastSync: 'Última sincronización {{when}}',
+    allSent: 'Todo enviado',
+    pending_one: '{{count}} en el teléfono',
+    pending_other: '{{count}} en el teléfono',
+    failed_one: '{{count}} con error',
+    failed_other: '{{count}} con error',
+    unsent_one:
+      '{{count}} elemento sigue en el teléfono de {{name}}, según su última sincronización ({{when}}).',
+    unsent_other:
+      '{{count}} elementos siguen en el teléfono de {{name}}, según su última sincronización ({{when}}).',
+    silent:
+      'El teléfono de {{name}} no sincroniza desde {{when}}. Lo registrado después aún no ha llegado.',
+  },
+});

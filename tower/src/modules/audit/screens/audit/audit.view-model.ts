@@ -1,0 +1,6 @@
+import { AuditFilter, type AuditRecord } from '@haulnote/contract/audit/audit.route';
+import { useFilteredList, type FilteredList } from '../../../../shared/lists/list.hook';
+import { auditRepository } from '../../audit.repository';
+
+export const useAuditViewModel = (): FilteredList<AuditFilter, AuditRecord> =>
+  useFilteredList(auditRepository.list, AuditFilter);

@@ -1,0 +1,14 @@
+import {
+  createCustomer,
+  listCustomers,
+  updateCustomer,
+} from '@haulnote/contract/customers/customer.route';
+import { suggestCustomers } from '@haulnote/contract/planning/stop.route';
+import { defineRead, defineWrite } from '../../core/repository';
+
+export const customersRepository = {
+  list: defineRead(listCustomers, ['customers']),
+  suggestions: defineRead(suggestCustomers, []),
+  create: defineWrite(createCustomer),
+  edit: defineWrite(updateCustomer),
+};

@@ -1,0 +1,2 @@
+export { customersRepository } from './customers.repository';
+export { useCustomerSuggestions } from './hooks/customer-suggestions.hook';

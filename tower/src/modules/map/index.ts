@@ -1,0 +1,1 @@
+export { MapView, type MapViewPin } from './components/map-view.component';

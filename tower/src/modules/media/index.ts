@@ -1,0 +1,2 @@
+export { MediaThumb } from './components/media-thumb.component';
+export { mediaRepository } from './media.repository';

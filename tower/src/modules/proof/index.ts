@@ -1,0 +1,1 @@
+export { NoteProof } from './components/note-proof.component';

@@ -1,0 +1,65 @@
+import type { SearchHits } from '@haulnote/contract/search/search.route';
+import { stopText } from '@haulnote/presentation/planning/stop.locales';
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { StatusPill } from '../../../shared/ui/pill.component';
+import { pathOfStop, StopPill } from '../../stops';
+import { searchText } from '../search.locales';
+
+export interface Hit {
+  to: string;
+  title: string;
+  details: (string | null | false)[];
+  pill?: ReactNode;
+}
+
+/** The hits as they are listed, without the groups that have none. */
+export const useHitGroups = (
+  q: string,
+  found: SearchHits | undefined,
+): { label: string; hits: Hit[] }[] => {
+  const t = useText(searchText);
+  const label = useText(stopText);
+  const format = useFormat();
+  if (!found) return [];
+
+  const stops = found.stops.map((stop): Hit => ({
+    to: pathOfStop(stop),
+    title: stop.customerName,
+    details: [
+      stop.invoiceNumbers.length > 0 &&
+        label('invoice', { number: stop.invoiceNumbers.join(', ') }),
+      stop.tripCode,
+      format.date(stop.recordedAt ?? stop.plannedAt),
+    ],
+    pill: <StopPill stop={stop} />,
+  }));
+  const trips = found.trips.map((trip): Hit => ({
+    to: `/trips/${trip.id}`,
+    title: trip.code,
+    details: [trip.vehiclePlate, trip.driverName, format.date(trip.plannedStart)],
+    pill: <StatusPill status={trip.status} />,
+  }));
+  const lists: Hit[] = [
+    ...(found.hasMoreStops ? [q] : []).map(name => ({
+      to: `/deliveries?invoice=${encodeURIComponent(name)}`,
+      title: t('ofInvoice', { name }),
+      details: [],
+    })),
+    ...found.customers.map(({ id, name, taxId }) => ({
+      to: `/deliveries?customerId=${id}`,
+      title: t('ofCustomer', { name }),
+      details: [taxId],
+    })),
+    ...found.vehicles.map(({ id, plate, model }) => ({
+      to: `/trips?vehicleId=${id}`,
+      title: t('ofVehicle', { name: plate }),
+      details: [model],
+    })),
+  ];
+  return [
+    { label: t('stops'), hits: stops },
+    { label: t('trips'), hits: trips },
+    { label: t('lists'), hits: lists },
+  ].filter(({ hits }) => hits.length > 0);
+};

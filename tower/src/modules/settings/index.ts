@@ -1,0 +1,3 @@
+export { useSettingNames } from './hooks/setting-names.hook';
+export { settingFieldText } from './setting-field.locales';
+export { lazySettingsLayout } from './settings-layout';

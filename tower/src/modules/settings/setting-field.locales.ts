@@ -1,0 +1,47 @@
+import { defineText } from '@haulnote/presentation/text/translate';
+
+/** The audit trail names these fields as their own page does. */
+export const settingFieldText = defineText('towerSettingFields', {
+  en: {
+    code: 'Code',
+    label: 'Description',
+    requiresPhoto: 'Needs a photo',
+    country: 'Country',
+    currency: 'Currency',
+    timeZone: 'Time zone',
+    expenseLimit: 'Expense limit',
+    drivingRules: 'Driving-time rules',
+    'drivingRules.brazil': 'Brazil (Lei 13.103)',
+    'drivingRules.eu': 'European Union (561/2006)',
+    'drivingRules.us': 'United States (hours of service)',
+    'drivingRules.none': 'No limits',
+  },
+  pt: {
+    code: 'Código',
+    label: 'Descrição',
+    requiresPhoto: 'Exige foto',
+    country: 'País',
+    currency: 'Moeda',
+    timeZone: 'Fuso horário',
+    expenseLimit: 'Limite de despesa',
+    drivingRules: 'Regras de jornada',
+    'drivingRules.brazil': 'Brasil (Lei 13.103)',
+    'drivingRules.eu': 'União Europeia (561/2006)',
+    'drivingRules.us': 'Estados Unidos (hours of service)',
+    'drivingRules.none': 'Sem limites',
+  },
+  es: {
+    code: 'Código',
+    label: 'Descripción',
+    requiresPhoto: 'Necesita foto',
+    country: 'País',
+    currency: 'Moneda',
+    timeZone: 'Zona horaria',
+    expenseLimit: 'Límite de gasto',
+    drivingRules: 'Normas de conducción',
+    'drivingRules.brazil': 'Brasil (Lei 13.103)',
+    'drivingRules.eu': 'Unión Europea (561/2006)',
+    'drivingRules.us': 'Estados Unidos (hours of service)',
+    'drivingRules.none': 'Sin límites',
+  },
+});

@@ -1,0 +1,12 @@
+import {
+  createAdvance,
+  listSettlingDrivers,
+  removeAdvance,
+} from '@haulnote/contract/settlement/settlement.route';
+import { defineRead, defineWrite } from '../../core/repository';
+
+export const settlementRepository = {
+  drivers: defineRead(listSettlingDrivers, ({ params }) => [`trip:${params.id}`]),
+  createAdvance: defineWrite(createAdvance),
+  removeAdvance: defineWrite(removeAdvance),
+};

@@ -1,0 +1,10 @@
+export { MoveDialog, type MoveKind } from './components/move-dialog.component';
+export { StopCard } from './components/stop-card.component';
+export { AddStopDialog } from './components/stop-dialogs.component';
+export { ReturnPill, StopPill, WhereaboutsLink } from './components/whereabouts.component';
+export { useStopActions, type StopActions } from './hooks/stop-actions.hook';
+export { refusalText } from './refusal.locales';
+export { pathOfStop, stopActionsFor } from './stop-action.rule';
+export { stopActionsText } from './stop-actions.locales';
+export { stopFormText } from './stop-form.locales';
+export { stopsRepository } from './stops.repository';

@@ -1,0 +1,20 @@
+import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
+import {
+  addStop,
+  editStop,
+  getStop,
+  moveStops,
+  reopenStop,
+  reorderStop,
+} from '@haulnote/contract/planning/stop.route';
+import { defineRead, defineWrite } from '../../core/repository';
+
+export const stopsRepository = {
+  one: defineRead(getStop, ['trips', 'returned-stops']),
+  destinationTrips: defineRead(listCompanyTrips, []),
+  add: defineWrite(addStop),
+  edit: defineWrite(editStop),
+  move: defineWrite(moveStops),
+  reorder: defineWrite(reorderStop),
+  reopen: defineWrite(reopenStop),
+};

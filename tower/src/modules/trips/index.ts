@@ -1,0 +1,3 @@
+export { OneTripFilter, TripLink } from './components/trip-link.component';
+export { TripProgress } from './components/trip-progress.component';
+export { tripsRepository } from './trips.repository';

@@ -1,0 +1,20 @@
+import { getTripTrack } from '@haulnote/contract/locations/location.route';
+import {
+  cancelCompanyTrip,
+  createTrip,
+  editTrip,
+  getCompanyTrip,
+  getTripChanges,
+  listCompanyTrips,
+} from '@haulnote/contract/planning/planning.route';
+import { defineRead, defineWrite } from '../../core/repository';
+
+export const tripsRepository = {
+  list: defineRead(listCompanyTrips, ['trips']),
+  one: defineRead(getCompanyTrip, ({ params }) => [`trip:${params.id}`]),
+  changes: defineRead(getTripChanges, ({ params }) => [`trip:${params.id}`, 'returned-stops']),
+  track: defineRead(getTripTrack, ({ params }) => [`trip:${params.id}`]),
+  create: defineWrite(createTrip),
+  edit: defineWrite(editTrip),
+  cancel: defineWrite(cancelCompanyTrip),
+};

@@ -1,0 +1,2 @@
+export { VehicleSelect } from './components/vehicle-select.component';
+export { vehicleFieldText } from './vehicle-field.locales';

@@ -1,0 +1,6 @@
+import { VehicleFilter, type VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
+import { useEditableList, type EditableList } from '../../../../shared/lists/list.hook';
+import { vehiclesRepository } from '../../vehicles.repository';
+
+export const useVehiclesViewModel = (): EditableList<VehicleFilter, VehicleRecord> =>
+  useEditableList(vehiclesRepository.list, VehicleFilter);

@@ -1,0 +1,20 @@
+import { defineText } from '@haulnote/presentation/text/translate';
+
+/** The audit trail names these fields as their own page does. */
+export const vehicleFieldText = defineText('towerVehicleFields', {
+  en: {
+    plate: 'Plate',
+    model: 'Model',
+    capacityKg: 'Capacity (kg)',
+  },
+  pt: {
+    plate: 'Placa',
+    model: 'Modelo',
+    capacityKg: 'Capacidade (kg)',
+  },
+  es: {
+    plate: 'Matrícula',
+    model: 'Modelo',
+    capacityKg: 'Capacidad (kg)',
+  },
+});
