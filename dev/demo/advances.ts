@@ -19,7 +19,7 @@ export const seedAdvances: DemoStep = async ({ drivers, operator }) => {
     for (const expense of (await operator.call(listExpenses, { query: { tripId: id } })).rows) {
       await operator.call(reviewExpense, {
         params: { id: expense.id },
-        body: { status: 'approved', version: expense.version },
+        body: { from: expense, to: { reviewStatus: 'approved' } },
       });
     }
   }

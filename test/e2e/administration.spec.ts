@@ -92,9 +92,10 @@ test('Records and settings are edited beside a colleague, and read back in the a
     editOf(carrier.vehicle, { model: 'Master', plate: 'RIO2A19' }),
   );
   await save();
-  await expect(tower.text('Alterado por outra pessoa')).toBeVisible();
-  await inspectPage(tower, 'vehicle-clash');
-  await save();
+  await expect(tower.text('Outra pessoa também alterou este campo')).toBeVisible();
+  await expect(tower.text('Modelo: Master')).toBeVisible();
+  await inspectPage(tower, 'vehicle-conflict');
+  await tower.button('Substituir pelo meu').click();
   await expect(tower.role('row', /^RIO2A19 Sprinter Ativo 2\.000/)).toBeVisible();
 
   await tower.role('link', 'Clientes').click();

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { reportSync } from '@haulnote/contract/auth/auth.route';
-import { reviewExpense } from '@haulnote/contract/expenses/review.route';
+import { getExpense, reviewExpense } from '@haulnote/contract/expenses/review.route';
 import { drawReceipt } from '../../dev/demo/pictures';
+import { editOf } from '../support/edits';
 import { expect, test } from './support/fixtures';
 import { inspectPage, inspectPhoneScreen } from './support/inspect';
 
@@ -146,7 +147,8 @@ test('The Tower reviews expenses and records advances, and the driver sees the s
   await openRow(/Meal/);
   await tower.field('Comment for the driver').fill('No receipt');
   const colleague = await carrier.addStaff('operator', 'Caio Lima');
-  await colleague.call(reviewExpense, { params: meal, body: { status: 'approved', version: 1 } });
+  const pendingMeal = await colleague.call(getExpense, { params: meal });
+  await colleague.call(reviewExpense, editOf(pendingMeal, { reviewStatus: 'approved' }));
   await expect(tower.text('Caio Lima changed this expense while you had it open.')).toBeVisible();
   await tower.button('Reject').click();
   await expect(tower.text(/^Not saved/)).toBeVisible();

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { editEntries } from '../company/edit.schema';
+import { editSchemaOf } from '../core/edit.rule';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Done, IdParams, NewPassword } from '../core/value.schema';
@@ -29,7 +29,7 @@ export const updateOperator = defineRoute({
   summary: 'Edit an operator; a change of role ends their sessions',
   access: 'admin',
   params: IdParams,
-  body: v.object({ ...OperatorFields.entries, ...editEntries }),
+  body: editSchemaOf(OperatorFields),
   reply: Done,
 });
 

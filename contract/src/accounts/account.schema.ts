@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { STAFF_ROLES } from '../auth/auth.schema';
-import { searchEntries } from '../company/edit.schema';
+import { searchEntries } from '../core/search.schema';
 import { Email, Id, NullableString, orNull, requiredText } from '../core/value.schema';
 
 /** What a driver's phone last said about the work that it still holds. */

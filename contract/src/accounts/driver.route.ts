@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { editEntries } from '../company/edit.schema';
+import { editSchemaOf } from '../core/edit.rule';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Done, IdParams, NewPassword } from '../core/value.schema';
@@ -38,6 +38,6 @@ export const updateDriver = defineRoute({
   summary: 'Edit a driver',
   access: 'admin',
   params: IdParams,
-  body: v.object({ ...DriverFields.entries, ...editEntries }),
+  body: editSchemaOf(DriverFields),
   reply: Done,
 });

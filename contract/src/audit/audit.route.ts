@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { searchEntries } from '../company/edit.schema';
+import { searchEntries } from '../core/search.schema';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Day } from '../core/value.schema';

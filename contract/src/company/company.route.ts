@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { editSchemaOf } from '../core/edit.rule';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Done, requiredText } from '../core/value.schema';
@@ -9,14 +10,13 @@ import {
   OccurrenceFilter,
   OccurrenceRecord,
 } from './company.schema';
-import { editEntries } from './edit.schema';
 
 export const updateCompany = defineRoute({
   method: 'PUT',
   path: '/tower/api/company',
   summary: 'Edit the company settings; the currency is fixed once an amount is stored',
   access: 'admin',
-  body: v.object({ ...CompanyFields.entries, ...editEntries }),
+  body: editSchemaOf(CompanyFields),
   reply: Done,
 });
 
@@ -52,6 +52,6 @@ export const updateOccurrenceType = defineRoute({
   summary: 'Edit the occurrence type with this code',
   access: 'admin',
   params: v.object({ id: requiredText() }),
-  body: v.object({ ...OccurrenceFields.entries, ...editEntries }),
+  body: editSchemaOf(OccurrenceFields),
   reply: Done,
 });

@@ -4,7 +4,7 @@ import { DRIVING_RULES } from '../auth/auth.schema';
 import { Money, requiredText } from '../core/value.schema';
 import { OccurrenceType } from '../deliveries/note.schema';
 import { LANGUAGES } from '../core/language';
-import { searchEntries } from './edit.schema';
+import { searchEntries } from '../core/search.schema';
 
 /** The countries whose phone numbers can be read. */
 export const COUNTRIES: readonly string[] = getCountries();

@@ -31,7 +31,6 @@ export const ERRORS = {
   driver_busy: error(409, 'This driver has another trip in progress.'),
   driver_changed: error(409, 'This trip is not assigned to that driver.'),
   edit_conflict: error(409, 'Someone else has changed the same fields.'),
-  expense_changed: error(409, 'Someone changed this expense since you opened it.'),
   id_reused: error(409, 'This id was already used for something else.'),
   import_not_ready: error(409, 'Nothing was imported. The preview says why.'),
   last_administrator: error(409, 'A company needs at least one active administrator.'),

@@ -9,6 +9,8 @@ export const ApiErrorBody = v.object({
   code: v.pipe(v.string(), v.regex(/^[a-z_]+$/)) as v.GenericSchema<ErrorCode>,
   message: v.string(),
   fields: v.optional(v.record(v.string(), v.string())),
+  /** With `edit_conflict`: what each of those fields holds. */
+  stored: v.optional(v.record(v.string(), v.unknown())),
 });
 export type ApiErrorBody = v.InferOutput<typeof ApiErrorBody>;
 

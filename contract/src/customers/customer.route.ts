@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { editEntries } from '../company/edit.schema';
+import { editSchemaOf } from '../core/edit.rule';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Done, IdParams } from '../core/value.schema';
@@ -30,6 +30,6 @@ export const updateCustomer = defineRoute({
   summary: 'Edit a customer, on all of their deliveries',
   access: 'operator',
   params: IdParams,
-  body: v.object({ ...PlannedCustomer.entries, ...editEntries }),
+  body: editSchemaOf(PlannedCustomer),
   reply: Done,
 });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { searchEntries } from '../company/edit.schema';
+import { searchEntries } from '../core/search.schema';
 import { NullableString } from '../core/value.schema';
 
 export const CustomerRecord = v.object({

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { SeenValues } from '../core/edit.rule';
 import { exportEntries } from '../core/export.schema';
 import { LIMITS } from '../core/limits';
 import { pageEntries, pageOf } from '../core/page.schema';
@@ -12,7 +13,6 @@ export const CompanyExpense = v.object({
   tripCode: v.string(),
   vehiclePlate: v.string(),
   driverName: v.string(),
-  version: v.number(),
   /** All that the driver entered, once the Tower has corrected it. */
   original: v.nullable(ExpenseFacts),
   reviewerName: NullableString,
@@ -32,23 +32,29 @@ const filterEntries = {
 export const ExpenseFilter = v.object({ ...filterEntries, ...pageEntries });
 export type ExpenseFilter = v.InferOutput<typeof ExpenseFilter>;
 
-/** The version that the operator saw. Any other is answered with 409 `expense_changed`. */
-const version = v.pipe(v.number(), v.integer());
-
-export const ExpenseReview = v.variant('status', [
-  v.object({
-    status: v.literal('approved'),
-    version,
-    comment: v.optional(text(LIMITS.freeText), ''),
-  }),
-  v.object({ status: v.literal('rejected'), version, comment: requiredText(LIMITS.freeText) }),
+/** All that a review rests on. Its `from` holds every one of these, as the operator saw it. */
+export const ReviewedFields = v.pick(CompanyExpense, [
+  ...v.keyof(ExpenseFacts).options,
+  'reviewStatus',
+  'reviewComment',
 ]);
+export type ReviewedFields = v.InferOutput<typeof ReviewedFields>;
+
+export const ExpenseVerdict = v.variant('reviewStatus', [
+  v.object({
+    reviewStatus: v.literal('approved'),
+    reviewComment: v.optional(text(LIMITS.freeText), ''),
+  }),
+  v.object({ reviewStatus: v.literal('rejected'), reviewComment: requiredText(LIMITS.freeText) }),
+]);
+export type ExpenseVerdict = v.InferOutput<typeof ExpenseVerdict>;
+
+export const ExpenseReview = v.object({ from: SeenValues, to: ExpenseVerdict });
 export type ExpenseReview = v.InferOutput<typeof ExpenseReview>;
 
 export const ExpenseCorrection = v.object({
-  ...ExpenseFacts.entries,
-  version,
-  comment: requiredText(LIMITS.freeText),
+  from: SeenValues,
+  to: v.object({ ...ExpenseFacts.entries, reviewComment: requiredText(LIMITS.freeText) }),
 });
 export type ExpenseCorrection = v.InferOutput<typeof ExpenseCorrection>;
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { editSchemaOf } from '../core/edit.rule';
 import { pageEntries, pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Day, Done, Id, IdParams, text } from '../core/value.schema';
@@ -62,7 +63,7 @@ export const editTrip = defineRoute({
   summary: 'Change or reassign a trip; 409 if a field in `to` no longer holds its value in `from`',
   access: 'operator',
   params: IdParams,
-  body: v.object({ from: v.partial(TripDetails), to: v.partial(TripDetails) }),
+  body: editSchemaOf(TripDetails),
   reply: Done,
 });
 

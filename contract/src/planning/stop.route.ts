@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { editSchemaOf } from '../core/edit.rule';
 import { exportEntries } from '../core/export.schema';
 import { pageEntries, pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
@@ -75,7 +76,7 @@ export const editStop = defineRoute({
   summary: 'Change a pending stop; 409 if a field in `to` no longer holds its value in `from`',
   access: 'operator',
   params: IdParams,
-  body: v.object({ from: v.partial(StopPlan), to: v.partial(StopPlan) }),
+  body: editSchemaOf(StopPlan),
   reply: Done,
 });
 

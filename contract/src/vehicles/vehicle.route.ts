@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { editEntries } from '../company/edit.schema';
+import { editSchemaOf } from '../core/edit.rule';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Done, IdParams } from '../core/value.schema';
@@ -38,6 +38,6 @@ export const updateVehicle = defineRoute({
   summary: 'Edit a vehicle, or take it out of service',
   access: 'operator',
   params: IdParams,
-  body: v.object({ ...VehicleFields.entries, ...editEntries }),
+  body: editSchemaOf(VehicleFields),
   reply: Done,
 });

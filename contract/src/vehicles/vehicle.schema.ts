@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { Vehicle } from '../auth/auth.schema';
-import { searchEntries } from '../company/edit.schema';
+import { searchEntries } from '../core/search.schema';
 import { requiredText, text } from '../core/value.schema';
 
 /** `abc-1234` and `ABC 1234` are one plate. */

@@ -35,7 +35,7 @@ const request = async (route: Route, input: AnyInput & { form?: FormData }): Pro
   if (response.ok) return response;
   const refusal: unknown = await response.json().catch(unreachable);
   throw v.is(ApiErrorBody, refusal)
-    ? new RequestError(response.status, refusal.code, refusal.fields)
+    ? new RequestError(response.status, refusal.code, refusal.fields, refusal.stored)
     : unreachable();
 };
 

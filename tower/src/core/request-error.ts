@@ -6,6 +6,8 @@ export class RequestError extends Error {
     readonly status: number,
     readonly code: string,
     readonly fields: Problems = {},
+    /** With `edit_conflict`: what each of those fields holds. */
+    readonly stored?: Record<string, unknown>,
   ) {
     super(code);
   }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { customerIdentityOf } from '../customer.rule';
-import { editBetween, findClashes } from '../edit.rule';
+import { editBetween, findConflicts } from '../../core/edit.rule';
 import { resequence } from '../stop.rule';
 import { readTypedPin, toTypedPin } from '../typed-pin.rule';
 
@@ -12,7 +12,7 @@ test('two edits clash exactly where both changed a field to different values', (
       const disputed = ['a', 'b'].filter(
         field => new Set([opened, theirs, mine].map(each => String(each[field]))).size === 3,
       );
-      expect(Object.keys(findClashes(theirs, editBetween(opened, mine)))).toEqual(disputed);
+      expect(Object.keys(findConflicts(theirs, editBetween(opened, mine)))).toEqual(disputed);
     }),
   );
 });

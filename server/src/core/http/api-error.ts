@@ -14,26 +14,29 @@ interface ErrorDetails {
   /** In place of the catalogue's, where more can be said. */
   message?: string;
   fields?: Problems;
+  stored?: ApiErrorBody['stored'];
   headers?: Record<string, number | string>;
 }
 
 export class ApiError extends Error {
   readonly status: number;
   readonly fields?: Problems;
+  readonly stored?: ApiErrorBody['stored'];
   readonly headers: NonNullable<ErrorDetails['headers']>;
 
   constructor(
     readonly code: ErrorCode,
-    { message = ERRORS[code].message, fields, headers = {} }: ErrorDetails = {},
+    { message = ERRORS[code].message, fields, stored, headers = {} }: ErrorDetails = {},
   ) {
     super(message);
     this.status = ERRORS[code].status;
     this.fields = fields;
+    this.stored = stored;
     this.headers = headers;
   }
 
   get body(): ApiErrorBody {
-    return { code: this.code, message: this.message, fields: this.fields };
+    return { code: this.code, message: this.message, fields: this.fields, stored: this.stored };
   }
 }
 

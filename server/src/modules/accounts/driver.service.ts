@@ -1,8 +1,8 @@
 import type { DriverFields } from '@haulnote/contract/accounts/account.schema';
-import type { Edit } from '@haulnote/contract/company/edit.schema';
+import type { Edit } from '@haulnote/contract/core/edit.rule';
 import { invalid } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { changesOf } from '../../shared/merge-edit.rule';
+import { changesOf } from '../../shared/edit-changes.rule';
 import type { AuditValues } from '../audit';
 import { refreshProfiles } from '../company';
 import { loadVehicle } from '../vehicles';

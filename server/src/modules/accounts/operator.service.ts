@@ -1,8 +1,8 @@
 import type { OperatorFields } from '@haulnote/contract/accounts/account.schema';
 import { STAFF_ROLES } from '@haulnote/contract/auth/auth.schema';
-import type { Edit } from '@haulnote/contract/company/edit.schema';
+import type { Edit } from '@haulnote/contract/core/edit.rule';
 import type { Transaction } from '../../core/transaction';
-import { changesOf } from '../../shared/merge-edit.rule';
+import { changesOf } from '../../shared/edit-changes.rule';
 import { endSessions } from '../auth';
 import { addAccount, auditAccount, lockAccount, storeAccount } from './account.service';
 

@@ -3,14 +3,14 @@ import type {
   OccurrenceFilter,
   OccurrenceRecord,
 } from '@haulnote/contract/company/company.schema';
-import type { Edit } from '@haulnote/contract/company/edit.schema';
+import type { Edit } from '@haulnote/contract/core/edit.rule';
 import type { Page } from '@haulnote/contract/core/page.schema';
 import { NOW, type Database } from '../../core/database/database';
 import { containsText } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { changesOf } from '../../shared/merge-edit.rule';
+import { changesOf } from '../../shared/edit-changes.rule';
 import { audit, type AuditEntry } from '../audit';
 import { lockCompany } from './lock-company.service';
 import { refreshProfiles } from './refresh-profiles.service';

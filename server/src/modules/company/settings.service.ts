@@ -1,9 +1,9 @@
 import type { CompanyFields } from '@haulnote/contract/company/company.schema';
-import type { Edit } from '@haulnote/contract/company/edit.schema';
+import type { Edit } from '@haulnote/contract/core/edit.rule';
 import { sql } from 'kysely';
 import { invalid } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { changesOf } from '../../shared/merge-edit.rule';
+import { changesOf } from '../../shared/edit-changes.rule';
 import { audit } from '../audit';
 import { loadCompany } from './company.query';
 import { lockCompany } from './lock-company.service';

@@ -1,10 +1,10 @@
-import type { Edit } from '@haulnote/contract/company/edit.schema';
+import type { Edit } from '@haulnote/contract/core/edit.rule';
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { sql } from 'kysely';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { changesOf } from '../../shared/merge-edit.rule';
+import { changesOf } from '../../shared/edit-changes.rule';
 import { audit } from '../audit';
 import { republishCustomerStops } from '../stops';
 import { lockOpenTrips } from '../trips';

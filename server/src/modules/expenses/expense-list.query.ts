@@ -13,7 +13,7 @@ const selectExpenses = (db: Database, companyId: string) =>
     .leftJoin('accounts as reviewers', 'reviewers.id', 'expenses.reviewedBy')
     .select(['expenses.id', 'tripId', 'expenses.driverId', 'flag', 'receivedAt'])
     .select(['category', 'amount', 'currency', 'date', 'litres', 'odometer', 'paidBy', 'note'])
-    .select(['receiptKey', 'expenses.createdAt', 'expenses.version', 'original', 'originalAmount'])
+    .select(['receiptKey', 'expenses.createdAt', 'original', 'originalAmount'])
     .select(['reviewStatus', 'reviewComment', 'reviewedAt', 'reviewers.name as reviewerName'])
     .select(['code as tripCode', 'plate as vehiclePlate', 'drivers.name as driverName'])
     .where('expenses.companyId', '=', companyId);

@@ -1,16 +1,17 @@
+import { fieldsOf, type Edit } from '@haulnote/contract/core/edit.rule';
 import { checkExpense } from '@haulnote/contract/expenses/expense.rule';
 import { ExpenseFacts } from '@haulnote/contract/expenses/expense.schema';
-import type {
-  CompanyExpense,
-  ExpenseCorrection,
-  ExpenseReview,
+import {
+  ReviewedFields,
+  type CompanyExpense,
+  type ExpenseCorrection,
+  type ExpenseReview,
 } from '@haulnote/contract/expenses/review.route';
-import type { Updateable } from 'kysely';
 import * as v from 'valibot';
 import { NOW } from '../../core/database/database';
-import type { ExpensesTable } from '../../core/database/tables';
-import { ApiError, refuseProblems } from '../../core/http/api-error';
+import { refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
+import { changesOf } from '../../shared/edit-changes.rule';
 import { audit, type AuditValues } from '../audit';
 import { lockTrip } from '../trips';
 import { loadExpense } from './expense-list.query';
@@ -23,21 +24,36 @@ const auditValuesOf = (expense: CompanyExpense): AuditValues => ({
   comment: expense.reviewComment,
 });
 
+/** Only the first correction sets aside what the driver entered. */
+const originalColumnsOf = (
+  expense: CompanyExpense,
+): { original: string; originalAmount: string } => {
+  const original = expense.original ?? factsOf(expense);
+  return { original: JSON.stringify(original), originalAmount: original.amount };
+};
+
 const amend = async (
   tx: Transaction,
-  { id, version }: { id: string; version: number },
+  id: string,
   verb: 'approved' | 'rejected' | 'corrected',
-  changesTo: (before: CompanyExpense) => Updateable<ExpensesTable>,
+  edit: Edit<ReviewedFields>,
 ): Promise<void> => {
   const { db, companyId } = tx;
   await lockTrip(tx, (await loadExpense(db, companyId, id)).tripId);
   // Read again, since another operator may have held the lock.
   const before = await loadExpense(db, companyId, id);
-  if (before.version !== version) throw new ApiError('expense_changed');
+  const stored = v.parse(ReviewedFields, before);
+  const changes = changesOf(stored, edit, fieldsOf<ReviewedFields>(stored));
+  if (!changes) return;
 
   await db
     .updateTable('expenses')
-    .set({ ...changesTo(before), version: version + 1, reviewedBy: tx.actor.id, reviewedAt: NOW })
+    .set({
+      ...changes,
+      ...(verb === 'corrected' && originalColumnsOf(before)),
+      reviewedBy: tx.actor.id,
+      reviewedAt: NOW,
+    })
     .where('id', '=', id)
     .execute();
   await audit(tx, {
@@ -51,30 +67,14 @@ const amend = async (
   tx.touchTrip(before.tripId);
 };
 
-export const review = (
-  tx: Transaction,
-  id: string,
-  { version, status, comment }: ExpenseReview,
-): Promise<void> =>
-  amend(tx, { id, version }, status, () => ({
-    reviewStatus: status,
-    reviewComment: comment || null,
-  }));
+export const review = (tx: Transaction, id: string, { from, to }: ExpenseReview): Promise<void> =>
+  amend(tx, id, to.reviewStatus, { from, to: { ...to, reviewComment: to.reviewComment || null } });
 
 export const correct = (
   tx: Transaction,
   id: string,
-  { version, comment, ...facts }: ExpenseCorrection,
+  { from, to }: ExpenseCorrection,
 ): Promise<void> => {
-  refuseProblems(checkExpense(facts));
-  return amend(tx, { id, version }, 'corrected', before => {
-    const original = before.original ?? factsOf(before);
-    return {
-      ...facts,
-      original: JSON.stringify(original),
-      originalAmount: original.amount,
-      reviewStatus: 'approved',
-      reviewComment: comment,
-    };
-  });
+  refuseProblems(checkExpense(to));
+  return amend(tx, id, 'corrected', { from, to: { ...to, reviewStatus: 'approved' } });
 };

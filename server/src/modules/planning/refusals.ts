@@ -1,6 +1,4 @@
-import { hasProblems } from '@haulnote/contract/core/problem';
 import type { DeliveryStatus } from '@haulnote/contract/deliveries/delivery.schema';
-import { findClashes, type Edit } from '@haulnote/contract/planning/edit.rule';
 import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import { isResolved } from '@haulnote/contract/trips/trip.rule';
 import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
@@ -16,9 +14,4 @@ export const refuseClosed = (trip: { status: TripStatus }): void => {
 
 export const refuseResolved = (stop: { status: DeliveryStatus }): void => {
   if (isResolved(stop)) throw new ApiError('stop_resolved');
-};
-
-export const refuseClashes = <Plan extends object>(stored: Plan, edit: Edit<Plan>): void => {
-  const clashes = findClashes(stored, edit);
-  if (hasProblems(clashes)) throw new ApiError('edit_conflict', { fields: clashes });
 };

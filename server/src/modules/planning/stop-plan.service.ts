@@ -1,14 +1,15 @@
-import { editBetween, type Edit } from '@haulnote/contract/planning/edit.rule';
+import type { Edit } from '@haulnote/contract/core/edit.rule';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import type { StopPlan } from '@haulnote/contract/planning/stop.schema';
 import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
 import type { Transaction } from '../../core/transaction';
+import { changesOf } from '../../shared/edit-changes.rule';
 import { noFieldLeft } from '../../shared/no-field-left.util';
 import { audit, type AuditValues } from '../audit';
 import { changeStops, insertStops } from '../stops';
 import { lockTrip } from '../trips';
 import { lockStop } from './lock-stops.service';
-import { refuseClashes, refuseResolved } from './refusals';
+import { refuseResolved } from './refusals';
 import { claimSequence } from './stop-order.service';
 import { fieldChangesOf, fieldsOfPlan, invoiceChangesBetween } from './stop-plan.rule';
 import { loadStop } from './stop.query';
@@ -64,10 +65,9 @@ export const changeStop = async (
   const stop = await lockStop(tx, id);
   refuseResolved(stop);
   const stored = planOfStop(await loadStop(tx.db, tx.companyId, id));
-  refuseClashes(stored, edit);
-  const next = { ...stored, ...edit.to };
-  const { to: changes } = editBetween(stored, next);
-  if (Object.keys(changes).length === 0) return;
+  const changes = changesOf<StopPlan>(stored, edit);
+  if (!changes) return;
+  const next = { ...stored, ...changes };
 
   const change = {
     id,

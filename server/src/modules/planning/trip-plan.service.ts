@@ -1,9 +1,10 @@
 import { checkReassignment, detailsOf } from '@haulnote/contract/planning/company-trip.rule';
 import type { TripDetails } from '@haulnote/contract/planning/company-trip.schema';
-import { editBetween, type Edit } from '@haulnote/contract/planning/edit.rule';
+import type { Edit } from '@haulnote/contract/core/edit.rule';
 import type { PlannedTrip } from '@haulnote/contract/planning/plan.schema';
 import { ApiError, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
+import { changesOf } from '../../shared/edit-changes.rule';
 import { audit, type AuditValues } from '../audit';
 import {
   checkAssignment,
@@ -13,7 +14,7 @@ import {
   selectTripSummaries,
   type LockedTrip,
 } from '../trips';
-import { refuseClashes, refuseClosed } from './refusals';
+import { refuseClosed } from './refusals';
 
 const readableDetails = async (
   { db, companyId }: Transaction,
@@ -67,9 +68,8 @@ export const changeTrip = async (
 ): Promise<void> => {
   const trip = await lockTrip(tx, id);
   const stored = detailsOf(trip);
-  refuseClashes(stored, edit);
-  const { to: changes } = editBetween(stored, { ...stored, ...edit.to });
-  if (Object.keys(changes).length === 0) return;
+  const changes = changesOf<TripDetails>(stored, edit);
+  if (!changes) return;
   const isReassigned = 'driverId' in changes || 'vehicleId' in changes;
   if (isReassigned) await checkNewAssignment(tx, trip, changes);
 

@@ -1,9 +1,9 @@
-import type { Edit } from '@haulnote/contract/company/edit.schema';
+import type { Edit } from '@haulnote/contract/core/edit.rule';
 import type { VehicleFields } from '@haulnote/contract/vehicles/vehicle.schema';
 import { sql } from 'kysely';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { changesOf } from '../../shared/merge-edit.rule';
+import { changesOf } from '../../shared/edit-changes.rule';
 import { audit } from '../audit';
 import { refreshProfiles } from '../company';
 import { lockOpenTrips } from '../trips';

@@ -22,7 +22,7 @@ export const reviewText = defineText('expenseReview', {
     'done.corrected': 'Expense corrected',
     changedBy: '{{name}} changed this expense while you had it open.',
     showLatest: 'Show latest',
-    'error.expense_changed': 'Not saved. Look at the latest version first.',
+    'error.edit_conflict': 'Not saved. Look at the latest version first.',
   },
   pt: {
     empty: 'Nenhuma despesa ainda',
@@ -45,7 +45,7 @@ export const reviewText = defineText('expenseReview', {
     'done.corrected': 'Despesa corrigida',
     changedBy: '{{name}} alterou esta despesa enquanto ela estava aberta.',
     showLatest: 'Ver a atual',
-    'error.expense_changed': 'Não foi salvo. Veja antes a versão atual.',
+    'error.edit_conflict': 'Não foi salvo. Veja antes a versão atual.',
   },
   es: {
     empty: 'Aún no hay gastos',
@@ -68,6 +68,6 @@ export const reviewText = defineText('expenseReview', {
     'done.corrected': 'Gasto corregido',
     changedBy: '{{name}} cambió este gasto mientras lo tenías abierto.',
     showLatest: 'Ver el actual',
-    'error.expense_changed': 'No se guardó. Mira antes la versión actual.',
+    'error.edit_conflict': 'No se guardó. Mira antes la versión actual.',
   },
 });

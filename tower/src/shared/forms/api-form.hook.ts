@@ -14,7 +14,7 @@ import { queryClient } from '../../core/query.client';
 import { RequestError } from '../../core/request-error';
 import { describeError } from '../i18n/describe-error.util';
 
-interface ApiFormOptions<Values, Reply> {
+export interface ApiFormOptions<Values, Reply> {
   initial: Values;
   /** Usually `findProblems(route.body, values)`. */
   check(values: NoInfer<Values>): Problems;
@@ -32,6 +32,12 @@ export interface ApiForm<Values extends FieldValues> extends UseFormReturn<Value
   text?: TextBundle;
 }
 
+/** An edit's body holds the form's fields under `to`. */
+const byFormField = (problems: Problems): Problems =>
+  Object.fromEntries(
+    Object.entries(problems).map(([path, problem]) => [path.replace(/^to\./, ''), problem]),
+  );
+
 /** A form that marks the fields that it or the server refuses, and keeps what was typed. */
 export const useApiForm = <Values extends FieldValues, Reply>({
   initial,
@@ -42,7 +48,7 @@ export const useApiForm = <Values extends FieldValues, Reply>({
 }: ApiFormOptions<Values, Reply>): ApiForm<Values> => {
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
-    resolver: problemResolver(check),
+    resolver: problemResolver(values => byFormField(check(values))),
   });
   const { mutate, isPending, error } = useMutation({
     mutationFn: send,
@@ -51,7 +57,7 @@ export const useApiForm = <Values extends FieldValues, Reply>({
       queryClient.invalidateQueries();
     },
     onError: failure => {
-      const fields = failure instanceof RequestError ? failure.fields : {};
+      const fields = failure instanceof RequestError ? byFormField(failure.fields) : {};
       for (const [path, message] of Object.entries(fields))
         form.setError(path as Path<Values>, { message }, { shouldFocus: true });
     },

@@ -40,6 +40,7 @@ export const commonText = defineText('towerCommon', {
     'error.too_many_rows': 'That is too many rows for XLSX. Narrow the filters, or export CSV.',
     'error.too_large': 'This is larger than the server accepts.',
     'error.rate_limited': 'Too many tries. Wait a few minutes and try again.',
+    'error.edit_conflict': 'Not saved: someone else changed the same field while you were editing.',
     typeForMore: 'Type to find the others',
   },
   pt: {
@@ -81,6 +82,8 @@ export const commonText = defineText('towerCommon', {
     'error.too_many_rows': 'São linhas demais para XLSX. Restrinja os filtros ou exporte em CSV.',
     'error.too_large': 'Isto é maior do que o servidor aceita.',
     'error.rate_limited': 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
+    'error.edit_conflict':
+      'Não foi salvo: outra pessoa alterou o mesmo campo enquanto você editava.',
     typeForMore: 'Digite para encontrar os demais',
   },
   es: {
@@ -122,6 +125,7 @@ export const commonText = defineText('towerCommon', {
     'error.too_many_rows': 'Son demasiadas filas para XLSX. Acota los filtros o exporta en CSV.',
     'error.too_large': 'Es más grande de lo que acepta el servidor.',
     'error.rate_limited': 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
+    'error.edit_conflict': 'No se guardó: otra persona cambió el mismo campo mientras editabas.',
     typeForMore: 'Escribe para encontrar los demás',
   },
 });

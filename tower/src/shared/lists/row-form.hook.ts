@@ -1,11 +1,8 @@
-import type { Edit } from '@haulnote/contract/company/edit.schema';
 import type { Problems } from '@haulnote/contract/core/problem';
 import type { TextBundle } from '@haulnote/presentation/text/translate';
-import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { Write } from '../../core/repository';
-import type { RequestError } from '../../core/request-error';
-import { useApiForm, type ApiForm } from '../forms/api-form.hook';
+import { useEditForm, type EditForm } from '../forms/edit-form.hook';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
 import { showToast } from '../ui/toast.util';
@@ -16,7 +13,8 @@ export interface RowDialogProps<Row> {
   onClose(): void;
 }
 
-interface RowFormOptions<Values> extends RowDialogProps<{ id: string }> {
+interface RowFormOptions<Values, Row> extends RowDialogProps<Row> {
+  /** Edits the row, or creates one where that is null. */
   write: Write<never, unknown>;
   initial: Values;
   text: TextBundle;
@@ -24,27 +22,27 @@ interface RowFormOptions<Values> extends RowDialogProps<{ id: string }> {
   read?(values: Values): { fields: { [Name in keyof Values]?: unknown }; problems?: Problems };
 }
 
-/** Adds or edits a row. After a clash with someone else's edit, saving again replaces theirs. */
-export const useRowForm = <Values extends FieldValues>({
+/** Adds a row to a list, or edits one. */
+export const useRowForm = <Values extends FieldValues, Row extends { id: string }>({
   row,
   onClose,
   write,
   read,
   ...options
-}: RowFormOptions<Values>): ApiForm<Values> => {
+}: RowFormOptions<Values, Row>): EditForm<Values, Partial<Row>> => {
   const t = useText(commonText);
-  const seen = useRef<Record<string, unknown>>({ ...row }).current;
-  const bodyOf = (values: Values): Edit<object> => ({ ...values, ...read?.(values).fields, seen });
+  const readFields = (values: Values): Partial<Row> =>
+    ({ ...values, ...read?.(values).fields }) as Partial<Row>;
 
-  const noteClashes = (error: RequestError): never => {
-    if (error.code === 'changed_meanwhile') for (const field in error.fields) delete seen[field];
-    throw error;
-  };
-
-  return useApiForm({
+  return useEditForm<Values, Partial<Row>>({
     ...options,
-    check: values => ({ ...write.check(bodyOf(values)), ...read?.(values).problems }),
-    send: values => write.send({ params: row, body: bodyOf(values) } as never).catch(noteClashes),
+    stored: row ?? {},
+    read: readFields,
+    check: values => {
+      const to = readFields(values);
+      return { ...write.check(row ? { from: {}, to } : to), ...read?.(values).problems };
+    },
+    save: (edit, typed) => write.send({ params: row, body: row ? edit : typed } as never),
     onDone: () => {
       showToast(t('saved'));
       onClose();

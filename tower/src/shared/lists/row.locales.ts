@@ -10,9 +10,6 @@ export const rowText = defineText('towerRows', {
     unsent: 'With items on the phone',
     editNamed: 'Edit {{name}}',
     'error.taken': 'Check the marked fields.',
-    'error.changed_meanwhile':
-      'Someone else changed the marked fields while you were editing. Cancel to see their change, or save again to replace it.',
-    'problem.changed_meanwhile': 'Changed by someone else',
   },
   pt: {
     ...nounText.pt,
@@ -21,9 +18,6 @@ export const rowText = defineText('towerRows', {
     unsent: 'Com itens no celular',
     editNamed: 'Editar {{name}}',
     'error.taken': 'Confira os campos marcados.',
-    'error.changed_meanwhile':
-      'Outra pessoa alterou os campos marcados enquanto você editava. Cancele para ver a alteração ou salve de novo para substituí-la.',
-    'problem.changed_meanwhile': 'Alterado por outra pessoa',
   },
   es: {
     ...nounText.es,
@@ -32,8 +26,5 @@ export const rowText = defineText('towerRows', {
     unsent: 'Con elementos en el teléfono',
     editNamed: 'Editar {{name}}',
     'error.taken': 'Revisa los campos marcados.',
-    'error.changed_meanwhile':
-      'Otra persona cambió los campos marcados mientras editabas. Cancela para ver su cambio o guarda de nuevo para reemplazarlo.',
-    'problem.changed_meanwhile': 'Cambiado por otra persona',
   },
 });

@@ -91,7 +91,7 @@ test('company settings reach the phones, and the currency is fixed once an amoun
   await addTrip();
   expect((await edit({ currency: 'EUR' })).fields).toEqual({ currency: 'currency_in_use' });
   expect((await edit({ timeZone: 'GMT+3' })).fields).toEqual({ timeZone: 'unknown' });
-  expect((await edit({ country: 'Brazil' })).fields).toEqual({ country: 'unknown' });
+  expect((await edit({ country: 'Brazil' })).fields).toEqual({ 'to.country': 'unknown' });
 });
 
 test('a note from a phone that had not heard of an occurrence’s new rule is still taken', async () => {

@@ -8,6 +8,7 @@ import {
 import { getTrip } from '@haulnote/contract/trips/trip.route';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { editOf } from '../../../../../test/support/edits';
 import { serverForSuite } from '../../../../../test/support/suite';
 import { pageExpenses } from '../expense-list.query';
 
@@ -27,14 +28,16 @@ const withExpense = async () => {
   const carrier = await createCarrier(server);
   const trip = await carrier.addTrip({ stops: 1 });
   await carrier.driver.start(trip);
-  return { ...carrier, trip, params: await carrier.driver.spend(trip, FUEL) };
+  const params = await carrier.driver.spend(trip, FUEL);
+  const read = () => carrier.admin.call(getExpense, { params });
+  return { ...carrier, trip, params, read, seen: await read() };
 };
 
 test('a rejection needs a reason, and the driver gets it', async () => {
-  const { admin, driver, trip, params } = await withExpense();
-  const reject = comment =>
-    admin.attempt(reviewExpense, { params, body: { status: 'rejected', version: 1, comment } });
-  expect((await reject(' ')).body.fields).toEqual({ comment: 'required' });
+  const { admin, driver, trip, seen } = await withExpense();
+  const reject = reviewComment =>
+    admin.attempt(reviewExpense, editOf(seen, { reviewStatus: 'rejected', reviewComment }));
+  expect((await reject(' ')).body.fields).toEqual({ 'to.reviewComment': 'required' });
   await reject('Not our vehicle');
   expect((await driver.call(getTrip, { params: trip })).expenses).toMatchObject([
     { reviewStatus: 'rejected', reviewComment: 'Not our vehicle' },
@@ -42,15 +45,18 @@ test('a rejection needs a reason, and the driver gets it', async () => {
 });
 
 test('corrections keep all that the driver entered, obey the same rules, and are audited', async () => {
-  const { admin, params } = await withExpense();
-  const correct = changes =>
-    admin.attempt(correctExpense, { params, body: { ...FUEL, comment: 'Receipt', ...changes } });
-  expect((await correct({ version: 1, amount: '0', litres: null })).body.fields).toEqual({
+  const { admin, params, read } = await withExpense();
+  const correct = async changes =>
+    admin.attempt(
+      correctExpense,
+      editOf(await read(), { ...FUEL, reviewComment: 'Receipt', ...changes }),
+    );
+  expect((await correct({ amount: '0', litres: null })).body.fields).toEqual({
     amount: 'amount_out_of_range',
     litres: 'litres_required',
   });
-  await correct({ version: 1, amount: '250' });
-  await correct({ version: 2, amount: '25.5', paidBy: 'company', note: null });
+  await correct({ amount: '250' });
+  await correct({ amount: '25.5', paidBy: 'company', note: null });
 
   expect(await admin.call(getExpense, { params })).toMatchObject({
     amount: '25.50',
@@ -68,27 +74,46 @@ test('corrections keep all that the driver entered, obey the same rules, and are
 });
 
 test('of two operators who judge the same copy, one is told that it changed', async () => {
-  const { admin, addStaff, params } = await withExpense();
+  const { admin, addStaff, params, seen } = await withExpense();
   const operators = [admin, await addStaff('operator')];
   const verdicts = ['approved', 'rejected'];
   const answers = await Promise.all(
     verdicts.map((status, index) =>
-      operators[index].attempt(reviewExpense, {
-        params,
-        body: { status, version: 1, comment: 'x' },
-      }),
+      operators[index].attempt(
+        reviewExpense,
+        editOf(seen, { reviewStatus: status, reviewComment: 'x' }),
+      ),
     ),
   );
   const winner = answers.findIndex(({ status }) => status === 200);
-  expect(answers[1 - winner]).toMatchObject({ status: 409, body: { code: 'expense_changed' } });
+  expect(answers[1 - winner]).toMatchObject({ status: 409, body: { code: 'edit_conflict' } });
   expect((await admin.call(getExpense, { params })).reviewStatus).toBe(verdicts[winner]);
 });
 
+test('an approval is refused if the amount changed unseen, and its own repeat is not', async () => {
+  const { admin, read } = await withExpense();
+  const approve = seen =>
+    admin.attempt(reviewExpense, editOf(seen, { reviewStatus: 'approved', reviewComment: 'Fine' }));
+  const pending = await read();
+  expect([await approve(pending), await approve(pending)]).toMatchObject([
+    { status: 200 },
+    { status: 200 },
+  ]);
+
+  await admin.call(
+    correctExpense,
+    editOf(await read(), { ...pending, amount: '250', reviewComment: 'Fine' }),
+  );
+  const { status, body } = await approve(pending);
+  expect([status, body.code, body.stored]).toEqual([409, 'edit_conflict', { amount: '250.00' }]);
+  expect((await approve({ id: pending.id, reviewStatus: 'approved' })).status).toBe(409);
+});
+
 test('another company can neither see nor judge an expense', async () => {
-  const [{ params }, { admin }] = await Promise.all([withExpense(), createCarrier(server)]);
-  const body = { ...FUEL, status: 'approved', version: 1, comment: 'x' };
+  const [{ params, seen }, { admin }] = await Promise.all([withExpense(), createCarrier(server)]);
+  const edit = editOf(seen, { ...FUEL, reviewStatus: 'approved', reviewComment: 'x' });
   for (const route of [reviewExpense, correctExpense])
-    expect((await admin.attempt(route, { params, body })).status).toBe(404);
+    expect((await admin.attempt(route, edit)).status).toBe(404);
   expect((await admin.attempt(getExpense, { params })).status).toBe(404);
   expect((await admin.call(listExpenses)).rows).toEqual([]);
 });

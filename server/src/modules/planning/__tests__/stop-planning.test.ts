@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { handBackDelivery } from '@haulnote/contract/deliveries/delivery.route';
-import { editBetween } from '@haulnote/contract/planning/edit.rule';
+import { editBetween } from '@haulnote/contract/core/edit.rule';
 import {
   addStop,
   countReturnedStops,

@@ -1,10 +1,12 @@
 import type { DriverRecord } from '@haulnote/contract/accounts/account.schema';
 import type { ReactNode } from 'react';
+import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { TextField, useField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
+import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import { useRowForm, type RowDialogProps } from '../../../shared/lists/row-form.hook';
-import { VehicleSelect } from '../../vehicles';
+import { VehicleSelect, vehiclesRepository } from '../../vehicles';
 import { accountsText } from '../accounts.locales';
 import { driversRepository } from '../drivers.repository';
 import { GivenPasswordField } from './given-password-field.component';
@@ -25,6 +27,14 @@ export const DriverDialog = ({ row, onClose }: RowDialogProps<DriverRecord>): Re
       ...row,
     },
   });
+  const theirVehicleId =
+    form.conflicts.includes('defaultVehicleId') && form.stored.defaultVehicleId;
+  const { data: theirVehicle } = useLiveQuery(
+    vehiclesRepository.one,
+    { params: { id: theirVehicleId || '' } },
+    { enabled: Boolean(theirVehicleId) },
+  );
+
   return (
     <FormDialog title={t(row ? 'editDriver' : 'addDriver')} form={form} onClose={onClose}>
       <TextField form={form} name="name" label={t('name')} autoComplete="off" data-autofocus />
@@ -38,6 +48,10 @@ export const DriverDialog = ({ row, onClose }: RowDialogProps<DriverRecord>): Re
         clearable
       />
       {!row && <GivenPasswordField form={form} label={t('password')} />}
+      <FieldConflicts
+        form={form}
+        words={{ defaultVehicleId: [t('vehicle'), theirVehicle?.plate] }}
+      />
     </FormDialog>
   );
 };

@@ -1,6 +1,7 @@
 import type { OperatorRecord } from '@haulnote/contract/accounts/account.schema';
 import { STAFF_ROLES } from '@haulnote/contract/auth/auth.schema';
 import type { ReactNode } from 'react';
+import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { SelectField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -35,6 +36,10 @@ export const OperatorDialog = ({ row, onClose }: RowDialogProps<OperatorRecord>)
       {row && role !== row.role && (
         <Banner tone="action">{t('roleSignsOut', { name: row.name })}</Banner>
       )}
+      <FieldConflicts
+        form={form}
+        words={{ role: [t('role'), t(`role.${form.stored.role ?? role}`)] }}
+      />
     </FormDialog>
   );
 };

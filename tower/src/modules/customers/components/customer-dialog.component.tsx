@@ -1,5 +1,6 @@
 import type { CustomerRecord } from '@haulnote/contract/customers/customer.schema';
 import type { ReactNode } from 'react';
+import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -29,6 +30,7 @@ export const CustomerDialog = ({ row, onClose }: RowDialogProps<CustomerRecord>)
       />
       <TextField form={form} name="phone" label={t('phone')} type="tel" autoComplete="off" />
       <TextField form={form} name="email" label={t('email')} type="email" autoComplete="off" />
+      <FieldConflicts form={form} />
     </FormDialog>
   );
 };

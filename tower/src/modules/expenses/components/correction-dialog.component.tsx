@@ -25,18 +25,21 @@ export const CorrectionDialog = ({ expense, notice, onClose }: ExpenseDialogProp
   const term = useText(termText);
   const format = useFormat();
   const language = useLanguage();
-  const { id, version, currency } = expense;
+  const { currency } = expense;
   const form = useApiForm({
     text: reviewText,
-    initial: { ...toTypedExpense(expense, language), comment: '' },
-    check: ({ comment, ...typed }) => {
+    initial: { ...toTypedExpense(expense, language), reviewComment: '' },
+    check: ({ reviewComment, ...typed }) => {
       const { facts, problems } = readTypedExpense(typed, language);
-      return { ...findProblems(ExpenseCorrection, { ...facts, version, comment }), ...problems };
+      return {
+        ...findProblems(ExpenseCorrection.entries.to, { ...facts, reviewComment }),
+        ...problems,
+      };
     },
-    send: ({ comment, ...typed }) =>
+    send: ({ reviewComment, ...typed }) =>
       expensesRepository.correct.send({
-        params: { id },
-        body: { ...readTypedExpense(typed, language).facts, version, comment },
+        params: expense,
+        body: { from: expense, to: { ...readTypedExpense(typed, language).facts, reviewComment } },
       }),
     onDone: () => {
       showToast(t('done.corrected'));
@@ -92,7 +95,7 @@ export const CorrectionDialog = ({ expense, notice, onClose }: ExpenseDialogProp
         <LongTextField form={form} name="note" rows={2} label={field('note')} />
         <LongTextField
           form={form}
-          name="comment"
+          name="reviewComment"
           rows={2}
           label={field('comment')}
           description={t('correctionHint')}

@@ -1,10 +1,9 @@
 import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
 import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
-import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
+import { ConflictNotice } from '../../../shared/forms/conflict-notice.component';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useText } from '../../../shared/i18n/text.hook';
-import { Banner } from '../../../shared/ui/banner.component';
 import { Dialog } from '../../../shared/ui/dialog.component';
 import { LoadFailure } from '../../../shared/ui/loaded.component';
 import { expensesRepository } from '../expenses.repository';
@@ -40,17 +39,10 @@ export const OpenExpense = ({ id, listed, onClose }: OpenExpenseProps): ReactNod
     setSeen(latest);
     setIsCorrecting(false);
   };
-  const notice = latest && latest.version > seen.version && (
-    <Banner
-      tone="unsent"
-      action={
-        <Button variant="default" size="xs" onClick={showLatest}>
-          {t('showLatest')}
-        </Button>
-      }
-    >
+  const notice = latest?.reviewedAt && latest.reviewedAt > (seen.reviewedAt ?? '') && (
+    <ConflictNotice choices={[{ label: t('showLatest'), choose: showLatest }]}>
       {t('changedBy', { name: latest.reviewerName })}
-    </Banner>
+    </ConflictNotice>
   );
   const dialog = { expense: seen, notice, onClose };
   return isCorrecting ? (

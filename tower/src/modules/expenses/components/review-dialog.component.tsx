@@ -1,5 +1,5 @@
 import { findProblems } from '@haulnote/contract/core/problem';
-import { ExpenseReview } from '@haulnote/contract/expenses/review.route';
+import { ExpenseVerdict } from '@haulnote/contract/expenses/review.route';
 import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { Button, Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -15,8 +15,6 @@ import { BesideReceipt, type ExpenseDialogProps } from './beside-receipt.compone
 import { ExpenseFactList } from './expense-facts.component';
 import { ExpensePills } from './expense-pills.component';
 
-type Verdict = Omit<ExpenseReview, 'version'>;
-
 export const ReviewDialog = ({
   expense,
   notice,
@@ -25,27 +23,26 @@ export const ReviewDialog = ({
 }: ExpenseDialogProps & { onCorrect(): void }): ReactNode => {
   const t = useText(reviewText);
   const field = useText(expenseText);
-  const { id, version, reviewStatus } = expense;
-  const form = useApiForm<Verdict, Verdict>({
+  const form = useApiForm<ExpenseVerdict, ExpenseVerdict>({
     text: reviewText,
-    initial: { status: 'approved', comment: '' },
-    check: verdict => findProblems(ExpenseReview, { ...verdict, version }),
-    send: verdict =>
+    initial: { reviewStatus: 'approved', reviewComment: '' },
+    check: to => findProblems(ExpenseVerdict, to),
+    send: to =>
       expensesRepository.review
-        .send({ params: { id }, body: { ...verdict, version } })
-        .then(() => verdict),
-    onDone: ({ status }) => {
-      showToast(t(`done.${status}`));
+        .send({ params: expense, body: { from: expense, to } })
+        .then(() => to),
+    onDone: ({ reviewStatus }) => {
+      showToast(t(`done.${reviewStatus}`));
       onClose();
     },
   });
-  const isUntouched = form.watch('comment') === '';
+  const isUntouched = form.watch('reviewComment') === '';
 
-  const deciding = (status: Verdict['status']) => ({
-    disabled: status === reviewStatus,
-    loading: form.isSending && form.getValues('status') === status,
+  const deciding = (status: ExpenseVerdict['reviewStatus']) => ({
+    disabled: status === expense.reviewStatus,
+    loading: form.isSending && form.getValues('reviewStatus') === status,
     onClick: (): void => {
-      form.setValue('status', status);
+      form.setValue('reviewStatus', status);
       form.submit();
     },
   });
@@ -65,7 +62,7 @@ export const ReviewDialog = ({
           <ExpenseFactList expense={expense} />
           <LongTextField
             form={form}
-            name="comment"
+            name="reviewComment"
             rows={2}
             label={field('comment')}
             description={t('commentHint')}

@@ -4,6 +4,7 @@ import { LANGUAGES } from '@haulnote/contract/core/language';
 import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
 import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { SelectField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
@@ -34,6 +35,7 @@ export const CompanyDialog = ({ row, onClose }: { row: Company; onClose(): void 
   });
   const [currency, typedLimit] = form.watch(['currency', 'expenseLimit']);
   const limit = readTypedNumber(typedLimit, language, 2).value;
+  const stored = { ...row, ...form.stored };
   const choices: Record<ChosenSetting, readonly string[]> = {
     country: COUNTRIES,
     timeZone: useLiveQuery(companyRepository.timeZones, {}).data ?? [row.timeZone],
@@ -67,6 +69,18 @@ export const CompanyDialog = ({ row, onClose }: { row: Company; onClose(): void 
           inputMode="decimal"
         />
       </SimpleGrid>
+      <FieldConflicts
+        form={form}
+        words={{
+          ...Object.fromEntries(
+            CHOSEN_SETTINGS.map(setting => [
+              setting,
+              [t(setting), names[setting](stored[setting])],
+            ]),
+          ),
+          expenseLimit: [t('expenseLimit'), format.money(stored.expenseLimit)],
+        }}
+      />
     </FormDialog>
   );
 };

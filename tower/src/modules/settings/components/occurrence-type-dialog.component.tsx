@@ -1,5 +1,6 @@
 import type { OccurrenceRecord } from '@haulnote/contract/company/company.schema';
 import type { ReactNode } from 'react';
+import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { CheckField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -34,6 +35,7 @@ export const OccurrenceTypeDialog = ({
       {row && (
         <CheckField form={form} name="active" label={t('active')} description={t('activeHint')} />
       )}
+      <FieldConflicts form={form} />
     </FormDialog>
   );
 };

@@ -7,10 +7,9 @@ import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { useState, type ReactNode } from 'react';
 import { v4 as newId } from 'uuid';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
-import { ClashNotice } from '../../../shared/forms/clash-notice.component';
+import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
+import { useEditForm } from '../../../shared/forms/edit-form.hook';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
-import { useGuardedEdit } from '../../../shared/forms/guarded-edit.hook';
-import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.util';
 import { stopFormText } from '../stop-form.locales';
@@ -54,20 +53,18 @@ export const EditStopDialog = ({
   const label = useText(stopText);
   const format = useFormat();
   const language = useLanguage();
-  const params = { id: stop.id };
-  // A copy cached by an earlier edit may be older than the one on the page.
-  const { data, isFetchedAfterMount } = useLiveQuery(stopsRepository.one, { params });
-  const stored = planOfStop((isFetchedAfterMount && data) || stop);
-  const [initial] = useState(() => toStopValues(stored, language));
+  const [initial] = useState(() => toStopValues(planOfStop(stop), language));
   const read = (values: StopValues) => readStopValues(values, initial, language);
-  const edit = useGuardedEdit(stored, body => stopsRepository.edit.send({ params, body }));
-  const form = useApiForm({
+  const form = useEditForm({
     initial,
+    stored: planOfStop(stop),
     text: stopFormText,
     check: values => read(values).problems,
-    send: values => edit.send(read(initial).plan, read(values).plan),
+    read: values => read(values).plan,
+    save: body => stopsRepository.edit.send({ params: stop, body }),
     onDone: onClose,
   });
+  const { stored } = form;
   const invoices = stored.invoices.map(({ number, totalValue, items }) =>
     [
       label('invoice', { number }),
@@ -79,10 +76,9 @@ export const EditStopDialog = ({
   return (
     <FormDialog title={t('editStop')} size={WIDTH} form={form} onClose={onClose}>
       <StopFields form={form} />
-      <ClashNotice
-        edit={edit}
-        onResend={form.submit}
-        stored={{
+      <FieldConflicts
+        form={form}
+        words={{
           customer: [label('customer'), stored.customer.name],
           addressText: [label('address'), stored.addressText],
           pin: [t('pin'), toTypedPin(stored.pin)],

@@ -8,10 +8,10 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
-import { ClashNotice } from '../../../shared/forms/clash-notice.component';
+import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
+import { useEditForm } from '../../../shared/forms/edit-form.hook';
 import { TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
-import { useGuardedEdit } from '../../../shared/forms/guarded-edit.hook';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
 import { UnsentWarning } from '../../accounts';
@@ -58,14 +58,13 @@ export const EditTripDialog = ({ trip, onClose }: TripDialogProps): ReactNode =>
     ...detailsOf(trip),
     plannedStart: toWallTime(trip.plannedStart, timeZone),
   }));
-  const edit = useGuardedEdit(detailsOf(trip), body =>
-    tripsRepository.edit.send({ params: trip, body }),
-  );
-  const form = useApiForm({
+  const form = useEditForm({
     initial,
+    read,
+    stored: detailsOf(trip),
     text: tripsText,
     check: values => findProblems(TripDetails, read(values)),
-    send: values => edit.send(read(initial), read(values)),
+    save: body => tripsRepository.edit.send({ params: trip, body }),
     onDone: onClose,
   });
   const isChangingHands =
@@ -74,10 +73,9 @@ export const EditTripDialog = ({ trip, onClose }: TripDialogProps): ReactNode =>
     <FormDialog title={t('editTrip')} form={form} onClose={onClose}>
       <TripFields form={form} status={trip.status} />
       {isChangingHands && trip.driverId && <UnsentWarning driverId={trip.driverId} />}
-      <ClashNotice
-        edit={edit}
-        onResend={form.submit}
-        stored={{
+      <FieldConflicts
+        form={form}
+        words={{
           code: [t('tripCode'), trip.code],
           driverId: [t('driver'), trip.driverName ?? t('anyDriver')],
           vehicleId: [t('vehicle'), trip.vehiclePlate],

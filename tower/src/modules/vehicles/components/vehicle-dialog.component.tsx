@@ -1,6 +1,7 @@
 import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
 import type { VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
 import type { ReactNode } from 'react';
+import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { CheckField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useLanguage, useText } from '../../../shared/i18n/text.hook';
@@ -34,6 +35,7 @@ export const VehicleDialog = ({ row, onClose }: RowDialogProps<VehicleRecord>): 
       {row && (
         <CheckField form={form} name="active" label={t('active')} description={t('activeHint')} />
       )}
+      <FieldConflicts form={form} />
     </FormDialog>
   );
 };

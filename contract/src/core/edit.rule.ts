@@ -1,0 +1,51 @@
+import { dequal } from 'dequal/lite';
+import * as v from 'valibot';
+import type { Problems } from './problem';
+
+/** A change by the office: what its author saw in each field, and what they want there. */
+export interface Edit<Fields> {
+  from: { [Field in keyof Fields]?: unknown };
+  to: Partial<Fields>;
+}
+
+/** Only ever compared, so a stored value that the field's rules refuse can still be replaced. */
+export const SeenValues = v.record(v.string(), v.unknown());
+
+/** The body of a route that edits any of these fields. */
+export const editSchemaOf = <Entries extends v.ObjectEntries>(
+  fields: v.ObjectSchema<Entries, undefined>,
+) => v.object({ from: SeenValues, to: v.partial(fields) });
+
+export const fieldsOf = <Fields extends object>(
+  values: Partial<Fields>,
+): (keyof Fields & string)[] => Object.keys(values) as (keyof Fields & string)[];
+
+/** `seen` differs from `opened` once the operator has chosen to replace someone else's change. */
+export const editBetween = <Fields extends object>(
+  opened: Fields,
+  typed: Fields,
+  seen: Fields = opened,
+): Edit<Fields> => {
+  const edit: Edit<Fields> = { from: {}, to: {} };
+  for (const field of fieldsOf<Fields>(typed)) {
+    if (dequal(opened[field], typed[field])) continue;
+    edit.from[field] = seen[field];
+    edit.to[field] = typed[field];
+  }
+  return edit;
+};
+
+/**
+ * The guarded fields that hold neither what the edit's author saw nor what they want. An edit
+ * guards the fields that it sets; a verdict on the whole, such as an approval, guards them all.
+ */
+export const findConflicts = <Fields extends object>(
+  stored: Fields,
+  { from, to }: Edit<Fields>,
+  guarded = fieldsOf(to),
+): Problems =>
+  Object.fromEntries(
+    guarded
+      .filter(field => !dequal(stored[field], from[field]) && !dequal(stored[field], to[field]))
+      .map(field => [field, 'changed_meanwhile']),
+  );
