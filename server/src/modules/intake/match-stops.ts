@@ -1,17 +1,16 @@
-import { hasRightCheckDigit } from '@haulnote/contract/deliveries/access-key.rule';
-import type { StopFate } from '@haulnote/contract/imports/import.schema';
+import type { StopCounts } from '@haulnote/contract/imports/import.schema';
 import { addressKeyOf } from '@haulnote/contract/imports/place.rule';
-import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import type { StopSources } from '../stops';
 import type { Findings } from './findings';
 import type { IncomingInvoice, IncomingStop, IncomingTrip } from './intake.interface';
-import { partsOf } from './stop-parts';
+import { indexBy, indexPlan } from './plan-index';
+import { partsOf, type StopPart } from './stop-parts';
 import type { StoredInvoice, StoredPlan, StoredStop } from './stored-plan.query';
 
 export interface StopMatch {
   stop: IncomingStop;
-  action: StopFate;
+  action: keyof StopCounts;
   /** The stop that an update changes. */
   stored?: StoredStop;
   /** The invoices to write, each with the one that it replaces. */
@@ -25,113 +24,98 @@ export interface StopMatcher {
   match(incoming: IncomingTrip, trip: TripSummary | undefined): StopMatch[];
 }
 
+/** The trip that incoming stops are bound for, with what it has. */
+interface Destination {
+  trip: TripSummary | undefined;
+  importedDigests: Set<string>;
+  stopsAt(placeKey: string): StoredStop[];
+}
+
+/** A part that is new to its trip, or reads otherwise than when it was imported. */
+interface ChangedPart extends StopPart {
+  replaces: StoredInvoice | undefined;
+}
+
 export const storedPlaceKeyOf = ({ identity, addressText }: StoredStop): string =>
   `${identity}\n${addressKeyOf(addressText)}`;
 
-const indexBy = <Row>(
-  rows: readonly Row[],
-  keysOf: (row: Row) => string[],
-): ((key?: string) => Row[]) => {
-  const index = new Map<string | undefined, Row[]>();
-  for (const row of rows) {
-    for (const key of keysOf(row)) if (!index.get(key)?.push(row)) index.set(key, [row]);
-  }
-  return key => index.get(key) ?? [];
+const isOpenToChange = (stored: StoredStop, trip: TripSummary | undefined): boolean => {
+  if (stored.status !== 'pending' || stored.wasCounted) return false;
+  // A file never puts a stop back on the trip that it was taken off.
+  if (stored.isReturned) return !trip || !stored.tripIds.includes(trip.id);
+  // Once a trip has started, an offline phone may already have resolved any of its stops.
+  return stored.tripId === trip?.id && trip.status === 'available';
+};
+
+/** A stored stop moves to another address only with all of its invoices. */
+const canBecome = (stored: StoredStop, stop: IncomingStop, parts: ChangedPart[]): boolean => {
+  if (storedPlaceKeyOf(stored) === stop.key) return true;
+  const replacing = parts.filter(({ replaces }) => replaces?.deliveryId === stored.id);
+  return replacing.length === stored.invoicePositions.length;
+};
+
+const warnOfKeptPart = (findings: Findings, stop: IncomingStop, { invoice }: StopPart, owner: StoredStop): void => {
+  const state = owner.status === 'pending' ? 'planned' : 'resolved';
+  const problem = owner.tripCode === null ? 'already_returned' : `already_${state}:${owner.tripCode}`;
+  if (invoice) findings.warn(problem, invoice.origin, 'invoiceNumber', invoice.number);
+  else findings.warn(problem, stop.origin, 'addressText', stop.addressText);
 };
 
 /** Decides which incoming stops are new, which mend a stored one, and which are left alone. */
 export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMatcher => {
-  const stopsById = new Map(plan.stops.map(stop => [stop.id, stop]));
-  const holderOf = ({ deliveryId }: StoredInvoice) => stopsById.get(deliveryId) as StoredStop;
-  const stopsEverOn = indexBy(plan.stops, ({ tripIds }) => tripIds);
-  const invoicesAt = indexBy(plan.invoices, invoice => {
-    const { wanted, accessKey } = invoice;
-    if (wanted === accessKey) return [accessKey];
-    const { identity, tripId, addressText } = holderOf(invoice);
-    return [`${wanted}\n${identity}`, `${wanted}\n${tripId}\n${addressText}`];
-  });
-  const digestsOn = (trip?: TripSummary): Set<string> =>
-    new Set(stopsEverOn(trip?.id).flatMap(({ sources }) => Object.values(sources ?? {})));
-  const claimed = new Set<StoredStop>();
+  const index = indexPlan(plan);
+  const alreadyMended = new Set<StoredStop>();
 
-  // Two shippers may use one number, so a number alone settles nothing.
-  const findInvoice = (invoice: IncomingInvoice, stop: IncomingStop, trip?: TripSummary) => {
-    const { accessKey, number, issuedAt } = invoice;
-    const isAnother = (other: StoredInvoice): boolean =>
-      (hasRightCheckDigit(accessKey) && hasRightCheckDigit(other.accessKey)) ||
-      (holderOf(other).tripId !== trip?.id &&
-        Boolean(issuedAt && other.issuedAt) &&
-        issuedAt !== other.issuedAt);
-    const namesakes = [
-      ...invoicesAt(`${number}\n${customerIdentityOf(stop.customer)}`),
-      ...invoicesAt(`${number}\n${trip?.id}\n${stop.addressText}`),
-    ];
-    return invoicesAt(accessKey)[0] ?? namesakes.find(other => !isAnother(other));
+  const findChangedParts = (stop: IncomingStop, incoming: IncomingTrip, { trip, importedDigests }: Destination): ChangedPart[] =>
+    partsOf(stop, incoming)
+      .filter(({ digest }) => !importedDigests.has(digest))
+      .map(({ invoice, name, digest }) => ({ invoice, name, digest, replaces: invoice && index.findInvoice(invoice, stop, trip) }));
+
+  /** A stop that has one of the invoices comes before one that is only at the same place. */
+  const findStopToMend = (stop: IncomingStop, parts: ChangedPart[], { trip, stopsAt }: Destination): StoredStop | undefined => {
+    const withAnInvoice = parts.flatMap(({ replaces }) => (replaces ? index.stopOf(replaces) : []));
+    return [...withAnInvoice, ...stopsAt(stop.key)].find(
+      stored => !alreadyMended.has(stored) && isOpenToChange(stored, trip) && canBecome(stored, stop, parts),
+    );
   };
 
-  const match: StopMatcher['match'] = (incoming, trip) => {
-    const digests = digestsOn(trip);
-    const present = stopsEverOn(trip?.id).filter(({ tripId }) => tripId === trip?.id);
-    const stopsAt = indexBy(present, stored => [storedPlaceKeyOf(stored)]);
-    // Once a trip has started, an offline phone may already have resolved any of its stops.
-    const isChangeable = (stored: StoredStop): boolean =>
-      stored.status === 'pending' &&
-      !stored.wasCounted &&
-      !claimed.has(stored) &&
-      (stored.isReturned
-        ? !stored.tripIds.includes(trip?.id ?? '')
-        : stored.tripId === trip?.id && trip.status === 'available');
+  const matchStop = (stop: IncomingStop, parts: ChangedPart[], destination: Destination): StopMatch => {
+    const match: StopMatch = { stop, action: 'kept', invoices: [], sources: {} };
+    if (parts.length === 0) return match;
+    const toMend = findStopToMend(stop, parts, destination);
+    const ownerOf = ({ invoice, replaces }: ChangedPart): StoredStop | undefined => {
+      if (invoice) return replaces && index.stopOf(replaces);
+      return toMend ?? destination.stopsAt(stop.key)[0];
+    };
 
-    return incoming.deliveries.map(stop => {
-      const result: StopMatch = { stop, action: 'kept', invoices: [], sources: {} };
-      const parts = partsOf(stop, incoming)
-        .filter(({ digest }) => !digests.has(digest))
-        .map(({ invoice, name, digest }) => ({
-          invoice,
-          name,
-          digest,
-          replaces: invoice && findInvoice(invoice, stop, trip),
-        }));
-      if (parts.length === 0) return result;
-      // A stored stop moves to another address only with all of its invoices.
-      const canBecome = (stored: StoredStop): boolean =>
-        storedPlaceKeyOf(stored) === stop.key ||
-        stored.invoicePositions.length ===
-          parts.filter(part => part.replaces?.deliveryId === stored.id).length;
-      const target = [
-        ...parts.flatMap(({ replaces }) => (replaces ? holderOf(replaces) : [])),
-        ...stopsAt(stop.key),
-      ].find(stored => isChangeable(stored) && canBecome(stored));
-
-      for (const { invoice, replaces, name, digest } of parts) {
-        const holder = invoice ? replaces && holderOf(replaces) : (target ?? stopsAt(stop.key)[0]);
-        if (holder && holder !== target) {
-          const state = holder.status === 'pending' ? 'planned' : 'resolved';
-          findings.warn(
-            holder.tripCode === null ? 'already_returned' : `already_${state}:${holder.tripCode}`,
-            (invoice ?? stop).origin,
-            invoice ? 'invoiceNumber' : 'addressText',
-            invoice?.number ?? stop.addressText,
-          );
-          continue;
-        }
-        result.action = target ? 'updated' : 'added';
-        result.stored = target;
-        result.sources[name] = digest;
-        if (invoice) result.invoices = result.invoices.concat({ invoice, replaces });
-        if (target) claimed.add(target);
+    for (const part of parts) {
+      const owner = ownerOf(part);
+      if (owner && owner !== toMend) {
+        warnOfKeptPart(findings, stop, part, owner);
+        continue;
       }
-      return result;
-    });
+      const { invoice, replaces, name, digest } = part;
+      match.action = toMend ? 'updated' : 'added';
+      match.stored = toMend;
+      match.sources[name] = digest;
+      if (invoice) match.invoices = match.invoices.concat({ invoice, replaces });
+    }
+    if (match.stored) alreadyMended.add(match.stored);
+    return match;
   };
 
   return {
-    match,
+    match: (incoming, trip) => {
+      const destination: Destination = {
+        trip,
+        importedDigests: index.digestsOn(trip),
+        stopsAt: indexBy(index.stopsOn(trip), stored => [storedPlaceKeyOf(stored)]),
+      };
+      return incoming.deliveries.map(stop => matchStop(stop, findChangedParts(stop, incoming, destination), destination));
+    },
     isRepeat: (incoming, trip) => {
-      const digests = digestsOn(trip);
-      return incoming.deliveries.some(stop =>
-        partsOf(stop, incoming).some(({ digest }) => digests.has(digest)),
-      );
+      const digests = index.digestsOn(trip);
+      return incoming.deliveries.some(stop => partsOf(stop, incoming).some(({ digest }) => digests.has(digest)));
     },
   };
 };
