@@ -54,9 +54,15 @@ const canBecome = (stored: StoredStop, stop: IncomingStop, parts: ChangedPart[])
   return replacing.length === stored.invoicePositions.length;
 };
 
-const warnOfKeptPart = (findings: Findings, stop: IncomingStop, { invoice }: StopPart, owner: StoredStop): void => {
+const warnOfKeptPart = (
+  findings: Findings,
+  stop: IncomingStop,
+  { invoice }: StopPart,
+  owner: StoredStop,
+): void => {
   const state = owner.status === 'pending' ? 'planned' : 'resolved';
-  const problem = owner.tripCode === null ? 'already_returned' : `already_${state}:${owner.tripCode}`;
+  const problem =
+    owner.tripCode === null ? 'already_returned' : `already_${state}:${owner.tripCode}`;
   if (invoice) findings.warn(problem, invoice.origin, 'invoiceNumber', invoice.number);
   else findings.warn(problem, stop.origin, 'addressText', stop.addressText);
 };
@@ -66,20 +72,40 @@ export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMat
   const index = indexPlan(plan);
   const alreadyMended = new Set<StoredStop>();
 
-  const findChangedParts = (stop: IncomingStop, incoming: IncomingTrip, { trip, importedDigests }: Destination): ChangedPart[] =>
+  const findChangedParts = (
+    stop: IncomingStop,
+    incoming: IncomingTrip,
+    { trip, importedDigests }: Destination,
+  ): ChangedPart[] =>
     partsOf(stop, incoming)
       .filter(({ digest }) => !importedDigests.has(digest))
-      .map(({ invoice, name, digest }) => ({ invoice, name, digest, replaces: invoice && index.findInvoice(invoice, stop, trip) }));
+      .map(({ invoice, name, digest }) => ({
+        invoice,
+        name,
+        digest,
+        replaces: invoice && index.findInvoice(invoice, stop, trip),
+      }));
 
   /** A stop that has one of the invoices comes before one that is only at the same place. */
-  const findStopToMend = (stop: IncomingStop, parts: ChangedPart[], { trip, stopsAt }: Destination): StoredStop | undefined => {
+  const findStopToMend = (
+    stop: IncomingStop,
+    parts: ChangedPart[],
+    { trip, stopsAt }: Destination,
+  ): StoredStop | undefined => {
     const withAnInvoice = parts.flatMap(({ replaces }) => (replaces ? index.stopOf(replaces) : []));
     return [...withAnInvoice, ...stopsAt(stop.key)].find(
-      stored => !alreadyMended.has(stored) && isOpenToChange(stored, trip) && canBecome(stored, stop, parts),
+      stored =>
+        !alreadyMended.has(stored) &&
+        isOpenToChange(stored, trip) &&
+        canBecome(stored, stop, parts),
     );
   };
 
-  const matchStop = (stop: IncomingStop, parts: ChangedPart[], destination: Destination): StopMatch => {
+  const matchStop = (
+    stop: IncomingStop,
+    parts: ChangedPart[],
+    destination: Destination,
+  ): StopMatch => {
     const match: StopMatch = { stop, action: 'kept', invoices: [], sources: {} };
     if (parts.length === 0) return match;
     const toMend = findStopToMend(stop, parts, destination);
@@ -111,11 +137,15 @@ export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMat
         importedDigests: index.digestsOn(trip),
         stopsAt: indexBy(index.stopsOn(trip), stored => [storedPlaceKeyOf(stored)]),
       };
-      return incoming.deliveries.map(stop => matchStop(stop, findChangedParts(stop, incoming, destination), destination));
+      return incoming.deliveries.map(stop =>
+        matchStop(stop, findChangedParts(stop, incoming, destination), destination),
+      );
     },
     isRepeat: (incoming, trip) => {
       const digests = index.digestsOn(trip);
-      return incoming.deliveries.some(stop => partsOf(stop, incoming).some(({ digest }) => digests.has(digest)));
+      return incoming.deliveries.some(stop =>
+        partsOf(stop, incoming).some(({ digest }) => digests.has(digest)),
+      );
     },
   };
 };

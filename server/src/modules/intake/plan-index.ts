@@ -11,7 +11,11 @@ export interface PlanIndex {
   /** The digest of every part that was imported to the trip, also of stops that have left it. */
   digestsOn(trip?: TripSummary): Set<string>;
   /** The stored invoice that an incoming one is another copy of. */
-  findInvoice(invoice: IncomingInvoice, stop: IncomingStop, trip?: TripSummary): StoredInvoice | undefined;
+  findInvoice(
+    invoice: IncomingInvoice,
+    stop: IncomingStop,
+    trip?: TripSummary,
+  ): StoredInvoice | undefined;
 }
 
 export const indexBy = <Row>(
@@ -46,16 +50,23 @@ export const indexPlan = (plan: StoredPlan): PlanIndex => {
   });
 
   // Two shippers may use one number, so a number alone settles nothing.
-  const areDifferent = (incoming: IncomingInvoice, stored: StoredInvoice, trip?: TripSummary): boolean => {
-    const bothHaveKeys = hasRightCheckDigit(incoming.accessKey) && hasRightCheckDigit(stored.accessKey);
-    const datesDiffer = Boolean(incoming.issuedAt && stored.issuedAt) && incoming.issuedAt !== stored.issuedAt;
+  const areDifferent = (
+    incoming: IncomingInvoice,
+    stored: StoredInvoice,
+    trip?: TripSummary,
+  ): boolean => {
+    const bothHaveKeys =
+      hasRightCheckDigit(incoming.accessKey) && hasRightCheckDigit(stored.accessKey);
+    const datesDiffer =
+      Boolean(incoming.issuedAt && stored.issuedAt) && incoming.issuedAt !== stored.issuedAt;
     return bothHaveKeys || (datesDiffer && stopOf(stored).tripId !== trip?.id);
   };
 
   return {
     stopOf,
     stopsOn: trip => stopsEverOn(trip?.id).filter(({ tripId }) => tripId === trip?.id),
-    digestsOn: trip => new Set(stopsEverOn(trip?.id).flatMap(({ sources }) => Object.values(sources ?? {}))),
+    digestsOn: trip =>
+      new Set(stopsEverOn(trip?.id).flatMap(({ sources }) => Object.values(sources ?? {}))),
     findInvoice: (invoice, stop, trip) => {
       const [withSameKey] = invoicesUnder(invoice.accessKey);
       if (withSameKey) return withSameKey;

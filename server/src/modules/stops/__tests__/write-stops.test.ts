@@ -1,0 +1,66 @@
+import { cancelCompanyTrip } from '@haulnote/contract/planning/planning.route';
+import { getStop } from '@haulnote/contract/planning/stop.route';
+import { expect, test } from 'vitest';
+import { createCarrier } from '../../../../../test/support/carrier';
+import { serverForSuite } from '../../../../../test/support/suite';
+import { transact } from '../../../core/transaction';
+import { changeStops } from '../write-stops.service';
+
+const server = await serverForSuite();
+
+const arrange = async () => {
+  const carrier = await createCarrier(server);
+  const trip = await carrier.addTrip({ stops: 3 });
+  const change = (...fieldsOfEach) => {
+    const changes = fieldsOfEach.map((fields, index) => ({
+      id: trip.deliveries[index].id,
+      seenTripId: trip.id,
+      fields,
+    }));
+    return transact(server.services, carrier, tx =>
+      changeStops(tx, changes, { arePinsConfirmed: false }),
+    );
+  };
+  return { ...carrier, trip, change };
+};
+
+test('stops that change together each keep the fields that they do not name', async () => {
+  const { trip, change, readTrip } = await arrange();
+  const [first, second, third] = trip.deliveries;
+  const customer = { name: 'Padaria', taxId: '', phone: '', email: null };
+  await change({ addressText: 'Rua Nova, 1' }, { lat: null, lng: null }, { customer });
+
+  const { deliveries, revision } = await readTrip(trip);
+  expect(deliveries).toEqual([
+    { ...first, addressText: 'Rua Nova, 1' },
+    { ...second, lat: null, lng: null },
+    {
+      ...third,
+      customer: expect.objectContaining(customer),
+      customerId: deliveries[2].customer.id,
+      editedAt: expect.any(String),
+    },
+  ]);
+  expect(revision).toBe(trip.revision + 1);
+});
+
+test('a changed stop of a cancelled trip still waits to be planned', async () => {
+  const { trip, change, admin } = await arrange();
+  await admin.call(cancelCompanyTrip, { params: trip, body: { reason: '' } });
+  await change({ addressText: 'Rua Nova, 1' });
+  expect(await admin.call(getStop, { params: trip.deliveries[0] })).toMatchObject({
+    addressText: 'Rua Nova, 1',
+    returnReason: 'cancelled',
+  });
+});
+
+test('one stop that was resolved meanwhile refuses the whole change', async () => {
+  const { trip, change, driver, readTrip } = await arrange();
+  await driver.start(trip);
+  await driver.note(trip.deliveries[1]);
+  const before = await readTrip(trip);
+  await expect(change({ addressText: 'A' }, { addressText: 'B' })).rejects.toMatchObject({
+    code: 'changed_meanwhile',
+  });
+  expect(await readTrip(trip)).toEqual(before);
+});
