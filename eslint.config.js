@@ -40,7 +40,13 @@ const zones = [
     target: ['src', 'server', 'tower', ...LIBRARIES, 'App.tsx', 'index.js'],
     from: ['dev', 'test', 'bench'],
   },
-  { target: ['src/core', 'src/shared', 'src/session', 'src/sync'], from: 'src/modules' },
+  { target: ['src/core', 'src/shared', 'src/sync'], from: 'src/modules' },
+  { target: 'src/session', from: 'src/modules', except: ['./catalog/index.ts'] },
+  {
+    target: ['src/store/*/**', 'src/store/!(root.reducer|record-kinds).ts'],
+    from: 'src/modules',
+    message: 'Only the lists of slices and of record kinds import modules.',
+  },
   { target: 'src/core', from: ['src/shared', 'src/session', 'src/store', 'src/sync'] },
   { target: ['src/store', 'src/sync'], from: ['src/shared', 'src/session'] },
   {

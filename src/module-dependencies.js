@@ -1,2 +1,12 @@
 // The modules that each module may import, through their index.ts. The linter refuses a cycle.
-export default {};
+export default {
+  background: ['catalog'],
+  deliveries: ['catalog', 'sync', 'trips'],
+  expenses: ['catalog', 'sync', 'trips'],
+  journey: ['catalog', 'sync', 'trips'],
+  location: ['catalog'],
+  map: ['trips'],
+  profile: ['catalog', 'sync'],
+  sync: ['catalog'],
+  trips: ['catalog', 'sync'],
+};

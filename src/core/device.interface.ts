@@ -138,7 +138,7 @@ export interface KeepAlive {
 export interface CrashReport {
   kind: 'sync_failed' | 'storage_failed' | 'screen_crashed';
   code?: string;
-  entity?: string;
+  recordKind?: string;
   recordId?: string;
   /** Only its type and stack frames may be sent. */
   error?: unknown;

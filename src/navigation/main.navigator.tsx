@@ -16,8 +16,8 @@ import { ExpenseFormScreen } from '../modules/expenses/screens/expense-form/expe
 import { ExpensesScreen } from '../modules/expenses/screens/expenses/expenses.screen';
 import { SettlementScreen } from '../modules/expenses/screens/settlement/settlement.screen';
 import { DrivingClock } from '../modules/journey/components/driving-clock.component';
-import { JourneyEventFormScreen } from '../modules/journey/screens/journey-event-form/journey-event-form.screen';
 import { JourneyScreen } from '../modules/journey/screens/journey/journey.screen';
+import { JourneyEventFormScreen } from '../modules/journey/screens/journey-event-form/journey-event-form.screen';
 import { DeliveriesMapScreen } from '../modules/map/screens/deliveries-map/deliveries-map.screen';
 import { PasswordFormScreen } from '../modules/profile/screens/password-form/password-form.screen';
 import { ProfileScreen } from '../modules/profile/screens/profile/profile.screen';
@@ -26,10 +26,10 @@ import { SyncStatusScreen } from '../modules/sync/screens/sync-status/sync-statu
 import { OdometerScreen } from '../modules/trips/screens/odometer/odometer.screen';
 import { ScannerScreen } from '../modules/trips/screens/scanner/scanner.screen';
 import { TripDetailScreen } from '../modules/trips/screens/trip-detail/trip-detail.screen';
+import { TripAsideContext } from '../modules/trips/trip-aside.context';
 import { useWorkspace } from '../shared/app.context';
 import { ErrorBoundary } from '../shared/components/error-boundary.component';
 import { BarActionsContext } from '../shared/components/screen.component';
-import { TripAsideContext } from '../shared/components/trip-aside.context';
 import { palette } from '../shared/theme';
 import { openFormChanged } from '../store/drafts/drafts.slice';
 import { NotificationTaps } from './notification-taps.component';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { selectActiveTrip } from '../modules/catalog';
 import { useWorkspace } from '../shared/app.context';
-import { selectActiveTrip } from '../store/trips/trips.selector';
 
 /** Opens the screen that a tapped notification is about. Mount it once the navigator is ready. */
 export const NotificationTaps = (): null => {

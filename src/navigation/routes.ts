@@ -11,7 +11,7 @@ interface OfTrip {
 }
 
 /** A form with `recordId` changes that saved record instead of making a new one. */
-interface RecordForm extends OfTrip {
+interface RecordFormParams extends OfTrip {
   recordId?: string;
 }
 
@@ -19,22 +19,27 @@ interface RecordForm extends OfTrip {
 export type Routes = {
   Trips: NavigatorScreenParams<TabRoutes> | undefined;
   TripDetail: OfTrip & { justRecorded?: string };
-  Odometer: RecordForm & { step: 'start' | 'end' };
+  Odometer: RecordFormParams & { step: 'start' | 'end' };
   DeliveryDetail: OfTrip & { deliveryId: string };
-  NoteForm: RecordForm & { deliveryId: string; isAttempt?: boolean };
+  NoteForm: RecordFormParams & { deliveryId: string; isAttempt?: boolean };
   ResendLink: OfTrip & { noteId: string };
   Scanner: OfTrip;
   DeliveriesMap: OfTrip;
   Journey: OfTrip;
-  JourneyEventForm: RecordForm;
+  JourneyEventForm: RecordFormParams;
   Expenses: OfTrip;
-  ExpenseForm: RecordForm;
+  ExpenseForm: RecordFormParams;
   Settlement: OfTrip;
   Chat: { draft?: string } | undefined;
   SyncStatus: undefined;
   Profile: undefined;
   PasswordForm: undefined;
 };
+
+/** A screen with the parameters that it takes. */
+export type Destination = {
+  [Name in keyof Routes]: { name: Name; params: Routes[Name] };
+}[keyof Routes];
 
 export type StackNavigation = NativeStackNavigationProp<Routes>;
 

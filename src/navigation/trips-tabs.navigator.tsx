@@ -4,13 +4,13 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { selectActiveTrip } from '../modules/catalog';
 import { TripsScreen } from '../modules/trips/screens/trips/trips.screen';
 import { tripsText } from '../modules/trips/trips.locales';
 import { useText } from '../shared/i18n/text.hook';
 import { palette, typography } from '../shared/theme';
 import { Icon } from '../shared/ui/icon.component';
 import { useAppSelector } from '../store/store.hook';
-import { selectActiveTrip } from '../store/trips/trips.selector';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

@@ -6,17 +6,18 @@ import type { DeviceServices, Unsubscribe } from '../core/device.interface';
 import type { Line } from '../core/http.client';
 import { openLiveLink } from '../core/socket.client';
 import type { TokenKeeper } from '../core/tokens.service';
+import { createTripsRepository, type TripsRepository } from '../modules/catalog';
 import { spentDraftIds } from '../store/drafts/drafts.rule';
 import { draftsDropped } from '../store/drafts/drafts.slice';
-import { isUnsent, recordIdOf } from '../store/outbox/outbox.rule';
+import { isUnsent } from '../store/outbox/item.rule';
+import { recordIdOf } from '../store/outbox/outbox.rule';
 import { itemsRemoved } from '../store/outbox/outbox.slice';
 import { openRows } from '../store/persistence/rows.service';
-import { workReducers } from '../store/root.reducer';
+import { isKeptAfterSignOut } from '../store/root.reducer';
 import { openStore, type DriverStore } from '../store/store';
 import { createMediaRepository, type MediaRepository } from '../sync/media.repository';
 import type { Outbox } from '../sync/outbox.service';
 import { createSync, type Sync } from '../sync/sync.service';
-import { createTripsRepository, type TripsRepository } from '../sync/trips.repository';
 import { createPosition, type Position } from './position.service';
 
 /** Everything that belongs to one signed-in driver. Nothing in it outlives the sign-in. */
@@ -99,7 +100,8 @@ export const openWorkspace = async ({
   const stops = [...features.map(feature => feature(workspace)), start()];
   trips.recallCurrent();
 
-  const forgetServerCopies = (): Promise<void> => rows.removeWhere(name => !(name in workReducers));
+  const forgetServerCopies = (): Promise<void> =>
+    rows.removeWhere(name => !isKeptAfterSignOut(name));
 
   const forgetSyncedRecords = async (): Promise<void> => {
     // An old copy of a trip that outlived these records would offer its stops a second time.

@@ -1,22 +1,20 @@
 import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
-import { chatSlice } from '../modules/chat/store/chat.slice';
-import { pointsSlice } from '../modules/location/store/points.slice';
+import { catalogSlice, catalogStorage } from '../modules/catalog/store/catalog.slice';
+import { tripsSlice } from '../modules/catalog/store/trips.slice';
+import { chatSlice, chatStorage } from '../modules/chat/store/chat.slice';
+import { pointsSlice, pointsStorage } from '../modules/location/store/points.slice';
 import { draftsSlice } from './drafts/drafts.slice';
+import { draftsStorage } from './drafts/drafts.storage';
 import { outboxSlice } from './outbox/outbox.slice';
+import { outboxStorage } from './outbox/outbox.storage';
+import type { SliceStorage } from './persistence/stored-slice';
 import { statusSlice } from './status/status.slice';
-import { catalogSlice } from './trips/catalog.slice';
-import { tripsSlice } from './trips/trips.slice';
 
-/** The driver's own work. It outlives a sign-out. */
-export const workReducers = {
+/** Each is stored under its own key, so that saving one never rewrites another. */
+const storedReducers = {
   outbox: outboxSlice.reducer,
   drafts: draftsSlice.reducer,
   points: pointsSlice.reducer,
-};
-
-/** Each is stored under its own key, so that saving one never rewrites another. */
-export const storedReducers = {
-  ...workReducers,
   catalog: catalogSlice.reducer,
   chat: chatSlice.reducer,
 };
@@ -30,3 +28,14 @@ export const reducers = {
 export type StoredKey = keyof typeof storedReducers;
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
+
+export const SLICE_STORAGE: { [Key in StoredKey]: SliceStorage<RootState[Key]> } = {
+  outbox: outboxStorage,
+  drafts: draftsStorage,
+  points: pointsStorage,
+  catalog: catalogStorage,
+  chat: chatStorage,
+};
+
+export const isKeptAfterSignOut = (rowName: string): boolean =>
+  rowName in SLICE_STORAGE && SLICE_STORAGE[rowName as StoredKey].isKeptAfterSignOut;

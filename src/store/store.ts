@@ -1,15 +1,9 @@
 import { configureStore, type Middleware, type Reducer, type Store } from '@reduxjs/toolkit';
-import {
-  persistReducer,
-  persistStore,
-  REHYDRATE,
-  type Persistor,
-  type RehydrateAction,
-} from 'redux-persist';
-import { FORMAT_VERSION, migrationOf } from './persistence/migrations';
+import { persistStore, REHYDRATE, type Persistor, type RehydrateAction } from 'redux-persist';
 import type { Rows } from './persistence/rows.service';
 import { guardStorage } from './persistence/storage-guard';
-import { reducers, storedReducers, type RootState, type StoredKey } from './root.reducer';
+import { persistSlice } from './persistence/stored-slice';
+import { SLICE_STORAGE, reducers, type RootState, type StoredKey } from './root.reducer';
 
 export interface DriverStore extends Store<RootState> {
   /** Resolves when these slices are on disk, and rejects if they cannot be written. */
@@ -23,19 +17,9 @@ export const openStore = async (
   onWriteFailure: (error: unknown) => void,
 ): Promise<DriverStore> => {
   const storage = guardStorage(rows, onWriteFailure);
-  const persisted = Object.entries(storedReducers).map(([key, reducer]) => [
+  const persisted = Object.entries(SLICE_STORAGE).map(([key, slice]) => [
     key,
-    persistReducer(
-      {
-        key,
-        keyPrefix: '',
-        storage,
-        timeout: 0,
-        version: FORMAT_VERSION,
-        migrate: migrationOf(key),
-      },
-      reducer as Reducer,
-    ),
+    persistSlice(key, reducers[key as StoredKey] as Reducer, slice, storage),
   ]);
 
   let loadError: unknown;

@@ -1,7 +1,8 @@
 import type { Cancel, Clock } from '../core/clock';
 import type { Signal } from '../core/device.interface';
+import { needsUpload } from '../store/outbox/item.rule';
 import type { OutboxItem } from '../store/outbox/outbox.interface';
-import { needsUpload, readyItems } from '../store/outbox/outbox.rule';
+import { kindOf, readyItems } from '../store/outbox/outbox.rule';
 import type { TakeStep } from './step.service';
 
 /** Decides what is sent when. What a step does, and what its answer means, is not its business. */
@@ -23,14 +24,12 @@ interface EngineParts {
   onSending(ids: string[]): void;
 }
 
-// Lanes keep chat from waiting behind a file, and overlap uploads to hide each one's round trip.
-const LANE_WIDTHS = { records: 1, files: 3, chat: 1, chatFiles: 1 };
-
-type Lane = keyof typeof LANE_WIDTHS;
-
-const laneOf = (item: OutboxItem): Lane => {
-  if (item.entity === 'chat_message') return needsUpload(item) ? 'chatFiles' : 'chat';
-  return needsUpload(item) ? 'files' : 'records';
+/** Within a lane, files and records queue apart, so that no record waits behind another's upload. */
+const queueOf = (item: OutboxItem): { queue: string; width: number } => {
+  const { name, parallelUploads } = kindOf(item).lane;
+  return needsUpload(item)
+    ? { queue: `${name}/files`, width: parallelUploads }
+    : { queue: name, width: 1 };
 };
 
 const FIRST_WAIT_MS = 2000;
@@ -46,19 +45,19 @@ export const createEngine = ({
   takeStep,
   onSending,
 }: EngineParts): Engine => {
-  const sending = new Map<string, { lane: Lane; done: Promise<void> }>();
+  const sending = new Map<string, { queue: string; done: Promise<void> }>();
   // Timers, not stored times, so that a changed clock cannot strand an item.
   const waits = new Map<string, Cancel>();
   let isStopped = false;
 
   const send = async (item: OutboxItem): Promise<void> => {
-    const setback = await takeStep(item);
+    const retry = await takeStep(item);
     sending.delete(item.id);
     if (isStopped) return;
-    if (setback) {
+    if (retry) {
       waits.set(
         item.id,
-        clock.after(backoffMs(setback.attempts), () => {
+        clock.after(backoffMs(retry.attempts), () => {
           waits.delete(item.id);
           pump();
         }),
@@ -68,15 +67,15 @@ export const createEngine = ({
     onSending([...sending.keys()]);
   };
 
+  const countSending = (queue: string): number =>
+    [...sending.values()].filter(entry => entry.queue === queue).length;
+
   const startReady = (): void => {
     if (isStopped || !online.get()) return;
-    const free = { ...LANE_WIDTHS };
-    sending.forEach(({ lane }) => free[lane]--);
     for (const item of readyItems(items())) {
-      const lane = laneOf(item);
-      if (free[lane] === 0 || sending.has(item.id) || waits.has(item.id)) continue;
-      free[lane]--;
-      sending.set(item.id, { lane, done: send(item) });
+      if (sending.has(item.id) || waits.has(item.id)) continue;
+      const { queue, width } = queueOf(item);
+      if (countSending(queue) < width) sending.set(item.id, { queue, done: send(item) });
     }
   };
 

@@ -2,13 +2,14 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { ignore } from '../core/async.util';
 import { draftsDropped } from '../store/drafts/drafts.slice';
+import { isFailed } from '../store/outbox/item.rule';
 import type { NewItem, OutboxItem, Progress } from '../store/outbox/outbox.interface';
 import {
+  isFileOnly,
   dependantsOf,
   isEditable,
-  isFailed,
   recordIdOf,
-  resolvesAgain,
+  isDuplicate,
 } from '../store/outbox/outbox.rule';
 import {
   itemProgressed,
@@ -23,7 +24,7 @@ import type { DriverStore } from '../store/store';
 export class RecordLocked extends Error {}
 
 /** Why a change to the outbox was not made. */
-export const setbackOf = (error: unknown): 'locked' | 'failed' =>
+export const saveErrorOf = (error: unknown): 'locked' | 'failed' =>
   error instanceof RecordLocked ? 'locked' : 'failed';
 
 /** What screens do to the outbox. Each resolves once it is on disk; if it rejects, nothing changed. */
@@ -79,7 +80,7 @@ export const createOutbox = (store: DriverStore, onChange: () => void): OutboxSe
     save: items =>
       change(
         () => {
-          if (items.some(item => resolvesAgain(saved, item))) throw new RecordLocked();
+          if (items.some(item => isDuplicate(saved, item))) throw new RecordLocked();
           return itemsAdded(items);
         },
         items.map(({ id }) => id),
@@ -118,7 +119,7 @@ export const createOutbox = (store: DriverStore, onChange: () => void): OutboxSe
         const released = saved.filter(
           item =>
             item.state === 'synced' &&
-            recordIds.includes(item.entity === 'attachment' ? recordIdOf(item) : item.id),
+            recordIds.includes(isFileOnly(item) ? recordIdOf(item) : item.id),
         );
         if (released.length === 0) return [];
         // A draft that outlived its record could be saved a second time.

@@ -1,18 +1,17 @@
-import type { Api } from '../core/api.client';
 import type { DeviceServices } from '../core/device.interface';
 import { asFailure, type Failure } from '../core/failure';
+import { ATTEMPTS_BEFORE_FAILED, needsUpload } from '../store/outbox/item.rule';
 import type { Notice, OutboxItem } from '../store/outbox/outbox.interface';
-import { attachmentsOf, ATTEMPTS_BEFORE_FAILED, needsUpload } from '../store/outbox/outbox.rule';
+import { isFileOnly, kindOf, partsOf } from '../store/outbox/outbox.rule';
+import type { SendContext } from '../store/outbox/record-kind.interface';
 import type { OutboxService } from './outbox.service';
-import type { SendRecord } from './records.repository';
 
 /** Moves an item one step on: its upload, or its record. Gives the failed attempts if it must wait. */
 export type TakeStep = (item: OutboxItem) => Promise<{ attempts: number } | void>;
 
-interface StepParts extends Pick<DeviceServices, 'online' | 'reportCrash'> {
+interface StepParts
+  extends Pick<DeviceServices, 'online' | 'reportCrash'>, Omit<SendContext, 'parts'> {
   outbox: OutboxService;
-  upload: Api['upload'];
-  sendRecord: SendRecord;
   notify(notice: Notice): void;
 }
 
@@ -30,8 +29,9 @@ const namesUnknownMedia = ({ fields = {} }: Failure): boolean =>
 
 export const createStep = ({
   outbox,
-  upload,
-  sendRecord,
+  api,
+  socket,
+  clock,
   notify,
   online,
   reportCrash,
@@ -51,11 +51,11 @@ export const createStep = ({
     const failed = { attempts: item.attempts + 1, lastError: { kind, code, fields } };
     const isFinal = kind === 'rejected' && !namesUnknownMedia(failure);
     if (isFinal || failed.attempts === ATTEMPTS_BEFORE_FAILED)
-      reportCrash({ kind: 'sync_failed', code, entity: item.entity, recordId: item.id });
+      reportCrash({ kind: 'sync_failed', code, recordKind: item.kind, recordId: item.id });
     if (isFinal)
       return outbox.progress(item, { ...failed, state: 'rejected', isUnconfirmed: false });
     if (kind === 'rejected') {
-      for (const part of [...attachmentsOf(outbox.items(), item.id), item])
+      for (const part of [...partsOf(outbox.items(), item.id).filter(isFileOnly), item])
         await outbox.progress(part, { state: 'queued', storageKey: null });
     }
     await outbox.progress(item, failed);
@@ -64,17 +64,20 @@ export const createStep = ({
 
   const advance = async (item: OutboxItem): Promise<void> => {
     if (item.file && needsUpload(item)) {
-      const storageKey = await upload(item.file);
+      const storageKey = await api.upload(item.file);
       return outbox.progress(item, {
         storageKey,
         attempts: 0,
         lastError: null,
-        state: item.entity === 'attachment' ? 'synced' : 'queued',
+        state: isFileOnly(item) ? 'synced' : 'queued',
       });
     }
-    // An expense is the one record that can still be edited while it is queued.
-    const sendable = item.entity === 'expense' ? await outbox.markUnconfirmed(item) : item;
-    if (sendable) await finish(item, (await sendRecord(sendable, outbox.items())).flag);
+    const { send, isEditableWhileQueued } = kindOf(item);
+    const sendable = isEditableWhileQueued ? await outbox.markUnconfirmed(item) : item;
+    if (!sendable) return;
+    const parts = partsOf(outbox.items(), item.id);
+    const receipt = await send?.(sendable, { api, socket, clock, parts });
+    await finish(item, receipt?.flag ?? null);
   };
 
   return item => advance(item).catch(error => fail(item, asFailure(error)));

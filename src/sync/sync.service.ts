@@ -2,21 +2,20 @@ import { reportSync } from '@haulnote/contract/auth/auth.route';
 import { LIVE_EVENTS } from '@haulnote/contract/core/live';
 import type { Api } from '../core/api.client';
 import { coalesced, ignore } from '../core/async.util';
-import { every, isoNow, type Clock } from '../core/clock';
+import { every, type Clock } from '../core/clock';
 import type { DeviceServices, Unsubscribe } from '../core/device.interface';
 import { asFailure } from '../core/failure';
 import type { LiveLink } from '../core/socket.client';
+import { kindOf } from '../store/outbox/outbox.rule';
 import { selectFailedCount, selectPendingCount } from '../store/outbox/outbox.selector';
 import { noticeRaised } from '../store/outbox/outbox.slice';
 import { statusChanged } from '../store/status/status.slice';
 import type { DriverStore } from '../store/store';
-import { catalogReceived } from '../store/trips/catalog.slice';
 import { createEngine } from './engine.service';
 import type { MediaRepository } from './media.repository';
 import { createOutbox, type Outbox } from './outbox.service';
-import { createRecordSender } from './records.repository';
+import type { ServerCopy } from './server-copy.interface';
 import { createStep } from './step.service';
-import type { TripsRepository } from './trips.repository';
 
 /** None of these rejects: failures show in the store. */
 export interface Sync {
@@ -36,7 +35,7 @@ interface SyncParts {
   api: Api;
   link: LiveLink;
   store: DriverStore;
-  trips: TripsRepository;
+  trips: ServerCopy;
   media: MediaRepository;
 }
 
@@ -57,7 +56,7 @@ export const createSync = ({
   let isProfileStale = true;
   let isStopped = false;
 
-  const outbox = createOutbox(store, () => sendWithChatFirst());
+  const outbox = createOutbox(store, () => sendReady());
   const engine = createEngine({
     clock,
     online,
@@ -66,8 +65,9 @@ export const createSync = ({
       outbox,
       online,
       reportCrash,
-      upload: api.upload,
-      sendRecord: createRecordSender(api, link.socket, clock),
+      api,
+      socket: link.socket,
+      clock,
       notify: notice => store.dispatch(noticeRaised(notice)),
     }),
     onSending: sendingIds => {
@@ -76,9 +76,8 @@ export const createSync = ({
     },
   });
 
-  // Messages keep their order, so an earlier one's backoff would hold back a new one.
-  const sendWithChatFirst = (): void => {
-    engine.clearWaits(({ entity }) => entity === 'chat_message');
+  const sendReady = (): void => {
+    engine.clearWaits(item => kindOf(item).lane.retriesEagerly);
     engine.pump();
   };
 
@@ -99,7 +98,7 @@ export const createSync = ({
       await api.call(reportSync, {
         body: { pendingCount: selectPendingCount(state), failedCount: selectFailedCount(state) },
       });
-      store.dispatch(catalogReceived({ lastSyncAt: isoNow(clock) }));
+      trips.markSynced();
       store.dispatch(statusChanged({ refreshFailure: null }));
     } catch (error) {
       isProfileStale ||= needsProfile;
@@ -139,7 +138,7 @@ export const createSync = ({
       pull();
     };
     link.socket
-      .on('connect', sendWithChatFirst)
+      .on('connect', sendReady)
       .on('connect', pullWithProfile)
       .on(LIVE_EVENTS.profileChanged, pullWithProfile)
       // Each record of a backlog changes its trip; one pull follows the last of them.

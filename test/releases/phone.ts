@@ -1,9 +1,9 @@
 import { networkTransport } from '../../src/core/transport';
+import { selectTrip } from '../../src/modules/catalog';
 import { chatFeature } from '../../src/modules/chat/chat.feature';
 import { locationFeature } from '../../src/modules/location/location.feature';
 import { createSession } from '../../src/session/session.service';
 import { selectPendingItems } from '../../src/store/outbox/outbox.selector';
-import { selectTrip } from '../../src/store/trips/trips.selector';
 
 const shownStop = ({ id, status, addressText, customer, invoices, notes }) => ({
   id,

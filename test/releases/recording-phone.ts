@@ -88,7 +88,7 @@ export const openRecordingPhone = async (url, caller, account, record) => {
       const { delivery } = phone.noteSetting(trip.id, stop.id);
       const items = noteItems(trip, delivery, { ...proof, ...draft });
       await save(items);
-      return items.find(({ entity }) => entity === 'note');
+      return items.find(({ kind }) => kind === 'note');
     },
     /** Leaves the note form open and signed, as the form itself stores that. */
     leaveSignedDraft: async ({ id: tripId }, { id: deliveryId }, typed) => {

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import { networkTransport } from '../../src/core/transport';
+import { selectTrip } from '../../src/modules/catalog';
 import { createSession } from '../../src/session/session.service';
 import { selectPendingItems } from '../../src/store/outbox/outbox.selector';
-import { selectTrip } from '../../src/store/trips/trips.selector';
 import { createFakeDevice } from './fake-device';
 import { createManualClock } from './manual-clock';
 
@@ -47,13 +47,13 @@ export const openHeadlessPhone = async (serverUrl: string, account, features = [
       await phone.sync();
     },
     close: () => phone.workspace?.close({ forgetSynced: false }),
-    /** A kill: whatever was not yet on disk is gone. */
-    restart: async () => {
+    /** A kill: whatever was not yet on disk is gone. Hand in another build to update the app. */
+    restart: async (app = { createSession }) => {
       const rows = new Map(device.disk.rows);
       await phone.close();
       device.disk.rows.clear();
       rows.forEach((value, key) => device.disk.rows.set(key, value));
-      phone.session = createSession({ device, clock, transport, features });
+      phone.session = app.createSession({ device, clock, transport, features });
       await phone.session.launch();
       await phone.workspace?.trips.recallCurrent();
     },

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { blankDraft, toOutboxItems } from '../../src/modules/deliveries/note-draft.rule';
 import { now } from './records';
 
-const item = (entity, trip, payload, file = null) => ({
+const item = (kind, trip, payload, file = null) => ({
   id: randomUUID(),
-  entity,
+  kind,
   trip: trip && { id: trip.id, code: trip.code },
   payload,
   file,

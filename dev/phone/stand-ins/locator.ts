@@ -1,8 +1,8 @@
 import { isLocated, type Point } from '@haulnote/contract/core/place.util';
 import { inWorkingOrder } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Fix, Locator } from '../../../src/core/device.interface';
+import { selectActiveTrip, selectTrip } from '../../../src/modules/catalog';
 import type { Workspace } from '../../../src/session/workspace';
-import { selectActiveTrip, selectTrip } from '../../../src/store/trips/trips.selector';
 import { controls } from './controls';
 
 const IN_TOWN = { lat: -22.9174, lng: -42.8192 };

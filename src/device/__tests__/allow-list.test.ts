@@ -20,7 +20,13 @@ const eventHolding = secret => ({
   extra: { __serialized__: { customer: secret } },
   threads: { values: [{ name: secret }] },
   aFieldOfNextYear: secret,
-  tags: { kind: 'sync_failed', entity: 'note', code: secret, recordId: secret, customer: secret },
+  tags: {
+    kind: 'sync_failed',
+    recordKind: 'note',
+    code: secret,
+    recordId: secret,
+    customer: secret,
+  },
   contexts: {
     os: { name: 'Android', version: '14' },
     device: { model: 'SM-A155M', name: secret },
@@ -48,7 +54,7 @@ const CLEAN = {
   release: 'com.haulnote.driver@1.0.0+1',
   message: 'sync_failed note',
   fingerprint: ['{{ default }}', 'sync_failed note'],
-  tags: { kind: 'sync_failed', entity: 'note' },
+  tags: { kind: 'sync_failed', recordKind: 'note' },
   contexts: { os: { name: 'Android', version: '14' }, device: { model: 'SM-A155M' } },
   exception: {
     values: [
@@ -84,7 +90,12 @@ test('a crash report never carries a token, an e-mail address or a URL', () => {
 });
 
 test('a sync failure keeps its codes and its record’s id', () => {
-  const tags = { kind: 'sync_failed', entity: 'expense', code: 'id_reused', recordId: RECORD_ID };
+  const tags = {
+    kind: 'sync_failed',
+    recordKind: 'expense',
+    code: 'id_reused',
+    recordId: RECORD_ID,
+  };
   expect(allowListed({ tags })).toMatchObject({ tags, message: 'sync_failed expense id_reused' });
 });
 

@@ -35,7 +35,7 @@ export const allowListed = (event: ErrorEvent): ErrorEvent => {
   const { os, device } = event.contexts ?? {};
   const codes = {
     kind: ifShaped(event.tags?.kind, CODE),
-    entity: ifShaped(event.tags?.entity, CODE),
+    recordKind: ifShaped(event.tags?.recordKind, CODE),
     code: ifShaped(event.tags?.code, CODE),
   };
   const summary = Object.values(codes).filter(Boolean).join(' ');

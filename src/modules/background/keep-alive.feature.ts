@@ -1,7 +1,7 @@
 import { translator } from '@haulnote/presentation/text/translate';
 import { coalesced, ignore } from '../../core/async.util';
 import type { Feature } from '../../session/workspace';
-import { selectActiveTrip } from '../../store/trips/trips.selector';
+import { selectActiveTrip } from '../catalog';
 import { backgroundText } from './background.locales';
 
 /** Keeps chat and uploads running behind other apps for as long as a trip is in progress. */

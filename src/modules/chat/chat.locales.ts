@@ -12,6 +12,10 @@ export const chatText = defineText('chat', {
     queued: 'Queued',
     delivered: 'Delivered',
     failed: 'Not sent',
+    'outbox.photo': 'Photo',
+    'outbox.chat_message': 'Chat message',
+    chat: 'Chat',
+    chatUnread: 'Chat, {{count}} unread',
   },
   pt: {
     topic: 'Mensagens do chat',
@@ -24,6 +28,10 @@ export const chatText = defineText('chat', {
     queued: 'Na fila',
     delivered: 'Entregue',
     failed: 'Não enviada',
+    'outbox.photo': 'Foto',
+    'outbox.chat_message': 'Mensagem de chat',
+    chat: 'Chat',
+    chatUnread: 'Chat, não lidas: {{count}}',
   },
   es: {
     topic: 'Mensajes del chat',
@@ -36,5 +44,9 @@ export const chatText = defineText('chat', {
     queued: 'En cola',
     delivered: 'Entregado',
     failed: 'No enviado',
+    'outbox.photo': 'Foto',
+    'outbox.chat_message': 'Mensaje de chat',
+    chat: 'Chat',
+    chatUnread: 'Chat, sin leer: {{count}}',
   },
 });

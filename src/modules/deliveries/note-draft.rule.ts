@@ -1,4 +1,6 @@
+import type { Language } from '@haulnote/contract/core/language';
 import { findProblems, hasProblems, type Problems } from '@haulnote/contract/core/problem';
+import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
 import { cleanText } from '@haulnote/contract/core/value.schema';
 import type { Delivery, Item } from '@haulnote/contract/deliveries/delivery.schema';
 import { checkNote, checkPartialQuantities } from '@haulnote/contract/deliveries/note.rule';
@@ -10,8 +12,6 @@ import {
   type Outcome,
 } from '@haulnote/contract/deliveries/note.schema';
 import { toE164 } from '@haulnote/contract/deliveries/phone.rule';
-import type { Language } from '@haulnote/contract/core/language';
-import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import type { Stamp } from '../../shared/forms/stamp.hook';
@@ -194,13 +194,13 @@ export const toOutboxItems = (
     ...attachmentsOfDraft(draft).map(({ kind, file }): NewItem => ({
       ...about,
       id: file.id,
-      entity: 'attachment',
+      kind: 'attachment',
       payload: { noteId: id, kind },
       file,
     })),
-    { ...about, id, entity: 'note', payload, file: receiver.signature },
+    { ...about, id, kind: 'note', payload, file: receiver.signature },
     ...(phone
-      ? [{ ...about, id: uuid(), entity: 'acceptance' as const, payload: { noteId: id, phone } }]
+      ? [{ ...about, id: uuid(), kind: 'acceptance' as const, payload: { noteId: id, phone } }]
       : []),
   ];
 };

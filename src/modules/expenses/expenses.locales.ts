@@ -40,6 +40,7 @@ export const expensesText = defineText('expenses', {
       '{{count}} expenses are still on this phone. The Control Tower counts them once they sync.',
     afterEnd: 'Distance and averages appear when the trip ends.',
     done: 'Done',
+    'outbox.expense': 'Expense',
   },
   pt: {
     add: 'Adicionar despesa',
@@ -81,6 +82,7 @@ export const expensesText = defineText('expenses', {
       '{{count}} despesas ainda estão neste celular. Elas entram na conta da Torre ao sincronizar.',
     afterEnd: 'A distância e as médias aparecem quando a viagem termina.',
     done: 'Concluir',
+    'outbox.expense': 'Despesa',
   },
   es: {
     add: 'Añadir gasto',
@@ -120,5 +122,6 @@ export const expensesText = defineText('expenses', {
       '{{count}} gastos siguen en este teléfono. La Torre los contará al sincronizarse.',
     afterEnd: 'La distancia y los promedios aparecen al terminar el viaje.',
     done: 'Listo',
+    'outbox.expense': 'Gasto',
   },
 });

@@ -38,6 +38,7 @@ export const journeyText = defineText('journey', {
     'warning.break': 'A break is due soon',
     'warning.day': 'Your daily limit is near',
     warningBody: '{{rule}} reaches {{limit}} at {{time}}. Find a safe place to stop.',
+    'outbox.journey_event': 'Journey event',
   },
   pt: {
     title: 'Jornada',
@@ -76,6 +77,7 @@ export const journeyText = defineText('journey', {
     'warning.break': 'Está quase na hora da pausa',
     'warning.day': 'Seu limite diário está próximo',
     warningBody: '{{rule}} chega a {{limit}} às {{time}}. Procure um lugar seguro para parar.',
+    'outbox.journey_event': 'Evento de jornada',
   },
   es: {
     title: 'Jornada',
@@ -114,5 +116,6 @@ export const journeyText = defineText('journey', {
     'warning.break': 'Pronto toca una pausa',
     'warning.day': 'Tu límite diario está cerca',
     warningBody: '{{rule}} llega a {{limit}} a las {{time}}. Busca un lugar seguro para parar.',
+    'outbox.journey_event': 'Evento de jornada',
   },
 });

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { coalesced } from '../../core/async.util';
 import { every, isoNow, type Cancel } from '../../core/clock';
 import type { Feature } from '../../session/workspace';
-import { selectActiveTrip } from '../../store/trips/trips.selector';
+import { selectActiveTrip } from '../catalog';
 import { sendQueuedPoints } from './repositories/points.repository';
 import { pointQueued } from './store/points.slice';
 

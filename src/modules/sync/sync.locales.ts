@@ -38,6 +38,23 @@ export const syncText = defineText('sync', {
       'The file is larger than the server accepts. Discard it, and the rest goes up.',
     'cause.id_reused':
       'The server already holds another version of this item. Ask the Control Tower before you discard it.',
+    syncStatus: 'Sync status, {{count}} pending',
+    retryNow: 'Retry now',
+    unsent_one: '{{count}} item saved on this phone',
+    unsent_other: '{{count}} items saved on this phone',
+    failedItems_one: '{{count}} item could not be sent',
+    failedItems_other: '{{count}} items could not be sent',
+    workingOffline: 'No signal. You can keep working.',
+    'sync.local': 'local',
+    'sync.uploading': 'uploading',
+    'sync.synced': 'synced',
+    'sync.failed': 'failed',
+    'notice.trip_cancelled':
+      'Trip {{code}} was cancelled. What you recorded still goes to the Control Tower.',
+    'notice.trip_taken':
+      'Trip {{code}} went to another driver. What you recorded still goes to the Control Tower.',
+    'notice.stop_removed':
+      'A stop that you recorded had left trip {{code}}. The Control Tower has your record.',
   },
   pt: {
     title: 'Sincronização',
@@ -74,6 +91,23 @@ export const syncText = defineText('sync', {
     'cause.too_large': 'O arquivo é maior do que o servidor aceita. Descarte-o e o resto sobe.',
     'cause.id_reused':
       'O servidor já tem outra versão deste item. Fale com a Torre de Controle antes de descartar.',
+    syncStatus: 'Sincronização, pendentes: {{count}}',
+    retryNow: 'Tentar agora',
+    unsent_one: '{{count}} item salvo neste celular',
+    unsent_other: '{{count}} itens salvos neste celular',
+    failedItems_one: '{{count}} item não foi enviado',
+    failedItems_other: '{{count}} itens não foram enviados',
+    workingOffline: 'Sem sinal. Você pode continuar trabalhando.',
+    'sync.local': 'local',
+    'sync.uploading': 'enviando',
+    'sync.synced': 'enviado',
+    'sync.failed': 'falhou',
+    'notice.trip_cancelled':
+      'A viagem {{code}} foi cancelada. O que você registrou segue para a Torre de Controle.',
+    'notice.trip_taken':
+      'A viagem {{code}} passou para outro motorista. O que você registrou segue para a Torre de Controle.',
+    'notice.stop_removed':
+      'Uma parada que você registrou tinha saído da viagem {{code}}. A Torre de Controle recebeu seu registro.',
   },
   es: {
     title: 'Sincronización',
@@ -112,5 +146,22 @@ export const syncText = defineText('sync', {
       'El archivo supera lo que acepta el servidor. Descártalo y el resto se envía.',
     'cause.id_reused':
       'El servidor ya tiene otra versión de este elemento. Consulta a la Torre de Control antes de descartarlo.',
+    syncStatus: 'Sincronización, pendientes: {{count}}',
+    retryNow: 'Reintentar',
+    unsent_one: '{{count}} elemento guardado en el teléfono',
+    unsent_other: '{{count}} elementos guardados en el teléfono',
+    failedItems_one: '{{count}} elemento no se envió',
+    failedItems_other: '{{count}} elementos no se enviaron',
+    workingOffline: 'Sin señal. Puedes seguir trabajando.',
+    'sync.local': 'local',
+    'sync.uploading': 'enviando',
+    'sync.synced': 'enviado',
+    'sync.failed': 'falló',
+    'notice.trip_cancelled':
+      'El viaje {{code}} se canceló. Lo que registraste llega igual a la Torre de Control.',
+    'notice.trip_taken':
+      'El viaje {{code}} pasó a otro conductor. Lo que registraste llega igual a la Torre de Control.',
+    'notice.stop_removed':
+      'Una parada que registraste había salido del viaje {{code}}. La Torre de Control tiene tu registro.',
   },
 });

@@ -39,7 +39,7 @@ export const FormScreen = ({
   const { FormScroll, KeyboardFooter } = useApp().device.views;
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const { submit, isSaving, setback, tries } = submission;
+  const { submit, isSaving, saveError, tries } = submission;
   const [attaching, countAttaching] = useReducer((count: number, by: number) => count + by, 0);
 
   const revealTopmost = useMemo(() => {
@@ -58,7 +58,7 @@ export const FormScreen = ({
     submit();
   };
 
-  const message = refusal ?? (setback && t(`save.${setback}`));
+  const message = refusal ?? (saveError && t(`save.${saveError}`));
   return (
     <View style={styles.screen}>
       <AppBar

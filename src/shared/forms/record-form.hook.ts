@@ -7,12 +7,13 @@ import { v4 as uuid } from 'uuid';
 import { ignore } from '../../core/async.util';
 import type { Cancel } from '../../core/clock';
 import { draftKept, openFormChanged, type Draft } from '../../store/drafts/drafts.slice';
-import { setbackOf } from '../../sync/outbox.service';
+import type { DraftKey } from '../../store/drafts/drafts.storage';
+import { saveErrorOf } from '../../sync/outbox.service';
 import { useWorkspace } from '../app.context';
 
 export interface RecordFormOptions<Values extends Draft> {
   /** Names the draft: a form opened with the same key continues it. A correction's ends in its record's id. */
-  draftKey: string;
+  draftKey: DraftKey;
   /** The values of a fresh form. Give an `id` only when correcting a saved record. */
   blank(): Omit<Values, 'id'> & Partial<Draft>;
   check(values: Values): Problems;
@@ -25,7 +26,7 @@ export interface Submission {
   submit(): Promise<void>;
   isSaving: boolean;
   tries: number;
-  setback: 'invalid' | 'failed' | 'locked' | null;
+  saveError: 'invalid' | 'failed' | 'locked' | null;
 }
 
 export interface RecordForm<Values extends Draft> extends Submission {
@@ -54,7 +55,7 @@ export const useRecordForm = <Values extends Draft>({
     resolver: problemResolver(check),
     shouldFocusError: false,
   });
-  const [failure, setFailure] = useState<Submission['setback']>(null);
+  const [failure, setFailure] = useState<Submission['saveError']>(null);
   const stage = useRef<'open' | 'saving' | 'saved'>('open');
   const wasTried = useRef(false);
   const { key } = useRoute();
@@ -103,7 +104,7 @@ export const useRecordForm = <Values extends Draft>({
     stage.current = 'saving';
     setFailure(null);
     const outcome = await save(values).catch(error => {
-      setFailure(setbackOf(error));
+      setFailure(saveErrorOf(error));
       return false;
     });
     stage.current = outcome === false ? 'open' : 'saved';
@@ -122,6 +123,6 @@ export const useRecordForm = <Values extends Draft>({
     },
     isSaving: isSubmitting,
     tries: submitCount,
-    setback: Object.keys(errors).length > 0 ? 'invalid' : failure,
+    saveError: Object.keys(errors).length > 0 ? 'invalid' : failure,
   };
 };

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import type { Entity, OutboxItem } from '../../store/outbox/outbox.interface';
-import { itemsOf } from '../../store/outbox/outbox.rule';
+import { itemsOf } from '../../store/outbox/item.rule';
+import type { KindName, OutboxItem } from '../../store/outbox/outbox.interface';
 import { useWorkspace } from '../app.context';
 
 /** The outbox item that a form is changing, as it stood when the form opened. */
-export const useSavedItem = <E extends Entity>(
-  entity: E,
+export const useSavedItem = <Name extends KindName>(
+  kind: Name,
   recordId: string | undefined,
-): OutboxItem<E> | undefined => {
+): OutboxItem<Name> | undefined => {
   const { store } = useWorkspace();
   const [item] = useState(() =>
-    itemsOf(store.getState().outbox.items, entity).find(({ id }) => id === recordId),
+    itemsOf(store.getState().outbox.items, kind).find(({ id }) => id === recordId),
   );
   return item;
 };

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { DraftKey } from './drafts.storage';
 
 /** A form's values. `id` is the record's, minted when the form first opened. */
 export interface Draft {
@@ -22,7 +23,7 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    draftKept: (state, { payload }: PayloadAction<{ key: string; draft: Draft }>) => {
+    draftKept: (state, { payload }: PayloadAction<{ key: DraftKey; draft: Draft }>) => {
       state.byKey[payload.key] = payload.draft;
     },
     draftsDropped: (state, { payload: recordIds }: PayloadAction<string[]>) => {

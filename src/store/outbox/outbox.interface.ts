@@ -1,9 +1,5 @@
-import type { NewChatMessage } from '@haulnote/contract/chat/chat.schema';
-import type { AttachmentKind, NewNote } from '@haulnote/contract/deliveries/note.schema';
-import type { NewExpense } from '@haulnote/contract/expenses/expense.schema';
-import type { NewJourneyEvent } from '@haulnote/contract/journey/journey.schema';
-import type { TripEnd, TripStart } from '@haulnote/contract/trips/trip.schema';
 import type { FailureFacts } from '../../core/failure';
+import type * as RECORD_KINDS from '../record-kinds';
 
 /** A file in the documents folder, under the id that it is uploaded with. */
 export interface LocalFile {
@@ -14,36 +10,29 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-type Fields<Body, Filled extends string = never> = Required<Omit<Body, 'id' | 'tripId' | Filled>>;
-
-/** What each kind of item holds. Ids and storage keys are filled in when it is sent. */
-export interface Payloads {
-  start: Fields<TripStart>;
-  end: Fields<TripEnd>;
-  note: Fields<NewNote, 'signatureKey' | 'attachments'>;
-  attachment: { noteId: string; kind: AttachmentKind };
-  acceptance: { noteId: string; phone: string };
-  hand_back: { deliveryId: string; at: string };
-  journey_event: Fields<NewJourneyEvent>;
-  expense: Fields<NewExpense, 'receiptKey'>;
-  chat_message: Fields<NewChatMessage, 'mediaKey'>;
+/** With its code, so that an item can be named after its trip has left the phone. */
+export interface TripLabel {
+  id: string;
+  code: string;
 }
 
-export type Entity = keyof Payloads;
+export interface ItemContent<Payload, Trip = TripLabel> {
+  /** The client id that makes a repeat harmless. */
+  id: string;
+  payload: Payload;
+  trip: Trip;
+  customerName?: string;
+  /** Uploaded before the item is sent, such as a photo, a signature or a receipt. */
+  file?: LocalFile | null;
+}
 
-export type NewItem<E extends Entity = Entity> = {
-  [Kind in E]: {
-    /** The client id that makes a repeat harmless. */
-    id: string;
-    entity: Kind;
-    payload: Payloads[Kind];
-    /** With its code, so that the item can be named after the trip has left the phone. */
-    trip: Kind extends 'chat_message' ? null : { id: string; code: string };
-    customerName?: string;
-    /** An attachment's own file, or the signature, receipt or image that travels inside a record. */
-    file?: LocalFile | null;
-  };
-}[E];
+export type KindName = keyof typeof RECORD_KINDS;
+
+type ContentOf<Name extends KindName> = Parameters<(typeof RECORD_KINDS)[Name]['describe']>[0];
+
+export type NewItem<Name extends KindName = KindName> = {
+  [Each in Name]: { kind: Each } & ContentOf<Each>;
+}[Name];
 
 export interface Progress {
   /** A `synced` item stays until a refresh has brought the server's copy of it. */
@@ -55,7 +44,7 @@ export interface Progress {
   lastError: FailureFacts | null;
 }
 
-export type OutboxItem<E extends Entity = Entity> = NewItem<E> & Progress;
+export type OutboxItem<Name extends KindName = KindName> = NewItem<Name> & Progress;
 
 export type SyncState = 'local' | 'uploading' | 'synced' | 'failed';
 

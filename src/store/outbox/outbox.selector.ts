@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../root.reducer';
+import { isFailed, isUnsent } from './item.rule';
 import type { OutboxItem, SyncState } from './outbox.interface';
-import { isFailed, isUnsent, recordIdOf } from './outbox.rule';
+import { recordIdOf } from './outbox.rule';
 
 export const selectOutboxItems = (state: RootState): OutboxItem[] => state.outbox.items;
 

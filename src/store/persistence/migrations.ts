@@ -1,14 +1,16 @@
-import { createMigrate, type MigrationManifest, type PersistMigrate } from 'redux-persist';
+import { FORMAT_VERSION } from './format-version';
 
-/** Raise it with any change to a stored shape, and add the step that converts the old one. */
-export const FORMAT_VERSION = 1;
+/**
+ * The steps of one stored shape, each under the format that it leads to. A format that leaves the
+ * shape alone needs none. A step is a pure function, which runs at every read of an older value.
+ */
+export type Migrations = Record<number, (older: never) => unknown>;
 
-const STEPS: Record<string, MigrationManifest> = {};
-
-export const migrationOf =
-  (key: string): PersistMigrate =>
-  async (stored, version) => {
-    if (stored && stored._persist.version > version)
-      throw new Error('A newer Haulnote stored this data');
-    return createMigrate(STEPS[key] ?? {})(stored, version);
-  };
+export const migrate = <Value>(stored: Value, fromFormat: number, steps: Migrations): Value => {
+  let value: unknown = stored;
+  for (let format = fromFormat + 1; format <= FORMAT_VERSION; format++) {
+    const step = steps[format];
+    if (step) value = step(value as never);
+  }
+  return value as Value;
+};

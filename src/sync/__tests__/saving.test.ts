@@ -10,9 +10,9 @@ import {
   startItem,
 } from '../../../test/support/outbox-items';
 import { serverForSuite } from '../../../test/support/suite';
+import { selectActiveTrip } from '../../modules/catalog';
 import { draftKept } from '../../store/drafts/drafts.slice';
 import { selectPendingCount } from '../../store/outbox/outbox.selector';
-import { selectActiveTrip } from '../../store/trips/trips.selector';
 import { RecordLocked } from '../outbox.service';
 
 const server = await serverForSuite();

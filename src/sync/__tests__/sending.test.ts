@@ -10,8 +10,9 @@ import {
   noteItems,
   startItem,
 } from '../../../test/support/outbox-items';
-import { dependantsOf, isFailed } from '../../store/outbox/outbox.rule';
-import { selectActiveTrip } from '../../store/trips/trips.selector';
+import { selectActiveTrip } from '../../modules/catalog';
+import { isFailed } from '../../store/outbox/item.rule';
+import { dependantsOf } from '../../store/outbox/outbox.rule';
 import { backoffMs } from '../engine.service';
 import { RecordLocked } from '../outbox.service';
 
@@ -42,7 +43,7 @@ test('after five failed attempts an item shows as failed, and still goes up by i
     {
       kind: 'sync_failed',
       code: 'server_error',
-      entity: 'journey_event',
+      recordKind: 'journey_event',
       recordId: expect.any(String),
     },
   ]);
@@ -117,8 +118,8 @@ test('a refused note holds back only its trip’s end, and can be corrected', as
   await phone.save(note, endItem(trip), expenseItem(trip));
   await phone.sync();
   expect(phone.pending).toMatchObject([
-    { entity: 'note', state: 'rejected', lastError: { fields: { occurrenceCode: 'unknown' } } },
-    { entity: 'end', attempts: 0 },
+    { kind: 'note', state: 'rejected', lastError: { fields: { occurrenceCode: 'unknown' } } },
+    { kind: 'end', attempts: 0 },
   ]);
   await phone.workspace.outbox.replace(
     note.id,
@@ -140,7 +141,7 @@ test('discarding a lost photo releases its note; discarding a note takes what ca
   await phone.sync();
   const [note] = phone.pending;
   expect(note.lastError.fields).toEqual({ attachments: 'photo_required' });
-  expect(dependantsOf(phone.pending, note)).toMatchObject([{ entity: 'end' }]);
+  expect(dependantsOf(phone.pending, note)).toMatchObject([{ kind: 'end' }]);
   await phone.workspace.outbox.discard(note.id);
   expect(phone.pending).toEqual([]);
   expect(phone.trip(trip)).toMatchObject({ status: 'in_progress', resolvedCount: 0 });
@@ -216,7 +217,7 @@ test('a cancelled trip’s records are still sent, then leave the queue with a n
   expect(server.readTrip(trip).deliveries[0].notes).toMatchObject([{ flag: 'after_cancellation' }]);
   expect(server.readTrip(next).status).toBe('in_progress');
   expect(phone.state.outbox.notices).toEqual([{ reason: 'trip_cancelled', tripCode: trip.code }]);
-  expect(phone.pending).toMatchObject([{ entity: 'journey_event', state: 'rejected' }]);
+  expect(phone.pending).toMatchObject([{ kind: 'journey_event', state: 'rejected' }]);
   await phone.workspace.sync.retry();
   expect(phone.pending).toEqual([]);
 });
@@ -225,7 +226,7 @@ test('the end of a trip outlives a discarded attempt, unless its stop was handed
   const { server, trip, phone, stop } = await onTrip();
   const [attempt] = noteItems(trip, stop, { outcome: 'attempted', occurrenceCode: 'no such code' });
   const gone = dependantsOf([attempt, handBackItem(trip, stop), endItem(trip)], attempt);
-  expect(gone).toMatchObject([{ entity: 'hand_back' }, { entity: 'end' }]);
+  expect(gone).toMatchObject([{ kind: 'hand_back' }, { kind: 'end' }]);
 
   await phone.save(attempt, noteItems(trip, stop), endItem(trip));
   await phone.sync();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import * as RECORD_KINDS from '../../../src/store/record-kinds';
 
 // All that the simulation uses of the code in this clone. `released.ts` gives the same of a release.
 
@@ -18,30 +19,16 @@ export { launchSession } from '../../../src/launch';
 export { blankDraft, toOutboxItems } from '../../../src/modules/deliveries/note-draft.rule';
 export { isEditable } from '../../../src/store/outbox/outbox.rule';
 export { selectPendingItems } from '../../../src/store/outbox/outbox.selector';
-export {
-  selectActiveTrip,
-  selectTrip,
-  selectTripSummaries,
-} from '../../../src/store/trips/trips.selector';
+export { selectActiveTrip, selectTrip, selectTripSummaries } from '../../../src/modules/catalog';
 export { createCarrier } from '../../support/carrier';
 export { createFakeDevice } from '../../support/fake-device';
 
 /** The kinds of outbox record that the app declares. */
-export const kindNames = [
-  'start',
-  'end',
-  'note',
-  'attachment',
-  'acceptance',
-  'hand_back',
-  'journey_event',
-  'expense',
-  'chat_message',
-];
+export const kindNames = Object.keys(RECORD_KINDS);
 
-export const kindNameOf = item => item.entity;
+export const kindNameOf = item => item.kind;
 
-export const newItem = (entity, fields) => ({ id: randomUUID(), entity, ...fields });
+export const newItem = (kind, fields) => ({ id: randomUUID(), kind, ...fields });
 
 /** The body of a request that changes some fields of a trip or a stop. */
 export const editBody = (from, to) => ({ from, to });

@@ -7,8 +7,8 @@ import { insertOldMessages, replyTo } from '../../../../test/support/chat';
 import { createFakeDevice } from '../../../../test/support/fake-device';
 import { serverForSuite } from '../../../../test/support/suite';
 import { createSession } from '../../../session/session.service';
-import { chatLinesOf } from '../chat-lines.rule';
 import { chatFeature } from '../chat.feature';
+import { shownMessagesOf } from '../shown-messages.rule';
 import { selectUnread } from '../store/chat.selector';
 import { conversationSeen, MESSAGES_KEPT } from '../store/chat.slice';
 
@@ -31,7 +31,7 @@ const signIn = async () => {
     session,
     device,
     state,
-    lines: () => chatLinesOf(state().chat.messages, state().chat, state().outbox.items),
+    shownMessages: () => shownMessagesOf(state().chat.messages, state().chat, state().outbox.items),
     notified: () => show.mock.calls.map(([{ body }]) => body),
     reply: body => replyTo(carrier.admin, carrier.driver, body),
     push: message => Promise.all([...device.system.pushListeners].map(wake => wake(message))),
@@ -39,7 +39,7 @@ const signIn = async () => {
       workspace.outbox.save([
         {
           id: randomUUID(),
-          entity: 'chat_message',
+          kind: 'chat_message',
           trip: null,
           payload: { body, sentAt: new Date().toISOString() },
         },
@@ -48,12 +48,12 @@ const signIn = async () => {
 };
 
 test('a message shows exactly once at every moment between queued and read', async () => {
-  const { admin, driver, device, store, state, lines, write } = await signIn();
+  const { admin, driver, device, store, state, shownMessages, write } = await signIn();
   device.online.set(false);
   await write('Arrived at dock');
   const stages = [];
   const note = () => {
-    const stage = String(lines().map(({ tick }) => tick));
+    const stage = String(shownMessages().map(({ tick }) => tick));
     if (stage !== stages.at(-1)) stages.push(stage);
   };
   note();
@@ -66,9 +66,9 @@ test('a message shows exactly once at every moment between queued and read', asy
 });
 
 test('a reply notifies once, only in the background, until it is read or the driver signs out', async () => {
-  const { device, store, session, lines, notified, reply, push } = await signIn();
+  const { device, store, session, shownMessages, notified, reply, push } = await signIn();
   await reply('Seen at once');
-  await expect.poll(lines).toHaveLength(1);
+  await expect.poll(shownMessages).toHaveLength(1);
   device.foreground.set(false);
   const message = await reply('Go to gate 4');
   await expect.poll(notified).toEqual(['Go to gate 4']);
@@ -109,9 +109,9 @@ test('a sync fetches history only after a fetch has failed', async () => {
 });
 
 test('what was read offline is reported after reconnecting, and what was missed is unread', async () => {
-  const { driver, device, store, state, lines, reply } = await signIn();
+  const { driver, device, store, state, shownMessages, reply } = await signIn();
   await reply('One');
-  await expect.poll(lines).toHaveLength(1);
+  await expect.poll(shownMessages).toHaveLength(1);
   device.online.set(false);
   store.dispatch(conversationSeen());
   await reply('Two');
@@ -134,9 +134,9 @@ test('a gap before a live message is filled, and the stored history stays bounde
 });
 
 test('after the server is restored from a backup, a message under an old number is still news', async () => {
-  const { driver, device, store, state, lines, reply } = await signIn();
+  const { driver, device, store, state, shownMessages, reply } = await signIn();
   await reply('Lost in the restore');
-  await expect.poll(lines).toHaveLength(1);
+  await expect.poll(shownMessages).toHaveLength(1);
   device.online.set(false);
   store.dispatch(conversationSeen());
   await services.db.deleteFrom('chatMessages').where('conversationId', '=', driver.id).execute();
@@ -145,6 +145,6 @@ test('after the server is restored from a backup, a message under an old number 
 
   device.online.set(true);
   await expect.poll(() => selectUnread(state())).toMatchObject([{ body: 'After the restore' }]);
-  expect(lines()).toHaveLength(1);
+  expect(shownMessages()).toHaveLength(1);
   expect((await driver.call(listChatMessages)).driverReadSeq).toBe(0);
 });

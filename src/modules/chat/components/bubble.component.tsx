@@ -12,8 +12,8 @@ import { Button } from '../../../shared/ui/button.component';
 import { Icon, type IconName } from '../../../shared/ui/icon.component';
 import { Text } from '../../../shared/ui/text.component';
 import { Touchable } from '../../../shared/ui/touchable.component';
-import type { ChatLine, Tick } from '../chat-lines.rule';
 import { chatText } from '../chat.locales';
+import type { ShownMessage, Tick } from '../shown-messages.rule';
 
 const TICKS: Record<Tick, { name: IconName; colour: string }> = {
   queued: { name: 'time-outline', colour: tones.unsent.ink },
@@ -53,12 +53,12 @@ const Remedies = ({ id }: { id: string }): ReactNode => {
 
 /** `day` is set on the first message of each day. */
 export const Bubble = memo(
-  ({ id, body, mediaKey, sentAt, tick, author, day }: ChatLine & { day: string | null }) => {
+  ({ id, body, mediaKey, sentAt, tick, author, day }: ShownMessage & { day: string | null }) => {
     const t = useText(chatText);
     const shared = useText(conversationText);
     const format = useFormat();
     return (
-      <View style={styles.line}>
+      <View style={styles.message}>
         {day && (
           <Text variant="section" centred style={styles.day}>
             {day}
@@ -104,7 +104,7 @@ const tickStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  line: { gap: space.xs, paddingVertical: space.xs },
+  message: { gap: space.xs, paddingVertical: space.xs },
   day: { paddingVertical: space.sm },
   bubble: {
     maxWidth: '85%',

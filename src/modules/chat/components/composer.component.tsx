@@ -1,5 +1,5 @@
-import { conversationText } from '@haulnote/presentation/chat/chat.locales';
 import { LIMITS } from '@haulnote/contract/core/limits';
+import { conversationText } from '@haulnote/presentation/chat/chat.locales';
 import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -24,12 +24,12 @@ export const Composer = ({ onSent }: { onSent(): void }): ReactNode => {
   const { pickers } = useWorkspace().device;
   const camera = usePermission('camera');
   const [hasFocus, setHasFocus] = useState(false);
-  const { draft, isSuggested, canSend, setback, edit, attach, send } = useComposer(onSent);
+  const { draft, isSuggested, canSend, errorKey, edit, attach, send } = useComposer(onSent);
   const isTooLong = draft.body.length > LIMITS.freeText;
 
   return (
     <>
-      {setback && <Banner tone="failed" text={common(setback)} />}
+      {errorKey && <Banner tone="failed" text={common(errorKey)} />}
       {isTooLong && <Banner tone="failed" text={describeProblem(`too_long:${LIMITS.freeText}`)} />}
       {draft.photo && (
         <View style={layout.row}>

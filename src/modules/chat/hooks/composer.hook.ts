@@ -21,7 +21,7 @@ interface Composer {
   /** Another screen opened the chat with the start of a message. */
   isSuggested: boolean;
   canSend: boolean;
-  setback: 'pickFailed' | 'save.failed' | null;
+  errorKey: 'pickFailed' | 'save.failed' | null;
   edit(changes: Partial<ChatDraft>): void;
   attach(pick: () => Promise<PickedFile[]>): Promise<void>;
   send(): Promise<void>;
@@ -40,7 +40,7 @@ export const useComposer = (onSent: () => void): Composer => {
   const navigation = useNavigation<StackNavigation>();
   const suggested = useRoute<RouteProp<Routes, 'Chat'>>().params?.draft;
   const draft = useAppSelector(selectDraft);
-  const [setback, setSetback] = useState<Composer['setback']>(null);
+  const [errorKey, setErrorKey] = useState<Composer['errorKey']>(null);
   const sentId = useRef(BLANK.id);
   const body = cleanText(draft.body);
 
@@ -63,31 +63,31 @@ export const useComposer = (onSent: () => void): Composer => {
 
   return {
     draft,
-    setback,
+    errorKey,
     edit,
     isSuggested: Boolean(suggested),
     canSend: body !== '' || draft.photo !== null,
 
     attach: async pick => {
-      setSetback(null);
+      setErrorKey(null);
       try {
         // Android may kill the app behind the camera.
         await store.commit('drafts');
         const [picked] = await pick();
         if (picked) edit({ photo: await media.keep(picked) });
       } catch {
-        setSetback('pickFailed');
+        setErrorKey('pickFailed');
       }
     },
 
     send: async () => {
       const { id, photo: file } = draft;
       sentId.current = id;
-      setSetback(null);
+      setErrorKey(null);
       const payload = { body, sentAt: isoNow(clock) };
       await outbox
-        .save([{ id, entity: 'chat_message', trip: null, payload, file }])
-        .then(onSent, () => setSetback('save.failed'));
+        .save([{ id, kind: 'chat_message', trip: null, payload, file }])
+        .then(onSent, () => setErrorKey('save.failed'));
     },
   };
 };

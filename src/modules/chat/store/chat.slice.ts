@@ -5,6 +5,7 @@ import {
   type ReadMarks,
 } from '@haulnote/contract/chat/chat.schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SliceStorage } from '../../../store/persistence/stored-slice';
 
 /** Earlier ones are fetched when the driver asks, and are never stored. */
 export const MESSAGES_KEPT = 200;
@@ -68,3 +69,5 @@ export const chatSlice = createSlice({
 });
 
 export const { messageArrived, historyFetched, marksMoved, conversationSeen } = chatSlice.actions;
+
+export const chatStorage: SliceStorage<ChatState> = { isKeptAfterSignOut: false, migrations: {} };

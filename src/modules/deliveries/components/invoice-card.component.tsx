@@ -1,12 +1,12 @@
 import type { Invoice } from '@haulnote/contract/deliveries/delivery.schema';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { stopText } from '../../../shared/i18n/stop.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space, tones } from '../../../shared/theme';
 import { Card } from '../../../shared/ui/card.component';
 import { FirstFew } from '../../../shared/ui/first-few.component';
 import { Text } from '../../../shared/ui/text.component';
+import { stopText } from '../../trips';
 import { deliveriesText } from '../deliveries.locales';
 
 export const InvoiceCard = ({ invoice }: { invoice: Invoice }): ReactNode => {

@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkspace } from '../../../shared/app.context';
 import { MediaImage } from '../../../shared/components/media-image.component';
 import { PhotoGrid } from '../../../shared/components/photo-grid.component';
-import { StatusPill } from '../../../shared/components/status-pill.component';
-import { SyncBadge } from '../../../shared/components/sync-badge.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, radius } from '../../../shared/theme';
 import { Banner } from '../../../shared/ui/banner.component';
@@ -14,6 +12,8 @@ import { Button } from '../../../shared/ui/button.component';
 import { Card } from '../../../shared/ui/card.component';
 import { Text } from '../../../shared/ui/text.component';
 import { showToast } from '../../../shared/ui/toast.component';
+import { SyncBadge } from '../../sync';
+import { StatusPill } from '../../trips';
 import { deliveriesText } from '../deliveries.locales';
 import { AcceptanceStatus } from './acceptance-status.component';
 

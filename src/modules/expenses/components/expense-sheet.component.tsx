@@ -1,5 +1,5 @@
-import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import type { Expense } from '@haulnote/contract/expenses/expense.schema';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -13,7 +13,7 @@ import { ConfirmSheet } from '../../../shared/ui/confirm-sheet.component';
 import { Sheet } from '../../../shared/ui/sheet.component';
 import { Text } from '../../../shared/ui/text.component';
 import { showToast } from '../../../shared/ui/toast.component';
-import { setbackOf } from '../../../sync/outbox.service';
+import { saveErrorOf } from '../../../sync/outbox.service';
 import { expensesText } from '../expenses.locales';
 import { useExpenseStage } from '../hooks/expense-stage.hook';
 import { ExpenseSummary } from './expense-summary.component';
@@ -45,7 +45,7 @@ export const ExpenseSheet = ({ expense, tripCode, onClose }: ExpenseSheetProps):
   };
   const erase = (): void => {
     onClose();
-    outbox.discard(id).catch(error => showToast(common(`save.${setbackOf(error)}`), 'failed'));
+    outbox.discard(id).catch(error => showToast(common(`save.${saveErrorOf(error)}`), 'failed'));
   };
   const requestCorrection = (): void => {
     onClose();

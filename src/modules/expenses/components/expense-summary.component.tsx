@@ -1,15 +1,15 @@
-import { reviewTones } from '@haulnote/presentation/look/state-tones';
-import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import type { Expense, ExpenseCategory } from '@haulnote/contract/expenses/expense.schema';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
+import { reviewTones } from '@haulnote/presentation/look/state-tones';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SyncBadge } from '../../../shared/components/sync-badge.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space, tones } from '../../../shared/theme';
 import { IconDisc, type IconName } from '../../../shared/ui/icon.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { Text } from '../../../shared/ui/text.component';
+import { SyncBadge } from '../../sync';
 import { expensesText } from '../expenses.locales';
 import { useExpenseStage } from '../hooks/expense-stage.hook';
 

@@ -39,7 +39,7 @@ test('each limit is announced 30 minutes ahead, and follows what the driver logs
     session.getState().workspace.outbox.save([
       {
         id: randomUUID(),
-        entity: 'journey_event',
+        kind: 'journey_event',
         trip: { id: trip.id, code: trip.code },
         payload: { type, at: at(minute), lat: null, lng: null, note: null },
       },

@@ -1,11 +1,10 @@
 import { isPause, wholeMinutes } from '@haulnote/contract/journey/journey.rule';
 import type { JourneyEvent, JourneyType } from '@haulnote/contract/journey/journey.schema';
-import { activityTones } from '@haulnote/presentation/look/state-tones';
 import { ACTIVITIES } from '@haulnote/contract/journey/logbook.rule';
+import { activityTones } from '@haulnote/presentation/look/state-tones';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SyncBadge } from '../../../shared/components/sync-badge.component';
 import { useNow } from '../../../shared/hooks/now.hook';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space } from '../../../shared/theme';
@@ -13,6 +12,7 @@ import { Card } from '../../../shared/ui/card.component';
 import { IconDisc, type IconName } from '../../../shared/ui/icon.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { Text } from '../../../shared/ui/text.component';
+import { SyncBadge } from '../../sync';
 import { journeyText } from '../journey.locales';
 
 export const JOURNEY_ICONS: Record<JourneyType, IconName> = {

@@ -31,7 +31,7 @@ export const useQuickEvent = ({ id, code }: Trip): QuickEvent => {
     const doubleTapOver = new Promise<void>(resolve => clock.after(DOUBLE_TAP_MS, resolve));
     const payload = { type, note: null, ...(await stamp()) };
     await outbox
-      .save([{ id: uuid(), entity: 'journey_event', trip: { id, code }, payload }])
+      .save([{ id: uuid(), kind: 'journey_event', trip: { id, code }, payload }])
       .catch(() => showToast(common('save.failed'), 'failed'));
     await doubleTapOver;
     isTaken.current = false;

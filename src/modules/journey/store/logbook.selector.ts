@@ -2,11 +2,11 @@ import { DRIVING_PRESETS, type DrivingPreset } from '@haulnote/contract/journey/
 import type { LoggedTrip } from '@haulnote/contract/journey/logbook.rule';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../../../store/root.reducer';
-import { selectActiveTrip, selectTrips } from '../../../store/trips/trips.selector';
+import { selectProfile, selectActiveTrip, selectTrips } from '../../catalog';
 
 /** Null when the company keeps no driving clocks. */
 export const selectDrivingPreset = (state: RootState): DrivingPreset | null =>
-  DRIVING_PRESETS[state.catalog.profile?.company.drivingRules ?? 'none'];
+  DRIVING_PRESETS[selectProfile(state)?.company.drivingRules ?? 'none'];
 
 export const selectLogbook = createSelector(
   [selectTrips, (state: RootState) => selectActiveTrip(state)?.id],

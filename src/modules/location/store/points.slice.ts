@@ -1,5 +1,6 @@
 import type { NewPoint } from '@haulnote/contract/locations/location.schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SliceStorage } from '../../../store/persistence/stored-slice';
 
 export interface QueuedPoint extends NewPoint {
   tripId: string;
@@ -25,3 +26,8 @@ export const pointsSlice = createSlice({
 });
 
 export const { pointQueued, pointsSettled } = pointsSlice.actions;
+
+export const pointsStorage: SliceStorage<typeof initialState> = {
+  isKeptAfterSignOut: true,
+  migrations: {},
+};

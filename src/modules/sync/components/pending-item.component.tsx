@@ -1,17 +1,17 @@
 import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OutboxItemRow } from '../../../shared/components/outbox-item.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { layout, tones } from '../../../shared/theme';
 import { Button } from '../../../shared/ui/button.component';
 import { Card } from '../../../shared/ui/card.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { Text } from '../../../shared/ui/text.component';
+import { isFailed } from '../../../store/outbox/item.rule';
 import type { OutboxItem } from '../../../store/outbox/outbox.interface';
-import { isFailed } from '../../../store/outbox/outbox.rule';
 import { useAppSelector } from '../../../store/store.hook';
 import { syncText } from '../sync.locales';
+import { OutboxItemRow } from './outbox-item.component';
 
 interface PendingItemProps {
   item: OutboxItem;

@@ -2,14 +2,14 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../../shared/app.context';
 import { useSignal } from '../../../shared/hooks/signal.hook';
-import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { IconButton } from '../../../shared/ui/icon-button.component';
 import { selectFailedCount, selectPendingCount } from '../../../store/outbox/outbox.selector';
 import { useAppSelector } from '../../../store/store.hook';
+import { syncText } from '../sync.locales';
 
 export const SyncAction = (): ReactNode => {
-  const t = useText(commonText);
+  const t = useText(syncText);
   const navigation = useNavigation();
   const isOnline = useSignal(useWorkspace().device.online);
   const count = useAppSelector(selectPendingCount);

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContact } from '../../../shared/hooks/contact.hook';
-import { stopText } from '../../../shared/i18n/stop.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space } from '../../../shared/theme';
 import { Button } from '../../../shared/ui/button.component';
 import { Card } from '../../../shared/ui/card.component';
 import { Text } from '../../../shared/ui/text.component';
+import { useContact } from '../hooks/contact.hook';
+import { stopText } from '../stop.locales';
 import { tripsText } from '../trips.locales';
 import { StopHeading, type StopProps } from './stop-heading.component';
 

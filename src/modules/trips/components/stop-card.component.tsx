@@ -5,14 +5,14 @@ import {
 } from '@haulnote/contract/deliveries/delivery.rule';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StatusPill } from '../../../shared/components/status-pill.component';
-import { SyncBadge } from '../../../shared/components/sync-badge.component';
-import { useContact } from '../../../shared/hooks/contact.hook';
-import { stopText } from '../../../shared/i18n/stop.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space, TOUCH_TARGET } from '../../../shared/theme';
 import { Card } from '../../../shared/ui/card.component';
 import { IconButton } from '../../../shared/ui/icon-button.component';
+import { SyncBadge } from '../../sync';
+import { useContact } from '../hooks/contact.hook';
+import { stopText } from '../stop.locales';
+import { StatusPill } from './status-pill.component';
 import { StopHeading, type StopProps } from './stop-heading.component';
 
 export const StopCard = memo(({ delivery, onOpen }: StopProps): ReactNode => {

@@ -2,12 +2,12 @@ import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { stopText } from '../../../shared/i18n/stop.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, radius, space, statusTones, tones } from '../../../shared/theme';
 import { Icon } from '../../../shared/ui/icon.component';
 import { Text } from '../../../shared/ui/text.component';
 import { Touchable } from '../../../shared/ui/touchable.component';
+import { stopText } from '../stop.locales';
 
 export interface StopProps {
   delivery: Delivery;

@@ -7,7 +7,7 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Button } from '../../../shared/ui/button.component';
 import { useAppSelector } from '../../../store/store.hook';
-import { selectActiveTrip } from '../../../store/trips/trips.selector';
+import { selectActiveTrip } from '../../catalog';
 import { tripsText } from '../trips.locales';
 
 /** The button that moves a trip to its next status. */

@@ -1,7 +1,6 @@
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StatusPill } from '../../../shared/components/status-pill.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space } from '../../../shared/theme';
 import { Card } from '../../../shared/ui/card.component';
@@ -9,6 +8,7 @@ import { Icon, type IconName } from '../../../shared/ui/icon.component';
 import { ProgressBar } from '../../../shared/ui/progress-bar.component';
 import { Text } from '../../../shared/ui/text.component';
 import { tripsText } from '../trips.locales';
+import { StatusPill } from './status-pill.component';
 
 const Fact = ({ icon, text }: { icon: IconName; text: string }): ReactNode => (
   <View style={styles.fact}>

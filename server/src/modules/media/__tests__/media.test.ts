@@ -78,7 +78,7 @@ test('while the media folder cannot be written the phone keeps its photo, which 
   await phone.sync();
   expect(phone.pending).toMatchObject([
     { state: 'queued', lastError: { kind: 'outage' } },
-    { entity: 'note' },
+    { kind: 'note' },
   ]);
 
   await rm(obstacle);

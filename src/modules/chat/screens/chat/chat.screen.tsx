@@ -7,7 +7,6 @@ import { useApp } from '../../../../shared/app.context';
 import { Screen } from '../../../../shared/components/screen.component';
 import { useNow } from '../../../../shared/hooks/now.hook';
 import { usePermission } from '../../../../shared/hooks/permission.hook';
-import { commonText } from '../../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { layout } from '../../../../shared/theme';
 import { Banner } from '../../../../shared/ui/banner.component';
@@ -43,13 +42,12 @@ const Notice = ({ isOnline }: { isOnline: boolean }): ReactNode => {
 export const ChatScreen = (): ReactNode => {
   const t = useText(chatText);
   const shared = useText(conversationText);
-  const common = useText(commonText);
   const term = useText(termText);
   const format = useFormat();
   const now = useNow();
   const list = useRef<FlatList>(null);
   const { KeyboardAvoider } = useApp().device.views;
-  const { lines, history, isOnline, earlier } = useChatViewModel();
+  const { shownMessages, history, isOnline, earlier } = useChatViewModel();
 
   const whileEmpty = {
     loading: <SkeletonList />,
@@ -69,12 +67,12 @@ export const ChatScreen = (): ReactNode => {
   return (
     <KeyboardAvoider>
       <Screen
-        title={common('chat')}
+        title={t('chat')}
         subtitle={term('controlTower')}
         footer={<Composer onSent={() => list.current?.scrollToOffset({ offset: 0 })} />}
       >
         <Notice isOnline={isOnline} />
-        {lines.length === 0 ? (
+        {shownMessages.length === 0 ? (
           <ScrollView contentContainerStyle={layout.page}>{whileEmpty[history]}</ScrollView>
         ) : (
           <FlatList
@@ -83,7 +81,7 @@ export const ChatScreen = (): ReactNode => {
             role="group"
             aria-label={shared('messages')}
             tabIndex={0}
-            data={lines}
+            data={shownMessages}
             initialNumToRender={12}
             windowSize={7}
             keyboardShouldPersistTaps="handled"
@@ -92,7 +90,10 @@ export const ChatScreen = (): ReactNode => {
               earlier && <Button variant="plain" label={shared('earlier')} {...earlier} />
             }
             renderItem={({ item, index }) => {
-              const isSameDay = dayjs(item.sentAt).isSame(lines[index + 1]?.sentAt ?? 0, 'day');
+              const isSameDay = dayjs(item.sentAt).isSame(
+                shownMessages[index + 1]?.sentAt ?? 0,
+                'day',
+              );
               return (
                 <Bubble {...item} day={isSameDay ? null : describeDay(item.sentAt, now, format)} />
               );

@@ -10,14 +10,14 @@ import { useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
 import { selectOutboxItems } from '../../../../store/outbox/outbox.selector';
 import { useAppSelector } from '../../../../store/store.hook';
-import { chatLinesOf, type ChatLine } from '../../chat-lines.rule';
 import { fetchEarlier } from '../../repositories/history.repository';
+import { shownMessagesOf, type ShownMessage } from '../../shown-messages.rule';
 import { selectUnread } from '../../store/chat.selector';
 import { conversationSeen } from '../../store/chat.slice';
 
 interface ChatViewModel {
   /** Newest first, as an inverted list takes them. */
-  lines: ChatLine[];
+  shownMessages: ShownMessage[];
   history: 'fetched' | 'loading' | 'unreachable';
   isOnline: boolean;
   /** Null at the conversation's start. */
@@ -56,7 +56,10 @@ export const useChatViewModel = (): ChatViewModel => {
   const unfetched = isOnline && !isServerAway ? 'loading' : 'unreachable';
   return {
     isOnline,
-    lines: useMemo(() => chatLinesOf(messages, chat, outbox).reverse(), [messages, chat, outbox]),
+    shownMessages: useMemo(
+      () => shownMessagesOf(messages, chat, outbox).reverse(),
+      [messages, chat, outbox],
+    ),
     history: chat.isFetched ? 'fetched' : unfetched,
     earlier: cursor === null ? null : { busy, onPress: () => showEarlier(cursor) },
   };

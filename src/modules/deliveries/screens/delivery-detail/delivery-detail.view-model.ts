@@ -7,10 +7,10 @@ import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { isoNow } from '../../../../core/clock';
 import { useWorkspace } from '../../../../shared/app.context';
-import { useIsRunning } from '../../../../shared/hooks/trip-access.hook';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
+import { useIsRunning } from '../../../trips';
 import { deliveriesText } from '../../deliveries.locales';
 
 interface DeliveryDetailViewModel {
@@ -45,7 +45,7 @@ export const useDeliveryDetailViewModel = (
       await outbox.save([
         {
           id: handBackId,
-          entity: 'hand_back',
+          kind: 'hand_back',
           trip: { id: tripId, code },
           customerName: delivery.customer.name,
           payload: { deliveryId, at: isoNow(clock) },

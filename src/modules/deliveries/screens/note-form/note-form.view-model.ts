@@ -11,8 +11,10 @@ import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
 import { useStamp } from '../../../../shared/forms/stamp.hook';
 import { useLanguage, useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
-import { attachmentsOf } from '../../../../store/outbox/outbox.rule';
+import { itemsOf } from '../../../../store/outbox/item.rule';
+import { partsOf } from '../../../../store/outbox/outbox.rule';
 import { useAppSelector } from '../../../../store/store.hook';
+import { selectOccurrenceTypes, selectProfile } from '../../../catalog';
 import { deliveriesText } from '../../deliveries.locales';
 import { useSigning, type Signing } from '../../hooks/signing.hook';
 import {
@@ -49,8 +51,8 @@ export const useNoteFormViewModel = (
   const setting: NoteSetting = {
     trip,
     delivery,
-    occurrenceTypes: useAppSelector(state => state.catalog.occurrenceTypes),
-    country: useAppSelector(state => state.catalog.profile?.company.country ?? ''),
+    occurrenceTypes: useAppSelector(selectOccurrenceTypes),
+    country: useAppSelector(state => selectProfile(state)?.company.country ?? ''),
     language: useLanguage(),
   };
 
@@ -73,7 +75,7 @@ export const useNoteFormViewModel = (
       corrected
         ? draftOfSaved(
             corrected,
-            attachmentsOf(store.getState().outbox.items, corrected.id),
+            itemsOf(partsOf(store.getState().outbox.items, corrected.id), 'attachment'),
             setting,
           )
         : blankDraft(setting, isAttempt ? 'attempted' : 'delivered'),

@@ -1,9 +1,9 @@
 import type { Routes } from '../../../../navigation/routes';
-import { withTrip } from '../../../../shared/components/with-trip.component';
 import { FormScreen } from '../../../../shared/forms/form-screen.component';
 import { TextField } from '../../../../shared/forms/text-field.component';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
+import { withTrip } from '../../../trips';
 import { deliveriesText } from '../../deliveries.locales';
 import { useResendLinkViewModel } from './resend-link.view-model';
 

@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useWorkspace } from '../../../../shared/app.context';
 import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
 import { useAppSelector } from '../../../../store/store.hook';
+import { selectProfile } from '../../../catalog';
 
 interface ResendValues {
   id: string;
@@ -19,7 +20,7 @@ interface ResendLinkViewModel extends RecordForm<ResendValues> {
 
 export const useResendLinkViewModel = (trip: Trip, noteId: string): ResendLinkViewModel => {
   const { outbox } = useWorkspace();
-  const country = useAppSelector(state => state.catalog.profile?.company.country ?? '');
+  const country = useAppSelector(state => selectProfile(state)?.company.country ?? '');
   const delivery = trip.deliveries.find(({ notes }) => notes.some(({ id }) => id === noteId));
   const customerName = delivery?.customer.name;
 
@@ -33,7 +34,7 @@ export const useResendLinkViewModel = (trip: Trip, noteId: string): ResendLinkVi
       outbox.save([
         {
           id,
-          entity: 'acceptance',
+          kind: 'acceptance',
           trip: { id: trip.id, code: trip.code },
           customerName,
           payload: { noteId, phone: toE164(phone, country) ?? phone },

@@ -1,8 +1,7 @@
-import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { EXPENSE_CATEGORIES, PAYERS } from '@haulnote/contract/expenses/expense.schema';
+import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Routes } from '../../../../navigation/routes';
-import { withTrip } from '../../../../shared/components/with-trip.component';
 import { ChoiceField } from '../../../../shared/forms/choice-field.component';
 import { DateField } from '../../../../shared/forms/date-field.component';
 import { FormScreen } from '../../../../shared/forms/form-screen.component';
@@ -11,6 +10,7 @@ import { TextField } from '../../../../shared/forms/text-field.component';
 import { useNow } from '../../../../shared/hooks/now.hook';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
+import { withTrip } from '../../../trips';
 import { expensesText } from '../../expenses.locales';
 import { useExpenseFormViewModel } from './expense-form.view-model';
 

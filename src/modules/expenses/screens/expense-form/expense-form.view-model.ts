@@ -18,6 +18,7 @@ import { useCurrency, useLanguage, useText } from '../../../../shared/i18n/text.
 import { showToast } from '../../../../shared/ui/toast.component';
 import type { LocalFile, NewItem } from '../../../../store/outbox/outbox.interface';
 import { useAppSelector } from '../../../../store/store.hook';
+import { selectProfile } from '../../../catalog';
 import { expensesText } from '../../expenses.locales';
 
 interface ExpenseDraft extends TypedExpense {
@@ -54,7 +55,7 @@ export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseF
   const { outbox, clock } = useWorkspace();
   const edited = useSavedItem('expense', recordId);
   const companyCurrency = useCurrency();
-  const limit = useAppSelector(state => state.catalog.profile?.company.expenseLimit);
+  const limit = useAppSelector(state => selectProfile(state)?.company.expenseLimit);
   const saved = trip.expenses.find(({ id }) => id === recordId);
   const currency = saved?.currency ?? companyCurrency;
   const knownOdometer = String(lastKnownOdometer(trip) ?? '');
@@ -76,7 +77,7 @@ export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseF
   const save = (draft: ExpenseDraft): Promise<void> => {
     const item: NewItem = {
       id: draft.id,
-      entity: 'expense',
+      kind: 'expense',
       trip: { id: trip.id, code: trip.code },
       file: draft.receipt,
       payload: {

@@ -1,7 +1,6 @@
 import { JOURNEY_TYPES } from '@haulnote/contract/journey/journey.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Routes } from '../../../../navigation/routes';
-import { withTrip } from '../../../../shared/components/with-trip.component';
 import { ChoiceField } from '../../../../shared/forms/choice-field.component';
 import { DateField } from '../../../../shared/forms/date-field.component';
 import { FormScreen } from '../../../../shared/forms/form-screen.component';
@@ -10,6 +9,7 @@ import { TextField } from '../../../../shared/forms/text-field.component';
 import { useNow } from '../../../../shared/hooks/now.hook';
 import { usePermission } from '../../../../shared/hooks/permission.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
+import { withTrip } from '../../../trips';
 import { JOURNEY_ICONS } from '../../components/timeline-event.component';
 import { journeyText } from '../../journey.locales';
 import { useJourneyEventFormViewModel } from './journey-event-form.view-model';

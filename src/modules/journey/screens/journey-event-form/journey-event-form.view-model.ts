@@ -39,7 +39,7 @@ export const useJourneyEventFormViewModel = (
     const stamp = corrected ?? (await stampNow());
     const item: NewItem = {
       id,
-      entity: 'journey_event',
+      kind: 'journey_event',
       trip: { id: trip.id, code: trip.code },
       payload: {
         ...stamp,

@@ -1,7 +1,6 @@
 import { changePassword } from '@haulnote/contract/auth/auth.route';
 import { findProblems } from '@haulnote/contract/core/problem';
 import { problemResolver } from '@haulnote/presentation/forms/problem.resolver';
-import type { InputOf } from '@haulnote/contract/core/route';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
@@ -11,8 +10,7 @@ import type { Submission } from '../../../../shared/forms/record-form.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
 import { profileText } from '../../profile.locales';
-
-type PasswordChange = InputOf<typeof changePassword>['body'];
+import { sendPasswordChange, type PasswordChange } from '../../repositories/password.repository';
 
 interface PasswordFormViewModel extends Submission {
   control: Control<PasswordChange>;
@@ -33,7 +31,7 @@ export const usePasswordFormViewModel = (): PasswordFormViewModel => {
   const submit = handleSubmit(async body => {
     setFailure(null);
     try {
-      await api.call(changePassword, { body });
+      await sendPasswordChange(api, body);
       showToast(t('passwordChanged'));
       navigation.goBack();
     } catch (error) {
@@ -49,6 +47,6 @@ export const usePasswordFormViewModel = (): PasswordFormViewModel => {
     submit,
     isSaving: formState.isSubmitting,
     tries: formState.submitCount,
-    setback: null,
+    saveError: null,
   };
 };

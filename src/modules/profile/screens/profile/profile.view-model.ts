@@ -8,7 +8,7 @@ import { showToast } from '../../../../shared/ui/toast.component';
 import type { OutboxItem } from '../../../../store/outbox/outbox.interface';
 import { selectPendingItems } from '../../../../store/outbox/outbox.selector';
 import { useAppSelector } from '../../../../store/store.hook';
-import { selectActiveTrip, selectTrip } from '../../../../store/trips/trips.selector';
+import { selectProfile, selectActiveTrip, selectTrip } from '../../../catalog';
 
 type ProfileSheet = 'language' | 'signOut' | null;
 
@@ -27,7 +27,7 @@ export const useProfileViewModel = (): ProfileViewModel => {
   const common = useText(commonText);
   const { session } = useApp();
   const [sheet, showSheet] = useState<ProfileSheet>(null);
-  const profile = useAppSelector(state => state.catalog.profile);
+  const profile = useAppSelector(selectProfile);
   const tripVehicle = useAppSelector(
     state => selectTrip(state, selectActiveTrip(state)?.id ?? '')?.vehicle,
   );

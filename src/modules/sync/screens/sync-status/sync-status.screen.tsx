@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import { OutboxItemRow } from '../../../../shared/components/outbox-item.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
@@ -11,6 +10,7 @@ import { Card } from '../../../../shared/ui/card.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { Text } from '../../../../shared/ui/text.component';
+import { OutboxItemRow } from '../../components/outbox-item.component';
 import { PendingItem } from '../../components/pending-item.component';
 import { syncText } from '../../sync.locales';
 import { useSyncStatusViewModel } from './sync-status.view-model';
@@ -29,7 +29,7 @@ export const SyncStatusScreen = (): ReactNode => {
       footer={
         <Button
           icon="sync-outline"
-          label={common('retryNow')}
+          label={t('retryNow')}
           busy={model.isRetrying}
           onPress={model.retry}
         />

@@ -1,15 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { FailureKind } from '../../../../core/failure';
 import { useWorkspace } from '../../../../shared/app.context';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
+import { isFailed } from '../../../../store/outbox/item.rule';
 import type { OutboxItem } from '../../../../store/outbox/outbox.interface';
-import { dependantsOf, isFailed } from '../../../../store/outbox/outbox.rule';
+import { dependantsOf, kindOf } from '../../../../store/outbox/outbox.rule';
 import { selectPendingItems } from '../../../../store/outbox/outbox.selector';
 import { useAppSelector } from '../../../../store/store.hook';
-import { setbackOf } from '../../../../sync/outbox.service';
+import { saveErrorOf } from '../../../../sync/outbox.service';
+import { selectLastSyncAt } from '../../../catalog';
 
 interface SyncStatusViewModel {
   /** Failed ones first, since only they need the driver. */
@@ -36,27 +38,13 @@ export const useSyncStatusViewModel = (): SyncStatusViewModel => {
   const discarded = items.find(({ id }) => id === discardId);
 
   const correctorOf: SyncStatusViewModel['correctorOf'] = item => {
-    if (item.state !== 'rejected' || !item.trip) return undefined;
-    const record = { tripId: item.trip.id, recordId: item.id };
-    switch (item.entity) {
-      case 'start':
-      case 'end':
-        return () => navigation.navigate('Odometer', { ...record, step: item.entity });
-      case 'note':
-        return () =>
-          navigation.navigate('NoteForm', { ...record, deliveryId: item.payload.deliveryId });
-      case 'journey_event':
-        return () => navigation.navigate('JourneyEventForm', record);
-      case 'expense':
-        return () => navigation.navigate('ExpenseForm', record);
-      default:
-        return undefined;
-    }
+    const form = item.state === 'rejected' ? kindOf(item).correction?.(item) : undefined;
+    return form && (() => navigation.dispatch(CommonActions.navigate(form.name, form.params)));
   };
 
   return {
     items: [...items.filter(isFailed), ...items.filter(item => !isFailed(item))],
-    lastSyncAt: useAppSelector(state => state.catalog.lastSyncAt),
+    lastSyncAt: useAppSelector(selectLastSyncAt),
     failure: useAppSelector(state => state.status.refreshFailure),
     isRetrying,
     discarding: discarded ? [discarded, ...dependantsOf(items, discarded)] : [],
@@ -72,7 +60,7 @@ export const useSyncStatusViewModel = (): SyncStatusViewModel => {
       if (discardId)
         outbox
           .discard(discardId)
-          .catch(error => showToast(common(`save.${setbackOf(error)}`), 'failed'));
+          .catch(error => showToast(common(`save.${saveErrorOf(error)}`), 'failed'));
     },
   };
 };

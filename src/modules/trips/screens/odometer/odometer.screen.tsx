@@ -1,12 +1,12 @@
 import { LONG_TRIP_KM } from '@haulnote/contract/trips/trip.rule';
 import type { Routes } from '../../../../navigation/routes';
-import { withTrip } from '../../../../shared/components/with-trip.component';
 import { FormScreen } from '../../../../shared/forms/form-screen.component';
 import { TextField } from '../../../../shared/forms/text-field.component';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
 import { LocationExplainer } from '../../components/location-explainer.component';
 import { TripProgress } from '../../components/trip-progress.component';
+import { withTrip } from '../../components/with-trip.component';
 import { tripsText } from '../../trips.locales';
 import { useOdometerViewModel } from './odometer.view-model';
 

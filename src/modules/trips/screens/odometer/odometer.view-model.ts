@@ -1,6 +1,6 @@
 import { findProblems, type Problems } from '@haulnote/contract/core/problem';
-import { Odometer } from '@haulnote/contract/core/value.schema';
 import { readTypedWhole } from '@haulnote/contract/core/typed-number.rule';
+import { Odometer } from '@haulnote/contract/core/value.schema';
 import { checkEndOdometer, needsDistanceConfirmation } from '@haulnote/contract/trips/trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
@@ -15,7 +15,7 @@ import { useStamp } from '../../../../shared/forms/stamp.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
 import { useAppSelector } from '../../../../store/store.hook';
-import { selectActiveTrip } from '../../../../store/trips/trips.selector';
+import { selectActiveTrip } from '../../../catalog';
 import { tripsText } from '../../trips.locales';
 
 interface OdometerValues {
@@ -76,8 +76,8 @@ export const useOdometerViewModel = (
       .map(stop => stop.id);
     const item =
       step === 'start'
-        ? { ...common, entity: step, payload }
-        : { ...common, entity: step, payload: { ...payload, knownDeliveryIds } };
+        ? { ...common, kind: step, payload }
+        : { ...common, kind: step, payload: { ...payload, knownDeliveryIds } };
     return recordId ? outbox.replace(recordId, [item]) : outbox.save([item]);
   };
 

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import type { StackNavigation } from '../../../../navigation/routes';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { useAppSelector } from '../../../../store/store.hook';
-import { selectTrips } from '../../../../store/trips/trips.selector';
+import { selectTrips } from '../../../catalog';
 import { tripsText } from '../../trips.locales';
 
 interface ScannerViewModel {

@@ -3,22 +3,21 @@ import { FlatList, View } from 'react-native';
 import type { Routes } from '../../../../navigation/routes';
 import { useApp } from '../../../../shared/app.context';
 import { Screen } from '../../../../shared/components/screen.component';
-import { StatusBanners } from '../../../../shared/components/status-banners.component';
-import { TripAsideContext } from '../../../../shared/components/trip-aside.context';
-import { withTrip } from '../../../../shared/components/with-trip.component';
 import { usePullToRefresh } from '../../../../shared/hooks/pull-to-refresh.hook';
-import { commonText } from '../../../../shared/i18n/common.locales';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { layout } from '../../../../shared/theme';
 import { Banner } from '../../../../shared/ui/banner.component';
 import { Section } from '../../../../shared/ui/card.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
+import { StatusBanners } from '../../../sync';
 import { NextStop } from '../../components/next-stop.component';
 import { StopCard } from '../../components/stop-card.component';
 import { StopFilter } from '../../components/stop-filter.component';
 import { TripAction } from '../../components/trip-action.component';
 import { TripLinks } from '../../components/trip-links.component';
 import { TripProgress } from '../../components/trip-progress.component';
+import { withTrip } from '../../components/with-trip.component';
+import { TripAsideContext } from '../../trip-aside.context';
 import { tripsText } from '../../trips.locales';
 import { styles } from './trip-detail.style';
 import { useTripDetailViewModel } from './trip-detail.view-model';
@@ -28,7 +27,6 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
   justRecorded,
 }) {
   const t = useText(tripsText);
-  const common = useText(commonText);
   const Aside = useContext(TripAsideContext);
   const { KeyboardAvoider } = useApp().device.views;
   const pullToRefresh = usePullToRefresh();
@@ -57,7 +55,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
     <View ref={top} collapsable={false} style={styles.header}>
       {isCancelled && <Banner tone="neutral" icon="lock-closed-outline" text={t('cancelled')} />}
       {isWithdrawn && (
-        <Banner tone="neutral" icon="lock-closed-outline" text={common('tripWithdrawn')} />
+        <Banner tone="neutral" icon="lock-closed-outline" text={t('tripWithdrawn')} />
       )}
       {nextStop && <NextStop delivery={nextStop} onOpen={openStop} onRecord={recordStop} />}
       <StatusBanners />

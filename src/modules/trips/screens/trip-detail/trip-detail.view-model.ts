@@ -5,10 +5,10 @@ import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import type { StackNavigation } from '../../../../navigation/routes';
-import { useIsRunning } from '../../../../shared/hooks/trip-access.hook';
 import { useAppSelector } from '../../../../store/store.hook';
-import { selectIsWithdrawn } from '../../../../store/trips/trips.selector';
+import { selectIsWithdrawn } from '../../../catalog';
 import type { StopChip, StopFilterProps } from '../../components/stop-filter.component';
+import { useIsRunning } from '../../hooks/trip-access.hook';
 import { matchesSearch } from '../../stop-search.rule';
 
 interface TripDetailViewModel {

@@ -5,7 +5,7 @@ import type { FailureKind } from '../../../../core/failure';
 import type { TripsTab } from '../../../../navigation/routes';
 import { useWorkspace } from '../../../../shared/app.context';
 import { useAppSelector } from '../../../../store/store.hook';
-import { selectActiveTrip, selectTripSummaries } from '../../../../store/trips/trips.selector';
+import { selectProfile, selectActiveTrip, selectTripSummaries } from '../../../catalog';
 
 interface TripsViewModel {
   driverName: string | undefined;
@@ -30,7 +30,7 @@ export const useTripsViewModel = (tab: TripsTab): TripsViewModel => {
     wasLoading.current = isLoading;
   }, [isLoading, isOnTrip, navigation]);
   return {
-    driverName: useAppSelector(state => state.catalog.profile?.driver.name),
+    driverName: useAppSelector(state => selectProfile(state)?.driver.name),
     trips: tab === 'finished' ? trips?.reverse() : trips,
     failure: useAppSelector(state => state.status.refreshFailure),
     retry: useWorkspace().sync.now,

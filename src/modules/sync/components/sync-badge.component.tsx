@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import type { SyncState } from '../../store/outbox/outbox.interface';
-import { selectSyncState } from '../../store/outbox/outbox.selector';
-import { useAppSelector } from '../../store/store.hook';
-import { commonText } from '../i18n/common.locales';
-import { useText } from '../i18n/text.hook';
-import type { Tone } from '../theme';
-import type { IconName } from '../ui/icon.component';
-import { Pill } from '../ui/pill.component';
+import { useText } from '../../../shared/i18n/text.hook';
+import type { Tone } from '../../../shared/theme';
+import type { IconName } from '../../../shared/ui/icon.component';
+import { Pill } from '../../../shared/ui/pill.component';
+import type { SyncState } from '../../../store/outbox/outbox.interface';
+import { selectSyncState } from '../../../store/outbox/outbox.selector';
+import { useAppSelector } from '../../../store/store.hook';
+import { syncText } from '../sync.locales';
 
 const LOOKS: Record<SyncState, { tone: Tone; icon: IconName }> = {
   local: { tone: 'unsent', icon: 'phone-portrait-outline' },
@@ -16,7 +16,7 @@ const LOOKS: Record<SyncState, { tone: Tone; icon: IconName }> = {
 };
 
 export const SyncBadge = ({ recordId }: { recordId: string }): ReactNode => {
-  const t = useText(commonText);
+  const t = useText(syncText);
   const state = useAppSelector(root => selectSyncState(root, recordId));
   return <Pill label={t(`sync.${state}`)} {...LOOKS[state]} />;
 };

@@ -1,7 +1,7 @@
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** The server's copy of each whole trip that has been read so far. Local work never changes it. */
+/** The server's copy of each whole trip that has been read so far. The outbox never changes it. */
 const initialState: Record<string, Trip> = {};
 
 export const tripsSlice = createSlice({

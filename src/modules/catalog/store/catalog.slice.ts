@@ -2,6 +2,7 @@ import type { Profile } from '@haulnote/contract/auth/auth.schema';
 import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SliceStorage } from '../../../store/persistence/stored-slice';
 
 /** The small part of the server's data, which is all that a launch has to read. */
 export interface CatalogState {
@@ -39,3 +40,17 @@ export const catalogSlice = createSlice({
 });
 
 export const { catalogReceived, tripStored, tripsUnstored } = catalogSlice.actions;
+
+/** The revision of a trip stored in an older format. It matches no server's, so the trip is fetched again. */
+export const OLDER_FORMAT = -1;
+
+export const catalogStorage: SliceStorage<CatalogState> = {
+  isKeptAfterSignOut: false,
+  migrations: {},
+  afterMigrations: state => ({
+    ...state,
+    storedRevisions: Object.fromEntries(
+      Object.keys(state.storedRevisions).map(id => [id, OLDER_FORMAT]),
+    ),
+  }),
+};

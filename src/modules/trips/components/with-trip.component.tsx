@@ -1,25 +1,25 @@
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useEffect, type ComponentType, type FunctionComponent, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAppSelector } from '../../store/store.hook';
-import { selectIsWithdrawn, selectTrip } from '../../store/trips/trips.selector';
-import { useWorkspace } from '../app.context';
-import { commonText } from '../i18n/common.locales';
-import { useText } from '../i18n/text.hook';
-import { layout } from '../theme';
-import { EmptyState } from '../ui/empty-state.component';
-import { SkeletonList } from '../ui/skeleton.component';
-import { Screen } from './screen.component';
+import { useWorkspace } from '../../../shared/app.context';
+import { Screen } from '../../../shared/components/screen.component';
+import { commonText } from '../../../shared/i18n/common.locales';
+import { useText } from '../../../shared/i18n/text.hook';
+import { layout } from '../../../shared/theme';
+import { EmptyState } from '../../../shared/ui/empty-state.component';
+import { SkeletonList } from '../../../shared/ui/skeleton.component';
+import { useAppSelector } from '../../../store/store.hook';
+import { selectTripCode, selectIsTripStored, selectIsWithdrawn, selectTrip } from '../../catalog';
+import { tripsText } from '../trips.locales';
 
 const AwaitingTrip = ({ tripId }: { tripId: string }): ReactNode => {
-  const t = useText(commonText);
+  const t = useText(tripsText);
+  const common = useText(commonText);
   const { trips, sync } = useWorkspace();
-  const code = useAppSelector(
-    state => state.catalog.summaries?.find(({ id }) => id === tripId)?.code,
-  );
+  const code = useAppSelector(state => selectTripCode(state, tripId));
   const isWithdrawn = useAppSelector(state => selectIsWithdrawn(state, tripId));
   const failure = useAppSelector(state =>
-    tripId in state.catalog.storedRevisions ? null : state.status.refreshFailure,
+    selectIsTripStored(state, tripId) ? null : state.status.refreshFailure,
   );
 
   useEffect(() => {
@@ -41,8 +41,8 @@ const AwaitingTrip = ({ tripId }: { tripId: string }): ReactNode => {
         icon="cloud-offline-outline"
         tone="unsent"
         title={t('tripUnavailable')}
-        hint={t(`failure.${failure}`)}
-        action={{ label: t('retry'), onPress: sync.now }}
+        hint={common(`failure.${failure}`)}
+        action={{ label: common('retry'), onPress: sync.now }}
       />
     );
   };
@@ -53,7 +53,7 @@ const AwaitingTrip = ({ tripId }: { tripId: string }): ReactNode => {
   );
 };
 
-/** Makes a screen of a component that takes its route's parameters and the whole trip, local work included. */
+/** Makes a screen of a component that takes its route's parameters and the whole trip, outbox included. */
 export const withTrip = <Params extends { tripId: string }>(
   Content: ComponentType<Params & { trip: Trip }>,
 ): FunctionComponent<{ route: { params: Params } }> =>

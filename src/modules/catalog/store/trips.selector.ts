@@ -1,26 +1,27 @@
 import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { createSelector } from '@reduxjs/toolkit';
-import type { OutboxItem } from '../outbox/outbox.interface';
-import { selectOutboxItems } from '../outbox/outbox.selector';
-import type { RootState } from '../root.reducer';
-import { withLocalStatus, withLocalWork } from './local-work.rule';
+import type { OutboxItem } from '../../../store/outbox/outbox.interface';
+import { selectOutboxItems } from '../../../store/outbox/outbox.selector';
+import type { RootState } from '../../../store/root.reducer';
+import { summaryWithOutbox, tripWithOutbox } from '../outbox-overlay.rule';
+import { selectOccurrenceTypes } from './catalog.selector';
 
 const ofTrip = (items: readonly OutboxItem[], tripId: string): OutboxItem[] =>
   items.filter(({ trip }) => trip?.id === tripId);
 
-/** Every trip in memory, as the driver should see it: with their unsynced work. */
+/** The trips in memory, as the driver should see them: with the outbox laid over them. */
 export const selectTrips = createSelector(
   [
     (state: RootState) => state.trips,
     selectOutboxItems,
     (state: RootState) => state.catalog.profile?.driver.id ?? '',
-    (state: RootState) => state.catalog.occurrenceTypes,
+    selectOccurrenceTypes,
   ],
   (trips, items, driverId, occurrenceTypes): Record<string, Trip> =>
     Object.fromEntries(
       Object.values(trips).map(trip => [
         trip.id,
-        withLocalWork(trip, { items: ofTrip(items, trip.id), driverId, occurrenceTypes }),
+        tripWithOutbox(trip, ofTrip(items, trip.id), { driverId, occurrenceTypes }),
       ]),
     ),
 );
@@ -28,7 +29,7 @@ export const selectTrips = createSelector(
 export const selectTrip = (state: RootState, tripId: string): Trip | undefined =>
   selectTrips(state)[tripId];
 
-/** The driver's trips with their unsynced work. Null until the first refresh. */
+/** The driver's trips with the outbox laid over them. Null until the first refresh. */
 export const selectTripSummaries = createSelector(
   [(state: RootState) => state.catalog.summaries, selectTrips, selectOutboxItems],
   (summaries, trips, items): TripSummary[] | null =>
@@ -36,7 +37,7 @@ export const selectTripSummaries = createSelector(
       const whole = trips[summary.id];
       return whole && whole.revision >= summary.revision
         ? whole
-        : withLocalStatus(summary, ofTrip(items, summary.id));
+        : summaryWithOutbox(summary, ofTrip(items, summary.id));
     }) ?? null,
 );
 

@@ -1,6 +1,6 @@
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
-import { useAppSelector } from '../../store/store.hook';
-import { selectIsWithdrawn } from '../../store/trips/trips.selector';
+import { useAppSelector } from '../../../store/store.hook';
+import { selectIsWithdrawn } from '../../catalog';
 
 /** Whether the driver can add to this trip: it is running, and it is still theirs. */
 export const useIsRunning = (trip: Trip): boolean =>

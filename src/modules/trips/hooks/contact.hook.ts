@@ -1,9 +1,9 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { Linking } from 'react-native';
-import { useWorkspace } from '../app.context';
-import { stopText } from '../i18n/stop.locales';
-import { useText } from '../i18n/text.hook';
-import { showToast } from '../ui/toast.component';
+import { useWorkspace } from '../../../shared/app.context';
+import { useText } from '../../../shared/i18n/text.hook';
+import { showToast } from '../../../shared/ui/toast.component';
+import { stopText } from '../stop.locales';
 
 export interface Contact {
   hasPhone: boolean;

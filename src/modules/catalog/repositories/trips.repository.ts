@@ -1,37 +1,30 @@
 import { getProfile } from '@haulnote/contract/auth/auth.route';
 import { listOccurrenceTypes } from '@haulnote/contract/deliveries/delivery.route';
 import { getTrip, listTrips } from '@haulnote/contract/trips/trip.route';
-import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
+import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { Semaphore } from 'async-mutex';
-import type { Api } from '../core/api.client';
-import type { Clock } from '../core/clock';
-import { noticeRaised } from '../store/outbox/outbox.slice';
-import { FORMAT_VERSION } from '../store/persistence/migrations';
-import type { Rows } from '../store/persistence/rows.service';
-import type { DriverStore } from '../store/store';
-import { catalogReceived, tripStored, tripsUnstored } from '../store/trips/catalog.slice';
-import { selectActiveTrip } from '../store/trips/trips.selector';
-import { tripLoaded } from '../store/trips/trips.slice';
+import type { Api } from '../../../core/api.client';
+import { isoNow, type Clock } from '../../../core/clock';
+import { noticeRaised } from '../../../store/outbox/outbox.slice';
+import type { Rows } from '../../../store/persistence/rows.service';
+import type { DriverStore } from '../../../store/store';
+import type { ServerCopy } from '../../../sync/server-copy.interface';
+import { OLDER_FORMAT, catalogReceived, tripStored, tripsUnstored } from '../store/catalog.slice';
+import { selectActiveTrip } from '../store/trips.selector';
+import { tripLoaded } from '../store/trips.slice';
+import { keepOnlyTripRows, readTripRow, writeTripRow } from './trip-rows.repository';
 
-export interface TripsRepository {
+export interface TripsRepository extends ServerCopy {
   /** Brings a trip from disk into memory. If it is not there, the next pull fetches it. */
   recall(tripId: string): Promise<boolean>;
   /** Recalls the trips that the driver is likely to open, the running one first. */
   recallCurrent(): Promise<void>;
-  pullProfile(): Promise<void>;
-  /** Resolves once the server's present copy of every trip in use is on disk. */
-  pullTrips(): Promise<void>;
-  /** Makes a long pull look at the list again, so that news of the running trip does not wait for its end. */
-  expectNews(): void;
 }
 
 const PARALLEL_FETCHES = 3;
 
 // Driving clocks run across trips, so the last days' closed trips are kept whole too.
 const RECENT_MS = 48 * 3_600_000;
-
-// A row of an older format is simply not found, and is fetched again.
-const rowOf = (tripId: string): string => `trip/${FORMAT_VERSION}/${tripId}`;
 
 /** Whole trips lie one to a row, apart from the store's keys, and are read only when needed. */
 export const createTripsRepository = (
@@ -56,10 +49,7 @@ export const createTripsRepository = (
     lastOpenedId = tripId;
     const isInMemory = (): boolean => tripId in store.getState().trips;
     if (isInMemory()) return true;
-    const trip = await rows
-      .read(rowOf(tripId))
-      .then(row => JSON.parse(row ?? 'null') as Trip | null)
-      .catch(() => null);
+    const trip = await readTripRow(rows, tripId).catch(() => null);
     if (!isInMemory()) store.dispatch(trip ? tripLoaded(trip) : tripsUnstored([tripId]));
     return isInMemory();
   };
@@ -67,7 +57,7 @@ export const createTripsRepository = (
   const fetchTrip = async (id: string): Promise<void> => {
     const trip = await api.call(getTrip, { params: { id } });
     store.dispatch(tripLoaded(trip));
-    await rows.write(rowOf(id), JSON.stringify(trip));
+    await writeTripRow(rows, trip);
     store.dispatch(tripStored({ id, revision: trip.revision }));
   };
 
@@ -112,6 +102,10 @@ export const createTripsRepository = (
       hasNews = true;
     },
 
+    markSynced: () => {
+      store.dispatch(catalogReceived({ lastSyncAt: isoNow(clock) }));
+    },
+
     recallCurrent: async () => {
       const active = selectActiveTrip(store.getState());
       if (active) await recall(active.id);
@@ -145,9 +139,10 @@ export const createTripsRepository = (
       const gone = Object.keys(storedRevisions).filter(
         storedId => !summaries.some(({ id }) => id === storedId),
       );
-      if (gone.length > 0) {
-        await rows.removeWhere(
-          name => name.startsWith('trip/') && !summaries.some(({ id }) => rowOf(id) === name),
+      if (gone.length > 0 || Object.values(storedRevisions).includes(OLDER_FORMAT)) {
+        await keepOnlyTripRows(
+          rows,
+          summaries.map(({ id }) => id),
         );
         store.dispatch(tripsUnstored(gone));
       }

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { selectFailedCount, selectPendingCount } from '../../store/outbox/outbox.selector';
-import { noticeDismissed } from '../../store/outbox/outbox.slice';
-import { useAppSelector } from '../../store/store.hook';
-import { useWorkspace } from '../app.context';
-import { useSignal } from '../hooks/signal.hook';
-import { commonText } from '../i18n/common.locales';
-import { useText } from '../i18n/text.hook';
-import { Banner } from '../ui/banner.component';
+import { useWorkspace } from '../../../shared/app.context';
+import { useSignal } from '../../../shared/hooks/signal.hook';
+import { commonText } from '../../../shared/i18n/common.locales';
+import { useText } from '../../../shared/i18n/text.hook';
+import { Banner } from '../../../shared/ui/banner.component';
+import { selectFailedCount, selectPendingCount } from '../../../store/outbox/outbox.selector';
+import { noticeDismissed } from '../../../store/outbox/outbox.slice';
+import { useAppSelector } from '../../../store/store.hook';
+import { syncText } from '../sync.locales';
 
 const SyncNotice = (): ReactNode => {
-  const t = useText(commonText);
+  const t = useText(syncText);
+  const common = useText(commonText);
   const navigation = useNavigation();
   const { sync, device } = useWorkspace();
   const isOnline = useSignal(device.online);
@@ -23,7 +25,7 @@ const SyncNotice = (): ReactNode => {
       <Banner
         tone="failed"
         text={t('failedItems', { count: failed })}
-        action={{ label: t('review'), onPress: () => navigation.navigate('SyncStatus') }}
+        action={{ label: common('review'), onPress: () => navigation.navigate('SyncStatus') }}
       />
     );
   }
@@ -45,7 +47,7 @@ const SyncNotice = (): ReactNode => {
 
 /** What happened to the driver's trips, and what is still on the phone. Nothing when all is well. */
 export const StatusBanners = (): ReactNode => {
-  const t = useText(commonText);
+  const t = useText(syncText);
   const { store } = useWorkspace();
   const notices = useAppSelector(state => state.outbox.notices);
   return (

@@ -1,0 +1,16 @@
+import type { Profile } from '@haulnote/contract/auth/auth.schema';
+import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
+import type { RootState } from '../../../store/root.reducer';
+
+export const selectProfile = (state: RootState): Profile | null => state.catalog.profile;
+
+export const selectOccurrenceTypes = (state: RootState): OccurrenceType[] =>
+  state.catalog.occurrenceTypes;
+
+export const selectLastSyncAt = (state: RootState): string | null => state.catalog.lastSyncAt;
+
+export const selectTripCode = (state: RootState, tripId: string): string | undefined =>
+  state.catalog.summaries?.find(({ id }) => id === tripId)?.code;
+
+export const selectIsTripStored = (state: RootState, tripId: string): boolean =>
+  tripId in state.catalog.storedRevisions;

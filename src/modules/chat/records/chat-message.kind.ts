@@ -1,0 +1,43 @@
+import type { NewChatMessage } from '@haulnote/contract/chat/chat.schema';
+import { needsUpload } from '../../../store/outbox/item.rule';
+import type { ItemContent } from '../../../store/outbox/outbox.interface';
+import type { Fact, PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
+import { chatText } from '../chat.locales';
+import { sendChatMessage } from '../repositories/message.repository';
+
+type MessagePayload = PayloadOf<NewChatMessage, 'mediaKey'>;
+
+const EARLIER_MESSAGES_SENT: Fact = 'messages-sent:earlier';
+
+/** It belongs to no trip, and the Chat screen shows it straight from the outbox. */
+export const chatMessageKind: RecordKind<
+  MessagePayload,
+  'chat',
+  ItemContent<MessagePayload, null>
+> = {
+  // Messages keep their order, so an earlier one's backoff would hold back a new one.
+  lane: { name: 'chat', parallelUploads: 1, retriesEagerly: true },
+  send: ({ id, payload, storageKey }, { socket, clock }) =>
+    sendChatMessage(socket, clock, { ...payload, id, mediaKey: storageKey }),
+  partOf: null,
+  dependencies: item => ({
+    holdsBack: item.state === 'queued' && !needsUpload(item) ? [EARLIER_MESSAGES_SENT] : [],
+    waitsFor: [EARLIER_MESSAGES_SENT],
+    discardUndoes: [],
+    discardedWithout: [],
+  }),
+  uniqueKey: null,
+  isEditableWhileQueued: false,
+
+  showInSummary: null,
+  showInTrip: null,
+  describe: ({ payload }, { text }) => ({
+    icon: 'chatbubble-outline',
+    label: text(chatText)('outbox.chat_message'),
+    detail: payload.body || text(chatText)('outbox.photo'),
+  }),
+  correction: null,
+
+  payloadMigrations: {},
+  draftMigrations: { chat: {} },
+};

@@ -1,0 +1,45 @@
+import { createExpense } from '@haulnote/contract/expenses/expense.route';
+import type { NewExpense } from '@haulnote/contract/expenses/expense.schema';
+import { termText } from '@haulnote/presentation/text/term.locales';
+import type { PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
+import {
+  addedOnce,
+  afterTripStart,
+  asUnreceived,
+  bodyOf,
+  TRIP_LANE,
+} from '../../../store/outbox/trip-record.rule';
+import { expensesText } from '../expenses.locales';
+
+export const expenseKind: RecordKind<PayloadOf<NewExpense, 'receiptKey'>, 'expense'> = {
+  lane: TRIP_LANE,
+  send: (item, { api }) =>
+    api.call(createExpense, { body: { ...bodyOf(item), receiptKey: item.storageKey } }),
+  partOf: null,
+  dependencies: afterTripStart,
+  uniqueKey: null,
+  isEditableWhileQueued: true,
+
+  showInSummary: null,
+  showInTrip: ({ expenses }, item, { driverId }) => ({
+    expenses: addedOnce(expenses, {
+      ...asUnreceived(item, driverId),
+      receiptKey: item.file?.id ?? null,
+      reviewStatus: 'pending',
+      reviewComment: null,
+      originalAmount: null,
+    }),
+  }),
+  describe: ({ payload: { category, amount, currency } }, { text, format }) => ({
+    icon: 'wallet-outline',
+    label: text(expensesText)('outbox.expense'),
+    detail: `${text(termText)(`category.${category}`)} ${format.money(amount, currency)}`,
+  }),
+  correction: ({ id, trip }) => ({
+    name: 'ExpenseForm',
+    params: { tripId: trip.id, recordId: id },
+  }),
+
+  payloadMigrations: {},
+  draftMigrations: { expense: {} },
+};

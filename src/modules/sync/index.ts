@@ -1,0 +1,3 @@
+export { OutboxItemRow } from './components/outbox-item.component';
+export { StatusBanners } from './components/status-banners.component';
+export { SyncBadge } from './components/sync-badge.component';

@@ -1,0 +1,5 @@
+export { StatusPill } from './components/status-pill.component';
+export { withTrip } from './components/with-trip.component';
+export { useContact } from './hooks/contact.hook';
+export { useIsRunning, useTakesRecords } from './hooks/trip-access.hook';
+export { stopText } from './stop.locales';

@@ -1,0 +1,40 @@
+import { endTrip } from '@haulnote/contract/trips/trip.route';
+import type { TripEnd } from '@haulnote/contract/trips/trip.schema';
+import type { Fact, PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
+import { stopsRecorded, TRIP_LANE, tripStarted } from '../../../store/outbox/trip-record.rule';
+import { tripsText } from '../trips.locales';
+
+export const EARLIER_TRIPS_ENDED: Fact = 'trips-ended:earlier';
+
+export const tripEndKind: RecordKind<PayloadOf<TripEnd>, 'end'> = {
+  lane: TRIP_LANE,
+  send: ({ id, trip, payload }, { api }) =>
+    api.call(endTrip, { params: { id: trip.id }, body: { ...payload, id } }),
+  partOf: null,
+  dependencies: ({ trip }) => ({
+    holdsBack: [EARLIER_TRIPS_ENDED],
+    waitsFor: [tripStarted(trip), stopsRecorded(trip)],
+    discardUndoes: [],
+    discardedWithout: [tripStarted(trip), stopsRecorded(trip)],
+  }),
+  uniqueKey: null,
+  isEditableWhileQueued: false,
+
+  showInSummary: ({ status }, { payload }) =>
+    status === 'in_progress'
+      ? { status: 'finished', endedAt: payload.at, endOdometer: payload.odometer }
+      : {},
+  showInTrip: null,
+  describe: ({ payload }, { text, format }) => ({
+    icon: 'flag-outline',
+    label: text(tripsText)('outbox.end'),
+    detail: `${format.number(payload.odometer)} km`,
+  }),
+  correction: ({ id, trip }) => ({
+    name: 'Odometer',
+    params: { tripId: trip.id, recordId: id, step: 'end' },
+  }),
+
+  payloadMigrations: {},
+  draftMigrations: { end: {} },
+};

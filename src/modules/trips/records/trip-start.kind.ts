@@ -1,0 +1,40 @@
+import { startTrip } from '@haulnote/contract/trips/trip.route';
+import type { TripStart } from '@haulnote/contract/trips/trip.schema';
+import type { PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
+import { TRIP_LANE, tripStarted } from '../../../store/outbox/trip-record.rule';
+import { tripsText } from '../trips.locales';
+import { EARLIER_TRIPS_ENDED } from './trip-end.kind';
+
+export const tripStartKind: RecordKind<PayloadOf<TripStart>, 'start'> = {
+  lane: TRIP_LANE,
+  send: ({ id, trip, payload }, { api }) =>
+    api.call(startTrip, { params: { id: trip.id }, body: { ...payload, id } }),
+  partOf: null,
+  dependencies: ({ trip, lastError }) => ({
+    holdsBack: [tripStarted(trip)],
+    waitsFor: [EARLIER_TRIPS_ENDED],
+    // A trip that another phone started first stays started.
+    discardUndoes: lastError?.code === 'trip_already_started' ? [] : [tripStarted(trip)],
+    discardedWithout: [],
+  }),
+  uniqueKey: null,
+  isEditableWhileQueued: false,
+
+  showInSummary: ({ status }, { payload }) =>
+    status === 'available'
+      ? { status: 'in_progress', startedAt: payload.at, startOdometer: payload.odometer }
+      : {},
+  showInTrip: null,
+  describe: ({ payload }, { text, format }) => ({
+    icon: 'play-outline',
+    label: text(tripsText)('outbox.start'),
+    detail: `${format.number(payload.odometer)} km`,
+  }),
+  correction: ({ id, trip }) => ({
+    name: 'Odometer',
+    params: { tripId: trip.id, recordId: id, step: 'start' },
+  }),
+
+  payloadMigrations: {},
+  draftMigrations: { start: {} },
+};

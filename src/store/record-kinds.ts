@@ -1,0 +1,10 @@
+// Every kind of outbox item, under the name that phones store it by. A released name never changes.
+export { chatMessageKind as chat_message } from '../modules/chat/records/chat-message.kind';
+export { acceptanceKind as acceptance } from '../modules/deliveries/records/acceptance.kind';
+export { attachmentKind as attachment } from '../modules/deliveries/records/attachment.kind';
+export { handBackKind as hand_back } from '../modules/deliveries/records/hand-back.kind';
+export { noteKind as note } from '../modules/deliveries/records/note.kind';
+export { expenseKind as expense } from '../modules/expenses/records/expense.kind';
+export { journeyEventKind as journey_event } from '../modules/journey/records/journey-event.kind';
+export { tripEndKind as end } from '../modules/trips/records/trip-end.kind';
+export { tripStartKind as start } from '../modules/trips/records/trip-start.kind';
