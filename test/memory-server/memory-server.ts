@@ -4,6 +4,7 @@ import { LIMITS } from '@haulnote/contract/core/limits';
 import Fastify from 'fastify';
 import * as v from 'valibot';
 import { ApiError, parseOrRefuse, unauthorized } from '../../server/src/core/http/api-error';
+import { checkVersions } from '../../server/src/modules/auth/version-check.service';
 import { attachMemoryChat } from './memory-chat';
 import { createMemoryState } from './memory-state';
 import { sessionRoutes } from './session-routes';
@@ -31,6 +32,7 @@ export const startMemoryServer = async () => {
     attachFieldsToBody: true,
     limits: { fileSize: LIMITS.fileBytes },
   });
+  await checkVersions(app);
   app.setErrorHandler(({ status = 500, body, stack }, _, reply) =>
     reply.status(status).send(body ?? stack),
   );
@@ -55,7 +57,7 @@ export const startMemoryServer = async () => {
       if (dropReply) reply.raw.destroy();
       return route.reply ? v.parse(route.reply, result) : result;
     };
-    app.route({ method: route.method, url: route.path, handler: answer });
+    app.route({ method: route.method, url: route.path, config: { contract: route }, handler: answer });
   }
 
   return {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getProfile, login, logout, refresh, reportSync } from '@haulnote/contract/auth/auth.route';
 import { getHealth } from '@haulnote/contract/core/health.route';
 import { DONE } from '@haulnote/contract/core/value.schema';
+import { API_VERSION } from '@haulnote/contract/core/version';
 import { ApiError } from '../../server/src/core/http/api-error';
 import { handle } from '../../server/src/core/module';
 
@@ -13,7 +14,7 @@ export const sessionRoutes = ({ drivers, sessions, vehicle, company }) => {
       session => !session.isOver && [session.refreshToken, session.previous].includes(refreshToken),
     );
   return [
-    handle(getHealth, () => ({ service: 'haulnote', ok: true, database: true, media: true })),
+    handle(getHealth, () => ({ service: 'haulnote', ok: true, database: true, media: true, apiVersion: API_VERSION })),
     handle(login, ({ body }) => {
       const driver = drivers.find(
         ({ email, password }) => email === body.email && password === body.password,

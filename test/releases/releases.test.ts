@@ -1,5 +1,7 @@
 import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
-import { describe, expect, test } from 'vitest';
+import * as v from 'valibot';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { MODULES } from '../../server/src/modules';
 import { checkDraft, toOutboxItems } from '../../src/modules/deliveries/note-draft.rule';
 import { createCarrier } from '../support/carrier';
 import { now } from '../support/records';
@@ -11,6 +13,15 @@ import { RELEASES, upgradePhone, upgradeServer } from './release';
 const SET_ON_ARRIVAL = ['receivedAt', 'sentAt', 'acceptanceMessage', 'acceptanceExpiresAt'];
 
 const codesOf = ({ reply }) => reply.trips.map(({ code }) => code).sort();
+
+/** Gives every request body a field with a default until the test ends, as a later release might. */
+const addFieldToEveryBody = () => {
+  const routes = MODULES.flatMap(({ endpoints = [] }) => endpoints.map(({ route }) => route));
+  for (const entries of routes.flatMap(({ body }) => body?.entries ?? [])) {
+    entries.addedLater = v.optional(v.string(), 'default');
+    onTestFinished(() => delete entries.addedLater);
+  }
+};
 
 describe.each(RELEASES)('after an upgrade from $version', release => {
   const { answers, phones, requests } = release;
@@ -57,6 +68,36 @@ describe.each(RELEASES)('after an upgrade from $version', release => {
       writes.filter(({ caller }) => caller !== 'erp'),
     );
     await expectAnswers(server, answers.stored);
+  });
+
+  test('a stored write is a retry with fields that its server lacked, but not with other content', async () => {
+    const server = await upgradeServer(release);
+    addFieldToEveryBody();
+    const changes = {
+      odometer: 1,
+      outcome: 'attempted',
+      phone: '+5521998769999',
+      at: now(),
+      amount: '1.23',
+      body: 'Other words',
+      addressText: 'Another street',
+      receiverName: 'Someone else',
+    };
+    for (const frozen of writes.filter(({ body }) => body?.id ?? body?.requestId)) {
+      const resend = added => server.send({ ...frozen, body: { ...frozen.body, ...added } });
+      expect((await resend({ addedLater: 0 })).status).toBe(400);
+      for (const addedLater of [undefined, 'default', 'dropped at first'])
+        expectSameAnswer(await resend({ addedLater }), frozen);
+
+      const applicable = Object.entries(changes).filter(
+        ([name, value]) => name in frozen.body && frozen.body[name] !== value,
+      );
+      expect(applicable, frozen.path).not.toEqual([]);
+      for (const [name, value] of applicable) {
+        const { reply } = await resend({ [name]: value });
+        expect((reply.error ?? reply).code, `${frozen.path} ${name}`).toBe('id_reused');
+      }
+    }
   });
 
   test('each outbox drains exactly once, and the ERP can repeat its trips', async () => {

@@ -8,6 +8,9 @@ export const SyncReport = v.object({
   reportedAt: v.string(),
   pendingCount: v.number(),
   failedCount: v.number(),
+  appVersion: v.string(),
+  /** The server takes no work from this app until it is updated. */
+  isAppTooOld: v.boolean(),
 });
 export type SyncReport = v.InferOutput<typeof SyncReport>;
 

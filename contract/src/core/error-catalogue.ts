@@ -58,6 +58,10 @@ export const ERRORS = {
   rate_limited: error(429, 'Too many tries. Wait and try again.'),
 
   server_error: error(500, 'The server could not finish this. It is safe to try again.'),
+
+  // Not 4xx: the 1.0.0 app gives up a record on those, and keeps it on these.
+  app_too_old: error(503, 'This app is too old for the server. Update the app.'),
+  server_too_old: error(503, 'This server is too old for the app. Update the server.'),
 };
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -11,5 +11,7 @@ export const getHealth = defineRoute({
     ok: v.boolean(),
     database: v.boolean(),
     media: v.boolean(),
+    /** Release 1.0.0 leaves it out. */
+    apiVersion: v.optional(v.number()),
   }),
 });

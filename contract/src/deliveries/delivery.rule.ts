@@ -1,13 +1,13 @@
 import type { Delivery, DeliveryStatus, Item } from './delivery.schema';
 import { deliveredQuantityOf } from './note.rule';
-import type { Note } from './note.schema';
+import { RESOLVING_OUTCOMES, type Note } from './note.schema';
 
 /** A status, with the pending stops that were already tried told apart. */
 export type StopStage = DeliveryStatus | 'attempted';
 
 /** The one note that stands. Flagged notes and attempts are evidence only. */
 export const resolvingNoteOf = ({ notes }: Pick<Delivery, 'notes'>): Note | undefined =>
-  notes.find(note => note.flag === null && note.outcome !== 'attempted');
+  notes.find(note => note.flag === null && RESOLVING_OUTCOMES.some(each => each === note.outcome));
 
 export const lastAttemptOf = ({
   notes,

@@ -1,8 +1,9 @@
+import type { OrUnknown } from '../core/unknown-value';
 import type { JourneyEvent, JourneyType } from './journey.schema';
 
 export type Activity = 'driving' | 'working' | 'resting';
 
-export const ACTIVITIES: Record<JourneyType, Activity> = {
+export const ACTIVITIES: Record<OrUnknown<JourneyType>, Activity> = {
   driving_start: 'driving',
   meal_break: 'resting',
   rest: 'resting',
@@ -11,6 +12,8 @@ export const ACTIVITIES: Record<JourneyType, Activity> = {
   unloading: 'working',
   fuel_stop: 'working',
   driving_end: 'resting',
+  // It must earn the driver no rest.
+  unknown: 'working',
 };
 
 /** One driver's part in a trip. */

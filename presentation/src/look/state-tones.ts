@@ -1,3 +1,4 @@
+import type { OrUnknown } from '@haulnote/contract/core/unknown-value';
 import type { ReviewStatus } from '@haulnote/contract/expenses/expense.schema';
 import type { Activity } from '@haulnote/contract/journey/logbook.rule';
 import type { Tone } from './palette';
@@ -11,6 +12,7 @@ export const acceptanceTones = {
   failed: 'failed',
   unavailable: 'occurrence',
   withheld: 'neutral',
+  unknown: 'neutral',
 } as const satisfies Record<string, Tone>;
 
 /** Lists, pills and map pins share these. */
@@ -24,12 +26,14 @@ export const statusTones = {
   delivered: 'done',
   partial: 'occurrence',
   refused: 'failed',
+  unknown: 'neutral',
 } as const satisfies Record<string, Tone>;
 
-export const reviewTones: Record<ReviewStatus, Tone> = {
+export const reviewTones: Record<OrUnknown<ReviewStatus>, Tone> = {
   pending: 'neutral',
   approved: 'done',
   rejected: 'failed',
+  unknown: 'neutral',
 };
 
 export const activityTones: Record<Activity, Tone> = {

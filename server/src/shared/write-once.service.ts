@@ -1,9 +1,9 @@
 import type { ErrorCode } from '@haulnote/contract/core/error-catalogue';
 import type { Actor } from '../core/access/actors';
-import { digest } from '../core/access/secrets';
 import { ApiError } from '../core/http/api-error';
 import type { Services } from '../core/module';
 import { transact, type Transaction } from '../core/transaction';
+import { fingerprintOf, isRetryOf, type ClientWrite } from './write-fingerprint.rule';
 
 /** A refusal here is answered after the commit, unlike a thrown one, which rolls back. */
 export type Answer<Reply> = { reply: Reply } | { refusal: { code: ErrorCode; message?: string } };
@@ -17,16 +17,15 @@ export const idReused = (): ApiError => new ApiError('id_reused');
 export const writeOnce = async <Reply>(
   services: Services,
   actor: Actor,
-  content: { id: string; write: string },
+  sent: ClientWrite,
   write: (tx: Transaction) => Promise<Answer<Reply>>,
 ): Promise<Reply> => {
-  const { id } = content;
-  const fingerprint = digest(JSON.stringify(content));
+  const { id } = sent;
 
   const answer = await transact(services, actor, async tx => {
     const { numInsertedOrUpdatedRows: isFirst } = await tx.db
       .insertInto('clientWrites')
-      .values({ id, companyId: actor.companyId, accountId: actor.id, fingerprint })
+      .values({ id, companyId: actor.companyId, accountId: actor.id, ...fingerprintOf(sent) })
       .onConflict(existing => existing.doNothing())
       .executeTakeFirstOrThrow();
     if (!isFirst) {
@@ -35,7 +34,7 @@ export const writeOnce = async <Reply>(
         .selectAll()
         .where('id', '=', id)
         .executeTakeFirstOrThrow();
-      if (first.accountId !== actor.id || first.fingerprint !== fingerprint) throw idReused();
+      if (first.accountId !== actor.id || !isRetryOf(sent, first)) throw idReused();
       return first.answer as Answer<Reply>;
     }
     const fresh = await write(tx);

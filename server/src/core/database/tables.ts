@@ -96,6 +96,7 @@ export interface ClientWritesTable {
   companyId: string;
   fingerprint: string;
   id: string;
+  knownFields: string | null;
   receivedAt: Generated<string>;
 }
 
@@ -378,6 +379,8 @@ export interface SocketIoAttachmentsTable {
 }
 
 export interface SyncReportsTable {
+  apiVersion: Generated<number>;
+  appVersion: Generated<string>;
   companyId: string;
   driverId: string;
   failedCount: number;

@@ -35,8 +35,9 @@ export const acceptanceModule: ServerModule = {
   },
   endpoints: [
     handle(requestAcceptance, ({ actor, params, body }, services) => {
-      const request = { ...body, noteId: params.id, write: requestAcceptance.path };
-      return writeOnce(services, actor, request, tx =>
+      const request = { ...body, noteId: params.id };
+      const sent = { id: body.id, route: requestAcceptance, targetId: params.id, body };
+      return writeOnce(services, actor, sent, tx =>
         recordRequest(tx, request, { hasGateway: hasGateway(services.environment) }),
       );
     }),

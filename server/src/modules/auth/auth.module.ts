@@ -29,8 +29,10 @@ import {
   sweepSessions,
 } from './session.service';
 import { saveSyncReport } from './sync-report.service';
+import { callingAppOf, checkVersions } from './version-check.service';
 
 export const authModule: ServerModule = {
+  setUp: checkVersions,
   endpoints: [
     handle(login, async ({ body, request }, services) => {
       const attempt = { ...body, address: request.ip, roles: ['driver'] as const };
@@ -45,8 +47,8 @@ export const authModule: ServerModule = {
     handle(changePassword, ({ actor, body }, services) =>
       replacePassword(services, actor, body).then(() => DONE),
     ),
-    handle(reportSync, ({ actor, body }, services) =>
-      saveSyncReport(services, actor, body).then(() => DONE),
+    handle(reportSync, ({ actor, body, request }, services) =>
+      saveSyncReport(services, actor, { ...body, ...callingAppOf(request.headers) }).then(() => DONE),
     ),
 
     handle(openTowerSession, async ({ body, request, reply }, services) => {

@@ -2,7 +2,7 @@ import {
   CHAT_EVENTS,
   type AuthorRole,
   type ChatMessage,
-  type NewChatMessage,
+  NewChatMessage,
 } from '@haulnote/contract/chat/chat.schema';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actors';
@@ -83,8 +83,9 @@ export const postMessage = (
   { driverId, fromSocket = [] }: { driverId: string; fromSocket?: string | string[] },
   sent: NewChatMessage,
 ): Promise<ChatMessage> => {
-  const content = { ...sent, write: CHAT_EVENTS.send, driverId };
-  return writeOnce(services, actor, content, async tx => {
+  const route = { path: CHAT_EVENTS.send, body: NewChatMessage };
+  const write = { id: sent.id, route, targetId: driverId, body: sent };
+  return writeOnce(services, actor, write, async tx => {
     const message = await appendMessage(tx, driverId, sent);
     tx.afterCommit(({ io }) =>
       io.to(ROOMS.account(driverId)).except(fromSocket).emit(CHAT_EVENTS.message, message),

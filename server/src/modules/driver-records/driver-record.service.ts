@@ -1,4 +1,5 @@
 import { isLocated, type Place } from '@haulnote/contract/core/place.util';
+import type { Route } from '@haulnote/contract/core/route';
 import { Instant } from '@haulnote/contract/core/value.schema';
 import type {
   DeviationKind,
@@ -52,8 +53,9 @@ export const driverRecordHandler =
   ): Promise<Receipt> => {
     const header = request.headers[PHONE_TIME_HEADER];
     const phoneTime = v.is(Instant, header) ? header : undefined;
-    const content = { ...body, write: String(request.routeOptions.url), params };
-    return writeOnce(services, actor, content, tx => store({ ...tx, phoneTime }, body, params));
+    const route = request.routeOptions.config.contract as Route;
+    const sent = { id: body.id, route, targetId: (params as { id?: string }).id, body };
+    return writeOnce(services, actor, sent, tx => store({ ...tx, phoneTime }, body, params));
   };
 
 export const flagRecord = (

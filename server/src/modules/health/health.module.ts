@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { getHealth } from '@haulnote/contract/core/health.route';
+import { API_VERSION } from '@haulnote/contract/core/version';
 import { handle, type ServerModule } from '../../core/module';
 import { withScratchFile } from '../media';
 
@@ -18,7 +19,7 @@ export const healthModule: ServerModule = {
       ]);
       const ok = database && media;
       reply.status(ok ? 200 : 503);
-      return { service: 'haulnote' as const, ok, database, media };
+      return { service: 'haulnote' as const, ok, database, media, apiVersion: API_VERSION };
     }),
   ],
 };

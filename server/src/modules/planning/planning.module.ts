@@ -67,9 +67,10 @@ export const planningModule: ServerModule = {
     handle(suggestCustomers, ({ actor, query }, { db }) =>
       findKnownCustomers(db, actor.companyId, query),
     ),
-    handle(addStop, ({ actor, params, body: { requestId, ...plan } }, services) => {
-      const content = { id: requestId, write: addStop.path, params, plan };
-      return writeOnce(services, actor, content, async tx => ({
+    handle(addStop, ({ actor, params, body }, services) => {
+      const { requestId, ...plan } = body;
+      const sent = { id: requestId, route: addStop, targetId: params.id, body };
+      return writeOnce(services, actor, sent, async tx => ({
         reply: await appendStop(tx, params.id, plan),
       }));
     }),

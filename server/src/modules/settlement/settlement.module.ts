@@ -13,7 +13,7 @@ import { loadSettlingDrivers } from './settling-drivers.query';
 export const settlementModule: ServerModule = {
   endpoints: [
     handle(createAdvance, ({ actor, params, body }, services) =>
-      writeOnce(services, actor, { ...body, write: `advance ${params.id}` }, async tx => {
+      writeOnce(services, actor, { id: body.id, route: createAdvance, targetId: params.id, body }, async tx => {
         await recordAdvance(tx, params.id, body);
         return { reply: DONE };
       }),
