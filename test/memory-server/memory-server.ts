@@ -57,7 +57,12 @@ export const startMemoryServer = async () => {
       if (dropReply) reply.raw.destroy();
       return route.reply ? v.parse(route.reply, result) : result;
     };
-    app.route({ method: route.method, url: route.path, config: { contract: route }, handler: answer });
+    app.route({
+      method: route.method,
+      url: route.path,
+      config: { contract: route },
+      handler: answer,
+    });
   }
 
   return {

@@ -14,7 +14,13 @@ export const sessionRoutes = ({ drivers, sessions, vehicle, company }) => {
       session => !session.isOver && [session.refreshToken, session.previous].includes(refreshToken),
     );
   return [
-    handle(getHealth, () => ({ service: 'haulnote', ok: true, database: true, media: true, apiVersion: API_VERSION })),
+    handle(getHealth, () => ({
+      service: 'haulnote',
+      ok: true,
+      database: true,
+      media: true,
+      apiVersion: API_VERSION,
+    })),
     handle(login, ({ body }) => {
       const driver = drivers.find(
         ({ email, password }) => email === body.email && password === body.password,

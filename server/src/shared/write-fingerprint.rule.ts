@@ -52,7 +52,10 @@ export const fingerprintOf = (write: ClientWrite): Fingerprinted => {
 };
 
 /** Only the fields known to the server that took the first write count, since it dropped any other. */
-export const isRetryOf = (write: ClientWrite, { fingerprint, knownFields }: Fingerprinted): boolean =>
+export const isRetryOf = (
+  write: ClientWrite,
+  { fingerprint, knownFields }: Fingerprinted,
+): boolean =>
   fingerprint ===
   (knownFields === null
     ? firstReleaseFingerprintOf(write.route.path, write.body, write.targetId)

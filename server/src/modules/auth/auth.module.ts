@@ -48,7 +48,9 @@ export const authModule: ServerModule = {
       replacePassword(services, actor, body).then(() => DONE),
     ),
     handle(reportSync, ({ actor, body, request }, services) =>
-      saveSyncReport(services, actor, { ...body, ...callingAppOf(request.headers) }).then(() => DONE),
+      saveSyncReport(services, actor, { ...body, ...callingAppOf(request.headers) }).then(
+        () => DONE,
+      ),
     ),
 
     handle(openTowerSession, async ({ body, request, reply }, services) => {

@@ -29,7 +29,9 @@ export const callingAppOf = (headers: IncomingHttpHeaders): CallingApp => ({
 
 const mismatchOf = (headers: IncomingHttpHeaders): VersionMismatch | null => {
   if (apiVersionIn(headers[VERSION_HEADERS.appApi]) < LEAST_APP_API_VERSION) return 'app_too_old';
-  return apiVersionIn(headers[VERSION_HEADERS.leastServerApi]) > API_VERSION ? 'server_too_old' : null;
+  return apiVersionIn(headers[VERSION_HEADERS.leastServerApi]) > API_VERSION
+    ? 'server_too_old'
+    : null;
 };
 
 /** Turns away an app that does not match, save for the report by which the Tower learns of it. */

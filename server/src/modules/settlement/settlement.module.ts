@@ -13,10 +13,15 @@ import { loadSettlingDrivers } from './settling-drivers.query';
 export const settlementModule: ServerModule = {
   endpoints: [
     handle(createAdvance, ({ actor, params, body }, services) =>
-      writeOnce(services, actor, { id: body.id, route: createAdvance, targetId: params.id, body }, async tx => {
-        await recordAdvance(tx, params.id, body);
-        return { reply: DONE };
-      }),
+      writeOnce(
+        services,
+        actor,
+        { id: body.id, route: createAdvance, targetId: params.id, body },
+        async tx => {
+          await recordAdvance(tx, params.id, body);
+          return { reply: DONE };
+        },
+      ),
     ),
     handle(removeAdvance, changeHandler(eraseAdvance)),
     handle(listSettlingDrivers, ({ actor, params }, { db }) =>

@@ -11,7 +11,10 @@ const LaterNote = v.object({
   seals: v.optional(v.array(v.string())),
   ...Object.fromEntries(Object.entries(NewNote.entries).reverse()),
   items: v.array(
-    v.object({ damaged: v.optional(v.string(), '0'), ...NewNote.entries.items.wrapped.item.entries }),
+    v.object({
+      damaged: v.optional(v.string(), '0'),
+      ...NewNote.entries.items.wrapped.item.entries,
+    }),
   ),
 });
 
@@ -26,9 +29,17 @@ const takenBy = (schema, changes = {}, path = '/delivery-notes') => ({
 
 test.each([
   ['the server gained fields and reordered the rest', takenBy(NewNote), takenBy(LaterNote)],
-  ['the app gained blank fields', takenBy(LaterNote), takenBy(LaterNote, { gate: null, seals: [] })],
+  [
+    'the app gained blank fields',
+    takenBy(LaterNote),
+    takenBy(LaterNote, { gate: null, seals: [] }),
+  ],
   ['the app names a default', takenBy(LaterNote), takenBy(LaterNote, { waitedMinutes: 5 })],
-  ['the first server dropped a field', takenBy(NewNote, { gate: 'B' }), takenBy(LaterNote, { gate: 'B' })],
+  [
+    'the first server dropped a field',
+    takenBy(NewNote, { gate: 'B' }),
+    takenBy(LaterNote, { gate: 'B' }),
+  ],
 ])('a write is a retry although %s', (_, first, second) => {
   expect(isRetryOf(second, fingerprintOf(first))).toBe(true);
 });

@@ -4,6 +4,8 @@ export const phoneStatusText = defineText('towerPhoneStatus', {
   en: {
     neverSynced: 'Never synced',
     lastSync: 'Last sync {{when}}',
+    app: 'App {{appVersion}}',
+    appTooOld: 'App {{appVersion}} is too old',
     allSent: 'All sent',
     pending_one: '{{count}} on the phone',
     pending_other: '{{count}} on the phone',
@@ -17,6 +19,8 @@ export const phoneStatusText = defineText('towerPhoneStatus', {
   pt: {
     neverSynced: 'Nunca sincronizou',
     lastSync: 'Última sincronização {{when}}',
+    app: 'App {{appVersion}}',
+    appTooOld: 'App {{appVersion}} desatualizado',
     allSent: 'Tudo enviado',
     pending_one: '{{count}} no celular',
     pending_other: '{{count}} no celular',
@@ -32,6 +36,8 @@ export const phoneStatusText = defineText('towerPhoneStatus', {
   es: {
     neverSynced: 'Nunca sincronizó',
     lastSync: 'Última sincronización {{when}}',
+    app: 'App {{appVersion}}',
+    appTooOld: 'App {{appVersion}} desactualizada',
     allSent: 'Todo enviado',
     pending_one: '{{count}} en el teléfono',
     pending_other: '{{count}} en el teléfono',

@@ -16,7 +16,7 @@ export const PhoneStatus = ({ report }: { report: SyncReport | null }): ReactNod
   const t = useText(phoneStatusText);
   const format = useFormat();
   if (!report) return <Text c="dimmed">{t('neverSynced')}</Text>;
-  const { reportedAt, pendingCount, failedCount } = report;
+  const { reportedAt, pendingCount, failedCount, appVersion, isAppTooOld } = report;
   return (
     <div>
       <Group gap={4}>
@@ -26,6 +26,13 @@ export const PhoneStatus = ({ report }: { report: SyncReport | null }): ReactNod
           <Pill tone="done">{t('allSent')}</Pill>
         )}
         {failedCount > 0 && <Pill tone="failed">{t('failed', { count: failedCount })}</Pill>}
+        {isAppTooOld ? (
+          <Pill tone="failed">{t('appTooOld', { appVersion })}</Pill>
+        ) : (
+          <Text size="xs" c="dimmed" ml={4}>
+            {t('app', { appVersion })}
+          </Text>
+        )}
       </Group>
       <Text size="xs" c="dimmed" mt={2}>
         {t('lastSync', { when: format.dateTime(reportedAt) })}
