@@ -4,6 +4,7 @@ import type { Actor } from '../../core/access/actors';
 import type { Database } from '../../core/database/database';
 import { prepared } from '../../core/database/prepared';
 import { isOfferedTo, loadTrip, selectTripSummaries } from '../trips';
+import { driverViewOfTrip } from './driver-view.rule';
 
 const IS_OPEN_OR_RECENT = sql<SqlBool>`(closed_at is null or closed_at > now() - interval '14 days')`;
 
@@ -17,18 +18,11 @@ export const listDriverTrips = prepared<'id' | 'companyId', TripSummary>(
       .orderBy('code'),
 );
 
-/** A driver who takes over a trip sees its stops, but not the previous driver's hours or spending. */
 export const loadDriverTrip = async (
   db: Database,
   driver: Actor,
   tripId: string,
 ): Promise<Trip> => {
   const trip = await loadTrip(db, driver.companyId, tripId, { onlyIf: isOfferedTo(driver.id) });
-  const isOwn = ({ driverId }: { driverId: string }): boolean => driverId === driver.id;
-  return {
-    ...trip,
-    journeyEvents: trip.journeyEvents.filter(isOwn),
-    expenses: trip.expenses.filter(isOwn),
-    advances: trip.advances.filter(isOwn),
-  };
+  return driverViewOfTrip(trip, driver.id);
 };
