@@ -95,10 +95,10 @@ export type LayoutReport = v.InferOutput<typeof LayoutReport>;
 
 export const StopCounts = v.object({ added: v.number(), updated: v.number(), kept: v.number() });
 export type StopCounts = v.InferOutput<typeof StopCounts>;
-export type StopFate = keyof StopCounts;
+export type StopAction = keyof StopCounts;
 
 export const StopReport = v.object({
-  fate: v.keyof(StopCounts),
+  action: v.keyof(StopCounts),
   pin: v.picklist(['given', 'known', 'none']),
   customerName: v.string(),
   addressText: v.string(),

@@ -28,7 +28,7 @@ const pinOf = ({ stop }: StopMatch, { knownPinOf }: Match): StopReport['pin'] =>
 const reportStop = (change: StopMatch, match: Match): StopReport => {
   const { customer, addressText, invoices } = change.stop;
   return {
-    fate: change.action,
+    action: change.action,
     pin: pinOf(change, match),
     customerName: customer.name,
     addressText,

@@ -1,4 +1,4 @@
-import type { StopCounts } from '@haulnote/contract/imports/import.schema';
+import type { StopAction } from '@haulnote/contract/imports/import.schema';
 import { addressKeyOf } from '@haulnote/contract/imports/place.rule';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import type { StopSources } from '../stops';
@@ -10,7 +10,7 @@ import type { StoredInvoice, StoredPlan, StoredStop } from './stored-plan.query'
 
 export interface StopMatch {
   stop: IncomingStop;
-  action: keyof StopCounts;
+  action: StopAction;
   /** The stop that an update changes. */
   stored?: StoredStop;
   /** The invoices to write, each with the one that it replaces. */

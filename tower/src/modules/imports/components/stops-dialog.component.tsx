@@ -1,4 +1,4 @@
-import type { StopFate, StopReport, TripReport } from '@haulnote/contract/imports/import.schema';
+import type { StopAction, StopReport, TripReport } from '@haulnote/contract/imports/import.schema';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import type { Tone } from '../../../shared/theme';
@@ -9,7 +9,7 @@ import { TwoLines } from '../../../shared/ui/text.component';
 import { importsText } from '../imports.locales';
 import { ShortTable } from './short-table.component';
 
-const FATE_TONES: Record<StopFate, Tone> = { added: 'done', updated: 'action', kept: 'neutral' };
+const ACTION_TONES: Record<StopAction, Tone> = { added: 'done', updated: 'action', kept: 'neutral' };
 
 export const StopsDialog = ({
   trip,
@@ -45,7 +45,7 @@ export const StopsDialog = ({
     },
     {
       title: t('status'),
-      render: ({ fate }) => <Pill tone={FATE_TONES[fate]}>{t(`fate.${fate}`)}</Pill>,
+      render: ({ action }) => <Pill tone={ACTION_TONES[action]}>{t(`action.${action}`)}</Pill>,
     },
   ];
   return (
