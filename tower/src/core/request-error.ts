@@ -1,10 +1,11 @@
+import type { ErrorCode } from '@haulnote/contract/core/error-catalogue';
 import type { Problems } from '@haulnote/contract/core/problem';
 
 /** Status 0 means that our server gave no answer. */
 export class RequestError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: ErrorCode | 'unreachable' | 'file_changed',
     readonly fields: Problems = {},
     /** With `edit_conflict`: what each of those fields holds. */
     readonly stored?: Record<string, unknown>,

@@ -9,7 +9,11 @@ import { TwoLines } from '../../../shared/ui/text.component';
 import { importsText } from '../imports.locales';
 import { ShortTable } from './short-table.component';
 
-const ACTION_TONES: Record<StopAction, Tone> = { added: 'done', updated: 'action', kept: 'neutral' };
+const ACTION_TONES: Record<StopAction, Tone> = {
+  added: 'done',
+  updated: 'action',
+  kept: 'neutral',
+};
 
 export const StopsDialog = ({
   trip,
