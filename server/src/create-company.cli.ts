@@ -9,7 +9,6 @@ import { runCommand } from './core/setup-error';
 import { transact } from './core/transaction';
 import { addOperator } from './modules/accounts/operator.service';
 import { loadTimeZones } from './modules/company/time-zones.query';
-import { audit } from './modules/audit/audit.service';
 import { insertCompany } from './modules/company/create-company.service';
 
 const FLAGS = {
@@ -68,8 +67,8 @@ await runCommand(async () => {
     const id = randomUUID();
     await transact(services, commandActor(id), async tx => {
       await insertCompany(tx.db, { id, ...company });
-      await audit(tx, {
-        action: 'company.created',
+      tx.record({
+        type: 'company.created',
         subjectId: id,
         subjectLabel: company.name,
         after: company,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { listAuditEntries } from '@haulnote/contract/audit/audit.route';
 import { signInDriver, signInStaff } from '../../dev/api-client';
 import { hashPassword } from '../../server/src/core/access/secrets';
 import { transact } from '../../server/src/core/transaction';
@@ -86,8 +87,12 @@ export const createCarrier = async (
   const changeTrip = ({ id }, changes) =>
     transact(services, { companyId }, async tx => {
       await tx.db.updateTable('trips').set(changes).where('id', '=', id).execute();
-      tx.touchTrip(id);
+      tx.record({ type: 'trip.updated', subjectId: id, tripId: id });
     });
+
+  /** What the audit trail says of one record, oldest first. */
+  const auditOf = async ({ id }) =>
+    (await admin.call(listAuditEntries)).rows.filter(row => row.subjectId === id).reverse();
 
   const deviations = () =>
     db
@@ -108,6 +113,7 @@ export const createCarrier = async (
     addTrip,
     readTrip,
     changeTrip,
+    auditOf,
     deviations,
   };
 };

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { defineRoute } from '../core/route';
 import { IdParams, orNull, requiredText, text } from '../core/value.schema';
+import { Delivery, Invoice } from '../deliveries/delivery.schema';
 import { StopCounts } from '../imports/import.schema';
 import { getMedia } from '../media/media.route';
+import { FormerStop } from '../planning/company-trip.schema';
 import { PlannedTrip } from '../planning/plan.schema';
 import { Trip, TripSummary } from '../trips/trip.schema';
 
@@ -24,6 +26,17 @@ export const ErpReceipt = v.object({
   warnings: v.array(v.object({ field: v.string(), code: v.string(), message: v.string() })),
 });
 export type ErpReceipt = v.InferOutput<typeof ErpReceipt>;
+
+/** A delivery that has left the trip: it is on `tripId`, or has a `returnReason`. */
+const FormerDelivery = v.object({
+  ...v.omit(FormerStop, ['tripCode']).entries,
+  status: Delivery.entries.status,
+  invoices: v.array(v.pick(Invoice, ['number', 'accessKey'])),
+});
+export type FormerDelivery = v.InferOutput<typeof FormerDelivery>;
+
+const TripResult = v.object({ ...Trip.entries, formerDeliveries: v.array(FormerDelivery) });
+export type TripResult = v.InferOutput<typeof TripResult>;
 
 export const TripChanges = v.object({
   trips: v.array(TripSummary),
@@ -48,7 +61,7 @@ export const getErpTrip = defineRoute({
   summary: 'A trip with its results',
   access: 'erp',
   params: IdParams,
-  reply: Trip,
+  reply: TripResult,
 });
 
 export const listErpChanges = defineRoute({

@@ -62,19 +62,6 @@ export interface AttachmentsTable {
   storageKey: string;
 }
 
-export interface AuditEntriesTable {
-  action: string;
-  actorId: string;
-  actorName: string;
-  at: Generated<string>;
-  changes: ColumnType<Record<string, { from: unknown; to: unknown }>, string, string>;
-  companyId: string;
-  id: Generated<number>;
-  searchText: Generated<string | null>;
-  subjectId: string;
-  subjectLabel: string;
-}
-
 export interface ChatMessagesTable {
   authorId: string;
   authorName: string;
@@ -238,6 +225,26 @@ export interface DrivingWatchesTable {
   tripId: string;
 }
 
+export interface EventsTable {
+  actorId: string | null;
+  actorName: Generated<string>;
+  at: Generated<string>;
+  awaitsFeed: Generated<boolean>;
+  changes: ColumnType<Record<string, { from: unknown; to: unknown }>, string | undefined, string>;
+  companyId: string;
+  feedPosition: number | null;
+  id: Generated<number>;
+  isAudited: Generated<boolean>;
+  originalId: number | null;
+  searchText: Generated<string | null>;
+  stopIds: Generated<string[]>;
+  subjectId: string;
+  subjectLabel: Generated<string>;
+  tripId: string | null;
+  tripRevision: number | null;
+  type: import('../events/event-types').EventType;
+}
+
 export interface ExpensesTable {
   amount: string;
   category: import('@haulnote/contract/expenses/expense.schema').Expense['category'];
@@ -388,12 +395,6 @@ export interface SyncReportsTable {
   reportedAt: Generated<string>;
 }
 
-export interface TripChangesTable {
-  companyId: string;
-  position: number | null;
-  tripId: string;
-}
-
 export interface TripPositionsTable {
   at: string;
   beforeNavigation: boolean;
@@ -443,7 +444,6 @@ export interface Tables {
   accounts: AccountsTable;
   advances: AdvancesTable;
   attachments: AttachmentsTable;
-  auditEntries: AuditEntriesTable;
   chatMessages: ChatMessagesTable;
   clientWrites: ClientWritesTable;
   companies: CompaniesTable;
@@ -455,6 +455,7 @@ export interface Tables {
   deliveryNotes: DeliveryNotesTable;
   deviations: DeviationsTable;
   drivingWatches: DrivingWatchesTable;
+  events: EventsTable;
   expenses: ExpensesTable;
   formerDrivers: FormerDriversTable;
   formerStops: FormerStopsTable;
@@ -469,7 +470,6 @@ export interface Tables {
   sessions: SessionsTable;
   socketIoAttachments: SocketIoAttachmentsTable;
   syncReports: SyncReportsTable;
-  tripChanges: TripChangesTable;
   tripPositions: TripPositionsTable;
   trips: TripsTable;
   vehicles: VehiclesTable;

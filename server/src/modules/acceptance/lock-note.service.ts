@@ -12,7 +12,7 @@ export interface LockedNote extends Selectable<DeliveryNotesTable> {
 
 /** Locks a note's trip, so that a request, its job and the receiver's answer take turns. */
 export const lockNote = async (
-  { db, companyId, touchTrip }: CompanyTransaction,
+  { db, companyId, record }: CompanyTransaction,
   noteId: string,
 ): Promise<LockedNote> => {
   const row = db
@@ -33,7 +33,17 @@ export const lockNote = async (
     maySendLink: !isTripCancelled && !note.flag && note.outcome !== 'attempted',
     change: async changes => {
       await db.updateTable('deliveryNotes').set(changes).where('id', '=', noteId).execute();
-      touchTrip(note.tripId);
+      record({
+        type: 'note.acceptance_changed',
+        subjectId: noteId,
+        tripId: note.tripId,
+        stopIds: [note.deliveryId],
+        before: { status: note.acceptanceStatus, message: note.acceptanceMessage },
+        after: {
+          status: changes.acceptanceStatus ?? note.acceptanceStatus,
+          message: changes.acceptanceMessage,
+        },
+      });
     },
   };
 };

@@ -2,9 +2,9 @@ import type { Role } from '@haulnote/contract/auth/auth.schema';
 import type { Selectable, Updateable } from 'kysely';
 import { hashPassword } from '../../core/access/secrets';
 import type { AccountsTable } from '../../core/database/tables';
+import type { EventDetails, EventValues } from '../../core/events/new-event';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { audit, type AuditEntry, type AuditValues } from '../audit';
 import { endSessions } from '../auth';
 import { lockCompany } from '../company';
 
@@ -22,16 +22,15 @@ const refuseTakenEmail = onViolation({
     }),
 });
 
-export const auditAccount = (
+export const recordAccountEvent = (
   tx: Transaction,
   { id, role, name }: Pick<Account, 'id' | 'role' | 'name'>,
   verb: 'created' | 'updated' | 'deactivated' | 'reactivated' | 'password_reset',
-  values?: Pick<AuditEntry, 'before' | 'after'>,
-): Promise<void> => {
-  tx.announce('accounts');
+  values?: Pick<EventDetails, 'before' | 'after'>,
+): void => {
   const subject = role === 'driver' ? 'driver' : 'operator';
-  return audit(tx, {
-    action: `${subject}.${verb}`,
+  tx.record({
+    type: `${subject}.${verb}`,
     subjectId: id,
     subjectLabel: name,
     ...values,
@@ -76,7 +75,7 @@ export const storeAccount = async (
 export const addAccount = async (
   tx: Transaction,
   { password, ...account }: NewAccount,
-  described: AuditValues,
+  described: EventValues,
 ): Promise<{ id: string }> => {
   const { id } = await tx.db
     .insertInto('accounts')
@@ -84,7 +83,7 @@ export const addAccount = async (
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(refuseTakenEmail);
-  await auditAccount(tx, { ...account, id }, 'created', { after: described });
+  recordAccountEvent(tx, { ...account, id }, 'created', { after: described });
   return { id };
 };
 
@@ -97,7 +96,7 @@ export const assignPassword = async (
   const account = await lockAccount(tx, id);
   await storeAccount(tx, account, { passwordHash });
   await endSessions(tx, id);
-  await auditAccount(tx, account, 'password_reset');
+  recordAccountEvent(tx, account, 'password_reset');
 };
 
 export const switchAccount = async (
@@ -109,5 +108,5 @@ export const switchAccount = async (
   if (account.active === active) return;
   await storeAccount(tx, account, { active });
   await endSessions(tx, id);
-  await auditAccount(tx, account, active ? 'reactivated' : 'deactivated');
+  recordAccountEvent(tx, account, active ? 'reactivated' : 'deactivated');
 };

@@ -1,12 +1,12 @@
 import type { DriverFields } from '@haulnote/contract/accounts/account.schema';
 import type { Edit } from '@haulnote/contract/core/edit.rule';
+import type { EventValues } from '../../core/events/new-event';
 import { invalid } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
-import type { AuditValues } from '../audit';
 import { refreshProfiles } from '../company';
 import { loadVehicle } from '../vehicles';
-import { addAccount, auditAccount, lockAccount, storeAccount } from './account.service';
+import { addAccount, recordAccountEvent, lockAccount, storeAccount } from './account.service';
 
 const checkVehicle = async ({ db, companyId }: Transaction, id?: string | null): Promise<void> => {
   if (!id) return;
@@ -20,7 +20,7 @@ const checkVehicle = async ({ db, companyId }: Transaction, id?: string | null):
 const describe = async (
   { db, companyId }: Transaction,
   { name, email, licenceNumber, defaultVehicleId }: DriverFields,
-): Promise<AuditValues> => ({
+): Promise<EventValues> => ({
   name,
   email,
   licenceNumber,
@@ -46,10 +46,9 @@ export const editDriver = async (
   await checkVehicle(tx, changes.defaultVehicleId);
   await storeAccount(tx, stored, changes);
   const edited = { ...stored, ...changes };
-  await auditAccount(tx, edited, 'updated', {
+  recordAccountEvent(tx, edited, 'updated', {
     before: await describe(tx, stored),
     after: await describe(tx, edited),
   });
-  tx.announce('trips');
   refreshProfiles(tx, [id]);
 };

@@ -4,7 +4,7 @@ import type { Edit } from '@haulnote/contract/core/edit.rule';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
 import { endSessions } from '../auth';
-import { addAccount, auditAccount, lockAccount, storeAccount } from './account.service';
+import { addAccount, recordAccountEvent, lockAccount, storeAccount } from './account.service';
 
 export const addOperator = (
   tx: Transaction,
@@ -22,5 +22,5 @@ export const editOperator = async (
   if (!changes) return;
   await storeAccount(tx, stored, changes);
   if (changes.role) await endSessions(tx, id);
-  await auditAccount(tx, { ...stored, ...changes }, 'updated', { before, after: changes });
+  recordAccountEvent(tx, { ...stored, ...changes }, 'updated', { before, after: changes });
 };

@@ -17,17 +17,15 @@ export const pageAuditEntries = async (
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow();
   const entries = db
-    .selectFrom('auditEntries')
-    .select(['id', 'at', 'actorName', 'action', 'subjectId', 'subjectLabel', 'changes'])
+    .selectFrom('events')
+    .select(['id', 'at', 'actorName', 'type as action', 'subjectId', 'subjectLabel', 'changes'])
     .where('companyId', '=', companyId)
+    .where(eb => eb.ref('isAudited'))
     .where(withinDays('at', days, timeZone))
-    .where(hasWords('auditEntries', q));
-  return paginate(
-    subject ? entries.where(sql`split_part(action, '.', 1)`, '=', subject) : entries,
-    {
-      by: ['at', 'id'],
-      direction: 'desc',
-      after,
-    },
-  );
+    .where(hasWords('events', q));
+  return paginate(subject ? entries.where(sql`split_part(type, '.', 1)`, '=', subject) : entries, {
+    by: ['at', 'id'],
+    direction: 'desc',
+    after,
+  });
 };

@@ -57,7 +57,7 @@ const appendMessage = async (
     )
     .returning('lastSeq')
     .executeTakeFirstOrThrow();
-  tx.announce('conversations', `conversation:${driverId}`);
+  tx.record({ type: 'conversation.message_sent', subjectId: driverId, after: { seq: lastSeq } });
   return db
     .insertInto('chatMessages')
     .values({
@@ -101,7 +101,7 @@ export const markRead = (
   driverId: string,
   upTo: number,
 ): Promise<void> =>
-  transact(services, reader, async ({ db, companyId, announce, afterCommit }) => {
+  transact(services, reader, async ({ db, companyId, record, afterCommit }) => {
     const side = sideOf(reader);
     const mark = `${side}ReadSeq` as const;
     const before = await db
@@ -128,7 +128,6 @@ export const markRead = (
       .where('id', '=', driverId)
       .returning(READ_MARK_COLUMNS)
       .executeTakeFirstOrThrow();
-    announce(`conversation:${driverId}`);
-    if (side === 'tower') announce('conversations');
+    record({ type: `conversation.read_by_${side}`, subjectId: driverId, after: { seq } });
     afterCommit(live => live.emit(ROOMS.account(driverId), CHAT_EVENTS.read, marks));
   });

@@ -11,7 +11,6 @@ import { paginate } from '../../core/database/paginate';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
-import { audit, type AuditEntry } from '../audit';
 import { lockCompany } from './lock-company.service';
 import { refreshProfiles } from './refresh-profiles.service';
 
@@ -33,12 +32,6 @@ export const pageOccurrenceTypes = (
     { by: ['code'], direction: 'asc', after },
   );
 
-const publish = (tx: Transaction, entry: AuditEntry): Promise<void> => {
-  tx.announce('occurrence-types');
-  refreshProfiles(tx);
-  return audit(tx, entry);
-};
-
 export const addOccurrenceType = async (
   tx: Transaction,
   type: OccurrenceFields & { code: string },
@@ -56,8 +49,9 @@ export const addOccurrenceType = async (
           }),
       }),
     );
-  await publish(tx, {
-    action: 'occurrence_type.created',
+  refreshProfiles(tx);
+  tx.record({
+    type: 'occurrence_type.created',
     subjectId: type.code,
     subjectLabel: type.label,
     after: type,
@@ -86,8 +80,9 @@ export const editOccurrenceType = async (
     .where('active', '=', true)
     .limit(1)
     .executeTakeFirstOrThrow(() => new ApiError('last_occurrence_type'));
-  await publish(tx, {
-    action: 'occurrence_type.updated',
+  refreshProfiles(tx);
+  tx.record({
+    type: 'occurrence_type.updated',
     subjectId: code,
     subjectLabel: changes.label ?? stored.label,
     before: stored,

@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import { invalid } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
-import { audit } from '../audit';
 import { loadCompany } from './company.query';
 import { lockCompany } from './lock-company.service';
 import { refreshProfiles } from './refresh-profiles.service';
@@ -32,13 +31,12 @@ export const editCompany = async (tx: Transaction, edit: Edit<CompanyFields>): P
 
   await db.updateTable('companies').set(changes).where('id', '=', companyId).execute();
   const after = await loadCompany(db, companyId);
-  await audit(tx, {
-    action: 'company.updated',
+  tx.record({
+    type: 'company.updated',
     subjectId: companyId,
     subjectLabel: after.name,
     before,
     after,
   });
-  tx.announce('company');
   refreshProfiles(tx);
 };

@@ -5,7 +5,6 @@ import { sql } from 'kysely';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
-import { audit } from '../audit';
 import { republishCustomerStops } from '../stops';
 import { lockOpenTrips } from '../trips';
 import { selectCustomers } from './customers.query';
@@ -29,13 +28,12 @@ export const addCustomer = async (
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(refuseDuplicateOf(customer));
-  await audit(tx, {
-    action: 'customer.created',
+  tx.record({
+    type: 'customer.created',
     subjectId: id,
     subjectLabel: customer.name,
     after: customer,
   });
-  tx.announce('customers');
   return { id };
 };
 
@@ -61,13 +59,18 @@ export const editCustomer = async (
     .where('id', '=', id)
     .execute()
     .catch(refuseDuplicateOf(edited));
-  await audit(tx, {
-    action: 'customer.updated',
+  const stops = await tx.db
+    .selectFrom('deliveries')
+    .select('id')
+    .where('customerId', '=', id)
+    .execute();
+  tx.record({
+    type: 'customer.updated',
     subjectId: id,
     subjectLabel: edited.name,
+    stopIds: stops.map(stop => stop.id),
     before: stored,
     after: changes,
   });
-  tx.announce('customers');
   await republishCustomerStops(tx, id, tripIds);
 };

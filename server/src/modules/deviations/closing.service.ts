@@ -1,7 +1,6 @@
 import { NOW } from '../../core/database/database';
 import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { audit } from '../audit';
 
 /** The first closing stands. Its own repeat, after a lost reply, is no conflict. */
 export const recordClosing = async (
@@ -26,11 +25,11 @@ export const recordClosing = async (
     .set({ closedAt: NOW, closedBy: actor.id, closingComment: comment })
     .where('id', '=', id)
     .execute();
-  await audit(tx, {
-    action: 'deviation.closed',
+  tx.record({
+    type: 'deviation.closed',
     subjectId: id,
     subjectLabel: code,
+    tripId,
     after: { comment },
   });
-  tx.announce('deviations', `trip:${tripId}`);
 };

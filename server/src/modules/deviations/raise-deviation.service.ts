@@ -22,7 +22,7 @@ export const raiseDeviation = async (
   tx: CompanyTransaction,
   { figure, context = {}, ...deviation }: NewDeviation,
 ): Promise<void> => {
-  await tx.db
+  const raised = await tx.db
     .insertInto('deviations')
     .values({
       ...deviation,
@@ -31,6 +31,9 @@ export const raiseDeviation = async (
       context: JSON.stringify(context),
     })
     .onConflict(existing => existing.doNothing())
-    .execute();
-  tx.announce('deviations', `trip:${deviation.tripId}`);
+    .returning('id')
+    .executeTakeFirst();
+  if (!raised) return;
+  const { tripId, kind } = deviation;
+  tx.record({ type: 'deviation.raised', subjectId: raised.id, tripId, after: { kind } });
 };

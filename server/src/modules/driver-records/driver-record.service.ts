@@ -14,6 +14,7 @@ import { clockErrorMinutes } from '@haulnote/contract/trips/trip.rule';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Actor } from '../../core/access/actors';
+import type { RecordSubject } from '../../core/events/event-types';
 import type { Services } from '../../core/module';
 import type { Transaction } from '../../core/transaction';
 import { writeOnce, type Answer } from '../../shared/write-once.service';
@@ -27,7 +28,7 @@ export interface DriverTransaction extends Transaction {
 /** A driver's record, as the checks that all kinds share see it. */
 export interface DriverRecord {
   id: string;
-  subject: DeviationSubject;
+  subject: RecordSubject;
   trip: LockedDriverTrip;
   at: string;
   flag: NoteFlag | null;
@@ -60,7 +61,7 @@ export const driverRecordHandler =
 
 export const flagRecord = (
   tx: Transaction,
-  record: DriverRecord,
+  record: Omit<DriverRecord, 'subject'> & { subject: DeviationSubject },
   kind: DeviationKind,
   figure?: NewDeviation['figure'],
 ): Promise<void> =>
@@ -76,12 +77,12 @@ export const flagRecord = (
     context: record.context,
   });
 
-/** Raises the flags that any record can earn, and gives the phone's answer. */
+/** Raises the flags that any record can earn, records its event, and gives the phone's answer. */
 export const acknowledgeRecord = async (
   tx: DriverTransaction,
   record: DriverRecord,
 ): Promise<Answer<Receipt>> => {
-  const { id, trip, flag, place, at } = record;
+  const { id, subject, trip, flag, place, at, deliveryId } = record;
   const clockError = clockErrorMinutes({
     recordedAt: at,
     receivedAt: new Date().toISOString(),
@@ -91,7 +92,13 @@ export const acknowledgeRecord = async (
   if (flag && flag !== 'reopened') await flagRecord(tx, record, flag);
   if (clockError !== null) await flagRecord(tx, record, 'wrong_clock', clockError);
   if (place && !isLocated(place)) await flagRecord(tx, record, 'no_location');
-  tx.touchTrip(trip.id);
+  tx.record({
+    type: `${subject}.recorded`,
+    subjectId: id,
+    tripId: trip.id,
+    stopIds: deliveryId ? [deliveryId] : [],
+    after: { flag },
+  });
   // The phone discards the item on this code, which is safe only because the record commits first.
   return flag === 'after_cancellation'
     ? { refusal: { code: 'trip_cancelled' } }

@@ -5,7 +5,6 @@ import { NOW, type Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { audit } from '../audit';
 
 const COLUMNS = ['id', 'name', 'ending', 'createdAt', 'lastUsedAt', 'revokedAt'] as const;
 
@@ -34,8 +33,7 @@ export const createKey = async (
     })
     .returning(COLUMNS)
     .executeTakeFirstOrThrow();
-  await audit(tx, { action: 'company_key.created', subjectId: key.id, subjectLabel: name });
-  tx.announce('company-keys');
+  tx.record({ type: 'company_key.created', subjectId: key.id, subjectLabel: name });
   return { ...key, secret };
 };
 
@@ -47,6 +45,5 @@ export const revokeKey = async (tx: Transaction, id: string): Promise<void> => {
     .executeTakeFirstOrThrow(notFound);
   if (key.revokedAt) return;
   await db.updateTable('companyKeys').set({ revokedAt: NOW }).where('id', '=', id).execute();
-  await audit(tx, { action: 'company_key.revoked', subjectId: id, subjectLabel: key.name });
-  tx.announce('company-keys');
+  tx.record({ type: 'company_key.revoked', subjectId: id, subjectLabel: key.name });
 };

@@ -3,7 +3,6 @@ import type { Finding } from '@haulnote/contract/imports/import.schema';
 import { normalPlate } from '@haulnote/contract/vehicles/vehicle.schema';
 import { ApiError } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { audit } from '../audit';
 import { loadCompany } from '../company';
 import {
   checkAccessKey,
@@ -88,10 +87,11 @@ export const takeTrip = async (tx: Transaction, sent: ErpTrip): Promise<ErpRecei
   if (!id) throw new ApiError('already_planned');
   const counts = countStops(stops);
   if (changedId) {
-    await audit(tx, {
-      action: stored ? 'trip.updated' : 'trip.created',
+    tx.record({
+      type: stored ? 'trip.updated' : 'trip.created',
       subjectId: id,
       subjectLabel: code,
+      tripId: id,
       after: { stops: counts.added + counts.updated },
     });
   }

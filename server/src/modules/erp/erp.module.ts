@@ -14,10 +14,10 @@ import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { sendMedia } from '../media';
-import { loadTrip } from '../trips';
 import { readChanges } from './changes.service';
 import { createKey, pageKeys, revokeKey } from './company-key.service';
 import { takeTrip } from './erp-trip.service';
+import { loadTripResult } from './trip-result.query';
 
 // A burst of trips waits here, not on the database connections that drivers need.
 const tripWriters = new Semaphore(2);
@@ -28,7 +28,7 @@ export const erpModule: ServerModule = {
       tripWriters.runExclusive(() => transact(services, actor, tx => takeTrip(tx, body))),
     ),
     handle(getErpTrip, ({ actor, params }, { db }) =>
-      loadTrip(db, actor.companyId, params.id, { withFormerStops: true }),
+      loadTripResult(db, actor.companyId, params.id),
     ),
     handle(listErpChanges, ({ actor, query }, { db }) =>
       readChanges(db, actor.companyId, query.after),

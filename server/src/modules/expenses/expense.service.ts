@@ -35,7 +35,6 @@ export const recordExpense = async (
       flag,
     })
     .execute();
-  tx.announce('expenses');
 
   const record: DriverRecord = {
     id,

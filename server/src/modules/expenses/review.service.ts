@@ -9,16 +9,16 @@ import {
 } from '@haulnote/contract/expenses/review.route';
 import * as v from 'valibot';
 import { NOW } from '../../core/database/database';
+import type { EventValues } from '../../core/events/new-event';
 import { refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
-import { audit, type AuditValues } from '../audit';
 import { lockTrip } from '../trips';
 import { loadExpense } from './expense-list.query';
 
 const factsOf = (expense: CompanyExpense): ExpenseFacts => v.parse(ExpenseFacts, expense);
 
-const auditValuesOf = (expense: CompanyExpense): AuditValues => ({
+const eventValuesOf = (expense: CompanyExpense): EventValues => ({
   ...factsOf(expense),
   reviewStatus: expense.reviewStatus,
   comment: expense.reviewComment,
@@ -56,15 +56,14 @@ const amend = async (
     })
     .where('id', '=', id)
     .execute();
-  await audit(tx, {
-    action: `expense.${verb}`,
+  tx.record({
+    type: `expense.${verb}`,
     subjectId: id,
     subjectLabel: before.tripCode,
-    before: auditValuesOf(before),
-    after: auditValuesOf(await loadExpense(db, companyId, id)),
+    tripId: before.tripId,
+    before: eventValuesOf(before),
+    after: eventValuesOf(await loadExpense(db, companyId, id)),
   });
-  tx.announce('expenses');
-  tx.touchTrip(before.tripId);
 };
 
 export const review = (tx: Transaction, id: string, { from, to }: ExpenseReview): Promise<void> =>

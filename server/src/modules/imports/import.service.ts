@@ -8,7 +8,6 @@ import { insertMany } from '../../core/database/insert-many';
 import { ApiError } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { transact, type Transaction } from '../../core/transaction';
-import { audit } from '../audit';
 import { loadCompany } from '../company';
 import { matchAndLock, matchTrips, writeMatch } from '../intake';
 import { readImport, type Reading } from './reader/import.reader';
@@ -95,8 +94,8 @@ export const runImport = async (
     const tripIds = await writeMatch(tx, match, onProgress);
     await rememberLayouts(tx, reading, layouts);
     if (tripIds.length > 0) {
-      await audit(tx, {
-        action: 'import.created',
+      tx.record({
+        type: 'import.created',
         subjectId: randomUUID(),
         subjectLabel: labelOf(request),
         after: { trips: tripIds.length, stops: report.added + report.updated },

@@ -6,7 +6,6 @@ import type { Database } from '../../core/database/database';
 import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { loadKnownPins, storePins } from '../address-book';
-import { audit } from '../audit';
 import { loadDeliveries } from '../stops';
 
 export const findPinOffers = async (
@@ -38,11 +37,10 @@ export const keepOfferedPin = async (tx: Transaction, deliveryId: string): Promi
   const place = offeredPinOf(stop);
   if (!place) throw new ApiError('nothing_to_keep');
   await storePins(tx, [{ ...stop, ...place }], { isConfirmed: true });
-  await audit(tx, {
-    action: 'customer.updated',
+  tx.record({
+    type: 'customer.updated',
     subjectId: stop.customerId,
     subjectLabel: stop.customer.name,
     after: { pin: `${place.lat}, ${place.lng}` },
   });
-  tx.announce('customers');
 };

@@ -78,6 +78,4 @@ export const mendStops = async (tx: CompanyTransaction, mends: readonly Mend[]):
     tx,
     moving.map(({ stored, tripId, sequence }) => ({ id: stored.id, tripId, sequence })),
   );
-  moving.flatMap(({ stored }) => stored.tripId ?? []).forEach(tx.touchTrip);
-  tx.announce('returned-stops');
 };

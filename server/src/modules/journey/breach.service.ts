@@ -81,7 +81,7 @@ export const reconcileBreaches = async (
     const revision = revisionOf(deviation, breach, findings);
     if (!revision) continue;
     await tx.db.updateTable('deviations').set(revision).where('id', '=', deviation.id).execute();
-    tx.announce('deviations', `trip:${deviation.tripId}`);
+    tx.record({ type: 'deviation.revised', subjectId: deviation.id, tripId: deviation.tripId });
   }
 
   for (const { tripId, rule, limitMinutes, minutes, at, until } of unraised) {

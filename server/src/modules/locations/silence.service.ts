@@ -1,15 +1,20 @@
+import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import { SILENCE_MINUTES } from '@haulnote/contract/locations/location.rule';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { NOW } from '../../core/database/database';
+import { announceEvents } from '../../core/events/announce-events';
+import { appendEvents } from '../../core/events/append-events';
+import type { NewEvent } from '../../core/events/new-event';
 import { ROOMS } from '../../core/live/rooms';
 import type { Services } from '../../core/module';
 
 interface Gap {
+  id: string;
   companyId: string;
   tripId: string;
-  /** It has just opened or ended, and not merely grown. */
-  isNews: boolean;
+  /** Null for a gap that has merely grown. */
+  eventType: 'deviation.raised' | 'deviation.revised' | null;
 }
 
 const LONGEST_QUIET = sql`make_interval(mins => ${sql.lit(SILENCE_MINUTES)})`;
@@ -34,7 +39,8 @@ const measureGaps = (now: Expression<string>): RawBuilder<Gap> => sql`
   set figure = greatest(figure, ${minutesOf(sql`coalesce(ended_at, ${now}) - occurred_at`)}),
     context = context || jsonb_build_object('endedAt', ended_at)
   from running where running.id = deviations.id
-  returning company_id, trip_id, ended_at is not null as is_news`;
+  returning deviations.id, company_id, trip_id,
+    case when ended_at is not null then 'deviation.revised' end as event_type`;
 
 /** A unique index allows a trip one running gap, and the next cannot begin before that one ended. */
 const openGaps = (now: Expression<string>): RawBuilder<Gap> => sql`
@@ -51,7 +57,10 @@ const openGaps = (now: Expression<string>): RawBuilder<Gap> => sql`
   ) gap
   where status = 'in_progress' and ${now} - heard_at > ${LONGEST_QUIET} and ${now} - since > ${LONGEST_QUIET}
   on conflict do nothing
-  returning company_id, trip_id, true as is_news`;
+  returning id, company_id, trip_id, 'deviation.raised' as event_type`;
+
+const eventsOf = ({ id, tripId, eventType }: Gap): NewEvent[] =>
+  eventType ? [{ type: eventType, subjectId: id, tripId, after: { kind: 'silence' } }] : [];
 
 /** Flags each running trip that has gone silent, and keeps the minutes of earlier flags right. */
 export const watchSilence = async (
@@ -59,15 +68,18 @@ export const watchSilence = async (
   at: string | Expression<string> = NOW,
 ): Promise<void> => {
   const now = sql<string>`${at}::timestamptz`;
-  const measured = await measureGaps(now).execute(db);
-  const opened = await openGaps(now).execute(db);
+  const committed = await db.transaction().execute(async transaction => {
+    const measured = await measureGaps(now).execute(transaction);
+    const opened = await openGaps(now).execute(transaction);
+    const companies = groupBy([...measured.rows, ...opened.rows], gap => gap.companyId);
+    for (const [companyId, gaps] of companies)
+      await appendEvents(transaction, { companyId }, gaps.flatMap(eventsOf));
+    return companies;
+  });
 
-  const companies = new Map<string, Topic[]>();
-  for (const { companyId, tripId, isNews } of [...measured.rows, ...opened.rows]) {
-    const topics = companies.get(companyId) ?? ['deviations'];
-    if (isNews) topics.push(`trip:${tripId}`);
-    companies.set(companyId, topics);
+  for (const [companyId, gaps] of committed) {
+    const events = gaps.flatMap(eventsOf);
+    if (events.length > 0) announceEvents(live, companyId, events, []);
+    else live.emit(ROOMS.tower(companyId), LIVE_EVENTS.changed, ['deviations'] satisfies Topic[]);
   }
-  for (const [companyId, topics] of companies)
-    live.emit(ROOMS.tower(companyId), LIVE_EVENTS.changed, topics);
 };

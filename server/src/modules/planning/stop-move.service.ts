@@ -1,8 +1,7 @@
 import { inOrderOf } from '@haulnote/contract/core/in-order.util';
-import type { AuditAction } from '@haulnote/contract/audit/audit-action';
 import type { StopMove } from '@haulnote/contract/planning/stop.schema';
+import type { OneStopEventType } from '../../core/events/event-types';
 import type { Transaction } from '../../core/transaction';
-import { audit } from '../audit';
 import { closeSequenceGaps, placeStops, setStopsAside } from '../stops';
 import { lockTrip, type LockedTrip } from '../trips';
 import { lockStops, type LockedStop } from './lock-stops.service';
@@ -13,7 +12,7 @@ import { claimSequence } from './stop-order.service';
 const placeOf = ({ trip, returnReason }: LockedStop): string =>
   trip?.id ?? (returnReason === 'dropped' ? 'dropped' : 'returned');
 
-const actionOf = (stop: LockedStop, to: StopMove['to']): AuditAction => {
+const eventTypeOf = (stop: LockedStop, to: StopMove['to']): OneStopEventType => {
   if (to === 'dropped') return 'stop.cancelled';
   if (to === 'returned') return stop.trip ? 'stop.removed' : 'stop.reactivated';
   return 'stop.moved';
@@ -52,16 +51,16 @@ export const relocateStops = async (tx: Transaction, { stops, to }: StopMove): P
   for (const source of new Set(moving.flatMap(({ trip }) => trip ?? []))) {
     // On the road, a driver knows the stops by their numbers.
     if (source.status === 'available') await closeSequenceGaps(tx, source.id);
-    tx.touchTrip(source.id);
   }
   for (const stop of moving) {
-    await audit(tx, {
-      action: actionOf(stop, to),
+    tx.record({
+      type: eventTypeOf(stop, to),
       subjectId: stop.id,
       subjectLabel: stop.customerName,
+      tripId: (target ?? stop.trip)?.id,
+      stopIds: [stop.id],
       before: { trip: stop.trip?.code },
       after: { trip: target?.code },
     });
   }
-  tx.announce('returned-stops');
 };

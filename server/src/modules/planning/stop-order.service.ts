@@ -1,8 +1,7 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { resequence } from '@haulnote/contract/planning/stop.rule';
 import type { Transaction } from '../../core/transaction';
-import { audit } from '../audit';
-import { placeStops } from '../stops';
+import { renumberStops } from '../stops';
 import type { LockedTrip } from '../trips';
 import { lockStop } from './lock-stops.service';
 import { refuseClosed, refuseResolved, stopChanged, tripFull } from './refusals';
@@ -41,16 +40,14 @@ export const renumberStop = async (
   const shifted = resequence(pending, { id, sequence });
   if (shifted.length === 0) return;
 
-  await placeStops(
-    tx,
-    shifted.map(other => ({ ...other, tripId })),
-  );
-  await audit(tx, {
-    action: 'stop.moved',
+  await renumberStops(tx, shifted);
+  tx.record({
+    type: 'stop.moved',
     subjectId: id,
     subjectLabel: stop.customerName,
+    tripId,
+    stopIds: [id],
     before: { sequence: stop.sequence },
     after: { sequence: shifted.find(other => other.id === id)?.sequence },
   });
-  tx.touchTrip(tripId);
 };

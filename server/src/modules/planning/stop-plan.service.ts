@@ -2,10 +2,10 @@ import type { Edit } from '@haulnote/contract/core/edit.rule';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import type { StopPlan } from '@haulnote/contract/planning/stop.schema';
 import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
+import type { EventValues } from '../../core/events/new-event';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
 import { noFieldLeft } from '../../shared/no-field-left.util';
-import { audit, type AuditValues } from '../audit';
 import { changeStops, insertStops } from '../stops';
 import { lockTrip } from '../trips';
 import { lockStop } from './lock-stops.service';
@@ -23,7 +23,7 @@ const invoiceLinesOf = (plan?: StopPlan): string[] =>
   );
 
 /** Of the invoices, only the lines that the other plan lacks. */
-const readablePlan = (plan: StopPlan, other?: StopPlan): AuditValues => {
+const readablePlan = (plan: StopPlan, other?: StopPlan): EventValues => {
   const { customer, addressText, pin, invoices, ...rest } = plan;
   noFieldLeft(rest);
   const shared = new Set(invoiceLinesOf(other));
@@ -48,10 +48,12 @@ export const appendStop = async (
   const { written: invoices } = invoiceChangesBetween([], plan.invoices);
   const stop = { fields: fieldsOfPlan(plan), invoices, tripId, sequence };
   const [id] = (await insertStops(tx, [stop])) as [string];
-  await audit(tx, {
-    action: 'stop.created',
+  tx.record({
+    type: 'stop.created',
     subjectId: id,
     subjectLabel: plan.customer.name,
+    tripId,
+    stopIds: [id],
     after: { trip: trip.code, ...readablePlan(plan) },
   });
   return { id };
@@ -76,10 +78,12 @@ export const changeStop = async (
     invoices: changes.invoices && invoiceChangesBetween(stored.invoices, changes.invoices),
   };
   await changeStops(tx, [change], { arePinsConfirmed: true });
-  await audit(tx, {
-    action: 'stop.updated',
+  tx.record({
+    type: 'stop.updated',
     subjectId: id,
     subjectLabel: next.customer.name,
+    tripId: stop.trip?.id,
+    stopIds: [id],
     before: readablePlan(stored, next),
     after: readablePlan(next, stored),
   });

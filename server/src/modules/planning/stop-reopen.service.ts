@@ -1,5 +1,4 @@
 import type { Transaction } from '../../core/transaction';
-import { audit } from '../audit';
 import { returnStops, setStopStatus } from '../stops';
 import { lockStop } from './lock-stops.service';
 import { stopChanged } from './refusals';
@@ -31,11 +30,13 @@ export const setNoteAside = async (
     .where('lastReceiverName', '=', note.receiverName)
     .execute();
   if (trip.status !== 'in_progress') await returnStops(tx, trip.id, [id], 'reopened');
-  await audit(tx, {
-    action: 'stop.reopened',
+  tx.record({
+    type: 'stop.reopened',
     subjectId: id,
     subjectLabel: customerName,
-    after: { trip: trip.code, reason: reason || null },
+    tripId: trip.id,
+    stopIds: [id],
+    after: { trip: trip.code },
+    reason,
   });
-  tx.touchTrip(trip.id);
 };

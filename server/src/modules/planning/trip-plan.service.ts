@@ -2,10 +2,10 @@ import { checkReassignment, detailsOf } from '@haulnote/contract/planning/compan
 import type { TripDetails } from '@haulnote/contract/planning/company-trip.schema';
 import type { Edit } from '@haulnote/contract/core/edit.rule';
 import type { PlannedTrip } from '@haulnote/contract/planning/plan.schema';
+import type { EventValues } from '../../core/events/new-event';
 import { ApiError, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
-import { audit, type AuditValues } from '../audit';
 import {
   checkAssignment,
   insertTrip,
@@ -19,7 +19,7 @@ import { refuseClosed } from './refusals';
 const readableDetails = async (
   { db, companyId }: Transaction,
   id: string,
-): Promise<AuditValues> => {
+): Promise<EventValues> => {
   const { code, vehiclePlate, driverName, plannedStart } = await selectTripSummaries(db, companyId)
     .where('trips.id', '=', id)
     .executeTakeFirstOrThrow();
@@ -28,10 +28,11 @@ const readableDetails = async (
 
 export const planTrip = async (tx: Transaction, plan: PlannedTrip): Promise<{ id: string }> => {
   const id = await insertTrip(tx, plan);
-  await audit(tx, {
-    action: 'trip.created',
+  tx.record({
+    type: 'trip.created',
     subjectId: id,
     subjectLabel: plan.code,
+    tripId: id,
     after: await readableDetails(tx, id),
   });
   return { id };
@@ -81,12 +82,12 @@ export const changeTrip = async (
     .execute()
     .catch(refuseTakenCode)
     .catch(refuseBusyDriver);
-  await audit(tx, {
-    action: isReassigned ? 'trip.reassigned' : 'trip.updated',
+  tx.record({
+    type: isReassigned ? 'trip.reassigned' : 'trip.updated',
     subjectId: id,
     subjectLabel: changes.code ?? trip.code,
+    tripId: id,
     before,
     after: await readableDetails(tx, id),
   });
-  tx.touchTrip(id);
 };

@@ -2,7 +2,6 @@ import { checkAmount } from '@haulnote/contract/expenses/expense.rule';
 import type { NewAdvance } from '@haulnote/contract/settlement/settlement.route';
 import { ApiError, notFound, refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { audit } from '../audit';
 import { lockTrip } from '../trips';
 
 const loadAdvance = (
@@ -33,13 +32,13 @@ export const recordAdvance = async (
     .values({ ...advance, companyId, tripId, currency, createdBy: actor.id })
     .execute();
   const { tripId: _, ...after } = await loadAdvance(tx, advance.id);
-  await audit(tx, {
-    action: 'advance.created',
+  tx.record({
+    type: 'advance.created',
     subjectId: advance.id,
     subjectLabel: trip.code,
+    tripId,
     after,
   });
-  tx.touchTrip(tripId);
 };
 
 export const eraseAdvance = async (tx: Transaction, id: string): Promise<void> => {
@@ -50,12 +49,12 @@ export const eraseAdvance = async (tx: Transaction, id: string): Promise<void> =
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirstOrThrow(notFound);
-  await audit(tx, {
-    action: 'advance.removed',
+  tx.record({
+    type: 'advance.removed',
     subjectId: id,
     subjectLabel: trip.code,
+    tripId,
     before,
     after: { driver: null, amount: null, note: null },
   });
-  tx.touchTrip(tripId);
 };

@@ -2,11 +2,12 @@ export { loadDeliveries } from './deliveries.query';
 export {
   closeSequenceGaps,
   placeStops,
+  renumberStops,
   returnStops,
   setStopsAside,
   setStopStatus,
 } from './place-stops.service';
-export { loadStopSummaries, selectWhereabouts } from './stop-summary.query';
+export { loadStopSummaries, selectFormerStops, selectWhereabouts } from './stop-summary.query';
 export type {
   InvoiceChanges,
   Placement,

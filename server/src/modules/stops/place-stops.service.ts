@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { isAnyOf, NOW } from '../../core/database/database';
 import { updateMany } from '../../core/database/update-many';
 import type { CompanyTransaction } from '../../core/transaction';
+import { recordForEachTrip } from './stop-events.service';
 import type { Placement } from './stop.interface';
 
 /** Takes pending stops off a locked trip. A stop is never deleted: a phone may hold evidence for it. */
@@ -20,8 +21,13 @@ export const returnStops = async (
     .where('status', '=', 'pending')
     .where(isAnyOf('id', deliveryIds))
     .execute();
-  tx.touchTrip(tripId);
-  tx.announce('returned-stops');
+  tx.record({
+    type: 'stops.returned',
+    subjectId: tripId,
+    tripId,
+    stopIds: deliveryIds,
+    after: { returnReason },
+  });
 };
 
 /** Takes locked stops off whatever trips they are on. */
@@ -37,7 +43,7 @@ export const setStopsAside = async (
     .execute();
 };
 
-/** Puts locked stops on locked, open trips, or gives them other numbers there. */
+/** Puts locked stops on locked, open trips. */
 export const placeStops = async (
   tx: CompanyTransaction,
   stops: readonly (Placement & { id: string })[],
@@ -49,18 +55,28 @@ export const placeStops = async (
     returnReason: null,
   }));
   await updateMany(tx.db, 'deliveries', changes);
-  stops.forEach(({ tripId }) => tx.touchTrip(tripId));
+  recordForEachTrip(tx, 'stops.placed', stops);
 };
 
+/** Gives stops other numbers on their locked trips. */
+export const renumberStops = async (
+  tx: CompanyTransaction,
+  stops: readonly { id: string; sequence: number }[],
+): Promise<void> =>
+  recordForEachTrip(
+    tx,
+    'stops.renumbered',
+    await updateMany(tx.db, 'deliveries', stops, ['tripId']),
+  );
+
 /** Numbers a locked trip's stops from 1, in their order. */
-export const closeSequenceGaps = async (
-  { db }: CompanyTransaction,
-  tripId: string,
-): Promise<void> => {
-  await sql`
+export const closeSequenceGaps = async (tx: CompanyTransaction, tripId: string): Promise<void> => {
+  const { rows } = await sql<{ id: string; tripId: string }>`
     update deliveries set sequence = place
     from (select id, row_number() over (order by sequence) as place from deliveries where trip_id = ${tripId}) ranked
-    where deliveries.id = ranked.id and sequence <> place`.execute(db);
+    where deliveries.id = ranked.id and sequence <> place
+    returning deliveries.id, trip_id`.execute(tx.db);
+  recordForEachTrip(tx, 'stops.renumbered', rows);
 };
 
 export const setStopStatus = async (

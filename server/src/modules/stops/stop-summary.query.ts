@@ -1,5 +1,6 @@
 import { inOrderOf } from '@haulnote/contract/core/in-order.util';
 import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
+import type { FormerStop } from '@haulnote/contract/planning/company-trip.schema';
 import type { StopSummary, Whereabouts } from '@haulnote/contract/planning/stop.schema';
 import { sql, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
@@ -26,6 +27,25 @@ export const selectWhereabouts = (
       ),
     ])
     .where('deliveries.companyId', '=', companyId);
+
+/** The stops that have left a trip, and where each one is. */
+export const selectFormerStops = (
+  db: Database,
+  companyId: string,
+  tripId: string,
+): SelectQueryBuilder<
+  WithOptionalTrip,
+  'deliveries' | 'trips' | 'formerStops' | 'customers',
+  FormerStop
+> =>
+  selectWhereabouts(db, companyId)
+    .innerJoin('formerStops', 'formerStops.deliveryId', 'deliveries.id')
+    .innerJoin('customers', 'customers.id', 'deliveries.customerId')
+    .select(['customers.name as customerName', 'leftAt'])
+    .where('formerStops.tripId', '=', tripId)
+    .where('deliveries.tripId', 'is distinct from', tripId)
+    .orderBy('leftAt')
+    .orderBy('entry');
 
 /** Rows for the stops that a list or a search has already chosen, in the order given. */
 export const loadStopSummaries = async (

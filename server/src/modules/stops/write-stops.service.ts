@@ -8,6 +8,7 @@ import { updateMany } from '../../core/database/update-many';
 import { ApiError } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
 import { addCustomers, loadKnownPins, storePins } from '../address-book';
+import { recordForEachTrip } from './stop-events.service';
 import { columnsOf, invoiceRowsOf } from './stop-rows';
 import type { NewStop, StopChange } from './stop.interface';
 
@@ -17,13 +18,9 @@ const TRANSACTION_TIME = 'now';
 /** Every change to what a driver is shown of a stop ends here, once its rows are written. */
 const publishStops = async (
   tx: CompanyTransaction,
+  type: 'stops.added' | 'stops.updated',
   stops: readonly { id: string; tripId: string | null }[],
-): Promise<void> => {
-  for (const { tripId } of stops) {
-    if (tripId) tx.touchTrip(tripId);
-    else tx.announce('returned-stops');
-  }
-};
+): Promise<void> => recordForEachTrip(tx, type, stops);
 
 const insertInvoices = async (
   { db, companyId }: CompanyTransaction,
@@ -76,7 +73,7 @@ export const insertStops = async (
   });
   await customers.complete();
   await storePins(tx, rows, { isConfirmed: false });
-  await publishStops(tx, rows);
+  await publishStops(tx, 'stops.added', rows);
   return rows.map(({ id }) => id);
 };
 
@@ -128,7 +125,7 @@ export const changeStops = async (
   await customers.complete();
   const repinned = rows.filter(({ id }) => changeOf.get(id)?.fields.lat !== undefined);
   await storePins(tx, repinned, { isConfirmed: arePinsConfirmed });
-  await publishStops(tx, rows);
+  await publishStops(tx, 'stops.updated', rows);
 };
 
 /** A stop shows its customer's details, so editing those changes its stops on these locked trips. */
@@ -143,5 +140,5 @@ export const republishCustomerStops = async (
     .where('customerId', '=', customerId)
     .where(isAnyOf('tripId', tripIds))
     .execute();
-  await publishStops(tx, stops);
+  await publishStops(tx, 'stops.updated', stops);
 };

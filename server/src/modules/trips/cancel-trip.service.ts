@@ -1,6 +1,5 @@
 import { NOW } from '../../core/database/database';
 import type { Transaction } from '../../core/transaction';
-import { audit } from '../audit';
 import { lockTrip } from './lock-trip.service';
 
 /** The database releases the trip's pending stops, to be planned again. A repeat changes nothing. */
@@ -12,12 +11,17 @@ export const cancelTrip = async (tx: Transaction, tripId: string, reason = ''): 
     .set({ status: 'cancelled', closedAt: NOW })
     .where('id', '=', tripId)
     .execute();
-  await audit(tx, {
-    action: 'trip.cancelled',
+  const released = await tx.db
+    .selectFrom('deliveries')
+    .select('id')
+    .where(eb => eb.and({ tripId, status: 'pending' }))
+    .execute();
+  tx.record({
+    type: 'trip.cancelled',
     subjectId: tripId,
     subjectLabel: code,
-    after: { reason: reason || null },
+    tripId,
+    stopIds: released.map(({ id }) => id),
+    reason,
   });
-  tx.touchTrip(tripId);
-  tx.announce('returned-stops');
 };

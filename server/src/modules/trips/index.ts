@@ -1,4 +1,5 @@
 export { cancelTrip } from './cancel-trip.service';
+export { findChangedStops } from './changed-stops.query';
 export { checkAssignment, insertTrip, refuseTakenCode } from './insert-trip.service';
 export { lockOpenTrips, lockTrip, type LockedTrip } from './lock-trip.service';
 export { isOfferedTo, wasOfferedTo } from './trip-access.query';

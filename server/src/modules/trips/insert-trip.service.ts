@@ -50,6 +50,5 @@ export const insertTrip = async (
       sequence: index + 1,
     })),
   );
-  tx.touchTrip(id);
   return id;
 };

@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
-import { audit } from '../audit';
 import { refreshProfiles } from '../company';
 import { lockOpenTrips } from '../trips';
 import { selectVehicles } from './vehicles.query';
@@ -27,13 +26,12 @@ export const addVehicle = async (
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(refuseTakenPlate);
-  await audit(tx, {
-    action: 'vehicle.created',
+  tx.record({
+    type: 'vehicle.created',
     subjectId: id,
     subjectLabel: vehicle.plate,
     after: vehicle,
   });
-  tx.announce('vehicles');
   return { id };
 };
 
@@ -56,16 +54,15 @@ export const editVehicle = async (
     .where('id', '=', id)
     .execute()
     .catch(refuseTakenPlate);
-  await audit(tx, {
-    action: 'vehicle.updated',
+  tx.record({
+    type: 'vehicle.updated',
     subjectId: id,
     subjectLabel: changes.plate ?? stored.plate,
+    otherTripIds: tripIds,
     before: stored,
     after: changes,
   });
 
-  tx.announce('vehicles');
-  tripIds.forEach(tx.touchTrip);
   const drivers = await db
     .selectFrom('accounts')
     .select('id')

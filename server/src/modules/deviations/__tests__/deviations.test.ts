@@ -44,7 +44,7 @@ test('a deviation comes with its figure and the record that it is about', async 
 });
 
 test('of two operators who close at once one wins, and only that one may repeat it', async () => {
-  const { admin, addStaff, refusal, list } = await flagTwo();
+  const { auditOf, admin, addStaff, refusal, list } = await flagTwo();
   const operators = [admin, await addStaff('operator', 'Rui Teles')];
   const close = who =>
     who.attempt(closeDeviation, { params: refusal, body: { comment: `By ${who.name}` } });
@@ -57,13 +57,7 @@ test('of two operators who close at once one wins, and only that one may repeat 
     { closedByName: name, closingComment: `By ${name}`, closedAt: expect.any(String) },
   ]);
   expect(await admin.call(countOpenDeviations)).toEqual({ count: 1 });
-  expect(
-    await server.services.db
-      .selectFrom('auditEntries')
-      .selectAll()
-      .where('subjectId', '=', refusal.id)
-      .execute(),
-  ).toMatchObject([{ action: 'deviation.closed', actorName: name }]);
+  expect(await auditOf(refusal)).toMatchObject([{ action: 'deviation.closed', actorName: name }]);
 });
 
 test('a blank comment or another company’s operator closes nothing', async () => {

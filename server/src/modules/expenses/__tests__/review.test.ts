@@ -45,7 +45,7 @@ test('a rejection needs a reason, and the driver gets it', async () => {
 });
 
 test('corrections keep all that the driver entered, obey the same rules, and are audited', async () => {
-  const { admin, params, read } = await withExpense();
+  const { auditOf, admin, params, read } = await withExpense();
   const correct = async changes =>
     admin.attempt(
       correctExpense,
@@ -66,8 +66,7 @@ test('corrections keep all that the driver entered, obey the same rules, and are
     originalAmount: '2500.00',
     original: FUEL,
   });
-  const entries = server.services.db.selectFrom('auditEntries').selectAll().orderBy('id');
-  expect(await entries.where('subjectId', '=', params.id).execute()).toMatchObject([
+  expect(await auditOf(params)).toMatchObject([
     { action: 'expense.corrected', changes: { amount: { from: '2500.00', to: '250.00' } } },
     { action: 'expense.corrected', changes: { paidBy: { from: 'driver', to: 'company' } } },
   ]);

@@ -1,0 +1,102 @@
+import type { AuditAction } from '@haulnote/contract/audit/audit-action';
+import type { Topic } from '@haulnote/contract/core/live';
+
+/** What follows from an event of one type. The page of each trip that shows it reloads in any case. */
+interface Consequences {
+  /** Each trip that shows the event gets a new revision, and the ERP feed and its drivers are told. */
+  changesTrips?: true;
+  /** No other trip can have held its stops, so none is looked for. */
+  hasNewStops?: true;
+  /** The Tower's further topics. */
+  topics?: readonly (Topic | ((subjectId: string) => Topic))[];
+}
+
+/** The office's changes, which the audit trail lists. */
+const AUDITED_TYPES = {
+  'trip.created': { changesTrips: true },
+  'trip.updated': { changesTrips: true },
+  'trip.reassigned': { changesTrips: true },
+  'trip.cancelled': { changesTrips: true, topics: ['returned-stops'] },
+  'stop.created': { changesTrips: true },
+  'stop.updated': { changesTrips: true, topics: ['returned-stops'] },
+  'stop.moved': { changesTrips: true, topics: ['returned-stops'] },
+  'stop.removed': { changesTrips: true, topics: ['returned-stops'] },
+  'stop.cancelled': { changesTrips: true, topics: ['returned-stops'] },
+  'stop.reactivated': { changesTrips: true, topics: ['returned-stops'] },
+  'stop.reopened': { changesTrips: true },
+  'import.created': {},
+  'expense.approved': { changesTrips: true, topics: ['expenses'] },
+  'expense.rejected': { changesTrips: true, topics: ['expenses'] },
+  'expense.corrected': { changesTrips: true, topics: ['expenses'] },
+  'advance.created': { changesTrips: true },
+  'advance.removed': { changesTrips: true },
+  'deviation.closed': { topics: ['deviations'] },
+  'driver.created': { topics: ['accounts'] },
+  'driver.updated': { topics: ['accounts', 'trips'] },
+  'driver.deactivated': { topics: ['accounts'] },
+  'driver.reactivated': { topics: ['accounts'] },
+  'driver.password_reset': { topics: ['accounts'] },
+  'operator.created': { topics: ['accounts'] },
+  'operator.updated': { topics: ['accounts'] },
+  'operator.deactivated': { topics: ['accounts'] },
+  'operator.reactivated': { topics: ['accounts'] },
+  'operator.password_reset': { topics: ['accounts'] },
+  'vehicle.created': { topics: ['vehicles'] },
+  'vehicle.updated': { changesTrips: true, topics: ['vehicles'] },
+  'customer.created': { topics: ['customers'] },
+  'customer.updated': { changesTrips: true, topics: ['customers'] },
+  'occurrence_type.created': { topics: ['occurrence-types'] },
+  'occurrence_type.updated': { topics: ['occurrence-types'] },
+  'company.created': {},
+  'company.updated': { topics: ['company'] },
+  'company_key.created': { topics: ['company-keys'] },
+  'company_key.revoked': { topics: ['company-keys'] },
+} as const satisfies Partial<Record<AuditAction, Consequences>>;
+
+const conversationTopic = (driverId: string): Topic => `conversation:${driverId}`;
+
+const UNAUDITED_TYPES = {
+  // What drivers record. One that arrived too late to take effect has its flag in `changes`.
+  'start.recorded': { changesTrips: true },
+  'end.recorded': { changesTrips: true },
+  'note.recorded': { changesTrips: true },
+  'hand_back.recorded': { changesTrips: true },
+  'journey_event.recorded': { changesTrips: true },
+  'expense.recorded': { changesTrips: true, topics: ['expenses'] },
+  'note.acceptance_changed': { changesTrips: true },
+
+  // The writers of stops record these, one for each trip. An audited event may say who asked and why.
+  'stops.added': { changesTrips: true, hasNewStops: true },
+  'stops.placed': { changesTrips: true, topics: ['returned-stops'] },
+  'stops.updated': { changesTrips: true, topics: ['returned-stops'] },
+  'stops.renumbered': { changesTrips: true },
+  'stops.returned': { changesTrips: true, topics: ['returned-stops'] },
+  /** Stands for all that happened to a trip before its database had events. */
+  'trip.carried_over': { changesTrips: true },
+
+  // What a plan does to the company's customers.
+  'company.customers_added': { topics: ['customers'] },
+  'company.customers_completed': { changesTrips: true, topics: ['customers'] },
+
+  'deviation.raised': { topics: ['deviations'] },
+  'deviation.revised': { topics: ['deviations'] },
+  'conversation.message_sent': { topics: ['conversations', conversationTopic] },
+  'conversation.read_by_tower': { topics: ['conversations', conversationTopic] },
+  'conversation.read_by_driver': { topics: [conversationTopic] },
+} as const satisfies Record<string, Consequences>;
+
+export type EventType = keyof typeof AUDITED_TYPES | keyof typeof UNAUDITED_TYPES;
+
+export const EVENT_TYPES: Record<EventType, Consequences> = {
+  ...AUDITED_TYPES,
+  ...UNAUDITED_TYPES,
+};
+
+export const isAudited = (type: EventType): boolean => type in AUDITED_TYPES;
+
+export type OneStopEventType = Extract<EventType, `stop.${string}`>;
+
+type SubjectOfRecord<Type> = Type extends `${infer Subject}.recorded` ? Subject : never;
+
+/** The kinds of record that a driver sends about a trip. */
+export type RecordSubject = SubjectOfRecord<EventType>;

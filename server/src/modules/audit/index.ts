@@ -1,1 +1,0 @@
-export { audit, type AuditEntry, type AuditValues } from './audit.service';
