@@ -1,6 +1,6 @@
 import { listAuditEntries } from '@haulnote/contract/audit/audit.route';
 import { getTowerSession } from '@haulnote/contract/auth/tower-session.route';
-import { listOccurrenceRecords } from '@haulnote/contract/company/company.route';
+import { listCompanyOccurrenceTypes } from '@haulnote/contract/company/company.route';
 import { expect, test } from 'vitest';
 import { signInStaff } from '../../dev/api-client';
 import { createCarrier } from '../support/carrier';
@@ -37,7 +37,7 @@ test('company:create makes a company with its occurrences and an administrator, 
     { country: 'BR', currency: 'BRL', language: 'pt', drivingRules: 'brazil' },
   ]);
   const admin = await signInStaff(server.url, { email: 'helena@horizonte.example', password });
-  const { rows } = await admin.call(listOccurrenceRecords);
+  const { rows } = await admin.call(listCompanyOccurrenceTypes);
   expect([rows.length, rows[0].label]).toEqual([23, 'Sem pedido de compra']);
 });
 

@@ -3,7 +3,7 @@ import { editSchemaOf } from '../core/edit.rule';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Done, IdParams, NewPassword } from '../core/value.schema';
-import { OperatorFields, OperatorFilter, OperatorRecord } from './account.schema';
+import { OperatorFields, OperatorFilter, CompanyOperator } from './account.schema';
 
 export const listOperators = defineRoute({
   method: 'GET',
@@ -11,7 +11,7 @@ export const listOperators = defineRoute({
   summary: 'Operators and administrators by name',
   access: 'admin',
   query: OperatorFilter,
-  reply: pageOf(OperatorRecord),
+  reply: pageOf(CompanyOperator),
 });
 
 export const createOperator = defineRoute({

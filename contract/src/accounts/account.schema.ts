@@ -18,7 +18,7 @@ const recordEntries = { id: v.string(), name: v.string(), email: v.string(), act
 
 const fieldEntries = { name: requiredText(), email: Email };
 
-export const DriverRecord = v.object({
+export const CompanyDriver = v.object({
   ...recordEntries,
   licenceNumber: v.string(),
   defaultVehicleId: NullableString,
@@ -26,7 +26,7 @@ export const DriverRecord = v.object({
   openTripCount: v.number(),
   report: v.nullable(SyncReport),
 });
-export type DriverRecord = v.InferOutput<typeof DriverRecord>;
+export type CompanyDriver = v.InferOutput<typeof CompanyDriver>;
 
 export const DriverFields = v.object({
   ...fieldEntries,
@@ -43,8 +43,8 @@ export const DriverFilter = v.object({
 });
 export type DriverFilter = v.InferOutput<typeof DriverFilter>;
 
-export const OperatorRecord = v.object({ ...recordEntries, role: v.picklist(STAFF_ROLES) });
-export type OperatorRecord = v.InferOutput<typeof OperatorRecord>;
+export const CompanyOperator = v.object({ ...recordEntries, role: v.picklist(STAFF_ROLES) });
+export type CompanyOperator = v.InferOutput<typeof CompanyOperator>;
 
 export const OperatorFields = v.object({ ...fieldEntries, role: v.picklist(STAFF_ROLES) });
 export type OperatorFields = v.InferOutput<typeof OperatorFields>;

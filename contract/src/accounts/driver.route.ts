@@ -3,7 +3,7 @@ import { editSchemaOf } from '../core/edit.rule';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Done, IdParams, NewPassword } from '../core/value.schema';
-import { DriverFields, DriverFilter, DriverRecord } from './account.schema';
+import { DriverFields, DriverFilter, CompanyDriver } from './account.schema';
 
 export const listDrivers = defineRoute({
   method: 'GET',
@@ -11,7 +11,7 @@ export const listDrivers = defineRoute({
   summary: 'Drivers by name, each with what their phone last reported',
   access: 'operator',
   query: DriverFilter,
-  reply: pageOf(DriverRecord),
+  reply: pageOf(CompanyDriver),
 });
 
 export const getDriver = defineRoute({
@@ -20,7 +20,7 @@ export const getDriver = defineRoute({
   summary: 'One driver, with what their phone last reported',
   access: 'operator',
   params: IdParams,
-  reply: DriverRecord,
+  reply: CompanyDriver,
 });
 
 export const createDriver = defineRoute({

@@ -5,7 +5,7 @@ import { defineRoute } from '../core/route';
 import { Day } from '../core/value.schema';
 import { AUDIT_SUBJECTS } from './audit-action';
 
-export const AuditRecord = v.object({
+export const CompanyAuditEntry = v.object({
   id: v.number(),
   at: v.string(),
   /** Empty for a change made by a command on the server. */
@@ -15,7 +15,7 @@ export const AuditRecord = v.object({
   subjectLabel: v.string(),
   changes: v.record(v.string(), v.object({ from: v.unknown(), to: v.unknown() })),
 });
-export type AuditRecord = v.InferOutput<typeof AuditRecord>;
+export type CompanyAuditEntry = v.InferOutput<typeof CompanyAuditEntry>;
 
 export const AuditFilter = v.object({
   subject: v.optional(v.picklist(AUDIT_SUBJECTS)),
@@ -31,5 +31,5 @@ export const listAuditEntries = defineRoute({
   summary: 'Who changed what, latest first',
   access: 'admin',
   query: AuditFilter,
-  reply: pageOf(AuditRecord),
+  reply: pageOf(CompanyAuditEntry),
 });

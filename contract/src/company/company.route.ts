@@ -8,7 +8,7 @@ import {
   OccurrenceCode,
   OccurrenceFields,
   OccurrenceFilter,
-  OccurrenceRecord,
+  CompanyOccurrenceType,
 } from './company.schema';
 
 export const updateCompany = defineRoute({
@@ -28,13 +28,13 @@ export const listTimeZones = defineRoute({
   reply: v.array(v.string()),
 });
 
-export const listOccurrenceRecords = defineRoute({
+export const listCompanyOccurrenceTypes = defineRoute({
   method: 'GET',
   path: '/tower/api/occurrence-types',
   summary: 'Occurrence types by code, inactive ones included',
   access: 'operator',
   query: OccurrenceFilter,
-  reply: pageOf(OccurrenceRecord),
+  reply: pageOf(CompanyOccurrenceType),
 });
 
 export const createOccurrenceType = defineRoute({

@@ -26,12 +26,12 @@ export const CompanyFields = v.object({
 export type CompanyFields = v.InferOutput<typeof CompanyFields>;
 
 /** Its `id` is its code. */
-export const OccurrenceRecord = v.object({
+export const CompanyOccurrenceType = v.object({
   id: v.string(),
   ...OccurrenceType.entries,
   active: v.boolean(),
 });
-export type OccurrenceRecord = v.InferOutput<typeof OccurrenceRecord>;
+export type CompanyOccurrenceType = v.InferOutput<typeof CompanyOccurrenceType>;
 
 export const OccurrenceCode = v.pipe(
   requiredText(20),

@@ -4,7 +4,7 @@ import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Done, IdParams } from '../core/value.schema';
 import { PlannedCustomer } from '../planning/plan.schema';
-import { CustomerFilter, CustomerRecord } from './customer.schema';
+import { CustomerFilter, CompanyCustomer } from './customer.schema';
 
 export const listCustomers = defineRoute({
   method: 'GET',
@@ -12,7 +12,7 @@ export const listCustomers = defineRoute({
   summary: 'Customers by name',
   access: 'operator',
   query: CustomerFilter,
-  reply: pageOf(CustomerRecord),
+  reply: pageOf(CompanyCustomer),
 });
 
 export const createCustomer = defineRoute({

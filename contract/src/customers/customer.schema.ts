@@ -2,14 +2,14 @@ import * as v from 'valibot';
 import { searchEntries } from '../core/search.schema';
 import { NullableString } from '../core/value.schema';
 
-export const CustomerRecord = v.object({
+export const CompanyCustomer = v.object({
   id: v.string(),
   name: v.string(),
   taxId: v.string(),
   phone: v.string(),
   email: NullableString,
 });
-export type CustomerRecord = v.InferOutput<typeof CustomerRecord>;
+export type CompanyCustomer = v.InferOutput<typeof CompanyCustomer>;
 
 export const CustomerFilter = v.object(searchEntries);
 export type CustomerFilter = v.InferOutput<typeof CustomerFilter>;

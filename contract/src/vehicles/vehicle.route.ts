@@ -3,7 +3,7 @@ import { editSchemaOf } from '../core/edit.rule';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Done, IdParams } from '../core/value.schema';
-import { VehicleFields, VehicleFilter, VehicleRecord } from './vehicle.schema';
+import { VehicleFields, VehicleFilter, CompanyVehicle } from './vehicle.schema';
 
 export const listVehicles = defineRoute({
   method: 'GET',
@@ -11,7 +11,7 @@ export const listVehicles = defineRoute({
   summary: 'Vehicles by plate',
   access: 'operator',
   query: VehicleFilter,
-  reply: pageOf(VehicleRecord),
+  reply: pageOf(CompanyVehicle),
 });
 
 export const getVehicle = defineRoute({
@@ -20,7 +20,7 @@ export const getVehicle = defineRoute({
   summary: 'One vehicle',
   access: 'operator',
   params: IdParams,
-  reply: VehicleRecord,
+  reply: CompanyVehicle,
 });
 
 export const createVehicle = defineRoute({

@@ -6,8 +6,8 @@ import { requiredText, text } from '../core/value.schema';
 /** `abc-1234` and `ABC 1234` are one plate. */
 export const normalPlate = (typed: string): string => typed.replace(/[\s.·–-]/g, '').toUpperCase();
 
-export const VehicleRecord = v.object({ ...Vehicle.entries, active: v.boolean() });
-export type VehicleRecord = v.InferOutput<typeof VehicleRecord>;
+export const CompanyVehicle = v.object({ ...Vehicle.entries, active: v.boolean() });
+export type CompanyVehicle = v.InferOutput<typeof CompanyVehicle>;
 
 export const VehicleFields = v.object({
   plate: v.pipe(text(20), v.transform(normalPlate), v.nonEmpty('required')),

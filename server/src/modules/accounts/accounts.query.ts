@@ -1,8 +1,8 @@
 import type {
   DriverFilter,
-  DriverRecord,
+  CompanyDriver,
   OperatorFilter,
-  OperatorRecord,
+  CompanyOperator,
 } from '@haulnote/contract/accounts/account.schema';
 import type { Page } from '@haulnote/contract/core/page.schema';
 import { sql } from 'kysely';
@@ -34,14 +34,14 @@ const selectDrivers = (db: Database, companyId: string) =>
     ])
     .where(eb => eb.and({ companyId, role: 'driver' }));
 
-export const findDriver = (db: Database, companyId: string, id: string): Promise<DriverRecord> =>
+export const findDriver = (db: Database, companyId: string, id: string): Promise<CompanyDriver> =>
   selectDrivers(db, companyId).where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
 export const pageDrivers = (
   db: Database,
   companyId: string,
   { q, status, after }: DriverFilter,
-): Promise<Page<DriverRecord>> => {
+): Promise<Page<CompanyDriver>> => {
   let drivers = selectDrivers(db, companyId).where(hasWords('accounts', q));
   if (status === 'unsent') {
     const holding = db.selectFrom('syncReports').select('driverId').where('pendingCount', '>', 0);
@@ -54,7 +54,7 @@ export const pageOperators = (
   db: Database,
   companyId: string,
   { q, after }: OperatorFilter,
-): Promise<Page<OperatorRecord>> =>
+): Promise<Page<CompanyOperator>> =>
   paginate(
     db
       .selectFrom('accounts')
@@ -62,6 +62,6 @@ export const pageOperators = (
       .where('companyId', '=', companyId)
       .where('role', '!=', 'driver')
       .where(hasWords('accounts', q))
-      .$castTo<OperatorRecord>(),
+      .$castTo<CompanyOperator>(),
     { ...BY_NAME, after },
   );

@@ -1,4 +1,4 @@
-import type { AuditFilter, AuditRecord } from '@haulnote/contract/audit/audit.route';
+import type { AuditFilter, CompanyAuditEntry } from '@haulnote/contract/audit/audit.route';
 import type { Page } from '@haulnote/contract/core/page.schema';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
@@ -10,7 +10,7 @@ export const pageAuditEntries = async (
   db: Database,
   companyId: string,
   { q, subject, after, ...days }: AuditFilter,
-): Promise<Page<AuditRecord>> => {
+): Promise<Page<CompanyAuditEntry>> => {
   const { timeZone } = await db
     .selectFrom('companies')
     .select('timeZone')

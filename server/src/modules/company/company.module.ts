@@ -1,6 +1,6 @@
 import {
   createOccurrenceType,
-  listOccurrenceRecords,
+  listCompanyOccurrenceTypes,
   listTimeZones,
   updateCompany,
   updateOccurrenceType,
@@ -23,7 +23,7 @@ export const companyModule: ServerModule = {
       transact(services, actor, tx => editCompany(tx, body)).then(() => DONE),
     ),
     handle(listTimeZones, (_, { db }) => loadTimeZones(db)),
-    handle(listOccurrenceRecords, ({ actor, query }, { db }) =>
+    handle(listCompanyOccurrenceTypes, ({ actor, query }, { db }) =>
       pageOccurrenceTypes(db, actor.companyId, query),
     ),
     handle(createOccurrenceType, ({ actor, body }, services) =>

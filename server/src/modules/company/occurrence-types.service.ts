@@ -1,7 +1,7 @@
 import type {
   OccurrenceFields,
   OccurrenceFilter,
-  OccurrenceRecord,
+  CompanyOccurrenceType,
 } from '@haulnote/contract/company/company.schema';
 import type { Edit } from '@haulnote/contract/core/edit.rule';
 import type { Page } from '@haulnote/contract/core/page.schema';
@@ -24,7 +24,7 @@ export const pageOccurrenceTypes = (
   db: Database,
   companyId: string,
   { q = '', after }: OccurrenceFilter,
-): Promise<Page<OccurrenceRecord>> =>
+): Promise<Page<CompanyOccurrenceType>> =>
   paginate(
     selectTypes(db, companyId).where(eb =>
       eb.or([containsText('code', q), containsText('label', q)]),

@@ -1,5 +1,5 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
-import type { CustomerFilter, CustomerRecord } from '@haulnote/contract/customers/customer.schema';
+import type { CustomerFilter, CompanyCustomer } from '@haulnote/contract/customers/customer.schema';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
@@ -11,7 +11,7 @@ const COLUMNS = ['id', 'name', 'taxId', 'phone', 'email'] as const;
 export const selectCustomers = (
   db: Database,
   companyId: string,
-): SelectQueryBuilder<Tables, 'customers', CustomerRecord> =>
+): SelectQueryBuilder<Tables, 'customers', CompanyCustomer> =>
   db.selectFrom('customers').select(COLUMNS).where('companyId', '=', companyId);
 
 // Matches bunch together in name order, so walking that index could pass most of the table first.
@@ -29,7 +29,7 @@ export const pageCustomers = (
   db: Database,
   companyId: string,
   { q, after }: CustomerFilter,
-): Promise<Page<CustomerRecord>> => {
+): Promise<Page<CompanyCustomer>> => {
   const paging = { by: ['sortName', 'id'], direction: 'asc', after } as const;
   return q
     ? paginate(selectMatches(db, companyId, q), paging)

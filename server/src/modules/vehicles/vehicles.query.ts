@@ -1,6 +1,6 @@
 import type { Vehicle } from '@haulnote/contract/auth/auth.schema';
 import type { Page } from '@haulnote/contract/core/page.schema';
-import type { VehicleFilter, VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
+import type { VehicleFilter, CompanyVehicle } from '@haulnote/contract/vehicles/vehicle.schema';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
@@ -10,7 +10,7 @@ import { hasWords } from '../../shared/has-words.query';
 export const selectVehicles = (
   db: Database,
   companyId: string,
-): SelectQueryBuilder<Tables, 'vehicles', VehicleRecord> =>
+): SelectQueryBuilder<Tables, 'vehicles', CompanyVehicle> =>
   db
     .selectFrom('vehicles')
     .select(['id', 'plate', 'model', 'capacityKg', 'lastOdometer', 'active'])
@@ -20,7 +20,7 @@ export const pageVehicles = (
   db: Database,
   companyId: string,
   { q, status, after }: VehicleFilter,
-): Promise<Page<VehicleRecord>> => {
+): Promise<Page<CompanyVehicle>> => {
   const vehicles = selectVehicles(db, companyId).where(hasWords('vehicles', q));
   return paginate(status ? vehicles.where('active', '=', status === 'active') : vehicles, {
     by: ['plate'],

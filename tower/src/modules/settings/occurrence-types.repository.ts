@@ -1,12 +1,12 @@
 import {
   createOccurrenceType,
-  listOccurrenceRecords,
+  listCompanyOccurrenceTypes,
   updateOccurrenceType,
 } from '@haulnote/contract/company/company.route';
 import { defineRead, defineWrite } from '../../core/repository';
 
 export const occurrenceTypesRepository = {
-  list: defineRead(listOccurrenceRecords, ['occurrence-types']),
+  list: defineRead(listCompanyOccurrenceTypes, ['occurrence-types']),
   create: defineWrite(createOccurrenceType),
   edit: defineWrite(updateOccurrenceType),
 };

@@ -2,7 +2,7 @@ import { listAuditEntries } from '@haulnote/contract/audit/audit.route';
 import { getProfile } from '@haulnote/contract/auth/auth.route';
 import {
   createOccurrenceType,
-  listOccurrenceRecords,
+  listCompanyOccurrenceTypes,
   updateCompany,
   updateOccurrenceType,
 } from '@haulnote/contract/company/company.route';
@@ -105,7 +105,7 @@ test('a note from a phone that had not heard of an occurrence’s new rule is st
     requiresPhoto: false,
   });
   const earlier = await addTrip({ stops: 1 });
-  const [type] = await find(admin, listOccurrenceRecords, 'dog');
+  const [type] = await find(admin, listCompanyOccurrenceTypes, 'dog');
   await admin.call(updateOccurrenceType, editOf(type, { requiresPhoto: true }));
   const later = await addTrip({ stops: 1 });
 
@@ -120,7 +120,7 @@ test('a note from a phone that had not heard of an occurrence’s new rule is st
 
 test('the last active occurrence type stays, since a refusal needs one', async () => {
   const { admin, driver } = await createCarrier(server);
-  const types = await find(admin, listOccurrenceRecords, '');
+  const types = await find(admin, listCompanyOccurrenceTypes, '');
   await Promise.all(
     types.map(type => admin.attempt(updateOccurrenceType, editOf(type, { active: false }))),
   );

@@ -1,4 +1,4 @@
-import type { DriverRecord, OperatorRecord } from '@haulnote/contract/accounts/account.schema';
+import type { CompanyDriver, CompanyOperator } from '@haulnote/contract/accounts/account.schema';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCubeOutline } from 'react-icons/io5';
@@ -14,14 +14,14 @@ import { accountsRepository } from '../accounts.repository';
 import { GivenPasswordField } from './given-password-field.component';
 import { UnsentWarning } from './phone-status.component';
 
-export type Account = DriverRecord | OperatorRecord;
+export type Account = CompanyDriver | CompanyOperator;
 
 interface AccessDialogProps {
   account: Account;
   onClose(): void;
 }
 
-const isDriver = (account: Account): account is DriverRecord => 'report' in account;
+const isDriver = (account: Account): account is CompanyDriver => 'report' in account;
 
 export const ResetPasswordDialog = ({ account, onClose }: AccessDialogProps): ReactNode => {
   const t = useText(accountsText);

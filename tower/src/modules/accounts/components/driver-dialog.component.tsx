@@ -1,4 +1,4 @@
-import type { DriverRecord } from '@haulnote/contract/accounts/account.schema';
+import type { CompanyDriver } from '@haulnote/contract/accounts/account.schema';
 import type { ReactNode } from 'react';
 import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { TextField, useField } from '../../../shared/forms/fields.component';
@@ -11,7 +11,7 @@ import { accountsText } from '../accounts.locales';
 import { driversRepository } from '../drivers.repository';
 import { GivenPasswordField } from './given-password-field.component';
 
-export const DriverDialog = ({ row, onClose }: RowDialogProps<DriverRecord>): ReactNode => {
+export const DriverDialog = ({ row, onClose }: RowDialogProps<CompanyDriver>): ReactNode => {
   const t = useText(accountsText);
   const form = useRowForm({
     row,

@@ -1,4 +1,4 @@
-import type { OperatorRecord } from '@haulnote/contract/accounts/account.schema';
+import type { CompanyOperator } from '@haulnote/contract/accounts/account.schema';
 import { STAFF_ROLES } from '@haulnote/contract/auth/auth.schema';
 import type { ReactNode } from 'react';
 import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
@@ -11,7 +11,7 @@ import { accountsText } from '../accounts.locales';
 import { operatorsRepository } from '../operators.repository';
 import { GivenPasswordField } from './given-password-field.component';
 
-export const OperatorDialog = ({ row, onClose }: RowDialogProps<OperatorRecord>): ReactNode => {
+export const OperatorDialog = ({ row, onClose }: RowDialogProps<CompanyOperator>): ReactNode => {
   const t = useText(accountsText);
   const form = useRowForm({
     row,

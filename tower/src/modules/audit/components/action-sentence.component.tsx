@@ -1,5 +1,5 @@
 import type { AUDIT_SUBJECTS, AUDIT_VERBS } from '@haulnote/contract/audit/audit-action';
-import type { AuditRecord } from '@haulnote/contract/audit/audit.route';
+import type { CompanyAuditEntry } from '@haulnote/contract/audit/audit.route';
 import { Anchor, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -10,7 +10,7 @@ type Subject = (typeof AUDIT_SUBJECTS)[number];
 
 const PAGES: Partial<Record<Subject, string>> = { trip: '/trips', stop: '/deliveries' };
 
-export const ActionSentence = ({ entry }: { entry: AuditRecord }): ReactNode => {
+export const ActionSentence = ({ entry }: { entry: CompanyAuditEntry }): ReactNode => {
   const t = useText(actionText);
   const [subject, verb] = entry.action.split('.') as [Subject, (typeof AUDIT_VERBS)[number]];
   const page = PAGES[subject];

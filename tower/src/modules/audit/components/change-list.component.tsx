@@ -1,4 +1,4 @@
-import type { AuditRecord } from '@haulnote/contract/audit/audit.route';
+import type { CompanyAuditEntry } from '@haulnote/contract/audit/audit.route';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -30,7 +30,7 @@ const useValueWords = (): ((field: string, value: unknown) => string) => {
   };
 };
 
-export const ChangeList = ({ entry }: { entry: AuditRecord }): ReactNode => {
+export const ChangeList = ({ entry }: { entry: CompanyAuditEntry }): ReactNode => {
   const t = useText<string>(auditText);
   const wordsFor = useValueWords();
   // A new record's name is in the sentence already.

@@ -1,4 +1,4 @@
-import type { CustomerRecord } from '@haulnote/contract/customers/customer.schema';
+import type { CompanyCustomer } from '@haulnote/contract/customers/customer.schema';
 import type { ReactNode } from 'react';
 import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { TextField } from '../../../shared/forms/fields.component';
@@ -8,7 +8,7 @@ import { useRowForm, type RowDialogProps } from '../../../shared/lists/row-form.
 import { customersText } from '../customers.locales';
 import { customersRepository } from '../customers.repository';
 
-export const CustomerDialog = ({ row, onClose }: RowDialogProps<CustomerRecord>): ReactNode => {
+export const CustomerDialog = ({ row, onClose }: RowDialogProps<CompanyCustomer>): ReactNode => {
   const t = useText(customersText);
   const form = useRowForm({
     row,

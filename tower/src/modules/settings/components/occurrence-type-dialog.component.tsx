@@ -1,4 +1,4 @@
-import type { OccurrenceRecord } from '@haulnote/contract/company/company.schema';
+import type { CompanyOccurrenceType } from '@haulnote/contract/company/company.schema';
 import type { ReactNode } from 'react';
 import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { CheckField, TextField } from '../../../shared/forms/fields.component';
@@ -11,7 +11,7 @@ import { settingsText } from '../settings.locales';
 export const OccurrenceTypeDialog = ({
   row,
   onClose,
-}: RowDialogProps<OccurrenceRecord>): ReactNode => {
+}: RowDialogProps<CompanyOccurrenceType>): ReactNode => {
   const t = useText(settingsText);
   const form = useRowForm({
     row,

@@ -1,5 +1,5 @@
 import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
-import type { VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
+import type { CompanyVehicle } from '@haulnote/contract/vehicles/vehicle.schema';
 import type { ReactNode } from 'react';
 import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { CheckField, TextField } from '../../../shared/forms/fields.component';
@@ -9,7 +9,7 @@ import { useRowForm, type RowDialogProps } from '../../../shared/lists/row-form.
 import { vehiclesText } from '../vehicles.locales';
 import { vehiclesRepository } from '../vehicles.repository';
 
-export const VehicleDialog = ({ row, onClose }: RowDialogProps<VehicleRecord>): ReactNode => {
+export const VehicleDialog = ({ row, onClose }: RowDialogProps<CompanyVehicle>): ReactNode => {
   const t = useText(vehiclesText);
   const language = useLanguage();
   const capacityKg = toTypedNumber(String(row?.capacityKg ?? ''), language);

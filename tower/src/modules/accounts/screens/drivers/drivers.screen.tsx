@@ -1,4 +1,4 @@
-import { DRIVER_STATES, type DriverRecord } from '@haulnote/contract/accounts/account.schema';
+import { DRIVER_STATES, type CompanyDriver } from '@haulnote/contract/accounts/account.schema';
 import { Anchor, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
@@ -21,7 +21,7 @@ export const DriversScreen = (): ReactNode => {
   const { filters, setFilters, page, dialog, openDialog, isAdmin, accessDialog, setAccessDialog } =
     useDriversViewModel();
 
-  const columns: Column<DriverRecord>[] = [
+  const columns: Column<CompanyDriver>[] = [
     {
       title: t('name'),
       render: ({ name, email }) => (

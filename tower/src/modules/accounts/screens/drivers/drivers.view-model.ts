@@ -1,10 +1,10 @@
-import { DriverFilter, type DriverRecord } from '@haulnote/contract/accounts/account.schema';
+import { DriverFilter, type CompanyDriver } from '@haulnote/contract/accounts/account.schema';
 import { useState, type ReactNode } from 'react';
 import { useEditableList, type EditableList } from '../../../../shared/lists/list.hook';
 import { useIsAdmin } from '../../../../shared/session.context';
 import { driversRepository } from '../../drivers.repository';
 
-interface DriversViewModel extends EditableList<DriverFilter, DriverRecord> {
+interface DriversViewModel extends EditableList<DriverFilter, CompanyDriver> {
   isAdmin: boolean;
   accessDialog: ReactNode;
   setAccessDialog(dialog: ReactNode): void;

@@ -1,4 +1,4 @@
-import type { OperatorRecord } from '@haulnote/contract/accounts/account.schema';
+import type { CompanyOperator } from '@haulnote/contract/accounts/account.schema';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
@@ -18,7 +18,7 @@ export const OperatorsScreen = (): ReactNode => {
   const { filters, setFilters, page, dialog, openDialog, ownId, accessDialog, setAccessDialog } =
     useOperatorsViewModel();
 
-  const columns: Column<OperatorRecord>[] = [
+  const columns: Column<CompanyOperator>[] = [
     {
       title: t('name'),
       render: ({ id, name }) => (

@@ -1,5 +1,5 @@
 import { AUDIT_SUBJECTS } from '@haulnote/contract/audit/audit-action';
-import type { AuditRecord } from '@haulnote/contract/audit/audit.route';
+import type { CompanyAuditEntry } from '@haulnote/contract/audit/audit.route';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoReaderOutline } from 'react-icons/io5';
@@ -22,7 +22,7 @@ export const AuditScreen = (): ReactNode => {
   const format = useFormat();
   const { filters, setFilters, page } = useAuditViewModel();
 
-  const columns: Column<AuditRecord>[] = [
+  const columns: Column<CompanyAuditEntry>[] = [
     {
       title: t('when'),
       width: 140,

@@ -1,4 +1,4 @@
-import type { CustomerRecord } from '@haulnote/contract/customers/customer.schema';
+import type { CompanyCustomer } from '@haulnote/contract/customers/customer.schema';
 import { Anchor, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoStorefrontOutline } from 'react-icons/io5';
@@ -17,7 +17,7 @@ export const CustomersScreen = (): ReactNode => {
   const t = useText(customersText);
   const { filters, setFilters, page, dialog, openDialog } = useCustomersViewModel();
 
-  const columns: Column<CustomerRecord>[] = [
+  const columns: Column<CompanyCustomer>[] = [
     { title: t('name'), render: customer => <Text fw={600}>{customer.name}</Text> },
     { title: t('taxId'), render: customer => customer.taxId || '—' },
     { title: t('phone'), render: customer => customer.phone || '—' },

@@ -1,4 +1,4 @@
-import type { OccurrenceRecord } from '@haulnote/contract/company/company.schema';
+import type { CompanyOccurrenceType } from '@haulnote/contract/company/company.schema';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoWarningOutline } from 'react-icons/io5';
@@ -15,7 +15,7 @@ export const OccurrenceTypesScreen = (): ReactNode => {
   const t = useText(settingsText);
   const { filters, setFilters, page, dialog, openDialog } = useOccurrenceTypesViewModel();
 
-  const columns: Column<OccurrenceRecord>[] = [
+  const columns: Column<CompanyOccurrenceType>[] = [
     { title: t('code'), width: 110, render: type => type.code },
     { title: t('label'), render: type => <Text fw={600}>{type.label}</Text> },
     {

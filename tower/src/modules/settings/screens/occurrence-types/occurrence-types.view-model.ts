@@ -1,6 +1,11 @@
-import { OccurrenceFilter, type OccurrenceRecord } from '@haulnote/contract/company/company.schema';
+import {
+  OccurrenceFilter,
+  type CompanyOccurrenceType,
+} from '@haulnote/contract/company/company.schema';
 import { useEditableList, type EditableList } from '../../../../shared/lists/list.hook';
 import { occurrenceTypesRepository } from '../../occurrence-types.repository';
 
-export const useOccurrenceTypesViewModel = (): EditableList<OccurrenceFilter, OccurrenceRecord> =>
-  useEditableList(occurrenceTypesRepository.list, OccurrenceFilter);
+export const useOccurrenceTypesViewModel = (): EditableList<
+  OccurrenceFilter,
+  CompanyOccurrenceType
+> => useEditableList(occurrenceTypesRepository.list, OccurrenceFilter);

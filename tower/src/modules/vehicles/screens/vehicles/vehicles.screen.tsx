@@ -1,4 +1,4 @@
-import { VEHICLE_STATES, type VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
+import { VEHICLE_STATES, type CompanyVehicle } from '@haulnote/contract/vehicles/vehicle.schema';
 import { Anchor, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoBusOutline } from 'react-icons/io5';
@@ -18,7 +18,7 @@ export const VehiclesScreen = (): ReactNode => {
   const format = useFormat();
   const { filters, setFilters, page, dialog, openDialog } = useVehiclesViewModel();
 
-  const columns: Column<VehicleRecord>[] = [
+  const columns: Column<CompanyVehicle>[] = [
     { title: t('plate'), render: vehicle => <Text fw={600}>{vehicle.plate}</Text> },
     { title: t('model'), render: vehicle => vehicle.model },
     { title: t('status'), render: vehicle => <ActivePill isActive={vehicle.active} /> },

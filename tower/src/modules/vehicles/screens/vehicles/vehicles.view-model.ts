@@ -1,6 +1,6 @@
-import { VehicleFilter, type VehicleRecord } from '@haulnote/contract/vehicles/vehicle.schema';
+import { VehicleFilter, type CompanyVehicle } from '@haulnote/contract/vehicles/vehicle.schema';
 import { useEditableList, type EditableList } from '../../../../shared/lists/list.hook';
 import { vehiclesRepository } from '../../vehicles.repository';
 
-export const useVehiclesViewModel = (): EditableList<VehicleFilter, VehicleRecord> =>
+export const useVehiclesViewModel = (): EditableList<VehicleFilter, CompanyVehicle> =>
   useEditableList(vehiclesRepository.list, VehicleFilter);
