@@ -17,7 +17,7 @@ interface ConflictNoticeProps extends PropsWithChildren {
 /** Says what someone else has changed, and asks how to go on. */
 export const ConflictNotice = ({ choices, children }: ConflictNoticeProps): ReactNode => (
   <Banner tone="unsent" icon={IoPeopleOutline}>
-    {children}
+    <div>{children}</div>
     <Group ref={bringIntoView} gap="xs" my={6} style={{ scrollMargin: 160 }}>
       {choices.map(({ label, choose }) => (
         <Button key={label} variant="default" size="xs" onClick={choose}>
