@@ -8,13 +8,24 @@ export interface Edit<Fields> {
   to: Partial<Fields>;
 }
 
-/** Only ever compared, so a stored value that the field's rules refuse can still be replaced. */
-export const SeenValues = v.record(v.string(), v.unknown());
+/**
+ * An edit's `from`. An object sheds the keys that its field does not have. Nothing is refused and
+ * text is not tidied, so a stored value that breaks the field's rules can still be replaced.
+ */
+export const seenValuesOf = (entries: v.ObjectEntries): v.GenericSchema<Record<string, unknown>> =>
+  v.object(
+    Object.fromEntries(
+      Object.entries(entries).map(([field, schema]) => [
+        field,
+        v.optional(v.union([v.string(), schema, v.unknown()])),
+      ]),
+    ),
+  );
 
 /** The body of a route that edits any of these fields. */
 export const editSchemaOf = <Entries extends v.ObjectEntries>(
   fields: v.ObjectSchema<Entries, undefined>,
-) => v.object({ from: SeenValues, to: v.partial(fields) });
+) => v.object({ from: seenValuesOf(fields.entries), to: v.partial(fields) });
 
 export const fieldsOf = <Fields extends object>(
   values: Partial<Fields>,

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { SeenValues } from '../core/edit.rule';
+import { seenValuesOf } from '../core/edit.rule';
 import { exportEntries } from '../core/export.schema';
 import { LIMITS } from '../core/limits';
 import { pageEntries, pageOf } from '../core/page.schema';
@@ -40,6 +40,8 @@ export const ReviewedFields = v.pick(CompanyExpense, [
 ]);
 export type ReviewedFields = v.InferOutput<typeof ReviewedFields>;
 
+const from = seenValuesOf(ReviewedFields.entries);
+
 export const ExpenseVerdict = v.variant('reviewStatus', [
   v.object({
     reviewStatus: v.literal('approved'),
@@ -49,11 +51,11 @@ export const ExpenseVerdict = v.variant('reviewStatus', [
 ]);
 export type ExpenseVerdict = v.InferOutput<typeof ExpenseVerdict>;
 
-export const ExpenseReview = v.object({ from: SeenValues, to: ExpenseVerdict });
+export const ExpenseReview = v.object({ from, to: ExpenseVerdict });
 export type ExpenseReview = v.InferOutput<typeof ExpenseReview>;
 
 export const ExpenseCorrection = v.object({
-  from: SeenValues,
+  from,
   to: v.object({ ...ExpenseFacts.entries, reviewComment: requiredText(LIMITS.freeText) }),
 });
 export type ExpenseCorrection = v.InferOutput<typeof ExpenseCorrection>;
