@@ -272,7 +272,6 @@ export interface ExpensesTable {
   reviewedBy: string | null;
   reviewStatus: Generated<import('@haulnote/contract/expenses/expense.schema').ReviewStatus>;
   tripId: string;
-  version: Generated<number>;
 }
 
 export interface FormerDriversTable {
