@@ -3,7 +3,7 @@ import type { Slots, TowerModule } from './module.interface';
 
 export const ModulesContext = createContext<readonly TowerModule[]>([]);
 
-/** Shows what other modules have put in this place, so that no module imports another. */
+/** Shows what other modules have put in this place, without importing them. */
 export const Slot = <Name extends keyof Slots>({
   name,
   ...props
