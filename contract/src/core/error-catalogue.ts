@@ -25,7 +25,7 @@ export const ERRORS = {
   already_closed: error(409, 'This deviation has already been closed.'),
   already_planned: error(409, 'Every invoice of this trip is on another one.'),
   attempt_required: error(409, 'Record an attempt before handing a stop back.'),
-  changed_meanwhile: error(409, 'Someone else has changed these fields.'),
+  changed_meanwhile: error(409, 'One of these stops was planned meanwhile. Try again.'),
   code_taken: error(409, 'Another trip has this code.'),
   deliveries_pending: error(409, 'Every delivery must be resolved before the trip can end.'),
   driver_busy: error(409, 'This driver has another trip in progress.'),

@@ -117,9 +117,7 @@ export const changeStops = async (
   const changeOf = new Map(changes.map(change => [change.id, change]));
   // A stop on no trip has no trip to lock.
   if (rows.some(row => row.status !== 'pending' || row.tripId !== changeOf.get(row.id)?.seenTripId))
-    throw new ApiError('changed_meanwhile', {
-      message: 'One of these stops was planned meanwhile. Try again.',
-    });
+    throw new ApiError('changed_meanwhile');
 
   await replaceInvoices(tx, changes);
   await customers.complete();
