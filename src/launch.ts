@@ -1,3 +1,4 @@
+import { finishSendingFeature } from './modules/background/finish-sending.feature';
 import { keepAliveFeature } from './modules/background/keep-alive.feature';
 import { chatFeature } from './modules/chat/chat.feature';
 import { breakWarningFeature } from './modules/journey/break-warning.feature';
@@ -10,6 +11,7 @@ const FEATURES: readonly Feature[] = [
   chatFeature,
   breakWarningFeature,
   keepAliveFeature,
+  finishSendingFeature,
 ];
 
 /** Starts everything that runs with or without a screen. */

@@ -130,8 +130,13 @@ export interface PushService {
 
 /** Keeps the process running behind other apps, where the system allows it. */
 export interface KeepAlive {
+  /** Android's service. Starting it twice with no stop between can crash the app, even if it is gone. */
   start(notice: { topicName: string; title: string; body: string }): Promise<void>;
   stop(): Promise<void>;
+  /** Also false for a service whose notice the driver has hidden. */
+  isRunning(): Promise<boolean>;
+  /** Puts off iOS's suspending of the app until it is released, by about 30 seconds at most. */
+  delaySuspension(): Unsubscribe;
 }
 
 /** Codes and ids only, so that no customer's data can travel in one. */

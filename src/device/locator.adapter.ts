@@ -6,7 +6,7 @@ const GOOD_ENOUGH_METRES = 100;
 let readiness: Promise<unknown> | null = null;
 
 // Tracking is never started and no address is set: the library only answers when asked.
-const whenReady = (): Promise<unknown> =>
+export const whenReady = (): Promise<unknown> =>
   (readiness ??= BackgroundGeolocation.ready({
     geolocation: {
       locationAuthorizationRequest: 'WhenInUse',

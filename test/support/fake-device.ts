@@ -23,6 +23,7 @@ export const createFakeDevice = (serverUrl: string, disk = createDisk()) => {
     permissions: { camera: 'granted', location: 'granted', notifications: 'granted' },
     notifications: new Map(),
     keepAliveNotice: null,
+    backgroundTasks: new Set(),
     crashes: [],
     pushListeners: new Set<(message) => Promise<void>>(),
     openListeners: new Set<(topic) => void>(),
@@ -124,6 +125,8 @@ export const createFakeDevice = (serverUrl: string, disk = createDisk()) => {
       stop: async () => {
         system.keepAliveNotice = null;
       },
+      isRunning: async () => system.keepAliveNotice !== null,
+      delaySuspension: () => listenTo(system.backgroundTasks)(Symbol()),
     },
     reportCrash: report => system.crashes.push(report),
     facts: {

@@ -61,4 +61,6 @@ export const sendTestPush = (): void =>
 export const keepAlive: KeepAlive = {
   start: async ({ title }) => controls.set({ keepAliveNotice: title }),
   stop: async () => controls.set({ keepAliveNotice: null }),
+  isRunning: async () => controls.get().keepAliveNotice !== null,
+  delaySuspension: () => () => {},
 };

@@ -2,11 +2,13 @@ import notifee, { AndroidForegroundServiceType, AndroidImportance } from '@notif
 import { Platform } from 'react-native';
 import { ignore } from '../../core/async.util';
 import type { KeepAlive } from '../../core/device.interface';
+import { delaySuspension } from '../background-task.adapter';
 import { ANDROID_LOOK, literally } from './android-look.util';
 
 const id = 'trip';
 
-/** Android's foreground service. iOS has nothing like it. */
+const STOPPING_MS = 1000;
+
 export const createKeepAlive = (): KeepAlive => {
   // Android stops JavaScript's timers behind other apps, except while a task such as this is open.
   let endTask = ignore;
@@ -45,6 +47,12 @@ export const createKeepAlive = (): KeepAlive => {
     stop: async () => {
       endTask();
       await notifee.stopForegroundService();
+      // The library answers before the service has stopped, and a start that overtook it would crash.
+      await new Promise<void>(resolve => setTimeout(resolve, STOPPING_MS));
     },
+    isRunning: async () =>
+      Platform.OS !== 'android' ||
+      (await notifee.getDisplayedNotifications()).some(shown => shown.id === id),
+    delaySuspension,
   };
 };

@@ -7,23 +7,25 @@ import { backgroundText } from './background.locales';
 /** Keeps chat and uploads running behind other apps for as long as a trip is in progress. */
 export const keepAliveFeature: Feature = ({ device: { keepAlive, foreground }, store }) => {
   let tripCode: string | undefined;
-  let mayBeRunning = false;
+  let startedFor: string | undefined;
 
   // One call at a time, so that a slow start cannot outlast the stop that follows it.
   const apply = coalesced(async () => {
-    if (tripCode === undefined) {
-      if (mayBeRunning) await keepAlive.stop();
-      mayBeRunning = false;
-    } else if (foreground.get()) {
-      // Android refuses to start the service for an app that is out of sight.
-      const t = translator(backgroundText);
-      mayBeRunning = true;
-      await keepAlive.start({
-        topicName: t('topicName'),
-        title: t('title', { code: tripCode }),
-        body: t('body'),
-      });
+    // Android refuses to start the service for an app that is out of sight, so it is left as it is.
+    if (tripCode !== undefined && !foreground.get()) return;
+    if (startedFor !== undefined) {
+      if (startedFor === tripCode && (await keepAlive.isRunning())) return;
+      await keepAlive.stop();
+      startedFor = undefined;
     }
+    if (tripCode === undefined || !foreground.get()) return;
+    const t = translator(backgroundText);
+    startedFor = tripCode;
+    await keepAlive.start({
+      topicName: t('topicName'),
+      title: t('title', { code: tripCode }),
+      body: t('body'),
+    });
   });
 
   const follow = (code: string | undefined): void => {
@@ -35,7 +37,7 @@ export const keepAliveFeature: Feature = ({ device: { keepAlive, foreground }, s
 
   const stops = [
     store.subscribe(followActiveTrip),
-    // Each return starts it again, since the system may have ended it or refused the last start.
+    // The system may have ended the service meanwhile, or refused the last start.
     foreground.subscribe(() => apply().catch(ignore)),
   ];
   followActiveTrip();

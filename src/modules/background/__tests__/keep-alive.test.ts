@@ -51,6 +51,23 @@ test('a cancellation stops the service of an app that is out of sight', async ()
   expect(await settle()).toBeNull();
 });
 
+test('a return leaves a running service alone, and stops one that the system ended before starting it', async () => {
+  const { trip, device, settle } = await beforeATrip();
+  await settle(startItem(trip));
+  const [start, stop] = ['start', 'stop'].map(name => vi.spyOn(device.keepAlive, name));
+  device.foreground.set(false);
+  device.foreground.set(true);
+  await settle();
+  expect(start).not.toHaveBeenCalled();
+  expect(stop).not.toHaveBeenCalled();
+
+  device.foreground.set(false);
+  device.system.keepAliveNotice = null;
+  device.foreground.set(true);
+  expect(await settle()).not.toBeNull();
+  expect(stop).toHaveBeenCalledBefore(start);
+});
+
 test('a refused start is tried again at the driver’s next return', async () => {
   const { trip, device, settle } = await beforeATrip();
   vi.spyOn(device.keepAlive, 'start').mockRejectedValueOnce(new Error('Not allowed'));
