@@ -1,5 +1,5 @@
 import { login, logout } from '@haulnote/contract/auth/auth.route';
-import type { Credentials, Tokens } from '@haulnote/contract/auth/auth.schema';
+import type { Credentials } from '@haulnote/contract/auth/auth.schema';
 import { i18n, pickLanguage } from '@haulnote/presentation/text/translate';
 import { Mutex } from 'async-mutex';
 import { ignore } from '../core/async.util';
@@ -14,6 +14,7 @@ import {
   writePreferences,
   type Preferences,
 } from './preferences.repository';
+import { createSignInRepository, type SignIn } from './sign-in.repository';
 import { openWorkspace, type Feature, type OpenWorkspace } from './workspace';
 
 export interface SessionState {
@@ -44,13 +45,6 @@ export interface SessionParts {
   transport?: Transport;
 }
 
-/** Tokens are kept with their server's address, so that they are never sent to another. */
-interface SignIn {
-  driverId: string;
-  serverUrl: string;
-  tokens: Tokens;
-}
-
 export const createSession = ({
   device,
   features,
@@ -58,6 +52,7 @@ export const createSession = ({
   transport = networkTransport,
 }: SessionParts): Session => {
   const { secrets, storage, facts, online } = device;
+  const signIns = createSignInRepository(device);
   const listeners = new Set<() => void>();
   const turn = new Mutex();
   let state: SessionState = {
@@ -66,6 +61,7 @@ export const createSession = ({
     preferences: DEFAULT_PREFERENCES,
   };
   let active: { tokens: TokenKeeper; line: Line } | null = null;
+  let isSignInLost = false;
 
   const update = (changes: Partial<SessionState>): void => {
     state = { ...state, ...changes };
@@ -90,8 +86,7 @@ export const createSession = ({
     const ifStillActive = (act: () => Promise<void>): Promise<void> =>
       turn.runExclusive(() => (active?.tokens === tokens ? act() : undefined)).catch(ignore);
     const tokens: TokenKeeper = createTokenKeeper(line, signIn.tokens, {
-      onRenewed: renewed =>
-        ifStillActive(() => secrets.write(JSON.stringify({ ...signIn, tokens: renewed }))),
+      onRenewed: renewed => ifStillActive(() => signIns.write({ ...signIn, tokens: renewed })),
       onExpired: () => ifStillActive(() => leave('expired').then(secrets.clear)),
     });
     const workspace = await openWorkspace({
@@ -112,25 +107,28 @@ export const createSession = ({
   };
 
   const restore = async (): Promise<void> => {
-    if (state.phase !== 'launching' && state.phase !== 'unreadable') return;
+    if (state.phase !== 'launching' && state.phase !== 'unreadable' && !isSignInLost) return;
     const preferences = await readPreferences(storage);
     update({ preferences: preferences ?? DEFAULT_PREFERENCES });
-    // iOS keeps the Keychain when an app is deleted.
-    if (!preferences) await secrets.clear();
-    const signIn = await secrets.read();
-    if (signIn) await enter(JSON.parse(signIn));
+    const signIn = await signIns.read({ isFreshInstall: !preferences });
+    isSignInLost = signIn === 'lost';
+    if (signIn === 'lost') update({ phase: 'expired' });
+    else if (signIn) await enter(signIn);
     else update({ phase: 'signed_out' });
   };
 
+  const launch = (): Promise<void> => turn.runExclusive(() => restore().catch(showUnreadable));
+  // A Keystore's fault may pass, and a driver with no signal cannot sign in again.
+  device.foreground.subscribe(isForeground => isForeground && isSignInLost && launch());
+
   return {
     lineTo,
+    launch,
     getState: () => state,
     subscribe: listener => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-
-    launch: () => turn.runExclusive(() => restore().catch(showUnreadable)),
 
     signIn: credentials =>
       turn.runExclusive(async () => {
@@ -139,7 +137,8 @@ export const createSession = ({
         const { driver, ...tokens } = await callServer(line, login, { body: credentials });
         const signIn: SignIn = { driverId: driver.id, serverUrl: line.serverUrl, tokens };
         await writePreferences(storage, state.preferences);
-        await secrets.write(JSON.stringify(signIn));
+        await signIns.write(signIn);
+        isSignInLost = false;
         await enter(signIn).catch(showUnreadable);
       }),
 
