@@ -66,6 +66,8 @@ export interface PickedFile {
 /** Each gives nothing when the driver cancels. Photos come upright, as JPEG, within the photo limits. */
 export interface Pickers {
   takePhoto(): Promise<PickedFile[]>;
+  /** The photo of a camera opened at `since`, behind which Android ended the app. */
+  recoverPhoto(since: number): Promise<PickedFile[]>;
   choosePhotos(limit: number): Promise<PickedFile[]>;
   chooseDocuments(): Promise<PickedFile[]>;
 }

@@ -1,6 +1,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import BlobUtil from 'react-native-blob-util';
 import {
   launchCamera,
   launchImageLibrary,
@@ -8,7 +9,10 @@ import {
 } from 'react-native-image-picker';
 import { ignore } from '../core/async.util';
 import type { PickedFile, Pickers } from '../core/device.interface';
-import { discard, pathOfUri } from './files/disk.util';
+import { discard, pathOfUri, uriOfPath } from './files/disk.util';
+
+// On Android the camera app writes straight to a file of this name, which the picker made for it.
+const PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 /** The resizer turns a photo upright, and drops its metadata. */
 const shrink = async (original: string): Promise<PickedFile> => {
@@ -41,6 +45,16 @@ const photosOf = async ({ assets = [], errorCode }: ImagePickerResponse): Promis
 
 export const pickers: Pickers = {
   takePhoto: () => launchCamera({ mediaType: 'photo', cameraType: 'back' }).then(photosOf),
+  recoverPhoto: async since => {
+    const cached = await BlobUtil.fs.lstat(BlobUtil.fs.dirs.CacheDir);
+    const shot = cached.find(
+      ({ filename, size, lastModified }) =>
+        filename.startsWith(PICKER_FILE_PREFIX) &&
+        Number(size) > 0 &&
+        Number(lastModified) >= since,
+    );
+    return shot ? [await shrink(uriOfPath(shot.path))] : [];
+  },
   choosePhotos: selectionLimit =>
     launchImageLibrary({ mediaType: 'photo', selectionLimit }).then(photosOf),
   chooseDocuments: async () => {

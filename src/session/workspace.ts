@@ -18,6 +18,7 @@ import { openStore, type DriverStore } from '../store/store';
 import { createMediaRepository, type MediaRepository } from '../sync/media.repository';
 import type { Outbox } from '../sync/outbox.service';
 import { createSync, type Sync } from '../sync/sync.service';
+import { createCamera, type Camera } from './camera.service';
 import { createPosition, type Position } from './position.service';
 
 /** Everything that belongs to one signed-in driver. Nothing in it outlives the sign-in. */
@@ -33,6 +34,7 @@ export interface Workspace {
   trips: TripsRepository;
   media: MediaRepository;
   position: Position;
+  camera: Camera;
 }
 
 /** A module's work outside React, which runs for as long as a driver is signed in. */
@@ -95,6 +97,7 @@ export const openWorkspace = async ({
     trips,
     media,
     position: createPosition(device, clock),
+    camera: createCamera(store, device.pickers, clock),
   };
 
   const stops = [...features.map(feature => feature(workspace)), start()];

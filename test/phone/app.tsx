@@ -65,6 +65,11 @@ export const openApp = async ({ stops = 2 } = {}) => {
     },
     openTrip: () => press(new RegExp(`^${trip.code}\\b`)),
     setOnline: isOnline => act(() => device.online.set(isOnline)),
+    /** As when Android ends the activity and keeps the process. */
+    rebuildScreens: () => {
+      screen.unmount();
+      show();
+    },
     restart: async () => {
       await act(close);
       screen.unmount();

@@ -99,7 +99,12 @@ export const createFakeDevice = (serverUrl: string, disk = createDisk()) => {
       },
       clear: async () => cache.clear(),
     },
-    pickers: { takePhoto: pickPhoto, choosePhotos: pickPhoto, chooseDocuments: async () => [] },
+    pickers: {
+      takePhoto: pickPhoto,
+      recoverPhoto: async () => [],
+      choosePhotos: pickPhoto,
+      chooseDocuments: async () => [],
+    },
     locator: { locate: async () => ({ lat: -22.913, lng: -42.813, timestamp: Date.now() }) },
     permissions: {
       check: async name => system.permissions[name],

@@ -32,6 +32,7 @@ const resize = async (file: File): Promise<PickedFile> => asPicked(await shrinkP
 export const pickers: Pickers = {
   takePhoto: async () =>
     Promise.all((await askForFiles({ accept: 'image/*', capture: 'environment' })).map(resize)),
+  recoverPhoto: async () => [],
   choosePhotos: async limit =>
     Promise.all((await askForFiles({ accept: 'image/*', multiple: limit > 1 })).map(resize)),
   chooseDocuments: async () =>

@@ -4,7 +4,7 @@ import type { PickedFile } from '../../core/device.interface';
 import type { LocalFile } from '../../store/outbox/outbox.interface';
 import { useWorkspace } from '../app.context';
 import { PhotoGrid } from '../components/photo-grid.component';
-import { usePermission } from '../hooks/permission.hook';
+import { useCamera } from '../hooks/camera.hook';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
 import { layout } from '../theme';
@@ -14,6 +14,8 @@ import { useAttaching } from './attaching.hook';
 import { Field, type FieldProps } from './field.component';
 
 interface PhotosFieldProps extends FieldProps {
+  /** The record's id, followed by a name if its form has several photo fields. */
+  fieldId: string;
   photos: LocalFile[];
   limit: number;
   onChange(photos: LocalFile[]): void;
@@ -21,6 +23,7 @@ interface PhotosFieldProps extends FieldProps {
 }
 
 export const PhotosField = ({
+  fieldId,
   photos,
   limit,
   onChange,
@@ -30,7 +33,6 @@ export const PhotosField = ({
 }: PhotosFieldProps): ReactNode => {
   const t = useText(commonText);
   const { device, media } = useWorkspace();
-  const camera = usePermission('camera');
   const { isAttaching, attach } = useAttaching(keepDraft);
   const room = limit - photos.length;
 
@@ -40,8 +42,7 @@ export const PhotosField = ({
       onChange([...photos, ...kept]);
     }).catch(() => showToast(t('pickFailed'), 'failed'));
 
-  const takePhoto = async (): Promise<PickedFile[]> =>
-    (await camera.request()) ? device.pickers.takePhoto() : [];
+  const camera = useCamera(fieldId, add);
 
   return (
     <Field {...frame} hint={camera.isDenied ? t('cameraDenied') : hint}>
@@ -58,7 +59,7 @@ export const PhotosField = ({
               label={t('takePhoto')}
               disabled={isAttaching}
               style={layout.fill}
-              onPress={() => add(takePhoto)}
+              onPress={camera.takePhoto}
             />
           )}
           <Button

@@ -11,10 +11,17 @@ export interface SavedRoute {
   params?: object;
 }
 
+export interface AwaitedPhoto {
+  fieldId: string;
+  since: number;
+}
+
 export interface DraftsState {
   byKey: Record<string, Draft>;
   /** The way to the form that is open, to return there if the system kills the app. */
   openForm: SavedRoute[] | null;
+  /** Set while the camera is open. */
+  awaitedPhoto?: AwaitedPhoto;
 }
 
 const initialState: DraftsState = { byKey: {}, openForm: null };
@@ -36,7 +43,14 @@ export const draftsSlice = createSlice({
     openFormChanged: (state, { payload }: PayloadAction<SavedRoute[] | null>) => {
       state.openForm = payload;
     },
+    photoAwaited: (state, { payload }: PayloadAction<AwaitedPhoto>) => {
+      state.awaitedPhoto = payload;
+    },
+    photoReceived: state => {
+      delete state.awaitedPhoto;
+    },
   },
 });
 
-export const { draftKept, draftsDropped, openFormChanged } = draftsSlice.actions;
+export const { draftKept, draftsDropped, openFormChanged, photoAwaited, photoReceived } =
+  draftsSlice.actions;

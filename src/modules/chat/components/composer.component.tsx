@@ -6,7 +6,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useWorkspace } from '../../../shared/app.context';
 import { PhotoGrid } from '../../../shared/components/photo-grid.component';
 import { boxStyles } from '../../../shared/forms/field.component';
-import { usePermission } from '../../../shared/hooks/permission.hook';
+import { useCamera } from '../../../shared/hooks/camera.hook';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space } from '../../../shared/theme';
@@ -22,9 +22,9 @@ export const Composer = ({ onSent }: { onSent(): void }): ReactNode => {
   const t = useText(conversationText);
   const common = useText(commonText);
   const { pickers } = useWorkspace().device;
-  const camera = usePermission('camera');
   const [hasFocus, setHasFocus] = useState(false);
   const { draft, isSuggested, canSend, errorKey, edit, attach, send } = useComposer(onSent);
+  const camera = useCamera('chat', attach);
   const isTooLong = draft.body.length > LIMITS.freeText;
 
   return (
@@ -61,9 +61,7 @@ export const Composer = ({ onSent }: { onSent(): void }): ReactNode => {
               icon="camera-outline"
               label={common('takePhoto')}
               colour={palette.secondary}
-              onPress={() =>
-                attach(async () => ((await camera.request()) ? pickers.takePhoto() : []))
-              }
+              onPress={camera.takePhoto}
             />
           )}
           <IconButton

@@ -98,6 +98,7 @@ const NoteForm = ({
       )}
       {isHandOver(outcome) && receiver}
       <PhotosField
+        fieldId={model.form.getValues('id')}
         label={t('photos', { count: photos.length, limit: LIMITS.photosPerNote })}
         photos={photos}
         limit={LIMITS.photosPerNote}

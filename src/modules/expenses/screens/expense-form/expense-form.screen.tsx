@@ -71,6 +71,7 @@ export const ExpenseFormScreen = withTrip<Routes['ExpenseForm']>(function Expens
         </>
       )}
       <PhotosField
+        fieldId={form.getValues('id')}
         label={t('receiptPhoto')}
         photos={receipt ? [receipt] : []}
         limit={1}
