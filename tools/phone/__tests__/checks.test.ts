@@ -52,12 +52,12 @@ test('a test file runs on Hermes itself, where a wrong value fails and only Intl
   const path = join(folder, 'sample.test.ts');
   writeFileSync(
     path,
-    `import { randomUUID } from 'node:crypto';
+    `import { readFileSync } from 'node:fs';
     import { expect, test } from 'vitest';
     test('engine', () => expect(typeof HermesInternal).toBe('object'));
     test.each([[1], [2]])('value', async n => expect({ n: await n }).toEqual({ n: 1 }));
     test('format', () => new Intl.NumberFormat());
-    test('id', () => randomUUID());`,
+    test('file', () => readFileSync('a'));`,
   );
   expect(await runOnHermes([path], join(folder, 'tests.js'))).toEqual({
     passed: 2,
@@ -65,7 +65,7 @@ test('a test file runs on Hermes itself, where a wrong value fails and only Intl
     failed: [expect.stringMatching(/value \(row 2\): .*expected \{ n: 2 \} to deeply equal/)],
     skipped: [
       expect.stringMatching(/format: needs Intl/),
-      expect.stringMatching(/id: needs node:/),
+      expect.stringMatching(/file: needs node:/),
     ],
   });
 });

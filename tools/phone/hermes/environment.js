@@ -20,9 +20,30 @@ const refuse = name =>
 
 export const unavailable = name => new Proxy({}, { get: () => refuse(name) });
 
+// redux-persist writes on an interval. Like this VM's own timers, it ignores the delay.
+const repeat = run => {
+  const interval = { isActive: true };
+  const tick = () => {
+    if (!interval.isActive) return;
+    setTimeout(tick);
+    run();
+  };
+  setTimeout(tick);
+  return interval;
+};
+
 Object.assign(globalThis, {
+  setInterval: repeat,
+  clearInterval: interval => Object.assign(interval, { isActive: false }),
   console: { log: globalThis.print, warn: globalThis.print, error: globalThis.print },
   process: { env: { NODE_ENV: 'production' } },
+  crypto: {
+    getRandomValues: bytes =>
+      Object.assign(
+        bytes,
+        bytes.map(() => Math.random() * 256),
+      ),
+  },
   Intl: unavailable('Intl'),
   // Chai announces its plugins with these, and nothing listens.
   Event: class {},

@@ -1,4 +1,5 @@
 import { unavailable, Unavailable } from './environment';
+import { v4 as uuid } from 'uuid';
 import { countAssertions, expect } from './expect';
 
 const tests = [];
@@ -22,9 +23,13 @@ const describe = withEach((title, declareTests) => {
   groups.pop();
 });
 
+const EXTERNALS = {
+  vitest: { describe, expect, test, it: test },
+  'node:crypto': { randomUUID: uuid },
+};
+
 /** What a test file gets for an import that was left out of its bundle. */
-export const requireExternal = name =>
-  name === 'vitest' ? { describe, expect, test, it: test } : unavailable(name);
+export const requireExternal = name => EXTERNALS[name] ?? unavailable(name);
 
 const collect = async (path, load) => {
   groups.push(path);
