@@ -4,8 +4,9 @@ import { PHONE_TIME_HEADER } from '@haulnote/contract/trips/record.schema';
 import { isoNow, type Clock } from './clock';
 import type { DeviceServices } from './device.interface';
 import { asFailure, Failure, failureOf, readReply } from './failure';
-import { callServer, exchange, type JsonRoute, type Line } from './http.client';
+import { exchange, type JsonRoute, type Line } from './http.client';
 import type { TokenKeeper } from './tokens.service';
+import { callRecentServer, versionHeadersOf } from './versioned.client';
 
 /** The server as one signed-in driver. Every method rejects with a `Failure`. */
 export interface Api {
@@ -24,7 +25,7 @@ export const createApi = (
   line: Line,
   tokens: TokenKeeper,
   clock: Clock,
-  { files, mediaCache }: Pick<DeviceServices, 'files' | 'mediaCache'>,
+  { files, mediaCache, facts }: Pick<DeviceServices, 'files' | 'mediaCache' | 'facts'>,
 ): Api => {
   const authorized = async <Result>(
     request: (headers: Record<string, string>) => Promise<Result>,
@@ -35,6 +36,7 @@ export const createApi = (
       return await request({
         authorization: `Bearer ${token}`,
         [PHONE_TIME_HEADER]: isoNow(clock),
+        ...versionHeadersOf(facts.appVersion),
       });
     } catch (error) {
       if (asFailure(error).status !== 401) throw error;
@@ -45,7 +47,7 @@ export const createApi = (
   };
 
   return {
-    call: (route, input) => authorized(headers => callServer(line, route, input, headers)),
+    call: (route, input) => authorized(headers => callRecentServer(line, route, input, headers)),
 
     upload: async ({ id, path, mime, sizeBytes }) => {
       // Android would upload a missing file as an empty one.

@@ -1,6 +1,8 @@
 import { ApiErrorBody, type Problems } from '@haulnote/contract/core/problem';
+import { isVersionMismatch, type VersionMismatch } from '@haulnote/contract/core/version';
 import * as v from 'valibot';
 import type { RawReply } from './device.interface';
+import { readKnown } from './known-values';
 
 /**
  * - `offline`: the phone knows that it has no connection.
@@ -8,8 +10,10 @@ import type { RawReply } from './device.interface';
  * - `outage`: our server could not serve this now.
  * - `rejected`: our server understood and refused. Sending the same again will not help.
  * - `signed_out`: the session is over.
+ * - `app_too_old`, `server_too_old`: nothing was taken, and the same will work after that one's update.
  */
-export type FailureKind = 'offline' | 'unreachable' | 'outage' | 'rejected' | 'signed_out';
+export type FailureKind =
+  'offline' | 'unreachable' | 'outage' | 'rejected' | 'signed_out' | VersionMismatch;
 
 export interface FailureFacts {
   kind: FailureKind;
@@ -39,6 +43,7 @@ export const asFailure = (error: unknown): Failure =>
   error instanceof Failure ? error : new Failure('unreachable');
 
 export const refusalOf = (status: number, { code, fields }: ApiErrorBody): Failure => {
+  if (isVersionMismatch(code)) return new Failure(code, { status });
   // A redirect turns a POST into a GET of a route that does not exist.
   const isPassing =
     status >= 500 || status < 400 || status === 408 || status === 429 || code === 'no_such_route';
@@ -58,7 +63,8 @@ export const readReply = <S extends v.GenericSchema>(
   schema: S,
   reply: RawReply,
 ): v.InferOutput<S> => {
-  const { output: body } = v.safeParse(Json, reply.text);
-  if (reply.status >= 200 && reply.status < 300 && v.is(schema, body)) return body;
-  throw failureOf(reply);
+  if (reply.status < 200 || reply.status >= 300) throw failureOf(reply);
+  const body = readKnown(schema, v.safeParse(Json, reply.text).output);
+  if (body === undefined) throw new Failure('unreachable', { status: reply.status });
+  return body;
 };

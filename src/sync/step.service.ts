@@ -1,3 +1,4 @@
+import { isVersionMismatch } from '@haulnote/contract/core/version';
 import type { DeviceServices } from '../core/device.interface';
 import { asFailure, type Failure } from '../core/failure';
 import { ATTEMPTS_BEFORE_FAILED, needsUpload } from '../store/outbox/item.rule';
@@ -47,6 +48,8 @@ export const createStep = ({
     if (failure.status === 409 && code in NOTICES) return finish(item, code);
     if (kind === 'offline' || kind === 'signed_out' || (kind === 'unreachable' && !online.get()))
       return item;
+    // The record is not at fault, so it neither fails nor is tried again soon.
+    if (isVersionMismatch(kind)) return { attempts: ATTEMPTS_BEFORE_FAILED };
 
     const failed = { attempts: item.attempts + 1, lastError: { kind, code, fields } };
     const isFinal = kind === 'rejected' && !namesUnknownMedia(failure);

@@ -1,5 +1,6 @@
 import { reportSync } from '@haulnote/contract/auth/auth.route';
 import { LIVE_EVENTS } from '@haulnote/contract/core/live';
+import { isVersionMismatch } from '@haulnote/contract/core/version';
 import type { Api } from '../core/api.client';
 import { coalesced, ignore } from '../core/async.util';
 import { every, type Clock } from '../core/clock';
@@ -81,6 +82,13 @@ export const createSync = ({
     engine.pump();
   };
 
+  const reportCounts = (): Promise<unknown> => {
+    const state = store.getState();
+    return api.call(reportSync, {
+      body: { pendingCount: selectPendingCount(state), failedCount: selectFailedCount(state) },
+    });
+  };
+
   const pullInTurn = coalesced(async () => {
     if (isStopped) return;
     // Only what was acknowledged before this pull began is sure to be in the copy that it brings.
@@ -94,15 +102,15 @@ export const createSync = ({
       if (needsProfile) await trips.pullProfile();
       await trips.pullTrips();
       await media.retire(await outbox.release(syncedIds));
-      const state = store.getState();
-      await api.call(reportSync, {
-        body: { pendingCount: selectPendingCount(state), failedCount: selectFailedCount(state) },
-      });
+      await reportCounts();
       trips.markSynced();
       store.dispatch(statusChanged({ refreshFailure: null }));
     } catch (error) {
       isProfileStale ||= needsProfile;
-      store.dispatch(statusChanged({ refreshFailure: asFailure(error).kind }));
+      const { kind } = asFailure(error);
+      store.dispatch(statusChanged({ refreshFailure: kind }));
+      // The Tower must still learn of this app, and of the work that it holds.
+      if (isVersionMismatch(kind)) await reportCounts().catch(ignore);
     }
   });
 

@@ -1,11 +1,12 @@
 import {
   CHAT_EVENTS,
   type ChatAck,
-  type ChatMessage,
-  type ReadMarks,
+  ChatMessage,
+  ReadMarks,
 } from '@haulnote/contract/chat/chat.schema';
 import { coalesced, ignore } from '../../core/async.util';
 import type { PushMessage } from '../../core/device.interface';
+import { readKnown } from '../../core/known-values';
 import type { Feature } from '../../session/workspace';
 import { createNotifier } from './notifier.service';
 import { fetchMissed } from './repositories/history.repository';
@@ -45,11 +46,17 @@ export const chatFeature: Feature = ({ api, socket, store, sync, device }) => {
   });
 
   // No timer or render stands between the event and the notification: in the background both may be paused.
-  const receive = (message: ChatMessage): void => {
-    if (isHeld(message)) return;
+  const receive = (payload: unknown): void => {
+    const message = readKnown(ChatMessage, payload);
+    if (!message || isHeld(message)) return;
     store.dispatch(messageArrived(message));
     announceUnread([message]);
     if (!chat().isFetched || lastInSequence(chat().messages) !== message) catchUp();
+  };
+
+  const receiveMarks = (payload: unknown): void => {
+    const marks = readKnown(ReadMarks, payload);
+    if (marks) store.dispatch(marksMoved(marks));
   };
 
   const receivePush = async (pushed: PushMessage | null): Promise<void> => {
@@ -74,7 +81,7 @@ export const chatFeature: Feature = ({ api, socket, store, sync, device }) => {
     .on(CHAT_EVENTS.message, receive)
     // This runs before the outbox hears the same event, so the history has a message before the outbox lets it go.
     .on(CHAT_EVENTS.ack, ({ message }: ChatAck) => message && receive(message))
-    .on(CHAT_EVENTS.read, (marks: ReadMarks) => store.dispatch(marksMoved(marks)));
+    .on(CHAT_EVENTS.read, receiveMarks);
   device.push.register().catch(ignore);
   const stops = [
     device.push.onMessage(receivePush),

@@ -38,6 +38,7 @@ export const expensesText = defineText('expenses', {
       '{{count}} expense is still on this phone. The Control Tower counts it once it syncs.',
     unsent_other:
       '{{count}} expenses are still on this phone. The Control Tower counts them once they sync.',
+    balanceUnknown: 'Update the app to see this trip’s balance.',
     afterEnd: 'Distance and averages appear when the trip ends.',
     done: 'Done',
     'outbox.expense': 'Expense',
@@ -80,6 +81,7 @@ export const expensesText = defineText('expenses', {
       '{{count}} despesa ainda está neste celular. Ela entra na conta da Torre ao sincronizar.',
     unsent_other:
       '{{count}} despesas ainda estão neste celular. Elas entram na conta da Torre ao sincronizar.',
+    balanceUnknown: 'Atualize o app para ver o saldo desta viagem.',
     afterEnd: 'A distância e as médias aparecem quando a viagem termina.',
     done: 'Concluir',
     'outbox.expense': 'Despesa',
@@ -120,6 +122,7 @@ export const expensesText = defineText('expenses', {
     unsent_one: '{{count}} gasto sigue en este teléfono. La Torre lo contará al sincronizarse.',
     unsent_other:
       '{{count}} gastos siguen en este teléfono. La Torre los contará al sincronizarse.',
+    balanceUnknown: 'Actualiza la app para ver el saldo de este viaje.',
     afterEnd: 'La distancia y los promedios aparecen al terminar el viaje.',
     done: 'Listo',
     'outbox.expense': 'Gasto',

@@ -21,6 +21,9 @@ export const commonText = defineText('common', {
     'failure.unreachable': 'The server does not answer. Try again in a moment.',
     'failure.outage': 'The server is having trouble. Try again in a moment.',
     'failure.rejected': 'The server refused this request.',
+    'failure.app_too_old': 'Update this app to sync again. Your work is safe on this phone.',
+    'failure.server_too_old':
+      'Ask the Control Tower to update the server. Your work is safe on this phone.',
     'failure.signed_out': 'Your session has ended. Sign in again.',
     'save.invalid': 'Check the marked fields.',
     'save.failed':
@@ -62,6 +65,10 @@ export const commonText = defineText('common', {
     'failure.unreachable': 'O servidor não responde. Tente de novo em instantes.',
     'failure.outage': 'O servidor está com problemas. Tente de novo em instantes.',
     'failure.rejected': 'O servidor recusou este pedido.',
+    'failure.app_too_old':
+      'Atualize este app para voltar a sincronizar. Seu trabalho está salvo neste celular.',
+    'failure.server_too_old':
+      'Peça à Torre de Controle para atualizar o servidor. Seu trabalho está salvo neste celular.',
     'failure.signed_out': 'Sua sessão terminou. Entre de novo.',
     'save.invalid': 'Confira os campos marcados.',
     'save.failed':
@@ -102,6 +109,10 @@ export const commonText = defineText('common', {
     'failure.unreachable': 'El servidor no responde. Inténtalo en un momento.',
     'failure.outage': 'El servidor tiene problemas. Inténtalo en un momento.',
     'failure.rejected': 'El servidor rechazó esta solicitud.',
+    'failure.app_too_old':
+      'Actualiza esta app para volver a sincronizar. Tu trabajo está guardado en este teléfono.',
+    'failure.server_too_old':
+      'Pide a la Torre de Control que actualice el servidor. Tu trabajo está guardado en este teléfono.',
     'failure.signed_out': 'Tu sesión terminó. Vuelve a entrar.',
     'save.invalid': 'Revisa los campos marcados.',
     'save.failed':

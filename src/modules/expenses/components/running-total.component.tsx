@@ -15,7 +15,7 @@ export const RunningTotal = ({ trip }: { trip: Trip }): ReactNode => {
   const words = useText(settlementText);
   const { money } = useFormat();
   const navigation = useNavigation();
-  const { accounts, expenses } = useSettlement(trip);
+  const { accounts, expenses, isBalanceUnknown } = useSettlement(trip);
 
   const describeDebt = (account: Account): string => {
     const { debtor, amount } = debtOf(account);
@@ -44,7 +44,7 @@ export const RunningTotal = ({ trip }: { trip: Trip }): ReactNode => {
       <Row
         icon="calculator-outline"
         label={words('title')}
-        value={accounts.map(describeDebt).join('\n')}
+        value={isBalanceUnknown ? undefined : accounts.map(describeDebt).join('\n')}
         onPress={() => navigation.navigate('Settlement', { tripId: trip.id }, { pop: true })}
       />
     </RowGroup>

@@ -1,3 +1,4 @@
+import type { OrUnknown } from '@haulnote/contract/core/unknown-value';
 import { isPause, wholeMinutes } from '@haulnote/contract/journey/journey.rule';
 import type { JourneyEvent, JourneyType } from '@haulnote/contract/journey/journey.schema';
 import { ACTIVITIES } from '@haulnote/contract/journey/logbook.rule';
@@ -15,7 +16,7 @@ import { Text } from '../../../shared/ui/text.component';
 import { SyncBadge } from '../../sync';
 import { journeyText } from '../journey.locales';
 
-export const JOURNEY_ICONS: Record<JourneyType, IconName> = {
+export const JOURNEY_ICONS: Record<OrUnknown<JourneyType>, IconName> = {
   driving_start: 'play-outline',
   meal_break: 'restaurant-outline',
   rest: 'cafe-outline',
@@ -24,6 +25,7 @@ export const JOURNEY_ICONS: Record<JourneyType, IconName> = {
   unloading: 'log-out-outline',
   fuel_stop: 'water-outline',
   driving_end: 'flag-outline',
+  unknown: 'help-circle-outline',
 };
 
 const Ongoing = ({ since }: { since: string }): ReactNode => {

@@ -1,3 +1,4 @@
+import { isVersionMismatch } from '@haulnote/contract/core/version';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../../shared/app.context';
@@ -19,7 +20,12 @@ const SyncNotice = (): ReactNode => {
   const pending = useAppSelector(selectPendingCount);
   const failed = useAppSelector(selectFailedCount);
   const isSending = useAppSelector(state => state.status.sendingIds.length > 0);
+  const failure = useAppSelector(state => state.status.refreshFailure);
 
+  if (isVersionMismatch(failure))
+    return (
+      <Banner tone="unsent" icon="arrow-up-circle-outline" text={common(`failure.${failure}`)} />
+    );
   if (failed > 0) {
     return (
       <Banner

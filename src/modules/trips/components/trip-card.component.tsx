@@ -1,3 +1,4 @@
+import type { OrUnknown } from '@haulnote/contract/core/unknown-value';
 import type { TripStatus, TripSummary } from '@haulnote/contract/trips/trip.schema';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,11 +11,12 @@ import { Text } from '../../../shared/ui/text.component';
 import { tripsText } from '../trips.locales';
 import { StatusPill } from './status-pill.component';
 
-const ICONS: Record<TripStatus, IconName> = {
+const ICONS: Record<OrUnknown<TripStatus>, IconName> = {
   available: 'cube-outline',
   in_progress: 'navigate-outline',
   finished: 'checkmark-circle',
   cancelled: 'close-circle-outline',
+  unknown: 'help-circle-outline',
 };
 
 export const TripCard = ({ trip, onPress }: { trip: TripSummary; onPress(): void }): ReactNode => {

@@ -1,3 +1,4 @@
+import { isUnknown } from '@haulnote/contract/core/unknown-value';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { ReactNode } from 'react';
@@ -41,7 +42,9 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
           <Text variant="figure" style={layout.fill}>
             {customer.name}
           </Text>
-          {delivery.status === 'pending' && <StatusPill status="pending" />}
+          {(delivery.status === 'pending' || isUnknown(delivery.status)) && (
+            <StatusPill status={delivery.status} />
+          )}
         </View>
         {[...notes].reverse().map(note => (
           <NoteCard key={note.id} note={note} onResend={model.resenderOf(note)} />

@@ -50,7 +50,7 @@ export const SettlementScreen = withTrip<Routes['Settlement']>(function Settleme
   const navigation = useNavigation();
   const pullToRefresh = usePullToRefresh();
   const settlement = useSettlement(trip);
-  const { accounts, advances, unreviewedCount } = settlement;
+  const { accounts, advances, unreviewedCount, isBalanceUnknown } = settlement;
   const unsentCount = useAppSelector(
     state =>
       itemsOf(selectPendingItems(state), 'expense').filter(item => item.trip.id === trip.id).length,
@@ -66,9 +66,11 @@ export const SettlementScreen = withTrip<Routes['Settlement']>(function Settleme
         contentContainerStyle={layout.page}
         refreshControl={<RefreshControl {...pullToRefresh} />}
       >
-        {accounts.map(account => (
-          <BalanceCard key={account.currency} account={account} />
-        ))}
+        {isBalanceUnknown ? (
+          <Banner tone="neutral" icon="arrow-up-circle-outline" text={t('balanceUnknown')} />
+        ) : (
+          accounts.map(account => <BalanceCard key={account.currency} account={account} />)
+        )}
         {unsentCount > 0 && (
           <Banner
             tone="unsent"

@@ -1,3 +1,4 @@
+import { isUnknown } from '@haulnote/contract/core/unknown-value';
 import { useContext, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Routes } from '../../../../navigation/routes';
@@ -33,6 +34,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
   const { isWithdrawn, nextStop, stops, filter, openStop, recordStop } =
     useTripDetailViewModel(trip);
   const isCancelled = trip.status === 'cancelled';
+  const hasAction = !isCancelled && !isWithdrawn && !isUnknown(trip.status);
   const emptiness = trip.deliveryCount > 0 ? 'noMatch' : 'noStops';
 
   // After a save the driver wants the next stop, wherever the list was scrolled to.
@@ -74,7 +76,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
     <Screen
       title={trip.code}
       subtitle={t('progress', { done: trip.resolvedCount, total: trip.deliveryCount })}
-      footer={!isCancelled && !isWithdrawn && <TripAction trip={trip} />}
+      footer={hasAction && <TripAction trip={trip} />}
     >
       <KeyboardAvoider>
         <FlatList

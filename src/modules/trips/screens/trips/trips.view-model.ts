@@ -1,3 +1,4 @@
+import { isUnknown } from '@haulnote/contract/core/unknown-value';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { TabActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
@@ -15,7 +16,11 @@ interface TripsViewModel {
   retry(): void;
 }
 
-const tabOf = ({ status }: TripSummary): TripsTab => (status === 'cancelled' ? 'finished' : status);
+const tabOf = ({ status, startedAt, endedAt }: TripSummary): TripsTab => {
+  if (!isUnknown(status)) return status === 'cancelled' ? 'finished' : status;
+  if (endedAt) return 'finished';
+  return startedAt ? 'in_progress' : 'available';
+};
 
 export const useTripsViewModel = (tab: TripsTab): TripsViewModel => {
   const trips = useAppSelector(selectTripSummaries)?.filter(trip => tabOf(trip) === tab);
