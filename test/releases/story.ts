@@ -8,6 +8,7 @@ import {
 } from '@haulnote/contract/planning/planning.route';
 import { editStop, moveStops, reopenStop } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
+import { editOf } from '../support/edits';
 import { csvOf, importForm, rowOf } from '../support/import-files';
 import {
   chatItem,
@@ -108,7 +109,10 @@ export const afterThePlainTrip = async ({ carrier, answerLink }, planned) => {
   const { expenses } = await readTrip(planned);
   const params = expenses.find(({ category }) => category === 'toll');
   const seen = await admin.call(getExpense, { params });
-  await admin.call(correctExpense, { params, body: { ...seen, amount: '11.50', comment: 'Typo' } });
+  await admin.call(
+    correctExpense,
+    editOf(seen, { ...seen, amount: '11.50', reviewComment: 'Typo' }),
+  );
   await admin.call(keepDeliveredPin, { params: planned.deliveries[4] });
 };
 
