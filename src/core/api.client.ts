@@ -4,7 +4,7 @@ import { PHONE_TIME_HEADER } from '@haulnote/contract/trips/record.schema';
 import { isoNow, type Clock } from './clock';
 import type { DeviceServices } from './device.interface';
 import { asFailure, Failure, failureOf, readReply } from './failure';
-import { exchange, type JsonRoute, type Line } from './http.client';
+import { exchange, type JsonRoute, type ServerConnection } from './http.client';
 import type { TokenKeeper } from './tokens.service';
 import { callRecentServer, versionHeadersOf } from './versioned.client';
 
@@ -22,7 +22,7 @@ const SLOWEST_BYTES_PER_MS = 4;
 const DOWNLOAD_DEADLINE_MS = 180_000;
 
 export const createApi = (
-  line: Line,
+  connection: ServerConnection,
   tokens: TokenKeeper,
   clock: Clock,
   { files, mediaCache, facts }: Pick<DeviceServices, 'files' | 'mediaCache' | 'facts'>,
@@ -47,7 +47,8 @@ export const createApi = (
   };
 
   return {
-    call: (route, input) => authorized(headers => callRecentServer(line, route, input, headers)),
+    call: (route, input) =>
+      authorized(headers => callRecentServer(connection, route, input, headers)),
 
     upload: async ({ id, path, mime, sizeBytes }) => {
       // Android would upload a missing file as an empty one.
@@ -57,19 +58,21 @@ export const createApi = (
         id,
         path,
         mime,
-        url: line.serverUrl + uploadMedia.path,
+        url: connection.serverUrl + uploadMedia.path,
         deadlineMs: TRANSFER_GRACE_MS + sizeBytes / SLOWEST_BYTES_PER_MS,
       };
       return authorized(async headers => {
-        const reply = await exchange(line.online, () => files.upload({ ...transfer, headers }));
+        const reply = await exchange(connection.online, () =>
+          files.upload({ ...transfer, headers }),
+        );
         return readReply(uploadMedia.reply, reply).storageKey;
       });
     },
 
     download: storageKey =>
       authorized(async headers => {
-        const url = line.serverUrl + urlOf(getMedia, { params: { storageKey } });
-        const reply = await exchange(line.online, () =>
+        const url = connection.serverUrl + urlOf(getMedia, { params: { storageKey } });
+        const reply = await exchange(connection.online, () =>
           mediaCache.download({ url, headers, name: storageKey, deadlineMs: DOWNLOAD_DEADLINE_MS }),
         );
         const uri = await mediaCache.find(storageKey);

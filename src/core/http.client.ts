@@ -12,7 +12,7 @@ import type { Transport } from './transport';
 
 export type JsonRoute = Route & { reply: GenericSchema };
 
-export interface Line {
+export interface ServerConnection {
   serverUrl: string;
   transport: Transport;
   online: Signal;
@@ -32,7 +32,7 @@ export const exchange = async (
 };
 
 export const callServer = async <R extends JsonRoute>(
-  { serverUrl, transport, online }: Line,
+  { serverUrl, transport, online }: ServerConnection,
   route: R,
   input: InputOf<R>,
   headers: Record<string, string> = {},

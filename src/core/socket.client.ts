@@ -1,7 +1,7 @@
 import type { Socket } from 'socket.io-client';
 import { ignore } from './async.util';
 import type { Cancel, Clock } from './clock';
-import type { Line } from './http.client';
+import type { ServerConnection } from './http.client';
 import type { TokenKeeper } from './tokens.service';
 
 export interface LiveLink {
@@ -17,7 +17,7 @@ const LONGEST_RETRY_MS = 30_000;
 
 /** One socket for one sign-in, so that nothing is ever sent under the next driver's token. */
 export const openLiveLink = (
-  { serverUrl, transport, online }: Line,
+  { serverUrl, transport, online }: ServerConnection,
   tokens: TokenKeeper,
   clock: Clock,
 ): LiveLink => {

@@ -1,7 +1,7 @@
 import { refresh } from '@haulnote/contract/auth/auth.route';
 import type { Tokens } from '@haulnote/contract/auth/auth.schema';
 import { asFailure, Failure } from './failure';
-import { callServer, type Line } from './http.client';
+import { callServer, type ServerConnection } from './http.client';
 
 export interface TokenKeeper {
   current(): Tokens;
@@ -15,7 +15,7 @@ interface TokenEvents {
 }
 
 export const createTokenKeeper = (
-  line: Line,
+  connection: ServerConnection,
   first: Tokens,
   { onRenewed, onExpired }: TokenEvents,
 ): TokenKeeper => {
@@ -24,7 +24,9 @@ export const createTokenKeeper = (
 
   const requestTokens = async (): Promise<void> => {
     try {
-      tokens = await callServer(line, refresh, { body: { refreshToken: tokens.refreshToken } });
+      tokens = await callServer(connection, refresh, {
+        body: { refreshToken: tokens.refreshToken },
+      });
     } catch (error) {
       const failure = asFailure(error);
       // A refused refresh says nothing about the record whose request is waiting on it.

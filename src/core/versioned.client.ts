@@ -8,7 +8,7 @@ import {
   VERSIONED_JSON,
 } from '@haulnote/contract/core/version';
 import { asFailure, Failure } from './failure';
-import { callServer, type JsonRoute, type Line } from './http.client';
+import { callServer, type JsonRoute, type ServerConnection } from './http.client';
 
 const UNSUPPORTED_MEDIA_TYPE = 415;
 
@@ -18,11 +18,14 @@ export const versionHeadersOf = (appVersion: string): Record<string, string> => 
   [VERSION_HEADERS.leastServerApi]: String(LEAST_SERVER_API_VERSION),
 });
 
-const isFromFirstRelease = async (line: Line, { status, code }: Failure): Promise<boolean> => {
+const isFromFirstRelease = async (
+  connection: ServerConnection,
+  { status, code }: Failure,
+): Promise<boolean> => {
   if (status === UNSUPPORTED_MEDIA_TYPE) return true;
   // It also lacks later routes and fields, but a redirect or a captive portal looks the same.
   const isLacking = code === 'no_such_route' || status === 200;
-  return isLacking && (await callServer(line, getHealth, {})).apiVersion === undefined;
+  return isLacking && (await callServer(connection, getHealth, {})).apiVersion === undefined;
 };
 
 /**
@@ -30,18 +33,18 @@ const isFromFirstRelease = async (line: Line, { status, code }: Failure): Promis
  * from taking a record, and from being understood to have refused it.
  */
 export const callRecentServer = async <R extends JsonRoute>(
-  line: Line,
+  connection: ServerConnection,
   route: R,
   input: InputOf<R>,
   headers: Record<string, string>,
 ): Promise<ReplyOf<R>> => {
   if (LEAST_SERVER_API_VERSION === FIRST_API_VERSION || route.access !== 'driver')
-    return callServer(line, route, input, headers);
+    return callServer(connection, route, input, headers);
   try {
     const contentType = route.body && { 'content-type': VERSIONED_JSON };
-    return await callServer(line, route, input, { ...headers, ...contentType });
+    return await callServer(connection, route, input, { ...headers, ...contentType });
   } catch (error) {
-    throw (await isFromFirstRelease(line, asFailure(error)))
+    throw (await isFromFirstRelease(connection, asFailure(error)))
       ? new Failure('server_too_old')
       : error;
   }

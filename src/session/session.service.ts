@@ -5,7 +5,7 @@ import { Mutex } from 'async-mutex';
 import { ignore } from '../core/async.util';
 import { systemClock, type Clock } from '../core/clock';
 import type { DeviceServices, Unsubscribe } from '../core/device.interface';
-import { callServer, type Line } from '../core/http.client';
+import { callServer, type ServerConnection } from '../core/http.client';
 import { createTokenKeeper, type TokenKeeper } from '../core/tokens.service';
 import { networkTransport, type Transport } from '../core/transport';
 import {
@@ -35,7 +35,7 @@ export interface Session {
   signOut(): Promise<void>;
   setPreferences(changes: Partial<Preferences>): Promise<void>;
   /** The way to a server; to the chosen one if none is named. */
-  lineTo(serverUrl?: string): Line;
+  connectionTo(serverUrl?: string): ServerConnection;
 }
 
 export interface SessionParts {
@@ -60,7 +60,7 @@ export const createSession = ({
     workspace: null,
     preferences: DEFAULT_PREFERENCES,
   };
-  let active: { tokens: TokenKeeper; line: Line } | null = null;
+  let active: { tokens: TokenKeeper; connection: ServerConnection } | null = null;
   let isSignInLost = false;
 
   const update = (changes: Partial<SessionState>): void => {
@@ -70,7 +70,7 @@ export const createSession = ({
     listeners.forEach(listener => listener());
   };
 
-  const lineTo: Session['lineTo'] = (
+  const connectionTo: Session['connectionTo'] = (
     serverUrl = state.preferences.serverUrl ?? facts.defaultServerUrl,
   ) => ({ serverUrl, transport, online });
 
@@ -81,11 +81,11 @@ export const createSession = ({
   };
 
   const enter = async (signIn: SignIn): Promise<void> => {
-    const line = lineTo(signIn.serverUrl);
+    const connection = connectionTo(signIn.serverUrl);
     // A late answer to an earlier sign-in must not touch the present one.
     const ifStillActive = (act: () => Promise<void>): Promise<void> =>
       turn.runExclusive(() => (active?.tokens === tokens ? act() : undefined)).catch(ignore);
-    const tokens: TokenKeeper = createTokenKeeper(line, signIn.tokens, {
+    const tokens: TokenKeeper = createTokenKeeper(connection, signIn.tokens, {
       onRenewed: renewed => ifStillActive(() => signIns.write({ ...signIn, tokens: renewed })),
       onExpired: () => ifStillActive(() => leave('expired').then(secrets.clear)),
     });
@@ -93,11 +93,11 @@ export const createSession = ({
       driverId: signIn.driverId,
       device,
       clock,
-      line,
+      connection,
       tokens,
       features,
     });
-    active = { tokens, line };
+    active = { tokens, connection };
     update({ phase: 'signed_in', workspace });
   };
 
@@ -122,7 +122,7 @@ export const createSession = ({
   device.foreground.subscribe(isForeground => isForeground && isSignInLost && launch());
 
   return {
-    lineTo,
+    connectionTo,
     launch,
     getState: () => state,
     subscribe: listener => {
@@ -133,9 +133,9 @@ export const createSession = ({
     signIn: credentials =>
       turn.runExclusive(async () => {
         if (active) return;
-        const line = lineTo();
-        const { driver, ...tokens } = await callServer(line, login, { body: credentials });
-        const signIn: SignIn = { driverId: driver.id, serverUrl: line.serverUrl, tokens };
+        const connection = connectionTo();
+        const { driver, ...tokens } = await callServer(connection, login, { body: credentials });
+        const signIn: SignIn = { driverId: driver.id, serverUrl: connection.serverUrl, tokens };
         await writePreferences(storage, state.preferences);
         await signIns.write(signIn);
         isSignInLost = false;
@@ -146,7 +146,7 @@ export const createSession = ({
       turn.runExclusive(async () => {
         if (!active) return;
         await secrets.clear();
-        callServer(active.line, logout, {
+        callServer(active.connection, logout, {
           body: { refreshToken: active.tokens.current().refreshToken },
         }).catch(ignore);
         await leave('signed_out');

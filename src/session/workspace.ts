@@ -3,7 +3,7 @@ import { createApi, type Api } from '../core/api.client';
 import { ignore } from '../core/async.util';
 import type { Clock } from '../core/clock';
 import type { DeviceServices, Unsubscribe } from '../core/device.interface';
-import type { Line } from '../core/http.client';
+import type { ServerConnection } from '../core/http.client';
 import { openLiveLink } from '../core/socket.client';
 import type { TokenKeeper } from '../core/tokens.service';
 import { createTripsRepository, type TripsRepository } from '../modules/catalog';
@@ -48,7 +48,7 @@ interface WorkspaceParts {
   driverId: string;
   device: DeviceServices;
   clock: Clock;
-  line: Line;
+  connection: ServerConnection;
   tokens: TokenKeeper;
   features: readonly Feature[];
 }
@@ -58,7 +58,7 @@ export const openWorkspace = async ({
   driverId,
   device,
   clock,
-  line,
+  connection,
   tokens,
   features,
 }: WorkspaceParts): Promise<OpenWorkspace> => {
@@ -70,7 +70,7 @@ export const openWorkspace = async ({
   const stored = store.getState();
   store.dispatch(draftsDropped(spentDraftIds(stored.drafts, stored.outbox.items)));
 
-  const api = createApi(line, tokens, clock, device);
+  const api = createApi(connection, tokens, clock, device);
   const media = createMediaRepository(api, store, device, driverId);
   await media.sweep().catch(ignore);
 
@@ -83,7 +83,7 @@ export const openWorkspace = async ({
     },
   };
   const trips = createTripsRepository(api, store, tripRows, clock);
-  const link = openLiveLink(line, tokens, clock);
+  const link = openLiveLink(connection, tokens, clock);
   const { sync, outbox, start } = createSync({ device, clock, api, link, store, trips, media });
   const workspace: Workspace = {
     driverId,

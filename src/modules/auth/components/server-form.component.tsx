@@ -14,7 +14,7 @@ export const ServerForm = ({ onDone }: { onDone(): void }): ReactNode => {
   const t = useText(authText);
   const common = useText(commonText);
   const { session, device } = useApp();
-  const { serverUrl } = session.lineTo();
+  const { serverUrl } = session.connectionTo();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { address: serverUrl },
   });

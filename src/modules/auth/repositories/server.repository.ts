@@ -22,7 +22,7 @@ export const chooseServer = async (
   if (!SERVER_URL.test(serverUrl)) return 'not_an_address';
   if (!allowsPlainHttp && !serverUrl.startsWith('https:')) return 'https_only';
   try {
-    await callServer(session.lineTo(serverUrl), getHealth, {});
+    await callServer(session.connectionTo(serverUrl), getHealth, {});
   } catch (error) {
     return asFailure(error).kind === 'offline' ? 'offline' : 'no_server';
   }

@@ -23,7 +23,7 @@ export const useSignInViewModel = (): SignInViewModel => {
   const common = useText(commonText);
   const { session, phase } = useApp();
   const [refusal, setRefusal] = useState<string | null>(null);
-  const [isChoosingServer, setIsChoosingServer] = useState(session.lineTo().serverUrl === '');
+  const [isChoosingServer, setIsChoosingServer] = useState(session.connectionTo().serverUrl === '');
   const form = useForm<Credentials>({
     defaultValues: { email: '', password: '' },
     resolver: problemResolver(values => findProblems(Credentials, values)),
