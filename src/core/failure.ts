@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@haulnote/contract/core/error-catalogue';
 import { ApiErrorBody, type Problems } from '@haulnote/contract/core/problem';
 import { isVersionMismatch, type VersionMismatch } from '@haulnote/contract/core/version';
 import * as v from 'valibot';
@@ -15,21 +16,28 @@ import { readKnown } from './known-values';
 export type FailureKind =
   'offline' | 'unreachable' | 'outage' | 'rejected' | 'signed_out' | VersionMismatch;
 
+/** The server's code, or the kind where it gave none. */
+export type FailureCode = ErrorCode | FailureKind;
+
 export interface FailureFacts {
   kind: FailureKind;
-  code: string;
+  code: FailureCode;
   fields?: Problems;
 }
 
 export class Failure extends Error implements FailureFacts {
   readonly kind: FailureKind;
-  readonly code: string;
+  readonly code: FailureCode;
   readonly fields?: Problems;
   readonly status?: number;
 
   constructor(
     kind: FailureKind,
-    { code = kind, fields, status }: { code?: string; fields?: Problems; status?: number } = {},
+    {
+      code = kind,
+      fields,
+      status,
+    }: { code?: FailureCode; fields?: Problems; status?: number } = {},
   ) {
     super(code);
     this.kind = kind;

@@ -1,6 +1,7 @@
+import type { NoteFlag } from '@haulnote/contract/trips/record.schema';
 import { isVersionMismatch } from '@haulnote/contract/core/version';
 import type { DeviceServices } from '../core/device.interface';
-import { asFailure, type Failure } from '../core/failure';
+import { asFailure, type Failure, type FailureCode } from '../core/failure';
 import { ATTEMPTS_BEFORE_FAILED, needsUpload } from '../store/outbox/item.rule';
 import type { Notice, OutboxItem } from '../store/outbox/outbox.interface';
 import { isFileOnly, kindOf, partsOf } from '../store/outbox/outbox.rule';
@@ -17,7 +18,7 @@ interface StepParts
 }
 
 // With these the server has kept the record as evidence, so the item is done and the driver is told.
-const NOTICES: Record<string, Notice['reason']> = {
+const NOTICES: Partial<Record<FailureCode | NoteFlag, Notice['reason']>> = {
   trip_cancelled: 'trip_cancelled',
   trip_taken: 'trip_taken',
   after_reassignment: 'trip_taken',
@@ -37,8 +38,11 @@ export const createStep = ({
   online,
   reportCrash,
 }: StepParts): TakeStep => {
-  const finish = async (item: OutboxItem, outcome: string | null): Promise<void> => {
-    const reason = NOTICES[outcome ?? ''];
+  const finish = async (
+    item: OutboxItem,
+    outcome: FailureCode | NoteFlag | null,
+  ): Promise<void> => {
+    const reason = outcome && NOTICES[outcome];
     if (reason && item.trip) notify({ reason, tripCode: item.trip.code });
     await outbox.progress(item, { state: 'synced', isUnconfirmed: false, lastError: null });
   };
