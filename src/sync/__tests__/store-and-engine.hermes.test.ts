@@ -52,7 +52,7 @@ const openPhone = async (rows = {}) => {
     driverId: 'driver',
     device,
     clock,
-    line: { serverUrl: 'https://carrier.example', transport, online },
+    connection: { serverUrl: 'https://carrier.example', transport, online },
     tokens: { current: () => ({ token: 'token' }) },
     features: [],
   });
