@@ -2,7 +2,6 @@ import { getHealth } from '@haulnote/contract/core/health.route';
 import type { InputOf, ReplyOf } from '@haulnote/contract/core/route';
 import {
   API_VERSION,
-  FIRST_API_VERSION,
   LEAST_SERVER_API_VERSION,
   VERSION_HEADERS,
   VERSIONED_JSON,
@@ -38,8 +37,7 @@ export const callRecentServer = async <R extends JsonRoute>(
   input: InputOf<R>,
   headers: Record<string, string>,
 ): Promise<ReplyOf<R>> => {
-  if (LEAST_SERVER_API_VERSION === FIRST_API_VERSION || route.access !== 'driver')
-    return callServer(connection, route, input, headers);
+  if (route.access !== 'driver') return callServer(connection, route, input, headers);
   try {
     const contentType = route.body && { 'content-type': VERSIONED_JSON };
     return await callServer(connection, route, input, { ...headers, ...contentType });

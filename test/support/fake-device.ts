@@ -135,7 +135,7 @@ export const createFakeDevice = (serverUrl: string, disk = createDisk()) => {
     },
     reportCrash: report => system.crashes.push(report),
     facts: {
-      appVersion: '1.0.0',
+      appVersion: '2.0.0',
       languageTags: ['en-US'],
       defaultServerUrl: serverUrl,
       allowsPlainHttp: true,

@@ -7,7 +7,7 @@ export const FIRST_API_VERSION = 1;
 export const API_VERSION = 2;
 
 /** The oldest server that this app sends work to. Raise it when a record gains a field. */
-export const LEAST_SERVER_API_VERSION: number = 1;
+export const LEAST_SERVER_API_VERSION: number = 2;
 
 /** The oldest app that this server takes work from. */
 export const LEAST_APP_API_VERSION: number = 1;

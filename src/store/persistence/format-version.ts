@@ -1,2 +1,2 @@
 /** Raise it for a release that adds a kind of record or changes a stored shape, and give each changed shape its step. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;

@@ -25,7 +25,7 @@ const openPhone = async (rows = {}) => {
     foreground: createSignal(true),
     push: { onMessage: () => () => {} },
     reportCrash: () => {},
-    facts: { appVersion: '1.0.0' },
+    facts: { appVersion: '2.0.0' },
     storage: {
       getMany: async keys => Object.fromEntries(keys.map(key => [key, rows[key] ?? null])),
       setMany: async entries => {
