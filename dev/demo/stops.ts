@@ -1,5 +1,10 @@
 import { checkDigitOf } from '@haulnote/contract/deliveries/access-key.rule';
-import type { PlannedDelivery, PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
+import {
+  NO_INVOICE_DETAILS,
+  NO_STOP_DETAILS,
+  type PlannedDelivery,
+  type PlannedInvoice,
+} from '@haulnote/contract/planning/plan.schema';
 import dayjs from 'dayjs';
 
 type Shop = [name: string, address: string, lat: number | null, lng: number | null];
@@ -52,6 +57,7 @@ const nextInvoice = (): PlannedInvoice => {
     }));
   const key = `33${dayjs().format('YYMM')}${SHIPPER_TAX_ID}55001${String(number).padStart(9, '0')}1${String(number * 731).slice(-8)}`;
   return {
+    ...NO_INVOICE_DETAILS,
     number: String(number),
     accessKey: key + checkDigitOf(key),
     totalValue: (lines.reduce((total, { cents, count }) => total + cents * count, 0) / 100).toFixed(
@@ -67,6 +73,7 @@ const nextInvoice = (): PlannedInvoice => {
 };
 
 const stopAt = ([name, addressText, lat, lng]: Shop, index: number): PlannedDelivery => ({
+  ...NO_STOP_DETAILS,
   customer: {
     name,
     taxId: `${31 + index}.${407 + index * 13}.${118 + index * 29}/0001-${10 + index * 5}`,

@@ -45,6 +45,10 @@ export const Company = v.object({
   language: v.picklist(LANGUAGES),
   expenseLimit: v.string(),
   drivingRules: v.picklist(DRIVING_RULES),
+  /** Every invoice needs a photo of its signed stub. A shipper can also require that of its own. */
+  requiresStubs: v.optional(v.boolean()),
+  /** A note with every invoice's signed stub needs no signature on the screen. */
+  stubIsSignature: v.optional(v.boolean()),
 });
 export type Company = v.InferOutput<typeof Company>;
 

@@ -14,6 +14,7 @@ export const LIMITS = {
   odometer: 9_999_999,
   deliveriesPerTrip: 500,
   itemsPerInvoice: 990,
+  volumes: 9_999_999,
   pointsPerCall: 1000,
   importBytes: 50 * MEGABYTE,
   importRows: 50_000,

@@ -3,7 +3,7 @@ import { defineRoute } from '../core/route';
 import { E164Phone, Id, IdParams } from '../core/value.schema';
 import { Receipt } from '../trips/record.schema';
 import { HandBack } from './delivery.schema';
-import { NewNote, OccurrenceType } from './note.schema';
+import { NewNote, NewNoteAddition, OccurrenceType } from './note.schema';
 
 export const listOccurrenceTypes = defineRoute({
   method: 'GET',
@@ -19,6 +19,16 @@ export const createNote = defineRoute({
   summary: 'Record a delivery, or an attempt at one',
   access: 'driver',
   body: NewNote,
+  reply: Receipt,
+});
+
+export const addToNote = defineRoute({
+  method: 'POST',
+  path: '/delivery-notes/:id/additions',
+  summary: 'Add a photo, or a photo of signed stubs, to a saved note',
+  access: 'driver',
+  params: IdParams,
+  body: NewNoteAddition,
   reply: Receipt,
 });
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { Id, Instant, NullableNumber, NullableString } from '../core/value.schema';
+import { Id, Instant, NullableString } from '../core/value.schema';
 import { Note, RESOLVING_OUTCOMES } from './note.schema';
+import { RevisionCustomer, RevisionInvoice, RevisionItem, StopRevision } from './revision.schema';
 
 export const DELIVERY_STATUSES = ['pending', ...RESOLVING_OUTCOMES] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
@@ -16,51 +17,49 @@ export const RETURN_REASONS = [
 ] as const;
 export type ReturnReason = (typeof RETURN_REASONS)[number];
 
+/** The stop's own name and contact, with the last receiver at its site. */
 export const Customer = v.object({
   id: v.string(),
-  name: v.string(),
-  taxId: v.string(),
-  phone: v.string(),
-  email: NullableString,
+  ...RevisionCustomer.entries,
   lastReceiverName: NullableString,
   lastReceiverDoc: NullableString,
 });
 export type Customer = v.InferOutput<typeof Customer>;
 
 export const Item = v.object({
-  id: v.string(),
+  ...RevisionItem.entries,
   invoiceId: v.string(),
-  description: v.string(),
-  quantity: v.string(),
-  unit: v.string(),
   deliveredQuantity: NullableString,
 });
 export type Item = v.InferOutput<typeof Item>;
 
 export const Invoice = v.object({
-  id: v.string(),
+  ...RevisionInvoice.entries,
   deliveryId: v.string(),
-  number: v.string(),
-  accessKey: v.string(),
-  totalValue: v.string(),
-  issuedAt: NullableString,
   items: v.array(Item),
+  /** The company or the shipper wants a photo of its signed stub. */
+  stubRequired: v.optional(v.boolean()),
+  /** These come from the note that stands, and are null without one. */
+  outcome: v.nullish(v.picklist(RESOLVING_OUTCOMES)),
+  occurrenceCode: v.nullish(v.string()),
+  occurrenceLabel: v.nullish(v.string()),
+  stubKey: v.nullish(v.string()),
 });
 export type Invoice = v.InferOutput<typeof Invoice>;
 
+/** A stop. It shows the revision of the note that stands, or else its newest. */
 export const Delivery = v.object({
   id: v.string(),
   tripId: NullableString,
   sequence: v.number(),
   status: v.picklist(DELIVERY_STATUSES),
-  lat: NullableNumber,
-  lng: NullableNumber,
-  addressText: v.string(),
   customerId: v.string(),
+  siteId: v.optional(v.string()),
+  ...StopRevision.entries,
   customer: Customer,
   invoices: v.array(Invoice),
-  /** When its customer or its invoices last changed. */
-  editedAt: v.nullish(v.string()),
+  /** The stop whose note left these goods still to deliver. */
+  restOfId: v.nullish(v.string()),
   /** In the order that they arrived. */
   notes: v.array(Note),
 });

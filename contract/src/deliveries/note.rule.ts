@@ -16,7 +16,11 @@ const PIN_TOLERANCE_METRES = 500;
 export interface NoteFacts {
   outcome: Outcome;
   occurrence: Pick<OccurrenceType, 'requiresPhoto'> | null;
+  /** For each invoice that was refused or fell short, its own occurrence. */
+  invoiceOccurrences?: readonly NoteFacts['occurrence'][];
+  /** Stubs are not among them. */
   attachments: readonly { kind: AttachmentKind }[];
+  /** On the screen or, where the company allows it, on every stub. */
   isSigned: boolean;
   isAcceptanceRequested: boolean;
 }
@@ -26,9 +30,12 @@ type OrderedItem = Pick<Item, 'id' | 'quantity'>;
 export const checkNote = (note: NoteFacts): Problems => {
   const problems: Problems = {};
   const photos = note.attachments.filter(({ kind }) => kind === 'photo').length;
-  if (note.outcome !== 'delivered' && !note.occurrence)
+  const { occurrence, invoiceOccurrences = [] } = note;
+  const isEachExplained = invoiceOccurrences.length > 0 && invoiceOccurrences.every(Boolean);
+  const needsPhoto = [occurrence, ...invoiceOccurrences].some(each => each?.requiresPhoto);
+  if (note.outcome !== 'delivered' && !occurrence && !isEachExplained)
     problems.occurrenceCode = 'occurrence_required';
-  if (note.occurrence?.requiresPhoto && photos === 0) problems.attachments = 'photo_required';
+  if (needsPhoto && photos === 0) problems.attachments = 'photo_required';
   if (photos > LIMITS.photosPerNote) problems.attachments = `too_many:${LIMITS.photosPerNote}`;
   if (note.attachments.length - photos > LIMITS.filesPerNote)
     problems.attachments = `too_many:${LIMITS.filesPerNote}`;
@@ -54,17 +61,6 @@ export const checkPartialQuantities = (
     else isShort ||= Big(deliveredQuantity).lt(quantity);
   });
   return isShort ? problems : { items: 'shortfall_required', ...problems };
-};
-
-/** How much of an item the note that resolves its stop says was delivered. */
-export const deliveredQuantityOf = (
-  item: OrderedItem,
-  note: Pick<Note, 'outcome' | 'items'>,
-): string => {
-  if (note.outcome === 'refused') return '0';
-  const counted =
-    note.outcome === 'partial' ? note.items.find(({ id }) => id === item.id) : undefined;
-  return counted?.deliveredQuantity ?? item.quantity;
 };
 
 export const isFarFromPin = (metres: number | null): boolean =>

@@ -13,8 +13,10 @@ import {
 } from '../core/value.schema';
 import { StorageKey } from '../media/media.route';
 import { NOTE_FLAGS, recordEntries } from '../trips/record.schema';
+import { StopRevision } from './revision.schema';
 
 export const RESOLVING_OUTCOMES = ['delivered', 'partial', 'refused'] as const;
+export type InvoiceOutcome = (typeof RESOLVING_OUTCOMES)[number];
 
 /** `attempted` is "could not deliver, try later": it leaves the stop pending. */
 export const OUTCOMES = [...RESOLVING_OUTCOMES, 'attempted'] as const;
@@ -33,12 +35,22 @@ export type AttachmentKind = v.InferOutput<typeof AttachmentKind>;
 const DeliveredItem = v.object({ id: Id, deliveredQuantity: Quantity });
 export type DeliveredItem = v.InferOutput<typeof DeliveredItem>;
 
+export const NewNoteInvoice = v.object({
+  id: Id,
+  /** Left out, it follows the note's outcome and counts. */
+  outcome: orNull(v.picklist(RESOLVING_OUTCOMES)),
+  occurrenceCode: orNull(text()),
+  /** A photo of its signed stub. One photo may serve several invoices. */
+  stubKey: orNull(StorageKey),
+});
+export type NewNoteInvoice = v.InferOutput<typeof NewNoteInvoice>;
+
 export const NewNote = v.object({
   id: Id,
   deliveryId: Id,
   /** The trip that the stop was on when the driver recorded it. */
   tripId: v.optional(Id),
-  /** The stop's `editedAt` as the phone had it. Left out, the phone is taken to have been up to date. */
+  /** The `editedAt` of the revision that the form showed. Left out, it is the one current at `createdAt`. */
   seenEditedAt: v.nullish(Instant),
   outcome: v.picklist(OUTCOMES),
   occurrenceCode: orNull(text()),
@@ -60,6 +72,8 @@ export const NewNote = v.object({
   ),
   /** An item that is not listed was delivered in full. */
   items: v.optional(v.array(DeliveredItem), []),
+  /** An invoice that is not listed follows the note's outcome and counts. */
+  invoices: v.optional(v.array(NewNoteInvoice)),
 });
 export type NewNote = v.InferOutput<typeof NewNote>;
 
@@ -72,6 +86,51 @@ export const Attachment = v.object({
   storageKey: v.string(),
 });
 export type Attachment = v.InferOutput<typeof Attachment>;
+
+export const NoteInvoice = v.object({
+  id: v.string(),
+  outcome: v.nullable(v.picklist(RESOLVING_OUTCOMES)),
+  occurrenceCode: NullableString,
+  occurrenceLabel: NullableString,
+  stubKey: NullableString,
+});
+export type NoteInvoice = v.InferOutput<typeof NoteInvoice>;
+
+export const ADDITION_KINDS = ['photo', 'stub'] as const;
+export type AdditionKind = (typeof ADDITION_KINDS)[number];
+
+export const NewNoteAddition = v.object({
+  id: Id,
+  kind: v.picklist(ADDITION_KINDS),
+  storageKey: StorageKey,
+  /** The invoices whose stubs the photo shows. */
+  invoiceIds: v.optional(v.array(Id), []),
+  createdAt: Instant,
+});
+export type NewNoteAddition = v.InferOutput<typeof NewNoteAddition>;
+
+/** A photo or a stub that was added to a saved note. */
+export const NoteAddition = v.object({
+  id: v.string(),
+  kind: v.picklist(ADDITION_KINDS),
+  storageKey: v.string(),
+  invoiceIds: v.array(v.string()),
+  authorId: v.string(),
+  authorName: v.string(),
+  createdAt: v.string(),
+  /** Null while it is only on the phone. */
+  receivedAt: NullableString,
+});
+export type NoteAddition = v.InferOutput<typeof NoteAddition>;
+
+/** An operator's decision that a late note resolves its stop. */
+export const MadeToStand = v.object({
+  authorName: v.string(),
+  reason: v.string(),
+  at: v.string(),
+  formerFlag: v.picklist(NOTE_FLAGS),
+});
+export type MadeToStand = v.InferOutput<typeof MadeToStand>;
 
 export const Note = v.object({
   ...recordEntries,
@@ -99,12 +158,30 @@ export const Note = v.object({
   createdAt: v.string(),
   attachments: v.array(Attachment),
   items: v.array(v.object({ id: v.string(), deliveredQuantity: v.string() })),
+  /** As the driver listed them. `invoiceResultOf` gives the result of any invoice, listed or not. */
+  invoices: v.optional(v.array(NoteInvoice)),
+  /** The revision that it is about, unless that is the one which its stop shows. */
+  revision: v.nullish(StopRevision),
+  /** Release 1.0.0 kept no revisions, so the goods that such a note is about may be unknown. */
+  isRevisionLost: v.optional(v.boolean()),
+  /** In the order that they arrived. */
+  additions: v.optional(v.array(NoteAddition)),
+  madeToStand: v.nullish(MadeToStand),
+  /** As they were named when the note arrived. */
+  driverName: v.nullish(v.string()),
+  tripCode: v.nullish(v.string()),
 });
 export type Note = v.InferOutput<typeof Note>;
+
+export const OCCURRENCE_GROUPS = ['refused', 'not_delivered', 'cargo', 'road', 'other'] as const;
+export type OccurrenceGroup = (typeof OCCURRENCE_GROUPS)[number];
 
 export const OccurrenceType = v.object({
   code: v.string(),
   label: v.string(),
   requiresPhoto: v.boolean(),
+  group: v.optional(v.picklist(OCCURRENCE_GROUPS)),
+  /** The outcomes that it can explain. */
+  outcomes: v.optional(v.array(v.picklist(OUTCOMES))),
 });
 export type OccurrenceType = v.InferOutput<typeof OccurrenceType>;

@@ -3,7 +3,7 @@ import { editSchemaOf } from '../core/edit.rule';
 import { exportEntries } from '../core/export.schema';
 import { pageEntries, pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
-import { Day, Done, Id, IdParams, text } from '../core/value.schema';
+import { Day, Done, Id, IdParams, requiredText, text } from '../core/value.schema';
 import { DELIVERY_STATUSES } from '../deliveries/delivery.schema';
 import {
   CompanyStop,
@@ -109,6 +109,16 @@ export const reopenStop = defineRoute({
   access: 'operator',
   params: IdParams,
   body: v.object({ noteId: Id, reason: v.optional(text(), '') }),
+  reply: Done,
+});
+
+export const makeNoteStand = defineRoute({
+  method: 'POST',
+  path: '/tower/api/deliveries/:id/standing-note',
+  summary: 'Make a late note resolve its stop',
+  access: 'operator',
+  params: IdParams,
+  body: v.object({ noteId: Id, reason: requiredText() }),
   reply: Done,
 });
 

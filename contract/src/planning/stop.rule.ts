@@ -1,26 +1,49 @@
 import { isLocated, type Place, type Point } from '../core/place.util';
 import type { StopStage } from '../deliveries/delivery.rule';
 import type { Delivery } from '../deliveries/delivery.schema';
-import type { StopPlan, StopSummary } from './stop.schema';
+import type { RevisionInvoice, StopRevision } from '../deliveries/revision.schema';
+import type { EditedInvoice, StopPlan, StopSummary } from './stop.schema';
 
 type Numbered = Pick<Delivery, 'id' | 'sequence'>;
 
 export const pinOf = (place: Place): Point | null =>
   isLocated(place) ? { lat: place.lat, lng: place.lng } : null;
 
-export const stageOfSummary = ({ status, recordedAt }: StopSummary): StopStage =>
-  status === 'pending' && recordedAt ? 'attempted' : status;
+export const stageOfSummary = ({ status, recordedAt, lateOutcome }: StopSummary): StopStage => {
+  if (lateOutcome) return 'late_note';
+  return status === 'pending' && recordedAt ? 'attempted' : status;
+};
 
-export const planOfStop = (stop: Delivery): StopPlan => {
+export const planOfInvoice = (invoice: RevisionInvoice): EditedInvoice => ({
+  id: invoice.id,
+  number: invoice.number,
+  accessKey: invoice.accessKey,
+  totalValue: invoice.totalValue,
+  issuedAt: invoice.issuedAt,
+  shipper: invoice.shipper ?? null,
+  series: invoice.series ?? null,
+  weightKg: invoice.weightKg ?? null,
+  volumes: invoice.volumes ?? null,
+  remark: invoice.remark ?? null,
+  items: invoice.items.map(({ id, description, quantity, unit }) => ({
+    id,
+    description,
+    quantity,
+    unit,
+  })),
+});
+
+export const planOfStop = (stop: StopRevision): StopPlan => {
   const { name, taxId, phone, email } = stop.customer;
   return {
     customer: { name, taxId, phone, email },
     addressText: stop.addressText,
+    addressParts: stop.addressParts ?? null,
     pin: pinOf(stop),
-    invoices: stop.invoices.map(({ deliveryId, items, ...invoice }) => ({
-      ...invoice,
-      items: items.map(({ invoiceId, deliveredQuantity, ...item }) => item),
-    })),
+    reference: stop.reference ?? null,
+    instructions: stop.instructions ?? null,
+    window: stop.window ?? null,
+    invoices: stop.invoices.map(planOfInvoice),
   };
 };
 

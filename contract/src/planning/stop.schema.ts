@@ -9,6 +9,7 @@ import {
   orNull,
 } from '../core/value.schema';
 import { Delivery, DELIVERY_STATUSES, RETURN_REASONS } from '../deliveries/delivery.schema';
+import { RESOLVING_OUTCOMES } from '../deliveries/note.schema';
 import { PlannedDelivery, PlannedInvoice, PlannedItem } from './plan.schema';
 
 /** A row that names its id keeps it, since a phone may have counted against it. */
@@ -29,6 +30,10 @@ export const StopPlan = v.object({
   customer: PlannedDelivery.entries.customer,
   addressText: PlannedDelivery.entries.addressText,
   pin: v.nullable(v.object({ lat: Latitude, lng: Longitude })),
+  addressParts: PlannedDelivery.entries.addressParts,
+  reference: PlannedDelivery.entries.reference,
+  instructions: PlannedDelivery.entries.instructions,
+  window: PlannedDelivery.entries.window,
   invoices: v.array(EditedInvoice),
 });
 export type StopPlan = v.InferOutput<typeof StopPlan>;
@@ -56,7 +61,9 @@ export const StopSummary = v.object({
   invoiceNumbers: v.array(v.string()),
   totalValue: v.string(),
   driverName: NullableString,
-  /** These come from the note that stands or, failing that, the last attempt since it was planned. */
+  /** The outcome of its late note, while it is pending and has one. */
+  lateOutcome: v.nullish(v.picklist(RESOLVING_OUTCOMES)),
+  /** These come from the note that stands, a late note, or else the last attempt since it was planned. */
   recordedAt: NullableString,
   occurrenceLabel: NullableString,
   receiverName: NullableString,

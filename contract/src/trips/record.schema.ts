@@ -4,7 +4,9 @@ import * as v from 'valibot';
 const LATE_FLAGS = ['after_cancellation', 'after_reassignment'] as const;
 export type LateFlag = (typeof LATE_FLAGS)[number];
 
-export const NOTE_FLAGS = [...LATE_FLAGS, 'after_removal', 'duplicate_note', 'reopened'] as const;
+export const LATE_NOTE_FLAGS = [...LATE_FLAGS, 'after_removal'] as const;
+
+export const NOTE_FLAGS = [...LATE_NOTE_FLAGS, 'duplicate_note', 'reopened'] as const;
 export type NoteFlag = (typeof NOTE_FLAGS)[number];
 
 /** The reply to a driver's write: the record is committed. */

@@ -12,6 +12,7 @@ import {
 import { Delivery } from '../deliveries/delivery.schema';
 import { Advance, Expense } from '../expenses/expense.schema';
 import { JourneyEvent } from '../journey/journey.schema';
+import { Notice } from './notice.schema';
 
 export const TRIP_STATUSES = ['available', 'in_progress', 'finished', 'cancelled'] as const;
 export type TripStatus = (typeof TRIP_STATUSES)[number];
@@ -47,6 +48,8 @@ export const Trip = v.object({
   journeyEvents: v.array(JourneyEvent),
   expenses: v.array(Expense),
   advances: v.array(Advance),
+  /** Only a driver's trip has them, oldest first. */
+  notices: v.optional(v.array(Notice)),
 });
 export type Trip = v.InferOutput<typeof Trip>;
 

@@ -23,6 +23,7 @@ export const statusTones = {
   cancelled: 'failed',
   pending: 'action',
   attempted: 'unsent',
+  late_note: 'occurrence',
   delivered: 'done',
   partial: 'occurrence',
   refused: 'failed',

@@ -11,6 +11,8 @@ type Nested<Shape> = Pick<Shape, NestedKey<Shape>> & Record<NestedKey<Shape>, un
 const driverViewOfStop = (stop: Delivery): Delivery => {
   const shown: Nested<Delivery> = {
     customer: stop.customer,
+    addressParts: stop.addressParts,
+    window: stop.window,
     invoices: stop.invoices,
     notes: stop.notes,
   };
@@ -26,6 +28,7 @@ export const driverViewOfTrip = (trip: Trip, driverId: string): Trip => {
     journeyEvents: trip.journeyEvents.filter(isOwn),
     expenses: trip.expenses.filter(isOwn),
     advances: trip.advances.filter(isOwn),
+    notices: trip.notices,
   };
   return { ...trip, ...shown };
 };

@@ -15,16 +15,45 @@ export interface StopPart {
 
 const DIGEST_LENGTH = 16;
 
-// Digests are stored. Append a new field only where it has a value, or an old file would read as changed.
-const valuesOfStop = ({ customer, addressText, lat, lng, ...rest }: StopFields): unknown[] => {
+// Digests are stored. A field that release 1.0.0 lacked counts only where it has a value, or an old
+// file would read as changed.
+const whereGiven = (fields: object): unknown[] =>
+  Object.entries(fields).filter(([, value]) => value !== null && value !== undefined);
+
+const valuesOfStop = (stop: StopFields): unknown[] => {
+  const {
+    customer,
+    addressText,
+    lat,
+    lng,
+    addressParts,
+    reference,
+    instructions,
+    window,
+    ...rest
+  } = stop;
   noFieldLeft(rest);
-  return [customer, addressText, lat, lng];
+  return [
+    customer,
+    addressText,
+    lat,
+    lng,
+    ...whereGiven({ addressParts, reference, instructions, window }),
+  ];
 };
 
 const valuesOfInvoice = (invoice: Partial<PlannedInvoice> = {}): unknown[] => {
-  const { number = '', accessKey, totalValue, issuedAt, items, ...rest } = invoice;
+  const { number = '', accessKey, totalValue, issuedAt, items, ...details } = invoice;
+  const { shipper, series, weightKg, volumes, remark, ...rest } = details;
   noFieldLeft(rest);
-  return [number, accessKey, totalValue, issuedAt, items];
+  return [
+    number,
+    accessKey,
+    totalValue,
+    issuedAt,
+    items,
+    ...whereGiven({ shipper, series, weightKg, volumes, remark }),
+  ];
 };
 
 export const partsOf = (stop: IncomingStop, trip: IncomingTrip): StopPart[] => {

@@ -9,10 +9,29 @@ export const fieldsOfPlan = ({ pin, invoices, ...fields }: StopPlan): StopFields
 });
 
 export const fieldChangesOf = (changes: Partial<StopPlan>): StopFieldChanges => {
-  const { customer, addressText, pin, invoices, ...rest } = changes;
+  const {
+    customer,
+    addressText,
+    addressParts,
+    pin,
+    reference,
+    instructions,
+    window,
+    invoices,
+    ...rest
+  } = changes;
   noFieldLeft(rest);
   const place = pin === null ? NOWHERE : pin;
-  return { customer, addressText, lat: place?.lat, lng: place?.lng };
+  return {
+    customer,
+    addressText,
+    addressParts,
+    reference,
+    instructions,
+    window,
+    lat: place?.lat,
+    lng: place?.lng,
+  };
 };
 
 /** Replaces all of a stop's invoices. An id is kept if the stop already had it, and only once. */

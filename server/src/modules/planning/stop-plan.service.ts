@@ -15,16 +15,47 @@ import { fieldChangesOf, fieldsOfPlan, invoiceChangesBetween } from './stop-plan
 import { loadStop } from './stop.query';
 
 const invoiceLinesOf = (plan?: StopPlan): string[] =>
-  (plan?.invoices ?? []).flatMap(({ number, totalValue, issuedAt, accessKey, items }) =>
-    [
-      [totalValue, issuedAt, accessKey],
-      ...items.map(({ quantity, unit, description }) => [quantity, unit, description]),
-    ].map(parts => `${number}: ${parts.filter(Boolean).join(' ')}`),
+  (plan?.invoices ?? []).flatMap(
+    ({
+      number,
+      totalValue,
+      issuedAt,
+      accessKey,
+      shipper,
+      series,
+      weightKg,
+      volumes,
+      remark,
+      items,
+    }) =>
+      [
+        [
+          totalValue,
+          issuedAt,
+          accessKey,
+          shipper?.name,
+          series,
+          weightKg && `${weightKg} kg`,
+          volumes,
+          remark,
+        ],
+        ...items.map(({ quantity, unit, description }) => [quantity, unit, description]),
+      ].map(parts => `${number}: ${parts.filter(Boolean).join(' ')}`),
   );
 
 /** Of the invoices, only the lines that the other plan lacks. */
 const readablePlan = (plan: StopPlan, other?: StopPlan): EventValues => {
-  const { customer, addressText, pin, invoices, ...rest } = plan;
+  const {
+    customer,
+    addressText,
+    addressParts,
+    pin,
+    reference,
+    instructions,
+    window,
+    invoices,
+    ...rest
+  } = plan;
   noFieldLeft(rest);
   const shared = new Set(invoiceLinesOf(other));
   const lines = other
@@ -33,7 +64,15 @@ const readablePlan = (plan: StopPlan, other?: StopPlan): EventValues => {
   return {
     customer: customer.name,
     address: addressText,
+    addressParts:
+      Object.values(addressParts ?? {})
+        .filter(Boolean)
+        .join(', ') || null,
     pin: toTypedPin(pin) || null,
+    reference,
+    instructions,
+    windowFrom: window?.from ?? null,
+    windowTo: window?.to ?? null,
     invoices: lines.join('; ') || null,
   };
 };

@@ -51,6 +51,7 @@ const loadNotes = (db: Database, companyId: string, which: Expression<SqlBool>):
       'lng',
       'distanceMetres',
       'missedEdit',
+      'missedEdit as isRevisionLost',
       'items',
       'createdAt',
       ATTACHMENTS.as('attachments'),

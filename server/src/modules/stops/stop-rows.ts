@@ -31,7 +31,17 @@ type CustomerIds = Map<string, string>;
 export function columnsOf(fields: StopFields, customerIds: CustomerIds): FieldColumns;
 export function columnsOf(fields: StopFieldChanges, customerIds: CustomerIds): ColumnChanges;
 export function columnsOf(fields: StopFieldChanges, customerIds: CustomerIds): ColumnChanges {
-  const { customer, addressText, lat, lng, ...rest } = fields;
+  const {
+    customer,
+    addressText,
+    lat,
+    lng,
+    addressParts,
+    reference,
+    instructions,
+    window,
+    ...rest
+  } = fields;
   noFieldLeft(rest);
   const customerId = customer && customerIds.get(customerIdentityOf(customer));
   return { customerId, addressText, lat, lng };
@@ -49,7 +59,19 @@ export const invoiceRowsOf = (
   const rows: InvoiceRows = { invoices: [], items: [] };
   for (const { id: deliveryId, invoices } of stops) {
     for (const { id: invoiceId = randomUUID(), items, ...invoice } of invoices) {
-      const { position, number, accessKey, totalValue, issuedAt, ...rest } = invoice;
+      const {
+        position,
+        number,
+        accessKey,
+        totalValue,
+        issuedAt,
+        shipper,
+        series,
+        weightKg,
+        volumes,
+        remark,
+        ...rest
+      } = invoice;
       noFieldLeft(rest);
       rows.invoices.push({
         id: invoiceId,

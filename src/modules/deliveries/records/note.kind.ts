@@ -19,7 +19,7 @@ import {
 import { deliveriesText } from '../deliveries.locales';
 import { noteReceived, stopVisited } from './facts';
 
-type NotePayload = PayloadOf<NewNote, 'signatureKey' | 'attachments'>;
+type NotePayload = PayloadOf<NewNote, 'signatureKey' | 'attachments' | 'invoices'>;
 
 const resolvesStop = ({ outcome }: NotePayload): boolean => outcome !== 'attempted';
 

@@ -4,7 +4,11 @@ import {
   hasRightCheckDigit,
   isAccessKey,
 } from '@haulnote/contract/deliveries/access-key.rule';
-import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
+import {
+  NO_INVOICE_DETAILS,
+  NO_STOP_DETAILS,
+  type PlannedCustomer,
+} from '@haulnote/contract/planning/plan.schema';
 import { StopPlan, type EditedInvoice } from '@haulnote/contract/planning/stop.schema';
 import { readTypedPin, toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
 import type { Language } from '@haulnote/contract/core/language';
@@ -19,6 +23,7 @@ export interface StopValues {
   isKnownCustomer: boolean;
   addressText: string;
   pin: string;
+  details: Pick<StopPlan, keyof typeof NO_STOP_DETAILS>;
   invoices: TypedInvoice[];
 }
 
@@ -32,6 +37,7 @@ export const BLANK_INVOICE: TypedInvoice = {
   accessKey: '',
   totalValue: '',
   issuedAt: '',
+  ...NO_INVOICE_DETAILS,
   items: [],
 };
 
@@ -40,6 +46,7 @@ export const BLANK_STOP: StopValues = {
   isKnownCustomer: false,
   addressText: '',
   pin: '',
+  details: NO_STOP_DETAILS,
   invoices: [],
 };
 
@@ -55,6 +62,12 @@ export const toStopValues = (plan: StopPlan, language: Language): StopValues => 
   isKnownCustomer: true,
   addressText: plan.addressText,
   pin: toTypedPin(plan.pin),
+  details: {
+    addressParts: plan.addressParts,
+    reference: plan.reference,
+    instructions: plan.instructions,
+    window: plan.window,
+  },
   invoices: plan.invoices.map(invoice => ({
     ...invoice,
     totalValue: toTypedNumber(invoice.totalValue, language),
@@ -68,7 +81,7 @@ export const toStopValues = (plan: StopPlan, language: Language): StopValues => 
 
 /** `opened` is the form at its start: a key that was stored already is left as it is. */
 export const readStopValues = (
-  { customer, addressText, pin, invoices }: StopValues,
+  { customer, addressText, pin, details, invoices }: StopValues,
   opened: StopValues,
   language: Language,
 ): { plan: StopPlan; problems: Problems } => {
@@ -90,6 +103,7 @@ export const readStopValues = (
     customer: { ...customer, email: customer.email.trim() || null },
     addressText,
     pin: readTypedPin(pin),
+    ...details,
     invoices: invoices.map((invoice, index) => ({
       ...invoice,
       accessKey: readKey(`invoices.${index}.accessKey`, invoice.accessKey),

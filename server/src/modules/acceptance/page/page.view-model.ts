@@ -1,7 +1,7 @@
 import { statusTones } from '@haulnote/presentation/look/state-tones';
 import type { Tone } from '@haulnote/presentation/look/palette';
 import type { Delivery, Item } from '@haulnote/contract/deliveries/delivery.schema';
-import { deliveredQuantityOf } from '@haulnote/contract/deliveries/note.rule';
+import { deliveredQuantityOf } from '@haulnote/contract/deliveries/invoice-result.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/format';
 import { termText } from '@haulnote/presentation/text/term.locales';

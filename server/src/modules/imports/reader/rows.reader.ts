@@ -2,10 +2,12 @@ import { LIMITS } from '@haulnote/contract/core/limits';
 import { NOWHERE, type Place } from '@haulnote/contract/core/place.util';
 import { Email } from '@haulnote/contract/core/value.schema';
 import { isAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
-import type {
-  PlannedCustomer,
-  PlannedInvoice,
-  PlannedItem,
+import {
+  NO_INVOICE_DETAILS,
+  NO_STOP_DETAILS,
+  type PlannedCustomer,
+  type PlannedInvoice,
+  type PlannedItem,
 } from '@haulnote/contract/planning/plan.schema';
 import { normalPlate } from '@haulnote/contract/vehicles/vehicle.schema';
 import Big from 'big.js';
@@ -122,7 +124,14 @@ const readInvoice = (row: RowValues, findings: Findings): PlannedInvoice | null 
   const issuedAt = row.moment('issuedAt').slice(0, 10) || null;
   const items = readItems(row);
   if (number)
-    return { number, accessKey, totalValue: value && Big(value).toFixed(2), issuedAt, items };
+    return {
+      number,
+      accessKey,
+      totalValue: value && Big(value).toFixed(2),
+      issuedAt,
+      ...NO_INVOICE_DETAILS,
+      items,
+    };
   if (accessKey || Number(value) > 0 || items.length > 0) row.require('invoiceNumber');
   return null;
 };
@@ -146,6 +155,7 @@ export function* readIncomingRows(
           customer: readCustomer(row, country),
           addressText: readAddress(row, country),
           ...readPlace(row),
+          ...NO_STOP_DETAILS,
         },
         invoice: readInvoice(row, findings),
       };

@@ -1,6 +1,6 @@
 import { isLocated, NOWHERE } from '@haulnote/contract/core/place.util';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { deliveredQuantityOf } from '@haulnote/contract/deliveries/note.rule';
+import { deliveredQuantityOf } from '@haulnote/contract/deliveries/invoice-result.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';

@@ -1,0 +1,68 @@
+import * as v from 'valibot';
+import { NullableNumber, NullableString } from '../core/value.schema';
+
+/** Who issued an invoice. Either part is empty when it is not known. */
+export const Shipper = v.object({ name: v.string(), taxId: v.string() });
+export type Shipper = v.InferOutput<typeof Shipper>;
+
+export const AddressParts = v.object({
+  district: NullableString,
+  city: NullableString,
+  state: NullableString,
+  postalCode: NullableString,
+  municipalityCode: NullableString,
+});
+export type AddressParts = v.InferOutput<typeof AddressParts>;
+
+/** The instants between which a stop receives goods. */
+export const DeliveryWindow = v.object({ from: v.string(), to: v.string() });
+export type DeliveryWindow = v.InferOutput<typeof DeliveryWindow>;
+
+export const RevisionCustomer = v.object({
+  name: v.string(),
+  taxId: v.string(),
+  phone: v.string(),
+  email: NullableString,
+});
+export type RevisionCustomer = v.InferOutput<typeof RevisionCustomer>;
+
+export const RevisionItem = v.object({
+  id: v.string(),
+  description: v.string(),
+  quantity: v.string(),
+  unit: v.string(),
+});
+export type RevisionItem = v.InferOutput<typeof RevisionItem>;
+
+export const RevisionInvoice = v.object({
+  /** The same in every revision, and on every stop that carries the invoice. */
+  id: v.string(),
+  number: v.string(),
+  accessKey: v.string(),
+  totalValue: v.string(),
+  issuedAt: NullableString,
+  shipper: v.nullish(Shipper),
+  series: v.nullish(v.string()),
+  weightKg: v.nullish(v.string()),
+  volumes: v.nullish(v.number()),
+  remark: v.nullish(v.string()),
+  items: v.array(RevisionItem),
+});
+export type RevisionInvoice = v.InferOutput<typeof RevisionInvoice>;
+
+/** All that a driver is shown of a stop at one time. A `Delivery` can stand wherever one is read. */
+export const StopRevision = v.object({
+  /** Names the revision. It is null for a stop's first. */
+  editedAt: v.nullish(v.string()),
+  customer: RevisionCustomer,
+  addressText: v.string(),
+  addressParts: v.nullish(AddressParts),
+  lat: NullableNumber,
+  lng: NullableNumber,
+  /** The sender's own id. */
+  reference: v.nullish(v.string()),
+  instructions: v.nullish(v.string()),
+  window: v.nullish(DeliveryWindow),
+  invoices: v.array(RevisionInvoice),
+});
+export type StopRevision = v.InferOutput<typeof StopRevision>;

@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import { NullableString } from '../core/value.schema';
+
+/** `moved` is off this trip, `dropped` is given up, and `rest` is a stop for goods that a note did not cover. */
+export const NOTICE_KINDS = [
+  'edited',
+  'added',
+  'dropped',
+  'moved',
+  'reopened',
+  'rest',
+  'made_to_stand',
+] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+/** Tells a driver what became of one of their trip's stops. */
+export const Notice = v.object({
+  id: v.string(),
+  kind: v.picklist(NOTICE_KINDS),
+  deliveryId: v.string(),
+  customerName: v.string(),
+  /** The operator's own words. */
+  reason: NullableString,
+  at: v.string(),
+});
+export type Notice = v.InferOutput<typeof Notice>;
