@@ -34,9 +34,10 @@ export const kind: SimulatedKind = {
     ...keptAsDeviations('end').map(end => ({ ...end, keptStops: [], unseenStops: [] })),
   ],
   agrees: {
-    // The list is not stored. It decides which stops stay on the trip and which go back unseen.
+    // The list is not stored: it decides which pending stops go back unseen. It may lack a resolved
+    // stop, if the app restarted on a copy of the trip from before the office added that stop.
     knownDeliveryIds: (known, { keptStops, unseenStops }) =>
-      keptStops.every(({ id }) => known.includes(id)) &&
+      keptStops.every(({ status }) => status !== 'pending') &&
       !unseenStops.some(({ id }) => known.includes(id)),
   },
 };
