@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { defineRoute } from '../core/route';
+import { Done, IdParams } from '../core/value.schema';
 
 const ANSWERS = ['accepted', 'declined'] as const;
 export type ReceiverAnswer = (typeof ANSWERS)[number];
@@ -22,4 +23,13 @@ export const answerAcceptance = defineRoute({
   method: 'POST',
   summary: 'Accept or decline a delivery, once, and return to the page',
   body: v.object({ answer: v.picklist(ANSWERS) }),
+});
+
+export const sendWithheldLink = defineRoute({
+  method: 'POST',
+  path: '/tower/api/delivery-notes/:id/acceptance',
+  summary: 'Send the link that was withheld from a late note, once that note stands',
+  access: 'operator',
+  params: IdParams,
+  reply: Done,
 });

@@ -22,6 +22,7 @@ export const AUDIT_VERBS = [
   'reassigned',
   'cancelled',
   'reopened',
+  'made_to_stand',
   'closed',
   'approved',
   'rejected',

@@ -35,6 +35,7 @@ export const ERRORS = {
   import_not_ready: error(409, 'Nothing was imported. The preview says why.'),
   last_administrator: error(409, 'A company needs at least one active administrator.'),
   last_occurrence_type: error(409, 'Drivers need at least one occurrence type to choose.'),
+  late_note_unseen: error(409, 'A driver has recorded this stop. Read the late note first.'),
   nothing_to_keep: error(409, 'This stop was not delivered away from its pin.'),
   stop_changed: error(409, 'Someone else has moved or reopened this stop.'),
   stop_resolved: error(409, 'The driver has recorded this stop. Reopen it to change it.'),

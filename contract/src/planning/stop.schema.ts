@@ -61,7 +61,8 @@ export const StopSummary = v.object({
   invoiceNumbers: v.array(v.string()),
   totalValue: v.string(),
   driverName: NullableString,
-  /** The outcome of its late note, while it is pending and has one. */
+  /** Its late note, while it is pending and has one. */
+  lateNoteId: v.nullish(v.string()),
   lateOutcome: v.nullish(v.picklist(RESOLVING_OUTCOMES)),
   /** These come from the note that stands, a late note, or else the last attempt since it was planned. */
   recordedAt: NullableString,
@@ -88,9 +89,9 @@ export type KnownCustomer = v.InferOutput<typeof KnownCustomer>;
 export const OFF_TRIP_PLACES = ['returned', 'dropped'] as const;
 
 export const StopMove = v.object({
-  /** Each with the trip on which the operator saw it. */
+  /** Each with the trip on which the operator saw it, and its late note if they were shown one. */
   stops: v.pipe(
-    v.array(v.object({ id: Id, tripId: v.nullable(Id) })),
+    v.array(v.object({ id: Id, tripId: v.nullable(Id), lateNoteId: v.nullish(Id) })),
     v.minLength(1),
     v.maxLength(LIMITS.deliveriesPerTrip),
   ),

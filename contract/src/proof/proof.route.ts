@@ -21,3 +21,9 @@ export const getDeliveryProof = defineRoute({
   path: '/tower/api/deliveries/:id/proof',
   summary: 'The proof of one delivery, as a PDF',
 });
+
+export const getInvoiceProof = defineRoute({
+  ...pdf,
+  path: '/tower/api/invoices/:id/proof',
+  summary: 'The proof of one invoice alone, as a PDF for its shipper',
+});

@@ -24,6 +24,7 @@ const AUDITED_TYPES = {
   'stop.cancelled': { changesTrips: true, topics: ['returned-stops'] },
   'stop.reactivated': { changesTrips: true, topics: ['returned-stops'] },
   'stop.reopened': { changesTrips: true },
+  'stop.made_to_stand': { changesTrips: true, topics: ['returned-stops'] },
   'import.created': {},
   'expense.approved': { changesTrips: true, topics: ['expenses'] },
   'expense.rejected': { changesTrips: true, topics: ['expenses'] },
@@ -63,6 +64,7 @@ const UNAUDITED_TYPES = {
   'hand_back.recorded': { changesTrips: true },
   'journey_event.recorded': { changesTrips: true },
   'expense.recorded': { changesTrips: true, topics: ['expenses'] },
+  'note.added_to': { changesTrips: true },
   'note.acceptance_changed': { changesTrips: true },
 
   // The writers of stops record these, one for each trip. An audited event may say who asked and why.
