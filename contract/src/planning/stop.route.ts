@@ -14,6 +14,11 @@ import {
   StopSummary,
 } from './stop.schema';
 
+/** Why the office changes a stop. Its driver is shown this. */
+const reasonEntries = { reason: v.optional(text()) };
+
+export type WithReason<Change> = Change & { reason?: string };
+
 export const StopFilter = v.object({
   status: v.optional(v.picklist([...DELIVERY_STATUSES, ...OFF_TRIP_PLACES])),
   /** A whole invoice number or access key, bare or as printed. */
@@ -66,7 +71,7 @@ export const addStop = defineRoute({
   summary: 'Add a stop to the end of an open trip, once for each `requestId`',
   access: 'operator',
   params: IdParams,
-  body: v.object({ requestId: Id, ...StopPlan.entries }),
+  body: v.object({ requestId: Id, ...StopPlan.entries, ...reasonEntries }),
   reply: v.object({ id: v.string() }),
 });
 
@@ -76,7 +81,7 @@ export const editStop = defineRoute({
   summary: 'Change a pending stop; 409 if a field in `to` no longer holds its value in `from`',
   access: 'operator',
   params: IdParams,
-  body: editSchemaOf(StopPlan),
+  body: v.object({ ...editSchemaOf(StopPlan).entries, ...reasonEntries }),
   reply: Done,
 });
 
@@ -98,7 +103,7 @@ export const moveStops = defineRoute({
   path: '/tower/api/deliveries/move',
   summary: 'Move pending stops to a trip, take them off theirs, or drop them',
   access: 'operator',
-  body: StopMove,
+  body: v.object({ ...StopMove.entries, ...reasonEntries }),
   reply: Done,
 });
 

@@ -1,4 +1,5 @@
 import { inOrderOf } from '@haulnote/contract/core/in-order.util';
+import type { WithReason } from '@haulnote/contract/planning/stop.route';
 import type { StopMove } from '@haulnote/contract/planning/stop.schema';
 import type { OneStopEventType } from '../../core/events/event-types';
 import type { Transaction } from '../../core/transaction';
@@ -27,7 +28,10 @@ const appendTo = async (tx: Transaction, trip: LockedTrip, ids: string[]): Promi
 };
 
 /** Moves all of the stops or none. A stop keeps its id and its evidence wherever it goes. */
-export const relocateStops = async (tx: Transaction, { stops, to }: StopMove): Promise<void> => {
+export const relocateStops = async (
+  tx: Transaction,
+  { stops, to, reason }: WithReason<StopMove>,
+): Promise<void> => {
   const targetId = typeof to === 'string' ? undefined : to.tripId;
   const seenOn = new Map(stops.map(({ id, tripId }) => [id, tripId]));
   const asked = [...seenOn.keys()];
@@ -61,6 +65,7 @@ export const relocateStops = async (tx: Transaction, { stops, to }: StopMove): P
       stopIds: [stop.id],
       before: { trip: stop.trip?.code },
       after: { trip: target?.code },
+      reason,
     });
   }
 };

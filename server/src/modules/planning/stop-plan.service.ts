@@ -1,4 +1,5 @@
 import type { Edit } from '@haulnote/contract/core/edit.rule';
+import type { WithReason } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import type { StopPlan } from '@haulnote/contract/planning/stop.schema';
 import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
@@ -80,7 +81,7 @@ const readablePlan = (plan: StopPlan, other?: StopPlan): EventValues => {
 export const appendStop = async (
   tx: Transaction,
   tripId: string,
-  plan: StopPlan,
+  { reason, ...plan }: WithReason<StopPlan>,
 ): Promise<{ id: string }> => {
   const trip = await lockTrip(tx, tripId);
   const sequence = await claimSequence(tx, trip, 1);
@@ -94,6 +95,7 @@ export const appendStop = async (
     tripId,
     stopIds: [id],
     after: { trip: trip.code, ...readablePlan(plan) },
+    reason,
   });
   return { id };
 };
@@ -101,7 +103,7 @@ export const appendStop = async (
 export const changeStop = async (
   tx: Transaction,
   id: string,
-  edit: Edit<StopPlan>,
+  { reason, ...edit }: WithReason<Edit<StopPlan>>,
 ): Promise<void> => {
   const stop = await lockStop(tx, id);
   refuseResolved(stop);
@@ -125,5 +127,6 @@ export const changeStop = async (
     stopIds: [id],
     before: readablePlan(stored, next),
     after: readablePlan(next, stored),
+    reason,
   });
 };
