@@ -25,7 +25,7 @@ test('Save waits for photos that are still being resized', async () => {
   await waitFor(() => expect(notesOn(server, trip)).toMatchObject([{ attachments: [{}] }]));
 });
 
-test('the edit of a saved expense survives a kill, and a form whose trip is gone returns only once', async () => {
+test('the edit of a saved expense survives a kill, also once its trip is gone', async () => {
   const { server, trip, device, ...app } = await openAppOnTrip();
   const killBehindCamera = async () => {
     act(() => device.foreground.set(false));
@@ -48,7 +48,8 @@ test('the edit of a saved expense survives a kill, and a form whose trip is gone
   app.setOnline(true);
   await waitFor(() => expect([...device.disk.rows.keys()].join()).not.toContain(trip.id));
   await killBehindCamera();
-  await screen.findByText('This trip is no longer assigned to you');
+  await screen.findByDisplayValue('21');
+  await press('Close');
   await app.restart();
   expect(await find('Profile')).toBeOnTheScreen();
 });

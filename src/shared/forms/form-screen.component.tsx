@@ -11,6 +11,7 @@ import { Button } from '../ui/button.component';
 import { Footer } from '../ui/footer.component';
 import { IconButton } from '../ui/icon-button.component';
 import { AttachingContext } from './attaching.hook';
+import { DraftNotice } from './draft-notice.component';
 import { RevealContext } from './field.component';
 import type { Submission } from './record-form.hook';
 
@@ -39,7 +40,7 @@ export const FormScreen = ({
   const { FormScroll, KeyboardFooter } = useApp().device.views;
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const { submit, isSaving, saveError, tries } = submission;
+  const { submit, isSaving, saveError, tries, clearDraft } = submission;
   const [attaching, countAttaching] = useReducer((count: number, by: number) => count + by, 0);
 
   const revealTopmost = useMemo(() => {
@@ -73,6 +74,7 @@ export const FormScreen = ({
         scrollEnabled={scrollEnabled}
       >
         <View ref={content} collapsable={false} style={styles.fields}>
+          {clearDraft && <DraftNotice onClear={clearDraft} />}
           <RevealContext value={revealTopmost}>
             <AttachingContext value={countAttaching}>{children}</AttachingContext>
           </RevealContext>

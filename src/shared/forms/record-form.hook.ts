@@ -6,7 +6,12 @@ import { useForm, type DefaultValues, type UseFormReturn } from 'react-hook-form
 import { v4 as uuid } from 'uuid';
 import { ignore } from '../../core/async.util';
 import type { Cancel } from '../../core/clock';
-import { draftKept, openFormChanged, type Draft } from '../../store/drafts/drafts.slice';
+import {
+  draftKept,
+  draftsDropped,
+  openFormChanged,
+  type Draft,
+} from '../../store/drafts/drafts.slice';
 import type { DraftKey } from '../../store/drafts/drafts.storage';
 import { saveErrorOf } from '../../sync/outbox.service';
 import { useWorkspace } from '../app.context';
@@ -16,6 +21,8 @@ export interface RecordFormOptions<Values extends Draft> {
   draftKey: DraftKey;
   /** The values of a fresh form. Give an `id` only when correcting a saved record. */
   blank(): Omit<Values, 'id'> & Partial<Draft>;
+  /** Brings a stored draft up to date as its form opens. */
+  resume?(draft: Values): Values;
   check(values: Values): Problems;
   /** Writes the record to the outbox. Gives false to keep the form open, as when it must ask first. */
   save(values: Values): Promise<false | void>;
@@ -27,6 +34,8 @@ export interface Submission {
   isSaving: boolean;
   tries: number;
   saveError: 'invalid' | 'failed' | 'locked' | null;
+  /** Set when the form opened on a draft. It erases that draft and closes the form. */
+  clearDraft?(): void;
 }
 
 export interface RecordForm<Values extends Draft> extends Submission {
@@ -37,32 +46,38 @@ export interface RecordForm<Values extends Draft> extends Submission {
 
 const TYPING_PAUSE_MS = 300;
 
+const isSameContent = (a: Draft, b: Draft): boolean =>
+  JSON.stringify({ ...a, id: null }) === JSON.stringify({ ...b, id: null });
+
 /** A form whose record has its id from the start, and whose draft survives leaving it or a kill. */
 export const useRecordForm = <Values extends Draft>({
   draftKey,
   blank,
+  resume = draft => draft,
   check,
   save,
   onSaved,
 }: RecordFormOptions<Values>): RecordForm<Values> => {
   const { store, clock, device } = useWorkspace();
   const navigation = useNavigation();
-  const [defaultValues] = useState(
-    () => store.getState().drafts.byKey[draftKey] ?? { id: uuid(), ...blank() },
-  );
+  const [fresh] = useState(() => ({ id: uuid(), ...blank() }));
+  const [resumed] = useState(() => {
+    const stored = store.getState().drafts.byKey[draftKey];
+    return stored && resume(stored as Values);
+  });
   const form = useForm<Values>({
-    defaultValues: defaultValues as DefaultValues<Values>,
+    defaultValues: (resumed ?? fresh) as DefaultValues<Values>,
     resolver: problemResolver(check),
     shouldFocusError: false,
   });
   const [failure, setFailure] = useState<Submission['saveError']>(null);
-  const stage = useRef<'open' | 'saving' | 'saved'>('open');
+  const stage = useRef<'open' | 'saving' | 'spent'>('open');
   const wasTried = useRef(false);
   const { key } = useRoute();
   const { getValues, subscribe, trigger } = form;
 
   const keepDraft = useCallback(async () => {
-    if (stage.current === 'saved') return;
+    if (stage.current === 'spent') return;
     // A copy, since the store freezes what it is given and the form goes on changing its own.
     store.dispatch(draftKept({ key: draftKey, draft: JSON.parse(JSON.stringify(getValues())) }));
     await store.commit('drafts').catch(ignore);
@@ -95,9 +110,11 @@ export const useRecordForm = <Values extends Draft>({
     return () => {
       stops.forEach(stop => stop());
       // Behind the camera it is Android that closes the form, not the driver.
-      if (device.foreground.get()) store.dispatch(openFormChanged(null));
+      if (!device.foreground.get()) return;
+      store.dispatch(openFormChanged(null));
+      if (isSameContent(getValues(), fresh)) store.dispatch(draftsDropped([getValues().id]));
     };
-  }, [clock, device, keepDraft, navigation, store, subscribe, trigger]);
+  }, [clock, device, fresh, getValues, keepDraft, navigation, store, subscribe, trigger]);
 
   const saveOnce = async (values: Values): Promise<void> => {
     if (stage.current !== 'open') return;
@@ -107,16 +124,24 @@ export const useRecordForm = <Values extends Draft>({
       setFailure(saveErrorOf(error));
       return false;
     });
-    stage.current = outcome === false ? 'open' : 'saved';
+    stage.current = outcome === false ? 'open' : 'spent';
     // Closed during the wait for GPS, it must not close the screen beneath as well.
     const isOpen = navigation.getState()?.routes.some(route => route.key === key);
     if (outcome !== false && isOpen) onSaved();
+  };
+
+  const clearDraft = (): void => {
+    if (stage.current !== 'open') return;
+    stage.current = 'spent';
+    store.dispatch(draftsDropped([getValues().id]));
+    navigation.goBack();
   };
 
   const { errors, isSubmitting, submitCount } = form.formState;
   return {
     form,
     keepDraft,
+    clearDraft: resumed && clearDraft,
     submit: () => {
       wasTried.current = true;
       return form.handleSubmit(saveOnce)();

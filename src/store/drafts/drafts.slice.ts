@@ -1,9 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { TripLabel } from '../outbox/outbox.interface';
 import type { DraftKey } from './drafts.storage';
 
 /** A form's values. `id` is the record's, minted when the form first opened. */
 export interface Draft {
   id: string;
+}
+
+/** It holds all that saving needs, so it outlives the phone's copy of its trip. */
+export interface TripDraft extends Draft {
+  trip: TripLabel;
+  /** Set on a stop's own draft. */
+  deliveryId?: string;
 }
 
 export interface SavedRoute {

@@ -1,4 +1,5 @@
 import type { KindName } from '../outbox/outbox.interface';
+import type { RecordKind } from '../outbox/record-kind.interface';
 import { migrate, type Migrations } from '../persistence/migrations';
 import type { SliceStorage } from '../persistence/stored-slice';
 import * as RECORD_KINDS from '../record-kinds';
@@ -11,13 +12,18 @@ type FormName = {
 /** Starts with a form that some kind declares, so that no draft is without its migrations. */
 export type DraftKey = FormName | `${FormName}/${string}`;
 
-const migrationsOf = (draftKey: string): Migrations => {
-  const [form] = draftKey.split('/');
-  const forms = Object.values(RECORD_KINDS).flatMap(kind =>
-    Object.entries<Migrations>(kind.draftMigrations),
+type DraftOwner = Pick<RecordKind<unknown, string>, 'describeDraft' | 'draftMigrations'>;
+
+const formNameOf = (draftKey: string): string => draftKey.split('/')[0] ?? '';
+
+/** The kind of record whose form keeps its drafts under such a key. */
+export const kindOfDraft = (draftKey: string): DraftOwner | undefined =>
+  Object.values<DraftOwner>(RECORD_KINDS).find(
+    kind => formNameOf(draftKey) in kind.draftMigrations,
   );
-  return forms.find(([name]) => name === form)?.[1] ?? {};
-};
+
+const migrationsOf = (draftKey: string): Migrations =>
+  kindOfDraft(draftKey)?.draftMigrations[formNameOf(draftKey)] ?? {};
 
 export const draftsStorage: SliceStorage<DraftsState> = {
   isKeptAfterSignOut: true,
@@ -27,7 +33,7 @@ export const draftsStorage: SliceStorage<DraftsState> = {
     byKey: Object.fromEntries(
       Object.entries(state.byKey).map(([key, draft]) => [
         key,
-        migrate(draft, fromFormat, migrationsOf(key)),
+        migrate(draft, fromFormat, migrationsOf(key), key),
       ]),
     ),
   }),

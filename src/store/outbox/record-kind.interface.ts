@@ -62,6 +62,11 @@ export interface ItemDescription {
   detail: string | null;
 }
 
+export interface DraftDescription extends ItemDescription {
+  /** The form that continues it. */
+  form: Destination;
+}
+
 /**
  * All that the app knows about one kind of outbox item. No member is optional, so that leaving one
  * out is a type error; `null` says that it does not apply. A kind's file runs with no screen.
@@ -85,6 +90,8 @@ export interface RecordKind<Payload, Form extends string = never, Item = ItemCon
   describe(item: Item, wording: Wording): ItemDescription;
   /** The form in which the driver corrects it after the server has refused it. */
   correction: ((item: Item) => Destination) | null;
+  /** How Sync status lists a `TripDraft` of this kind. Null where a draft is of no use without its trip. */
+  describeDraft: ((draft: never, wording: Wording) => DraftDescription) | null;
 
   /** A request may already have gone out, so a step must not change what the record says. */
   payloadMigrations: Migrations;

@@ -37,6 +37,7 @@ export const chatMessageKind: RecordKind<
     detail: payload.body || text(chatText)('outbox.photo'),
   }),
   correction: null,
+  describeDraft: null,
 
   payloadMigrations: {},
   draftMigrations: { chat: {} },

@@ -47,6 +47,7 @@ export const acceptanceKind: RecordKind<{ noteId: string; phone: string }, 'acce
     detail: null,
   }),
   correction: null,
+  describeDraft: null,
 
   payloadMigrations: {},
   draftMigrations: { acceptance: {} },

@@ -21,6 +21,7 @@ export const attachmentKind: RecordKind<{ noteId: string; kind: AttachmentKind }
       : { icon: 'document-outline', label, detail: file?.name ?? null };
   },
   correction: null,
+  describeDraft: null,
 
   payloadMigrations: {},
   draftMigrations: {},

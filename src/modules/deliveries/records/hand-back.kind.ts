@@ -34,6 +34,7 @@ export const handBackKind: RecordKind<{ deliveryId: string; at: string }> = {
     detail: null,
   }),
   correction: null,
+  describeDraft: null,
 
   payloadMigrations: {},
   draftMigrations: {},

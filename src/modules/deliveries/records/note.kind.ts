@@ -86,6 +86,7 @@ export const noteKind: RecordKind<NotePayload, 'note' | 'attempt'> = {
     name: 'NoteForm',
     params: { tripId: trip.id, recordId: id, deliveryId: payload.deliveryId },
   }),
+  describeDraft: null,
 
   payloadMigrations: {},
   draftMigrations: { note: {}, attempt: {} },

@@ -1,6 +1,8 @@
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
 import type { NewExpense } from '@haulnote/contract/expenses/expense.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
+import type { TripDraft } from '../../../store/drafts/drafts.slice';
+import { withTripFromKey } from '../../../store/drafts/trip-draft.migration';
 import type { PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
 import {
   addedOnce,
@@ -39,7 +41,13 @@ export const expenseKind: RecordKind<PayloadOf<NewExpense, 'receiptKey'>, 'expen
     name: 'ExpenseForm',
     params: { tripId: trip.id, recordId: id },
   }),
+  describeDraft: ({ trip }: TripDraft, { text }) => ({
+    icon: 'wallet-outline',
+    label: text(expensesText)('outbox.expense'),
+    detail: null,
+    form: { name: 'ExpenseForm', params: { tripId: trip.id } },
+  }),
 
   payloadMigrations: {},
-  draftMigrations: { expense: {} },
+  draftMigrations: { expense: { 2: withTripFromKey } },
 };

@@ -1,6 +1,8 @@
 import { createJourneyEvent } from '@haulnote/contract/journey/journey.route';
 import type { NewJourneyEvent } from '@haulnote/contract/journey/journey.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
+import type { TripDraft } from '../../../store/drafts/drafts.slice';
+import { withTripFromKey } from '../../../store/drafts/trip-draft.migration';
 import type { PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
 import {
   addedOnce,
@@ -34,7 +36,13 @@ export const journeyEventKind: RecordKind<PayloadOf<NewJourneyEvent>, 'journey'>
     name: 'JourneyEventForm',
     params: { tripId: trip.id, recordId: id },
   }),
+  describeDraft: ({ trip }: TripDraft, { text }) => ({
+    icon: 'time-outline',
+    label: text(journeyText)('outbox.journey_event'),
+    detail: null,
+    form: { name: 'JourneyEventForm', params: { tripId: trip.id } },
+  }),
 
   payloadMigrations: {},
-  draftMigrations: { journey: {} },
+  draftMigrations: { journey: { 2: withTripFromKey } },
 };

@@ -10,6 +10,7 @@ import { selectFailedCount, selectPendingCount } from '../../../store/outbox/out
 import { noticeDismissed } from '../../../store/outbox/outbox.slice';
 import { useAppSelector } from '../../../store/store.hook';
 import { syncText } from '../sync.locales';
+import { StrandedDrafts } from './stranded-drafts.component';
 
 const SyncNotice = (): ReactNode => {
   const t = useText(syncText);
@@ -66,6 +67,7 @@ export const StatusBanners = (): ReactNode => {
           onDismiss={() => store.dispatch(noticeDismissed(notice))}
         />
       ))}
+      <StrandedDrafts />
       <SyncNotice />
     </>
   );

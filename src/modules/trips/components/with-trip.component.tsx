@@ -12,7 +12,7 @@ import { useAppSelector } from '../../../store/store.hook';
 import { selectTripCode, selectIsTripStored, selectIsWithdrawn, selectTrip } from '../../catalog';
 import { tripsText } from '../trips.locales';
 
-const AwaitingTrip = ({ tripId }: { tripId: string }): ReactNode => {
+export const AwaitingTrip = ({ tripId }: { tripId: string }): ReactNode => {
   const t = useText(tripsText);
   const common = useText(commonText);
   const { trips, sync } = useWorkspace();

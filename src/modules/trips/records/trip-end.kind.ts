@@ -34,6 +34,7 @@ export const tripEndKind: RecordKind<PayloadOf<TripEnd>, 'end'> = {
     name: 'Odometer',
     params: { tripId: trip.id, recordId: id, step: 'end' },
   }),
+  describeDraft: null,
 
   payloadMigrations: {},
   draftMigrations: { end: {} },

@@ -34,6 +34,7 @@ export const tripStartKind: RecordKind<PayloadOf<TripStart>, 'start'> = {
     name: 'Odometer',
     params: { tripId: trip.id, recordId: id, step: 'start' },
   }),
+  describeDraft: null,
 
   payloadMigrations: {},
   draftMigrations: { start: {} },

@@ -10,12 +10,13 @@ import { TextField } from '../../../../shared/forms/text-field.component';
 import { useNow } from '../../../../shared/hooks/now.hook';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
-import { withTrip } from '../../../trips';
+import { withOptionalTrip } from '../../../trips';
 import { expensesText } from '../../expenses.locales';
 import { useExpenseFormViewModel } from './expense-form.view-model';
 
-export const ExpenseFormScreen = withTrip<Routes['ExpenseForm']>(function ExpenseForm({
+export const ExpenseFormScreen = withOptionalTrip<Routes['ExpenseForm']>(function ExpenseForm({
   trip,
+  tripLabel,
   recordId,
 }) {
   const t = useText(expensesText);
@@ -23,12 +24,16 @@ export const ExpenseFormScreen = withTrip<Routes['ExpenseForm']>(function Expens
   const term = useText(termText);
   const format = useFormat();
   const now = useNow();
-  const model = useExpenseFormViewModel(trip, recordId);
+  const model = useExpenseFormViewModel({ trip, tripLabel }, recordId);
   const { form, amount, litres, currency, passedLimit, receipt } = model;
   const { control } = form;
 
   return (
-    <FormScreen title={t(recordId ? 'editTitle' : 'add')} subtitle={trip.code} submission={model}>
+    <FormScreen
+      title={t(recordId ? 'editTitle' : 'add')}
+      subtitle={tripLabel.code}
+      submission={model}
+    >
       <ChoiceField
         control={control}
         name="category"

@@ -6,7 +6,6 @@ import {
   toTypedExpense,
   type TypedExpense,
 } from '@haulnote/contract/expenses/typed-expense.rule';
-import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { isoNow } from '../../../../core/clock';
@@ -16,13 +15,14 @@ import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-
 import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
 import { useCurrency, useLanguage, useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
+import type { TripDraft } from '../../../../store/drafts/drafts.slice';
 import type { LocalFile, NewItem } from '../../../../store/outbox/outbox.interface';
 import { useAppSelector } from '../../../../store/store.hook';
 import { selectProfile } from '../../../catalog';
+import type { OptionalTrip } from '../../../trips';
 import { expensesText } from '../../expenses.locales';
 
-interface ExpenseDraft extends TypedExpense {
-  id: string;
+interface ExpenseDraft extends TypedExpense, TripDraft {
   receipt: LocalFile | null;
 }
 
@@ -48,7 +48,10 @@ const UNTYPED: TypedExpense = {
   note: '',
 };
 
-export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseFormViewModel => {
+export const useExpenseFormViewModel = (
+  { trip, tripLabel }: OptionalTrip,
+  recordId?: string,
+): ExpenseFormViewModel => {
   const t = useText(expensesText);
   const language = useLanguage();
   const navigation = useNavigation();
@@ -56,15 +59,16 @@ export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseF
   const edited = useSavedItem('expense', recordId);
   const companyCurrency = useCurrency();
   const limit = useAppSelector(state => selectProfile(state)?.company.expenseLimit);
-  const saved = trip.expenses.find(({ id }) => id === recordId);
+  const saved = trip?.expenses.find(({ id }) => id === recordId) ?? edited?.payload;
   const currency = saved?.currency ?? companyCurrency;
-  const knownOdometer = String(lastKnownOdometer(trip) ?? '');
+  const knownOdometer = String((trip && lastKnownOdometer(trip)) ?? '');
 
   const blank = (): Omit<ExpenseDraft, 'id'> & { id?: string } => {
     const typed = saved ? toTypedExpense(saved, language) : UNTYPED;
     return {
       ...typed,
       ...(recordId && { id: recordId }),
+      trip: tripLabel,
       odometer: typed.odometer || knownOdometer,
       receipt: edited?.file ?? null,
     };
@@ -78,7 +82,7 @@ export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseF
     const item: NewItem = {
       id: draft.id,
       kind: 'expense',
-      trip: { id: trip.id, code: trip.code },
+      trip: tripLabel,
       file: draft.receipt,
       payload: {
         ...read(draft).facts,
@@ -91,7 +95,7 @@ export const useExpenseFormViewModel = (trip: Trip, recordId?: string): ExpenseF
   };
 
   const recordForm = useRecordForm<ExpenseDraft>({
-    draftKey: `expense/${recordId ?? trip.id}`,
+    draftKey: `expense/${recordId ?? tripLabel.id}`,
     blank,
     check: draft => read(draft).problems,
     save,

@@ -11,7 +11,7 @@ import { Button } from '../../../../shared/ui/button.component';
 import { Card } from '../../../../shared/ui/card.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { Text } from '../../../../shared/ui/text.component';
-import { StatusBanners } from '../../../sync';
+import { DraftMark, StatusBanners } from '../../../sync';
 import { withTrip, useTakesRecords } from '../../../trips';
 import { ExpenseSheet } from '../../components/expense-sheet.component';
 import { ExpenseSummary } from '../../components/expense-summary.component';
@@ -32,11 +32,14 @@ export const ExpensesScreen = withTrip<Routes['Expenses']>(function Expenses({ t
   );
 
   const footer = takesRecords ? (
-    <Button
-      icon="add"
-      label={t('add')}
-      onPress={() => navigation.navigate('ExpenseForm', { tripId: trip.id })}
-    />
+    <>
+      <DraftMark draftKey={`expense/${trip.id}`} />
+      <Button
+        icon="add"
+        label={t('add')}
+        onPress={() => navigation.navigate('ExpenseForm', { tripId: trip.id })}
+      />
+    </>
   ) : (
     <Text centred>{t(trip.status === 'available' ? 'notStarted' : 'closed')}</Text>
   );

@@ -9,22 +9,26 @@ import { TextField } from '../../../../shared/forms/text-field.component';
 import { useNow } from '../../../../shared/hooks/now.hook';
 import { usePermission } from '../../../../shared/hooks/permission.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
-import { withTrip } from '../../../trips';
+import { withOptionalTrip } from '../../../trips';
 import { JOURNEY_ICONS } from '../../components/timeline-event.component';
 import { journeyText } from '../../journey.locales';
 import { useJourneyEventFormViewModel } from './journey-event-form.view-model';
 
-export const JourneyEventFormScreen = withTrip<Routes['JourneyEventForm']>(
-  function JourneyEventForm({ trip, recordId }) {
+export const JourneyEventFormScreen = withOptionalTrip<Routes['JourneyEventForm']>(
+  function JourneyEventForm({ trip, tripLabel, recordId }) {
     const t = useText(journeyText);
     const term = useText(termText);
     const now = useNow();
     const location = usePermission('location');
-    const model = useJourneyEventFormViewModel(trip, recordId);
+    const model = useJourneyEventFormViewModel({ trip, tripLabel }, recordId);
     const { control } = model.form;
 
     return (
-      <FormScreen title={t(recordId ? 'correct' : 'add')} subtitle={trip.code} submission={model}>
+      <FormScreen
+        title={t(recordId ? 'correct' : 'add')}
+        subtitle={tripLabel.code}
+        submission={model}
+      >
         <ChoiceField
           control={control}
           name="type"

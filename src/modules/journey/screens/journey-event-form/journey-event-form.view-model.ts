@@ -2,7 +2,6 @@ import { findProblems } from '@haulnote/contract/core/problem';
 import { cleanText } from '@haulnote/contract/core/value.schema';
 import { checkJourneyTime, fitJourneyTime } from '@haulnote/contract/journey/journey.rule';
 import { NewJourneyEvent, type JourneyType } from '@haulnote/contract/journey/journey.schema';
-import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
 import * as v from 'valibot';
 import { useWorkspace } from '../../../../shared/app.context';
@@ -11,11 +10,12 @@ import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
 import { useStamp } from '../../../../shared/forms/stamp.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
+import type { TripDraft } from '../../../../store/drafts/drafts.slice';
 import type { NewItem } from '../../../../store/outbox/outbox.interface';
+import type { OptionalTrip } from '../../../trips';
 import { journeyText } from '../../journey.locales';
 
-interface EventDraft {
-  id: string;
+interface EventDraft extends TripDraft {
   type: JourneyType | '';
   /** Empty for the moment of saving, so that a draft left open does not keep an old time. */
   at: string;
@@ -25,7 +25,7 @@ interface EventDraft {
 const Entered = v.pick(NewJourneyEvent, ['type', 'note']);
 
 export const useJourneyEventFormViewModel = (
-  trip: Trip,
+  { trip, tripLabel }: OptionalTrip,
   recordId?: string,
 ): RecordForm<EventDraft> & { tripStart: number } => {
   const t = useText(journeyText);
@@ -33,14 +33,14 @@ export const useJourneyEventFormViewModel = (
   const { outbox, clock } = useWorkspace();
   const corrected = useSavedItem('journey_event', recordId)?.payload;
   const stampNow = useStamp();
-  const tripStart = Date.parse(trip.startedAt ?? trip.plannedStart);
+  const tripStart = trip ? Date.parse(trip.startedAt ?? trip.plannedStart) : 0;
 
   const save = async ({ id, type, at, note }: EventDraft): Promise<void> => {
     const stamp = corrected ?? (await stampNow());
     const item: NewItem = {
       id,
       kind: 'journey_event',
-      trip: { id: trip.id, code: trip.code },
+      trip: tripLabel,
       payload: {
         ...stamp,
         type: type as JourneyType,
@@ -52,11 +52,13 @@ export const useJourneyEventFormViewModel = (
   };
 
   const recordForm = useRecordForm<EventDraft>({
-    draftKey: `journey/${recordId ?? trip.id}`,
-    blank: () =>
-      corrected
+    draftKey: `journey/${recordId ?? tripLabel.id}`,
+    blank: () => ({
+      trip: tripLabel,
+      ...(corrected
         ? { id: recordId, type: corrected.type, at: corrected.at, note: corrected.note ?? '' }
-        : { type: '', at: '', note: '' },
+        : { type: '', at: '', note: '' }),
+    }),
     check: draft => ({
       ...findProblems(Entered, draft),
       ...(draft.at && checkJourneyTime(Date.parse(draft.at), tripStart, clock.now())),

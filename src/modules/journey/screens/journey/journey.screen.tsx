@@ -10,7 +10,7 @@ import { layout } from '../../../../shared/theme';
 import { Button } from '../../../../shared/ui/button.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { Text } from '../../../../shared/ui/text.component';
-import { StatusBanners } from '../../../sync';
+import { DraftMark, StatusBanners } from '../../../sync';
 import { withTrip, useIsRunning, useTakesRecords } from '../../../trips';
 import { DrivingClock } from '../../components/driving-clock.component';
 import { TimelineEvent } from '../../components/timeline-event.component';
@@ -27,11 +27,14 @@ export const JourneyScreen = withTrip<Routes['Journey']>(function Journey({ trip
   const latestFirst = useMemo(() => [...journeyEvents].reverse(), [journeyEvents]);
 
   const footer = takesRecords ? (
-    <Button
-      icon="add"
-      label={t('add')}
-      onPress={() => navigation.navigate('JourneyEventForm', { tripId: trip.id })}
-    />
+    <>
+      <DraftMark draftKey={`journey/${trip.id}`} />
+      <Button
+        icon="add"
+        label={t('add')}
+        onPress={() => navigation.navigate('JourneyEventForm', { tripId: trip.id })}
+      />
+    </>
   ) : (
     <Text centred>{t(trip.status === 'available' ? 'notStarted' : 'closed')}</Text>
   );

@@ -10,6 +10,7 @@ import { Card } from '../../../../shared/ui/card.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { Text } from '../../../../shared/ui/text.component';
+import { DraftList } from '../../components/draft-list.component';
 import { OutboxItemRow } from '../../components/outbox-item.component';
 import { PendingItem } from '../../components/pending-item.component';
 import { syncText } from '../../sync.locales';
@@ -20,7 +21,7 @@ export const SyncStatusScreen = (): ReactNode => {
   const common = useText(commonText);
   const format = useFormat();
   const model = useSyncStatusViewModel();
-  const { items, lastSyncAt, failure } = model;
+  const { items, drafts, lastSyncAt, failure } = model;
   const [discarded, ...dependants] = model.discarding;
 
   return (
@@ -64,13 +65,16 @@ export const SyncStatusScreen = (): ReactNode => {
             )}
           </Card>
         }
+        ListFooterComponent={<DraftList drafts={drafts} />}
         ListEmptyComponent={
-          <EmptyState
-            icon="cloud-done-outline"
-            tone="done"
-            title={t('allSent')}
-            hint={t('allSentHint')}
-          />
+          drafts.length > 0 ? null : (
+            <EmptyState
+              icon="cloud-done-outline"
+              tone="done"
+              title={t('allSent')}
+              hint={t('allSentHint')}
+            />
+          )
         }
       />
       {discarded && (

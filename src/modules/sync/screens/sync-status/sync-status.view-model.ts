@@ -12,10 +12,12 @@ import { selectPendingItems } from '../../../../store/outbox/outbox.selector';
 import { useAppSelector } from '../../../../store/store.hook';
 import { saveErrorOf } from '../../../../sync/outbox.service';
 import { selectLastSyncAt } from '../../../catalog';
+import { useListedDrafts, type ListedDraft } from '../../hooks/listed-drafts.hook';
 
 interface SyncStatusViewModel {
   /** Failed ones first, since only they need the driver. */
   items: OutboxItem[];
+  drafts: ListedDraft[];
   lastSyncAt: string | null;
   failure: FailureKind | null;
   isRetrying: boolean;
@@ -44,6 +46,7 @@ export const useSyncStatusViewModel = (): SyncStatusViewModel => {
 
   return {
     items: [...items.filter(isFailed), ...items.filter(item => !isFailed(item))],
+    drafts: useListedDrafts(),
     lastSyncAt: useAppSelector(selectLastSyncAt),
     failure: useAppSelector(state => state.status.refreshFailure),
     isRetrying,
