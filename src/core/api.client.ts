@@ -21,6 +21,10 @@ const TRANSFER_GRACE_MS = 60_000;
 const SLOWEST_BYTES_PER_MS = 4;
 const DOWNLOAD_DEADLINE_MS = 180_000;
 
+/** The server's words for a body that was cut short, or that held no file. */
+const saysBodyIsMissing = ({ code, fields }: Failure): boolean =>
+  code === 'bad_request' || fields?.file === 'required';
+
 export const createApi = (
   connection: ServerConnection,
   tokens: TokenKeeper,
@@ -65,6 +69,8 @@ export const createApi = (
         const reply = await exchange(connection.online, () =>
           files.upload({ ...transfer, headers }),
         );
+        // The file is whole, so its bytes were lost on the way, as to a full disk. That may pass.
+        if (sizeBytes > 0 && saysBodyIsMissing(failureOf(reply))) throw new Failure('unreachable');
         return readReply(uploadMedia.reply, reply).storageKey;
       });
     },
