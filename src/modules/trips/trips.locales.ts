@@ -57,8 +57,6 @@ export const tripsText = defineText('trips', {
     locationTitle: 'Share your location during trips',
     locationText:
       'Haulnote marks where you record each delivery, and shows the Control Tower where you are every 2 minutes. It does so only during a trip, while the app is on screen.',
-    locationAllow: 'Continue',
-    locationSkip: 'Not now',
     scan: 'Scan an invoice',
     scanHint: 'Point the camera at the barcode on the printed invoice.',
     scanOtherTrip: 'This invoice belongs to another trip, {{code}}.',
@@ -128,8 +126,6 @@ export const tripsText = defineText('trips', {
     locationTitle: 'Compartilhe sua localização nas viagens',
     locationText:
       'O Haulnote marca onde você registra cada entrega e mostra à Torre de Controle onde você está a cada 2 minutos. Isso só acontece durante a viagem, com o app na tela.',
-    locationAllow: 'Continuar',
-    locationSkip: 'Agora não',
     scan: 'Ler nota fiscal',
     scanHint: 'Aponte a câmera para o código de barras do DANFE.',
     scanOtherTrip: 'Esta nota é de outra viagem, {{code}}.',
@@ -199,8 +195,6 @@ export const tripsText = defineText('trips', {
     locationTitle: 'Comparte tu ubicación en los viajes',
     locationText:
       'Haulnote marca dónde registras cada entrega y muestra a la Torre de Control dónde estás cada 2 minutos. Solo lo hace durante un viaje, con la app en pantalla.',
-    locationAllow: 'Continuar',
-    locationSkip: 'Ahora no',
     scan: 'Escanear factura',
     scanHint: 'Apunta la cámara al código de barras de la factura impresa.',
     scanOtherTrip: 'Esta factura es de otro viaje, {{code}}.',

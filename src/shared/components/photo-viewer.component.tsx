@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
 import { layout } from '../theme';
@@ -7,6 +7,7 @@ import { AppBar } from '../ui/app-bar.component';
 import { Button } from '../ui/button.component';
 import { Footer } from '../ui/footer.component';
 import { IconButton } from '../ui/icon-button.component';
+import { Modal } from '../ui/modal.component';
 import { MediaImage, type MediaSource } from './media-image.component';
 
 export interface PhotoViewerProps {
@@ -33,12 +34,7 @@ export const PhotoViewer = ({
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal aria-label={title} onRequestClose={onClose}>
       <View style={layout.fill}>
         <AppBar
           title={`${title} / ${photos.length}`}

@@ -13,7 +13,7 @@ export interface Permission {
   /** The driver has said no, as opposed to not having been asked. */
   isDenied: boolean;
   isMissing: boolean;
-  /** Asks again or, after a permanent denial, opens Settings. */
+  /** Asks again or, after a permanent denial, opens Settings. Apple lets only its own prompt say "Allow". */
   remedy: Action;
   /** Shows the system's prompt if it still can. Gives whether the permission is granted. */
   request(): Promise<boolean>;
@@ -54,7 +54,7 @@ export const usePermission = (name: PermissionName): Permission => {
     remedy:
       state === 'blocked'
         ? { label: t('openSettings'), onPress: unblock }
-        : { label: t('allow'), onPress: request },
+        : { label: t('continue'), onPress: request },
     request,
   };
 };

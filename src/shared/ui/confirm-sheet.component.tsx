@@ -3,14 +3,12 @@ import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
 import type { Tone } from '../theme';
 import { Button, type Action } from './button.component';
-import { IconDisc, type IconName } from './icon.component';
+import type { IconName } from './icon.component';
 import { Sheet } from './sheet.component';
 import { Text } from './text.component';
 
-interface ConfirmSheetProps extends PropsWithChildren {
-  icon: IconName;
+interface ConfirmationProps extends PropsWithChildren {
   tone?: Tone;
-  title: string;
   /** What will happen. */
   text: string;
   confirm: Action;
@@ -18,19 +16,18 @@ interface ConfirmSheetProps extends PropsWithChildren {
   onCancel(): void;
 }
 
-export const ConfirmSheet = ({
-  icon,
+/** The question alone, for a sheet that is already open. */
+export const Confirmation = ({
   tone,
-  title,
   text,
   confirm,
   cancelLabel,
   onCancel,
   children,
-}: ConfirmSheetProps): ReactNode => {
+}: ConfirmationProps): ReactNode => {
   const t = useText(commonText);
   return (
-    <Sheet title={title} emblem={<IconDisc name={icon} tone={tone} size={56} />} onClose={onCancel}>
+    <>
       <Text centred>{text}</Text>
       {children}
       <Button tone={tone} {...confirm} />
@@ -40,6 +37,16 @@ export const ConfirmSheet = ({
         label={cancelLabel ?? t('cancel')}
         onPress={onCancel}
       />
-    </Sheet>
+    </>
   );
 };
+
+export const ConfirmSheet = ({
+  icon,
+  title,
+  ...question
+}: ConfirmationProps & { icon: IconName; title: string }): ReactNode => (
+  <Sheet title={title} icon={icon} tone={question.tone} onClose={question.onCancel}>
+    <Confirmation {...question} />
+  </Sheet>
+);

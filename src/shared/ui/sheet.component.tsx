@@ -2,21 +2,26 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
-import { layout, palette, radius, space, TOUCH_TARGET } from '../theme';
+import { layout, palette, radius, space, TOUCH_TARGET, type Tone } from '../theme';
+import { IconDisc, type IconName } from './icon.component';
+import { Modal } from './modal.component';
 import { Text } from './text.component';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
   /** Drawn above the title, which is then centred. */
-  emblem?: ReactNode;
+  icon?: IconName;
+  tone?: Tone;
   onClose(): void;
 }
+
+const OPENING_MS = 500;
 
 const Surface = ({ style }: BottomSheetBackgroundProps): ReactNode => (
   <View style={[style, styles.surface]} />
@@ -25,18 +30,21 @@ const Surface = ({ style }: BottomSheetBackgroundProps): ReactNode => (
 const Handle = (): ReactNode => <View style={styles.handle} />;
 
 /** Shows for as long as it is mounted. The modal gives it Android's back button and keeps focus inside. */
-export const Sheet = ({ title, emblem, onClose, children }: SheetProps): ReactNode => {
+export const Sheet = ({ title, icon, tone, onClose, children }: SheetProps): ReactNode => {
   const t = useText(commonText);
   const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const [isLaidOut, setIsLaidOut] = useState(false);
   useEffect(() => Keyboard.dismiss(), []);
+  // On a busy phone the library can miss its own opening. This does nothing to an open sheet.
+  useEffect(() => {
+    if (!isLaidOut) return;
+    const timer = setTimeout(() => sheet.current?.expand(), OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [isLaidOut]);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={layout.fill}>
         <Pressable
           role="button"
@@ -45,6 +53,7 @@ export const Sheet = ({ title, emblem, onClose, children }: SheetProps): ReactNo
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         <BottomSheet
+          ref={sheet}
           enablePanDownToClose
           onClose={onClose}
           topInset={insets.top + TOUCH_TARGET}
@@ -55,9 +64,16 @@ export const Sheet = ({ title, emblem, onClose, children }: SheetProps): ReactNo
           accessibilityLabel={null}
         >
           <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: space.lg + insets.bottom }]}>
-              {emblem && <View style={layout.centred}>{emblem}</View>}
-              <Text variant="heading" role="heading" centred={Boolean(emblem)}>
+            <View
+              onLayout={() => setIsLaidOut(true)}
+              style={[styles.content, { paddingBottom: space.lg + insets.bottom }]}
+            >
+              {icon && (
+                <View style={layout.centred}>
+                  <IconDisc name={icon} tone={tone} size={56} />
+                </View>
+              )}
+              <Text variant="heading" role="heading" centred={Boolean(icon)}>
                 {title}
               </Text>
               {children}

@@ -9,7 +9,7 @@ import { commonText } from '../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Button } from '../../../shared/ui/button.component';
-import { ConfirmSheet } from '../../../shared/ui/confirm-sheet.component';
+import { Confirmation } from '../../../shared/ui/confirm-sheet.component';
 import { Sheet } from '../../../shared/ui/sheet.component';
 import { Text } from '../../../shared/ui/text.component';
 import { showToast } from '../../../shared/ui/toast.component';
@@ -56,14 +56,14 @@ export const ExpenseSheet = ({ expense, tripCode, onClose }: ExpenseSheetProps):
 
   if (isDeleting && stage === 'editable')
     return (
-      <ConfirmSheet
-        icon="trash-outline"
-        tone="failed"
-        title={t('deleteTitle')}
-        text={t('deleteText', { expense: named })}
-        confirm={{ label: t('delete'), onPress: erase }}
-        onCancel={onClose}
-      />
+      <Sheet title={t('deleteTitle')} icon="trash-outline" tone="failed" onClose={onClose}>
+        <Confirmation
+          tone="failed"
+          text={t('deleteText', { expense: named })}
+          confirm={{ label: t('delete'), onPress: erase }}
+          onCancel={onClose}
+        />
+      </Sheet>
     );
   return (
     <Sheet title={field('one')} onClose={onClose}>

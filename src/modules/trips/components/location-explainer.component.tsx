@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { usePermission } from '../../../shared/hooks/permission.hook';
 import { useText } from '../../../shared/i18n/text.hook';
-import { ConfirmSheet } from '../../../shared/ui/confirm-sheet.component';
+import { Button } from '../../../shared/ui/button.component';
+import { Sheet } from '../../../shared/ui/sheet.component';
+import { Text } from '../../../shared/ui/text.component';
 import { tripsText } from '../trips.locales';
 
 /** Says what location is for before the system asks, since its prompt may come only once. */
@@ -11,18 +13,15 @@ export const LocationExplainer = (): ReactNode => {
   const [isAnswered, setIsAnswered] = useState(false);
   if (isAnswered || location.state !== 'askable') return null;
 
-  const allow = (): void => {
+  // Apple's review wants every way out of an explanation to lead to the prompt.
+  const showPrompt = (): void => {
     setIsAnswered(true);
     location.request();
   };
   return (
-    <ConfirmSheet
-      icon="location-outline"
-      title={t('locationTitle')}
-      text={t('locationText')}
-      confirm={{ label: t('locationAllow'), onPress: allow }}
-      cancelLabel={t('locationSkip')}
-      onCancel={() => setIsAnswered(true)}
-    />
+    <Sheet icon="location-outline" title={t('locationTitle')} onClose={showPrompt}>
+      <Text centred>{t('locationText')}</Text>
+      <Button label={location.remedy.label} onPress={showPrompt} />
+    </Sheet>
   );
 };
