@@ -2,7 +2,7 @@ import type { NoteFlag } from '@haulnote/contract/trips/record.schema';
 import { isVersionMismatch } from '@haulnote/contract/core/version';
 import type { DeviceServices } from '../core/device.interface';
 import { asFailure, type Failure, type FailureCode } from '../core/failure';
-import { ATTEMPTS_BEFORE_FAILED, needsUpload } from '../store/outbox/item.rule';
+import { ATTEMPTS_BEFORE_FAILED, needsUpload, POSTPONING_CODE } from '../store/outbox/item.rule';
 import type { Notice, OutboxItem } from '../store/outbox/outbox.interface';
 import { isFileOnly, kindOf, partsOf } from '../store/outbox/outbox.rule';
 import type { SendContext } from '../store/outbox/record-kind.interface';
@@ -54,6 +54,11 @@ export const createStep = ({
       return item;
     // The record is not at fault, so it neither fails nor is tried again soon.
     if (isVersionMismatch(kind)) return { attempts: ATTEMPTS_BEFORE_FAILED };
+    if (code === POSTPONING_CODE) {
+      await outbox.progress(item, { attempts: 0, lastError: { kind, code } });
+      // A pull that finds no trip running cuts this wait short.
+      return { attempts: Infinity };
+    }
 
     const failed = { attempts: item.attempts + 1, lastError: { kind, code, fields } };
     const isFinal = kind === 'rejected' && !namesUnknownMedia(failure);

@@ -7,6 +7,7 @@ import { every, type Clock } from '../core/clock';
 import type { DeviceServices, Unsubscribe } from '../core/device.interface';
 import { asFailure } from '../core/failure';
 import type { LiveLink } from '../core/socket.client';
+import { isPostponed } from '../store/outbox/item.rule';
 import { kindOf } from '../store/outbox/outbox.rule';
 import { selectFailedCount, selectPendingCount } from '../store/outbox/outbox.selector';
 import { noticeRaised } from '../store/outbox/outbox.slice';
@@ -82,6 +83,12 @@ export const createSync = ({
     engine.pump();
   };
 
+  const resumePostponed = (): void => {
+    if (trips.hasRunningTrip() || !outbox.items().some(isPostponed)) return;
+    engine.clearWaits(isPostponed);
+    engine.pump();
+  };
+
   const reportCounts = (): Promise<unknown> => {
     const state = store.getState();
     return api.call(reportSync, {
@@ -101,6 +108,7 @@ export const createSync = ({
     try {
       if (needsProfile) await trips.pullProfile();
       await trips.pullTrips();
+      resumePostponed();
       await media.retire(await outbox.release(syncedIds));
       await reportCounts();
       trips.markSynced();

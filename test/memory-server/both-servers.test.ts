@@ -156,10 +156,10 @@ describe.each([
     const send = (route, body, params = trip) => refusalOf(driver.attempt(route, { params, body }));
     expect(await send(createNote, noteBody(stop))).toEqual([409, 'trip_not_started']);
     await driver.start(trip);
-    expect(await send(startTrip, readingBody(1), await addTrip({ driverId: driver.id }))).toEqual([
-      409,
-      'active_trip_exists',
-    ]);
+    const second = await addTrip({ driverId: driver.id });
+    expect(await send(startTrip, readingBody(1), second)).toEqual([409, 'active_trip_exists']);
+    expect(await driver.note(second.deliveries[0])).toMatchObject({ flag: null });
+    expect(await send(endTrip, readingBody(2), second)).toEqual([409, 'trip_not_started']);
     expect(await send(endTrip, readingBody(11_900))).toEqual([
       400,
       { odometer: 'odometer_below_start:12000' },

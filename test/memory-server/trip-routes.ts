@@ -44,6 +44,10 @@ export const tripRoutes = state => {
   const tripsOf = actor =>
     [...trips.values()].filter(({ driverId }) => (driverId ?? actor.id) === actor.id);
 
+  const postponedStarts = new Set();
+  const takesBeforeStart = (route, trip) =>
+    route === startTrip || (route !== endTrip && postponedStarts.has(trip.id));
+
   const record = (route, isOnTrip, write) =>
     handle(route, ({ actor, params, body }) => {
       const flag = once(state, body.id, [actor.id, route.path, params, body], () => {
@@ -56,7 +60,7 @@ export const tripRoutes = state => {
         const lateFlag =
           (trip.status === 'cancelled' && 'after_cancellation') ||
           (isOffered ? null : 'after_reassignment');
-        if (!lateFlag && trip.status === 'available' && route !== startTrip)
+        if (!lateFlag && trip.status === 'available' && !takesBeforeStart(route, trip))
           throw new ApiError('trip_not_started');
         const stored = {
           ...body,
@@ -99,8 +103,10 @@ export const tripRoutes = state => {
     record(startTrip, isNamed, (trip, { flag, driverId, at, odometer }) => {
       if (flag) return;
       if (trip.status !== 'available') throw new ApiError('trip_already_started');
-      if (tripsOf({ id: driverId }).some(({ status }) => status === 'in_progress'))
+      if (tripsOf({ id: driverId }).some(({ status }) => status === 'in_progress')) {
+        postponedStarts.add(trip.id);
         throw new ApiError('active_trip_exists');
+      }
       changeTrip(trip, { status: 'in_progress', driverId, startedAt: at, startOdometer: odometer });
     }),
     record(endTrip, isNamed, (trip, { flag, at, odometer }) => {

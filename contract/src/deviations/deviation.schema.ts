@@ -23,6 +23,7 @@ export const DEVIATION_KINDS = [
   'unseen_stop',
   'unseen_edit',
   'driving_breach',
+  'start_postponed',
 ] as const;
 export type DeviationKind = (typeof DEVIATION_KINDS)[number];
 

@@ -25,7 +25,7 @@ export const syncText = defineText('sync', {
     'cause.refused': 'The server refused this item. Retry, or ask the Control Tower in Chat.',
     'cause.invalid_input': 'The server did not accept a value. Correct it and save again.',
     'cause.active_trip_exists':
-      'The server has another trip of yours in progress. End that one, then retry.',
+      'Another trip of yours was in progress. Retry, and what you recorded goes up.',
     'cause.trip_already_started':
       'This trip was already started on another phone. Discard this item, and the rest goes up.',
     'cause.trip_already_finished': 'This trip was already ended. You can discard this item.',
@@ -45,6 +45,9 @@ export const syncText = defineText('sync', {
     failedItems_one: '{{count}} item could not be sent',
     failedItems_other: '{{count}} items could not be sent',
     workingOffline: 'No signal. You can keep working.',
+    postponed:
+      'Trip {{running}} is also yours. End it, and the start of {{code}} goes through. What you record is still sent.',
+    openTrip: 'Open it',
     'sync.local': 'local',
     'sync.uploading': 'uploading',
     'sync.synced': 'synced',
@@ -80,7 +83,8 @@ export const syncText = defineText('sync', {
     'cause.refused':
       'O servidor recusou este item. Repita ou fale com a Torre de Controle pelo Chat.',
     'cause.invalid_input': 'O servidor não aceitou um valor. Corrija e salve de novo.',
-    'cause.active_trip_exists': 'O servidor tem outra viagem sua em andamento. Encerre-a e repita.',
+    'cause.active_trip_exists':
+      'Havia outra viagem sua em andamento. Repita, e o que você registrou será enviado.',
     'cause.trip_already_started':
       'Esta viagem já foi iniciada em outro celular. Descarte este item e o resto sobe.',
     'cause.trip_already_finished': 'Esta viagem já foi encerrada. Você pode descartar este item.',
@@ -98,6 +102,9 @@ export const syncText = defineText('sync', {
     failedItems_one: '{{count}} item não foi enviado',
     failedItems_other: '{{count}} itens não foram enviados',
     workingOffline: 'Sem sinal. Você pode continuar trabalhando.',
+    postponed:
+      'A viagem {{running}} também é sua. Encerre-a para o início da {{code}} valer. O que você registra continua sendo enviado.',
+    openTrip: 'Abrir',
     'sync.local': 'local',
     'sync.uploading': 'enviando',
     'sync.synced': 'enviado',
@@ -133,7 +140,8 @@ export const syncText = defineText('sync', {
     'cause.refused':
       'El servidor rechazó este elemento. Repite o consulta a la Torre de Control por Chat.',
     'cause.invalid_input': 'El servidor no aceptó un valor. Corrígelo y guarda de nuevo.',
-    'cause.active_trip_exists': 'El servidor tiene otro viaje tuyo en curso. Finalízalo y repite.',
+    'cause.active_trip_exists':
+      'Había otro viaje tuyo en curso. Repite, y se enviará lo que registraste.',
     'cause.trip_already_started':
       'Este viaje ya se inició en otro teléfono. Descarta este elemento y el resto se envía.',
     'cause.trip_already_finished': 'Este viaje ya se finalizó. Puedes descartar este elemento.',
@@ -153,6 +161,9 @@ export const syncText = defineText('sync', {
     failedItems_one: '{{count}} elemento no se envió',
     failedItems_other: '{{count}} elementos no se enviaron',
     workingOffline: 'Sin señal. Puedes seguir trabajando.',
+    postponed:
+      'El viaje {{running}} también es tuyo. Finalízalo para que valga el inicio de {{code}}. Lo que registras se sigue enviando.',
+    openTrip: 'Abrir',
     'sync.local': 'local',
     'sync.uploading': 'enviando',
     'sync.synced': 'enviado',

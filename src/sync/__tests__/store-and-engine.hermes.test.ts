@@ -107,11 +107,11 @@ test('after a captive portal’s page, the same record goes again when its wait 
 test('a refused start is kept with its reason, and holds back what follows it', async () => {
   const phone = await openPhone();
   await phone.outbox.save([startItem(trip), journeyItem(trip)]);
-  phone.answer = () => reply(409, { code: 'active_trip_exists', error: 'No', message: 'No' });
+  phone.answer = () => reply(409, { code: 'trip_already_started', error: 'No', message: 'No' });
   await phone.connect();
   expect(phone.sent).toHaveLength(1);
   expect(phone.pending()).toMatchObject([
-    { state: 'rejected', lastError: { code: 'active_trip_exists' } },
+    { state: 'rejected', lastError: { code: 'trip_already_started' } },
     { state: 'queued', attempts: 0 },
   ]);
 });

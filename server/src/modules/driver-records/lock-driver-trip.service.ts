@@ -34,11 +34,22 @@ export const lockDriverTrip = async (
   return { ...trip, lateFlag: isOffered ? null : 'after_reassignment' };
 };
 
+const isStartPostponed = async ({ db, actor }: Transaction, tripId: string): Promise<boolean> => {
+  const deviation = await db
+    .selectFrom('deviations')
+    .select('id')
+    .where(eb => eb.and({ tripId, driverId: actor.id, kind: 'start_postponed' }))
+    .executeTakeFirst();
+  return deviation !== undefined;
+};
+
+/** A trip whose start waits for another trip's end takes its driver's records all the same. */
 export const lockStartedTrip = async (
   tx: Transaction,
   tripId: string,
 ): Promise<LockedDriverTrip> => {
   const trip = await lockDriverTrip(tx, tripId);
-  if (!trip.lateFlag && trip.status === 'available') throw new ApiError('trip_not_started');
+  if (!trip.lateFlag && trip.status === 'available' && !(await isStartPostponed(tx, tripId)))
+    throw new ApiError('trip_not_started');
   return trip;
 };

@@ -1,21 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { checkEndOdometer } from '@haulnote/contract/trips/trip.rule';
 import type { TripEnd, TripStart } from '@haulnote/contract/trips/trip.schema';
-import { sql } from 'kysely';
 import { NOW } from '../../core/database/database';
 import { ApiError, onViolation, refuseProblems } from '../../core/http/api-error';
+import type { Transaction } from '../../core/transaction';
 import type { Answer } from '../../shared/write-once.service';
 import {
   acknowledgeRecord,
   flagRecord,
   lockDriverTrip,
-  lockStartedTrip,
   type DriverRecord,
   type DriverTransaction,
   type LockedDriverTrip,
 } from '../driver-records';
-import { returnStops } from '../stops';
+import { returnPendingStops } from './pending-stops.service';
 
 const recordOf = (
   subject: 'start' | 'end',
@@ -83,48 +81,29 @@ export const recordStart = async (
   return accept(tx, record, start.odometer);
 };
 
-/** A stop that the Tower added or reopened while the phone could not hear goes back to the Tower. */
-const returnUnseenStops = async (
-  tx: DriverTransaction,
-  record: DriverRecord,
-  knownIds: string[] | undefined,
-): Promise<void> => {
-  const tripId = record.trip.id;
-  const pending = await tx.db
-    .selectFrom('deliveries')
-    .select([
-      'id',
-      sql<boolean>`exists (
-      select from delivery_notes where delivery_id = deliveries.id and trip_id = ${tripId} and flag = 'reopened'
-    )`.as('wasReopened'),
-    ])
-    .where('tripId', '=', tripId)
-    .where('status', '=', 'pending')
-    .execute();
-  if (pending.some(({ id, wasReopened }) => !knownIds || (knownIds.includes(id) && !wasReopened))) {
-    throw new ApiError('deliveries_pending');
-  }
-  for (const { id: deliveryId, wasReopened } of pending) {
-    await returnStops(tx, tripId, [deliveryId], wasReopened ? 'reopened' : 'unseen');
-    await flagRecord(
-      tx,
-      { ...record, id: randomUUID(), subject: 'stop', deliveryId, context: {} },
-      'unseen_stop',
-    );
-  }
-};
+/**
+ * Notes a start that was refused because another of the driver's trips is running. The refusal is not
+ * stored as the start's answer, so the same start goes through once that trip is over.
+ */
+export const postponeStart = async (
+  tx: Transaction,
+  start: TripStart,
+  tripId: string,
+): Promise<void> =>
+  flagRecord(tx, recordOf('start', await lockDriverTrip(tx, tripId), start), 'start_postponed');
 
 export const recordEnd = async (
   tx: DriverTransaction,
   end: TripEnd,
   { id }: { id: string },
 ): Promise<Answer<Receipt>> => {
-  const trip = await lockStartedTrip(tx, id);
+  const trip = await lockDriverTrip(tx, id);
   const record = recordOf('end', trip, end);
   if (trip.lateFlag) return refuseLate(tx, record);
+  if (trip.status === 'available') throw new ApiError('trip_not_started');
   if (trip.status !== 'in_progress') throw new ApiError('trip_already_finished');
   refuseProblems(checkEndOdometer(trip.startOdometer ?? 0, end.odometer));
-  await returnUnseenStops(tx, record, end.knownDeliveryIds);
+  await returnPendingStops(tx, record, end.knownDeliveryIds);
 
   await tx.db
     .updateTable('trips')

@@ -10,7 +10,11 @@ import type { Rows } from '../../../store/persistence/rows.service';
 import type { DriverStore } from '../../../store/store';
 import type { ServerCopy } from '../../../sync/server-copy.interface';
 import { OLDER_FORMAT, catalogReceived, tripStored, tripsUnstored } from '../store/catalog.slice';
-import { selectActiveTrip } from '../store/trips.selector';
+import {
+  selectActiveTrip,
+  selectServersRunningTrip,
+  selectTripSummaries,
+} from '../store/trips.selector';
 import { tripLoaded } from '../store/trips.slice';
 import { keepOnlyTripRows, readTripRow, writeTripRow } from './trip-rows.repository';
 
@@ -85,13 +89,14 @@ export const createTripsRepository = (
     return isWhole;
   };
 
-  const tellIfActiveTripIsGone = (summaries: TripSummary[]): void => {
-    const active = selectActiveTrip(store.getState());
-    const listed = summaries.find(({ id }) => id === active?.id);
-    if (active && (!listed || listed.status === 'cancelled')) {
-      store.dispatch(
-        noticeRaised({ reason: listed ? 'trip_cancelled' : 'trip_taken', tripCode: active.code }),
-      );
+  // Two trips run on the phone while the start of one is postponed.
+  const tellOfLostRunningTrips = (summaries: TripSummary[]): void => {
+    for (const { id, code, status } of selectTripSummaries(store.getState()) ?? []) {
+      const listed = summaries.find(summary => summary.id === id);
+      if (status === 'in_progress' && (!listed || listed.status === 'cancelled'))
+        store.dispatch(
+          noticeRaised({ reason: listed ? 'trip_cancelled' : 'trip_taken', tripCode: code }),
+        );
     }
   };
 
@@ -101,6 +106,8 @@ export const createTripsRepository = (
     expectNews: () => {
       hasNews = true;
     },
+
+    hasRunningTrip: () => selectServersRunningTrip(store.getState()) !== undefined,
 
     markSynced: () => {
       store.dispatch(catalogReceived({ lastSyncAt: isoNow(clock) }));
@@ -124,7 +131,7 @@ export const createTripsRepository = (
     pullTrips: async () => {
       hasNews = false;
       const summaries = await api.call(listTrips, {});
-      tellIfActiveTripIsGone(summaries);
+      tellOfLostRunningTrips(summaries);
       const { summaries: known, storedRevisions } = store.getState().catalog;
       if (JSON.stringify(known) !== JSON.stringify(summaries))
         store.dispatch(catalogReceived({ summaries }));

@@ -45,6 +45,10 @@ export const selectTripSummaries = createSelector(
 export const selectActiveTrip = (state: RootState): TripSummary | undefined =>
   selectTripSummaries(state)?.find(({ status }) => status === 'in_progress');
 
+/** The trip in progress as the server has it, whatever the outbox holds. */
+export const selectServersRunningTrip = (state: RootState): TripSummary | undefined =>
+  state.catalog.summaries?.find(({ status }) => status === 'in_progress');
+
 /** The server no longer offers this trip to the driver. */
 export const selectIsWithdrawn = (state: RootState, tripId: string): boolean =>
   state.catalog.summaries?.every(({ id }) => id !== tripId) ?? false;

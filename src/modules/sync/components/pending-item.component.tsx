@@ -7,9 +7,10 @@ import { Button } from '../../../shared/ui/button.component';
 import { Card } from '../../../shared/ui/card.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { Text } from '../../../shared/ui/text.component';
-import { isFailed } from '../../../store/outbox/item.rule';
+import { isFailed, isPostponed } from '../../../store/outbox/item.rule';
 import type { OutboxItem } from '../../../store/outbox/outbox.interface';
 import { useAppSelector } from '../../../store/store.hook';
+import { usePostponedStart } from '../hooks/postponed-start.hook';
 import { syncText } from '../sync.locales';
 import { OutboxItemRow } from './outbox-item.component';
 
@@ -36,6 +37,7 @@ export const PendingItem = ({
 }: PendingItemProps): ReactNode => {
   const t = useText(syncText);
   const isSending = useAppSelector(state => state.status.sendingIds.includes(item.id));
+  const postponed = usePostponedStart();
   const hasFailed = isFailed(item);
   const stages = { sending: isSending, failed: hasFailed, confirming: item.isUnconfirmed };
   const stage =
@@ -49,6 +51,7 @@ export const PendingItem = ({
       <OutboxItemRow item={item}>
         <Pill label={t(stage)} tone={stage === 'failed' ? 'failed' : 'unsent'} />
       </OutboxItemRow>
+      {isPostponed(item) && postponed && <Text>{postponed.advice}</Text>}
       {hasFailed && (
         <>
           <Text colour={tones.failed.ink}>

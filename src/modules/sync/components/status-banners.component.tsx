@@ -1,5 +1,5 @@
 import { isVersionMismatch } from '@haulnote/contract/core/version';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWorkspace } from '../../../shared/app.context';
 import { useSignal } from '../../../shared/hooks/signal.hook';
@@ -9,10 +9,16 @@ import { Banner } from '../../../shared/ui/banner.component';
 import { selectFailedCount, selectPendingCount } from '../../../store/outbox/outbox.selector';
 import { noticeDismissed } from '../../../store/outbox/outbox.slice';
 import { useAppSelector } from '../../../store/store.hook';
+import { usePostponedStart } from '../hooks/postponed-start.hook';
 import { syncText } from '../sync.locales';
 import { StrandedDrafts } from './stranded-drafts.component';
 
-const SyncNotice = (): ReactNode => {
+interface StatusBannersProps {
+  /** The trip on screen, if any. */
+  tripId?: string;
+}
+
+const SyncNotice = ({ tripId }: StatusBannersProps): ReactNode => {
   const t = useText(syncText);
   const common = useText(commonText);
   const navigation = useNavigation();
@@ -22,6 +28,7 @@ const SyncNotice = (): ReactNode => {
   const failed = useAppSelector(selectFailedCount);
   const isSending = useAppSelector(state => state.status.sendingIds.length > 0);
   const failure = useAppSelector(state => state.status.refreshFailure);
+  const postponed = usePostponedStart();
 
   if (isVersionMismatch(failure))
     return (
@@ -33,6 +40,18 @@ const SyncNotice = (): ReactNode => {
         tone="failed"
         text={t('failedItems', { count: failed })}
         action={{ label: common('review'), onPress: () => navigation.navigate('SyncStatus') }}
+      />
+    );
+  }
+  if (postponed) {
+    const { advice, runningTripId } = postponed;
+    const open = (): void =>
+      navigation.dispatch(StackActions.push('TripDetail', { tripId: runningTripId }));
+    return (
+      <Banner
+        tone="occurrence"
+        text={advice}
+        action={runningTripId === tripId ? undefined : { label: t('openTrip'), onPress: open }}
       />
     );
   }
@@ -53,7 +72,7 @@ const SyncNotice = (): ReactNode => {
 };
 
 /** What happened to the driver's trips, and what is still on the phone. Nothing when all is well. */
-export const StatusBanners = (): ReactNode => {
+export const StatusBanners = ({ tripId }: StatusBannersProps): ReactNode => {
   const t = useText(syncText);
   const { store } = useWorkspace();
   const notices = useAppSelector(state => state.outbox.notices);
@@ -68,7 +87,7 @@ export const StatusBanners = (): ReactNode => {
         />
       ))}
       <StrandedDrafts />
-      <SyncNotice />
+      <SyncNotice tripId={tripId} />
     </>
   );
 };

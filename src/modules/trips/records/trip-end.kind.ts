@@ -1,10 +1,9 @@
 import { endTrip } from '@haulnote/contract/trips/trip.route';
 import type { TripEnd } from '@haulnote/contract/trips/trip.schema';
-import type { Fact, PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
+import type { PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
 import { stopsRecorded, TRIP_LANE, tripStarted } from '../../../store/outbox/trip-record.rule';
 import { tripsText } from '../trips.locales';
-
-export const EARLIER_TRIPS_ENDED: Fact = 'trips-ended:earlier';
+import { EARLIER_TRIPS_ENDED, startAccepted } from './facts';
 
 export const tripEndKind: RecordKind<PayloadOf<TripEnd>, 'end'> = {
   lane: TRIP_LANE,
@@ -13,7 +12,7 @@ export const tripEndKind: RecordKind<PayloadOf<TripEnd>, 'end'> = {
   partOf: null,
   dependencies: ({ trip }) => ({
     holdsBack: [EARLIER_TRIPS_ENDED],
-    waitsFor: [tripStarted(trip), stopsRecorded(trip)],
+    waitsFor: [startAccepted(trip), stopsRecorded(trip)],
     discardUndoes: [],
     discardedWithout: [tripStarted(trip), stopsRecorded(trip)],
   }),

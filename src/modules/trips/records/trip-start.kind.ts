@@ -1,20 +1,21 @@
 import { startTrip } from '@haulnote/contract/trips/trip.route';
 import type { TripStart } from '@haulnote/contract/trips/trip.schema';
+import { isPostponed } from '../../../store/outbox/item.rule';
 import type { PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
 import { TRIP_LANE, tripStarted } from '../../../store/outbox/trip-record.rule';
 import { tripsText } from '../trips.locales';
-import { EARLIER_TRIPS_ENDED } from './trip-end.kind';
+import { EARLIER_TRIPS_ENDED, startAccepted } from './facts';
 
 export const tripStartKind: RecordKind<PayloadOf<TripStart>, 'start'> = {
   lane: TRIP_LANE,
   send: ({ id, trip, payload }, { api }) =>
     api.call(startTrip, { params: { id: trip.id }, body: { ...payload, id } }),
   partOf: null,
-  dependencies: ({ trip, lastError }) => ({
-    holdsBack: [tripStarted(trip)],
+  dependencies: ({ trip, ...progress }) => ({
+    holdsBack: [startAccepted(trip), ...(isPostponed(progress) ? [] : [tripStarted(trip)])],
     waitsFor: [EARLIER_TRIPS_ENDED],
     // A trip that another phone started first stays started.
-    discardUndoes: lastError?.code === 'trip_already_started' ? [] : [tripStarted(trip)],
+    discardUndoes: progress.lastError?.code === 'trip_already_started' ? [] : [tripStarted(trip)],
     discardedWithout: [],
   }),
   uniqueKey: null,

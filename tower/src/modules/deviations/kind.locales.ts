@@ -19,6 +19,9 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_stop': 'Stop that the driver never saw',
     'title.unseen_edit': 'Edit that the driver never saw',
     'title.driving_breach': 'Driving-time limit passed',
+    'title.start_postponed': 'Second trip started',
+    'why.start_postponed':
+      'The driver started this trip while another of theirs was running. Its records arrive, and it starts by itself once the other is ended, cancelled or reassigned.',
     'why.far_from_pin': 'The driver was {{figure}} from the stop’s pin when recording this note.',
     'why.expense_over_limit':
       'The driver entered {{figure}}, above the company’s limit of {{limit}}.',
@@ -81,6 +84,9 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_stop': 'Parada que o motorista não viu',
     'title.unseen_edit': 'Alteração que o motorista não viu',
     'title.driving_breach': 'Limite de jornada excedido',
+    'title.start_postponed': 'Segunda viagem iniciada',
+    'why.start_postponed':
+      'O motorista iniciou esta viagem com outra em andamento. Os registros chegam, e ela começa sozinha quando a outra for encerrada, cancelada ou transferida.',
     'why.far_from_pin':
       'O motorista estava a {{figure}} do ponto da parada ao fazer este registro.',
     'why.expense_over_limit':
@@ -146,6 +152,9 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_stop': 'Parada que el conductor no vio',
     'title.unseen_edit': 'Cambio que el conductor no vio',
     'title.driving_breach': 'Límite de jornada superado',
+    'title.start_postponed': 'Segundo viaje iniciado',
+    'why.start_postponed':
+      'El conductor inició este viaje con otro en curso. Sus registros llegan, y empieza solo cuando el otro se finaliza, se cancela o se reasigna.',
     'why.far_from_pin':
       'El conductor estaba a {{figure}} del punto de la parada al hacer este registro.',
     'why.expense_over_limit':

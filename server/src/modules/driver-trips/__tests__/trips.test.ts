@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getStop } from '@haulnote/contract/planning/stop.route';
 import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
@@ -55,6 +56,25 @@ test('a stop that the phone never saw returns to the Tower when the trip ends', 
     { kind: 'unseen_stop', deliveryId: unseen.id },
   ]);
   expect(await carrier.driver.spend(trip)).toMatchObject({ flag: null });
+});
+
+test('a stop with another driver’s late note does not keep the trip from ending', async () => {
+  const carrier = await createCarrier(server);
+  const successor = await carrier.addDriver();
+  const trip = await carrier.addTrip();
+  const [signed, other] = trip.deliveries;
+  await carrier.driver.start(trip);
+  await carrier.changeTrip(trip, { driverId: successor.id });
+  await carrier.driver.deliver(signed);
+  await successor.deliver(other);
+
+  await successor.end(trip);
+  expect(await carrier.admin.call(getStop, { params: signed })).toMatchObject({
+    tripId: null,
+    returnReason: 'handed_back',
+    notes: [{ flag: 'after_reassignment' }],
+  });
+  expect(await carrier.deviations()).toMatchObject([{ kind: 'after_reassignment' }]);
 });
 
 test('a start keeps the tap’s time and null coordinates, and a wrong clock is flagged, not refused', async () => {

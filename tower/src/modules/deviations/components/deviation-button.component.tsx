@@ -45,6 +45,7 @@ const LOOKS: Record<DeviationKind, [IconType, Tone]> = {
   unseen_stop: [IoEyeOffOutline, 'occurrence'],
   unseen_edit: [IoEyeOffOutline, 'occurrence'],
   driving_breach: [IoHourglassOutline, 'failed'],
+  start_postponed: [IoSwapHorizontalOutline, 'occurrence'],
 };
 
 interface DeviationButtonProps {
