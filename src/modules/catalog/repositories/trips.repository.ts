@@ -1,4 +1,5 @@
 import { getProfile } from '@haulnote/contract/auth/auth.route';
+import { API_VERSION } from '@haulnote/contract/core/version';
 import { listOccurrenceTypes } from '@haulnote/contract/deliveries/delivery.route';
 import { getTrip, listTrips } from '@haulnote/contract/trips/trip.route';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
@@ -9,7 +10,13 @@ import { noticeRaised } from '../../../store/outbox/outbox.slice';
 import type { Rows } from '../../../store/persistence/rows.service';
 import type { DriverStore } from '../../../store/store';
 import type { ServerCopy } from '../../../sync/server-copy.interface';
-import { OLDER_FORMAT, catalogReceived, tripStored, tripsUnstored } from '../store/catalog.slice';
+import {
+  FROM_OLDER_APP,
+  appUpdated,
+  catalogReceived,
+  tripStored,
+  tripsUnstored,
+} from '../store/catalog.slice';
 import {
   selectActiveTrip,
   selectServersRunningTrip,
@@ -132,6 +139,7 @@ export const createTripsRepository = (
       hasNews = false;
       const summaries = await api.call(listTrips, {});
       tellOfLostRunningTrips(summaries);
+      if (store.getState().catalog.apiVersion !== API_VERSION) store.dispatch(appUpdated());
       const { summaries: known, storedRevisions } = store.getState().catalog;
       if (JSON.stringify(known) !== JSON.stringify(summaries))
         store.dispatch(catalogReceived({ summaries }));
@@ -146,7 +154,7 @@ export const createTripsRepository = (
       const gone = Object.keys(storedRevisions).filter(
         storedId => !summaries.some(({ id }) => id === storedId),
       );
-      if (gone.length > 0 || Object.values(storedRevisions).includes(OLDER_FORMAT)) {
+      if (gone.length > 0 || Object.values(storedRevisions).includes(FROM_OLDER_APP)) {
         await keepOnlyTripRows(
           rows,
           summaries.map(({ id }) => id),

@@ -1,4 +1,5 @@
 import type { Profile } from '@haulnote/contract/auth/auth.schema';
+import { API_VERSION, FIRST_API_VERSION } from '@haulnote/contract/core/version';
 import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
@@ -12,6 +13,8 @@ export interface CatalogState {
   summaries: TripSummary[] | null;
   /** The revision of each whole trip that is on disk. */
   storedRevisions: Record<string, number>;
+  /** The driver API of the app that fetched those trips. What it did not know, it stored as `unknown`. */
+  apiVersion: number;
   lastSyncAt: string | null;
 }
 
@@ -20,8 +23,19 @@ const initialState: CatalogState = {
   occurrenceTypes: [],
   summaries: null,
   storedRevisions: {},
+  apiVersion: FIRST_API_VERSION,
   lastSyncAt: null,
 };
+
+/** The revision of a trip that an older app stored. It matches no server's, so the trip is fetched again. */
+export const FROM_OLDER_APP = -1;
+
+const withTripsFromOlderApp = (state: CatalogState): CatalogState => ({
+  ...state,
+  storedRevisions: Object.fromEntries(
+    Object.keys(state.storedRevisions).map(id => [id, FROM_OLDER_APP]),
+  ),
+});
 
 export const catalogSlice = createSlice({
   name: 'catalog',
@@ -36,21 +50,14 @@ export const catalogSlice = createSlice({
     tripsUnstored: (state, { payload: ids }: PayloadAction<string[]>) => {
       ids.forEach(id => delete state.storedRevisions[id]);
     },
+    appUpdated: state => ({ ...withTripsFromOlderApp(state), apiVersion: API_VERSION }),
   },
 });
 
-export const { catalogReceived, tripStored, tripsUnstored } = catalogSlice.actions;
-
-/** The revision of a trip stored in an older format. It matches no server's, so the trip is fetched again. */
-export const OLDER_FORMAT = -1;
+export const { appUpdated, catalogReceived, tripStored, tripsUnstored } = catalogSlice.actions;
 
 export const catalogStorage: SliceStorage<CatalogState> = {
   isKeptAfterSignOut: false,
   migrations: {},
-  afterMigrations: state => ({
-    ...state,
-    storedRevisions: Object.fromEntries(
-      Object.keys(state.storedRevisions).map(id => [id, OLDER_FORMAT]),
-    ),
-  }),
+  afterMigrations: withTripsFromOlderApp,
 };
