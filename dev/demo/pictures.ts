@@ -1,3 +1,4 @@
+import { LIMITS } from '@haulnote/contract/core/limits';
 import sharp, { type Sharp } from 'sharp';
 
 const svg = (width: number, height: number, shapes: string): Sharp =>
@@ -50,6 +51,38 @@ export const drawReceipt = (variant: number): Promise<Buffer> => {
     800,
     `<rect width="600" height="800" fill="#4e5a63"/><rect x="140" y="60" width="320" height="660" fill="#fbfaf5"/><rect x="210" y="105" width="180" height="22" fill="#444"/>${lines.join('')}`,
   )
+    .jpeg()
+    .toBuffer();
+};
+
+/** A drawing as a phone would upload it: full size, and with the grain that makes a photo heavy. */
+export const asCameraPhoto = async (drawing: Buffer): Promise<Buffer> => {
+  const [width, height] = [LIMITS.photoLongSide, LIMITS.photoLongSide * 0.75];
+  const noise = { type: 'gaussian', mean: 128, sigma: 22 } as const;
+  const grain = { width, height, channels: 3, background: 'grey', noise } as const;
+  return sharp(drawing)
+    .resize(width, height)
+    .composite([{ input: { create: grain }, blend: 'overlay' }])
+    .jpeg({ quality: LIMITS.photoQuality * 100 })
+    .toBuffer();
+};
+
+/** The stamped and signed stubs of up to three invoices, on a counter. */
+export const drawStubs = (numbers: readonly string[]): Promise<Buffer> => {
+  const stubs = numbers.map(
+    (number, index) => `<g transform="translate(70 ${620 - numbers.length * 170 + index * 340}) rotate(-2)" font-family="sans-serif">
+      <rect width="1460" height="290" fill="#f3f0e6"/>
+      <path d="M20 20h1420v250H20zM1160 20v250M20 110h1140M340 110v160" fill="none" stroke="#222" stroke-width="3"/>
+      <g font-size="19" fill="#222">
+        <text x="34" y="56">RECEBEMOS OS PRODUTOS CONSTANTES DA NOTA FISCAL INDICADA AO LADO</text>
+        <text x="34" y="138">DATA DE RECEBIMENTO</text><text x="354" y="138">IDENTIFICAÇÃO E ASSINATURA DO RECEBEDOR</text>
+        <g font-size="40" font-weight="bold" text-anchor="middle"><text x="1300" y="110">NF-e</text><text x="1300" y="180">Nº ${number}</text></g>
+      </g>
+      <g fill="none" stroke="#1d3a9c" stroke-width="4"><path d="M400 235${' c50-70-20-70 16 0s16-24 30-4'.repeat(7)}"/><rect x="820" y="160" width="300" height="90"/></g>
+      <text x="850" y="220" font-size="38" fill="#1d3a9c">RECEBIDO</text>
+    </g>`,
+  );
+  return svg(1600, 1200, `<rect width="1600" height="1200" fill="#8a7358"/>${stubs.join('')}`)
     .jpeg()
     .toBuffer();
 };

@@ -1,70 +1,95 @@
-import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { proofText } from '@haulnote/presentation/proof/proof.locales';
-import { createFormat, type Format } from '@haulnote/presentation/text/format';
-import { termText } from '@haulnote/presentation/text/term.locales';
+import { groupBy } from '@haulnote/contract/core/group-by.util';
 import type { Language } from '@haulnote/contract/core/language';
-import { translator, type TranslateOf } from '@haulnote/presentation/text/translate';
-import type { Selectable } from 'kysely';
+import { lateNoteOf, resolvingNoteOf, stageOf } from '@haulnote/contract/deliveries/delivery.rule';
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { sql, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
-import type { DeliveryNotesTable } from '../../core/database/tables';
 import type { Services } from '../../core/module';
 import { loadCompany } from '../company';
-import { mediaPathOf } from '../media';
+import { loadDeliveries } from '../stops';
+import { visitOfInvoice } from './invoice-visit.rule';
+import type { InvoiceProof, Letterhead, ProofStop, StopsProof, Visit } from './proof.interface';
+import { consignmentOf, loadVisitReader } from './visits.query';
 
-/** Everything that a proof prints. */
-export interface Proof {
-  carrier: string;
-  language: Language;
-  t: TranslateOf<typeof proofText>;
-  term: TranslateOf<typeof termText>;
-  format: Format;
-  deliveries: Delivery[];
-  /** By note id: a stop's notes may come from several trips and drivers. */
-  names: Map<string, Selectable<DeliveryNotesTable>['names']>;
-  /** By storage key. */
-  files: Map<string, { path: string; sha256: string; mime: string }>;
-}
-
-export const gatherProof = async (
-  { db, settings }: Services,
+const loadLetterhead = async (
+  { db }: Services,
   companyId: string,
-  deliveries: Delivery[],
   chosenLanguage?: Language,
-): Promise<Proof> => {
-  const notes = deliveries.flatMap(delivery => delivery.notes);
-  const noteIds = notes.map(({ id }) => id);
-  const keys = notes.flatMap(({ signatureKey, attachments }) =>
-    attachments.map(({ storageKey }) => storageKey).concat(signatureKey ?? []),
-  );
-  const [company, media, named] = await Promise.all([
-    loadCompany(db, companyId),
-    db
-      .selectFrom('media')
-      .select(['id', 'sha256', 'mime'])
-      .where('companyId', '=', companyId)
-      .where(isAnyOf('id', keys))
-      .execute(),
-    db
-      .selectFrom('deliveryNotes')
-      .select(['id', 'names'])
-      .where('companyId', '=', companyId)
-      .where(isAnyOf('id', noteIds))
-      .execute(),
-  ]);
-  const language = chosenLanguage ?? company.language;
+): Promise<Letterhead> => {
+  const { name, language, currency, timeZone, country } = await loadCompany(db, companyId);
   return {
-    carrier: company.name,
-    language,
-    t: translator(proofText, language),
-    term: translator(termText, language),
-    format: createFormat({ ...company, language }),
-    deliveries,
-    names: new Map(named.map(({ id, names }) => [id, names])),
-    files: new Map(
-      media.map(({ id, sha256, mime }) => [
-        id,
-        { sha256, mime, path: mediaPathOf(settings.MEDIA_DIR, { companyId, sha256 }) },
-      ]),
-    ),
+    carrier: name,
+    language: chosenLanguage ?? language,
+    currency,
+    timeZone,
+    country,
+    issuedAt: new Date().toISOString(),
   };
+};
+
+const asOnDayOf = (letterhead: Letterhead, visit?: Visit): Letterhead => ({
+  ...letterhead,
+  carrier: visit?.carrier ?? letterhead.carrier,
+});
+
+export const loadStopsProof = async (
+  services: Services,
+  companyId: string,
+  deliveries: readonly Delivery[],
+  language?: Language,
+): Promise<StopsProof> => {
+  const [letterhead, visitOf] = await Promise.all([
+    loadLetterhead(services, companyId, language),
+    loadVisitReader(services, companyId, deliveries),
+  ]);
+  const stops = deliveries.map((stop): ProofStop => {
+    const leading = resolvingNoteOf(stop) ?? lateNoteOf(stop) ?? stop.notes.at(-1);
+    return {
+      ...consignmentOf(stop, leading),
+      tripId: stop.tripId,
+      sequence: stop.sequence,
+      stage: stageOf(stop),
+      visits: stop.notes
+        .toSorted((a, b) => Number(b === leading) - Number(a === leading))
+        .map(note => visitOf(stop, note)),
+    };
+  });
+  return { letterhead: asOnDayOf(letterhead, stops.flatMap(({ visits }) => visits)[0]), stops };
+};
+
+/**
+ * The proofs of many invoices, in the order asked, in a fixed number of queries. One that no stop of
+ * the company carries is left out. A note that is flagged or was set aside proves nothing to a shipper.
+ */
+export const loadInvoiceProofs = async (
+  services: Services,
+  companyId: string,
+  invoiceIds: readonly string[],
+  language?: Language,
+): Promise<InvoiceProof[]> => {
+  const stops = await loadDeliveries(
+    services.db,
+    companyId,
+    sql<SqlBool>`deliveries.id = any(array(select delivery_id from invoices where ${isAnyOf('id', invoiceIds)}))`,
+  );
+  const [letterhead, visitOf] = await Promise.all([
+    loadLetterhead(services, companyId, language),
+    loadVisitReader(services, companyId, stops),
+  ]);
+  const planned = new Map(stops.flatMap(({ invoices }) => invoices.map(each => [each.id, each])));
+  const latestFirst = stops
+    .flatMap(stop => stop.notes.filter(({ flag }) => !flag).map(note => visitOf(stop, note)))
+    .sort((a, b) => Date.parse(b.note.createdAt) - Date.parse(a.note.createdAt));
+  const visitsByInvoice = groupBy(
+    latestFirst.flatMap(visit => visit.invoices.map(({ id }) => ({ id, visit }))),
+    ({ id }) => id,
+  );
+
+  return invoiceIds.flatMap(id => {
+    const own = (visitsByInvoice.get(id) ?? []).flatMap(({ visit }) => visitOfInvoice(visit, id) ?? []);
+    const isAttempt = ({ note }: Visit): boolean => note.outcome === 'attempted';
+    const visits = own.toSorted((a, b) => Number(isAttempt(a)) - Number(isAttempt(b)));
+    const invoice = visits[0]?.invoices[0] ?? planned.get(id);
+    return invoice ? { letterhead: asOnDayOf(letterhead, visits[0]), invoice, visits } : [];
+  });
 };

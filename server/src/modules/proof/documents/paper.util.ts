@@ -1,14 +1,20 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { palette, tones, type Tone } from '@haulnote/presentation/look/palette';
+import { create as createFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 export type Paper = PDFKit.PDFDocument;
 
 const { resolve } = createRequire(import.meta.url);
 
+// Parsed once for all documents. PDFKit takes a parsed font, though its typings name only files.
+const parseFont = (file: string): string =>
+  createFont(readFileSync(resolve(`@expo-google-fonts/noto-sans/${file}`))) as unknown as string;
+
 // PDF's built-in fonts lack many letters that names hold.
-const REGULAR = resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf');
-const BOLD = resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf');
+const REGULAR = parseFont('400Regular/NotoSans_400Regular.ttf');
+const BOLD = parseFont('700Bold/NotoSans_700Bold.ttf');
 
 export const MARGIN = 44;
 export const WIDTH = 595 - 2 * MARGIN;
@@ -36,9 +42,14 @@ export const newPaper = (options: PDFKit.PDFDocumentOptions): Paper =>
 export const pen = (paper: Paper, style: Style, colour: string = STYLES[style].colour): Paper =>
   paper.font(STYLES[style].font).fontSize(STYLES[style].size).fillColor(colour);
 
+export const joined = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+export const roomLeft = (paper: Paper): number => paper.page.maxY() - paper.y;
+
 /** Turns the page unless this much still fits on it. */
 export const makeRoom = (paper: Paper, height: number): void => {
-  if (paper.y + height > paper.page.maxY()) paper.addPage();
+  if (height > roomLeft(paper)) paper.addPage();
 };
 
 export const paragraph = (paper: Paper, style: Style, text: string): Paper =>
@@ -52,7 +63,7 @@ export const rule = (paper: Paper, y: number = paper.y): Paper =>
     .stroke(palette.fieldBorder);
 
 export const band = (paper: Paper, tone: Tone, text: string): void => {
-  makeRoom(paper, 110);
+  makeRoom(paper, 150);
   const top = paper.y + GAP;
   paper.roundedRect(MARGIN, top, WIDTH, 24, 6).fill(tones[tone].tint);
   pen(paper, 'heading', tones[tone].ink).text(text, MARGIN + GAP, top + 4, { lineBreak: false });
@@ -89,13 +100,27 @@ export const row = (paper: Paper, cells: Cell[], padding = 3): void => {
   paper.y = top + height;
 };
 
-export type Fact = [label: string, value: string | null | undefined];
+export const tableRow = (
+  paper: Paper,
+  columns: readonly Omit<Cell, 'text'>[],
+  texts: string[],
+  look: Partial<Cell> = {},
+): void => {
+  row(
+    paper,
+    columns.map((column, index) => ({ ...column, ...look, text: texts[index] ?? '' })),
+    2,
+  );
+  rule(paper);
+};
 
-/** Labelled values, three to a line. One with no value is left out. */
-export const facts = (paper: Paper, all: Fact[]): void => {
+export type Fact = [label: string, value: string | false | null | undefined];
+
+/** Labelled values, each a third of the page wide. One with no value is left out. */
+export const facts = (paper: Paper, all: Fact[], perLine = 3): void => {
   const known = all.filter(([, value]) => value);
-  for (let first = 0; first < known.length; first += 3) {
-    const line = known.slice(first, first + 3);
+  for (let first = 0; first < known.length; first += perLine) {
+    const line = known.slice(first, first + perLine);
     makeRoom(paper, 44);
     row(
       paper,
@@ -104,7 +129,7 @@ export const facts = (paper: Paper, all: Fact[]): void => {
     );
     row(
       paper,
-      line.map(([, text]) => ({ text: text ?? '', share: 1 / 3, style: 'strong' })),
+      line.map(([, text]) => ({ text: text || '', share: 1 / 3, style: 'strong' })),
       0,
     );
     paper.y += GAP / 2;

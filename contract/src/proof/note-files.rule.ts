@@ -1,0 +1,32 @@
+import { groupBy } from '../core/group-by.util';
+import type { AttachmentKind, Note, NoteAddition } from '../deliveries/note.schema';
+import type { RevisionInvoice } from '../deliveries/revision.schema';
+
+export type FileRole = 'signature' | 'stub' | AttachmentKind;
+
+export interface NoteFile {
+  role: FileRole;
+  storageKey: string;
+  name?: string | null;
+  /** The invoices whose stubs it shows. */
+  invoiceIds?: readonly string[];
+  /** Set on one that was added after the note was saved. */
+  added?: Pick<NoteAddition, 'authorName' | 'createdAt'>;
+}
+
+/** Every file of a note, with those that were added later at the end. */
+export const filesOfNote = (note: Note): NoteFile[] => {
+  const { signatureKey, invoices = [], attachments, additions = [] } = note;
+  const files: NoteFile[] = signatureKey ? [{ role: 'signature', storageKey: signatureKey }] : [];
+  for (const [storageKey, covered] of groupBy(invoices, ({ stubKey }) => stubKey)) {
+    if (storageKey) files.push({ role: 'stub', storageKey, invoiceIds: covered.map(({ id }) => id) });
+  }
+  for (const { kind, storageKey, name } of attachments) files.push({ role: kind, storageKey, name });
+  for (const { kind, storageKey, invoiceIds, authorName, createdAt } of additions)
+    files.push({ role: kind, storageKey, invoiceIds, added: { authorName, createdAt } });
+  return files;
+};
+
+/** Invoices that name no shipper count as one shipper's: a carrier with one is never asked for it. */
+export const haveOneShipper = (invoices: readonly Pick<RevisionInvoice, 'shipper'>[]): boolean =>
+  new Set(invoices.map(({ shipper }) => shipper?.taxId || shipper?.name || '')).size <= 1;

@@ -1,0 +1,35 @@
+import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
+import type { NoteFile } from '@haulnote/contract/proof/note-files.rule';
+import type { Format } from '../text/format';
+import type { TranslateOf } from '../text/translate';
+import type { proofText } from './proof.locales';
+
+export interface FileLabels {
+  label: string;
+  /** Who added it after the note was saved, and when. */
+  addedLater?: string;
+}
+
+/** Names a note's files, the same on screen and on paper. */
+export const labelFiles = <File extends NoteFile>(
+  files: readonly File[],
+  invoices: readonly Pick<RevisionInvoice, 'id' | 'number'>[],
+  { t, format }: { t: TranslateOf<typeof proofText>; format: Format },
+): (File & FileLabels)[] => {
+  const photos = files.filter(({ role }) => role === 'photo');
+  const labelOf = (file: File): string => {
+    if (file.role === 'photo') return t('photo', { number: photos.indexOf(file) + 1 });
+    const numbers = invoices
+      .filter(({ id }) => file.invoiceIds?.includes(id))
+      .map(({ number }) => number)
+      .join(', ');
+    return numbers ? t('stubOf', { numbers }) : (file.name ?? t(file.role));
+  };
+  return files.map(file => ({
+    ...file,
+    label: labelOf(file),
+    addedLater:
+      file.added &&
+      t('addedLater', { author: file.added.authorName, at: format.timestamp(file.added.createdAt) }),
+  }));
+};

@@ -1,0 +1,3 @@
+export type { InvoiceProof } from './proof.interface';
+export { loadInvoiceProofs } from './proof.query';
+export { drawInvoiceProof, sendInvoiceProof } from './send-proof.service';

@@ -1,0 +1,40 @@
+import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
+import type { ProofFile, Visit } from './proof.interface';
+
+/** What a visit may tell the shipper of one invoice, or nothing if the invoice was not part of it. */
+export const visitOfInvoice = (visit: Visit, invoiceId: string): Visit | undefined => {
+  const { note, invoices, files } = visit;
+  const invoice = invoices.find(({ id }) => id === invoiceId);
+  if (!invoice) return undefined;
+
+  // The driver's words, photos and files are about the whole stop, and on a partial note about what fell short.
+  const isAboutOthers =
+    !haveOneShipper(invoices) || (note.outcome === 'partial' && invoice.outcome === 'delivered');
+
+  // By content, since one photo may have been uploaded once for each invoice.
+  const showsOneShipper = ({ sha256 }: ProofFile): boolean => {
+    const shownIds = files.flatMap(file => (file.sha256 === sha256 && file.invoiceIds) || []);
+    return haveOneShipper(invoices.filter(({ id }) => shownIds.includes(id)));
+  };
+  const stubs = files.filter(file => file.role === 'stub' && file.invoiceIds?.includes(invoiceId));
+  const ownStubs = stubs.filter(showsOneShipper);
+
+  return {
+    ...visit,
+    invoices: [invoice],
+    note: {
+      ...note,
+      outcome: invoice.outcome ?? note.outcome,
+      occurrenceCode: invoice.occurrenceCode ?? null,
+      occurrenceLabel: invoice.occurrenceLabel ?? null,
+      text: isAboutOthers ? null : note.text,
+      missedEdit: false,
+      madeToStand: note.madeToStand && { ...note.madeToStand, reason: '' },
+    },
+    files: [
+      ...files.filter(({ role }) => role === 'signature'),
+      ...(ownStubs.length > 0 ? ownStubs : stubs.map(stub => ({ ...stub, path: null }))),
+      ...files.filter(({ role }) => !isAboutOthers && (role === 'photo' || role === 'file')),
+    ],
+  };
+};

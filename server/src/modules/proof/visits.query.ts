@@ -1,0 +1,65 @@
+import { invoicesOfNote } from '@haulnote/contract/deliveries/delivery.rule';
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import type { Note } from '@haulnote/contract/deliveries/note.schema';
+import { filesOfNote } from '@haulnote/contract/proof/note-files.rule';
+import { isAnyOf } from '../../core/database/database';
+import type { Services } from '../../core/module';
+import { mediaPathOf } from '../media';
+import type { Consignment, Visit } from './proof.interface';
+
+/** A stop as one of its notes saw it, or as it is shown if there is none. */
+export const consignmentOf = (stop: Delivery, note?: Note): Consignment => {
+  const { customer, addressText } = note?.revision ?? stop;
+  return {
+    customerName: customer.name,
+    customerTaxId: customer.taxId,
+    addressText,
+    invoices: note ? invoicesOfNote(stop, note) : stop.invoices,
+  };
+};
+
+/** Fetches the files and names of all these stops' notes at once, and gives a way to read each note. */
+export const loadVisitReader = async (
+  { db, settings }: Services,
+  companyId: string,
+  stops: readonly Delivery[],
+): Promise<(stop: Delivery, note: Note) => Visit> => {
+  const notes = stops.flatMap(stop => stop.notes);
+  const noteIds = notes.map(({ id }) => id);
+  const storageKeys = notes.flatMap(filesOfNote).map(({ storageKey }) => storageKey);
+  const [media, named] = await Promise.all([
+    db
+      .selectFrom('media')
+      .select(['id', 'sha256', 'mime'])
+      .where('companyId', '=', companyId)
+      .where(isAnyOf('id', storageKeys))
+      .execute(),
+    db
+      .selectFrom('deliveryNotes')
+      .select(['id', 'names'])
+      .where('companyId', '=', companyId)
+      .where(isAnyOf('id', noteIds))
+      .execute(),
+  ]);
+  const namesByNote = new Map(named.map(({ id, names }) => [id, names]));
+  const storedByKey = new Map(
+    media.map(({ id, sha256, mime }) => [
+      id,
+      { sha256, mime, path: mediaPathOf(settings.MEDIA_DIR, { companyId, sha256 }) },
+    ]),
+  );
+
+  return (stop, whole) => {
+    const { revision: _r, invoices: _v, items: _i, attachments: _a, additions: _d, ...note } = whole;
+    const names = namesByNote.get(note.id);
+    return {
+      ...consignmentOf(stop, whole),
+      note: { ...note, driverName: names?.driver, tripCode: names?.trip },
+      plate: names?.plate,
+      files: filesOfNote(whole).flatMap(file => {
+        const stored = storedByKey.get(file.storageKey);
+        return stored ? { ...file, ...stored } : [];
+      }),
+    };
+  };
+};
