@@ -14,6 +14,7 @@ const ID_MEANINGS = {
   deliveries: 'deliveryId',
   stops: 'deliveryId',
   'delivery-notes': 'noteId',
+  invoices: 'invoiceId',
   expenses: 'expenseId',
   advances: 'advanceId',
   deviations: 'deviationId',

@@ -64,6 +64,7 @@ export const createWorld = async (server, word) => {
       tripId: trip.id,
       deliveryId: pending.id,
       customerId: pending.customerId,
+      invoiceId: pending.invoices[0].id,
       noteId: note.id,
       expenseId: expense.id,
       advanceId,

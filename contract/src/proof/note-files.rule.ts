@@ -30,3 +30,12 @@ export const filesOfNote = (note: Note): NoteFile[] => {
 /** Invoices that name no shipper count as one shipper's: a carrier with one is never asked for it. */
 export const haveOneShipper = (invoices: readonly Pick<RevisionInvoice, 'shipper'>[]): boolean =>
   new Set(invoices.map(({ shipper }) => shipper?.taxId || shipper?.name || '')).size <= 1;
+
+/** The invoices whose only stub photos show another shipper's stub too, and so cannot go in their proofs. */
+export const invoicesWithSharedStub = (invoices: readonly RevisionInvoice[], note: Note): RevisionInvoice[] => {
+  const photographedTogether = filesOfNote(note).map(({ invoiceIds }) => invoices.filter(({ id }) => invoiceIds?.includes(id)));
+  return invoices.filter(invoice => {
+    const stubs = photographedTogether.filter(shown => shown.includes(invoice));
+    return stubs.length > 0 && !stubs.some(haveOneShipper);
+  });
+};

@@ -42,7 +42,7 @@ export const proofText = defineText('proof', {
     stubWithheld:
       'This stub was photographed together with another shipper’s, so the photo is not printed. The carrier keeps it.',
     stubShared:
-      'One photo shows the stubs of different shippers, so it is left out of the proofs of {{numbers}}. Ask the driver to add a photo of each stub.',
+      'Without its stub: the photo shows another shipper’s too.',
     hashes: 'SHA-256 of the original files',
     shipper: 'Shipper',
     address: 'Address',
@@ -105,7 +105,7 @@ export const proofText = defineText('proof', {
     stubWithheld:
       'Este canhoto foi fotografado junto com o de outro embarcador, por isso a foto não é impressa. A transportadora a mantém guardada.',
     stubShared:
-      'Uma foto mostra canhotos de embarcadores diferentes, por isso fica fora dos comprovantes de {{numbers}}. Peça ao motorista uma foto de cada canhoto.',
+      'Sem o canhoto: a foto também mostra o de outro embarcador.',
     hashes: 'SHA-256 dos arquivos originais',
     shipper: 'Embarcador',
     address: 'Endereço',
@@ -168,7 +168,7 @@ export const proofText = defineText('proof', {
     stubWithheld:
       'Este talón se fotografió junto con el de otro remitente, por lo que la foto no se imprime. El transportista la conserva.',
     stubShared:
-      'Una foto muestra talones de remitentes distintos, por lo que no aparece en los comprobantes de {{numbers}}. Pide al conductor una foto de cada talón.',
+      'Sin su talón: la foto también muestra el de otro remitente.',
     hashes: 'SHA-256 de los archivos originales',
     shipper: 'Remitente',
     address: 'Dirección',

@@ -1,7 +1,7 @@
 import { statusTones } from '@haulnote/presentation/look/state-tones';
 import type { Tone } from '@haulnote/presentation/look/palette';
-import type { Delivery, Item } from '@haulnote/contract/deliveries/delivery.schema';
-import { deliveredQuantityOf } from '@haulnote/contract/deliveries/invoice-result.rule';
+import { invoicesOfNote } from '@haulnote/contract/deliveries/delivery.rule';
+import type { Delivery, Invoice, Item } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/format';
 import { termText } from '@haulnote/presentation/text/term.locales';
@@ -19,13 +19,20 @@ interface ItemView {
   isShort: boolean;
 }
 
+interface InvoiceView {
+  name: string;
+  /** Given only where the invoices of a stop fared differently. */
+  result: { outcome: string; tone: Tone; occurrence?: string | null } | null;
+  items: ItemView[];
+}
+
 interface DeliveryView {
   customer: string;
   address: string;
   outcome: string;
   tone: Tone;
   facts: { label: string; value: string | null }[];
-  invoices: { name: string; items: ItemView[] }[];
+  invoices: InvoiceView[];
 }
 
 export interface PageView {
@@ -58,27 +65,37 @@ const describeDelivery = (
   format: Format,
 ): DeliveryView => {
   const t = translator(acceptanceText, language);
+  const term = translator(termText, language);
   const describeItem = (item: Item): ItemView => {
     const ordered = format.number(item.quantity);
-    const delivered = format.number(deliveredQuantityOf(item, note));
+    const delivered = format.number(item.deliveredQuantity ?? 0);
     const isShort = delivered !== ordered;
     const amount = isShort ? t('shortOf', { delivered, ordered }) : ordered;
     return { description: item.description, quantity: `${amount} ${item.unit}`, isShort };
   };
+  // Nobody is asked to accept goods that the note may not have been about.
+  const invoices = note.isRevisionLost ? [] : invoicesOfNote(delivery, note);
+  const isByInvoice = note.outcome === 'partial' && invoices.length > 1;
+  const describeInvoice = ({ number, outcome, occurrenceLabel, items }: Invoice): InvoiceView => ({
+    name: t('invoice', { number }),
+    result:
+      isByInvoice && outcome
+        ? { outcome: term(`status.${outcome}`), tone: statusTones[outcome], occurrence: occurrenceLabel }
+        : null,
+    items: items.map(describeItem),
+  });
+  const { customer, addressText } = note.revision ?? delivery;
   return {
-    customer: delivery.customer.name,
-    address: delivery.addressText,
-    outcome: translator(termText, language)(`status.${note.outcome}`),
+    customer: customer.name,
+    address: addressText,
+    outcome: term(`status.${note.outcome}`),
     tone: statusTones[note.outcome],
     facts: [
       { label: t('recordedAt'), value: format.dateTime(note.createdAt) },
       { label: t('receiver'), value: note.receiverName },
-      { label: t('occurrence'), value: note.occurrenceLabel },
+      { label: t('occurrence'), value: isByInvoice ? null : note.occurrenceLabel },
     ].filter(({ value }) => value),
-    invoices: delivery.invoices.map(({ number, items }) => ({
-      name: t('invoice', { number }),
-      items: items.map(describeItem),
-    })),
+    invoices: invoices.map(describeInvoice),
   };
 };
 

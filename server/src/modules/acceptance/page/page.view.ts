@@ -30,7 +30,8 @@ const TEMPLATE = `<!doctype html>
     </section>
     {{#invoices}}
     <section>
-      <h2>{{name}}</h2>
+      <div class="row"><h2>{{name}}</h2>{{#result}}<span class="pill {{tone}}">{{outcome}}</span>{{/result}}</div>
+      {{#result.occurrence}}<p>{{.}}</p>{{/result.occurrence}}
       {{#items}}<dl class="row"><dt>{{description}}</dt><dd{{#isShort}} class="short"{{/isShort}}>{{quantity}}</dd></dl>{{/items}}
     </section>
     {{/invoices}}

@@ -1,27 +1,30 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
-import { acceptanceStageOf, isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
+import { isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
-import { acceptanceTones } from '@haulnote/presentation/look/state-tones';
+import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { IoDocumentOutline } from 'react-icons/io5';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Fact } from '../../../shared/ui/fact.component';
 import { Pill, StatusPill } from '../../../shared/ui/pill.component';
 import { TypedText } from '../../../shared/ui/text.component';
-import { mediaRepository, MediaThumb } from '../../media';
+import { NoteAcceptance } from './note-acceptance.component';
+import { NoteFiles } from './note-files.component';
+
+interface NoteProofProps {
+  note: Note;
+  /** Those that its stop shows, by which its stubs are named. */
+  invoices?: readonly RevisionInvoice[];
+}
 
 /** Everything that one delivery note proves. */
-export const NoteProof = ({ note }: { note: Note }): ReactNode => {
+export const NoteProof = ({ note, invoices = [] }: NoteProofProps): ReactNode => {
   const t = useText(proofText);
   const term = useText(termText);
   const format = useFormat();
-  const stage = acceptanceStageOf(note, Date.now());
-  const photos = note.attachments.filter(({ kind }) => kind === 'photo');
-  const files = note.attachments.filter(({ kind }) => kind === 'file');
   const distance =
     note.distanceMetres === null
       ? t(isLocated(note) ? 'noPin' : 'noLocation')
@@ -53,45 +56,9 @@ export const NoteProof = ({ note }: { note: Note }): ReactNode => {
         <Fact label={t('distance')}>
           {isFarFromPin(note.distanceMetres) ? <Pill tone="occurrence">{distance}</Pill> : distance}
         </Fact>
-        {stage && (
-          <Fact label={`${t('acceptance')} · ${note.acceptancePhone}`}>
-            <Pill tone={acceptanceTones[stage]}>{term(`acceptance.${stage}`)}</Pill>{' '}
-            {note.acceptedAt && format.dateTime(note.acceptedAt)}
-          </Fact>
-        )}
+        <NoteAcceptance note={note} />
       </Group>
-      {(note.signatureKey || note.attachments.length > 0) && (
-        <Group gap="xs">
-          {note.signatureKey && (
-            <MediaThumb
-              storageKey={note.signatureKey}
-              label={t('signature')}
-              width={176}
-              fit="contain"
-            />
-          )}
-          {photos.map(({ id, storageKey }, index) => (
-            <MediaThumb
-              key={id}
-              storageKey={storageKey}
-              label={t('photo', { number: index + 1 })}
-            />
-          ))}
-          {files.map(({ id, storageKey, name, sizeBytes }) => (
-            <Button
-              key={id}
-              component="a"
-              href={mediaRepository.urlOf(storageKey)}
-              download={name ?? ''}
-              variant="default"
-              size="xs"
-              leftSection={<IoDocumentOutline aria-hidden />}
-            >
-              {name ?? t('file')} · {format.fileSize(sizeBytes)}
-            </Button>
-          ))}
-        </Group>
-      )}
+      <NoteFiles note={note} invoices={note.revision?.invoices ?? invoices} />
     </Stack>
   );
 };

@@ -7,6 +7,7 @@ import { useDownload } from '../../../shared/hooks/download.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import type { Slots } from '../../../shared/module.interface';
 import { proofRepository } from '../proof.repository';
+import { ProofMenu } from './proof-menu.component';
 
 const ProofButton = ({
   download,
@@ -37,13 +38,17 @@ export const TripProofButton = ({ trip }: Slots['tripActions']): ReactNode => {
   );
 };
 
+/** One click where there is one proof to give, and a menu where the stop's and an invoice's differ. */
 export const DeliveryProofButton = ({ delivery }: Slots['deliveryActions']): ReactNode => {
   const t = useText(proofText);
-  return (
-    delivery.notes.length > 0 && (
-      <ProofButton download={proofRepository.ofStop} id={delivery.id} size="xs">
-        {t('download')}
-      </ProofButton>
-    )
-  );
+  const { notes, invoices } = delivery;
+  const [invoice] = invoices;
+  if (notes.length === 0) return null;
+
+  const button = { size: 'xs', children: t('download') };
+  if (!invoice || notes.every(({ flag }) => flag))
+    return <ProofButton download={proofRepository.ofStop} id={delivery.id} {...button} />;
+  if (invoices.length === 1 && notes.every(({ flag }) => !flag))
+    return <ProofButton download={proofRepository.ofInvoice} id={invoice.id} {...button} />;
+  return <ProofMenu stop={delivery} />;
 };
