@@ -70,7 +70,10 @@ export const asCameraPhoto = async (drawing: Buffer): Promise<Buffer> => {
 /** The stamped and signed stubs of up to three invoices, on a counter. */
 export const drawStubs = (numbers: readonly string[]): Promise<Buffer> => {
   const stubs = numbers.map(
-    (number, index) => `<g transform="translate(70 ${620 - numbers.length * 170 + index * 340}) rotate(-2)" font-family="sans-serif">
+    (
+      number,
+      index,
+    ) => `<g transform="translate(70 ${620 - numbers.length * 170 + index * 340}) rotate(-2)" font-family="sans-serif">
       <rect width="1460" height="290" fill="#f3f0e6"/>
       <path d="M20 20h1420v250H20zM1160 20v250M20 110h1140M340 110v160" fill="none" stroke="#222" stroke-width="3"/>
       <g font-size="19" fill="#222">

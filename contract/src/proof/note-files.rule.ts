@@ -19,9 +19,11 @@ export const filesOfNote = (note: Note): NoteFile[] => {
   const { signatureKey, invoices = [], attachments, additions = [] } = note;
   const files: NoteFile[] = signatureKey ? [{ role: 'signature', storageKey: signatureKey }] : [];
   for (const [storageKey, covered] of groupBy(invoices, ({ stubKey }) => stubKey)) {
-    if (storageKey) files.push({ role: 'stub', storageKey, invoiceIds: covered.map(({ id }) => id) });
+    if (storageKey)
+      files.push({ role: 'stub', storageKey, invoiceIds: covered.map(({ id }) => id) });
   }
-  for (const { kind, storageKey, name } of attachments) files.push({ role: kind, storageKey, name });
+  for (const { kind, storageKey, name } of attachments)
+    files.push({ role: kind, storageKey, name });
   for (const { kind, storageKey, invoiceIds, authorName, createdAt } of additions)
     files.push({ role: kind, storageKey, invoiceIds, added: { authorName, createdAt } });
   return files;
@@ -32,8 +34,13 @@ export const haveOneShipper = (invoices: readonly Pick<RevisionInvoice, 'shipper
   new Set(invoices.map(({ shipper }) => shipper?.taxId || shipper?.name || '')).size <= 1;
 
 /** The invoices whose only stub photos show another shipper's stub too, and so cannot go in their proofs. */
-export const invoicesWithSharedStub = (invoices: readonly RevisionInvoice[], note: Note): RevisionInvoice[] => {
-  const photographedTogether = filesOfNote(note).map(({ invoiceIds }) => invoices.filter(({ id }) => invoiceIds?.includes(id)));
+export const invoicesWithSharedStub = (
+  invoices: readonly RevisionInvoice[],
+  note: Note,
+): RevisionInvoice[] => {
+  const photographedTogether = filesOfNote(note).map(({ invoiceIds }) =>
+    invoices.filter(({ id }) => invoiceIds?.includes(id)),
+  );
   return invoices.filter(invoice => {
     const stubs = photographedTogether.filter(shown => shown.includes(invoice));
     return stubs.length > 0 && !stubs.some(haveOneShipper);

@@ -30,6 +30,9 @@ export const labelFiles = <File extends NoteFile>(
     label: labelOf(file),
     addedLater:
       file.added &&
-      t('addedLater', { author: file.added.authorName, at: format.timestamp(file.added.createdAt) }),
+      t('addedLater', {
+        author: file.added.authorName,
+        at: format.timestamp(file.added.createdAt),
+      }),
   }));
 };

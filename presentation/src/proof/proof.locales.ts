@@ -41,8 +41,7 @@ export const proofText = defineText('proof', {
     addedLater: 'Added later by {{author}}, {{at}}',
     stubWithheld:
       'This stub was photographed together with another shipper’s, so the photo is not printed. The carrier keeps it.',
-    stubShared:
-      'Without its stub: the photo shows another shipper’s too.',
+    stubShared: 'Without its stub: the photo shows another shipper’s too.',
     hashes: 'SHA-256 of the original files',
     shipper: 'Shipper',
     address: 'Address',
@@ -104,8 +103,7 @@ export const proofText = defineText('proof', {
     addedLater: 'Adicionado depois por {{author}}, {{at}}',
     stubWithheld:
       'Este canhoto foi fotografado junto com o de outro embarcador, por isso a foto não é impressa. A transportadora a mantém guardada.',
-    stubShared:
-      'Sem o canhoto: a foto também mostra o de outro embarcador.',
+    stubShared: 'Sem o canhoto: a foto também mostra o de outro embarcador.',
     hashes: 'SHA-256 dos arquivos originais',
     shipper: 'Embarcador',
     address: 'Endereço',
@@ -167,8 +165,7 @@ export const proofText = defineText('proof', {
     addedLater: 'Añadido después por {{author}}, {{at}}',
     stubWithheld:
       'Este talón se fotografió junto con el de otro remitente, por lo que la foto no se imprime. El transportista la conserva.',
-    stubShared:
-      'Sin su talón: la foto también muestra el de otro remitente.',
+    stubShared: 'Sin su talón: la foto también muestra el de otro remitente.',
     hashes: 'SHA-256 de los archivos originales',
     shipper: 'Remitente',
     address: 'Dirección',

@@ -1,4 +1,8 @@
-import { getDeliveryProof, getInvoiceProof, getTripProof } from '@haulnote/contract/proof/proof.route';
+import {
+  getDeliveryProof,
+  getInvoiceProof,
+  getTripProof,
+} from '@haulnote/contract/proof/proof.route';
 import { handle, type ServerModule } from '../../core/module';
 import { sendInvoiceProof, sendStopProof, sendTripProof } from './send-proof.service';
 

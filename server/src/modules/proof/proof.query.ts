@@ -9,7 +9,7 @@ import { loadCompany } from '../company';
 import { loadDeliveries } from '../stops';
 import { visitOfInvoice } from './invoice-visit.rule';
 import type { InvoiceProof, Letterhead, ProofStop, StopsProof, Visit } from './proof.interface';
-import { consignmentOf, loadVisitReader } from './visits.query';
+import { loadVisitReader } from './visits.query';
 
 const loadLetterhead = async (
   { db }: Services,
@@ -44,14 +44,24 @@ export const loadStopsProof = async (
   ]);
   const stops = deliveries.map((stop): ProofStop => {
     const leading = resolvingNoteOf(stop) ?? lateNoteOf(stop) ?? stop.notes.at(-1);
+    const visits = stop.notes
+      .toSorted((a, b) => Number(b === leading) - Number(a === leading))
+      .map(note => visitOf(stop, note));
+    const { customerName, customerTaxId, addressText, invoices } = visits[0] ?? {
+      ...stop,
+      customerName: stop.customer.name,
+      customerTaxId: stop.customer.taxId,
+    };
+    const { tripId, sequence } = stop;
     return {
-      ...consignmentOf(stop, leading),
-      tripId: stop.tripId,
-      sequence: stop.sequence,
+      customerName,
+      customerTaxId,
+      addressText,
+      invoices,
+      tripId,
+      sequence,
       stage: stageOf(stop),
-      visits: stop.notes
-        .toSorted((a, b) => Number(b === leading) - Number(a === leading))
-        .map(note => visitOf(stop, note)),
+      visits,
     };
   });
   return { letterhead: asOnDayOf(letterhead, stops.flatMap(({ visits }) => visits)[0]), stops };
@@ -86,7 +96,9 @@ export const loadInvoiceProofs = async (
   );
 
   return invoiceIds.flatMap(id => {
-    const own = (visitsByInvoice.get(id) ?? []).flatMap(({ visit }) => visitOfInvoice(visit, id) ?? []);
+    const own = (visitsByInvoice.get(id) ?? []).flatMap(
+      ({ visit }) => visitOfInvoice(visit, id) ?? [],
+    );
     const isAttempt = ({ note }: Visit): boolean => note.outcome === 'attempted';
     const visits = own.toSorted((a, b) => Number(isAttempt(a)) - Number(isAttempt(b)));
     const invoice = visits[0]?.invoices[0] ?? planned.get(id);

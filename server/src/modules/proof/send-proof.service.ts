@@ -37,7 +37,11 @@ export const sendInvoiceProof: ProofHandler = async ({ actor, params, query, rep
 };
 
 export const sendStopProof: ProofHandler = async ({ actor, params, query, reply }, services) => {
-  const [stop] = await loadDeliveries(services.db, actor.companyId, isAnyOf('deliveries.id', [params.id]));
+  const [stop] = await loadDeliveries(
+    services.db,
+    actor.companyId,
+    isAnyOf('deliveries.id', [params.id]),
+  );
   if (!stop) throw notFound();
   const proof = await loadStopsProof(services, actor.companyId, [stop], query.language);
   const { printStopsProof } = await loadStopsDocument();

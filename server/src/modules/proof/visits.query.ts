@@ -5,18 +5,7 @@ import { filesOfNote } from '@haulnote/contract/proof/note-files.rule';
 import { isAnyOf } from '../../core/database/database';
 import type { Services } from '../../core/module';
 import { mediaPathOf } from '../media';
-import type { Consignment, Visit } from './proof.interface';
-
-/** A stop as one of its notes saw it, or as it is shown if there is none. */
-export const consignmentOf = (stop: Delivery, note?: Note): Consignment => {
-  const { customer, addressText } = note?.revision ?? stop;
-  return {
-    customerName: customer.name,
-    customerTaxId: customer.taxId,
-    addressText,
-    invoices: note ? invoicesOfNote(stop, note) : stop.invoices,
-  };
-};
+import type { Visit } from './proof.interface';
 
 /** Fetches the files and names of all these stops' notes at once, and gives a way to read each note. */
 export const loadVisitReader = async (
@@ -50,10 +39,21 @@ export const loadVisitReader = async (
   );
 
   return (stop, whole) => {
-    const { revision: _r, invoices: _v, items: _i, attachments: _a, additions: _d, ...note } = whole;
+    const {
+      revision: _r,
+      invoices: _v,
+      items: _i,
+      attachments: _a,
+      additions: _d,
+      ...note
+    } = whole;
     const names = namesByNote.get(note.id);
+    const { customer, addressText } = whole.revision ?? stop;
     return {
-      ...consignmentOf(stop, whole),
+      customerName: names?.customer ?? customer.name,
+      customerTaxId: names?.taxId ?? customer.taxId,
+      addressText,
+      invoices: invoicesOfNote(stop, whole),
       note: { ...note, driverName: names?.driver, tripCode: names?.trip },
       plate: names?.plate,
       files: filesOfNote(whole).flatMap(file => {

@@ -1,5 +1,9 @@
 import { sendWithheldLink } from '@haulnote/contract/acceptance/acceptance.route';
-import { getDeliveryProof, getInvoiceProof, getTripProof } from '@haulnote/contract/proof/proof.route';
+import {
+  getDeliveryProof,
+  getInvoiceProof,
+  getTripProof,
+} from '@haulnote/contract/proof/proof.route';
 import { defineDownload, defineWrite } from '../../core/repository';
 
 export const proofRepository = {

@@ -80,7 +80,11 @@ const describeDelivery = (
     name: t('invoice', { number }),
     result:
       isByInvoice && outcome
-        ? { outcome: term(`status.${outcome}`), tone: statusTones[outcome], occurrence: occurrenceLabel }
+        ? {
+            outcome: term(`status.${outcome}`),
+            tone: statusTones[outcome],
+            occurrence: occurrenceLabel,
+          }
         : null,
     items: items.map(describeItem),
   });

@@ -7,12 +7,12 @@ import { editStop } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import { getDeliveryProof, getTripProof } from '@haulnote/contract/proof/proof.route';
 import { updateVehicle } from '@haulnote/contract/vehicles/vehicle.route';
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { drawCargoPhoto, drawSignature } from '../../../../../dev/demo/pictures';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { editOf } from '../../../../../test/support/edits';
+import { openPdf } from '../../../../../test/support/pdf';
 import { serverForSuite } from '../../../../../test/support/suite';
 
 const server = await serverForSuite({ LOG_LEVEL: 'silent' });
@@ -33,27 +33,8 @@ await driver.note(refused, {
   attachments: [{ id: broken, kind: 'photo', storageKey: broken }],
 });
 
-const open = async response => {
-  const bytes = Buffer.from(await response.arrayBuffer());
-  const pdf = await getDocument({ data: new Uint8Array(bytes) }).promise;
-  const pages = await Promise.all(
-    Array.from({ length: pdf.numPages }, async (_, index) =>
-      (await pdf.getPage(index + 1)).getTextContent(),
-    ),
-  );
-  return {
-    text: pages
-      .flatMap(({ items }) => items.map(({ str }) => str))
-      .join(' ')
-      .replace(/\s+/g, ' '),
-    jpegs: [...bytes.toString('latin1').matchAll(/(?<=stream\n)\xff\xd8/g)].map(({ index }) =>
-      bytes.subarray(index),
-    ),
-  };
-};
-
 test('a delivery’s proof holds its evidence, with accents, and the hash of each file', async () => {
-  const { jpegs, text } = await open(await admin.fetch(getDeliveryProof, { params: partial }));
+  const { jpegs, text } = await openPdf(await admin.fetch(getDeliveryProof, { params: partial }));
   const hashes = [await drawSignature(1), await drawCargoPhoto(0), await drawCargoPhoto(1)].map(
     bytes => createHash('sha256').update(bytes).digest('hex'),
   );
@@ -82,7 +63,7 @@ test('a trip’s proof covers every stop in the chosen language, whatever its fi
   expect(response.headers.get('content-disposition')).toBe(
     'attachment; filename="Comprovante-de-entrega-Rota-Acao-1.pdf"',
   );
-  const { text } = await open(response);
+  const { text } = await openPdf(response);
   expect(text).toContain(
     '1 Customer 1 1001 Parcial 2 Customer 2 1002 Recusada 3 Customer 3 1003 Pendente',
   );
@@ -98,7 +79,7 @@ const onTheRoad = async () => {
     ...carrier,
     stops: async () => (await carrier.readTrip(running)).deliveries,
     print: async params =>
-      (await open(await carrier.admin.fetch(getDeliveryProof, { params }))).text,
+      (await openPdf(await carrier.admin.fetch(getDeliveryProof, { params }))).text,
   };
 };
 
@@ -113,7 +94,7 @@ test('a later edit of the customer or the vehicle rewrites no proof', async () =
   await road.admin.call(updateVehicle, editOf(road.vehicle, { plate: 'NEW9Z99' }));
 
   const text = await road.print(stop);
-  for (const name of [stop.customer.name, stop.customer.taxId, 'Davi Moreira', 'T-1 · RIO2A18'])
+  for (const name of [stop.customer.name, '00.000.001/0001-00', 'Davi Moreira', 'T-1 · RIO2A18'])
     expect(text).toContain(name);
   expect(text).not.toMatch(/New Owner|987654321|NEW9Z99/);
 });
@@ -151,9 +132,7 @@ test('a signature proves no goods that were added without the driver’s knowing
   expect(new Set(flagged.map(({ deliveryId }) => deliveryId))).toEqual(
     new Set([earlier.id, offline.id]),
   );
-  expect(await road.print(offline)).toMatch(
-    /edited without the driver’s knowing.*Television 3 UN —/,
-  );
+  expect(await road.print(offline)).toMatch(/goods as signed are unknown.*Television 3 UN —/);
 });
 
 test('a file that is gone from the media folder is called missing, on paper and on download', async () => {

@@ -14,7 +14,10 @@ const ITEM_COLUMNS = [
 export const invoiceTitle = ({ t }: Sheet, { number, series }: Invoice): string =>
   joined(t('invoice', { number }), series && t('series', { series }));
 
-export const printItems = async ({ paper, t, format }: Sheet, { items }: Invoice): Promise<void> => {
+export const printItems = async (
+  { paper, t, format }: Sheet,
+  { items }: Invoice,
+): Promise<void> => {
   if (items.length === 0) return;
   makeRoom(paper, 40);
   tableRow(paper, ITEM_COLUMNS, [t('item'), t('quantity'), t('delivered')], { style: 'small' });

@@ -17,7 +17,10 @@ const LEAST_PICTURE_BYTES = 100_000;
 
 const bytesForPictures = ({ visits }: InvoiceProof): number => {
   const itemCount = visits.flatMap(({ invoices }) => invoices.flatMap(({ items }) => items)).length;
-  return Math.max(MOST_BYTES - FONTS_AND_TEXT_BYTES - itemCount * BYTES_PER_ITEM, LEAST_PICTURE_BYTES);
+  return Math.max(
+    MOST_BYTES - FONTS_AND_TEXT_BYTES - itemCount * BYTES_PER_ITEM,
+    LEAST_PICTURE_BYTES,
+  );
 };
 
 const printHeading = (sheet: Sheet, invoice: Invoice): void => {

@@ -40,7 +40,12 @@ const printFramed = (
 ): void => {
   if (typeof picture === 'string')
     pen(paper, 'small').text(t(picture), left + GAP, top + GAP, { width: width - 2 * GAP });
-  else paper.image(picture.jpeg, left, top, { fit: [width, height], align: 'center', valign: 'center' });
+  else
+    paper.image(picture.jpeg, left, top, {
+      fit: [width, height],
+      align: 'center',
+      valign: 'center',
+    });
   paper.rect(left, top, width, height).lineWidth(0.5).stroke(palette.fieldBorder);
   paper.y = top + height;
 };
@@ -50,7 +55,12 @@ export const printSignature = (sheet: Sheet, signature: LoadedPicture): void => 
   const { paper } = sheet;
   const [left, top] = [MARGIN + 2 * THIRD, paper.y];
   pen(paper, 'small').text(signature.label, left, top, { lineBreak: false });
-  printFramed(sheet, signature, { left, top: top + LINE_HEIGHT, width: THIRD, height: SIGNATURE_HEIGHT });
+  printFramed(sheet, signature, {
+    left,
+    top: top + LINE_HEIGHT,
+    width: THIRD,
+    height: SIGNATURE_HEIGHT,
+  });
 };
 
 export const printPhotos = (sheet: Sheet, pictures: readonly LoadedPicture[]): void => {
@@ -62,10 +72,19 @@ export const printPhotos = (sheet: Sheet, pictures: readonly LoadedPicture[]): v
     makeRoom(paper, GAP + PHOTO_HEIGHT + captionLines * LINE_HEIGHT);
     const top = paper.y + GAP;
     line.forEach((photo, index) =>
-      printFramed(sheet, photo, { left: MARGIN + index * THIRD, top, width: THIRD - GAP, height: PHOTO_HEIGHT }),
+      printFramed(sheet, photo, {
+        left: MARGIN + index * THIRD,
+        top,
+        width: THIRD - GAP,
+        height: PHOTO_HEIGHT,
+      }),
     );
     const captions = line.map(({ label, addedLater }) => joined(label, addedLater));
-    row(paper, captions.map(text => ({ text, share: 1 / PER_LINE, style: 'small' })), 2);
+    row(
+      paper,
+      captions.map(text => ({ text, share: 1 / PER_LINE, style: 'small' })),
+      2,
+    );
   }
 };
 

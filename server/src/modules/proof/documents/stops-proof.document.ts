@@ -34,7 +34,11 @@ const printStop = async (sheet: Sheet, stop: ProofStop): Promise<void> => {
   const { paper, t, taxId } = sheet;
   const { customerName, customerTaxId, addressText, visits } = stop;
   paragraph(paper.addPage(), 'title', customerName);
-  paragraph(paper, 'body', joined(customerTaxId && `${t('document')} ${taxId(customerTaxId)}`, addressText));
+  paragraph(
+    paper,
+    'body',
+    joined(customerTaxId && `${t('document')} ${taxId(customerTaxId)}`, addressText),
+  );
   if (visits.length === 0) {
     band(paper, 'neutral', t('noRecord'));
     for (const invoice of stop.invoices) await printInvoice(sheet, invoice);
@@ -78,7 +82,12 @@ const printCover = async (sheet: Sheet, { trip, stops }: StopsProof): Promise<vo
       stop.tripId === trip.id
         ? [String(stop.sequence), term(`status.${stop.stage}`)]
         : ['—', t('leftTrip')];
-    tableRow(paper, STOP_COLUMNS, [sequence, stop.customerName, invoiceListOf(sheet, stop), status]);
+    tableRow(paper, STOP_COLUMNS, [
+      sequence,
+      stop.customerName,
+      invoiceListOf(sheet, stop),
+      status,
+    ]);
     await nextTurn();
   }
 };

@@ -23,10 +23,17 @@ export const NoteAcceptance = ({ note }: { note: Note }): ReactNode => {
 
   return (
     <Fact label={`${t('acceptance')} · ${note.acceptancePhone}`}>
-      <Pill tone={acceptanceTones[stage]}>{canSend ? t('linkNotSent') : term(`acceptance.${stage}`)}</Pill>{' '}
+      <Pill tone={acceptanceTones[stage]}>
+        {canSend ? t('linkNotSent') : term(`acceptance.${stage}`)}
+      </Pill>{' '}
       {note.acceptedAt && format.dateTime(note.acceptedAt)}
       {canSend && (
-        <Button variant="default" size="xs" loading={isPending} onClick={() => sendLink({ params: { id: note.id } })}>
+        <Button
+          variant="default"
+          size="xs"
+          loading={isPending}
+          onClick={() => sendLink({ params: { id: note.id } })}
+        >
           {t('sendLink')}
         </Button>
       )}

@@ -13,7 +13,13 @@ const WIDE = 176;
 const SQUARE = 88;
 
 /** A note's signature, stubs, photos and files. */
-export const NoteFiles = ({ note, invoices }: { note: Note; invoices: readonly RevisionInvoice[] }): ReactNode => {
+export const NoteFiles = ({
+  note,
+  invoices,
+}: {
+  note: Note;
+  invoices: readonly RevisionInvoice[];
+}): ReactNode => {
   const t = useText(proofText);
   const format = useFormat();
   const files = labelFiles(filesOfNote(note), invoices, { t, format });
@@ -27,9 +33,18 @@ export const NoteFiles = ({ note, invoices }: { note: Note; invoices: readonly R
         const width = role === 'photo' && !addedLater ? SQUARE : WIDE;
         return (
           <Stack key={position} gap={2} w={width}>
-            <MediaThumb storageKey={storageKey} label={label} width={width} fit={role === 'signature' ? 'contain' : 'cover'} />
+            <MediaThumb
+              storageKey={storageKey}
+              label={label}
+              width={width}
+              fit={role === 'signature' ? 'contain' : 'cover'}
+            />
             {role === 'stub' && <Text size="xs">{label}</Text>}
-            {addedLater && <Text size="xs" c="dimmed">{addedLater}</Text>}
+            {addedLater && (
+              <Text size="xs" c="dimmed">
+                {addedLater}
+              </Text>
+            )}
           </Stack>
         );
       })}

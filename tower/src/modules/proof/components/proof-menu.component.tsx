@@ -33,14 +33,23 @@ export const ProofMenu = ({ stop }: { stop: Delivery }): ReactNode => {
         </Button>
       </Menu.Target>
       <Menu.Dropdown mah="50vh" style={{ overflowY: 'auto' }}>
-        <Menu.Item onClick={() => ofStop.mutate({ params: { id: stop.id } })}>{t('wholeStop')}</Menu.Item>
+        <Menu.Item onClick={() => ofStop.mutate({ params: { id: stop.id } })}>
+          {t('wholeStop')}
+        </Menu.Item>
         <Menu.Divider />
         <Menu.Label>{t('forShipper')}</Menu.Label>
         {stop.invoices.map(invoice => (
-          <Menu.Item key={invoice.id} onClick={() => ofInvoice.mutate({ params: { id: invoice.id } })}>
-            {[t('invoice', { number: invoice.number }), invoice.shipper?.name].filter(Boolean).join(' · ')}
+          <Menu.Item
+            key={invoice.id}
+            onClick={() => ofInvoice.mutate({ params: { id: invoice.id } })}
+          >
+            {[t('invoice', { number: invoice.number }), invoice.shipper?.name]
+              .filter(Boolean)
+              .join(' · ')}
             {withSharedStub.includes(invoice) && (
-              <Text size="xs" c={tones.occurrence.ink}>{t('stubShared')}</Text>
+              <Text size="xs" c={tones.occurrence.ink}>
+                {t('stubShared')}
+              </Text>
             )}
           </Menu.Item>
         ))}
