@@ -1,6 +1,6 @@
 import { getDriver } from '@haulnote/contract/accounts/driver.route';
 import { reportSync } from '@haulnote/contract/auth/auth.route';
-import { API_VERSION } from '@haulnote/contract/core/version';
+import { API_VERSION, VERSION_HEADERS } from '@haulnote/contract/core/version';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startServer } from '../../server/src/server';
 import { loadReleased } from '../faults/versions/released';
@@ -57,6 +57,25 @@ test('the Tower has the version of each driver’s app, and one that names none 
   phone.device.facts.appVersion = '2.4.1';
   await phone.sync();
   expect(await readReport()).toMatchObject({ appVersion: '2.4.1', isAppTooOld: false });
+});
+
+test('the Tower learns that the server is behind an app which it turns away', async () => {
+  const { admin, driver } = await createCarrier(server);
+  const reportAs = async apiVersion => {
+    await fetch(server.url + reportSync.path, {
+      method: 'POST',
+      headers: {
+        ...driver.headers,
+        'content-type': 'application/json',
+        [VERSION_HEADERS.appApi]: apiVersion,
+        [VERSION_HEADERS.leastServerApi]: apiVersion,
+      },
+      body: JSON.stringify({ pendingCount: 3 }),
+    });
+    return (await admin.call(getDriver, { params: driver })).report;
+  };
+  expect(await reportAs(API_VERSION)).toMatchObject({ isAppNewer: false });
+  expect(await reportAs(API_VERSION + 1)).toMatchObject({ isAppNewer: true, pendingCount: 3 });
 });
 
 test.each(['app', 'server'])(

@@ -11,6 +11,8 @@ export const SyncReport = v.object({
   appVersion: v.string(),
   /** The server takes no work from this app until it is updated. */
   isAppTooOld: v.boolean(),
+  /** The app is of a later release, and may be holding its work until the server is updated. */
+  isAppNewer: v.boolean(),
 });
 export type SyncReport = v.InferOutput<typeof SyncReport>;
 

@@ -12,11 +12,23 @@ import { phoneStatusText } from '../phone-status.locales';
 // A phone with the app open reports every minute.
 const LONG_SILENCE_MS = 30 * 60_000;
 
+const AppVersion = ({ report }: { report: SyncReport }): ReactNode => {
+  const t = useText(phoneStatusText);
+  const { appVersion, isAppTooOld, isAppNewer } = report;
+  if (isAppTooOld) return <Pill tone="failed">{t('appTooOld', { appVersion })}</Pill>;
+  if (isAppNewer) return <Pill tone="failed">{t('appNewer', { appVersion })}</Pill>;
+  return (
+    <Text size="xs" c="dimmed" ml={4}>
+      {t('app', { appVersion })}
+    </Text>
+  );
+};
+
 export const PhoneStatus = ({ report }: { report: SyncReport | null }): ReactNode => {
   const t = useText(phoneStatusText);
   const format = useFormat();
   if (!report) return <Text c="dimmed">{t('neverSynced')}</Text>;
-  const { reportedAt, pendingCount, failedCount, appVersion, isAppTooOld } = report;
+  const { reportedAt, pendingCount, failedCount } = report;
   return (
     <div>
       <Group gap={4}>
@@ -26,13 +38,7 @@ export const PhoneStatus = ({ report }: { report: SyncReport | null }): ReactNod
           <Pill tone="done">{t('allSent')}</Pill>
         )}
         {failedCount > 0 && <Pill tone="failed">{t('failed', { count: failedCount })}</Pill>}
-        {isAppTooOld ? (
-          <Pill tone="failed">{t('appTooOld', { appVersion })}</Pill>
-        ) : (
-          <Text size="xs" c="dimmed" ml={4}>
-            {t('app', { appVersion })}
-          </Text>
-        )}
+        <AppVersion report={report} />
       </Group>
       <Text size="xs" c="dimmed" mt={2}>
         {t('lastSync', { when: format.dateTime(reportedAt) })}
