@@ -25,7 +25,7 @@ const NATIVE_LIBRARIES = [
   '!react-native-toast-message',
 ];
 
-const STOP_TABLES = '(deliveries|invoices|items)';
+const STOP_TABLES = '(deliveries|invoices|stop_?[rR]evisions|stop_?[iI]nvoices)';
 const STOP_WRITES = [
   `CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/] > Literal[value=/^${STOP_TABLES}$/]`,
   `CallExpression[callee.name=/^(insertMany|updateMany)$/] > Literal[value=/^${STOP_TABLES}$/]`,

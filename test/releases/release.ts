@@ -12,6 +12,7 @@ import { createTestStorage } from '../support/server';
 import { senderTo } from './exchange';
 import { launchPhone } from './phone';
 import { BLANKS } from './secrets';
+import { withCorrections } from './corrections';
 
 const ROOT = 'test/releases';
 
@@ -24,7 +25,7 @@ const readRelease = (version: string) => {
     accounts: json('accounts'),
     phones: json('phones'),
     requests: json('requests'),
-    answers: json('answers'),
+    answers: withCorrections(json('answers')),
     replySchemas: json('reply-schemas'),
   };
 };

@@ -22,8 +22,10 @@ export const COLUMN_TYPES: Record<string, string> = {
     "Note['acceptanceStatus']",
   ),
   'delivery_notes.flag': contract('trips/record.schema', 'NoteFlag'),
+  'delivery_notes.invoices': contract('deliveries/note.schema', 'NoteInvoice[]'),
   'delivery_notes.items': contract('deliveries/note.schema', "Note['items']"),
-  'delivery_notes.names': "Record<'customer' | 'taxId' | 'driver' | 'trip' | 'plate', string>",
+  'delivery_notes.names':
+    "Record<'customer' | 'taxId' | 'driver' | 'trip' | 'plate', string> & { carrier?: string; timeZone?: string }",
   'delivery_notes.outcome': contract('deliveries/note.schema', 'Outcome'),
   'deviations.context': 'Record<string, unknown>',
   'deviations.kind': contract('deviations/deviation.schema', 'DeviationKind'),
@@ -38,5 +40,16 @@ export const COLUMN_TYPES: Record<string, string> = {
   'import_layouts.layout': contract('imports/import.schema', 'Layout'),
   'journey_events.flag': contract('trips/record.schema', 'LateFlag'),
   'journey_events.type': contract('journey/journey.schema', "JourneyEvent['type']"),
+  'note_additions.kind': contract('deliveries/note.schema', 'AdditionKind'),
+  'note_standings.former_flag': contract('trips/record.schema', 'NoteFlag'),
+  'occurrence_types.group': contract('deliveries/note.schema', 'OccurrenceGroup'),
+  'occurrence_types.outcomes': contract('deliveries/note.schema', 'Outcome[]'),
+  'sites.address_parts': contract('deliveries/revision.schema', 'AddressParts'),
+  'sites.pin_source': "'file' | 'operator' | 'learned'",
+  // Days count from Sunday as 0, and times are `HH:mm` on the company's clocks.
+  'sites.receiving_hours': '{ days: number[]; from: string; to: string }[]',
+  'stop_invoices.outcome': contract('deliveries/note.schema', 'InvoiceOutcome'),
+  'stop_revisions.address_parts': contract('deliveries/revision.schema', 'AddressParts'),
+  'stop_revisions.invoices': `(Required<${contract('deliveries/revision.schema', 'RevisionInvoice')}> & { shipperId: string | null })[]`,
   'trips.status': contract('trips/trip.schema', 'TripStatus'),
 };

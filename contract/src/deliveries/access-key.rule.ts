@@ -19,3 +19,7 @@ export const checkDigitOf = (first43: string): string => {
 
 export const hasRightCheckDigit = (key: string): boolean =>
   checkDigitOf(key.slice(0, 43)) === key[43];
+
+/** The tax id of whoever issued the invoice. Empty unless the key is valid. */
+export const issuerTaxIdOf = (key: string): string =>
+  isAccessKey(key) && hasRightCheckDigit(key) ? key.slice(6, 20) : '';

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { dequal } from 'dequal/lite';
 import * as v from 'valibot';
+import { issuerTaxIdOf } from './access-key.rule';
 import { StopRevision, type RevisionInvoice, type RevisionItem } from './revision.schema';
 
 /** A stop's revision alone, as a draft keeps it. */
@@ -116,7 +117,10 @@ const restOfItem = ({ before, after }: ItemChange): RevisionItem[] => {
   return increase.gt(0) ? [{ ...after, quantity: increase.toFixed() }] : [];
 };
 
-const restOfInvoice = (signed: RevisionInvoice, newest: RevisionInvoice): RevisionInvoice[] => {
+const restOfInvoice = <Invoice extends RevisionInvoice>(
+  signed: RevisionInvoice,
+  newest: Invoice,
+): Invoice[] => {
   const items = pairItems(signed.items, newest.items).flatMap(restOfItem);
   if (items.length === 0) return [];
   const gainIn = (field: 'weightKg' | 'volumes'): Big | undefined => {
@@ -134,12 +138,43 @@ const restOfInvoice = (signed: RevisionInvoice, newest: RevisionInvoice): Revisi
   ];
 };
 
-/** What the newest revision adds to the one that was signed: new invoices, and raised quantities. */
-export const restToDeliver = (
+/** A mistyped number gives an invoice another id, but its key still tells that it was signed for. */
+const findSigned = (
   signed: Pick<StopRevision, 'invoices'>,
+  { id, accessKey }: RevisionInvoice,
   newest: Pick<StopRevision, 'invoices'>,
-): RevisionInvoice[] =>
+): RevisionInvoice | undefined =>
+  findInvoice(signed, id) ??
+  signed.invoices.find(
+    invoice =>
+      invoice.accessKey === accessKey &&
+      issuerTaxIdOf(accessKey) &&
+      !findInvoice(newest, invoice.id),
+  );
+
+/** What the newest revision adds to the one that was signed: new invoices, and raised quantities. */
+export const restToDeliver = <Invoice extends RevisionInvoice>(
+  signed: Pick<StopRevision, 'invoices'>,
+  newest: { invoices: Invoice[] },
+): Invoice[] =>
   newest.invoices.flatMap(invoice => {
-    const signedInvoice = findInvoice(signed, invoice.id);
-    return signedInvoice ? restOfInvoice(signedInvoice, invoice) : invoice;
+    const signedInvoice = findSigned(signed, invoice, newest);
+    return signedInvoice ? restOfInvoice(signedInvoice, invoice) : [invoice];
+  });
+
+/** The newest revision's invoices, less the rest to deliver. */
+export const withoutRest = <Invoice extends RevisionInvoice>(
+  signed: Pick<StopRevision, 'invoices'>,
+  newest: { invoices: Invoice[] },
+): Invoice[] =>
+  newest.invoices.flatMap(invoice => {
+    const signedInvoice = findSigned(signed, invoice, newest);
+    if (!signedInvoice) return [];
+    const [rest] = restOfInvoice(signedInvoice, invoice);
+    return rest
+      ? restOfInvoice(
+          { ...rest, weightKg: rest.weightKg ?? '0', volumes: rest.volumes ?? 0 },
+          invoice,
+        )
+      : [invoice];
   });

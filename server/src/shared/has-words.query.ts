@@ -4,7 +4,7 @@ const MOST_WORDS = 10;
 
 /** Rows that hold every typed word, in any order, whatever the case, accents and punctuation. */
 export const hasWords = (
-  table: 'accounts' | 'vehicles' | 'customers' | 'events',
+  table: 'accounts' | 'vehicles' | 'customers' | 'sites' | 'events',
   typed: string | undefined,
 ): Expression<SqlBool> => {
   if (!typed) return sql.lit(true);

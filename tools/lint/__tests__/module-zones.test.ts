@@ -26,12 +26,13 @@ test('a table with a cycle or an unknown module stops the lint', () => {
   expect(zonesOf({ trips: ['stop'] })).toThrow('"stop"');
 });
 
-test.each(["db.updateTable('deliveries')", "insertMany(db, 'invoices')", 'sql`delete from items`'])(
-  'only the stops module may run %s',
-  async code => {
-    const errorsIn = async name =>
-      (await eslint.lintText(code, { filePath: `server/src/modules/${name}/example.ts` }))[0]
-        .errorCount;
-    expect([await errorsIn('planning'), await errorsIn('stops')]).toEqual([1, 0]);
-  },
-);
+test.each([
+  "db.updateTable('deliveries')",
+  "insertMany(db, 'invoices')",
+  'sql`delete from stop_invoices`',
+])('only the stops module may run %s', async code => {
+  const errorsIn = async name =>
+    (await eslint.lintText(code, { filePath: `server/src/modules/${name}/example.ts` }))[0]
+      .errorCount;
+  expect([await errorsIn('planning'), await errorsIn('stops')]).toEqual([1, 0]);
+});

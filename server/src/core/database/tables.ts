@@ -96,6 +96,9 @@ export interface CompaniesTable {
   id: Generated<string>;
   language: import('@haulnote/contract/core/language').Language;
   name: string;
+  requiresStubs: Generated<boolean>;
+  stubIsSignature: Generated<boolean>;
+  stubWasSignatureUntil: string | null;
   timeZone: string;
 }
 
@@ -120,20 +123,11 @@ export interface ConversationsTable {
   unreadCount: number;
 }
 
-export interface CustomerPinsTable {
-  addressKey: string;
-  companyId: string;
-  customerId: string;
-  isConfirmed: boolean;
-  lat: number;
-  lng: number;
-}
-
 export interface CustomersTable {
   companyId: string;
   email: string | null;
   id: Generated<string>;
-  identity: string;
+  identity: string | null;
   lastReceiverDoc: string | null;
   lastReceiverName: string | null;
   name: string;
@@ -144,18 +138,17 @@ export interface CustomersTable {
 }
 
 export interface DeliveriesTable {
-  addressText: string;
   companyId: string;
   customerId: string;
-  editedAt: string | null;
   entry: Generated<number>;
   id: Generated<string>;
-  lat: number | null;
-  lng: number | null;
   plannedAt: Generated<string>;
+  restOfNoteId: string | null;
   returnedAt: string | null;
   returnReason: import('@haulnote/contract/deliveries/delivery.schema').ReturnReason | null;
   sequence: number;
+  shownRevision: Generated<number>;
+  siteId: string;
   sources: ColumnType<Record<string, string> | null, string | null, string | null>;
   status: Generated<import('@haulnote/contract/deliveries/delivery.schema').DeliveryStatus>;
   tripDriverId: string | null;
@@ -175,6 +168,12 @@ export interface DeliveryNotesTable {
   driverId: string;
   flag: import('@haulnote/contract/trips/record.schema').NoteFlag | null;
   id: string;
+  invoices: ColumnType<
+    import('@haulnote/contract/deliveries/note.schema').NoteInvoice[],
+    string | undefined,
+    string
+  >;
+  isRevisionLost: Generated<boolean>;
   items: ColumnType<
     import('@haulnote/contract/deliveries/note.schema').Note['items'],
     string,
@@ -184,7 +183,10 @@ export interface DeliveryNotesTable {
   lng: number | null;
   missedEdit: Generated<boolean>;
   names: ColumnType<
-    Record<'customer' | 'taxId' | 'driver' | 'trip' | 'plate', string>,
+    Record<'customer' | 'taxId' | 'driver' | 'trip' | 'plate', string> & {
+      carrier?: string;
+      timeZone?: string;
+    },
     string | undefined,
     string
   >;
@@ -194,6 +196,7 @@ export interface DeliveryNotesTable {
   receivedAt: Generated<string>;
   receiverDoc: string | null;
   receiverName: string | null;
+  revisionNumber: Generated<number>;
   signatureKey: string | null;
   text: string | null;
   tripId: string;
@@ -296,22 +299,12 @@ export interface ImportLayoutsTable {
 export interface InvoicesTable {
   accessKey: string;
   companyId: string;
-  deliveryId: string;
-  id: Generated<string>;
+  customerId: string;
+  id: string;
   issuedAt: string | null;
   number: string;
-  position: number;
-  totalValue: string;
-}
-
-export interface ItemsTable {
-  companyId: string;
-  description: string;
-  id: Generated<string>;
-  invoiceId: string;
-  position: number;
-  quantity: string;
-  unit: string;
+  series: string | null;
+  shipperId: string | null;
 }
 
 export interface JourneyEventsTable {
@@ -351,12 +344,37 @@ export interface MediaTable {
   uploaderId: string;
 }
 
+export interface NoteAdditionsTable {
+  authorId: string;
+  authorName: string;
+  companyId: string;
+  createdAt: string;
+  id: string;
+  invoiceIds: Generated<string[]>;
+  kind: import('@haulnote/contract/deliveries/note.schema').AdditionKind;
+  noteId: string;
+  receivedAt: Generated<string>;
+  storageKey: string;
+}
+
+export interface NoteStandingsTable {
+  authorId: string;
+  authorName: string;
+  companyId: string;
+  createdAt: Generated<string>;
+  formerFlag: import('@haulnote/contract/trips/record.schema').NoteFlag;
+  noteId: string;
+  reason: string;
+}
+
 export interface OccurrenceTypesTable {
   active: Generated<boolean>;
   code: string;
   companyId: string;
   editedAt: string | null;
+  group: Generated<import('@haulnote/contract/deliveries/note.schema').OccurrenceGroup>;
   label: string;
+  outcomes: Generated<import('@haulnote/contract/deliveries/note.schema').Outcome[]>;
   requiresPhoto: boolean;
 }
 
@@ -378,10 +396,94 @@ export interface SessionsTable {
   tokenHash: string;
 }
 
+export interface ShippersTable {
+  companyId: string;
+  id: Generated<string>;
+  identity: string;
+  name: string;
+  requiresStubs: Generated<boolean>;
+  taxId: string;
+}
+
+export interface SitesTable {
+  addressKey: string;
+  addressParts: ColumnType<
+    import('@haulnote/contract/deliveries/revision.schema').AddressParts | null,
+    string | null,
+    string | null
+  >;
+  addressText: string;
+  companyId: string;
+  customerId: string;
+  email: string | null;
+  id: Generated<string>;
+  instructions: string | null;
+  lat: number | null;
+  lng: number | null;
+  name: string;
+  nameKey: string;
+  phone: Generated<string>;
+  pinSource: 'file' | 'operator' | 'learned' | null;
+  receivingHours: ColumnType<
+    { days: number[]; from: string; to: string }[] | null,
+    string | null,
+    string | null
+  >;
+  searchText: Generated<string | null>;
+}
+
 export interface SocketIoAttachmentsTable {
   createdAt: Generated<string | null>;
   id: Generated<number>;
   payload: Buffer | null;
+}
+
+export interface StopInvoicesTable {
+  companyId: string;
+  deliveryId: string;
+  driverId: string | null;
+  invoiceId: string;
+  isShown: boolean;
+  noteId: string | null;
+  occurrenceCode: string | null;
+  outcome: import('@haulnote/contract/deliveries/note.schema').InvoiceOutcome | null;
+  recordedAt: string | null;
+  stubKey: string | null;
+  totalValue: string;
+  volumes: number | null;
+  weightKg: string | null;
+}
+
+export interface StopRevisionsTable {
+  addressParts: ColumnType<
+    import('@haulnote/contract/deliveries/revision.schema').AddressParts | null,
+    string | null,
+    string | null
+  >;
+  addressText: string;
+  companyId: string;
+  customerId: string;
+  deliveryId: string;
+  editedAt: string | null;
+  email: string | null;
+  instructions: string | null;
+  invoices: ColumnType<
+    (Required<import('@haulnote/contract/deliveries/revision.schema').RevisionInvoice> & {
+      shipperId: string | null;
+    })[],
+    string,
+    string
+  >;
+  lat: number | null;
+  lng: number | null;
+  name: string;
+  number: number;
+  phone: string;
+  reference: string | null;
+  siteId: string;
+  taxId: string;
+  windowFrom: string | null;
+  windowTo: string | null;
 }
 
 export interface SyncReportsTable {
@@ -448,7 +550,6 @@ export interface Tables {
   companies: CompaniesTable;
   companyKeys: CompanyKeysTable;
   conversations: ConversationsTable;
-  customerPins: CustomerPinsTable;
   customers: CustomersTable;
   deliveries: DeliveriesTable;
   deliveryNotes: DeliveryNotesTable;
@@ -460,14 +561,19 @@ export interface Tables {
   formerStops: FormerStopsTable;
   importLayouts: ImportLayoutsTable;
   invoices: InvoicesTable;
-  items: ItemsTable;
   journeyEvents: JourneyEventsTable;
   locationPoints: LocationPointsTable;
   media: MediaTable;
+  noteAdditions: NoteAdditionsTable;
+  noteStandings: NoteStandingsTable;
   occurrenceTypes: OccurrenceTypesTable;
   passwordTries: PasswordTriesTable;
   sessions: SessionsTable;
+  shippers: ShippersTable;
+  sites: SitesTable;
   socketIoAttachments: SocketIoAttachmentsTable;
+  stopInvoices: StopInvoicesTable;
+  stopRevisions: StopRevisionsTable;
   syncReports: SyncReportsTable;
   tripPositions: TripPositionsTable;
   trips: TripsTable;

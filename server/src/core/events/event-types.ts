@@ -69,6 +69,8 @@ const UNAUDITED_TYPES = {
 
   // The writers of stops record these, one for each trip. An audited event may say who asked and why.
   'stops.added': { changesTrips: true, hasNewStops: true },
+  /** A note stood on an older revision, and what the newest one adds became this stop. */
+  'stops.rest_added': { changesTrips: true, hasNewStops: true, topics: ['returned-stops'] },
   'stops.placed': { changesTrips: true, topics: ['returned-stops'] },
   'stops.updated': { changesTrips: true, topics: ['returned-stops'] },
   'stops.renumbered': { changesTrips: true },
@@ -76,9 +78,8 @@ const UNAUDITED_TYPES = {
   /** Stands for all that happened to a trip before its database had events. */
   'trip.carried_over': { changesTrips: true },
 
-  // What a plan does to the company's customers.
-  'company.customers_added': { topics: ['customers'] },
-  'company.customers_completed': { changesTrips: true, topics: ['customers'] },
+  /** A plan added customers and sites, or told more of known ones. */
+  'company.sites_planned': { topics: ['customers'] },
 
   'deviation.raised': { topics: ['deviations'] },
   'deviation.revised': { topics: ['deviations'] },

@@ -1,2 +1,4 @@
-export { addCustomers } from './add-customers.service';
-export { loadKnownPins, storePins, type KnownPin } from './known-pins.service';
+export { loadKnownPins, setSitePin, type KnownPin } from './pins.service';
+export { addShippers, type KnownShipper } from './shippers.service';
+export { addSites } from './sites.service';
+export type { Site } from './sites.query';

@@ -13,6 +13,8 @@ export const loadCompany = (db: Database, companyId: string): Promise<Company> =
       'language',
       'expenseLimit',
       'drivingRules',
+      'requiresStubs',
+      'stubIsSignature',
     ])
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow();

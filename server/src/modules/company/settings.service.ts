@@ -11,7 +11,7 @@ import { isTimeZone } from './time-zones.query';
 
 const hasAmounts = async ({ db, companyId }: Transaction): Promise<boolean> => {
   const { rows } = await sql`
-    select from invoices where company_id = ${companyId} and total_value > 0
+    select from stop_invoices where company_id = ${companyId} and total_value > 0
     union all select from expenses where company_id = ${companyId}
     union all select from advances where company_id = ${companyId}
     limit 1`.execute(db);

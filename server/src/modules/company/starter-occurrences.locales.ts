@@ -1,4 +1,10 @@
-import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
+import {
+  OCCURRENCE_GROUPS,
+  OUTCOMES,
+  type OccurrenceGroup,
+  type OccurrenceType,
+  type Outcome,
+} from '@haulnote/contract/deliveries/note.schema';
 import type { Language } from '@haulnote/contract/core/language';
 
 /** Codes follow the PROCEDA OCOREN table, which Brazilian shippers' systems read. */
@@ -30,9 +36,26 @@ const LABELS: [code: string, en: string, pt: string, es: string][] = [
 
 const NEED_PHOTO = ['11', '51', '78', '79'];
 
+const CODES_BY_GROUP: Record<OccurrenceGroup, string> = {
+  refused: '03 04 05 08 09 11 35 51',
+  not_delivered: '06 19 20 21 46 60',
+  cargo: '27 78 79 80 81',
+  road: '26 58 76',
+  other: '99',
+};
+
+const CODES_BY_OUTCOME: Record<Outcome, string> = {
+  delivered: '11 35 79 99',
+  partial: `${CODES_BY_GROUP.refused} ${CODES_BY_GROUP.cargo} 19 26 99`,
+  refused: Object.values(CODES_BY_GROUP).join(' '),
+  attempted: `${CODES_BY_GROUP.not_delivered} ${CODES_BY_GROUP.road} 05 99`,
+};
+
 export const starterOccurrences = (language: Language): OccurrenceType[] =>
   LABELS.map(([code, en, pt, es]) => ({
     code,
     label: { en, pt, es }[language],
     requiresPhoto: NEED_PHOTO.includes(code),
+    group: OCCURRENCE_GROUPS.find(group => CODES_BY_GROUP[group].includes(code)),
+    outcomes: OUTCOMES.filter(outcome => CODES_BY_OUTCOME[outcome].includes(code)),
   }));

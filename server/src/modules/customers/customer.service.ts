@@ -1,13 +1,13 @@
 import type { Edit } from '@haulnote/contract/core/edit.rule';
-import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
+import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { sql } from 'kysely';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
-import { republishCustomerStops } from '../stops';
 import { lockOpenTrips } from '../trips';
 import { selectCustomers } from './customers.query';
+import { passOnCorrection } from './pass-on-correction.service';
 
 const refuseDuplicateOf = ({ taxId }: PlannedCustomer) =>
   onViolation({
@@ -24,7 +24,7 @@ export const addCustomer = async (
 ): Promise<{ id: string }> => {
   const { id } = await tx.db
     .insertInto('customers')
-    .values({ ...customer, companyId: tx.companyId, identity: customerIdentityOf(customer) })
+    .values({ ...customer, companyId: tx.companyId, identity: taxIdentityOf(customer.taxId) })
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(refuseDuplicateOf(customer));
@@ -42,10 +42,7 @@ export const editCustomer = async (
   id: string,
   edit: Edit<PlannedCustomer>,
 ): Promise<void> => {
-  const tripIds = await lockOpenTrips(
-    tx,
-    sql`id in (select trip_id from deliveries where customer_id = ${id})`,
-  );
+  await lockOpenTrips(tx, sql`id in (select trip_id from deliveries where customer_id = ${id})`);
   const stored = await selectCustomers(tx.db, tx.companyId)
     .where('id', '=', id)
     .forNoKeyUpdate()
@@ -55,22 +52,16 @@ export const editCustomer = async (
   const edited = { ...stored, ...changes };
   await tx.db
     .updateTable('customers')
-    .set({ ...changes, identity: customerIdentityOf(edited) })
+    .set({ ...changes, identity: taxIdentityOf(edited.taxId) })
     .where('id', '=', id)
     .execute()
     .catch(refuseDuplicateOf(edited));
-  const stops = await tx.db
-    .selectFrom('deliveries')
-    .select('id')
-    .where('customerId', '=', id)
-    .execute();
   tx.record({
     type: 'customer.updated',
     subjectId: id,
     subjectLabel: edited.name,
-    stopIds: stops.map(stop => stop.id),
     before: stored,
     after: changes,
   });
-  await republishCustomerStops(tx, id, tripIds);
+  await passOnCorrection(tx, stored, edited);
 };

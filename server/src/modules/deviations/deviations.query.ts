@@ -11,6 +11,7 @@ import { withinDays } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
 import { loadCompany } from '../company';
+import { shownColumn } from '../stops';
 
 // What explains a silence is often still on the phone when it is flagged, so it is read afresh.
 const CONTEXT = sql<Deviation['context']>`case when kind <> 'silence' then context
@@ -34,7 +35,6 @@ const selectDeviations = (db: Database, companyId: string) =>
     .innerJoin('accounts as drivers', 'drivers.id', 'deviations.driverId')
     .leftJoin('accounts as closers', 'closers.id', 'deviations.closedBy')
     .leftJoin('deliveries', 'deliveries.id', 'deviations.deliveryId')
-    .leftJoin('customers', 'customers.id', 'deliveries.customerId')
     .select([
       'deviations.id',
       'kind',
@@ -49,7 +49,7 @@ const selectDeviations = (db: Database, companyId: string) =>
       'deviations.driverId',
       'drivers.name as driverName',
       'deliveryId',
-      'customers.name as customerName',
+      shownColumn('name').$castTo<string | null>().as('customerName'),
       'deviations.closedAt',
       'closers.name as closedByName',
       'closingComment',

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { loadKnownPins, storePins } from '../address-book';
+import { loadKnownPins, setSitePin } from '../address-book';
 import { loadDeliveries } from '../stops';
 
 export const findPinOffers = async (
@@ -33,10 +33,10 @@ export const findPinOffers = async (
 /** The stop itself keeps its pin, since its proof was measured from there. */
 export const keepOfferedPin = async (tx: Transaction, deliveryId: string): Promise<void> => {
   const [stop] = await loadDeliveries(tx.db, tx.companyId, sql`id = ${deliveryId}`);
-  if (!stop) throw notFound();
+  if (!stop?.siteId) throw notFound();
   const place = offeredPinOf(stop);
   if (!place) throw new ApiError('nothing_to_keep');
-  await storePins(tx, [{ ...stop, ...place }], { isConfirmed: true });
+  await setSitePin(tx, stop.siteId, place);
   tx.record({
     type: 'customer.updated',
     subjectId: stop.customerId,

@@ -1,7 +1,8 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { isAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
-import { placeKeyOf, plainWords } from '@haulnote/contract/imports/place.rule';
+import { plainWords } from '@haulnote/contract/core/plain-words.util';
+import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
 import type { Findings } from './findings';

@@ -1,5 +1,5 @@
 import type { StopAction } from '@haulnote/contract/imports/import.schema';
-import { addressKeyOf } from '@haulnote/contract/imports/place.rule';
+import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import type { StopSources } from '../stops';
 import type { Findings } from './findings';
@@ -36,11 +36,8 @@ interface ChangedPart extends StopPart {
   replaces: StoredInvoice | undefined;
 }
 
-export const storedPlaceKeyOf = ({ identity, addressText }: StoredStop): string =>
-  `${identity}\n${addressKeyOf(addressText)}`;
-
 const isOpenToChange = (stored: StoredStop, trip: TripSummary | undefined): boolean => {
-  if (stored.status !== 'pending' || stored.wasCounted) return false;
+  if (stored.status !== 'pending' || stored.hasLateNote) return false;
   // A file never puts a stop back on the trip that it was taken off.
   if (stored.isReturned) return !trip || !stored.tripIds.includes(trip.id);
   // Once a trip has started, an offline phone may already have resolved any of its stops.
@@ -49,9 +46,9 @@ const isOpenToChange = (stored: StoredStop, trip: TripSummary | undefined): bool
 
 /** A stored stop moves to another address only with all of its invoices. */
 const canBecome = (stored: StoredStop, stop: IncomingStop, parts: ChangedPart[]): boolean => {
-  if (storedPlaceKeyOf(stored) === stop.key) return true;
+  if (placeKeyOf(stored) === stop.key) return true;
   const replacing = parts.filter(({ replaces }) => replaces?.deliveryId === stored.id);
-  return replacing.length === stored.invoicePositions.length;
+  return replacing.length === stored.invoiceCount;
 };
 
 const warnOfKeptPart = (
@@ -135,7 +132,7 @@ export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMat
       const destination: Destination = {
         trip,
         importedDigests: index.digestsOn(trip),
-        stopsAt: indexBy(index.stopsOn(trip), stored => [storedPlaceKeyOf(stored)]),
+        stopsAt: indexBy(index.stopsOn(trip), stored => [placeKeyOf(stored)]),
       };
       return incoming.deliveries.map(stop =>
         matchStop(stop, findChangedParts(stop, incoming, destination), destination),

@@ -45,8 +45,11 @@ export const indexPlan = (plan: StoredPlan): PlanIndex => {
   const invoicesUnder = indexBy(plan.invoices, invoice => {
     const { wanted, accessKey } = invoice;
     if (wanted === accessKey) return [accessKey];
-    const { identity, tripId, addressText } = stopOf(invoice);
-    return [keyByCustomer(wanted, identity), keyByAddress(wanted, tripId, addressText)];
+    const { customer, tripId, addressText } = stopOf(invoice);
+    return [
+      keyByCustomer(wanted, customerIdentityOf(customer)),
+      keyByAddress(wanted, tripId, addressText),
+    ];
   });
 
   // Two shippers may use one number, so a number alone settles nothing.

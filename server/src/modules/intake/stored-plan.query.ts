@@ -1,9 +1,10 @@
 import { isAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
 import type { DeliveryStatus } from '@haulnote/contract/deliveries/delivery.schema';
+import { LATE_NOTE_FLAGS } from '@haulnote/contract/trips/record.schema';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../core/database/database';
-import type { StopSources } from '../stops';
+import { IS_SHOWN_REVISION, type StopSources } from '../stops';
 import { selectTripSummaries } from '../trips';
 import type { IncomingTrip } from './intake.interface';
 
@@ -17,18 +18,17 @@ export interface StoredStop {
   status: DeliveryStatus;
   /** It is on no trip, or on a cancelled one. */
   isReturned: boolean;
-  /** A partial delivery, since set aside, refers to its items. */
-  wasCounted: boolean;
-  identity: string;
+  /** A driver has signed for it, so only an operator who sees that may plan it. */
+  hasLateNote: boolean;
+  customer: { name: string; taxId: string };
   addressText: string;
   sources: StopSources | null;
-  invoicePositions: number[];
+  invoiceCount: number;
 }
 
 export interface StoredInvoice {
   id: string;
   deliveryId: string;
-  position: number;
   accessKey: string;
   issuedAt: string | null;
   /** The incoming number or access key that found it. */
@@ -50,8 +50,8 @@ const findInvoices = async (
   // `offset 0` holds the planner to one index probe for each, whatever its statistics say.
   const { rows } = await sql<StoredInvoice>`
     select wanted, found.* from unnest(${[...new Set(wanted)]}::text[]) wanted, lateral (
-      select id, delivery_id, position, access_key, issued_at from invoices
-      where company_id = ${companyId} and invoice_key(${sql.ref(field)}) collate "C" = invoice_key(wanted)
+      select id, delivery_id, access_key, issued_at from invoices join stop_invoices on invoice_id = id and is_shown
+      where invoices.company_id = ${companyId} and invoice_key(${sql.ref(field)}) collate "C" = invoice_key(wanted)
       offset 0
     ) found`.execute(db);
   return rows;
@@ -77,13 +77,14 @@ export const loadStoredPlan = async (
   const tripIds = trips.map(({ id }) => id);
   const { rows: stops } = await sql<StoredStop>`
     select id, trip_id, sequence, status, address_text, sources, returned_at is not null as is_returned,
-      (select count(*) > 0 from delivery_notes where delivery_id = deliveries.id and outcome = 'partial') as was_counted,
+      (select count(*) > 0 from delivery_notes
+        where delivery_id = deliveries.id and outcome <> 'attempted' and flag = any(${LATE_NOTE_FLAGS})) as has_late_note,
       (select code from trips where id = trip_id) as trip_code,
-      (select identity from customers where id = customer_id) as identity,
+      json_build_object('name', name, 'taxId', tax_id) as customer,
       to_json(array_remove(trip_id || array(select trip_id from former_stops where delivery_id = deliveries.id), null)) as trip_ids,
-      to_json(array(select position from invoices where delivery_id = deliveries.id)) as invoice_positions
-    from deliveries
-    where company_id = ${companyId} and id in (
+      jsonb_array_length(invoices) as invoice_count
+    from deliveries join stop_revisions on ${IS_SHOWN_REVISION}
+    where deliveries.company_id = ${companyId} and id in (
       select id from deliveries where trip_id = any(${tripIds}::uuid[])
       union select delivery_id from former_stops where trip_id = any(${tripIds}::uuid[])
       union select unnest(${[...new Set(invoices.map(({ deliveryId }) => deliveryId))]}::uuid[])

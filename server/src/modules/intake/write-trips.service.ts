@@ -113,8 +113,7 @@ export const writeMatch = async (
       tripId,
       sequence,
       sources,
-      // In place, since a copy of every invoice would double a large import's memory.
-      invoices: invoices.map(({ invoice }, position) => Object.assign(invoice, { position })),
+      invoices: invoices.map(({ invoice }) => invoice),
     }));
   await insertStops(tx, additions, written => onProgress?.(written / additions.length));
   return trips.map(({ id }) => id);

@@ -1,61 +1,104 @@
-import { checkNote, checkPartialQuantities } from '@haulnote/contract/deliveries/note.rule';
+import {
+  checkInvoiceResults,
+  hasEveryStub,
+  invoiceResultOf,
+} from '@haulnote/contract/deliveries/invoice-result.rule';
+import { checkNote } from '@haulnote/contract/deliveries/note.rule';
 import type { NewNote, OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
-import { invalid, refuseProblems } from '../../core/http/api-error';
+import { sql, type SqlBool } from 'kysely';
+import { refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { checkOwnMedia } from '../media';
-import type { LockedDriverStop } from './lock-driver-stop.service';
+import type { SeenRevision } from './seen-revision.rule';
 
-const findOccurrence = async (
+export type OccurrenceOf = (
+  code: string | null,
+) => Pick<OccurrenceType, 'label' | 'requiresPhoto'> | null;
+
+/** A field of each element of one of the note's lists, by its path. */
+const byPath = <Field extends string>(
+  list: string,
+  elements: readonly Record<Field, string | null>[] = [],
+  field: Field,
+) =>
+  Object.fromEntries(
+    elements.map((element, index) => [`${list}.${index}.${field}`, element[field]]),
+  );
+
+const findOccurrences = async (
   { db, companyId }: Transaction,
-  code: string,
-  { trip }: LockedDriverStop,
-): Promise<OccurrenceType> => {
-  const { editedAt, ...occurrence } = await db
+  note: NewNote,
+  tripCreatedAt: string,
+): Promise<OccurrenceOf> => {
+  const codes = {
+    occurrenceCode: note.occurrenceCode,
+    ...byPath('invoices', note.invoices, 'occurrenceCode'),
+  };
+  const named = Object.entries(codes).filter(([, code]) => code);
+  if (named.length === 0) return () => null;
+  const types = await db
     .selectFrom('occurrenceTypes')
-    .select(['code', 'label', 'requiresPhoto', 'editedAt'])
-    .where(eb => eb.and({ companyId, code }))
-    .executeTakeFirstOrThrow(() => invalid({ occurrenceCode: 'unknown' }));
-  return editedAt && editedAt > trip.createdAt
-    ? { ...occurrence, requiresPhoto: false }
-    : occurrence;
+    .select(['code', 'label'])
+    .select(
+      sql<boolean>`requires_photo and (edited_at > ${tripCreatedAt}) is not true`.as(
+        'requiresPhoto',
+      ),
+    )
+    .where('companyId', '=', companyId)
+    .where(sql<SqlBool>`code = any(${named.map(([, code]) => code)})`)
+    .execute();
+  const occurrenceOf: OccurrenceOf = code => types.find(type => type.code === code) ?? null;
+  const unknown = named.filter(([, code]) => !occurrenceOf(code));
+  refuseProblems(Object.fromEntries(unknown.map(([path]) => [path, 'unknown'])));
+  return occurrenceOf;
+};
+
+const tookStubsAsSignature = async (
+  { db, companyId }: Transaction,
+  since: string,
+): Promise<boolean> => {
+  const { stubIsSignature, stubWasSignatureUntil } = await db
+    .selectFrom('companies')
+    .select(['stubIsSignature', 'stubWasSignatureUntil'])
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
+  return stubIsSignature || (stubWasSignatureUntil ?? '') > since;
 };
 
 /**
- * Holds a note to the rules, and gives its occurrence. A photo rule or a quantity that the Tower
- * edited is not enforced: the phone may have been offline, and the driver cannot go back.
+ * Holds a note to the rules and to the revision that it is about, and gives its occurrences. A rule
+ * that the Tower tightened since the trip was made is not enforced: the phone may have been offline,
+ * and the driver cannot go back.
  */
 export const checkNewNote = async (
   tx: Transaction,
   note: NewNote,
-  stop: LockedDriverStop,
-): Promise<OccurrenceType | null> => {
+  { revision: { invoices }, isLost }: SeenRevision,
+  tripCreatedAt: string,
+): Promise<OccurrenceOf> => {
   const { outcome, attachments, signatureKey } = note;
-  const occurrence = note.occurrenceCode
-    ? await findOccurrence(tx, note.occurrenceCode, stop)
-    : null;
+  const occurrenceOf = await findOccurrences(tx, note, tripCreatedAt);
+  const failed = invoices
+    .map(invoice => invoiceResultOf(invoice, note))
+    .filter(result => result.outcome !== 'delivered');
+  const isSigned =
+    signatureKey !== null ||
+    (hasEveryStub(invoices, note) && (await tookStubsAsSignature(tx, tripCreatedAt)));
   refuseProblems(
     checkNote({
       outcome,
-      occurrence,
+      occurrence: occurrenceOf(note.occurrenceCode),
+      invoiceOccurrences: failed.map(({ occurrenceCode }) => occurrenceOf(occurrenceCode)),
       attachments: attachments.filter(({ storageKey }) => storageKey !== signatureKey),
-      isSigned: signatureKey !== null,
+      isSigned,
       isAcceptanceRequested: note.acceptancePhone !== null,
     }),
   );
-  if (outcome === 'partial' && !stop.delivery.editedAt) {
-    const ordered = await tx.db
-      .selectFrom('items')
-      .innerJoin('invoices', 'invoices.id', 'items.invoiceId')
-      .select(['items.id', 'quantity'])
-      .where('deliveryId', '=', note.deliveryId)
-      .execute();
-    refuseProblems(checkPartialQuantities(note.items, ordered));
-  }
+  if (!isLost) refuseProblems(checkInvoiceResults(invoices, note));
   await checkOwnMedia(tx, {
     signatureKey,
-    ...Object.fromEntries(
-      attachments.map(({ storageKey }, index) => [`attachments.${index}.storageKey`, storageKey]),
-    ),
+    ...byPath('attachments', attachments, 'storageKey'),
+    ...byPath('invoices', note.invoices, 'stubKey'),
   });
-  return occurrence;
+  return occurrenceOf;
 };

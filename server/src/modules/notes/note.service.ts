@@ -11,18 +11,21 @@ import {
   type DriverRecord,
   type DriverTransaction,
 } from '../driver-records';
-import { setStopStatus } from '../stops';
+import { loadRevisions, refreshInvoiceResults, resolveStop, type RevisionRow } from '../stops';
 import { lockDriverStop, type LockedDriverStop } from './lock-driver-stop.service';
 import { checkNewNote } from './note-check.service';
+import { findSeenRevision } from './seen-revision.rule';
 
-/** Kept with the note, so that a later change to a customer, driver or vehicle rewrites no proof. */
+/** Kept with the note, so that a later change to the company, a driver or a vehicle rewrites no proof. */
 const namesAt = (
-  { trip, delivery }: LockedDriverStop,
+  { trip }: LockedDriverStop,
+  { name, taxId }: RevisionRow,
   driverId: string,
 ): Expression<string> => sql`(
-  select jsonb_build_object('customer', customers.name, 'taxId', tax_id, 'driver', accounts.name, 'trip', ${trip.code}::text, 'plate', plate)
-  from customers, accounts, vehicles
-  where customers.id = ${delivery.customerId} and accounts.id = ${driverId} and vehicles.id = ${trip.vehicleId}
+  select jsonb_build_object('customer', ${name}::text, 'taxId', ${taxId}::text, 'driver', accounts.name,
+    'trip', ${trip.code}::text, 'plate', plate, 'carrier', companies.name, 'timeZone', time_zone)
+  from accounts join companies on companies.id = accounts.company_id, vehicles
+  where accounts.id = ${driverId} and vehicles.id = ${trip.vehicleId}
 )`;
 
 export const recordNote = async (
@@ -30,17 +33,19 @@ export const recordNote = async (
   note: NewNote,
 ): Promise<Answer<Receipt>> => {
   const { db, companyId } = tx;
-  const { attachments, items, seenEditedAt = note.createdAt, ...fields } = note;
+  const { attachments, items, invoices = [], seenEditedAt, ...fields } = note;
   const { id, outcome, deliveryId } = note;
   const stop = await lockDriverStop(tx, deliveryId, note.tripId);
   const { trip, delivery } = stop;
-  const occurrence = await checkNewNote(tx, note, stop);
+  const seen = findSeenRevision((await loadRevisions(db, [deliveryId]))(deliveryId), note);
+  const { revision, missedEdit } = seen;
+  const occurrenceOf = await checkNewNote(tx, note, seen, trip.createdAt);
+  const labelOf = (code: string | null): string | null => occurrenceOf(code)?.label ?? null;
 
   // An attempt whose photos were slow may arrive after the delivery that followed it.
   const isSecond = outcome !== 'attempted' && isResolved(delivery);
   const flag = stop.lateFlag ?? (isSecond ? 'duplicate_note' : null);
-  const distanceMetres = metresBetween(note, delivery);
-  const missedEdit = (delivery.editedAt ?? '') > (seenEditedAt ?? '');
+  const distanceMetres = metresBetween(note, revision);
 
   await db
     .insertInto('deliveryNotes')
@@ -50,11 +55,16 @@ export const recordNote = async (
       flag,
       distanceMetres,
       missedEdit,
-      names: namesAt(stop, tx.actor.id),
+      revisionNumber: revision.number,
+      isRevisionLost: seen.isLost,
+      names: namesAt(stop, revision, tx.actor.id),
       tripId: trip.id,
       driverId: tx.actor.id,
       items: JSON.stringify(outcome === 'partial' ? items : []),
-      occurrenceLabel: occurrence?.label,
+      invoices: JSON.stringify(
+        invoices.map(invoice => ({ ...invoice, occurrenceLabel: labelOf(invoice.occurrenceCode) })),
+      ),
+      occurrenceLabel: labelOf(note.occurrenceCode),
       acceptanceStatus: note.acceptancePhone ? 'pending' : 'none',
       acceptanceMessage: note.acceptancePhone && flag ? 'withheld' : null,
     })
@@ -72,16 +82,8 @@ export const recordNote = async (
       )
       .execute();
   }
-  if (!flag && outcome !== 'attempted') {
-    await setStopStatus(tx, deliveryId, outcome);
-    if (note.receiverName) {
-      await db
-        .updateTable('customers')
-        .set({ lastReceiverName: note.receiverName, lastReceiverDoc: note.receiverDoc })
-        .where('id', '=', delivery.customerId)
-        .execute();
-    }
-  }
+  if (!flag && outcome !== 'attempted') await resolveStop(tx, deliveryId, id);
+  else if (missedEdit) await refreshInvoiceResults(tx, deliveryId);
 
   const record: DriverRecord = {
     id,

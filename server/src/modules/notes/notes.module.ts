@@ -13,7 +13,7 @@ export const notesModule: ServerModule = {
     handle(listOccurrenceTypes, ({ actor }, { db }) =>
       db
         .selectFrom('occurrenceTypes')
-        .select(['code', 'label', 'requiresPhoto'])
+        .select(['code', 'label', 'requiresPhoto', 'group', 'outcomes'])
         .where('companyId', '=', actor.companyId)
         .where('active', '=', true)
         .orderBy('code')

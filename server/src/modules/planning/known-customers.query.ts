@@ -1,6 +1,7 @@
 import type { KnownCustomer } from '@haulnote/contract/planning/stop.schema';
 import type { Database } from '../../core/database/database';
 import { selectCustomersByText } from '../search';
+import { shownColumn } from '../stops';
 
 const MOST_SUGGESTIONS = 8;
 
@@ -18,7 +19,11 @@ export const findKnownCustomers = (
       eb =>
         eb
           .selectFrom('deliveries')
-          .select(['addressText', 'lat', 'lng'])
+          .select([
+            shownColumn('addressText').as('addressText'),
+            shownColumn('lat').as('lat'),
+            shownColumn('lng').as('lng'),
+          ])
           .whereRef('customerId', '=', 'known.id')
           .orderBy('plannedAt', 'desc')
           .orderBy('entry', 'desc')

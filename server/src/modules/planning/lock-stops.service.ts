@@ -1,8 +1,8 @@
 import type { DeliveryStatus, ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
-import { sql } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
 import { notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
+import { shownColumn } from '../stops';
 import { lockTrip, type LockedTrip } from '../trips';
 import { stopChanged } from './refusals';
 
@@ -11,7 +11,6 @@ export interface LockedStop {
   status: DeliveryStatus;
   sequence: number;
   returnReason: ReturnReason | null;
-  customerId: string;
   customerName: string;
   trip: LockedTrip | undefined;
 }
@@ -38,8 +37,8 @@ export const lockStops = async (
     if (id) trips.set(id, await lockTrip(tx, id));
   }
   const locked = await stops
-    .select(['id', 'status', 'sequence', 'returnReason', 'customerId'])
-    .select(sql<string>`(select name from customers where id = customer_id)`.as('customerName'))
+    .select(['id', 'status', 'sequence', 'returnReason'])
+    .select(shownColumn('name').as('customerName'))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

@@ -12,7 +12,7 @@ import { lockTrip } from '../trips';
 import { lockStop } from './lock-stops.service';
 import { refuseResolved } from './refusals';
 import { claimSequence } from './stop-order.service';
-import { fieldChangesOf, fieldsOfPlan, invoiceChangesBetween } from './stop-plan.rule';
+import { fieldChangesOf, fieldsOfPlan } from './stop-plan.rule';
 import { loadStop } from './stop.query';
 
 const invoiceLinesOf = (plan?: StopPlan): string[] =>
@@ -85,8 +85,7 @@ export const appendStop = async (
 ): Promise<{ id: string }> => {
   const trip = await lockTrip(tx, tripId);
   const sequence = await claimSequence(tx, trip, 1);
-  const { written: invoices } = invoiceChangesBetween([], plan.invoices);
-  const stop = { fields: fieldsOfPlan(plan), invoices, tripId, sequence };
+  const stop = { fields: fieldsOfPlan(plan), invoices: plan.invoices, tripId, sequence };
   const [id] = (await insertStops(tx, [stop])) as [string];
   tx.record({
     type: 'stop.created',
@@ -116,9 +115,9 @@ export const changeStop = async (
     id,
     seenTripId: stop.trip?.id ?? null,
     fields: fieldChangesOf(changes),
-    invoices: changes.invoices && invoiceChangesBetween(stored.invoices, changes.invoices),
+    invoices: changes.invoices,
   };
-  await changeStops(tx, [change], { arePinsConfirmed: true });
+  await changeStops(tx, [change], { source: 'operator' });
   tx.record({
     type: 'stop.updated',
     subjectId: id,

@@ -1,6 +1,6 @@
 import type { Transaction } from '../../core/transaction';
-import { returnStops, setStopStatus } from '../stops';
-import { lockStop } from './lock-stops.service';
+import { returnStops, unresolveStop } from '../stops';
+import { lockStops, type LockedStop } from './lock-stops.service';
 import { stopChanged } from './refusals';
 
 /** Sets a note aside, whole. Its stop is pending again: on its trip while that runs, else in the Tower. */
@@ -10,25 +10,24 @@ export const setNoteAside = async (
   { noteId, reason }: { noteId: string; reason: string },
 ): Promise<void> => {
   const { db } = tx;
-  const { trip, customerId, customerName } = await lockStop(tx, id);
+  const rests = await db
+    .selectFrom('deliveries')
+    .select('id')
+    .where(eb => eb.and({ companyId: tx.companyId, restOfNoteId: noteId }))
+    .execute();
+  const locked = await lockStops(tx, [id, ...rests.map(rest => rest.id)]);
+  const { trip, customerName } = locked.find(stop => stop.id === id) as LockedStop;
   const note = await db
     .updateTable('deliveryNotes')
     .set({ flag: 'reopened' })
     .where(eb => eb.and({ id: noteId, deliveryId: id }))
     .where('flag', 'is', null)
     .where('outcome', '<>', 'attempted')
-    .returning('receiverName')
+    .returning('id')
     .executeTakeFirst();
   if (!note || !trip) throw stopChanged();
 
-  await setStopStatus(tx, id, 'pending');
-  // Whoever signed at the wrong stop must not be suggested at this customer's next one.
-  await db
-    .updateTable('customers')
-    .set({ lastReceiverName: null, lastReceiverDoc: null })
-    .where('id', '=', customerId)
-    .where('lastReceiverName', '=', note.receiverName)
-    .execute();
+  await unresolveStop(tx, id, noteId);
   if (trip.status !== 'in_progress') await returnStops(tx, trip.id, [id], 'reopened');
   tx.record({
     type: 'stop.reopened',

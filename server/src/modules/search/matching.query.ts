@@ -17,9 +17,10 @@ export const selectStopIdsByInvoice = (
   db: Database,
   companyId: string,
   typed: string,
-): SelectQueryBuilder<Tables, 'invoices', { deliveryId: string }> =>
+): SelectQueryBuilder<Tables, 'invoices' | 'stopInvoices', { deliveryId: string }> =>
   db
     .selectFrom('invoices')
+    .innerJoin('stopInvoices', 'invoiceId', 'invoices.id')
     .select('deliveryId')
     .where('invoices.companyId', '=', companyId)
     .where(
@@ -49,6 +50,20 @@ export const selectCustomersByText = (
     .orderBy(sql`sort_name`)
     .limit(most);
 };
+
+/** A few sites whose own name holds the text, as a chain's branches have. */
+export const selectSitesByName = (
+  db: Database,
+  companyId: string,
+  typed: string,
+  most: number,
+): SelectQueryBuilder<Tables, 'sites', object> =>
+  db
+    .selectFrom('sites')
+    .where('companyId', '=', companyId)
+    // The index needs three characters in a row.
+    .where(/[\p{L}\p{N}]{3}/u.test(typed) ? hasWords('sites', typed) : sql.lit(false))
+    .limit(most);
 
 export const selectVehiclesByPlate = (
   db: Database,

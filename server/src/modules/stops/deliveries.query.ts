@@ -1,65 +1,110 @@
+import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { withOutcome } from '@haulnote/contract/deliveries/delivery.rule';
-import type { Customer, Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import type { Attachment, Note } from '@haulnote/contract/deliveries/note.schema';
-import { sql, type Expression, type SqlBool } from 'kysely';
-import { isAnyOf, type Database } from '../../core/database/database';
+import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.schema';
+import type { Note } from '@haulnote/contract/deliveries/note.schema';
+import { sql, type Expression, type InferResult, type SqlBool } from 'kysely';
+import type { Database } from '../../core/database/database';
+import { loadNotes } from './notes.query';
+import { IS_SHOWN_REVISION, loadRevisions } from './revisions.query';
+import { fieldsOf, revisionOfRow } from './stop-rows';
 
-const CUSTOMER = sql<Customer>`(
-  select json_build_object('id', id, 'name', name, 'taxId', tax_id, 'phone', phone, 'email', email,
-    'lastReceiverName', last_receiver_name, 'lastReceiverDoc', last_receiver_doc)
-  from customers where id = deliveries.customer_id
+/** Read from the notes that stand, so that whoever signed at the wrong stop is forgotten on reopening it. */
+const LAST_RECEIVER = sql<{ name: string; doc: string | null } | null>`(
+  select json_build_object('name', receiver_name, 'doc', receiver_doc)
+  from deliveries visit join delivery_notes on delivery_notes.delivery_id = visit.id
+  where visit.site_id = deliveries.site_id and visit.status <> 'pending'
+    and flag is null and outcome <> 'attempted' and receiver_name <> ''
+  order by visit.planned_at desc, visit.entry desc limit 1
 )`;
 
-const INVOICES = sql<Delivery['invoices']>`to_json(array(
-  select json_build_object('id', id, 'deliveryId', delivery_id, 'number', number, 'accessKey', access_key,
-    'totalValue', total_value::text, 'issuedAt', issued_at, 'items', array(
-      select json_build_object('id', id, 'invoiceId', invoice_id, 'description', description,
-        'quantity', quantity::text, 'unit', unit, 'deliveredQuantity', null)
-      from items where invoice_id = invoices.id order by position))
-  from invoices where delivery_id = deliveries.id order by position
-))`;
+/** Null when the company requires the stubs of every shipper. */
+const shippersRequiringStubs = (companyId: string) => sql<string[] | null>`(
+  select array(select id from shippers where company_id = companies.id and requires_stubs)
+  from companies where id = ${companyId} and not requires_stubs
+)`;
 
-const ATTACHMENTS = sql<Attachment[]>`to_json(array(
-  select json_build_object('id', attachments.id, 'kind', kind, 'name', name, 'mime', mime,
-    'sizeBytes', size_bytes, 'storageKey', storage_key)
-  from attachments join media on media.id = storage_key where note_id = delivery_notes.id order by position
-))`;
-
-const loadNotes = (db: Database, companyId: string, which: Expression<SqlBool>): Promise<Note[]> =>
+const selectStops = (db: Database, companyId: string, which: Expression<SqlBool>) =>
   db
-    .selectFrom('deliveryNotes')
+    .selectFrom(
+      db
+        .selectFrom('deliveries')
+        .selectAll()
+        .where('companyId', '=', companyId)
+        .where(which)
+        .as('deliveries'),
+    )
+    .innerJoin('stopRevisions', join => join.on(IS_SHOWN_REVISION))
+    .selectAll('stopRevisions')
     .select([
-      'id',
       'tripId',
-      'driverId',
-      'flag',
-      'receivedAt',
-      'deliveryId',
-      'outcome',
-      'occurrenceCode',
-      'occurrenceLabel',
-      'text',
-      'receiverName',
-      'receiverDoc',
-      'signatureKey',
-      'acceptancePhone',
-      'acceptanceStatus',
-      'acceptanceMessage',
-      'acceptanceExpiresAt',
-      'acceptedAt',
-      'lat',
-      'lng',
-      'distanceMetres',
-      'missedEdit',
-      'missedEdit as isRevisionLost',
-      'items',
-      'createdAt',
-      ATTACHMENTS.as('attachments'),
+      'sequence',
+      'status',
+      sql<string | null>`(select delivery_id from delivery_notes where id = rest_of_note_id)`.as(
+        'restOfId',
+      ),
+      LAST_RECEIVER.as('lastReceiver'),
+      shippersRequiringStubs(companyId).as('stubShipperIds'),
     ])
-    .where('companyId', '=', companyId)
-    .where(which)
-    .orderBy('receivedAt')
-    .execute();
+    .orderBy('sequence');
+
+type StopRow = InferResult<ReturnType<typeof selectStops>>[number];
+
+const invoicesOf = ({ deliveryId, invoices, stubShipperIds }: StopRow): Invoice[] =>
+  invoices.map(({ shipperId, ...invoice }) => ({
+    ...invoice,
+    deliveryId,
+    items: invoice.items.map(item => ({ ...item, invoiceId: invoice.id, deliveredQuantity: null })),
+    stubRequired: stubShipperIds?.some(id => id === shipperId) ?? true,
+    outcome: null,
+    occurrenceCode: null,
+    occurrenceLabel: null,
+    stubKey: null,
+  }));
+
+const deliveryOf = (row: StopRow, notes: Note[] = []): Delivery => {
+  const { deliveryId: id, tripId, sequence, status, customerId, siteId, editedAt, restOfId } = row;
+  const fields = fieldsOf(row);
+  const customer = {
+    id: customerId,
+    ...fields.customer,
+    lastReceiverName: row.lastReceiver?.name ?? null,
+    lastReceiverDoc: row.lastReceiver?.doc ?? null,
+  };
+  return withOutcome({
+    id,
+    tripId,
+    sequence,
+    status,
+    customerId,
+    siteId,
+    editedAt,
+    restOfId,
+    ...fields,
+    customer,
+    invoices: invoicesOf(row),
+    notes,
+  });
+};
+
+/** A note carries its own revision unless its stop shows that one. */
+const loadNotesOf = async (db: Database, stops: readonly StopRow[]): Promise<Note[]> => {
+  const shownNumberOf = new Map(stops.map(({ deliveryId, number }) => [deliveryId, number]));
+  const notes = await loadNotes(db, [...shownNumberOf.keys()]);
+  const apart = new Set(
+    notes.filter(note => note.revisionNumber !== shownNumberOf.get(note.deliveryId)),
+  );
+  const revisionsOf = await loadRevisions(
+    db,
+    [...apart].map(({ deliveryId }) => deliveryId),
+  );
+  return notes.map(stored => {
+    const { revisionNumber, ...note } = stored;
+    const own =
+      apart.has(stored) &&
+      revisionsOf(note.deliveryId).find(({ number }) => number === revisionNumber);
+    return { ...note, revision: own ? revisionOfRow(own) : null };
+  });
+};
 
 /** Whole stops, in sequence, for the rows of `deliveries` that match. */
 export const loadDeliveries = async (
@@ -67,32 +112,7 @@ export const loadDeliveries = async (
   companyId: string,
   which: Expression<SqlBool>,
 ): Promise<Delivery[]> => {
-  const rows = await db
-    .selectFrom('deliveries')
-    .select([
-      'id',
-      'tripId',
-      'sequence',
-      'status',
-      'lat',
-      'lng',
-      'addressText',
-      'customerId',
-      'editedAt',
-      CUSTOMER.as('customer'),
-      INVOICES.as('invoices'),
-    ])
-    .where('companyId', '=', companyId)
-    .where(which)
-    .orderBy('sequence')
-    .execute();
-  const deliveries = new Map<string, Delivery>(rows.map(row => [row.id, { ...row, notes: [] }]));
-  for (const note of await loadNotes(
-    db,
-    companyId,
-    isAnyOf('deliveryId', [...deliveries.keys()]),
-  )) {
-    deliveries.get(note.deliveryId)?.notes.push(note);
-  }
-  return [...deliveries.values()].map(withOutcome);
+  const stops = await selectStops(db, companyId, which).execute();
+  const notes = groupBy(await loadNotesOf(db, stops), ({ deliveryId }) => deliveryId);
+  return stops.map(stop => deliveryOf(stop, notes.get(stop.deliveryId)));
 };

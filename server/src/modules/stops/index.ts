@@ -5,15 +5,17 @@ export {
   renumberStops,
   returnStops,
   setStopsAside,
-  setStopStatus,
 } from './place-stops.service';
+export { resolveStop, unresolveStop } from './resolve-stop.service';
+export { IS_SHOWN_REVISION, loadRevisions, shownColumn } from './revisions.query';
+export { refreshInvoiceResults } from './stop-invoices.service';
 export { loadStopSummaries, selectFormerStops, selectWhereabouts } from './stop-summary.query';
 export type {
-  InvoiceChanges,
+  InvoiceToWrite,
   Placement,
+  RevisionRow,
   StopChange,
-  StopFieldChanges,
   StopFields,
   StopSources,
 } from './stop.interface';
-export { changeStops, insertStops, republishCustomerStops } from './write-stops.service';
+export { changeStops, insertStops } from './write-stops.service';

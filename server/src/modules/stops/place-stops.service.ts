@@ -1,4 +1,4 @@
-import type { DeliveryStatus, ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
+import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
 import { sql } from 'kysely';
 import { isAnyOf, NOW } from '../../core/database/database';
 import { updateMany } from '../../core/database/update-many';
@@ -77,12 +77,4 @@ export const closeSequenceGaps = async (tx: CompanyTransaction, tripId: string):
     where deliveries.id = ranked.id and sequence <> place
     returning deliveries.id, trip_id`.execute(tx.db);
   recordForEachTrip(tx, 'stops.renumbered', rows);
-};
-
-export const setStopStatus = async (
-  { db }: CompanyTransaction,
-  id: string,
-  status: DeliveryStatus,
-): Promise<void> => {
-  await db.updateTable('deliveries').set({ status }).where('id', '=', id).execute();
 };

@@ -1,93 +1,72 @@
-import { randomUUID } from 'node:crypto';
-import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
-import type { Selectable } from 'kysely';
-import type { DeliveriesTable, InvoicesTable, ItemsTable } from '../../core/database/tables';
+import { isLocated } from '@haulnote/contract/core/place.util';
+import type { StopRevision } from '@haulnote/contract/deliveries/revision.schema';
 import { noFieldLeft } from '../../shared/no-field-left.util';
-import type { InvoiceToWrite, StopFieldChanges, StopFields } from './stop.interface';
+import type { Site } from '../address-book';
+import type { RevisionRow, StopFields } from './stop.interface';
 
-/** They say where a stop is and how it fared. Any other column must come from one of its fields. */
+/** Any other column must come from one of the stop's fields. */
 type BookkeepingColumn =
-  | 'id'
-  | 'companyId'
-  | 'entry'
-  | 'tripId'
-  | 'sequence'
-  | 'plannedAt'
-  | 'tripDriverId'
-  | 'status'
-  | 'returnReason'
-  | 'returnedAt'
-  | 'editedAt'
-  | 'sources';
+  'deliveryId' | 'companyId' | 'customerId' | 'siteId' | 'number' | 'editedAt' | 'invoices';
 
-type FieldColumns = Omit<Selectable<DeliveriesTable>, BookkeepingColumn>;
+type FieldColumns = Omit<RevisionRow, BookkeepingColumn>;
 
-type ColumnChanges = { [Column in keyof FieldColumns]: FieldColumns[Column] | undefined };
-
-/** By identity. */
-type CustomerIds = Map<string, string>;
-
-/** The one place where a stop's fields meet its columns. A new one of either is a type error here. */
-export function columnsOf(fields: StopFields, customerIds: CustomerIds): FieldColumns;
-export function columnsOf(fields: StopFieldChanges, customerIds: CustomerIds): ColumnChanges;
-export function columnsOf(fields: StopFieldChanges, customerIds: CustomerIds): ColumnChanges {
+/** With `fieldsOf`, the one place where a stop's fields meet its columns. A new one of either is a type error here. */
+export const columnsOf = (fields: StopFields): FieldColumns => {
   const {
     customer,
     addressText,
+    addressParts,
     lat,
     lng,
-    addressParts,
     reference,
     instructions,
     window,
     ...rest
   } = fields;
   noFieldLeft(rest);
-  const customerId = customer && customerIds.get(customerIdentityOf(customer));
-  return { customerId, addressText, lat, lng };
-}
+  return {
+    name: customer.name,
+    taxId: customer.taxId,
+    phone: customer.phone,
+    email: customer.email,
+    addressText,
+    addressParts,
+    lat,
+    lng,
+    reference: reference || null,
+    instructions: instructions || null,
+    windowFrom: window?.from ?? null,
+    windowTo: window?.to ?? null,
+  };
+};
 
-interface InvoiceRows {
-  invoices: Selectable<InvoicesTable>[];
-  items: Selectable<ItemsTable>[];
-}
+export const fieldsOf = (row: FieldColumns): StopFields => ({
+  customer: { name: row.name, taxId: row.taxId, phone: row.phone, email: row.email },
+  addressText: row.addressText,
+  addressParts: row.addressParts,
+  lat: row.lat,
+  lng: row.lng,
+  reference: row.reference,
+  instructions: row.instructions,
+  window: row.windowFrom && row.windowTo ? { from: row.windowFrom, to: row.windowTo } : null,
+});
 
-export const invoiceRowsOf = (
-  companyId: string,
-  stops: readonly { id: string; invoices: readonly InvoiceToWrite[] }[],
-): InvoiceRows => {
-  const rows: InvoiceRows = { invoices: [], items: [] };
-  for (const { id: deliveryId, invoices } of stops) {
-    for (const { id: invoiceId = randomUUID(), items, ...invoice } of invoices) {
-      const {
-        position,
-        number,
-        accessKey,
-        totalValue,
-        issuedAt,
-        shipper,
-        series,
-        weightKg,
-        volumes,
-        remark,
-        ...rest
-      } = invoice;
-      noFieldLeft(rest);
-      rows.invoices.push({
-        id: invoiceId,
-        companyId,
-        deliveryId,
-        position,
-        number,
-        accessKey,
-        totalValue,
-        issuedAt,
-      });
-      items.forEach(({ id = randomUUID(), description, quantity, unit, ...restOfItem }, index) => {
-        noFieldLeft(restOfItem);
-        rows.items.push({ id, companyId, invoiceId, position: index, description, quantity, unit });
-      });
-    }
-  }
-  return rows;
+export const revisionOfRow = (row: RevisionRow): StopRevision => ({
+  editedAt: row.editedAt,
+  ...fieldsOf(row),
+  invoices: row.invoices.map(({ shipperId, ...invoice }) => invoice),
+});
+
+/** What a plan says of a stop wins, and its site fills in the rest. */
+export const withSiteDefaults = (columns: FieldColumns, site: Site): FieldColumns => {
+  const { lat, lng } = isLocated(columns) ? columns : site;
+  return {
+    ...columns,
+    phone: columns.phone || site.phone,
+    email: columns.email ?? site.email,
+    addressParts: columns.addressParts ?? site.addressParts,
+    instructions: columns.instructions ?? site.instructions,
+    lat,
+    lng,
+  };
 };

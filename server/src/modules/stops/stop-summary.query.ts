@@ -5,6 +5,7 @@ import type { StopSummary, Whereabouts } from '@haulnote/contract/planning/stop.
 import { sql, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
+import { IS_SHOWN_REVISION, shownColumn } from './revisions.query';
 
 type WithOptionalTrip = {
   [Name in keyof Tables]: Name extends 'trips' ? Nullable<Tables[Name]> : Tables[Name];
@@ -22,7 +23,7 @@ export const selectWhereabouts = (
       'deliveries.id',
       'deliveries.tripId',
       'trips.code as tripCode',
-      sql<ReturnReason | null>`case when returned_at is not null then coalesce(return_reason, 'cancelled') end`.as(
+      sql<ReturnReason | null>`case when trips.id is not null and returned_at is not null then 'cancelled' else return_reason end`.as(
         'returnReason',
       ),
     ])
@@ -33,15 +34,10 @@ export const selectFormerStops = (
   db: Database,
   companyId: string,
   tripId: string,
-): SelectQueryBuilder<
-  WithOptionalTrip,
-  'deliveries' | 'trips' | 'formerStops' | 'customers',
-  FormerStop
-> =>
+): SelectQueryBuilder<WithOptionalTrip, 'deliveries' | 'trips' | 'formerStops', FormerStop> =>
   selectWhereabouts(db, companyId)
     .innerJoin('formerStops', 'formerStops.deliveryId', 'deliveries.id')
-    .innerJoin('customers', 'customers.id', 'deliveries.customerId')
-    .select(['customers.name as customerName', 'leftAt'])
+    .select([shownColumn('name').as('customerName'), 'leftAt'])
     .where('formerStops.tripId', '=', tripId)
     .where('deliveries.tripId', 'is distinct from', tripId)
     .orderBy('leftAt')
@@ -55,7 +51,7 @@ export const loadStopSummaries = async (
 ): Promise<StopSummary[]> => {
   if (ids.length === 0) return [];
   const rows = await selectWhereabouts(db, companyId)
-    .innerJoin('customers', 'customers.id', 'deliveries.customerId')
+    .innerJoin('stopRevisions', join => join.on(IS_SHOWN_REVISION))
     .leftJoinLateral(
       eb =>
         eb
@@ -70,26 +66,15 @@ export const loadStopSummaries = async (
           .as('note'),
       join => join.onTrue(),
     )
-    .innerJoinLateral(
-      eb =>
-        eb
-          .selectFrom('invoices')
-          .select([
-            sql<string[]>`coalesce(json_agg(number order by position), '[]')`.as('invoiceNumbers'),
-            sql<string>`coalesce(sum(total_value), 0.00)`.as('totalValue'),
-          ])
-          .whereRef('deliveryId', '=', 'deliveries.id')
-          .as('billed'),
-      join => join.onTrue(),
-    )
     .select([
       'deliveries.status',
       'plannedAt',
       'addressText',
-      'customers.name as customerName',
-      'customers.taxId as customerTaxId',
-      'billed.invoiceNumbers',
-      'billed.totalValue',
+      'stopRevisions.name as customerName',
+      'stopRevisions.taxId as customerTaxId',
+      sql<string[]>`jsonb_path_query_array(invoices, '$[*].number')`.as('invoiceNumbers'),
+      sql<string>`(select coalesce(sum((invoice ->> 'totalValue')::numeric), 0.00)
+        from jsonb_array_elements(invoices) invoice)`.as('totalValue'),
       'note.createdAt as recordedAt',
       'note.occurrenceLabel',
       'note.receiverName',

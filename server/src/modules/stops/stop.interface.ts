@@ -3,6 +3,8 @@ import type {
   PlannedInvoice,
   PlannedItem,
 } from '@haulnote/contract/planning/plan.schema';
+import type { Selectable } from 'kysely';
+import type { StopRevisionsTable } from '../../core/database/tables';
 
 /**
  * For each invoice of an imported stop, a digest of what the file said. It tells a mended file,
@@ -13,38 +15,36 @@ export type StopSources = Record<string, string>;
 /** What a driver is shown of a stop, its invoices aside. No field is optional, so none is forgotten. */
 export type StopFields = Required<Omit<PlannedDelivery, 'invoices'>>;
 
-/** Names every field too. One that is `undefined` keeps its value. */
-export type StopFieldChanges = { [Field in keyof StopFields]: StopFields[Field] | undefined };
-
-/** A row that replaces another keeps its id, since a phone may have counted against it. */
-type WithKeptId<Row> = Required<Row> & { id?: string };
+/** A row that replaces another names its id, since a phone may have counted against it. */
+type WithKeptId<Row> = Required<Row> & { id?: string | null };
 
 export interface InvoiceToWrite extends WithKeptId<PlannedInvoice> {
-  position: number;
   items: WithKeptId<PlannedItem>[];
 }
 
-export interface InvoiceChanges {
-  removedIds: string[];
-  written: InvoiceToWrite[];
-}
+export type RevisionRow = Selectable<StopRevisionsTable>;
+
+export type InvoiceInRevision = RevisionRow['invoices'][number];
 
 export interface Placement {
   tripId: string;
   sequence: number;
 }
 
-export interface NewStop extends Placement {
+/** Without a placement, it waits to be planned. */
+export interface NewStop extends Partial<Placement> {
   fields: StopFields;
-  invoices: InvoiceToWrite[];
+  invoices: readonly InvoiceToWrite[];
   sources?: StopSources;
 }
 
+/** Whatever is `undefined` keeps its value. */
 export interface StopChange {
   id: string;
   /** The trip that the caller locked it on. The change is refused if it has moved or been resolved. */
   seenTripId: string | null;
-  fields: StopFieldChanges;
-  invoices: InvoiceChanges | undefined;
+  fields: Partial<StopFields>;
+  /** All that the stop is to have. */
+  invoices?: readonly InvoiceToWrite[];
   sources?: StopSources;
 }

@@ -1,142 +1,138 @@
 import { randomUUID } from 'node:crypto';
-import { isLocated, NOWHERE } from '@haulnote/contract/core/place.util';
-import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
+import { isDeepStrictEqual } from 'node:util';
 import { inBatches } from '../../core/database/batches';
 import { isAnyOf } from '../../core/database/database';
-import { insertMany } from '../../core/database/insert-many';
-import { updateMany } from '../../core/database/update-many';
 import { ApiError } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
-import { addCustomers, loadKnownPins, storePins } from '../address-book';
+import { addSites, type Site } from '../address-book';
+import { openInvoiceRegister } from './register-invoices.service';
+import { loadRevisions } from './revisions.query';
+import { appendRevisions, insertFirstRevisions } from './revisions.service';
 import { recordForEachTrip } from './stop-events.service';
-import { columnsOf, invoiceRowsOf } from './stop-rows';
-import type { NewStop, StopChange } from './stop.interface';
+import { columnsOf, fieldsOf, withSiteDefaults } from './stop-rows';
+import type { NewStop, RevisionRow, StopChange, StopFields } from './stop.interface';
+import { updateMany } from '../../core/database/update-many';
 
-// PostgreSQL reads this text as the transaction's time.
-const TRANSACTION_TIME = 'now';
-
-/** Every change to what a driver is shown of a stop ends here, once its rows are written. */
-const publishStops = async (
-  tx: CompanyTransaction,
-  type: 'stops.added' | 'stops.updated',
-  stops: readonly { id: string; tripId: string | null }[],
-): Promise<void> => recordForEachTrip(tx, type, stops);
-
-const insertInvoices = async (
-  { db, companyId }: CompanyTransaction,
-  stops: Parameters<typeof invoiceRowsOf>[1],
-): Promise<void> => {
-  const { invoices, items } = invoiceRowsOf(companyId, stops);
-  if (invoices.length > 0) await insertMany(db, 'invoices', invoices).execute();
-  if (items.length > 0) await insertMany(db, 'items', items).execute();
-};
-
-/**
- * Adds stops with their customers, invoices and items, and gives their ids. A stop without
- * coordinates takes the pin on record for its customer and address.
- */
+/** Adds stops with their customers, sites, shippers and invoices, and gives their ids. */
 export const insertStops = async (
   tx: CompanyTransaction,
   stops: readonly NewStop[],
   onProgress?: (stopsWritten: number) => void,
 ): Promise<string[]> => {
   if (stops.length === 0) return [];
-  const { db, companyId } = tx;
-  const allFields = stops.map(({ fields }) => fields);
-  const customers = await addCustomers(
+  const sites = await addSites(
     tx,
-    allFields.map(({ customer }) => customer),
+    stops.map(({ fields }) => fields),
+    () => 'file',
   );
-  const knownPins = await loadKnownPins(
+  const register = await openInvoiceRegister(
     tx,
-    allFields.filter(fields => !isLocated(fields)),
+    stops.flatMap(({ invoices }) => invoices),
   );
 
-  const rowOf = ({ fields, tripId, sequence, sources }: NewStop) => {
-    const { lat, lng } = isLocated(fields)
-      ? fields
-      : (knownPins.get(placeKeyOf(fields)) ?? NOWHERE);
-    const id: string = randomUUID();
-    const bookkeeping = { id, companyId, tripId, sequence, sources: sources ?? null };
-    return Object.assign(columnsOf(fields, customers.ids), { lat, lng }, bookkeeping);
-  };
-  const rows: ReturnType<typeof rowOf>[] = [];
+  const added: { id: string; tripId: string | null }[] = [];
   await inBatches(stops, async batch => {
-    const added = batch.map(rowOf);
-    const written = rows.push(...added);
-    await insertMany(db, 'deliveries', added).execute();
-    await insertInvoices(
-      tx,
-      added.map(({ id }, index) => ({ id, invoices: batch[index]?.invoices ?? [] })),
-    );
+    const firsts = batch.map(({ fields, invoices, tripId = null, sequence, sources }) => {
+      const site = sites.ofStops[added.length] as Site;
+      const id = randomUUID();
+      added.push({ id, tripId });
+      const content = Object.assign(withSiteDefaults(columnsOf(fields), site), {
+        customerId: site.customerId,
+        siteId: site.id,
+        invoices: register.identify(invoices, site.customerId),
+      });
+      return { id, tripId, sequence, sources, content };
+    });
+    const written = added.length;
+    await insertFirstRevisions(tx, firsts);
     onProgress?.(written);
   });
-  await customers.complete();
-  await storePins(tx, rows, { isConfirmed: false });
-  await publishStops(tx, 'stops.added', rows);
-  return rows.map(({ id }) => id);
+  await register.save();
+  await sites.complete();
+  recordForEachTrip(tx, 'stops.added', added);
+  return added.map(({ id }) => id);
 };
 
-const replaceInvoices = async (
-  tx: CompanyTransaction,
+// A stop on no trip has no trip to lock, so it may have been planned since the caller read it.
+const lockAsSeen = async (
+  { db, companyId }: CompanyTransaction,
   changes: readonly StopChange[],
 ): Promise<void> => {
-  const removedIds = changes.flatMap(({ invoices }) => invoices?.removedIds ?? []);
-  await tx.db.deleteFrom('invoices').where(isAnyOf('id', removedIds)).execute();
-  await inBatches(changes, batch =>
-    insertInvoices(
-      tx,
-      batch.map(({ id, invoices }) => ({ id, invoices: invoices?.written ?? [] })),
-    ),
-  );
+  const pending = await db
+    .selectFrom('deliveries')
+    .select(['id', 'tripId'])
+    .where(eb => eb.and({ companyId, status: 'pending' }))
+    .where(
+      isAnyOf(
+        'id',
+        changes.map(({ id }) => id),
+      ),
+    )
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const tripIdOf = new Map(pending.map(({ id, tripId }) => [id, tripId]));
+  if (changes.some(({ id, seenTripId }) => tripIdOf.get(id) !== seenTripId))
+    throw new ApiError('changed_meanwhile', {
+      message: 'One of these stops was planned meanwhile. Try again.',
+    });
 };
 
-/** Changes pending stops. A pin that an operator has confirmed is one that no file replaces. */
+const withChanges = (fields: StopFields, changes: Partial<StopFields>): StopFields => ({
+  ...fields,
+  ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
+});
+
+/**
+ * Gives pending stops new revisions, where anything differs. An operator's blanks stay blank, and
+ * their pins are ones that no file replaces. A file's blanks take the site's defaults.
+ */
 export const changeStops = async (
   tx: CompanyTransaction,
   changes: readonly StopChange[],
-  { arePinsConfirmed }: { arePinsConfirmed: boolean },
+  { source }: { source: 'operator' | 'file' },
 ): Promise<void> => {
   if (changes.length === 0) return;
-  const customers = await addCustomers(
-    tx,
-    changes.flatMap(({ fields }) => fields.customer ?? []),
+  await lockAsSeen(tx, changes);
+  const revisionsOf = await loadRevisions(
+    tx.db,
+    changes.map(({ id }) => id),
   );
-  const rows = await updateMany(
+  const allFields = changes.map(({ id, fields }) =>
+    withChanges(fieldsOf(revisionsOf(id)[0]), fields),
+  );
+  const sites = await addSites(tx, allFields, index =>
+    changes[index]?.fields.lat === undefined ? null : source,
+  );
+  const register = await openInvoiceRegister(
+    tx,
+    changes.flatMap(({ invoices = [] }) => invoices),
+  );
+
+  const revised = changes.flatMap(({ id, seenTripId: tripId, invoices }, index) => {
+    const [newest] = revisionsOf(id);
+    const site = sites.ofStops[index] as Site;
+    const columns = columnsOf(allFields[index] as StopFields);
+    const earlier = revisionsOf(id).flatMap(revision => revision.invoices);
+    const revision: RevisionRow = {
+      ...newest,
+      ...(source === 'file' ? withSiteDefaults(columns, site) : columns),
+      invoices: invoices ? register.identify(invoices, site.customerId, earlier) : newest.invoices,
+    };
+    if (isDeepStrictEqual(revision, newest)) return [];
+    return { id, tripId, revision: { ...revision, customerId: site.customerId, siteId: site.id } };
+  });
+
+  await appendRevisions(
+    tx,
+    revised.map(({ revision }) => revision),
+  );
+  await updateMany(
     tx.db,
     'deliveries',
-    changes.map(({ id, fields, invoices, sources }) => ({
-      id,
-      sources,
-      editedAt: (invoices ?? fields.customer) && TRANSACTION_TIME,
-      ...columnsOf(fields, customers.ids),
-    })),
-    ['tripId', 'status', 'customerId', 'addressText', 'lat', 'lng'],
+    changes.map(({ id, sources }) => ({ id, sources })),
   );
-
-  const changeOf = new Map(changes.map(change => [change.id, change]));
-  // A stop on no trip has no trip to lock.
-  if (rows.some(row => row.status !== 'pending' || row.tripId !== changeOf.get(row.id)?.seenTripId))
-    throw new ApiError('changed_meanwhile');
-
-  await replaceInvoices(tx, changes);
-  await customers.complete();
-  const repinned = rows.filter(({ id }) => changeOf.get(id)?.fields.lat !== undefined);
-  await storePins(tx, repinned, { isConfirmed: arePinsConfirmed });
-  await publishStops(tx, 'stops.updated', rows);
-};
-
-/** A stop shows its customer's details, so editing those changes its stops on these locked trips. */
-export const republishCustomerStops = async (
-  tx: CompanyTransaction,
-  customerId: string,
-  tripIds: readonly string[],
-): Promise<void> => {
-  const stops = await tx.db
-    .selectFrom('deliveries')
-    .select(['id', 'tripId'])
-    .where('customerId', '=', customerId)
-    .where(isAnyOf('tripId', tripIds))
-    .execute();
-  await publishStops(tx, 'stops.updated', stops);
+  await register.save();
+  await sites.complete();
+  recordForEachTrip(tx, 'stops.updated', revised);
 };

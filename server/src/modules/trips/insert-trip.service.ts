@@ -45,7 +45,7 @@ export const insertTrip = async (
     tx,
     deliveries.map(({ invoices, ...fields }, index) => ({
       fields,
-      invoices: invoices.map((invoice, position) => ({ ...invoice, position })),
+      invoices,
       tripId: id,
       sequence: index + 1,
     })),

@@ -102,6 +102,8 @@ test('a note from a phone that had not heard of an occurrence’s new rule is st
   expect(await driver.call(listOccurrenceTypes)).toContainEqual({
     code: 'DOG',
     label: 'Loose dog',
+    group: 'other',
+    outcomes: ['delivered', 'partial', 'refused', 'attempted'],
     requiresPhoto: false,
   });
   const earlier = await addTrip({ stops: 1 });

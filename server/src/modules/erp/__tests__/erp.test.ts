@@ -133,8 +133,10 @@ test('a shortfall that was counted offline survives the invoice being sent again
     items: [{ id: onThePhone.invoices[0].items[0].id, deliveredQuantity: '7' }],
   });
   const { deliveries } = await erp.call(getErpTrip, { params: trip });
-  expect(deliveries[0].invoices[0].items).toMatchObject([
-    { description: 'Fermento', deliveredQuantity: null },
-    { description: 'Farinha 25 kg', deliveredQuantity: '7' },
-  ]);
+  expect([deliveries[0], deliveries.at(-1)].map(({ invoices }) => invoices[0].items)).toMatchObject(
+    [
+      [{ description: 'Farinha 25 kg', deliveredQuantity: '7' }],
+      [{ description: 'Fermento', deliveredQuantity: null }],
+    ],
+  );
 });

@@ -8,8 +8,10 @@ import {
   previewImport,
 } from '@haulnote/contract/imports/import.route';
 import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
+import { editStop, moveStops } from '@haulnote/contract/planning/stop.route';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { editOf } from '../../../../../test/support/edits';
 import { csvOf, fileOf, importForm, rowOf, xmlOf } from '../../../../../test/support/import-files';
 import { accessKeyOf } from '../../../../../test/support/records';
 import { connectSocket } from '../../../../../test/support/socket';
@@ -139,16 +141,13 @@ test('the stops of a started trip are never rewritten, and a new invoice gets a 
 });
 
 test('the same file again undoes none of an operator’s changes', async () => {
-  const { importRows, trips, changeTrip } = await createImporter();
+  const { admin, importRows, trips, changeTrip } = await createImporter();
   const rows = [rowOf(1), rowOf(2, NO_INVOICE), rowOf(3, NO_INVOICE)];
   await importRows(...rows);
   const [trip] = await trips();
-  const stops = server.services.db.updateTable('deliveries');
-  await stops.set({ addressText: 'Edited' }).where('tripId', '=', trip.id).execute();
-  await stops
-    .set({ tripId: null, returnReason: 'removed', returnedAt: trip.plannedStart })
-    .where('id', '=', trip.deliveries[2].id)
-    .execute();
+  for (const stop of trip.deliveries)
+    await admin.call(editStop, editOf(stop, { addressText: 'Edited' }));
+  await admin.call(moveStops, { body: { stops: [trip.deliveries[2]], to: 'returned' } });
   await changeTrip(trip, { plannedStart: '2027-01-20T10:00:00Z' });
   const before = await trips();
   expect(await importRows(...rows)).toMatchObject({ added: 0, updated: 0, kept: 3 });

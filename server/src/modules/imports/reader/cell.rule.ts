@@ -1,6 +1,6 @@
 import { cleanText, Day } from '@haulnote/contract/core/value.schema';
 import type { Layout } from '@haulnote/contract/imports/import.schema';
-import { plainWords } from '@haulnote/contract/imports/place.rule';
+import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import { LOCALES } from '@haulnote/presentation/text/format';
 import { readWith } from '@haulnote/contract/core/typed-number.rule';
 import * as v from 'valibot';

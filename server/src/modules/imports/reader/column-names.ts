@@ -1,7 +1,7 @@
 import { cleanText } from '@haulnote/contract/core/value.schema';
 import { columnText } from '@haulnote/presentation/imports/column.locales';
 import { IMPORT_FIELDS, type ImportField } from '@haulnote/contract/imports/import.schema';
-import { plainWords } from '@haulnote/contract/imports/place.rule';
+import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import { LANGUAGES } from '@haulnote/contract/core/language';
 
 /** Other titles that ERPs use. Of two columns for one field, the one named earlier here wins. */

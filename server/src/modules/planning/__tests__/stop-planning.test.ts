@@ -67,7 +67,7 @@ test('neither a full trip nor a closed one takes another stop', async () => {
   expect((await move([full.deliveries[0]], trip)).body.code).toBe('trip_closed');
 });
 
-test('an edit keeps item ids, so a count made offline still lands on its item', async () => {
+test('an edit keeps item ids, and a count that names no revision lands on the one that it fits', async () => {
   const { trip, driver, edit, read } = await onTheRoad();
   const [stop, other] = trip.deliveries;
   const [rice] = stop.invoices[0].items;
@@ -75,10 +75,14 @@ test('an edit keeps item ids, so a count made offline still lands on its item', 
   await edit(stop, {
     invoices: [{ ...stop.invoices[0], items: [borrowed, { ...rice, quantity: '8' }] }],
   });
+  expect((await read(stop)).invoices[0].items).toMatchObject([
+    { id: expect.not.stringMatching(borrowed.id), description: 'Beans' },
+    { id: rice.id, quantity: '8' },
+  ]);
   await driver.note(stop, { outcome: 'partial', items: [{ id: rice.id, deliveredQuantity: '9' }] });
   expect((await read(stop)).invoices[0].items).toMatchObject([
-    { description: 'Beans', deliveredQuantity: '10' },
-    { id: rice.id, quantity: '8', deliveredQuantity: '9' },
+    { id: rice.id, quantity: '10', deliveredQuantity: '9' },
+    { description: 'Cheese', deliveredQuantity: '2.5' },
   ]);
   expect((await read(other)).invoices).toEqual(other.invoices);
 });

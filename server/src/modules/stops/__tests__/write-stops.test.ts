@@ -18,7 +18,7 @@ const arrange = async () => {
       fields,
     }));
     return transact(server.services, carrier, tx =>
-      changeStops(tx, changes, { arePinsConfirmed: false }),
+      changeStops(tx, changes, { source: 'operator' }),
     );
   };
   return { ...carrier, trip, change };
@@ -31,14 +31,16 @@ test('stops that change together each keep the fields that they do not name', as
   await change({ addressText: 'Rua Nova, 1' }, { lat: null, lng: null }, { customer });
 
   const { deliveries, revision } = await readTrip(trip);
+  const editedAt = expect.any(String);
   expect(deliveries).toEqual([
-    { ...first, addressText: 'Rua Nova, 1' },
-    { ...second, lat: null, lng: null },
+    { ...first, addressText: 'Rua Nova, 1', siteId: expect.any(String), editedAt },
+    { ...second, lat: null, lng: null, editedAt },
     {
       ...third,
       customer: expect.objectContaining(customer),
       customerId: deliveries[2].customer.id,
-      editedAt: expect.any(String),
+      siteId: expect.any(String),
+      editedAt,
     },
   ]);
   expect(revision).toBe(trip.revision + 1);

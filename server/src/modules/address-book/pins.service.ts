@@ -1,0 +1,43 @@
+import { isLocated, type Point } from '@haulnote/contract/core/place.util';
+import type { CustomerPlace } from '@haulnote/contract/imports/place.rule';
+import type { CompanyTransaction } from '../../core/transaction';
+import { loadSitesByPlace, type Site } from './sites.query';
+
+export type KnownPin = Point & { isConfirmed: boolean };
+
+/** Of the sites at one place, the one whose pin counts: an operator's before any other. */
+export const pinnedSiteOf = (sites: readonly Site[]): (Site & Point) | undefined => {
+  const pinned = sites.filter(isLocated);
+  return pinned.find(({ pinSource }) => pinSource === 'operator') ?? pinned[0];
+};
+
+/** The pins on record for these stops, by `placeKeyOf`. */
+export const loadKnownPins = async (
+  tx: Pick<CompanyTransaction, 'db' | 'companyId'>,
+  stops: readonly CustomerPlace[],
+): Promise<Map<string, KnownPin>> => {
+  const pins = new Map<string, KnownPin>();
+  for (const [placeKey, sites] of await loadSitesByPlace(tx, stops)) {
+    const site = pinnedSiteOf(sites);
+    if (site)
+      pins.set(placeKey, {
+        lat: site.lat,
+        lng: site.lng,
+        isConfirmed: site.pinSource === 'operator',
+      });
+  }
+  return pins;
+};
+
+/** An operator's pin, which no file replaces. */
+export const setSitePin = async (
+  { db, companyId }: CompanyTransaction,
+  id: string,
+  { lat, lng }: Point,
+): Promise<void> => {
+  await db
+    .updateTable('sites')
+    .set({ lat, lng, pinSource: 'operator' })
+    .where(eb => eb.and({ companyId, id }))
+    .execute();
+};

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { isLocated } from '@haulnote/contract/core/place.util';
+import { placeKeyOf, siteKeysOf } from '@haulnote/contract/imports/place.rule';
+import type { PlannedCustomer, PlannedDelivery } from '@haulnote/contract/planning/plan.schema';
+import { inBatches } from '../../core/database/batches';
+import { insertMany } from '../../core/database/insert-many';
+import { updateMany } from '../../core/database/update-many';
+import type { CompanyTransaction } from '../../core/transaction';
+import { addCustomers } from './customers.service';
+import { pinnedSiteOf } from './pins.service';
+import { loadSitesByPlace, type Site } from './sites.query';
+
+type StopAtSite = Pick<
+  PlannedDelivery,
+  'customer' | 'addressText' | 'addressParts' | 'lat' | 'lng'
+>;
+
+type PinSource = NonNullable<Site['pinSource']>;
+
+export interface Sites {
+  /** In the order of the stops. */
+  ofStops: Site[];
+  /** Stores what the stops told of known sites. It locks those, so a long import calls it last. */
+  complete(): Promise<void>;
+}
+
+interface NewSite {
+  site: Site;
+  customer: PlannedCustomer;
+  placeKey: string;
+}
+
+/** A stop fills in what its site lacks. Its pin replaces any but an operator's. */
+const gainsOf = (site: Site, stop: StopAtSite, pinSource: PinSource | null): Partial<Site> => {
+  const { customer, addressParts, lat, lng } = stop;
+  const isMoved = lat !== site.lat || lng !== site.lng;
+  const takesPin = pinSource === 'operator' || (isMoved && site.pinSource !== 'operator');
+  return {
+    ...(!site.phone && customer.phone && { phone: customer.phone }),
+    ...(!site.email && customer.email && { email: customer.email }),
+    ...(!site.addressParts && addressParts && { addressParts }),
+    ...(pinSource && isLocated(stop) && takesPin && { lat, lng, pinSource }),
+  };
+};
+
+/** Another name at a known place starts with that place's pin. Its customer is settled on storing. */
+const blankSiteOf = (companyId: string, stop: StopAtSite, neighbours: Site[]): Site => {
+  const { lat = null, lng = null, pinSource = null } = pinnedSiteOf(neighbours) ?? {};
+  const { name } = stop.customer;
+  const { addressText } = stop;
+  const { nameKey, addressKey } = siteKeysOf({ name, addressText });
+  return {
+    id: randomUUID(),
+    companyId,
+    customerId: '',
+    name,
+    addressText,
+    nameKey,
+    addressKey,
+    addressParts: null,
+    phone: '',
+    email: null,
+    lat,
+    lng,
+    pinSource,
+    instructions: null,
+  };
+};
+
+const insertSites = async (tx: CompanyTransaction, batch: NewSite[]): Promise<void> => {
+  const customerIds = await addCustomers(
+    tx,
+    batch.map(({ customer }) => customer),
+  );
+  const sites = batch.map(({ site }, index) =>
+    Object.assign(site, { customerId: customerIds[index] }),
+  );
+  // A site that another plan added meanwhile is touched, so that its id comes back.
+  const stored = await insertMany(tx.db, 'sites', sites)
+    .onConflict(known =>
+      known.constraint('sites_place_taken').doUpdateSet({ companyId: tx.companyId }),
+    )
+    .returning('id')
+    .execute();
+  sites.forEach((site, index) => Object.assign(site, stored[index]));
+};
+
+/**
+ * Finds each stop's site, and adds the sites and customers that the company does not know yet.
+ * `pinSourceOf` says who gave a stop's pin, or null if the site is to learn nothing from it.
+ */
+export const addSites = async (
+  tx: CompanyTransaction,
+  stops: readonly StopAtSite[],
+  pinSourceOf: (index: number) => PinSource | null,
+): Promise<Sites> => {
+  const byPlace = await loadSitesByPlace(tx, stops);
+  const added = new Map<Site, NewSite>();
+  const gains = new Map<string, Partial<Site>>();
+
+  const ofStops = stops.map((stop, index) => {
+    const placeKey = placeKeyOf(stop);
+    const neighbours = byPlace.get(placeKey) ?? [];
+    const blank = blankSiteOf(tx.companyId, stop, neighbours);
+    const site = neighbours.find(({ nameKey }) => nameKey === blank.nameKey) ?? blank;
+    if (site === blank) {
+      byPlace.set(placeKey, [...neighbours, site]);
+      added.set(site, { site, customer: stop.customer, placeKey });
+    }
+    const gained = gainsOf(site, stop, pinSourceOf(index));
+    if (!added.has(site) && Object.keys(gained).length > 0)
+      gains.set(site.id, { ...gains.get(site.id), ...gained });
+    return Object.assign(site, gained);
+  });
+
+  // In one order, so that two plans with the same customers cannot deadlock.
+  const inOrder = [...added.values()].sort(
+    (a, b) => Number(a.placeKey > b.placeKey) - Number(a.placeKey < b.placeKey),
+  );
+  await inBatches(inOrder, batch => insertSites(tx, batch));
+  if (added.size + gains.size > 0)
+    tx.record({
+      type: 'company.sites_planned',
+      subjectId: tx.companyId,
+      after: { added: added.size, completed: gains.size },
+    });
+
+  const complete = async (): Promise<void> => {
+    const changes = [...gains.keys()].sort().map(id => ({ ...gains.get(id), id }));
+    await updateMany(tx.db, 'sites', changes);
+  };
+  return { ofStops, complete };
+};

@@ -1,0 +1,62 @@
+import type { DeliveryStatus } from '@haulnote/contract/deliveries/delivery.schema';
+import type { CompanyTransaction } from '../../core/transaction';
+import { addRest, takeBackRest, withdrawDeliveredInvoices, type SignedStop } from './rest.service';
+import { loadRevisions } from './revisions.query';
+import { showing } from './revisions.service';
+import { refreshInvoiceResults } from './stop-invoices.service';
+import type { RevisionRow } from './stop.interface';
+
+const loadSignedStop = async (
+  { db }: CompanyTransaction,
+  stopId: string,
+  noteId: string,
+): Promise<SignedStop & { outcome: DeliveryStatus }> => {
+  const { outcome, revisionNumber } = await db
+    .selectFrom('deliveryNotes')
+    .select(['outcome', 'revisionNumber'])
+    .where('id', '=', noteId)
+    .executeTakeFirstOrThrow();
+  const revisions = (await loadRevisions(db, [stopId]))(stopId);
+  const signed = revisions.find(({ number }) => number === revisionNumber) as RevisionRow;
+  return { noteId, outcome: outcome as DeliveryStatus, signed, newest: revisions[0] };
+};
+
+const show = async (
+  tx: CompanyTransaction,
+  revision: RevisionRow,
+  status: DeliveryStatus,
+): Promise<void> => {
+  await tx.db
+    .updateTable('deliveries')
+    .set({ status, ...showing(revision) })
+    .where('id', '=', revision.deliveryId)
+    .execute();
+  await refreshInvoiceResults(tx, revision.deliveryId);
+};
+
+/**
+ * Resolves a locked stop by a note that has come to stand. The stop shows what was signed, and
+ * whatever the office added since becomes a stop of its own.
+ */
+export const resolveStop = async (
+  tx: CompanyTransaction,
+  stopId: string,
+  noteId: string,
+): Promise<void> => {
+  const stop = await loadSignedStop(tx, stopId, noteId);
+  await show(tx, stop.signed, stop.outcome);
+  if (stop.signed === stop.newest) return;
+  await withdrawDeliveredInvoices(tx, stop);
+  await addRest(tx, stop);
+};
+
+/** Makes a stop pending again, once its note is set aside. Lock it together with that note's rest. */
+export const unresolveStop = async (
+  tx: CompanyTransaction,
+  stopId: string,
+  noteId: string,
+): Promise<void> => {
+  const stop = await loadSignedStop(tx, stopId, noteId);
+  await show(tx, stop.newest, 'pending');
+  await takeBackRest(tx, stop);
+};

@@ -1,0 +1,83 @@
+import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
+import { inBatches } from '../../core/database/batches';
+import { insertMany } from '../../core/database/insert-many';
+import { updateMany } from '../../core/database/update-many';
+import type { CompanyTransaction } from '../../core/transaction';
+import { listInvoicesOfNewStops, refreshInvoiceResults } from './stop-invoices.service';
+import type { RevisionRow, StopSources } from './stop.interface';
+
+// PostgreSQL reads this text as the transaction's time.
+const TRANSACTION_TIME = 'now';
+
+interface FirstRevision {
+  id: string;
+  tripId: string | null;
+  sequence?: number;
+  sources?: StopSources;
+  returnReason?: ReturnReason;
+  restOfNoteId?: string;
+  content: Omit<RevisionRow, 'deliveryId' | 'companyId' | 'number' | 'editedAt'>;
+}
+
+/** Stores new stops, whose sites and invoices are known already. */
+export const insertFirstRevisions = async (
+  tx: CompanyTransaction,
+  stops: readonly FirstRevision[],
+): Promise<void> => {
+  const { db, companyId } = tx;
+  const rows = stops.map(
+    ({ id, tripId, sequence = 1, sources, returnReason, restOfNoteId, content }) => ({
+      id,
+      companyId,
+      tripId,
+      sequence,
+      sources,
+      returnReason,
+      restOfNoteId,
+      returnedAt: tripId ? undefined : TRANSACTION_TIME,
+      customerId: content.customerId,
+      siteId: content.siteId,
+    }),
+  );
+  const revisions = stops.map(({ id, content }) => ({
+    ...content,
+    deliveryId: id,
+    companyId,
+    number: 0,
+    editedAt: null,
+  }));
+  await insertMany(db, 'deliveries', rows).execute();
+  await insertMany(db, 'stopRevisions', revisions).execute();
+  await listInvoicesOfNewStops(tx, revisions);
+};
+
+/** The columns of a stop that follow the revision which it shows. */
+export const showing = ({ number, customerId, siteId }: RevisionRow) => ({
+  shownRevision: number,
+  customerId,
+  siteId,
+});
+
+// A note names a revision by its time, so no two of a stop may share one.
+const timeAfter = (previous: string | null): string =>
+  new Date(Math.max(Date.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
+
+/** Each row is a changed copy of a locked, pending stop's newest revision, and becomes its next. */
+export const appendRevisions = (
+  tx: CompanyTransaction,
+  changed: readonly RevisionRow[],
+): Promise<void> =>
+  inBatches(changed, async batch => {
+    const rows = batch.map(row => ({
+      ...row,
+      number: row.number + 1,
+      editedAt: timeAfter(row.editedAt),
+    }));
+    await insertMany(tx.db, 'stopRevisions', rows).execute();
+    await updateMany(
+      tx.db,
+      'deliveries',
+      rows.map(row => ({ id: row.deliveryId, ...showing(row) })),
+    );
+    await refreshInvoiceResults(tx, ...rows.map(({ deliveryId }) => deliveryId));
+  });

@@ -1,0 +1,64 @@
+import { resolvingNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
+import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.schema';
+import type { Note } from '@haulnote/contract/deliveries/note.schema';
+import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
+import type { Selectable } from 'kysely';
+import { isAnyOf } from '../../core/database/database';
+import { insertMany } from '../../core/database/insert-many';
+import type { StopInvoicesTable } from '../../core/database/tables';
+import type { CompanyTransaction } from '../../core/transaction';
+import { loadDeliveries } from './deliveries.query';
+import type { RevisionRow } from './stop.interface';
+
+const rowOf = (companyId: string, deliveryId: string, invoice: RevisionInvoice) => ({
+  companyId,
+  deliveryId,
+  invoiceId: invoice.id,
+  isShown: true,
+  totalValue: invoice.totalValue,
+  weightKg: invoice.weightKg ?? null,
+  volumes: invoice.volumes ?? null,
+});
+
+const resultOf = (invoice?: Invoice, note?: Note) => ({
+  noteId: note?.id ?? null,
+  driverId: note?.driverId ?? null,
+  recordedAt: note?.createdAt ?? null,
+  outcome: invoice?.outcome ?? null,
+  occurrenceCode: invoice?.occurrenceCode ?? null,
+  stubKey: invoice?.stubKey ?? null,
+});
+
+const rowsOfStop = (companyId: string, stop: Delivery): Selectable<StopInvoicesTable>[] => {
+  const standing = resolvingNoteOf(stop);
+  const signed = stop.notes
+    .filter(({ outcome }) => outcome !== 'attempted')
+    .flatMap(({ revision }) => revision?.invoices ?? [])
+    .map(invoice => ({ ...rowOf(companyId, stop.id, invoice), isShown: false, ...resultOf() }));
+  const shown = stop.invoices.map(invoice => ({
+    ...rowOf(companyId, stop.id, invoice),
+    ...resultOf(invoice, standing),
+  }));
+  return [...new Map([...signed, ...shown].map(row => [row.invoiceId, row])).values()];
+};
+
+export const listInvoicesOfNewStops = async (
+  { db, companyId }: CompanyTransaction,
+  revisions: readonly RevisionRow[],
+): Promise<void> => {
+  const rows = revisions.flatMap(({ deliveryId, invoices }) =>
+    invoices.map(invoice => rowOf(companyId, deliveryId, invoice)),
+  );
+  if (rows.length > 0) await insertMany(db, 'stopInvoices', rows).execute();
+};
+
+/** Restates locked stops' invoices and results, after a change to their revisions, notes or stubs. */
+export const refreshInvoiceResults = async (
+  { db, companyId }: CompanyTransaction,
+  ...stopIds: string[]
+): Promise<void> => {
+  const stops = await loadDeliveries(db, companyId, isAnyOf('id', stopIds));
+  const rows = stops.flatMap(stop => rowsOfStop(companyId, stop));
+  await db.deleteFrom('stopInvoices').where(isAnyOf('deliveryId', stopIds)).execute();
+  if (rows.length > 0) await insertMany(db, 'stopInvoices', rows).execute();
+};
