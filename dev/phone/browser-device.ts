@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
 import { version } from '../../package.json';
+import { geoUrl } from '../../src/core/navigation-url.rule';
 import type { Workspace } from '../../src/session/workspace';
 import type { Device } from '../../src/shared/device-views.interface';
 import { controls } from './stand-ins/controls';
@@ -37,7 +38,7 @@ export const createBrowserDevice = (currentWorkspace: () => Workspace | null): D
     languageTags: [...navigator.languages],
     defaultServerUrl: `${window.location.origin}/api`,
     allowsPlainHttp: true,
-    navigationUrl: address => `geo:0,0?q=${encodeURIComponent(address)}`,
+    navigationUrl: geoUrl,
   },
   views: {
     KeyboardProvider: Passthrough,

@@ -1,4 +1,5 @@
 import type { Point } from '@haulnote/contract/core/place.util';
+import type { NavigationTarget } from './navigation-url.rule';
 
 export type Unsubscribe = () => void;
 
@@ -158,7 +159,7 @@ export interface DeviceFacts {
   defaultServerUrl: string;
   allowsPlainHttp: boolean;
   /** The link that hands an address to the navigation app. */
-  navigationUrl(address: string): string;
+  navigationUrl(target: NavigationTarget): string;
 }
 
 /** Everything but the views that the app needs from a phone. The entry point hands it in. */

@@ -1,6 +1,6 @@
-/** Text as a search compares it: without case, accents or dots. */
+/** Text as a search compares it: without case, accents, dots, hyphens or apostrophes. */
 export const fold = (text: string): string =>
   text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f.]/g, '')
+    .replace(/[\u0300-\u036f.'‘’´`-]/g, '')
     .toLowerCase();

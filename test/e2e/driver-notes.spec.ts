@@ -54,7 +54,7 @@ test('Two taps record a signed delivery and lead to the next stop', async ({ car
   await phone.sign();
   await phone.button('Save').click();
 
-  await expect(phone.text('Next stop').locator('..')).toContainText('Customer 2');
+  await expect(phone.text('Next stop').locator('../..')).toContainText('Customer 2');
   expect(await phone.page.evaluate(() => window.taps)).toBe(2);
   await expect
     .poll(() => notesOf(carrier, trip))
@@ -174,7 +174,7 @@ test('A closed shop is tried, moved behind and handed back, all offline', async 
   await phone.role('radio', 'Could not deliver, try later').click();
   await chooseOccurrence(phone, 'Closed');
   await phone.button('Save').click();
-  await expect(phone.text('Next stop').locator('..')).toContainText('Customer 2');
+  await expect(phone.text('Next stop').locator('../..')).toContainText('Customer 2');
   await recordSigned(phone);
 
   await phone

@@ -109,10 +109,11 @@ test('A stop is found by its status, its words or its invoice’s barcode', asyn
   await phone.page.evaluate(() => {
     window.open = url => (window.handedOver = url);
   });
+  const { lat, lng, addressText } = trip.deliveries[2];
   await phone.button('Open in navigation').click();
   await expect
     .poll(() => phone.page.evaluate(() => window.handedOver))
-    .toBe(`geo:0,0?q=${encodeURIComponent(trip.deliveries[2].addressText)}`);
+    .toBe(`geo:${lat},${lng}?q=${lat},${lng}(${encodeURIComponent(addressText)})`);
 });
 
 test('A double tap on End trip does not close the summary that it opens', async ({

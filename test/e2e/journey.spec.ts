@@ -16,7 +16,6 @@ test('The driving clock warns of a break, and one tap starts or ends it offline'
   await expect(phone.text(/^5 h \d min at the wheel$/)).toBeVisible();
   await expect(phone.text(/^Break due in 2\d min$/)).toBeVisible();
   await expect.poll(shownTitles).toEqual(['A break is due soon']);
-  await phone.text('Work in the day').scrollIntoViewIfNeeded();
   await inspectPhoneScreen(phone, 'driving-clock');
 
   await phone.set({ isOffline: true });
@@ -33,6 +32,7 @@ test('The driving clock warns of a break, and one tap starts or ends it offline'
   ]);
 
   await phone.button('Journey notes').click();
+  await expect(phone.text('Work in the day')).toBeVisible();
   await carrier.changeTrip(trip, { status: 'finished' });
   await expect(phone.button('Start break')).toBeHidden();
   await expect(phone.button('Add event')).toBeVisible();

@@ -1,3 +1,4 @@
+import { geoUrl } from '../../src/core/navigation-url.rule';
 import type { DeviceServices } from '../../src/core/device.interface';
 import { createSignal } from '../../src/core/signal.util';
 
@@ -139,7 +140,7 @@ export const createFakeDevice = (serverUrl: string, disk = createDisk()) => {
       languageTags: ['en-US'],
       defaultServerUrl: serverUrl,
       allowsPlainHttp: true,
-      navigationUrl: address => `geo:0,0?q=${encodeURIComponent(address)}`,
+      navigationUrl: geoUrl,
     },
   } satisfies DeviceServices;
 

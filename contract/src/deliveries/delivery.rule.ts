@@ -78,6 +78,9 @@ export const inWorkingOrder = (deliveries: readonly Delivery[]): Delivery[] => {
   ];
 };
 
-/** A stop with a late note is never offered as the next one. */
+/** A stop with a late note is never offered as the next one, and does not keep its trip from ending. */
+export const needsVisit = (stop: Pick<Delivery, 'status' | 'notes'>): boolean =>
+  stop.status === 'pending' && !lateNoteOf(stop);
+
 export const nextStopOf = (deliveries: readonly Delivery[]): Delivery | undefined =>
-  inWorkingOrder(deliveries).find(stop => stop.status === 'pending' && !lateNoteOf(stop));
+  inWorkingOrder(deliveries).find(needsVisit);

@@ -1,3 +1,4 @@
+export { NumberSheet } from './components/number-sheet.component';
 export { StatusPill } from './components/status-pill.component';
 export { withOptionalTrip, type OptionalTrip } from './components/with-optional-trip.component';
 export { withTrip } from './components/with-trip.component';

@@ -5,9 +5,13 @@ import { fold } from '../../core/fold.util';
 // Any few digits turn up somewhere in a 44-character key.
 const SHORTEST_KEY_PART = 8;
 
-/** Whether every typed word is in the stop's customer, address or invoices, whatever its case and accents. */
+// What paper and people put before a number, once folded: "NF-e Nº 000.048.213" is 48213.
+const NUMBER_PREFIX =
+  /\b(?:(?:nfe?s?|nota(?: fiscal)?|invoice|factura)[\s:#]*)?(?:n[oº°]?\s*)?0*(?=\d)/g;
+
+/** Whether every typed word is in the stop's customer, address, reference or invoices, whatever its case and accents. */
 export const matchesSearch = (
-  { customer, addressText, invoices }: Delivery,
+  { customer, addressText, reference, invoices }: Delivery,
   typed: string,
 ): boolean => {
   const keyPart = bareAccessKey(typed);
@@ -17,10 +21,10 @@ export const matchesSearch = (
   )
     return true;
   const text = fold(
-    [customer.name, addressText, ...invoices.map(({ number }) => number)].join(' '),
+    [customer.name, addressText, reference, ...invoices.map(({ number }) => number)].join(' '),
   );
-  // A printed invoice pads its number: 000.048.213.
   return fold(typed)
+    .replace(NUMBER_PREFIX, '')
     .split(/\s+/)
-    .every(word => text.includes(word.replace(/^0+(?=\d)/, '')));
+    .every(word => text.includes(word));
 };

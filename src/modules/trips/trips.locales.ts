@@ -23,6 +23,10 @@ export const tripsText = defineText('trips', {
     left_one: '{{count}} stop left',
     left_other: '{{count}} stops left',
     allResolved: 'Every stop is resolved',
+    lateStops_one:
+      '{{count}} stop with a late note goes back to the Control Tower when the trip ends',
+    lateStops_other:
+      '{{count}} stops with late notes go back to the Control Tower when the trip ends',
     progress: '{{done}} of {{total}} resolved',
     planned: 'Planned {{at}}',
     started: 'Started {{at}} · {{km}} km',
@@ -92,6 +96,10 @@ export const tripsText = defineText('trips', {
     left_one: 'Falta {{count}} parada',
     left_other: 'Faltam {{count}} paradas',
     allResolved: 'Paradas concluídas',
+    lateStops_one:
+      '{{count}} parada com registro tardio volta à Torre de Controle no fim da viagem',
+    lateStops_other:
+      '{{count}} paradas com registro tardio voltam à Torre de Controle no fim da viagem',
     progress: '{{done}} de {{total}} concluídas',
     planned: 'Prevista {{at}}',
     started: 'Início {{at}} · {{km}} km',
@@ -161,6 +169,10 @@ export const tripsText = defineText('trips', {
     left_one: 'Queda {{count}} parada',
     left_other: 'Quedan {{count}} paradas',
     allResolved: 'Paradas resueltas',
+    lateStops_one:
+      '{{count}} parada con registro tardío vuelve a la Torre de Control al finalizar el viaje',
+    lateStops_other:
+      '{{count}} paradas con registro tardío vuelven a la Torre de Control al finalizar el viaje',
     progress: '{{done}} de {{total}} resueltas',
     planned: 'Previsto {{at}}',
     started: 'Inicio {{at}} · {{km}} km',

@@ -34,4 +34,8 @@ const NO_CURRENCY = 'XXX';
 export const useCurrency = (): string =>
   useAppSelector(state => state.catalog.profile?.company.currency ?? NO_CURRENCY);
 
+/** The company's, by which tax ids, phones and postal codes are read. */
+export const useCountry = (): string =>
+  useAppSelector(state => state.catalog.profile?.company.country ?? '');
+
 export const useFormat = (): Format => formatFor(useLanguage(), useCurrency());

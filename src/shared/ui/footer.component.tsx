@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createSignal } from '../../core/signal.util';
 import { useSignal } from '../hooks/signal.hook';
 import { palette, space } from '../theme';
+import { useFooterLayout } from './footer-height.hook';
 
 const DOUBLE_TAP_MS = 350;
 
@@ -27,6 +28,7 @@ export const Footer = ({ children }: PropsWithChildren): ReactNode => {
 
   return (
     <View
+      onLayout={useFooterLayout()}
       onStartShouldSetResponderCapture={noticeTap}
       style={[
         styles.footer,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { layout, palette, radius, space, tones, type Tone } from '../theme';
 import type { Action } from './button.component';
 import { Icon, type IconName } from './icon.component';
@@ -12,6 +12,7 @@ interface IconButtonProps extends Action {
   count?: number;
   countTone?: Tone;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export const IconButton = ({
@@ -22,12 +23,13 @@ export const IconButton = ({
   count = 0,
   countTone = 'action',
   disabled,
+  style,
 }: IconButtonProps): ReactNode => (
   <Touchable
     aria-label={label}
     onPress={() => onPress()}
     disabled={disabled}
-    style={layout.centred}
+    style={[layout.centred, style]}
   >
     <Icon name={icon} size={23} colour={disabled ? palette.decorative : colour} />
     {count > 0 && (

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { palette, radius, space, tones } from '../theme';
+import { useFooterHeight } from './footer-height.hook';
 import { Text } from './text.component';
 
 type ToastTone = 'done' | 'failed';
@@ -19,7 +20,6 @@ const config: ToastConfig = {
     isVisible && (
       <View
         role="alert"
-
         style={[styles.toast, { borderLeftColor: tones[props.tone as ToastTone].solid }]}
       >
         <Text variant="title">{text1}</Text>
@@ -27,14 +27,21 @@ const config: ToastConfig = {
     ),
 };
 
-// Taps pass through, so that a toast never blocks the app bar beneath it.
-export const Toasts = (): ReactNode => (
-  <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-    <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + space.xs} />
-  </View>
-);
+// Clears the tab bar and the chat's composer.
+const LEAST_BOTTOM_BAR = 68;
+
+/** A toast rises above the screen's main button, and lets taps through. */
+export const Toasts = (): ReactNode => {
+  const barHeight = Math.max(useFooterHeight(), useSafeAreaInsets().bottom + LEAST_BOTTOM_BAR);
+  return (
+    <View pointerEvents="none" style={[styles.area, { bottom: barHeight }]}>
+      <Toast config={config} swipeable={false} position="bottom" bottomOffset={space.sm} />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
+  area: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden' },
   toast: {
     width: '92%',
     padding: space.md,

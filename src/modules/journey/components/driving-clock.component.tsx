@@ -49,7 +49,17 @@ const Meter = ({ gauge }: { gauge: Gauge }): ReactNode => {
   );
 };
 
-const RunningClock = ({ trip, preset }: { trip: Trip; preset: DrivingPreset }): ReactNode => {
+interface ClockProps {
+  trip: Trip;
+  /** Trip detail has no room for them. */
+  withMeters?: boolean;
+}
+
+const RunningClock = ({
+  trip,
+  preset,
+  withMeters,
+}: ClockProps & { preset: DrivingPreset }): ReactNode => {
   const t = useText(journeyText);
   const term = useText(termText);
   const { duration, time } = useFormat();
@@ -70,7 +80,7 @@ const RunningClock = ({ trip, preset }: { trip: Trip; preset: DrivingPreset }): 
   };
 
   return (
-    <Card>
+    <Card style={!withMeters && styles.compact}>
       <View style={layout.row}>
         <View style={layout.grow}>
           <Text variant="title">{headline()}</Text>
@@ -89,14 +99,13 @@ const RunningClock = ({ trip, preset }: { trip: Trip; preset: DrivingPreset }): 
           onPress={() => log(tap === 'startBreak' ? 'rest' : 'driving_start')}
         />
       </View>
-      {gauges
-        .filter(
-          ({ rule, usedMinutes }) =>
-            usedMinutes > 0 && (rule !== 'break' || type !== 'driving_start'),
-        )
-        .map(gauge => (
-          <Meter key={gauge.rule} gauge={gauge} />
-        ))}
+      {withMeters &&
+        gauges
+          .filter(
+            ({ rule, usedMinutes }) =>
+              usedMinutes > 0 && (rule !== 'break' || type !== 'driving_start'),
+          )
+          .map(gauge => <Meter key={gauge.rule} gauge={gauge} />)}
       {advice.key === 'done.break' && restCompleteAt !== null && (
         <Text variant="meta">{t('until.day', { time: time(restCompleteAt) })}</Text>
       )}
@@ -105,13 +114,14 @@ const RunningClock = ({ trip, preset }: { trip: Trip; preset: DrivingPreset }): 
 };
 
 /** The driver's clocks across their trips, on the running one alone. */
-export const DrivingClock = ({ trip }: { trip: Trip }): ReactNode => {
-  const isRunning = useIsRunning(trip);
+export const DrivingClock = (props: ClockProps): ReactNode => {
+  const isRunning = useIsRunning(props.trip);
   const preset = useAppSelector(selectDrivingPreset);
-  return isRunning && preset && <RunningClock trip={trip} preset={preset} />;
+  return isRunning && preset && <RunningClock {...props} preset={preset} />;
 };
 
 const styles = StyleSheet.create({
+  compact: { gap: 0, paddingVertical: 6, paddingRight: 6 },
   tap: { maxWidth: '45%' },
   meter: { gap: space.xs },
   legend: { ...layout.wrap, justifyContent: 'space-between', rowGap: 0 },

@@ -1,51 +1,69 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../../shared/i18n/text.hook';
-import { layout, palette, space } from '../../../shared/theme';
+import { layout, palette, radius, space } from '../../../shared/theme';
 import { Button } from '../../../shared/ui/button.component';
 import { Card } from '../../../shared/ui/card.component';
+import { IconButton } from '../../../shared/ui/icon-button.component';
 import { Text } from '../../../shared/ui/text.component';
 import { useContact } from '../hooks/contact.hook';
 import { stopText } from '../stop.locales';
 import { tripsText } from '../trips.locales';
+import { NumberSheet } from './number-sheet.component';
 import { StopHeading, type StopProps } from './stop-heading.component';
 
-export const NextStop = ({
-  delivery,
-  onOpen,
-  onRecord,
-}: StopProps & { onRecord(deliveryId: string): void }): ReactNode => {
+interface NextStopProps extends StopProps {
+  stopsLeft: number;
+  onRecord(deliveryId: string): void;
+}
+
+export const NextStop = ({ delivery, stopsLeft, onOpen, onRecord }: NextStopProps): ReactNode => {
   const t = useText(stopText);
+  const trips = useText(tripsText);
   const contact = useContact(delivery);
   return (
     <Card style={styles.card}>
-      <Text variant="section" colour={palette.link}>
-        {useText(tripsText)('nextStop')}
-      </Text>
+      <View style={layout.wrap}>
+        <Text variant="section" colour={palette.link}>
+          {trips('nextStop')}
+        </Text>
+        <Text variant="label" style={styles.count}>
+          {trips('left', { count: stopsLeft })}
+        </Text>
+      </View>
       <StopHeading delivery={delivery} onOpen={onOpen} />
       <View style={styles.actions}>
-        <Button
-          variant="outline"
+        <IconButton
           icon="navigate-outline"
           label={t('navigate')}
-          style={layout.fill}
+          colour={palette.link}
+          style={styles.outlined}
           onPress={contact.navigate}
         />
-        <Button
-          variant="outline"
-          icon="call-outline"
-          label={t('call')}
-          style={layout.fill}
-          disabled={!contact.hasPhone}
-          onPress={contact.call}
-        />
+        {contact.hasPhone && (
+          <IconButton
+            icon="call-outline"
+            label={t('call')}
+            colour={palette.link}
+            style={styles.outlined}
+            onPress={contact.call}
+          />
+        )}
+        <Button label={t('record')} style={layout.fill} onPress={() => onRecord(delivery.id)} />
       </View>
-      <Button icon="create-outline" label={t('record')} onPress={() => onRecord(delivery.id)} />
+      {contact.choice && <NumberSheet {...contact.choice} />}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: 10, borderColor: palette.focus, borderWidth: 1.5 },
+  card: { gap: space.sm, padding: space.md, borderColor: palette.focus, borderWidth: 1.5 },
+  count: { marginLeft: 'auto' },
   actions: { flexDirection: 'row', gap: space.sm },
+  outlined: {
+    width: 54,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.fieldBorder,
+  },
 });

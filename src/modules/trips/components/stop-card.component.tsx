@@ -1,5 +1,6 @@
 import {
   lastAttemptOf,
+  needsVisit,
   resolvingNoteOf,
   stageOf,
 } from '@haulnote/contract/deliveries/delivery.rule';
@@ -12,6 +13,7 @@ import { IconButton } from '../../../shared/ui/icon-button.component';
 import { SyncBadge } from '../../sync';
 import { useContact } from '../hooks/contact.hook';
 import { stopText } from '../stop.locales';
+import { NumberSheet } from './number-sheet.component';
 import { StatusPill } from './status-pill.component';
 import { StopHeading, type StopProps } from './stop-heading.component';
 
@@ -19,7 +21,7 @@ export const StopCard = memo(({ delivery, onOpen }: StopProps): ReactNode => {
   const t = useText(stopText);
   const contact = useContact(delivery);
   const note = resolvingNoteOf(delivery) ?? lastAttemptOf(delivery);
-  const isPending = delivery.status === 'pending';
+  const isToVisit = needsVisit(delivery);
   return (
     <Card style={styles.card}>
       <StopHeading delivery={delivery} onOpen={onOpen} />
@@ -28,7 +30,7 @@ export const StopCard = memo(({ delivery, onOpen }: StopProps): ReactNode => {
           <StatusPill status={stageOf(delivery)} />
           {note && <SyncBadge recordId={note.id} />}
         </View>
-        {isPending && contact.hasPhone && (
+        {isToVisit && contact.hasPhone && (
           <IconButton
             icon="call-outline"
             label={t('call')}
@@ -36,7 +38,7 @@ export const StopCard = memo(({ delivery, onOpen }: StopProps): ReactNode => {
             onPress={contact.call}
           />
         )}
-        {isPending && (
+        {isToVisit && (
           <IconButton
             icon="navigate-outline"
             label={t('navigate')}
@@ -45,6 +47,7 @@ export const StopCard = memo(({ delivery, onOpen }: StopProps): ReactNode => {
           />
         )}
       </View>
+      {contact.choice && <NumberSheet {...contact.choice} />}
     </Card>
   );
 });

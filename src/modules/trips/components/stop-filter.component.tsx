@@ -43,7 +43,7 @@ export const StopFilter = ({
   const t = useText(tripsText);
   const term = useText(termText);
   return (
-    <View style={layout.stack}>
+    <View style={styles.filter}>
       <View style={[boxStyles.box, styles.search]}>
         <Icon name="search-outline" colour={palette.muted} />
         <TextInput
@@ -111,6 +111,7 @@ export const StopFilter = ({
 };
 
 const styles = StyleSheet.create({
+  filter: { gap: space.xs },
   search: { gap: space.sm, paddingRight: 2 },
   bleed: { marginHorizontal: -space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg },

@@ -1,8 +1,9 @@
 import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { formatAddress } from '@haulnote/presentation/text/identifiers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useText } from '../../../shared/i18n/text.hook';
+import { useCountry, useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, radius, space, statusTones, tones } from '../../../shared/theme';
 import { Icon } from '../../../shared/ui/icon.component';
 import { Text } from '../../../shared/ui/text.component';
@@ -17,6 +18,7 @@ export interface StopProps {
 /** A stop's number, customer and address. It opens Delivery detail. */
 export const StopHeading = ({ delivery, onOpen }: StopProps): ReactNode => {
   const t = useText(stopText);
+  const country = useCountry();
   const { invoices } = delivery;
   return (
     <Touchable onPress={() => onOpen(delivery.id)} style={layout.row}>
@@ -29,7 +31,7 @@ export const StopHeading = ({ delivery, onOpen }: StopProps): ReactNode => {
       </View>
       <View style={layout.grow}>
         <Text variant="title">{delivery.customer.name}</Text>
-        <Text>{delivery.addressText}</Text>
+        <Text>{formatAddress(delivery.addressText, country)}</Text>
         {invoices.length > 0 && (
           <Text variant="meta" numberOfLines={2}>
             {t('invoices', {

@@ -1,4 +1,3 @@
-import { isResolved } from '@haulnote/contract/trips/trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -33,7 +32,6 @@ export const TripAction = ({ trip }: { trip: Trip }): ReactNode => {
       <Button
         icon="flag-outline"
         label={t('endTrip')}
-        disabled={!trip.deliveries.every(isResolved)}
         onPress={() => navigation.navigate('Odometer', { tripId, step: 'end' })}
       />
     );

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../../shared/i18n/text.hook';
-import { layout, palette, space } from '../../../shared/theme';
-import { Card } from '../../../shared/ui/card.component';
-import { Icon } from '../../../shared/ui/icon.component';
+import { layout, palette, radius, space } from '../../../shared/theme';
+import { Icon, type IconName } from '../../../shared/ui/icon.component';
 import { Text } from '../../../shared/ui/text.component';
+import { Touchable } from '../../../shared/ui/touchable.component';
 import { tripsText } from '../trips.locales';
 
 const LINKS = [
@@ -14,34 +14,58 @@ const LINKS = [
   { screen: 'Expenses', icon: 'wallet-outline', label: 'expenses' },
 ] as const;
 
-export const TripLinks = ({ tripId }: { tripId: string }): ReactNode => {
+interface TileProps {
+  icon: IconName;
+  label: string;
+  /** Without it the tile is disabled. */
+  onPress?(): void;
+}
+
+const Tile = ({ icon, label, onPress }: TileProps): ReactNode => (
+  <Touchable
+    disabled={!onPress}
+    onPress={onPress}
+    style={[styles.tile, !onPress && styles.disabled]}
+  >
+    <Icon name={icon} size={22} colour={onPress ? palette.link : palette.muted} />
+    <Text
+      variant="badge"
+      colour={onPress ? palette.text : palette.muted}
+      centred
+      maxFontSizeMultiplier={1.2}
+    >
+      {label}
+    </Text>
+  </Touchable>
+);
+
+/** Until End trip can be pressed it waits beside the links, which leaves its room to the stops. */
+export const TripLinks = ({
+  tripId,
+  isEndBlocked,
+}: {
+  tripId: string;
+  isEndBlocked: boolean;
+}): ReactNode => {
   const t = useText(tripsText);
   const navigation = useNavigation();
   return (
     <View style={styles.links}>
       {LINKS.map(({ screen, icon, label }) => (
-        <Card
+        <Tile
           key={screen}
+          icon={icon}
+          label={t(label)}
           onPress={() => navigation.navigate(screen, { tripId })}
-          style={styles.link}
-        >
-          <Icon name={icon} size={22} colour={palette.link} />
-          <Text variant="label" colour={palette.text} centred maxFontSizeMultiplier={1.5}>
-            {t(label)}
-          </Text>
-        </Card>
+        />
       ))}
+      {isEndBlocked && <Tile icon="flag-outline" label={t('endTrip')} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', gap: space.sm },
-  link: {
-    ...layout.centred,
-    flex: 1,
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-    paddingVertical: 10,
-  },
+  links: { flexDirection: 'row', marginVertical: -space.xs, marginHorizontal: -space.xs },
+  tile: { ...layout.centred, flexGrow: 1, gap: 2, paddingHorizontal: space.xs },
+  disabled: { flexShrink: 1, backgroundColor: palette.well, borderRadius: radius.group },
 });

@@ -1,3 +1,4 @@
+import { lateNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,10 +34,12 @@ export const TripProgress = ({ trip }: { trip: Trip }): ReactNode => {
     km: format.number(km ?? 0),
   });
 
+  const lateCount = trip.status === 'in_progress' ? deliveries.filter(lateNoteOf).length : 0;
+
   const headline = (): string => {
     if (trip.status === 'available') return t('deliveries', { count: total });
-    if (trip.status !== 'in_progress') return t('progress', { done, total });
-    return done < total ? t('left', { count: total - done }) : t('allResolved');
+    const isComplete = trip.status === 'in_progress' && done === total;
+    return isComplete ? t('allResolved') : t('progress', { done, total });
   };
 
   return (
@@ -49,6 +52,9 @@ export const TripProgress = ({ trip }: { trip: Trip }): ReactNode => {
       </View>
       {startedAt ? <ProgressBar done={done} total={total} /> : null}
       <View style={styles.facts}>
+        {lateCount > 0 && (
+          <Fact icon="return-up-back-outline" text={t('lateStops', { count: lateCount })} />
+        )}
         <Fact
           icon="bus-outline"
           text={[vehicle.plate, vehicle.model].filter(Boolean).join(' · ')}

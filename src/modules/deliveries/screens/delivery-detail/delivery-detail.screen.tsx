@@ -1,5 +1,7 @@
 import { isUnknown } from '@haulnote/contract/core/unknown-value';
+import { lateNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -10,11 +12,12 @@ import { layout } from '../../../../shared/theme';
 import { Button } from '../../../../shared/ui/button.component';
 import { Section } from '../../../../shared/ui/card.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
-import { Row, RowGroup } from '../../../../shared/ui/row.component';
 import { Text } from '../../../../shared/ui/text.component';
-import { StatusPill, withTrip, useContact, stopText } from '../../../trips';
+import { NumberSheet, StatusPill, withTrip, useContact, stopText } from '../../../trips';
 import { InvoiceCard } from '../../components/invoice-card.component';
+import { LateNoteBanner, RecordAgain } from '../../components/late-note.component';
 import { NoteCard } from '../../components/note-card.component';
+import { StopFacts } from '../../components/stop-facts.component';
 import { StopGone } from '../../components/stop-gone.component';
 import { deliveriesText } from '../../deliveries.locales';
 import { styles } from './delivery-detail.style';
@@ -26,15 +29,19 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
   const contact = useContact(delivery);
   const model = useDeliveryDetailViewModel(trip, delivery);
   const { customer, invoices, notes } = delivery;
+  const lateNote = lateNoteOf(delivery);
 
   return (
     <Screen
       title={t('stop', { sequence: delivery.sequence })}
       subtitle={trip.code}
       footer={
-        model.canRecord && (
+        model.canRecord &&
+        (lateNote ? (
+          <RecordAgain note={lateNote} onRecord={model.record} />
+        ) : (
           <Button icon="create-outline" label={stop('record')} onPress={model.record} />
-        )
+        ))
       }
     >
       <ScrollView contentContainerStyle={layout.page}>
@@ -43,9 +50,10 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
             {customer.name}
           </Text>
           {(delivery.status === 'pending' || isUnknown(delivery.status)) && (
-            <StatusPill status={delivery.status} />
+            <StatusPill status={lateNote ? 'late_note' : delivery.status} />
           )}
         </View>
+        {lateNote && isOpen(trip) && <LateNoteBanner note={lateNote} />}
         {[...notes].reverse().map(note => (
           <NoteCard key={note.id} note={note} onResend={model.resenderOf(note)} />
         ))}
@@ -58,18 +66,7 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
             onPress={model.askHandBack}
           />
         )}
-        <RowGroup>
-          <Row icon="location-outline" label={t('address')} value={delivery.addressText} />
-          {customer.taxId ? (
-            <Row icon="card-outline" label={t('document')} value={customer.taxId} />
-          ) : null}
-          {customer.phone ? (
-            <Row icon="call-outline" label={t('phone')} value={customer.phone} />
-          ) : null}
-          {customer.email ? (
-            <Row icon="mail-outline" label={t('email')} value={customer.email} />
-          ) : null}
-        </RowGroup>
+        <StopFacts delivery={delivery} />
         <View style={layout.stack}>
           <Button
             variant="outline"
@@ -95,7 +92,7 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
               />
             </View>
           )}
-          {model.canRecord && (
+          {model.canRecord && !lateNote && (
             <Button
               variant="outline"
               tone="unsent"
@@ -113,6 +110,7 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
           </Section>
         )}
       </ScrollView>
+      {contact.choice && <NumberSheet {...contact.choice} />}
       {model.isConfirmingHandBack && (
         <ConfirmSheet
           icon="return-up-back-outline"

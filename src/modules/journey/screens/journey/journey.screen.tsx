@@ -56,7 +56,7 @@ export const JourneyScreen = withTrip<Routes['Journey']>(function Journey({ trip
         ListHeaderComponent={
           <View style={layout.stack}>
             <StatusBanners />
-            <DrivingClock trip={trip} />
+            <DrivingClock trip={trip} withMeters />
           </View>
         }
         ListEmptyComponent={

@@ -1,4 +1,3 @@
-import { isUnknown } from '@haulnote/contract/core/unknown-value';
 import { useContext, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Routes } from '../../../../navigation/routes';
@@ -6,9 +5,7 @@ import { useApp } from '../../../../shared/app.context';
 import { Screen } from '../../../../shared/components/screen.component';
 import { usePullToRefresh } from '../../../../shared/hooks/pull-to-refresh.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
-import { layout } from '../../../../shared/theme';
 import { Banner } from '../../../../shared/ui/banner.component';
-import { Section } from '../../../../shared/ui/card.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { StatusBanners } from '../../../sync';
 import { NextStop } from '../../components/next-stop.component';
@@ -31,10 +28,9 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
   const Aside = useContext(TripAsideContext);
   const { KeyboardAvoider } = useApp().device.views;
   const pullToRefresh = usePullToRefresh();
-  const { isWithdrawn, nextStop, stops, filter, openStop, recordStop } =
+  const { isWithdrawn, hasAction, nextStop, stopsLeft, stops, filter, openStop, recordStop } =
     useTripDetailViewModel(trip);
   const isCancelled = trip.status === 'cancelled';
-  const hasAction = !isCancelled && !isWithdrawn && !isUnknown(trip.status);
   const emptiness = trip.deliveryCount > 0 ? 'noMatch' : 'noStops';
 
   // After a save the driver wants the next stop, wherever the list was scrolled to.
@@ -59,15 +55,19 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
       {isWithdrawn && (
         <Banner tone="neutral" icon="lock-closed-outline" text={t('tripWithdrawn')} />
       )}
-      {nextStop && <NextStop delivery={nextStop} onOpen={openStop} onRecord={recordStop} />}
-      <StatusBanners />
-      <TripProgress trip={trip} />
-      <TripLinks tripId={trip.id} />
+      {nextStop && (
+        <NextStop
+          delivery={nextStop}
+          stopsLeft={stopsLeft}
+          onOpen={openStop}
+          onRecord={recordStop}
+        />
+      )}
+      <StatusBanners tripId={trip.id} />
+      {!nextStop && <TripProgress trip={trip} />}
       <Aside trip={trip} />
       <View ref={stopsSection} collapsable={false}>
-        <Section title={t('stops')}>
-          <StopFilter {...filter} onFocus={raiseSearch} />
-        </Section>
+        <StopFilter {...filter} onFocus={raiseSearch} />
       </View>
     </View>
   );
@@ -76,13 +76,18 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
     <Screen
       title={trip.code}
       subtitle={t('progress', { done: trip.resolvedCount, total: trip.deliveryCount })}
-      footer={hasAction && <TripAction trip={trip} />}
+      footer={
+        <>
+          <TripLinks tripId={trip.id} isEndBlocked={nextStop !== undefined} />
+          {hasAction && <TripAction trip={trip} />}
+        </>
+      }
     >
       <KeyboardAvoider>
         <FlatList
           ref={list}
           data={stops}
-          contentContainerStyle={layout.page}
+          contentContainerStyle={styles.page}
           initialNumToRender={4}
           maxToRenderPerBatch={6}
           windowSize={7}
@@ -90,6 +95,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
           keyboardShouldPersistTaps="handled"
           renderItem={({ item }) => <StopCard delivery={item} onOpen={openStop} />}
           ListHeaderComponent={header}
+          ListFooterComponent={nextStop && <TripProgress trip={trip} />}
           ListEmptyComponent={
             <EmptyState icon="search-outline" title={t(emptiness)} hint={t(`${emptiness}Hint`)} />
           }

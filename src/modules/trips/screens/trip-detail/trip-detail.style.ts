@@ -1,4 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../../../shared/theme';
+import { layout, space } from '../../../../shared/theme';
 
-export const styles = StyleSheet.create({ header: { gap: space.md, marginBottom: -space.xs } });
+export const styles = StyleSheet.create({
+  page: { ...layout.page, paddingTop: space.md },
+  header: { gap: space.sm, marginBottom: -space.sm },
+});

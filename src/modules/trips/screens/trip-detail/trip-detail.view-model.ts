@@ -1,6 +1,11 @@
-import { inWorkingOrder, stageOf } from '@haulnote/contract/deliveries/delivery.rule';
+import { isUnknown } from '@haulnote/contract/core/unknown-value';
+import {
+  inWorkingOrder,
+  needsVisit,
+  nextStopOf,
+  stageOf,
+} from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { isResolved } from '@haulnote/contract/trips/trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
@@ -13,7 +18,10 @@ import { matchesSearch } from '../../stop-search.rule';
 
 interface TripDetailViewModel {
   isWithdrawn: boolean;
+  /** Whether the trip can be started, ended or summed up now. */
+  hasAction: boolean;
   nextStop: Delivery | undefined;
+  stopsLeft: number;
   stops: Delivery[];
   filter: StopFilterProps;
   openStop(deliveryId: string): void;
@@ -36,9 +44,15 @@ export const useTripDetailViewModel = (trip: Trip): TripDetailViewModel => {
   const under = (key: StopChip): Delivery[] =>
     key === 'all' ? found : found.filter(stop => stageOf(stop) === key);
 
+  const isWithdrawn = useAppSelector(state => selectIsWithdrawn(state, tripId));
+  const isReadOnly = isWithdrawn || trip.status === 'cancelled' || isUnknown(trip.status);
+  const nextStop = isRunning ? nextStopOf(deliveries) : undefined;
+
   return {
-    isWithdrawn: useAppSelector(state => selectIsWithdrawn(state, tripId)),
-    nextStop: isRunning ? ordered.find(stop => !isResolved(stop)) : undefined,
+    isWithdrawn,
+    hasAction: !isReadOnly && !nextStop,
+    nextStop,
+    stopsLeft: deliveries.filter(needsVisit).length,
     stops: under(chip),
     filter: {
       search,
