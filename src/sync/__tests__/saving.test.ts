@@ -76,7 +76,7 @@ test.each([
     'data from a newer version',
     ({ storage, disk }) =>
       vi.spyOn(storage, 'getMany').mockImplementation(async ([key]) => ({
-        [key]: disk.rows.get(key)?.replace('\\"version\\":1', '\\"version\\":99') ?? null,
+        [key]: disk.rows.get(key)?.replace(/\\"version\\":\d+/, '\\"version\\":99') ?? null,
       })),
   ],
 ])('%s never overwrites the outbox', async (_, spoil) => {
