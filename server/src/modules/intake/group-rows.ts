@@ -3,7 +3,7 @@ import { isLocated } from '@haulnote/contract/core/place.util';
 import { isAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
 import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
-import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
+import { customerIdentityOf, shipperIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
 import type { Findings } from './findings';
 import type {
@@ -29,6 +29,14 @@ const tripKeyOf = ({ code, vehiclePlate, driver, plannedStart }: IncomingRow['tr
   code ? `code:${code}` : `fleet:${vehiclePlate}|${driver}|${dayOf(plannedStart)}`;
 
 const bareNumber = ({ number }: PlannedInvoice): string => number.replace(/^0+/, '');
+
+/** Two shippers, or two series, may use one number. Empty when neither is given. */
+export const issuerKeyOf = ({ shipper, series }: PlannedInvoice): string =>
+  shipper || series ? `\n${shipper && shipperIdentityOf(shipper)}\n${series}` : '';
+
+/** Deliveries to one place stay apart if they differ in these, since a stop holds only one of each. */
+const visitKeyOf = ({ reference, instructions, window }: IncomingRow['stop']): string =>
+  reference || instructions || window ? JSON.stringify([reference, instructions, window]) : '';
 
 const mergeTrip = (
   trip: IncomingTrip,
@@ -107,12 +115,12 @@ export const groupRows = (
     const { origin, invoice: given } = row;
     const tripKey = tripKeyOf(row.trip);
     const placeKey = placeKeyOf(row.stop);
-    const stopKey = `${tripKey}\n${placeKey}`;
+    const stopKey = `${tripKey}\n${placeKey}${visitKeyOf(row.stop)}`;
 
     let added: IncomingInvoice | undefined;
     if (given) {
       const { accessKey, number } = given;
-      const numberKey = `${customerIdentityOf(row.stop.customer)}\n${bareNumber(given)}`;
+      const numberKey = `${customerIdentityOf(row.stop.customer)}\n${bareNumber(given)}${issuerKeyOf(given)}`;
       const namesake = invoices.get(numberKey);
       const hasOtherKey = accessKey && (namesake?.invoice.accessKey || accessKey) !== accessKey;
       const seen = invoices.get(accessKey) ?? (hasOtherKey ? undefined : namesake);

@@ -28,7 +28,8 @@ export interface StopMatcher {
 interface Destination {
   trip: TripSummary | undefined;
   importedDigests: Set<string>;
-  stopsAt(placeKey: string): StoredStop[];
+  /** Its stops at the same place, but for those that the sender knows by another reference. */
+  stopsAt(stop: IncomingStop): StoredStop[];
 }
 
 /** A part that is new to its trip, or reads otherwise than when it was imported. */
@@ -90,7 +91,7 @@ export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMat
     { trip, stopsAt }: Destination,
   ): StoredStop | undefined => {
     const withAnInvoice = parts.flatMap(({ replaces }) => (replaces ? index.stopOf(replaces) : []));
-    return [...withAnInvoice, ...stopsAt(stop.key)].find(
+    return [...withAnInvoice, ...stopsAt(stop)].find(
       stored =>
         !alreadyMended.has(stored) &&
         isOpenToChange(stored, trip) &&
@@ -108,7 +109,7 @@ export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMat
     const toMend = findStopToMend(stop, parts, destination);
     const ownerOf = ({ invoice, replaces }: ChangedPart): StoredStop | undefined => {
       if (invoice) return replaces && index.stopOf(replaces);
-      return toMend ?? destination.stopsAt(stop.key)[0];
+      return toMend ?? destination.stopsAt(stop)[0];
     };
 
     for (const part of parts) {
@@ -129,10 +130,14 @@ export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMat
 
   return {
     match: (incoming, trip) => {
+      const stopsByPlace = indexBy(index.stopsOn(trip), stored => [placeKeyOf(stored)]);
       const destination: Destination = {
         trip,
         importedDigests: index.digestsOn(trip),
-        stopsAt: indexBy(index.stopsOn(trip), stored => [placeKeyOf(stored)]),
+        stopsAt: ({ key, reference }) =>
+          stopsByPlace(key).filter(
+            stored => !reference || (stored.reference ?? reference) === reference,
+          ),
       };
       return incoming.deliveries.map(stop =>
         matchStop(stop, findChangedParts(stop, incoming, destination), destination),

@@ -1,6 +1,11 @@
 import { hasRightCheckDigit } from '@haulnote/contract/deliveries/access-key.rule';
-import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
+import {
+  customerIdentityOf,
+  nameIdentityOf,
+  taxIdentityOf,
+} from '@haulnote/contract/planning/customer.rule';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { bareNumberOf } from '../stops';
 import type { IncomingInvoice, IncomingStop } from './intake.interface';
 import type { StoredInvoice, StoredPlan, StoredStop } from './stored-plan.query';
 
@@ -38,6 +43,17 @@ const keyByCustomer = (number: string, identity: string): string => `${number}\n
 const keyByAddress = (number: string, tripId: string | null | undefined, address: string): string =>
   `${number}\n${tripId}\n${address}`;
 
+const hasOtherShipper = (
+  { shipper: a }: IncomingInvoice,
+  { shipper: b }: StoredInvoice,
+): boolean => {
+  if (a?.taxId && b?.taxId) return taxIdentityOf(a.taxId) !== taxIdentityOf(b.taxId);
+  return a?.name && b?.name ? nameIdentityOf(a.name) !== nameIdentityOf(b.name) : false;
+};
+
+const hasOtherSeries = ({ series: a }: IncomingInvoice, { series: b }: StoredInvoice): boolean =>
+  a && b ? bareNumberOf(a) !== bareNumberOf(b) : false;
+
 export const indexPlan = (plan: StoredPlan): PlanIndex => {
   const stopsById = new Map(plan.stops.map(stop => [stop.id, stop]));
   const stopOf: PlanIndex['stopOf'] = ({ deliveryId }) => stopsById.get(deliveryId) as StoredStop;
@@ -58,6 +74,7 @@ export const indexPlan = (plan: StoredPlan): PlanIndex => {
     stored: StoredInvoice,
     trip?: TripSummary,
   ): boolean => {
+    if (hasOtherShipper(incoming, stored) || hasOtherSeries(incoming, stored)) return true;
     const bothHaveKeys =
       hasRightCheckDigit(incoming.accessKey) && hasRightCheckDigit(stored.accessKey);
     const datesDiffer =

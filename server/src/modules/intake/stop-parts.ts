@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import type { PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
 import { noFieldLeft } from '../../shared/no-field-left.util';
 import type { StopFields } from '../stops';
-import { dayOf } from './group-rows';
+import { dayOf, issuerKeyOf } from './group-rows';
 import type { IncomingInvoice, IncomingStop, IncomingTrip } from './intake.interface';
 
 /** One invoice of a stop, or the bare stop if it has none. */
@@ -62,7 +62,7 @@ export const partsOf = (stop: IncomingStop, trip: IncomingTrip): StopPart[] => {
     const said = JSON.stringify([place, ...valuesOfInvoice(invoice)]);
     return {
       invoice,
-      name: `#${invoice?.accessKey || invoice?.number || ''}`,
+      name: invoice ? `#${invoice.accessKey || invoice.number + issuerKeyOf(invoice)}` : '#',
       digest: hash('sha256', said, 'base64url').slice(0, DIGEST_LENGTH),
     };
   });

@@ -1,5 +1,6 @@
 import { isAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
 import type { DeliveryStatus } from '@haulnote/contract/deliveries/delivery.schema';
+import type { Shipper } from '@haulnote/contract/deliveries/revision.schema';
 import { LATE_NOTE_FLAGS } from '@haulnote/contract/trips/record.schema';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql, type SqlBool } from 'kysely';
@@ -22,6 +23,7 @@ export interface StoredStop {
   hasLateNote: boolean;
   customer: { name: string; taxId: string };
   addressText: string;
+  reference: string | null;
   sources: StopSources | null;
   invoiceCount: number;
 }
@@ -31,6 +33,8 @@ export interface StoredInvoice {
   deliveryId: string;
   accessKey: string;
   issuedAt: string | null;
+  series: string | null;
+  shipper: Shipper | null;
   /** The incoming number or access key that found it. */
   wanted: string;
 }
@@ -48,11 +52,14 @@ const findInvoices = async (
   wanted: readonly string[],
 ): Promise<StoredInvoice[]> => {
   // `offset 0` holds the planner to one index probe for each, whatever its statistics say.
+  // A resolved stop comes first, so that a whole invoice never overwrites the rest of it.
   const { rows } = await sql<StoredInvoice>`
     select wanted, found.* from unnest(${[...new Set(wanted)]}::text[]) wanted, lateral (
-      select id, delivery_id, access_key, issued_at from invoices join stop_invoices on invoice_id = id and is_shown
+      select id, delivery_id, access_key, issued_at, series,
+        (select json_build_object('name', name, 'taxId', tax_id) from shippers where id = shipper_id) as shipper
+      from invoices join stop_invoices on invoice_id = id and is_shown
       where invoices.company_id = ${companyId} and invoice_key(${sql.ref(field)}) collate "C" = invoice_key(wanted)
-      offset 0
+      order by note_id is null offset 0
     ) found`.execute(db);
   return rows;
 };
@@ -76,7 +83,7 @@ export const loadStoredPlan = async (
   ];
   const tripIds = trips.map(({ id }) => id);
   const { rows: stops } = await sql<StoredStop>`
-    select id, trip_id, sequence, status, address_text, sources, returned_at is not null as is_returned,
+    select id, trip_id, sequence, status, address_text, reference, sources, returned_at is not null as is_returned,
       (select count(*) > 0 from delivery_notes
         where delivery_id = deliveries.id and outcome <> 'attempted' and flag = any(${LATE_NOTE_FLAGS})) as has_late_note,
       (select code from trips where id = trip_id) as trip_code,

@@ -1,4 +1,5 @@
 export { loadDeliveries } from './deliveries.query';
+export { bareNumberOf } from './invoice-identity.rule';
 export {
   closeSequenceGaps,
   placeStops,

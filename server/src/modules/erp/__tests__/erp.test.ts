@@ -140,3 +140,22 @@ test('a shortfall that was counted offline survives the invoice being sent again
     ],
   );
 });
+
+test('two orders for one place stay two stops, and two shippers’ equal numbers two invoices', async () => {
+  const { erp, readTrip } = await connectErp();
+  const orderOf = (reference, name) => ({
+    ...example.deliveries[0],
+    reference,
+    instructions: 'Back door',
+    addressParts: { city: 'Maricá' },
+    invoices: [{ number: '7', shipper: { name }, series: '1', volumes: 3, remark: 'Fragile' }],
+  });
+  const orders = [orderOf('A', 'Mill'), orderOf('B', 'Dairy'), orderOf('C', 'Brewery')];
+  const send = deliveries => erp.call(sendErpTrip, { body: { ...example, deliveries } });
+  const trip = await send(orders.slice(0, 2));
+  expect(await send(orders)).toMatchObject({ added: 1, updated: 0, kept: 2, warnings: [] });
+
+  const { deliveries } = await readTrip(trip);
+  expect(deliveries).toMatchObject(orders.map(({ window, ...order }) => order));
+  expect(new Set(deliveries.map(({ invoices }) => invoices[0].id)).size).toBe(3);
+});

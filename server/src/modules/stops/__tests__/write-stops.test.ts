@@ -1,10 +1,11 @@
 import { cancelCompanyTrip } from '@haulnote/contract/planning/planning.route';
-import { getStop } from '@haulnote/contract/planning/stop.route';
-import { expect, test } from 'vitest';
+import { getStop, listStops, moveStops } from '@haulnote/contract/planning/stop.route';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { plannedStop } from '../../../../../test/support/records';
 import { serverForSuite } from '../../../../../test/support/suite';
 import { transact } from '../../../core/transaction';
-import { changeStops } from '../write-stops.service';
+import { changeStops, insertStops } from '../write-stops.service';
 
 const server = await serverForSuite();
 
@@ -65,4 +66,33 @@ test('one stop that was resolved meanwhile refuses the whole change', async () =
     code: 'changed_meanwhile',
   });
   expect(await readTrip(trip)).toEqual(before);
+});
+
+test('an edit that changes nothing makes no revision, and quick ones each get a later time', async () => {
+  const { trip, change, readTrip } = await arrange();
+  const editedAtAfter = async addressText => {
+    await change({ addressText });
+    return (await readTrip(trip)).deliveries[0].editedAt;
+  };
+  expect(await editedAtAfter(trip.deliveries[0].addressText)).toBeNull();
+  const clock = vi.spyOn(Date, 'now').mockReturnValue(Date.now());
+  onTestFinished(() => clock.mockRestore());
+  const [first, second] = [await editedAtAfter('A'), await editedAtAfter('B')];
+  expect(Date.parse(second) - Date.parse(first)).toBe(1);
+});
+
+test('a stop without a trip waits to be planned, and an invoice that goes out again keeps its id', async () => {
+  const { trip, companyId, admin, readTrip } = await arrange();
+  const { invoices, ...fields } = plannedStop(1);
+  const [id] = await transact(server.services, { companyId }, tx =>
+    insertStops(tx, [{ fields, invoices }]),
+  );
+  const { rows: stops } = await admin.call(listStops, { query: { status: 'returned' } });
+  expect(stops).toMatchObject([{ id, tripId: null, returnReason: null }]);
+
+  await admin.call(moveStops, { body: { stops, to: { tripId: trip.id } } });
+  expect((await readTrip(trip)).deliveries[3]).toMatchObject({
+    id,
+    invoices: [{ id: trip.deliveries[0].invoices[0].id }],
+  });
 });
