@@ -10,6 +10,7 @@ import {
 import { ChatAction } from '../modules/chat/components/chat-action.component';
 import { ChatScreen } from '../modules/chat/screens/chat/chat.screen';
 import { DeliveryDetailScreen } from '../modules/deliveries/screens/delivery-detail/delivery-detail.screen';
+import { NoteAdditionScreen } from '../modules/deliveries/screens/note-addition/note-addition.screen';
 import { NoteFormScreen } from '../modules/deliveries/screens/note-form/note-form.screen';
 import { ResendLinkScreen } from '../modules/deliveries/screens/resend-link/resend-link.screen';
 import { ExpenseFormScreen } from '../modules/expenses/screens/expense-form/expense-form.screen';
@@ -96,6 +97,7 @@ export const MainNavigator = (): ReactNode => {
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
               <Stack.Screen name="Odometer" component={OdometerScreen} />
               <Stack.Screen name="NoteForm" component={NoteFormScreen} />
+              <Stack.Screen name="NoteAddition" component={NoteAdditionScreen} />
               <Stack.Screen name="ResendLink" component={ResendLinkScreen} />
               <Stack.Screen name="JourneyEventForm" component={JourneyEventFormScreen} />
               <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />

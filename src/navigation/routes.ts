@@ -21,7 +21,8 @@ export type Routes = {
   TripDetail: OfTrip & { justRecorded?: string };
   Odometer: RecordFormParams & { step: 'start' | 'end' };
   DeliveryDetail: OfTrip & { deliveryId: string };
-  NoteForm: RecordFormParams & { deliveryId: string; isAttempt?: boolean };
+  NoteForm: RecordFormParams & { deliveryId: string; isAttempt?: boolean; draftId?: string };
+  NoteAddition: OfTrip & { noteId: string };
   ResendLink: OfTrip & { noteId: string };
   Scanner: OfTrip;
   DeliveriesMap: OfTrip;

@@ -5,6 +5,8 @@ import type { DeviceServices, Fix, Unsubscribe } from '../core/device.interface'
 export interface Position {
   /** Where the phone is, or nowhere: denied, no fix in time, or only an old one. It never prompts. */
   current(waitMs?: number): Promise<Place>;
+  /** The same without a new search. */
+  lastKnown(): Place;
   /** Gives listeners a moment before the navigation app takes the screen. */
   announceNavigation(): Promise<void>;
   onNavigation(listener: () => Promise<void>): Unsubscribe;
@@ -41,6 +43,7 @@ export const createPosition = (
       await orNullAfter(clock, waitMs, search());
       return freshPoint() ?? NOWHERE;
     },
+    lastKnown: () => freshPoint() ?? NOWHERE,
     announceNavigation: async () => {
       await orNullAfter(
         clock,

@@ -3,7 +3,9 @@ export { chatMessageKind as chat_message } from '../modules/chat/records/chat-me
 export { acceptanceKind as acceptance } from '../modules/deliveries/records/acceptance.kind';
 export { attachmentKind as attachment } from '../modules/deliveries/records/attachment.kind';
 export { handBackKind as hand_back } from '../modules/deliveries/records/hand-back.kind';
+export { noteAdditionKind as note_addition } from '../modules/deliveries/records/note-addition.kind';
 export { noteKind as note } from '../modules/deliveries/records/note.kind';
+export { stubKind as stub } from '../modules/deliveries/records/stub.kind';
 export { expenseKind as expense } from '../modules/expenses/records/expense.kind';
 export { journeyEventKind as journey_event } from '../modules/journey/records/journey-event.kind';
 export { tripEndKind as end } from '../modules/trips/records/trip-end.kind';

@@ -3,7 +3,7 @@ import { getMedia } from '@haulnote/contract/media/media.route';
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 import { inspectPhoneScreen } from './support/inspect';
-import { chooseOccurrence, onTheRoad, recordSigned } from './support/on-the-road';
+import { chooseOccurrence, countTaps, onTheRoad, recordSigned } from './support/on-the-road';
 
 const notesOf = async (carrier, trip) =>
   (await carrier.readTrip(trip)).deliveries.flatMap(({ notes }) => notes);
@@ -40,14 +40,7 @@ test('Acceptance 4: Offline note', async ({ carrier, phone }) => {
 
 test('Two taps record a signed delivery and lead to the next stop', async ({ carrier, phone }) => {
   const trip = await onTheRoad(carrier, phone);
-  await phone.page.evaluate(() => {
-    window.taps = 0;
-    addEventListener(
-      'pointerdown',
-      ({ target }) => target.matches('canvas') || window.taps++,
-      true,
-    );
-  });
+  const taps = await countTaps(phone);
   await expect(phone.button('Record delivery')).toBeInViewport({ ratio: 1 });
   await phone.button('Record delivery').click();
   await expect(phone.page.getByTestId('signature-pad')).toBeInViewport({ ratio: 1 });
@@ -55,7 +48,7 @@ test('Two taps record a signed delivery and lead to the next stop', async ({ car
   await phone.button('Save').click();
 
   await expect(phone.text('Next stop').locator('../..')).toContainText('Customer 2');
-  expect(await phone.page.evaluate(() => window.taps)).toBe(2);
+  expect(await taps()).toBe(2);
   await expect
     .poll(() => notesOf(carrier, trip))
     .toMatchObject([{ outcome: 'delivered', signatureKey: expect.any(String) }]);
@@ -147,6 +140,7 @@ test('With camera and location denied, a partial note takes gallery photos and f
   await expect(phone.text('huge.pdf is over the limit of 10 MB.')).toBeVisible();
   await inspectPhoneScreen(phone, 'note-files');
   await phone.button('Save').click();
+  await phone.button('Save without a signature').click();
 
   await expect
     .poll(() => notesOf(carrier, trip))

@@ -6,6 +6,10 @@ const RARE_RECORDS = {
   'a late end': (kindName, { flag }) => kindName === 'end' && flag,
   'a late note': (kindName, { flag }) => kindName === 'note' && flag,
   'a partial delivery': (kindName, { items }) => kindName === 'note' && items.length > 0,
+  'a refused invoice': (kindName, { outcome, invoices }) =>
+    kindName === 'note' &&
+    outcome === 'partial' &&
+    invoices?.some(each => each.outcome === 'refused'),
   'a note that missed an edit': (kindName, { missedEdit }) => kindName === 'note' && missedEdit,
 };
 

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { plannedStop } from '../support/records';
+import { plannedStopWithInvoices } from '../support/records';
 import { findBreaches } from './comparison';
 import { makeMove } from './driver-moves';
 import { createLedger } from './ledger';
@@ -33,7 +33,9 @@ const planCompany = async (version, server) => {
   const drivers = [carrier.driver, await carrier.addDriver()];
   const plannedTrips = [];
   for (let count = 0; count < TRIPS; count++) {
-    const deliveries = [1, 2].map(place => plannedStop(count * 2 + place));
+    const deliveries = [1, 2].map(place =>
+      plannedStopWithInvoices(count * 2 + place, place === 1 ? 1 : 3),
+    );
     plannedTrips.push(await carrier.addTrip({ deliveries, driverId: drivers[count % 2].id }));
   }
   return { admin: carrier.admin, drivers, plannedTrips, formerDriverIds: new Map() };

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { withOutcome } from '@haulnote/contract/deliveries/delivery.rule';
+import { revisionOf } from '@haulnote/contract/deliveries/revision.rule';
 import { isResolved } from '@haulnote/contract/trips/trip.rule';
 import { starterOccurrences } from '../../server/src/modules/company/starter-occurrences.locales';
-import { now, plannedStop } from '../support/records';
+import { now, plannedStopWithInvoices } from '../support/records';
 
 const UNSTARTED = {
   startedAt: null,
@@ -17,9 +18,10 @@ const UNSTARTED = {
 
 const withId = fields => ({ id: randomUUID(), ...fields });
 
-const storedStop = (tripId, sequence) => {
-  const { customer, invoices, ...place } = plannedStop(sequence);
+const storedStop = (tripId, sequence, invoiceCount) => {
+  const { customer, invoices, ...place } = plannedStopWithInvoices(sequence, invoiceCount);
   const stop = withId({ ...place, tripId, sequence, status: 'pending', notes: [] });
+  Object.assign(stop, { editedAt: null, earlierRevisions: [] });
   stop.customer = withId({ ...customer, lastReceiverName: null, lastReceiverDoc: null });
   stop.customerId = stop.customer.id;
   stop.invoices = invoices.map(withId).map(invoice => ({
@@ -87,7 +89,7 @@ export const createMemoryState = () => {
       return driver;
     },
 
-    addTrip: ({ driverId = null, stops = 2 } = {}) => {
+    addTrip: ({ driverId = null, stops = 2, invoices = 1 } = {}) => {
       const trip = withId({
         ...UNSTARTED,
         code: `T-${trips.size + 1}`,
@@ -106,9 +108,20 @@ export const createMemoryState = () => {
       });
       trips.set(trip.id, {
         ...trip,
-        deliveries: Array.from({ length: stops }, (_, index) => storedStop(trip.id, index + 1)),
+        deliveries: Array.from({ length: stops }, (_, index) =>
+          storedStop(trip.id, index + 1, invoices),
+        ),
       });
       return readTrip(trip);
+    },
+
+    editStop: ({ id, tripId }, edit) => {
+      const trip = trips.get(tripId);
+      const stop = trip.deliveries.find(each => each.id === id);
+      stop.earlierRevisions.push(revisionOf(stop));
+      edit(stop);
+      stop.editedAt = now();
+      trip.revision++;
     },
 
     changeTrip: ({ id }, changes) =>

@@ -1,12 +1,12 @@
 import { DONE } from '@haulnote/contract/core/value.schema';
 import {
+  addToNote,
   createNote,
   handBackDelivery,
   listOccurrenceTypes,
   requestAcceptance,
 } from '@haulnote/contract/deliveries/delivery.route';
 import { resolvingNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
-import { checkNote, checkPartialQuantities } from '@haulnote/contract/deliveries/note.rule';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
 import { checkExpense } from '@haulnote/contract/expenses/expense.rule';
 import { createJourneyEvent } from '@haulnote/contract/journey/journey.route';
@@ -14,15 +14,9 @@ import { sendLocations } from '@haulnote/contract/locations/location.route';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
 import { checkEndOdometer } from '@haulnote/contract/trips/trip.rule';
-import { ApiError, invalid, notFound, refuseProblems } from '../../server/src/core/http/api-error';
+import { ApiError, notFound, refuseProblems } from '../../server/src/core/http/api-error';
 import { handle } from '../../server/src/core/module';
-
-const UNANSWERED = {
-  acceptanceStatus: 'none',
-  acceptanceMessage: null,
-  acceptanceExpiresAt: null,
-  acceptedAt: null,
-};
+import { storeNote } from './memory-notes';
 
 const UNREVIEWED = { reviewStatus: 'pending', reviewComment: null, originalAmount: null };
 
@@ -118,39 +112,23 @@ export const tripRoutes = state => {
     record(
       createNote,
       (trip, { deliveryId }) => stopOf(trip, deliveryId),
-      (trip, note) => {
-        const stop = stopOf(trip, note.deliveryId);
-        const occurrence = occurrenceTypes.find(({ code }) => code === note.occurrenceCode);
-        if (note.occurrenceCode && !occurrence) throw invalid({ occurrenceCode: 'unknown' });
-        refuseProblems(
-          checkNote({
-            ...note,
-            occurrence,
-            isSigned: note.signatureKey !== null,
-            isAcceptanceRequested: note.acceptancePhone !== null,
-          }),
+      (trip, note) => storeNote(state, stopOf(trip, note.deliveryId), note),
+    ),
+    handle(addToNote, ({ actor, params, body }) =>
+      once(state, body.id, [actor.id, params, body], () => {
+        const trip = [...trips.values()].find(
+          each => noteOf(each, params.id)?.driverId === actor.id,
         );
-        if (note.outcome === 'partial')
-          refuseProblems(
-            checkPartialQuantities(
-              note.items,
-              stop.invoices.flatMap(({ items }) => items),
-            ),
-          );
-        if (note.outcome !== 'attempted' && resolvingNoteOf(stop)) note.flag ??= 'duplicate_note';
-        const attachments = note.attachments.map(part => ({
-          ...part,
-          mime: 'image/jpeg',
-          sizeBytes: media.get(part.storageKey).bytes.length,
-        }));
-        stop.notes.push({
-          ...note,
-          ...UNANSWERED,
-          attachments,
-          occurrenceLabel: occurrence?.label ?? null,
-          distanceMetres: null,
-        });
-      },
+        if (!trip) throw notFound();
+        const receipt = {
+          authorId: actor.id,
+          authorName: actor.name,
+          receivedAt: new Date().toISOString(),
+        };
+        noteOf(trip, params.id).additions.push({ ...body, ...receipt });
+        changeTrip(trip, {});
+        return { id: body.id, flag: null };
+      }),
     ),
     record(
       requestAcceptance,

@@ -35,11 +35,28 @@ export const press = async (name, role = 'button') =>
 export const type = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
+const SIGNATURE = {
+  pngBase64: Buffer.from('signature').toString('base64'),
+  strokes: [
+    [
+      { x: 20, y: 90 },
+      { x: 220, y: 40 },
+    ],
+  ],
+};
+
+export const sign = async () => {
+  const pad = await screen.findByTestId('pad');
+  await fireEventAsync(pad, 'strokeStart');
+  await fireEventAsync(pad, 'strokeEnd', Promise.resolve(SIGNATURE));
+};
+
 /** The whole App on React Native's renderer, at Sign-in, with one trip waiting on the server. */
-export const openApp = async ({ stops = 2 } = {}) => {
+export const openApp = async ({ stops = 2, invoices = 1, company = {} } = {}) => {
   const server = await startMemoryServer();
+  Object.assign(server.company, company);
   const driver = server.addDriver();
-  const trip = server.addTrip({ driverId: driver.id, stops });
+  const trip = server.addTrip({ driverId: driver.id, stops, invoices });
   const device = { ...createFakeDevice(server.url), views };
   let session = launchSession(device);
   const close = () => session.getState().workspace?.close({ forgetSynced: false });
@@ -63,6 +80,7 @@ export const openApp = async ({ stops = 2 } = {}) => {
       await type('Password', password);
       await press('Sign in');
     },
+    signOut: () => act(() => session.signOut()),
     openTrip: () => press(new RegExp(`^${trip.code}\\b`)),
     setOnline: isOnline => act(() => device.online.set(isOnline)),
     /** As when Android ends the activity and keeps the process. */

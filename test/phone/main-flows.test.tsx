@@ -1,21 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { enterOdometer, find, openApp, openAppOnTrip, press, type } from './app';
-
-const SIGNATURE = {
-  pngBase64: Buffer.from('signature').toString('base64'),
-  strokes: [
-    [
-      { x: 20, y: 90 },
-      { x: 220, y: 40 },
-    ],
-  ],
-};
-
-const sign = async () => {
-  const pad = await screen.findByTestId('pad');
-  await fireEventAsync(pad, 'strokeStart');
-  await fireEventAsync(pad, 'strokeEnd', Promise.resolve(SIGNATURE));
-};
+import { enterOdometer, find, openApp, openAppOnTrip, press, sign, type } from './app';
 
 test('a wrong password is refused, and the right one opens Trips', async () => {
   const app = await openApp();

@@ -75,6 +75,7 @@ test('one short item among 990 is found by name, and a wrong count never hides',
   await press('Save');
   await type('Feijão 777', '3');
   await press('Save');
+  await press('Save without a signature');
   await waitFor(() =>
     expect(notesOn(server, trip)).toMatchObject([
       { items: [{ id: invoice.items[777].id, deliveredQuantity: '3' }] },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { drawCargoPhoto, drawSignature } from '../../dev/demo/pictures';
 import { networkTransport } from '../../src/core/transport';
-import { blankDraft } from '../../src/modules/deliveries/note-draft.rule';
+import { blankDraft } from '../../src/modules/deliveries/draft/note-draft.rule';
 import { draftKept, openFormChanged } from '../../src/store/drafts/drafts.slice';
 import { createFakeDevice } from '../support/fake-device';
 import { noteItems } from '../support/outbox-items';

@@ -2,7 +2,9 @@ import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
 import * as v from 'valibot';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { MODULES } from '../../server/src/modules';
-import { checkDraft, toOutboxItems } from '../../src/modules/deliveries/note-draft.rule';
+import { checkDraft } from '../../src/modules/deliveries/draft/draft-check.rule';
+import { toOutboxItems } from '../../src/modules/deliveries/draft/draft-items.rule';
+import { withRevisionFound } from '../../src/modules/deliveries/draft/draft-revision.rule';
 import { createCarrier } from '../support/carrier';
 import { now } from '../support/records';
 import { createIdMap, expectReadableBy, expectSameAnswer } from './comparison';
@@ -122,8 +124,8 @@ describe.each(RELEASES)('after an upgrade from $version', release => {
       for (const shown of frozen.shownTrips) expect(await phone.shownTrip(shown.id)).toEqual(shown);
 
       for (const { key, tripId, deliveryId, draft: typed } of frozen.noteDrafts) {
-        const draft = phone.state().drafts.byKey[key];
         const setting = phone.noteSetting(tripId, deliveryId);
+        const draft = withRevisionFound(phone.state().drafts.byKey[key], setting.delivery, 'en');
         expect(draft).toMatchObject(typed);
         expect(checkDraft(draft, setting)).toEqual({});
         const stamp = { at: now(), lat: null, lng: null };

@@ -11,6 +11,7 @@ import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import { editOf } from '../support/edits';
 import { csvOf, importForm, rowOf } from '../support/import-files';
 import {
+  additionItem,
   chatItem,
   endItem,
   expenseItem,
@@ -215,12 +216,17 @@ export const unsentWork = async (world, { running, reassigned }) => {
   const [lost, short, edited, shut, open] = running.deliveries.slice(5);
   davi.loseReplyTo('/delivery-notes');
   await davi.note(running, lost, { photos: [await davi.photo()] });
-  await davi.note(running, short, { ...shortOf(short, '0'), photos: [await davi.photo()] });
+  const shortNote = await davi.note(running, short, {
+    ...shortOf(short, '0'),
+    photos: [await davi.photo()],
+    stubs: [{ file: await davi.photo(), invoiceIds: [short.invoices[0].id] }],
+  });
   await edit(world, edited, 'invoices', withMoreGoods(148));
   await davi.note(running, edited, { wantsAcceptance: true, phone: '21 99876-0003' });
   await davi.note(running, shut, ATTEMPT);
   await davi.save(
     handBackItem(running, shut),
+    additionItem(running, shortNote, await davi.photo()),
     journeyItem(running, { type: 'rest' }),
     expenseItem(running, { category: 'meal', amount: '38.90' }, await davi.photo()),
     chatItem('Sem sinal aqui', await davi.photo()),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { blankDraft, toOutboxItems } from '../../src/modules/deliveries/note-draft.rule';
+import { toOutboxItems } from '../../src/modules/deliveries/draft/draft-items.rule';
+import { blankDraft } from '../../src/modules/deliveries/draft/note-draft.rule';
 import { now } from './records';
 
 const item = (kind, trip, payload, file = null) => ({
@@ -47,6 +48,14 @@ export const expenseItem = (trip, fields = {}, receipt = null) =>
 
 export const handBackItem = (trip, { id }) =>
   item('hand_back', trip, { deliveryId: id, at: now() });
+
+export const additionItem = (trip, note, photo) =>
+  item(
+    'note_addition',
+    trip,
+    { noteId: note.id, kind: 'photo', invoiceIds: [], createdAt: now() },
+    photo,
+  );
 
 export const chatItem = (body, image = null) =>
   item('chat_message', null, { body, sentAt: now() }, image);

@@ -33,6 +33,12 @@ export const plannedStop = (n: number) => ({
   ],
 });
 
+/** Stop n with the invoices 1000 + n, 2000 + n and so on. */
+export const plannedStopWithInvoices = (n: number, length: number) => ({
+  ...plannedStop(n),
+  invoices: Array.from({ length }, (_, index) => plannedStop(n + index * 1000).invoices[0]),
+});
+
 const HERE = { lat: -22.92, lng: -42.82 };
 
 export const readingBody = (odometer: number, fields = {}) => ({

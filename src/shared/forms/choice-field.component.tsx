@@ -20,8 +20,13 @@ export const ChoiceField = <Values extends FieldValues>({
   control,
   name,
   choices,
+  onChoose,
   ...frame
-}: Controlled<Values> & { choices: readonly Choice[] }): ReactNode => {
+}: Controlled<Values> & {
+  choices: readonly Choice[];
+  /** Takes over setting the value, where a choice changes other fields too. */
+  onChoose?(value: string): void;
+}): ReactNode => {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field {...frame} problem={fieldState.error?.message}>
@@ -35,7 +40,7 @@ export const ChoiceField = <Values extends FieldValues>({
               key={value}
               role="radio"
               aria-checked={isChosen}
-              onPress={() => field.onChange(value)}
+              onPress={() => (onChoose ?? field.onChange)(value)}
               style={[
                 styles.choice,
                 fieldState.invalid && boxStyles.invalid,

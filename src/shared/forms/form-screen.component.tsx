@@ -22,6 +22,8 @@ interface FormScreenProps extends PropsWithChildren {
   saveLabel?: string;
   /** Why the last save did not happen, where the form has its own reason. */
   refusal?: string | null;
+  /** News that bears on saving. It shows above Save, where it moves no field under a finger. */
+  notice?: string;
   scrollEnabled?: boolean;
 }
 
@@ -32,6 +34,7 @@ export const FormScreen = ({
   submission,
   saveLabel,
   refusal,
+  notice,
   scrollEnabled,
   children,
 }: FormScreenProps): ReactNode => {
@@ -82,6 +85,7 @@ export const FormScreen = ({
       </FormScroll>
       <KeyboardFooter>
         <Footer>
+          {notice && !message ? <Banner tone="occurrence" text={notice} /> : null}
           {message ? <Banner tone="failed" text={message} /> : null}
           <Button label={saveLabel ?? t('save')} busy={isSaving || attaching > 0} onPress={save} />
         </Footer>

@@ -2,7 +2,7 @@ import type { Problems } from '@haulnote/contract/core/problem';
 import { problemResolver } from '@haulnote/presentation/forms/problem.resolver';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useForm, type DefaultValues, type UseFormReturn } from 'react-hook-form';
+import { useForm, type DefaultValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { ignore } from '../../core/async.util';
 import type { Cancel } from '../../core/clock';
@@ -40,6 +40,8 @@ export interface Submission {
 
 export interface RecordForm<Values extends Draft> extends Submission {
   form: UseFormReturn<Values>;
+  isSaved: boolean;
+  change(changes: Partial<Values>): void;
   /** Puts the draft on disk now. Await it before anything behind which Android may kill the app. */
   keepDraft(): Promise<void>;
 }
@@ -71,6 +73,7 @@ export const useRecordForm = <Values extends Draft>({
     shouldFocusError: false,
   });
   const [failure, setFailure] = useState<Submission['saveError']>(null);
+  const [isSaved, setIsSaved] = useState(false);
   const stage = useRef<'open' | 'saving' | 'spent'>('open');
   const wasTried = useRef(false);
   const { key } = useRoute();
@@ -125,6 +128,7 @@ export const useRecordForm = <Values extends Draft>({
       return false;
     });
     stage.current = outcome === false ? 'open' : 'spent';
+    setIsSaved(outcome !== false);
     // Closed during the wait for GPS, it must not close the screen beneath as well.
     const isOpen = navigation.getState()?.routes.some(route => route.key === key);
     if (outcome !== false && isOpen) onSaved();
@@ -140,6 +144,11 @@ export const useRecordForm = <Values extends Draft>({
   const { errors, isSubmitting, submitCount } = form.formState;
   return {
     form,
+    isSaved,
+    change: changes => {
+      for (const [name, value] of Object.entries(changes))
+        form.setValue(name as Path<Values>, value as never);
+    },
     keepDraft,
     clearDraft: resumed && clearDraft,
     submit: () => {

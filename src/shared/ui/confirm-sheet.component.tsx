@@ -12,6 +12,8 @@ interface ConfirmationProps extends PropsWithChildren {
   /** What will happen. */
   text: string;
   confirm: Action;
+  /** A second way to go on. */
+  alternative?: Action;
   cancelLabel?: string;
   onCancel(): void;
 }
@@ -21,6 +23,7 @@ export const Confirmation = ({
   tone,
   text,
   confirm,
+  alternative,
   cancelLabel,
   onCancel,
   children,
@@ -31,6 +34,7 @@ export const Confirmation = ({
       <Text centred>{text}</Text>
       {children}
       <Button tone={tone} {...confirm} />
+      {alternative && <Button variant="outline" tone={tone} {...alternative} />}
       <Button
         variant="outline"
         tone="neutral"

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, palette, space } from '../theme';
 import { Icon } from './icon.component';
@@ -6,9 +6,17 @@ import { Sheet } from './sheet.component';
 import { Text } from './text.component';
 import { Touchable } from './touchable.component';
 
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  hint?: string;
+  /** The heading over this option and its neighbours of the same group. */
+  group?: string;
+}
+
 interface OptionSheetProps<Value> {
   title: string;
-  options: readonly { value: Value; label: string; hint?: string }[];
+  options: readonly Option<Value>[];
   chosen: Value;
   onChoose(value: Value): void;
   onClose(): void;
@@ -23,29 +31,36 @@ export const OptionSheet = <Value extends string | null>({
 }: OptionSheetProps<Value>): ReactNode => (
   <Sheet title={title} onClose={onClose}>
     <View role="radiogroup" aria-label={title}>
-      {options.map(({ value, label, hint }) => (
-        <Touchable
-          key={value}
-          role="radio"
-          aria-checked={value === chosen}
-          onPress={() => onChoose(value)}
-          style={styles.option}
-        >
-          <Icon
-            name={value === chosen ? 'radio-button-on' : 'radio-button-off'}
-            colour={value === chosen ? palette.link : palette.decorative}
-          />
-          <View style={layout.grow}>
-            <Text variant="input">{label}</Text>
-            {hint ? <Text variant="meta">{hint}</Text> : null}
-          </View>
-        </Touchable>
+      {options.map(({ value, label, hint, group }, index) => (
+        <Fragment key={value}>
+          {group !== options[index - 1]?.group && (
+            <Text variant="section" style={styles.group}>
+              {group}
+            </Text>
+          )}
+          <Touchable
+            role="radio"
+            aria-checked={value === chosen}
+            onPress={() => onChoose(value)}
+            style={styles.option}
+          >
+            <Icon
+              name={value === chosen ? 'radio-button-on' : 'radio-button-off'}
+              colour={value === chosen ? palette.link : palette.decorative}
+            />
+            <View style={layout.grow}>
+              <Text variant="input">{label}</Text>
+              {hint ? <Text variant="meta">{hint}</Text> : null}
+            </View>
+          </Touchable>
+        </Fragment>
       ))}
     </View>
   </Sheet>
 );
 
 const styles = StyleSheet.create({
+  group: { paddingTop: space.md, paddingBottom: space.sm },
   option: {
     ...layout.row,
     paddingVertical: space.sm,

@@ -18,3 +18,16 @@ export const recordSigned = async phone => {
   await phone.sign();
   await phone.button('Save').click();
 };
+
+/** Counts every touch from here on, except the strokes of a signature. */
+export const countTaps = async phone => {
+  await phone.page.evaluate(() => {
+    window.taps = 0;
+    addEventListener(
+      'pointerdown',
+      ({ target }) => target.matches('canvas') || window.taps++,
+      true,
+    );
+  });
+  return () => phone.page.evaluate(() => window.taps);
+};

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { NewNote, OUTCOMES } from '@haulnote/contract/deliveries/note.schema';
 import type { SimulatedKind } from '../record-kinds';
 
@@ -12,6 +13,22 @@ const shortCounts = ({ invoices }, { random, decimal }) =>
       .filter((_, index) => index === 0 || random() < 0.5)
       .map(({ id, quantity }) => [id, decimal(0, quantity * 0.9, 2)]),
   );
+
+/** Some invoices are refused, and some have a stub, of their own or in another's photo. */
+const byInvoice = async ({ invoices }, { random, pick }, keepFile) => {
+  const ids = invoices.map(({ id }) => id);
+  const photographed = Map.groupBy(
+    ids.filter(() => random() < 0.6),
+    () => pick([1, 2]),
+  );
+  return {
+    refusedInvoiceIds: ids.slice(1).filter(() => random() < 0.4),
+    invoiceOccurrences: Object.fromEntries(ids.map(id => [id, pick(CODES_WITHOUT_PHOTO)])),
+    stubs: await Promise.all(
+      [...photographed.values()].map(async invoiceIds => ({ file: await keepFile(), invoiceIds })),
+    ),
+  };
+};
 
 const fillInForm = async ({ version, trip, stop, at, values, keepFile, saveItems }) => {
   const { pick, maybe, text } = values;
@@ -34,11 +51,27 @@ const fillInForm = async ({ version, trip, stop, at, values, keepFile, saveItems
     quantities: { ...blank.quantities, ...shortCounts(stop, values) },
     wantsAcceptance,
     phone: values.phone(),
+    ...('stubs' in blank && (await byInvoice(stop, values, keepFile))),
   };
   return saveItems(version.toOutboxItems(draft, setting, { at, ...values.place() }));
 };
 
 const stands = ({ flag, outcome }) => flag === null && outcome !== 'attempted';
+
+const whatIsSigned = ({ customer, addressText, invoices }) => [
+  customer.name,
+  addressText,
+  invoices.map(({ number, items }) => [
+    number,
+    items.map(item => [item.description, Number(item.quantity)]),
+  ]),
+];
+
+const explainedResults = invoices =>
+  invoices
+    .filter(({ occurrenceCode }) => occurrenceCode)
+    .map(({ id, outcome, occurrenceCode }) => `${id} ${outcome} ${occurrenceCode}`)
+    .sort();
 
 export const kind: SimulatedKind = {
   name: 'note',
@@ -47,12 +80,18 @@ export const kind: SimulatedKind = {
   sentWith: ({ id, file }, savedTogether) => ({
     signatureKey: file?.id ?? null,
     attachments: savedTogether
-      .filter(part => part.file && part.payload.noteId === id)
+      .filter(part => part.payload.kind && part.payload.noteId === id)
       .map(part => part.id),
   }),
   read: ({ notes }) =>
     notes.map(note => ({ ...note, attachments: note.attachments.map(({ id }) => id) })),
   agrees: {
+    invoices: (invoices, note) =>
+      isDeepStrictEqual(explainedResults(invoices), explainedResults(note.invoices ?? [])),
+    // Release 1.0.0 kept no revision that an edit replaced.
+    revision: (revision, note) =>
+      note.isRevisionLost ||
+      isDeepStrictEqual(whatIsSigned(revision), whatIsSigned(note.revision ?? note.stop)),
     outcome: (outcome, note) =>
       note.outcome === outcome && (!stands(note) || note.stop.status === outcome),
     // A resend changes the number, so the acceptance kind compares the number itself.

@@ -1,3 +1,4 @@
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Attachment, Note } from '@haulnote/contract/deliveries/note.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
@@ -15,12 +16,22 @@ import { showToast } from '../../../shared/ui/toast.component';
 import { SyncBadge } from '../../sync';
 import { StatusPill } from '../../trips';
 import { deliveriesText } from '../deliveries.locales';
+import { stopChangeText } from '../stop-change.locales';
 import { AcceptanceStatus } from './acceptance-status.component';
+import { NoteAdditions } from './note-additions.component';
+import { NoteInvoices } from './note-invoices.component';
+
+interface NoteCardProps {
+  stop: Delivery;
+  note: Note;
+  onResend?(): void;
+}
 
 /** A saved note, read-only. */
-export const NoteCard = ({ note, onResend }: { note: Note; onResend?(): void }): ReactNode => {
+export const NoteCard = ({ stop, note, onResend }: NoteCardProps): ReactNode => {
   const t = useText(deliveriesText);
   const term = useText(termText);
+  const ofChange = useText(stopChangeText);
   const format = useFormat();
   const { media, device } = useWorkspace();
   const receiver = [
@@ -44,7 +55,8 @@ export const NoteCard = ({ note, onResend }: { note: Note; onResend?(): void }):
         <Text variant="meta">{format.dateTime(note.createdAt)}</Text>
       </View>
       {note.flag && <Banner tone="occurrence" text={term(`flag.${note.flag}`)} />}
-      {note.occurrenceLabel ? <Text variant="title">{note.occurrenceLabel}</Text> : null}
+      {note.missedEdit && <Banner tone="neutral" text={ofChange('kept')} />}
+      <NoteInvoices stop={stop} note={note} />
       {note.text ? <Text>{note.text}</Text> : null}
       {note.signatureKey ? (
         <MediaImage
@@ -72,6 +84,7 @@ export const NoteCard = ({ note, onResend }: { note: Note; onResend?(): void }):
           />
         ))}
       <AcceptanceStatus note={note} onResend={onResend} />
+      <NoteAdditions note={note} tripId={stop.tripId ?? note.tripId} />
     </Card>
   );
 };

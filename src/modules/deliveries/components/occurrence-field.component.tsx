@@ -1,35 +1,47 @@
-import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
+import type { OccurrenceType, Outcome } from '@haulnote/contract/deliveries/note.schema';
+import { occurrencesFor } from '@haulnote/contract/deliveries/occurrence.rule';
 import { useState, type ReactNode } from 'react';
 import { PickerField } from '../../../shared/forms/picker-field.component';
 import { useText } from '../../../shared/i18n/text.hook';
-import { OptionSheet } from '../../../shared/ui/option-sheet.component';
+import { OptionSheet, type Option } from '../../../shared/ui/option-sheet.component';
 import { deliveriesText } from '../deliveries.locales';
+import { noteFormText } from '../note-form.locales';
 
 interface OccurrenceFieldProps {
+  label: string;
   types: readonly OccurrenceType[];
+  /** Only the occurrences that can explain it are offered. */
+  outcome: Outcome;
   code: string;
-  isOptional: boolean;
   problem?: string;
+  startsOpen?: boolean;
   onChange(code: string): void;
 }
 
 export const OccurrenceField = ({
+  label,
   types,
+  outcome,
   code,
-  isOptional,
   problem,
+  startsOpen = false,
   onChange,
 }: OccurrenceFieldProps): ReactNode => {
   const t = useText(deliveriesText);
-  const [isOpen, setIsOpen] = useState(false);
-  const offered = isOptional
-    ? [{ code: '', label: t('noOccurrence'), requiresPhoto: false }, ...types]
-    : types;
-  const options = offered.map(type => ({
-    value: type.code,
-    label: type.label,
-    hint: type.requiresPhoto ? t('needsPhoto') : undefined,
-  }));
+  const ofForm = useText(noteFormText);
+  const [isOpen, setIsOpen] = useState(startsOpen);
+  const groups = occurrencesFor(types, outcome);
+  const options: Option<string>[] = [
+    ...(outcome === 'delivered' ? [{ value: '', label: t('noOccurrence') }] : []),
+    ...groups.flatMap(({ group, occurrences }) =>
+      occurrences.map(type => ({
+        value: type.code,
+        label: type.label,
+        hint: type.requiresPhoto ? t('needsPhoto') : undefined,
+        group: groups.length > 1 ? ofForm(`group.${group}`) : undefined,
+      })),
+    ),
+  ];
   const chosen = options.find(({ value }) => value === code);
 
   const choose = (value: string): void => {
@@ -39,7 +51,7 @@ export const OccurrenceField = ({
 
   return (
     <PickerField
-      label={t('occurrence')}
+      label={label}
       icon="warning-outline"
       value={chosen?.label}
       placeholder={t('chooseOccurrence')}
@@ -49,7 +61,7 @@ export const OccurrenceField = ({
     >
       {isOpen && (
         <OptionSheet
-          title={t('occurrence')}
+          title={label}
           options={options}
           chosen={code}
           onChoose={choose}

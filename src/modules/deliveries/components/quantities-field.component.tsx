@@ -1,31 +1,28 @@
-import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import type { RevisionItem } from '@haulnote/contract/deliveries/revision.schema';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { fold } from '../../../core/fold.util';
-import { Field } from '../../../shared/forms/field.component';
 import { TextField } from '../../../shared/forms/text-field.component';
 import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
-import { Card } from '../../../shared/ui/card.component';
 import { FirstFew } from '../../../shared/ui/first-few.component';
 import { deliveriesText } from '../deliveries.locales';
-import { itemsOfStop, typedQuantityOf, type NoteDraft } from '../note-draft.rule';
+import type { NoteDraft } from '../draft/note-draft.interface';
+import { typedQuantityOf } from '../draft/note-draft.rule';
 
 interface QuantitiesFieldProps {
   form: UseFormReturn<NoteDraft>;
-  delivery: Delivery;
-  problem?: string;
+  items: RevisionItem[];
 }
 
 const SHORT_LIST = 10;
 
 export const QuantitiesField = memo(
-  ({ form: { control, getValues }, delivery, problem }: QuantitiesFieldProps): ReactNode => {
+  ({ form: { control, getValues }, items }: QuantitiesFieldProps): ReactNode => {
     const t = useText(deliveriesText);
     const format = useFormat();
     const language = useLanguage();
     const finder = useForm({ defaultValues: { sought: '' } }).control;
     const sought = useWatch({ control: finder, name: 'sought' });
-    const items = useMemo(() => itemsOfStop(delivery), [delivery]);
     const isLong = items.length > SHORT_LIST;
 
     // Changed items come first, so that none hides in a long list. They hold still while one is typed in.
@@ -41,8 +38,7 @@ export const QuantitiesField = memo(
     }, [getValues, isLong, items, language, sought]);
 
     return (
-      <Card>
-        <Field label={t('quantities')} problem={problem} />
+      <>
         {isLong && (
           <TextField
             control={finder}
@@ -66,7 +62,7 @@ export const QuantitiesField = memo(
             />
           ))}
         </FirstFew>
-      </Card>
+      </>
     );
   },
 );

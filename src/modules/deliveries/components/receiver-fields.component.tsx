@@ -1,3 +1,4 @@
+import type { Customer } from '@haulnote/contract/deliveries/delivery.schema';
 import { toE164 } from '@haulnote/contract/deliveries/phone.rule';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
@@ -10,22 +11,29 @@ import { Icon } from '../../../shared/ui/icon.component';
 import { Text } from '../../../shared/ui/text.component';
 import { Touchable } from '../../../shared/ui/touchable.component';
 import { deliveriesText } from '../deliveries.locales';
-import { isHandOver, type NoteDraft, type NoteSetting } from '../note-draft.rule';
+import type { NoteDraft } from '../draft/note-draft.interface';
+import { isHandOver } from '../draft/note-draft.rule';
 
 interface ReceiverFieldsProps {
   control: Control<NoteDraft>;
-  setting: NoteSetting;
+  country: string;
+  lastReceiver: Pick<Customer, 'lastReceiverName' | 'lastReceiverDoc'> | undefined;
   onChange(changes: Partial<NoteDraft>): void;
 }
 
-export const ReceiverFields = ({ control, setting, onChange }: ReceiverFieldsProps): ReactNode => {
+export const ReceiverFields = ({
+  control,
+  country,
+  lastReceiver,
+  onChange,
+}: ReceiverFieldsProps): ReactNode => {
   const t = useText(deliveriesText);
   const [outcome, receiverName, wantsAcceptance, typedPhone] = useWatch({
     control,
     name: ['outcome', 'receiverName', 'wantsAcceptance', 'phone'],
   });
-  const { lastReceiverName, lastReceiverDoc } = setting.delivery.customer;
-  const phone = toE164(typedPhone, setting.country);
+  const { lastReceiverName, lastReceiverDoc } = lastReceiver ?? {};
+  const phone = toE164(typedPhone, country);
   return (
     <>
       {lastReceiverName && !receiverName ? (

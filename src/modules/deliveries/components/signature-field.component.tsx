@@ -9,6 +9,7 @@ import { IconButton } from '../../../shared/ui/icon-button.component';
 import type { LocalFile } from '../../../store/outbox/outbox.interface';
 import { deliveriesText } from '../deliveries.locales';
 import type { Signing } from '../hooks/signing.hook';
+import { noteFormText } from '../note-form.locales';
 
 interface SignatureFieldProps {
   signature: LocalFile | null;
@@ -31,7 +32,12 @@ export const SignatureField = ({ signature, signing, problem }: SignatureFieldPr
   };
 
   return (
-    <Field label={t('signature')} hint={t(signing.advice)} problem={problem}>
+    <Field
+      label={t('signature')}
+      hint={t(signing.advice)}
+      problem={problem}
+      problemText={noteFormText}
+    >
       <View testID="signature-pad" style={[styles.pad, problem !== undefined && boxStyles.invalid]}>
         {restored ? (
           <MediaImage source={restored} label={t('signature')} fit="contain" style={layout.fill} />

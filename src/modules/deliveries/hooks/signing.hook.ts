@@ -8,6 +8,8 @@ import { isSignature } from '../signature.rule';
 export interface Signing extends SignaturePadProps {
   /** A finger is on the pad, so the form must not scroll. */
   isDrawing: boolean;
+  /** Someone has touched the pad since the form opened. */
+  hasBegun: boolean;
   advice: 'signHere' | 'signMore' | 'signatureLost';
   clear(): void;
   /** Resolves once the last stroke is in a file. */
@@ -18,6 +20,7 @@ export interface Signing extends SignaturePadProps {
 export const useSigning = (onChange: (signature: LocalFile | null) => Promise<void>): Signing => {
   const { media } = useWorkspace();
   const [isDrawing, setIsDrawing] = useState(false);
+  const [hasBegun, setHasBegun] = useState(false);
   const [advice, setAdvice] = useState<Signing['advice']>('signHere');
   const queue = useRef(Promise.resolve());
 
@@ -32,8 +35,12 @@ export const useSigning = (onChange: (signature: LocalFile | null) => Promise<vo
 
   return {
     isDrawing,
+    hasBegun,
     advice,
-    onStrokeStart: () => setIsDrawing(true),
+    onStrokeStart: () => {
+      setIsDrawing(true);
+      setHasBegun(true);
+    },
     onStrokeEnd: drawing => {
       setIsDrawing(false);
       Keyboard.dismiss();

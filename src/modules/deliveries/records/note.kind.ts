@@ -1,9 +1,11 @@
 import { createNote } from '@haulnote/contract/deliveries/delivery.route';
 import { withOutcome } from '@haulnote/contract/deliveries/delivery.rule';
-import type { NewNote, Note } from '@haulnote/contract/deliveries/note.schema';
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import type { NewNote, NewNoteInvoice, Note } from '@haulnote/contract/deliveries/note.schema';
+import type { StopRevision } from '@haulnote/contract/deliveries/revision.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { itemsOf } from '../../../store/outbox/item.rule';
-import type { ItemContent } from '../../../store/outbox/outbox.interface';
+import type { ItemContent, OutboxItem } from '../../../store/outbox/outbox.interface';
 import type {
   PayloadOf,
   RecordKind,
@@ -17,30 +19,72 @@ import {
   tripStarted,
 } from '../../../store/outbox/trip-record.rule';
 import { deliveriesText } from '../deliveries.locales';
+import type { NoteDraft } from '../draft/note-draft.interface';
+import { toFormat2 } from '../draft/note-draft.migration';
 import { noteReceived, stopVisited } from './facts';
 
-type NotePayload = PayloadOf<NewNote, 'signatureKey' | 'attachments' | 'invoices'>;
+/** A note that was queued in phone format 1 has neither of the optional fields, and is sent as it was. */
+interface NotePayload extends PayloadOf<NewNote, 'signatureKey' | 'attachments' | 'invoices'> {
+  /** The invoices that have an occurrence of their own. */
+  invoices?: Omit<NewNoteInvoice, 'stubKey'>[];
+  /** What the form showed. It is not sent: the server knows it by `seenEditedAt`. */
+  revision?: StopRevision;
+}
 
 const resolvesStop = ({ outcome }: NotePayload): boolean => outcome !== 'attempted';
 
-// Until a file is on the server, its own id stands in for its storage key.
+/** Each invoice that has an occurrence or a stub. Until a file is on the server, its own id stands in for its key. */
+const invoicesOf = (
+  { invoices }: NotePayload,
+  parts: readonly OutboxItem[],
+): NewNoteInvoice[] | undefined => {
+  if (!invoices) return undefined;
+  const byId = new Map<string, NewNoteInvoice>(
+    invoices.map(each => [each.id, { ...each, stubKey: null }]),
+  );
+  for (const stub of itemsOf(parts, 'stub')) {
+    const stubKey = stub.storageKey ?? stub.id;
+    for (const id of stub.payload.invoiceIds)
+      byId.set(id, { id, outcome: null, occurrenceCode: null, ...byId.get(id), stubKey });
+  }
+  return [...byId.values()];
+};
+
+/** Where the server's copy of the stop has moved on, the note carries the revision that was signed. */
+const revisionFactsOf = (
+  { seenEditedAt, revision }: NotePayload,
+  stop: Delivery,
+): Pick<Note, 'revision' | 'missedEdit' | 'isRevisionLost'> =>
+  (stop.editedAt ?? null) === (seenEditedAt ?? null)
+    ? { revision: null }
+    : { revision, missedEdit: true, isRevisionLost: !revision };
+
 const asNote = (
   item: ItemContent<NotePayload>,
+  stop: Delivery,
   { driverId, occurrenceTypes, parts }: ShowContext,
-): Note => ({
-  ...asUnreceived(item, driverId),
-  occurrenceLabel:
-    occurrenceTypes.find(({ code }) => code === item.payload.occurrenceCode)?.label ?? null,
-  signatureKey: item.file?.id ?? null,
-  attachments: itemsOf(parts, 'attachment').flatMap(({ file, payload }) =>
-    file ? { ...file, kind: payload.kind, storageKey: file.id } : [],
-  ),
-  distanceMetres: null,
-  acceptanceStatus: 'none',
-  acceptanceMessage: null,
-  acceptanceExpiresAt: null,
-  acceptedAt: null,
-});
+): Note => {
+  const labelOf = ({ occurrenceCode }: { occurrenceCode: string | null }): string | null =>
+    occurrenceTypes.find(({ code }) => code === occurrenceCode)?.label ?? null;
+  return {
+    ...asUnreceived(item, driverId),
+    ...revisionFactsOf(item.payload, stop),
+    occurrenceLabel: labelOf(item.payload),
+    invoices: invoicesOf(item.payload, parts)?.map(each => ({
+      ...each,
+      occurrenceLabel: labelOf(each),
+    })),
+    signatureKey: item.file?.id ?? null,
+    attachments: itemsOf(parts, 'attachment').flatMap(({ file, payload }) =>
+      file ? { ...file, kind: payload.kind, storageKey: file.id } : [],
+    ),
+    distanceMetres: null,
+    acceptanceStatus: 'none',
+    acceptanceMessage: null,
+    acceptanceExpiresAt: null,
+    acceptedAt: null,
+  };
+};
 
 export const noteKind: RecordKind<NotePayload, 'note' | 'attempt'> = {
   lane: TRIP_LANE,
@@ -51,8 +95,14 @@ export const noteKind: RecordKind<NotePayload, 'note' | 'attempt'> = {
       name: part.file?.name,
       storageKey: part.storageKey as string,
     }));
+    const body = { ...bodyOf(item), revision: undefined };
     return api.call(createNote, {
-      body: { ...bodyOf(item), signatureKey: item.storageKey, attachments },
+      body: {
+        ...body,
+        signatureKey: item.storageKey,
+        attachments,
+        invoices: invoicesOf(item.payload, parts),
+      },
     });
   },
   partOf: null,
@@ -73,7 +123,7 @@ export const noteKind: RecordKind<NotePayload, 'note' | 'attempt'> = {
   showInTrip: ({ deliveries }, item, context) => ({
     deliveries: deliveries.map(delivery =>
       delivery.id === item.payload.deliveryId && delivery.notes.every(({ id }) => id !== item.id)
-        ? withOutcome({ ...delivery, notes: [...delivery.notes, asNote(item, context)] })
+        ? withOutcome({ ...delivery, notes: [...delivery.notes, asNote(item, delivery, context)] })
         : delivery,
     ),
   }),
@@ -86,8 +136,13 @@ export const noteKind: RecordKind<NotePayload, 'note' | 'attempt'> = {
     name: 'NoteForm',
     params: { tripId: trip.id, recordId: id, deliveryId: payload.deliveryId },
   }),
-  describeDraft: null,
+  describeDraft: ({ id, trip, deliveryId, revision }: NoteDraft, { text }) => ({
+    icon: 'clipboard-outline',
+    label: text(deliveriesText)('outbox.note'),
+    detail: revision.customer.name,
+    form: { name: 'NoteForm', params: { tripId: trip.id, deliveryId, draftId: id } },
+  }),
 
   payloadMigrations: {},
-  draftMigrations: { note: {}, attempt: {} },
+  draftMigrations: { note: { 2: toFormat2 }, attempt: { 2: toFormat2 } },
 };

@@ -6,6 +6,7 @@ import { Button } from '../../../shared/ui/button.component';
 import { Card } from '../../../shared/ui/card.component';
 import { IconButton } from '../../../shared/ui/icon-button.component';
 import { Text } from '../../../shared/ui/text.component';
+import { DraftMark } from '../../sync';
 import { useContact } from '../hooks/contact.hook';
 import { stopText } from '../stop.locales';
 import { tripsText } from '../trips.locales';
@@ -32,6 +33,7 @@ export const NextStop = ({ delivery, stopsLeft, onOpen, onRecord }: NextStopProp
         </Text>
       </View>
       <StopHeading delivery={delivery} onOpen={onOpen} />
+      <DraftMark deliveryId={delivery.id} />
       <View style={styles.actions}>
         <IconButton
           icon="navigate-outline"

@@ -10,7 +10,7 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space, TOUCH_TARGET } from '../../../shared/theme';
 import { Card } from '../../../shared/ui/card.component';
 import { IconButton } from '../../../shared/ui/icon-button.component';
-import { SyncBadge } from '../../sync';
+import { DraftMark, SyncBadge } from '../../sync';
 import { useContact } from '../hooks/contact.hook';
 import { stopText } from '../stop.locales';
 import { NumberSheet } from './number-sheet.component';
@@ -29,6 +29,7 @@ export const StopCard = memo(({ delivery, onOpen }: StopProps): ReactNode => {
         <View style={[layout.wrap, layout.fill]}>
           <StatusPill status={stageOf(delivery)} />
           {note && <SyncBadge recordId={note.id} />}
+          <DraftMark deliveryId={delivery.id} />
         </View>
         {isToVisit && contact.hasPhone && (
           <IconButton

@@ -13,6 +13,7 @@ import { Button } from '../../../../shared/ui/button.component';
 import { Section } from '../../../../shared/ui/card.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
 import { Text } from '../../../../shared/ui/text.component';
+import { DraftMark } from '../../../sync';
 import { NumberSheet, StatusPill, withTrip, useContact, stopText } from '../../../trips';
 import { InvoiceCard } from '../../components/invoice-card.component';
 import { LateNoteBanner, RecordAgain } from '../../components/late-note.component';
@@ -53,9 +54,10 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
             <StatusPill status={lateNote ? 'late_note' : delivery.status} />
           )}
         </View>
+        <DraftMark deliveryId={delivery.id} />
         {lateNote && isOpen(trip) && <LateNoteBanner note={lateNote} />}
         {[...notes].reverse().map(note => (
-          <NoteCard key={note.id} note={note} onResend={model.resenderOf(note)} />
+          <NoteCard key={note.id} stop={delivery} note={note} onResend={model.resenderOf(note)} />
         ))}
         {model.canHandBack && (
           <Button

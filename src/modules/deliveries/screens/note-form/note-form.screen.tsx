@@ -1,146 +1,91 @@
-import { LIMITS } from '@haulnote/contract/core/limits';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { OUTCOMES } from '@haulnote/contract/deliveries/note.schema';
-import type { Trip } from '@haulnote/contract/trips/trip.schema';
-import { termText } from '@haulnote/presentation/text/term.locales';
-import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import type { Routes } from '../../../../navigation/routes';
-import { ChoiceField } from '../../../../shared/forms/choice-field.component';
 import { FormScreen } from '../../../../shared/forms/form-screen.component';
 import { NoLocation } from '../../../../shared/forms/no-location.component';
-import { PhotosField } from '../../../../shared/forms/photos-field.component';
-import { TextField } from '../../../../shared/forms/text-field.component';
-import { useFormat, useText } from '../../../../shared/i18n/text.hook';
-import { statusTones } from '../../../../shared/theme';
-import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
-import { withTrip } from '../../../trips';
-import { FilesField } from '../../components/files-field.component';
-import { OccurrenceField } from '../../components/occurrence-field.component';
-import { QuantitiesField } from '../../components/quantities-field.component';
-import { ReceiverFields } from '../../components/receiver-fields.component';
-import { SignatureField } from '../../components/signature-field.component';
+import { commonText } from '../../../../shared/i18n/common.locales';
+import { useText } from '../../../../shared/i18n/text.hook';
+import { Banner } from '../../../../shared/ui/banner.component';
+import { useAppSelector } from '../../../../store/store.hook';
+import { selectIsWithdrawn } from '../../../catalog';
+import { withOptionalTrip } from '../../../trips';
+import { SaveQuestionSheet } from '../../components/save-question-sheet.component';
+import { StopChangeSheet } from '../../components/stop-change-sheet.component';
 import { StopGone } from '../../components/stop-gone.component';
 import { deliveriesText } from '../../deliveries.locales';
-import { isHandOver, itemsOfStop } from '../../note-draft.rule';
+import { useNoteOpening, type NoteOpening } from '../../hooks/note-opening.hook';
+import { noteFormText } from '../../note-form.locales';
+import { stopChangeText } from '../../stop-change.locales';
+import { NoteFields } from './note-fields.component';
 import { useNoteFormViewModel } from './note-form.view-model';
 
 const NoteForm = ({
-  trip,
-  delivery,
-  params,
+  opening,
+  openStop,
 }: {
-  trip: Trip;
-  delivery: Delivery;
-  params: Routes['NoteForm'];
+  opening: NoteOpening;
+  openStop: Delivery | undefined;
 }): ReactNode => {
   const t = useText(deliveriesText);
-  const term = useText(termText);
-  const format = useFormat();
-  const model = useNoteFormViewModel(trip, delivery, params);
-  const {
-    form: {
-      control,
-      formState: { errors },
-    },
-    setting,
-    signing,
-    change,
-    keepDraft,
-  } = model;
-  const [outcome, occurrenceCode, signature, photos, files] = useWatch({
-    control,
-    name: ['outcome', 'occurrenceCode', 'signature', 'photos', 'files'],
-  });
-  const isDelivered = outcome === 'delivered';
+  const ofForm = useText(noteFormText);
+  const ofChange = useText(stopChangeText);
+  const common = useText(commonText);
+  const model = useNoteFormViewModel(opening, openStop);
+  const { stopChange, question } = model;
+  const draft = model.form.getValues();
+  const customerName = model.revision.customer.name;
+  const changeNotice = stopChange.isUndecided ? ofChange('pending') : undefined;
 
-  const outcomes = OUTCOMES.filter(
-    value => value !== 'partial' || itemsOfStop(delivery).length > 0,
-  ).map(value => ({
-    value,
-    tone: statusTones[value],
-    label: value === 'attempted' ? t('attempt') : term(`status.${value}`),
-  }));
-  const occurrence = (
-    <OccurrenceField
-      types={setting.occurrenceTypes}
-      code={occurrenceCode}
-      isOptional={isDelivered}
-      problem={errors.occurrenceCode?.message}
-      onChange={code => change({ occurrenceCode: code })}
-    />
-  );
-  const receiver = (
-    <>
-      <SignatureField signature={signature} signing={signing} problem={errors.signature?.message} />
-      <ReceiverFields control={control} setting={setting} onChange={change} />
-    </>
-  );
-
-  // What the outcome requires comes first, so that the usual note needs no scrolling.
   return (
     <FormScreen
       title={t('noteTitle')}
-      subtitle={delivery.customer.name}
+      subtitle={customerName}
       submission={model}
-      scrollEnabled={!signing.isDrawing}
+      notice={model.isStranded ? ofForm('stranded') : changeNotice}
+      scrollEnabled={!model.signing.isDrawing}
     >
-      <ChoiceField control={control} name="outcome" label={t('outcome')} choices={outcomes} />
-      {!isDelivered && occurrence}
-      {outcome === 'partial' && (
-        <QuantitiesField
-          // A try to save clears its search, which could hide a marked field.
-          key={model.tries}
-          form={model.form}
-          delivery={delivery}
-          problem={errors.quantities?.all?.message}
+      {draft.isRevisionLost && <Banner tone="neutral" text={ofForm('revisionLost')} />}
+      {stopChange.change && !stopChange.isUndecided && (
+        <Banner
+          tone="neutral"
+          text={ofChange('kept')}
+          action={{ label: common('review'), onPress: stopChange.show }}
         />
       )}
-      {isHandOver(outcome) && receiver}
-      <PhotosField
-        fieldId={model.form.getValues('id')}
-        label={t('photos', { count: photos.length, limit: LIMITS.photosPerNote })}
-        photos={photos}
-        limit={LIMITS.photosPerNote}
-        problem={errors.photos?.message}
-        keepDraft={keepDraft}
-        onChange={changed => change({ photos: changed })}
-      />
-      {outcome === 'refused' && receiver}
-      <FilesField
-        files={files}
-        keepDraft={keepDraft}
-        onChange={changed => change({ files: changed })}
-      />
-      {isDelivered && occurrence}
-      <TextField control={control} name="text" label={t('text')} multiline />
+      <NoteFields model={model} />
       <NoLocation text={t('noLocation')} />
-      {model.farMetres !== null && (
-        <ConfirmSheet
-          icon="location-outline"
-          tone="unsent"
-          title={t('farTitle', { distance: format.distance(model.farMetres) })}
-          text={t('farText', { customer: delivery.customer.name })}
-          confirm={{ label: t('farConfirm'), onPress: model.saveAnyway }}
-          cancelLabel={t('farCancel')}
-          onCancel={model.dismissDistance}
+      {stopChange.change && stopChange.isShown && (
+        <StopChangeSheet
+          change={stopChange.change}
+          draft={draft}
+          onKeep={stopChange.keep}
+          onTake={stopChange.take}
+          onClose={stopChange.putOff}
+        />
+      )}
+      {question && (
+        <SaveQuestionSheet
+          question={question}
+          customerName={customerName}
+          onSave={() => model.answer('save')}
+          onSaveAsRefused={() => model.answer('saveAsRefused')}
+          onCancel={model.cancelSave}
         />
       )}
     </FormScreen>
   );
 };
 
-export const NoteFormScreen = withTrip<Routes['NoteForm']>(function NoteFormOfStop({
+export const NoteFormScreen = withOptionalTrip<Routes['NoteForm']>(function NoteFormOfStop({
   trip,
+  tripLabel,
   ...params
 }) {
-  const current = trip.deliveries.find(({ id }) => id === params.deliveryId);
-  // If the Tower takes the stop away mid-signature, the note can still be saved as evidence.
-  const [atOpening] = useState(current);
-  const delivery = current ?? atOpening;
-  return delivery ? (
-    <NoteForm trip={trip} delivery={delivery} params={params} />
-  ) : (
-    <StopGone tripCode={trip.code} />
-  );
+  const isWithdrawn = useAppSelector(state => selectIsWithdrawn(state, tripLabel.id));
+  const stop = trip?.deliveries.find(({ id }) => id === params.deliveryId);
+  const opening = useNoteOpening(tripLabel, stop, params);
+  if (!opening) return <StopGone tripCode={tripLabel.code} />;
+  const isRunning = trip?.status === 'in_progress' && !isWithdrawn;
+  const isOpen = isRunning && stop?.status === 'pending' && !opening.corrected;
+  return <NoteForm opening={opening} openStop={isOpen ? stop : undefined} />;
 });

@@ -1,115 +1,152 @@
-import { metresBetween } from '@haulnote/contract/core/place.util';
-import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
-import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { hasProblems } from '@haulnote/contract/core/problem';
+import type { Customer, Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import type { Outcome } from '@haulnote/contract/deliveries/note.schema';
+import type { RevisionInvoice, StopRevision } from '@haulnote/contract/deliveries/revision.schema';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import type { Routes, StackNavigation } from '../../../../navigation/routes';
+import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import { isoNow } from '../../../../core/clock';
+import type { StackNavigation } from '../../../../navigation/routes';
 import { useWorkspace } from '../../../../shared/app.context';
 import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
-import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
-import { useStamp } from '../../../../shared/forms/stamp.hook';
-import { useLanguage, useText } from '../../../../shared/i18n/text.hook';
-import { showToast } from '../../../../shared/ui/toast.component';
-import { itemsOf } from '../../../../store/outbox/item.rule';
-import { partsOf } from '../../../../store/outbox/outbox.rule';
+import { useLanguage } from '../../../../shared/i18n/text.hook';
+import type { LocalFile } from '../../../../store/outbox/outbox.interface';
 import { useAppSelector } from '../../../../store/store.hook';
 import { selectOccurrenceTypes, selectProfile } from '../../../catalog';
-import { deliveriesText } from '../../deliveries.locales';
+import type { ShownResult } from '../../components/invoice-results-field.component';
+import { checkDraft } from '../../draft/draft-check.rule';
+import { receivedIdsOf, resultsOfDraft } from '../../draft/draft-results.rule';
+import type { NoteDraft, NoteSetting } from '../../draft/note-draft.interface';
+import { changeOutcome } from '../../draft/note-draft.rule';
+import type { NoteOpening } from '../../hooks/note-opening.hook';
+import { useNoteSaving, type Answer, type NoteSaving } from '../../hooks/note-saving.hook';
 import { useSigning, type Signing } from '../../hooks/signing.hook';
-import {
-  blankDraft,
-  checkDraft,
-  draftOfSaved,
-  toOutboxItems,
-  type NoteDraft,
-  type NoteSetting,
-} from '../../note-draft.rule';
+import { useStopChange, type StopChangeChoice } from '../../hooks/stop-change.hook';
 
-interface NoteFormViewModel extends RecordForm<NoteDraft> {
+export interface NoteFormViewModel extends RecordForm<NoteDraft> {
   setting: NoteSetting;
+  revision: StopRevision;
+  results: ShownResult[];
+  /** The invoices that can have a signed stub. */
+  received: RevisionInvoice[];
+  /** The stop is no longer this driver's to record, but the draft can still be saved. */
+  isStranded: boolean;
+  lastReceiver: Customer | undefined;
   signing: Signing;
-  change(changes: Partial<NoteDraft>): void;
-  /** The distance from the pin, while the driver is being asked about it. */
-  farMetres: number | null;
-  saveAnyway(): void;
-  dismissDistance(): void;
+  stopChange: StopChangeChoice;
+  question: NoteSaving['question'];
+  answer(given: Answer): void;
+  cancelSave(): void;
+  chooseOutcome(outcome: Outcome): void;
 }
 
-export const useNoteFormViewModel = (
-  trip: Trip,
-  delivery: Delivery,
-  { recordId, isAttempt }: Routes['NoteForm'],
-): NoteFormViewModel => {
-  const t = useText(deliveriesText);
-  const navigation = useNavigation<StackNavigation>();
-  const { outbox, store } = useWorkspace();
-  const corrected = useSavedItem('note', recordId);
-  const stampNow = useStamp();
-  const [farMetres, setFarMetres] = useState<number | null>(null);
-  const isDistanceAccepted = useRef(corrected !== undefined);
-  const setting: NoteSetting = {
-    trip,
-    delivery,
+const useNoteSetting = (openStop: Delivery | undefined): NoteSetting => {
+  const company = useAppSelector(state => selectProfile(state)?.company);
+  return {
     occurrenceTypes: useAppSelector(selectOccurrenceTypes),
-    country: useAppSelector(state => selectProfile(state)?.company.country ?? ''),
+    country: company?.country ?? '',
     language: useLanguage(),
+    // Away from the door no stub can be had, and signed work must still be saved.
+    stubRequiredIds: openStop?.invoices
+      .filter(({ stubRequired }) => stubRequired || company?.requiresStubs)
+      .map(({ id }) => id),
+    stubIsSignature: company?.stubIsSignature,
   };
+};
 
-  const save = async (draft: NoteDraft): Promise<false | void> => {
-    const stamp = corrected
-      ? { ...corrected.payload, at: corrected.payload.createdAt }
-      : await stampNow();
-    const metres = metresBetween(stamp, delivery);
-    const mustAsk = isFarFromPin(metres) && !isDistanceAccepted.current;
-    setFarMetres(mustAsk ? metres : null);
-    if (mustAsk) return false;
-    const items = toOutboxItems(draft, setting, stamp);
-    await (recordId ? outbox.replace(recordId, items) : outbox.save(items));
-    showToast(t(draft.outcome === 'attempted' ? 'attemptSaved' : 'saved'));
+/** `openStop` is the stop as it now stands, for as long as it is pending on the driver's running trip. */
+export const useNoteFormViewModel = (
+  { corrected, ...opening }: NoteOpening,
+  openStop: Delivery | undefined,
+): NoteFormViewModel => {
+  const navigation = useNavigation<StackNavigation>();
+  const { clock, position } = useWorkspace();
+  const setting = useNoteSetting(openStop);
+  const isStranded = !openStop && !corrected;
+  const saving = useNoteSaving(setting, { corrected, isStranded });
+  const isSaveWaiting = useRef(false);
+
+  const leave = (): void => {
+    const { id, trip } = form.getValues();
+    const isTripBeneath = navigation.getState().routes.some(({ name }) => name === 'TripDetail');
+    if (openStop && isTripBeneath)
+      navigation.popTo('TripDetail', { tripId: trip.id, justRecorded: id });
+    else navigation.goBack();
   };
 
   const recordForm = useRecordForm<NoteDraft>({
-    draftKey: `${isAttempt ? 'attempt' : 'note'}/${trip.id}/${recordId ?? delivery.id}`,
-    blank: () =>
-      corrected
-        ? draftOfSaved(
-            corrected,
-            itemsOf(partsOf(store.getState().outbox.items, corrected.id), 'attachment'),
-            setting,
-          )
-        : blankDraft(setting, isAttempt ? 'attempted' : 'delivered'),
+    ...opening,
     check: draft => checkDraft(draft, setting),
-    save,
-    onSaved: () =>
-      corrected
-        ? navigation.goBack()
-        : navigation.popTo('TripDetail', { tripId: trip.id, justRecorded: form.getValues('id') }),
+    save: saving.save,
+    onSaved: leave,
   });
-  const { form, keepDraft } = recordForm;
+  const { form, keepDraft, change } = recordForm;
+  const { control } = form;
 
-  const change = (changes: Partial<NoteDraft>): void => {
-    for (const [name, value] of Object.entries(changes))
-      form.setValue(name as keyof NoteDraft, value);
-  };
-  const signing = useSigning(signature => {
-    change({ signature });
+  const keepSignature = (signature: LocalFile | null): Promise<void> => {
+    change({
+      signature,
+      signingStamp: signature && { at: isoNow(clock), ...position.lastKnown() },
+    });
     return keepDraft();
+  };
+  const signing = useSigning(keepSignature);
+  const save = (): Promise<void> => signing.settled().then(recordForm.submit);
+
+  // Computed values keep their identity, so typing in one field redraws no list.
+  const revision = useWatch({ control, compute: draft => draft.revision });
+  const declinedEditedAt = useWatch({ control, name: 'declinedEditedAt' });
+  const results = useWatch({
+    control,
+    compute: draft =>
+      resultsOfDraft(draft, setting.language).map(({ id, outcome, occurrenceCode, problems }) => ({
+        id,
+        outcome,
+        occurrenceCode,
+        hasWrongCount: hasProblems(problems),
+      })),
   });
-  const submit = (): Promise<void> => signing.settled().then(recordForm.submit);
+  const receivedIds = receivedIdsOf(results);
+
+  const stopChange = useStopChange({ ...form.getValues(), declinedEditedAt }, openStop, {
+    // A receiver who is signing must not be the one to answer.
+    mayInterrupt: !signing.hasBegun,
+    onChange: change,
+  });
+  const closingQuestion =
+    (decide: () => void, { goesOnSaving = false } = {}) =>
+    (): void => {
+      decide();
+      if (goesOnSaving && isSaveWaiting.current) save();
+      isSaveWaiting.current = false;
+    };
 
   return {
     ...recordForm,
-    submit,
-    setting,
-    signing,
-    change,
-    farMetres,
-    saveAnyway: () => {
-      isDistanceAccepted.current = true;
-      setFarMetres(null);
-      submit();
+    submit: async () => {
+      isSaveWaiting.current = stopChange.isUndecided;
+      await (stopChange.isUndecided ? signing.settled().then(stopChange.show) : save());
     },
-    dismissDistance: () => setFarMetres(null),
+    setting,
+    revision,
+    results,
+    received: revision.invoices.filter(({ id }) => receivedIds.includes(id)),
+    isStranded: isStranded && !recordForm.isSaving && !recordForm.isSaved,
+    // After an edit the stop's last receiver may be another customer's.
+    lastReceiver: stopChange.change ? undefined : openStop?.customer,
+    signing,
+    stopChange: {
+      ...stopChange,
+      keep: closingQuestion(stopChange.keep, { goesOnSaving: true }),
+      take: closingQuestion(stopChange.take),
+      putOff: closingQuestion(stopChange.putOff),
+    },
+    question: saving.question,
+    answer: given => {
+      saving.answer(given);
+      save();
+    },
+    cancelSave: saving.cancel,
+    chooseOutcome: outcome => change(changeOutcome(form.getValues(), outcome, setting)),
   };
 };

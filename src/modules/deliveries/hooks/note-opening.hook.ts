@@ -1,0 +1,83 @@
+import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { useState } from 'react';
+import type { Routes } from '../../../navigation/routes';
+import { useWorkspace } from '../../../shared/app.context';
+import type { RecordFormOptions } from '../../../shared/forms/record-form.hook';
+import { useSavedItem } from '../../../shared/forms/saved-item.hook';
+import { useLanguage } from '../../../shared/i18n/text.hook';
+import { selectTripDrafts, type KeptDraft } from '../../../store/drafts/drafts.selector';
+import type { OutboxItem, TripLabel } from '../../../store/outbox/outbox.interface';
+import { partsOf } from '../../../store/outbox/outbox.rule';
+import type { RootState } from '../../../store/root.reducer';
+import { selectOccurrenceTypes } from '../../catalog';
+import { draftOfSaved } from '../draft/draft-items.rule';
+import { withRevisionFound } from '../draft/draft-revision.rule';
+import type { NoteDraft } from '../draft/note-draft.interface';
+import { blankDraft, changeOutcome, LOST_REVISION } from '../draft/note-draft.rule';
+
+export interface NoteOpening extends Pick<
+  RecordFormOptions<NoteDraft>,
+  'draftKey' | 'blank' | 'resume'
+> {
+  corrected: OutboxItem<'note'> | undefined;
+}
+
+// Phone format 1 could keep several drafts for one stop. The others wait their turn, and Sync status lists them.
+const draftToContinue = (
+  state: RootState,
+  { deliveryId, draftId }: Routes['NoteForm'],
+): KeptDraft | undefined => {
+  const drafts = selectTripDrafts(state).filter(({ draft }) => draft.deliveryId === deliveryId);
+  return (
+    drafts.find(({ draft }) => draft.id === draftId) ??
+    drafts.find(({ draft }) => (draft as NoteDraft).signature) ??
+    drafts[0]
+  );
+};
+
+/** What the note form starts from: a refused note, the stop's draft or the stop. Null when there is none of them. */
+export const useNoteOpening = (
+  trip: TripLabel,
+  stop: Delivery | undefined,
+  params: Routes['NoteForm'],
+): NoteOpening | null => {
+  const { deliveryId, recordId, isAttempt } = params;
+  const { store } = useWorkspace();
+  const language = useLanguage();
+  const corrected = useSavedItem('note', recordId);
+
+  const [opening] = useState((): NoteOpening | null => {
+    const state = store.getState();
+    const placed = (draft: NoteDraft): NoteDraft => ({
+      ...(stop ? withRevisionFound(draft, stop, language) : draft),
+      trip,
+      deliveryId,
+    });
+    if (corrected) {
+      const saved = draftOfSaved(corrected, partsOf(state.outbox.items, corrected.id), language);
+      return {
+        corrected,
+        draftKey: `note/${trip.id}/${corrected.id}`,
+        blank: () => placed(saved),
+        resume: placed,
+      };
+    }
+
+    const kept = draftToContinue(state, params);
+    if (recordId || (!kept && !stop)) return null;
+    const delivery = stop ?? { ...LOST_REVISION, id: deliveryId };
+    const occurrenceTypes = selectOccurrenceTypes(state);
+    return {
+      corrected,
+      draftKey: kept?.key ?? `note/${trip.id}/${deliveryId}`,
+      blank: () => blankDraft({ trip, delivery, language }, isAttempt ? 'attempted' : 'delivered'),
+      resume: draft => ({
+        ...placed(draft),
+        ...(isAttempt &&
+          !draft.signature &&
+          changeOutcome(draft, 'attempted', { occurrenceTypes })),
+      }),
+    };
+  });
+  return opening;
+};

@@ -1,0 +1,40 @@
+import { invoicesOfNote } from '@haulnote/contract/deliveries/delivery.rule';
+import { receivedInvoices } from '@haulnote/contract/deliveries/invoice-result.rule';
+import { NewNoteAddition } from '@haulnote/contract/deliveries/note.schema';
+import type { SimulatedKind } from '../record-kinds';
+
+const addTo = async (stop, note, { trip, at, values, keepFile, save }) => {
+  const invoiceIds = receivedInvoices(invoicesOfNote(stop, note), note)
+    .filter(() => values.random() < 0.7)
+    .map(({ id }) => id);
+  const kind = invoiceIds.length > 0 ? 'stub' : 'photo';
+  return save(
+    'note_addition',
+    trip,
+    { noteId: note.id, kind, invoiceIds, createdAt: at },
+    await keepFile(),
+  );
+};
+
+export const kind: SimulatedKind = {
+  name: 'note_addition',
+  schema: NewNoteAddition,
+  moves: turn =>
+    (turn.trip?.deliveries ?? []).flatMap(stop =>
+      stop.notes.map(note => ({ weight: 6, make: () => addTo(stop, note, turn) })),
+    ),
+  sentWith: ({ file, payload }) => ({
+    storageKey: file.id,
+    invoiceIds: payload.invoiceIds.toSorted(),
+  }),
+  read: ({ notes }) =>
+    notes.flatMap(({ id: noteId, tripId, additions = [] }) =>
+      additions.map(addition => ({
+        ...addition,
+        noteId,
+        tripId,
+        driverId: addition.authorId,
+        invoiceIds: addition.invoiceIds.toSorted(),
+      })),
+    ),
+};
