@@ -3,7 +3,10 @@ import { defineConfig } from 'vite';
 
 const root = import.meta.dirname;
 
-const entries = readdirSync(`${root}/src`).filter(name => /\.(cli|worker)\.ts$/.test(name));
+// A task's process imports the task's file alone, without the rest of the server.
+const entries = readdirSync(`${root}/src`, { recursive: true, encoding: 'utf8' }).filter(
+  name => /\.(cli|worker|task)\.ts$/.test(name) && !name.includes('__tests__'),
+);
 
 export default defineConfig({
   root,

@@ -4,7 +4,10 @@ import { fileURLToPath } from 'node:url';
 const fromServer = (path: string): string =>
   fileURLToPath(new URL(`../${path}`, String(import.meta.url)));
 
+const isSource = String(import.meta.url).endsWith('.ts');
+
 export const PATHS = {
+  taskWorker: fromServer(isSource ? 'src/task.worker.ts' : 'dist/task.worker.js'),
   migrations: fromServer('migrations'),
   towerBuild: fromServer('../tower/dist'),
   assets: fromServer('../assets'),

@@ -10,6 +10,7 @@ import { acceptSockets } from './core/live/sockets';
 import type { Services } from './core/module';
 import { readSettings, type Environment, type Settings } from './core/settings';
 import { SetupError } from './core/setup-error';
+import { createTaskRunner } from './core/tasks/task-runner';
 import { MODULES } from './modules';
 
 export interface RunningServer {
@@ -21,6 +22,9 @@ export interface RunningServer {
 
 // Two connections listen for ever; the rest carry notifications and claim jobs.
 const BACKGROUND_POOL_SIZE = 5;
+
+// At shutdown, a request whose task has not finished by then is told to try again.
+const TASK_GRACE_MS = 10_000;
 
 const cannotListen = ({ HOST, PORT }: Settings, code: string): SetupError =>
   new SetupError(
@@ -43,7 +47,9 @@ export const startServer = async (
   const backgroundPool = createPool(settings.DATABASE_URL, BACKGROUND_POOL_SIZE, onConnectionError);
   const actors = createActors({ db, pool });
   const live = createLive(app.server, backgroundPool, actors, onConnectionError);
-  const services: Services = { settings, environment, db, pool, actors, live, log: app.log };
+  const { log } = app;
+  const tasks = createTaskRunner({ settings, live, log });
+  const services: Services = { settings, environment, db, pool, actors, live, tasks, log };
 
   for (const module of MODULES) await module.setUp?.(app, services);
   MODULES.flatMap(module => module.endpoints ?? []).forEach(endpoint =>
@@ -61,7 +67,10 @@ export const startServer = async (
   );
 
   const stop = async (): Promise<void> => {
+    const cutOff = setTimeout(tasks.stop, TASK_GRACE_MS);
     await Promise.all([app.close(), jobs.stop()]);
+    clearTimeout(cutOff);
+    await tasks.stop();
     await live.io.close();
     await Promise.all([pool.end(), backgroundPool.end()]);
   };

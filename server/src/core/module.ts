@@ -8,6 +8,7 @@ import type { Database } from './database/database';
 import type { ApiError } from './http/api-error';
 import type { Live } from './live/live';
 import type { Environment, Settings } from './settings';
+import type { TaskRunner } from './tasks/task-runner';
 
 export interface Services {
   settings: Settings;
@@ -18,6 +19,7 @@ export interface Services {
   pool: pg.Pool;
   actors: Actors;
   live: Live;
+  tasks: TaskRunner;
   log: FastifyBaseLogger;
 }
 

@@ -1,3 +1,4 @@
+import { availableParallelism, totalmem } from 'node:os';
 import { resolve } from 'node:path';
 import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
@@ -31,12 +32,23 @@ const Proxies = v.pipe(
   ),
 );
 
+const BYTES_FOR_EACH_TASK_PROCESS = 600 * 2 ** 20;
+
+/** A core is left for requests, but three processes let a task of each length run, memory allowing. */
+const taskProcessesForMachine = (): string => {
+  const memory = Math.min(totalmem(), process.constrainedMemory() || Infinity);
+  const byMemory = Math.floor(memory / BYTES_FOR_EACH_TASK_PROCESS);
+  const byCores = Math.max(3, availableParallelism() - 1);
+  return String(Math.max(2, Math.min(byMemory, byCores, 8)));
+};
+
 const SettingsSchema = v.object({
   DATABASE_URL: v.optional(
     address(/^postgres(ql)?:\/\//, 'postgres://user:password@localhost:5432/haulnote'),
     '',
   ),
   DATABASE_POOL_SIZE: v.optional(wholeNumber(2, 500), '10'),
+  TASK_PROCESSES: v.optional(wholeNumber(2, 64), taskProcessesForMachine),
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.optional(wholeNumber(0, 65_535), '3000'),
   PUBLIC_URL: v.optional(address(/^https?:\/\/[\w.:[\]-]+\/?$/, 'https://haulnote.example.com')),

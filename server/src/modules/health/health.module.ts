@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { getHealth } from '@haulnote/contract/core/health.route';
 import { API_VERSION } from '@haulnote/contract/core/version';
 import { handle, type ServerModule } from '../../core/module';
-import { withScratchFile } from '../media';
+import { withScratchFile } from '../../core/scratch-files';
 
 const works = (probe: Promise<unknown>): Promise<boolean> =>
   probe.then(

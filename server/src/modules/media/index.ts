@@ -1,3 +1,3 @@
 export { sendMedia } from './download.service';
-export { mediaPathOf, withScratchFile } from './media-files';
+export { mediaPathOf } from './media-files';
 export { checkOwnMedia } from './media.query';

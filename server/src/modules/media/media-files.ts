@@ -1,5 +1,5 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { mkdir, open, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileTypeFromFile } from 'file-type';
 
@@ -19,28 +19,6 @@ export const mediaPathOf = (
   mediaDir: string,
   { companyId, sha256 }: { companyId: string; sha256: string },
 ): string => join(mediaDir, companyId, sha256.slice(0, 2), sha256);
-
-/** Lends a scratch path on the media volume, and removes what is left there. */
-export const withScratchFile = async <Result>(
-  mediaDir: string,
-  run: (path: string) => Promise<Result>,
-): Promise<Result> => {
-  const path = join(mediaDir, 'incoming', randomUUID());
-  await mkdir(dirname(path), { recursive: true });
-  return run(path).finally(() => rm(path, { force: true }));
-};
-
-const ABANDONED_AFTER_MS = 24 * 3_600_000;
-
-/** Removes the scratch files that a killed process left behind. */
-export const sweepScratchFiles = (mediaDir: string): Promise<void> =>
-  withScratchFile(mediaDir, async own => {
-    for (const name of await readdir(dirname(own))) {
-      const path = join(dirname(own), name);
-      const file = await stat(path).catch(() => null);
-      if (file && Date.now() - file.mtimeMs > ABANDONED_AFTER_MS) await rm(path, { force: true });
-    }
-  });
 
 export const writeIncoming = async (
   path: string,

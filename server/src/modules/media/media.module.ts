@@ -1,7 +1,7 @@
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { handle, type ServerModule } from '../../core/module';
 import { sendMedia } from './download.service';
-import { sweepScratchFiles } from './media-files';
+import { sweepScratchFiles } from '../../core/scratch-files';
 import { receiveUpload } from './upload.service';
 
 export const mediaModule: ServerModule = {

@@ -6,13 +6,8 @@ import type { Actor } from '../../core/access/actors';
 import { ApiError, invalid, parseOrRefuse } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { idReused } from '../../shared/write-once.service';
-import {
-  keepIncoming,
-  mediaPathOf,
-  withScratchFile,
-  writeIncoming,
-  type IncomingFile,
-} from './media-files';
+import { withScratchFile } from '../../core/scratch-files';
+import { keepIncoming, mediaPathOf, writeIncoming, type IncomingFile } from './media-files';
 
 const readParts = async (
   request: FastifyRequest,

@@ -9,7 +9,7 @@ import { createCarrier } from '../../../../../test/support/carrier';
 import { openHeadlessPhone } from '../../../../../test/support/headless-phone';
 import { noteItems, startItem } from '../../../../../test/support/outbox-items';
 import { serverForSuite } from '../../../../../test/support/suite';
-import { sweepScratchFiles } from '../media-files';
+import { sweepScratchFiles } from '../../../core/scratch-files';
 
 const server = await serverForSuite({ LOG_LEVEL: 'silent' });
 const carrier = await createCarrier(server);

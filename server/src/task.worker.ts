@@ -1,0 +1,3 @@
+import { serveTasks } from './core/tasks/serve-tasks';
+
+serveTasks();
