@@ -28,7 +28,7 @@ export const answerAcceptance = defineRoute({
 export const sendWithheldLink = defineRoute({
   method: 'POST',
   path: '/tower/api/delivery-notes/:id/acceptance',
-  summary: 'Send the link that was withheld from a late note, once that note stands',
+  summary: 'Send the link of a late note that was made to stand, unless one is already out',
   access: 'operator',
   params: IdParams,
   reply: Done,

@@ -1,6 +1,10 @@
+import type { AcceptanceStage } from '../deliveries/note.rule';
 import type { Note } from '../deliveries/note.schema';
 
-/** Its link was held back while the note was late, and can go out since the note was made to stand. */
-export const hasWithheldLink = (
-  note: Pick<Note, 'acceptanceMessage' | 'flag' | 'madeToStand'>,
-): boolean => note.acceptanceMessage === 'withheld' && !note.flag && Boolean(note.madeToStand);
+/** A late note's driver may not have its trip any more, so once it stands the office sends its link. */
+export const standsByOffice = ({ flag, madeToStand }: Pick<Note, 'flag' | 'madeToStand'>): boolean =>
+  !flag && Boolean(madeToStand);
+
+/** The receiver was to be asked, and has no link that works or is on its way. */
+export const lacksLink = (stage: AcceptanceStage | null): boolean =>
+  stage === 'withheld' || stage === 'failed' || stage === 'unavailable' || stage === 'expired';

@@ -1,19 +1,22 @@
 import {
   answerAcceptance,
+  sendWithheldLink,
   showAcceptancePage,
 } from '@haulnote/contract/acceptance/acceptance.route';
 import { urlOf } from '@haulnote/contract/core/route';
+import { DONE } from '@haulnote/contract/core/value.schema';
 import { requestAcceptance } from '@haulnote/contract/deliveries/delivery.route';
 import { pickLanguage } from '@haulnote/presentation/text/translate';
 import { errorCodes, type FastifyRequest } from 'fastify';
 import { handle, type ServerModule } from '../../core/module';
+import { transact } from '../../core/transaction';
 import { writeOnce } from '../../shared/write-once.service';
 import { recordAnswer } from './answer.service';
 import { gatewayOf, hasGateway } from './gateway/gateway.service';
 import { findLink } from './link.query';
 import { sendPage } from './page/page.view';
 import { describeLink, describeUnknownLink } from './page/page.view-model';
-import { recordRequest } from './request.service';
+import { recordOfficeRequest, recordRequest } from './request.service';
 import { rescueLinksJob, sendLinkJob } from './send-link.job';
 
 /** The receiver's page has no script, so its route, and no other, reads a form. */
@@ -40,6 +43,11 @@ export const acceptanceModule: ServerModule = {
       return writeOnce(services, actor, sent, tx =>
         recordRequest(tx, request, { hasGateway: hasGateway(services.environment) }),
       );
+    }),
+    handle(sendWithheldLink, async ({ actor, params }, services) => {
+      const messaging = { hasGateway: hasGateway(services.environment) };
+      await transact(services, actor, tx => recordOfficeRequest(tx, params.id, messaging));
+      return DONE;
     }),
     handle(showAcceptancePage, async ({ params, request, reply }, { db }) => {
       const link = await findLink(db, params.token);

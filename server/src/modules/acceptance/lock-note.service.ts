@@ -4,7 +4,9 @@ import { notFound } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
 
 export interface LockedNote extends Selectable<DeliveryNotesTable> {
-  isTripCancelled: boolean;
+  wasMadeToStand: boolean;
+  /** Its trip was cancelled, and no operator has made it stand in spite of that. */
+  isCancelled: boolean;
   /** Only the note that resolves its stop, on a trip that stands, may ask for acceptance. */
   maySendLink: boolean;
   change(changes: Updateable<DeliveryNotesTable>): Promise<void>;
@@ -26,11 +28,13 @@ export const lockNote = async (
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
   const note = await row.selectAll().executeTakeFirstOrThrow();
-  const isTripCancelled = trip.status === 'cancelled';
+  const standing = await db.selectFrom('noteStandings').select('noteId').where('noteId', '=', noteId).executeTakeFirst();
+  const isCancelled = trip.status === 'cancelled' && !standing;
   return {
     ...note,
-    isTripCancelled,
-    maySendLink: !isTripCancelled && !note.flag && note.outcome !== 'attempted',
+    wasMadeToStand: Boolean(standing),
+    isCancelled,
+    maySendLink: !isCancelled && !note.flag && note.outcome !== 'attempted',
     change: async changes => {
       await db.updateTable('deliveryNotes').set(changes).where('id', '=', noteId).execute();
       record({

@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import { lacksLink } from '@haulnote/contract/acceptance/withheld-link.rule';
+import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
 import type { MessageState } from '@haulnote/contract/deliveries/note.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
-import { notFound } from '../../core/http/api-error';
+import { ApiError, notFound } from '../../core/http/api-error';
 import { queueJob } from '../../core/jobs';
 import type { Transaction } from '../../core/transaction';
 import type { Answer } from '../../shared/write-once.service';
-import { lockNote } from './lock-note.service';
+import { lockNote, type LockedNote } from './lock-note.service';
 import { checkMessageLimits } from './message-limit.service';
 import { sendLinkJob } from './send-link.job';
 
@@ -14,19 +17,18 @@ interface AcceptanceRequest {
   phone: string;
 }
 
-/** Voids the note's earlier link, and queues a new one if it can go out. */
-export const recordRequest = async (
-  tx: Transaction,
-  { id, noteId, phone }: AcceptanceRequest,
-  { hasGateway }: { hasGateway: boolean },
-): Promise<Answer<Receipt>> => {
-  const { db, actor, companyId } = tx;
-  const note = await lockNote(tx, noteId);
-  if (note.driverId !== actor.id) throw notFound();
-  const reply = { id, flag: note.flag };
-  // A resend that crossed the receiver's answer has nothing left to do.
-  if (note.acceptedAt) return { reply };
+interface Messaging {
+  hasGateway: boolean;
+}
 
+/** Voids the note's earlier link, and queues a new one if it can go out. */
+const replaceLink = async (
+  tx: Transaction,
+  note: LockedNote,
+  { id, noteId, phone }: AcceptanceRequest,
+  { hasGateway }: Messaging,
+): Promise<void> => {
+  const { db, actor, companyId } = tx;
   await db
     .updateTable('acceptanceRequests')
     .set({ state: 'replaced' })
@@ -49,7 +51,27 @@ export const recordRequest = async (
     acceptanceMessage,
     acceptanceExpiresAt: null,
   });
-  return note.isTripCancelled
+};
+
+export const recordRequest = async (tx: Transaction, request: AcceptanceRequest, messaging: Messaging): Promise<Answer<Receipt>> => {
+  const note = await lockNote(tx, request.noteId);
+  if (note.driverId !== tx.actor.id) throw notFound();
+  const reply = { id: request.id, flag: note.flag };
+  // A resend that crossed the receiver's answer has nothing left to do.
+  if (note.acceptedAt) return { reply };
+
+  await replaceLink(tx, note, request, messaging);
+  return note.isCancelled
     ? { refusal: { code: 'trip_cancelled', message: 'The trip was cancelled. No link was sent.' } }
     : { reply };
+};
+
+/** The office's request, to the number that the driver took. A repeat sends no second message. */
+export const recordOfficeRequest = async (tx: Transaction, noteId: string, messaging: Messaging): Promise<void> => {
+  const note = await lockNote(tx, noteId);
+  if (!note.wasMadeToStand || !note.maySendLink)
+    throw new ApiError('stop_changed', { message: 'This is not a late note that was made to stand.' });
+  const phone = note.acceptancePhone;
+  if (phone && lacksLink(acceptanceStageOf(note, Date.now())))
+    await replaceLink(tx, note, { id: randomUUID(), noteId, phone }, messaging);
 };

@@ -1,3 +1,4 @@
+import { LATE_NOTE_FLAGS } from '@haulnote/contract/trips/record.schema';
 import { NOW } from '../../core/database/database';
 import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
@@ -32,4 +33,17 @@ export const recordClosing = async (
     tripId,
     after: { comment },
   });
+};
+
+/** Closes the deviation that a record raised by arriving late, unless somebody already has. */
+export const closeLateDeviation = async (tx: Transaction, subjectId: string, comment: string): Promise<void> => {
+  const open = await tx.db
+    .selectFrom('deviations')
+    .select('id')
+    .where('subjectId', '=', subjectId)
+    .where('kind', 'in', LATE_NOTE_FLAGS)
+    .where('closedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (open) await recordClosing(tx, open.id, comment);
 };

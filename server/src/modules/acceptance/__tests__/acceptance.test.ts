@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { requestAcceptance } from '@haulnote/contract/deliveries/delivery.route';
+import { sendWithheldLink } from '@haulnote/contract/acceptance/acceptance.route';
+import { createNote, requestAcceptance } from '@haulnote/contract/deliveries/delivery.route';
+import { editStop, makeNoteStand } from '@haulnote/contract/planning/stop.route';
 import { afterAll, expect, test } from 'vitest';
 import { startLocalGateway } from '../../../../../dev/sms-gateway';
 import { expireLinks, linkIn, PUBLIC_URL } from '../../../../../test/support/acceptance';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { noteBody } from '../../../../../test/support/records';
+import { refusingTelevisions, stopOfTwoShippers } from '../../../../../test/support/shippers';
 import { serverForSuite } from '../../../../../test/support/suite';
 import { HOURLY_LIMITS } from '../message-limit.service';
 import { rescueLinksJob, sendLinkJob } from '../send-link.job';
@@ -230,4 +234,33 @@ test('no token is stored, even while its job runs, and no token or number is log
   expect(stored).not.toContain(token);
   expect(logs.join()).toContain('/a/:token');
   expect(logs.join()).not.toMatch(new RegExp(`${token}|\\+55219`));
+});
+
+test('a late note’s link goes out once the note stands, and shows what was signed, by invoice', async () => {
+  const { admin, driver, addTrip, changeTrip } = await createCarrier(server);
+  const trip = await addTrip({ deliveries: [stopOfTwoShippers()] });
+  const [stop] = trip.deliveries;
+  await driver.start(trip);
+  await admin.call(editStop, {
+    params: stop,
+    body: { from: { addressText: stop.addressText }, to: { addressText: 'Rua Nova, 1' } },
+  });
+  await changeTrip(trip, { status: 'cancelled' });
+  const acceptancePhone = newPhone();
+  const note = noteBody(stop, { ...refusingTelevisions(stop), acceptancePhone, seenEditedAt: null });
+  await driver.attempt(createNote, { body: note });
+  const send = () => admin.attempt(sendWithheldLink, { params: note });
+  const sent = () => gateway.sent.filter(({ to }) => to === acceptancePhone);
+  expect(await send()).toMatchObject({ status: 409 });
+
+  await admin.call(makeNoteStand, { params: stop, body: { noteId: note.id, reason: 'It arrived' } });
+  expect(await Promise.all([send(), send()])).toMatchObject([{ status: 200 }, { status: 200 }]);
+  await expect.poll(() => sent().length).toBe(1);
+  const link = linkIn(sent()[0], server);
+  const page = (await open(link)).replace(/(<[^>]+>|\s)+/g, ' ');
+  expect(page).toContain(stop.addressText);
+  expect(page).toContain('Invoice 48213 Delivered Rice 5 kg 10 CX');
+  expect(page).toMatch(/Invoice 7781 Refused .+ Television 0 of 3 UN/);
+  expect(await answer(link, 'accepted')).toContain('Delivery accepted');
+  expect(sent()).toHaveLength(1);
 });

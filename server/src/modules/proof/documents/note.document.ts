@@ -1,4 +1,4 @@
-import { hasWithheldLink } from '@haulnote/contract/acceptance/withheld-link.rule';
+import { standsByOffice } from '@haulnote/contract/acceptance/withheld-link.rule';
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
 import { statusTones } from '@haulnote/presentation/look/state-tones';
@@ -18,7 +18,7 @@ const acceptanceOf = ({ t, term, format }: Sheet, { note }: Visit): string | nul
   const stage = acceptanceStageOf(note, Date.now());
   if (!stage) return null;
   return joined(
-    hasWithheldLink(note) ? t('linkNotSent') : term(`acceptance.${stage}`),
+    stage === 'withheld' && standsByOffice(note) ? t('linkNotSent') : term(`acceptance.${stage}`),
     note.acceptedAt && format.timestamp(note.acceptedAt),
     note.acceptancePhone,
   );

@@ -1,4 +1,4 @@
-import { hasWithheldLink } from '@haulnote/contract/acceptance/withheld-link.rule';
+import { lacksLink, standsByOffice } from '@haulnote/contract/acceptance/withheld-link.rule';
 import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import { acceptanceTones } from '@haulnote/presentation/look/state-tones';
@@ -18,13 +18,13 @@ export const NoteAcceptance = ({ note }: { note: Note }): ReactNode => {
   const format = useFormat();
   const { mutate: sendLink, isPending } = useRequest(proofRepository.sendWithheldLink);
   const stage = acceptanceStageOf(note, Date.now());
-  const canSend = hasWithheldLink(note);
+  const canSend = standsByOffice(note) && lacksLink(stage);
   if (!stage) return null;
 
   return (
     <Fact label={`${t('acceptance')} · ${note.acceptancePhone}`}>
       <Pill tone={acceptanceTones[stage]}>
-        {canSend ? t('linkNotSent') : term(`acceptance.${stage}`)}
+        {canSend && stage === 'withheld' ? t('linkNotSent') : term(`acceptance.${stage}`)}
       </Pill>{' '}
       {note.acceptedAt && format.dateTime(note.acceptedAt)}
       {canSend && (
