@@ -76,7 +76,7 @@ test.each(TAKINGS)('when %s, a late note shows with its stop, can be made to sta
 
   const summary = { status: 'pending', lateNoteId: note.id, lateOutcome: 'partial', receiverName: 'Ana Conceição' };
   expect(await listed({})).toMatchObject(summary);
-  expect((await admin.call(search, { query: { q: '1001' } })).deliveries).toMatchObject([summary]);
+  expect((await admin.call(search, { query: { q: '1001' } })).stops).toMatchObject([summary]);
   const csv = await (await admin.fetch(exportStops, { query: { format: 'csv' } })).text();
   expect(csv).toMatch(/1001.*Late note · Partial.*Ana Conceição/);
 
