@@ -24,7 +24,7 @@ export default {
   media: [],
   notes: ['driver-records', 'media', 'stops', 'trips'],
   openapi: [],
-  planning: ['company', 'exports', 'search', 'stops', 'trips'],
+  planning: ['company', 'deviations', 'exports', 'search', 'stops', 'trips'],
   proof: ['company', 'media', 'stops', 'trips'],
   search: ['stops', 'trips'],
   settlement: ['trips'],

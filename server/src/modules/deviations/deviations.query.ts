@@ -28,6 +28,11 @@ const CONTEXT = sql<Deviation['context']>`case when kind <> 'silence' then conte
           - make_interval(mins => ${sql.lit(POINT_EVERY_MINUTES)}))
   ) end`;
 
+// A note is about the customer whom its driver saw, whatever the stop shows.
+const CUSTOMER_NAME = sql<string | null>`coalesce(
+  (select names ->> 'customer' from delivery_notes where id = deviations.subject_id),
+  ${shownColumn('name')})`;
+
 const selectDeviations = (db: Database, companyId: string) =>
   db
     .selectFrom('deviations')
@@ -49,7 +54,7 @@ const selectDeviations = (db: Database, companyId: string) =>
       'deviations.driverId',
       'drivers.name as driverName',
       'deliveryId',
-      shownColumn('name').$castTo<string | null>().as('customerName'),
+      CUSTOMER_NAME.as('customerName'),
       'deviations.closedAt',
       'closers.name as closedByName',
       'closingComment',

@@ -1,10 +1,12 @@
 import {
+  addToNote,
   createNote,
   handBackDelivery,
   listOccurrenceTypes,
 } from '@haulnote/contract/deliveries/delivery.route';
 import { handle, type ServerModule } from '../../core/module';
 import { driverRecordHandler } from '../driver-records';
+import { recordAddition } from './addition.service';
 import { recordHandBack } from './hand-back.service';
 import { recordNote } from './note.service';
 
@@ -20,6 +22,7 @@ export const notesModule: ServerModule = {
         .execute(),
     ),
     handle(createNote, driverRecordHandler(recordNote)),
+    handle(addToNote, driverRecordHandler(recordAddition)),
     handle(handBackDelivery, driverRecordHandler(recordHandBack)),
   ],
 };

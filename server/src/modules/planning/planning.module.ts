@@ -14,6 +14,7 @@ import {
   exportStops,
   getStop,
   listStops,
+  makeNoteStand,
   moveStops,
   reopenStop,
   reorderStop,
@@ -27,6 +28,7 @@ import { sendExport } from '../exports';
 import { cancelTrip } from '../trips';
 import { loadCompanyTrip } from './company-trip.query';
 import { findKnownCustomers } from './known-customers.query';
+import { letNoteStand } from './late-note.service';
 import { stopColumns } from './stop-export.columns';
 import { relocateStops } from './stop-move.service';
 import { renumberStop } from './stop-order.service';
@@ -77,6 +79,7 @@ export const planningModule: ServerModule = {
     handle(editStop, changeHandler(changeStop)),
     handle(reorderStop, changeHandler(renumberStop)),
     handle(reopenStop, changeHandler(setNoteAside)),
+    handle(makeNoteStand, changeHandler(letNoteStand)),
     handle(moveStops, async ({ actor, body }, services) => {
       await transact(services, actor, tx => relocateStops(tx, body));
       return DONE;

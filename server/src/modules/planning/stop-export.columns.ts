@@ -9,6 +9,13 @@ import type { ExportColumn } from '../exports';
 export const stopColumns = (language: Language): ExportColumn<StopSummary>[] => {
   const t = translator(stopText, language);
   const term = translator(termText, language);
+  const statusOf = (stop: StopSummary): string => {
+    const { returnReason, lateOutcome } = stop;
+    const whereabouts = returnReason && t(`returned.${returnReason}`);
+    const stage = term(`status.${stageOfSummary(stop)}`);
+    if (!lateOutcome) return whereabouts ?? stage;
+    return [stage, term(`status.${lateOutcome}`), whereabouts].filter(Boolean).join(' · ');
+  };
   return [
     { title: t('plannedStart'), kind: 'time', value: stop => stop.plannedAt },
     { title: t('trip'), value: stop => stop.tripCode },
@@ -18,13 +25,7 @@ export const stopColumns = (language: Language): ExportColumn<StopSummary>[] => 
     { title: t('address'), value: stop => stop.addressText },
     { title: t('invoices'), value: stop => stop.invoiceNumbers.join(', ') },
     { title: t('value'), kind: 'money', value: stop => stop.totalValue },
-    {
-      title: t('status'),
-      value: stop =>
-        stop.returnReason
-          ? t(`returned.${stop.returnReason}`)
-          : term(`status.${stageOfSummary(stop)}`),
-    },
+    { title: t('status'), value: statusOf },
     { title: t('recorded'), kind: 'time', value: stop => stop.recordedAt },
     { title: t('occurrence'), value: stop => stop.occurrenceLabel },
     { title: t('receiver'), value: stop => stop.receiverName },

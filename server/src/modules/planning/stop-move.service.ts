@@ -5,6 +5,7 @@ import type { OneStopEventType } from '../../core/events/event-types';
 import type { Transaction } from '../../core/transaction';
 import { closeSequenceGaps, placeStops, setStopsAside } from '../stops';
 import { lockTrip, type LockedTrip } from '../trips';
+import { refuseUnseenLateNotes } from './late-note.service';
 import { lockStops, type LockedStop } from './lock-stops.service';
 import { refuseResolved, stopChanged } from './refusals';
 import { claimSequence } from './stop-order.service';
@@ -47,6 +48,7 @@ export const relocateStops = async (
       : stop.returnReason === 'dropped' && (to !== 'returned' || seenOn.get(stop.id) !== null);
     if (isTaken) throw stopChanged();
   }
+  await refuseUnseenLateNotes(tx, stops);
 
   const ids = moving.map(({ id }) => id);
   const target = targetId ? await lockTrip(tx, targetId) : undefined;

@@ -4,15 +4,14 @@ import { lateNoteOf, resolvingNoteOf, stageOf } from '@haulnote/contract/deliver
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { sql, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
-import type { Services } from '../../core/module';
 import { loadCompany } from '../company';
 import { loadDeliveries } from '../stops';
 import { visitOfInvoice } from './invoice-visit.rule';
 import type { InvoiceProof, Letterhead, ProofStop, StopsProof, Visit } from './proof.interface';
-import { loadVisitReader } from './visits.query';
+import { loadVisitReader, type ProofSources } from './visits.query';
 
 const loadLetterhead = async (
-  { db }: Services,
+  { db }: ProofSources,
   companyId: string,
   chosenLanguage?: Language,
 ): Promise<Letterhead> => {
@@ -33,7 +32,7 @@ const asOnDayOf = (letterhead: Letterhead, visit?: Visit): Letterhead => ({
 });
 
 export const loadStopsProof = async (
-  services: Services,
+  services: ProofSources,
   companyId: string,
   deliveries: readonly Delivery[],
   language?: Language,
@@ -72,7 +71,7 @@ export const loadStopsProof = async (
  * the company carries is left out. A note that is flagged or was set aside proves nothing to a shipper.
  */
 export const loadInvoiceProofs = async (
-  services: Services,
+  services: ProofSources,
   companyId: string,
   invoiceIds: readonly string[],
   language?: Language,

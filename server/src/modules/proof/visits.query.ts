@@ -7,9 +7,11 @@ import type { Services } from '../../core/module';
 import { mediaPathOf } from '../media';
 import type { Visit } from './proof.interface';
 
+export type ProofSources = Pick<Services, 'db' | 'settings'>;
+
 /** Fetches the files and names of all these stops' notes at once, and gives a way to read each note. */
 export const loadVisitReader = async (
-  { db, settings }: Services,
+  { db, settings }: ProofSources,
   companyId: string,
   stops: readonly Delivery[],
 ): Promise<(stop: Delivery, note: Note) => Visit> => {

@@ -4,8 +4,12 @@ import type {
   Note,
   NoteAddition,
 } from '@haulnote/contract/deliveries/note.schema';
-import { sql } from 'kysely';
+import { LATE_NOTE_FLAGS } from '@haulnote/contract/trips/record.schema';
+import { sql, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
+
+/** `isLateNote`, for a row of `delivery_notes`. */
+export const IS_LATE_NOTE = sql<SqlBool>`(outcome <> 'attempted' and flag = any(${LATE_NOTE_FLAGS}))`;
 
 /** Inside JSON, PostgreSQL would write a time in its own zone and precision. */
 const asInstant = (column: string) =>

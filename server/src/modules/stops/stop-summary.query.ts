@@ -5,6 +5,7 @@ import type { StopSummary, Whereabouts } from '@haulnote/contract/planning/stop.
 import { sql, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
+import { IS_LATE_NOTE } from './notes.query';
 import { IS_SHOWN_REVISION, shownColumn } from './revisions.query';
 
 type WithOptionalTrip = {
@@ -43,6 +44,8 @@ export const selectFormerStops = (
     .orderBy('leftAt')
     .orderBy('entry');
 
+const IS_NOTE_OF_PRESENT_TRIP = sql<SqlBool>`(flag is null and (delivery_notes.trip_id = deliveries.trip_id) is not false)`;
+
 /** Rows for the stops that a list or a search has already chosen, in the order given. */
 export const loadStopSummaries = async (
   db: Database,
@@ -56,11 +59,11 @@ export const loadStopSummaries = async (
       eb =>
         eb
           .selectFrom('deliveryNotes')
-          .select(['driverId', 'createdAt', 'occurrenceLabel', 'receiverName', 'receiverDoc'])
+          .select(['id', 'flag', 'outcome', 'driverId', 'createdAt', 'occurrenceLabel', 'receiverName', 'receiverDoc'])
           .whereRef('deliveryId', '=', 'deliveries.id')
-          .where('flag', 'is', null)
-          .where(sql<SqlBool>`(delivery_notes.trip_id = deliveries.trip_id) is not false`)
+          .where(eb => eb.or([IS_LATE_NOTE, IS_NOTE_OF_PRESENT_TRIP]))
           .orderBy(sql`outcome = 'attempted'`)
+          .orderBy(sql`flag is not null`)
           .orderBy('receivedAt', 'desc')
           .limit(1)
           .as('note'),
@@ -75,12 +78,14 @@ export const loadStopSummaries = async (
       sql<string[]>`jsonb_path_query_array(invoices, '$[*].number')`.as('invoiceNumbers'),
       sql<string>`(select coalesce(sum((invoice ->> 'totalValue')::numeric), 0.00)
         from jsonb_array_elements(invoices) invoice)`.as('totalValue'),
+      sql<string | null>`case when note.flag is not null then note.id end`.as('lateNoteId'),
+      sql<StopSummary['lateOutcome']>`case when note.flag is not null then note.outcome end`.as('lateOutcome'),
       'note.createdAt as recordedAt',
       'note.occurrenceLabel',
       'note.receiverName',
       'note.receiverDoc',
       sql<string | null>`(select name from accounts where id =
-        case when deliveries.status = 'pending' then trips.driver_id else note.driver_id end)`.as(
+        case when deliveries.status = 'pending' and note.flag is null then trips.driver_id else note.driver_id end)`.as(
         'driverName',
       ),
     ])
