@@ -28,7 +28,11 @@ export const lockNote = async (
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
   const note = await row.selectAll().executeTakeFirstOrThrow();
-  const standing = await db.selectFrom('noteStandings').select('noteId').where('noteId', '=', noteId).executeTakeFirst();
+  const standing = await db
+    .selectFrom('noteStandings')
+    .select('noteId')
+    .where('noteId', '=', noteId)
+    .executeTakeFirst();
   const isCancelled = trip.status === 'cancelled' && !standing;
   return {
     ...note,

@@ -53,7 +53,11 @@ const replaceLink = async (
   });
 };
 
-export const recordRequest = async (tx: Transaction, request: AcceptanceRequest, messaging: Messaging): Promise<Answer<Receipt>> => {
+export const recordRequest = async (
+  tx: Transaction,
+  request: AcceptanceRequest,
+  messaging: Messaging,
+): Promise<Answer<Receipt>> => {
   const note = await lockNote(tx, request.noteId);
   if (note.driverId !== tx.actor.id) throw notFound();
   const reply = { id: request.id, flag: note.flag };
@@ -67,10 +71,16 @@ export const recordRequest = async (tx: Transaction, request: AcceptanceRequest,
 };
 
 /** The office's request, to the number that the driver took. A repeat sends no second message. */
-export const recordOfficeRequest = async (tx: Transaction, noteId: string, messaging: Messaging): Promise<void> => {
+export const recordOfficeRequest = async (
+  tx: Transaction,
+  noteId: string,
+  messaging: Messaging,
+): Promise<void> => {
   const note = await lockNote(tx, noteId);
   if (!note.wasMadeToStand || !note.maySendLink)
-    throw new ApiError('stop_changed', { message: 'This is not a late note that was made to stand.' });
+    throw new ApiError('stop_changed', {
+      message: 'This is not a late note that was made to stand.',
+    });
   const phone = note.acceptancePhone;
   if (phone && lacksLink(acceptanceStageOf(note, Date.now())))
     await replaceLink(tx, note, { id: randomUUID(), noteId, phone }, messaging);

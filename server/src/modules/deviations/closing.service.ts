@@ -36,7 +36,11 @@ export const recordClosing = async (
 };
 
 /** Closes the deviation that a record raised by arriving late, unless somebody already has. */
-export const closeLateDeviation = async (tx: Transaction, subjectId: string, comment: string): Promise<void> => {
+export const closeLateDeviation = async (
+  tx: Transaction,
+  subjectId: string,
+  comment: string,
+): Promise<void> => {
   const open = await tx.db
     .selectFrom('deviations')
     .select('id')

@@ -8,7 +8,10 @@ import { lockDriverTrip } from '../driver-records';
 import { checkOwnMedia } from '../media';
 import { refreshInvoiceResults } from '../stops';
 
-const checkInvoiceIds = ({ kind, invoiceIds }: NewNoteAddition, signed: readonly { id: string }[]): Problems => {
+const checkInvoiceIds = (
+  { kind, invoiceIds }: NewNoteAddition,
+  signed: readonly { id: string }[],
+): Problems => {
   if (kind === 'photo') return invoiceIds.length > 0 ? { invoiceIds: 'invalid' } : {};
   if (invoiceIds.length === 0) return { invoiceIds: 'required' };
   const signedIds = new Set(signed.map(({ id }) => id));
@@ -25,7 +28,9 @@ export const recordAddition = async (
   const { tripId, deliveryId, invoices } = await db
     .selectFrom('deliveryNotes as note')
     .innerJoin('stopRevisions as signed', join =>
-      join.onRef('signed.deliveryId', '=', 'note.deliveryId').onRef('signed.number', '=', 'note.revisionNumber'),
+      join
+        .onRef('signed.deliveryId', '=', 'note.deliveryId')
+        .onRef('signed.number', '=', 'note.revisionNumber'),
     )
     .select(['note.tripId', 'note.deliveryId', 'signed.invoices'])
     .where('note.id', '=', noteId)
@@ -33,7 +38,12 @@ export const recordAddition = async (
     .executeTakeFirstOrThrow(notFound);
   await lockDriverTrip(tx, tripId);
   // The stop may be on another trip by now.
-  await db.selectFrom('deliveries').select('id').where('id', '=', deliveryId).forNoKeyUpdate().execute();
+  await db
+    .selectFrom('deliveries')
+    .select('id')
+    .where('id', '=', deliveryId)
+    .forNoKeyUpdate()
+    .execute();
   refuseProblems(checkInvoiceIds(addition, invoices));
   await checkOwnMedia(tx, { storageKey: addition.storageKey });
 
@@ -43,6 +53,12 @@ export const recordAddition = async (
     .values({ ...addition, companyId, noteId, authorId: actor.id, authorName })
     .execute();
   if (addition.kind === 'stub') await refreshInvoiceResults(tx, deliveryId);
-  tx.record({ type: 'note.added_to', subjectId: noteId, tripId, stopIds: [deliveryId], after: { kind: addition.kind } });
+  tx.record({
+    type: 'note.added_to',
+    subjectId: noteId,
+    tripId,
+    stopIds: [deliveryId],
+    after: { kind: addition.kind },
+  });
   return { reply: { id: addition.id, flag: null } };
 };

@@ -10,7 +10,10 @@ import { lockStops, type LockedStop } from './lock-stops.service';
 import { refuseResolved, stopChanged } from './refusals';
 
 /** Refuses to move locked stops unless the operator was shown the last late note of each. */
-export const refuseUnseenLateNotes = async ({ db, companyId }: Transaction, stops: StopMove['stops']): Promise<void> => {
+export const refuseUnseenLateNotes = async (
+  { db, companyId }: Transaction,
+  stops: StopMove['stops'],
+): Promise<void> => {
   const seenNoteOf = new Map(stops.map(({ id, lateNoteId }) => [id, lateNoteId]));
   const summaries = await loadStopSummaries(db, companyId, [...seenNoteOf.keys()]);
   if (summaries.some(({ id, lateNoteId }) => lateNoteId && lateNoteId !== seenNoteOf.get(id)))
@@ -36,7 +39,9 @@ export const letNoteStand = async (
   { noteId, reason }: { noteId: string; reason: string },
 ): Promise<void> => {
   const { db, actor, companyId } = tx;
-  const noteRow = db.selectFrom('deliveryNotes').where(eb => eb.and({ companyId, id: noteId, deliveryId: id }));
+  const noteRow = db
+    .selectFrom('deliveryNotes')
+    .where(eb => eb.and({ companyId, id: noteId, deliveryId: id }));
   const { tripId } = await noteRow.select('tripId').executeTakeFirstOrThrow(notFound);
   const stop = (await lockStops(tx, [id], tripId))[0] as LockedStop;
   // Read under the locks, which a colleague or the stop's new driver may have held first.

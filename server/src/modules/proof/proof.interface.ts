@@ -31,7 +31,9 @@ export interface Consignment {
 /** One note, with the revision that it is about and the names of its day. */
 export interface Visit extends Consignment {
   note: Omit<Note, 'revision' | 'invoices' | 'items' | 'attachments' | 'additions'>;
+  /** Release 1.0.0 kept neither of these two with a note. */
   carrier?: string;
+  timeZone?: string;
   plate?: string;
   files: ProofFile[];
 }

@@ -29,6 +29,7 @@ const loadLetterhead = async (
 const asOnDayOf = (letterhead: Letterhead, visit?: Visit): Letterhead => ({
   ...letterhead,
   carrier: visit?.carrier ?? letterhead.carrier,
+  timeZone: visit?.timeZone ?? letterhead.timeZone,
 });
 
 export const loadStopsProof = async (
@@ -79,7 +80,7 @@ export const loadInvoiceProofs = async (
   const stops = await loadDeliveries(
     services.db,
     companyId,
-    sql<SqlBool>`deliveries.id = any(array(select delivery_id from invoices where ${isAnyOf('id', invoiceIds)}))`,
+    sql<SqlBool>`deliveries.id = any(array(select delivery_id from stop_invoices where ${isAnyOf('invoiceId', invoiceIds)}))`,
   );
   const [letterhead, visitOf] = await Promise.all([
     loadLetterhead(services, companyId, language),

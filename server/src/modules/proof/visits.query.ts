@@ -56,7 +56,9 @@ export const loadVisitReader = async (
       customerTaxId: names?.taxId ?? customer.taxId,
       addressText,
       invoices: invoicesOfNote(stop, whole),
-      note: { ...note, driverName: names?.driver, tripCode: names?.trip },
+      note,
+      carrier: names?.carrier,
+      timeZone: names?.timeZone,
       plate: names?.plate,
       files: filesOfNote(whole).flatMap(file => {
         const stored = storedByKey.get(file.storageKey);

@@ -59,9 +59,18 @@ export const loadStopSummaries = async (
       eb =>
         eb
           .selectFrom('deliveryNotes')
-          .select(['id', 'flag', 'outcome', 'driverId', 'createdAt', 'occurrenceLabel', 'receiverName', 'receiverDoc'])
+          .select([
+            'id',
+            'flag',
+            'outcome',
+            'driverId',
+            'createdAt',
+            'occurrenceLabel',
+            'receiverName',
+            'receiverDoc',
+          ])
           .whereRef('deliveryId', '=', 'deliveries.id')
-          .where(eb => eb.or([IS_LATE_NOTE, IS_NOTE_OF_PRESENT_TRIP]))
+          .where(({ or }) => or([IS_LATE_NOTE, IS_NOTE_OF_PRESENT_TRIP]))
           .orderBy(sql`outcome = 'attempted'`)
           .orderBy(sql`flag is not null`)
           .orderBy('receivedAt', 'desc')
@@ -79,7 +88,9 @@ export const loadStopSummaries = async (
       sql<string>`(select coalesce(sum((invoice ->> 'totalValue')::numeric), 0.00)
         from jsonb_array_elements(invoices) invoice)`.as('totalValue'),
       sql<string | null>`case when note.flag is not null then note.id end`.as('lateNoteId'),
-      sql<StopSummary['lateOutcome']>`case when note.flag is not null then note.outcome end`.as('lateOutcome'),
+      sql<StopSummary['lateOutcome']>`case when note.flag is not null then note.outcome end`.as(
+        'lateOutcome',
+      ),
       'note.createdAt as recordedAt',
       'note.occurrenceLabel',
       'note.receiverName',

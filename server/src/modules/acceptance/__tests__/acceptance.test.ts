@@ -247,13 +247,20 @@ test('a late note’s link goes out once the note stands, and shows what was sig
   });
   await changeTrip(trip, { status: 'cancelled' });
   const acceptancePhone = newPhone();
-  const note = noteBody(stop, { ...refusingTelevisions(stop), acceptancePhone, seenEditedAt: null });
+  const note = noteBody(stop, {
+    ...refusingTelevisions(stop),
+    acceptancePhone,
+    seenEditedAt: null,
+  });
   await driver.attempt(createNote, { body: note });
   const send = () => admin.attempt(sendWithheldLink, { params: note });
   const sent = () => gateway.sent.filter(({ to }) => to === acceptancePhone);
   expect(await send()).toMatchObject({ status: 409 });
 
-  await admin.call(makeNoteStand, { params: stop, body: { noteId: note.id, reason: 'It arrived' } });
+  await admin.call(makeNoteStand, {
+    params: stop,
+    body: { noteId: note.id, reason: 'It arrived' },
+  });
   expect(await Promise.all([send(), send()])).toMatchObject([{ status: 200 }, { status: 200 }]);
   await expect.poll(() => sent().length).toBe(1);
   const link = linkIn(sent()[0], server);

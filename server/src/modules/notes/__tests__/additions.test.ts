@@ -32,23 +32,33 @@ test.each([
   ['is running', async () => {}],
   ['has finished', ({ driver, trip }) => driver.end(trip)],
   ['was cancelled', ({ changeTrip, trip }) => changeTrip(trip, { status: 'cancelled' })],
-  ['was reassigned', async ({ changeTrip, trip, addDriver }) => changeTrip(trip, { driverId: (await addDriver()).id })],
-])('a stub sent three times is kept once, with its author and time, when the trip %s', async (_, change) => {
-  const road = await afterDelivery();
-  const { stub, add, driver, companyId } = road;
-  await change(road);
+  [
+    'was reassigned',
+    async ({ changeTrip, trip, addDriver }) =>
+      changeTrip(trip, { driverId: (await addDriver()).id }),
+  ],
+])(
+  'a stub sent three times is kept once, with its author and time, when the trip %s',
+  async (_, change) => {
+    const road = await afterDelivery();
+    const { stub, add, driver, companyId } = road;
+    await change(road);
 
-  const replies = await Promise.all([add(stub), add(stub), add(stub)]);
-  expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
-  const { notes, invoices } = await road.readStop();
-  expect(notes[0].additions).toEqual([
-    { ...stub, authorId: driver.id, authorName: 'Davi Moreira', receivedAt: expect.any(String) },
-  ]);
-  expect(notes[0].invoices, 'the note itself is as it was signed').toEqual([]);
-  expect(invoices[0].stubKey).toBe(stub.storageKey);
-  const listed = server.services.db.selectFrom('stopInvoices').select('stubKey').where('companyId', '=', companyId);
-  expect(await listed.execute()).toEqual([{ stubKey: stub.storageKey }]);
-});
+    const replies = await Promise.all([add(stub), add(stub), add(stub)]);
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
+    const { notes, invoices } = await road.readStop();
+    expect(notes[0].additions).toEqual([
+      { ...stub, authorId: driver.id, authorName: 'Davi Moreira', receivedAt: expect.any(String) },
+    ]);
+    expect(notes[0].invoices, 'the note itself is as it was signed').toEqual([]);
+    expect(invoices[0].stubKey).toBe(stub.storageKey);
+    const listed = server.services.db
+      .selectFrom('stopInvoices')
+      .select('stubKey')
+      .where('companyId', '=', companyId);
+    expect(await listed.execute()).toEqual([{ stubKey: stub.storageKey }]);
+  },
+);
 
 test('an addition names its own picture and the signed invoices, and comes from the trip’s driver', async () => {
   const { stub, add, addDriver, readStop } = await afterDelivery();
@@ -63,5 +73,8 @@ test('an addition names its own picture and the signed invoices, and comes from 
 
   await add({ ...stub, kind: 'photo', invoiceIds: [] });
   expect(await add(stub)).toMatchObject({ status: 409, body: { code: 'id_reused' } });
-  expect(await readStop()).toMatchObject({ notes: [{ additions: [{ kind: 'photo' }] }], invoices: [{ stubKey: null }] });
+  expect(await readStop()).toMatchObject({
+    notes: [{ additions: [{ kind: 'photo' }] }],
+    invoices: [{ stubKey: null }],
+  });
 });

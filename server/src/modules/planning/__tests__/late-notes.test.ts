@@ -4,7 +4,15 @@ import { getDeviation } from '@haulnote/contract/deviations/deviation.route';
 import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
 import { getErpTrip } from '@haulnote/contract/erp/erp.route';
 import { cancelCompanyTrip } from '@haulnote/contract/planning/planning.route';
-import { editStop, exportStops, getStop, listStops, makeNoteStand, moveStops, reopenStop } from '@haulnote/contract/planning/stop.route';
+import {
+  editStop,
+  exportStops,
+  getStop,
+  listStops,
+  makeNoteStand,
+  moveStops,
+  reopenStop,
+} from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import { search } from '@haulnote/contract/search/search.route';
 import { getTrip } from '@haulnote/contract/trips/trip.route';
@@ -45,18 +53,34 @@ const whileOffline = async () => {
     read,
     sync: (body = note) => driver.attempt(createNote, { body }),
     move: async (to, seen = {}) =>
-      admin.attempt(moveStops, { body: { stops: [{ id: stop.id, tripId: (await read()).tripId, ...seen }], to } }),
-    makeStand: (noteId = note.id) => admin.attempt(makeNoteStand, { params: stop, body: { noteId, reason: REASON } }),
-    listed: async query => (await admin.call(listStops, { query })).rows.find(({ id }) => id === stop.id),
+      admin.attempt(moveStops, {
+        body: { stops: [{ id: stop.id, tripId: (await read()).tripId, ...seen }], to },
+      }),
+    makeStand: (noteId = note.id) =>
+      admin.attempt(makeNoteStand, { params: stop, body: { noteId, reason: REASON } }),
+    listed: async query =>
+      (await admin.call(listStops, { query })).rows.find(({ id }) => id === stop.id),
   };
 };
 
 const TAKINGS = [
-  ['the trip is cancelled', 'after_cancellation', ({ admin, trip }) => admin.call(cancelCompanyTrip, { params: trip, body: {} })],
-  ['the trip is reassigned', 'after_reassignment', ({ changeTrip, trip, bia }) => changeTrip(trip, { driverId: bia.id })],
+  [
+    'the trip is cancelled',
+    'after_cancellation',
+    ({ admin, trip }) => admin.call(cancelCompanyTrip, { params: trip, body: {} }),
+  ],
+  [
+    'the trip is reassigned',
+    'after_reassignment',
+    ({ changeTrip, trip, bia }) => changeTrip(trip, { driverId: bia.id }),
+  ],
   ['the stop is taken off', 'after_removal', ({ move }) => move('returned')],
   ['the stop is dropped', 'after_removal', ({ move }) => move('dropped')],
-  ['the stop goes to another trip', 'after_removal', ({ move, otherTrip }) => move({ tripId: otherTrip.id })],
+  [
+    'the stop goes to another trip',
+    'after_removal',
+    ({ move, otherTrip }) => move({ tripId: otherTrip.id }),
+  ],
   [
     'the trip finishes without the stop',
     'after_removal',
@@ -68,35 +92,64 @@ const TAKINGS = [
   ],
 ];
 
-test.each(TAKINGS)('when %s, a late note shows with its stop, can be made to stand, and reopened', async (_, flag, take) => {
-  const road = await whileOffline();
-  const { admin, trip, stop, note, read, listed } = road;
-  await take(road);
-  await road.sync();
+test.each(TAKINGS)(
+  'when %s, a late note shows with its stop, can be made to stand, and reopened',
+  async (_, flag, take) => {
+    const road = await whileOffline();
+    const { admin, trip, stop, note, read, listed } = road;
+    await take(road);
+    await road.sync();
 
-  const summary = { status: 'pending', lateNoteId: note.id, lateOutcome: 'partial', receiverName: 'Ana Conceição' };
-  expect(await listed({})).toMatchObject(summary);
-  expect((await admin.call(search, { query: { q: '1001' } })).stops).toMatchObject([summary]);
-  const csv = await (await admin.fetch(exportStops, { query: { format: 'csv' } })).text();
-  expect(csv).toMatch(/1001.*Late note · Partial.*Ana Conceição/);
+    const summary = {
+      status: 'pending',
+      lateNoteId: note.id,
+      lateOutcome: 'partial',
+      receiverName: 'Ana Conceição',
+    };
+    expect(await listed({})).toMatchObject(summary);
+    expect((await admin.call(search, { query: { q: '1001' } })).stops).toMatchObject([summary]);
+    const csv = await (await admin.fetch(exportStops, { query: { format: 'csv' } })).text();
+    expect(csv).toMatch(/1001.*Late note · Partial.*Ana Conceição/);
 
-  expect(await Promise.all([road.makeStand(), road.makeStand()])).toMatchObject([{ status: 200 }, { status: 200 }]);
-  expect(await read()).toMatchObject({
-    status: 'partial',
-    tripId: trip.id,
-    returnReason: null,
-    invoices: [{ outcome: 'partial', items: [{ deliveredQuantity: '7' }, { deliveredQuantity: '2.5' }] }],
-    notes: [{ flag: null, madeToStand: { authorName: 'Olívia Ramos', reason: REASON, formerFlag: flag } }],
-  });
-  expect(await listed({ status: 'partial' })).toMatchObject({ lateNoteId: null, driverName: 'Davi Moreira' });
-  expect(await listed({ status: 'returned' })).toBeUndefined();
-  expect((await road.deviations()).filter(({ kind }) => kind === flag)).toMatchObject([{ closedBy: admin.id, closingComment: REASON }]);
-  expect((await road.auditOf(stop)).filter(({ action }) => action === 'stop.made_to_stand')).toHaveLength(1);
+    expect(await Promise.all([road.makeStand(), road.makeStand()])).toMatchObject([
+      { status: 200 },
+      { status: 200 },
+    ]);
+    expect(await read()).toMatchObject({
+      status: 'partial',
+      tripId: trip.id,
+      returnReason: null,
+      invoices: [
+        { outcome: 'partial', items: [{ deliveredQuantity: '7' }, { deliveredQuantity: '2.5' }] },
+      ],
+      notes: [
+        {
+          flag: null,
+          madeToStand: { authorName: 'Olívia Ramos', reason: REASON, formerFlag: flag },
+        },
+      ],
+    });
+    expect(await listed({ status: 'partial' })).toMatchObject({
+      lateNoteId: null,
+      driverName: 'Davi Moreira',
+    });
+    expect(await listed({ status: 'returned' })).toBeUndefined();
+    expect((await road.deviations()).filter(({ kind }) => kind === flag)).toMatchObject([
+      { closedBy: admin.id, closingComment: REASON },
+    ]);
+    expect(
+      (await road.auditOf(stop)).filter(({ action }) => action === 'stop.made_to_stand'),
+    ).toHaveLength(1);
 
-  await admin.call(reopenStop, { params: stop, body: { noteId: note.id } });
-  expect(await listed({})).toMatchObject({ status: 'pending', lateNoteId: null, receiverName: null });
-  expect(await road.makeStand()).toMatchObject({ status: 409, body: { code: 'stop_changed' } });
-});
+    await admin.call(reopenStop, { params: stop, body: { noteId: note.id } });
+    expect(await listed({})).toMatchObject({
+      status: 'pending',
+      lateNoteId: null,
+      receiverName: null,
+    });
+    expect(await road.makeStand()).toMatchObject({ status: 409, body: { code: 'stop_changed' } });
+  },
+);
 
 test('a stop is planned only by someone who saw its late note, which its next driver and the ERP get too', async () => {
   const { admin, bia, otherTrip, stop, note, move, sync, read } = await whileOffline();
@@ -111,37 +164,56 @@ test('a stop is planned only by someone who saw its late note, which its next dr
   await bia.note(otherTrip.deliveries[0]);
   const { secret } = await admin.call(createCompanyKey, { body: { name: 'ERP' } });
   const erp = createApiClient(server.url, { authorization: `Bearer ${secret}` });
-  for (const { deliveries } of [await bia.call(getTrip, { params: otherTrip }), await erp.call(getErpTrip, { params: otherTrip })]) {
-    expect(lateNoteOf(deliveries.find(({ id }) => id === stop.id))).toMatchObject({ id: note.id, items: note.items });
+  for (const { deliveries } of [
+    await bia.call(getTrip, { params: otherTrip }),
+    await erp.call(getErpTrip, { params: otherTrip }),
+  ]) {
+    expect(lateNoteOf(deliveries.find(({ id }) => id === stop.id))).toMatchObject({
+      id: note.id,
+      items: note.items,
+    });
     expect(nextStopOf(deliveries)).toBeUndefined();
   }
 });
 
-test.each(['before', 'after', 'together with'])('one note stands when the new driver’s own comes %s the decision', async order => {
-  const { bia, otherTrip, stop, note, move, sync, read, makeStand } = await whileOffline();
-  await move({ tripId: otherTrip.id });
-  await bia.start(otherTrip);
-  await sync();
+test.each(['before', 'after', 'together with'])(
+  'one note stands when the new driver’s own comes %s the decision',
+  async order => {
+    const { bia, otherTrip, stop, note, move, sync, read, makeStand } = await whileOffline();
+    await move({ tripId: otherTrip.id });
+    await bia.start(otherTrip);
+    await sync();
 
-  const own = noteBody(stop);
-  const record = () => bia.call(createNote, { body: own });
-  if (order === 'before') await record();
-  if (order === 'after') await makeStand();
-  const [decision, receipt] = await Promise.all([makeStand(), record()]);
+    const own = noteBody(stop);
+    const record = () => bia.call(createNote, { body: own });
+    if (order === 'before') await record();
+    if (order === 'after') await makeStand();
+    const [decision, receipt] = await Promise.all([makeStand(), record()]);
 
-  const hasOfficeWon = order === 'together with' ? decision.status === 200 : order === 'after';
-  const { notes, status } = await read();
-  expect(notes).toHaveLength(2);
-  expect([decision.body.code, receipt.flag, status, notes.filter(({ flag }) => !flag).map(({ id }) => id)]).toEqual(
-    hasOfficeWon ? [undefined, 'after_removal', 'partial', [note.id]] : ['stop_resolved', null, 'refused', [own.id]],
-  );
-});
+    const hasOfficeWon = order === 'together with' ? decision.status === 200 : order === 'after';
+    const { notes, status } = await read();
+    expect(notes).toHaveLength(2);
+    expect([
+      decision.body.code,
+      receipt.flag,
+      status,
+      notes.filter(({ flag }) => !flag).map(({ id }) => id),
+    ]).toEqual(
+      hasOfficeWon
+        ? [undefined, 'after_removal', 'partial', [note.id]]
+        : ['stop_resolved', null, 'refused', [own.id]],
+    );
+  },
+);
 
 test('a late note’s deviation names what was signed, and what the office added stays to be planned', async () => {
   const { admin, trip, stop, sync, read, makeStand, deviations } = await whileOffline();
   await admin.call(cancelCompanyTrip, { params: trip, body: {} });
   const { customer, invoices } = planOfStop(stop);
-  const to = { customer: plannedStop(7).customer, invoices: [...invoices, ...plannedStop(7).invoices] };
+  const to = {
+    customer: plannedStop(7).customer,
+    invoices: [...invoices, ...plannedStop(7).invoices],
+  };
   await admin.call(editStop, { params: stop, body: { from: { customer, invoices }, to } });
   await sync();
 
@@ -152,7 +224,10 @@ test('a late note’s deviation names what was signed, and what the office added
   });
 
   await makeStand();
-  expect(await read()).toMatchObject({ customer: { name: 'Customer 1' }, invoices: [{ number: '1001' }] });
+  expect(await read()).toMatchObject({
+    customer: { name: 'Customer 1' },
+    invoices: [{ number: '1001' }],
+  });
   const { rows } = await admin.call(listStops, { query: { status: 'returned' } });
   expect(rows.flatMap(({ invoiceNumbers }) => invoiceNumbers).sort()).toEqual(['1002', '1007']);
 });

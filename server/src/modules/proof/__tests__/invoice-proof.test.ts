@@ -2,7 +2,11 @@ import { createHash, randomUUID } from 'node:crypto';
 import { addToNote } from '@haulnote/contract/deliveries/delivery.route';
 import { editStop, reopenStop } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
-import { getDeliveryProof, getInvoiceProof, getTripProof } from '@haulnote/contract/proof/proof.route';
+import {
+  getDeliveryProof,
+  getInvoiceProof,
+  getTripProof,
+} from '@haulnote/contract/proof/proof.route';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { drawInvoiceProof, loadInvoiceProofs } from '..';
@@ -22,7 +26,8 @@ const onTheRoad = async (plan = stopOfTwoShippers()) => {
   const trip = await carrier.addTrip({ deliveries: [plan] });
   await carrier.driver.start(trip);
   const [stop] = trip.deliveries;
-  const print = async (params, route = getInvoiceProof) => openPdf(await carrier.admin.fetch(route, { params }));
+  const print = async (params, route = getInvoiceProof) =>
+    openPdf(await carrier.admin.fetch(route, { params }));
   const attach = async bytes => {
     const storageKey = await carrier.driver.upload(bytes);
     return { id: storageKey, kind: 'photo', storageKey };
@@ -48,7 +53,9 @@ test('an invoice’s proof holds its own result, goods and stub, and the stop’
     /^Transportes Serra Mar .*Invoice 48213 .*Alimentos Serra Azul .* Delivered .*Ana Conceição .*Rice 5 kg 10 CX 10 CX/,
   );
   expect(ofRice.text.trim().endsWith(hashOf(riceStub))).toBe(true);
-  expect(ofRice.text).not.toMatch(/Partial|Refused|Occurrence|Eletro|Television|8,997|Beans|Nobody|Photo/);
+  expect(ofRice.text).not.toMatch(
+    /Partial|Refused|Occurrence|Eletro|Television|8,997|Beans|Nobody|Photo/,
+  );
   expect(ofRice.jpegs).toHaveLength(2);
   const [asData] = await loadInvoiceProofs(server.services, companyId, [rice.id, randomUUID()]);
   const drawnElsewhere = await drawInvoiceProof(JSON.parse(JSON.stringify(asData)));
@@ -61,7 +68,9 @@ test('an invoice’s proof holds its own result, goods and stub, and the stop’
   const ofStop = await print(stop, getDeliveryProof);
   expect(ofStop.text).toMatch(/Partial .*Nobody.*48213 Delivered .*48214 Delivered .*7781 Refused/);
   expect(ofStop.jpegs).toHaveLength(5);
-  expect((await print(trip, getTripProof)).text).toContain('48213 · Delivered 48214 · Delivered 7781 · Refused');
+  expect((await print(trip, getTripProof)).text).toContain(
+    '48213 · Delivered 48214 · Delivered 7781 · Refused',
+  );
 });
 
 test('a photo of two shippers’ stubs goes to neither, and one added later takes its place', async () => {
@@ -69,7 +78,9 @@ test('a photo of two shippers’ stubs goes to neither, and one added later take
   const [rice, beans, televisions] = stop.invoices;
   const ofAll = await drawStubs(['48213', '48214', '7781']);
   const stubKey = await driver.upload(ofAll);
-  const note = await driver.deliver(stop, { invoices: stop.invoices.map(({ id }) => ({ id, stubKey })) });
+  const note = await driver.deliver(stop, {
+    invoices: stop.invoices.map(({ id }) => ({ id, stubKey })),
+  });
 
   const withheld = await print(rice);
   expect(withheld.text).toContain('photographed together with another shipper’s');
@@ -79,7 +90,13 @@ test('a photo of two shippers’ stubs goes to neither, and one added later take
   const storageKey = await driver.upload(await drawStubs(['48213', '48214']));
   await driver.call(addToNote, {
     params: note,
-    body: { id: randomUUID(), kind: 'stub', storageKey, invoiceIds: [rice.id, beans.id], createdAt: now() },
+    body: {
+      id: randomUUID(),
+      kind: 'stub',
+      storageKey,
+      invoiceIds: [rice.id, beans.id],
+      createdAt: now(),
+    },
   });
   const mended = await print(rice);
   expect(mended.text).toContain('Signed stub of 48213 · Added later by Davi Moreira');
@@ -93,11 +110,16 @@ test('an invoice that took two visits shows both, and a note that was set aside 
   const { invoices } = planOfStop(stop);
   const raised = structuredClone(invoices);
   raised[0].items[0].quantity = '50';
-  await admin.call(editStop, { params: stop, body: { from: { invoices }, to: { invoices: raised } } });
+  await admin.call(editStop, {
+    params: stop,
+    body: { from: { invoices }, to: { invoices: raised } },
+  });
   await driver.deliver(stop, { seenEditedAt: null });
   const rest = (await readTrip(trip)).deliveries[1];
   const second = await driver.deliver(rest, { receiverName: 'Bruno Sá' });
-  expect((await print(stop.invoices[0])).text).toMatch(/Bruno Sá.*40 CX 40 CX.*Ana Conceição.*10 CX 10 CX/);
+  expect((await print(stop.invoices[0])).text).toMatch(
+    /Bruno Sá.*40 CX 40 CX.*Ana Conceição.*10 CX 10 CX/,
+  );
 
   await admin.call(reopenStop, { params: rest, body: { noteId: second.id } });
   const { text } = await print(stop.invoices[0]);
@@ -125,12 +147,18 @@ test('with a camera’s stub and ten of its photos, a proof takes at most 250 KB
 test('JPEGs with padding bytes or without an end marker print as pictures', async () => {
   const { driver, stop, print, attach } = await onTheRoad(plannedStop(1));
   const whole = await drawCargoPhoto(1);
-  const paddedAt = at => Buffer.concat([whole.subarray(0, at), Buffer.alloc(7), whole.subarray(at)]);
-  const damaged = [paddedAt(whole.indexOf('ffda', 0, 'hex')), paddedAt(whole.length - 2), whole.subarray(0, -2)];
+  const paddedAt = at =>
+    Buffer.concat([whole.subarray(0, at), Buffer.alloc(7), whole.subarray(at)]);
+  const damaged = [
+    paddedAt(whole.indexOf('ffda', 0, 'hex')),
+    paddedAt(whole.length - 2),
+    whole.subarray(0, -2),
+  ];
   await driver.note(stop, { attachments: await Promise.all(damaged.map(attach)) });
 
   const { jpegs } = await print(stop.invoices[0]);
   const meanOf = async jpeg => (await sharp(jpeg).stats()).channels[0].mean;
   expect(jpegs).toHaveLength(3);
-  for (const jpeg of jpegs) expect(Math.abs((await meanOf(jpeg)) - (await meanOf(whole)))).toBeLessThan(2);
+  for (const jpeg of jpegs)
+    expect(Math.abs((await meanOf(jpeg)) - (await meanOf(whole)))).toBeLessThan(2);
 });
