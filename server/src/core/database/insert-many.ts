@@ -27,7 +27,11 @@ export const insertMany = <Name extends keyof Tables>(
   const json = JSON.stringify(
     rows.map(row => {
       const named: Record<string, unknown> = {};
-      columns.forEach((column, index) => (named[column] = row[fields[index] as keyof typeof row]));
+      columns.forEach((column, index) => {
+        const value = row[fields[index] as keyof typeof row];
+        // A column that is left out reads as null, and is that much less to write and parse.
+        if (value !== null && value !== undefined) named[column] = value;
+      });
       return named;
     }),
   );

@@ -1,4 +1,4 @@
 export { loadKnownPins, setSitePin, type KnownPin } from './pins.service';
 export { addShippers, type KnownShipper } from './shippers.service';
-export { addSites } from './sites.service';
+export { addSites, completeSites } from './sites.service';
 export type { Site } from './sites.query';

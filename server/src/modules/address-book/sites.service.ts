@@ -20,8 +20,8 @@ type PinSource = NonNullable<Site['pinSource']>;
 export interface Sites {
   /** In the order of the stops. */
   ofStops: Site[];
-  /** Stores what the stops told of known sites. It locks those, so a long import calls it last. */
-  complete(): Promise<void>;
+  /** What the stops told of known sites, for `completeSites`. */
+  gains: (Partial<Site> & { id: string })[];
 }
 
 interface NewSite {
@@ -35,12 +35,12 @@ const gainsOf = (site: Site, stop: StopAtSite, pinSource: PinSource | null): Par
   const { customer, addressParts, lat, lng } = stop;
   const isMoved = lat !== site.lat || lng !== site.lng;
   const takesPin = pinSource === 'operator' || (isMoved && site.pinSource !== 'operator');
-  return {
-    ...(!site.phone && customer.phone && { phone: customer.phone }),
-    ...(!site.email && customer.email && { email: customer.email }),
-    ...(!site.addressParts && addressParts && { addressParts }),
-    ...(pinSource && isLocated(stop) && takesPin && { lat, lng, pinSource }),
-  };
+  const gains: Partial<Site> = {};
+  if (!site.phone && customer.phone) gains.phone = customer.phone;
+  if (!site.email && customer.email) gains.email = customer.email;
+  if (!site.addressParts && addressParts) gains.addressParts = addressParts;
+  if (pinSource && isLocated(stop) && takesPin) Object.assign(gains, { lat, lng, pinSource });
+  return gains;
 };
 
 /** Another name at a known place starts with that place's pin. Its customer is settled on storing. */
@@ -125,9 +125,13 @@ export const addSites = async (
       after: { added: added.size, completed: gains.size },
     });
 
-  const complete = async (): Promise<void> => {
-    const changes = [...gains.keys()].sort().map(id => ({ ...gains.get(id), id }));
-    await updateMany(tx.db, 'sites', changes);
-  };
-  return { ofStops, complete };
+  return { ofStops, gains: [...gains.keys()].sort().map(id => ({ id, ...gains.get(id) })) };
+};
+
+/** It locks the sites, so a long import calls it last. */
+export const completeSites = async (
+  { db }: CompanyTransaction,
+  gains: Sites['gains'],
+): Promise<void> => {
+  await updateMany(db, 'sites', gains);
 };

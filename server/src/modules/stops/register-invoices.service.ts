@@ -55,12 +55,14 @@ const identifyItems = ({ items }: InvoiceToWrite, unclaimedIds: Set<string>): Re
   });
 
 const toRevisionInvoice = (
-  { id: _, items: __, ...invoice }: InvoiceToWrite,
+  invoice: InvoiceToWrite,
   id: string,
   items: RevisionItem[],
   known: KnownShipper | undefined,
 ): InvoiceInRevision => {
   const {
+    id: _id,
+    items: _items,
     number,
     accessKey,
     totalValue,

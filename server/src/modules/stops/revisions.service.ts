@@ -39,13 +39,10 @@ export const insertFirstRevisions = async (
       siteId: content.siteId,
     }),
   );
-  const revisions = stops.map(({ id, content }) => ({
-    ...content,
-    deliveryId: id,
-    companyId,
-    number: 0,
-    editedAt: null,
-  }));
+  // In place, since a copy of each is a large share of an import's time.
+  const revisions = stops.map(({ id, content }) =>
+    Object.assign(content, { deliveryId: id, companyId, number: 0, editedAt: null }),
+  );
   await insertMany(db, 'deliveries', rows).execute();
   await insertMany(db, 'stopRevisions', revisions).execute();
   await listInvoicesOfNewStops(tx, revisions);

@@ -57,16 +57,12 @@ export const revisionOfRow = (row: RevisionRow): StopRevision => ({
   invoices: row.invoices.map(({ shipperId, ...invoice }) => invoice),
 });
 
-/** What a plan says of a stop wins, and its site fills in the rest. */
-export const withSiteDefaults = (columns: FieldColumns, site: Site): FieldColumns => {
+/** What a plan says of a stop wins, and its site fills in the blanks. */
+export const fillFromSite = (columns: FieldColumns, site: Site): FieldColumns => {
   const { lat, lng } = isLocated(columns) ? columns : site;
-  return {
-    ...columns,
-    phone: columns.phone || site.phone,
-    email: columns.email ?? site.email,
-    addressParts: columns.addressParts ?? site.addressParts,
-    instructions: columns.instructions ?? site.instructions,
-    lat,
-    lng,
-  };
+  columns.phone ||= site.phone;
+  columns.email ??= site.email;
+  columns.addressParts ??= site.addressParts;
+  columns.instructions ??= site.instructions;
+  return Object.assign(columns, { lat, lng });
 };

@@ -2,16 +2,52 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { inBatches } from '../../core/database/batches';
 import { isAnyOf } from '../../core/database/database';
+import { updateMany } from '../../core/database/update-many';
 import { ApiError } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
-import { addSites, type Site } from '../address-book';
+import { addSites, completeSites, type Site } from '../address-book';
 import { openInvoiceRegister } from './register-invoices.service';
 import { loadRevisions } from './revisions.query';
 import { appendRevisions, insertFirstRevisions } from './revisions.service';
 import { recordForEachTrip } from './stop-events.service';
-import { columnsOf, fieldsOf, withSiteDefaults } from './stop-rows';
+import { columnsOf, fieldsOf, fillFromSite } from './stop-rows';
 import type { NewStop, RevisionRow, StopChange, StopFields } from './stop.interface';
-import { updateMany } from '../../core/database/update-many';
+
+// Sites and invoices are matched for this many stops at a time, so that memory stays flat.
+const STOPS_PER_ROUND = 5000;
+
+interface AddedStop {
+  id: string;
+  tripId: string | null;
+}
+
+const insertAtSites = async (
+  tx: CompanyTransaction,
+  stops: readonly NewStop[],
+  sites: readonly Site[],
+): Promise<AddedStop[]> => {
+  const register = await openInvoiceRegister(
+    tx,
+    stops.flatMap(({ invoices }) => invoices),
+  );
+  const added: AddedStop[] = [];
+  await inBatches(stops, batch => {
+    const firsts = batch.map(({ fields, invoices, tripId = null, sequence, sources }) => {
+      const site = sites[added.length] as Site;
+      const id = randomUUID();
+      added.push({ id, tripId });
+      const content = Object.assign(fillFromSite(columnsOf(fields), site), {
+        customerId: site.customerId,
+        siteId: site.id,
+        invoices: register.identify(invoices, site.customerId),
+      });
+      return { id, tripId, sequence, sources, content };
+    });
+    return insertFirstRevisions(tx, firsts);
+  });
+  await register.save();
+  return added;
+};
 
 /** Adds stops with their customers, sites, shippers and invoices, and gives their ids. */
 export const insertStops = async (
@@ -19,36 +55,20 @@ export const insertStops = async (
   stops: readonly NewStop[],
   onProgress?: (stopsWritten: number) => void,
 ): Promise<string[]> => {
-  if (stops.length === 0) return [];
-  const sites = await addSites(
-    tx,
-    stops.map(({ fields }) => fields),
-    () => 'file',
-  );
-  const register = await openInvoiceRegister(
-    tx,
-    stops.flatMap(({ invoices }) => invoices),
-  );
-
-  const added: { id: string; tripId: string | null }[] = [];
-  await inBatches(stops, async batch => {
-    const firsts = batch.map(({ fields, invoices, tripId = null, sequence, sources }) => {
-      const site = sites.ofStops[added.length] as Site;
-      const id = randomUUID();
-      added.push({ id, tripId });
-      const content = Object.assign(withSiteDefaults(columnsOf(fields), site), {
-        customerId: site.customerId,
-        siteId: site.id,
-        invoices: register.identify(invoices, site.customerId),
-      });
-      return { id, tripId, sequence, sources, content };
-    });
-    const written = added.length;
-    await insertFirstRevisions(tx, firsts);
-    onProgress?.(written);
-  });
-  await register.save();
-  await sites.complete();
+  const added: AddedStop[] = [];
+  const siteGains = [];
+  while (added.length < stops.length) {
+    const round = stops.slice(added.length, added.length + STOPS_PER_ROUND);
+    const sites = await addSites(
+      tx,
+      round.map(({ fields }) => fields),
+      () => 'file',
+    );
+    added.push(...(await insertAtSites(tx, round, sites.ofStops)));
+    siteGains.push(sites.gains);
+    onProgress?.(added.length);
+  }
+  for (const gains of siteGains) await completeSites(tx, gains);
   recordForEachTrip(tx, 'stops.added', added);
   return added.map(({ id }) => id);
 };
@@ -116,7 +136,7 @@ export const changeStops = async (
     const earlier = revisionsOf(id).flatMap(revision => revision.invoices);
     const revision: RevisionRow = {
       ...newest,
-      ...(source === 'file' ? withSiteDefaults(columns, site) : columns),
+      ...(source === 'file' ? fillFromSite(columns, site) : columns),
       invoices: invoices ? register.identify(invoices, site.customerId, earlier) : newest.invoices,
     };
     if (isDeepStrictEqual(revision, newest)) return [];
@@ -133,6 +153,6 @@ export const changeStops = async (
     changes.map(({ id, sources }) => ({ id, sources })),
   );
   await register.save();
-  await sites.complete();
+  await completeSites(tx, sites.gains);
   recordForEachTrip(tx, 'stops.updated', revised);
 };
