@@ -23,6 +23,7 @@ import { planningModule } from './modules/planning/planning.module';
 import { proofModule } from './modules/proof/proof.module';
 import { searchModule } from './modules/search/search.module';
 import { settlementModule } from './modules/settlement/settlement.module';
+import { shippersModule } from './modules/shippers/shippers.module';
 import { siteModule } from './modules/site/site.module';
 import { vehiclesModule } from './modules/vehicles/vehicles.module';
 
@@ -35,6 +36,7 @@ export const MODULES: readonly ServerModule[] = [
   chatModule,
   companyModule,
   customersModule,
+  shippersModule,
   deviationsModule,
   driverTripsModule,
   erpModule,

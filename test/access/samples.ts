@@ -23,10 +23,15 @@ const ID_MEANINGS = {
   accounts: 'spareId',
   operators: 'spareId',
   customers: 'customerId',
+  sites: 'siteId',
+  shippers: 'shipperId',
   vehicles: 'vehicleId',
   'occurrence-types': 'occurrenceCode',
   'company-keys': 'keyId',
 };
+
+// A pin out at sea would be refused before its route did anything.
+const PLACE = { lat: -22.92, lng: -42.82 };
 
 const plainValues = () => [
   1,
@@ -39,6 +44,7 @@ const plainValues = () => [
   '+5521998765432',
   `${randomUUID()}@sample.example`,
   '2027-01-07',
+  '08:00',
   new Date().toISOString(),
 ];
 
@@ -61,7 +67,7 @@ export const sampleOf = (schema, idOf, path = []) => {
     name === 'id'
       ? ID_MEANINGS[parent]
       : name.replace(/^(signature|receipt|media)Key$/, 'storageKey');
-  return [idOf(meaning), schema.literal, ...plainValues(), randomUUID(), {}].find(
+  return [idOf(meaning), schema.literal, PLACE[name], ...plainValues(), randomUUID(), {}].find(
     value => value !== undefined && v.is(schema, value),
   );
 };

@@ -65,6 +65,8 @@ export const createWorld = async (server, word) => {
       deliveryId: pending.id,
       customerId: pending.customerId,
       invoiceId: pending.invoices[0].id,
+      siteId: pending.siteId,
+      shipperId: (await post(admin, '/tower/api/shippers', { body: { name: word } })).id,
       noteId: note.id,
       expenseId: expense.id,
       advanceId,

@@ -9,6 +9,8 @@ export const AUDIT_SUBJECTS = [
   'operator',
   'vehicle',
   'customer',
+  'site',
+  'shipper',
   'occurrence_type',
   'company',
   'company_key',

@@ -2,7 +2,7 @@ import { getCountries } from 'libphonenumber-js/min';
 import * as v from 'valibot';
 import { DRIVING_RULES } from '../auth/auth.schema';
 import { Money, requiredText } from '../core/value.schema';
-import { OccurrenceType } from '../deliveries/note.schema';
+import { OCCURRENCE_GROUPS, OccurrenceType, OUTCOMES } from '../deliveries/note.schema';
 import { LANGUAGES } from '../core/language';
 import { searchEntries } from '../core/search.schema';
 
@@ -22,13 +22,15 @@ export const CompanyFields = v.object({
   language: v.picklist(LANGUAGES),
   expenseLimit: Money,
   drivingRules: v.picklist(DRIVING_RULES),
+  requiresStubs: v.optional(v.boolean()),
+  stubIsSignature: v.optional(v.boolean()),
 });
 export type CompanyFields = v.InferOutput<typeof CompanyFields>;
 
 /** Its `id` is its code. */
 export const CompanyOccurrenceType = v.object({
   id: v.string(),
-  ...OccurrenceType.entries,
+  ...v.required(OccurrenceType).entries,
   active: v.boolean(),
 });
 export type CompanyOccurrenceType = v.InferOutput<typeof CompanyOccurrenceType>;
@@ -41,6 +43,15 @@ export const OccurrenceCode = v.pipe(
 export const OccurrenceFields = v.object({
   label: requiredText(),
   requiresPhoto: v.boolean(),
+  group: v.optional(v.picklist(OCCURRENCE_GROUPS), 'other'),
+  outcomes: v.optional(
+    v.pipe(
+      v.array(v.picklist(OUTCOMES)),
+      v.minLength(1, 'no_outcome'),
+      v.transform(chosen => OUTCOMES.filter(outcome => chosen.includes(outcome))),
+    ),
+    [...OUTCOMES],
+  ),
   active: v.optional(v.boolean(), true),
 });
 export type OccurrenceFields = v.InferOutput<typeof OccurrenceFields>;

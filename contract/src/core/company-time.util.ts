@@ -11,3 +11,7 @@ export const toWallTime = (instant: string | number, timeZone: string): string =
 
 export const fromWallTime = (wallTime: string, timeZone: string): string =>
   dayjs.tz(wallTime, timeZone).toISOString();
+
+/** Reads a date and time field. One that is half typed is left as it is, for a schema to refuse. */
+export const readWallTime = (typed: string, timeZone: string): string =>
+  /^[12]\d{3}-/.test(typed) ? fromWallTime(typed, timeZone) : typed;

@@ -8,6 +8,11 @@ export interface Edit<Fields> {
   to: Partial<Fields>;
 }
 
+/** A value as an edit's author saw it, as they want it, and as someone else has left it meanwhile. */
+export type Versions<Value> = Record<'seen' | Winner, Value>;
+
+export type Winner = 'mine' | 'theirs';
+
 /**
  * An edit's `from`. An object sheds the keys that its field does not have. Nothing is refused and
  * text is not tidied, so a stored value that breaks the field's rules can still be replaced.
@@ -31,15 +36,19 @@ export const fieldsOf = <Fields extends object>(
   values: Partial<Fields>,
 ): (keyof Fields & string)[] => Object.keys(values) as (keyof Fields & string)[];
 
-/** `seen` differs from `opened` once the operator has chosen to replace someone else's change. */
-export const editBetween = <Fields extends object>(
-  opened: Fields,
-  typed: Fields,
-  seen: Fields = opened,
-): Edit<Fields> => {
+/** Keeps the change of whichever side made one. `winner` decides if both did. */
+export const mergeValue = <Value>(
+  { seen, mine, theirs }: Versions<Value>,
+  winner: Winner,
+): Value => {
+  if (dequal(mine, seen)) return theirs;
+  return dequal(theirs, seen) || winner === 'mine' ? mine : theirs;
+};
+
+export const editBetween = <Fields extends object>(seen: Fields, typed: Fields): Edit<Fields> => {
   const edit: Edit<Fields> = { from: {}, to: {} };
   for (const field of fieldsOf<Fields>(typed)) {
-    if (dequal(opened[field], typed[field])) continue;
+    if (dequal(seen[field], typed[field])) continue;
     edit.from[field] = seen[field];
     edit.to[field] = typed[field];
   }

@@ -11,6 +11,7 @@ export type Topic =
   | 'sync-reports'
   | 'vehicles'
   | 'customers'
+  | 'shippers'
   | 'occurrence-types'
   | 'company'
   | 'company-keys'

@@ -11,6 +11,10 @@ const otherMark = (mark: Mark): Mark => (mark === '.' ? ',' : '.');
 
 export const decimalMarkOf = (language: Language): Mark => (language === 'en' ? '.' : ',');
 
+const CURRENCY = /^(\p{Lu}{0,2}\p{Sc}|BRL|USD|EUR)|(\p{Sc}|BRL|USD|EUR)$/u;
+
+export const withoutCurrency = (amount: string): string => amount.replace(CURRENCY, '');
+
 /** The number, if it can be read with this decimal mark. */
 export const readWith = (typed: string, decimalMark: Mark): string | null => {
   const [whole = '', fraction = '', ...extra] = typed.split(decimalMark);

@@ -4,7 +4,7 @@ import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Done, IdParams } from '../core/value.schema';
 import { PlannedCustomer } from '../planning/plan.schema';
-import { CustomerFilter, CompanyCustomer } from './customer.schema';
+import { CustomerFilter, CompanyCustomer, CustomerSummary } from './customer.schema';
 
 export const listCustomers = defineRoute({
   method: 'GET',
@@ -12,7 +12,16 @@ export const listCustomers = defineRoute({
   summary: 'Customers by name',
   access: 'operator',
   query: CustomerFilter,
-  reply: pageOf(CompanyCustomer),
+  reply: pageOf(CustomerSummary),
+});
+
+export const getCustomer = defineRoute({
+  method: 'GET',
+  path: '/tower/api/customers/:id',
+  summary: 'A customer',
+  access: 'operator',
+  params: IdParams,
+  reply: CompanyCustomer,
 });
 
 export const createCustomer = defineRoute({
@@ -27,7 +36,7 @@ export const createCustomer = defineRoute({
 export const updateCustomer = defineRoute({
   method: 'PUT',
   path: '/tower/api/customers/:id',
-  summary: 'Edit a customer, on all of their deliveries',
+  summary: 'Edit a customer, and with them their sites and pending stops',
   access: 'operator',
   params: IdParams,
   body: editSchemaOf(PlannedCustomer),

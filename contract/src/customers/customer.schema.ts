@@ -11,5 +11,13 @@ export const CompanyCustomer = v.object({
 });
 export type CompanyCustomer = v.InferOutput<typeof CompanyCustomer>;
 
+export const CustomerSummary = v.object({
+  ...CompanyCustomer.entries,
+  siteCount: v.number(),
+  /** That of one of their sites, which tells namesakes apart. */
+  addressText: NullableString,
+});
+export type CustomerSummary = v.InferOutput<typeof CustomerSummary>;
+
 export const CustomerFilter = v.object(searchEntries);
 export type CustomerFilter = v.InferOutput<typeof CustomerFilter>;

@@ -12,6 +12,7 @@ import {
   StopMove,
   StopPlan,
   StopSummary,
+  UnseenEdit,
 } from './stop.schema';
 
 /** Why the office changes a stop. Its driver is shown this. */
@@ -63,6 +64,15 @@ export const getStop = defineRoute({
   access: 'operator',
   params: IdParams,
   reply: CompanyStop,
+});
+
+export const getUnseenEdit = defineRoute({
+  method: 'GET',
+  path: '/tower/api/deliveries/:id/unseen-edit',
+  summary: 'A stop’s newest revision, and the stops that carry what its note left to deliver',
+  access: 'operator',
+  params: IdParams,
+  reply: UnseenEdit,
 });
 
 export const addStop = defineRoute({

@@ -10,12 +10,13 @@ import {
 } from '../core/value.schema';
 import { Delivery, DELIVERY_STATUSES, RETURN_REASONS } from '../deliveries/delivery.schema';
 import { RESOLVING_OUTCOMES } from '../deliveries/note.schema';
+import { StopRevision } from '../deliveries/revision.schema';
 import { PlannedDelivery, PlannedInvoice, PlannedItem } from './plan.schema';
 
 /** A row that names its id keeps it, since a phone may have counted against it. */
 const keptId = { id: orNull(Id) };
 
-const EditedInvoice = v.object({
+export const EditedInvoice = v.object({
   ...PlannedInvoice.entries,
   ...keptId,
   items: v.pipe(
@@ -71,6 +72,9 @@ export const StopSummary = v.object({
   receiverDoc: NullableString,
 });
 export type StopSummary = v.InferOutput<typeof StopSummary>;
+
+export const UnseenEdit = v.object({ newest: StopRevision, rests: v.array(StopSummary) });
+export type UnseenEdit = v.InferOutput<typeof UnseenEdit>;
 
 /** A customer, with the place of their latest stop. */
 export const KnownCustomer = v.object({

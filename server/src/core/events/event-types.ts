@@ -46,10 +46,14 @@ const AUDITED_TYPES = {
   'vehicle.updated': { changesTrips: true, topics: ['vehicles'] },
   'customer.created': { topics: ['customers'] },
   'customer.updated': { changesTrips: true, topics: ['customers'] },
+  'site.created': { topics: ['customers'] },
+  'site.updated': { topics: ['customers'] },
+  'shipper.created': { topics: ['shippers'] },
+  'shipper.updated': { changesTrips: true, topics: ['shippers'] },
   'occurrence_type.created': { topics: ['occurrence-types'] },
   'occurrence_type.updated': { topics: ['occurrence-types'] },
   'company.created': {},
-  'company.updated': { topics: ['company'] },
+  'company.updated': { changesTrips: true, topics: ['company'] },
   'company_key.created': { topics: ['company-keys'] },
   'company_key.revoked': { topics: ['company-keys'] },
 } as const satisfies Partial<Record<AuditAction, Consequences>>;
@@ -80,6 +84,7 @@ const UNAUDITED_TYPES = {
 
   /** A plan added customers and sites, or told more of known ones. */
   'company.sites_planned': { topics: ['customers'] },
+  'company.shippers_planned': { topics: ['shippers'] },
 
   'deviation.raised': { topics: ['deviations'] },
   'deviation.revised': { topics: ['deviations'] },

@@ -26,9 +26,10 @@ const shipperNamedBy = ({ shipper, accessKey }: ShippedInvoice): Shipper | undef
 
 /** Adds the shippers that the company does not know yet, and gives the shipper of any of these invoices. */
 export const addShippers = async (
-  { db, companyId }: CompanyTransaction,
+  tx: CompanyTransaction,
   invoices: readonly ShippedInvoice[],
 ): Promise<(invoice: ShippedInvoice) => KnownShipper | undefined> => {
+  const { db, companyId } = tx;
   const stored = await db
     .selectFrom('shippers')
     .select(COLUMNS)
@@ -62,6 +63,11 @@ export const addShippers = async (
       .returning(COLUMNS)
       .execute();
     for (const shipper of written) known.set(shipper.identity, shipper);
+    tx.record({
+      type: 'company.shippers_planned',
+      subjectId: companyId,
+      after: { shippers: written.length },
+    });
   }
   return invoice => known.get(identities.get(invoice) ?? '');
 };

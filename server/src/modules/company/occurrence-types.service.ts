@@ -5,9 +5,11 @@ import type {
 } from '@haulnote/contract/company/company.schema';
 import type { Edit } from '@haulnote/contract/core/edit.rule';
 import type { Page } from '@haulnote/contract/core/page.schema';
+import { fitsOutcome } from '@haulnote/contract/deliveries/occurrence.rule';
 import { NOW, type Database } from '../../core/database/database';
 import { containsText } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
+import type { EventValues } from '../../core/events/new-event';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
@@ -17,8 +19,13 @@ import { refreshProfiles } from './refresh-profiles.service';
 const selectTypes = (db: Database, companyId: string) =>
   db
     .selectFrom('occurrenceTypes')
-    .select(['code as id', 'code', 'label', 'requiresPhoto', 'active'])
+    .select(['code as id', 'code', 'label', 'requiresPhoto', 'group', 'outcomes', 'active'])
     .where('companyId', '=', companyId);
+
+const readable = (type: OccurrenceFields): EventValues => ({
+  ...type,
+  outcomes: type.outcomes.join(),
+});
 
 export const pageOccurrenceTypes = (
   db: Database,
@@ -54,7 +61,7 @@ export const addOccurrenceType = async (
     type: 'occurrence_type.created',
     subjectId: type.code,
     subjectLabel: type.label,
-    after: type,
+    after: readable(type),
   });
 };
 
@@ -76,16 +83,19 @@ export const editOccurrenceType = async (
     .set({ ...changes, editedAt })
     .where(eb => eb.and({ companyId, code }))
     .execute();
-  await types
-    .where('active', '=', true)
-    .limit(1)
-    .executeTakeFirstOrThrow(() => new ApiError('last_occurrence_type'));
+  const offered = await types.where('active', '=', true).execute();
+  const unexplained = stored.outcomes.filter(
+    outcome => !offered.some(type => fitsOutcome(type, outcome)),
+  );
+  // Every outcome but a full delivery needs an occurrence.
+  if (unexplained.some(outcome => outcome !== 'delivered'))
+    throw new ApiError('last_occurrence_type');
   refreshProfiles(tx);
   tx.record({
     type: 'occurrence_type.updated',
     subjectId: code,
     subjectLabel: changes.label ?? stored.label,
-    before: stored,
-    after: changes,
+    before: readable(stored),
+    after: readable({ ...stored, ...changes }),
   });
 };

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { invalid } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
+import { lockOpenTrips } from '../trips';
 import { loadCompany } from './company.query';
 import { lockCompany } from './lock-company.service';
 import { refreshProfiles } from './refresh-profiles.service';
@@ -29,12 +30,15 @@ export const editCompany = async (tx: Transaction, edit: Edit<CompanyFields>): P
   // An invoice's value names no currency, so another one would change what it means.
   if (changes.currency && (await hasAmounts(tx))) throw invalid({ currency: 'currency_in_use' });
 
+  // Each invoice on a phone says whether it needs a stub, so the open trips are sent again.
+  const otherTripIds = 'requiresStubs' in changes ? await lockOpenTrips(tx, sql.lit(true)) : [];
   await db.updateTable('companies').set(changes).where('id', '=', companyId).execute();
   const after = await loadCompany(db, companyId);
   tx.record({
     type: 'company.updated',
     subjectId: companyId,
     subjectLabel: after.name,
+    otherTripIds,
     before,
     after,
   });

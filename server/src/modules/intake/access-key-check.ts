@@ -2,24 +2,10 @@ import {
   bareAccessKey,
   hasRightCheckDigit,
   isAccessKey,
+  problemOfModel,
 } from '@haulnote/contract/deliveries/access-key.rule';
 import type { Findings } from './findings';
 import type { Origin } from './intake.interface';
-
-const OTHER_MODELS = new Map([
-  ['57', 'CT-e'],
-  ['58', 'MDF-e'],
-  ['59', 'CF-e'],
-  ['62', 'NFCom'],
-  ['63', 'BP-e'],
-  ['65', 'NFC-e'],
-  ['66', 'NF3e'],
-  ['67', 'CT-e OS'],
-]);
-
-/** Names a fiscal document that is not an invoice, by the model number that its key also holds. */
-export const problemOfModel = (model: string): string | null =>
-  OTHER_MODELS.has(model) ? `other_document:${OTHER_MODELS.get(model)}` : null;
 
 /** The key to store. One of another shape is kept, since other countries' invoices have their own. */
 export const checkAccessKey = (typed: string, origin: Origin, findings: Findings): string => {

@@ -1,4 +1,4 @@
-export { checkAccessKey, problemOfModel } from './access-key-check';
+export { checkAccessKey } from './access-key-check';
 export { createFindings, explainProblem, wholeFile, type Findings } from './findings';
 export { groupRows } from './group-rows';
 export type { IncomingRow, IncomingTrip, Origin, Source, TripHeading } from './intake.interface';

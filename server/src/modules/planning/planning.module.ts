@@ -13,6 +13,7 @@ import {
   editStop,
   exportStops,
   getStop,
+  getUnseenEdit,
   listStops,
   makeNoteStand,
   moveStops,
@@ -25,6 +26,7 @@ import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { writeOnce } from '../../shared/write-once.service';
 import { sendExport } from '../exports';
+import { loadUnseenEdit } from '../stops';
 import { cancelTrip } from '../trips';
 import { loadCompanyTrip } from './company-trip.query';
 import { findKnownCustomers } from './known-customers.query';
@@ -66,6 +68,9 @@ export const planningModule: ServerModule = {
     ),
     handle(countReturnedStops, ({ actor }, { db }) => countReturned(db, actor.companyId)),
     handle(getStop, ({ actor, params }, { db }) => loadStop(db, actor.companyId, params.id)),
+    handle(getUnseenEdit, ({ actor, params }, { db }) =>
+      loadUnseenEdit(db, actor.companyId, params.id),
+    ),
     handle(suggestCustomers, ({ actor, query }, { db }) =>
       findKnownCustomers(db, actor.companyId, query),
     ),

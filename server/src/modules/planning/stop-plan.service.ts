@@ -1,4 +1,5 @@
 import type { Edit } from '@haulnote/contract/core/edit.rule';
+import { withInvoicesMerged } from '@haulnote/contract/planning/invoice-merge.rule';
 import type { WithReason } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import type { StopPlan } from '@haulnote/contract/planning/stop.schema';
@@ -7,6 +8,8 @@ import type { EventValues } from '../../core/events/new-event';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
 import { noFieldLeft } from '../../shared/no-field-left.util';
+import { refuseDoubtfulPin } from '../address-book';
+import { loadCompany } from '../company';
 import { changeStops, insertStops } from '../stops';
 import { lockTrip } from '../trips';
 import { lockStop } from './lock-stops.service';
@@ -84,6 +87,7 @@ export const appendStop = async (
   { reason, ...plan }: WithReason<StopPlan>,
 ): Promise<{ id: string }> => {
   const trip = await lockTrip(tx, tripId);
+  if (plan.pin) refuseDoubtfulPin(plan.pin, await loadCompany(tx.db, tx.companyId));
   const sequence = await claimSequence(tx, trip, 1);
   const stop = { fields: fieldsOfPlan(plan), invoices: plan.invoices, tripId, sequence };
   const [id] = (await insertStops(tx, [stop])) as [string];
@@ -107,8 +111,9 @@ export const changeStop = async (
   const stop = await lockStop(tx, id);
   refuseResolved(stop);
   const stored = planOfStop(await loadStop(tx.db, tx.companyId, id));
-  const changes = changesOf<StopPlan>(stored, edit);
+  const changes = changesOf<StopPlan>(stored, withInvoicesMerged(stored, edit));
   if (!changes) return;
+  if (changes.pin) refuseDoubtfulPin(changes.pin, await loadCompany(tx.db, tx.companyId));
   const next = { ...stored, ...changes };
 
   const change = {

@@ -2,17 +2,19 @@ import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { withOutcome } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
-import { sql, type Expression, type InferResult, type SqlBool } from 'kysely';
+import { sql, type Expression, type InferResult, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { loadNotes } from './notes.query';
 import { IS_SHOWN_REVISION, loadRevisions } from './revisions.query';
 import { fieldsOf, revisionOfRow } from './stop-rows';
 
 /** Read from the notes that stand, so that whoever signed at the wrong stop is forgotten on reopening it. */
-const LAST_RECEIVER = sql<{ name: string; doc: string | null } | null>`(
+export const lastReceiverAt = (
+  siteIdColumn: string,
+): RawBuilder<{ name: string; doc: string | null } | null> => sql`(
   select json_build_object('name', receiver_name, 'doc', receiver_doc)
   from deliveries visit join delivery_notes on delivery_notes.delivery_id = visit.id
-  where visit.site_id = deliveries.site_id and visit.status <> 'pending'
+  where visit.site_id = ${sql.ref(siteIdColumn)} and visit.status <> 'pending'
     and flag is null and outcome <> 'attempted' and receiver_name <> ''
   order by visit.planned_at desc, visit.entry desc limit 1
 )`;
@@ -42,7 +44,7 @@ const selectStops = (db: Database, companyId: string, which: Expression<SqlBool>
       sql<string | null>`(select delivery_id from delivery_notes where id = rest_of_note_id)`.as(
         'restOfId',
       ),
-      LAST_RECEIVER.as('lastReceiver'),
+      lastReceiverAt('deliveries.siteId').as('lastReceiver'),
       shippersRequiringStubs(companyId).as('stubShipperIds'),
     ])
     .orderBy('sequence');

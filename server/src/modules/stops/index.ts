@@ -1,4 +1,4 @@
-export { loadDeliveries } from './deliveries.query';
+export { lastReceiverAt, loadDeliveries } from './deliveries.query';
 export { bareNumberOf } from './invoice-identity.rule';
 export {
   closeSequenceGaps,
@@ -19,4 +19,5 @@ export type {
   StopFields,
   StopSources,
 } from './stop.interface';
+export { loadUnseenEdit } from './unseen-edit.query';
 export { changeStops, insertStops } from './write-stops.service';

@@ -2,7 +2,7 @@ import { cleanText, Day } from '@haulnote/contract/core/value.schema';
 import type { Layout } from '@haulnote/contract/imports/import.schema';
 import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import { LOCALES } from '@haulnote/presentation/text/format';
-import { readWith } from '@haulnote/contract/core/typed-number.rule';
+import { readWith, withoutCurrency } from '@haulnote/contract/core/typed-number.rule';
 import * as v from 'valibot';
 
 const NEEDS_CLEANING = /[^!-~ À-ÿ]|^[ =']| $| {2}/;
@@ -18,11 +18,9 @@ export const cleanCell = (raw: string): string =>
 
 export const EXPONENT = /^\d([.,]\d+)?e[+-]\d{1,3}$/i;
 
-const CURRENCY = /^(\p{Lu}{0,2}\p{Sc}|BRL|USD|EUR)|(\p{Sc}|BRL|USD|EUR)$/u;
-
 /** A decimal string without trailing zeros, or null when the text is no number written that way. */
 export const readNumber = (text: string, mark: Layout['decimalMark']): string | null => {
-  const bare = text.normalize('NFKC').replace(/\s/g, '').replace(CURRENCY, '');
+  const bare = withoutCurrency(text.normalize('NFKC').replace(/\s/g, ''));
   if (EXPONENT.test(bare)) return readWith(String(Number(bare.replace(',', '.'))), '.');
   const value = readWith(bare, mark === 'comma' ? ',' : '.');
   return value?.includes('.') ? value.replace(/\.?0+$/, '') : value;

@@ -1,7 +1,7 @@
-import { bareAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
+import { bareAccessKey, problemOfModel } from '@haulnote/contract/deliveries/access-key.rule';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import { problemOfModel, wholeFile, type Findings, type Origin } from '../../intake';
+import { wholeFile, type Findings, type Origin } from '../../intake';
 import { cleanCell } from './cell.rule';
 import type { MappedTable } from './reader.interface';
 

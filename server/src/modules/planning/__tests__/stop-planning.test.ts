@@ -104,6 +104,24 @@ test('two operators’ edits of a stop merge, unless they dispute a field', asyn
   });
 });
 
+test('two operators change different fields of one invoice, and both stand', async () => {
+  const { trip, edit, read } = await onTheRoad(1);
+  const [stop] = trip.deliveries;
+  const change = fields => edit(stop, { invoices: [{ ...stop.invoices[0], ...fields }] });
+  await change({ totalValue: '980.00' });
+  await change({ volumes: 12 });
+  expect((await change({ totalValue: '1.00' })).body.fields).toEqual({
+    invoices: 'changed_meanwhile',
+  });
+  expect((await read(stop)).invoices).toMatchObject([{ totalValue: '980.00', volumes: 12 }]);
+});
+
+test('a pin without its minus signs is refused', async () => {
+  const { trip, edit } = await onTheRoad(1);
+  const refused = await edit(trip.deliveries[0], { pin: { lat: 22.9, lng: 42.8 } });
+  expect(refused.body.fields).toEqual({ pin: 'pin_sign' });
+});
+
 test('a resolved stop is not edited, moved or renumbered', async () => {
   const { trip, admin, driver, edit, move, route } = await onTheRoad();
   const [first, resolved, last] = trip.deliveries;
