@@ -5,21 +5,7 @@ import { editStop } from '@haulnote/contract/planning/stop.route';
 import { accessKeyOf, now } from '../support/records';
 import { expect, test } from './support/fixtures';
 import { inspectPage } from './support/inspect';
-
-const act = async (tower, customer, task) => {
-  await tower.button(`Actions for ${customer}`).click();
-  await tower.role('menuitem', task).click();
-};
-
-const confirm = async ({ page }, name) => {
-  await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-};
-
-const choose = async (tower, label, option) => {
-  await tower.page.getByRole('dialog').locator(tower.field(label)).click();
-  await tower.role('option', option).click();
-};
+import { act, choose, confirm } from './support/tower-dialogs';
 
 test('An operator abroad plans a trip in Portuguese, on the company’s clocks', async ({
   carrier,
@@ -105,8 +91,8 @@ test('A running trip is edited beside a colleague, reassigned and cancelled', as
   await carrier.admin.call(editStop, {
     params: second,
     body: {
-      from: { addressText: second.addressText, pin: second },
-      to: { addressText: 'Rua Dela, 2', pin: { lat: -22.9, lng: -42.8 } },
+      from: { addressText: second.addressText, pin: second, reference: null },
+      to: { addressText: 'Rua Dela, 2', pin: { lat: -22.9, lng: -42.8 }, reference: 'PO-7' },
     },
   });
   await tower.button('Save').click();
@@ -144,7 +130,12 @@ test('A running trip is edited beside a colleague, reassigned and cancelled', as
     plannedStart: trip.plannedStart,
     deliveries: [
       { id: third.id },
-      { addressText: 'Rua Minha, 1', lat: -22.9, invoices: [{ items: [{ id: cheese.id }] }] },
+      {
+        addressText: 'Rua Minha, 1',
+        lat: null,
+        reference: 'PO-7',
+        invoices: [{ items: [{ id: cheese.id }] }],
+      },
       { id: first.id, status: 'pending', notes: [{ flag: 'reopened' }] },
     ],
   });

@@ -1,6 +1,6 @@
 import { translator } from '@haulnote/presentation/text/translate';
 import { NavLink, Text } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { NavLink as RouterLink } from 'react-router';
 import { commonText } from '../shared/i18n/common.locales';
 import { useText } from '../shared/i18n/text.hook';
@@ -23,19 +23,20 @@ export const SideBar = ({ onNavigate }: { onNavigate(): void }): ReactNode => {
           <Text size="xs" fw={700} tt="uppercase" c="dimmed" lts={0.6} px="sm" pt="sm" pb={4}>
             {t(`nav.${section}`)}
           </Text>
-          {entries.map(({ to, icon: Icon, text, label, Badge }) => (
-            <NavLink
-              key={to}
-              component={RouterLink}
-              to={to}
-              label={translator(text)(label)}
-              leftSection={<Icon size={18} aria-hidden />}
-              rightSection={Badge && <Badge />}
-              onClick={onNavigate}
-              fw={600}
-              py={6}
-              bdrs="md"
-            />
+          {entries.map(({ to, icon: Icon, text, label, Badge, Gate = Fragment }) => (
+            <Gate key={to}>
+              <NavLink
+                component={RouterLink}
+                to={to}
+                label={translator(text)(label)}
+                leftSection={<Icon size={18} aria-hidden />}
+                rightSection={Badge && <Badge />}
+                onClick={onNavigate}
+                fw={600}
+                py={6}
+                bdrs="md"
+              />
+            </Gate>
           ))}
         </div>
       )

@@ -1,7 +1,7 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { TextBundle } from '@haulnote/presentation/text/translate';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { IconType } from 'react-icons';
 import type { RouteObject } from 'react-router';
 
@@ -17,6 +17,8 @@ export interface NavEntry {
   order: number;
   isForAdmins?: boolean;
   Badge?: ComponentType;
+  /** Draws the entry only where the company has use for it. */
+  Gate?: ComponentType<PropsWithChildren>;
 }
 
 /** Places on one module's page that other modules fill, with the props that each gives. */

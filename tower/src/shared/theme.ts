@@ -2,6 +2,7 @@ import { palette, tones } from '@haulnote/presentation/look/palette';
 import {
   Anchor,
   Card,
+  Checkbox,
   createTheme,
   InputWrapper,
   Modal,
@@ -40,6 +41,8 @@ export const theme = createTheme({
   components: {
     Anchor: Anchor.extend({ defaultProps: { c: palette.link, fw: 600, size: 'sm' } }),
     Card: Card.extend({ defaultProps: { withBorder: true, radius: 'lg', padding: 'md' } }),
+    // With the default radius, a checkbox would pass for a radio button.
+    Checkbox: Checkbox.extend({ defaultProps: { radius: 'sm' } }),
     InputWrapper: InputWrapper.extend({
       defaultProps: { inputWrapperOrder: ['label', 'input', 'description', 'error'] },
       styles: { label: { color: palette.secondary, fontSize: 13, fontWeight: 600 } },

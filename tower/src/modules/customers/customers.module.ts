@@ -9,6 +9,10 @@ export const towerModule: TowerModule = {
       path: 'customers',
       lazy: lazyPage(() => import('./screens/customers/customers.screen'), 'CustomersScreen'),
     },
+    {
+      path: 'customers/:id',
+      lazy: lazyPage(() => import('./screens/customer/customer.screen'), 'CustomerScreen'),
+    },
   ],
   nav: [
     {

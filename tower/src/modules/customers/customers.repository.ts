@@ -1,5 +1,6 @@
 import {
   createCustomer,
+  getCustomer,
   listCustomers,
   updateCustomer,
 } from '@haulnote/contract/customers/customer.route';
@@ -8,6 +9,7 @@ import { defineRead, defineWrite } from '../../core/repository';
 
 export const customersRepository = {
   list: defineRead(listCustomers, ['customers']),
+  one: defineRead(getCustomer, ['customers']),
   suggestions: defineRead(suggestCustomers, []),
   create: defineWrite(createCustomer),
   edit: defineWrite(updateCustomer),

@@ -1,2 +1,2 @@
 export { customersRepository } from './customers.repository';
-export { useCustomerSuggestions } from './hooks/customer-suggestions.hook';
+export { useCustomerSuggestions, useSiteSuggestions } from './hooks/customer-suggestions.hook';

@@ -64,7 +64,6 @@ export const kindText = defineText('towerDeviationKinds', {
     logged: 'Logged: {{activity}}',
     latePoints_one: '{{count}} point arrived late',
     latePoints_other: '{{count}} points arrived late',
-    shortfall: '{{delivered}} of {{quantity}} {{unit}} delivered',
   },
   pt: {
     'title.far_from_pin': 'Registro longe do ponto',
@@ -132,7 +131,6 @@ export const kindText = defineText('towerDeviationKinds', {
     logged: 'Registrou: {{activity}}',
     latePoints_one: '{{count}} posição chegou depois',
     latePoints_other: '{{count}} posições chegaram depois',
-    shortfall: 'Entregue: {{delivered}} de {{quantity}} {{unit}}',
   },
   es: {
     'title.far_from_pin': 'Registro lejos del punto',
@@ -199,6 +197,5 @@ export const kindText = defineText('towerDeviationKinds', {
     logged: 'Registró: {{activity}}',
     latePoints_one: '{{count}} posición llegó después',
     latePoints_other: '{{count}} posiciones llegaron después',
-    shortfall: 'Entregado: {{delivered}} de {{quantity}} {{unit}}',
   },
 });

@@ -24,7 +24,14 @@ export const settingsText = defineText('towerSettings', {
     typesHint: 'Drivers choose one when a delivery does not go to plan.',
     'problem.not_a_code': 'Use letters and digits, without spaces',
     'problem.currency_in_use': 'Amounts are already stored in the current currency',
-    'error.last_occurrence_type': 'Drivers need at least one active occurrence type.',
+    yes: 'Yes',
+    no: 'No',
+    everyOutcome: 'Every outcome',
+    'hint.requiresStubs': 'Drivers photograph the signed stub of every invoice that they deliver.',
+    'hint.stubIsSignature': 'With a photo of every stub, nobody has to sign on the screen.',
+    'problem.no_outcome': 'Choose at least one outcome',
+    'error.last_occurrence_type':
+      'Drivers need an active occurrence type for a partial delivery, a refusal and an attempt.',
   },
   pt: {
     ...rowText.pt,
@@ -47,8 +54,14 @@ export const settingsText = defineText('towerSettings', {
     typesHint: 'O motorista escolhe um quando a entrega não sai como planejado.',
     'problem.not_a_code': 'Use letras e números, sem espaços',
     'problem.currency_in_use': 'Já há valores registrados na moeda atual',
+    yes: 'Sim',
+    no: 'Não',
+    everyOutcome: 'Todos os resultados',
+    'hint.requiresStubs': 'O motorista fotografa o canhoto assinado de toda nota entregue.',
+    'hint.stubIsSignature': 'Com a foto de todos os canhotos, ninguém precisa assinar na tela.',
+    'problem.no_outcome': 'Escolha ao menos um resultado',
     'error.last_occurrence_type':
-      'Os motoristas precisam de pelo menos um tipo de ocorrência ativo.',
+      'Os motoristas precisam de um tipo de ocorrência ativo para entrega parcial, recusa e tentativa.',
   },
   es: {
     ...rowText.es,
@@ -72,7 +85,13 @@ export const settingsText = defineText('towerSettings', {
     typesHint: 'El conductor elige uno cuando la entrega no sale según lo previsto.',
     'problem.not_a_code': 'Usa letras y números, sin espacios',
     'problem.currency_in_use': 'Ya hay importes guardados en la moneda actual',
+    yes: 'Sí',
+    no: 'No',
+    everyOutcome: 'Todos los resultados',
+    'hint.requiresStubs': 'El conductor fotografía el talón firmado de cada factura que entrega.',
+    'hint.stubIsSignature': 'Con la foto de cada talón, nadie tiene que firmar en la pantalla.',
+    'problem.no_outcome': 'Elige al menos un resultado',
     'error.last_occurrence_type':
-      'Los conductores necesitan al menos un tipo de incidencia activo.',
+      'Los conductores necesitan un tipo de incidencia activo para entrega parcial, rechazo e intento.',
   },
 });

@@ -1,10 +1,11 @@
 export { MoveDialog, type MoveKind } from './components/move-dialog.component';
+export { NoteCounts } from './components/note-detail.component';
 export { StopCard } from './components/stop-card.component';
 export { AddStopDialog } from './components/stop-dialogs.component';
 export { ReturnPill, StopPill, WhereaboutsLink } from './components/whereabouts.component';
 export { useStopActions, type StopActions } from './hooks/stop-actions.hook';
 export { refusalText } from './refusal.locales';
-export { pathOfStop, stopActionsFor } from './stop-action.rule';
+export { pathOfStop, stopActionsFor, toStopToMove } from './stop-action.rule';
 export { stopActionsText } from './stop-actions.locales';
 export { stopFormText } from './stop-form.locales';
 export { stopsRepository } from './stops.repository';

@@ -9,6 +9,7 @@ export const refusalText = defineText('towerPlanningRefusals', {
     'error.trip_closed': 'That trip has finished or was cancelled.',
     'error.trip_full': `A trip holds at most ${LIMITS.deliveriesPerTrip} stops.`,
     'error.id_reused': 'Your earlier try was saved after all. Close this and edit that stop.',
+    'error.late_note_unseen': 'A driver’s note has just arrived. Read it before you move the stop.',
   },
   pt: {
     'error.stop_resolved': 'O motorista já registrou esta parada. Reabra-a para alterá-la.',
@@ -16,6 +17,8 @@ export const refusalText = defineText('towerPlanningRefusals', {
     'error.trip_closed': 'Essa viagem foi finalizada ou cancelada.',
     'error.trip_full': `Uma viagem tem no máximo ${LIMITS.deliveriesPerTrip} paradas.`,
     'error.id_reused': 'A tentativa anterior chegou a ser salva. Feche e edite essa parada.',
+    'error.late_note_unseen':
+      'O registro de um motorista acabou de chegar. Leia-o antes de mover a parada.',
   },
   es: {
     'error.stop_resolved': 'El conductor ya registró esta parada. Reábrela para cambiarla.',
@@ -23,5 +26,7 @@ export const refusalText = defineText('towerPlanningRefusals', {
     'error.trip_closed': 'Ese viaje finalizó o fue cancelado.',
     'error.trip_full': `Un viaje admite como máximo ${LIMITS.deliveriesPerTrip} paradas.`,
     'error.id_reused': 'El intento anterior sí se guardó. Cierra y edita esa parada.',
+    'error.late_note_unseen':
+      'Acaba de llegar el registro de un conductor. Léelo antes de mover la parada.',
   },
 });

@@ -3,6 +3,8 @@ import {
   addStop,
   editStop,
   getStop,
+  getUnseenEdit,
+  makeNoteStand,
   moveStops,
   reopenStop,
   reorderStop,
@@ -11,10 +13,12 @@ import { defineRead, defineWrite } from '../../core/repository';
 
 export const stopsRepository = {
   one: defineRead(getStop, ['trips', 'returned-stops']),
+  unseenEdit: defineRead(getUnseenEdit, ['trips', 'returned-stops']),
   destinationTrips: defineRead(listCompanyTrips, []),
   add: defineWrite(addStop),
   edit: defineWrite(editStop),
   move: defineWrite(moveStops),
   reorder: defineWrite(reorderStop),
   reopen: defineWrite(reopenStop),
+  makeNoteStand: defineWrite(makeNoteStand),
 };

@@ -1,12 +1,13 @@
-import { Stack, type ModalProps } from '@mantine/core';
+import { Box, Group, Stack, type ModalProps } from '@mantine/core';
 import type { FormEvent, PropsWithChildren, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
-import type { Tone } from '../theme';
+import { palette, type Tone } from '../theme';
 import { Banner } from '../ui/banner.component';
 import { Dialog, DialogButtons } from '../ui/dialog.component';
 import type { ApiForm } from './api-form.hook';
+import './form-dialog.css';
 
 interface FormDialogProps<Values extends FieldValues>
   extends PropsWithChildren, Pick<ModalProps, 'size' | 'onClose'> {
@@ -15,6 +16,8 @@ interface FormDialogProps<Values extends FieldValues>
   submitLabel?: string;
   cancelLabel?: string;
   tone?: Tone;
+  /** What stays in view beside the buttons. */
+  aside?: ReactNode;
 }
 
 /** Shows for as long as it is mounted. Once something is typed, only its buttons close it. */
@@ -23,6 +26,7 @@ export const FormDialog = <Values extends FieldValues>({
   submitLabel,
   cancelLabel,
   tone,
+  aside,
   children,
   ...dialog
 }: FormDialogProps<Values>): ReactNode => {
@@ -37,14 +41,31 @@ export const FormDialog = <Values extends FieldValues>({
     <Dialog closeOnClickOutside={isUntouched} closeOnEscape={isUntouched} {...dialog}>
       <Stack component="form" gap="sm" {...{ noValidate: true }} onSubmit={submit}>
         {children}
-        {form.refusal && <Banner tone="failed">{form.refusal}</Banner>}
-        <DialogButtons
-          label={submitLabel ?? t('save')}
-          cancelLabel={cancelLabel}
-          tone={tone}
-          isBusy={form.isSending}
-          onCancel={dialog.onClose}
-        />
+        <Stack
+          gap="xs"
+          pos="sticky"
+          bottom={0}
+          mx="-lg"
+          mb="-lg"
+          px="lg"
+          mt={4}
+          pt={8}
+          pb="md"
+          bg={palette.card}
+          className="dialog-footer"
+        >
+          {form.refusal && <Banner tone="failed">{form.refusal}</Banner>}
+          <Group align="flex-end" wrap="nowrap">
+            <Box flex={1}>{aside}</Box>
+            <DialogButtons
+              label={submitLabel ?? t('save')}
+              cancelLabel={cancelLabel}
+              tone={tone}
+              isBusy={form.isSending}
+              onCancel={dialog.onClose}
+            />
+          </Group>
+        </Stack>
       </Stack>
     </Dialog>
   );

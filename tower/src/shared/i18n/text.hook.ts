@@ -1,4 +1,5 @@
 import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/format';
+import { formatAddress, formatPhone, formatTaxId } from '@haulnote/presentation/text/identifiers';
 import type { Language } from '@haulnote/contract/core/language';
 import {
   currentLanguage,
@@ -47,4 +48,17 @@ export const useFormat = (): Format => {
   const format = formats.get(key) ?? createFormat({ language, currency, timeZone });
   formats.set(key, format);
   return format;
+};
+
+/** Writes these as people do in the company's country. */
+export const useIdentifiers = (): Record<
+  'taxId' | 'phone' | 'address',
+  (text: string) => string
+> => {
+  const { country } = useSession().company;
+  return {
+    taxId: text => formatTaxId(text, country),
+    phone: text => formatPhone(text, country),
+    address: text => formatAddress(text, country),
+  };
 };

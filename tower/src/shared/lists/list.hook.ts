@@ -24,21 +24,24 @@ export const useFilteredList = <Schema extends FilterSchema, Row>(
   return { filters, setFilters, page: useLiveQuery(list, { query: filters }) };
 };
 
-export interface EditableList<Filters, Row> extends FilteredList<Filters, Row> {
+export interface RowDialog<Row> {
   /** The props of the open dialog, if there is one. */
   dialog: RowDialogProps<Row> | null;
   openDialog(row: Row | null): void;
 }
 
+export const useRowDialog = <Row>(): RowDialog<Row> => {
+  const [dialog, setDialog] = useState<RowDialogProps<Row> | null>(null);
+  return { dialog, openDialog: row => setDialog({ row, onClose: () => setDialog(null) }) };
+};
+
+export type EditableList<Filters, Row> = FilteredList<Filters, Row> & RowDialog<Row>;
+
 /** A list whose rows are added and edited in a dialog. */
 export const useEditableList = <Schema extends FilterSchema, Row>(
   list: Read<{ query: NoInfer<v.InferInput<Schema>> }, Page<Row>>,
   schema: Schema,
-): EditableList<v.InferInput<Schema>, Row> => {
-  const [dialog, setDialog] = useState<RowDialogProps<Row> | null>(null);
-  return {
-    ...useFilteredList(list, schema),
-    dialog,
-    openDialog: row => setDialog({ row, onClose: () => setDialog(null) }),
-  };
-};
+): EditableList<v.InferInput<Schema>, Row> => ({
+  ...useFilteredList(list, schema),
+  ...useRowDialog<Row>(),
+});

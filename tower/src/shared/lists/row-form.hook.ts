@@ -16,6 +16,8 @@ export interface RowDialogProps<Row> {
 interface RowFormOptions<Values, Row> extends RowDialogProps<Row> {
   /** Edits the row, or creates one where that is null. */
   write: Write<never, unknown>;
+  /** The record that a new row is added to, where its route names one. */
+  parent?: { id: string };
   initial: Values;
   text: TextBundle;
   /** For the fields that are not sent as typed: what to send, and what could not be read. */
@@ -25,6 +27,7 @@ interface RowFormOptions<Values, Row> extends RowDialogProps<Row> {
 /** Adds a row to a list, or edits one. */
 export const useRowForm = <Values extends FieldValues, Row extends { id: string }>({
   row,
+  parent,
   onClose,
   write,
   read,
@@ -42,7 +45,7 @@ export const useRowForm = <Values extends FieldValues, Row extends { id: string 
       const to = readFields(values);
       return { ...write.check(row ? { from: {}, to } : to), ...read?.(values).problems };
     },
-    save: (edit, typed) => write.send({ params: row, body: row ? edit : typed } as never),
+    save: (edit, typed) => write.send({ params: row ?? parent, body: row ? edit : typed } as never),
     onDone: () => {
       showToast(t('saved'));
       onClose();

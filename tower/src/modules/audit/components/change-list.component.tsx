@@ -1,8 +1,9 @@
 import type { CompanyAuditEntry } from '@haulnote/contract/audit/audit.route';
+import { describeReceivingHours } from '@haulnote/presentation/planning/receiving-hours.util';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { useSettingNames } from '../../settings';
 import { auditText } from '../audit.locales';
 
@@ -10,6 +11,7 @@ const useValueWords = (): ((field: string, value: unknown) => string) => {
   const t = useText<string>(auditText);
   const term = useText<string>(termText);
   const format = useFormat();
+  const language = useLanguage();
   const byField: Record<string, (value: string) => string> = {
     ...useSettingNames(),
     role: role => t(`role.${role}`),
@@ -21,6 +23,15 @@ const useValueWords = (): ((field: string, value: unknown) => string) => {
     litres: format.number,
     date: format.day,
     plannedStart: format.dateTime,
+    windowFrom: format.dateTime,
+    windowTo: format.dateTime,
+    group: group => t(`group.${group}`),
+    outcomes: outcomes =>
+      outcomes
+        .split(',')
+        .map(outcome => term(`status.${outcome}`))
+        .join(', '),
+    receivingHours: periods => describeReceivingHours(JSON.parse(periods), language),
   };
   return (field, value) => {
     if (value === null || value === '') return t('none');

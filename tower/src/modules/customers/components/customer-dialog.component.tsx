@@ -1,4 +1,5 @@
 import type { CompanyCustomer } from '@haulnote/contract/customers/customer.schema';
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { TextField } from '../../../shared/forms/fields.component';
@@ -30,6 +31,11 @@ export const CustomerDialog = ({ row, onClose }: RowDialogProps<CompanyCustomer>
       />
       <TextField form={form} name="phone" label={t('phone')} type="tel" autoComplete="off" />
       <TextField form={form} name="email" label={t('email')} type="email" autoComplete="off" />
+      {row && (
+        <Text size="xs" c="dimmed">
+          {t('editHint')}
+        </Text>
+      )}
       <FieldConflicts form={form} />
     </FormDialog>
   );

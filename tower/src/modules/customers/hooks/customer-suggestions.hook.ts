@@ -1,14 +1,11 @@
+import type { SiteSuggestion } from '@haulnote/contract/customers/site.schema';
 import type { KnownCustomer } from '@haulnote/contract/planning/stop.schema';
-import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
-import { useSettledText } from '../../../shared/hooks/settled-text.hook';
+import { useSuggestions } from '../../../shared/hooks/suggestions.hook';
 import { customersRepository } from '../customers.repository';
+import { sitesRepository } from '../sites.repository';
 
-export const useCustomerSuggestions = (typed: string): KnownCustomer[] => {
-  const q = useSettledText(typed);
-  const { data = [] } = useLiveQuery(
-    customersRepository.suggestions,
-    { query: { q } },
-    { enabled: q !== '' },
-  );
-  return q && typed ? data : [];
-};
+export const useCustomerSuggestions = (typed: string): KnownCustomer[] =>
+  useSuggestions(customersRepository.suggestions, typed) ?? [];
+
+export const useSiteSuggestions = (typed: string): SiteSuggestion[] =>
+  useSuggestions(sitesRepository.suggestions, typed) ?? [];

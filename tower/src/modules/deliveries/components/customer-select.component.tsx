@@ -4,15 +4,9 @@ import { Select, type ComboboxItem } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { commonText } from '../../../shared/i18n/common.locales';
-import { useText } from '../../../shared/i18n/text.hook';
+import { useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import { customersRepository, useCustomerSuggestions } from '../../customers';
 import { deliveriesText } from '../deliveries.locales';
-
-// The branches of a chain share a name.
-const toOption = ({ id, name, taxId }: KnownCustomer): ComboboxItem => ({
-  value: id,
-  label: [name, taxId].filter(Boolean).join(' · '),
-});
 
 export const CustomerSelect = ({
   id,
@@ -22,6 +16,14 @@ export const CustomerSelect = ({
   onChange(id: string | null): void;
 }): ReactNode => {
   const t = useText(deliveriesText);
+  const written = useIdentifiers();
+  // The branches of a chain share a name, and so do namesakes without a tax id.
+  const toOption = (customer: KnownCustomer): ComboboxItem => ({
+    value: customer.id,
+    label: [customer.name, written.taxId(customer.taxId) || customer.addressText]
+      .filter(Boolean)
+      .join(' · '),
+  });
   const [typed, setTyped] = useState('');
   const matches = useCustomerSuggestions(typed);
   const { data: chosen = [] } = useLiveQuery(

@@ -14,7 +14,6 @@ export const SelectionBar = ({ rows, chosen, choose, moves }: Selection): ReactN
   return (
     <Group gap="xs" pl={17}>
       <Checkbox
-        radius="sm"
         aria-label={t('selectAll')}
         checked={count === rows.length}
         indeterminate={count > 0 && count < rows.length}

@@ -1,34 +1,16 @@
 import { isLocated, NOWHERE } from '@haulnote/contract/core/place.util';
-import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { deliveredQuantityOf } from '@haulnote/contract/deliveries/invoice-result.rule';
-import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { useFormat, useText } from '../../../shared/i18n/text.hook';
-import { Fact } from '../../../shared/ui/fact.component';
+import { useFormat, useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import { TypedText } from '../../../shared/ui/text.component';
 import { MapView, type MapViewPin } from '../../map';
 import { MediaThumb } from '../../media';
 import { NoteProof } from '../../proof';
+import { NoteCounts } from '../../stops';
 import { deviationsText } from '../deviations.locales';
-import { kindText } from '../kind.locales';
-
-const Shortfall = ({ delivery, note }: { delivery: Delivery; note: Note }): ReactNode => {
-  const t = useText(kindText);
-  const { number } = useFormat();
-  return delivery.invoices
-    .flatMap(({ items }) => items)
-    .map(item => ({ ...item, delivered: deliveredQuantityOf(item, note) }))
-    .filter(({ delivered, quantity }) => delivered !== null && Number(delivered) < Number(quantity))
-    .map(({ id, description, delivered, quantity, unit }) => (
-      <Fact key={id} label={description}>
-        {t('shortfall', { delivered: number(delivered ?? 0), quantity: number(quantity), unit })}
-      </Fact>
-    ));
-};
 
 const ExpenseProof = ({
   expense,
@@ -62,6 +44,7 @@ const ExpenseProof = ({
 export const Evidence = ({ deviation }: { deviation: DeviationDetail }): ReactNode => {
   const t = useText(deviationsText);
   const term = useText(termText);
+  const written = useIdentifiers();
   const { id, delivery, expense, journeyEvent, context } = deviation;
   const note =
     deviation.subject === 'note'
@@ -96,23 +79,27 @@ export const Evidence = ({ deviation }: { deviation: DeviationDetail }): ReactNo
   }
   if (!hasRecord && pins.length === 0) return null;
 
+  const hasCounts = note && (note.outcome === 'partial' || note.flag || note.missedEdit);
+
   return (
-    <Group align="flex-start">
-      {hasRecord && (
-        <Stack gap="xs" flex="1 1 380px" miw={0}>
-          {delivery && <Text c="dimmed">{delivery.addressText}</Text>}
-          {note && <NoteProof note={note} />}
-          {delivery && note?.outcome === 'partial' && <Shortfall delivery={delivery} note={note} />}
-          {expense && <ExpenseProof expense={expense} />}
-          {journeyEvent && <Text fw={700}>{term(`journey.${journeyEvent.type}`)}</Text>}
-          <TypedText>{journeyEvent?.note}</TypedText>
-        </Stack>
-      )}
-      {pins.length > 0 && (
-        <Box flex="1 1 320px">
-          <MapView label={t('map')} height={260} pins={pins} />
-        </Box>
-      )}
-    </Group>
+    <>
+      <Group align="flex-start">
+        {hasRecord && (
+          <Stack gap="xs" flex="1 1 380px" miw={0}>
+            {delivery && <Text c="dimmed">{written.address(delivery.addressText)}</Text>}
+            {note && <NoteProof note={note} invoices={delivery?.invoices} />}
+            {expense && <ExpenseProof expense={expense} />}
+            {journeyEvent && <Text fw={700}>{term(`journey.${journeyEvent.type}`)}</Text>}
+            <TypedText>{journeyEvent?.note}</TypedText>
+          </Stack>
+        )}
+        {pins.length > 0 && (
+          <Box flex="1 1 320px">
+            <MapView label={t('map')} height={260} pins={pins} />
+          </Box>
+        )}
+      </Group>
+      {delivery && hasCounts && <NoteCounts stop={delivery} note={note} />}
+    </>
   );
 };

@@ -1,7 +1,7 @@
 import type { SearchHits } from '@haulnote/contract/search/search.route';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import type { ReactNode } from 'react';
-import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { useFormat, useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import { StatusPill } from '../../../shared/ui/pill.component';
 import { pathOfStop, StopPill } from '../../stops';
 import { searchText } from '../search.locales';
@@ -21,6 +21,7 @@ export const useHitGroups = (
   const t = useText(searchText);
   const label = useText(stopText);
   const format = useFormat();
+  const written = useIdentifiers();
   if (!found) return [];
 
   const stops = found.stops.map((stop): Hit => ({
@@ -49,7 +50,7 @@ export const useHitGroups = (
     ...found.customers.map(({ id, name, taxId }) => ({
       to: `/deliveries?customerId=${id}`,
       title: t('ofCustomer', { name }),
-      details: [taxId],
+      details: [written.taxId(taxId)],
     })),
     ...found.vehicles.map(({ id, plate, model }) => ({
       to: `/trips?vehicleId=${id}`,

@@ -5,13 +5,18 @@ import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-nu
 import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
-import { SelectField, TextField } from '../../../shared/forms/fields.component';
+import { CheckField, SelectField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { useRowForm } from '../../../shared/lists/row-form.hook';
 import { companyRepository } from '../company.repository';
-import { CHOSEN_SETTINGS, useSettingNames, type ChosenSetting } from '../hooks/setting-names.hook';
+import {
+  CHOSEN_SETTINGS,
+  STUB_SETTINGS,
+  useSettingNames,
+  type ChosenSetting,
+} from '../hooks/setting-names.hook';
 import { settingsText } from '../settings.locales';
 
 export const CompanyDialog = ({ row, onClose }: { row: Company; onClose(): void }): ReactNode => {
@@ -68,6 +73,15 @@ export const CompanyDialog = ({ row, onClose }: { row: Company; onClose(): void 
           description={limit && t('hint.expenseLimit', { limit: format.money(limit, currency) })}
           inputMode="decimal"
         />
+        {STUB_SETTINGS.map(setting => (
+          <CheckField
+            key={setting}
+            form={form}
+            name={setting}
+            label={t(setting)}
+            description={t(`hint.${setting}`)}
+          />
+        ))}
       </SimpleGrid>
       <FieldConflicts
         form={form}

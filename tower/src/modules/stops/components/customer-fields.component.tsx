@@ -1,42 +1,35 @@
-import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
-import type { KnownCustomer } from '@haulnote/contract/planning/stop.schema';
+import type { SiteSuggestion } from '@haulnote/contract/customers/site.schema';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
-import { Button, Combobox, Group, Text, TextInput, useCombobox } from '@mantine/core';
+import { Combobox, Group, Text, TextInput, useCombobox } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { IoPersonOutline } from 'react-icons/io5';
 import { TextField, useField } from '../../../shared/forms/fields.component';
-import { useText } from '../../../shared/i18n/text.hook';
-import { Banner } from '../../../shared/ui/banner.component';
-import { useCustomerSuggestions } from '../../customers';
+import { useIdentifiers, useText } from '../../../shared/i18n/text.hook';
+import { useCustomerSuggestions, useSiteSuggestions } from '../../customers';
 import { stopFormText } from '../stop-form.locales';
-import { BLANK_STOP, type StopForm } from '../stop-values.rule';
+import type { StopForm } from '../stop-values.rule';
 
 interface CustomerFieldsProps {
   form: StopForm;
-  onPick(customer: KnownCustomer): void;
+  onPick(site: SiteSuggestion): void;
 }
 
-/** A known customer's details are shown, not edited: other stops share them. */
+/** The stop's own name and contact. Typing a name offers the known sites. */
 export const CustomerFields = ({ form, onPick }: CustomerFieldsProps): ReactNode => {
   const t = useText(stopFormText);
   const label = useText(stopText);
+  const written = useIdentifiers();
   const combobox = useCombobox({ onDropdownClose: () => combobox.resetSelectedOption() });
   const name = useField({ form, name: 'customer.name' });
-  const [customer, isKnown] = useWatch({
-    control: form.control,
-    name: ['customer', 'isKnownCustomer'],
-  });
-  const suggestions = useCustomerSuggestions(isKnown ? '' : customer.name);
-  const twin = [...useCustomerSuggestions(isKnown ? '' : customer.taxId), ...suggestions].find(
-    known => customerIdentityOf(known) === customerIdentityOf(customer),
+  const customer = useWatch({ control: form.control, name: 'customer' });
+  const suggestions = useSiteSuggestions(combobox.dropdownOpened ? customer.name : '');
+  // A name that is typed over keeps its tax id, so the form says whose that is.
+  const owner = useCustomerSuggestions(customer.taxId).find(
+    known =>
+      written.taxId(known.taxId) === written.taxId(customer.taxId) && known.name !== customer.name,
   );
 
   const rename = (typed: string): void => {
-    if (isKnown) {
-      form.setValue('customer', BLANK_STOP.customer);
-      form.setValue('isKnownCustomer', false);
-    }
     name.onChange(typed);
     combobox.openDropdown();
     combobox.resetSelectedOption();
@@ -72,40 +65,26 @@ export const CustomerFields = ({ form, onPick }: CustomerFieldsProps): ReactNode
                   {known.name}
                 </Text>
                 <Text size="xs" truncate>
-                  {[known.taxId, known.addressText].filter(Boolean).join(' · ')}
+                  {[written.taxId(known.taxId), written.address(known.addressText)]
+                    .filter(Boolean)
+                    .join(' · ')}
                 </Text>
               </Combobox.Option>
             ))}
           </Combobox.Options>
         </Combobox.Dropdown>
       </Combobox>
-      {isKnown ? (
-        <Banner tone="neutral" icon={IoPersonOutline}>
-          {[customer.taxId, customer.phone, customer.email].filter(Boolean).join(' · ')}
-          <Text size="xs">{t('knownCustomer')}</Text>
-        </Banner>
-      ) : (
-        <>
-          <Group grow gap="xs" align="flex-start">
-            <TextField form={form} name="customer.taxId" label={label('taxId')} />
-            <TextField form={form} name="customer.phone" label={t('phone')} type="tel" />
-            <TextField form={form} name="customer.email" label={t('email')} type="email" />
-          </Group>
-          {twin && (
-            <Banner
-              tone="action"
-              icon={IoPersonOutline}
-              action={
-                <Button variant="default" size="xs" flex="none" onClick={() => onPick(twin)}>
-                  {t('useTwin')}
-                </Button>
-              }
-            >
-              {t('twin', { name: twin.name })}
-            </Banner>
-          )}
-        </>
-      )}
+
+      <Group grow gap="xs" align="flex-start">
+        <TextField
+          form={form}
+          name="customer.taxId"
+          label={label('taxId')}
+          description={owner && /[1-9]/.test(owner.taxId) && t('taxIdOf', { name: owner.name })}
+        />
+        <TextField form={form} name="customer.phone" label={t('phone')} type="tel" />
+        <TextField form={form} name="customer.email" label={t('email')} type="email" />
+      </Group>
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { ActionIcon, Button, Card, Group, Stack } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { IoTrashOutline } from 'react-icons/io5';
 import { TextField } from '../../../shared/forms/fields.component';
@@ -9,8 +9,11 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
 import { palette } from '../../../shared/theme';
 import { AddButton } from '../../../shared/ui/add-button.component';
+import { UnfoldButton } from '../../../shared/ui/unfold-button.component';
+import { BLANK_INVOICE, BLANK_ITEM, type InvoiceValues } from '../invoice-values.rule';
 import { stopFormText } from '../stop-form.locales';
-import { BLANK_INVOICE, BLANK_ITEM, type StopForm } from '../stop-values.rule';
+import type { StopForm } from '../stop-values.rule';
+import { InvoiceDetailFields } from './invoice-detail-fields.component';
 
 // An invoice may hold hundreds of items, and most edits touch none of them.
 const MOST_ITEMS_UNASKED = 20;
@@ -23,7 +26,12 @@ const RemoveButton = (props: { 'aria-label': string; mt?: number; onClick(): voi
   </ActionIcon>
 );
 
-const ItemFields = ({ form, invoice }: { form: StopForm; invoice: number }): ReactNode => {
+/** `children` stand beside its button. */
+const ItemFields = ({
+  form,
+  invoice,
+  children,
+}: PropsWithChildren<{ form: StopForm; invoice: number }>): ReactNode => {
   const t = useText(stopFormText);
   const name = `invoices.${invoice}.items` as const;
   const { fields, append, remove } = useFieldArray({ control: form.control, name, keyName: 'key' });
@@ -37,9 +45,12 @@ const ItemFields = ({ form, invoice }: { form: StopForm; invoice: number }): Rea
 
   if (!isShown)
     return (
-      <Button variant="default" size="xs" w="fit-content" onClick={() => setIsShown(true)}>
-        {t('editItems', { total: fields.length })}
-      </Button>
+      <Group gap="xs">
+        <Button variant="default" size="xs" onClick={() => setIsShown(true)}>
+          {t('editItems', { total: fields.length })}
+        </Button>
+        {children}
+      </Group>
     );
   return (
     <>
@@ -55,14 +66,38 @@ const ItemFields = ({ form, invoice }: { form: StopForm; invoice: number }): Rea
           />
         </Group>
       ))}
-      <AddButton
-        variant="default"
-        size="xs"
-        disabled={fields.length >= LIMITS.itemsPerInvoice}
-        onClick={() => append(BLANK_ITEM)}
-      >
-        {t('addItem')}
-      </AddButton>
+      <Group gap="xs">
+        <AddButton
+          variant="default"
+          size="xs"
+          disabled={fields.length >= LIMITS.itemsPerInvoice}
+          onClick={() => append(BLANK_ITEM)}
+        >
+          {t('addItem')}
+        </AddButton>
+        {children}
+      </Group>
+    </>
+  );
+};
+
+// A key alone gives a shipper and a series, so those do not count.
+const hasDetails = ({ weightKg, volumes, remark }: InvoiceValues): boolean =>
+  Boolean(weightKg || volumes || remark);
+
+const DetailsAndItems = ({ form, index }: { form: StopForm; index: number }): ReactNode => {
+  const t = useText(stopFormText);
+  const [isFilled] = useState(() => hasDetails(form.getValues(`invoices.${index}`)));
+  const [isAsked, setIsAsked] = useState(false);
+  const isUnfolded = isFilled || isAsked;
+  return (
+    <>
+      {isUnfolded && <InvoiceDetailFields form={form} index={index} takesFocus={isAsked} />}
+      <ItemFields form={form} invoice={index}>
+        {!isUnfolded && (
+          <UnfoldButton onClick={() => setIsAsked(true)}>{t('invoiceDetails')}</UnfoldButton>
+        )}
+      </ItemFields>
     </>
   );
 };
@@ -115,7 +150,7 @@ export const InvoiceFields = ({ form }: { form: StopForm }): ReactNode => {
                 onClick={() => remove(index)}
               />
             </Group>
-            <ItemFields form={form} invoice={index} />
+            <DetailsAndItems form={form} index={index} />
           </Stack>
         </Card>
       ))}

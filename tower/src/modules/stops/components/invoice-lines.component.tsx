@@ -4,47 +4,35 @@ import { Anchor, Box, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { palette, tones } from '../../../shared/theme';
-import { stopActionsText } from '../stop-actions.locales';
+import { Pill, StatusPill } from '../../../shared/ui/pill.component';
+import { mediaRepository } from '../../media';
+import { useStopWords } from '../hooks/stop-words.hook';
+import { stopDetailText } from '../stop-detail.locales';
 
 const FIRST_ITEMS = 4;
 
 const isShort = ({ quantity, deliveredQuantity }: Item): boolean =>
   deliveredQuantity !== null && Number(deliveredQuantity) < Number(quantity);
 
-/** A long invoice folds, but never hides what a partial delivery left short. */
-export const InvoiceLines = ({
-  invoice,
-  isPartial,
-}: {
-  invoice: Invoice;
-  isPartial: boolean;
-}): ReactNode => {
-  const t = useText(stopActionsText);
-  const label = useText(stopText);
+/** A long list folds, but never hides what a partial delivery left short. */
+const ItemLines = ({ invoice: { items, outcome } }: { invoice: Invoice }): ReactNode => {
+  const t = useText(stopDetailText);
   const format = useFormat();
+  const words = useStopWords();
   const [isWhole, setIsWhole] = useState(false);
-  const { number, accessKey, issuedAt, totalValue, items } = invoice;
   const shown = items.filter(
-    (item, index) => isWhole || index < FIRST_ITEMS || (isPartial && isShort(item)),
+    (item, index) => isWhole || index < FIRST_ITEMS || (outcome !== 'refused' && isShort(item)),
   );
-  const amountOf = ({ quantity, deliveredQuantity, unit }: Item): string => {
-    const ordered = `${format.number(quantity)} ${unit}`;
-    return deliveredQuantity === null
-      ? ordered
-      : t('deliveredOf', { delivered: format.number(deliveredQuantity), ordered });
-  };
+  const amountOf = (item: Item): string =>
+    item.deliveredQuantity === null
+      ? words.amount(item)
+      : t('deliveredOf', {
+          delivered: format.number(item.deliveredQuantity),
+          ordered: words.amount(item),
+        });
 
   return (
-    <Box bg={palette.page} bdrs="md" px="sm" py={8} mt="xs">
-      <Group gap="xs" wrap="nowrap" align="baseline">
-        <Text fw={700}>{label('invoice', { number })}</Text>
-        <Text size="xs" c="dimmed" flex={1}>
-          {[issuedAt && format.day(issuedAt), accessKey].filter(Boolean).join(' · ')}
-        </Text>
-        <Text fw={700} flex="none">
-          {format.money(totalValue)}
-        </Text>
-      </Group>
+    <>
       {shown.map(item => (
         <Group
           key={item.id}
@@ -57,10 +45,75 @@ export const InvoiceLines = ({
         </Group>
       ))}
       {shown.length < items.length && (
-        <Anchor component="button" onClick={() => setIsWhole(true)}>
+        <Anchor component="button" type="button" onClick={() => setIsWhole(true)}>
           {t('allItems', { total: items.length })}
         </Anchor>
       )}
-    </Box>
+    </>
   );
+};
+
+const StubMark = ({
+  invoice: { stubKey, stubRequired, outcome },
+}: {
+  invoice: Invoice;
+}): ReactNode => {
+  const t = useText(stopDetailText);
+  if (stubKey)
+    return (
+      <Anchor href={mediaRepository.urlOf(stubKey)} target="_blank" size="xs">
+        {t('stub')}
+      </Anchor>
+    );
+  return (
+    stubRequired &&
+    outcome &&
+    outcome !== 'refused' && <Pill tone="unsent">{t('stubMissing')}</Pill>
+  );
+};
+
+/** A lone invoice's result is its note's, so only several show one each. */
+export const InvoiceLines = ({ invoices }: { invoices: readonly Invoice[] }): ReactNode => {
+  const label = useText(stopText);
+  const format = useFormat();
+  const words = useStopWords();
+  return invoices.map(invoice => {
+    const { id, number, totalValue, remark, outcome, occurrenceCode, occurrenceLabel } = invoice;
+    const title = label('invoice', { number });
+    const hasResult = invoices.length > 1 && outcome;
+    const cargo = words.cargo(invoice);
+    return (
+      <Box key={id} role="group" aria-label={title} bg={palette.page} bdrs="md" px="sm" py={8}>
+        <Group gap="xs" wrap="nowrap" align="baseline">
+          <Group gap="xs" flex={1} align="baseline" style={{ rowGap: 0 }}>
+            <Text fw={700}>{title}</Text>
+            {hasResult && <StatusPill status={outcome} />}
+            <StubMark invoice={invoice} />
+            <Text size="xs" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
+              {words.issue(invoice)}
+            </Text>
+          </Group>
+          <Text fw={700} flex="none">
+            {format.money(totalValue)}
+          </Text>
+        </Group>
+        {cargo && (
+          <Text size="xs" c="dimmed">
+            {cargo}
+          </Text>
+        )}
+        {remark && (
+          <Text size="xs" c="dimmed" lineClamp={2} title={remark}>
+            {remark}
+          </Text>
+        )}
+        {hasResult && occurrenceLabel && (
+          <Text fw={600} c={tones.occurrence.ink}>
+            {occurrenceCode} · {occurrenceLabel}
+          </Text>
+        )}
+        <ItemLines invoice={invoice} />
+      </Box>
+    );
+  });
 };

@@ -1,16 +1,18 @@
 import type { Problems } from '@haulnote/contract/core/problem';
-import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
-import { Text } from '@mantine/core';
+import { Checkbox, Text } from '@mantine/core';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { useField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.util';
+import type { StopToMove } from '../stop-action.rule';
 import { stopActionsText } from '../stop-actions.locales';
 import { stopsRepository } from '../stops.repository';
+import { LateNoteWarning } from './late-note-warning.component';
 import { OpenTripSelect } from './open-trip-select.component';
+import { ReasonField } from './reason-field.component';
 
 const PLACES = { remove: 'returned', restore: 'returned', drop: 'dropped' } as const;
 
@@ -18,7 +20,8 @@ export type MoveKind = 'move' | keyof typeof PLACES;
 
 interface MoveDialogProps extends PropsWithChildren {
   kind: MoveKind;
-  stops: readonly Pick<StopSummary, 'id' | 'tripId' | 'customerName'>[];
+  /** Kept up to date, so that a late note which arrives meanwhile is shown. */
+  stops: readonly StopToMove[];
   onClose(): void;
 }
 
@@ -28,15 +31,27 @@ export const MoveDialog = ({ kind, children, onClose, ...props }: MoveDialogProp
   // As they were when chosen, so that the server can tell if someone else has moved one since.
   const [stops] = useState(props.stops);
   const [first] = stops;
+  const lateNoteIds = new Map(
+    props.stops.flatMap(({ id, lateNoteId }) => (lateNoteId ? [[id, lateNoteId]] : [])),
+  );
+  const shownNotes = kind === 'move' ? [...lateNoteIds.values()].join() : '';
   const form = useApiForm({
-    initial: { tripId: '' },
+    initial: { tripId: '', reason: '', readNotes: '' },
     text: stopActionsText,
-    check: ({ tripId }): Problems => (kind === 'move' && !tripId ? { tripId: 'required' } : {}),
-    send: target =>
+    check: ({ tripId, readNotes }): Problems => ({
+      ...(kind === 'move' && !tripId && { tripId: 'required' }),
+      ...(shownNotes && readNotes !== shownNotes && { readNotes: 'unconfirmed' }),
+    }),
+    send: ({ tripId, reason }) =>
       stopsRepository.move.send({
         body: {
-          stops: stops.map(({ id, tripId }) => ({ id, tripId })),
-          to: kind === 'move' ? target : PLACES[kind],
+          stops: stops.map(stop => ({
+            id: stop.id,
+            tripId: stop.tripId,
+            lateNoteId: lateNoteIds.get(stop.id),
+          })),
+          to: kind === 'move' ? { tripId } : PLACES[kind],
+          reason,
         },
       }),
     onDone: () => {
@@ -45,12 +60,14 @@ export const MoveDialog = ({ kind, children, onClose, ...props }: MoveDialogProp
     },
   });
   const trip = useField({ form, name: 'tripId' });
+  const readNotes = useField({ form, name: 'readNotes' });
 
   return (
     <FormDialog
       title={t(`action.${kind}`)}
       submitLabel={t(`action.${kind}`)}
       tone={kind === 'drop' ? 'failed' : undefined}
+      size={shownNotes ? 760 : undefined}
       form={form}
       onClose={onClose}
     >
@@ -60,6 +77,19 @@ export const MoveDialog = ({ kind, children, onClose, ...props }: MoveDialogProp
         </Text>
         <Text c="dimmed">{t(`hint.${kind}`)}</Text>
       </div>
+      {shownNotes && (
+        <>
+          {[...lateNoteIds.keys()].map(id => (
+            <LateNoteWarning key={id} id={id} onLeave={onClose} />
+          ))}
+          <Checkbox
+            {...readNotes}
+            label={t('planAnyway', { count: lateNoteIds.size })}
+            checked={readNotes.value === shownNotes}
+            onChange={({ target }) => readNotes.onChange(target.checked ? shownNotes : '')}
+          />
+        </>
+      )}
       {kind === 'move' && (
         <OpenTripSelect
           {...trip}
@@ -68,6 +98,7 @@ export const MoveDialog = ({ kind, children, onClose, ...props }: MoveDialogProp
           exceptId={stops.every(({ tripId }) => tripId === first?.tripId) ? first?.tripId : null}
         />
       )}
+      {(kind === 'move' || stops.some(({ tripId }) => tripId)) && <ReasonField form={form} />}
       {children}
     </FormDialog>
   );

@@ -1,17 +1,16 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Whereabouts } from '@haulnote/contract/planning/stop.schema';
-import { Anchor, Box, Card, Center, Divider, Group, Text, Title } from '@mantine/core';
-import { Fragment, memo, type ReactNode } from 'react';
-import { Link } from 'react-router';
-import { useText } from '../../../shared/i18n/text.hook';
+import { Box, Card, Center, Group, Text, Title } from '@mantine/core';
+import { memo, type ReactNode } from 'react';
+import { useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import { Slot } from '../../../shared/slot.component';
 import { palette, statusTones } from '../../../shared/theme';
 import { bringIntoView } from '../../../shared/ui/bring-into-view.util';
 import { Pill, StatusPill } from '../../../shared/ui/pill.component';
-import { NoteProof } from '../../proof';
+import { useStopWords } from '../hooks/stop-words.hook';
 import { stopActionsText } from '../stop-actions.locales';
-import { InvoiceLines } from './invoice-lines.component';
+import { StopDetail } from './stop-detail.component';
 import { StopMenu, type StopMenuProps } from './stop-menu.component';
 import { WhereaboutsLink } from './whereabouts.component';
 
@@ -28,6 +27,8 @@ const CHOSEN = { outline: `2px solid ${palette.focus}`, scrollMargin: 72 };
 export const StopCard = memo(
   ({ tripId, departure, isChosen, ...menu }: StopCardProps): ReactNode => {
     const t = useText(stopActionsText);
+    const written = useIdentifiers();
+    const words = useStopWords();
     const { stop } = menu;
     const { customer } = stop;
     const stage = stageOf(stop);
@@ -64,9 +65,9 @@ export const StopCard = memo(
               {departure && <WhereaboutsLink stop={departure} />}
               {!isLocated(stop) && <Pill tone="neutral">{t('noPin')}</Pill>}
             </Group>
-            <Text c={palette.secondary}>{stop.addressText}</Text>
+            <Text c={palette.secondary}>{written.address(stop.addressText)}</Text>
             <Text size="xs" c="dimmed">
-              {[customer.taxId, customer.phone, customer.email].filter(Boolean).join(' · ')}
+              {words.contact(customer)}
             </Text>
           </Box>
           <Group gap="xs" justify="flex-end">
@@ -74,25 +75,7 @@ export const StopCard = memo(
           </Group>
           {!departure && <StopMenu {...menu} />}
         </Group>
-        {stop.invoices.map(invoice => (
-          <InvoiceLines key={invoice.id} invoice={invoice} isPartial={stage === 'partial'} />
-        ))}
-        {stop.notes.map(note => (
-          <Fragment key={note.id}>
-            <Divider
-              my="sm"
-              labelPosition="left"
-              label={
-                note.tripId !== tripId && (
-                  <Anchor component={Link} to={`/trips/${note.tripId}?stop=${stop.id}`} size="xs">
-                    {t('otherTrip')}
-                  </Anchor>
-                )
-              }
-            />
-            <NoteProof note={note} />
-          </Fragment>
-        ))}
+        <StopDetail stop={stop} tripId={tripId} onAction={menu.onAction} />
       </Card>
     );
   },

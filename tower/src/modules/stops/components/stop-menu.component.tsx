@@ -16,10 +16,10 @@ import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { ActionMenu } from '../../../shared/ui/action-menu.component';
 import { stopActionsText } from '../stop-actions.locales';
-import type { StopAction } from '../stop-action.rule';
+import type { MenuAction } from '../stop-action.rule';
 import type { StartStopAction } from '../hooks/stop-actions.hook';
 
-const ICONS: Record<StopAction, IconType> = {
+const ICONS: Record<MenuAction, IconType> = {
   edit: IoCreateOutline,
   earlier: IoArrowUpOutline,
   later: IoArrowDownOutline,
@@ -33,7 +33,7 @@ const ICONS: Record<StopAction, IconType> = {
 
 export interface StopMenuProps {
   stop: Delivery;
-  actions: readonly StopAction[];
+  actions: readonly MenuAction[];
   onAction: StartStopAction;
 }
 

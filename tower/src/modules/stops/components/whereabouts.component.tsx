@@ -16,8 +16,9 @@ export const ReturnPill = ({ reason }: { reason: ReturnReason }): ReactNode => (
   </Pill>
 );
 
+/** A late note comes first, since such a stop may need no planning at all. */
 export const StopPill = ({ stop }: { stop: StopSummary }): ReactNode =>
-  stop.returnReason ? (
+  stop.returnReason && !stop.lateOutcome ? (
     <ReturnPill reason={stop.returnReason} />
   ) : (
     <StatusPill status={stageOfSummary(stop)} />

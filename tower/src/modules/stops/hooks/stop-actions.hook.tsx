@@ -1,13 +1,14 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useRequest } from '../../../shared/hooks/request.hook';
 import { UnsentWarning } from '../../accounts';
 import { MoveDialog } from '../components/move-dialog.component';
 import { PositionDialog } from '../components/position-dialog.component';
 import { ReopenDialog } from '../components/reopen-dialog.component';
+import { StandDialog } from '../components/stand-dialog.component';
 import { EditStopDialog } from '../components/stop-dialogs.component';
-import type { StopAction } from '../stop-action.rule';
+import { toStopToMove, type StopAction } from '../stop-action.rule';
 import { stopActionsText } from '../stop-actions.locales';
 import { stopsRepository } from '../stops.repository';
 
@@ -26,26 +27,24 @@ interface OpenAction {
 const ActionDialog = ({
   action,
   trip,
+  latest,
   ...props
-}: OpenAction & { trip?: TripSummary; onClose(): void }): ReactNode => {
-  if (action === 'edit') return <EditStopDialog {...props} />;
+}: OpenAction & { trip?: Trip; latest?: Delivery; onClose(): void }): ReactNode => {
+  const isTripRunning = trip?.status === 'in_progress';
+  if (action === 'edit') return <EditStopDialog {...props} isWithDriver={isTripRunning} />;
+  if (action === 'stand') return <StandDialog {...props} />;
   if (action === 'position') return <PositionDialog {...props} />;
-  if (action === 'reopen')
-    return <ReopenDialog {...props} isTripRunning={trip?.status === 'in_progress'} />;
+  if (action === 'reopen') return <ReopenDialog {...props} isTripRunning={isTripRunning} />;
   const { stop, onClose } = props;
   return (
-    <MoveDialog
-      kind={action}
-      stops={[{ ...stop, customerName: stop.customer.name }]}
-      onClose={onClose}
-    >
+    <MoveDialog kind={action} stops={[toStopToMove(latest ?? stop)]} onClose={onClose}>
       {trip?.driverId && <UnsentWarning driverId={trip.driverId} />}
     </MoveDialog>
   );
 };
 
 /** The page holds the dialog, not the card, so that typed work outlives the stop's leaving the page. */
-export const useStopActions = (trip?: TripSummary): StopActions => {
+export const useStopActions = (stops: readonly Delivery[], trip?: Trip): StopActions => {
   const [open, setOpen] = useState<OpenAction | null>(null);
   const { mutate: reorder } = useRequest(stopsRepository.reorder, { text: stopActionsText });
   const start: StartStopAction = useCallback(
@@ -58,6 +57,13 @@ export const useStopActions = (trip?: TripSummary): StopActions => {
   );
   return {
     start,
-    dialog: open && <ActionDialog {...open} trip={trip} onClose={() => setOpen(null)} />,
+    dialog: open && (
+      <ActionDialog
+        {...open}
+        trip={trip}
+        latest={stops.find(({ id }) => id === open.stop.id)}
+        onClose={() => setOpen(null)}
+      />
+    ),
   };
 };

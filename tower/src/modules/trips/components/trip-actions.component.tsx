@@ -11,7 +11,7 @@ import { Slot } from '../../../shared/slot.component';
 import { ActionMenu } from '../../../shared/ui/action-menu.component';
 import { AddButton } from '../../../shared/ui/add-button.component';
 import { UnsentWarning } from '../../accounts';
-import { AddStopDialog, MoveDialog, stopFormText } from '../../stops';
+import { AddStopDialog, MoveDialog, stopFormText, toStopToMove } from '../../stops';
 import { tripsText } from '../trips.locales';
 import { CancelTripDialog, EditTripDialog } from './trip-dialogs.component';
 
@@ -67,11 +67,7 @@ export const TripActions = ({ trip }: { trip: Trip }): ReactNode => {
       {dialog === 'cancel' && <CancelTripDialog trip={trip} onClose={close} />}
       {dialog === 'add' && <AddStopDialog trip={trip} onClose={close} />}
       {dialog === 'move' && (
-        <MoveDialog
-          kind="move"
-          stops={pending.map(stop => ({ ...stop, customerName: stop.customer.name }))}
-          onClose={close}
-        >
+        <MoveDialog kind="move" stops={pending.map(toStopToMove)} onClose={close}>
           {trip.driverId && <UnsentWarning driverId={trip.driverId} />}
         </MoveDialog>
       )}

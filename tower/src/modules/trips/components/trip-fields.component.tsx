@@ -1,4 +1,4 @@
-import { fromWallTime } from '@haulnote/contract/core/company-time.util';
+import { readWallTime } from '@haulnote/contract/core/company-time.util';
 import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import type { TripDetails } from '@haulnote/contract/planning/company-trip.schema';
 import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
@@ -14,14 +14,10 @@ import { tripsText } from '../trips.locales';
 // Unlike a disabled field, this stays legible.
 const FIXED = { readOnly: true, variant: 'filled' };
 
-const WHOLE_TIME = /^[12]\d{3}-/;
-
 /** The form holds the planned start as the company's clocks show it. */
 export const readTripValues = (values: TripDetails, timeZone: string): TripDetails => ({
   ...values,
-  plannedStart: WHOLE_TIME.test(values.plannedStart)
-    ? fromWallTime(values.plannedStart, timeZone)
-    : values.plannedStart,
+  plannedStart: readWallTime(values.plannedStart, timeZone),
 });
 
 export const TripFields = ({

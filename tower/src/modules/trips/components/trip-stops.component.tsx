@@ -26,7 +26,7 @@ export const TripStops = ({ trip }: { trip: CompanyTrip }): ReactNode => {
   const common = useText(commonText);
   const stopWords = useText(stopActionsText);
   const { stage, stopId, page, show, turnTo } = useTripView();
-  const actions = useStopActions(trip);
+  const actions = useStopActions(trip.deliveries, trip);
 
   const departures = new Map(trip.formerStops.map(stop => [stop.id, stop]));
   const current = trip.deliveries.filter(({ tripId }) => tripId === trip.id);

@@ -3,7 +3,7 @@ import { RESOLVING_OUTCOMES } from '@haulnote/contract/deliveries/note.schema';
 import * as v from 'valibot';
 import { useUrlFilters, type SetFilters } from '../../../shared/hooks/url-filters.hook';
 
-export const STAGES = ['pending', 'attempted', ...RESOLVING_OUTCOMES] as const;
+export const STAGES = ['pending', 'attempted', 'late_note', ...RESOLVING_OUTCOMES] as const;
 
 const Address = v.object({
   view: v.optional(v.literal('timeline')),

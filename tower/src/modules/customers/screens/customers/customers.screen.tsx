@@ -1,27 +1,44 @@
-import type { CompanyCustomer } from '@haulnote/contract/customers/customer.schema';
-import { Anchor, Group, Text } from '@mantine/core';
+import type { CustomerSummary } from '@haulnote/contract/customers/customer.schema';
+import { Anchor, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoStorefrontOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { useText } from '../../../../shared/i18n/text.hook';
+import { useIdentifiers, useText } from '../../../../shared/i18n/text.hook';
 import { EditButton } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
+import { TwoLines } from '../../../../shared/ui/text.component';
 import { CustomerDialog } from '../../components/customer-dialog.component';
 import { customersText } from '../../customers.locales';
 import { useCustomersViewModel } from './customers.view-model';
 
 export const CustomersScreen = (): ReactNode => {
   const t = useText(customersText);
+  const written = useIdentifiers();
   const { filters, setFilters, page, dialog, openDialog } = useCustomersViewModel();
 
-  const columns: Column<CompanyCustomer>[] = [
-    { title: t('name'), render: customer => <Text fw={600}>{customer.name}</Text> },
-    { title: t('taxId'), render: customer => customer.taxId || '—' },
-    { title: t('phone'), render: customer => customer.phone || '—' },
-    { title: t('email'), render: customer => customer.email ?? '—' },
+  const columns: Column<CustomerSummary>[] = [
+    {
+      title: t('name'),
+      render: ({ id, name, taxId }) => (
+        <TwoLines detail={written.taxId(taxId)}>
+          <Anchor component={Link} to={`/customers/${id}`}>
+            {name}
+          </Anchor>
+        </TwoLines>
+      ),
+    },
+    {
+      title: t('sites'),
+      render: ({ siteCount: count, addressText }) =>
+        count > 1 ? t('siteCount', { count }) : written.address(addressText ?? '—'),
+    },
+    {
+      title: t('contact'),
+      render: ({ phone, email }) => <TwoLines detail={email}>{written.phone(phone)}</TwoLines>,
+    },
     {
       render: customer => (
         <Group justify="flex-end" wrap="nowrap">

@@ -2,7 +2,7 @@ import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { Anchor, Checkbox, Text } from '@mantine/core';
 import { Link } from 'react-router';
-import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { useFormat, useIdentifiers, useText } from '../../../../shared/i18n/text.hook';
 import type { Column } from '../../../../shared/ui/paged-table.component';
 import { TwoLines } from '../../../../shared/ui/text.component';
 import { pathOfStop, StopPill } from '../../../stops';
@@ -14,12 +14,12 @@ export const useDeliveryColumns = (selection: Selection | undefined): Column<Sto
   const t = useText(deliveriesText);
   const label = useText(stopText);
   const format = useFormat();
+  const written = useIdentifiers();
 
   const tickColumn = ({ chosen, choose }: Selection): Column<StopSummary> => ({
     width: 40,
     render: stop => (
       <Checkbox
-        radius="sm"
         aria-label={t('select', { name: stop.customerName })}
         checked={chosen.includes(stop)}
         onChange={({ target }) =>
@@ -33,7 +33,7 @@ export const useDeliveryColumns = (selection: Selection | undefined): Column<Sto
     {
       title: label('customer'),
       render: stop => (
-        <TwoLines detail={stop.addressText}>
+        <TwoLines detail={written.address(stop.addressText)}>
           <Anchor component={Link} to={pathOfStop(stop)}>
             {stop.customerName}
           </Anchor>

@@ -10,5 +10,6 @@ interface DeliveryViewModel extends StopActions {
 
 export const useDeliveryViewModel = (): DeliveryViewModel => {
   const { id = '' } = useParams();
-  return { ...useStopActions(), query: useLiveQuery(stopsRepository.one, { params: { id } }) };
+  const query = useLiveQuery(stopsRepository.one, { params: { id } });
+  return { ...useStopActions(query.data ? [query.data] : []), query };
 };

@@ -5,7 +5,7 @@ import { useText } from '../../../../shared/i18n/text.hook';
 import { IconDisc } from '../../../../shared/ui/empty-state.component';
 import { Fact } from '../../../../shared/ui/fact.component';
 import { CompanyDialog } from '../../components/company-dialog.component';
-import { CHOSEN_SETTINGS } from '../../hooks/setting-names.hook';
+import { CHOSEN_SETTINGS, STUB_SETTINGS } from '../../hooks/setting-names.hook';
 import { settingsText } from '../../settings.locales';
 import { useCompanyViewModel } from './company.view-model';
 
@@ -28,6 +28,14 @@ export const CompanyScreen = (): ReactNode => {
             {words[setting](company[setting])}
             <Text size="xs" c="dimmed" mt={4}>
               {t(`hint.${setting}`, { limit: words.expenseLimit(company.expenseLimit) })}
+            </Text>
+          </Fact>
+        ))}
+        {STUB_SETTINGS.map(setting => (
+          <Fact key={setting} label={t(setting)}>
+            {t(company[setting] ? 'yes' : 'no')}
+            <Text size="xs" c="dimmed" mt={4}>
+              {t(`hint.${setting}`)}
             </Text>
           </Fact>
         ))}

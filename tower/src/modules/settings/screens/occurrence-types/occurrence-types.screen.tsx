@@ -1,4 +1,6 @@
 import type { CompanyOccurrenceType } from '@haulnote/contract/company/company.schema';
+import { OUTCOMES } from '@haulnote/contract/deliveries/note.schema';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoWarningOutline } from 'react-icons/io5';
@@ -13,6 +15,7 @@ import { useOccurrenceTypesViewModel } from './occurrence-types.view-model';
 
 export const OccurrenceTypesScreen = (): ReactNode => {
   const t = useText(settingsText);
+  const term = useText(termText);
   const { filters, setFilters, page, dialog, openDialog } = useOccurrenceTypesViewModel();
 
   const columns: Column<CompanyOccurrenceType>[] = [
@@ -26,6 +29,14 @@ export const OccurrenceTypesScreen = (): ReactNode => {
         ) : (
           <Text c="dimmed">{t('optional')}</Text>
         ),
+    },
+    { title: t('group'), render: type => t(`group.${type.group}`) },
+    {
+      title: t('outcomes'),
+      render: ({ outcomes }) =>
+        outcomes.length === OUTCOMES.length
+          ? t('everyOutcome')
+          : outcomes.map(outcome => term(`status.${outcome}`)).join(', '),
     },
     { title: t('status'), render: type => <ActivePill isActive={type.active} /> },
     {

@@ -1,0 +1,1 @@
+export { useShipperSuggestions } from './hooks/shippers.hook';
