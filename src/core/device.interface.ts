@@ -104,7 +104,7 @@ export interface Signal {
 export interface LocalNotification {
   /** A later notification with the same id replaces this one. */
   id: string;
-  topic: 'chat' | 'driving';
+  topic: 'chat' | 'driving' | 'trip';
   /** The topic's name in the system's settings. */
   topicName: string;
   title: string;

@@ -3,6 +3,7 @@ import { catalogSlice, catalogStorage } from '../modules/catalog/store/catalog.s
 import { tripsSlice } from '../modules/catalog/store/trips.slice';
 import { chatSlice, chatStorage } from '../modules/chat/store/chat.slice';
 import { pointsSlice, pointsStorage } from '../modules/location/store/points.slice';
+import { noticesSlice, noticesStorage } from '../modules/trips/store/notices.slice';
 import { draftsSlice } from './drafts/drafts.slice';
 import { draftsStorage } from './drafts/drafts.storage';
 import { outboxSlice } from './outbox/outbox.slice';
@@ -17,6 +18,7 @@ const storedReducers = {
   points: pointsSlice.reducer,
   catalog: catalogSlice.reducer,
   chat: chatSlice.reducer,
+  notices: noticesSlice.reducer,
 };
 
 export const reducers = {
@@ -35,6 +37,7 @@ export const SLICE_STORAGE: { [Key in StoredKey]: SliceStorage<RootState[Key]> }
   points: pointsStorage,
   catalog: catalogStorage,
   chat: chatStorage,
+  notices: noticesStorage,
 };
 
 export const isKeptAfterSignOut = (rowName: string): boolean =>

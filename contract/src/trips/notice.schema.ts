@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { NullableString } from '../core/value.schema';
+import { StopRevision } from '../deliveries/revision.schema';
 
 /** `moved` is off this trip, `dropped` is given up, and `rest` is a stop for goods that a note did not cover. */
 export const NOTICE_KINDS = [
@@ -22,5 +23,9 @@ export const Notice = v.object({
   /** The operator's own words. */
   reason: NullableString,
   at: v.string(),
+  /** It came before this driver was running the trip, so it is news only if they had looked at the trip. */
+  isPlanning: v.boolean(),
+  /** The revision that an edit replaced. */
+  before: v.optional(StopRevision),
 });
 export type Notice = v.InferOutput<typeof Notice>;

@@ -2,13 +2,16 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { palette, radius, space, tones } from '../theme';
+import { layout, palette, radius, space, tones } from '../theme';
 import { useFooterHeight } from './footer-height.hook';
+import { Icon, type IconName } from './icon.component';
 import { Text } from './text.component';
 
 type ToastTone = 'done' | 'failed';
 
 const SHOWN_MS: Record<ToastTone, number> = { done: 2000, failed: 5000 };
+
+const ICONS: Record<ToastTone, IconName> = { done: 'checkmark-circle-outline', failed: 'alert-circle-outline' };
 
 export const showToast = (text: string, tone: ToastTone = 'done'): void => {
   Toast.show({ text1: text, props: { tone }, visibilityTime: SHOWN_MS[tone] });
@@ -20,9 +23,10 @@ const config: ToastConfig = {
     isVisible && (
       <View
         role="alert"
-        style={[styles.toast, { borderLeftColor: tones[props.tone as ToastTone].solid }]}
+        style={[styles.toast, props.tone === 'failed' && styles.failed]}
       >
-        <Text variant="title">{text1}</Text>
+        <Icon name={ICONS[props.tone as ToastTone]} colour={palette.onFill} />
+        <Text variant="title" colour={palette.onFill} style={layout.fill}>{text1}</Text>
       </View>
     ),
 };
@@ -43,11 +47,13 @@ export const Toasts = (): ReactNode => {
 const styles = StyleSheet.create({
   area: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden' },
   toast: {
+    ...layout.row,
+    gap: space.sm,
     width: '92%',
     padding: space.md,
-    backgroundColor: palette.card,
+    backgroundColor: palette.text,
     borderRadius: radius.group,
-    borderLeftWidth: 5,
     boxShadow: `0 4px 16px ${palette.backdrop}33`,
   },
+  failed: { backgroundColor: tones.failed.solid },
 });

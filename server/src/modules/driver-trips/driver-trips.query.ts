@@ -5,6 +5,7 @@ import type { Database } from '../../core/database/database';
 import { prepared } from '../../core/database/prepared';
 import { isOfferedTo, loadTrip, selectTripSummaries } from '../trips';
 import { driverViewOfTrip } from './driver-view.rule';
+import { loadNotices } from './notices.query';
 
 const IS_OPEN_OR_RECENT = sql<SqlBool>`(closed_at is null or closed_at > now() - interval '14 days')`;
 
@@ -24,5 +25,5 @@ export const loadDriverTrip = async (
   tripId: string,
 ): Promise<Trip> => {
   const trip = await loadTrip(db, driver.companyId, tripId, { onlyIf: isOfferedTo(driver.id) });
-  return driverViewOfTrip(trip, driver.id);
+  return driverViewOfTrip({ ...trip, notices: await loadNotices(db, tripId) }, driver.id);
 };

@@ -10,6 +10,7 @@ export {
 export { resolveStop, unresolveStop } from './resolve-stop.service';
 export { IS_SHOWN_REVISION, loadRevisions, shownColumn } from './revisions.query';
 export { refreshInvoiceResults } from './stop-invoices.service';
+export { revisionOfRow } from './stop-rows';
 export { loadStopSummaries, selectFormerStops, selectWhereabouts } from './stop-summary.query';
 export type {
   InvoiceToWrite,

@@ -5,8 +5,7 @@ import { Sheet } from '../../../shared/ui/sheet.component';
 import { Text } from '../../../shared/ui/text.component';
 import { changesWhatIsSigned } from '../draft/draft-revision.rule';
 import type { NoteDraft } from '../draft/note-draft.interface';
-import { stopChangeText } from '../stop-change.locales';
-import { StopDifference, type StopChange } from './stop-difference.component';
+import { stopChangeText, StopDifference, type StopChange } from '../../trips';
 
 interface StopChangeSheetProps {
   change: StopChange;

@@ -1,7 +1,7 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { useState } from 'react';
 import { useLanguage } from '../../../shared/i18n/text.hook';
-import type { StopChange } from '../components/stop-difference.component';
+import type { StopChange } from '../../trips';
 import { changeSinceDraft, moveToRevision } from '../draft/draft-revision.rule';
 import type { NoteDraft } from '../draft/note-draft.interface';
 

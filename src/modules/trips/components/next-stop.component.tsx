@@ -8,6 +8,7 @@ import { IconButton } from '../../../shared/ui/icon-button.component';
 import { Text } from '../../../shared/ui/text.component';
 import { DraftMark } from '../../sync';
 import { useContact } from '../hooks/contact.hook';
+import { StopMark } from '../notices/news-marks.component';
 import { stopText } from '../stop.locales';
 import { tripsText } from '../trips.locales';
 import { NumberSheet } from './number-sheet.component';
@@ -28,6 +29,7 @@ export const NextStop = ({ delivery, stopsLeft, onOpen, onRecord }: NextStopProp
         <Text variant="section" colour={palette.link}>
           {trips('nextStop')}
         </Text>
+        <StopMark delivery={delivery} />
         <Text variant="label" style={styles.count}>
           {trips('left', { count: stopsLeft })}
         </Text>

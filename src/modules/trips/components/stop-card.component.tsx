@@ -12,6 +12,7 @@ import { Card } from '../../../shared/ui/card.component';
 import { IconButton } from '../../../shared/ui/icon-button.component';
 import { DraftMark, SyncBadge } from '../../sync';
 import { useContact } from '../hooks/contact.hook';
+import { StopMark } from '../notices/news-marks.component';
 import { stopText } from '../stop.locales';
 import { NumberSheet } from './number-sheet.component';
 import { StatusPill } from './status-pill.component';
@@ -28,6 +29,7 @@ export const StopCard = memo(({ delivery, onOpen }: StopProps): ReactNode => {
       <View style={styles.strip}>
         <View style={[layout.wrap, layout.fill]}>
           <StatusPill status={stageOf(delivery)} />
+          <StopMark delivery={delivery} />
           {note && <SyncBadge recordId={note.id} />}
           <DraftMark deliveryId={delivery.id} />
         </View>

@@ -26,6 +26,7 @@ const CHIPS: [StopChip, IconName][] = [
   ['all', 'list-outline'],
   ['pending', 'time-outline'],
   ['attempted', 'refresh-outline'],
+  ['late_note', 'document-text-outline'],
   ['delivered', 'checkmark-circle-outline'],
   ['partial', 'remove-circle-outline'],
   ['refused', 'close-circle-outline'],

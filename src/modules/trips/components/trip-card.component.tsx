@@ -8,6 +8,7 @@ import { Card } from '../../../shared/ui/card.component';
 import { Icon, IconDisc, type IconName } from '../../../shared/ui/icon.component';
 import { ProgressBar } from '../../../shared/ui/progress-bar.component';
 import { Text } from '../../../shared/ui/text.component';
+import { TripMark } from '../notices/news-marks.component';
 import { tripsText } from '../trips.locales';
 import { StatusPill } from './status-pill.component';
 
@@ -44,6 +45,7 @@ export const TripCard = ({ trip, onPress }: { trip: TripSummary; onPress(): void
         </View>
         <Icon name="chevron-forward" colour={palette.decorative} />
       </View>
+      <TripMark tripId={trip.id} />
       {status === 'in_progress' && (
         <View style={layout.stack}>
           <ProgressBar done={resolvedCount} total={deliveryCount} />

@@ -14,7 +14,7 @@ import { Section } from '../../../../shared/ui/card.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
 import { Text } from '../../../../shared/ui/text.component';
 import { DraftMark } from '../../../sync';
-import { NumberSheet, StatusPill, withTrip, useContact, stopText } from '../../../trips';
+import { NumberSheet, StatusPill, StopNotice, withTrip, useContact, stopText } from '../../../trips';
 import { InvoiceCard } from '../../components/invoice-card.component';
 import { LateNoteBanner, RecordAgain } from '../../components/late-note.component';
 import { NoteCard } from '../../components/note-card.component';
@@ -55,6 +55,7 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
           )}
         </View>
         <DraftMark deliveryId={delivery.id} />
+        <StopNotice delivery={delivery} />
         {lateNote && isOpen(trip) && <LateNoteBanner note={lateNote} />}
         {[...notes].reverse().map(note => (
           <NoteCard key={note.id} stop={delivery} note={note} onResend={model.resenderOf(note)} />

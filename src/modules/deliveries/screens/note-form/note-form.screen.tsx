@@ -8,14 +8,13 @@ import { useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
 import { useAppSelector } from '../../../../store/store.hook';
 import { selectIsWithdrawn } from '../../../catalog';
-import { withOptionalTrip } from '../../../trips';
+import { withOptionalTrip, stopChangeText } from '../../../trips';
 import { SaveQuestionSheet } from '../../components/save-question-sheet.component';
 import { StopChangeSheet } from '../../components/stop-change-sheet.component';
 import { StopGone } from '../../components/stop-gone.component';
 import { deliveriesText } from '../../deliveries.locales';
 import { useNoteOpening, type NoteOpening } from '../../hooks/note-opening.hook';
 import { noteFormText } from '../../note-form.locales';
-import { stopChangeText } from '../../stop-change.locales';
 import { NoteFields } from './note-fields.component';
 import { useNoteFormViewModel } from './note-form.view-model';
 

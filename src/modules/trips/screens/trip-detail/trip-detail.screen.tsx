@@ -15,6 +15,7 @@ import { TripAction } from '../../components/trip-action.component';
 import { TripLinks } from '../../components/trip-links.component';
 import { TripProgress } from '../../components/trip-progress.component';
 import { withTrip } from '../../components/with-trip.component';
+import { TripNotices } from '../../notices/trip-notices.component';
 import { TripAsideContext } from '../../trip-aside.context';
 import { tripsText } from '../../trips.locales';
 import { styles } from './trip-detail.style';
@@ -63,6 +64,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
           onRecord={recordStop}
         />
       )}
+      {!isWithdrawn && <TripNotices tripId={trip.id} />}
       <StatusBanners tripId={trip.id} />
       {!nextStop && <TripProgress trip={trip} />}
       <Aside trip={trip} />

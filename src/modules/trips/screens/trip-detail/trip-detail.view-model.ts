@@ -14,6 +14,7 @@ import { useAppSelector } from '../../../../store/store.hook';
 import { selectIsWithdrawn } from '../../../catalog';
 import type { StopChip, StopFilterProps } from '../../components/stop-filter.component';
 import { useIsRunning } from '../../hooks/trip-access.hook';
+import { useFirstLook } from '../../notices/seen.hook';
 import { matchesSearch } from '../../stop-search.rule';
 
 interface TripDetailViewModel {
@@ -35,6 +36,7 @@ export const useTripDetailViewModel = (trip: Trip): TripDetailViewModel => {
   const [chip, onChip] = useState<StopChip>('all');
   const sought = useDeferredValue(search.trim());
   const { id: tripId, deliveries } = trip;
+  useFirstLook(trip);
 
   const ordered = useMemo(() => inWorkingOrder(deliveries), [deliveries]);
   const found = useMemo(

@@ -18,7 +18,7 @@ import { FirstFew } from '../../../shared/ui/first-few.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { RowGroup } from '../../../shared/ui/row.component';
 import { Text } from '../../../shared/ui/text.component';
-import { stopText } from '../../trips';
+import { stopText } from '../stop.locales';
 import { stopChangeText } from '../stop-change.locales';
 
 export interface StopChange {

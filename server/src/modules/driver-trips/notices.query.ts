@@ -1,0 +1,56 @@
+import type { Notice } from '@haulnote/contract/trips/notice.schema';
+import { sql } from 'kysely';
+import type { Database } from '../../core/database/database';
+import { loadRevisions, revisionOfRow, shownColumn } from '../stops';
+import { noticesOf, type StopEvent } from './notice.rule';
+
+// The stops that a trip was made with are no news. One transaction's rows share one `now()`.
+const loadStopEvents = async (db: Database, tripId: string): Promise<StopEvent[]> => {
+  const { rows } = await sql<StopEvent>`
+    with trip as (
+      select min(trip_revision) as first_revision, greatest(
+        max(at) filter (where type = 'trip.reassigned'),
+        (select coalesce(start_received_at, 'infinity') from trips where id = ${tripId})
+      ) as running_since
+      from events where trip_id = ${tripId}
+    )
+    select event.id::text, event.type, event.at, event.at::text as change_key,
+      details.changes #>> '{reason,to}' as reason,
+      details.changes #>> '{returnReason,to}' as return_reason,
+      event.at < running_since as is_planning,
+      event.original_id is null as is_own,
+      stop.*
+    from trip, events event,
+      lateral (
+        select coalesce((select changes from events where id = event.original_id), event.changes) as changes
+        offset 0
+      ) details,
+      lateral (
+        select deliveries.id as delivery_id, ${shownColumn('name')} as customer_name,
+          trip_id is not distinct from ${tripId} as is_on_trip,
+          status = 'pending' as is_pending,
+          event.at is not distinct from (
+            select left_at from former_stops where delivery_id = deliveries.id and trip_id = ${tripId}
+          ) as is_departure,
+          ${tripId} = any(array(select trip_id from delivery_notes where delivery_id = deliveries.id)) as has_note_on_trip
+        from deliveries where deliveries.id = any(event.stop_ids)
+        offset 0
+      ) stop
+    where event.trip_id = ${tripId} and (event.type, event.trip_revision) <> ('stops.added', first_revision)
+      and starts_with(event.type, 'stop') and event.type <> 'stops.renumbered'
+    order by event.id`.execute(db);
+  return rows;
+};
+
+export const loadNotices = async (db: Database, tripId: string): Promise<Notice[]> => {
+  const notices = noticesOf(await loadStopEvents(db, tripId));
+  const edits = notices.filter(({ kind }) => kind === 'edited');
+  const revisionsOf = await loadRevisions(
+    db,
+    edits.map(({ deliveryId }) => deliveryId),
+  );
+  return notices.map(({ editsSince, ...notice }) => {
+    const replaced = notice.kind === 'edited' && revisionsOf(notice.deliveryId)[editsSince];
+    return replaced ? { ...notice, before: revisionOfRow(replaced) } : notice;
+  });
+};
