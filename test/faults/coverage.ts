@@ -3,6 +3,7 @@ import { KINDS } from './record-kinds';
 /** The stored records that are rare enough for a run to miss them. */
 const RARE_RECORDS = {
   'a late start': (kindName, { flag }) => kindName === 'start' && flag,
+  'a postponed start': (kindName, { wasPostponed }) => kindName === 'start' && wasPostponed,
   'a late end': (kindName, { flag }) => kindName === 'end' && flag,
   'a late note': (kindName, { flag }) => kindName === 'note' && flag,
   'a partial delivery': (kindName, { items }) => kindName === 'note' && items.length > 0,

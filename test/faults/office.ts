@@ -5,7 +5,7 @@ import { plannedStop } from '../support/records';
  * What the office does behind a driver's back, through the API of the server's version. Each change
  * to a trip tells whether it was made, since the driver's work may have got there first.
  */
-export const createOffice = (version, { admin, formerDriverIds }, values) => {
+export const createOffice = (version, { admin, formerDriverIds, plannedTrips, colleaguesTrips }, values) => {
   const tryTo = async (route, input) => {
     const { status, body } = await admin.attempt(route, input);
     if (status >= 300 && status !== 409)
@@ -33,6 +33,10 @@ export const createOffice = (version, { admin, formerDriverIds }, values) => {
       },
     });
 
+  const assign = ({ id, driverId }, to: string) =>
+    driverId !== to &&
+    tryTo(version.editTrip, { params: { id }, body: version.editBody({ driverId }, { driverId: to }) });
+
   const withOtherGoods = invoice => ({
     ...invoice,
     items: [
@@ -49,8 +53,7 @@ export const createOffice = (version, { admin, formerDriverIds }, values) => {
     ),
 
     reassignTrip: onOpenTrip(async ({ id, driverId }) => {
-      const body = version.editBody({ driverId }, { driverId: (await hireDriver()).id });
-      const isMade = await tryTo(version.editTrip, { params: { id }, body });
+      const isMade = await assign({ id, driverId }, (await hireDriver()).id);
       if (isMade && !formerDriverIds.has(id)) formerDriverIds.set(id, driverId);
       return isMade;
     }),
@@ -73,6 +76,31 @@ export const createOffice = (version, { admin, formerDriverIds }, values) => {
     removeStop: onPendingStop(({ id, tripId }) =>
       tryTo(version.moveStops, { body: { stops: [{ id, tripId }], to: 'returned' } }),
     ),
+
+    dropStop: onPendingStop(({ id, tripId }) =>
+      tryTo(version.moveStops, { body: { stops: [{ id, tripId }], to: 'dropped' } }),
+    ),
+
+    moveStop: onPendingStop(({ id, tripId }) => {
+      const to = { tripId: values.pick(plannedTrips.filter(trip => trip.id !== tripId)).id };
+      return tryTo(version.moveStops, { body: { stops: [{ id, tripId }], to } });
+    }),
+
+    reopenStop: onOpenTrip(({ deliveries }) => {
+      const note = deliveries
+        .flatMap(({ notes }) => notes)
+        .find(({ flag, outcome }) => flag === null && outcome !== 'attempted');
+      if (!note) return false;
+      return tryTo(version.reopenStop, { params: { id: note.deliveryId }, body: { noteId: note.id } });
+    }),
+
+    /** Gives a driver a trip that a colleague is running. */
+    handOver: driver => onOpenTrip(trip => assign(trip, driver.id))(values.pick(colleaguesTrips).id),
+
+    takeBackHandedTrips: () =>
+      Promise.all(
+        colleaguesTrips.map(({ id, driverId }) => onOpenTrip(trip => assign(trip, driverId))(id)),
+      ),
 
     endSessions: ({ id, password }) =>
       tryTo(version.resetPassword, { params: { id }, body: { password } }),

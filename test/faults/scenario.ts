@@ -10,6 +10,7 @@ import { createValues } from './values';
 import { createWeather } from './weather';
 
 const TRIPS = 16;
+const COLLEAGUES = 2;
 const MOST_STEPS_TO_LOSE_A_REPLY = 12;
 
 const PHONE_EVENTS = {
@@ -25,6 +26,10 @@ const OFFICE_EVENTS = {
   'stop edited': 0.1,
   'stop added': 0.03,
   'stop removed': 0.02,
+  'stop dropped': 0.01,
+  'stop moved': 0.02,
+  'stop reopened': 0.03,
+  'running trip handed over': 0.3,
   'session ended': 0.01,
 };
 
@@ -38,7 +43,15 @@ const planCompany = async (version, server) => {
     );
     plannedTrips.push(await carrier.addTrip({ deliveries, driverId: drivers[count % 2].id }));
   }
-  return { admin: carrier.admin, drivers, plannedTrips, formerDriverIds: new Map() };
+  const colleaguesTrips = [];
+  for (let count = 0; count < COLLEAGUES; count++) {
+    const colleague = await carrier.addDriver();
+    const trip = await carrier.addTrip({ stops: 0, driverId: colleague.id });
+    await colleague.start(trip);
+    colleaguesTrips.push(trip);
+  }
+  const formerDriverIds = new Map(colleaguesTrips.map(({ id, driverId }) => [id, driverId]));
+  return { admin: carrier.admin, drivers, plannedTrips, colleaguesTrips, formerDriverIds };
 };
 
 /** Two drivers share one phone through whole trips in bad weather. App and server start at `version`. */
@@ -68,6 +81,12 @@ export const openScenario = async (version, server, seed: string, report) => {
     'stop edited': () => office.editStop(recentTripId()),
     'stop added': () => office.addStop(recentTripId()),
     'stop removed': () => office.removeStop(recentTripId()),
+    'stop dropped': () => office.dropStop(recentTripId()),
+    'stop moved': () => office.moveStop(recentTripId()),
+    'stop reopened': () => office.reopenStop(recentTripId()),
+    // The 1.0.0 app leaves a refused start for its driver to retry.
+    'running trip handed over': () =>
+      version.postponesStarts && phone.hasQueued('start') && office.handOver(drivers[0]),
     'session ended': () => office.endSessions(drivers[0]),
   };
 
@@ -113,6 +132,7 @@ export const openScenario = async (version, server, seed: string, report) => {
     finish: async () => {
       weather.isCalm = true;
       phone.app.kill();
+      await office.takeBackHandedTrips();
       const breaches = [];
       for (const driver of drivers) breaches.push(...(await phone.drain(driver)));
       breaches.push(...(await findBreaches(ledger, await readTower(company), report.coverage)));

@@ -8,6 +8,7 @@ const DRAIN_DEADLINE_MS = 30_000;
 export const createSharedPhone = (firstVersion, serverUrl: string, weather) => {
   const disk = createDisk();
   const startApp = version => startFaultyProcess(version, serverUrl, disk, weather);
+  const readState = () => !phone.app.isDead && phone.app.session.getState().workspace?.store.getState();
 
   const phone = {
     disk,
@@ -31,12 +32,18 @@ export const createSharedPhone = (firstVersion, serverUrl: string, weather) => {
 
     /** Whether a trip is running, with a record still queued that the server already holds. */
     isMidTripWithReplyLost: () => {
-      const state = !phone.app.isDead && phone.app.session.getState().workspace?.store.getState();
+      const state = readState();
       return Boolean(
         state &&
         phone.version.selectActiveTrip(state) &&
         phone.version.selectPendingItems(state).some(({ id }) => weather.lostReplyIds.has(id)),
       );
+    },
+
+    hasQueued: (kindName: string) => {
+      const state = readState();
+      const { selectPendingItems, kindNameOf } = phone.version;
+      return state && selectPendingItems(state).some(item => kindNameOf(item) === kindName);
     },
 
     /** Signs a driver in to send what is left, and names whatever stays. */

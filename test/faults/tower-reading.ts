@@ -32,19 +32,20 @@ const readTrip = async (admin, { id }, formerDriverIds) => {
 };
 
 /** What the server holds for one carrier, read through the Tower's API. */
-export const readTower = async ({ admin, drivers, plannedTrips, formerDriverIds }) => {
-  const trips = await Promise.all(plannedTrips.map(trip => readTrip(admin, trip, formerDriverIds)));
+export const readTower = async ({ admin, drivers, plannedTrips, colleaguesTrips, formerDriverIds }) => {
+  const trips = await Promise.all([...plannedTrips, ...colleaguesTrips].map(trip => readTrip(admin, trip, formerDriverIds)));
   const deviations = await readDeviations(admin);
   const conversations = await Promise.all(drivers.map(driver => readMessages(admin, driver)));
+  // A stop that was moved shows on each trip where it has a note.
+  const stops = new Map(trips.flatMap(({ deliveries }) => deliveries.map(stop => [stop.id, stop])));
   return {
     /** The signed-in client, for a kind whose records are not among these. */
     admin,
+    drivers,
     trips,
     deviations,
     messages: conversations.flat(),
-    notes: trips
-      .flatMap(({ deliveries }) => deliveries)
-      .flatMap(stop => stop.notes.map(note => ({ ...note, stop }))),
+    notes: [...stops.values()].flatMap(stop => stop.notes.map(note => ({ ...note, stop }))),
     /** The records of which a deviation is the only trace. */
     keptAsDeviations: (subject: string) =>
       deviations

@@ -11,9 +11,9 @@ export const kind: SimulatedKind = {
     },
   ],
   keyOf: ({ tripId }) => tripId,
-  read: ({ trips, keptAsDeviations }) => [
+  read: ({ trips, drivers, deviations, keptAsDeviations }) => [
     ...trips
-      .filter(({ startedAt }) => startedAt)
+      .filter(trip => trip.startedAt && drivers.some(({ id }) => id === trip.firstDriverId))
       .map(trip => ({
         tripId: trip.id,
         driverId: trip.firstDriverId,
@@ -21,6 +21,7 @@ export const kind: SimulatedKind = {
         odometer: trip.startOdometer,
         lat: trip.startLat,
         lng: trip.startLng,
+        wasPostponed: deviations.some(row => row.tripId === trip.id && row.kind === 'start_postponed'),
       })),
     ...keptAsDeviations('start'),
   ],

@@ -11,7 +11,7 @@ export {
   editTrip,
   getCompanyTrip,
 } from '@haulnote/contract/planning/planning.route';
-export { addStop, editStop, moveStops } from '@haulnote/contract/planning/stop.route';
+export { addStop, editStop, moveStops, reopenStop } from '@haulnote/contract/planning/stop.route';
 export { planOfStop } from '@haulnote/contract/planning/stop.rule';
 export { startServer } from '../../../server/src/server';
 export { networkTransport } from '../../../src/core/transport';
@@ -33,3 +33,6 @@ export const newItem = (kind, fields) => ({ id: randomUUID(), kind, ...fields })
 
 /** The body of a request that changes some fields of a trip or a stop. */
 export const editBody = (from, to) => ({ from, to });
+
+/** A start that meets another running trip goes through later by itself. */
+export const postponesStarts = true;
