@@ -12,7 +12,8 @@ export const NotificationTaps = (): null => {
       device.notifications.onOpen(topic => {
         const tripId = selectActiveTrip(store.getState())?.id;
         if (topic === 'chat') navigation.navigate('Chat');
-        else if (tripId) navigation.navigate(topic === 'trip' ? 'TripDetail' : 'Journey', { tripId });
+        else if (tripId)
+          navigation.navigate(topic === 'trip' ? 'TripDetail' : 'Journey', { tripId });
       }),
     [device, navigation, store],
   );

@@ -24,7 +24,10 @@ test('The driver is told what the Tower changed and why, until they have seen it
   await phone.openTrip(trip);
   await expect(phone.text('Changed')).toHaveCount(2);
   await inspectPhoneScreen(phone, 'trip-notice');
-  await phone.button(/^1 Customer 1/).first().click();
+  await phone
+    .button(/^1 Customer 1/)
+    .first()
+    .click();
   await expect(phone.text('10 CX → 50 CX')).toBeVisible();
   await inspectPhoneScreen(phone, 'stop-notice');
   await phone.back();
@@ -53,7 +56,10 @@ test('A stop with a late note is not delivered again unawares, and the trip can 
   const second = plannedStop(2);
   second.customer.phone = '2126370001 ramal 204 / 99876-0002';
   const colleague = await carrier.addDriver({ name: 'Rita Campos' });
-  const trip = await carrier.addTrip({ driverId: colleague.id, deliveries: [plannedStop(1), second] });
+  const trip = await carrier.addTrip({
+    driverId: colleague.id,
+    deliveries: [plannedStop(1), second],
+  });
   await colleague.start(trip);
   await carrier.changeTrip(trip, { driverId: carrier.driver.id });
   await colleague.deliver(trip.deliveries[0]);
@@ -64,7 +70,10 @@ test('A stop with a late note is not delivered again unawares, and the trip can 
   await phone.page.evaluate(() => {
     window.open = url => (window.handedOver = url);
   });
-  await phone.button(/^2 Customer 2/).first().click();
+  await phone
+    .button(/^2 Customer 2/)
+    .first()
+    .click();
   await expect(phone.text('00.000.002/0001-00')).toBeVisible();
   await phone.button('Message').click();
   await expect(phone.button('(21) 2637-0001')).toBeVisible();
@@ -75,6 +84,7 @@ test('A stop with a late note is not delivered again unawares, and the trip can 
 
   await phone.button(/^1 Customer 1/).click();
   await expect(phone.text(/^Rita Campos already recorded this stop/)).toBeInViewport();
+  await expect(phone.text('Signed. The Control Tower has the signature.')).toBeVisible();
   await expect(phone.button('Record delivery')).toHaveCount(0);
   await inspectPhoneScreen(phone, 'stop-late-note');
   await phone.button('Record it again').click();

@@ -5,7 +5,11 @@ import { plannedStop } from '../support/records';
  * What the office does behind a driver's back, through the API of the server's version. Each change
  * to a trip tells whether it was made, since the driver's work may have got there first.
  */
-export const createOffice = (version, { admin, formerDriverIds, plannedTrips, colleaguesTrips }, values) => {
+export const createOffice = (
+  version,
+  { admin, formerDriverIds, plannedTrips, colleaguesTrips },
+  values,
+) => {
   const tryTo = async (route, input) => {
     const { status, body } = await admin.attempt(route, input);
     if (status >= 300 && status !== 409)
@@ -35,7 +39,10 @@ export const createOffice = (version, { admin, formerDriverIds, plannedTrips, co
 
   const assign = ({ id, driverId }, to: string) =>
     driverId !== to &&
-    tryTo(version.editTrip, { params: { id }, body: version.editBody({ driverId }, { driverId: to }) });
+    tryTo(version.editTrip, {
+      params: { id },
+      body: version.editBody({ driverId }, { driverId: to }),
+    });
 
   const withOtherGoods = invoice => ({
     ...invoice,
@@ -91,11 +98,15 @@ export const createOffice = (version, { admin, formerDriverIds, plannedTrips, co
         .flatMap(({ notes }) => notes)
         .find(({ flag, outcome }) => flag === null && outcome !== 'attempted');
       if (!note) return false;
-      return tryTo(version.reopenStop, { params: { id: note.deliveryId }, body: { noteId: note.id } });
+      return tryTo(version.reopenStop, {
+        params: { id: note.deliveryId },
+        body: { noteId: note.id },
+      });
     }),
 
     /** Gives a driver a trip that a colleague is running. */
-    handOver: driver => onOpenTrip(trip => assign(trip, driver.id))(values.pick(colleaguesTrips).id),
+    handOver: driver =>
+      onOpenTrip(trip => assign(trip, driver.id))(values.pick(colleaguesTrips).id),
 
     takeBackHandedTrips: () =>
       Promise.all(

@@ -8,7 +8,8 @@ const DRAIN_DEADLINE_MS = 30_000;
 export const createSharedPhone = (firstVersion, serverUrl: string, weather) => {
   const disk = createDisk();
   const startApp = version => startFaultyProcess(version, serverUrl, disk, weather);
-  const readState = () => !phone.app.isDead && phone.app.session.getState().workspace?.store.getState();
+  const readState = () =>
+    !phone.app.isDead && phone.app.session.getState().workspace?.store.getState();
 
   const phone = {
     disk,

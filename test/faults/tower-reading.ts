@@ -32,8 +32,16 @@ const readTrip = async (admin, { id }, formerDriverIds) => {
 };
 
 /** What the server holds for one carrier, read through the Tower's API. */
-export const readTower = async ({ admin, drivers, plannedTrips, colleaguesTrips, formerDriverIds }) => {
-  const trips = await Promise.all([...plannedTrips, ...colleaguesTrips].map(trip => readTrip(admin, trip, formerDriverIds)));
+export const readTower = async ({
+  admin,
+  drivers,
+  plannedTrips,
+  colleaguesTrips,
+  formerDriverIds,
+}) => {
+  const trips = await Promise.all(
+    [...plannedTrips, ...colleaguesTrips].map(trip => readTrip(admin, trip, formerDriverIds)),
+  );
   const deviations = await readDeviations(admin);
   const conversations = await Promise.all(drivers.map(driver => readMessages(admin, driver)));
   // A stop that was moved shows on each trip where it has a note.

@@ -2,12 +2,10 @@ import { defineText } from '@haulnote/presentation/text/translate';
 
 export const stopScreenText = defineText('stopScreen', {
   en: {
-    window: 'Receives',
-    instructions: 'Instructions',
-    reference: 'Reference',
     anotherDriver: 'Another driver',
     lateNote:
       '{{driver}} already recorded this stop. The Control Tower decides whether that note stands, and you can end the trip without it.',
+    signedElsewhere: 'Signed. The Control Tower has the signature.',
     recordAgain: 'Record it again',
     againTitle: 'This stop already has a note',
     againText:
@@ -15,12 +13,10 @@ export const stopScreenText = defineText('stopScreen', {
     againConfirm: 'Record anyway',
   },
   pt: {
-    window: 'Recebe',
-    instructions: 'Instruções',
-    reference: 'Referência',
     anotherDriver: 'Outro motorista',
     lateNote:
       '{{driver}} já registrou esta parada. A Torre de Controle decide se o registro vale, e você pode encerrar a viagem sem ela.',
+    signedElsewhere: 'Assinado. A assinatura está na Torre de Controle.',
     recordAgain: 'Registrar de novo',
     againTitle: 'Esta parada já tem um registro',
     againText:
@@ -28,12 +24,10 @@ export const stopScreenText = defineText('stopScreen', {
     againConfirm: 'Registrar mesmo assim',
   },
   es: {
-    window: 'Recibe',
-    instructions: 'Instrucciones',
-    reference: 'Referencia',
     anotherDriver: 'Otro conductor',
     lateNote:
       '{{driver}} ya registró esta parada. La Torre de Control decide si ese registro vale, y puedes finalizar el viaje sin ella.',
+    signedElsewhere: 'Firmado. La firma está en la Torre de Control.',
     recordAgain: 'Registrar de nuevo',
     againTitle: 'Esta parada ya tiene un registro',
     againText:

@@ -11,7 +11,10 @@ type ToastTone = 'done' | 'failed';
 
 const SHOWN_MS: Record<ToastTone, number> = { done: 2000, failed: 5000 };
 
-const ICONS: Record<ToastTone, IconName> = { done: 'checkmark-circle-outline', failed: 'alert-circle-outline' };
+const ICONS: Record<ToastTone, IconName> = {
+  done: 'checkmark-circle-outline',
+  failed: 'alert-circle-outline',
+};
 
 export const showToast = (text: string, tone: ToastTone = 'done'): void => {
   Toast.show({ text1: text, props: { tone }, visibilityTime: SHOWN_MS[tone] });
@@ -21,12 +24,11 @@ export const showToast = (text: string, tone: ToastTone = 'done'): void => {
 const config: ToastConfig = {
   success: ({ text1, props, isVisible }) =>
     isVisible && (
-      <View
-        role="alert"
-        style={[styles.toast, props.tone === 'failed' && styles.failed]}
-      >
+      <View role="alert" style={[styles.toast, props.tone === 'failed' && styles.failed]}>
         <Icon name={ICONS[props.tone as ToastTone]} colour={palette.onFill} />
-        <Text variant="title" colour={palette.onFill} style={layout.fill}>{text1}</Text>
+        <Text variant="title" colour={palette.onFill} style={layout.fill}>
+          {text1}
+        </Text>
       </View>
     ),
 };

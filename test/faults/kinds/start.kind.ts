@@ -21,7 +21,9 @@ export const kind: SimulatedKind = {
         odometer: trip.startOdometer,
         lat: trip.startLat,
         lng: trip.startLng,
-        wasPostponed: deviations.some(row => row.tripId === trip.id && row.kind === 'start_postponed'),
+        wasPostponed: deviations.some(
+          row => row.tripId === trip.id && row.kind === 'start_postponed',
+        ),
       })),
     ...keptAsDeviations('start'),
   ],

@@ -16,6 +16,7 @@ import { showToast } from '../../../shared/ui/toast.component';
 import { SyncBadge } from '../../sync';
 import { StatusPill, stopChangeText } from '../../trips';
 import { deliveriesText } from '../deliveries.locales';
+import { stopScreenText } from '../stop-screen.locales';
 import { AcceptanceStatus } from './acceptance-status.component';
 import { NoteAdditions } from './note-additions.component';
 import { NoteInvoices } from './note-invoices.component';
@@ -31,8 +32,12 @@ export const NoteCard = ({ stop, note, onResend }: NoteCardProps): ReactNode => 
   const t = useText(deliveriesText);
   const term = useText(termText);
   const ofChange = useText(stopChangeText);
+  const ofStop = useText(stopScreenText);
   const format = useFormat();
-  const { media, device } = useWorkspace();
+  const { media, device, driverId } = useWorkspace();
+  // The server gives a driver only their own files.
+  const isOwn = note.driverId === driverId;
+  const attachments = isOwn ? note.attachments : [];
   const receiver = [
     note.receiverName && t('receivedBy', { name: note.receiverName }),
     note.receiverDoc,
@@ -50,14 +55,15 @@ export const NoteCard = ({ stop, note, onResend }: NoteCardProps): ReactNode => 
     <Card>
       <View style={layout.wrap}>
         <StatusPill status={note.outcome} />
-        <SyncBadge recordId={note.id} />
+        {isOwn ? <SyncBadge recordId={note.id} /> : <Text variant="label">{note.driverName}</Text>}
         <Text variant="meta">{format.dateTime(note.createdAt)}</Text>
       </View>
       {note.flag && <Banner tone="occurrence" text={term(`flag.${note.flag}`)} />}
       {note.missedEdit && <Banner tone="neutral" text={ofChange('kept')} />}
-      <NoteInvoices stop={stop} note={note} />
+      <NoteInvoices stop={stop} note={note} withStubs={isOwn} />
       {note.text ? <Text>{note.text}</Text> : null}
-      {note.signatureKey ? (
+      {note.signatureKey && !isOwn ? <Text>{ofStop('signedElsewhere')}</Text> : null}
+      {note.signatureKey && isOwn ? (
         <MediaImage
           source={note.signatureKey}
           label={t('signature')}
@@ -67,11 +73,11 @@ export const NoteCard = ({ stop, note, onResend }: NoteCardProps): ReactNode => 
       ) : null}
       {receiver ? <Text>{receiver}</Text> : null}
       <PhotoGrid
-        photos={note.attachments
+        photos={attachments
           .filter(({ kind }) => kind === 'photo')
           .map(({ storageKey }) => storageKey)}
       />
-      {note.attachments
+      {attachments
         .filter(({ kind }) => kind === 'file')
         .map(file => (
           <Button
@@ -83,7 +89,7 @@ export const NoteCard = ({ stop, note, onResend }: NoteCardProps): ReactNode => 
           />
         ))}
       <AcceptanceStatus note={note} onResend={onResend} />
-      <NoteAdditions note={note} tripId={stop.tripId ?? note.tripId} />
+      {isOwn && <NoteAdditions note={note} tripId={stop.tripId ?? note.tripId} />}
     </Card>
   );
 };

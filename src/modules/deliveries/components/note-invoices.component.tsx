@@ -19,9 +19,11 @@ const lacksStub = ({ stubRequired, stubKey, outcome }: Invoice): boolean =>
 const InvoiceResult = ({
   invoice,
   sharedOccurrence,
+  withStub,
 }: {
   invoice: Invoice;
   sharedOccurrence: string | null;
+  withStub: boolean;
 }): ReactNode => {
   const t = useText(deliveriesText);
   const stubs = useText(stubsText);
@@ -58,7 +60,7 @@ const InvoiceResult = ({
         ) : null}
         <FirstFew count={5}>{shortfalls}</FirstFew>
       </View>
-      {stubKey ? (
+      {stubKey && withStub ? (
         <PhotoGrid photos={[stubKey]} label={stubs('stubOf', { number })} isSmall />
       ) : null}
     </View>
@@ -66,7 +68,15 @@ const InvoiceResult = ({
 };
 
 /** A note's occurrence and each invoice's result, from the revision that was signed. One plain invoice needs no row. */
-export const NoteInvoices = ({ stop, note }: { stop: Delivery; note: Note }): ReactNode => {
+export const NoteInvoices = ({
+  stop,
+  note,
+  withStubs,
+}: {
+  stop: Delivery;
+  note: Note;
+  withStubs: boolean;
+}): ReactNode => {
   const invoices =
     note.outcome === 'attempted' || note.isRevisionLost ? [] : invoicesOfNote(stop, note);
   const isByInvoice =
@@ -86,6 +96,7 @@ export const NoteInvoices = ({ stop, note }: { stop: Delivery; note: Note }): Re
                 key={invoice.id}
                 invoice={invoice}
                 sharedOccurrence={sharedOccurrence}
+                withStub={withStubs}
               />
             ))}
           </FirstFew>

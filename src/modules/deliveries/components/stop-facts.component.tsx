@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { useCountry, useFormat, useText } from '../../../shared/i18n/text.hook';
 import type { IconName } from '../../../shared/ui/icon.component';
 import { Row, RowGroup } from '../../../shared/ui/row.component';
+import { stopChangeText } from '../../trips';
 import { deliveriesText } from '../deliveries.locales';
-import { stopScreenText } from '../stop-screen.locales';
 
 /** Where a stop is and whom to ask for. Only what is known takes a row. */
 export const StopFacts = ({ delivery }: { delivery: Delivery }): ReactNode => {
   const t = useText(deliveriesText);
-  const words = useText(stopScreenText);
+  const words = useText(stopChangeText);
   const { date, dateTime, time } = useFormat();
   const country = useCountry();
   const { customer, addressText, window, instructions, reference } = delivery;
@@ -21,12 +21,12 @@ export const StopFacts = ({ delivery }: { delivery: Delivery }): ReactNode => {
 
   const facts: [IconName, label: string, value: string | null | undefined][] = [
     ['location-outline', t('address'), formatAddress(addressText, country)],
-    ['time-outline', words('window'), window && hoursOf(window)],
-    ['information-circle-outline', words('instructions'), instructions],
+    ['time-outline', words('field.window'), window && hoursOf(window)],
+    ['information-circle-outline', words('field.instructions'), instructions],
     ['card-outline', t('document'), formatTaxId(customer.taxId, country)],
     ['call-outline', t('phone'), formatPhone(customer.phone, country)],
     ['mail-outline', t('email'), customer.email],
-    ['pricetag-outline', words('reference'), reference],
+    ['pricetag-outline', words('field.reference'), reference],
   ];
   return (
     <RowGroup>

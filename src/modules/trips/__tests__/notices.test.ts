@@ -59,7 +59,9 @@ test('behind another app, 14 moved stops are one notification, which goes once t
   await phone.sync();
   await phone.restart();
   await phone.sync();
-  expect(show.mock.calls).toMatchObject([[{ body: '14 stops taken off this trip\n“Flooded road”' }]]);
+  expect(show.mock.calls).toMatchObject([
+    [{ body: '14 stops taken off this trip\n“Flooded road”' }],
+  ]);
 
   await office.add(trip, 99);
   await phone.sync();

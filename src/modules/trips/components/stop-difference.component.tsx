@@ -10,9 +10,10 @@ import type {
   StopRevision,
 } from '@haulnote/contract/deliveries/revision.schema';
 import type { Format } from '@haulnote/presentation/text/format';
+import { formatAddress, formatPhone, formatTaxId } from '@haulnote/presentation/text/identifiers';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { useCountry, useFormat, useText } from '../../../shared/i18n/text.hook';
 import { layout, space } from '../../../shared/theme';
 import { FirstFew } from '../../../shared/ui/first-few.component';
 import { Pill } from '../../../shared/ui/pill.component';
@@ -31,12 +32,15 @@ type Shown = string | null | undefined;
 
 const ITEMS_AT_FIRST = 5;
 
-const STOP_VALUES: Record<RevisionField, (stop: StopRevision, format: Format) => Shown> = {
+const STOP_VALUES: Record<
+  RevisionField,
+  (stop: StopRevision, format: Format, country: string) => Shown
+> = {
   name: ({ customer }) => customer.name,
-  taxId: ({ customer }) => customer.taxId,
-  phone: ({ customer }) => customer.phone,
+  taxId: ({ customer }, _, country) => formatTaxId(customer.taxId, country),
+  phone: ({ customer }, _, country) => formatPhone(customer.phone, country),
   email: ({ customer }) => customer.email,
-  address: ({ addressText }) => addressText,
+  address: ({ addressText }, _, country) => formatAddress(addressText, country),
   // Coordinates would tell a driver nothing.
   pin: () => null,
   reference: ({ reference }) => reference,
@@ -110,6 +114,7 @@ const InvoiceBlock = ({
 export const StopDifference = ({ before, after, difference }: StopChange): ReactNode => {
   const t = useText(stopChangeText);
   const format = useFormat();
+  const country = useCountry();
 
   const renderWhole = ({ id, number, items }: RevisionInvoice, mark: string): ReactNode => (
     <InvoiceBlock key={id} number={number} mark={mark}>
@@ -129,8 +134,8 @@ export const StopDifference = ({ before, after, difference }: StopChange): React
             <ChangedLine
               key={field}
               label={t(`field.${field}`)}
-              before={STOP_VALUES[field](before, format)}
-              after={STOP_VALUES[field](after, format)}
+              before={STOP_VALUES[field](before, format, country)}
+              after={STOP_VALUES[field](after, format, country)}
             />
           ))}
         </View>

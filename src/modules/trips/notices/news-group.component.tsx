@@ -55,7 +55,9 @@ export const NewsGroup = ({ news, namesStops }: NewsGroupProps): ReactNode => {
         {listed.map(({ deliveryId, sequence, customerName, change }) => (
           <View key={deliveryId} style={layout.stack}>
             {namesStops && (
-              <Text variant="title">{sequence ? `${sequence}. ${customerName}` : customerName}</Text>
+              <Text variant="title">
+                {sequence ? `${sequence}. ${customerName}` : customerName}
+              </Text>
             )}
             {change && <StopDifference {...change} />}
           </View>

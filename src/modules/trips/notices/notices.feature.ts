@@ -35,7 +35,13 @@ export const noticesFeature: Feature = ({ store, device: { notifications, foregr
     const title = t('sheetTitle');
     isShown = true;
     notifications
-      .show({ id: NOTIFICATION_ID, topic: 'trip', topicName: title, title, body: headlineOf(news, t) })
+      .show({
+        id: NOTIFICATION_ID,
+        topic: 'trip',
+        topicName: title,
+        title,
+        body: headlineOf(news, t),
+      })
       .catch(ignore);
   };
 

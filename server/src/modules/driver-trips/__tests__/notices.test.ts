@@ -18,7 +18,11 @@ const runningTrip = async (stops: number) => {
   const noticesOf = async (driver = carrier.driver, of = trip) =>
     (await driver.call(getTrip, { params: of })).notices;
   const told = async (...whose) =>
-    (await noticesOf(...whose)).map(({ kind, customerName, reason }) => [kind, customerName, reason]);
+    (await noticesOf(...whose)).map(({ kind, customerName, reason }) => [
+      kind,
+      customerName,
+      reason,
+    ]);
   return { ...carrier, office: stopActions(carrier.admin), trip, noticesOf, told };
 };
 
@@ -85,7 +89,10 @@ test('to a driver who takes a trip over, earlier changes are planning and a note
   const [stop] = trip.deliveries;
   const successor = await addDriver();
   await office.add(trip, 9);
-  await admin.call(editTrip, { params: trip, body: { from: trip, to: { driverId: successor.id } } });
+  await admin.call(editTrip, {
+    params: trip,
+    body: { from: trip, to: { driverId: successor.id } },
+  });
   const { id: noteId } = await driver.deliver(stop);
   await admin.call(makeNoteStand, { params: stop, body: { noteId, reason: 'Shop confirms' } });
   expect(await noticesOf(successor)).toMatchObject([

@@ -14,7 +14,14 @@ import { Section } from '../../../../shared/ui/card.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
 import { Text } from '../../../../shared/ui/text.component';
 import { DraftMark } from '../../../sync';
-import { NumberSheet, StatusPill, StopNotice, withTrip, useContact, stopText } from '../../../trips';
+import {
+  NumberSheet,
+  StatusPill,
+  StopNotice,
+  withTrip,
+  useContact,
+  stopText,
+} from '../../../trips';
 import { InvoiceCard } from '../../components/invoice-card.component';
 import { LateNoteBanner, RecordAgain } from '../../components/late-note.component';
 import { NoteCard } from '../../components/note-card.component';
