@@ -28,7 +28,7 @@ const OFFICE_EVENTS = {
   'stop removed': 0.02,
   'stop dropped': 0.01,
   'stop moved': 0.02,
-  'stop reopened': 0.03,
+  'stop reopened': 0.1,
   'running trip handed over': 0.3,
   'session ended': 0.01,
 };
