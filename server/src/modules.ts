@@ -25,6 +25,7 @@ import { searchModule } from './modules/search/search.module';
 import { settlementModule } from './modules/settlement/settlement.module';
 import { shippersModule } from './modules/shippers/shippers.module';
 import { siteModule } from './modules/site/site.module';
+import { tasksModule } from './modules/tasks/tasks.module';
 import { vehiclesModule } from './modules/vehicles/vehicles.module';
 
 export const MODULES: readonly ServerModule[] = [
@@ -54,5 +55,6 @@ export const MODULES: readonly ServerModule[] = [
   searchModule,
   settlementModule,
   siteModule,
+  tasksModule,
   vehiclesModule,
 ];

@@ -10,6 +10,7 @@ import { acceptSockets } from './core/live/sockets';
 import type { Services } from './core/module';
 import { readSettings, type Environment, type Settings } from './core/settings';
 import { SetupError } from './core/setup-error';
+import { createBackgroundTasks } from './core/tasks/background-tasks';
 import { createTaskRunner } from './core/tasks/task-runner';
 import { MODULES } from './modules';
 
@@ -49,7 +50,21 @@ export const startServer = async (
   const live = createLive(app.server, backgroundPool, actors, onConnectionError);
   const { log } = app;
   const tasks = createTaskRunner({ settings, live, log });
-  const services: Services = { settings, environment, db, pool, actors, live, tasks, log };
+  const backgroundTasks = createBackgroundTasks(
+    { settings, db, live, log, tasks },
+    MODULES.flatMap(module => module.backgroundTasks ?? []),
+  );
+  const services: Services = {
+    settings,
+    environment,
+    db,
+    pool,
+    actors,
+    live,
+    tasks,
+    backgroundTasks,
+    log,
+  };
 
   for (const module of MODULES) await module.setUp?.(app, services);
   MODULES.flatMap(module => module.endpoints ?? []).forEach(endpoint =>
@@ -65,10 +80,11 @@ export const startServer = async (
     backgroundPool,
     MODULES.flatMap(module => module.jobs ?? []),
   );
+  backgroundTasks.watch();
 
   const stop = async (): Promise<void> => {
     const cutOff = setTimeout(tasks.stop, TASK_GRACE_MS);
-    await Promise.all([app.close(), jobs.stop()]);
+    await Promise.all([app.close(), jobs.stop(), backgroundTasks.stop()]);
     clearTimeout(cutOff);
     await tasks.stop();
     await live.io.close();

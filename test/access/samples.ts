@@ -28,6 +28,7 @@ const ID_MEANINGS = {
   vehicles: 'vehicleId',
   'occurrence-types': 'occurrenceCode',
   'company-keys': 'keyId',
+  tasks: 'taskId',
 };
 
 // A pin out at sea would be refused before its route did anything.

@@ -49,6 +49,11 @@ export const createWorld = async (server, word) => {
   const [key, spareKey] = await Promise.all(
     [1, 2].map(number => post(admin, '/tower/api/company-keys', { body: { name: word + number } })),
   );
+  const task = await server.services.db
+    .insertInto('backgroundTasks')
+    .values({ companyId: carrier.companyId, name: word, access: 'operator', input: '{}' })
+    .returning('id')
+    .executeTakeFirstOrThrow();
 
   return {
     ...carrier,
@@ -73,6 +78,7 @@ export const createWorld = async (server, word) => {
       driverId: driver.id,
       vehicleId: vehicle.id,
       keyId: spareKey.id,
+      taskId: task.id,
       occurrenceCode: word,
       spareId: (await carrier.addStaff('operator', word)).id,
       deviationId: (await carrier.deviations())[0].id,

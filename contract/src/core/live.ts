@@ -15,6 +15,8 @@ export type Topic =
   | 'occurrence-types'
   | 'company'
   | 'company-keys'
+  | 'tasks'
+  | `task:${string}`
   | 'audit';
 
 export const LIVE_EVENTS = {

@@ -8,6 +8,8 @@ import type { Database } from './database/database';
 import type { ApiError } from './http/api-error';
 import type { Live } from './live/live';
 import type { Environment, Settings } from './settings';
+import type { BackgroundTask } from './tasks/background-task';
+import type { BackgroundTasks } from './tasks/background-tasks';
 import type { TaskRunner } from './tasks/task-runner';
 
 export interface Services {
@@ -20,6 +22,7 @@ export interface Services {
   actors: Actors;
   live: Live;
   tasks: TaskRunner;
+  backgroundTasks: BackgroundTasks;
   log: FastifyBaseLogger;
 }
 
@@ -69,6 +72,7 @@ export interface ServerModule {
   endpoints?: Endpoint[];
   socketEvents?: SocketEvent[];
   jobs?: Job[];
+  backgroundTasks?: BackgroundTask[];
   /** For what a route cannot say: static files, body parsers and hooks. Runs before routes are added. */
   setUp?(app: FastifyInstance, services: Services): Promise<void>;
 }

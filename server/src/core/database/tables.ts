@@ -62,6 +62,28 @@ export interface AttachmentsTable {
   storageKey: string;
 }
 
+export interface BackgroundTasksTable {
+  access: 'operator' | 'admin';
+  attempts: Generated<number>;
+  claim: string | null;
+  claimedUntil: string | null;
+  companyId: string;
+  createdAt: Generated<string>;
+  endedAt: string | null;
+  failure: ColumnType<{ code: string; message: string } | null, string | null, string | null>;
+  id: Generated<string>;
+  input: ColumnType<unknown, string, string>;
+  isFinishingEarly: Generated<boolean>;
+  name: string;
+  progress: ColumnType<
+    import('@haulnote/contract/tasks/task.schema').TaskProgress | null,
+    string | null,
+    string | null
+  >;
+  result: ColumnType<unknown | null, string | null, string | null>;
+  state: Generated<import('@haulnote/contract/tasks/task.schema').TaskState>;
+}
+
 export interface ChatMessagesTable {
   authorId: string;
   authorName: string;
@@ -545,6 +567,7 @@ export interface Tables {
   accounts: AccountsTable;
   advances: AdvancesTable;
   attachments: AttachmentsTable;
+  backgroundTasks: BackgroundTasksTable;
   chatMessages: ChatMessagesTable;
   clientWrites: ClientWritesTable;
   companies: CompaniesTable;

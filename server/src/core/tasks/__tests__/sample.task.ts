@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { getPriority } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { invalid } from '../../http/api-error';
+import { defineBackgroundTask } from '../background-task';
 import { defineTask, type TaskContext } from '../task';
 
 const hoard: unknown[] = [];
@@ -42,5 +43,23 @@ export const sampleTask = defineTask({
     await writeFile(join(context.scratchDir, 'half-made'), act);
     context.report(process.pid);
     return ACTS[act](context);
+  },
+});
+
+/** What `keep` and `discard` were given, in the test's own process. */
+export const settled: [id: string, keptOrDiscarded: string][] = [];
+
+export const sampleBackgroundTask = defineBackgroundTask({
+  name: 'sample-background',
+  file: import.meta.url,
+  length: 'minutes',
+  access: 'admin',
+  run: (act: keyof typeof ACTS, context: TaskContext<{ share: number; pid: number }>) =>
+    sampleTask.run(act, { ...context, report: pid => context.report({ share: 0.5, pid }) }),
+  keep: async (_, { id, scratchDir }) => {
+    settled.push([id, `kept ${await readdir(scratchDir)}`]);
+  },
+  discard: async (_, { id }) => {
+    settled.push([id, 'discarded']);
   },
 });

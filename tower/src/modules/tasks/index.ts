@@ -1,0 +1,2 @@
+export { TaskProgress } from './components/task-progress.component';
+export { useTask } from './task.hook';
