@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { NewNote, OUTCOMES } from '@haulnote/contract/deliveries/note.schema';
 import type { SimulatedKind } from '../record-kinds';
 
@@ -17,7 +18,7 @@ const shortCounts = ({ invoices }, { random, decimal }) =>
 /** Some invoices are refused, and some have a stub, of their own or in another's photo. */
 const byInvoice = async ({ invoices }, { random, pick }, keepFile) => {
   const ids = invoices.map(({ id }) => id);
-  const photographed = Map.groupBy(
+  const photographed = groupBy(
     ids.filter(() => random() < 0.6),
     () => pick([1, 2]),
   );
@@ -96,10 +97,10 @@ export const kind: SimulatedKind = {
       note.outcome === outcome && (!stands(note) || note.stop.status === outcome),
     // A resend changes the number, so the acceptance kind compares the number itself.
     acceptancePhone: (phone, note) => (phone === null) === (note.acceptancePhone === null),
-    // Only the verdict is stored. A stop whose note does not stand may have been edited since.
+    // A revision is lost only if release 1.0.0 edited the stop since.
     seenEditedAt: (seenEditedAt, note) => {
-      const wasEditedSince = (note.stop.editedAt ?? '') > (seenEditedAt ?? '');
-      return note.missedEdit === wasEditedSince || (wasEditedSince && !stands(note));
+      const { editedAt } = note.revision ?? note.stop;
+      return note.isRevisionLost ? editedAt > (seenEditedAt ?? '') : editedAt === seenEditedAt;
     },
   },
 };

@@ -1,3 +1,4 @@
+import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { NewNoteInvoice } from '@haulnote/contract/deliveries/note.schema';
 import * as v from 'valibot';
 import type { SimulatedKind } from '../record-kinds';
@@ -13,7 +14,7 @@ export const kind: SimulatedKind = {
   read: ({ notes }) =>
     notes.flatMap(({ id: noteId, tripId, driverId, invoices = [] }) => {
       const withStub = invoices.filter(({ stubKey }) => stubKey);
-      return [...Map.groupBy(withStub, ({ stubKey }) => stubKey)].map(([stubKey, shown]) => ({
+      return [...groupBy(withStub, ({ stubKey }) => stubKey)].map(([stubKey, shown]) => ({
         id: stubKey,
         noteId,
         tripId,

@@ -5,6 +5,7 @@ import {
   updateOccurrenceType,
 } from '@haulnote/contract/company/company.route';
 import { updateCustomer } from '@haulnote/contract/customers/customer.route';
+import { updateSite } from '@haulnote/contract/customers/site.route';
 import { revisionOf } from '@haulnote/contract/deliveries/revision.rule';
 import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
 import { sendErpTrip } from '@haulnote/contract/erp/erp.route';
@@ -12,6 +13,7 @@ import { cancelCompanyTrip, editTrip } from '@haulnote/contract/planning/plannin
 import { editStop, getStop, listStops } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import { getDeliveryProof } from '@haulnote/contract/proof/proof.route';
+import { updateShipper } from '@haulnote/contract/shippers/shipper.route';
 import { getVehicle, updateVehicle } from '@haulnote/contract/vehicles/vehicle.route';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -88,6 +90,22 @@ const OFFICE_EDITS = {
         taxId: `77${n}`,
       }),
     ),
+  site: async ({ trip, n }) =>
+    admin.call(
+      updateSite,
+      editOf(await stored('sites', trip.deliveries[0].siteId), {
+        name: `Site ${n}`,
+        addressText: `Rua ${n}`,
+        instructions: `Gate ${n}`,
+      }),
+    ),
+  shipper: async ({ trip, n }) => {
+    const { shipperId } = await stored('invoices', trip.deliveries[0].invoices[0].id);
+    await admin.call(
+      updateShipper,
+      editOf(await stored('shippers', shipperId), { name: `Shipper ${n}`, requiresStubs: true }),
+    );
+  },
   occurrence: async ({ n }) => {
     const { rows } = await admin.call(listCompanyOccurrenceTypes, { query: { q: '35' } });
     await admin.call(updateOccurrenceType, editOf(rows[0], { label: `Reason ${n}` }));
