@@ -75,7 +75,7 @@ test('Required stubs are photographed one after another, and one is added to the
   await phone.button('Record delivery').click();
   await phone.sign();
   await phone.button('Save').click();
-  await expect(phone.text('Photograph each signed stub that is required')).toBeInViewport();
+  await expect(phone.text('A signed stub is still required for 1001, 2001, 3001')).toBeInViewport();
   await inspectPhoneScreen(phone, 'note-stubs-required');
   await phone.button('Photograph the stubs').click();
   await shoot();

@@ -3,6 +3,7 @@ import { getProfile, login, logout, refresh } from '@haulnote/contract/auth/auth
 import { listChatMessages } from '@haulnote/contract/chat/chat.route';
 import { sendTowerMessage } from '@haulnote/contract/chat/inbox.route';
 import {
+  addToNote,
   createNote,
   handBackDelivery,
   listOccurrenceTypes,
@@ -18,7 +19,14 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { signInDriver, uploadForm } from '../../dev/api-client';
 import { createCarrier } from '../support/carrier';
 import { driverActions } from '../support/driver-actions';
-import { expenseBody, journeyEventBody, noteBody, now, readingBody } from '../support/records';
+import {
+  expenseBody,
+  journeyEventBody,
+  noteBody,
+  now,
+  plannedStopWithInvoices,
+  readingBody,
+} from '../support/records';
 import { connectSocket } from '../support/socket';
 import { serverForSuite } from '../support/suite';
 import { startMemoryServer } from './memory-server';
@@ -148,6 +156,47 @@ describe.each([
     ).toEqual([409, 'id_reused']);
     const stored = await driver.fetch(getMedia, { params: { storageKey } });
     expect(bytes.equals(Buffer.from(await stored.arrayBuffer()))).toBe(true);
+  });
+
+  test('gives each invoice its result, and the stub that was added last', async () => {
+    const { driver, addTrip } = await open();
+    const deliveries = [plannedStopWithInvoices(1, 3)];
+    const trip = await addTrip({
+      driverId: driver.id,
+      stops: 1,
+      ...(open === onRealServer ? { deliveries } : { invoices: 3 }),
+    });
+    const [first, second, third] = trip.deliveries[0].invoices.map(({ id }) => id);
+    const [stubKey, storageKey] = await Promise.all(
+      [1, 2].map(() => driver.upload(randomBytes(9))),
+    );
+    await driver.start(trip);
+    const note = await driver.note(trip.deliveries[0], {
+      outcome: 'partial',
+      invoices: [
+        { id: first, stubKey },
+        { id: second, stubKey },
+        { id: third, outcome: 'refused', occurrenceCode: '08' },
+      ],
+    });
+    const body = {
+      id: randomUUID(),
+      kind: 'stub',
+      storageKey,
+      invoiceIds: [second],
+      createdAt: now(),
+    };
+    await Promise.all([1, 2].map(() => driver.call(addToNote, { params: note, body })));
+    expect((await driver.call(getTrip, { params: trip })).deliveries).toMatchObject([
+      {
+        notes: [{ additions: [{ ...body, authorId: driver.id }] }],
+        invoices: [
+          { outcome: 'delivered', occurrenceCode: null, stubKey },
+          { outcome: 'delivered', stubKey: storageKey },
+          { outcome: 'refused', occurrenceLabel: 'Wrong price', stubKey: null },
+        ],
+      },
+    ]);
   });
 
   test('holds trips, notes and expenses to their rules', async () => {

@@ -112,3 +112,20 @@ test('a stub taken while Android ended the app goes to its invoice, and stubs ca
   const [, { stubKey }] = server.readTrip(trip).deliveries[0].invoices;
   expect(String(server.media.get(stubKey).bytes)).toBe('the second stub');
 });
+
+test('a partial delivery that refuses every invoice is offered as Refused, and each keeps its occurrence', async () => {
+  const { server, trip } = await openAppOnTrip({ stops: 1, invoices: 2 });
+  await press('Record delivery');
+  await press('Partial', 'radio');
+  await press('Refuse invoice 1001', 'checkbox');
+  await press('Order cancelled', 'radio');
+  await press('Refuse invoice 2001', 'checkbox');
+  await press('Wrong price', 'radio');
+  await press('Save');
+  await press('Save as Refused');
+  await waitFor(() =>
+    expect(server.readTrip(trip).deliveries).toMatchObject([
+      { status: 'refused', invoices: [{ occurrenceCode: '04' }, { occurrenceCode: '08' }] },
+    ]),
+  );
+});

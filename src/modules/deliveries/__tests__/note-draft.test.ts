@@ -125,7 +125,7 @@ test('stubs are required only of delivered invoices, and sign a note only where 
   const strict = { ...setting, stubRequiredIds: [second.id] };
   const signed = { signature: file(), stubs: [stubOf(first)] };
   const refusal = { refusedInvoiceIds: [second.id], invoiceOccurrences: { [second.id]: 'price' } };
-  expect(checkDraft(draftOf('delivered', signed), strict)).toEqual({ stubs: 'stub_required' });
+  expect(checkDraft(draftOf('delivered', signed), strict)).toEqual({ stubs: 'stub_required:2001' });
   expect(checkDraft(draftOf('partial', { ...signed, ...refusal }), strict)).toEqual({});
   expect(
     doubtsAbout(draftOf('partial', { ...signed, ...refusal, stubs: [stubOf(second)] }), strict),

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaImage } from '../../../shared/components/media-image.component';
 import { PhotoGrid } from '../../../shared/components/photo-grid.component';
-import { Field } from '../../../shared/forms/field.component';
+import { Field, type FieldProps } from '../../../shared/forms/field.component';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, radius } from '../../../shared/theme';
@@ -86,24 +86,21 @@ const StubSheet = ({
 };
 
 export const StubsField = ({
+  label,
   hint,
   problem,
   ...options
-}: StubTakingOptions & { hint?: string; problem?: string }): ReactNode => {
+}: StubTakingOptions & Pick<FieldProps, 'label' | 'hint' | 'problem'>): ReactNode => {
   const t = useText(stubsText);
   const stop = useText(stopText);
   const taking = useStubTaking(options);
   const { missingCount, awaited } = taking;
   const total = options.invoices.length;
+  const progress = total === 1 ? t('stub') : t('stubs', { taken: total - missingCount, total });
   const needsNoSheet = missingCount === 1 && total === 1 && !taking.isCameraDenied;
 
   return (
-    <Field
-      label={total === 1 ? t('stub') : t('stubs', { taken: total - missingCount, total })}
-      hint={hint}
-      problem={problem}
-      problemText={stubsText}
-    >
+    <Field label={label ?? progress} hint={hint} problem={problem} problemText={stubsText}>
       {taking.photos.map(({ file, numbers }) => (
         <View key={file.id} style={layout.row}>
           <PhotoGrid

@@ -65,16 +65,27 @@ const checkOccurrencesAndProof = (
   return problems;
 };
 
+const checkStubs = (
+  { revision, stubs }: NoteDraft,
+  results: DraftResult[],
+  { stubRequiredIds = [] }: NoteSetting,
+): Problems => {
+  const receivedIds = receivedIdsOf(results);
+  const numbers = revision.invoices
+    .filter(
+      ({ id }) => stubRequiredIds.includes(id) && receivedIds.includes(id) && !hasStub(stubs, id),
+    )
+    .map(({ number }) => number);
+  return numbers.length > 0 ? { stubs: `stub_required:${numbers.join(', ')}` } : {};
+};
+
 export const checkDraft = (draft: NoteDraft, setting: NoteSetting): Problems => {
   const results = resultsOfDraft(draft, setting.language);
-  const lacksStub = receivedIdsOf(results).some(
-    id => setting.stubRequiredIds?.includes(id) && !hasStub(draft.stubs, id),
-  );
   return {
     ...findProblems(FreeText, draft),
     ...checkCounts(draft, results),
     ...checkOccurrencesAndProof(draft, results, setting),
-    ...(lacksStub && { stubs: 'stub_required' }),
+    ...checkStubs(draft, results, setting),
     ...(asksAcceptance(draft) && !toE164(draft.phone, setting.country) && { phone: 'not_a_phone' }),
   };
 };

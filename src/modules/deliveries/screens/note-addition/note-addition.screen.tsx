@@ -23,6 +23,8 @@ export const NoteAdditionScreen = withOptionalTrip<Routes['NoteAddition']>(funct
     <FormScreen title={t('addToNote')} subtitle={draft.customerName} submission={model}>
       {draft.invoices.length > 0 && (
         <StubsField
+          label={t('newStubs')}
+          hint={t('replaces')}
           draftId={draft.id}
           invoices={draft.invoices}
           stubs={draft.stubs}
