@@ -14,6 +14,7 @@ import { expensesModule } from './modules/expenses/expenses.module';
 import { healthModule } from './modules/health/health.module';
 import { importsModule } from './modules/imports/imports.module';
 import { journeyModule } from './modules/journey/journey.module';
+import { logbookModule } from './modules/journey/logbook.module';
 import { locationsModule } from './modules/locations/locations.module';
 import { mapsModule } from './modules/maps/maps.module';
 import { mediaModule } from './modules/media/media.module';
@@ -46,6 +47,7 @@ export const MODULES: readonly ServerModule[] = [
   importsModule,
   journeyModule,
   locationsModule,
+  logbookModule,
   mapsModule,
   mediaModule,
   notesModule,

@@ -44,6 +44,7 @@ const plainValues = () => [
   'America/Sao_Paulo',
   '+5521998765432',
   `${randomUUID()}@sample.example`,
+  '2027-01',
   '2027-01-07',
   '08:00',
   new Date().toISOString(),

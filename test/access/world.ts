@@ -30,7 +30,7 @@ export const createWorld = async (server, word) => {
   await driver.start(trip);
   const note = await driver.note(resolved, { text: word });
   const expense = await driver.spend(trip, { note: word });
-  await driver.log(trip, { note: word });
+  const event = await driver.log(trip, { note: word });
   await post(driver, '/trips/:id/locations', {
     params: trip,
     body: { points: [{ at: now(), lat: 1, lng: 2 }] },
@@ -75,6 +75,7 @@ export const createWorld = async (server, word) => {
       noteId: note.id,
       expenseId: expense.id,
       advanceId,
+      replacesId: event.id,
       driverId: driver.id,
       vehicleId: vehicle.id,
       keyId: spareKey.id,

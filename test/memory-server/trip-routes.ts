@@ -10,6 +10,12 @@ import { resolvingNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
 import { checkExpense } from '@haulnote/contract/expenses/expense.rule';
 import { createJourneyEvent } from '@haulnote/contract/journey/journey.route';
+import {
+  logbookTripOf,
+  mergeLogbooks,
+  recordsOnTrip,
+} from '@haulnote/contract/journey/logbook-parts.rule';
+import { getOwnLogbook } from '@haulnote/contract/journey/logbook.route';
 import { sendLocations } from '@haulnote/contract/locations/location.route';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
@@ -80,6 +86,16 @@ export const tripRoutes = state => {
       if (!tripsOf(actor).includes(trips.get(params.id))) throw notFound();
       return readTrip(params);
     }),
+    handle(getOwnLogbook, ({ actor }) =>
+      mergeLogbooks(
+        [...trips.values()]
+          .map(trip => ({
+            trips: [logbookTripOf(trip, tripsOf(actor).includes(trip))],
+            ...recordsOnTrip(trip, actor.id),
+          }))
+          .filter(({ events, visits }) => events.length + visits.length > 0),
+      ),
+    ),
     handle(sendLocations, () => DONE),
 
     handle(uploadMedia, async ({ actor, request }) => {

@@ -44,6 +44,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'expenses.paid_by': contract('expenses/expense.schema', "Expense['paidBy']"),
   'expenses.review_status': contract('expenses/expense.schema', 'ReviewStatus'),
   'import_layouts.layout': contract('imports/import.schema', 'Layout'),
+  'journey_events.correction': contract('journey/journey.schema', 'Correction'),
   'journey_events.flag': contract('trips/record.schema', 'LateFlag'),
   'journey_events.type': contract('journey/journey.schema', "JourneyEvent['type']"),
   'note_additions.kind': contract('deliveries/note.schema', 'AdditionKind'),

@@ -4,6 +4,7 @@ export const AUDIT_SUBJECTS = [
   'import',
   'expense',
   'advance',
+  'journey_event',
   'deviation',
   'driver',
   'operator',

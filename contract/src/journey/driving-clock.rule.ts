@@ -1,6 +1,7 @@
 import type { DrivingPreset, LimitRule } from './driving-presets';
 import { MINUTE_MS, wholeMinutes } from './journey.rule';
-import { periodsOf, type Activity, type LoggedTrip, type Period } from './logbook.rule';
+import { periodsOf, type Activity, type Period } from './logbook.rule';
+import type { Logbook } from './logbook.schema';
 
 /** What adds to each count, and what may not go on once it is past its limit. */
 const SCOPES: Record<LimitRule, Record<'counted' | 'barred', Activity[]>> = {
@@ -64,13 +65,15 @@ const addPeriod = (count: Count, { tripId, activity, from, to }: Period): void =
 const after = (since: number | null, minutes: number): number | null =>
   since === null ? null : since + Math.round(minutes * MINUTE_MS);
 
-/** Reads one driver's clocks from their journey events. */
+/** Reads one driver's clocks from their logbook. */
 export const readDrivingClocks = (
-  trips: readonly LoggedTrip[],
+  logbook: Logbook,
   preset: DrivingPreset,
   now: number,
 ): DrivingClocks => {
-  const periods = periodsOf(trips, now);
+  const periods = periodsOf(logbook, now).filter(
+    ({ from, to }, index, all) => to > from || index === all.length - 1,
+  );
   const counts: Count[] = [];
   const standing = new Map<LimitRule, Count>();
   let owed = preset.fullBreak;

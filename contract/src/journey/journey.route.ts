@@ -4,7 +4,7 @@ import { pageEntries, pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Day, Id, NullableNumber } from '../core/value.schema';
 import { Receipt } from '../trips/record.schema';
-import { JOURNEY_TYPES, JourneyEvent, NewJourneyEvent } from './journey.schema';
+import { Correction, JOURNEY_TYPES, JourneyEvent, NewJourneyEvent } from './journey.schema';
 
 export const createJourneyEvent = defineRoute({
   method: 'POST',
@@ -20,8 +20,11 @@ export const CompanyJourneyEvent = v.object({
   tripCode: v.string(),
   vehiclePlate: v.string(),
   driverName: v.string(),
-  /** From a rest or meal break to the next driving start. */
+  /** Up to the next entry; for a rest or meal break, up to the next driving start. */
   minutes: NullableNumber,
+  /** How much of a rest or meal break was rest, where other work took some of it. */
+  restMinutes: NullableNumber,
+  struckBy: v.nullable(Correction),
 });
 export type CompanyJourneyEvent = v.InferOutput<typeof CompanyJourneyEvent>;
 

@@ -1,9 +1,13 @@
 import type { Problems } from '../core/problem';
-import type { JourneyEvent, JourneyType } from './journey.schema';
+import type { JourneyType } from './journey.schema';
 
 export const MINUTE_MS = 60_000;
 
 export const wholeMinutes = (ms: number): number => Math.floor(ms / MINUTE_MS);
+
+/** By the minutes that a clock shows, so that lengths add up and agree with the times beside them. */
+export const minutesBetween = (from: number, to: number): number =>
+  wholeMinutes(to) - wholeMinutes(from);
 
 /** Compares whole minutes, since that is all that a time picker shows. */
 export const checkJourneyTime = (at: number, tripStart: number, now: number): Problems => {
@@ -11,26 +15,17 @@ export const checkJourneyTime = (at: number, tripStart: number, now: number): Pr
   return wholeMinutes(at) < wholeMinutes(tripStart) ? { at: 'before_trip_start' } : {};
 };
 
-/** Moves a picked minute's unseen seconds inside the limits. */
-export const fitJourneyTime = (at: number, tripStart: number, now: number): string =>
-  new Date(Math.min(Math.max(at, tripStart), now)).toISOString();
+/** Chooses a picked minute's unseen seconds: after every entry of that minute, and inside the limits. */
+export const fitJourneyTime = (
+  at: number,
+  tripStart: number,
+  now: number,
+  entries: readonly { from: number }[] = [],
+): string => {
+  const afterEntries = entries
+    .filter(({ from }) => wholeMinutes(from) === wholeMinutes(at))
+    .map(({ from }) => from + 1);
+  return new Date(Math.min(Math.max(at, tripStart, ...afterEntries), now)).toISOString();
+};
 
 export const isPause = (type: JourneyType): boolean => type === 'meal_break' || type === 'rest';
-
-/**
- * The minutes from each rest or meal break to the same driver's next driving start on that trip,
- * by the event's id. One with no driving start after it is left out. Takes events in time order.
- */
-export const pauseMinutes = (
-  events: readonly Pick<JourneyEvent, 'id' | 'tripId' | 'driverId' | 'type' | 'at'>[],
-): Map<string, number> => {
-  const minutes = new Map<string, number>();
-  const nextStarts = new Map<string, number>();
-  for (const { id, tripId, driverId, type, at } of [...events].reverse()) {
-    const nextStart = nextStarts.get(tripId + driverId);
-    if (type === 'driving_start') nextStarts.set(tripId + driverId, Date.parse(at));
-    else if (isPause(type) && nextStart !== undefined)
-      minutes.set(id, wholeMinutes(nextStart - Date.parse(at)));
-  }
-  return minutes;
-};

@@ -33,6 +33,17 @@ export const NewJourneyEvent = v.object({
 });
 export type NewJourneyEvent = v.InferOutput<typeof NewJourneyEvent>;
 
+/** Marks an event that the office wrote. */
+export const Correction = v.object({
+  authorName: v.string(),
+  reason: v.string(),
+  /** The event that it stands in for, which is kept. Null if it was added. */
+  replacesId: NullableString,
+  /** It only strikes that event out, and counts for nothing itself. */
+  isRemoval: v.boolean(),
+});
+export type Correction = v.InferOutput<typeof Correction>;
+
 export const JourneyEvent = v.object({
   ...recordEntries,
   type: v.picklist(JOURNEY_TYPES),
@@ -40,5 +51,6 @@ export const JourneyEvent = v.object({
   lat: NullableNumber,
   lng: NullableNumber,
   note: NullableString,
+  correction: v.optional(v.nullable(Correction)),
 });
 export type JourneyEvent = v.InferOutput<typeof JourneyEvent>;

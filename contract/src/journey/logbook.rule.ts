@@ -1,5 +1,7 @@
 import type { OrUnknown } from '../core/unknown-value';
-import type { JourneyEvent, JourneyType } from './journey.schema';
+import type { JourneyType } from './journey.schema';
+import { marksOf, type InferredSource, type Mark } from './logbook-marks.rule';
+import type { Logbook } from './logbook.schema';
 
 export type Activity = 'driving' | 'working' | 'resting';
 
@@ -16,47 +18,39 @@ export const ACTIVITIES: Record<OrUnknown<JourneyType>, Activity> = {
   unknown: 'working',
 };
 
-/** One driver's part in a trip. */
-export interface LoggedTrip {
-  id: string;
-  isRunning: boolean;
-  /** Null too when the trip was cancelled or passed to someone else. */
-  endedAt: string | null;
-  journeyEvents: readonly Pick<JourneyEvent, 'type' | 'at'>[];
-}
-
-/** From one event to the next. Times are milliseconds since the epoch. */
-export interface Period {
-  tripId: string;
-  type: JourneyType;
+/** From one entry to the next. */
+export interface Period extends Mark {
   activity: Activity;
-  from: number;
   to: number;
 }
 
-type Mark = Pick<Period, 'tripId' | 'type' | 'from'>;
-
-// Nothing runs on past a trip that is over, even if the driver never logged the end of driving.
-const marksOf = ({ id: tripId, isRunning, endedAt, journeyEvents }: LoggedTrip): Mark[] => {
-  const marks = journeyEvents.map(({ type, at }) => ({ tripId, type, from: Date.parse(at) }));
-  if (isRunning || marks.length === 0) return marks;
-  const last = marks.reduce((latest, { from }) => Math.max(latest, from), -Infinity);
-  const end = endedAt ? Date.parse(endedAt) : last;
-  const ends = last > end ? [end, last] : [end];
-  return [...marks, ...ends.map((from): Mark => ({ tripId, type: 'driving_end', from }))];
+/** What each inferred entry may bring to an end. A visit never ends a rest. */
+const ENDS: Record<InferredSource, (current: Mark | undefined) => boolean> = {
+  arrival: current => !current || current.type === 'driving_start',
+  note: current => !current || ACTIVITIES[current.type] === 'working',
+  trip_end: current => current !== undefined && current.type !== 'driving_end',
+  trip_lost: current => current !== undefined && current.type !== 'driving_end',
 };
 
-/** A driver's time up to now, in order, across their trips. */
-export const periodsOf = (trips: readonly LoggedTrip[], now: number): Period[] =>
-  // At the same instant, the running trip has the last word.
-  [...trips]
-    .sort((a, b) => Number(a.isRunning) - Number(b.isRunning))
-    .flatMap(marksOf)
-    .sort((a, b) => a.from - b.from)
-    .map((mark, index, marks) => ({
-      ...mark,
-      activity: ACTIVITIES[mark.type],
-      from: Math.min(mark.from, now),
-      to: Math.min(marks[index + 1]?.from ?? now, now),
-    }))
-    .filter(({ from, to }, index, periods) => to > from || index === periods.length - 1);
+const isEntry = (mark: Mark, previous: Mark | undefined, next: Mark | undefined): boolean => {
+  if (mark.source === 'logged') return true;
+  // Whoever logged the same thing next has said when it began.
+  if (next?.source === 'logged' && next.type === mark.type && next.tripId === mark.tripId)
+    return false;
+  const isOnTrip = previous?.tripId === mark.tripId && previous.source !== 'trip_lost';
+  return ENDS[mark.source](isOnTrip ? previous : undefined);
+};
+
+/** A driver's time up to now, in order, across their trips. Phone, server and Tower all read it here. */
+export const periodsOf = (logbook: Logbook, now: number): Period[] => {
+  const entries: Mark[] = [];
+  marksOf(logbook).forEach((mark, index, marks) => {
+    if (isEntry(mark, entries.at(-1), marks[index + 1])) entries.push(mark);
+  });
+  return entries.map((entry, index) => ({
+    ...entry,
+    activity: ACTIVITIES[entry.type],
+    from: Math.min(entry.from, now),
+    to: Math.min(entries[index + 1]?.from ?? now, now),
+  }));
+};

@@ -2,8 +2,10 @@ import { metresBetween } from '../core/place.util';
 import type { Delivery } from '../deliveries/delivery.schema';
 import type { Note } from '../deliveries/note.schema';
 import type { Advance, Expense } from '../expenses/expense.schema';
-import { MINUTE_MS, pauseMinutes, wholeMinutes } from '../journey/journey.rule';
+import { MINUTE_MS, wholeMinutes } from '../journey/journey.rule';
 import type { JourneyEvent } from '../journey/journey.schema';
+import { linesOf, type Length } from '../journey/logbook-lines.rule';
+import { logbookTripOf, recordsOnTrip } from '../journey/logbook-parts.rule';
 import { SILENCE_MINUTES } from '../locations/location.rule';
 import type { TrackPoint } from '../locations/location.schema';
 import type { CompanyTrip, FormerStop } from './company-trip.schema';
@@ -15,7 +17,7 @@ export type Moment = { id: string; at: string } & (
   | { kind: 'started' | 'ended'; odometer: number | null }
   | { kind: 'cancelled' }
   | { kind: 'note'; note: Note; stop: Delivery }
-  | { kind: 'journey'; event: JourneyEvent; minutes: number | undefined }
+  | ({ kind: 'journey'; event: JourneyEvent } & Length)
   | { kind: 'expense'; expense: Expense }
   | { kind: 'advance'; advance: Advance }
   | { kind: 'departure'; stop: FormerStop }
@@ -34,8 +36,18 @@ const milestonesOf = (trip: CompanyTrip): Moment[] =>
     ] as const
   ).flatMap(({ at, ...milestone }) => (at ? { ...milestone, id: milestone.kind, at } : []));
 
+const eventLengths = (trip: CompanyTrip): Map<string, Length> => {
+  const driverIds = new Set(trip.journeyEvents.map(({ driverId }) => driverId));
+  const lines = [...driverIds].flatMap(driverId => {
+    // A trip does not say when a driver lost it, so their last event is shown with no length.
+    const trips = [{ ...logbookTripOf(trip, driverId === trip.driverId), losses: [] }];
+    return linesOf({ trips, ...recordsOnTrip(trip, driverId) });
+  });
+  return new Map(lines.map(line => [line.id, line]));
+};
+
 const recordsOf = (trip: CompanyTrip): Moment[] => {
-  const pauses = pauseMinutes(trip.journeyEvents);
+  const lengths = eventLengths(trip);
   return [
     ...trip.deliveries.flatMap(stop =>
       stop.notes
@@ -47,7 +59,8 @@ const recordsOf = (trip: CompanyTrip): Moment[] => {
       id: event.id,
       at: event.at,
       event,
-      minutes: pauses.get(event.id),
+      minutes: lengths.get(event.id)?.minutes ?? null,
+      restMinutes: lengths.get(event.id)?.restMinutes ?? null,
     })),
     ...trip.expenses.map((expense): Moment => ({
       kind: 'expense',

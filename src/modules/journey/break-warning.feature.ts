@@ -8,9 +8,10 @@ import { Mutex } from 'async-mutex';
 import { ignore } from '../../core/async.util';
 import type { LocalNotification } from '../../core/device.interface';
 import type { Feature } from '../../session/workspace';
+import { selectLogbook } from '../catalog';
 import { horizonOf, WARNING_MS } from './clock-face.rule';
 import { journeyText } from './journey.locales';
-import { selectDrivingPreset, selectLogbook } from './store/logbook.selector';
+import { selectDrivingPreset } from './store/driving-preset.selector';
 
 interface Deadline {
   rule: LimitRule;

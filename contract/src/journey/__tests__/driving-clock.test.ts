@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { logbookOf, lostAt } from '../../../../test/support/logbooks';
 import { readDrivingClocks } from '../driving-clock.rule';
 import { DRIVING_PRESETS } from '../driving-presets';
 import { JOURNEY_TYPES } from '../journey.schema';
+import { mergeLogbooks } from '../logbook-parts.rule';
 import { ACTIVITIES } from '../logbook.rule';
 
 const at = minute => Date.UTC(2027, 0, 4) + minute * 60_000;
@@ -13,18 +15,13 @@ const [drive, rest, wait] = ['driving_start', 'rest', 'waiting'].map(type => min
   minutes,
 ]);
 
-const tripOf = (steps, from = 0, fields = {}) => ({
-  id: `from ${from}`,
-  isRunning: true,
-  endedAt: null,
-  journeyEvents: steps.map(([type], index) => ({
-    type,
-    at: iso(from + lengthOf(steps.slice(0, index))),
-  })),
-  ...fields,
-});
+const tripOf = (steps, from = 0, fields = {}) =>
+  logbookOf(
+    steps.map(([type], index) => [iso(from + lengthOf(steps.slice(0, index))), type]),
+    { id: `from ${from}`, ...fields },
+  );
 const readTrips = (rules, trips, minute) =>
-  readDrivingClocks(trips, DRIVING_PRESETS[rules], at(minute));
+  readDrivingClocks(mergeLogbooks(trips), DRIVING_PRESETS[rules], at(minute));
 const read = (rules, steps) => readTrips(rules, [tripOf(steps)], lengthOf(steps));
 const usedOf = ({ gauges }) => Object.fromEntries(gauges.map(g => [g.rule, g.usedMinutes]));
 const breachesOf = ({ breaches }) => breaches.map(({ rule, minutes }) => `${rule} ${minutes}`);
@@ -81,12 +78,12 @@ test('the clocks say when a break is due, and when the break and the rest are co
 });
 
 test('driving adds up across trips, and stops where a trip ended or was cancelled', () => {
-  const ended = tripOf([drive(200)], 0, { isRunning: false, endedAt: iso(200) });
+  const ended = tripOf([drive(200)], 0, { endedAt: iso(200) });
   expect(readTrips('brazil', [tripOf([drive(140)], 210), ended], 350).breaches).toMatchObject([
     { rule: 'break', minutes: 340, at: at(340), tripId: 'from 210' },
   ]);
-  const cancelled = tripOf([drive(20), wait(5), drive(0)], 0, { isRunning: false });
-  expect(usedOf(readTrips('brazil', [cancelled], 600))).toEqual({ break: 0, daily_work: 25 });
+  const cancelled = tripOf([drive(20), wait(5), drive(0)], 0, lostAt(iso(100)));
+  expect(usedOf(readTrips('brazil', [cancelled], 600))).toEqual({ break: 0, daily_work: 100 });
 });
 
 const anyRules = fc.constantFrom('brazil', 'eu', 'us');
@@ -135,7 +132,7 @@ test('driving on breaches a limit just after the time that was announced, and on
       for (const { rule, dueAt } of read(rules, steps).gauges) {
         if (dueAt < at(lengthOf(steps))) continue;
         const standingAt = now =>
-          readDrivingClocks([tripOf(steps)], DRIVING_PRESETS[rules], now).breaches.filter(
+          readDrivingClocks(tripOf(steps), DRIVING_PRESETS[rules], now).breaches.filter(
             breach => breach.rule === rule && breach.until === Infinity,
           );
         expect(standingAt(dueAt)).toEqual([]);
@@ -150,11 +147,8 @@ test('neither the order of arrival nor a change of trip moves a clock', () => {
   fc.assert(
     fc.property(anyRules, anySteps, anySteps, (rules, first, second) => {
       const cut = lengthOf(first);
-      const trips = [
-        tripOf(second, cut),
-        tripOf(first, 0, { isRunning: false, endedAt: iso(cut) }),
-      ];
-      trips.forEach(trip => trip.journeyEvents.reverse());
+      const trips = [tripOf(second, cut), tripOf(first, 0, { endedAt: iso(cut) })];
+      trips.forEach(trip => trip.events.reverse());
       const apart = readTrips(rules, trips, cut + lengthOf(second));
       const together = read(rules, [...first, ...second]);
       expect([apart.gauges, breachesOf(apart)]).toEqual([together.gauges, breachesOf(together)]);

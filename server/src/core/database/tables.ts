@@ -332,6 +332,11 @@ export interface InvoicesTable {
 export interface JourneyEventsTable {
   at: string;
   companyId: string;
+  correction: ColumnType<
+    import('@haulnote/contract/journey/journey.schema').Correction | null,
+    string | null,
+    string | null
+  >;
   driverId: string;
   flag: import('@haulnote/contract/trips/record.schema').LateFlag | null;
   id: string;
@@ -339,6 +344,7 @@ export interface JourneyEventsTable {
   lng: number | null;
   note: string | null;
   receivedAt: Generated<string>;
+  stands: Generated<boolean>;
   tripId: string;
   type: import('@haulnote/contract/journey/journey.schema').JourneyEvent['type'];
 }
@@ -518,6 +524,14 @@ export interface SyncReportsTable {
   reportedAt: Generated<string>;
 }
 
+export interface TripLossesTable {
+  at: Generated<string>;
+  companyId: string;
+  driverId: string;
+  regainedAt: string | null;
+  tripId: string;
+}
+
 export interface TripPositionsTable {
   at: string;
   beforeNavigation: boolean;
@@ -598,6 +612,7 @@ export interface Tables {
   stopInvoices: StopInvoicesTable;
   stopRevisions: StopRevisionsTable;
   syncReports: SyncReportsTable;
+  tripLosses: TripLossesTable;
   tripPositions: TripPositionsTable;
   trips: TripsTable;
   vehicles: VehiclesTable;

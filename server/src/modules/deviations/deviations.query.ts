@@ -18,7 +18,7 @@ const CONTEXT = sql<Deviation['context']>`case when kind <> 'silence' then conte
   else context || jsonb_build_object(
     'activity', (
       select type from journey_events
-      where trip_id = deviations.trip_id and flag is null
+      where trip_id = deviations.trip_id and flag is null and stands
         and at <= occurred_at + make_interval(mins => ${sql.lit(SILENCE_MINUTES)})
       order by at desc, received_at desc limit 1),
     'latePoints', (

@@ -11,8 +11,6 @@ import { raiseDeviation } from '../deviations';
 export interface Findings {
   driverId: string;
   tripIds: string[];
-  /** Cancelled or reassigned with no word from the driver since, which disproves nothing. */
-  cutShortTripIds: string[];
   preset: DrivingPreset;
   breaches: Breach[];
   /** What ended before this was settled earlier, and is left alone. */
@@ -36,7 +34,7 @@ const isAbout = (deviation: Raised, breach: Breach): boolean => {
 const revisionOf = (
   deviation: Raised,
   breach: Breach | undefined,
-  { preset, since, cutShortTripIds }: Findings,
+  { preset, since }: Findings,
 ): UpdateObject<Tables, 'deviations'> | null => {
   const { disproved, ...context } = deviation.context;
   const at = Date.parse(deviation.occurredAt);
@@ -49,7 +47,7 @@ const revisionOf = (
       closedAt: sql`case when closed_by is not null then closed_at end`,
     };
   }
-  if (disproved || at < since || cutShortTripIds.includes(deviation.tripId)) return null;
+  if (disproved || at < since) return null;
   // One raised under the company's earlier rules is not these rules' to disprove.
   if (!preset.limits.some(limit => isUnder(deviation, limit))) return null;
   return {

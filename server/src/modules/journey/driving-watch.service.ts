@@ -4,33 +4,63 @@ import {
 } from '@haulnote/contract/journey/driving-clock.rule';
 import { DRIVING_PRESETS } from '@haulnote/contract/journey/driving-presets';
 import { MINUTE_MS } from '@haulnote/contract/journey/journey.rule';
+import { marksOf } from '@haulnote/contract/journey/logbook-marks.rule';
+import type { Logbook } from '@haulnote/contract/journey/logbook.schema';
 import { sql } from 'kysely';
 import { NOW } from '../../core/database/database';
 import type { Job } from '../../core/module';
 import { transact, type CompanyTransaction } from '../../core/transaction';
 import { reconcileBreaches } from './breach.service';
-import { loadLogbook, type LogbookChange } from './logbook.query';
+import { loadLogbook } from './logbook.query';
 
 // Long enough for the rest of an offline day's events to arrive, and the pace at which a breach's figure grows.
 const RECHECK_MS = 2 * MINUTE_MS;
 
+/** A change to a driver's logbook, which can affect nothing before `since`. */
+interface LogbookChange {
+  driverId: string;
+  tripId: string;
+  since: string;
+}
+
 const setWatch = async (
   { db, companyId }: CompanyTransaction,
+  change: LogbookChange,
+  checkAt: number,
+): Promise<void> => {
+  await db
+    .insertInto('drivingWatches')
+    .values({ ...change, companyId, checkAt: new Date(checkAt).toISOString() })
+    .onConflict(watched =>
+      watched.column('driverId').doUpdateSet({
+        since: sql`least(driving_watches.since, excluded.since)`,
+        checkAt: sql`least(driving_watches.check_at, excluded.check_at)`,
+      }),
+    )
+    .execute();
+};
+
+/** Leaves the check to the job, so that saving a note does not wait for it. */
+export const checkDrivingTimeSoon = (
+  tx: CompanyTransaction,
+  change: LogbookChange,
+): Promise<void> => setWatch(tx, change, Date.now() + RECHECK_MS);
+
+const watchNextLimit = async (
+  tx: CompanyTransaction,
   driverId: string,
   { current, gauges }: DrivingClocks,
 ): Promise<void> => {
   const dueAt = Math.min(...gauges.map(gauge => gauge.dueAt ?? Infinity));
   if (!current || dueAt === Infinity) return;
-  await db
-    .insertInto('drivingWatches')
-    .values({
-      driverId,
-      companyId,
-      tripId: current.tripId,
-      since: new Date(current.from).toISOString(),
-      checkAt: new Date(Math.max(dueAt, current.to + RECHECK_MS)).toISOString(),
-    })
-    .execute();
+  const change = { driverId, tripId: current.tripId, since: new Date(current.from).toISOString() };
+  await setWatch(tx, change, Math.max(dueAt, current.to + RECHECK_MS));
+};
+
+/** A logged event can displace the inferred entry just before it, so that one is open to review too. */
+const settledUntil = (logbook: Logbook, changedAt: number): number => {
+  const before = marksOf(logbook).findLast(({ from }) => from < changedAt);
+  return before && before.source !== 'logged' ? before.from : changedAt;
 };
 
 /**
@@ -61,22 +91,19 @@ export const checkDrivingTime = async (
   if (!preset) return;
 
   const now = Date.now();
-  const since = Math.min(now, ...[change, ...unsettled].map(open => Date.parse(open.since)));
-  const trips = await loadLogbook(tx, { ...change, since: new Date(since).toISOString() });
-  const clocks = readDrivingClocks(trips, preset, now);
+  const changedAt = Math.min(now, ...[change, ...unsettled].map(open => Date.parse(open.since)));
+  const logbook = await loadLogbook(tx.db, driverId, { from: changedAt });
+  const since = settledUntil(logbook, changedAt);
+  const clocks = readDrivingClocks(logbook, preset, now);
   await reconcileBreaches(tx, {
     driverId,
     preset,
     since,
-    tripIds: trips.map(({ id }) => id),
-    cutShortTripIds: trips
-      .filter(({ isRunning, endedAt }) => !isRunning && !endedAt)
-      .map(({ id }) => id)
-      .filter(id => upTo === 'now' || id !== change.tripId),
+    tripIds: logbook.trips.map(({ id }) => id),
     breaches: clocks.breaches,
     provenUntil: upTo === 'now' ? now : (clocks.current?.from ?? now),
   });
-  await setWatch(tx, driverId, clocks);
+  await watchNextLimit(tx, driverId, clocks);
 };
 
 /** Reads only the drivers whose limit has come, however many are on the road. */

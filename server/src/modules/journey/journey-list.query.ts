@@ -1,9 +1,14 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
 import type { CompanyJourneyEvent, JourneyFilter } from '@haulnote/contract/journey/journey.route';
-import { isPause, pauseMinutes } from '@haulnote/contract/journey/journey.rule';
-import { isAnyOf, type Database } from '../../core/database/database';
+import { linesOf } from '@haulnote/contract/journey/logbook-lines.rule';
+import { sql, type SqlBool } from 'kysely';
+import type { Database } from '../../core/database/database';
 import { withinDays } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
+import { loadLogbooksAround } from './logbook.query';
+
+// A removal shows on the event that it struck out.
+const IS_NO_REMOVAL = sql<SqlBool>`correction -> 'isRemoval' is distinct from 'true'`;
 
 export const pageJourneyEvents = async (
   db: Database,
@@ -17,7 +22,8 @@ export const pageJourneyEvents = async (
     .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
     .innerJoin('accounts', 'accounts.id', 'events.driverId')
     .select(['events.id', 'tripId', 'events.driverId', 'flag', 'receivedAt'])
-    .select(['type', 'at', 'lat', 'lng', 'note'])
+    .select(['type', 'at', 'lat', 'lng', 'note', 'correction'])
+    .where(IS_NO_REMOVAL)
     .select(['code as tripCode', 'plate as vehiclePlate', 'name as driverName'])
     .where(eb => eb.and({ 'events.companyId': company.id, 'events.driverId': driverId, type }))
     .where(withinDays('at', days, company.timeZone));
@@ -28,16 +34,18 @@ export const pageJourneyEvents = async (
     size,
   });
 
-  // A pause's driving start may lie on another page, or outside the filters.
-  const pausedTripIds = new Set(rows.filter(row => isPause(row.type)).map(row => row.tripId));
-  const minutes = pauseMinutes(
-    await db
-      .selectFrom('journeyEvents')
-      .select(['id', 'tripId', 'driverId', 'type', 'at'])
-      .where(isAnyOf('tripId', [...pausedTripIds]))
-      .orderBy('at')
-      .orderBy('receivedAt')
-      .execute(),
+  // What ends an event may lie on another page, or outside the filters.
+  const logbookOf = await loadLogbooksAround(db, rows);
+  const lines = new Map(
+    [...new Set(rows.map(row => row.driverId))]
+      .flatMap(id => linesOf(logbookOf(id)))
+      .map(line => [line.id, line]),
   );
-  return { next, rows: rows.map(row => ({ ...row, minutes: minutes.get(row.id) ?? null })) };
+  return {
+    next,
+    rows: rows.map(row => {
+      const { minutes = null, restMinutes = null, struckBy = null } = lines.get(row.id) ?? {};
+      return { ...row, minutes, restMinutes, struckBy };
+    }),
+  };
 };

@@ -1,38 +1,107 @@
-import type { LoggedTrip } from '@haulnote/contract/journey/logbook.rule';
-import { sql } from 'kysely';
-import type { CompanyTransaction } from '../../core/transaction';
+import { mergeLogbooks } from '@haulnote/contract/journey/logbook-parts.rule';
+import type { Logbook } from '@haulnote/contract/journey/logbook.schema';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../core/database/database';
+import { isOfferedTo } from '../trips';
 
-/** A change to a driver's record, which can affect nothing before `since`. */
-export interface LogbookChange {
-  driverId: string;
-  tripId: string;
-  since: string;
+/** Gives an empty logbook for a driver who has none. */
+export type LogbookOf = (driverId: string) => Logbook;
+
+interface Times {
+  from: number;
+  /** Open when left out. */
+  to?: number;
 }
 
-// Nothing happened later than it was received, which keeps a fast phone clock from inventing hours.
-const EVENT_TIME = sql`to_char(least(at, received_at) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-const END_TIME = sql`case when ended_at is not null then least(ended_at, closed_at) end`;
+// What a driver did this long before or after a time can still bear on it.
+const MARGIN_MS = 48 * 3_600_000;
 
-/** The trips that the driver logged on in the two days before a change, or after it. */
-export const loadLogbook = (
-  { db, companyId }: CompanyTransaction,
-  { driverId, tripId, since }: LogbookChange,
-): Promise<LoggedTrip[]> =>
-  db
-    .selectFrom('trips')
-    .select([
-      'id',
-      sql<boolean>`status = 'in_progress' and driver_id = ${driverId}`.as('isRunning'),
-      sql<string | null>`case when driver_id = ${driverId} then ${END_TIME} end`.as('endedAt'),
-      sql<LoggedTrip['journeyEvents']>`(
-        select json_agg(json_build_object('type', type, 'at', ${EVENT_TIME}) order by at, received_at)
-        from journey_events where trip_id = trips.id and journey_events.driver_id = ${driverId}
-      )`.as('journeyEvents'),
-    ])
-    .where('companyId', '=', companyId)
-    .where(
-      sql<boolean>`id = any(${tripId}::uuid || array(
-        select distinct trip_id from journey_events
-        where journey_events.driver_id = ${driverId} and at > ${since}::timestamptz - interval '48 hours'))`,
-    )
-    .execute();
+const iso = (time: string): RawBuilder<string> =>
+  sql.raw(`to_char((${time}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+
+const IS_OF_PART = sql`trip_id = part.trip_id and driver_id = part.driver_id`;
+
+// Nothing happened later than it was received, which keeps a fast phone clock from inventing hours.
+const EVENTS = sql`
+  select json_agg(json_build_object(
+    'id', id, 'tripId', trip_id, 'type', type, 'at', ${iso('least(at, received_at)')},
+    'note', note, 'correction', correction
+  ) order by at, received_at)
+  from journey_events where ${IS_OF_PART}`;
+
+/** When the driver reached the stop of a row of `delivery_notes`. */
+const ARRIVED_AT = 'null::timestamptz';
+
+const VISITS = sql`
+  select json_agg(json_build_object(
+    'id', id, 'tripId', trip_id, 'arrivedAt', ${iso(ARRIVED_AT)},
+    'savedAt', ${iso('least(created_at, received_at)')}
+  ) order by created_at)
+  from delivery_notes where ${IS_OF_PART}`;
+
+const IS_STILL_THEIRS = sql`coalesce(
+  ${isOfferedTo(sql.ref('part.driver_id'))} and (status in ('available', 'in_progress') or ended_at is not null),
+  false)`;
+
+// A loss with no date of its own, as when the driver changed vehicles, falls on their last record.
+const LOSSES = sql`
+  select json_agg(json_build_object('at', ${iso('at')}, 'regainedAt', ${iso('regained_at')}))
+  from (
+    select at, regained_at from trip_losses where ${IS_OF_PART} and regained_at is not null
+    union all
+    select coalesce(min(at), trips.created_at), null from trip_losses
+    where ${IS_OF_PART} and regained_at is null
+    having not ${IS_STILL_THEIRS}
+  ) losses`;
+
+const OWN_END = `case when trips.driver_id = part.driver_id and ended_at is not null then least(ended_at, closed_at) end`;
+
+/** `parts` selects each `driver_id` and `trip_id` once. A driver's part in a trip is always read whole. */
+const loadParts = async (db: Database, parts: RawBuilder<unknown>): Promise<LogbookOf> => {
+  const { rows } = await sql<Logbook & { driverId: string }>`
+    select part.driver_id, coalesce((${EVENTS}), '[]') as events, coalesce((${VISITS}), '[]') as visits,
+      json_build_array(json_build_object(
+        'id', id, 'code', code, 'startedAt', ${iso('least(started_at, start_received_at)')},
+        'endedAt', ${iso(OWN_END)}, 'losses', coalesce((${LOSSES}), '[]')
+      )) as trips
+    from (${parts}) part join trips on trips.id = part.trip_id
+    order by started_at, id`.execute(db);
+  return driverId => mergeLogbooks(rows.filter(row => row.driverId === driverId));
+};
+
+/** These drivers' logbooks, with every trip that bears on these times. */
+export const loadLogbooks = (
+  db: Database,
+  driverIds: readonly string[],
+  { from, to }: Times,
+): Promise<LogbookOf> => {
+  const since = new Date(from - MARGIN_MS).toISOString();
+  const until = to === undefined ? 'infinity' : new Date(to + MARGIN_MS).toISOString();
+  const isTheirs = sql`driver_id = any(${driverIds}::uuid[])`;
+  return loadParts(
+    db,
+    sql`
+      select driver_id, trip_id from journey_events where ${isTheirs} and at between ${since} and ${until}
+      union
+      select driver_id, id from trips
+      where ${isTheirs} and started_at <= ${until} and (status = 'in_progress' or closed_at >= ${since})
+      union
+      select driver_id, trip_id from trip_losses
+      where ${isTheirs} and at >= ${since} and (select started_at from trips where id = trip_id) <= ${until}`,
+  );
+};
+
+export const loadLogbook = async (db: Database, driverId: string, times: Times): Promise<Logbook> =>
+  (await loadLogbooks(db, [driverId], times))(driverId);
+
+/** The logbooks of just the trips that these events were logged on. */
+export const loadLogbooksAround = (
+  db: Database,
+  events: readonly { driverId: string; tripId: string }[],
+): Promise<LogbookOf> =>
+  loadParts(
+    db,
+    sql`select distinct * from unnest(
+      ${events.map(({ driverId }) => driverId)}::uuid[], ${events.map(({ tripId }) => tripId)}::uuid[]
+    ) given (driver_id, trip_id)`,
+  );

@@ -11,6 +11,7 @@ import {
   type DriverRecord,
   type DriverTransaction,
 } from '../driver-records';
+import { checkDrivingTimeSoon } from '../journey';
 import { loadRevisions, refreshInvoiceResults, resolveStop, type RevisionRow } from '../stops';
 import { lockDriverStop, type LockedDriverStop } from './lock-driver-stop.service';
 import { checkNewNote } from './note-check.service';
@@ -97,5 +98,10 @@ export const recordNote = async (
   if (isFarFromPin(distanceMetres)) await flagRecord(tx, record, 'far_from_pin', distanceMetres);
   if (missedEdit && outcome !== 'attempted') await flagRecord(tx, record, 'unseen_edit');
   if (!flag && outcome !== 'delivered') await flagRecord(tx, record, outcome);
+  await checkDrivingTimeSoon(tx, {
+    driverId: tx.actor.id,
+    tripId: trip.id,
+    since: trip.startedAt ?? note.createdAt,
+  });
   return acknowledgeRecord(tx, record);
 };

@@ -93,8 +93,8 @@ export const loadTrip = async (
     loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
     db
       .selectFrom('journeyEvents')
-      .select([...RECORD_COLUMNS, 'type', 'at', 'lat', 'lng', 'note'])
-      .where('tripId', '=', tripId)
+      .select([...RECORD_COLUMNS, 'type', 'at', 'lat', 'lng', 'note', 'correction'])
+      .where(eb => eb.and({ tripId, stands: true }))
       .orderBy('at')
       .orderBy('receivedAt')
       .execute(),

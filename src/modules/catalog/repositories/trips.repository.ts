@@ -23,6 +23,7 @@ import {
   selectTripSummaries,
 } from '../store/trips.selector';
 import { tripLoaded } from '../store/trips.slice';
+import { createLogbookCopy } from './logbook-copy.repository';
 import { keepOnlyTripRows, readTripRow, writeTripRow } from './trip-rows.repository';
 
 export interface TripsRepository extends ServerCopy {
@@ -34,7 +35,7 @@ export interface TripsRepository extends ServerCopy {
 
 const PARALLEL_FETCHES = 3;
 
-// Driving clocks run across trips, so the last days' closed trips are kept whole too.
+// The last days' closed trips still take late records, so they are kept whole too.
 const RECENT_MS = 48 * 3_600_000;
 
 /** Whole trips lie one to a row, apart from the store's keys, and are read only when needed. */
@@ -46,6 +47,7 @@ export const createTripsRepository = (
 ): TripsRepository => {
   const opened = new Set<string>();
   const fetches = new Semaphore(PARALLEL_FETCHES);
+  const logbook = createLogbookCopy(api, store);
   let lastOpenedId = '';
   let hasNews = false;
 
@@ -97,13 +99,15 @@ export const createTripsRepository = (
   };
 
   // Two trips run on the phone while the start of one is postponed.
-  const tellOfLostRunningTrips = (summaries: TripSummary[]): void => {
+  const tellOfLostRunningTrips = async (summaries: TripSummary[]): Promise<void> => {
     for (const { id, code, status } of selectTripSummaries(store.getState()) ?? []) {
       const listed = summaries.find(summary => summary.id === id);
-      if (status === 'in_progress' && (!listed || listed.status === 'cancelled'))
-        store.dispatch(
-          noticeRaised({ reason: listed ? 'trip_cancelled' : 'trip_taken', tripCode: code }),
-        );
+      if (status !== 'in_progress' || (listed && listed.status !== 'cancelled')) continue;
+      // Only the logbook says up to when the trip's hours count.
+      await logbook.pullIfStale();
+      store.dispatch(
+        noticeRaised({ reason: listed ? 'trip_cancelled' : 'trip_taken', tripCode: code }),
+      );
     }
   };
 
@@ -128,6 +132,7 @@ export const createTripsRepository = (
     },
 
     pullProfile: async () => {
+      logbook.markStale();
       const [profile, occurrenceTypes] = await Promise.all([
         api.call(getProfile, {}),
         api.call(listOccurrenceTypes, {}),
@@ -138,11 +143,13 @@ export const createTripsRepository = (
     pullTrips: async () => {
       hasNews = false;
       const summaries = await api.call(listTrips, {});
-      tellOfLostRunningTrips(summaries);
+      const hasChanged =
+        JSON.stringify(store.getState().catalog.summaries) !== JSON.stringify(summaries);
+      if (hasChanged) logbook.markStale();
+      await tellOfLostRunningTrips(summaries);
       if (store.getState().catalog.apiVersion !== API_VERSION) store.dispatch(appUpdated());
-      const { summaries: known, storedRevisions } = store.getState().catalog;
-      if (JSON.stringify(known) !== JSON.stringify(summaries))
-        store.dispatch(catalogReceived({ summaries }));
+      const { storedRevisions } = store.getState().catalog;
+      if (hasChanged) store.dispatch(catalogReceived({ summaries }));
 
       const stale = summaries.filter(
         trip =>
@@ -150,6 +157,7 @@ export const createTripsRepository = (
           (isCurrent(trip) || opened.has(trip.id) || trip.id in storedRevisions),
       );
       if (!(await fetchTrips(stale))) return repository.pullTrips();
+      await logbook.pullIfStale();
 
       const gone = Object.keys(storedRevisions).filter(
         storedId => !summaries.some(({ id }) => id === storedId),

@@ -1,6 +1,7 @@
 import type { Profile } from '@haulnote/contract/auth/auth.schema';
 import { API_VERSION, FIRST_API_VERSION } from '@haulnote/contract/core/version';
 import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
+import type { Logbook } from '@haulnote/contract/journey/logbook.schema';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SliceStorage } from '../../../store/persistence/stored-slice';
@@ -11,6 +12,8 @@ export interface CatalogState {
   occurrenceTypes: OccurrenceType[];
   /** Null until the first refresh. */
   summaries: TripSummary[] | null;
+  /** The last days of the driver's logbook, which outlasts the trips in it. Null until it is fetched. */
+  logbook: Logbook | null;
   /** The revision of each whole trip that is on disk. */
   storedRevisions: Record<string, number>;
   /** The driver API of the app that fetched those trips. What it did not know, it stored as `unknown`. */
@@ -22,6 +25,7 @@ const initialState: CatalogState = {
   profile: null,
   occurrenceTypes: [],
   summaries: null,
+  logbook: null,
   storedRevisions: {},
   apiVersion: FIRST_API_VERSION,
   lastSyncAt: null,
@@ -58,6 +62,6 @@ export const { appUpdated, catalogReceived, tripStored, tripsUnstored } = catalo
 
 export const catalogStorage: SliceStorage<CatalogState> = {
   isKeptAfterSignOut: false,
-  migrations: {},
+  migrations: { 2: (older: Omit<CatalogState, 'logbook'>) => ({ ...older, logbook: null }) },
   afterMigrations: withTripsFromOlderApp,
 };

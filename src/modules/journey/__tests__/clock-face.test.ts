@@ -1,6 +1,7 @@
 import { readDrivingClocks } from '@haulnote/contract/journey/driving-clock.rule';
 import { DRIVING_PRESETS } from '@haulnote/contract/journey/driving-presets';
 import { expect, test } from 'vitest';
+import { logbookOf } from '../../../../test/support/logbooks';
 import { adviceOf } from '../clock-face.rule';
 
 const ms = minute => minute * 60_000;
@@ -17,11 +18,9 @@ test.each([
   [{ 0: 'waiting', 600: 'rest' }, 700, 'until.day', 'action', 1260],
   [{ 0: 'waiting', 600: 'rest' }, 1300, 'done.day', 'done', 1260],
 ])('after %o, minute %i reads %s', (events, minute, key, tone, at) => {
-  const journeyEvents = Object.entries(events).map(([from, type]) => ({
-    type,
-    at: new Date(ms(from)).toISOString(),
-  }));
-  const trips = [{ id: 'trip', isRunning: true, endedAt: null, journeyEvents }];
-  const clocks = readDrivingClocks(trips, DRIVING_PRESETS.brazil, ms(minute));
+  const logbook = logbookOf(
+    Object.entries(events).map(([from, type]) => [new Date(ms(from)).toISOString(), type]),
+  );
+  const clocks = readDrivingClocks(logbook, DRIVING_PRESETS.brazil, ms(minute));
   expect(adviceOf(clocks, ms(minute))).toEqual({ key, tone, at: ms(at) });
 });

@@ -14,11 +14,12 @@ import { Button } from '../../../shared/ui/button.component';
 import { Card } from '../../../shared/ui/card.component';
 import { Text } from '../../../shared/ui/text.component';
 import { useAppSelector } from '../../../store/store.hook';
+import { selectLogbook } from '../../catalog';
 import { useIsRunning } from '../../trips';
 import { adviceOf, isSpent } from '../clock-face.rule';
 import { useQuickEvent } from '../hooks/quick-event.hook';
 import { journeyText } from '../journey.locales';
-import { selectDrivingPreset, selectLogbook } from '../store/logbook.selector';
+import { selectDrivingPreset } from '../store/driving-preset.selector';
 
 const tapAfter = (type: JourneyType): 'startBreak' | 'endBreak' | 'startDriving' => {
   if (type === 'driving_start') return 'startBreak';

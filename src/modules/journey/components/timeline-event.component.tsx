@@ -1,7 +1,13 @@
 import type { OrUnknown } from '@haulnote/contract/core/unknown-value';
 import { isPause, wholeMinutes } from '@haulnote/contract/journey/journey.rule';
-import type { JourneyEvent, JourneyType } from '@haulnote/contract/journey/journey.schema';
+import type { JourneyType } from '@haulnote/contract/journey/journey.schema';
+import type { LogbookLine } from '@haulnote/contract/journey/logbook-lines.rule';
 import { ACTIVITIES } from '@haulnote/contract/journey/logbook.rule';
+import {
+  describeLength,
+  describeOrigin,
+} from '@haulnote/presentation/journey/logbook-wording.util';
+import { logbookText } from '@haulnote/presentation/journey/logbook.locales';
 import { activityTones } from '@haulnote/presentation/look/state-tones';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
@@ -14,7 +20,6 @@ import { IconDisc, type IconName } from '../../../shared/ui/icon.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { Text } from '../../../shared/ui/text.component';
 import { SyncBadge } from '../../sync';
-import { journeyText } from '../journey.locales';
 
 export const JOURNEY_ICONS: Record<OrUnknown<JourneyType>, IconName> = {
   driving_start: 'play-outline',
@@ -28,48 +33,53 @@ export const JOURNEY_ICONS: Record<OrUnknown<JourneyType>, IconName> = {
   unknown: 'help-circle-outline',
 };
 
-const Ongoing = ({ since }: { since: string }): ReactNode => {
-  const t = useText(journeyText);
-  const minutes = Math.max(0, wholeMinutes(useNow() - Date.parse(since)));
-  const duration = useFormat().duration(minutes);
+const Ongoing = ({ since }: { since: number }): ReactNode => {
+  const t = useText(logbookText);
+  const duration = useFormat().duration(Math.max(0, wholeMinutes(useNow() - since)));
   return <Pill tone="action" icon="timer-outline" label={t('soFar', { duration })} />;
 };
 
 interface TimelineEventProps {
-  event: JourneyEvent;
-  /** Of a pause that has its driving start. */
-  minutes: number | undefined;
-  /** What the driver is doing now. */
-  isCurrent: boolean;
-  isEarliest: boolean;
+  line: LogbookLine;
+  /** Its time, in words. */
+  when: string;
+  isLastShown: boolean;
 }
 
-export const TimelineEvent = ({
-  event: { id, type, at, note },
-  minutes,
-  isCurrent,
-  isEarliest,
-}: TimelineEventProps): ReactNode => {
+export const TimelineEvent = ({ line, when, isLastShown }: TimelineEventProps): ReactNode => {
+  const t = useText(logbookText);
   const term = useText(termText);
-  const format = useFormat();
+  const { id, type, from, note, restMinutes, isOngoing, struckBy } = line;
+  const length = describeLength(line, t, useFormat());
+  const origin = describeOrigin(line, t);
+  const isAllRest = isPause(type) && restMinutes === null;
   return (
     <View style={styles.event}>
       <View style={styles.rail}>
-        <IconDisc name={JOURNEY_ICONS[type]} tone={activityTones[ACTIVITIES[type]]} size={40} />
-        {!isEarliest && <View style={styles.line} />}
+        <IconDisc
+          name={JOURNEY_ICONS[type]}
+          tone={struckBy ? 'neutral' : activityTones[ACTIVITIES[type]]}
+          size={40}
+        />
+        {!isLastShown && <View style={styles.line} />}
       </View>
-      <Card style={styles.card}>
+      <Card style={[styles.card, (struckBy || line.source !== 'logged') && styles.faint]}>
         <View style={styles.heading}>
-          <Text variant="title">{term(`journey.${type}`)}</Text>
-          <Text variant="meta">{format.dateTime(at)}</Text>
+          <Text variant="title" style={struckBy && styles.struck}>
+            {term(`journey.${type}`)}
+          </Text>
+          <Text variant="meta" style={struckBy && styles.struck}>
+            {when}
+          </Text>
         </View>
         {note ? <Text>{note}</Text> : null}
+        {origin?.detail ? <Text variant="meta">{origin.detail}</Text> : null}
         <View style={layout.wrap}>
-          {minutes !== undefined && (
-            <Pill tone="done" icon="timer-outline" label={format.duration(minutes)} />
+          {length !== null && (
+            <Pill tone={isAllRest ? 'done' : 'neutral'} icon="timer-outline" label={length} />
           )}
-          {isCurrent && isPause(type) && <Ongoing since={at} />}
-          <SyncBadge recordId={id} />
+          {isOngoing && <Ongoing since={from} />}
+          {origin ? <Pill tone={origin.tone} label={origin.label} /> : <SyncBadge recordId={id} />}
         </View>
       </Card>
     </View>
@@ -82,5 +92,7 @@ const styles = StyleSheet.create({
   // It reaches across the list's gap to the next disc.
   line: { flex: 1, width: 2, marginBottom: -space.md, backgroundColor: palette.border },
   card: { flex: 1, gap: space.sm, paddingVertical: 10 },
+  faint: { backgroundColor: palette.page, borderStyle: 'dashed', borderColor: palette.fieldBorder },
+  struck: { color: palette.muted, textDecorationLine: 'line-through' },
   heading: { ...layout.wrap, justifyContent: 'space-between', rowGap: 0 },
 });

@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { exportJourneyEvents, listJourneyEvents } from '@haulnote/contract/journey/journey.route';
+import { linesOf } from '@haulnote/contract/journey/logbook-lines.rule';
+import { correctLogbook, getOwnLogbook } from '@haulnote/contract/journey/logbook.route';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
@@ -9,7 +12,7 @@ import { drivingWatchJob } from '../driving-watch.service';
 const server = await serverForSuite();
 const { db } = server.services;
 
-const onTheRoadFor = async (minutes, settings?) => {
+const onTheRoadFor = async (minutes, { stops = 0, ...settings } = {}) => {
   const carrier = await createCarrier(server, settings);
   const breaches = async () =>
     (await carrier.deviations()).filter(({ kind }) => kind === 'driving_breach');
@@ -22,7 +25,15 @@ const onTheRoadFor = async (minutes, settings?) => {
       .execute();
     await Promise.all([drivingWatchJob.run(server.services), drivingWatchJob.run(server.services)]);
   };
-  return { ...carrier, ...(await startedAgo(carrier, minutes, { stops: 0 })), breaches, watch };
+  const day = await startedAgo(carrier, minutes, { stops });
+  const correct = async (minute, type, fields = {}) => {
+    const event = { id: randomUUID(), tripId: day.trip.id, type, at: day.at(minute) };
+    const body = { ...event, reason: 'By the tachograph', ...fields };
+    await carrier.admin.call(correctLogbook, { params: carrier.driver, body });
+    return body;
+  };
+  const lines = async () => linesOf(await carrier.driver.call(getOwnLogbook));
+  return { ...carrier, ...day, breaches, watch, correct, lines };
 };
 
 test('a day that syncs late raises one deviation for each breach', async () => {
@@ -131,4 +142,108 @@ test('the list and its export pair a pause with a driving start that the filters
   expect(csv.trim().split('\r\n').slice(2)).toEqual([expect.stringContaining(',Rest,45,')]);
   expect((await admin.call(listJourneyEvents, { query: { to: '2020-01-01' } })).rows).toEqual([]);
   expect((await (await createCarrier(server)).admin.call(listJourneyEvents)).rows).toEqual([]);
+});
+
+test('a pause pairs with no other driver’s driving start', async () => {
+  const { admin, trip, log, at, addDriver, changeTrip } = await onTheRoadFor(200);
+  await log([0, 'meal_break'], [65, 'driving_start'], [70, 'driving_end']);
+  const relief = await addDriver();
+  await changeTrip(trip, { driverId: relief.id });
+  await relief.log(trip, { at: at(20) });
+  const { rows } = await admin.call(listJourneyEvents, { query: { type: 'meal_break' } });
+  expect(rows).toMatchObject([{ minutes: 65 }]);
+});
+
+test('a breach is raised for hours driven up to a cancellation', async () => {
+  const { trip, changeTrip, log, at, breaches, watch } = await onTheRoadFor(340);
+  await log([0, 'driving_start']);
+  await changeTrip(trip, { status: 'cancelled' });
+  await watch();
+  expect(await breaches()).toMatchObject([{ occurredAt: at(330), closedAt: null }]);
+});
+
+test('a trip that is given away by mistake and comes straight back stops no clock', async () => {
+  const { trip, driver, addDriver, changeTrip, log, lines } = await onTheRoadFor(100);
+  await log([0, 'driving_start']);
+  await changeTrip(trip, { driverId: (await addDriver()).id });
+  expect(await lines()).toMatchObject([{ isOngoing: false }, { source: 'trip_lost' }]);
+  await changeTrip(trip, { driverId: driver.id });
+  expect(await lines()).toMatchObject([{ isOngoing: true }]);
+});
+
+test('a saved note restarts the driving clock with no tap', async () => {
+  const { driver, trip, log, at, breaches, watch } = await onTheRoadFor(400, { stops: 1 });
+  await log([0, 'driving_start'], [100, 'unloading']);
+  await driver.note(trip.deliveries[0], { createdAt: at(130) });
+  await watch();
+  expect(await breaches()).toMatchObject([{ occurredAt: at(360) }]);
+});
+
+test('the office’s corrections withdraw and raise a breach, and every original stays', async () => {
+  const { admin, trip, log, at, correct, breaches, readTrip, auditOf } = await onTheRoadFor(500);
+  await log([0, 'driving_start'], [400, 'driving_end']);
+  const [{ id }] = await breaches();
+
+  const meal = await correct(200, 'meal_break');
+  await correct(240, 'driving_start');
+  expect(await breaches()).toMatchObject([{ id, context: { disproved: true } }]);
+
+  const wait = await correct(200, 'waiting', { replacesId: meal.id, reason: 'It was a queue' });
+  expect(await breaches()).toMatchObject([{ id, figure: '360', closedAt: null }]);
+  expect(await auditOf(wait)).toMatchObject([
+    {
+      action: 'journey_event.corrected',
+      changes: { journeyType: { from: 'meal_break', to: 'waiting' }, reason: { to: wait.reason } },
+    },
+  ]);
+
+  await correct(200, 'waiting', { replacesId: wait.id, isRemoval: true, reason: 'Wrong driver' });
+  expect(await breaches()).toMatchObject([{ id, figure: '400', occurredAt: at(330) }]);
+  expect((await readTrip(trip)).journeyEvents.map(event => event.at)).toEqual(
+    [0, 240, 400].map(at),
+  );
+  const { rows } = await admin.call(listJourneyEvents);
+  expect(rows.map(row => `${row.type} ${row.minutes} ${row.struckBy?.reason}`).sort()).toEqual([
+    'driving_end null undefined',
+    'driving_start 160 undefined',
+    'driving_start 240 undefined',
+    'meal_break null It was a queue',
+    'waiting null Wrong driver',
+  ]);
+});
+
+test('a correction raises a breach in a lawful day of weeks ago', async () => {
+  const { driver, trip, log, at, correct, lines, breaches } = await onTheRoadFor(30_000);
+  await log([0, 'driving_start'], [300, 'driving_end']);
+  const [, end] = await lines();
+  await driver.end(trip, { at: at(300) });
+  await correct(345, 'driving_end', { replacesId: end.id });
+  expect(await breaches()).toMatchObject([{ figure: '345', occurredAt: at(330) }]);
+});
+
+test('a repeated correction is stored once, and of two for one event the second is refused', async () => {
+  const { log, correct, lines } = await onTheRoadFor(100);
+  await log([0, 'driving_start']);
+  const [{ id: replacesId }] = await lines();
+  const results = await Promise.allSettled(
+    [10, 20].map(minute => correct(minute, 'driving_start', { replacesId })),
+  );
+  expect(results.find(({ reason }) => reason).reason.message).toContain('edit_conflict');
+  await correct(0, 'driving_start', results.find(({ value }) => value).value);
+  expect(await lines()).toHaveLength(2);
+});
+
+test('a correction needs a reason, a possible time, and the driver’s own trip and event', async () => {
+  const { addTrip, addDriver, correct, lines } = await onTheRoadFor(100);
+  const others = await addTrip({ driverId: (await addDriver()).id });
+  for (const [minute, fields, problem] of [
+    [10, { reason: ' ' }, '"reason":"required"'],
+    [200, {}, '"at":"in_future"'],
+    [-1500, {}, '"at":"long_before_trip"'],
+    [10, { tripId: others.id }, '"tripId":"unknown"'],
+    [10, { replacesId: randomUUID() }, '"replacesId":"unknown"'],
+    [10, { isRemoval: true }, '"replacesId":"unknown"'],
+  ])
+    await expect(correct(minute, 'rest', fields)).rejects.toThrow(problem);
+  expect(await lines()).toEqual([]);
 });

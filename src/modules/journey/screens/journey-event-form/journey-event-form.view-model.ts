@@ -2,6 +2,7 @@ import { findProblems } from '@haulnote/contract/core/problem';
 import { cleanText } from '@haulnote/contract/core/value.schema';
 import { checkJourneyTime, fitJourneyTime } from '@haulnote/contract/journey/journey.rule';
 import { NewJourneyEvent, type JourneyType } from '@haulnote/contract/journey/journey.schema';
+import { periodsOf } from '@haulnote/contract/journey/logbook.rule';
 import { useNavigation } from '@react-navigation/native';
 import * as v from 'valibot';
 import { useWorkspace } from '../../../../shared/app.context';
@@ -12,6 +13,7 @@ import { useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
 import type { TripDraft } from '../../../../store/drafts/drafts.slice';
 import type { NewItem } from '../../../../store/outbox/outbox.interface';
+import { selectLogbook } from '../../../catalog';
 import type { OptionalTrip } from '../../../trips';
 import { journeyText } from '../../journey.locales';
 
@@ -30,13 +32,15 @@ export const useJourneyEventFormViewModel = (
 ): RecordForm<EventDraft> & { tripStart: number } => {
   const t = useText(journeyText);
   const navigation = useNavigation();
-  const { outbox, clock } = useWorkspace();
+  const { outbox, clock, store } = useWorkspace();
   const corrected = useSavedItem('journey_event', recordId)?.payload;
   const stampNow = useStamp();
   const tripStart = trip ? Date.parse(trip.startedAt ?? trip.plannedStart) : 0;
 
   const save = async ({ id, type, at, note }: EventDraft): Promise<void> => {
     const stamp = corrected ?? (await stampNow());
+    const now = clock.now();
+    const others = periodsOf(selectLogbook(store.getState()), now).filter(entry => entry.id !== id);
     const item: NewItem = {
       id,
       kind: 'journey_event',
@@ -44,7 +48,7 @@ export const useJourneyEventFormViewModel = (
       payload: {
         ...stamp,
         type: type as JourneyType,
-        at: at ? fitJourneyTime(Date.parse(at), tripStart, clock.now()) : stamp.at,
+        at: at ? fitJourneyTime(Date.parse(at), tripStart, now, others) : stamp.at,
         note: cleanText(note) || null,
       },
     };

@@ -1,17 +1,19 @@
-import { pauseMinutes } from '@haulnote/contract/journey/journey.rule';
+import { linesOf } from '@haulnote/contract/journey/logbook-lines.rule';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Routes } from '../../../../navigation/routes';
 import { Screen } from '../../../../shared/components/screen.component';
 import { usePullToRefresh } from '../../../../shared/hooks/pull-to-refresh.hook';
-import { useText } from '../../../../shared/i18n/text.hook';
+import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { layout } from '../../../../shared/theme';
 import { Button } from '../../../../shared/ui/button.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { Text } from '../../../../shared/ui/text.component';
+import { useAppSelector } from '../../../../store/store.hook';
+import { selectLogbook } from '../../../catalog';
 import { DraftMark, StatusBanners } from '../../../sync';
-import { withTrip, useIsRunning, useTakesRecords } from '../../../trips';
+import { withTrip, useTakesRecords } from '../../../trips';
 import { DrivingClock } from '../../components/driving-clock.component';
 import { TimelineEvent } from '../../components/timeline-event.component';
 import { journeyText } from '../../journey.locales';
@@ -21,10 +23,15 @@ export const JourneyScreen = withTrip<Routes['Journey']>(function Journey({ trip
   const navigation = useNavigation();
   const pullToRefresh = usePullToRefresh();
   const takesRecords = useTakesRecords(trip);
-  const isRunning = useIsRunning(trip);
-  const { journeyEvents } = trip;
-  const minutes = useMemo(() => pauseMinutes(journeyEvents), [journeyEvents]);
-  const latestFirst = useMemo(() => [...journeyEvents].reverse(), [journeyEvents]);
+  const { dateTime } = useFormat();
+  const logbook = useAppSelector(selectLogbook);
+  const latestFirst = useMemo(
+    () =>
+      linesOf(logbook)
+        .filter(({ tripId }) => tripId === trip.id)
+        .reverse(),
+    [logbook, trip.id],
+  );
 
   const footer = takesRecords ? (
     <>
@@ -47,10 +54,9 @@ export const JourneyScreen = withTrip<Routes['Journey']>(function Journey({ trip
         initialNumToRender={8}
         renderItem={({ item, index }) => (
           <TimelineEvent
-            event={item}
-            minutes={minutes.get(item.id)}
-            isCurrent={isRunning && index === 0}
-            isEarliest={index === latestFirst.length - 1}
+            line={item}
+            when={dateTime(item.from)}
+            isLastShown={index === latestFirst.length - 1}
           />
         )}
         ListHeaderComponent={

@@ -18,6 +18,8 @@ const useValueWords = (): ((field: string, value: unknown) => string) => {
     category: category => term(`category.${category}`),
     paidBy: payer => term(`paidBy.${payer}`),
     reviewStatus: status => term(`review.${status}`),
+    journeyType: type => term(`journey.${type}`),
+    journeyTime: format.dateTime,
     amount: format.money,
     expenseLimit: format.number,
     litres: format.number,

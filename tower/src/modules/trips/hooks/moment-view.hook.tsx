@@ -1,5 +1,10 @@
 import type { Moment } from '@haulnote/contract/planning/timeline.rule';
 import type { LateFlag } from '@haulnote/contract/trips/record.schema';
+import {
+  describeLength,
+  describeOrigin,
+} from '@haulnote/presentation/journey/logbook-wording.util';
+import { logbookText } from '@haulnote/presentation/journey/logbook.locales';
 import { reviewTones } from '@haulnote/presentation/look/state-tones';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group } from '@mantine/core';
@@ -40,6 +45,7 @@ export interface MomentView {
 export const useMomentView = (moment: Moment): MomentView => {
   const t = useText(tripsText);
   const term = useText(termText);
+  const logbook = useText(logbookText);
   const format = useFormat();
 
   switch (moment.kind) {
@@ -76,13 +82,15 @@ export const useMomentView = (moment: Moment): MomentView => {
         badge: <WhereaboutsLink stop={moment.stop} />,
       };
     case 'journey': {
-      const { event, minutes } = moment;
+      const { event } = moment;
+      const origin = describeOrigin(event, logbook);
       return {
         icon: IoTimeOutline,
         tone: 'neutral',
-        title: [term(`journey.${event.type}`), minutes !== undefined && format.duration(minutes)],
+        title: [term(`journey.${event.type}`), describeLength(moment, logbook, format) ?? false],
+        badge: origin && <Pill tone={origin.tone}>{origin.label}</Pill>,
         flag: event.flag,
-        note: event.note,
+        note: origin?.detail ?? event.note,
       };
     }
     case 'advance':

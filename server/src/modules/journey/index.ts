@@ -1,0 +1,2 @@
+export { checkDrivingTimeSoon } from './driving-watch.service';
+export { loadLogbooks } from './logbook.query';
