@@ -106,4 +106,18 @@ export default [
   ...towerLayers,
   { files: ['tower/**', 'dev/**'], rules: { 'react-native/no-inline-styles': 'off' } },
   { files: TESTS, rules: { 'jest/valid-expect': ['error', { maxArgs: 2 }] } },
+  {
+    files: ['**/*.test.ts'],
+    ignores: ['**/*.isolated.test.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['mock', 'doMock', 'resetModules'].map(property => ({
+          object: 'vi',
+          property,
+          message: 'Test files share their modules. Name this one *.isolated.test.ts.',
+        })),
+      ],
+    },
+  },
 ];
