@@ -5,17 +5,20 @@ import { LIMITS } from '@haulnote/contract/core/limits';
 import { IMPORT_FIELDS, Layout, type Finding } from '@haulnote/contract/imports/import.schema';
 import * as v from 'valibot';
 import { runCommand, SetupError } from './core/setup-error';
-import { columnKeyOf } from './modules/imports/reader/column-names';
 import { readImport } from './modules/imports/reader/import.reader';
 import type { InputFile } from './modules/imports/reader/reader.interface';
+import { columnKeyOf } from './modules/imports/reader/sheets/header';
 import { explainProblem } from './modules/intake/findings';
 
 const FLAGS: Record<string, string> = {
   ambiguous_date: '--dates day-first|month-first',
   ambiguous_number: '--decimal point|comma',
   no_address_column: '--column TITLE=addressText',
+  column_not_imported: '--column TITLE=FIELD to read it',
   no_invoice_column: '--column TITLE=invoiceNumber',
 };
+
+const BOOKKEEPING = ['origin', 'key', 'isValueMissing'];
 
 const USAGE = `Usage: npm run -s import:check -- [OPTION]... FILE...
 Prints as JSON what an import would read from CSV, XLSX, NF-e XML and zip files.
@@ -72,14 +75,17 @@ const explain = ({ problem, ...place }: Finding): object => {
   return { ...place, code, message: FLAGS[code] ? `${message} Pass ${FLAGS[code]}.` : message };
 };
 
+function asPrinted(this: { isValueMissing?: boolean }, name: string, value: unknown): unknown {
+  if (BOOKKEEPING.includes(name)) return undefined;
+  return name === 'totalValue' && this.isValueMissing ? null : value;
+}
+
 await runCommand(async () => {
   const { paths, country, layout } = readArguments();
   const files: InputFile[] = [];
   for (const path of paths) files.push(await load(path));
   const { trips, errors, warnings } = await readImport(files, { country, layoutOf: () => layout });
   const report = { trips, errors: errors.map(explain), warnings: warnings.map(explain) };
-  const withoutBookkeeping = (name: string, value: unknown): unknown =>
-    name === 'origin' || name === 'key' ? undefined : value;
-  console.log(JSON.stringify(report, withoutBookkeeping, 2));
+  console.log(JSON.stringify(report, asPrinted, 2));
   process.exitCode = errors.length > 0 ? 1 : 0;
 });

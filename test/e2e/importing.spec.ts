@@ -8,9 +8,9 @@ import { inspectPage } from './support/inspect';
 
 const MORNING = `Entregas do dia
 
-Romaneio;Placa;Motorista;Saída;Cliente;Local;Latitude;Longitude;NF;Valor;Produto;Qtde;Un
-R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Padaria São João;Rua Álvares de Castro, 120;;;48213;1.250,50;Farinha 25 kg;10;SC
-R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Padaria São João;Rua Álvares de Castro, 120;;;48214;310,00;Fermento;2,5;KG
+Romaneio;Placa;Motorista;Saída;Cliente;Local;Latitude;Longitude;NF;Valor;Produto;Qtde;Un;Vendedor;Recado
+R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Padaria São João;Álvares de Castro, 120;;;48213;1.250,50;Farinha 25 kg;10;SC;Rui;Entrar pela doca 2
+R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Padaria São João;Álvares de Castro, 120;;;48214;310,00;Fermento;2,5;KG
 R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Mercado Conceição;Av. Roberto Silveira, 900;-22,9141;-42,8262;48215;4.980,00;Arroz 5 kg;1.200;UN
 R-102;RIO-2A18;;04/02/2027 13:00;Bar do Zé;Rua Abreu Rangel, 7;-42,8190;-22,9170;48216;96,40;Café 500 g;8;UN
 `;
@@ -42,7 +42,12 @@ test('A morning’s file is imported and delivered, and its invoice leads to the
   await tower.role('tab', /^Columns/).click();
   await tower.field('Local').selectOption('Address');
   await tower.text('Day/month/year').click();
-  await expect(tower.text('Ready to import. See the warning below.')).toBeVisible();
+  await expect(
+    tower.text('2 columns have values that are not imported: Vendedor, Recado.'),
+  ).toBeVisible();
+  await tower.field('Recado').selectOption('Instructions');
+  await expect(tower.text('One column has values that are not imported: Vendedor.')).toBeVisible();
+  await expect(tower.text('Ready to import. See the warnings below.')).toBeVisible();
   await inspectPage(tower, 'import-columns');
   await tower.role('tab', /^Warnings/).click();
   await expect(
@@ -51,7 +56,7 @@ test('A morning’s file is imported and delivered, and its invoice leads to the
   await tower.role('tab', /^Trips/).click();
   await tower.button('2 stops').click();
   await expect(
-    tower.role('row', /^Padaria São João.*48213, 48214.*1,560\.50 No pin New/),
+    tower.role('row', /^Padaria São João.*Entrar pela doca 2.*48213, 48214.*1,560\.50 No pin New/),
   ).toBeVisible();
   await inspectPage(tower, 'import-stops');
   await tower.button('Close').click();

@@ -2,34 +2,38 @@ import * as v from 'valibot';
 import { Id, Instant, NullableNumber, NullableString, text } from '../core/value.schema';
 
 /** What a column can hold. */
-export const IMPORT_FIELDS = [
-  'tripCode',
-  'vehiclePlate',
-  'driver',
-  'plannedStart',
-  'plannedTime',
-  'sequence',
-  'customerName',
-  'taxId',
-  'phone',
-  'email',
-  'addressText',
-  'houseNumber',
-  'addressExtra',
-  'district',
-  'city',
-  'state',
-  'postalCode',
-  'lat',
-  'lng',
-  'invoiceNumber',
-  'accessKey',
-  'totalValue',
-  'issuedAt',
-  'description',
-  'quantity',
-  'unit',
-] as const;
+export const IMPORT_FIELD_GROUPS = {
+  trip: ['tripCode', 'vehiclePlate', 'driver', 'plannedStart', 'plannedTime'],
+  customer: ['customerName', 'surname', 'taxId', 'phone', 'email'],
+  address: [
+    'addressText',
+    'houseNumber',
+    'addressExtra',
+    'district',
+    'city',
+    'state',
+    'postalCode',
+    'municipalityCode',
+    'lat',
+    'lng',
+    'coordinates',
+  ],
+  stop: ['sequence', 'reference', 'instructions', 'window', 'windowFrom', 'windowTo'],
+  invoice: [
+    'invoiceNumber',
+    'series',
+    'accessKey',
+    'shipperName',
+    'shipperTaxId',
+    'totalValue',
+    'issuedAt',
+    'weightKg',
+    'volumes',
+    'remark',
+  ],
+  item: ['description', 'quantity', 'unit', 'itemValue'],
+} as const;
+export const IMPORT_FIELDS = Object.values(IMPORT_FIELD_GROUPS).flat();
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 /** What a file may leave open, with the two answers to each. */
@@ -85,7 +89,14 @@ export const LayoutReport = v.object({
   /** The first file that has it. */
   file: v.string(),
   columns: v.array(
-    v.object({ key: v.string(), title: v.string(), sample: v.string(), field: FieldOrNone }),
+    v.object({
+      key: v.string(),
+      title: v.string(),
+      sample: v.string(),
+      field: FieldOrNone,
+      /** It holds values, and they are not imported. */
+      isLeftOut: v.boolean(),
+    }),
   ),
   /** What the files' own values did not settle. */
   questions: v.array(v.picklist(Object.keys(CONVENTIONS) as Convention[])),
@@ -105,6 +116,8 @@ export const StopReport = v.object({
   invoiceNumbers: v.array(v.string()),
   itemCount: v.number(),
   totalValue: v.string(),
+  /** Its instructions and its invoices' remarks, cut short. */
+  remarks: v.string(),
 });
 export type StopReport = v.InferOutput<typeof StopReport>;
 

@@ -15,10 +15,37 @@ export const findingText = defineText('importFindings', {
     'problem.extra_cells': 'More values than columns. Put values that hold the separator in quotes',
     'problem.not_a_stop': 'Passed over as a heading or a footer',
     'problem.no_address_column': 'No column was recognised as the address. Say which one holds it',
-    'problem.no_invoice_column': 'Items and values need a column with the invoice number',
+    'problem.no_invoice_column':
+      'No column has an invoice or order number, so this one is not imported',
     'problem.no_customer_column':
       'No column names the customer, so each stop takes its address as its name',
     'problem.half_an_item': 'Items need a description and a quantity column, so none are read',
+    'problem.column_not_imported': 'This column is not imported',
+    'problem.hidden_sheet': 'This sheet is hidden, so it is passed over',
+    'problem.hidden_rows': 'Hidden or filtered rows are passed over: {{limit}} in this sheet',
+    'problem.filler': 'Read as empty, wherever this column has it',
+    'problem.sheet_error_as_empty':
+      'A spreadsheet error, read as empty wherever this column has it',
+    'problem.value_left_out': 'This value does not fit its column, so it is left out',
+    'problem.cut_short': 'Only the first {{limit}} characters are kept',
+    'problem.no_customer': 'No name is given, so the stop takes its address as its name',
+    'problem.no_invoice_number':
+      'Without an invoice or order number, the stop is imported without this row’s goods and value',
+    'problem.item_left_out': 'An item needs a description and a quantity, so this one is left out',
+    'problem.window_as_instructions':
+      'Not a span of hours, so the driver gets it as an instruction',
+    'problem.stop_conflict': 'Row {{limit}} says otherwise for the same stop, and is followed',
+    'problem.inbound_invoice':
+      'An inbound invoice: its goods go to the issuer, not to this address. Leave it out unless it is a stop',
+    'problem.complement_invoice':
+      'A complement invoice, which usually moves no goods. Leave it out unless it is a stop',
+    'problem.adjustment_invoice':
+      'An adjustment invoice, which usually moves no goods. Leave it out unless it is a stop',
+    'problem.credit_or_debit_invoice':
+      'A credit or debit note, which usually moves no goods. Leave it out unless it is a stop',
+    'problem.no_date_column':
+      'A start time needs a column with the date, so this one is not imported',
+    'problem.invoice_total_wins': 'The invoice’s own total is read, so this column is not imported',
     'problem.sheet_error': 'A spreadsheet error stands in place of the value',
     'problem.ambiguous_date': 'Nothing in the file shows whether the day or the month comes first',
     'problem.ambiguous_number':
@@ -28,7 +55,7 @@ export const findingText = defineText('importFindings', {
     'problem.not_an_access_key': 'Not the 44 characters of an NF-e access key',
     'problem.wrong_check_digit': 'The access key’s check digit is wrong',
     'problem.email_dropped': 'Not an e-mail address, so it is left out',
-    'problem.no_value': 'The invoice has no value, so it reads as 0',
+    'problem.no_value': 'The invoice has no value, and is imported without one',
     'problem.other_document': 'Not an NF-e invoice but another document: {{limit}}',
     'problem.summary_document':
       'Only the summary of an NF-e, with no address or items. Use the full XML',
@@ -71,11 +98,38 @@ export const findingText = defineText('importFindings', {
       'Há mais valores do que colunas. Ponha entre aspas os valores que contêm o separador',
     'problem.not_a_stop': 'Ignorada por ser um título ou rodapé',
     'problem.no_address_column': 'Nenhuma coluna foi reconhecida como endereço. Indique qual é',
-    'problem.no_invoice_column': 'Itens e valores precisam de uma coluna com o número da nota',
+    'problem.no_invoice_column':
+      'Nenhuma coluna traz o número da nota ou do pedido, então esta não é importada',
     'problem.no_customer_column':
       'Nenhuma coluna traz o cliente, então cada parada usa o endereço como nome',
     'problem.half_an_item':
       'Itens precisam das colunas de descrição e quantidade, então nenhum é lido',
+    'problem.column_not_imported': 'Esta coluna não é importada',
+    'problem.hidden_sheet': 'Esta aba está oculta, então é ignorada',
+    'problem.hidden_rows': 'Linhas ocultas ou filtradas são ignoradas: {{limit}} nesta aba',
+    'problem.filler': 'Lido como vazio, em toda esta coluna',
+    'problem.sheet_error_as_empty': 'Erro de planilha, lido como vazio em toda esta coluna',
+    'problem.value_left_out': 'Este valor não serve para a coluna, então fica de fora',
+    'problem.cut_short': 'Só ficam os primeiros {{limit}} caracteres',
+    'problem.no_customer': 'Está sem nome, então a parada usa o endereço como nome',
+    'problem.no_invoice_number':
+      'Sem número de nota ou pedido, a parada é importada sem as mercadorias e o valor desta linha',
+    'problem.item_left_out': 'Um item precisa de descrição e quantidade, então este fica de fora',
+    'problem.window_as_instructions':
+      'Não é uma faixa de horário, então vai para o motorista como instrução',
+    'problem.stop_conflict':
+      'A linha {{limit}} diz outra coisa para a mesma parada, e é ela que vale',
+    'problem.inbound_invoice':
+      'Nota de entrada: a mercadoria vai para o emitente, não para este endereço. Ignore o arquivo se não for uma parada',
+    'problem.complement_invoice':
+      'Nota complementar, que em geral não leva mercadoria. Ignore o arquivo se não for uma parada',
+    'problem.adjustment_invoice':
+      'Nota de ajuste, que em geral não leva mercadoria. Ignore o arquivo se não for uma parada',
+    'problem.credit_or_debit_invoice':
+      'Nota de crédito ou débito, que em geral não leva mercadoria. Ignore o arquivo se não for uma parada',
+    'problem.no_date_column':
+      'A hora de saída precisa de uma coluna com a data, então esta não é importada',
+    'problem.invoice_total_wins': 'Vale o total da nota, então esta coluna não é importada',
     'problem.sheet_error': 'Há um erro de planilha no lugar do valor',
     'problem.ambiguous_date': 'Nada no arquivo mostra se vem primeiro o dia ou o mês',
     'problem.ambiguous_number': 'Nada no arquivo mostra se este sinal separa decimais ou milhares',
@@ -84,7 +138,7 @@ export const findingText = defineText('importFindings', {
     'problem.not_an_access_key': 'Não são os 44 caracteres de uma chave de acesso de NF-e',
     'problem.wrong_check_digit': 'O dígito verificador da chave de acesso está errado',
     'problem.email_dropped': 'Não é um e-mail, então fica de fora',
-    'problem.no_value': 'A nota está sem valor, então vale 0',
+    'problem.no_value': 'A nota está sem valor e é importada assim',
     'problem.other_document': 'Não é uma NF-e, e sim outro documento: {{limit}}',
     'problem.summary_document': 'É só o resumo da NF-e, sem endereço nem itens. Use o XML completo',
     'problem.cancellation_event': 'É o cancelamento de uma NF-e, não uma nota',
@@ -126,11 +180,39 @@ export const findingText = defineText('importFindings', {
     'problem.not_a_stop': 'Se omite por ser un título o un pie',
     'problem.no_address_column': 'Ninguna columna se reconoció como la dirección. Indica cuál es',
     'problem.no_invoice_column':
-      'Los artículos e importes necesitan una columna con el número de factura',
+      'Ninguna columna trae el número de factura o pedido, así que esta no se importa',
     'problem.no_customer_column':
       'Ninguna columna trae el cliente, así que cada parada usa su dirección como nombre',
     'problem.half_an_item':
       'Los artículos necesitan columnas de descripción y cantidad, así que no se leen',
+    'problem.column_not_imported': 'Esta columna no se importa',
+    'problem.hidden_sheet': 'Esta hoja está oculta, así que se omite',
+    'problem.hidden_rows': 'Las filas ocultas o filtradas se omiten: {{limit}} en esta hoja',
+    'problem.filler': 'Se lee como vacío en toda esta columna',
+    'problem.sheet_error_as_empty':
+      'Error de hoja de cálculo, que se lee como vacío en toda esta columna',
+    'problem.value_left_out': 'Este valor no corresponde a su columna, así que se omite',
+    'problem.cut_short': 'Solo se conservan los primeros {{limit}} caracteres',
+    'problem.no_customer': 'No tiene nombre, así que la parada usa su dirección como nombre',
+    'problem.no_invoice_number':
+      'Sin número de factura o pedido, la parada se importa sin la mercancía ni el importe de esta fila',
+    'problem.item_left_out': 'Un artículo necesita descripción y cantidad, así que este se omite',
+    'problem.window_as_instructions':
+      'No es una franja horaria, así que el conductor lo recibe como instrucción',
+    'problem.stop_conflict':
+      'La fila {{limit}} dice otra cosa para la misma parada, y es la que vale',
+    'problem.inbound_invoice':
+      'Factura de entrada: la mercancía va al emisor, no a esta dirección. Omítela si no es una parada',
+    'problem.complement_invoice':
+      'Factura complementaria, que no suele llevar mercancía. Omítela si no es una parada',
+    'problem.adjustment_invoice':
+      'Factura de ajuste, que no suele llevar mercancía. Omítela si no es una parada',
+    'problem.credit_or_debit_invoice':
+      'Nota de crédito o débito, que no suele llevar mercancía. Omítela si no es una parada',
+    'problem.no_date_column':
+      'La hora de salida necesita una columna con la fecha, así que esta no se importa',
+    'problem.invoice_total_wins':
+      'Se lee el total de la factura, así que esta columna no se importa',
     'problem.sheet_error': 'Hay un error de hoja de cálculo en lugar del valor',
     'problem.ambiguous_date': 'Nada en el archivo indica si va primero el día o el mes',
     'problem.ambiguous_number': 'Nada en el archivo indica si este signo separa decimales o miles',
@@ -139,7 +221,7 @@ export const findingText = defineText('importFindings', {
     'problem.not_an_access_key': 'No son los 44 caracteres de una clave de acceso de NF-e',
     'problem.wrong_check_digit': 'El dígito de control de la clave de acceso es incorrecto',
     'problem.email_dropped': 'No es un correo, así que se omite',
-    'problem.no_value': 'La factura no tiene importe, así que vale 0',
+    'problem.no_value': 'La factura no tiene importe y se importa sin él',
     'problem.other_document': 'No es una factura NF-e, sino otro documento: {{limit}}',
     'problem.summary_document':
       'Es solo el resumen de una NF-e, sin dirección ni artículos. Usa el XML completo',

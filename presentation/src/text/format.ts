@@ -14,6 +14,8 @@ export interface Format {
   day(day: string): string;
   number(value: string | number, maxDecimals?: number): string;
   money(amount: string, currency?: string): string;
+  /** Empty for zero, which is what an invoice holds when nobody gave its value. */
+  invoiceValue(amount: string): string;
   distance(metres: number): string;
   duration(minutes: number): string;
   fileSize(bytes: number): string;
@@ -73,6 +75,7 @@ export const createFormat = ({ language, currency, timeZone }: FormatSettings): 
     day: dateStyle({ ...calendar, timeZone: 'UTC' }),
     number,
     money: (amount, code = currency) => amounts(code).format(Number(amount)),
+    invoiceValue: amount => (Number(amount) > 0 ? amounts(currency).format(Number(amount)) : ''),
     distance: metres =>
       metres < 1000 ? `${number(metres, 0)} m` : `${number(metres / 1000, 1)} km`,
     duration: minutes => {

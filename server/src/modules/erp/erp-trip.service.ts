@@ -37,6 +37,14 @@ const originOf = (delivery: string, invoice: string): Origin => ({
   },
 });
 
+/** Deliveries that were sent apart stay apart if they differ in these, so that each comes back as it was sent. */
+const visitKeyOf = ({
+  reference,
+  instructions,
+  window,
+}: Omit<IncomingRow['stop'], 'sequence'>): string =>
+  JSON.stringify([reference, instructions, window]);
+
 const rowsOf = ({ deliveries, ...sent }: ErpTrip, findings: Findings): IncomingRow[] => {
   const trip = {
     ...sent,
@@ -50,7 +58,13 @@ const rowsOf = ({ deliveries, ...sent }: ErpTrip, findings: Findings): IncomingR
         ...given,
         accessKey: checkAccessKey(given.accessKey, origin, findings),
       };
-      return { origin, trip, stop: { ...stop, sequence: null }, invoice };
+      return {
+        origin,
+        trip,
+        stop: { ...stop, sequence: null },
+        invoice,
+        visitKey: visitKeyOf(stop),
+      };
     }),
   );
 };

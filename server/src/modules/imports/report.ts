@@ -12,6 +12,7 @@ import type { Reading } from './reader/import.reader';
 const MOST_FINDINGS = 200;
 const MOST_TRIPS = 100;
 const MOST_STOPS = 3000;
+const LONGEST_REMARKS = 600;
 
 const CHOOSABLE = Object.keys(TripChoice.entries) as (keyof TripChoice)[];
 
@@ -26,7 +27,7 @@ const pinOf = ({ stop }: StopMatch, { knownPinOf }: Match): StopReport['pin'] =>
 };
 
 const reportStop = (change: StopMatch, match: Match): StopReport => {
-  const { customer, addressText, invoices } = change.stop;
+  const { customer, addressText, instructions, invoices } = change.stop;
   return {
     action: change.action,
     pin: pinOf(change, match),
@@ -35,6 +36,10 @@ const reportStop = (change: StopMatch, match: Match): StopReport => {
     invoiceNumbers: invoices.map(({ number }) => number),
     itemCount: invoices.reduce((count, { items }) => count + items.length, 0),
     totalValue: invoices.reduce((sum, { totalValue }) => sum.plus(totalValue), Big(0)).toFixed(2),
+    remarks: [...new Set([instructions, ...invoices.map(({ remark }) => remark)])]
+      .filter(Boolean)
+      .join(' · ')
+      .slice(0, LONGEST_REMARKS),
   };
 };
 

@@ -1,42 +1,33 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { isLocated } from '@haulnote/contract/core/place.util';
-import { isAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
 import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
-import { customerIdentityOf, shipperIdentityOf } from '@haulnote/contract/planning/customer.rule';
-import type { PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
 import type { Findings } from './findings';
-import type {
-  IncomingInvoice,
-  IncomingStop,
-  IncomingTrip,
-  IncomingRow,
-  Source,
-} from './intake.interface';
+import { createInvoiceGrouper, finishInvoice } from './group-invoices';
+import type { IncomingStop, IncomingTrip, IncomingRow, TripHeading } from './intake.interface';
 import { dropDoubtfulPins } from './pin-doubts';
+import { dateWindow } from './stop-window';
 
-interface SeenInvoice {
-  invoice: IncomingInvoice;
-  stopKey: string;
-  /** The one source whose items count, so that a second copy does not double them. */
-  itemSource?: Source;
-  lastSource: Source;
-}
+const JOINED_TEXTS = [
+  { field: 'reference', separator: ', ', limit: LIMITS.shortText },
+  { field: 'instructions', separator: '\n', limit: LIMITS.freeText },
+] as const;
 
 export const dayOf = (plannedStart: string): string => plannedStart.slice(0, 10);
 
-const tripKeyOf = ({ code, vehiclePlate, driver, plannedStart }: IncomingRow['trip']): string =>
-  code ? `code:${code}` : `fleet:${vehiclePlate}|${driver}|${dayOf(plannedStart)}`;
-
-const bareNumber = ({ number }: PlannedInvoice): string => number.replace(/^0+/, '');
-
-/** Two shippers, or two series, may use one number. Empty when neither is given. */
-export const issuerKeyOf = ({ shipper, series }: PlannedInvoice): string =>
-  shipper || series ? `\n${shipper && shipperIdentityOf(shipper)}\n${series}` : '';
-
-/** Deliveries to one place stay apart if they differ in these, since a stop holds only one of each. */
-const visitKeyOf = ({ reference, instructions, window }: IncomingRow['stop']): string =>
-  reference || instructions || window ? JSON.stringify([reference, instructions, window]) : '';
+/** One code on two days is two trips. A row without a day stays with the last row of its code. */
+const createTripKeys = (): ((trip: TripHeading) => string) => {
+  const daysByCode = new Map<string, { first: string; last: string }>();
+  return ({ code, vehiclePlate, driver, plannedStart }) => {
+    const day = dayOf(plannedStart);
+    if (!code) return `fleet:${vehiclePlate}|${driver}|${day}`;
+    const days = daysByCode.get(code) ?? { first: day, last: day };
+    daysByCode.set(code, days);
+    days.first ||= day;
+    days.last = day || days.last;
+    return days.last === days.first ? `code:${code}` : `code:${code}\n${days.last}`;
+  };
+};
 
 const mergeTrip = (
   trip: IncomingTrip,
@@ -55,27 +46,52 @@ const mergeTrip = (
   }
 };
 
-const mergeInvoice = (
-  seen: SeenInvoice,
-  given: PlannedInvoice,
-  { origin }: IncomingRow,
+/** A later row fills what the stop lacks. Where it says otherwise, the first row is followed. */
+const mergeStop = (
+  stop: IncomingStop,
+  { stop: given, origin }: IncomingRow,
   findings: Findings,
 ): void => {
-  const { invoice } = seen;
-  for (const field of ['accessKey', 'totalValue', 'issuedAt'] as const) {
-    const value = given[field];
-    if (value && value !== (invoice[field] ||= value))
-      findings.error(`invoice_conflict:${invoice.origin.row}`, origin, field, value);
+  const conflict = `stop_conflict:${stop.origin.row}`;
+  if (!isLocated(stop) && isLocated(given)) [stop.lat, stop.lng] = [given.lat, given.lng];
+  stop.sequence ??= given.sequence;
+  stop.addressParts ??= given.addressParts;
+  stop.window ??= given.window;
+  stop.customer.phone ||= given.customer.phone;
+  stop.customer.email ??= given.customer.email;
+
+  for (const { field, separator, limit } of JOINED_TEXTS) {
+    const [before, added] = [stop[field], given[field]];
+    if (!added || `${separator}${before}${separator}`.includes(`${separator}${added}${separator}`))
+      continue;
+    const joined = before ? `${before}${separator}${added}` : added;
+    if (joined.length <= limit) stop[field] = joined;
+    else findings.warn(`cut_short:${limit}`, stop.origin, field);
   }
-  if (given.items.length > 0) seen.itemSource ??= origin.source;
-  if (seen.itemSource === origin.source) {
-    if (invoice.items.push(...given.items) === LIMITS.itemsPerInvoice + 1)
-      findings.error(`too_many:${LIMITS.itemsPerInvoice}`, origin, 'description');
-  } else if (seen.lastSource !== origin.source) {
-    const problem = `repeated_invoice:${invoice.origin.source.file}`;
-    findings.warn(problem, origin, 'invoiceNumber', given.number);
+  if (origin.source !== stop.origin.source) return;
+  for (const field of ['phone', 'email'] as const) {
+    const value = given.customer[field];
+    if (value && value !== stop.customer[field]) findings.warn(conflict, origin, field, value);
   }
-  seen.lastSource = origin.source;
+  if (
+    given.customer.name !== stop.customer.name &&
+    plainWords(given.customer.name) !== plainWords(stop.customer.name)
+  )
+    findings.warn(conflict, origin, 'customerName', given.customer.name);
+  if (
+    given.window &&
+    (given.window.from !== stop.window?.from || given.window.to !== stop.window.to)
+  )
+    findings.warn(conflict, origin, 'window', `${given.window.from} – ${given.window.to}`);
+};
+
+const finishWindow = (stop: IncomingStop, trip: IncomingTrip, findings: Findings): void => {
+  if (!stop.window) return;
+  const { from, to } = (stop.window = dateWindow(stop.window, trip.plannedStart));
+  if (Date.parse(from) > Date.parse(to)) {
+    findings.warn('value_left_out', stop.origin, 'windowTo', `${from} – ${to}`);
+    stop.window = null;
+  }
 };
 
 const finishTrip = (trip: IncomingTrip, country: string, findings: Findings): void => {
@@ -93,11 +109,8 @@ const finishTrip = (trip: IncomingTrip, country: string, findings: Findings): vo
   );
   trip.deliveries.forEach((stop, index) => {
     stop.sequence = index + 1;
-    for (const invoice of stop.invoices.filter(({ totalValue }) => !totalValue)) {
-      invoice.totalValue = '0.00';
-      if (invoice.origin.source.columns.totalValue)
-        findings.warn('no_value', invoice.origin, 'totalValue');
-    }
+    finishWindow(stop, trip, findings);
+    for (const invoice of stop.invoices) finishInvoice(invoice, findings);
   });
 };
 
@@ -109,56 +122,30 @@ export const groupRows = (
 ): IncomingTrip[] => {
   const trips = new Map<string, IncomingTrip>();
   const stops = new Map<string, IncomingStop>();
-  const invoices = new Map<string, SeenInvoice>();
+  const tripKeyOf = createTripKeys();
+  const placeInvoice = createInvoiceGrouper(findings);
 
   for (const row of rows) {
-    const { origin, invoice: given } = row;
+    const { origin } = row;
     const tripKey = tripKeyOf(row.trip);
     const placeKey = placeKeyOf(row.stop);
-    const stopKey = `${tripKey}\n${placeKey}${visitKeyOf(row.stop)}`;
-
-    let added: IncomingInvoice | undefined;
-    if (given) {
-      const { accessKey, number } = given;
-      const numberKey = `${customerIdentityOf(row.stop.customer)}\n${bareNumber(given)}${issuerKeyOf(given)}`;
-      const namesake = invoices.get(numberKey);
-      const hasOtherKey = accessKey && (namesake?.invoice.accessKey || accessKey) !== accessKey;
-      const seen = invoices.get(accessKey) ?? (hasOtherKey ? undefined : namesake);
-      if (seen) {
-        const first = seen.invoice.origin;
-        if (first.source === origin.source && bareNumber(seen.invoice) !== bareNumber(given)) {
-          findings.error(`key_reused:${first.row}`, origin, 'accessKey', accessKey);
-          continue;
-        }
-        if (first.source === origin.source && seen.stopKey !== stopKey) {
-          findings.error(`invoice_elsewhere:${first.row}`, origin, 'invoiceNumber', number);
-          continue;
-        }
-        mergeInvoice(seen, given, row, findings);
-        if (seen.stopKey !== stopKey) continue;
-      } else {
-        added = Object.assign(given, { origin });
-        const itemSource = given.items.length > 0 ? origin.source : undefined;
-        const entry = { invoice: added, stopKey, itemSource, lastSource: origin.source };
-        invoices.set(numberKey, entry);
-        if (isAccessKey(accessKey)) invoices.set(accessKey, entry);
-      }
-    }
+    const stopKey = `${tripKey}\n${placeKey}${row.visitKey ?? ''}`;
+    const invoice = row.invoice && placeInvoice(row, row.invoice, stopKey);
+    if (invoice === 'elsewhere') continue;
 
     const trip = trips.get(tripKey) ?? { ...row.trip, origin, key: tripKey, deliveries: [] };
     trips.set(tripKey, trip);
     mergeTrip(trip, row, findings);
 
     let stop = stops.get(stopKey);
-    if (!stop) {
+    if (stop) mergeStop(stop, row, findings);
+    else {
       stop = Object.assign(row.stop, { origin, key: placeKey, invoices: [] });
       stops.set(stopKey, stop);
       trip.deliveries.push(stop);
     }
-    if (!isLocated(stop) && isLocated(row.stop))
-      [stop.lat, stop.lng] = [row.stop.lat, row.stop.lng];
     // A push would reserve room for 17, and most stops have one.
-    if (added) stop.invoices = stop.invoices.concat(added);
+    if (invoice && invoice !== 'known') stop.invoices = stop.invoices.concat(invoice);
   }
 
   trips.forEach(trip => finishTrip(trip, country, findings));

@@ -6,6 +6,8 @@ import type { StopFields } from '../stops';
 export interface Source {
   file: string;
   columns: Partial<Record<ImportField, string>>;
+  /** The amounts that it gives for each item, and that add up to the invoice's. */
+  amountsByItem?: ('totalValue' | 'weightKg' | 'volumes')[];
 }
 
 export interface Origin {
@@ -23,6 +25,7 @@ export interface TripHeading {
   plannedStart: string;
 }
 
+/** Until its trip is matched, an end of its window may be a wall time or a bare `HH:mm`. */
 export interface StopHeading extends StopFields {
   sequence: number | null;
 }
@@ -33,9 +36,15 @@ export interface IncomingRow {
   trip: TripHeading;
   stop: StopHeading;
   invoice: PlannedInvoice | null;
+  /** Rows for one customer and address stay separate stops if they differ in this. */
+  visitKey?: string;
 }
 
-export type IncomingInvoice = PlannedInvoice & { origin: Origin };
+export interface IncomingInvoice extends PlannedInvoice {
+  origin: Origin;
+  /** Its source gave no value, and `totalValue` is zero for want of one. */
+  isValueMissing: boolean;
+}
 
 export interface IncomingStop extends StopHeading {
   origin: Origin;

@@ -15,6 +15,7 @@ import { loadFleet, type Fleet } from './fleet.query';
 import { dayOf } from './group-rows';
 import type { IncomingStop, IncomingTrip } from './intake.interface';
 import { createStopMatcher, type StopMatch } from './match-stops';
+import { createWindowPlacer } from './stop-window';
 import { loadStoredPlan } from './stored-plan.query';
 
 export interface Intake {
@@ -130,6 +131,7 @@ export const matchTrips = async (
   const byCode = new Map(plan.trips.map(trip => [trip.code, trip]));
 
   // Many ERPs give a route the same code every day.
+  const takenCodes = new Set<string>();
   const codeOf = (incoming: IncomingTrip, start: string | undefined): string => {
     const namesake = byCode.get(incoming.code);
     const isAnotherDay =
@@ -137,11 +139,13 @@ export const matchTrips = async (
       start &&
       start !== namesake.plannedStart &&
       dayOf(toWallTime(start, timeZone)) !== dayOf(toWallTime(namesake.plannedStart, timeZone));
-    return isAnotherDay && !matcher.isRepeat(incoming, namesake)
-      ? datedCodeOf(incoming)
-      : incoming.code;
+    if (takenCodes.has(incoming.code) || (isAnotherDay && !matcher.isRepeat(incoming, namesake)))
+      return datedCodeOf(incoming);
+    if (incoming.code) takenCodes.add(incoming.code);
+    return incoming.code;
   };
 
+  const placeWindows = createWindowPlacer(timeZone);
   const sizes = new Map<string, number>();
   const matches = trips.map((incoming): TripMatch => {
     const given = givenBy(incoming, fleet, timeZone);
@@ -150,6 +154,8 @@ export const matchTrips = async (
     const stored = byCode.get(code);
     const plannedStart = given.plannedStart ?? choices.plannedStart;
     const values = stored ? { ...given, code } : { ...given, plannedStart, ...chosen, code };
+    const start = stored?.plannedStart ?? values.plannedStart;
+    if (start) placeWindows(incoming, start);
     const stops = matcher.match(incoming, stored);
     const joining = stops.filter(stop => stop.action !== 'kept' && stop.stored?.tripCode !== code);
     const size = (sizes.get(code) ?? stored?.deliveryCount ?? 0) + joining.length;

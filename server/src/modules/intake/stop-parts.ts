@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
+import { shipperIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
 import { noFieldLeft } from '../../shared/no-field-left.util';
 import type { StopFields } from '../stops';
-import { dayOf, issuerKeyOf } from './group-rows';
+import { dayOf } from './group-rows';
 import type { IncomingInvoice, IncomingStop, IncomingTrip } from './intake.interface';
 
 /** One invoice of a stop, or the bare stop if it has none. */
@@ -19,6 +20,10 @@ const DIGEST_LENGTH = 16;
 // file would read as changed.
 const whereGiven = (fields: object): unknown[] =>
   Object.entries(fields).filter(([, value]) => value !== null && value !== undefined);
+
+/** Two shippers, or two series, may use one number. Empty when neither is given. */
+const issuerKeyOf = ({ shipper, series }: PlannedInvoice): string =>
+  shipper || series ? `\n${shipper && shipperIdentityOf(shipper)}\n${series}` : '';
 
 const valuesOfStop = (stop: StopFields): unknown[] => {
   const {

@@ -24,7 +24,11 @@ export const stopColumns = (language: Language): ExportColumn<StopSummary>[] => 
     { title: t('taxId'), value: stop => stop.customerTaxId },
     { title: t('address'), value: stop => stop.addressText },
     { title: t('invoices'), value: stop => stop.invoiceNumbers.join(', ') },
-    { title: t('value'), kind: 'money', value: stop => stop.totalValue },
+    {
+      title: t('value'),
+      kind: 'money',
+      value: ({ totalValue }) => (Number(totalValue) > 0 ? totalValue : null),
+    },
     { title: t('status'), value: statusOf },
     { title: t('recorded'), kind: 'time', value: stop => stop.recordedAt },
     { title: t('occurrence'), value: stop => stop.occurrenceLabel },

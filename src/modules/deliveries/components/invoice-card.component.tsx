@@ -18,7 +18,7 @@ export const InvoiceCard = ({ invoice }: { invoice: Invoice }): ReactNode => {
         <Text variant="title" style={layout.fill}>
           {useText(stopText)('invoices', { count: 1, numbers: invoice.number })}
         </Text>
-        <Text variant="title">{format.money(invoice.totalValue)}</Text>
+        <Text variant="title">{format.invoiceValue(invoice.totalValue)}</Text>
       </View>
       {invoice.accessKey ? (
         <Text variant="meta" selectable>

@@ -80,7 +80,7 @@ const InvoiceResultRow = ({
   const facts = [
     shipper?.name,
     items.length > 0 && t('items', { count: items.length }),
-    format.money(totalValue),
+    format.invoiceValue(totalValue),
   ];
 
   const toggleRefusal = (): void => {

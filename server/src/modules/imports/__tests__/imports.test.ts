@@ -229,7 +229,7 @@ test('an unknown plate, a shared name and another company’s vehicle are all re
 
 test('a mapping and an answer are remembered for the same columns, by that company alone', async () => {
   const [{ preview, commit }, other] = await Promise.all([createImporter(), createImporter()]);
-  const first = fileOf('a.csv', 'Trip;Plate;Date;A1_NOME;A1_END\nR-1;RIO2A18;01/02/2027;Ana;Rua A');
+  const first = fileOf('a.csv', 'Trip;Plate;Date;CAMPO4;CAMPO5\nR-1;RIO2A18;01/02/2027;Ana;Rua A');
   const {
     errors,
     layouts: [{ id, columns }],
@@ -241,7 +241,7 @@ test('a mapping and an answer are remembered for the same columns, by that compa
   };
   await commit([first], { layouts: { [id]: layout } });
 
-  const next = fileOf('b.csv', 'A1_END;A1_NOME;Trip;Plate;Date\nRua B;Bia;R-2;RIO2A18;02/03/2027');
+  const next = fileOf('b.csv', 'CAMPO5;CAMPO4;Trip;Plate;Date\nRua B;Bia;R-2;RIO2A18;02/03/2027');
   expect((await preview([next])).trips).toMatchObject([
     {
       plannedStart: '2027-03-02T03:00:00.000Z',

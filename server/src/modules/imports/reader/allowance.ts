@@ -5,6 +5,8 @@ export const MOST_FILES = 3 * LIMITS.importInvoices;
 
 const ALLOWED = {
   bytes: LIMITS.importBytes,
+  // A sheet counts as `bytes` without its empty formatted cells. This bounds it with them.
+  sheetBytes: 16 * LIMITS.importBytes,
   rows: LIMITS.importRows,
   invoices: LIMITS.importInvoices,
   files: MOST_FILES,
@@ -18,7 +20,7 @@ export class LimitPassed extends Error {
     measure: Measure,
     readonly file: string,
   ) {
-    super(`too_many_${measure}`);
+    super(`too_many_${measure === 'sheetBytes' ? 'bytes' : measure}`);
   }
 }
 

@@ -5,7 +5,7 @@ import {
   type ImportField,
 } from '@haulnote/contract/imports/import.schema';
 import type { Findings, Origin } from '../../intake';
-import { readMoment, readNumber } from './cell.rule';
+import { readMoment, readNumber } from './sheets/cell.rule';
 import type { MappedTable } from './reader.interface';
 
 interface Rule {
@@ -16,12 +16,12 @@ interface Rule {
 
 const RULES: Record<Convention, Rule> = {
   dateOrder: {
-    fields: ['plannedStart', 'issuedAt'],
+    fields: ['plannedStart', 'issuedAt', 'windowFrom', 'windowTo'],
     read: readMoment as Rule['read'],
     noun: 'date',
   },
   decimalMark: {
-    fields: ['totalValue', 'quantity'],
+    fields: ['totalValue', 'itemValue', 'quantity', 'weightKg'],
     read: readNumber as Rule['read'],
     noun: 'number',
   },
@@ -49,7 +49,10 @@ export const createConventionReader = (
   };
 
   const evidence = new Map(
-    fields.map(field => [field, new Set(rows.map(({ cells }) => cells[indexes[field] ?? -1]))]),
+    fields.flatMap(field => {
+      const index = indexes.get(field);
+      return index === undefined ? [] : [[field, new Set(rows.map(({ cells }) => cells[index]))]];
+    }),
   );
   const provenIn = (columns: readonly ImportField[]): string | undefined => {
     const proven = new Set<string | undefined>();
@@ -76,7 +79,10 @@ export const createConventionReader = (
     if (!text) return '';
     const readings = readingsOf(text);
     const [first, second] = readings;
-    if (!first && !second) findings.error(`not_a_${noun}`, origin, field, text);
+    if (!first && !second) {
+      if (field === 'weightKg') findings.warn('value_left_out', origin, field, text);
+      else findings.error(`not_a_${noun}`, origin, field, text);
+    }
     if (!first || !second || first === second) return first ?? second ?? '';
     if (!settled.has(field)) settled.set(field, settle(text, origin, field));
     return readings[ways.indexOf(settled.get(field) ?? '')] ?? '';

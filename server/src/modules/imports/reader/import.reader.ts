@@ -7,11 +7,15 @@ import {
   type IncomingTrip,
 } from '../../intake';
 import { createAllowance, LimitPassed } from './allowance';
-import { describeLayout, findHeader, mapTable } from './header';
 import { readXml, type XmlInvoice } from './nfe.reader';
-import type { InputFile, MappedTable, Table } from './reader.interface';
+import type { InputFile, MappedTable } from './reader.interface';
 import { readIncomingRows } from './rows.reader';
-import { readCsv, readXlsx } from './tables.reader';
+import { readCsv } from './sheets/csv.reader';
+import { findHeader } from './sheets/header';
+import type { Table } from './sheets/table.interface';
+import { readXlsx } from './sheets/xlsx.reader';
+import { describeLayout, mapTable } from './stop-table';
+import { STOP_TITLES } from './stop-titles';
 import { unpack } from './unpack';
 
 export interface ReadOptions {
@@ -43,7 +47,7 @@ const collectTables = async (
     const headed = sheets
       .filter(({ file }) => !leftOut.includes(file))
       .map(sheet => {
-        const table = findHeader(sheet);
+        const table = findHeader(sheet, STOP_TITLES);
         spend('rows', table.rows.length, table.file);
         const layout =
           layouts.get(table.layoutId) ?? describeLayout(table, layoutOf(table.layoutId));
@@ -69,8 +73,9 @@ const collectTables = async (
 
   for await (const document of unpack(files, spend, findings)) {
     const { name } = document;
-    if (document.kind === 'xlsx') addSheets(await readXlsx(name, document.bytes, findings));
-    else if (document.kind === 'csv') addSheets(readCsv(name, document.text, findings));
+    if (document.kind === 'xlsx') addSheets(await readXlsx(name, document.parts, spend, findings));
+    else if (document.kind === 'csv')
+      addSheets([readCsv(name, document.text, STOP_TITLES, findings)]);
     else {
       const xml = readXml(name, document.text, findings);
       spend('invoices', xml.invoices.length, name);
@@ -80,10 +85,11 @@ const collectTables = async (
     }
   }
   // After the tables, so that a spreadsheet can place invoices whose XML gives their items.
-  for (const { accessKey, number, origin, table } of invoices) {
+  for (const { accessKey, number, origin, unusualKind, table } of invoices) {
     const refusal = refusals.get(accessKey);
     if (refusal) findings.error(refusal, origin, 'invoiceNumber', number);
     else tables.push(table);
+    if (!refusal && unusualKind) findings.warn(unusualKind, origin, 'invoiceNumber', number);
   }
   return { tables, layouts: [...layouts.values()] };
 };

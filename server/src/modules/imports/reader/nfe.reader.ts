@@ -1,14 +1,19 @@
+import { Quantity } from '@haulnote/contract/core/value.schema';
 import { bareAccessKey, problemOfModel } from '@haulnote/contract/deliveries/access-key.rule';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import { wholeFile, type Findings, type Origin } from '../../intake';
-import { cleanCell } from './cell.rule';
+import Big from 'big.js';
+import * as v from 'valibot';
+import { wholeFile, type Findings, type Origin, type Source } from '../../intake';
 import type { MappedTable } from './reader.interface';
+import { cleanCell } from './sheets/cell.rule';
+import { childrenOf, elementAt, findAll, MalformedXml, parseXml, type XmlElement } from './xml';
 
 export interface XmlInvoice {
   accessKey: string;
   number: string;
   origin: Origin;
+  /** The warning that names its kind, when that kind usually has nothing to deliver. */
+  unusualKind: string | undefined;
   /** One row for each item, so that it is read like any other table. */
   table: MappedTable;
 }
@@ -19,94 +24,120 @@ export interface XmlReading {
   refusals: [accessKey: string, problem: string][];
 }
 
+/** An element's path, and its text. */
+type Found = [path: string, text: string];
+
 const AUTHORISED = ['100', '150', ''];
 const CANCELLED = ['101', '151', '155'];
 const CANCELLING_EVENTS = ['110111', '110112'];
 const REGISTERED_EVENTS = ['135', '136', '155', ''];
+const INBOUND = '0';
+const UNUSUAL_PURPOSES = new Map([
+  ['2', 'complement_invoice'],
+  ['3', 'adjustment_invoice'],
+  ['5', 'credit_or_debit_invoice'],
+  ['6', 'credit_or_debit_invoice'],
+]);
 
 // Most of an invoice's bytes, and nothing that a delivery needs.
 const TAXES_AND_SIGNATURES = /<(imposto|Signature)[ >].*?(?:<\/\1>|$)/gs;
 
-const parser = new XMLParser({
-  // As numbers, keys and tax ids would lose digits.
-  parseTagValue: false,
-  removeNSPrefix: true,
-  ignoreDeclaration: true,
-  ignorePiTags: true,
-  htmlEntities: true,
-  ignoreAttributes: name => name !== 'Id',
-  attributeNamePrefix: '@',
-});
-
-const isElement = (node: unknown): node is Record<string, unknown> =>
-  typeof node === 'object' && node !== null;
-
-/** The elements of this name, however the file wraps them. An invoice's inside is not searched. */
-const findAll = (node: unknown, name: string): unknown[] =>
-  Object.entries(isElement(node) ? node : {}).flatMap(([key, child]) => {
-    if (key === name) return child;
-    return key === 'infNFe' ? [] : findAll(child, name);
-  });
-
-const textAt = (node: unknown, path: string): string => {
-  const found = path
-    .split('/')
-    .reduce((parent, name) => (isElement(parent) ? parent[name] : ''), node);
-  return typeof found === 'string' ? cleanCell(found) : '';
-};
-
 const ITEM_PATHS = { description: 'prod/xProd', quantity: 'prod/qCom', unit: 'prod/uCom' };
 
-const pathsOf = (invoice: unknown): Partial<Record<ImportField, string>> => {
-  const firstGiven = (...paths: [string, ...string[]]): string =>
-    paths.find(path => textAt(invoice, path)) ?? paths[0];
+/** The elements of this name, however the file wraps them. An invoice's inside is not searched. */
+const findAround = (document: XmlElement, name: string): XmlElement[] =>
+  findAll(document, name, 'infNFe');
+
+const textAt = (element: XmlElement, path: string): string =>
+  cleanCell(elementAt(element, path)?.text ?? '');
+
+const sumOfVolumes = (invoice: XmlElement, name: string): Found => {
+  const amounts = childrenOf(elementAt(invoice, 'transp'), 'vol').map(volume =>
+    textAt(volume, name),
+  );
+  const sum = amounts
+    .filter(amount => v.is(Quantity, amount))
+    .reduce((total, amount) => total.plus(amount), Big(0));
+  // Issuers write zero for what they did not weigh or count.
+  return [`transp/vol/${name}`, sum.gt(0) ? sum.toFixed() : ''];
+};
+
+/** Where another company receives for the buyer, the driver needs both names. */
+const receiverOf = (invoice: XmlElement): Found => {
+  const [buyer, receiver] = [textAt(invoice, 'dest/xNome'), textAt(invoice, 'entrega/xNome')];
+  if (!receiver || receiver.toLowerCase() === buyer.toLowerCase()) return ['dest/xNome', buyer];
+  return ['entrega/xNome', buyer ? `${receiver} (${buyer})` : receiver];
+};
+
+const fieldsOf = (invoice: XmlElement): Partial<Record<ImportField, Found>> => {
+  const at = (path: string, ...otherwise: string[]): Found => {
+    const text = textAt(invoice, path);
+    const other = text ? undefined : otherwise.find(next => textAt(invoice, next));
+    return other ? at(other) : [path, text];
+  };
   const place = textAt(invoice, 'entrega/xLgr') ? 'entrega' : 'dest/enderDest';
+  const totalWithTaxes = at('total/vNFTot');
   return {
-    vehiclePlate: 'transp/veicTransp/placa',
-    customerName: 'dest/xNome',
-    taxId: firstGiven('dest/CNPJ', 'dest/CPF', 'dest/idEstrangeiro'),
-    phone: firstGiven('entrega/fone', 'dest/enderDest/fone'),
-    email: firstGiven('dest/email', 'entrega/email'),
-    addressText: `${place}/xLgr`,
-    houseNumber: `${place}/nro`,
-    addressExtra: `${place}/xCpl`,
-    district: `${place}/xBairro`,
-    city: `${place}/xMun`,
-    state: `${place}/UF`,
-    postalCode: `${place}/CEP`,
-    invoiceNumber: 'ide/nNF',
-    accessKey: '@Id',
-    totalValue: 'total/ICMSTot/vNF',
-    issuedAt: firstGiven('ide/dhEmi', 'ide/dEmi'),
+    vehiclePlate: at('transp/veicTransp/placa'),
+    customerName: receiverOf(invoice),
+    taxId: at('dest/CNPJ', 'dest/CPF', 'dest/idEstrangeiro'),
+    phone: at('entrega/fone', 'dest/enderDest/fone'),
+    email: at('dest/email', 'entrega/email'),
+    addressText: at(`${place}/xLgr`),
+    houseNumber: at(`${place}/nro`),
+    addressExtra: at(`${place}/xCpl`),
+    district: at(`${place}/xBairro`),
+    city: at(`${place}/xMun`),
+    state: at(`${place}/UF`),
+    postalCode: at(`${place}/CEP`),
+    municipalityCode: at(`${place}/cMun`),
+    reference: at('compra/xPed', 'det/prod/xPed'),
+    invoiceNumber: at('ide/nNF'),
+    series: at('ide/serie'),
+    accessKey: ['@Id', cleanCell(invoice.attributes.Id ?? '')],
+    shipperName: at('emit/xNome'),
+    shipperTaxId: at('emit/CNPJ', 'emit/CPF'),
+    totalValue: Number(totalWithTaxes[1]) > 0 ? totalWithTaxes : at('total/ICMSTot/vNF'),
+    issuedAt: at('ide/dhEmi', 'ide/dEmi'),
+    weightKg: sumOfVolumes(invoice, 'pesoB'),
+    volumes: sumOfVolumes(invoice, 'qVol'),
+    remark: at('infAdic/infCpl'),
   };
 };
 
-const toInvoice = (invoice: unknown, file: string, row: number): XmlInvoice => {
-  const paths = pathsOf(invoice);
-  const source = { file, columns: { ...paths, ...ITEM_PATHS } };
-  const shared = Object.values(paths).map(path => textAt(invoice, path));
-  const items = [isElement(invoice) && invoice.det].flat();
+const toInvoice = (invoice: XmlElement, file: string, row: number): XmlInvoice => {
+  const source: Source = { file, columns: { ...ITEM_PATHS } };
+  const itemPaths = Object.values(ITEM_PATHS);
+  const [first = itemPaths.map(() => ''), ...others] = childrenOf(invoice, 'det').map(item =>
+    itemPaths.map(path => textAt(item, path)),
+  );
+  for (const [field, [path, text]] of Object.entries(fieldsOf(invoice))) {
+    source.columns[field as ImportField] = path;
+    first.push(text);
+  }
   return {
-    accessKey: bareAccessKey(textAt(invoice, '@Id')),
+    accessKey: bareAccessKey(invoice.attributes.Id ?? ''),
     number: textAt(invoice, 'ide/nNF'),
     origin: { source, row },
+    unusualKind:
+      textAt(invoice, 'ide/tpNF') === INBOUND
+        ? 'inbound_invoice'
+        : UNUSUAL_PURPOSES.get(textAt(invoice, 'ide/finNFe')),
     table: {
       source,
-      indexes: Object.fromEntries(
-        Object.keys(source.columns).map((field, index) => [field, index]),
+      indexes: new Map(
+        Object.keys(source.columns).map((field, index) => [field as ImportField, index]),
       ),
       layout: { decimalMark: 'point', questions: [] },
-      rows: items.map(item => ({
-        row,
-        cells: [...shared, ...Object.values(ITEM_PATHS).map(path => textAt(item, path))],
-      })),
+      isOneInvoice: true,
+      rows: [first, ...others].map(cells => ({ row, cells })),
     },
   };
 };
 
-const refusalsIn = (document: unknown): XmlReading['refusals'] => {
+const refusalsIn = (document: XmlElement): XmlReading['refusals'] => {
   const refusals: XmlReading['refusals'] = [];
-  for (const protocol of ['infProt', 'infCanc'].flatMap(name => findAll(document, name))) {
+  for (const protocol of ['infProt', 'infCanc'].flatMap(name => findAround(document, name))) {
     const status = textAt(protocol, 'cStat');
     const problem = CANCELLED.includes(status)
       ? 'cancelled_invoice'
@@ -114,7 +145,7 @@ const refusalsIn = (document: unknown): XmlReading['refusals'] => {
     if (!AUTHORISED.includes(status)) refusals.push([textAt(protocol, 'chNFe'), problem]);
   }
   // A request to cancel stands beside the tax authority's answer, which may be no.
-  const events = findAll(document, 'infEvento').filter(event =>
+  const events = findAround(document, 'infEvento').filter(event =>
     CANCELLING_EVENTS.includes(textAt(event, 'tpEvento')),
   );
   const answers = events.filter(event => textAt(event, 'cStat'));
@@ -125,12 +156,12 @@ const refusalsIn = (document: unknown): XmlReading['refusals'] => {
   return refusals;
 };
 
-const nameOtherDocument = (document: object, { refusals }: XmlReading): string => {
-  const [root = 'XML'] = Object.keys(document);
+const nameOtherDocument = (document: XmlElement, { refusals }: XmlReading): string => {
+  const root = document.children[0]?.name ?? 'XML';
   if (refusals.some(([, problem]) => problem === 'cancelled_invoice')) return 'cancellation_event';
   if (root === 'resNFe') return 'summary_document';
   return (
-    problemOfModel(String(findAll(document, 'mod')[0])) ??
+    problemOfModel(findAround(document, 'mod')[0]?.text.trim() ?? '') ??
     `other_document:${/nfse/i.test(root) ? 'NFS-e' : root}`
   );
 };
@@ -144,25 +175,29 @@ const invoiceLinesOf = (text: string): number[] => {
     .map(before => (line += before.split(/\r\n?|\n/).length - 1));
 };
 
-const parse = (text: string): object | null => {
+const parseInvoices = (text: string): XmlElement => {
   try {
-    const lean = text.replace(TAXES_AND_SIGNATURES, '').trim();
-    return XMLValidator.validate(lean) === true ? parser.parse(lean) : null;
+    return parseXml(text.replace(TAXES_AND_SIGNATURES, ''), ['infNFe']);
   } catch {
-    return null;
+    // Only the whole text tells on which line it breaks.
+    return parseXml(text, ['infNFe']);
   }
 };
 
 export const readXml = (file: string, text: string, findings: Findings): XmlReading => {
-  const document = parse(text);
-  if (!document) {
-    const validity = XMLValidator.validate(text);
-    findings.error('damaged_file', wholeFile(file, validity === true ? null : validity.err.line));
+  let document: XmlElement;
+  try {
+    document = parseInvoices(text);
+  } catch (error) {
+    findings.error(
+      'damaged_file',
+      wholeFile(file, error instanceof MalformedXml ? error.line : null),
+    );
     return { invoices: [], refusals: [] };
   }
   const reading: XmlReading = { invoices: [], refusals: refusalsIn(document) };
   // A CT-e lists the invoices that it carries under the same name.
-  const elements = findAll(document, 'infNFe').filter(node => isElement(node) && 'ide' in node);
+  const elements = findAll(document, 'infNFe').filter(element => elementAt(element, 'ide'));
   if (elements.length === 0) findings.error(nameOtherDocument(document, reading), wholeFile(file));
 
   const lines = invoiceLinesOf(text);

@@ -1,13 +1,15 @@
-import { finished } from 'node:stream/promises';
+import type { Readable } from 'node:stream';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import yauzl, { type Entry } from 'yauzl';
 import { wholeFile, type Findings } from '../../intake';
 import { LimitPassed, type Spend } from './allowance';
 import type { InputFile } from './reader.interface';
+import type { WorkbookParts } from './sheets/table.interface';
+import { WORKBOOK_PATH } from './sheets/xlsx.reader';
 
 export type Document =
-  | { name: string; kind: 'xlsx'; bytes: Buffer }
+  | { name: string; kind: 'xlsx'; parts: WorkbookParts }
   | { name: string; kind: 'csv' | 'xml'; text: string };
 
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'cp1252'];
@@ -24,28 +26,32 @@ const decode = (bytes: Buffer): string | null => {
   return encoding && iconv.decode(bytes, encoding.replace('-SIG', ''));
 };
 
-/** The files in a zip, or null when it is a workbook. Either way it is measured before it is inflated. */
-const unzip = async ({ name, bytes }: InputFile, spend: Spend): Promise<InputFile[] | null> => {
+/** The files in a zip, measured before they are inflated, or the parts of a workbook, still unread. */
+const unzip = async (
+  { name, bytes }: InputFile,
+  spend: Spend,
+): Promise<InputFile[] | WorkbookParts> => {
   const zip = await yauzl.fromBufferPromise(bytes);
   spend('files', zip.entryCount, name);
   const entries: Entry[] = [];
-  for await (const entry of zip.eachEntry()) {
-    spend('bytes', entry.uncompressedSize, name);
-    entries.push(entry);
+  for await (const entry of zip.eachEntry()) entries.push(entry);
+  // The stream fails as soon as an entry outgrows the size that it declared.
+  const open = (entry: Entry): Promise<Readable> => zip.openReadStreamPromise(entry);
+  if (entries.some(({ fileName }) => fileName === WORKBOOK_PATH)) {
+    return new Map(
+      entries.map(entry => [
+        entry.fileName,
+        { size: entry.uncompressedSize, open: async () => (await open(entry)).setEncoding('utf8') },
+      ]),
+    );
   }
-  const isWorkbook = entries.some(({ fileName }) => fileName === 'xl/workbook.xml');
+  for (const { uncompressedSize } of entries) spend('bytes', uncompressedSize, name);
   const files: InputFile[] = [];
-  for (const entry of entries) {
-    // The stream fails as soon as an entry outgrows the size that it declared.
-    const stream = await zip.openReadStreamPromise(entry);
-    if (isWorkbook || CLUTTER.test(entry.fileName)) await finished(stream.resume());
-    else
-      files.push({
-        name: `${name}/${entry.fileName}`,
-        bytes: Buffer.concat(await stream.toArray()),
-      });
+  for (const entry of entries.filter(({ fileName }) => !CLUTTER.test(fileName))) {
+    const chunks = await (await open(entry)).toArray();
+    files.push({ name: `${name}/${entry.fileName}`, bytes: Buffer.concat(chunks) });
   }
-  return isWorkbook ? null : files;
+  return files;
 };
 
 /** The documents in these files and in their zips, one at a time. */
@@ -64,8 +70,8 @@ export async function* unpack(
         findings.error('damaged_file', wholeFile(name));
         return [];
       });
-      if (inner) yield* unpack(inner, spend, findings, true);
-      else yield { name, kind: 'xlsx', bytes };
+      if (Array.isArray(inner)) yield* unpack(inner, spend, findings, true);
+      else yield { name, kind: 'xlsx', parts: inner };
       continue;
     }
     if (!isInZip) spend('bytes', bytes.length, name);

@@ -60,7 +60,7 @@ export const printInvoice = async (sheet: Sheet, invoice: Invoice): Promise<void
     shipper?.name,
     shipper && taxId(shipper.taxId),
     issuedAt && format.day(issuedAt),
-    format.money(invoice.totalValue),
+    format.invoiceValue(invoice.totalValue),
   );
   paragraph(paper, 'body', origin);
   if (accessKey) paragraph(paper, 'small', `${t('accessKey')} ${accessKey}`);

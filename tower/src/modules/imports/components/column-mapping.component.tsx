@@ -1,5 +1,5 @@
 import {
-  IMPORT_FIELDS,
+  IMPORT_FIELD_GROUPS,
   type ImportField,
   type Layout,
   type LayoutReport,
@@ -8,8 +8,10 @@ import { columnText } from '@haulnote/presentation/imports/column.locales';
 import { NativeSelect, SimpleGrid, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useText } from '../../../shared/i18n/text.hook';
-import { palette } from '../../../shared/theme';
+import { palette, tones } from '../../../shared/theme';
 import { importsText } from '../imports.locales';
+
+const LEFT_OUT = { backgroundColor: tones.unsent.tint, borderColor: tones.unsent.edge };
 
 interface ColumnMappingProps {
   layout: LayoutReport;
@@ -23,7 +25,10 @@ export const ColumnMapping = ({ layout, chosen = {}, onChange }: ColumnMappingPr
   const fieldName = useText(columnText);
   const options = [
     { value: '', label: t('ignored') },
-    ...IMPORT_FIELDS.map(value => ({ value, label: fieldName(value) })),
+    ...Object.entries(IMPORT_FIELD_GROUPS).map(([group, fields]) => ({
+      group: t(`fields.${group as keyof typeof IMPORT_FIELD_GROUPS}`),
+      items: fields.map(value => ({ value, label: fieldName(value) })),
+    })),
   ];
   const columns = layout.columns.map(column =>
     Object.hasOwn(chosen, column.key) ? { ...column, field: chosen[column.key] } : column,
@@ -46,7 +51,7 @@ export const ColumnMapping = ({ layout, chosen = {}, onChange }: ColumnMappingPr
         {t('columnsHint')}
       </Text>
       <SimpleGrid cols={{ base: 2, md: 4, lg: 5 }}>
-        {columns.map(({ key, title, sample, field }) => (
+        {columns.map(({ key, title, sample, field, isLeftOut }) => (
           <NativeSelect
             key={key}
             label={title}
@@ -56,6 +61,7 @@ export const ColumnMapping = ({ layout, chosen = {}, onChange }: ColumnMappingPr
               </Text>
             }
             variant={field ? 'default' : 'filled'}
+            styles={{ input: isLeftOut ? LEFT_OUT : undefined }}
             data={options}
             value={field ?? ''}
             onChange={({ target }) => choose(key, target.value as ImportField | '')}

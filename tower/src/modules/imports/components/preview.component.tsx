@@ -11,6 +11,7 @@ import { importsText } from '../imports.locales';
 import type { ImportViewModel } from '../screens/import/import.view-model';
 import { ColumnMapping } from './column-mapping.component';
 import { FindingsTable } from './findings-table.component';
+import { LeftOutColumns } from './left-out-columns.component';
 import { TripsTable } from './trips-table.component';
 
 interface PreviewProps {
@@ -83,11 +84,13 @@ export const Preview = ({ report, model }: PreviewProps): ReactNode => {
     ] as const
   ).filter(({ count }) => count > 0);
   const hasOtherFiles = files.length > 1 || report.errors[0]?.file !== files[0]?.name;
+  const isOfManyFiles = files.length > 1 || /\.zip$/i.test(files[0]?.name ?? '');
 
   return (
     <>
       <Verdict report={report} />
       <Questions report={report} model={model} />
+      <LeftOutColumns layouts={report.layouts} onChoose={() => setTab('columns')} />
       <Card padding={0}>
         {report.tripCount > 0 && (
           <SimpleGrid cols={{ base: 3, md: 5 }} p="md" pb="xs">
@@ -126,7 +129,11 @@ export const Preview = ({ report, model }: PreviewProps): ReactNode => {
             <TripsTable report={report} choices={choices.trips} onChoose={model.chooseTrip} />
           </Tabs.Panel>
           <Tabs.Panel value="warnings">
-            <FindingsTable findings={report.warnings} total={report.warningCount} />
+            <FindingsTable
+              findings={report.warnings}
+              total={report.warningCount}
+              onLeaveOut={isOfManyFiles ? model.leaveOut : undefined}
+            />
           </Tabs.Panel>
           <Tabs.Panel value="columns">
             {report.layouts.map(layout => (

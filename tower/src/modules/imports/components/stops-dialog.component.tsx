@@ -1,4 +1,5 @@
 import type { StopAction, StopReport, TripReport } from '@haulnote/contract/imports/import.schema';
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import type { Tone } from '../../../shared/theme';
@@ -28,9 +29,16 @@ export const StopsDialog = ({
     {
       title: t('customer'),
       render: stop => (
-        <TwoLines fw={600} detail={stop.addressText}>
-          {stop.customerName}
-        </TwoLines>
+        <>
+          <TwoLines fw={600} detail={stop.addressText}>
+            {stop.customerName}
+          </TwoLines>
+          {stop.remarks && (
+            <Text size="sm" fs="italic" maw={360} lineClamp={3} title={stop.remarks}>
+              {stop.remarks}
+            </Text>
+          )}
+        </>
       ),
     },
     {
@@ -41,7 +49,11 @@ export const StopsDialog = ({
         </TwoLines>
       ),
     },
-    { title: t('value'), align: 'right', render: stop => format.money(stop.totalValue) },
+    {
+      title: t('value'),
+      align: 'right',
+      render: stop => format.invoiceValue(stop.totalValue) || '—',
+    },
     {
       title: t('pin'),
       render: ({ pin }) =>

@@ -20,7 +20,7 @@ export const EXPONENT = /^\d([.,]\d+)?e[+-]\d{1,3}$/i;
 
 /** A decimal string without trailing zeros, or null when the text is no number written that way. */
 export const readNumber = (text: string, mark: Layout['decimalMark']): string | null => {
-  const bare = withoutCurrency(text.normalize('NFKC').replace(/\s/g, ''));
+  const bare = withoutCurrency(text.normalize('NFKC').replace(/\s|kgs?$/gi, ''));
   if (EXPONENT.test(bare)) return readWith(String(Number(bare.replace(',', '.'))), '.');
   const value = readWith(bare, mark === 'comma' ? ',' : '.');
   return value?.includes('.') ? value.replace(/\.?0+$/, '') : value;
@@ -36,6 +36,12 @@ export const readDegrees = (text: string): number =>
       .replace(/^[−–](.+)$|^\((.+)\)$|^(.+)[-SWO]$/, '-$1$2$3')
       .replace(/(?<=\d)[NE]$/, ''),
   );
+
+/** The latitude and the longitude of a cell that holds both. Neither is a number when it does not. */
+export const splitDegrees = (text: string): string[] =>
+  /^[([]?([-−+]?\d+[.,]\d+°? ?[NS]?) ?[,;/ ] ?([-−+]?\d+[.,]\d+°? ?[EWO]?)[)\]]?$/
+    .exec(text)
+    ?.slice(1) ?? ['?', '?'];
 
 const MONTHS = new Map(
   Object.values(LOCALES).flatMap(locale => {
@@ -59,11 +65,11 @@ const DAY_MS = 86_400_000;
 const twoDigits = (value: string | number): string => String(value).padStart(2, '0');
 
 /** A spreadsheet's time has no zone, and lies a hair off its second. */
-export const fromSheetTime = (ms: number): string =>
-  new Date(ms + 500).toJSON()?.slice(0, 16) ?? '#NUM!';
+export const fromSheetDays = (days: number): string =>
+  new Date(SERIAL_EPOCH + days * DAY_MS + 500).toJSON()?.slice(0, 16) ?? '#NUM!';
 
 const withoutSerial = (text: string): string =>
-  SERIAL.test(text) ? fromSheetTime(SERIAL_EPOCH + Number(text.replace(',', '.')) * DAY_MS) : text;
+  SERIAL.test(text) ? fromSheetDays(Number(text.replace(',', '.'))) : text;
 
 /** `HH:mm` from the end of the text, with its offset if it has one. */
 export const readTime = (text: string): string | null => {
@@ -93,3 +99,13 @@ export const readMoment = (typed: string, order: Layout['dateOrder']): string | 
   const date = `${year.length === 2 ? '20' : ''}${year}-${twoDigits(month)}-${twoDigits(day)}`;
   return v.is(Day, date) ? `${date}T${time}` : null;
 };
+
+/** What a formula that failed leaves in its cell. */
+export const SHEET_ERROR = /^(#(N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?]|#+)|Err:\d{3})$/u;
+
+/** What people and programs write for "nothing". */
+export const FILLER =
+  /^((R?\$ ?)?[-–—_.?*]+|n[/.][ad]\.?|null?|nan|nat|none|undefined|\(?(blank|empty|vazio|vac[ií]o|em branco)\)?|n[aã]o (informad[oa]|tem|possui|consta)|sem (informa[cç][aã]o|dados)|sin (informaci[oó]n|datos?)|no (tiene|aplica)|00?\/00?\/0+|0000-00-00[ 0:]*|\/ ?\/)$/i;
+
+export const isBlank = (text: string): boolean =>
+  !text || FILLER.test(text) || SHEET_ERROR.test(text);
