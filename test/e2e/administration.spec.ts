@@ -122,8 +122,12 @@ test('Records and settings are edited beside a colleague, and read back in the a
   await tower.role('tab', 'Tipos de ocorrência').click();
   await tower.button('Editar Order cancelled').click();
   await tower.field('Exige foto').check();
+  await tower.field('Tentativa').check();
+  await inspectPage(tower, 'occurrence-type-edit');
   await save();
-  await expect(tower.role('row', /^04 Order cancelled Obrigatória/)).toBeVisible();
+  await expect(
+    tower.role('row', /^04 Order cancelled Obrigatória Recusa .*Tentativa/),
+  ).toBeVisible();
   await inspectPage(tower, 'occurrence-types');
 
   await tower.role('tab', 'Operadores').click();

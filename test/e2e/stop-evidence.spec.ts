@@ -52,6 +52,12 @@ test('A stop shows what was signed invoice by invoice, beside what the office ha
   );
   await inspectPage(tower, 'stop-rest');
 
+  await tower.role('link', 'Deliveries').click();
+  await expect(tower.text('1002: Refused · Order cancelled')).toBeVisible();
+  await tower.field('Search everything').fill('1002');
+  await expect(tower.role('option', /^Customer 1/)).toContainText('1002: Refused');
+  await inspectPage(tower, 'lists-by-invoice');
+
   await tower.visit('/deviations');
   await tower.text('Edit that the driver never saw').click();
   await expect(tower.page.getByRole('dialog')).toContainText(/10 of 10 CX.*50 CX Rice/);

@@ -60,6 +60,8 @@ export const StopSummary = v.object({
   customerTaxId: v.string(),
   addressText: v.string(),
   invoiceNumbers: v.array(v.string()),
+  /** Those that fell short, where a stop with several was delivered in part. */
+  shortInvoices: v.array(v.object({ number: v.string(), outcome: v.picklist(RESOLVING_OUTCOMES) })),
   totalValue: v.string(),
   driverName: NullableString,
   /** Its late note, while it is pending and has one. */

@@ -46,6 +46,14 @@ export const selectFormerStops = (
 
 const IS_NOTE_OF_PRESENT_TRIP = sql<SqlBool>`(flag is null and (delivery_notes.trip_id = deliveries.trip_id) is not false)`;
 
+const SHORT_INVOICES = sql<StopSummary['shortInvoices']>`array(
+  select jsonb_build_object('number', listed -> 'number', 'outcome', result.outcome)
+  from jsonb_array_elements(stop_revisions.invoices) listed
+  join stop_invoices result on result.delivery_id = deliveries.id and result.invoice_id = (listed ->> 'id')::uuid
+  where deliveries.status = 'partial' and jsonb_array_length(stop_revisions.invoices) > 1
+    and result.outcome <> 'delivered'
+)`;
+
 /** Rows for the stops that a list or a search has already chosen, in the order given. */
 export const loadStopSummaries = async (
   db: Database,
@@ -85,6 +93,7 @@ export const loadStopSummaries = async (
       'stopRevisions.name as customerName',
       'stopRevisions.taxId as customerTaxId',
       sql<string[]>`jsonb_path_query_array(invoices, '$[*].number')`.as('invoiceNumbers'),
+      SHORT_INVOICES.as('shortInvoices'),
       sql<string>`(select coalesce(sum((invoice ->> 'totalValue')::numeric), 0.00)
         from jsonb_array_elements(invoices) invoice)`.as('totalValue'),
       sql<string | null>`case when note.flag is not null then note.id end`.as('lateNoteId'),

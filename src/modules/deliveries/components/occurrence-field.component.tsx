@@ -1,11 +1,11 @@
 import type { OccurrenceType, Outcome } from '@haulnote/contract/deliveries/note.schema';
 import { occurrencesFor } from '@haulnote/contract/deliveries/occurrence.rule';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { useState, type ReactNode } from 'react';
 import { PickerField } from '../../../shared/forms/picker-field.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { OptionSheet, type Option } from '../../../shared/ui/option-sheet.component';
 import { deliveriesText } from '../deliveries.locales';
-import { noteFormText } from '../note-form.locales';
 
 interface OccurrenceFieldProps {
   label: string;
@@ -28,7 +28,7 @@ export const OccurrenceField = ({
   onChange,
 }: OccurrenceFieldProps): ReactNode => {
   const t = useText(deliveriesText);
-  const ofForm = useText(noteFormText);
+  const term = useText(termText);
   const [isOpen, setIsOpen] = useState(startsOpen);
   const groups = occurrencesFor(types, outcome);
   const options: Option<string>[] = [
@@ -38,7 +38,7 @@ export const OccurrenceField = ({
         value: type.code,
         label: type.label,
         hint: type.requiresPhoto ? t('needsPhoto') : undefined,
-        group: groups.length > 1 ? ofForm(`group.${group}`) : undefined,
+        group: groups.length > 1 ? term(`occurrenceGroup.${group}`) : undefined,
       })),
     ),
   ];

@@ -3,6 +3,7 @@ export { NoteCounts } from './components/note-detail.component';
 export { StopCard } from './components/stop-card.component';
 export { AddStopDialog } from './components/stop-dialogs.component';
 export { ReturnPill, StopPill, WhereaboutsLink } from './components/whereabouts.component';
+export { useShortInvoices } from './hooks/short-invoices.hook';
 export { useStopActions, type StopActions } from './hooks/stop-actions.hook';
 export { refusalText } from './refusal.locales';
 export { pathOfStop, stopActionsFor, toStopToMove } from './stop-action.rule';

@@ -27,7 +27,7 @@ const useValueWords = (): ((field: string, value: unknown) => string) => {
     plannedStart: format.dateTime,
     windowFrom: format.dateTime,
     windowTo: format.dateTime,
-    group: group => t(`group.${group}`),
+    group: group => term(`occurrenceGroup.${group}`),
     outcomes: outcomes =>
       outcomes
         .split(',')

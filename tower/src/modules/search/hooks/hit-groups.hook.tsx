@@ -3,7 +3,7 @@ import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import type { ReactNode } from 'react';
 import { useFormat, useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import { StatusPill } from '../../../shared/ui/pill.component';
-import { pathOfStop, StopPill } from '../../stops';
+import { pathOfStop, StopPill, useShortInvoices } from '../../stops';
 import { searchText } from '../search.locales';
 
 export interface Hit {
@@ -22,6 +22,7 @@ export const useHitGroups = (
   const label = useText(stopText);
   const format = useFormat();
   const written = useIdentifiers();
+  const shortInvoicesOf = useShortInvoices();
   if (!found) return [];
 
   const stops = found.stops.map((stop): Hit => ({
@@ -30,6 +31,7 @@ export const useHitGroups = (
     details: [
       stop.invoiceNumbers.length > 0 &&
         label('invoice', { number: stop.invoiceNumbers.join(', ') }),
+      shortInvoicesOf(stop),
       stop.tripCode,
       format.date(stop.recordedAt ?? stop.plannedAt),
     ],

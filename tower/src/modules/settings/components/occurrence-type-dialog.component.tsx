@@ -53,7 +53,7 @@ export const OccurrenceTypeDialog = ({
         form={form}
         name="group"
         label={t('group')}
-        data={OCCURRENCE_GROUPS.map(value => ({ value, label: t(`group.${value}`) }))}
+        data={OCCURRENCE_GROUPS.map(value => ({ value, label: term(`occurrenceGroup.${value}`) }))}
       />
       <Checkbox.Group
         {...outcomes}
@@ -74,7 +74,7 @@ export const OccurrenceTypeDialog = ({
       <FieldConflicts
         form={form}
         words={{
-          group: [t('group'), t(`group.${form.stored.group ?? 'other'}`)],
+          group: [t('group'), term(`occurrenceGroup.${form.stored.group ?? 'other'}`)],
           outcomes: [
             t('outcomes'),
             form.stored.outcomes?.map(outcome => term(`status.${outcome}`)).join(', '),

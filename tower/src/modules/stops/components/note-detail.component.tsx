@@ -21,7 +21,7 @@ export const NoteCounts = ({ stop, note, isBelowInvoices }: NoteDetailProps): Re
     <>
       {showsCounts && <InvoiceLines invoices={invoicesOfNote(stop, note)} />}
       {stands && note.missedEdit && <UnseenEdit stop={stop} />}
-      {!stands && note.revision && note.outcome !== 'attempted' && (
+      {!stands && note.revision && !note.isRevisionLost && note.outcome !== 'attempted' && (
         <UnseenChanges seen={note.revision} newest={stop} />
       )}
     </>

@@ -71,7 +71,7 @@ export const useMomentView = (moment: Moment): MomentView => {
         tone: statusTones[note.outcome],
         title: [term(`status.${note.outcome}`), stop.customer.name],
         to: pathOfStop({ id: stop.id, tripId: note.tripId }),
-        body: <NoteProof note={note} />,
+        body: <NoteProof note={note} invoices={stop.invoices} />,
       };
     }
     case 'departure':

@@ -5,7 +5,7 @@ import { Link } from 'react-router';
 import { useFormat, useIdentifiers, useText } from '../../../../shared/i18n/text.hook';
 import type { Column } from '../../../../shared/ui/paged-table.component';
 import { TwoLines } from '../../../../shared/ui/text.component';
-import { pathOfStop, StopPill } from '../../../stops';
+import { pathOfStop, StopPill, useShortInvoices } from '../../../stops';
 import { TripLink } from '../../../trips';
 import { deliveriesText } from '../../deliveries.locales';
 import type { Selection } from './deliveries.view-model';
@@ -15,6 +15,7 @@ export const useDeliveryColumns = (selection: Selection | undefined): Column<Sto
   const label = useText(stopText);
   const format = useFormat();
   const written = useIdentifiers();
+  const shortInvoicesOf = useShortInvoices();
 
   const tickColumn = ({ chosen, choose }: Selection): Column<StopSummary> => ({
     width: 40,
@@ -53,7 +54,11 @@ export const useDeliveryColumns = (selection: Selection | undefined): Column<Sto
       title: label('status'),
       width: 220,
       render: stop => (
-        <TwoLines detail={stop.occurrenceLabel ?? stop.receiverName}>
+        <TwoLines
+          detail={[shortInvoicesOf(stop), stop.occurrenceLabel ?? stop.receiverName]
+            .filter(Boolean)
+            .join(' · ')}
+        >
           <StopPill stop={stop} />
         </TwoLines>
       ),

@@ -30,7 +30,7 @@ export const OccurrenceTypesScreen = (): ReactNode => {
           <Text c="dimmed">{t('optional')}</Text>
         ),
     },
-    { title: t('group'), render: type => t(`group.${type.group}`) },
+    { title: t('group'), render: type => term(`occurrenceGroup.${type.group}`) },
     {
       title: t('outcomes'),
       render: ({ outcomes }) =>
