@@ -60,7 +60,7 @@ test('A stop shows what was signed invoice by invoice, beside what the office ha
 
   await tower.visit('/deviations');
   await tower.text('Edit that the driver never saw').click();
-  await expect(tower.page.getByRole('dialog')).toContainText(/10 of 10 CX.*50 CX Rice/);
+  await expect(tower.page.getByRole('dialog')).toContainText(/50 CX Rice.*10 of 10 CX/);
   await inspectPage(tower, 'deviation-unseen-edit');
 });
 

@@ -19,11 +19,11 @@ export const NoteCounts = ({ stop, note, isBelowInvoices }: NoteDetailProps): Re
   const showsCounts = note.outcome !== 'attempted' && !(stands && isBelowInvoices);
   return (
     <>
-      {showsCounts && <InvoiceLines invoices={invoicesOfNote(stop, note)} />}
       {stands && note.missedEdit && <UnseenEdit stop={stop} />}
       {!stands && note.revision && !note.isRevisionLost && note.outcome !== 'attempted' && (
         <UnseenChanges seen={note.revision} newest={stop} />
       )}
+      {showsCounts && <InvoiceLines invoices={invoicesOfNote(stop, note)} />}
     </>
   );
 };
