@@ -24,3 +24,9 @@ create table note_standings (
   former_flag text not null,
   created_at timestamptz not null default now()
 );
+
+create trigger refuse_change before update or delete on note_additions
+for each statement execute function refuse_change();
+
+create trigger refuse_change before update or delete on note_standings
+for each statement execute function refuse_change();

@@ -4,6 +4,11 @@ import type { Format } from '../text/format';
 import type { TranslateOf } from '../text/translate';
 import type { proofText } from './proof.locales';
 
+export interface ProofWords {
+  t: TranslateOf<typeof proofText>;
+  format: Format;
+}
+
 export interface FileLabels {
   label: string;
   /** Who added it after the note was saved, and when. */
@@ -14,7 +19,7 @@ export interface FileLabels {
 export const labelFiles = <File extends NoteFile>(
   files: readonly File[],
   invoices: readonly Pick<RevisionInvoice, 'id' | 'number'>[],
-  { t, format }: { t: TranslateOf<typeof proofText>; format: Format },
+  { t, format }: ProofWords,
 ): (File & FileLabels)[] => {
   const photos = files.filter(({ role }) => role === 'photo');
   const labelOf = (file: File): string => {

@@ -2,6 +2,7 @@ import { standsByOffice } from '@haulnote/contract/acceptance/withheld-link.rule
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
 import { statusTones } from '@haulnote/presentation/look/state-tones';
+import { revisionRemarkOf, standingRemarkOf } from '@haulnote/presentation/proof/note-remarks.util';
 import type { Visit } from '../proof.interface';
 import { band, facts, GAP, joined, paragraph, type Fact } from './paper.util';
 import { printSignature, type LoadedPicture } from './pictures.document';
@@ -49,14 +50,11 @@ const printFactsBesideSignature = (sheet: Sheet, all: Fact[], signature: LoadedP
   if (paper.page === page) paper.y = Math.max(paper.y, bottom);
 };
 
-const printRemarks = ({ paper, t, format }: Sheet, { note }: Visit): void => {
-  if (note.isRevisionLost) paragraph(paper, 'strong', t('revisionLost'));
-  else if (note.missedEdit) paragraph(paper, 'strong', t('missedEdit'));
-  if (note.madeToStand) {
-    const { authorName: author, at, reason } = note.madeToStand;
-    const decision = t('madeToStand', { author, at: format.timestamp(at) });
-    paragraph(paper, 'body', reason ? `${decision} “${reason}”` : decision);
-  }
+const printRemarks = (sheet: Sheet, { note }: Visit): void => {
+  const { paper, t } = sheet;
+  const [ofRevision, ofStanding] = [revisionRemarkOf(note, sheet), standingRemarkOf(note, sheet)];
+  if (ofRevision) paragraph(paper, 'strong', ofRevision);
+  if (ofStanding) paragraph(paper, 'body', ofStanding);
   if (note.text) {
     paragraph(paper, 'small', t('text'));
     paragraph(paper, 'body', note.text);

@@ -2,6 +2,7 @@ import { isLocated } from '@haulnote/contract/core/place.util';
 import { isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
+import { revisionRemarkOf, standingRemarkOf } from '@haulnote/presentation/proof/note-remarks.util';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group, Stack, Text } from '@mantine/core';
@@ -25,6 +26,8 @@ export const NoteProof = ({ note, invoices = [] }: NoteProofProps): ReactNode =>
   const t = useText(proofText);
   const term = useText(termText);
   const format = useFormat();
+  const revisionRemark = revisionRemarkOf(note, { t, format });
+  const standingRemark = standingRemarkOf(note, { t, format });
   const distance =
     note.distanceMetres === null
       ? t(isLocated(note) ? 'noPin' : 'noLocation')
@@ -43,7 +46,8 @@ export const NoteProof = ({ note, invoices = [] }: NoteProofProps): ReactNode =>
           )}
         </Group>
       )}
-      {note.missedEdit && <Banner tone="occurrence">{t('missedEdit')}</Banner>}
+      {revisionRemark && <Banner tone="occurrence">{revisionRemark}</Banner>}
+      {standingRemark && <Text c="dimmed">{standingRemark}</Text>}
       <TypedText>{note.text}</TypedText>
       <Group gap="lg" align="flex-start" style={{ rowGap: 6 }}>
         {(note.receiverName || note.receiverDoc) && (

@@ -69,7 +69,7 @@ export const useMomentView = (moment: Moment): MomentView => {
       return {
         icon: IoCubeOutline,
         tone: statusTones[note.outcome],
-        title: [term(`status.${note.outcome}`), stop.customer.name],
+        title: [term(`status.${note.outcome}`), (note.revision ?? stop).customer.name],
         to: pathOfStop({ id: stop.id, tripId: note.tripId }),
         body: <NoteProof note={note} invoices={stop.invoices} />,
       };
