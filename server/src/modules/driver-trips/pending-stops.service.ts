@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { LATE_NOTE_FLAGS } from '@haulnote/contract/trips/record.schema';
 import { sql } from 'kysely';
 import { ApiError } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { flagRecord, type DriverRecord } from '../driver-records';
-import { returnStops } from '../stops';
+import { IS_LATE_NOTE, returnStops } from '../stops';
 
 interface PendingStop {
   id: string;
@@ -22,7 +21,7 @@ const loadPendingStops = ({ db }: Transaction, tripId: string): Promise<PendingS
       )`.as('wasReopened'),
       sql<boolean>`exists (
         select from delivery_notes
-        where delivery_id = deliveries.id and outcome <> 'attempted' and flag = any(${LATE_NOTE_FLAGS})
+        where delivery_id = deliveries.id and ${IS_LATE_NOTE}
       )`.as('hasLateNote'),
     ])
     .where(eb => eb.and({ tripId, status: 'pending' }))

@@ -1,11 +1,10 @@
 import { isAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
 import type { DeliveryStatus } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Shipper } from '@haulnote/contract/deliveries/revision.schema';
-import { LATE_NOTE_FLAGS } from '@haulnote/contract/trips/record.schema';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../core/database/database';
-import { IS_SHOWN_REVISION, type StopSources } from '../stops';
+import { IS_LATE_NOTE, IS_SHOWN_REVISION, type StopSources } from '../stops';
 import { selectTripSummaries } from '../trips';
 import type { IncomingTrip } from './intake.interface';
 
@@ -85,7 +84,7 @@ export const loadStoredPlan = async (
   const { rows: stops } = await sql<StoredStop>`
     select id, trip_id, sequence, status, address_text, reference, sources, returned_at is not null as is_returned,
       (select count(*) > 0 from delivery_notes
-        where delivery_id = deliveries.id and outcome <> 'attempted' and flag = any(${LATE_NOTE_FLAGS})) as has_late_note,
+        where delivery_id = deliveries.id and ${IS_LATE_NOTE}) as has_late_note,
       (select code from trips where id = trip_id) as trip_code,
       json_build_object('name', name, 'taxId', tax_id) as customer,
       to_json(array_remove(trip_id || array(select trip_id from former_stops where delivery_id = deliveries.id), null)) as trip_ids,
