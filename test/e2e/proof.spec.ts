@@ -7,7 +7,10 @@ import { stopOfTwoShippers } from '../support/shippers';
 import { expect, test } from './support/fixtures';
 import { inspectPage } from './support/inspect';
 
-test('An operator sees a stop’s stubs, takes one invoice’s proof and asks for a withheld link', async ({ carrier, tower }) => {
+test('An operator sees a stop’s stubs, takes one invoice’s proof and asks for a withheld link', async ({
+  carrier,
+  tower,
+}) => {
   const { driver, admin } = carrier;
   const trip = await carrier.addTrip({ deliveries: [stopOfTwoShippers()] });
   const [stop] = trip.deliveries;
@@ -25,7 +28,10 @@ test('An operator sees a stop’s stubs, takes one invoice’s proof and asks fo
     invoices: others.map(({ id }) => ({ id, stubKey })),
   });
   await driver.attempt(createNote, { body: note });
-  await admin.call(makeNoteStand, { params: stop, body: { noteId: note.id, reason: 'It arrived' } });
+  await admin.call(makeNoteStand, {
+    params: stop,
+    body: { noteId: note.id, reason: 'It arrived' },
+  });
   await tower.visit(`/trips/${trip.id}`);
   await expect(tower.text('Signed stub of 48214, 7781')).toBeVisible();
 

@@ -19,7 +19,7 @@ export const ProofMenu = ({ stop }: { stop: Delivery }): ReactNode => {
   const withSharedStub = note ? invoicesWithSharedStub(stop.invoices, note) : [];
 
   return (
-    <Menu position="bottom-end" shadow="md" width={320} withInitialFocusPlaceholder={false}>
+    <Menu position="bottom-end" shadow="md" width={360} withInitialFocusPlaceholder={false}>
       <Menu.Target>
         <Button
           variant="default"
