@@ -1,6 +1,16 @@
 import { TripEnd } from '@haulnote/contract/trips/trip.schema';
 import type { SimulatedKind } from '../record-kinds';
 
+// A stop that was moved on may have gone back unseen from its next trip.
+const returnedUnseenBy = (trip, deviations) =>
+  trip.formerStops.filter(
+    ({ id, returnReason }) =>
+      returnReason === 'unseen' &&
+      deviations.some(
+        row => row.kind === 'unseen_stop' && row.tripId === trip.id && row.deliveryId === id,
+      ),
+  );
+
 export const kind: SimulatedKind = {
   name: 'end',
   schema: TripEnd,
@@ -18,7 +28,7 @@ export const kind: SimulatedKind = {
       },
   ],
   keyOf: ({ tripId }) => tripId,
-  read: ({ trips, keptAsDeviations }) => [
+  read: ({ trips, deviations, keptAsDeviations }) => [
     ...trips
       .filter(({ endedAt }) => endedAt)
       .map(trip => ({
@@ -29,7 +39,7 @@ export const kind: SimulatedKind = {
         lat: trip.endLat,
         lng: trip.endLng,
         keptStops: trip.deliveries.filter(({ tripId }) => tripId === trip.id),
-        unseenStops: trip.formerStops.filter(({ returnReason }) => returnReason === 'unseen'),
+        unseenStops: returnedUnseenBy(trip, deviations),
       })),
     ...keptAsDeviations('end').map(end => ({ ...end, keptStops: [], unseenStops: [] })),
   ],
