@@ -93,7 +93,8 @@ export const createOffice = (
       return tryTo(version.moveStops, { body: { stops: [{ id, tripId }], to } });
     }),
 
-    reopenStop: onOpenTrip(({ deliveries }) => {
+    reopenStop: async (id: string) => {
+      const { deliveries } = await admin.call(version.getCompanyTrip, { params: { id } });
       const note = deliveries
         .flatMap(({ notes }) => notes)
         .find(({ flag, outcome }) => flag === null && outcome !== 'attempted');
@@ -102,7 +103,7 @@ export const createOffice = (
         params: { id: note.deliveryId },
         body: { noteId: note.id },
       });
-    }),
+    },
 
     /** Gives a driver a trip that a colleague is running. */
     handOver: driver =>

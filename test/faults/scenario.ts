@@ -65,9 +65,9 @@ export const openScenario = async (version, server, seed: string, report) => {
   let office = createOffice(version, company, values);
 
   // A change matters most on a trip whose records are still on their way.
-  const recentTripId = () => {
+  const recentTripId = (records = 3) => {
     const tripIds = [...ledger.entries.values()].flatMap(({ tripId }) => tripId ?? []);
-    return values.pick(tripIds.slice(-3)) ?? company.plannedTrips[0].id;
+    return values.pick(tripIds.slice(-records)) ?? company.plannedTrips[0].id;
   };
 
   const happenings = {
@@ -83,7 +83,7 @@ export const openScenario = async (version, server, seed: string, report) => {
     'stop removed': () => office.removeStop(recentTripId()),
     'stop dropped': () => office.dropStop(recentTripId()),
     'stop moved': () => office.moveStop(recentTripId()),
-    'stop reopened': () => office.reopenStop(recentTripId()),
+    'stop reopened': () => office.reopenStop(recentTripId(20)),
     // The 1.0.0 app leaves a refused start for its driver to retry.
     'running trip handed over': () =>
       version.postponesStarts && phone.hasQueued('start') && office.handOver(drivers[0]),
