@@ -9,8 +9,7 @@ import {
 import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
 import { driverRecordHandler } from '../driver-records';
-import { sendExport } from '../exports';
-import { expenseColumns } from './expense-columns';
+import { sendExpenseExport } from './expense-export.task';
 import { loadExpense, pageExpenses } from './expense-list.query';
 import { recordExpense } from './expense.service';
 import { correct, review } from './review.service';
@@ -19,14 +18,7 @@ export const expensesModule: ServerModule = {
   endpoints: [
     handle(createExpense, driverRecordHandler(recordExpense)),
     handle(listExpenses, ({ actor, query }, { db }) => pageExpenses(db, actor.companyId, query)),
-    handle(exportExpenses, (call, { db }) =>
-      sendExport(call, db, {
-        name: 'expenses',
-        columns: expenseColumns,
-        page: ({ after, size }) =>
-          pageExpenses(db, call.actor.companyId, { ...call.query, after }, size),
-      }),
-    ),
+    handle(exportExpenses, sendExpenseExport),
     handle(getExpense, ({ actor, params }, { db }) => loadExpense(db, actor.companyId, params.id)),
     handle(reviewExpense, changeHandler(review)),
     handle(correctExpense, changeHandler(correct)),

@@ -1,5 +1,6 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
 import type { Language } from '@haulnote/contract/core/language';
+import type { Database } from '../../core/database/database';
 
 /** `number` and `money` take decimal strings or numbers, `time` an instant, `day` a `YYYY-MM-DD`. */
 export type CellKind = 'text' | 'number' | 'money' | 'time' | 'day';
@@ -11,12 +12,17 @@ export interface ExportColumn<Row> {
   value(row: Row): string | number | null | undefined;
 }
 
-export interface ExportSource<Row> {
+export interface ExportSource<Row, Filter = { after?: string }> {
   /** The start of the file's name. */
   name: string;
   columns(language: Language): ExportColumn<Row>[];
-  /** The list's own query, with these passed on to `paginate`. */
-  page(paging: { after: string | undefined; size: number }): Promise<Page<Row>>;
+  /** The list's own query, for the page after `filter.after`. */
+  page(
+    db: Database,
+    company: { id: string; timeZone: string },
+    filter: Filter,
+    size: number,
+  ): Promise<Page<Row>>;
 }
 
 /** A table whose times are already `YYYY-MM-DD HH:mm:ss` on the company's clocks. An empty cell is ''. */

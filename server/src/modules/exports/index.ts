@@ -1,2 +1,2 @@
 export type { CellKind, ExportColumn, ExportSource } from './export.interface';
-export { sendExport } from './send-export.service';
+export { defineExport } from './define-export.service';

@@ -10,12 +10,11 @@ import { changeHandler } from '../../core/change-handler';
 import { ROOMS } from '../../core/live/rooms';
 import { handle, type Call, type ServerModule, type Services } from '../../core/module';
 import { forCaller } from '../../core/tasks/for-caller';
-import { sendExport } from '../exports';
 import { withScratchFile } from '../../core/scratch-files';
 import type { ImportRequest } from './import.service';
 import { importTask } from './import.task';
 import { findPinOffers, keepOfferedPin } from './pin-offer.service';
-import { IMPORT_TEMPLATE } from './template';
+import { sendTemplate } from './template.task';
 import { receiveFiles } from './upload.service';
 
 const handOver =
@@ -38,7 +37,7 @@ export const importsModule: ServerModule = {
   endpoints: [
     handle(previewImport, handOver('preview')),
     handle(commitImport, handOver('commit')),
-    handle(getImportTemplate, (call, { db }) => sendExport(call, db, IMPORT_TEMPLATE)),
+    handle(getImportTemplate, sendTemplate),
     handle(listPinOffers, async ({ actor, params }, { db }) => ({
       deliveryIds: await findPinOffers(db, actor.companyId, params.id),
     })),

@@ -25,13 +25,12 @@ import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { writeOnce } from '../../shared/write-once.service';
-import { sendExport } from '../exports';
 import { loadUnseenEdit } from '../stops';
 import { cancelTrip } from '../trips';
 import { loadCompanyTrip } from './company-trip.query';
 import { findKnownCustomers } from './known-customers.query';
 import { letNoteStand } from './late-note.service';
-import { stopColumns } from './stop-export.columns';
+import { sendStopExport } from './stop-export.task';
 import { relocateStops } from './stop-move.service';
 import { renumberStop } from './stop-order.service';
 import { appendStop, changeStop } from './stop-plan.service';
@@ -59,13 +58,7 @@ export const planningModule: ServerModule = {
     ),
 
     handle(listStops, ({ actor, query }, { db }) => pageStops(db, actor.companyId, query)),
-    handle(exportStops, (call, { db }) =>
-      sendExport(call, db, {
-        name: 'deliveries',
-        columns: stopColumns,
-        page: paging => pageStops(db, call.actor.companyId, { ...call.query, ...paging }),
-      }),
-    ),
+    handle(exportStops, sendStopExport),
     handle(countReturnedStops, ({ actor }, { db }) => countReturned(db, actor.companyId)),
     handle(getStop, ({ actor, params }, { db }) => loadStop(db, actor.companyId, params.id)),
     handle(getUnseenEdit, ({ actor, params }, { db }) =>

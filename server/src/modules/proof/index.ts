@@ -1,3 +1,4 @@
 export type { InvoiceProof } from './proof.interface';
 export { loadInvoiceProofs } from './proof.query';
-export { drawInvoiceProof, sendInvoiceProof } from './send-proof.service';
+export { drawInvoiceProof } from './draw-proof.service';
+export { sendInvoiceProof } from './send-proof.service';

@@ -1,6 +1,8 @@
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { exportExpenses } from '@haulnote/contract/expenses/review.route';
 import readExcelFile from 'read-excel-file/node';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { serverForSuite } from '../../../../../test/support/suite';
 
@@ -34,4 +36,28 @@ test('a large workbook holds every row, with amounts as numbers and text unchang
   ] = await readExcelFile(Buffer.from(await response.arrayBuffer()));
   expect(rows).toHaveLength(COPIES);
   expect(rows.at(-1)).toEqual(expect.arrayContaining([250.05, FORMULA]));
+});
+
+test('a caller who leaves ends the export and its files, and a failure is answered as one', async () => {
+  const { pool, settings } = server.services;
+  const scratchFiles = () => readdir(join(settings.MEDIA_DIR, 'incoming'));
+  const blockedQueries = `from pg_stat_activity where datname = current_database() and wait_event = 'relation'`;
+  const countBlocked = async () => (await pool.query(`select ${blockedQueries}`)).rowCount;
+  const blocker = await pool.connect();
+  onTestFinished(() => blocker.release(true));
+  await blocker.query('begin; lock table expenses');
+
+  const caller = new AbortController();
+  const { headers } = admin;
+  fetch(server.url + exportExpenses.path, { headers, signal: caller.signal }).catch(() => {});
+  await expect.poll(countBlocked).toBe(1);
+  expect(await scratchFiles()).not.toEqual([]);
+  caller.abort();
+  await expect.poll(scratchFiles).toEqual([]);
+
+  const failing = admin.fetch(exportExpenses);
+  await expect.poll(countBlocked).toBe(2);
+  await pool.query(`select pg_terminate_backend(pid) ${blockedQueries}`);
+  expect(await (await failing).json()).toMatchObject({ code: 'server_error' });
+  expect(await scratchFiles()).toEqual([]);
 });
