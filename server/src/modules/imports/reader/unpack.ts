@@ -1,4 +1,6 @@
 import type { Readable } from 'node:stream';
+import { constants, inflateRawSync } from 'node:zlib';
+import { ensureString } from 'ensure-string';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import yauzl, { type Entry } from 'yauzl';
@@ -14,16 +16,29 @@ export type Document =
 
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'cp1252'];
 const ZIP = /^504b0[35]/;
+const STORED = 0;
 const OLD_OFFICE = 'd0cf11e0';
 const TEXT_NAME = /(\.(csv|tsv|txt|xml)|(^|\/)[^./]*)$/i;
 const CLUTTER = /\/$|(^|\/)(__MACOSX\/|\.[^./]|~\$|thumbs\.db$|desktop\.ini$)/i;
 
-const decode = (bytes: Buffer): string | null => {
+const decode = ({ name, bytes }: InputFile): string | null => {
+  // chardet also guesses each file's language, which takes longer than reading an invoice.
+  if (/\.xml$/i.test(name)) return ensureString(bytes);
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: bytes.length || 1,
   });
   return encoding && iconv.decode(bytes, encoding.replace('-SIG', ''));
+};
+
+/** At once, since a stream for each of 5,000 small files costs more than inflating them. */
+const inflate = (entry: Entry, from: Buffer): Buffer => {
+  const { compressedSize, compressionMethod, uncompressedSize } = entry;
+  const packed = from.subarray(0, compressedSize);
+  const chunkSize = uncompressedSize + constants.Z_MIN_CHUNK;
+  const bytes = compressionMethod === STORED ? packed : inflateRawSync(packed, { chunkSize, maxOutputLength: chunkSize });
+  if (entry.isEncrypted() || bytes.length !== uncompressedSize) throw new Error(`Cannot unpack ${entry.fileName}`);
+  return bytes;
 };
 
 /** The files in a zip, measured before they are inflated, or the parts of a workbook, still unread. */
@@ -48,8 +63,8 @@ const unzip = async (
   for (const { uncompressedSize } of entries) spend('bytes', uncompressedSize, name);
   const files: InputFile[] = [];
   for (const entry of entries.filter(({ fileName }) => !CLUTTER.test(fileName))) {
-    const chunks = await (await open(entry)).toArray();
-    files.push({ name: `${name}/${entry.fileName}`, bytes: Buffer.concat(chunks) });
+    const { fileDataStart } = await zip.readLocalFileHeaderPromise(entry, { minimal: true });
+    files.push({ name: `${name}/${entry.fileName}`, bytes: inflate(entry, bytes.subarray(fileDataStart)) });
   }
   return files;
 };
@@ -75,7 +90,7 @@ export async function* unpack(
       continue;
     }
     if (!isInZip) spend('bytes', bytes.length, name);
-    const text = TEXT_NAME.test(name) ? decode(bytes) : undefined;
+    const text = TEXT_NAME.test(name) ? decode(file) : undefined;
     if (typeof text === 'string') yield { name, kind: /^\s*</.test(text) ? 'xml' : 'csv', text };
     else if (signature === OLD_OFFICE) findings.error('old_workbook', wholeFile(name));
     else if (text === null) findings.error('damaged_file', wholeFile(name));
