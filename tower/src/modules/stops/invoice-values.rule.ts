@@ -46,7 +46,7 @@ export const toInvoiceValues = (
   { language }: Conventions,
 ): InvoiceValues => ({
   ...invoice,
-  totalValue: toTypedNumber(invoice.totalValue, language),
+  totalValue: Number(invoice.totalValue) > 0 ? toTypedNumber(invoice.totalValue, language) : '',
   issuedAt: invoice.issuedAt ?? '',
   shipper: invoice.shipper ?? BLANK_INVOICE.shipper,
   series: invoice.series ?? '',

@@ -94,7 +94,7 @@ export const InvoiceLines = ({ invoices }: { invoices: readonly Invoice[] }): Re
             </Text>
           </Group>
           <Text fw={700} flex="none">
-            {format.money(totalValue)}
+            {format.invoiceValue(totalValue)}
           </Text>
         </Group>
         {cargo && (

@@ -48,7 +48,7 @@ export const useChangeRows = (before: StopRevision, after: StopRevision): Change
   ): Record<InvoiceField, [label: string, Words]> => ({
     number: [fieldLabel('invoiceNumber'), invoice.number],
     accessKey: [fieldLabel('accessKey'), invoice.accessKey],
-    totalValue: [label('value'), format.money(invoice.totalValue)],
+    totalValue: [label('value'), format.invoiceValue(invoice.totalValue)],
     issuedAt: [fieldLabel('issuedAt'), invoice.issuedAt && format.day(invoice.issuedAt)],
     shipper: [
       fieldLabel('shipper'),
@@ -89,11 +89,11 @@ export const useChangeRows = (before: StopRevision, after: StopRevision): Change
     ...difference.addedInvoices.map((invoice): ChangeRow => [
       titleOf(invoice),
       t('absent'),
-      format.money(invoice.totalValue),
+      format.invoiceValue(invoice.totalValue) || invoice.number,
     ]),
     ...difference.removedInvoices.map((invoice): ChangeRow => [
       titleOf(invoice),
-      format.money(invoice.totalValue),
+      format.invoiceValue(invoice.totalValue) || invoice.number,
       t('absent'),
     ]),
   ];

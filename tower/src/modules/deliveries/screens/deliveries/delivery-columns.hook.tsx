@@ -45,7 +45,7 @@ export const useDeliveryColumns = (selection: Selection | undefined): Column<Sto
       title: label('invoices'),
       width: 160,
       render: ({ invoiceNumbers, totalValue }) => (
-        <TwoLines detail={invoiceNumbers.length > 0 && format.money(totalValue)}>
+        <TwoLines detail={format.invoiceValue(totalValue)}>
           <Text lineClamp={2}>{invoiceNumbers.join(', ') || '—'}</Text>
         </TwoLines>
       ),
