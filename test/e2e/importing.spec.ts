@@ -79,7 +79,8 @@ test('A morning’s file is imported and delivered, and its invoice leads to the
   await tower.role('option', /^Padaria São João/).click();
   const stop = tower.role('article', 'Padaria São João');
   await expect(stop).toContainText('Ana Conceição');
-  const proof = await downloadBy(tower, stop.getByRole('button', { name: 'Proof PDF' }));
+  await stop.getByRole('button', { name: 'Proof PDF' }).click();
+  const proof = await downloadBy(tower, tower.role('menuitem', /48214/));
   expect((await readFile(await proof.path())).toString('latin1')).toMatch(
     /^%PDF.*\/Subtype \/Image/s,
   );

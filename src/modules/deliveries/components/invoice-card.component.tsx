@@ -20,6 +20,7 @@ export const InvoiceCard = ({ invoice }: { invoice: Invoice }): ReactNode => {
         </Text>
         <Text variant="title">{format.invoiceValue(invoice.totalValue)}</Text>
       </View>
+      {invoice.remark ? <Text selectable>{invoice.remark}</Text> : null}
       {invoice.accessKey ? (
         <Text variant="meta" selectable>
           {t('accessKey')} {invoice.accessKey.replace(/.{4}(?=.)/g, '$& ')}

@@ -36,8 +36,12 @@ const inflate = (entry: Entry, from: Buffer): Buffer => {
   const { compressedSize, compressionMethod, uncompressedSize } = entry;
   const packed = from.subarray(0, compressedSize);
   const chunkSize = uncompressedSize + constants.Z_MIN_CHUNK;
-  const bytes = compressionMethod === STORED ? packed : inflateRawSync(packed, { chunkSize, maxOutputLength: chunkSize });
-  if (entry.isEncrypted() || bytes.length !== uncompressedSize) throw new Error(`Cannot unpack ${entry.fileName}`);
+  const bytes =
+    compressionMethod === STORED
+      ? packed
+      : inflateRawSync(packed, { chunkSize, maxOutputLength: chunkSize });
+  if (entry.isEncrypted() || bytes.length !== uncompressedSize)
+    throw new Error(`Cannot unpack ${entry.fileName}`);
   return bytes;
 };
 
@@ -64,7 +68,10 @@ const unzip = async (
   const files: InputFile[] = [];
   for (const entry of entries.filter(({ fileName }) => !CLUTTER.test(fileName))) {
     const { fileDataStart } = await zip.readLocalFileHeaderPromise(entry, { minimal: true });
-    files.push({ name: `${name}/${entry.fileName}`, bytes: inflate(entry, bytes.subarray(fileDataStart)) });
+    files.push({
+      name: `${name}/${entry.fileName}`,
+      bytes: inflate(entry, bytes.subarray(fileDataStart)),
+    });
   }
   return files;
 };
