@@ -167,7 +167,7 @@ test('Every kind of deviation arrives on the board live, with its figure', async
   await expect(tower.page.getByRole('row')).toHaveCount(DEVIATION_KINDS.length + 1);
   await inspectPage(tower, 'deviations');
   await tower.button(/^Partial delivery/).click();
-  await expect(tower.text('4 of 10 CX delivered')).toBeVisible();
+  await expect(tower.page.getByRole('dialog').locator(tower.text('4 of 10 CX'))).toBeVisible();
   await expect(tower.button('Recorded here')).toBeVisible();
   await inspectPage(tower, 'deviation-note');
 });

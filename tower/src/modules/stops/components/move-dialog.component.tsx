@@ -34,13 +34,14 @@ export const MoveDialog = ({ kind, children, onClose, ...props }: MoveDialogProp
   const lateNoteIds = new Map(
     props.stops.flatMap(({ id, lateNoteId }) => (lateNoteId ? [[id, lateNoteId]] : [])),
   );
-  const shownNotes = kind === 'move' ? [...lateNoteIds.values()].join() : '';
+  // A confirmation names its notes, so it does not cover one that arrives afterwards.
+  const notesToConfirm = kind === 'move' ? [...lateNoteIds.values()].join() : '';
   const form = useApiForm({
     initial: { tripId: '', reason: '', readNotes: '' },
     text: stopActionsText,
     check: ({ tripId, readNotes }): Problems => ({
       ...(kind === 'move' && !tripId && { tripId: 'required' }),
-      ...(shownNotes && readNotes !== shownNotes && { readNotes: 'unconfirmed' }),
+      ...(notesToConfirm && readNotes !== notesToConfirm && { readNotes: 'unconfirmed' }),
     }),
     send: ({ tripId, reason }) =>
       stopsRepository.move.send({
@@ -67,7 +68,7 @@ export const MoveDialog = ({ kind, children, onClose, ...props }: MoveDialogProp
       title={t(`action.${kind}`)}
       submitLabel={t(`action.${kind}`)}
       tone={kind === 'drop' ? 'failed' : undefined}
-      size={shownNotes ? 760 : undefined}
+      size={lateNoteIds.size > 0 ? 760 : undefined}
       form={form}
       onClose={onClose}
     >
@@ -77,18 +78,16 @@ export const MoveDialog = ({ kind, children, onClose, ...props }: MoveDialogProp
         </Text>
         <Text c="dimmed">{t(`hint.${kind}`)}</Text>
       </div>
-      {shownNotes && (
-        <>
-          {[...lateNoteIds.keys()].map(id => (
-            <LateNoteWarning key={id} id={id} onLeave={onClose} />
-          ))}
-          <Checkbox
-            {...readNotes}
-            label={t('planAnyway', { count: lateNoteIds.size })}
-            checked={readNotes.value === shownNotes}
-            onChange={({ target }) => readNotes.onChange(target.checked ? shownNotes : '')}
-          />
-        </>
+      {[...lateNoteIds.keys()].map(id => (
+        <LateNoteWarning key={id} id={id} onLeave={onClose} />
+      ))}
+      {notesToConfirm && (
+        <Checkbox
+          {...readNotes}
+          label={t('planAnyway', { count: lateNoteIds.size })}
+          checked={readNotes.value === notesToConfirm}
+          onChange={({ target }) => readNotes.onChange(target.checked ? notesToConfirm : '')}
+        />
       )}
       {kind === 'move' && (
         <OpenTripSelect
