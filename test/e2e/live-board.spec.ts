@@ -148,7 +148,10 @@ test('Every kind of deviation arrives on the board live, with its figure', async
     body: { from: { invoices }, to: { invoices: [...invoices, { number: '9', items: [] }] } },
   });
   await arrives(/Edit that the driver never saw/, driver.deliver(edited, { seenEditedAt: null }));
-  const knownDeliveryIds = trip.deliveries.filter(stop => stop !== unseen).map(({ id }) => id);
+  const { deliveries } = await carrier.readTrip(trip);
+  const rest = deliveries.find(({ restOfId }) => restOfId === edited.id);
+  await driver.deliver(rest);
+  const knownDeliveryIds = deliveries.map(({ id }) => id).filter(id => id !== unseen.id);
   await arrives(/never saw.*Customer 6/, driver.end(trip, { knownDeliveryIds }));
 
   const next = await carrier.addTrip();
