@@ -8,8 +8,8 @@ import { inspectPage } from './support/inspect';
 
 const MORNING = `Entregas do dia
 
-Romaneio;Placa;Motorista;Saída;Cliente;Local;Latitude;Longitude;NF;Valor;Produto;Qtde;Un;Vendedor;Recado
-R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Padaria São João;Álvares de Castro, 120;;;48213;1.250,50;Farinha 25 kg;10;SC;Rui;Entrar pela doca 2
+Romaneio;Placa;Motorista;Saída;Cliente;Local;Latitude;Longitude;NF;Valor;Produto;Qtde;Un;Vendedor;Recado;Obs. da nota
+R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Padaria São João;Álvares de Castro, 120;;;48213;1.250,50;Farinha 25 kg;10;SC;Rui;Entrar pela doca 2;Entregar no depósito dos fundos, até as 11h
 R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Padaria São João;Álvares de Castro, 120;;;48214;310,00;Fermento;2,5;KG
 R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Mercado Conceição;Av. Roberto Silveira, 900;-22,9141;-42,8262;48215;4.980,00;Arroz 5 kg;1.200;UN
 R-102;RIO-2A18;;04/02/2027 13:00;Bar do Zé;Rua Abreu Rangel, 7;-42,8190;-22,9170;48216;96,40;Café 500 g;8;UN
@@ -70,6 +70,13 @@ test('A morning’s file is imported and delivered, and its invoice leads to the
   await phone.signIn(carrier.driver);
   await phone.openTrip({ code: 'R-101' });
   await phone.enterOdometer('Start trip', '12000');
+  await phone
+    .button(/^1 Padaria São João/)
+    .first()
+    .click();
+  await phone.text(/^Entregar no depósito dos fundos/).scrollIntoViewIfNeeded();
+  await expect(phone.text(/^Entregar no depósito dos fundos/)).toBeVisible();
+  await inspectPage(phone, 'stop-invoice-remark');
   await phone.button('Record delivery').click();
   await phone.sign();
   await phone.field('Receiver’s name').fill('Ana Conceição');
