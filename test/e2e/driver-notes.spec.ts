@@ -178,7 +178,7 @@ test('A closed shop is tried, moved behind and handed back, all offline', async 
   await phone.button('Hand back to the Control Tower').click();
   await phone.button('Hand back').click();
   await phone.enterOdometer('End trip', '12040');
-  await phone.expectPending(4);
+  await phone.expectPending(5);
   await phone.set({ isOffline: false });
 
   await expect(tower.role('article', 'Customer 1')).toContainText('21 · Closed');

@@ -114,7 +114,7 @@ test('A driver who starts offline and is handed another trip is told which to en
   await phone.set({ isOffline: true });
   await phone.enterOdometer('Start trip', '12000');
   await recordSigned(phone);
-  await phone.expectPending(2);
+  await phone.expectPending(3);
   await carrier.changeTrip(handed, { driverId: carrier.driver.id });
   await phone.set({ isOffline: false });
 

@@ -46,7 +46,7 @@ test('A journey event keeps to the time rules, and its pause shows on the phone 
   tower,
 }) => {
   const { trip, at, log } = await startedAgo(carrier, 200);
-  await log([0, 'loading'], [20, 'driving_start'], [145, 'driving_start']);
+  await log([0, 'loading'], [20, 'driving_start'], [110, 'unloading'], [155, 'driving_start']);
   await tower.visit('/journeys');
   const phone = await newPhone({ locale: 'pt-BR' });
   await phone.signIn(carrier.driver);
@@ -71,13 +71,55 @@ test('A journey event keeps to the time rules, and its pause shows on the phone 
   await expect(phone.text('O horário não pode ser anterior ao início da viagem')).toBeVisible();
   await inspectPhoneScreen(phone, 'journey-event-form');
   await saveAt(100);
-  await expect(phone.text('45 min')).toBeVisible();
+  await expect(phone.text('55 min, sendo 10 min de descanso')).toBeVisible();
 
-  await expect(tower.role('row', /Meal break 45 min .* Almoço no posto/)).toBeVisible();
+  await expect(
+    tower.role('row', /Meal break 55 min, of which 10 min is rest .* Almoço no posto/),
+  ).toBeVisible();
   await inspectPhoneScreen(phone, 'journey');
   await inspectPage(tower, 'tower-journeys');
   await tower.field('Event').click();
   await tower.role('option', 'Loading').click();
   await expect(tower.page).toHaveURL(/type=loading/);
   await expect(tower.role('link', trip.code)).toHaveCount(1);
+});
+
+test('Starting and ending a trip log the driving, and an event picked at this minute follows a tapped one', async ({
+  carrier,
+  phone,
+}) => {
+  const [first, second] = [await carrier.addTrip({ stops: 0 }), await carrier.addTrip()];
+  const typesOn = async trip =>
+    (await carrier.readTrip(trip)).journeyEvents.map(({ type }) => type);
+  await phone.signIn(carrier.driver);
+  await phone.openTrip(first);
+  await phone.enterOdometer('Start trip', '12000');
+  await phone.button('Start break').click();
+  await expect.poll(() => typesOn(first)).toEqual(['driving_start', 'rest']);
+  const [, rest] = (await carrier.readTrip(first)).journeyEvents;
+
+  await phone.button('Journey notes').click();
+  await phone.button('Add event').click();
+  await phone.role('radio', 'Driving start').click();
+  await phone.button(/^Time:/).click();
+  await phone.field('Time').fill(toWallTime(rest.at, 'America/Sao_Paulo'));
+  await phone.button('Confirm').click();
+  await phone.button('Save').click();
+  await expect(phone.button('Start break')).toBeVisible();
+  await phone.back();
+  await phone.enterOdometer('End trip', '12010');
+  await expect
+    .poll(() => typesOn(first))
+    .toEqual(['driving_start', 'rest', 'driving_start', 'driving_end']);
+
+  await phone.restart();
+  await phone.openTrip(second);
+  await phone.button('Start trip').click();
+  await phone.field('Odometer').fill('12010');
+  await inspectPhoneScreen(phone, 'start-with-driving');
+  await phone.role('checkbox', 'Log my driving start now').click();
+  await phone.button('Start trip').click();
+  await expect(phone.text('Not driving')).toBeVisible();
+  await phone.expectPending(0);
+  expect(await typesOn(second)).toEqual([]);
 });

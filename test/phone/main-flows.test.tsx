@@ -97,7 +97,7 @@ test('an expense and a journey event reach the server', async () => {
   await waitFor(() =>
     expect(server.readTrip(trip)).toMatchObject({
       expenses: [{ category: 'fuel', amount: expect.stringMatching(/^250(\.00)?$/) }],
-      journeyEvents: [{ type: 'meal_break' }],
+      journeyEvents: [{ type: 'driving_start' }, { type: 'meal_break' }],
     }),
   );
 });

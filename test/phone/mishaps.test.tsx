@@ -93,7 +93,7 @@ test('a form closed while it waits for GPS still saves, and closes no other scre
   await press('Save');
   await waitFor(() => expect(device.locator.locate).toHaveBeenCalled());
   fireEvent.press(close);
-  await screen.findByText('synced');
+  await waitFor(() => expect(screen.getAllByText('synced')).toHaveLength(2));
   expect(await find('Add event')).toBeOnTheScreen();
 });
 

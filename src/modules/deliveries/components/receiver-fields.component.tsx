@@ -5,11 +5,8 @@ import { useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { TextField } from '../../../shared/forms/text-field.component';
 import { useText } from '../../../shared/i18n/text.hook';
-import { layout, palette } from '../../../shared/theme';
 import { Button } from '../../../shared/ui/button.component';
-import { Icon } from '../../../shared/ui/icon.component';
-import { Text } from '../../../shared/ui/text.component';
-import { Touchable } from '../../../shared/ui/touchable.component';
+import { Checkbox } from '../../../shared/ui/checkbox.component';
 import { deliveriesText } from '../deliveries.locales';
 import type { NoteDraft } from '../draft/note-draft.interface';
 import { isHandOver } from '../draft/note-draft.rule';
@@ -64,21 +61,11 @@ export const ReceiverFields = ({
       />
       {isHandOver(outcome) && (
         <View>
-          <Touchable
-            role="checkbox"
-            aria-checked={wantsAcceptance}
-            onPress={() => onChange({ wantsAcceptance: !wantsAcceptance })}
-            style={layout.row}
-          >
-            <Icon
-              name={wantsAcceptance ? 'checkbox' : 'square-outline'}
-              size={26}
-              colour={palette.link}
-            />
-            <Text variant="input" style={layout.fill}>
-              {t('requestAcceptance')}
-            </Text>
-          </Touchable>
+          <Checkbox
+            label={t('requestAcceptance')}
+            isChecked={wantsAcceptance}
+            onChange={isChecked => onChange({ wantsAcceptance: isChecked })}
+          />
           {wantsAcceptance && (
             <TextField
               control={control}

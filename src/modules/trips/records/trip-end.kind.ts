@@ -4,6 +4,7 @@ import type { PayloadOf, RecordKind } from '../../../store/outbox/record-kind.in
 import { stopsRecorded, TRIP_LANE, tripStarted } from '../../../store/outbox/trip-record.rule';
 import { tripsText } from '../trips.locales';
 import { EARLIER_TRIPS_ENDED, startAccepted } from './facts';
+import { withDrivingTicked } from './odometer-draft.migration';
 
 export const tripEndKind: RecordKind<PayloadOf<TripEnd>, 'end'> = {
   lane: TRIP_LANE,
@@ -36,5 +37,5 @@ export const tripEndKind: RecordKind<PayloadOf<TripEnd>, 'end'> = {
   describeDraft: null,
 
   payloadMigrations: {},
-  draftMigrations: { end: {} },
+  draftMigrations: { end: { 2: withDrivingTicked } },
 };

@@ -5,6 +5,7 @@ import type { PayloadOf, RecordKind } from '../../../store/outbox/record-kind.in
 import { TRIP_LANE, tripStarted } from '../../../store/outbox/trip-record.rule';
 import { tripsText } from '../trips.locales';
 import { EARLIER_TRIPS_ENDED, startAccepted } from './facts';
+import { withDrivingTicked } from './odometer-draft.migration';
 
 export const tripStartKind: RecordKind<PayloadOf<TripStart>, 'start'> = {
   lane: TRIP_LANE,
@@ -38,5 +39,5 @@ export const tripStartKind: RecordKind<PayloadOf<TripStart>, 'start'> = {
   describeDraft: null,
 
   payloadMigrations: {},
-  draftMigrations: { start: {} },
+  draftMigrations: { start: { 2: withDrivingTicked } },
 };

@@ -1,8 +1,10 @@
 import { LONG_TRIP_KM } from '@haulnote/contract/trips/trip.rule';
+import { Controller } from 'react-hook-form';
 import type { Routes } from '../../../../navigation/routes';
 import { FormScreen } from '../../../../shared/forms/form-screen.component';
 import { TextField } from '../../../../shared/forms/text-field.component';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { Checkbox } from '../../../../shared/ui/checkbox.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
 import { LocationExplainer } from '../../components/location-explainer.component';
 import { TripProgress } from '../../components/trip-progress.component';
@@ -49,6 +51,19 @@ export const OdometerScreen = withTrip<Routes['Odometer']>(function Odometer({ t
         inputMode="numeric"
         onSubmitEditing={model.submit}
       />
+      {!params.recordId && (
+        <Controller
+          control={model.form.control}
+          name="logsDriving"
+          render={({ field }) => (
+            <Checkbox
+              label={t(`logsDriving.${params.step}`)}
+              isChecked={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
       <TripProgress trip={trip} />
       {isStart && <LocationExplainer />}
       {model.isConfirming && (

@@ -6,6 +6,7 @@ import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import type { Routes, StackNavigation } from '../../../../navigation/routes';
 import { useWorkspace } from '../../../../shared/app.context';
@@ -14,6 +15,7 @@ import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
 import { useStamp } from '../../../../shared/forms/stamp.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
+import type { NewItem } from '../../../../store/outbox/outbox.interface';
 import { useAppSelector } from '../../../../store/store.hook';
 import { selectActiveTrip } from '../../../catalog';
 import { tripsText } from '../../trips.locales';
@@ -21,6 +23,8 @@ import { tripsText } from '../../trips.locales';
 interface OdometerValues {
   id: string;
   odometer: string;
+  /** Also logs the driving start or end, at the same moment. */
+  logsDriving: boolean;
 }
 
 interface OdometerViewModel extends RecordForm<OdometerValues> {
@@ -59,7 +63,11 @@ export const useOdometerViewModel = (
     };
   };
 
-  const save = async ({ id, odometer: typed }: OdometerValues): Promise<false | void> => {
+  const save = async ({
+    id,
+    odometer: typed,
+    logsDriving,
+  }: OdometerValues): Promise<false | void> => {
     const odometer = Number(readTypedWhole(typed).value);
     const mustAsk =
       step === 'end' &&
@@ -78,7 +86,15 @@ export const useOdometerViewModel = (
       step === 'start'
         ? { ...common, kind: step, payload }
         : { ...common, kind: step, payload: { ...payload, knownDeliveryIds } };
-    return recordId ? outbox.replace(recordId, [item]) : outbox.save([item]);
+    if (recordId) return outbox.replace(recordId, [item]);
+    if (!logsDriving) return outbox.save([item]);
+    const event: NewItem = {
+      id: uuid(),
+      kind: 'journey_event',
+      trip: common.trip,
+      payload: { type: `driving_${step}`, note: null, at, lat, lng },
+    };
+    return outbox.save(step === 'start' ? [item, event] : [event, item]);
   };
 
   const onSaved = (): void => {
@@ -99,8 +115,8 @@ export const useOdometerViewModel = (
     draftKey: `${step}/${recordId ?? trip.id}`,
     blank: () =>
       corrected
-        ? { id: corrected.id, odometer: String(corrected.payload.odometer) }
-        : { odometer: '' },
+        ? { id: corrected.id, odometer: String(corrected.payload.odometer), logsDriving: false }
+        : { odometer: '', logsDriving: true },
     check,
     save,
     onSaved,

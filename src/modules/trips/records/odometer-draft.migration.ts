@@ -1,0 +1,1 @@
+export const withDrivingTicked = (older: object): object => ({ ...older, logsDriving: true });
