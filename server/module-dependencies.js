@@ -31,6 +31,7 @@ export default {
   shippers: ['stops', 'trips'],
   site: [],
   stops: ['address-book'],
+  timesheets: ['company', 'exports', 'journey'],
   trips: ['stops'],
   vehicles: ['company', 'trips'],
 };

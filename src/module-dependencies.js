@@ -8,5 +8,6 @@ export default {
   map: ['trips'],
   profile: ['catalog', 'sync'],
   sync: ['catalog'],
+  timesheets: ['catalog', 'journey'],
   trips: ['catalog', 'sync'],
 };

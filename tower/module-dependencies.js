@@ -9,10 +9,11 @@ export default {
   deviations: ['accounts', 'map', 'media', 'proof', 'stops', 'trips'],
   expenses: ['accounts', 'media', 'trips'],
   imports: ['accounts', 'map', 'trips', 'vehicles'],
-  journeys: ['accounts', 'trips'],
+  journeys: ['accounts', 'timesheets', 'trips'],
   proof: ['media'],
   search: ['stops'],
   settlement: ['accounts', 'trips'],
   stops: ['accounts', 'customers', 'map', 'media', 'proof', 'shippers'],
+  timesheets: ['accounts'],
   trips: ['accounts', 'media', 'proof', 'stops', 'vehicles'],
 };

@@ -27,6 +27,7 @@ import { settlementModule } from './modules/settlement/settlement.module';
 import { shippersModule } from './modules/shippers/shippers.module';
 import { siteModule } from './modules/site/site.module';
 import { tasksModule } from './modules/tasks/tasks.module';
+import { timesheetsModule } from './modules/timesheets/timesheets.module';
 import { vehiclesModule } from './modules/vehicles/vehicles.module';
 
 export const MODULES: readonly ServerModule[] = [
@@ -58,5 +59,6 @@ export const MODULES: readonly ServerModule[] = [
   settlementModule,
   siteModule,
   tasksModule,
+  timesheetsModule,
   vehiclesModule,
 ];

@@ -24,6 +24,8 @@ import { PasswordFormScreen } from '../modules/profile/screens/password-form/pas
 import { ProfileScreen } from '../modules/profile/screens/profile/profile.screen';
 import { SyncAction } from '../modules/sync/components/sync-action.component';
 import { SyncStatusScreen } from '../modules/sync/screens/sync-status/sync-status.screen';
+import { HoursDayScreen } from '../modules/timesheets/screens/day/day.screen';
+import { HoursScreen } from '../modules/timesheets/screens/hours/hours.screen';
 import { OdometerScreen } from '../modules/trips/screens/odometer/odometer.screen';
 import { ScannerScreen } from '../modules/trips/screens/scanner/scanner.screen';
 import { TripDetailScreen } from '../modules/trips/screens/trip-detail/trip-detail.screen';
@@ -88,6 +90,8 @@ export const MainNavigator = (): ReactNode => {
             <Stack.Screen name="Scanner" component={ScannerScreen} />
             <Stack.Screen name="DeliveriesMap" component={DeliveriesMapScreen} />
             <Stack.Screen name="Journey" component={JourneyScreen} />
+            <Stack.Screen name="Hours" component={HoursScreen} />
+            <Stack.Screen name="HoursDay" component={HoursDayScreen} />
             <Stack.Screen name="Expenses" component={ExpensesScreen} />
             <Stack.Screen name="Settlement" component={SettlementScreen} />
             <Stack.Screen name="Chat" component={ChatScreen} />

@@ -28,6 +28,8 @@ export type Routes = {
   DeliveriesMap: OfTrip;
   Journey: OfTrip;
   JourneyEventForm: RecordFormParams;
+  Hours: undefined;
+  HoursDay: { day: string };
   Expenses: OfTrip;
   ExpenseForm: RecordFormParams;
   Settlement: OfTrip;

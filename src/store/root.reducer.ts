@@ -4,6 +4,7 @@ import { tripsSlice } from '../modules/catalog/store/trips.slice';
 import { chatSlice, chatStorage } from '../modules/chat/store/chat.slice';
 import { pointsSlice, pointsStorage } from '../modules/location/store/points.slice';
 import { noticesSlice, noticesStorage } from '../modules/trips/store/notices.slice';
+import { monthsSlice, monthsStorage } from '../modules/timesheets/store/months.slice';
 import { draftsSlice } from './drafts/drafts.slice';
 import { draftsStorage } from './drafts/drafts.storage';
 import { outboxSlice } from './outbox/outbox.slice';
@@ -18,6 +19,7 @@ const storedReducers = {
   points: pointsSlice.reducer,
   catalog: catalogSlice.reducer,
   chat: chatSlice.reducer,
+  months: monthsSlice.reducer,
   notices: noticesSlice.reducer,
 };
 
@@ -37,6 +39,7 @@ export const SLICE_STORAGE: { [Key in StoredKey]: SliceStorage<RootState[Key]> }
   points: pointsStorage,
   catalog: catalogStorage,
   chat: chatStorage,
+  months: monthsStorage,
   notices: noticesStorage,
 };
 

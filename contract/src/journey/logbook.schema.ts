@@ -2,6 +2,9 @@ import * as v from 'valibot';
 import { NullableString } from '../core/value.schema';
 import { JourneyEvent } from './journey.schema';
 
+/** A logbook reaches this far beyond the times asked for, since clocks run on from one day to the next. */
+export const LOGBOOK_MARGIN_MS = 48 * 3_600_000;
+
 export const LogbookEvent = v.pick(JourneyEvent, [
   'id',
   'tripId',

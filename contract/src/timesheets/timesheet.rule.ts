@@ -29,6 +29,8 @@ export interface TimesheetDay extends CalendarDay {
   /** The driver is still at work or on a break. */
   isOngoing: boolean;
   isCorrected: boolean;
+  /** Some of its entries were inferred, not logged. */
+  hasInferred: boolean;
   isEmpty: boolean;
 }
 
@@ -94,6 +96,7 @@ export const timesheetOf = (
   const periods = periodsOf(logbook, now);
   const { known, gaps } = checkPeriods(logbook, periods);
   const onDuty = known.filter(({ type }) => COUNTS_AS[type]);
+  const inferred = periods.filter(({ source }) => source !== 'logged');
   const correctedTimes = logbook.events.flatMap(({ at, correction }) =>
     correction ? Date.parse(at) : [],
   );
@@ -111,6 +114,7 @@ export const timesheetOf = (
         gaps: [...reasons],
         isOngoing: isWithin(now, day) && counted.some(period => period === periods.at(-1)),
         isCorrected,
+        hasInferred: inferred.some(({ from }) => isWithin(from, day)),
         isEmpty: counted.length === 0 && reasons.size === 0 && !isCorrected,
       };
     });

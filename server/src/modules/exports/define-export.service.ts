@@ -84,7 +84,7 @@ export const defineExport = <Row, Filter extends { after?: string }>(
       ),
     };
     return {
-      name: `${source.name}-${toWallTime(Date.now(), company.timeZone).slice(0, 10)}`,
+      name: `${source.name}-${source.period?.(query) ?? toWallTime(Date.now(), company.timeZone).slice(0, 10)}`,
       ending: format,
       content: format === 'csv' ? writeCsv(sheet) : await buildXlsx(sheet),
     };

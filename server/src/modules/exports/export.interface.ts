@@ -15,6 +15,8 @@ export interface ExportColumn<Row> {
 export interface ExportSource<Row, Filter = { after?: string }> {
   /** The start of the file's name. */
   name: string;
+  /** The end of the file's name, in place of today's date. */
+  period?(filter: Filter): string | undefined;
   columns(language: Language): ExportColumn<Row>[];
   /** The list's own query, for the page after `filter.after`. */
   page(

@@ -1,5 +1,5 @@
 import { mergeLogbooks } from '@haulnote/contract/journey/logbook-parts.rule';
-import type { Logbook } from '@haulnote/contract/journey/logbook.schema';
+import { LOGBOOK_MARGIN_MS, type Logbook } from '@haulnote/contract/journey/logbook.schema';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { isOfferedTo } from '../trips';
@@ -12,9 +12,6 @@ interface Times {
   /** Open when left out. */
   to?: number;
 }
-
-// What a driver did this long before or after a time can still bear on it.
-const MARGIN_MS = 48 * 3_600_000;
 
 const iso = (time: string): RawBuilder<string> =>
   sql.raw(`to_char((${time}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
@@ -75,8 +72,8 @@ export const loadLogbooks = (
   driverIds: readonly string[],
   { from, to }: Times,
 ): Promise<LogbookOf> => {
-  const since = new Date(from - MARGIN_MS).toISOString();
-  const until = to === undefined ? 'infinity' : new Date(to + MARGIN_MS).toISOString();
+  const since = new Date(from - LOGBOOK_MARGIN_MS).toISOString();
+  const until = to === undefined ? 'infinity' : new Date(to + LOGBOOK_MARGIN_MS).toISOString();
   const isTheirs = sql`driver_id = any(${driverIds}::uuid[])`;
   return loadParts(
     db,

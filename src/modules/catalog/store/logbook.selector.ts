@@ -24,10 +24,12 @@ const withQueuedEnd = (trip: LogbookTrip, summaries: readonly TripSummary[]): Lo
   endedAt: trip.endedAt ?? summaries.find(({ id }) => id === trip.id)?.endedAt ?? null,
 });
 
+export const selectLogbookCopy = (state: RootState): Logbook | null => state.catalog.logbook;
+
 /** The server's copy of the driver's logbook, with all else that the phone knows laid over it. */
 export const selectLogbook = createSelector(
   [
-    (state: RootState) => state.catalog.logbook,
+    selectLogbookCopy,
     (state: RootState) => state.catalog.profile?.driver.id ?? '',
     selectTripSummaries,
     selectTrips,

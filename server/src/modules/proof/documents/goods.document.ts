@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Invoice } from '@haulnote/contract/deliveries/delivery.schema';
 import { tones } from '@haulnote/presentation/look/palette';
 import { statusTones } from '@haulnote/presentation/look/state-tones';
-import { GAP, joined, makeRoom, paragraph, row, tableRow } from './paper.util';
+import { GAP, joined, makeRoom, paragraph, row, tableRow } from '../../../shared/paper.util';
 import type { Sheet } from './sheet.util';
 
 const ITEM_COLUMNS = [

@@ -3,7 +3,7 @@ import type { Invoice } from '@haulnote/contract/deliveries/delivery.schema';
 import type { InvoiceProof } from '../proof.interface';
 import { invoiceTitle, printItems } from './goods.document';
 import { consigneeFacts, printNote } from './note.document';
-import { band, facts, GAP, joined, paragraph } from './paper.util';
+import { band, facts, GAP, joined, paragraph } from '../../../shared/paper.util';
 import { shareBytes } from './picture.util';
 import { loadPictures, printHashes, printPhotos, printStubs } from './pictures.document';
 import { newSheet, type Sheet } from './sheet.util';

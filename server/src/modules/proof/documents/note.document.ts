@@ -4,7 +4,7 @@ import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
 import { statusTones } from '@haulnote/presentation/look/state-tones';
 import { revisionRemarkOf, standingRemarkOf } from '@haulnote/presentation/proof/note-remarks.util';
 import type { Visit } from '../proof.interface';
-import { band, facts, GAP, joined, paragraph, type Fact } from './paper.util';
+import { band, facts, GAP, joined, paragraph, type Fact } from '../../../shared/paper.util';
 import { printSignature, type LoadedPicture } from './pictures.document';
 import type { Sheet } from './sheet.util';
 

@@ -1,7 +1,17 @@
 import { palette } from '@haulnote/presentation/look/palette';
 import { labelFiles, type FileLabels } from '@haulnote/presentation/proof/file-labels.util';
 import type { ProofFile, Visit } from '../proof.interface';
-import { GAP, joined, makeRoom, MARGIN, paragraph, pen, roomLeft, row, WIDTH } from './paper.util';
+import {
+  GAP,
+  joined,
+  makeRoom,
+  MARGIN,
+  paragraph,
+  pen,
+  roomLeft,
+  row,
+  WIDTH,
+} from '../../../shared/paper.util';
 import { loadPicture, type Picture, type PictureFault } from './picture.util';
 import type { Sheet } from './sheet.util';
 

@@ -1,4 +1,3 @@
-import { palette } from '@haulnote/presentation/look/palette';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/format';
 import { formatTaxId } from '@haulnote/presentation/text/identifiers';
@@ -6,7 +5,7 @@ import { termText } from '@haulnote/presentation/text/term.locales';
 import { translator, type TranslateOf } from '@haulnote/presentation/text/translate';
 import { LRUCache } from 'lru-cache';
 import type { Letterhead } from '../proof.interface';
-import { MARGIN, newPaper, pen, rule, WIDTH, type Paper } from './paper.util';
+import { newPaper, printFrame, type Paper } from '../../../shared/paper.util';
 import type { PictureBudget } from './picture.util';
 
 /** A document that is being drawn, with its words and formats. */
@@ -27,22 +26,14 @@ const formats = new LRUCache<string, Format>({
 
 const framePages = ({ paper, t, format }: Sheet, { carrier, issuedAt }: Letterhead): void => {
   const issued = t('issued', { at: format.timestamp(issuedAt) });
-  const oneLine = { width: WIDTH, height: 16, ellipsis: true };
   let page = 0;
-  paper.on('pageAdded', () => {
-    const { height, margins } = paper.page;
-    pen(paper, 'heading').text(carrier, MARGIN, 38, { ...oneLine, width: WIDTH * 0.68 });
-    pen(paper, 'heading', palette.link).text(t('title'), MARGIN, 38, {
-      ...oneLine,
-      align: 'right',
-    });
-    rule(paper, 60);
-    pen(paper, 'small')
-      .text(issued, MARGIN, height - 42, oneLine)
-      .text(t('page', { page: ++page }), MARGIN, height - 42, { ...oneLine, align: 'right' });
-    // A long paragraph carries on from here.
-    pen(paper, 'body').y = margins.top;
-  });
+  paper.on('pageAdded', () =>
+    printFrame(paper, {
+      carrier,
+      title: t('title'),
+      footer: [issued, t('page', { page: ++page })],
+    }),
+  );
 };
 
 export const newSheet = (letterhead: Letterhead, budget: PictureBudget): Sheet => {

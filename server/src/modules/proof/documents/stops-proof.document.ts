@@ -4,7 +4,7 @@ import { statusTones } from '@haulnote/presentation/look/state-tones';
 import type { ProofStop, StopsProof, Visit } from '../proof.interface';
 import { printInvoice } from './goods.document';
 import { consigneeFacts, printNote } from './note.document';
-import { band, facts, joined, paragraph, tableRow } from './paper.util';
+import { band, facts, joined, paragraph, tableRow } from '../../../shared/paper.util';
 import { shareBytes } from './picture.util';
 import { loadPictures, printHashes, printPhotos, printStubs } from './pictures.document';
 import { newSheet, type Sheet } from './sheet.util';

@@ -1,4 +1,5 @@
 import { linesOf } from '@haulnote/contract/journey/logbook-lines.rule';
+import { timesheetText } from '@haulnote/presentation/timesheets/timesheet.locales';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
@@ -9,6 +10,7 @@ import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { layout } from '../../../../shared/theme';
 import { Button } from '../../../../shared/ui/button.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
+import { Row, RowGroup } from '../../../../shared/ui/row.component';
 import { Text } from '../../../../shared/ui/text.component';
 import { useAppSelector } from '../../../../store/store.hook';
 import { selectLogbook } from '../../../catalog';
@@ -20,6 +22,7 @@ import { journeyText } from '../../journey.locales';
 
 export const JourneyScreen = withTrip<Routes['Journey']>(function Journey({ trip }) {
   const t = useText(journeyText);
+  const timesheet = useText(timesheetText);
   const navigation = useNavigation();
   const pullToRefresh = usePullToRefresh();
   const takesRecords = useTakesRecords(trip);
@@ -64,6 +67,15 @@ export const JourneyScreen = withTrip<Routes['Journey']>(function Journey({ trip
             <StatusBanners />
             <DrivingClock trip={trip} withMeters />
           </View>
+        }
+        ListFooterComponent={
+          <RowGroup>
+            <Row
+              icon="calendar-outline"
+              label={timesheet('own')}
+              onPress={() => navigation.navigate('Hours')}
+            />
+          </RowGroup>
         }
         ListEmptyComponent={
           <EmptyState icon="time-outline" title={t('empty')} hint={t('emptyHint')} />

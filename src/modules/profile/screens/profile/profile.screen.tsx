@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@haulnote/contract/core/language';
 import { LANGUAGE_NAMES } from '@haulnote/presentation/text/translate';
+import { timesheetText } from '@haulnote/presentation/timesheets/timesheet.locales';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -23,6 +24,7 @@ import { useProfileViewModel } from './profile.view-model';
 export const ProfileScreen = (): ReactNode => {
   const t = useText(profileText);
   const common = useText(commonText);
+  const timesheet = useText(timesheetText);
   const navigation = useNavigation();
   const { device, preferences } = useApp();
   const { profile, vehicle, pendingItems, sheet, showSheet, chooseLanguage, signOut } =
@@ -51,6 +53,11 @@ export const ProfileScreen = (): ReactNode => {
             </Card>
             <Section title={t('driver')}>
               <RowGroup>
+                <Row
+                  icon="calendar-outline"
+                  label={timesheet('own')}
+                  onPress={() => navigation.navigate('Hours')}
+                />
                 <Row icon="business-outline" label={t('company')} value={profile.company.name} />
                 <Row
                   icon="card-outline"

@@ -1,31 +1,51 @@
+import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import { isLocated } from '@haulnote/contract/core/place.util';
 import type { CompanyJourneyEvent } from '@haulnote/contract/journey/journey.route';
 import { JOURNEY_TYPES } from '@haulnote/contract/journey/journey.schema';
 import { ACTIVITIES } from '@haulnote/contract/journey/logbook.rule';
 import { journeyListText } from '@haulnote/presentation/journey/journey-list.locales';
+import { describeLength } from '@haulnote/presentation/journey/logbook-wording.util';
+import { logbookText } from '@haulnote/presentation/journey/logbook.locales';
 import { activityTones } from '@haulnote/presentation/look/state-tones';
 import { termText } from '@haulnote/presentation/text/term.locales';
-import { Group, Text } from '@mantine/core';
+import { Anchor, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoTimeOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { useSession } from '../../../../shared/session.context';
 import { ExportMenu } from '../../../../shared/ui/export-menu.component';
 import { FilterSelect } from '../../../../shared/ui/filter-select.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
 import { Pill } from '../../../../shared/ui/pill.component';
 import { DriverDaysFilter } from '../../../accounts';
+import { EntryOrigin, pathOfDay } from '../../../timesheets';
 import { TripLink } from '../../../trips';
 import { useJourneysViewModel } from './journeys.view-model';
 
 export const JourneysScreen = (): ReactNode => {
   const t = useText(journeyListText);
   const term = useText(termText);
+  const words = useText(logbookText);
   const format = useFormat();
+  const { timeZone } = useSession().company;
   const { filters, setFilters, page, exportList } = useJourneysViewModel();
 
   const columns: Column<CompanyJourneyEvent>[] = [
-    { title: t('time'), width: 160, render: ({ at }) => format.dateTime(at) },
+    {
+      title: t('time'),
+      width: 160,
+      render: ({ at, driverId, struckBy }) => (
+        <Anchor
+          component={Link}
+          to={pathOfDay(driverId, toWallTime(at, timeZone).slice(0, 10))}
+          td={struckBy ? 'line-through' : undefined}
+        >
+          {format.dateTime(at)}
+        </Anchor>
+      ),
+    },
     {
       title: t('event'),
       width: 170,
@@ -35,8 +55,8 @@ export const JourneysScreen = (): ReactNode => {
     },
     {
       title: t('duration'),
-      width: 120,
-      render: ({ minutes }) => minutes !== null && format.duration(minutes),
+      width: 150,
+      render: event => describeLength(event, words, format),
     },
     { title: t('driver'), render: ({ driverName }) => driverName },
     {
@@ -54,7 +74,8 @@ export const JourneysScreen = (): ReactNode => {
             </Text>
           )}
           {event.flag && <Pill tone="occurrence">{term(`flag.${event.flag}`)}</Pill>}
-          {!isLocated(event) && <Pill tone="unsent">{t('noLocation')}</Pill>}
+          {!isLocated(event) && !event.correction && <Pill tone="unsent">{t('noLocation')}</Pill>}
+          <EntryOrigin entry={event} />
         </Group>
       ),
     },

@@ -62,6 +62,27 @@ export const rule = (paper: Paper, y: number = paper.y): Paper =>
     .lineWidth(0.5)
     .stroke(palette.fieldBorder);
 
+interface Frame {
+  carrier: string;
+  title: string;
+  footer: [left: string, right: string];
+}
+
+/** The head and foot of a page that has just been added. */
+export const printFrame = (paper: Paper, { carrier, title, footer }: Frame): void => {
+  const { height, margins } = paper.page;
+  const oneLine = { width: WIDTH, height: 16, ellipsis: true };
+  const half = { ...oneLine, width: WIDTH / 2 };
+  pen(paper, 'heading').text(carrier, MARGIN, 38, { ...oneLine, width: WIDTH * 0.68 });
+  pen(paper, 'heading', palette.link).text(title, MARGIN, 38, { ...oneLine, align: 'right' });
+  rule(paper, 60);
+  pen(paper, 'small')
+    .text(footer[0], MARGIN, height - 42, half)
+    .text(footer[1], MARGIN + half.width, height - 42, { ...half, align: 'right' });
+  // A long paragraph carries on from here.
+  pen(paper, 'body').y = margins.top;
+};
+
 export const band = (paper: Paper, tone: Tone, text: string): void => {
   makeRoom(paper, 150);
   const top = paper.y + GAP;
