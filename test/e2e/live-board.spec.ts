@@ -163,6 +163,11 @@ test('Every kind of deviation arrives on the board live, with its figure', async
     expect(driver.spend(next)).rejects.toThrow('trip_cancelled'),
   );
 
+  const [running, waiting] = [await carrier.addTrip(), await carrier.addTrip()];
+  await driver.start(running);
+  await expect(driver.start(waiting)).rejects.toThrow('active_trip_exists');
+  await arrives(/T-4/, driver.deliver(waiting.deliveries[0]));
+
   expect(new Set((await carrier.deviations()).map(({ kind }) => kind))).toEqual(
     new Set(DEVIATION_KINDS),
   );
