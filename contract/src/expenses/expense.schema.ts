@@ -26,6 +26,9 @@ export const EXPENSE_CATEGORIES = [
 ] as const;
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
+/** A category that is not listed has the company's general limit. */
+export type CategoryLimits = Partial<Record<ExpenseCategory, string>>;
+
 export const PAYERS = ['driver', 'company'] as const;
 export type Payer = (typeof PAYERS)[number];
 

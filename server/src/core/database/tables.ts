@@ -99,6 +99,21 @@ export interface ChatMessagesTable {
   seq: number;
 }
 
+export interface CheckInsTable {
+  comment: string | null;
+  companyId: string;
+  createdAt: Generated<string>;
+  createdBy: string;
+  deliveryId: string;
+  expected: string[];
+  id: Generated<number>;
+  invoiceId: string;
+  kind: import('@haulnote/contract/closing/bring-back.schema').BringBackLine['kind'];
+  noteId: string | null;
+  received: string[];
+  tripId: string;
+}
+
 export interface ClientWritesTable {
   accountId: string;
   answer: ColumnType<object | null, string | null, string | null>;
@@ -110,6 +125,11 @@ export interface ClientWritesTable {
 }
 
 export interface CompaniesTable {
+  categoryLimits: ColumnType<
+    import('@haulnote/contract/expenses/expense.schema').CategoryLimits,
+    string | undefined,
+    string
+  >;
   country: string;
   createdAt: Generated<string>;
   currency: string;
@@ -318,6 +338,21 @@ export interface ImportLayoutsTable {
   layoutId: string;
 }
 
+export interface InvoiceReturnsTable {
+  cause: import('@haulnote/contract/closing/bring-back.schema').ReturnCause | null;
+  companyId: string | null;
+  decidedAt: string | null;
+  deliveryId: string | null;
+  destination: import('@haulnote/contract/closing/closing.schema').Destination | null;
+  hasLeftAgain: boolean | null;
+  invoiceId: string | null;
+  nextDeliveryId: string | null;
+  noteId: string | null;
+  returnedAt: string | null;
+  revisionNumber: number | null;
+  tripId: string | null;
+}
+
 export interface InvoicesTable {
   accessKey: string;
   companyId: string;
@@ -410,6 +445,40 @@ export interface PasswordTriesTable {
   expire: number | null;
   key: string;
   points: Generated<number>;
+}
+
+export interface PaymentsTable {
+  amount: string;
+  companyId: string;
+  createdAt: Generated<string>;
+  createdBy: string;
+  currency: string;
+  driverId: string;
+  id: string;
+  tripId: string;
+}
+
+export interface ReturnDecisionsTable {
+  companyId: string;
+  createdAt: Generated<string>;
+  createdBy: string;
+  deliveryId: string;
+  destination: import('@haulnote/contract/closing/closing.schema').Destination | null;
+  id: Generated<number>;
+  invoiceId: string;
+  tripId: string;
+}
+
+export interface ReturnedInvoicesTable {
+  cause: string | null;
+  companyId: string | null;
+  deliveryId: string | null;
+  entry: number | null;
+  invoiceId: string | null;
+  noteId: string | null;
+  returnedAt: string | null;
+  revisionNumber: number | null;
+  tripId: string | null;
 }
 
 export interface SessionsTable {
@@ -564,6 +633,23 @@ export interface TripsTable {
   vehicleId: string;
 }
 
+export interface UnclosedTripsTable {
+  awaitsSettlement: Generated<boolean>;
+  companyId: string;
+  mayAwaitCheckIn: boolean;
+  tripId: string;
+}
+
+export interface UndeliveredInvoicesTable {
+  cause: string;
+  companyId: string;
+  deliveryId: string;
+  invoiceId: string;
+  leftAt: Generated<string>;
+  revisionNumber: number;
+  tripId: string;
+}
+
 export interface VehiclesTable {
   active: Generated<boolean>;
   capacityKg: number;
@@ -583,6 +669,7 @@ export interface Tables {
   attachments: AttachmentsTable;
   backgroundTasks: BackgroundTasksTable;
   chatMessages: ChatMessagesTable;
+  checkIns: CheckInsTable;
   clientWrites: ClientWritesTable;
   companies: CompaniesTable;
   companyKeys: CompanyKeysTable;
@@ -597,6 +684,7 @@ export interface Tables {
   formerDrivers: FormerDriversTable;
   formerStops: FormerStopsTable;
   importLayouts: ImportLayoutsTable;
+  invoiceReturns: InvoiceReturnsTable;
   invoices: InvoicesTable;
   journeyEvents: JourneyEventsTable;
   locationPoints: LocationPointsTable;
@@ -605,6 +693,9 @@ export interface Tables {
   noteStandings: NoteStandingsTable;
   occurrenceTypes: OccurrenceTypesTable;
   passwordTries: PasswordTriesTable;
+  payments: PaymentsTable;
+  returnDecisions: ReturnDecisionsTable;
+  returnedInvoices: ReturnedInvoicesTable;
   sessions: SessionsTable;
   shippers: ShippersTable;
   sites: SitesTable;
@@ -615,5 +706,7 @@ export interface Tables {
   tripLosses: TripLossesTable;
   tripPositions: TripPositionsTable;
   trips: TripsTable;
+  unclosedTrips: UnclosedTripsTable;
+  undeliveredInvoices: UndeliveredInvoicesTable;
   vehicles: VehiclesTable;
 }

@@ -8,6 +8,7 @@ export {
   returnStops,
   setStopsAside,
 } from './place-stops.service';
+export { loadGoodsToRedeliver } from './redelivery.query';
 export { resolveStop, unresolveStop } from './resolve-stop.service';
 export { IS_SHOWN_REVISION, loadRevisions, shownColumn } from './revisions.query';
 export { refreshInvoiceResults } from './stop-invoices.service';
