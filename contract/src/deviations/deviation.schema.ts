@@ -1,9 +1,14 @@
 import * as v from 'valibot';
+import { ARRIVAL_SOURCES } from '../arrivals/arrival.schema';
 import { NullableNumber, NullableString } from '../core/value.schema';
 import { Delivery } from '../deliveries/delivery.schema';
 import { Expense } from '../expenses/expense.schema';
 import { LIMIT_RULES } from '../journey/driving-presets';
 import { JOURNEY_TYPES, JourneyEvent } from '../journey/journey.schema';
+
+/** These follow the clock, and close themselves when they cease to be true. Their figure is minutes. */
+export const TIMING_KINDS = ['window_at_risk', 'window_missed', 'long_wait', 'late_start'] as const;
+export type TimingKind = (typeof TIMING_KINDS)[number];
 
 export const DEVIATION_KINDS = [
   'far_from_pin',
@@ -24,6 +29,7 @@ export const DEVIATION_KINDS = [
   'unseen_edit',
   'driving_breach',
   'start_postponed',
+  ...TIMING_KINDS,
 ] as const;
 export type DeviationKind = (typeof DEVIATION_KINDS)[number];
 
@@ -54,7 +60,11 @@ const DeviationContext = v.partial(
     limitMinutes: v.number(),
     /** Later journey notes showed that there was no breach. */
     disproved: v.boolean(),
-    /** Null while a silence lasts. */
+    /** When a window closes, or a trip was to start. */
+    dueAt: v.string(),
+    /** How the start of a long wait is known. */
+    arrivalSource: v.picklist(ARRIVAL_SOURCES),
+    /** Null while a silence, or a deviation of timing, lasts. */
     endedAt: NullableString,
     isNavigating: v.boolean(),
     /** What the driver had last logged when the silence grew too long. */

@@ -20,6 +20,16 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_edit': 'Edit that the driver never saw',
     'title.driving_breach': 'Driving-time limit passed',
     'title.start_postponed': 'Second trip started',
+    'title.window_at_risk': 'Will miss its window',
+    'title.window_missed': 'Window missed',
+    'title.long_wait': 'Long wait at a stop',
+    'title.late_start': 'Late start',
+    'why.window_at_risk':
+      'The driver is expected about {{figure}} after the stop’s window closes. Call the customer, or have the driver go there next.',
+    'why.window_missed': 'The stop’s window closed, and {{figure}} later no arrival was known.',
+    'why.long_wait': 'The driver had been at this stop for {{figure}} with no note.',
+    'why.late_start': 'No start had been received {{figure}} after the planned time.',
+    due: 'Due by {{time}}',
     'why.start_postponed':
       'The driver started this trip while another of theirs was running. Its records arrive, and it starts by itself once the other is ended, cancelled or reassigned.',
     'why.far_from_pin': 'The driver was {{figure}} from the stop’s pin when recording this note.',
@@ -84,6 +94,18 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_edit': 'Alteração que o motorista não viu',
     'title.driving_breach': 'Limite de jornada excedido',
     'title.start_postponed': 'Segunda viagem iniciada',
+    'title.window_at_risk': 'Vai perder a janela',
+    'title.window_missed': 'Janela perdida',
+    'title.long_wait': 'Espera longa na parada',
+    'title.late_start': 'Saída atrasada',
+    'why.window_at_risk':
+      'O motorista deve chegar cerca de {{figure}} após o fim da janela. Ligue para o cliente ou peça ao motorista que vá lá primeiro.',
+    'why.window_missed':
+      'A janela da parada terminou e, {{figure}} depois, não havia chegada registrada.',
+    'why.long_wait': 'O motorista estava nesta parada havia {{figure}}, sem registro de entrega.',
+    'why.late_start':
+      'O início da viagem não tinha sido recebido {{figure}} após o horário previsto.',
+    due: 'Prazo: {{time}}',
     'why.start_postponed':
       'O motorista iniciou esta viagem com outra em andamento. Os registros chegam, e ela começa sozinha quando a outra for encerrada, cancelada ou transferida.',
     'why.far_from_pin':
@@ -151,6 +173,18 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_edit': 'Cambio que el conductor no vio',
     'title.driving_breach': 'Límite de jornada superado',
     'title.start_postponed': 'Segundo viaje iniciado',
+    'title.window_at_risk': 'No llegará en su franja',
+    'title.window_missed': 'Franja incumplida',
+    'title.long_wait': 'Espera larga en la parada',
+    'title.late_start': 'Salida con retraso',
+    'why.window_at_risk':
+      'Se espera al conductor cerca de {{figure}} después del cierre de la franja. Llama al cliente o pide al conductor que vaya allí primero.',
+    'why.window_missed':
+      'La franja de la parada se cerró y, {{figure}} después, no constaba la llegada.',
+    'why.long_wait': 'El conductor llevaba {{figure}} en esta parada, sin registro de entrega.',
+    'why.late_start':
+      'El inicio del viaje no se había recibido {{figure}} después de la hora prevista.',
+    due: 'Plazo: {{time}}',
     'why.start_postponed':
       'El conductor inició este viaje con otro en curso. Sus registros llegan, y empieza solo cuando el otro se finaliza, se cancela o se reasigna.',
     'why.far_from_pin':

@@ -3,6 +3,7 @@ import { NavLink } from '@mantine/core';
 import { memo, type ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import {
+  IoAlarmOutline,
   IoBanOutline,
   IoCloseCircleOutline,
   IoCloudOfflineOutline,
@@ -46,6 +47,10 @@ const LOOKS: Record<DeviationKind, [IconType, Tone]> = {
   unseen_edit: [IoEyeOffOutline, 'occurrence'],
   driving_breach: [IoHourglassOutline, 'failed'],
   start_postponed: [IoSwapHorizontalOutline, 'occurrence'],
+  window_at_risk: [IoAlarmOutline, 'occurrence'],
+  window_missed: [IoAlarmOutline, 'failed'],
+  long_wait: [IoHourglassOutline, 'occurrence'],
+  late_start: [IoTimeOutline, 'occurrence'],
 };
 
 interface DeviationButtonProps {

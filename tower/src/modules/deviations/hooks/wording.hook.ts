@@ -1,4 +1,5 @@
 import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
+import { arrivalText } from '@haulnote/presentation/arrivals/arrival.locales';
 import { drivingText } from '@haulnote/presentation/journey/driving.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -24,6 +25,7 @@ export const useWording = ({ kind, subject, figure: measured, context }: Deviati
   const t = useText(kindText);
   const term = useText(termText);
   const driving = useText(drivingText);
+  const arrival = useText(arrivalText);
   const format = useFormat();
   const value = Number(measured);
 
@@ -53,6 +55,17 @@ export const useWording = ({ kind, subject, figure: measured, context }: Deviati
           figure: format.duration(value),
           limit: format.duration(context.limitMinutes ?? 0),
           details: [context.rule && driving(`rule.${context.rule}`)],
+        };
+      case 'window_at_risk':
+      case 'window_missed':
+      case 'long_wait':
+      case 'late_start':
+        return {
+          figure: format.duration(value),
+          details: [
+            context.dueAt && t('due', { time: format.dateTime(context.dueAt) }),
+            context.arrivalSource && arrival(`source.${context.arrivalSource}`),
+          ],
         };
       case 'wrong_clock':
       case 'no_location':
