@@ -1,8 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { listErpChanges } from '@haulnote/contract/erp/erp.route';
+import { commitImport } from '@haulnote/contract/imports/import.route';
+import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
+import { editStop } from '@haulnote/contract/planning/stop.route';
 import iconv from 'iconv-lite';
 import { createApiClient } from '../../dev/api-client';
-import { fileOf, xmlOf, zipOf } from '../support/import-files';
+import { editOf } from '../support/edits';
+import { csvOf, fileOf, importForm, rowOf, xmlOf, zipOf } from '../support/import-files';
 import { expect, test } from './support/fixtures';
 import { inspectPage } from './support/inspect';
 
@@ -116,10 +120,11 @@ test('An operator leaves a cancelled invoice out of a zip, and plans the rest', 
   await expect(tower.button('Importar 2 paradas')).toBeDisabled();
   await inspectPage(tower, 'import-errors');
   await tower.button('Ignorar arquivo').click();
-  await expect(tower.text('Complete as viagens marcadas abaixo.')).toBeVisible();
+  await expect(tower.text(/2 paradas não têm viagem e ficarão a planejar/)).toBeVisible();
   await inspectPage(tower, 'import-choices');
 
   await tower.field('Viagem').fill('X-7');
+  await expect(tower.text('Complete as viagens marcadas abaixo.')).toBeVisible();
   await tower.field('Veículo').click();
   await tower.role('option', /^RIO2A18/).click();
   await tower.field('Motorista').click();
@@ -128,6 +133,42 @@ test('An operator leaves a cancelled invoice out of a zip, and plans the rest', 
   await tower.button('Importar 2 paradas').click();
   await tower.role('link', 'Ver as viagens').click();
   await expect(tower.role('row', /X-7/)).toContainText(/Davi Moreira.*RIO2A18.*04\/02.*07:30/);
+});
+
+test('A corrected file shows each change, asks where it must, and says what was not done', async ({
+  carrier,
+  tower,
+}) => {
+  const { admin } = carrier;
+  await admin.call(commitImport, importForm([csvOf([1, 2, 3, 4].map(n => rowOf(n)))]));
+  const [trip] = (await admin.call(listCompanyTrips, { query: {} })).rows;
+  const stops = async () => (await carrier.readTrip(trip)).deliveries;
+  await admin.call(editStop, editOf((await stops())[0], { addressText: 'Rua Certa, 1' }));
+
+  await tower.visit('/trips/import');
+  await upload(
+    tower,
+    csvOf([rowOf(1, { Address: 'Rua Nova, 1' }), rowOf(2, { Value: 1250.51 })]),
+    xmlOf(9),
+  );
+  await expect(tower.role('row', /1,250\.50.*1,250\.51.*Will change/)).toBeVisible();
+  await tower
+    .role('row', /Rua Certa, 1.*Rua Nova, 1/)
+    .getByText('Use the file’s')
+    .click();
+  await tower
+    .role('row', /1003.*not in the file/)
+    .getByText('Remove')
+    .click();
+  await expect(tower.text(/will still differ from the files in one place/)).toBeVisible();
+  await inspectPage(tower, 'import-changes');
+
+  await tower.button('Import 1 stop').click();
+  await expect(tower.text('1 stop imported, 3 changes made')).toBeVisible();
+  await expect(tower.role('row', /1004.*Left as it was/)).toBeVisible();
+  await expect(tower.role('link', 'Plan the stops')).toHaveAttribute('href', '/tower/plan');
+  await inspectPage(tower, 'import-changes-done');
+  expect(await stops()).toMatchObject([{ addressText: 'Rua Nova, 1' }, {}, {}]);
 });
 
 test('An administrator sees a new ERP key once, and revokes it', async ({ tower, server }) => {

@@ -61,6 +61,8 @@ export const COLUMN_TYPES: Record<string, string> = {
   // Days count from Sunday as 0, and times are `HH:mm` on the company's clocks.
   'sites.receiving_hours': '{ days: number[]; from: string; to: string }[]',
   'stop_invoices.outcome': contract('deliveries/note.schema', 'InvoiceOutcome'),
+  'stop_sources.said': 'object',
+  'trip_sources.said': 'object',
   'stop_revisions.address_parts': contract('deliveries/revision.schema', 'AddressParts'),
   'stop_revisions.invoices': `(Required<${contract('deliveries/revision.schema', 'RevisionInvoice')}> & { shipperId: string | null })[]`,
   'trips.status': contract('trips/trip.schema', 'TripStatus'),

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
+import { LIMITS } from '../core/limits';
 import { defineRoute } from '../core/route';
 import { IdParams, orNull, requiredText, text } from '../core/value.schema';
 import { Delivery, Invoice } from '../deliveries/delivery.schema';
 import { StopCounts } from '../imports/import.schema';
 import { getMedia } from '../media/media.route';
 import { FormerStop } from '../planning/company-trip.schema';
-import { PlannedTrip } from '../planning/plan.schema';
+import { PlannedDelivery, PlannedTrip } from '../planning/plan.schema';
 import { Trip, TripSummary } from '../trips/trip.schema';
 
 const { code, plannedStart, deliveries } = PlannedTrip.entries;
@@ -26,6 +27,11 @@ export const ErpReceipt = v.object({
   warnings: v.array(v.object({ field: v.string(), code: v.string(), message: v.string() })),
 });
 export type ErpReceipt = v.InferOutput<typeof ErpReceipt>;
+
+export const ErpDeliveries = v.object({
+  deliveries: v.pipe(v.array(PlannedDelivery), v.minLength(1), v.maxLength(LIMITS.importInvoices)),
+});
+export type ErpDeliveries = v.InferOutput<typeof ErpDeliveries>;
 
 /** A delivery that has left the trip: it is on `tripId`, or has a `returnReason`. */
 const FormerDelivery = v.object({
@@ -49,10 +55,19 @@ export type TripChanges = v.InferOutput<typeof TripChanges>;
 export const sendErpTrip = defineRoute({
   method: 'POST',
   path: '/erp/trips',
-  summary: 'Create a trip, or add to the one with this code. It is safe to repeat',
+  summary: 'Create a trip, or correct and add to the one with this code. It is safe to repeat',
   access: 'erp',
   body: ErpTrip,
   reply: ErpReceipt,
+});
+
+export const sendErpDeliveries = defineRoute({
+  method: 'POST',
+  path: '/erp/deliveries',
+  summary: 'Send deliveries to be planned in the Control Tower. It is safe to repeat',
+  access: 'erp',
+  body: ErpDeliveries,
+  reply: v.omit(ErpReceipt, ['id']),
 });
 
 export const getErpTrip = defineRoute({

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { Id, Instant, NullableNumber, NullableString, text } from '../core/value.schema';
+import { ChangeQuestion, ImportChange } from './change.schema';
 
 /** What a column can hold. */
 export const IMPORT_FIELD_GROUPS = {
@@ -71,6 +72,10 @@ export const ImportChoices = v.object({
   plannedStart: v.optional(Instant),
   /** The names of files to pass over. */
   leftOut: v.optional(v.array(v.string()), []),
+  /** Whether to take a change, by its id, or by a question for all that ask it. */
+  answers: v.optional(v.record(text(), v.boolean()), {}),
+  /** The preview's `fingerprint`. With it, an import that would do anything else is refused. */
+  previewed: v.optional(text()),
 });
 export type ImportChoices = v.InferOutput<typeof ImportChoices>;
 
@@ -124,8 +129,11 @@ export type StopReport = v.InferOutput<typeof StopReport>;
 export const TripReport = v.object({
   key: v.string(),
   code: NullableString,
-  /** `none` makes no trip: its stops are on others, or join an earlier one of this import. */
-  kind: v.picklist(['new', 'existing', 'none']),
+  /**
+   * `waiting` stops are to be planned later. `none` makes no trip either: its stops are on others,
+   * or join an earlier one of this import.
+   */
+  kind: v.picklist(['new', 'existing', 'waiting', 'none']),
   vehiclePlate: NullableString,
   driverName: NullableString,
   plannedStart: NullableString,
@@ -143,7 +151,19 @@ export type TripReport = v.InferOutput<typeof TripReport>;
 export const ImportReport = v.object({
   isReady: v.boolean(),
   ...StopCounts.entries,
+  /** Of all that the import does to what the Control Tower already has. */
+  fingerprint: v.string(),
   tripCount: v.number(),
+  /** The new stops that wait to be planned. */
+  waitingCount: v.number(),
+  changeCount: v.number(),
+  /** The changes that are not taken. */
+  declinedCount: v.number(),
+  /** The warnings about something in the files that cannot be taken, such as a change to a resolved stop. */
+  unchangeableCount: v.number(),
+  questionCounts: v.record(ChangeQuestion, v.number()),
+  /** Those with a question come first. */
+  changes: v.array(ImportChange),
   invoiceCount: v.number(),
   unpinnedCount: v.number(),
   errorCount: v.number(),

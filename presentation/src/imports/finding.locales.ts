@@ -78,7 +78,11 @@ export const findingText = defineText('importFindings', {
     'problem.ambiguous_driver': 'Several drivers have this name',
     'problem.trip_closed': 'This trip is finished or cancelled. Use another code',
     'problem.too_many_stops': 'A trip takes at most {{limit}} deliveries',
-    'problem.trip_kept': 'The trip exists, and keeps its own vehicle, driver and start',
+    'problem.trip_kept':
+      'The trip has started or closed, and keeps its own vehicle, driver and start',
+    'problem.trip_stays_cancelled':
+      'This trip was cancelled, and stays so. To plan it again, give it a code',
+    'problem.signed_late': 'A driver has signed for it, so it is left as it is. See its late note',
     'problem.already_resolved': 'Already resolved on trip {{limit}}, and left as it is',
     'problem.already_planned': 'Already on trip {{limit}}, and left as it is',
     'problem.already_returned': 'Was taken off its trip, and is left as it is',
@@ -159,7 +163,12 @@ export const findingText = defineText('importFindings', {
     'problem.ambiguous_driver': 'Vários motoristas têm este nome',
     'problem.trip_closed': 'Esta viagem foi finalizada ou cancelada. Use outro código',
     'problem.too_many_stops': 'Uma viagem aceita no máximo {{limit}} entregas',
-    'problem.trip_kept': 'A viagem já existe e mantém seu veículo, motorista e saída',
+    'problem.trip_kept':
+      'A viagem já começou ou foi encerrada, e mantém seu veículo, motorista e saída',
+    'problem.trip_stays_cancelled':
+      'Esta viagem foi cancelada e continua assim. Para planejá-la de novo, dê-lhe um código',
+    'problem.signed_late':
+      'Um motorista já registrou a entrega; fica como está. Veja o registro tardio',
     'problem.already_resolved': 'Já concluída na viagem {{limit}}; fica como está',
     'problem.already_planned': 'Já está na viagem {{limit}}; fica como está',
     'problem.already_returned': 'Foi retirada da viagem; fica como está',
@@ -244,7 +253,12 @@ export const findingText = defineText('importFindings', {
     'problem.ambiguous_driver': 'Varios conductores tienen este nombre',
     'problem.trip_closed': 'Este viaje está finalizado o cancelado. Usa otro código',
     'problem.too_many_stops': 'Un viaje admite como máximo {{limit}} entregas',
-    'problem.trip_kept': 'El viaje ya existe y conserva su vehículo, conductor y salida',
+    'problem.trip_kept':
+      'El viaje ya empezó o se cerró, y conserva su vehículo, conductor y salida',
+    'problem.trip_stays_cancelled':
+      'Este viaje se canceló y sigue así. Para planificarlo de nuevo, dale un código',
+    'problem.signed_late':
+      'Un conductor ya registró la entrega; queda como está. Revisa su registro tardío',
     'problem.already_resolved': 'Ya resuelta en el viaje {{limit}}; queda como está',
     'problem.already_planned': 'Ya está en el viaje {{limit}}; queda como está',
     'problem.already_returned': 'Se retiró de su viaje; queda como está',

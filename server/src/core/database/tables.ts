@@ -583,6 +583,13 @@ export interface StopRevisionsTable {
   windowTo: string | null;
 }
 
+export interface StopSourcesTable {
+  companyId: string;
+  deliveryId: string;
+  lookupKey: string | null;
+  said: ColumnType<object, string, string>;
+}
+
 export interface SyncReportsTable {
   apiVersion: Generated<number>;
   appVersion: Generated<string>;
@@ -631,6 +638,12 @@ export interface TripsTable {
   startReceivedAt: string | null;
   status: Generated<import('@haulnote/contract/trips/trip.schema').TripStatus>;
   vehicleId: string;
+}
+
+export interface TripSourcesTable {
+  companyId: string;
+  said: ColumnType<object, string, string>;
+  tripId: string;
 }
 
 export interface UnclosedTripsTable {
@@ -702,10 +715,12 @@ export interface Tables {
   socketIoAttachments: SocketIoAttachmentsTable;
   stopInvoices: StopInvoicesTable;
   stopRevisions: StopRevisionsTable;
+  stopSources: StopSourcesTable;
   syncReports: SyncReportsTable;
   tripLosses: TripLossesTable;
   tripPositions: TripPositionsTable;
   trips: TripsTable;
+  tripSources: TripSourcesTable;
   unclosedTrips: UnclosedTripsTable;
   undeliveredInvoices: UndeliveredInvoicesTable;
   vehicles: VehiclesTable;

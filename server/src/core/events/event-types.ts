@@ -75,7 +75,7 @@ const UNAUDITED_TYPES = {
   'note.acceptance_changed': { changesTrips: true },
 
   // The writers of stops record these, one for each trip. An audited event may say who asked and why.
-  'stops.added': { changesTrips: true, hasNewStops: true },
+  'stops.added': { changesTrips: true, hasNewStops: true, topics: ['returned-stops'] },
   /** A note stood on an older revision, and what the newest one adds became this stop. */
   'stops.rest_added': { changesTrips: true, hasNewStops: true, topics: ['returned-stops'] },
   'stops.placed': { changesTrips: true, topics: ['returned-stops'] },

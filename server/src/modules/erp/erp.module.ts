@@ -7,26 +7,56 @@ import {
   getErpMedia,
   getErpTrip,
   listErpChanges,
+  sendErpDeliveries,
   sendErpTrip,
+  type ErpReceipt,
 } from '@haulnote/contract/erp/erp.route';
-import { Semaphore } from 'async-mutex';
+import type { FastifyRequest } from 'fastify';
+import type { GenericSchema } from 'valibot';
 import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { sendMedia } from '../media';
 import { readChanges } from './changes.service';
 import { createKey, pageKeys, revokeKey } from './company-key.service';
-import { takeTrip } from './erp-trip.service';
+import { takeDeliveries, takeTrip } from './erp-intake.service';
+import { inIntakeTurn } from './intake-turn.service';
 import { loadTripResult } from './trip-result.query';
+import { findUnknownFields } from './unknown-fields';
+import { explainUnknownField } from './warnings';
 
-// A burst of trips waits here, not on the database connections that drivers need.
-const tripWriters = new Semaphore(2);
+// Validation takes out the fields that a schema lacks, so a body is kept as it was sent.
+const sentBodies = new WeakMap<FastifyRequest, unknown>();
+
+const withUnknownFields = <Receipt extends Pick<ErpReceipt, 'warnings'>>(
+  receipt: Receipt,
+  { body }: { body: GenericSchema },
+  request: FastifyRequest,
+): Receipt => ({
+  ...receipt,
+  warnings: receipt.warnings.concat(
+    findUnknownFields(body, sentBodies.get(request)).map(explainUnknownField),
+  ),
+});
 
 export const erpModule: ServerModule = {
+  setUp: async app => {
+    app.addHook('onRoute', route => {
+      if (route.url === sendErpTrip.path || route.url === sendErpDeliveries.path)
+        route.preValidation = async request => {
+          sentBodies.set(request, request.body);
+        };
+    });
+  },
   endpoints: [
-    handle(sendErpTrip, ({ actor, body }, services) =>
-      tripWriters.runExclusive(() => transact(services, actor, tx => takeTrip(tx, body))),
-    ),
+    handle(sendErpTrip, async ({ actor, body, request }, services) => {
+      const receipt = await inIntakeTurn(services, actor, tx => takeTrip(tx, body));
+      return withUnknownFields(receipt, sendErpTrip, request);
+    }),
+    handle(sendErpDeliveries, async ({ actor, body, request }, services) => {
+      const receipt = await inIntakeTurn(services, actor, tx => takeDeliveries(tx, body));
+      return withUnknownFields(receipt, sendErpDeliveries, request);
+    }),
     handle(getErpTrip, ({ actor, params }, { db }) =>
       loadTripResult(db, actor.companyId, params.id),
     ),

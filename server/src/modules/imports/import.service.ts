@@ -5,11 +5,12 @@ import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actors';
 import type { Database } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
+import { lockName } from '../../core/database/lock-name';
 import { ApiError } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { transact, type Transaction } from '../../core/transaction';
 import { loadCompany } from '../company';
-import { matchAndLock, matchTrips, writeMatch } from '../intake';
+import { intakeLockOf, matchTrips, writeMatch } from '../intake';
 import { readImport, type Reading } from './reader/import.reader';
 import type { InputFile } from './reader/reader.interface';
 import { reportImport } from './report';
@@ -23,7 +24,6 @@ export interface ImportRequest extends Upload {
 type Layouts = ImportChoices['layouts'];
 
 const NAMES_IN_AUDIT = 3;
-const STOPS_THAT_OUTDATE_STATISTICS = 2000;
 
 /** The company's remembered layouts, with the operator's present choices laid over them. */
 const loadLayouts = async (db: Database, companyId: string, chosen: Layouts): Promise<Layouts> => {
@@ -88,22 +88,25 @@ export const runImport = async (
   if (request.step === 'preview') return reportImport(reading, await matchTrips(db, intake));
 
   return transact(services, actor, async tx => {
-    const match = await matchAndLock(tx, intake);
+    await lockName(tx.db, intakeLockOf(company.id));
+    const match = await matchTrips(tx.db, intake);
     const report = reportImport(reading, match);
-    if (!report.isReady) throw new ApiError('import_not_ready');
-    const tripIds = await writeMatch(tx, match, onProgress);
+    const { isReady, fingerprint, added, updated, changeCount, declinedCount } = report;
+    if (!isReady || fingerprint !== (choices.previewed ?? fingerprint))
+      throw new ApiError('import_not_ready');
     await rememberLayouts(tx, reading, layouts);
-    if (tripIds.length > 0) {
+    await writeMatch(tx, match, onProgress);
+    if (added > 0 || changeCount > declinedCount) {
+      const written = match.trips.filter(
+        ({ id, stops }) => id && stops.some(({ action }) => action !== 'kept'),
+      );
       tx.record({
         type: 'import.created',
         subjectId: randomUUID(),
         subjectLabel: labelOf(request),
-        after: { trips: tripIds.length, stops: report.added + report.updated },
+        after: { trips: new Set(written.map(({ id }) => id)).size, stops: added + updated },
       });
     }
-    // By the old statistics, PostgreSQL could read every stop for each trip that a driver lists.
-    if (report.added > STOPS_THAT_OUTDATE_STATISTICS)
-      await sql`analyze (skip_locked) deliveries (trip_id)`.execute(tx.db);
     return report;
   });
 };

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { CHANGE_QUESTIONS } from '@haulnote/contract/imports/change.schema';
 import {
   TripChoice,
   type Finding,
@@ -6,10 +8,11 @@ import {
   type TripReport,
 } from '@haulnote/contract/imports/import.schema';
 import Big from 'big.js';
-import { countStops, hasWrites, type Match, type StopMatch, type TripMatch } from '../intake';
+import { countStops, type Match, type StopMatch, type TripMatch } from '../intake';
 import type { Reading } from './reader/import.reader';
 
 const MOST_FINDINGS = 200;
+const MOST_CHANGES = 300;
 const MOST_TRIPS = 100;
 const MOST_STOPS = 3000;
 const LONGEST_REMARKS = 600;
@@ -27,7 +30,8 @@ const pinOf = ({ stop }: StopMatch, { knownPinOf }: Match): StopReport['pin'] =>
 };
 
 const reportStop = (change: StopMatch, match: Match): StopReport => {
-  const { customer, addressText, instructions, invoices } = change.stop;
+  const { invoices } = change;
+  const { customer, addressText, instructions } = change.stop;
   return {
     action: change.action,
     pin: pinOf(change, match),
@@ -46,13 +50,15 @@ const reportStop = (change: StopMatch, match: Match): StopReport => {
 const openFieldsOf = (trip: TripMatch): TripReport['open'] => {
   const { stored, given, values, unsettled } = trip;
   const isCodeOpen = !given.code || given.code !== values.code || unsettled.includes('code');
-  if (!hasWrites(trip) || trip.isFollower) return isCodeOpen && values.code ? ['code'] : [];
+  if (stored?.status === 'cancelled') return ['code'];
+  if (!trip.id || trip.joiningCount === 0 || trip.isFollower) return isCodeOpen ? ['code'] : [];
   return CHOOSABLE.filter(field => (field === 'code' ? isCodeOpen : !stored && !given[field]));
 };
 
 const kindOf = (trip: TripMatch): TripReport['kind'] => {
   if (trip.stored) return 'existing';
-  return hasWrites(trip) && !trip.isFollower ? 'new' : 'none';
+  if (trip.joiningCount === 0 || trip.isFollower) return 'none';
+  return trip.id ? 'new' : 'waiting';
 };
 
 const reportTrip = (trip: TripMatch, stops: StopReport[]): TripReport => {
@@ -71,6 +77,30 @@ const reportTrip = (trip: TripMatch, stops: StopReport[]): TripReport => {
   };
 };
 
+const fingerprintOf = ({ trips, changes, findings }: Match): string => {
+  const hash = createHash('sha256');
+  for (const { code, stored, stops } of trips)
+    hash.update(`${code}${stored?.id}${stops.map(({ action }) => action).join()}`);
+  for (const { id, isTaken } of changes) hash.update(`${id}${isTaken}`);
+  return hash.update(String(findings.warnings.length)).digest('base64url');
+};
+
+const reportChanges = ({ changes }: Match) => {
+  const asking = (question: string | null) =>
+    changes.filter(change => change.question === question);
+  return {
+    changeCount: changes.length,
+    declinedCount: changes.filter(({ isTaken }) => !isTaken).length,
+    questionCounts: Object.fromEntries(
+      CHANGE_QUESTIONS.map(question => [question, asking(question).length]),
+    ),
+    changes: [...CHANGE_QUESTIONS, null]
+      .flatMap(asking)
+      .slice(0, MOST_CHANGES)
+      .map(({ origin, ...change }) => change),
+  };
+};
+
 /** What the operator sees before and after an import. */
 export const reportImport = (reading: Reading, match: Match): ImportReport => {
   const stops = match.trips.flatMap(trip => trip.stops);
@@ -80,8 +110,15 @@ export const reportImport = (reading: Reading, match: Match): ImportReport => {
   return {
     isReady: errors.length === 0 && match.isReady,
     ...countStops(stops),
+    ...reportChanges(match),
+    fingerprint: fingerprintOf(match),
+    unchangeableCount: match.findings.warnings.length,
     tripCount: match.trips.length,
-    invoiceCount: stops.reduce((count, { stop }) => count + stop.invoices.length, 0),
+    waitingCount: match.trips.reduce(
+      (count, { id, joiningCount }) => count + (id ? 0 : joiningCount),
+      0,
+    ),
+    invoiceCount: stops.reduce((count, { invoices }) => count + invoices.length, 0),
     unpinnedCount: stops.filter(stop => stop.action === 'added' && pinOf(stop, match) === 'none')
       .length,
     errorCount: errors.length,

@@ -96,14 +96,14 @@ const finishWindow = (stop: IncomingStop, trip: IncomingTrip, findings: Findings
 
 const finishTrip = (trip: IncomingTrip, country: string, findings: Findings): void => {
   const tooMany = trip.deliveries[LIMITS.deliveriesPerTrip];
-  if (tooMany)
+  if (tooMany && trip.code)
     findings.error(
       `too_many_stops:${LIMITS.deliveriesPerTrip}`,
       tooMany.origin,
       'tripCode',
       trip.code,
     );
-  dropDoubtfulPins(trip.deliveries, country, findings);
+  dropDoubtfulPins(trip, country, findings);
   trip.deliveries.sort(
     (a, b) => (a.sequence ?? Number.MAX_VALUE) - (b.sequence ?? Number.MAX_VALUE),
   );

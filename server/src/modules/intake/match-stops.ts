@@ -1,153 +1,244 @@
-import type { StopAction } from '@haulnote/contract/imports/import.schema';
-import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
-import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
-import type { StopSources } from '../stops';
-import type { Findings } from './findings';
-import type { IncomingInvoice, IncomingStop, IncomingTrip } from './intake.interface';
-import { indexBy, indexPlan } from './plan-index';
-import { partsOf, type StopPart } from './stop-parts';
-import type { StoredInvoice, StoredPlan, StoredStop } from './stored-plan.query';
+import { dayOf } from './group-rows';
+import type { IncomingInvoice, IncomingStop } from './intake.interface';
+import type { ArrivingInvoice, Destination, Match, StopDraft, StopMatch } from './match.interface';
+import type { Decision, Propose } from './merge/change-log';
+import { forgetInvoice, newDraftOf, takeOffInvoice, type Drafts } from './merge/drafts';
+import { confirmByDigests } from './merge/first-release';
+import { mergeInvoice } from './merge/merge-invoice';
+import { mergeStopFields } from './merge/merge-stop-fields';
+import { isSameJson, saidOfInvoice, saidOfVisit, unknownOfInvoice } from './merge/said';
+import { stopOfValues, valuesOfStop } from './merge/values';
+import { findSaid, isBoundFor, isChangeable, type Pairing, type Pairings } from './pair-stops';
+import type { InvoiceCopy } from './plan-index';
+import type { StoredStop } from './stored-plan.interface';
 
-export interface StopMatch {
-  stop: IncomingStop;
-  action: StopAction;
-  /** The stop that an update changes. */
-  stored?: StoredStop;
-  /** The invoices to write, each with the one that it replaces. */
-  invoices: { invoice: IncomingInvoice; replaces?: StoredInvoice }[];
-  sources: StopSources;
+interface Matching extends Pick<Match, 'knownPinOf'>, Pick<Pairings, 'copyOf'> {
+  drafts: Drafts;
+  destination: Destination;
 }
 
-export interface StopMatcher {
-  /** Whether any of these stops was imported to that trip just as it now reads. */
-  isRepeat(incoming: IncomingTrip, trip: TripSummary): boolean;
-  match(incoming: IncomingTrip, trip: TripSummary | undefined): StopMatch[];
-}
-
-/** The trip that incoming stops are bound for, with what it has. */
-interface Destination {
-  trip: TripSummary | undefined;
-  importedDigests: Set<string>;
-  /** Its stops at the same place, but for those that the sender knows by another reference. */
-  stopsAt(stop: IncomingStop): StoredStop[];
-}
-
-/** A part that is new to its trip, or reads otherwise than when it was imported. */
-interface ChangedPart extends StopPart {
-  replaces: StoredInvoice | undefined;
-}
-
-const isOpenToChange = (stored: StoredStop, trip: TripSummary | undefined): boolean => {
-  if (stored.status !== 'pending' || stored.hasLateNote) return false;
-  // A file never puts a stop back on the trip that it was taken off.
-  if (stored.isReturned) return !trip || !stored.tripIds.includes(trip.id);
-  // Once a trip has started, an offline phone may already have resolved any of its stops.
-  return stored.tripId === trip?.id && trip.status === 'available';
-};
-
-/** A stored stop moves to another address only with all of its invoices. */
-const canBecome = (stored: StoredStop, stop: IncomingStop, parts: ChangedPart[]): boolean => {
-  if (placeKeyOf(stored) === stop.key) return true;
-  const replacing = parts.filter(({ replaces }) => replaces?.deliveryId === stored.id);
-  return replacing.length === stored.invoiceCount;
-};
-
-const warnOfKeptPart = (
-  findings: Findings,
+/** Goods on a truck that has left, and a stop that a person placed, move only if an operator agrees. */
+const proposeMove = (
+  { drafts, destination }: Matching,
+  from: StoredStop,
   stop: IncomingStop,
-  { invoice }: StopPart,
-  owner: StoredStop,
-): void => {
-  const state = owner.status === 'pending' ? 'planned' : 'resolved';
-  const problem =
-    owner.tripCode === null ? 'already_returned' : `already_${state}:${owner.tripCode}`;
-  if (invoice) findings.warn(problem, invoice.origin, 'invoiceNumber', invoice.number);
-  else findings.warn(problem, stop.origin, 'addressText', stop.addressText);
+  invoice?: IncomingInvoice,
+): Decision => {
+  const isPlanned = from.tripStatus === 'available' || from.tripStatus === 'in_progress';
+  const wasPlacedBySource = from.digests
+    ? from.tripIds.length === 1
+    : from.said.tripId === from.tripId;
+  const isAnotherTrip = destination.isNamed && from.tripId !== destination.id;
+  const isPersons =
+    (isAnotherTrip && !wasPlacedBySource) || (invoice && !findSaid(from.said.invoices, invoice));
+  const placeOf = ({ customer, addressText }: StoredStop['fields']): string =>
+    `${customer.name}, ${addressText}`;
+  return drafts.proposeMove(
+    from,
+    (invoice ?? stop).origin,
+  )({
+    invoiceNumber: invoice?.number,
+    question: isPlanned && isPersons ? 'conflict' : undefined,
+    ...(isAnotherTrip
+      ? {
+          field: 'tripCode',
+          from: isPlanned ? from.tripCode : null,
+          to: destination.code,
+          isTakenByDefault: false,
+        }
+      : { field: 'stop', from: placeOf(from.fields), to: placeOf(stop) }),
+  });
 };
 
-/** Decides which incoming stops are new, which mend a stored one, and which are left alone. */
-export const createStopMatcher = (plan: StoredPlan, findings: Findings): StopMatcher => {
-  const index = indexPlan(plan);
-  const alreadyMended = new Set<StoredStop>();
+/** An invoice that came back goes out again for another trip, day or order. A plain repeat only offers it. */
+const redeliver = (
+  { drafts, destination }: Matching,
+  { stop: from, invoice: stored }: InvoiceCopy,
+  stop: IncomingStop,
+  given: IncomingInvoice,
+): ArrivingInvoice[] => {
+  const goods = from.goodsToRedeliver?.find(({ id }) => id === stored?.id);
+  if (!stored || !goods) {
+    drafts.leaveUnchanged(from, stop, given);
+    return [];
+  }
+  const { reference, window } = valuesOfStop(stop);
+  const day = dayOf(destination.incoming.plannedStart);
+  const isDated = day !== '' || stop.origin.row === null;
+  const isNewOrder =
+    from.said.kind !== undefined &&
+    (day > (from.said.day || day) ||
+      (reference ?? from.said.values.reference) !== from.said.values.reference ||
+      (isDated && (window ?? '') > (from.said.values.window ?? '')));
+  const propose = drafts.proposeMove({ ...from, tripStatus: null }, given.origin);
+  const { isTaken } = propose({
+    field: 'invoice',
+    invoiceNumber: given.number,
+    question: 'redelivery',
+    isTakenByDefault: destination.isNamed || isNewOrder,
+  });
+  const said = findSaid(from.said.invoices, stored);
+  const versions = { said: said?.kind ? said : saidOfInvoice(stored), stored: goods, given };
+  return isTaken ? [mergeInvoice(versions, propose)] : [];
+};
 
-  const findChangedParts = (
-    stop: IncomingStop,
-    incoming: IncomingTrip,
-    { trip, importedDigests }: Destination,
-  ): ChangedPart[] =>
-    partsOf(stop, incoming)
-      .filter(({ digest }) => !importedDigests.has(digest))
-      .map(({ invoice, name, digest }) => ({
-        invoice,
-        name,
-        digest,
-        replaces: invoice && index.findInvoice(invoice, stop, trip),
-      }));
+/** Gets an invoice that the paired stop lacks: a new one, one from another stop, or one that came back. */
+const fetchInvoice = (
+  matching: Matching,
+  { stop, stored: target }: Pairing,
+  given: IncomingInvoice,
+): ArrivingInvoice[] => {
+  const { drafts, copyOf } = matching;
+  const copy = copyOf(given);
+  if (!copy?.invoice) {
+    const proposal = { field: 'invoice', invoiceNumber: given.number, to: given.number } as const;
+    const isTaken = !target || drafts.proposeMove(target, given.origin)(proposal).isTaken;
+    return isTaken ? [{ invoice: given }] : [];
+  }
+  const { stop: holder, invoice: stored } = copy;
+  if (!isChangeable(holder)) return redeliver(matching, copy, stop, given);
 
-  /** A stop that has one of the invoices comes before one that is only at the same place. */
-  const findStopToMend = (
-    stop: IncomingStop,
-    parts: ChangedPart[],
-    { trip, stopsAt }: Destination,
-  ): StoredStop | undefined => {
-    const withAnInvoice = parts.flatMap(({ replaces }) => (replaces ? index.stopOf(replaces) : []));
-    return [...withAnInvoice, ...stopsAt(stop)].find(
-      stored =>
-        !alreadyMended.has(stored) &&
-        isOpenToChange(stored, trip) &&
-        canBecome(stored, stop, parts),
-    );
-  };
+  const draft = drafts.of(holder);
+  const wasMovedByPerson = target && findSaid(target.said.invoices, given);
+  const said =
+    findSaid(draft.said.invoices, stored) ?? wasMovedByPerson ?? unknownOfInvoice(stored);
+  const isMoving = !wasMovedByPerson && proposeMove(matching, holder, stop, given).isTaken;
+  const merged = mergeInvoice({ said, stored, given }, drafts.proposeEdit(draft, given.origin));
+  if (isMoving) {
+    takeOffInvoice(draft, stored);
+    return [merged];
+  }
+  replaceInvoice(draft, merged, wasMovedByPerson ? drafts.of(target) : draft);
+  return [];
+};
 
-  const matchStop = (
-    stop: IncomingStop,
-    parts: ChangedPart[],
-    destination: Destination,
-  ): StopMatch => {
-    const match: StopMatch = { stop, action: 'kept', invoices: [], sources: {} };
-    if (parts.length === 0) return match;
-    const toMend = findStopToMend(stop, parts, destination);
-    const ownerOf = ({ invoice, replaces }: ChangedPart): StoredStop | undefined => {
-      if (invoice) return replaces && index.stopOf(replaces);
-      return toMend ?? destination.stopsAt(stop)[0];
-    };
+/** `listedOn` is the stop for which the source lists it, if it was ever the source's. */
+const replaceInvoice = (
+  draft: StopDraft,
+  { invoice, said }: Required<ArrivingInvoice>,
+  listedOn: StopDraft,
+): void => {
+  const before = findSaid(listedOn.said.invoices, invoice);
+  draft.invoices = draft.invoices.map(each => (each.id === invoice.id ? invoice : each));
+  listedOn.said.invoices = listedOn.said.invoices.map(each => (each === before ? said : each));
+};
 
-    for (const part of parts) {
-      const owner = ownerOf(part);
-      if (owner && owner !== toMend) {
-        warnOfKeptPart(findings, stop, part, owner);
-        continue;
-      }
-      const { invoice, replaces, name, digest } = part;
-      match.action = toMend ? 'updated' : 'added';
-      match.stored = toMend;
-      match.sources[name] = digest;
-      if (invoice) match.invoices = match.invoices.concat({ invoice, replaces });
+const addInvoice = (draft: StopDraft, { invoice, said }: ArrivingInvoice): void => {
+  draft.invoices = [...draft.invoices, invoice];
+  draft.said.invoices = [...draft.said.invoices, said ?? saidOfInvoice(invoice)];
+  draft.isEdited = true;
+};
+
+/** An invoice that a person took off stays off. It is offered again once the source has changed it. */
+const offerAgain = (draft: StopDraft, given: IncomingInvoice, propose: Propose): void => {
+  const [before, now] = [findSaid(draft.said.invoices, given), saidOfInvoice(given)];
+  if (isSameJson(before, now)) return;
+  const { number, origin } = given;
+  const { isTaken, isSettled } = propose({
+    field: 'invoice',
+    invoiceNumber: number,
+    origin,
+    to: number,
+    question: 'conflict',
+  });
+  if (!isSettled) return;
+  forgetInvoice(draft, given);
+  if (isTaken) addInvoice(draft, { invoice: given });
+  else draft.said.invoices = [...draft.said.invoices, now];
+};
+
+/** Merges the stop's own fields, and the invoices that it has. */
+const mergeContent = (
+  { knownPinOf, copyOf, destination }: Matching,
+  { stop, invoices }: Pairing,
+  draft: StopDraft,
+  propose: Propose,
+): void => {
+  const { stored } = draft;
+  const day = dayOf(destination.incoming.plannedStart);
+  if (stored.digests) draft.said = confirmByDigests(draft.said, stored.digests, stop, day);
+
+  const merged = mergeStopFields(
+    { stop, stored, said: draft.said, knownPin: knownPinOf(stop) },
+    propose,
+  );
+  if (draft.isEdited) draft.fields = stopOfValues(merged.result);
+  Object.assign(draft.said, saidOfVisit(stop, destination.incoming), { values: merged.said });
+
+  for (const given of invoices) {
+    const copy = copyOf(given);
+    if (copy?.stop !== stored) continue;
+    if (!copy.invoice) {
+      offerAgain(draft, given, propose);
+      continue;
     }
-    if (match.stored) alreadyMended.add(match.stored);
-    return match;
-  };
+    const said = findSaid(draft.said.invoices, given) ?? unknownOfInvoice(copy.invoice);
+    const mergedInvoice = mergeInvoice({ said, stored: copy.invoice, given }, propose);
+    if (!draft.said.invoices.includes(said))
+      draft.said.invoices = [...draft.said.invoices, mergedInvoice.said];
+    replaceInvoice(draft, mergedInvoice, draft);
+  }
+};
 
-  return {
-    match: (incoming, trip) => {
-      const stopsByPlace = indexBy(index.stopsOn(trip), stored => [placeKeyOf(stored)]);
-      const destination: Destination = {
-        trip,
-        importedDigests: index.digestsOn(trip),
-        stopsAt: ({ key, reference }) =>
-          stopsByPlace(key).filter(
-            stored => !reference || (stored.reference ?? reference) === reference,
-          ),
-      };
-      return incoming.deliveries.map(stop =>
-        matchStop(stop, findChangedParts(stop, incoming, destination), destination),
-      );
-    },
-    isRepeat: (incoming, trip) => {
-      const digests = index.digestsOn(trip);
-      return incoming.deliveries.some(stop =>
-        partsOf(stop, incoming).some(({ digest }) => digests.has(digest)),
-      );
-    },
-  };
+const addStop = (matching: Matching, { stop, invoices }: Pairing): StopMatch => {
+  const arriving = invoices.flatMap(invoice => fetchInvoice(matching, { stop, invoices }, invoice));
+  const isWanted = arriving.length > 0 || invoices.length === 0;
+  return { stop, invoices, arriving, action: isWanted ? 'added' : 'kept' };
+};
+
+/** What was signed for stays as it is. The merge is only tried, to learn whether to warn. */
+const keepStop = (matching: Matching, pairing: Pairing, stored: StoredStop): StopMatch => {
+  const { drafts, destination, copyOf } = matching;
+  const { stop, invoices } = pairing;
+  const cameBack = invoices.filter(given =>
+    stored.goodsToRedeliver?.some(({ id }) => id === copyOf(given)?.invoice?.id),
+  );
+  if (!destination.isNamed && cameBack.length > 0)
+    return addStop(matching, { stop, invoices: cameBack });
+
+  let differs = !isBoundFor(stored, destination);
+  mergeContent(matching, pairing, newDraftOf(stored), () => {
+    differs = true;
+    return { isTaken: false, isSettled: false };
+  });
+  if (differs) drafts.leaveUnchanged(stored, stop, invoices[0]);
+  return { stop, invoices, stored, action: 'kept' };
+};
+
+const mergePlacement = (matching: Matching, stop: IncomingStop, draft: StopDraft): void => {
+  const { drafts, destination } = matching;
+  const { stored, said } = draft;
+  if (isBoundFor(stored, destination)) {
+    const isFirstWord = stored.said.tripId === undefined;
+    if (destination.isNamed && (isFirstWord || stored.tripId === destination.id))
+      said.tripId = destination.id;
+    if (stored.isDropped) drafts.leaveUnchanged(stored, stop, stop.invoices[0]);
+    return;
+  }
+  const { isTaken, isSettled } = proposeMove(matching, stored, stop);
+  if (isTaken) draft.move = destination;
+  if (isSettled) said.tripId = destination.id;
+};
+
+const updateStop = (matching: Matching, pairing: Pairing, stored: StoredStop): StopMatch => {
+  const { drafts, copyOf } = matching;
+  const { stop, invoices } = pairing;
+  const draft = drafts.of(stored);
+  mergeContent(matching, pairing, draft, drafts.proposeEdit(draft, stop.origin));
+  mergePlacement(matching, stop, draft);
+  invoices
+    .filter(invoice => copyOf(invoice)?.stop !== stored)
+    .flatMap(invoice => fetchInvoice(matching, pairing, invoice))
+    .forEach(arriving => addInvoice(draft, arriving));
+  const isUpdated = draft.isEdited || draft.move !== undefined;
+  // A large file that is imported again would otherwise hold a second copy of every stop.
+  if (!isUpdated && isSameJson(draft.said, stored.said)) drafts.all.delete(stored);
+  return { stop, invoices, stored, action: isUpdated ? 'updated' : 'kept' };
+};
+
+/** Decides what becomes of one incoming stop, and notes in the drafts what that does to stored ones. */
+export const matchStop = (matching: Matching, pairing: Pairing): StopMatch => {
+  const { stored } = pairing;
+  if (!stored) return addStop(matching, pairing);
+  return (isChangeable(stored) ? updateStop : keepStop)(matching, pairing, stored);
 };

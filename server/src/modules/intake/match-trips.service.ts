@@ -1,53 +1,22 @@
-import type { Company } from '@haulnote/contract/auth/auth.schema';
-import { fromWallTime, toWallTime } from '@haulnote/contract/core/company-time.util';
+import type { ImportField, StopCounts } from '@haulnote/contract/imports/import.schema';
 import { LIMITS } from '@haulnote/contract/core/limits';
-import type {
-  ImportChoices,
-  ImportField,
-  StopCounts,
-  TripChoice,
-} from '@haulnote/contract/imports/import.schema';
-import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import type { Database } from '../../core/database/database';
-import { loadKnownPins, type KnownPin } from '../address-book';
+import { loadKnownPins } from '../address-book';
+import { datedCodeOf, findDestinations } from './find-destinations';
 import { createFindings, type Findings } from './findings';
 import { loadFleet, type Fleet } from './fleet.query';
-import { dayOf } from './group-rows';
-import type { IncomingStop, IncomingTrip } from './intake.interface';
-import { createStopMatcher, type StopMatch } from './match-stops';
-import { createWindowPlacer } from './stop-window';
+import { matchStop } from './match-stops';
+import type { Destination, Intake, Match, StopMatch, TripMatch } from './match.interface';
+import { createChangeLog } from './merge/change-log';
+import { createDrafts } from './merge/drafts';
+import { askAboutLeftOut, dropEmptiedStops } from './merge/left-out';
+import { mergeHeading, mergeOrder } from './merge/merge-trip';
+import { isClosed, pairStops } from './pair-stops';
+import { indexPlan } from './plan-index';
 import { loadStoredPlan } from './stored-plan.query';
 
-export interface Intake {
-  company: Company;
-  trips: IncomingTrip[];
-  choices: Pick<ImportChoices, 'trips' | 'plannedStart'>;
-}
-
-export interface TripMatch {
-  incoming: IncomingTrip;
-  stored: TripSummary | undefined;
-  /** An earlier part of this import creates the trip, and this one was given its code. */
-  isFollower: boolean;
-  /** How many stops the trip has once these have joined it. */
-  size: number;
-  /** What the files settle by themselves. */
-  given: TripChoice;
-  /** The same, with the operator's choices. */
-  values: TripChoice;
-  unsettled: (keyof TripChoice)[];
-  stops: StopMatch[];
-}
-
-export interface Match {
-  trips: TripMatch[];
-  findings: Findings;
-  isReady: boolean;
-  /** The pin on record, where it is to be used in place of the stop's own. */
-  knownPinOf(stop: IncomingStop): KnownPin | undefined;
-}
-
-const WALL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+/** A company's imports and ERP requests take turns under this name, from their match to their commit. */
+export const intakeLockOf = (companyId: string): string => `intake:${companyId}`;
 
 export const countStops = (stops: readonly StopMatch[]): StopCounts => {
   const counts = { added: 0, updated: 0, kept: 0 };
@@ -55,122 +24,96 @@ export const countStops = (stops: readonly StopMatch[]): StopCounts => {
   return counts;
 };
 
-export const hasWrites = ({ stops }: Pick<TripMatch, 'stops'>): boolean =>
-  stops.some(({ action }) => action !== 'kept');
-
-const givenBy = (incoming: IncomingTrip, fleet: Fleet, timeZone: string): TripChoice => {
-  const { code, vehiclePlate, driver, plannedStart: start } = incoming;
-  const drivers = fleet.driverIds.get(driver);
-  const toInstant = (): string =>
-    start.length > WALL_TIME_LENGTH ? new Date(start).toISOString() : fromWallTime(start, timeZone);
-  return {
-    code,
-    vehicleId: fleet.vehicleIds.get(vehiclePlate),
-    driverId: drivers?.length === 1 ? drivers[0] : undefined,
-    plannedStart: start ? toInstant() : undefined,
-  };
+/** Reports a plate or a driver that is not the company's, and gives whether the driver is one such. */
+const checkFleet = (
+  { incoming, values }: Destination,
+  fleet: Fleet,
+  report: Findings['warn'],
+): boolean => {
+  const { origin, vehiclePlate, driver } = incoming;
+  const tell = (problem: string, field: ImportField, value: string): void =>
+    report(problem, origin, field, value);
+  if (vehiclePlate && !values.vehicleId) tell('unknown_vehicle', 'vehiclePlate', vehiclePlate);
+  if (!driver || values.driverId !== undefined) return false;
+  tell(fleet.driverIds.has(driver) ? 'ambiguous_driver' : 'unknown_driver', 'driver', driver);
+  return true;
 };
 
 /** What stands between a trip and its being written. What the file got wrong is an error too. */
 const findUnsettled = (
-  { incoming, stored, isFollower, size, values, stops }: Omit<TripMatch, 'unsettled'>,
+  trip: Destination & Pick<TripMatch, 'isFollower' | 'joiningCount'>,
+  size: number,
   fleet: Fleet,
   findings: Findings,
 ): TripMatch['unsettled'] => {
-  const { origin, vehiclePlate, driver } = incoming;
-  const refuse = (problem: string, field: ImportField, value?: string): void =>
-    findings.error(problem, origin, field, value);
-  const assignment = ['vehicleId', 'driverId', 'plannedStart'] as const;
-  if (
-    stored &&
-    incoming.code &&
-    assignment.some(field => values[field] && values[field] !== stored[field])
-  )
-    findings.warn('trip_kept', origin, 'tripCode', stored.code);
-  if (!hasWrites({ stops })) return [];
+  const { incoming, code, stored, values, joiningCount } = trip;
+  if (stored && trip.isWholeTrip && !isClosed(trip)) checkFleet(trip, fleet, findings.warn);
+  if (stored?.status === 'cancelled' && joiningCount === 0)
+    findings.warn('trip_stays_cancelled', incoming.origin, 'tripCode', code);
+  if (!code || joiningCount === 0) return [];
 
-  const isClosed = stored?.status === 'finished' || stored?.status === 'cancelled';
-  if (stored || isFollower) {
-    if (!isClosed && size <= LIMITS.deliveriesPerTrip) return [];
-    refuse(
-      isClosed ? 'trip_closed' : `too_many_stops:${LIMITS.deliveriesPerTrip}`,
-      'tripCode',
-      values.code,
-    );
+  if (isClosed(trip) || size > LIMITS.deliveriesPerTrip) {
+    const problem = isClosed(trip) ? 'trip_closed' : `too_many_stops:${LIMITS.deliveriesPerTrip}`;
+    const isToldByReader = incoming.code && incoming.deliveries.length > LIMITS.deliveriesPerTrip;
+    if (!isToldByReader) findings.error(problem, incoming.origin, 'tripCode', code);
     return ['code'];
   }
-  const unsettled = (['code', 'vehicleId', 'plannedStart'] as const).filter(
-    field => !values[field],
-  );
-  if (vehiclePlate && !values.vehicleId) refuse('unknown_vehicle', 'vehiclePlate', vehiclePlate);
-  if (!driver || values.driverId !== undefined) return unsettled;
-  refuse(fleet.driverIds.has(driver) ? 'ambiguous_driver' : 'unknown_driver', 'driver', driver);
-  return [...unsettled, 'driverId'];
+  if (stored || trip.isFollower) return [];
+  const unsettled = (['vehicleId', 'plannedStart'] as const).filter(field => !values[field]);
+  return checkFleet(trip, fleet, findings.error) ? [...unsettled, 'driverId'] : unsettled;
 };
 
-const datedCodeOf = ({ code, plannedStart }: IncomingTrip): string =>
-  `${code} ${dayOf(plannedStart)}`;
-
-/** Holds incoming trips against what the company has. It writes nothing. */
-export const matchTrips = async (
-  db: Database,
-  { company, trips, choices }: Intake,
-): Promise<Match> => {
-  const { id: companyId, timeZone } = company;
+/** Holds incoming trips against what the company has, and against what their source said before. It writes nothing. */
+export const matchTrips = async (db: Database, intake: Intake): Promise<Match> => {
+  const { company, trips, choices } = intake;
   const codes = trips.flatMap(
     trip => choices.trips[trip.key]?.code || [trip.code, datedCodeOf(trip)],
   );
-  const plan = await loadStoredPlan(db, companyId, codes, trips);
-  const fleet = await loadFleet(db, companyId, trips, Object.values(choices.trips));
+  const plan = await loadStoredPlan(db, company.id, codes, trips);
+  const fleet = await loadFleet(db, company.id, trips, Object.values(choices.trips));
   const pins = await loadKnownPins(
-    { db, companyId },
+    { db, companyId: company.id },
     trips.flatMap(({ deliveries }) => deliveries),
   );
-  const findings = createFindings();
-  const matcher = createStopMatcher(plan, findings);
-  const byCode = new Map(plan.trips.map(trip => [trip.code, trip]));
-
-  // Many ERPs give a route the same code every day.
-  const takenCodes = new Set<string>();
-  const codeOf = (incoming: IncomingTrip, start: string | undefined): string => {
-    const namesake = byCode.get(incoming.code);
-    const isAnotherDay =
-      namesake &&
-      start &&
-      start !== namesake.plannedStart &&
-      dayOf(toWallTime(start, timeZone)) !== dayOf(toWallTime(namesake.plannedStart, timeZone));
-    if (takenCodes.has(incoming.code) || (isAnotherDay && !matcher.isRepeat(incoming, namesake)))
-      return datedCodeOf(incoming);
-    if (incoming.code) takenCodes.add(incoming.code);
-    return incoming.code;
+  const knownPinOf: Match['knownPinOf'] = stop => {
+    const pin = pins.get(stop.key);
+    return stop.lat === null || pin?.isConfirmed ? pin : undefined;
   };
 
-  const placeWindows = createWindowPlacer(timeZone);
+  const findings = createFindings();
+  const log = createChangeLog(choices.answers);
+  const drafts = createDrafts(log, findings);
+  const index = indexPlan(plan);
+  const destinations = findDestinations(intake, { plan, index, fleet });
+  const { byDestination, copyOf, isListed } = pairStops(destinations, index);
+
   const sizes = new Map<string, number>();
-  const matches = trips.map((incoming): TripMatch => {
-    const given = givenBy(incoming, fleet, timeZone);
-    const chosen = fleet.vet(choices.trips[incoming.key]);
-    const code = chosen.code || codeOf(incoming, given.plannedStart);
-    const stored = byCode.get(code);
-    const plannedStart = given.plannedStart ?? choices.plannedStart;
-    const values = stored ? { ...given, code } : { ...given, plannedStart, ...chosen, code };
-    const start = stored?.plannedStart ?? values.plannedStart;
-    if (start) placeWindows(incoming, start);
-    const stops = matcher.match(incoming, stored);
-    const joining = stops.filter(stop => stop.action !== 'kept' && stop.stored?.tripCode !== code);
-    const size = (sizes.get(code) ?? stored?.deliveryCount ?? 0) + joining.length;
-    const isFollower = !stored && sizes.has(code);
-    if (code && joining.length > 0) sizes.set(code, size);
-    const trip = { incoming, stored, isFollower, size, given, values, stops };
-    return { ...trip, unsettled: findUnsettled(trip, fleet, findings) };
+  const matches = destinations.map((destination, place): TripMatch => {
+    const { code, stored } = destination;
+    const pairings = byDestination[place] ?? [];
+    const heading = mergeHeading(destination, log, findings);
+    const matching = { drafts, destination, copyOf, knownPinOf };
+    const stops = pairings.map(pairing => matchStop(matching, pairing));
+    const order = mergeOrder(destination, stops, log);
+    const undecidedStopIds = askAboutLeftOut(destination, pairings, { index, drafts, isListed });
+
+    const joiningCount = stops.filter(stop =>
+      stop.stored ? drafts.all.get(stop.stored)?.move === destination : stop.action === 'added',
+    ).length;
+    const size = (sizes.get(code) ?? stored?.deliveryCount ?? 0) + joiningCount;
+    const trip = { ...destination, joiningCount, isFollower: !stored && sizes.has(code) };
+    if (code && joiningCount > 0) sizes.set(code, size);
+    const unsettled = findUnsettled(trip, size, fleet, findings);
+    return { ...trip, ...heading, stops, order, undecidedStopIds, unsettled };
   });
+  dropEmptiedStops({ index, drafts, isListed });
+
   return {
     trips: matches,
+    drafts: [...drafts.all.values()],
+    changes: log.changes,
     findings,
     isReady: matches.every(({ unsettled }) => unsettled.length === 0),
-    knownPinOf: stop => {
-      const pin = pins.get(stop.key);
-      return stop.lat === null || pin?.isConfirmed ? pin : undefined;
-    },
+    knownPinOf,
   };
 };

@@ -1,7 +1,7 @@
 import { isLocated, NOWHERE } from '@haulnote/contract/core/place.util';
 import { doubtOfPin, kmBetween } from '../address-book';
 import type { Findings } from './findings';
-import type { IncomingStop } from './intake.interface';
+import type { IncomingStop, IncomingTrip } from './intake.interface';
 
 const STRAY_KM = 1000;
 const STRAY_FACTOR = 10;
@@ -11,7 +11,7 @@ const median = (values: number[]): number =>
 
 /** Takes the coordinates that look wrong off one trip's stops, and says why. */
 export const dropDoubtfulPins = (
-  stops: readonly IncomingStop[],
+  { code, vehiclePlate, deliveries: stops }: IncomingTrip,
   home: string,
   findings: Findings,
 ): void => {
@@ -21,6 +21,8 @@ export const dropDoubtfulPins = (
     Object.assign(stop, NOWHERE);
   };
   for (const stop of stops) drop(stop, doubtOfPin(stop, home));
+  // Stops that have no trip yet may lie all over the country.
+  if (!code && !vehiclePlate) return;
 
   const pinned = stops.filter(isLocated);
   const middle = {

@@ -1,100 +1,125 @@
-import { hasRightCheckDigit } from '@haulnote/contract/deliveries/access-key.rule';
-import {
-  customerIdentityOf,
-  nameIdentityOf,
-  taxIdentityOf,
-} from '@haulnote/contract/planning/customer.rule';
-import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
-import { bareNumberOf } from '../stops';
+import { isAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
+import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
+import { bareNumberOf, type InvoiceInRevision, type StopFields } from '../stops';
 import type { IncomingInvoice, IncomingStop } from './intake.interface';
-import type { StoredInvoice, StoredPlan, StoredStop } from './stored-plan.query';
+import { mayBeOneInvoice, stopOfValues, valuesOfInvoice, type InvoiceValues } from './merge/values';
+import type { StoredPlan, StoredStop } from './stored-plan.interface';
 
-/** Answers questions about what is stored. A trip that is undefined is one still to be created. */
+/** A stop that has an invoice. Without `invoice`, its source listed one that a person took off. */
+export interface InvoiceCopy {
+  stop: StoredStop;
+  invoice?: InvoiceInRevision;
+}
+
+/** Answers questions about what is stored. */
 export interface PlanIndex {
-  stopOf(invoice: StoredInvoice): StoredStop;
-  stopsOn(trip?: TripSummary): StoredStop[];
-  /** The digest of every part that was imported to the trip, also of stops that have left it. */
-  digestsOn(trip?: TripSummary): Set<string>;
-  /** The stored invoice that an incoming one is another copy of. */
-  findInvoice(
+  /** Those that are on the trip, and those that have left it. */
+  stopsEverOn(tripId: string | null): StoredStop[];
+  /** Those that came without a trip, by `lookupKeyOf`. */
+  stopsUnder(lookupKey: string): StoredStop[];
+  /** The copy of an invoice that a source is speaking of, when it lists it for this trip. */
+  findCopy(
     invoice: IncomingInvoice,
     stop: IncomingStop,
-    trip?: TripSummary,
-  ): StoredInvoice | undefined;
+    tripId: string | null,
+  ): InvoiceCopy | undefined;
 }
+
+const NONE: never[] = [];
 
 export const indexBy = <Row>(
   rows: readonly Row[],
-  keysOf: (row: Row) => string[],
-): ((key?: string) => Row[]) => {
-  const index = new Map<string | undefined, Row[]>();
+  keysOf: (row: Row) => (string | null | undefined)[],
+): ((key: string | null) => Row[]) => {
+  const index = new Map<string | null, Row[]>();
   for (const row of rows) {
     for (const key of keysOf(row)) {
+      if (!key) continue;
       const group = index.get(key);
-      if (group) group.push(row);
-      else index.set(key, [row]);
+      if (!group) index.set(key, [row]);
+      else if (group.at(-1) !== row) group.push(row);
     }
   }
-  return key => index.get(key) ?? [];
+  return key => index.get(key) ?? NONE;
 };
 
-const keyByCustomer = (number: string, identity: string): string => `${number}\n${identity}`;
+/** A source knows a stop as it last described it, whatever a person has made of it since. */
+export const descriptionsOf = ({ fields, said: { values } }: StoredStop): StopFields[] => {
+  const isAsSaid =
+    values.addressText === fields.addressText &&
+    values.customerName === fields.customer.name &&
+    (values.taxId ?? '') === fields.customer.taxId &&
+    (values.reference ?? null) === fields.reference;
+  return isAsSaid || !values.addressText ? [fields] : [stopOfValues(values), fields];
+};
 
-const keyByAddress = (number: string, tripId: string | null | undefined, address: string): string =>
-  `${number}\n${tripId}\n${address}`;
+export const wasOn = ({ tripIds }: StoredStop, tripId: string | null): boolean =>
+  tripId !== null && tripIds.includes(tripId);
 
-const hasOtherShipper = (
-  { shipper: a }: IncomingInvoice,
-  { shipper: b }: StoredInvoice,
+/** Two shippers may use one number, so without a key it takes the same shipper, customer or address too. */
+const isCopy = (
+  given: InvoiceValues,
+  stored: InvoiceValues,
+  { stop, holder, tripId }: { stop: IncomingStop; holder: StoredStop; tripId: string | null },
 ): boolean => {
-  if (a?.taxId && b?.taxId) return taxIdentityOf(a.taxId) !== taxIdentityOf(b.taxId);
-  return a?.name && b?.name ? nameIdentityOf(a.name) !== nameIdentityOf(b.name) : false;
+  if (given.accessKey === stored.accessKey && isAccessKey(given.accessKey ?? '')) return true;
+  if (!mayBeOneInvoice(given, stored)) return false;
+  const isOfThisPlan = tripId ? wasOn(holder, tripId) : holder.status === 'pending';
+  const datesDiffer = given.issuedAt && stored.issuedAt && given.issuedAt !== stored.issuedAt;
+  if (datesDiffer && !isOfThisPlan) return false;
+  if (given.shipperTaxId && stored.shipperTaxId && given.series && stored.series) return true;
+  return descriptionsOf(holder).some(
+    ({ customer, addressText }) =>
+      customerIdentityOf(customer) === customerIdentityOf(stop.customer) ||
+      (isOfThisPlan && addressText === stop.addressText),
+  );
 };
 
-const hasOtherSeries = ({ series: a }: IncomingInvoice, { series: b }: StoredInvoice): boolean =>
-  a && b ? bareNumberOf(a) !== bareNumberOf(b) : false;
+/**
+ * An invoice that went out twice has two copies. The one on the source's own trip comes first, so
+ * that yesterday's file speaks of yesterday's visit, and there a resolved one comes before its rest.
+ */
+const rankOf = ({ stop, invoice }: InvoiceCopy, tripId: string | null): number => {
+  const isPending = stop.status === 'pending';
+  const fits = [
+    !isPending && wasOn(stop, tripId),
+    isPending && !stop.isDropped && wasOn(stop, tripId),
+    isPending && !stop.isDropped && (tripId !== null || stop.said.kind !== undefined),
+    !stop.isDropped,
+    true,
+  ];
+  return invoice ? fits.indexOf(true) : fits.length;
+};
 
-export const indexPlan = (plan: StoredPlan): PlanIndex => {
-  const stopsById = new Map(plan.stops.map(stop => [stop.id, stop]));
-  const stopOf: PlanIndex['stopOf'] = ({ deliveryId }) => stopsById.get(deliveryId) as StoredStop;
-  const stopsEverOn = indexBy(plan.stops, ({ tripIds }) => tripIds);
-  const invoicesUnder = indexBy(plan.invoices, invoice => {
-    const { wanted, accessKey } = invoice;
-    if (wanted === accessKey) return [accessKey];
-    const { customer, tripId, addressText } = stopOf(invoice);
-    return [
-      keyByCustomer(wanted, customerIdentityOf(customer)),
-      keyByAddress(wanted, tripId, addressText),
-    ];
-  });
+export const indexPlan = ({ stops }: StoredPlan): PlanIndex => {
+  const holdersOf = indexBy(stops, ({ invoices, said }) => [
+    ...invoices.flatMap(({ number, accessKey }) => [bareNumberOf(number), accessKey]),
+    ...said.invoices.flatMap(({ values }) => [
+      bareNumberOf(values.invoiceNumber ?? ''),
+      values.accessKey,
+    ]),
+  ]);
 
-  // Two shippers may use one number, so a number alone settles nothing.
-  const areDifferent = (
-    incoming: IncomingInvoice,
-    stored: StoredInvoice,
-    trip?: TripSummary,
-  ): boolean => {
-    if (hasOtherShipper(incoming, stored) || hasOtherSeries(incoming, stored)) return true;
-    const bothHaveKeys =
-      hasRightCheckDigit(incoming.accessKey) && hasRightCheckDigit(stored.accessKey);
-    const datesDiffer =
-      Boolean(incoming.issuedAt && stored.issuedAt) && incoming.issuedAt !== stored.issuedAt;
-    return bothHaveKeys || (datesDiffer && stopOf(stored).tripId !== trip?.id);
+  const findCopy: PlanIndex['findCopy'] = (incoming, stop, tripId) => {
+    const holders = holdersOf(bareNumberOf(incoming.number)).concat(holdersOf(incoming.accessKey));
+    if (holders.length === 0) return undefined;
+    const given = valuesOfInvoice(incoming);
+    const copies = [...new Set(holders)].flatMap((holder): InvoiceCopy | [] => {
+      const isMeant = (values: InvoiceValues): boolean =>
+        isCopy(given, values, { stop, holder, tripId });
+      const invoice = holder.invoices.find(stored => isMeant(valuesOfInvoice(stored)));
+      if (invoice) return { stop: holder, invoice };
+      const isSamePlan = tripId === null || wasOn(holder, tripId);
+      return isSamePlan && holder.said.invoices.some(({ values }) => isMeant(values))
+        ? { stop: holder }
+        : [];
+    });
+    return copies.sort((a, b) => rankOf(a, tripId) - rankOf(b, tripId))[0];
   };
 
   return {
-    stopOf,
-    stopsOn: trip => stopsEverOn(trip?.id).filter(({ tripId }) => tripId === trip?.id),
-    digestsOn: trip =>
-      new Set(stopsEverOn(trip?.id).flatMap(({ sources }) => Object.values(sources ?? {}))),
-    findInvoice: (invoice, stop, trip) => {
-      const [withSameKey] = invoicesUnder(invoice.accessKey);
-      if (withSameKey) return withSameKey;
-      const withSameNumber = [
-        ...invoicesUnder(keyByCustomer(invoice.number, customerIdentityOf(stop.customer))),
-        ...invoicesUnder(keyByAddress(invoice.number, trip?.id, stop.addressText)),
-      ];
-      return withSameNumber.find(stored => !areDifferent(invoice, stored, trip));
-    },
+    findCopy,
+    stopsEverOn: indexBy(stops, ({ tripIds }) => tripIds),
+    stopsUnder: indexBy(stops, ({ said }) => [said.lookupKey]),
   };
 };

@@ -12,15 +12,15 @@ export { loadGoodsToRedeliver } from './redelivery.query';
 export { resolveStop, unresolveStop } from './resolve-stop.service';
 export { IS_SHOWN_REVISION, loadRevisions, shownColumn } from './revisions.query';
 export { refreshInvoiceResults } from './stop-invoices.service';
-export { revisionOfRow } from './stop-rows';
+export { fieldsOf, revisionOfRow } from './stop-rows';
 export { loadStopSummaries, selectFormerStops, selectWhereabouts } from './stop-summary.query';
 export type {
+  InvoiceInRevision,
   InvoiceToWrite,
   Placement,
   RevisionRow,
   StopChange,
   StopFields,
-  StopSources,
 } from './stop.interface';
 export { loadUnseenEdit } from './unseen-edit.query';
 export { changeStops, insertStops } from './write-stops.service';

@@ -4,7 +4,7 @@ import { insertMany } from '../../core/database/insert-many';
 import { updateMany } from '../../core/database/update-many';
 import type { CompanyTransaction } from '../../core/transaction';
 import { listInvoicesOfNewStops, refreshInvoiceResults } from './stop-invoices.service';
-import type { RevisionRow, StopSources } from './stop.interface';
+import type { RevisionRow } from './stop.interface';
 
 // PostgreSQL reads this text as the transaction's time.
 const TRANSACTION_TIME = 'now';
@@ -13,7 +13,7 @@ interface FirstRevision {
   id: string;
   tripId: string | null;
   sequence?: number;
-  sources?: StopSources;
+  plannedAt?: string;
   returnReason?: ReturnReason;
   restOfNoteId?: string;
   content: Omit<RevisionRow, 'deliveryId' | 'companyId' | 'number' | 'editedAt'>;
@@ -26,12 +26,12 @@ export const insertFirstRevisions = async (
 ): Promise<void> => {
   const { db, companyId } = tx;
   const rows = stops.map(
-    ({ id, tripId, sequence = 1, sources, returnReason, restOfNoteId, content }) => ({
+    ({ id, tripId, sequence = 1, plannedAt, returnReason, restOfNoteId, content }) => ({
       id,
       companyId,
       tripId,
       sequence,
-      sources,
+      plannedAt: plannedAt ?? TRANSACTION_TIME,
       returnReason,
       restOfNoteId,
       returnedAt: tripId ? undefined : TRANSACTION_TIME,

@@ -6,12 +6,6 @@ import type {
 import type { Selectable } from 'kysely';
 import type { StopRevisionsTable } from '../../core/database/tables';
 
-/**
- * For each invoice of an imported stop, a digest of what the file said. It tells a mended file,
- * which updates the stop, from the same file again, which must not undo an operator's edits.
- */
-export type StopSources = Record<string, string>;
-
 /** What a driver is shown of a stop, its invoices aside. No field is optional, so none is forgotten. */
 export type StopFields = Required<Omit<PlannedDelivery, 'invoices'>>;
 
@@ -33,9 +27,11 @@ export interface Placement {
 
 /** Without a placement, it waits to be planned. */
 export interface NewStop extends Partial<Placement> {
+  id?: string;
+  /** When a stop that waits is meant to go out. */
+  plannedAt?: string;
   fields: StopFields;
   invoices: readonly InvoiceToWrite[];
-  sources?: StopSources;
 }
 
 /** Whatever is `undefined` keeps its value. */
@@ -46,5 +42,4 @@ export interface StopChange {
   fields: Partial<StopFields>;
   /** All that the stop is to have. */
   invoices?: readonly InvoiceToWrite[];
-  sources?: StopSources;
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { inBatches } from '../../core/database/batches';
 import { isAnyOf } from '../../core/database/database';
-import { updateMany } from '../../core/database/update-many';
 import { ApiError } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
 import { addSites, completeSites, type Site } from '../address-book';
@@ -32,16 +31,16 @@ const insertAtSites = async (
   );
   const added: AddedStop[] = [];
   await inBatches(stops, batch => {
-    const firsts = batch.map(({ fields, invoices, tripId = null, sequence, sources }) => {
+    const firsts = batch.map(stop => {
+      const { id = randomUUID(), fields, invoices, tripId = null, sequence, plannedAt } = stop;
       const site = sites[added.length] as Site;
-      const id = randomUUID();
       added.push({ id, tripId });
       const content = Object.assign(fillFromSite(columnsOf(fields), site), {
         customerId: site.customerId,
         siteId: site.id,
         invoices: register.identify(invoices, site.customerId),
       });
-      return { id, tripId, sequence, sources, content };
+      return { id, tripId, sequence, plannedAt, content };
     });
     return insertFirstRevisions(tx, firsts);
   });
@@ -105,7 +104,8 @@ const withChanges = (fields: StopFields, changes: Partial<StopFields>): StopFiel
 
 /**
  * Gives pending stops new revisions, where anything differs. An operator's blanks stay blank, and
- * their pins are ones that no file replaces. A file's blanks take the site's defaults.
+ * their pins are ones that no file replaces. A stop that a file takes to another site gets that site's
+ * defaults for its blanks.
  */
 export const changeStops = async (
   tx: CompanyTransaction,
@@ -136,7 +136,7 @@ export const changeStops = async (
     const earlier = revisionsOf(id).flatMap(revision => revision.invoices);
     const revision: RevisionRow = {
       ...newest,
-      ...(source === 'file' ? fillFromSite(columns, site) : columns),
+      ...(source === 'file' && site.id !== newest.siteId ? fillFromSite(columns, site) : columns),
       invoices: invoices ? register.identify(invoices, site.customerId, earlier) : newest.invoices,
     };
     if (isDeepStrictEqual(revision, newest)) return [];
@@ -146,11 +146,6 @@ export const changeStops = async (
   await appendRevisions(
     tx,
     revised.map(({ revision }) => revision),
-  );
-  await updateMany(
-    tx.db,
-    'deliveries',
-    changes.map(({ id, sources }) => ({ id, sources })),
   );
   await register.save();
   await completeSites(tx, sites.gains);

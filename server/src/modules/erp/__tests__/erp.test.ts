@@ -8,14 +8,17 @@ import {
   getErpMedia,
   getErpTrip,
   listErpChanges,
+  sendErpDeliveries,
   sendErpTrip,
 } from '@haulnote/contract/erp/erp.route';
 import { uploadMedia } from '@haulnote/contract/media/media.route';
 import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
+import { editStop } from '@haulnote/contract/planning/stop.route';
 import { listTrips } from '@haulnote/contract/trips/trip.route';
 import { expect, test } from 'vitest';
 import { createApiClient } from '../../../../../dev/api-client';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { editOf } from '../../../../../test/support/edits';
 import { plannedStop } from '../../../../../test/support/records';
 import { connectSocket } from '../../../../../test/support/socket';
 import { serverForSuite } from '../../../../../test/support/suite';
@@ -72,7 +75,7 @@ test('a trip that is sent five times at once is created once', async () => {
 });
 
 test('a refusal or a warning names its field', async () => {
-  const { erp, changeTrip } = await connectErp();
+  const { erp, driver, changeTrip } = await connectErp();
   const send = async changes =>
     (await erp.attempt(sendErpTrip, { body: { ...example, ...changes } })).body;
   expect((await send({ vehiclePlate: '-', driver: 'Nobody' })).fields).toEqual({
@@ -83,6 +86,7 @@ test('a refusal or a warning names its field', async () => {
     deliveries: [{ ...example.deliveries[0], lat: -42.8, lng: -22.9 }],
   });
   expect(created.warnings).toMatchObject([{ field: 'deliveries.0.lat', code: 'pin_swapped' }]);
+  await driver.start(created);
   expect((await send({ code: 'Another' })).code).toBe('already_planned');
   await changeTrip(created, { status: 'cancelled' });
   expect((await send({ deliveries: [plannedStop(2)] })).code).toBe('trip_closed');
@@ -158,4 +162,68 @@ test('two orders for one place stay two stops, and two shippers’ equal numbers
   const { deliveries } = await readTrip(trip);
   expect(deliveries).toMatchObject(orders.map(({ window, ...order }) => order));
   expect(new Set(deliveries.map(({ invoices }) => invoices[0].id)).size).toBe(3);
+});
+
+test('deliveries without a trip wait once, take corrections, and join the trip that later lists them', async () => {
+  const { erp, readTrip } = await connectErp();
+  const bare = { ...plannedStop(2), invoices: [], reference: 'PICKUP-2' };
+  const send = deliveries => erp.call(sendErpDeliveries, { body: { deliveries } });
+  expect(await send([plannedStop(1), bare])).toEqual({
+    added: 2,
+    updated: 0,
+    kept: 0,
+    warnings: [],
+  });
+  const deliveries = [plannedStop(1), { ...bare, addressText: 'Rua Nova, 2' }];
+  expect(await send(deliveries)).toEqual({ added: 0, updated: 1, kept: 1, warnings: [] });
+
+  const trip = await erp.call(sendErpTrip, { body: { ...example, deliveries: [plannedStop(1)] } });
+  expect(trip).toMatchObject({ added: 0, updated: 1 });
+  expect(await send(deliveries)).toMatchObject({ kept: 2, warnings: [] });
+  expect((await readTrip(trip)).deliveries).toHaveLength(1);
+});
+
+test('a trip takes another driver until it starts, and a cancelled one is replaced only when mended', async () => {
+  const { erp, driver, readTrip, changeTrip } = await connectErp();
+  const send = changes => erp.call(sendErpTrip, { body: { ...example, ...changes } });
+  const trip = await send({ driver: null });
+  expect(await send({})).toMatchObject({ id: trip.id, warnings: [] });
+  expect(await readTrip(trip)).toMatchObject({ driverId: driver.id });
+
+  await driver.start(trip);
+  const later = { plannedStart: '2027-01-18T15:00:00.000Z' };
+  expect((await send(later)).warnings).toMatchObject([
+    { field: 'plannedStart', code: 'trip_kept' },
+  ]);
+  await changeTrip(trip, { status: 'cancelled' });
+  expect(await send({})).toMatchObject({
+    id: trip.id,
+    warnings: [{ code: 'trip_stays_cancelled' }],
+  });
+  expect(await readTrip(await send(later))).toMatchObject({
+    ...later,
+    code: example.code,
+    status: 'available',
+    deliveryCount: 1,
+  });
+});
+
+test('an ERP is warned of a field that a person changed, a delivery it left out and a field nobody knows', async () => {
+  const { erp, admin, readTrip } = await connectErp();
+  const send = deliveries => erp.call(sendErpTrip, { body: { ...example, deliveries } });
+  const trip = await send([plannedStop(1), plannedStop(2)]);
+  await admin.call(
+    editStop,
+    editOf((await readTrip(trip)).deliveries[0], { addressText: 'Rua Certa, 1' }),
+  );
+
+  const { warnings } = await send([
+    { ...plannedStop(1), addressText: 'Rua Outra, 1', instrucions: 'Ring twice' },
+  ]);
+  expect(warnings).toMatchObject([
+    { field: 'deliveries.0.addressText', code: 'changed_in_tower' },
+    { field: 'deliveries', code: 'not_in_request' },
+    { field: 'deliveries.0.instrucions', code: 'unknown_field' },
+  ]);
+  expect((await readTrip(trip)).deliveries).toMatchObject([{ addressText: 'Rua Certa, 1' }, {}]);
 });

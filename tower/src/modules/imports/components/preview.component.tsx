@@ -7,8 +7,10 @@ import { Banner } from '../../../shared/ui/banner.component';
 import { Fact } from '../../../shared/ui/fact.component';
 import { FilterChips } from '../../../shared/ui/filter-chips.component';
 import { Pill } from '../../../shared/ui/pill.component';
+import { notTakenIn } from '../import-outcome.rule';
 import { importsText } from '../imports.locales';
 import type { ImportViewModel } from '../screens/import/import.view-model';
+import { ChangesTable } from './changes-table.component';
 import { ColumnMapping } from './column-mapping.component';
 import { FindingsTable } from './findings-table.component';
 import { LeftOutColumns } from './left-out-columns.component';
@@ -21,11 +23,22 @@ interface PreviewProps {
 
 const Verdict = ({ report }: Pick<PreviewProps, 'report'>): ReactNode => {
   const t = useText(importsText);
+  const format = useFormat();
+  const { waitingCount } = report;
+  const notTaken = notTakenIn(report);
   if (report.errorCount > 0) return <Banner tone="failed">{t('mend')}</Banner>;
   if (!report.isReady) return <Banner tone="unsent">{t('settle')}</Banner>;
+  if (notTaken > 0)
+    return (
+      <Banner tone="unsent">
+        {t('notTaken', { count: notTaken, shown: format.number(notTaken) })}
+      </Banner>
+    );
   return (
     <Banner tone="done" icon={IoCheckmarkCircleOutline}>
-      {t(report.added + report.updated > 0 ? 'ready' : 'nothingNew')}
+      {t(report.added + report.changeCount > 0 ? 'ready' : 'nothingNew')}
+      {waitingCount > 0 &&
+        ` ${t('willWait', { count: waitingCount, shown: format.number(waitingCount) })}`}
       {report.warningCount > 0 && ` ${t('seeWarnings', { count: report.warningCount })}`}
     </Banner>
   );
@@ -74,6 +87,7 @@ export const Preview = ({ report, model }: PreviewProps): ReactNode => {
   const tabs = (
     [
       { name: 'errors', tone: 'failed', count: report.errorCount },
+      { name: 'changes', tone: 'action', count: report.changeCount },
       { name: 'trips', tone: 'neutral', count: report.tripCount },
       { name: 'warnings', tone: 'unsent', count: report.warningCount },
       {
@@ -123,6 +137,12 @@ export const Preview = ({ report, model }: PreviewProps): ReactNode => {
               findings={report.errors}
               total={report.errorCount}
               onLeaveOut={hasOtherFiles ? model.leaveOut : undefined}
+            />
+          </Tabs.Panel>
+          <Tabs.Panel value="changes">
+            <ChangesTable
+              report={report}
+              answering={{ answers: choices.answers, onAnswer: model.answer }}
             />
           </Tabs.Panel>
           <Tabs.Panel value="trips">

@@ -30,7 +30,7 @@ const WHOLE_START = /^2\d{3}-/;
 const ifTrip =
   (render: (trip: TripReport) => ReactNode) =>
   (trip: TripReport): ReactNode =>
-    trip.kind === 'none' ? '—' : render(trip);
+    trip.kind === 'none' || trip.kind === 'waiting' ? '—' : render(trip);
 
 /** The trips that the files hold, with an input wherever they leave something open. */
 export const TripsTable = ({ report, choices, onChoose }: TripsTableProps): ReactNode => {
@@ -52,7 +52,7 @@ export const TripsTable = ({ report, choices, onChoose }: TripsTableProps): Reac
         <TripCodeInput
           {...inputOf(trip, 'code')}
           flex={1}
-          placeholder={trip.code ?? t('codeHint')}
+          placeholder={trip.code ?? t(trip.kind === 'waiting' ? 'toPlan' : 'codeHint')}
         />
       ) : (
         <Text fw={700}>{trip.code ?? '—'}</Text>
@@ -123,7 +123,7 @@ export const TripsTable = ({ report, choices, onChoose }: TripsTableProps): Reac
 
   const columns: Column<TripReport>[] = [
     { title: t('code'), render: code },
-    { title: t('vehicleId'), width: 170, render: ifTrip(vehicle) },
+    { title: t('vehicleId'), width: 170, render: vehicle },
     { title: t('driverId'), width: 290, render: ifTrip(driver) },
     { title: t('plannedStart'), width: 230, render: ifTrip(start) },
     { title: t('stops'), width: 130, align: 'right', render: stops },

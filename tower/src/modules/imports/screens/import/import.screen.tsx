@@ -1,17 +1,17 @@
-import { Button, Card, Group, Progress, Text } from '@mantine/core';
+import type { ImportReport } from '@haulnote/contract/imports/import.schema';
+import { Button, Card, Progress, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { IoCheckmarkOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
 import { isTemporary } from '../../../../core/request-error';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { describeError } from '../../../../shared/i18n/describe-error.util';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
-import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { ExportMenu } from '../../../../shared/ui/export-menu.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { FileDrop } from '../../components/file-drop.component';
+import { ImportResult } from '../../components/import-result.component';
 import { Preview } from '../../components/preview.component';
+import { takenIn } from '../../import-outcome.rule';
 import { importsText } from '../../imports.locales';
 import { useImportViewModel, type ImportViewModel } from './import.view-model';
 
@@ -77,43 +77,32 @@ export const ImportScreen = (): ReactNode => {
   const format = useFormat();
   const model = useImportViewModel();
   const { report, commit } = model;
-  const { added = 0, updated = 0 } = commit.data ?? report ?? {};
-  const changes = { count: added + updated, shown: format.number(added + updated) };
 
   if (commit.isSuccess) {
     return (
       <Page title={t('title')}>
-        <Card role="status">
-          <EmptyState
-            icon={IoCheckmarkOutline}
-            tone="done"
-            title={t('done', changes)}
-            hint={t(changes.count > 0 ? 'doneHint' : 'nothingNew')}
-          >
-            <Group gap="xs" mt="xs">
-              <Button variant="default" onClick={() => model.chooseFiles([])}>
-                {t('importMore')}
-              </Button>
-              <Button component={Link} to="/trips">
-                {t('seeTrips')}
-              </Button>
-            </Group>
-          </EmptyState>
-        </Card>
+        <ImportResult report={commit.data} onMore={() => model.chooseFiles([])} />
       </Page>
     );
   }
 
+  const labelOf = (shown: ImportReport): string | undefined => {
+    const count = shown.added || takenIn(shown);
+    if (count > 0)
+      return t(shown.added > 0 ? 'commit' : 'makeChanges', { count, shown: format.number(count) });
+    return Object.keys(model.choices.answers).length > 0 ? t('saveAnswers') : undefined;
+  };
+  const label = report && labelOf(report);
   const actions = (
     <>
       <ExportMenu download={model.template} filters={{}} label={t('template')} />
-      {changes.count > 0 && (
+      {label && (
         <Button
           disabled={!report?.isReady}
           loading={commit.isPending || !model.isCurrent}
           onClick={() => commit.mutate()}
         >
-          {t('commit', changes)}
+          {label}
         </Button>
       )}
     </>

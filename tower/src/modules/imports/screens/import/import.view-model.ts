@@ -33,6 +33,8 @@ export interface ImportViewModel extends Draft {
   chooseFiles(files: File[]): void;
   chooseLayout(id: string, changes: Layout): void;
   chooseTrip(key: string, changes: TripChoice): void;
+  /** The key is a change's id, or a question for all that ask it. */
+  answer(key: string, isTaken: boolean): void;
   leaveOut(file: string): void;
   bringBack(): void;
 }
@@ -46,6 +48,7 @@ const draftOf = (files: File[], layouts: ImportChoices['layouts'] = {}): Draft =
     layouts,
     trips: {},
     leftOut: [],
+    answers: {},
     plannedStart: dayjs().add(1, 'hour').startOf('hour').toISOString(),
   },
 });
@@ -68,7 +71,11 @@ export const useImportViewModel = (): ImportViewModel => {
   });
 
   const commit = useMutation({
-    mutationFn: () => importsRepository.commit(draft),
+    mutationFn: () =>
+      importsRepository.commit({
+        ...draft,
+        choices: { ...draft.choices, previewed: preview.data?.fingerprint },
+      }),
     onMutate: () => setProgress(0),
     onError: () => {
       preview.refetch();
@@ -98,6 +105,13 @@ export const useImportViewModel = (): ImportViewModel => {
       choose({ layouts: { ...layouts, [id]: { ...layouts[id], ...changes } } }),
     chooseTrip: (key, changes) =>
       choose({ trips: { ...trips, [key]: { ...trips[key], ...changes } } }),
+    answer: (key, isTaken) => {
+      const answers = { ...draft.choices.answers, [key]: isTaken };
+      // An answer for all replaces the single ones that were given before it.
+      for (const { id, question } of preview.data?.changes ?? [])
+        if (question === key) delete answers[id];
+      choose({ answers });
+    },
     leaveOut: file => choose({ leftOut: [...leftOut, file] }),
     bringBack: () => choose({ leftOut: [] }),
   };

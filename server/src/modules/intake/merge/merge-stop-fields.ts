@@ -1,0 +1,103 @@
+import { addressKeyOf } from '@haulnote/contract/imports/place.rule';
+import type { KnownPin } from '../../address-book';
+import type { IncomingStop } from '../intake.interface';
+import type { StoredStop } from '../stored-plan.interface';
+import type { Propose } from './change-log';
+import { mergeFields, type FieldRules, type Merged, type Versions } from './merge-values';
+import type { SaidStop } from './said';
+import { pinValueOf, valuesOfStop, type StopField, type StopValues } from './values';
+
+const OWN_FIELDS = [
+  'customerName',
+  'taxId',
+  'phone',
+  'email',
+  'addressText',
+  'reference',
+  'instructions',
+  'window',
+] as const;
+const ADDRESS_PARTS = ['district', 'city', 'state', 'postalCode', 'municipalityCode'] as const;
+/** These describe the address, so they go the way that it goes. */
+const PLACE_FIELDS = [...ADDRESS_PARTS, 'coordinates'] as const;
+
+type Rules = FieldRules<StopField>;
+
+const pick = (values: StopValues, fields: readonly StopField[]): StopValues =>
+  Object.fromEntries(fields.map(field => [field, values[field]]));
+
+/** The old pin would send the driver to the old address, yet a person's is replaced only if they agree. */
+const pinAtNewAddress = (
+  { said, stored, given }: Versions<StopValues>,
+  knownPin: KnownPin | undefined,
+  { propose, isDefault }: Rules,
+): StopValues['coordinates'] => {
+  const from = stored.coordinates;
+  const to = knownPin ? pinValueOf(knownPin) : given.coordinates;
+  if (from === to) return to;
+  const isPersons =
+    from !== said.coordinates && (said.coordinates === null || !isDefault('coordinates'));
+  const question = isPersons ? 'conflict' : undefined;
+  return propose({ field: 'coordinates', from, to, question }).isTaken ? to : from;
+};
+
+const mergePlace = (
+  versions: Versions<StopValues>,
+  address: Merged<StopValues>,
+  knownPin: KnownPin | undefined,
+  rules: Rules,
+): Merged<StopValues> => {
+  const { said, stored, given } = versions;
+  const { addressText } = address.result;
+  const isDeclined = given.addressText !== said.addressText && given.addressText !== addressText;
+  if (isDeclined) {
+    const isSettled = address.said.addressText === given.addressText;
+    return {
+      result: pick(stored, PLACE_FIELDS),
+      said: pick(isSettled ? given : said, PLACE_FIELDS),
+    };
+  }
+  const hasMoved =
+    addressText !== stored.addressText &&
+    addressKeyOf(addressText ?? '') !== addressKeyOf(stored.addressText ?? '');
+  if (hasMoved) {
+    const coordinates = pinAtNewAddress(versions, knownPin, rules);
+    return {
+      result: { ...pick(given, ADDRESS_PARTS), coordinates },
+      said: pick(given, PLACE_FIELDS),
+    };
+  }
+  // A pin that an operator kept for the site is a person's on every stop there.
+  const isDefault = (field: StopField): boolean =>
+    rules.isDefault(field) && !(field === 'coordinates' && knownPin?.isConfirmed);
+  return mergeFields(PLACE_FIELDS, versions, { ...rules, isDefault });
+};
+
+interface StopToMerge {
+  stop: IncomingStop;
+  stored: StoredStop;
+  said: SaidStop;
+  /** The pin on record at the incoming address, where it counts before the source's. */
+  knownPin: KnownPin | undefined;
+}
+
+export const mergeStopFields = (
+  { stop, stored, said, knownPin }: StopToMerge,
+  propose: Propose,
+): Merged<StopValues> => {
+  const versions = {
+    said: said.values,
+    stored: valuesOfStop(stored.fields),
+    given: valuesOfStop(stop),
+  };
+  const first = stored.firstFields ? valuesOfStop(stored.firstFields) : versions.stored;
+  const rules: Rules = {
+    propose,
+    origin: stop.origin,
+    saidBy: said.kind,
+    isDefault: field => versions.stored[field] === first[field],
+  };
+  const own = mergeFields(OWN_FIELDS, versions, rules);
+  const place = mergePlace(versions, own, knownPin, rules);
+  return { result: { ...own.result, ...place.result }, said: { ...own.said, ...place.said } };
+};

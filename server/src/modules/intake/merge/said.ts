@@ -1,0 +1,98 @@
+import type { ImportField } from '@haulnote/contract/imports/import.schema';
+import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
+import type { InvoiceToWrite } from '../../stops';
+import { dayOf } from '../group-rows';
+import type { IncomingStop, IncomingTrip, Origin } from '../intake.interface';
+import {
+  amountOf,
+  itemsByKey,
+  valuesOfInvoice,
+  type InvoiceValues,
+  type StopValues,
+  type Value,
+  type Values,
+} from './values';
+
+export type SourceKind = 'sheet' | 'xml' | 'erp';
+
+// These three are stored as JSON. A kind is missing where no source is on record.
+
+export interface SaidInvoice {
+  kind?: SourceKind;
+  values: InvoiceValues;
+  items: [key: string, amount: Value][];
+}
+
+/** What the source last said of a stop. Where the stop differs from this, a person changed it. */
+export interface SaidStop {
+  kind?: SourceKind;
+  /** Null for no trip, and missing when it is not on record. */
+  tripId?: string | null;
+  day?: string;
+  /** Its `lookupKeyOf`, if the source named no trip. */
+  lookupKey?: string;
+  values: StopValues;
+  invoices: SaidInvoice[];
+}
+
+export interface SaidTrip {
+  values: Values<'vehicleId' | 'driverId' | 'plannedStart'>;
+  /** The stops that it listed, in their order. */
+  stopIds: string[];
+}
+
+export const kindOf = ({ row, source }: Origin): SourceKind => {
+  if (row === null) return 'erp';
+  return /\.xml$/i.test(source.file) ? 'xml' : 'sheet';
+};
+
+export const saidOfInvoice = (invoice: InvoiceToWrite & { origin?: Origin }): SaidInvoice => ({
+  kind: invoice.origin && kindOf(invoice.origin),
+  values: valuesOfInvoice(invoice),
+  items: Array.from(itemsByKey(invoice.items), ([key, item]) => [key, amountOf(item)]),
+});
+
+/** Stands for a source that is not on record: any value that is filled in may be a person's. */
+export const asUnknown = <Field extends string>(values: Values<Field>): Values<Field> =>
+  Object.fromEntries(
+    Object.entries(values).flatMap(([field, value]) => (value ? [[field, null]] : [])),
+  ) as Values<Field>;
+
+export const unknownOfInvoice = (invoice: InvoiceToWrite): SaidInvoice => ({
+  values: asUnknown(valuesOfInvoice(invoice)),
+  items: Array.from(itemsByKey(invoice.items).keys(), key => [key, null]),
+});
+
+const OTHER_COLUMN_FOR: Partial<Record<ImportField, ImportField>> = {
+  coordinates: 'lat',
+  window: 'windowFrom',
+  totalValue: 'itemValue',
+};
+
+/** Whether the source has a place for this field, so that its blank means something. */
+export const canSay = (origin: Origin, field: ImportField): boolean => {
+  const { columns } = origin.source;
+  return (
+    kindOf(origin) === 'erp' || Boolean(columns[field] ?? columns[OTHER_COLUMN_FOR[field] ?? field])
+  );
+};
+
+/** Finds a stop that came without a trip. It starts with a line break if it could recur on any day. */
+export const lookupKeyOf = ({ reference, customer }: IncomingStop, day: string): string =>
+  reference ? `#${reference}` : `${day}\n${customerIdentityOf(customer)}`;
+
+/** Who speaks of a stop, and for which day. */
+export const saidOfVisit = (
+  stop: IncomingStop,
+  { code, plannedStart }: IncomingTrip,
+): Pick<SaidStop, 'kind' | 'day' | 'lookupKey'> => {
+  const day = dayOf(plannedStart);
+  return { kind: kindOf(stop.origin), day, lookupKey: code ? undefined : lookupKeyOf(stop, day) };
+};
+
+/** As they would be stored, where a blank field is the same as none. */
+export const isSameJson = (a: unknown, b: unknown): boolean => {
+  if (!a || !b || typeof a !== 'object' || typeof b !== 'object') return a === b;
+  const agree = (key: string): boolean => isSameJson(Reflect.get(a, key), Reflect.get(b, key));
+  return Object.keys(a).every(agree) && Object.keys(b).every(key => key in a || agree(key));
+};

@@ -1,0 +1,198 @@
+import { groupBy } from '@haulnote/contract/core/group-by.util';
+import { isAnyOf } from '../../../core/database/database';
+import { updateMany } from '../../../core/database/update-many';
+import { ApiError } from '../../../core/http/api-error';
+import type { CompanyTransaction } from '../../../core/transaction';
+import {
+  changeStops,
+  insertStops,
+  placeStops,
+  returnStops,
+  setStopsAside,
+  type StopChange,
+} from '../../stops';
+import type { Destination, Match, StopDraft, StopMatch, TripMatch } from '../match.interface';
+import { loadSequences, orderTrips } from './order-trips.service';
+
+export interface Addition {
+  id: string;
+  match: StopMatch;
+  trip: TripMatch;
+}
+
+/** The part of a match that is written under one set of locks. */
+export interface Round {
+  trips: TripMatch[];
+  drafts: StopDraft[];
+  additions: Addition[];
+}
+
+interface Writing {
+  match: Match;
+  /** By stop, for those that join a new trip. */
+  sequences: Map<string, number>;
+  /** The ids of each trip's stops, as the source lists them. */
+  orders: Map<TripMatch, string[]>;
+  onAdded(count: number): void;
+}
+
+const EDITS_AT_A_TIME = 2000;
+
+export const destinationOf = ({ move }: StopDraft): Destination | undefined =>
+  move === 'dropped' ? undefined : move;
+
+const changedMeanwhile = (): ApiError =>
+  new ApiError('changed_meanwhile', {
+    message: 'One of these trips or stops changed meanwhile. Try again.',
+  });
+
+/** Locks the round's stored trips and then its stops, checks that they are as matched, and gives the trips' ids. */
+const lockAsMatched = async (
+  { db }: CompanyTransaction,
+  { trips, drafts }: Round,
+): Promise<string[]> => {
+  const destinations = [...trips, ...drafts.map(destinationOf)].flatMap(trip => trip?.stored ?? []);
+  const statuses = new Map<string, string | null>(
+    destinations.map(({ id, status }) => [id, status]),
+  );
+  for (const { stored } of drafts)
+    if (stored.tripId) statuses.set(stored.tripId, stored.tripStatus);
+  // A running trip's revision rises with every note, so only its stops are compared.
+  const revisions = new Map(
+    destinations
+      .filter(({ status }) => status === 'available')
+      .map(({ id, revision }) => [id, revision]),
+  );
+  if (statuses.size + drafts.length === 0) return [];
+
+  const lockedTrips = await db
+    .selectFrom('trips')
+    .select(['id', 'status', 'revision'])
+    .where(isAnyOf('id', [...statuses.keys()]))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  for (const { id, status, revision } of lockedTrips)
+    if (status !== statuses.get(id) || revision !== (revisions.get(id) ?? revision))
+      throw changedMeanwhile();
+
+  const matched = new Map(drafts.map(({ stored }) => [stored.id, stored]));
+  const compared = ['tripId', 'status', 'shownRevision'] as const;
+  const lockedStops = await db
+    .selectFrom('deliveries')
+    .select(['id', 'returnReason', ...compared])
+    .where(isAnyOf('id', [...matched.keys()]))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  for (const stop of lockedStops) {
+    const seen = matched.get(stop.id);
+    if (
+      compared.some(field => stop[field] !== seen?.[field]) ||
+      (stop.returnReason === 'dropped') !== seen?.isDropped
+    )
+      throw changedMeanwhile();
+  }
+  return [...statuses.keys()];
+};
+
+const changeHeadings = async (
+  tx: CompanyTransaction,
+  trips: readonly TripMatch[],
+): Promise<void> => {
+  const changed = trips.flatMap(({ stored, incoming, changedHeading }) =>
+    stored && Object.keys(changedHeading).length > 0 ? { stored, incoming, changedHeading } : [],
+  );
+  await updateMany(
+    tx.db,
+    'trips',
+    changed.map(({ stored, changedHeading }) => ({ id: stored.id, ...changedHeading })),
+  );
+  for (const { stored, incoming, changedHeading } of changed) {
+    const { vehicleId, driverId, plannedStart = stored.plannedStart } = changedHeading;
+    tx.record({
+      type: vehicleId || driverId !== undefined ? 'trip.reassigned' : 'trip.updated',
+      subjectId: stored.id,
+      subjectLabel: stored.code,
+      tripId: stored.id,
+      before: {
+        vehicle: stored.vehiclePlate,
+        driver: stored.driverName,
+        plannedStart: stored.plannedStart,
+      },
+      after: {
+        vehicle: (vehicleId ? incoming : stored).vehiclePlate,
+        driver: driverId === undefined ? stored.driverName : incoming.driver || null,
+        plannedStart,
+      },
+    });
+  }
+};
+
+/** A site learns a pin only when the source changes it. */
+const changeOf = ({ stored, fields, invoices }: StopDraft): StopChange => {
+  const isPinKept = fields.lat === stored.fields.lat && fields.lng === stored.fields.lng;
+  const isAddressKept = fields.addressText === stored.fields.addressText;
+  return {
+    id: stored.id,
+    seenTripId: stored.tripId,
+    fields: isPinKept && isAddressKept ? { ...fields, lat: undefined, lng: undefined } : fields,
+    invoices,
+  };
+};
+
+const editStops = async (tx: CompanyTransaction, drafts: readonly StopDraft[]): Promise<void> => {
+  const edited = drafts.filter(({ isEdited }) => isEdited);
+  for (let done = 0; done < edited.length; done += EDITS_AT_A_TIME)
+    await changeStops(tx, edited.slice(done, done + EDITS_AT_A_TIME).map(changeOf), {
+      source: 'file',
+    });
+};
+
+const dropStops = async (tx: CompanyTransaction, drafts: readonly StopDraft[]): Promise<void> => {
+  const dropped = drafts.filter(({ move }) => move === 'dropped').map(({ stored }) => stored);
+  for (const [tripId, stops] of groupBy(dropped, stop => stop.tripId)) {
+    const ids = stops.map(({ id }) => id);
+    await (tripId ? returnStops(tx, tripId, ids, 'dropped') : setStopsAside(tx, ids, 'dropped'));
+  }
+};
+
+export const writeRound = async (
+  tx: CompanyTransaction,
+  round: Round,
+  { match, sequences, orders, onAdded }: Writing,
+): Promise<void> => {
+  const lockedIds = await lockAsMatched(tx, round);
+  await changeHeadings(tx, round.trips);
+  await editStops(tx, round.drafts);
+
+  // A stop joins a stored trip at its end, and `orderTrips` then finds its place.
+  const ends = new Map<string, number>();
+  for (const { tripId, sequence } of await loadSequences(tx, lockedIds)) ends.set(tripId, sequence);
+  const joinedIds = new Set<string>();
+  const join = (id: string, tripId: string) => {
+    const sequence = sequences.get(id) ?? (ends.get(tripId) ?? 0) + 1;
+    ends.set(tripId, sequence);
+    if (!sequences.has(id)) joinedIds.add(id);
+    return { id, tripId, sequence };
+  };
+
+  await dropStops(tx, round.drafts);
+  await placeStops(
+    tx,
+    round.drafts.flatMap(draft => {
+      const tripId = destinationOf(draft)?.id;
+      return tripId ? join(draft.stored.id, tripId) : [];
+    }),
+  );
+  const newStops = round.additions.map(({ id, trip, match: { stop, arriving = [] } }) => {
+    const pin = match.knownPinOf(stop);
+    return {
+      ...(trip.id ? join(id, trip.id) : { id, plannedAt: trip.given.plannedStart }),
+      fields: pin ? { ...stop, lat: pin.lat, lng: pin.lng } : stop,
+      invoices: arriving.map(({ invoice }) => invoice),
+    };
+  });
+  await insertStops(tx, newStops, onAdded);
+  await orderTrips(tx, lockedIds, { orders, joinedIds });
+};
