@@ -107,7 +107,13 @@ test('a tap on a reply’s notification opens Chat, where an answer waits for th
   const { notifications, openListeners } = device.system;
   act(() => device.foreground.set(false));
   server.replyAsTower(driver, 'Use dock 3');
-  await waitFor(() => expect([...notifications.values()]).toMatchObject([{ topic: 'chat' }]));
+  await waitFor(() =>
+    expect([...notifications.values()]).toMatchObject([
+      { id: 'driving-break' },
+      { id: 'driving-daily_work' },
+      { topic: 'chat' },
+    ]),
+  );
 
   act(() => {
     device.foreground.set(true);
