@@ -50,16 +50,17 @@ const visitMarks = (trip: LogbookTrip, visits: readonly Visit[]): Mark[] => {
     .sort((a, b) => a.saved - b.saved || 0);
   const start = trip.startedAt && trip.losses.length === 0 ? Date.parse(trip.startedAt) : 0;
   const end = trip.endedAt ? Date.parse(trip.endedAt) : Infinity;
-  return stays
-    .flatMap(({ arrived, saved }, index) => {
-      const next = stays[index + 1];
-      const isNextAtSamePlace = next && next.arrived <= saved && next.saved < Infinity;
-      return [
-        inferredMark('arrival', trip.id, arrived),
-        ...(isNextAtSamePlace ? [] : [inferredMark('note', trip.id, saved)]),
-      ];
-    })
-    .filter(({ from }) => start <= from && from < end);
+  const marks: Mark[] = [];
+  const infer = (source: InferredSource, at: number): void => {
+    if (start <= at && at < end) marks.push(inferredMark(source, trip.id, at));
+  };
+  stays.forEach(({ arrived, saved }, index) => {
+    const next = stays[index + 1];
+    const isNextAtSamePlace = next && next.arrived <= saved && next.saved < Infinity;
+    infer('arrival', arrived);
+    if (!isNextAtSamePlace) infer('note', saved);
+  });
+  return marks;
 };
 
 /** A phone with no signal does not hear of a loss, so what it records afterwards moves the end. */
@@ -80,13 +81,23 @@ const closingMarks = ({ id, endedAt, losses }: LogbookTrip, marks: readonly Mark
   ];
 };
 
+const groupByTrip = <Row extends { tripId: string }>(rows: readonly Row[]): Map<string, Row[]> => {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.tripId);
+    if (group) group.push(row);
+    else groups.set(row.tripId, [row]);
+  }
+  return groups;
+};
+
 /** Everything logged and everything that could be inferred, in time order. Of one instant, the logged come first. */
 export const marksOf = ({ trips, events, visits }: Logbook): Mark[] => {
   const logged = standingEvents(events).map(loggedMark);
+  const [loggedOn, visitsOn] = [groupByTrip(logged), groupByTrip(visits)];
   const inferred = trips.flatMap(trip => {
-    const isOnTrip = ({ tripId }: { tripId: string }): boolean => tripId === trip.id;
-    const visited = visitMarks(trip, visits.filter(isOnTrip));
-    return [...visited, ...closingMarks(trip, [...logged.filter(isOnTrip), ...visited])];
+    const visited = visitMarks(trip, visitsOn.get(trip.id) ?? []);
+    return [...visited, ...closingMarks(trip, [...(loggedOn.get(trip.id) ?? []), ...visited])];
   });
   return [...logged, ...inferred].sort((a, b) => a.from - b.from);
 };

@@ -47,10 +47,13 @@ export const periodsOf = (logbook: Logbook, now: number): Period[] => {
   marksOf(logbook).forEach((mark, index, marks) => {
     if (isEntry(mark, entries.at(-1), marks[index + 1])) entries.push(mark);
   });
-  return entries.map((entry, index) => ({
-    ...entry,
-    activity: ACTIVITIES[entry.type],
-    from: Math.min(entry.from, now),
+  return entries.map(({ id, tripId, type, source, from }, index) => ({
+    id,
+    tripId,
+    type,
+    source,
+    activity: ACTIVITIES[type],
+    from: Math.min(from, now),
     to: Math.min(entries[index + 1]?.from ?? now, now),
   }));
 };

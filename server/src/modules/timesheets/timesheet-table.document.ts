@@ -53,7 +53,7 @@ const printRow = (
       lineBreak: false,
       baseline: 'alphabetic',
     });
-  if (fill) paper.rect(MARGIN, top, WIDTH, ROW_HEIGHT).fill(fill);
+  if (fill) paper.rect(MARGIN, top + 1, WIDTH, ROW_HEIGHT - 1).fill(fill);
   pen(paper, style);
   put(title, 3);
   rightEdges.forEach((right, index) => {

@@ -7,10 +7,7 @@ import { palette } from '@haulnote/presentation/look/palette';
 import { createFormat, LOCALES } from '@haulnote/presentation/text/format';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { translator } from '@haulnote/presentation/text/translate';
-import {
-  createTimesheetFormat,
-  describeGaps,
-} from '@haulnote/presentation/timesheets/timesheet-wording.util';
+import { createTimesheetFormat } from '@haulnote/presentation/timesheets/timesheet-wording.util';
 import { timesheetText } from '@haulnote/presentation/timesheets/timesheet.locales';
 import {
   GAP,
@@ -30,9 +27,12 @@ import { hasHours, type DriverTimesheet, type TimesheetBook } from './timesheets
 const SIGNING_HEIGHT = 40;
 
 const gapNotes = ({ t, format }: Sheet, { days }: DriverTimesheet): string[] =>
-  days
-    .filter(({ gaps }) => gaps.length > 0)
-    .map(day => joined(format.day(day.day), describeGaps(day, t)));
+  [...new Set(days.flatMap(({ gaps }) => gaps))].map(reason => {
+    const named = days
+      .filter(({ gaps }) => gaps.includes(reason))
+      .map(({ day }) => format.day(day));
+    return joined(named.join(', '), t(`gap.${reason}`));
+  });
 
 /** The driver signs for these too, so each shows what it replaced. */
 const correctionNotes = (

@@ -60,7 +60,7 @@ test('the PDF holds the same figures, what is missing, each correction and the p
     'October 2026 · Licence 04817320561',
     'Sat 24 21:00 24:00 3:00 3:00 2:00 Sun 25 00:00 06:00 4:45 1:30 6:15 0:45 5:15',
     'Total 21:10 3:30 1:15 25:55 1:45 0:20 2:10 10:45',
-    '2 incomplete days Wed 14 · An event was left running',
+    '2 incomplete days Wed 14, Thu 15 · An event was left running',
     'Driving end 17:30 · Replaced: Driving end 17:00 · Olívia Ramos: Took the truck to the workshop',
     'Thu 15* Incomplete',
     '* Some times of this day are inferred',
