@@ -30,8 +30,11 @@ export const filesOfNote = (note: Note): NoteFile[] => {
 };
 
 /** Invoices that name no shipper count as one shipper's: a carrier with one is never asked for it. */
+export const shipperKeyOf = ({ shipper }: Pick<RevisionInvoice, 'shipper'>): string =>
+  shipper?.taxId || shipper?.name || '';
+
 export const haveOneShipper = (invoices: readonly Pick<RevisionInvoice, 'shipper'>[]): boolean =>
-  new Set(invoices.map(({ shipper }) => shipper?.taxId || shipper?.name || '')).size <= 1;
+  new Set(invoices.map(shipperKeyOf)).size <= 1;
 
 /** The invoices whose only stub photos show another shipper's stub too, and so cannot go in their proofs. */
 export const invoicesWithSharedStub = (

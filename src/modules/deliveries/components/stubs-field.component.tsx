@@ -1,3 +1,4 @@
+import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaImage } from '../../../shared/components/media-image.component';
@@ -21,10 +22,12 @@ const StubSheet = ({
   invoice,
   taking,
   total,
+  hasOtherShippers,
 }: {
   invoice: InvoiceLabel;
   taking: StubTaking;
   total: number;
+  hasOtherShippers: boolean;
 }): ReactNode => {
   const t = useText(stubsText);
   const common = useText(commonText);
@@ -32,6 +35,12 @@ const StubSheet = ({
   return (
     <Sheet title={t('stubOf', { number: invoice.number })} onClose={taking.stop}>
       <Text>{t('step', { place: taking.place, total })}</Text>
+      {hasOtherShippers && (
+        <View>
+          {Boolean(invoice.shipper?.name) && <Text variant="title">{invoice.shipper?.name}</Text>}
+          <Text>{t('oneShipper')}</Text>
+        </View>
+      )}
       {taking.isCameraDenied ? (
         <Text>{common('cameraDenied')}</Text>
       ) : (
@@ -73,7 +82,7 @@ const StubSheet = ({
             {taking.hasMore && (
               <Button
                 variant="outline"
-                label={t('allInLastPhoto')}
+                label={t(hasOtherShippers ? 'shipperInLastPhoto' : 'allInLastPhoto')}
                 disabled={isBusy}
                 onPress={taking.reuseLastPhotoForRest}
               />
@@ -134,7 +143,14 @@ export const StubsField = ({
           )}
         </View>
       )}
-      {awaited && <StubSheet invoice={awaited} taking={taking} total={total} />}
+      {awaited && (
+        <StubSheet
+          invoice={awaited}
+          taking={taking}
+          total={total}
+          hasOtherShippers={!haveOneShipper(options.invoices)}
+        />
+      )}
     </Field>
   );
 };

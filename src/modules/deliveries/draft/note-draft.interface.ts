@@ -1,6 +1,6 @@
 import type { Language } from '@haulnote/contract/core/language';
 import type { OccurrenceType, Outcome } from '@haulnote/contract/deliveries/note.schema';
-import type { StopRevision } from '@haulnote/contract/deliveries/revision.schema';
+import type { RevisionInvoice, StopRevision } from '@haulnote/contract/deliveries/revision.schema';
 import type { Stamp } from '../../../shared/forms/stamp.hook';
 import type { TripDraft } from '../../../store/drafts/drafts.slice';
 import type { LocalFile } from '../../../store/outbox/outbox.interface';
@@ -50,10 +50,7 @@ export interface NoteSetting {
   stubIsSignature?: boolean;
 }
 
-export interface InvoiceLabel {
-  id: string;
-  number: string;
-}
+export type InvoiceLabel = Pick<RevisionInvoice, 'id' | 'number' | 'shipper'>;
 
 /** The values of the form that adds photos and stubs to a saved note. */
 export interface AdditionDraft

@@ -1,3 +1,5 @@
+import { groupBy } from '@haulnote/contract/core/group-by.util';
+import { shipperKeyOf } from '@haulnote/contract/proof/note-files.rule';
 import type { PickedFile } from '../../../core/device.interface';
 import { useWorkspace } from '../../../shared/app.context';
 import { useAttaching } from '../../../shared/forms/attaching.hook';
@@ -25,6 +27,7 @@ export interface StubTaking {
   /** The invoice that the driver is being asked for, and its place among them all. */
   awaited: InvoiceLabel | undefined;
   place: number;
+  /** These two count only the awaited invoice's shipper. */
   hasMore: boolean;
   lastPhoto: LocalFile | undefined;
   isBusy: boolean;
@@ -39,7 +42,10 @@ export interface StubTaking {
   remove(file: LocalFile): void;
 }
 
-/** Goes through the invoices that have no stub yet, one after another. */
+/**
+ * Goes through the invoices that have no stub yet, shipper by shipper. A photo is never shared between
+ * two shippers, since neither's proof could then show it.
+ */
 export const useStubTaking = ({
   draftId,
   invoices,
@@ -51,12 +57,16 @@ export const useStubTaking = ({
   const common = useText(commonText);
   const { device, media } = useWorkspace();
   const { isAttaching, attach } = useAttaching(keepDraft);
-  const ids = invoices.map(({ id }) => id);
-  const shown = stubsOfInvoices(stubs, ids);
-  const lastPhoto = shown[shown.length - 1]?.file;
+  const idsByShipper = [...groupBy(invoices, shipperKeyOf).values()].map(ofShipper =>
+    ofShipper.map(({ id }) => id),
+  );
+  const ids = idsByShipper.flat();
   const missingIds = ids.filter(id => !hasStub(stubs, id));
   const awaitedIndex = missingIds.findIndex(id => id === awaitedStubId);
   const queue = missingIds.slice(Math.max(0, awaitedIndex));
+  const shipperIds = idsByShipper.find(each => each.some(id => id === queue[0])) ?? [];
+  const leftOfShipper = queue.filter(id => shipperIds.includes(id)).length;
+  const lastPhoto = stubsOfInvoices(stubs, shipperIds).pop()?.file;
 
   const addPhoto = (pick: () => Promise<PickedFile[]>): Promise<void> =>
     attach(async () => {
@@ -79,14 +89,14 @@ export const useStubTaking = ({
   const camera = useCamera(`${draftId}/stubs`, addPhoto);
 
   return {
-    photos: shown.map(({ file, invoiceIds }) => ({
+    photos: stubsOfInvoices(stubs, ids).map(({ file, invoiceIds }) => ({
       file,
       numbers: invoices.filter(({ id }) => invoiceIds.includes(id)).map(({ number }) => number),
     })),
     missingCount: missingIds.length,
     awaited: invoices.find(({ id }) => id === missingIds[awaitedIndex]),
     place: ids.findIndex(id => id === awaitedStubId) + 1,
-    hasMore: queue.length > 1,
+    hasMore: leftOfShipper > 1,
     lastPhoto,
     isBusy: isAttaching,
     isCameraDenied: camera.isDenied,
@@ -96,7 +106,7 @@ export const useStubTaking = ({
     takePhoto: camera.takePhoto,
     choosePhoto: () => addPhoto(() => device.pickers.choosePhotos(1)),
     reuseLastPhoto: () => reuseLastPhotoFor(1),
-    reuseLastPhotoForRest: () => reuseLastPhotoFor(queue.length),
+    reuseLastPhotoForRest: () => reuseLastPhotoFor(leftOfShipper),
     remove: ({ id }) => onChange({ stubs: stubs.filter(({ file }) => file.id !== id) }),
   };
 };

@@ -27,7 +27,7 @@ export const useNoteAdditionViewModel = (
       trip: tripLabel,
       noteId,
       customerName: stop?.customer.name ?? '',
-      invoices: invoices.map(({ id, number }) => ({ id, number })),
+      invoices: invoices.map(({ id, number, shipper }) => ({ id, number, shipper })),
       photos: [],
       stubs: [],
       awaitedStubId: null,
