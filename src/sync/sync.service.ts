@@ -59,19 +59,25 @@ export const createSync = ({
   let isStopped = false;
 
   const outbox = createOutbox(store, () => sendReady());
+  const takeStep = createStep({
+    outbox,
+    online,
+    reportCrash,
+    api,
+    socket: link.socket,
+    clock,
+    notify: notice => store.dispatch(noticeRaised(notice)),
+  });
   const engine = createEngine({
     clock,
     online,
     items: outbox.items,
-    takeStep: createStep({
-      outbox,
-      online,
-      reportCrash,
-      api,
-      socket: link.socket,
-      clock,
-      notify: notice => store.dispatch(noticeRaised(notice)),
-    }),
+    takeStep: async item => {
+      const wait = await takeStep(item);
+      // The oldest start must be the first to ask, or a later trip would take the freed place.
+      if (item.kind === 'end' && !wait) engine.clearWaits(isPostponed);
+      return wait;
+    },
     onSending: sendingIds => {
       store.dispatch(statusChanged({ sendingIds }));
       if (sendingIds.length === 0) pull();

@@ -107,7 +107,7 @@ test('A running trip is edited beside a colleague, reassigned and cancelled', as
   await expect(tower.page.getByRole('article').nth(1)).toContainText('Customer 3');
   await act(tower, 'Customer 1', 'Reopen stop');
   await confirm(tower, 'Reopen stop');
-  await expect(tower.text('Set aside when the stop was reopened')).toBeVisible();
+  await expect(tower.text('Set aside by the office')).toBeVisible();
   await act(tower, 'Customer 1', 'Change position');
   await tower.field('Position').fill('3');
   await confirm(tower, 'Save');

@@ -1,5 +1,6 @@
 import type { Problems } from '../core/problem';
 import type { DeliveryStatus } from '../deliveries/delivery.schema';
+import type { TripStatus, TripSummary } from './trip.schema';
 
 export const LONG_TRIP_KM = 2000;
 
@@ -13,6 +14,13 @@ export const needsDistanceConfirmation = (start: number, end: number): boolean =
 
 export const isResolved = (delivery: { status: DeliveryStatus }): boolean =>
   delivery.status !== 'pending';
+
+/** A status, with an available trip whose driver has already set out told apart. */
+export const tripStageOf = ({
+  status,
+  isStartPostponed,
+}: Pick<TripSummary, 'status' | 'isStartPostponed'>): TripStatus | 'start_postponed' =>
+  isStartPostponed ? 'start_postponed' : status;
 
 export interface ClockEvidence {
   recordedAt: string;

@@ -21,6 +21,8 @@ export const TripSummary = v.object({
   id: v.string(),
   code: v.string(),
   status: v.picklist(TRIP_STATUSES),
+  /** Its driver has set out, and it stays `available` until their other trip is over. */
+  isStartPostponed: v.optional(v.boolean()),
   /** Changes whenever anything in the trip does, so a phone fetches only what changed. */
   revision: v.number(),
   vehicleId: v.string(),

@@ -18,6 +18,7 @@ export const acceptanceTones = {
 /** Lists, pills and map pins share these. */
 export const statusTones = {
   available: 'neutral',
+  start_postponed: 'occurrence',
   in_progress: 'action',
   finished: 'done',
   cancelled: 'failed',

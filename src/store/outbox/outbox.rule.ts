@@ -1,5 +1,5 @@
 import * as RECORD_KINDS from '../record-kinds';
-import { isUnsent, needsUpload } from './item.rule';
+import { isPostponed, isUnsent, needsUpload } from './item.rule';
 import type { NewItem, OutboxItem } from './outbox.interface';
 import type { Fact, RecordKind } from './record-kind.interface';
 
@@ -32,15 +32,21 @@ export const isDuplicate = (items: readonly OutboxItem[], added: NewItem): boole
   );
 };
 
-/** The queued items that can take their next step, in the order of saving. An upload waits for nothing. */
+/**
+ * The queued items that can take their next step, in the order of saving. An upload waits for nothing.
+ * An item behind a postponed one may wait for days, so it holds back no other.
+ */
 export const readyItems = (items: readonly OutboxItem[]): OutboxItem[] => {
   const unsent = items.filter(isUnsent);
   const awaitingFiles = new Set(unsent.filter(isFileOnly).map(recordIdOf));
   const heldBack = new Set<Fact>();
+  const postponed = new Set(
+    unsent.filter(isPostponed).flatMap(item => kindOf(item).dependencies(item).holdsBack),
+  );
   return unsent.filter(item => {
     const { holdsBack, waitsFor } = kindOf(item).dependencies(item);
     const mustWait = awaitingFiles.has(item.id) || waitsFor.some(fact => heldBack.has(fact));
-    holdsBack.forEach(fact => heldBack.add(fact));
+    if (!waitsFor.some(fact => postponed.has(fact))) holdsBack.forEach(fact => heldBack.add(fact));
     return item.state === 'queued' && (needsUpload(item) || !mustWait);
   });
 };

@@ -23,6 +23,11 @@ const EXPENSE_FIELDS = [
   'originalAmount',
 ] as const;
 
+const IS_START_POSTPONED = sql<boolean>`(trips.status = 'available' and (
+  select count(*) > 0 from deviations
+  where trip_id = trips.id and kind = 'start_postponed' and (driver_id = trips.driver_id) is not false
+))`;
+
 /** A company's trips as summaries, for the caller to narrow and order. */
 export const selectTripSummaries = (
   db: Database,
@@ -40,6 +45,7 @@ export const selectTripSummaries = (
       'trips.id',
       'code',
       'status',
+      IS_START_POSTPONED.as('isStartPostponed'),
       'revision',
       'vehicleId',
       'plate as vehiclePlate',

@@ -59,3 +59,38 @@ test('it also goes through when the Tower takes the other trip back', async () =
   expect((await carrier.readTrip(own)).status).toBe('in_progress');
   expect(phone.state.outbox.notices).toEqual([{ reason: 'trip_taken', tripCode: 'T-2' }]);
 });
+
+test('a further trip behind it sends its notes too, and the trips then run in their order', async () => {
+  const { carrier, phone, own, handed } = await startWhileHandedAnother();
+  const further = await carrier.addTrip({ stops: 1 });
+  await phone.sync();
+  phone.device.online.set(false);
+  await phone.save(endItem(own), startItem(further, { odometer: 12_080 }));
+  await phone.save(noteItems(further, further.deliveries[0], { signature: await phone.photo() }));
+  await phone.restart();
+  phone.device.online.set(true);
+  await phone.sync();
+  const waiting = { status: 'available', isStartPostponed: true, resolvedCount: 1 };
+  expect(await carrier.readTrip(further)).toMatchObject(waiting);
+
+  await phone.save(noteItems(handed, handed.deliveries[0]), endItem(handed));
+  await expect.poll(() => phone.pending).toEqual([]);
+  expect(await Promise.all([own, further].map(carrier.readTrip))).toMatchObject([
+    { status: 'finished', isStartPostponed: false },
+    { status: 'in_progress', isStartPostponed: false },
+  ]);
+});
+
+test('a trip that is started after the other one’s end does not overtake it', async () => {
+  const { carrier, phone, own, handed } = await startWhileHandedAnother();
+  const further = await carrier.addTrip({ stops: 1 });
+  await phone.sync();
+  await phone.save(
+    endItem(own),
+    noteItems(handed, handed.deliveries[0]),
+    endItem(handed),
+    startItem(further),
+  );
+  await expect.poll(() => phone.pending).toEqual([]);
+  expect((await carrier.readTrip(own)).status).toBe('finished');
+});

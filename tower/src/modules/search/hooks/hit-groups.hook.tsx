@@ -1,4 +1,5 @@
 import type { SearchHits } from '@haulnote/contract/search/search.route';
+import { tripStageOf } from '@haulnote/contract/trips/trip.rule';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import type { ReactNode } from 'react';
 import { useFormat, useIdentifiers, useText } from '../../../shared/i18n/text.hook';
@@ -41,7 +42,7 @@ export const useHitGroups = (
     to: `/trips/${trip.id}`,
     title: trip.code,
     details: [trip.vehiclePlate, trip.driverName, format.date(trip.plannedStart)],
-    pill: <StatusPill status={trip.status} />,
+    pill: <StatusPill status={tripStageOf(trip)} />,
   }));
   const lists: Hit[] = [
     ...(found.hasMoreStops ? [q] : []).map(name => ({

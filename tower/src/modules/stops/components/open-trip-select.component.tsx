@@ -1,3 +1,4 @@
+import { tripStageOf } from '@haulnote/contract/trips/trip.rule';
 import { Group, Select, Text, type ComboboxItem, type SelectProps } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
@@ -40,7 +41,7 @@ export const OpenTripSelect = ({
                 .join(' · ')}
             </Text>
           </div>
-          <StatusPill status={trip.status} />
+          <StatusPill status={tripStageOf(trip)} />
         </Group>
       )
     );

@@ -1,3 +1,4 @@
+import { tripStageOf } from '@haulnote/contract/trips/trip.rule';
 import { Grid, Stack, Tabs } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useText } from '../../../../shared/i18n/text.hook';
@@ -20,7 +21,7 @@ export const TripScreen = (): ReactNode => {
       {trip => (
         <Page
           title={trip.code}
-          badge={<StatusPill status={trip.status} />}
+          badge={<StatusPill status={tripStageOf(trip)} />}
           actions={<TripActions trip={trip} />}
         >
           <TripFacts trip={trip} />

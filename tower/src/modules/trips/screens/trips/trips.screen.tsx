@@ -1,3 +1,4 @@
+import { tripStageOf } from '@haulnote/contract/trips/trip.rule';
 import { TRIP_STATUSES, type TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group, Text } from '@mantine/core';
@@ -33,7 +34,7 @@ export const TripsScreen = (): ReactNode => {
       title: t('code'),
       render: trip => <TripLink id={trip.id} code={trip.code} />,
     },
-    { title: t('status'), render: trip => <StatusPill status={trip.status} /> },
+    { title: t('status'), render: trip => <StatusPill status={tripStageOf(trip)} /> },
     {
       title: t('driver'),
       render: trip => trip.driverName ?? <Text c="dimmed">{t('anyDriver')}</Text>,
