@@ -116,3 +116,16 @@ test('a site is added once, with a pin that makes sense', async () => {
       { name: 'Depósito', taxId: TAX_ID, pin: { lat: -22.9 } },
     ]);
 });
+
+test('a customer with no tax id and no site takes its first stop, and a namesake does not', async () => {
+  const { admin, addTrip } = await createCarrier(server);
+  const stops = [
+    stopAt(1, 'Maria da Silva', '', 'Rua A, 1', '5555-0101'),
+    stopAt(2, 'Maria da Silva', '', 'Rua B, 2', '5555-0102'),
+    stopAt(3, 'Maria da Silva', '', 'Rua C, 3', ''),
+  ];
+  const { id } = await admin.call(createCustomer, { body: stops[1].customer });
+  const { deliveries } = await addTrip({ deliveries: stops });
+  expect(deliveries.map(({ customerId }) => customerId === id)).toEqual([false, true, false]);
+  expect((await admin.call(listCustomers)).rows).toHaveLength(3);
+});
