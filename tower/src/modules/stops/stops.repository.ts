@@ -4,6 +4,7 @@ import {
   editStop,
   getStop,
   getUnseenEdit,
+  listStops,
   makeNoteStand,
   moveStops,
   reopenStop,
@@ -13,6 +14,7 @@ import { defineRead, defineWrite } from '../../core/repository';
 
 export const stopsRepository = {
   one: defineRead(getStop, ['trips', 'returned-stops']),
+  list: defineRead(listStops, ['trips', 'returned-stops']),
   unseenEdit: defineRead(getUnseenEdit, ['trips', 'returned-stops']),
   destinationTrips: defineRead(listCompanyTrips, []),
   add: defineWrite(addStop),

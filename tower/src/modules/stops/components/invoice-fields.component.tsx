@@ -14,6 +14,7 @@ import { BLANK_INVOICE, BLANK_ITEM, type InvoiceValues } from '../invoice-values
 import { stopFormText } from '../stop-form.locales';
 import type { StopForm } from '../stop-values.rule';
 import { InvoiceDetailFields } from './invoice-detail-fields.component';
+import { KnownInvoiceWarning } from './known-invoice-warning.component';
 
 // An invoice may hold hundreds of items, and most edits touch none of them.
 const MOST_ITEMS_UNASKED = 20;
@@ -150,6 +151,7 @@ export const InvoiceFields = ({ form }: { form: StopForm }): ReactNode => {
                 onClick={() => remove(index)}
               />
             </Group>
+            <KnownInvoiceWarning form={form} index={index} />
             <DetailsAndItems form={form} index={index} />
           </Stack>
         </Card>
