@@ -120,7 +120,7 @@ export const moveStops = defineRoute({
 export const reopenStop = defineRoute({
   method: 'POST',
   path: '/tower/api/deliveries/:id/reopen',
-  summary: 'Set aside the note that resolved a stop, which is pending again',
+  summary: 'Set aside a stop’s standing or late note, so that the stop is to be delivered again',
   access: 'operator',
   params: IdParams,
   body: v.object({ noteId: Id, reason: v.optional(text(), '') }),

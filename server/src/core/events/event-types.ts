@@ -23,7 +23,7 @@ const AUDITED_TYPES = {
   'stop.removed': { changesTrips: true, topics: ['returned-stops'] },
   'stop.cancelled': { changesTrips: true, topics: ['returned-stops'] },
   'stop.reactivated': { changesTrips: true, topics: ['returned-stops'] },
-  'stop.reopened': { changesTrips: true },
+  'stop.reopened': { changesTrips: true, topics: ['returned-stops'] },
   'stop.made_to_stand': { changesTrips: true, topics: ['returned-stops'] },
   'import.created': {},
   'expense.approved': { changesTrips: true, topics: ['expenses'] },

@@ -16,8 +16,14 @@ const loadPendingStops = ({ db }: Transaction, tripId: string): Promise<PendingS
     .selectFrom('deliveries')
     .select([
       'id',
+      // A late note that was set aside while the stop was on this trip may be another trip's.
       sql<boolean>`exists (
-        select from delivery_notes where delivery_id = deliveries.id and trip_id = ${tripId} and flag = 'reopened'
+        select from delivery_notes where delivery_id = deliveries.id and flag = 'reopened' and (
+          trip_id = ${tripId} or exists (
+            select from events
+            where trip_id = ${tripId} and type = 'stop.reopened' and deliveries.id = any(stop_ids)
+          )
+        )
       )`.as('wasReopened'),
       sql<boolean>`exists (
         select from delivery_notes

@@ -14,8 +14,10 @@ const ACTIONS = {
 
 export type MenuAction = (typeof ACTIONS)[keyof typeof ACTIONS][number];
 
-/** `stand` is offered beside the late note that it is about. */
-export type StopAction = MenuAction | 'stand';
+/** These are offered beside the late note that they are about. */
+export type LateNoteDecision = 'stand' | 'setAside';
+
+export type StopAction = MenuAction | LateNoteDecision;
 
 /** What an operator can do with a stop. The lists are constants, which keeps memoised cards still. */
 export const stopActionsFor = (

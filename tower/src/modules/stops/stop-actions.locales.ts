@@ -39,6 +39,10 @@ export const stopActionsText = defineText('towerStopActions', {
       'The stop is closed with this note, which becomes its proof. Your name and reason are kept beside it.',
     standReason: 'Reason',
     'done.stand': 'The note stands',
+    'action.setAside': 'Set it aside',
+    setAsideHint:
+      'The stop is to be delivered again. The note stays as evidence, and can never become its proof.',
+    'done.setAside': 'The note is set aside',
     reasonHint: 'The driver is shown this',
     alreadyRecorded: 'A driver has already recorded {{name}}. The note arrived late.',
     openStop: 'Open the stop',
@@ -83,6 +87,10 @@ export const stopActionsText = defineText('towerStopActions', {
       'A parada é encerrada com este registro, que vira o comprovante. Seu nome e o motivo ficam guardados com ele.',
     standReason: 'Motivo',
     'done.stand': 'Registro validado',
+    'action.setAside': 'Desconsiderar',
+    setAsideHint:
+      'A parada deverá ser entregue de novo. O registro fica guardado, mas nunca poderá virar o comprovante.',
+    'done.setAside': 'Registro desconsiderado',
     reasonHint: 'O motorista verá este texto',
     alreadyRecorded: 'Um motorista já registrou {{name}}. O registro chegou tarde.',
     openStop: 'Abrir a parada',
@@ -127,6 +135,10 @@ export const stopActionsText = defineText('towerStopActions', {
       'La parada se cierra con este registro, que pasa a ser su comprobante. Tu nombre y el motivo se guardan con él.',
     standReason: 'Motivo',
     'done.stand': 'Registro validado',
+    'action.setAside': 'Descartar registro',
+    setAsideHint:
+      'La parada deberá entregarse de nuevo. El registro se conserva, pero nunca podrá ser su comprobante.',
+    'done.setAside': 'Registro descartado',
     reasonHint: 'El conductor verá este texto',
     alreadyRecorded: 'Un conductor ya registró {{name}}. El registro llegó tarde.',
     openStop: 'Abrir la parada',

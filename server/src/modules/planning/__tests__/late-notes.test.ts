@@ -240,3 +240,41 @@ test('a late attempt neither holds up a move nor can be made to stand', async ()
   expect(await makeStand()).toMatchObject({ status: 409, body: { code: 'stop_changed' } });
   expect(await move({ tripId: otherTrip.id })).toMatchObject({ status: 200 });
 });
+
+test.each(TAKINGS)('when %s, a wrong late note can be set aside', async (_, __, take) => {
+  const road = await whileOffline();
+  const { admin, stop, note, read, listed } = road;
+  await take(road);
+  await road.sync();
+  const { tripId, returnReason } = await read();
+  await admin.call(reopenStop, { params: stop, body: { noteId: note.id, reason: 'Wrong shop' } });
+
+  expect(await read()).toMatchObject({
+    status: 'pending',
+    tripId,
+    returnReason,
+    notes: [{ flag: 'reopened' }],
+  });
+  expect(await listed({})).toMatchObject({ lateNoteId: null, receiverName: null });
+  expect(await road.deviations()).toContainEqual(
+    expect.objectContaining({ subjectId: note.id, closingComment: 'Wrong shop' }),
+  );
+  await road.makeStand();
+  await road.sync();
+  expect(await read()).toMatchObject({ status: 'pending', notes: [{ flag: 'reopened' }] });
+});
+
+test('a driver who never heard that a late note was set aside can still end the trip', async () => {
+  const { admin, move, otherTrip: trip, stop, note, bia, sync, read } = await whileOffline();
+  await move({ tripId: trip.id });
+  await sync();
+  await bia.start(trip);
+  await bia.note(trip.deliveries[0]);
+  await admin.call(reopenStop, { params: stop, body: { noteId: note.id, reason: 'Wrong shop' } });
+  expect((await bia.call(getTrip, { params: trip })).notices.at(-1)).toMatchObject({
+    kind: 'reopened',
+    reason: 'Wrong shop',
+  });
+  await bia.end(trip, { knownDeliveryIds: [trip.deliveries[0].id, stop.id] });
+  expect(await read()).toMatchObject({ tripId: null, returnReason: 'reopened' });
+});

@@ -47,11 +47,17 @@ interface StopDetailProps {
 export const StopDetail = ({ stop, tripId, onAction }: StopDetailProps): ReactNode => {
   const t = useText(stopDetailText);
   const actionLabel = useText(stopActionsText);
-  const standButton = (
-    <Button variant="default" size="xs" flex="none" onClick={() => onAction('stand', stop)}>
-      {actionLabel('action.stand')}
+  const decisions = (['stand', 'setAside'] as const).map(decision => (
+    <Button
+      key={decision}
+      variant="default"
+      size="xs"
+      flex="none"
+      onClick={() => onAction(decision, stop)}
+    >
+      {actionLabel(`action.${decision}`)}
     </Button>
-  );
+  ));
   return (
     <Stack gap="xs" mt="xs">
       {stop.restOfId && (
@@ -77,7 +83,7 @@ export const StopDetail = ({ stop, tripId, onAction }: StopDetailProps): ReactNo
             }
           />
           {note === lateNoteOf(stop) && (
-            <Banner tone="unsent" icon={IoTimeOutline} action={standButton}>
+            <Banner tone="unsent" icon={IoTimeOutline} action={decisions}>
               {t('lateNote')}
             </Banner>
           )}

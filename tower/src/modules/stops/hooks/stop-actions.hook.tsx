@@ -3,10 +3,10 @@ import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useRequest } from '../../../shared/hooks/request.hook';
 import { UnsentWarning } from '../../accounts';
+import { LateNoteDialog } from '../components/late-note-dialog.component';
 import { MoveDialog } from '../components/move-dialog.component';
 import { PositionDialog } from '../components/position-dialog.component';
 import { ReopenDialog } from '../components/reopen-dialog.component';
-import { StandDialog } from '../components/stand-dialog.component';
 import { EditStopDialog } from '../components/stop-dialogs.component';
 import { toStopToMove, type StopAction } from '../stop-action.rule';
 import { stopActionsText } from '../stop-actions.locales';
@@ -32,7 +32,8 @@ const ActionDialog = ({
 }: OpenAction & { trip?: Trip; latest?: Delivery; onClose(): void }): ReactNode => {
   const isTripRunning = trip?.status === 'in_progress';
   if (action === 'edit') return <EditStopDialog {...props} isWithDriver={isTripRunning} />;
-  if (action === 'stand') return <StandDialog {...props} />;
+  if (action === 'stand' || action === 'setAside')
+    return <LateNoteDialog {...props} decision={action} />;
   if (action === 'position') return <PositionDialog {...props} />;
   if (action === 'reopen') return <ReopenDialog {...props} isTripRunning={isTripRunning} />;
   const { stop, onClose } = props;

@@ -7,28 +7,37 @@ import { TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.util';
+import type { LateNoteDecision } from '../stop-action.rule';
 import { stopActionsText } from '../stop-actions.locales';
 import { stopsRepository } from '../stops.repository';
 import { NoteDetail } from './note-detail.component';
 
-/** Makes a stop's late note resolve it. */
-export const StandDialog = ({ stop, onClose }: { stop: Delivery; onClose(): void }): ReactNode => {
+const WRITES = { stand: stopsRepository.makeNoteStand, setAside: stopsRepository.reopen };
+
+interface LateNoteDialogProps {
+  stop: Delivery;
+  decision: LateNoteDecision;
+  onClose(): void;
+}
+
+/** Makes a stop's late note resolve it, or sets the note aside. Either takes a reason. */
+export const LateNoteDialog = ({ stop, decision, onClose }: LateNoteDialogProps): ReactNode => {
   const t = useText(stopActionsText);
   const note = lateNoteOf(stop);
   const form = useApiForm({
     initial: { noteId: note?.id ?? '', reason: '' },
     text: stopActionsText,
     check: stopsRepository.makeNoteStand.check,
-    send: body => stopsRepository.makeNoteStand.send({ params: stop, body }),
+    send: body => WRITES[decision].send({ params: stop, body }),
     onDone: () => {
-      showToast(t('done.stand'));
+      showToast(t(`done.${decision}`));
       onClose();
     },
   });
   return (
     <FormDialog
-      title={t('action.stand')}
-      submitLabel={t('action.stand')}
+      title={t(`action.${decision}`)}
+      submitLabel={t(`action.${decision}`)}
       size={760}
       form={form}
       aside={
@@ -44,7 +53,7 @@ export const StandDialog = ({ stop, onClose }: { stop: Delivery; onClose(): void
     >
       <div>
         <Text fw={700}>{stop.customer.name}</Text>
-        <Text c="dimmed">{t('standHint')}</Text>
+        <Text c="dimmed">{t(`${decision}Hint`)}</Text>
       </div>
       {note && <NoteDetail stop={stop} note={note} />}
     </FormDialog>
