@@ -131,6 +131,8 @@ alter table delivery_notes
   add column revision_number integer not null default 0,
   -- The revision that the driver saw was never stored, and `revision_number` is the nearest one.
   add column is_revision_lost boolean not null default false,
+  -- The invoices that left other stops because this note delivered them.
+  add column withdrawn_invoice_ids uuid[] not null default '{}',
   add column invoices jsonb not null default '[]';
 
 update delivery_notes set is_revision_lost = true

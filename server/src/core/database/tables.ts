@@ -216,6 +216,7 @@ export interface DeliveryNotesTable {
     string
   >;
   isRevisionLost: Generated<boolean>;
+  withdrawnInvoiceIds: Generated<string[]>;
   items: ColumnType<
     import('@haulnote/contract/deliveries/note.schema').Note['items'],
     string,

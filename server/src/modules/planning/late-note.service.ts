@@ -57,7 +57,7 @@ export const letNoteStand = async (
     .execute();
   await db.updateTable('deliveryNotes').set({ flag: null }).where('id', '=', noteId).execute();
   await bringBack(tx, stop, tripId);
-  await resolveStop(tx, id, noteId);
+  await resolveStop(tx, id, noteId, { wasDropped: stop.returnReason === 'dropped' });
   await closeLateDeviation(tx, noteId, reason);
   tx.record({
     type: 'stop.made_to_stand',

@@ -43,6 +43,16 @@ export const setStopsAside = async (
     .execute();
 };
 
+/** Drops a locked, pending stop whose goods have all gone to another. */
+export const dropEmptiedStop = async (
+  tx: CompanyTransaction,
+  stop: { id: string; tripId: string | null },
+): Promise<void> => {
+  if (stop.tripId) return returnStops(tx, stop.tripId, [stop.id], 'dropped');
+  await setStopsAside(tx, [stop.id], 'dropped');
+  recordForEachTrip(tx, 'stops.returned', [stop]);
+};
+
 /** Puts locked stops on locked, open trips. */
 export const placeStops = async (
   tx: CompanyTransaction,

@@ -1,6 +1,7 @@
 import type { DeliveryStatus } from '@haulnote/contract/deliveries/delivery.schema';
 import type { CompanyTransaction } from '../../core/transaction';
-import { addRest, takeBackRest, withdrawDeliveredInvoices, type SignedStop } from './rest.service';
+import { restoreWithdrawnInvoices, withdrawDeliveredInvoices } from './moved-invoices.service';
+import { addRest, takeBackRest, type SignedStop } from './rest.service';
 import { loadRevisions } from './revisions.query';
 import { showing } from './revisions.service';
 import { refreshInvoiceResults } from './stop-invoices.service';
@@ -42,11 +43,12 @@ export const resolveStop = async (
   tx: CompanyTransaction,
   stopId: string,
   noteId: string,
+  { wasDropped = false } = {},
 ): Promise<void> => {
   const stop = await loadSignedStop(tx, stopId, noteId);
   await show(tx, stop.signed, stop.outcome);
-  if (stop.signed === stop.newest) return;
-  await withdrawDeliveredInvoices(tx, stop);
+  if (stop.signed === stop.newest && !wasDropped) return;
+  await withdrawDeliveredInvoices(tx, stop, wasDropped ? [] : stop.newest.invoices);
   await addRest(tx, stop);
 };
 
@@ -59,4 +61,5 @@ export const unresolveStop = async (
   const stop = await loadSignedStop(tx, stopId, noteId);
   await show(tx, stop.newest, 'pending');
   await takeBackRest(tx, stop);
+  await restoreWithdrawnInvoices(tx, stop);
 };

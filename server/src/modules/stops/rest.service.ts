@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { restToDeliver, withoutRest } from '@haulnote/contract/deliveries/revision.rule';
 import { sql } from 'kysely';
-import { isAnyOf } from '../../core/database/database';
 import type { CompanyTransaction } from '../../core/transaction';
-import { returnStops, setStopsAside } from './place-stops.service';
+import { dropEmptiedStop } from './place-stops.service';
 import { loadRevisions } from './revisions.query';
 import { appendRevisions, insertFirstRevisions } from './revisions.service';
 import { recordForEachTrip } from './stop-events.service';
@@ -46,18 +45,6 @@ export const addRest = async (
   recordForEachTrip(tx, 'stops.rest_added', [rest]);
 };
 
-const removeInvoices = async (
-  tx: CompanyTransaction,
-  stopIds: readonly string[],
-  isRemoved: (invoiceId: string) => boolean,
-): Promise<void> => {
-  const revisionsOf = await loadRevisions(tx.db, stopIds);
-  const changed = stopIds
-    .map(id => revisionsOf(id)[0])
-    .map(newest => ({ ...newest, invoices: newest.invoices.filter(({ id }) => !isRemoved(id)) }));
-  await appendRevisions(tx, changed);
-};
-
 /**
  * A reopened stop shows its newest revision, which holds the rest's goods too. So a rest that nobody
  * has touched is emptied and dropped. One that was edited, dropped or signed for keeps its goods,
@@ -81,49 +68,7 @@ export const takeBackRest = async (
   if (!rest.isUntouched)
     return appendRevisions(tx, [{ ...newest, invoices: withoutRest(signed, newest) }]);
 
-  await removeInvoices(tx, [rest.id], () => true);
-  if (rest.tripId) return returnStops(tx, rest.tripId, [rest.id], 'dropped');
-  await setStopsAside(tx, [rest.id], 'dropped');
-  recordForEachTrip(tx, 'stops.returned', [rest]);
-};
-
-/** An invoice that the office moved to another stop while it was being delivered here leaves that stop. */
-export const withdrawDeliveredInvoices = async (
-  tx: CompanyTransaction,
-  { signed, newest }: SignedStop,
-): Promise<void> => {
-  const { db } = tx;
-  const delivered = await db
-    .selectFrom('stopInvoices')
-    .select('invoiceId')
-    .where(eb => eb.and({ deliveryId: signed.deliveryId, outcome: 'delivered' }))
-    .execute();
-  const movedIds = delivered
-    .map(({ invoiceId }) => invoiceId)
-    .filter(id => newest.invoices.every(kept => kept.id !== id));
-  if (movedIds.length === 0) return;
-
-  const carrying = db
-    .selectFrom('stopInvoices')
-    .select('deliveryId')
-    .where(isAnyOf('invoiceId', movedIds))
-    .where('isShown', '=', true);
-  const offering = db
-    .selectFrom('deliveries')
-    .where('status', '=', 'pending')
-    .where('id', 'in', carrying);
-  await db
-    .selectFrom('trips')
-    .select('id')
-    .where('id', 'in', offering.select('tripId'))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  const stops = await offering.select(['id', 'tripId']).orderBy('id').forNoKeyUpdate().execute();
-  await removeInvoices(
-    tx,
-    stops.map(({ id }) => id),
-    id => movedIds.includes(id),
-  );
-  recordForEachTrip(tx, 'stops.updated', stops);
+  const [revision] = (await loadRevisions(tx.db, [rest.id]))(rest.id);
+  await appendRevisions(tx, [{ ...revision, invoices: [] }]);
+  await dropEmptiedStop(tx, rest);
 };

@@ -18,8 +18,10 @@ import { search } from '@haulnote/contract/search/search.route';
 import { getTrip } from '@haulnote/contract/trips/trip.route';
 import { expect, test } from 'vitest';
 import { createApiClient } from '../../../../../dev/api-client';
+import { drawSignature } from '../../../../../dev/demo/pictures';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { noteBody, plannedStop } from '../../../../../test/support/records';
+import { stopActions } from '../../../../../test/support/stop-actions';
 import { serverForSuite } from '../../../../../test/support/suite';
 
 const server = await serverForSuite();
@@ -277,4 +279,14 @@ test('a driver who never heard that a late note was set aside can still end the 
   });
   await bia.end(trip, { knownDeliveryIds: [trip.deliveries[0].id, stop.id] });
   expect(await read()).toMatchObject({ tripId: null, returnReason: 'reopened' });
+});
+
+test('a stop that was dropped and typed anew is not delivered twice once its note stands', async () => {
+  const { admin, otherTrip, move, sync, note, makeStand, driver } = await whileOffline();
+  await move('dropped');
+  const retyped = await stopActions(admin).add(otherTrip, 1);
+  const signatureKey = await driver.upload(await drawSignature(1));
+  await sync({ ...note, outcome: 'delivered', occurrenceCode: null, items: [], signatureKey });
+  await makeStand();
+  expect(await admin.call(getStop, { params: retyped })).toMatchObject({ returnReason: 'dropped' });
 });

@@ -5,6 +5,7 @@ import { search } from '@haulnote/contract/search/search.route';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { noteBody, plannedStop } from '../../../../../test/support/records';
+import { withMoreRice } from '../../../../../test/support/stop-actions';
 import { serverForSuite } from '../../../../../test/support/suite';
 
 const server = await serverForSuite();
@@ -131,6 +132,40 @@ test('an invoice that was moved to another stop while it was signed for leaves t
     ['1001'],
     ['72'],
   ]);
+});
+
+test('such an invoice is to be delivered again when its note is set aside', async () => {
+  const { seen, edit, sign, reopen, stops } = await onTheRoad([
+    plannedStop(1),
+    stopWith(2, invoiceOf('72', 1)),
+  ]);
+  const [first, second] = seen;
+  await edit(first, { invoices: [] });
+  await edit(second, { invoices: [...second.invoices, ...plannedStop(1).invoices] });
+  await reopen(first, await sign(first));
+  expect(await stops()).toMatchObject([
+    { status: 'pending', invoices: [{ number: '1001' }] },
+    { status: 'pending', invoices: [{ number: '72' }] },
+  ]);
+});
+
+test('nobody is sent to a stop whose only invoice was signed for elsewhere', async () => {
+  const { seen, edit, sign, stops } = await onTheRoad([plannedStop(1), plannedStop(2)]);
+  const [first, second] = seen;
+  await edit(second, { invoices: [] });
+  await edit(first, { invoices: [...first.invoices, ...plannedStop(2).invoices] });
+  await sign(first);
+  await sign(second);
+  expect(await stops()).toMatchObject([{ status: 'delivered' }, { status: 'delivered' }]);
+});
+
+test('only the goods that were signed for leave the other stop', async () => {
+  const { seen, edit, sign, stops } = await onTheRoad([plannedStop(1), stopWith(2)]);
+  const [first, second] = seen;
+  await edit(first, { invoices: [] });
+  await edit(second, withMoreRice(plannedStop(1)));
+  await sign(first);
+  expect(goodsOf((await stops())[1])).toEqual(['1001: -/40 Rice 5 kg, 0.00']);
 });
 
 test.each([
