@@ -1,3 +1,4 @@
+import { shortInvoicesOf } from '@haulnote/presentation/planning/short-invoices.util';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { stageOfSummary } from '@haulnote/contract/planning/stop.rule';
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
@@ -34,5 +35,6 @@ export const stopColumns = (language: Language): ExportColumn<StopSummary>[] => 
     { title: t('occurrence'), value: stop => stop.occurrenceLabel },
     { title: t('receiver'), value: stop => stop.receiverName },
     { title: t('receiverDoc'), value: stop => stop.receiverDoc },
+    { title: t('shortInvoices'), value: stop => shortInvoicesOf(stop, term) },
   ];
 };

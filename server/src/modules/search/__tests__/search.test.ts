@@ -3,6 +3,7 @@ import { search } from '@haulnote/contract/search/search.route';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { accessKeyOf, plannedStop } from '../../../../../test/support/records';
+import { refusingTelevisions, stopOfTwoShippers } from '../../../../../test/support/shippers';
 import { serverForSuite } from '../../../../../test/support/suite';
 
 const server = await serverForSuite();
@@ -88,4 +89,13 @@ test('the list of deliveries pages without a gap, and its export follows its fil
       /2027-01-05 08:00:00.*RJ-0412.*48213.*1250\.50.*Delivered.*Ana Conceição/,
     ),
   ]);
+});
+
+test('an export says which of a stop’s invoices was refused', async () => {
+  const { admin, driver, addTrip } = await createCarrier(server);
+  const trip = await addTrip({ deliveries: [stopOfTwoShippers()] });
+  await driver.start(trip);
+  await driver.deliver(trip.deliveries[0], refusingTelevisions(trip.deliveries[0]));
+  const file = await admin.fetch(exportStops, { query: {} });
+  expect((await file.text()).trim()).toMatch(/"48213, 48214, 7781".*Partial.*,7781: Refused$/);
 });
