@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { withOutcome } from '@haulnote/contract/deliveries/delivery.rule';
+import { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { revisionOf } from '@haulnote/contract/deliveries/revision.rule';
 import { isResolved } from '@haulnote/contract/trips/trip.rule';
+import * as v from 'valibot';
 import { starterOccurrences } from '../../server/src/modules/company/starter-occurrences.locales';
 import { now, plannedStopWithInvoices } from '../support/records';
 
@@ -56,7 +58,7 @@ export const createMemoryState = () => {
 
   const readTrip = ({ id }) => {
     const trip = trips.get(id);
-    const deliveries = trip.deliveries.map(withOutcome);
+    const deliveries = trip.deliveries.map(stop => v.parse(Delivery, withOutcome(stop)));
     return {
       ...trip,
       deliveries,

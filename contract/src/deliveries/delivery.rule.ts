@@ -40,6 +40,7 @@ const isWitnessed = (itemId: string, { isRevisionLost, outcome, items }: Note): 
 /** The invoices that any of a stop's notes is about, with the results and quantities that it gives. */
 export const invoicesOfNote = (stop: Pick<Delivery, 'id' | 'invoices'>, note: Note): Invoice[] =>
   (note.revision ?? stop).invoices.map(invoice => ({
+    stubRequired: false,
     ...invoice,
     ...invoiceResultOf(invoice, note),
     ...(note.isRevisionLost && note.outcome !== 'refused' && { outcome: null }),

@@ -38,12 +38,12 @@ export const Invoice = v.object({
   deliveryId: v.string(),
   items: v.array(Item),
   /** The company or the shipper wants a photo of its signed stub. */
-  stubRequired: v.optional(v.boolean()),
+  stubRequired: v.optional(v.boolean(), false),
   /** These come from the note that stands, and are null without one. */
-  outcome: v.nullish(v.picklist(RESOLVING_OUTCOMES)),
-  occurrenceCode: v.nullish(v.string()),
-  occurrenceLabel: v.nullish(v.string()),
-  stubKey: v.nullish(v.string()),
+  outcome: v.nullish(v.picklist(RESOLVING_OUTCOMES), null),
+  occurrenceCode: v.nullish(v.string(), null),
+  occurrenceLabel: v.nullish(v.string(), null),
+  stubKey: v.nullish(v.string(), null),
 });
 export type Invoice = v.InferOutput<typeof Invoice>;
 
@@ -54,12 +54,12 @@ export const Delivery = v.object({
   sequence: v.number(),
   status: v.picklist(DELIVERY_STATUSES),
   customerId: v.string(),
-  siteId: v.optional(v.string()),
+  siteId: v.nullish(v.string(), null),
   ...StopRevision.entries,
   customer: Customer,
   invoices: v.array(Invoice),
   /** The stop whose note left these goods still to deliver. */
-  restOfId: v.nullish(v.string()),
+  restOfId: v.nullish(v.string(), null),
   /** In the order that they arrived. */
   notes: v.array(Note),
 });

@@ -159,17 +159,17 @@ export const Note = v.object({
   attachments: v.array(Attachment),
   items: v.array(v.object({ id: v.string(), deliveredQuantity: v.string() })),
   /** As the driver listed them. `invoiceResultOf` gives the result of any invoice, listed or not. */
-  invoices: v.optional(v.array(NoteInvoice)),
+  invoices: v.optional(v.array(NoteInvoice), []),
   /** The revision that it is about, unless that is the one which its stop shows. */
-  revision: v.nullish(StopRevision),
+  revision: v.nullish(StopRevision, null),
   /** Release 1.0.0 kept no revisions, so the goods that such a note is about may be unknown. */
-  isRevisionLost: v.optional(v.boolean()),
+  isRevisionLost: v.optional(v.boolean(), false),
   /** In the order that they arrived. */
-  additions: v.optional(v.array(NoteAddition)),
-  madeToStand: v.nullish(MadeToStand),
+  additions: v.optional(v.array(NoteAddition), []),
+  madeToStand: v.nullish(MadeToStand, null),
   /** As they were named when the note arrived. */
-  driverName: v.nullish(v.string()),
-  tripCode: v.nullish(v.string()),
+  driverName: v.nullish(v.string(), null),
+  tripCode: v.nullish(v.string(), null),
 });
 export type Note = v.InferOutput<typeof Note>;
 

@@ -41,11 +41,11 @@ export const RevisionInvoice = v.object({
   accessKey: v.string(),
   totalValue: v.string(),
   issuedAt: NullableString,
-  shipper: v.nullish(Shipper),
-  series: v.nullish(v.string()),
-  weightKg: v.nullish(v.string()),
-  volumes: v.nullish(v.number()),
-  remark: v.nullish(v.string()),
+  shipper: v.nullish(Shipper, null),
+  series: v.nullish(v.string(), null),
+  weightKg: v.nullish(v.string(), null),
+  volumes: v.nullish(v.number(), null),
+  remark: v.nullish(v.string(), null),
   items: v.array(RevisionItem),
 });
 export type RevisionInvoice = v.InferOutput<typeof RevisionInvoice>;
@@ -53,16 +53,16 @@ export type RevisionInvoice = v.InferOutput<typeof RevisionInvoice>;
 /** All that a driver is shown of a stop at one time. A `Delivery` can stand wherever one is read. */
 export const StopRevision = v.object({
   /** Names the revision. It is null for a stop's first. */
-  editedAt: v.nullish(v.string()),
+  editedAt: v.nullish(v.string(), null),
   customer: RevisionCustomer,
   addressText: v.string(),
-  addressParts: v.nullish(AddressParts),
+  addressParts: v.nullish(AddressParts, null),
   lat: NullableNumber,
   lng: NullableNumber,
   /** The sender's own id. */
-  reference: v.nullish(v.string()),
-  instructions: v.nullish(v.string()),
-  window: v.nullish(DeliveryWindow),
+  reference: v.nullish(v.string(), null),
+  instructions: v.nullish(v.string(), null),
+  window: v.nullish(DeliveryWindow, null),
   invoices: v.array(RevisionInvoice),
 });
 export type StopRevision = v.InferOutput<typeof StopRevision>;

@@ -65,8 +65,8 @@ export const StopSummary = v.object({
   totalValue: v.string(),
   driverName: NullableString,
   /** Its late note, while it is pending and has one. */
-  lateNoteId: v.nullish(v.string()),
-  lateOutcome: v.nullish(v.picklist(RESOLVING_OUTCOMES)),
+  lateNoteId: NullableString,
+  lateOutcome: v.nullable(v.picklist(RESOLVING_OUTCOMES)),
   /** These come from the note that stands, a late note, or else the last attempt since it was planned. */
   recordedAt: NullableString,
   occurrenceLabel: NullableString,

@@ -1,10 +1,18 @@
+import { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import * as v from 'valibot';
 import { FORMAT_VERSION } from '../../../store/persistence/format-version';
 import { migrate, type Migrations } from '../../../store/persistence/migrations';
 import type { Rows } from '../../../store/persistence/rows.service';
 
 /** A step need only make an older trip usable offline: the next pull fetches it afresh. */
-export const TRIP_MIGRATIONS: Migrations = {};
+export const TRIP_MIGRATIONS: Migrations = {
+  // The contract gives each field that format 1 lacks a default.
+  2: (older: Trip) => ({
+    ...older,
+    deliveries: older.deliveries.map(stop => v.parse(Delivery, stop)),
+  }),
+};
 
 const PREFIX = 'trip/';
 

@@ -11,8 +11,12 @@ export const LOST_REVISION: StopRevision = {
   editedAt: null,
   customer: { name: '', taxId: '', phone: '', email: null },
   addressText: '',
+  addressParts: null,
   lat: null,
   lng: null,
+  reference: null,
+  instructions: null,
+  window: null,
   invoices: [],
 };
 

@@ -56,8 +56,8 @@ const revisionFactsOf = (
   stop: Delivery,
 ): Pick<Note, 'revision' | 'missedEdit' | 'isRevisionLost'> =>
   (stop.editedAt ?? null) === (seenEditedAt ?? null)
-    ? { revision: null }
-    : { revision, missedEdit: true, isRevisionLost: !revision };
+    ? { revision: null, isRevisionLost: false }
+    : { revision: revision ?? null, missedEdit: true, isRevisionLost: !revision };
 
 const asNote = (
   item: ItemContent<NotePayload>,
@@ -70,7 +70,7 @@ const asNote = (
     ...asUnreceived(item, driverId),
     ...revisionFactsOf(item.payload, stop),
     occurrenceLabel: labelOf(item.payload),
-    invoices: invoicesOf(item.payload, parts)?.map(each => ({
+    invoices: (invoicesOf(item.payload, parts) ?? []).map(each => ({
       ...each,
       occurrenceLabel: labelOf(each),
     })),
@@ -83,6 +83,10 @@ const asNote = (
     acceptanceMessage: null,
     acceptanceExpiresAt: null,
     acceptedAt: null,
+    additions: [],
+    madeToStand: null,
+    driverName: null,
+    tripCode: null,
   };
 };
 

@@ -35,7 +35,7 @@ export const toStopToMove = (stop: Delivery): StopToMove => ({
   id: stop.id,
   tripId: stop.tripId,
   customerName: stop.customer.name,
-  lateNoteId: lateNoteOf(stop)?.id,
+  lateNoteId: lateNoteOf(stop)?.id ?? null,
 });
 
 export const pathOfStop = ({ id, tripId }: Pick<Delivery, 'id' | 'tripId'>): string =>
