@@ -2,6 +2,7 @@ import { editStop } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import { createCarrier } from '../support/carrier';
 import { plannedStopWithInvoices } from '../support/records';
+import { stopOfTwoShippers } from '../support/shippers';
 import { expect, test } from './support/fixtures';
 import { inspectPhoneScreen } from './support/inspect';
 import { chooseOccurrence, countTaps, onTheRoad } from './support/on-the-road';
@@ -117,6 +118,26 @@ test('Required stubs are photographed one after another, and one is added to the
     second,
     third,
   ]);
+});
+
+test('A stub photo is shared between the invoices of one shipper alone', async ({
+  carrier,
+  phone,
+}) => {
+  const {
+    invoices: [rice, beans, televisions],
+    ...stop
+  } = stopOfTwoShippers();
+  const invoices = [rice, televisions, beans, { ...beans, number: '48215' }];
+  await onTheRoad(carrier, phone, { deliveries: [{ ...stop, invoices }] });
+  await phone.button('Record delivery').click();
+  await phone.button('Photograph the stubs').click();
+  await phone.addPhotos(1, phone.page.getByRole('dialog').locator(phone.button('Take photo')));
+  await phone.button('All of this shipper’s are in it').click();
+  await expect(phone.text('Stub of invoice 7781')).toBeVisible();
+  await expect(phone.button('It is in the last photo')).toHaveCount(0);
+  await phone.button('Skip').click();
+  await expect(phone.text(/48213, 48214, 48215$/)).toBeVisible();
 });
 
 test('A signature for 10 boxes stays one for 10 boxes when the Tower makes them 50', async ({

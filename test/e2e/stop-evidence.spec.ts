@@ -109,3 +109,32 @@ test('A late note is read before its stop is planned again, and an operator make
     notes: [{ madeToStand: { reason: 'The shop confirmed by phone' } }],
   });
 });
+
+test('A typed invoice that a driver has recorded is pointed out, and a wrong late note is set aside', async ({
+  carrier,
+  tower,
+}) => {
+  const [trip, next] = [await carrier.addTrip({ stops: 1 }), await carrier.addTrip({ stops: 0 })];
+  const [stop] = trip.deliveries;
+  await carrier.driver.start(trip);
+  await carrier.admin.call(cancelCompanyTrip, { params: trip, body: {} });
+  await expect(carrier.driver.deliver(stop)).rejects.toThrow('trip_cancelled');
+
+  await tower.visit(`/trips/${next.id}`);
+  await tower.button('Add stop').first().click();
+  await tower.button('Add invoice').click();
+  await tower.field('Invoice number').fill('001.001');
+  await expect(tower.page.getByRole('dialog')).toContainText(
+    /already on a stop for Customer 1\.Late note/,
+  );
+  await inspectPage(tower, 'stop-known-invoice');
+
+  const other = await tower.openTab();
+  await other.visit(`/trips/${trip.id}?stop=${stop.id}`);
+  await other.button('Set it aside').click();
+  await other.field('Reason').fill('Signed at the wrong shop');
+  await inspectPage(other, 'stop-set-aside');
+  await confirm(other, 'Set it aside');
+  await expect(other.text('Set aside by the office')).toBeVisible();
+  await expect(other.button('Make it stand')).toHaveCount(0);
+});
