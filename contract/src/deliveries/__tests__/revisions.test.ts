@@ -9,6 +9,11 @@ const invoice = (id, items, more) => ({
   accessKey: '',
   totalValue: '100.00',
   issuedAt: null,
+  shipper: null,
+  series: null,
+  weightKg: null,
+  volumes: null,
+  remark: null,
   items,
   ...more,
 });
@@ -17,6 +22,11 @@ const revision = (invoices, more) => ({
   addressText: 'Rua A, 1',
   lat: null,
   lng: null,
+  editedAt: null,
+  addressParts: null,
+  reference: null,
+  instructions: null,
+  window: null,
   invoices,
   ...more,
 });
