@@ -92,10 +92,10 @@ test('the list of deliveries pages without a gap, and its export follows its fil
 });
 
 test('an export says which of a stop’s invoices was refused', async () => {
-  const { admin, driver, addTrip } = await createCarrier(server);
-  const trip = await addTrip({ deliveries: [stopOfTwoShippers()] });
-  await driver.start(trip);
-  await driver.deliver(trip.deliveries[0], refusingTelevisions(trip.deliveries[0]));
-  const file = await admin.fetch(exportStops, { query: {} });
+  const other = await createCarrier(server);
+  const mixed = await other.addTrip({ deliveries: [stopOfTwoShippers()] });
+  await other.driver.start(mixed);
+  await other.driver.deliver(mixed.deliveries[0], refusingTelevisions(mixed.deliveries[0]));
+  const file = await other.admin.fetch(exportStops, { query: {} });
   expect((await file.text()).trim()).toMatch(/"48213, 48214, 7781".*Partial.*,7781: Refused$/);
 });
