@@ -2,12 +2,12 @@
 export default {
   background: ['catalog'],
   deliveries: ['catalog', 'sync', 'trips'],
-  expenses: ['catalog', 'sync', 'trips'],
+  expenses: ['catalog', 'closing', 'sync', 'trips'],
   journey: ['catalog', 'sync', 'trips'],
   location: ['catalog'],
   map: ['trips'],
   profile: ['catalog', 'sync'],
   sync: ['catalog'],
   timesheets: ['catalog', 'journey'],
-  trips: ['catalog', 'sync'],
+  trips: ['catalog', 'closing', 'sync'],
 };

@@ -1,9 +1,10 @@
 // The modules that each module may import, through their index.ts. The linter refuses a cycle.
 export default {
   accounts: ['settings', 'vehicles'],
-  audit: ['accounts', 'settings', 'vehicles'],
+  audit: ['accounts', 'deviations', 'settings', 'timesheets', 'vehicles'],
   board: ['accounts', 'map', 'trips'],
   chat: ['accounts', 'media'],
+  closing: ['trips'],
   customers: ['map'],
   deliveries: ['accounts', 'customers', 'stops', 'trips'],
   deviations: ['accounts', 'map', 'media', 'proof', 'stops', 'trips'],

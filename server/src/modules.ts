@@ -5,6 +5,7 @@ import { auditModule } from './modules/audit/audit.module';
 import { authModule } from './modules/auth/auth.module';
 import { boardModule } from './modules/board/board.module';
 import { chatModule } from './modules/chat/chat.module';
+import { closingModule } from './modules/closing/closing.module';
 import { companyModule } from './modules/company/company.module';
 import { customersModule } from './modules/customers/customers.module';
 import { deviationsModule } from './modules/deviations/deviations.module';
@@ -37,6 +38,7 @@ export const MODULES: readonly ServerModule[] = [
   authModule,
   boardModule,
   chatModule,
+  closingModule,
   companyModule,
   customersModule,
   shippersModule,

@@ -17,6 +17,7 @@ const ID_MEANINGS = {
   invoices: 'invoiceId',
   expenses: 'expenseId',
   advances: 'advanceId',
+  payments: 'paymentId',
   deviations: 'deviationId',
   drivers: 'driverId',
   conversations: 'driverId',

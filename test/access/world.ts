@@ -26,6 +26,7 @@ export const createWorld = async (server, word) => {
   });
   const [resolved, pending] = trip.deliveries;
   const advanceId = randomUUID();
+  const paymentId = randomUUID();
 
   await driver.start(trip);
   const note = await driver.note(resolved, { text: word });
@@ -42,6 +43,10 @@ export const createWorld = async (server, word) => {
   await post(admin, '/tower/api/trips/:id/advances', {
     params: trip,
     body: { id: advanceId, driverId: driver.id, amount: '50', note: word },
+  });
+  await post(admin, '/tower/api/trips/:id/payments', {
+    params: trip,
+    body: { id: paymentId, driverId: driver.id, amount: '37.50', currency: 'BRL' },
   });
   await post(admin, '/tower/api/occurrence-types', {
     body: { code: word, label: word, requiresPhoto: false, active: true },
@@ -75,6 +80,7 @@ export const createWorld = async (server, word) => {
       noteId: note.id,
       expenseId: expense.id,
       advanceId,
+      paymentId,
       replacesId: event.id,
       driverId: driver.id,
       vehicleId: vehicle.id,

@@ -18,6 +18,8 @@ import {
 import { getOwnLogbook } from '@haulnote/contract/journey/logbook.route';
 import { sendLocations } from '@haulnote/contract/locations/location.route';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
+import { listFormerTrips } from '@haulnote/contract/settlement/settlement.route';
+import { moneyOfDriver } from '@haulnote/contract/settlement/settlement.rule';
 import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
 import { checkEndOdometer } from '@haulnote/contract/trips/trip.rule';
 import { ApiError, notFound, refuseProblems } from '../../server/src/core/http/api-error';
@@ -95,6 +97,17 @@ export const tripRoutes = state => {
           }))
           .filter(({ events, visits }) => events.length + visits.length > 0),
       ),
+    ),
+    handle(listFormerTrips, ({ actor }) =>
+      [...trips.values()]
+        .filter(trip => !tripsOf(actor).includes(trip))
+        .map(({ id, code, plannedStart, ...trip }) => ({
+          id,
+          code,
+          plannedStart,
+          ...moneyOfDriver(trip, actor.id),
+        }))
+        .filter(({ expenses }) => expenses.length > 0),
     ),
     handle(sendLocations, () => DONE),
 

@@ -2,8 +2,24 @@ import * as v from 'valibot';
 import { searchEntries } from '../core/search.schema';
 import { pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
-import { Day } from '../core/value.schema';
+import { Day, NullableString } from '../core/value.schema';
+import { DEVIATION_KINDS } from '../deviations/deviation.schema';
+import { Expense } from '../expenses/expense.schema';
 import { AUDIT_SUBJECTS } from './audit-action';
+
+/** What names and finds a line's record, where its label and id do not. */
+const RecordDetails = v.partial(
+  v.object({
+    expense: v.pick(Expense, ['category', 'amount', 'currency', 'date']),
+    deviationKind: v.picklist(DEVIATION_KINDS),
+    /** A site's customer, or a journey event's driver. */
+    ownerId: v.string(),
+    at: v.string(),
+    /** The text that finds it in its list. */
+    listedAs: v.string(),
+  }),
+);
+export type RecordDetails = v.InferOutput<typeof RecordDetails>;
 
 export const CompanyAuditEntry = v.object({
   id: v.number(),
@@ -13,6 +29,8 @@ export const CompanyAuditEntry = v.object({
   action: v.string(),
   subjectId: v.string(),
   subjectLabel: v.string(),
+  tripId: NullableString,
+  record: RecordDetails,
   changes: v.record(v.string(), v.object({ from: v.unknown(), to: v.unknown() })),
 });
 export type CompanyAuditEntry = v.InferOutput<typeof CompanyAuditEntry>;

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { LIMITS } from '../core/limits';
 import { Email, NullableNumber, NullableString } from '../core/value.schema';
 import { LANGUAGES } from '../core/language';
+import { CategoryLimits } from '../expenses/expense.schema';
 
 export const STAFF_ROLES = ['operator', 'admin'] as const;
 export type Role = 'driver' | (typeof STAFF_ROLES)[number];
@@ -44,6 +45,7 @@ export const Company = v.object({
   timeZone: v.string(),
   language: v.picklist(LANGUAGES),
   expenseLimit: v.string(),
+  categoryLimits: v.optional(CategoryLimits),
   drivingRules: v.picklist(DRIVING_RULES),
   /** Every invoice needs a photo of its signed stub. A shipper can also require that of its own. */
   requiresStubs: v.optional(v.boolean()),

@@ -32,27 +32,31 @@ export const ClosingLine = v.object({
 });
 export type ClosingLine = v.InferOutput<typeof ClosingLine>;
 
-const Counts = v.pipe(v.array(Quantity), v.nonEmpty());
+export const Count = v.object({
+  description: v.string(),
+  unit: v.string(),
+  expected: v.string(),
+  received: v.string(),
+});
+export type Count = v.InferOutput<typeof Count>;
 
-const changesOfLines = <From extends v.GenericSchema, To extends v.GenericSchema>(
-  from: From,
-  to: To,
-) =>
+const Quantities = v.pipe(v.array(Quantity), v.nonEmpty());
+
+const eachOnce = <Line extends { key: string }>(line: v.GenericSchema<Line>) =>
   v.pipe(
-    v.array(v.object({ key: text(), from, to })),
-    v.check(
-      lines => new Set(lines.map(line => (line as { key: string }).key)).size === lines.length,
-    ),
+    v.array(line),
+    v.check(lines => new Set(lines.map(({ key }) => key)).size === lines.length),
   );
 
 /** `from` is what the operator saw, so that nobody overwrites a colleague's count unawares. */
 export const NewCheckIns = v.object({
-  lines: changesOfLines(v.nullable(Counts), Counts),
+  lines: eachOnce(v.object({ key: text(), from: v.nullable(Quantities), to: Quantities })),
   comment: orNull(text(LIMITS.freeText)),
 });
 export type NewCheckIns = v.InferOutput<typeof NewCheckIns>;
 
-export const NewDecisions = v.object({
-  lines: changesOfLines(DestinationOrNone, DestinationOrNone),
+export const NewDecision = v.object({
+  lines: eachOnce(v.object({ key: text(), from: DestinationOrNone })),
+  to: DestinationOrNone,
 });
-export type NewDecisions = v.InferOutput<typeof NewDecisions>;
+export type NewDecision = v.InferOutput<typeof NewDecision>;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { Count } from '../closing/closing.schema';
 import { ARRIVAL_SOURCES } from '../arrivals/arrival.schema';
 import { NullableNumber, NullableString } from '../core/value.schema';
 import { Delivery } from '../deliveries/delivery.schema';
@@ -25,6 +26,8 @@ export const DEVIATION_KINDS = [
   'partial',
   'attempted',
   'handed_back',
+  'goods_difference',
+  'stub_not_returned',
   'unseen_stop',
   'unseen_edit',
   'driving_breach',
@@ -52,7 +55,11 @@ const DeviationContext = v.partial(
     lat: NullableNumber,
     lng: NullableNumber,
     odometer: v.number(),
-    /** The company's expense limit at the time. */
+    /** What differed at a check-in, with the operator's words. */
+    invoiceNumber: v.string(),
+    counts: v.array(Count),
+    comment: NullableString,
+    /** The limit of the expense's category at the time. */
     limit: v.string(),
     currency: v.string(),
     /** The driving-time rule that was broken. */

@@ -1,7 +1,12 @@
 import Big from 'big.js';
+import type { Company } from '../auth/auth.schema';
 import type { Problems } from '../core/problem';
-import type { Trip } from '../trips/trip.schema';
-import type { NewExpense } from './expense.schema';
+import {
+  EXPENSE_CATEGORIES,
+  type ExpenseCategory,
+  type LimitFields,
+  type NewExpense,
+} from './expense.schema';
 
 const AMOUNT = { min: '0.01', max: '100000' };
 
@@ -20,16 +25,14 @@ export const checkExpense = ({
   return problems;
 };
 
-export const isOverLimit = (amount: string, limit: string): boolean => Big(amount).gt(limit);
+type Limits = Pick<Company, 'expenseLimit' | 'categoryLimits'>;
 
-/** The latest reading, not the highest, so that one mistyped figure is not offered ever after. */
-export const lastKnownOdometer = ({
-  startOdometer,
-  endOdometer,
-  expenses,
-}: Pick<Trip, 'startOdometer' | 'endOdometer' | 'expenses'>): number | null =>
-  endOdometer ??
-  expenses.reduce(
-    (last, { odometer, reviewStatus }) => (reviewStatus === 'rejected' ? last : (odometer ?? last)),
-    startOdometer,
-  );
+export const limitOf = (company: Limits, category: ExpenseCategory | ''): string =>
+  (category && company.categoryLimits?.[category]) || company.expenseLimit;
+
+export const limitFieldsOf = ({ categoryLimits }: Limits): LimitFields =>
+  Object.fromEntries(
+    EXPENSE_CATEGORIES.map(category => [category, categoryLimits?.[category] ?? null]),
+  ) as LimitFields;
+
+export const isOverLimit = (amount: string, limit: string): boolean => Big(amount).gt(limit);

@@ -27,7 +27,14 @@ export const EXPENSE_CATEGORIES = [
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
 /** A category that is not listed has the company's general limit. */
-export type CategoryLimits = Partial<Record<ExpenseCategory, string>>;
+export const CategoryLimits = v.object(
+  v.entriesFromList(EXPENSE_CATEGORIES, v.optional(v.string())),
+);
+export type CategoryLimits = v.InferOutput<typeof CategoryLimits>;
+
+/** The same, as an administrator edits them. */
+export const LimitFields = v.object(v.entriesFromList(EXPENSE_CATEGORIES, v.nullable(Money)));
+export type LimitFields = v.InferOutput<typeof LimitFields>;
 
 export const PAYERS = ['driver', 'company'] as const;
 export type Payer = (typeof PAYERS)[number];
@@ -87,3 +94,7 @@ export const Advance = v.object({
   createdAt: v.string(),
 });
 export type Advance = v.InferOutput<typeof Advance>;
+
+/** Money that changed hands to settle a balance. Above zero the driver paid it; below, the company did. */
+export const Payment = v.object({ ...v.omit(Advance, ['note']).entries, authorName: v.string() });
+export type Payment = v.InferOutput<typeof Payment>;

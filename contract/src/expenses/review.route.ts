@@ -1,16 +1,24 @@
 import * as v from 'valibot';
-import { seenValuesOf } from '../core/edit.rule';
+import { editSchemaOf, seenValuesOf } from '../core/edit.rule';
 import { exportEntries } from '../core/export.schema';
 import { LIMITS } from '../core/limits';
 import { pageEntries, pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Day, Done, Id, IdParams, NullableString, requiredText, text } from '../core/value.schema';
-import { Expense, EXPENSE_CATEGORIES, ExpenseFacts, REVIEW_STATUSES } from './expense.schema';
+import { TripSummary } from '../trips/trip.schema';
+import {
+  Expense,
+  EXPENSE_CATEGORIES,
+  ExpenseFacts,
+  LimitFields,
+  REVIEW_STATUSES,
+} from './expense.schema';
 
 /** An expense as the Tower sees it. */
 export const CompanyExpense = v.object({
   ...Expense.entries,
   tripCode: v.string(),
+  ...v.pick(TripSummary, ['startedAt', 'endedAt', 'startOdometer', 'endOdometer']).entries,
   vehiclePlate: v.string(),
   driverName: v.string(),
   /** All that the driver entered, once the Tower has corrected it. */
@@ -69,6 +77,24 @@ export const listExpenses = defineRoute({
   reply: pageOf(CompanyExpense),
 });
 
+const ExpenseTotal = v.object({
+  currency: v.string(),
+  count: v.number(),
+  /** It leaves out what was rejected. */
+  total: v.string(),
+  rejected: v.string(),
+});
+export type ExpenseTotal = v.InferOutput<typeof ExpenseTotal>;
+
+export const totalExpenses = defineRoute({
+  method: 'GET',
+  path: '/tower/api/expenses/totals',
+  summary: 'The sum of the expenses that match the filters, in each currency',
+  access: 'operator',
+  query: v.object(filterEntries),
+  reply: v.array(ExpenseTotal),
+});
+
 export const exportExpenses = defineRoute({
   method: 'GET',
   path: '/tower/api/expenses/export',
@@ -103,5 +129,28 @@ export const correctExpense = defineRoute({
   access: 'operator',
   params: IdParams,
   body: ExpenseCorrection,
+  reply: Done,
+});
+
+const Approvals = v.object({
+  expenses: v.pipe(v.array(v.object({ id: Id, from })), v.maxLength(LIMITS.pageSize)),
+});
+export type Approvals = v.InferOutput<typeof Approvals>;
+
+export const approveExpenses = defineRoute({
+  method: 'POST',
+  path: '/tower/api/expenses/approvals',
+  summary: 'Approve all of these expenses, or none if one has changed',
+  access: 'operator',
+  body: Approvals,
+  reply: Done,
+});
+
+export const editExpenseLimits = defineRoute({
+  method: 'PUT',
+  path: '/tower/api/expense-limits',
+  summary: 'Give categories limits of their own, or null for the company’s',
+  access: 'admin',
+  body: editSchemaOf(LimitFields),
   reply: Done,
 });

@@ -7,9 +7,12 @@ import { TRIP_STATUSES, TripSummary } from '../trips/trip.schema';
 import { CompanyTrip, TripDetails } from './company-trip.schema';
 import { PlannedTrip } from './plan.schema';
 
+/** Finished and cancelled trips that the office has yet to close. */
+export const UNCLOSED_STATUSES = ['not_checked_in', 'not_settled'] as const;
+
 export const TripFilter = v.object({
   /** `open` is available or in progress. */
-  status: v.optional(v.picklist([...TRIP_STATUSES, 'open'])),
+  status: v.optional(v.picklist([...TRIP_STATUSES, 'open', ...UNCLOSED_STATUSES])),
   /** Part of a code or a plate. */
   q: v.optional(text()),
   driverId: v.optional(Id),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { defineRoute } from '../core/route';
 import { Done, Id, IdParams, Money, orNull, text } from '../core/value.schema';
+import { Advance, Expense, Payment } from '../expenses/expense.schema';
 
 export const NewAdvance = v.object({
   /** Minted when the form opens, which makes a repeat harmless. */
@@ -41,4 +42,52 @@ export const listSettlingDrivers = defineRoute({
   access: 'operator',
   params: IdParams,
   reply: v.array(SettlingDriver),
+});
+
+const NewPayment = v.object({
+  /** Minted by the caller, which makes a repeat harmless. */
+  id: Id,
+  driverId: Id,
+  /** The balance as the operator saw it. If it has moved, the answer is 409 `balance_changed`. */
+  amount: v.pipe(v.string(), v.regex(/^-?\d{1,13}(\.\d{1,2})?$/, 'not_an_amount')),
+  currency: text(3),
+});
+export type NewPayment = v.InferOutput<typeof NewPayment>;
+
+export const createPayment = defineRoute({
+  method: 'POST',
+  path: '/tower/api/trips/:id/payments',
+  summary: 'Mark a driver’s balance on a trip as settled',
+  access: 'operator',
+  params: IdParams,
+  body: NewPayment,
+  reply: Done,
+});
+
+export const removePayment = defineRoute({
+  method: 'DELETE',
+  path: '/tower/api/payments/:id',
+  summary: 'Reopen a balance that was marked as settled by mistake',
+  access: 'operator',
+  params: IdParams,
+  reply: Done,
+});
+
+/** All that a driver keeps of a trip that went to somebody else. */
+const FormerTrip = v.object({
+  id: v.string(),
+  code: v.string(),
+  plannedStart: v.string(),
+  expenses: v.array(Expense),
+  advances: v.array(Advance),
+  payments: v.array(Payment),
+});
+export type FormerTrip = v.InferOutput<typeof FormerTrip>;
+
+export const listFormerTrips = defineRoute({
+  method: 'GET',
+  path: '/former-trips',
+  summary: 'The driver’s own money on the open and recent trips that were taken from them',
+  access: 'driver',
+  reply: v.array(FormerTrip),
 });

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { Vehicle } from '../auth/auth.schema';
+import { UndeliveredStop } from '../closing/bring-back.schema';
 import { LIMITS } from '../core/limits';
 import {
   Id,
@@ -10,7 +11,7 @@ import {
   placeEntries,
 } from '../core/value.schema';
 import { Delivery } from '../deliveries/delivery.schema';
-import { Advance, Expense } from '../expenses/expense.schema';
+import { Advance, Expense, Payment } from '../expenses/expense.schema';
 import { JourneyEvent } from '../journey/journey.schema';
 import { Notice } from './notice.schema';
 
@@ -50,6 +51,12 @@ export const Trip = v.object({
   journeyEvents: v.array(JourneyEvent),
   expenses: v.array(Expense),
   advances: v.array(Advance),
+  payments: v.optional(v.array(Payment)),
+  /** A driver's trip lacks other drivers' expenses, and has their fuel here. Null if they spent nothing. */
+  litresOfOthers: v.nullish(v.string()),
+  /** A driver's trip has these two for `bringBackOf`. The second holds the keys of the lines that were received in full. */
+  undelivered: v.optional(v.array(UndeliveredStop)),
+  checkedIn: v.optional(v.array(v.string())),
   /** Only a driver's trip has them, oldest first. */
   notices: v.optional(v.array(Notice)),
 });

@@ -23,6 +23,13 @@ export const expenseText = defineText('expense', {
     originalAmount: 'Original amount',
     corrected: 'Corrected',
     readAs: 'Read as {{value}}',
+    doubtTitle: 'Is this right?',
+    'doubt.date': '{{date}} is far from this trip’s dates.',
+    'doubt.odometer': 'The odometer reads {{km}} km, but the trip started at {{start}} km.',
+    'doubt.odometerOfEnded':
+      'The odometer reads {{km}} km, but the trip ran from {{start}} to {{end}} km.',
+    doubtConfirm: 'Yes, save it',
+    doubtCancel: 'Change it',
   },
   pt: {
     title: 'Despesas',
@@ -45,6 +52,13 @@ export const expenseText = defineText('expense', {
     originalAmount: 'Valor original',
     corrected: 'Corrigida',
     readAs: 'Lido como {{value}}',
+    doubtTitle: 'Está certo?',
+    'doubt.date': '{{date}} está longe das datas desta viagem.',
+    'doubt.odometer': 'O hodômetro marca {{km}} km, mas a viagem começou com {{start}} km.',
+    'doubt.odometerOfEnded':
+      'O hodômetro marca {{km}} km, mas a viagem foi de {{start}} a {{end}} km.',
+    doubtConfirm: 'Sim, salvar',
+    doubtCancel: 'Corrigir',
   },
   es: {
     title: 'Gastos',
@@ -67,5 +81,12 @@ export const expenseText = defineText('expense', {
     originalAmount: 'Importe original',
     corrected: 'Corregido',
     readAs: 'Leído como {{value}}',
+    doubtTitle: '¿Es correcto?',
+    'doubt.date': '{{date}} queda lejos de las fechas de este viaje.',
+    'doubt.odometer': 'El odómetro marca {{km}} km, pero el viaje empezó con {{start}} km.',
+    'doubt.odometerOfEnded':
+      'El odómetro marca {{km}} km, pero el viaje fue de {{start}} a {{end}} km.',
+    doubtConfirm: 'Sí, guardar',
+    doubtCancel: 'Corregir',
   },
 });

@@ -20,8 +20,17 @@ const sumLines =
       .filter(sum => sum !== 'rejected' || Number(account.rejected) > 0)
       .map(sum => ({ label: t(sum), value: format.money(account[sum], account.currency) }));
 
-/** The two sums whose difference is the balance. */
-export const balanceLines = sumLines('advanced', 'paidByDriver');
+/** A payment, or their sum, by who made it. */
+export const paymentLine = (amount: string, currency: string, t: Words, format: Format): Line => ({
+  label: t(amount.startsWith('-') ? 'paidOut' : 'handedIn'),
+  value: format.money(amount.replace('-', ''), currency),
+});
+
+/** The sums that give the balance. */
+export const balanceLines = (account: Account, t: Words, format: Format): Line[] => [
+  ...sumLines('advanced', 'paidByDriver')(account, t, format),
+  ...(Number(account.settled) ? [paymentLine(account.settled, account.currency, t, format)] : []),
+];
 
 const costLines = sumLines('paidByCompany', 'total', 'rejected');
 

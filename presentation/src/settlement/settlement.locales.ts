@@ -17,6 +17,10 @@ export const settlementText = defineText('settlement', {
     even: 'Nothing is owed',
     unreviewed_one: '{{count}} expense awaits review, so the balance may change.',
     unreviewed_other: '{{count}} expenses await review, so the balance may change.',
+    settled: 'Settled',
+    reopened: 'The figures changed after this was settled.',
+    handedIn: 'Handed in by the driver',
+    paidOut: 'Paid back to the driver',
   },
   pt: {
     title: 'Acerto da viagem',
@@ -34,6 +38,10 @@ export const settlementText = defineText('settlement', {
     even: 'Nada a acertar',
     unreviewed_one: '{{count}} despesa aguarda análise, e o saldo pode mudar.',
     unreviewed_other: '{{count}} despesas aguardam análise, e o saldo pode mudar.',
+    settled: 'Acertado',
+    reopened: 'Os valores mudaram depois do acerto.',
+    handedIn: 'Devolvido pelo motorista',
+    paidOut: 'Reembolsado ao motorista',
   },
   es: {
     title: 'Liquidación del viaje',
@@ -51,5 +59,9 @@ export const settlementText = defineText('settlement', {
     even: 'Nada que liquidar',
     unreviewed_one: '{{count}} gasto espera revisión, así que el saldo puede cambiar.',
     unreviewed_other: '{{count}} gastos esperan revisión, así que el saldo puede cambiar.',
+    settled: 'Liquidado',
+    reopened: 'Las cifras cambiaron después de la liquidación.',
+    handedIn: 'Devuelto por el conductor',
+    paidOut: 'Reembolsado al conductor',
   },
 });

@@ -42,6 +42,7 @@ export const expensesText = defineText('expenses', {
     afterEnd: 'Distance and averages appear when the trip ends.',
     done: 'Done',
     'outbox.expense': 'Expense',
+    formerTrip: 'This trip went to another driver. The money below is yours alone.',
   },
   pt: {
     add: 'Adicionar despesa',
@@ -85,6 +86,7 @@ export const expensesText = defineText('expenses', {
     afterEnd: 'A distância e as médias aparecem quando a viagem termina.',
     done: 'Concluir',
     'outbox.expense': 'Despesa',
+    formerTrip: 'Esta viagem passou a outro motorista. Os valores abaixo são só os seus.',
   },
   es: {
     add: 'Añadir gasto',
@@ -126,5 +128,6 @@ export const expensesText = defineText('expenses', {
     afterEnd: 'La distancia y los promedios aparecen al terminar el viaje.',
     done: 'Listo',
     'outbox.expense': 'Gasto',
+    formerTrip: 'Este viaje pasó a otro conductor. Las cifras de abajo son solo las tuyas.',
   },
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { LANGUAGES } from '../../core/language';
-import { lastKnownOdometer } from '../expense.rule';
+import { lastKnownOdometer } from '../doubt.rule';
 import { readTypedExpense, toTypedExpense } from '../typed-expense.rule';
 
 const FUEL = {

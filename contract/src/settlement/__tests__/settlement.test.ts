@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { PAYERS, REVIEW_STATUSES } from '../../expenses/expense.schema';
-import { debtOf, settle } from '../settlement.rule';
+import { debtOf, moneyOfDriver, settle } from '../settlement.rule';
 
 const TRIP = { startOdometer: 12_000, endOdometer: 12_300, advances: [], expenses: [] };
 const entry = (amount, fields = {}) => ({
@@ -78,8 +78,8 @@ test('every cent is in one sum, of its own driver and currency', () => {
 test('the phone, which holds one driver’s records in another order, settles as the Tower does', () => {
   fc.assert(
     fc.property(anyEntries, anyEntries, (advances, expenses) => {
-      const onPhone = entries => entries.filter(({ driverId }) => driverId === 'ana').reverse();
-      const phoneTrip = { ...TRIP, advances: onPhone(advances), expenses: onPhone(expenses) };
+      const reversed = { advances: advances.toReversed(), expenses: expenses.toReversed() };
+      const phoneTrip = { ...TRIP, ...moneyOfDriver(reversed, 'ana') };
       expect(settle(phoneTrip, 'ana', 'BRL').accounts).toEqual(
         settle({ ...TRIP, advances, expenses }, 'ana', 'BRL').accounts,
       );

@@ -5,6 +5,7 @@ import type { Database } from '../../core/database/database';
 import { withinDays } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
 import { hasWords } from '../../shared/has-words.query';
+import { RECORD_DETAILS } from './record-details.query';
 
 export const pageAuditEntries = async (
   db: Database,
@@ -19,6 +20,7 @@ export const pageAuditEntries = async (
   const entries = db
     .selectFrom('events')
     .select(['id', 'at', 'actorName', 'type as action', 'subjectId', 'subjectLabel', 'changes'])
+    .select(['tripId', RECORD_DETAILS.as('record')])
     .where('companyId', '=', companyId)
     .where(eb => eb.ref('isAudited'))
     .where(withinDays('at', days, timeZone))

@@ -12,6 +12,7 @@ export const loadCompany = (db: Database, companyId: string): Promise<Company> =
       'timeZone',
       'language',
       'expenseLimit',
+      'categoryLimits',
       'drivingRules',
       'requiresStubs',
       'stubIsSignature',

@@ -5,7 +5,7 @@ import { starterOccurrences } from './starter-occurrences.locales';
 /** Adds a company with the starter occurrences in its language, and gives its id. */
 export const insertCompany = async (
   db: Database,
-  company: Omit<Company, 'id'> & { id?: string },
+  company: Omit<Company, 'id' | 'categoryLimits'> & { id?: string },
 ): Promise<string> => {
   const { id } = await db
     .insertInto('companies')

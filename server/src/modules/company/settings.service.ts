@@ -19,10 +19,15 @@ const hasAmounts = async ({ db, companyId }: Transaction): Promise<boolean> => {
   return rows.length > 0;
 };
 
+const loadSettings = async ({ db, companyId }: Transaction): Promise<CompanyFields> => {
+  const { categoryLimits: _, ...settings } = await loadCompany(db, companyId);
+  return settings;
+};
+
 export const editCompany = async (tx: Transaction, edit: Edit<CompanyFields>): Promise<void> => {
   const { db, companyId } = tx;
   await lockCompany(tx);
-  const before = await loadCompany(db, companyId);
+  const before = await loadSettings(tx);
   const changes = changesOf<CompanyFields>(before, edit);
   if (!changes) return;
   if (changes.timeZone && !(await isTimeZone(db, changes.timeZone)))
@@ -33,7 +38,7 @@ export const editCompany = async (tx: Transaction, edit: Edit<CompanyFields>): P
   // Each invoice on a phone says whether it needs a stub, so the open trips are sent again.
   const otherTripIds = 'requiresStubs' in changes ? await lockOpenTrips(tx, sql.lit(true)) : [];
   await db.updateTable('companies').set(changes).where('id', '=', companyId).execute();
-  const after = await loadCompany(db, companyId);
+  const after = await loadSettings(tx);
   tx.record({
     type: 'company.updated',
     subjectId: companyId,

@@ -1,2 +1,2 @@
-export { closeLateDeviation } from './closing.service';
+export { closeLateDeviation, recordClosing } from './closing.service';
 export { raiseDeviation, type NewDeviation } from './raise-deviation.service';

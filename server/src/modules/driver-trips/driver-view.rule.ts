@@ -1,4 +1,5 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { moneyOfDriver } from '@haulnote/contract/settlement/settlement.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 
 type NestedKey<Shape> = {
@@ -26,9 +27,10 @@ export const driverViewOfTrip = (trip: Trip, driverId: string): Trip => {
     vehicle: trip.vehicle,
     deliveries: trip.deliveries.map(driverViewOfStop),
     journeyEvents: trip.journeyEvents.filter(isOwn),
-    expenses: trip.expenses.filter(isOwn),
-    advances: trip.advances.filter(isOwn),
+    ...moneyOfDriver(trip, driverId),
     notices: trip.notices,
+    undelivered: trip.undelivered,
+    checkedIn: trip.checkedIn,
   };
   return { ...trip, ...shown };
 };

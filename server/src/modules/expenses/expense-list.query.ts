@@ -1,7 +1,13 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
-import type { CompanyExpense, ExpenseFilter } from '@haulnote/contract/expenses/review.route';
+import type {
+  CompanyExpense,
+  ExpenseFilter,
+  ExpenseTotal,
+} from '@haulnote/contract/expenses/review.route';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
+import type { Tables } from '../../core/database/tables';
 import { notFound } from '../../core/http/api-error';
 
 const selectExpenses = (db: Database, companyId: string) =>
@@ -16,22 +22,53 @@ const selectExpenses = (db: Database, companyId: string) =>
     .select(['receiptKey', 'expenses.createdAt', 'original', 'originalAmount'])
     .select(['reviewStatus', 'reviewComment', 'reviewedAt', 'reviewers.name as reviewerName'])
     .select(['code as tripCode', 'plate as vehiclePlate', 'drivers.name as driverName'])
+    .select(['startedAt', 'endedAt', 'startOdometer', 'endOdometer'])
     .where('expenses.companyId', '=', companyId);
 
 export const loadExpense = (db: Database, companyId: string, id: string): Promise<CompanyExpense> =>
   selectExpenses(db, companyId).where('expenses.id', '=', id).executeTakeFirstOrThrow(notFound);
 
+const matches = (filter: ExpenseFilter): Expression<SqlBool> => {
+  const { status, category, driverId, tripId, from = '-infinity', to = 'infinity' } = filter;
+  const eb = expressionBuilder<Tables, 'expenses'>();
+  return eb.and([
+    eb.between('date', from, to),
+    eb.and({ reviewStatus: status, category, tripId, 'expenses.driverId': driverId }),
+  ]);
+};
+
 export const pageExpenses = (
   db: Database,
   companyId: string,
-  { status, category, driverId, tripId, from = '-infinity', to = 'infinity', after }: ExpenseFilter,
+  filter: ExpenseFilter,
   size?: number,
 ): Promise<Page<CompanyExpense>> =>
-  paginate(
-    selectExpenses(db, companyId)
-      .where(eb => eb.between('date', from, to))
-      .where(eb =>
-        eb.and({ reviewStatus: status, category, tripId, 'expenses.driverId': driverId }),
+  paginate(selectExpenses(db, companyId).where(matches(filter)), {
+    by: ['date', 'receivedAt', 'expenses.id'],
+    direction: 'desc',
+    after: filter.after,
+    size,
+  });
+
+export const sumExpenses = (
+  db: Database,
+  companyId: string,
+  filter: ExpenseFilter,
+): Promise<ExpenseTotal[]> =>
+  db
+    .selectFrom('expenses')
+    .select([
+      'currency',
+      sql<number>`count(*)`.as('count'),
+      sql<string>`coalesce(sum(amount) filter (where review_status <> 'rejected'), 0.00)`.as(
+        'total',
       ),
-    { by: ['date', 'receivedAt', 'expenses.id'], direction: 'desc', after, size },
-  );
+      sql<string>`coalesce(sum(amount) filter (where review_status = 'rejected'), 0.00)`.as(
+        'rejected',
+      ),
+    ])
+    .where('companyId', '=', companyId)
+    .where(matches(filter))
+    .groupBy('currency')
+    .orderBy('currency')
+    .execute();

@@ -1,4 +1,4 @@
-import { checkExpense, isOverLimit } from '@haulnote/contract/expenses/expense.rule';
+import { checkExpense, isOverLimit, limitOf } from '@haulnote/contract/expenses/expense.rule';
 import type { NewExpense } from '@haulnote/contract/expenses/expense.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { refuseProblems } from '../../core/http/api-error';
@@ -36,15 +36,15 @@ export const recordExpense = async (
     })
     .execute();
 
+  const limit = limitOf(company, expense.category);
   const record: DriverRecord = {
     id,
     subject: 'expense',
     trip,
     at: createdAt,
     flag,
-    context: { limit: company.expenseLimit, currency },
+    context: { limit, currency },
   };
-  if (isOverLimit(amount, company.expenseLimit))
-    await flagRecord(tx, record, 'expense_over_limit', amount);
+  if (isOverLimit(amount, limit)) await flagRecord(tx, record, 'expense_over_limit', amount);
   return acknowledgeRecord(tx, record);
 };

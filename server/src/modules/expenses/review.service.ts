@@ -3,12 +3,13 @@ import { checkExpense } from '@haulnote/contract/expenses/expense.rule';
 import { ExpenseFacts } from '@haulnote/contract/expenses/expense.schema';
 import {
   ReviewedFields,
+  type Approvals,
   type CompanyExpense,
   type ExpenseCorrection,
   type ExpenseReview,
 } from '@haulnote/contract/expenses/review.route';
 import * as v from 'valibot';
-import { NOW } from '../../core/database/database';
+import { isAnyOf, NOW } from '../../core/database/database';
 import type { EventValues } from '../../core/events/new-event';
 import { refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
@@ -76,4 +77,24 @@ export const correct = (
 ): Promise<void> => {
   refuseProblems(checkExpense(to));
   return amend(tx, id, 'corrected', { from, to: { ...to, reviewStatus: 'approved' } });
+};
+
+export const approveAll = async (tx: Transaction, { expenses }: Approvals): Promise<void> => {
+  const trips = await tx.db
+    .selectFrom('expenses')
+    .select('tripId')
+    .distinct()
+    .where('companyId', '=', tx.companyId)
+    .where(
+      isAnyOf(
+        'id',
+        expenses.map(({ id }) => id),
+      ),
+    )
+    .orderBy('tripId')
+    .execute();
+  // In one order, so that two operators with overlapping choices cannot deadlock.
+  for (const { tripId } of trips) await lockTrip(tx, tripId);
+  for (const { id, from } of expenses)
+    await review(tx, id, { from, to: { reviewStatus: 'approved', reviewComment: '' } });
 };

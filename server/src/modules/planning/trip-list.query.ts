@@ -1,5 +1,4 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
-import { OPEN_STATUSES } from '@haulnote/contract/planning/company-trip.rule';
 import type { TripFilter } from '@haulnote/contract/planning/planning.route';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { isAnyOf, type Database } from '../../core/database/database';
@@ -8,6 +7,7 @@ import { paginate } from '../../core/database/paginate';
 import { loadCompany } from '../company';
 import { codeContains, selectVehiclesByPlate } from '../search';
 import { selectTripSummaries } from '../trips';
+import { hasStatus } from './trip-status.query';
 
 export const pageTrips = async (
   db: Database,
@@ -15,7 +15,7 @@ export const pageTrips = async (
   { status, q, driverId, vehicleId, from, to, after }: TripFilter,
 ): Promise<Page<TripSummary>> => {
   let trips = selectTripSummaries(db, companyId);
-  if (status) trips = trips.where('status', 'in', status === 'open' ? OPEN_STATUSES : [status]);
+  if (status) trips = trips.where(hasStatus(companyId, status));
   if (driverId) trips = trips.where('driverId', '=', driverId);
   if (vehicleId) trips = trips.where('vehicleId', '=', vehicleId);
   if (q) {

@@ -21,6 +21,7 @@ export const loadSettlingDrivers = async (
       sql<boolean>`id in (
         select ${driverId}::uuid
         union select driver_id from expenses where trip_id = ${tripId}
+        union select driver_id from payments where trip_id = ${tripId}
         union select driver_id from advances where trip_id = ${tripId})`,
     )
     .orderBy(sql`id = ${driverId}`, 'desc')

@@ -11,6 +11,7 @@ export {
 export { loadGoodsToRedeliver } from './redelivery.query';
 export { resolveStop, unresolveStop } from './resolve-stop.service';
 export { IS_SHOWN_REVISION, loadRevisions, shownColumn } from './revisions.query';
+export { addStopForGoods, putGoodsOn, takeInvoicesOff } from './send-again.service';
 export { refreshInvoiceResults } from './stop-invoices.service';
 export { fieldsOf, revisionOfRow } from './stop-rows';
 export { loadStopSummaries, selectFormerStops, selectWhereabouts } from './stop-summary.query';

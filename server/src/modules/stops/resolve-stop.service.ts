@@ -4,6 +4,7 @@ import { restoreWithdrawnInvoices, withdrawDeliveredInvoices } from './moved-inv
 import { addRest, takeBackRest, type SignedStop } from './rest.service';
 import { loadRevisions } from './revisions.query';
 import { showing } from './revisions.service';
+import { refuseDecidedReturn } from './send-again.service';
 import { refreshInvoiceResults } from './stop-invoices.service';
 import type { RevisionRow } from './stop.interface';
 
@@ -59,6 +60,7 @@ export const unresolveStop = async (
   noteId: string,
 ): Promise<void> => {
   const stop = await loadSignedStop(tx, stopId, noteId);
+  await refuseDecidedReturn(tx, stopId);
   await show(tx, stop.newest, 'pending');
   await takeBackRest(tx, stop);
   await restoreWithdrawnInvoices(tx, stop);

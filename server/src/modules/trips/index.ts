@@ -2,5 +2,5 @@ export { cancelTrip } from './cancel-trip.service';
 export { findChangedStops } from './changed-stops.query';
 export { checkAssignment, insertTrip, refuseTakenCode } from './insert-trip.service';
 export { lockOpenTrips, lockTrip, type LockedTrip } from './lock-trip.service';
-export { isOfferedTo, wasOfferedTo } from './trip-access.query';
-export { isOrWasOn, loadTrip, selectTripSummaries } from './trip.query';
+export { IS_OPEN_OR_RECENT, isOfferedTo, wasOfferedTo } from './trip-access.query';
+export { isOrWasOn, loadTrip, loadTripMoney, selectTripSummaries } from './trip.query';

@@ -10,3 +10,6 @@ export const isOfferedTo = (
 
 export const wasOfferedTo = (driverId: string | Expression<string>): Expression<SqlBool> =>
   sql<SqlBool>`exists (select from former_drivers where trip_id = trips.id and former_drivers.driver_id = ${driverId})`;
+
+/** The rows of `trips` that a phone keeps. */
+export const IS_OPEN_OR_RECENT = sql<SqlBool>`(closed_at is null or closed_at > now() - interval '14 days')`;

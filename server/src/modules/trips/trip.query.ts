@@ -1,3 +1,4 @@
+import type { TripMoney } from '@haulnote/contract/settlement/settlement.rule';
 import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql, type Expression, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
@@ -71,6 +72,38 @@ export const isOrWasOn = (
   union all select delivery_id from former_stops join delivery_notes using (delivery_id, trip_id) where trip_id = ${tripId}
 ))`;
 
+export const loadTripMoney = async (db: Database, tripId: string): Promise<TripMoney> => {
+  const [expenses, advances, payments] = await Promise.all([
+    db
+      .selectFrom('expenses')
+      .select([...RECORD_COLUMNS, ...EXPENSE_FIELDS])
+      .where('tripId', '=', tripId)
+      .orderBy('receivedAt')
+      .execute(),
+    db
+      .selectFrom('advances')
+      .select(['id', 'driverId', 'amount', 'currency', 'note', 'createdAt'])
+      .where('tripId', '=', tripId)
+      .orderBy('createdAt')
+      .execute(),
+    db
+      .selectFrom('payments')
+      .innerJoin('accounts', 'accounts.id', 'createdBy')
+      .select([
+        'payments.id',
+        'driverId',
+        'amount',
+        'currency',
+        'payments.createdAt',
+        'name as authorName',
+      ])
+      .where('tripId', '=', tripId)
+      .orderBy('payments.createdAt')
+      .execute(),
+  ]);
+  return { expenses, advances, payments };
+};
+
 export interface TripReading {
   /** A further condition on the row of `trips`; without a match the answer is 404. */
   onlyIf?: Expression<SqlBool>;
@@ -95,7 +128,7 @@ export const loadTrip = async (
 
   const stops = withFormerStops ? isOrWasOn(tripId) : sql<SqlBool>`deliveries.trip_id = ${tripId}`;
 
-  const [deliveries, journeyEvents, expenses, advances] = await Promise.all([
+  const [deliveries, journeyEvents, money] = await Promise.all([
     loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
     db
       .selectFrom('journeyEvents')
@@ -104,19 +137,8 @@ export const loadTrip = async (
       .orderBy('at')
       .orderBy('receivedAt')
       .execute(),
-    db
-      .selectFrom('expenses')
-      .select([...RECORD_COLUMNS, ...EXPENSE_FIELDS])
-      .where('tripId', '=', tripId)
-      .orderBy('receivedAt')
-      .execute(),
-    db
-      .selectFrom('advances')
-      .select(['id', 'driverId', 'amount', 'currency', 'note', 'createdAt'])
-      .where('tripId', '=', tripId)
-      .orderBy('createdAt')
-      .execute(),
+    loadTripMoney(db, tripId),
   ]);
   const vehicle = { id: trip.vehicleId, plate: trip.vehiclePlate, model, capacityKg, lastOdometer };
-  return { ...trip, vehicle, deliveries, journeyEvents, expenses, advances };
+  return { ...trip, vehicle, deliveries, journeyEvents, ...money };
 };

@@ -23,6 +23,7 @@ import {
   selectTripSummaries,
 } from '../store/trips.selector';
 import { tripLoaded } from '../store/trips.slice';
+import { createFormerTripsCopy } from './former-trips-copy.repository';
 import { createLogbookCopy } from './logbook-copy.repository';
 import { keepOnlyTripRows, readTripRow, writeTripRow } from './trip-rows.repository';
 
@@ -48,6 +49,7 @@ export const createTripsRepository = (
   const opened = new Set<string>();
   const fetches = new Semaphore(PARALLEL_FETCHES);
   const logbook = createLogbookCopy(api, store);
+  const formerTrips = createFormerTripsCopy(api, store);
   let lastOpenedId = '';
   let hasNews = false;
 
@@ -133,6 +135,7 @@ export const createTripsRepository = (
 
     pullProfile: async () => {
       logbook.markStale();
+      formerTrips.markStale();
       const [profile, occurrenceTypes] = await Promise.all([
         api.call(getProfile, {}),
         api.call(listOccurrenceTypes, {}),
@@ -146,6 +149,7 @@ export const createTripsRepository = (
       const hasChanged =
         JSON.stringify(store.getState().catalog.summaries) !== JSON.stringify(summaries);
       if (hasChanged) logbook.markStale();
+      await formerTrips.pullIfStale(summaries);
       await tellOfLostRunningTrips(summaries);
       if (store.getState().catalog.apiVersion !== API_VERSION) store.dispatch(appUpdated());
       const { storedRevisions } = store.getState().catalog;

@@ -2,6 +2,7 @@ import type { Profile } from '@haulnote/contract/auth/auth.schema';
 import { API_VERSION, FIRST_API_VERSION } from '@haulnote/contract/core/version';
 import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
 import type { Logbook } from '@haulnote/contract/journey/logbook.schema';
+import type { FormerTrip } from '@haulnote/contract/settlement/settlement.route';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SliceStorage } from '../../../store/persistence/stored-slice';
@@ -14,6 +15,8 @@ export interface CatalogState {
   summaries: TripSummary[] | null;
   /** The last days of the driver's logbook, which outlasts the trips in it. Null until it is fetched. */
   logbook: Logbook | null;
+  /** The driver's money on trips that went to somebody else. */
+  formerTrips: FormerTrip[];
   /** The revision of each whole trip that is on disk. */
   storedRevisions: Record<string, number>;
   /** The driver API of the app that fetched those trips. What it did not know, it stored as `unknown`. */
@@ -26,6 +29,7 @@ const initialState: CatalogState = {
   occurrenceTypes: [],
   summaries: null,
   logbook: null,
+  formerTrips: [],
   storedRevisions: {},
   apiVersion: FIRST_API_VERSION,
   lastSyncAt: null,
@@ -62,6 +66,12 @@ export const { appUpdated, catalogReceived, tripStored, tripsUnstored } = catalo
 
 export const catalogStorage: SliceStorage<CatalogState> = {
   isKeptAfterSignOut: false,
-  migrations: { 2: (older: Omit<CatalogState, 'logbook'>) => ({ ...older, logbook: null }) },
+  migrations: {
+    2: (older: Omit<CatalogState, 'logbook' | 'formerTrips'>) => ({
+      ...older,
+      logbook: null,
+      formerTrips: [],
+    }),
+  },
   afterMigrations: withTripsFromOlderApp,
 };

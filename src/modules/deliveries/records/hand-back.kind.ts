@@ -23,11 +23,18 @@ export const handBackKind: RecordKind<{ deliveryId: string; at: string }> = {
   isEditableWhileQueued: false,
 
   showInSummary: null,
-  showInTrip: ({ deliveries }, { payload }) => ({
-    deliveries: deliveries.filter(
-      delivery => delivery.id !== payload.deliveryId || isResolved(delivery),
-    ),
-  }),
+  showInTrip: ({ deliveries, undelivered = [] }, { payload }) => {
+    const stop = deliveries.find(({ id }) => id === payload.deliveryId);
+    if (!stop || isResolved(stop)) return {};
+    const { id, customer, invoices } = stop;
+    return {
+      deliveries: deliveries.filter(other => other !== stop),
+      undelivered: [
+        ...undelivered.filter(other => other.id !== id),
+        { id, customerName: customer.name, cause: 'handed_back', invoices },
+      ],
+    };
+  },
   describe: (_item, { text }) => ({
     icon: 'return-up-back-outline',
     label: text(deliveriesText)('outbox.hand_back'),

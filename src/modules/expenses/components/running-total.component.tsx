@@ -1,6 +1,5 @@
 import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import { debtOf, type Account } from '@haulnote/contract/settlement/settlement.rule';
-import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +8,9 @@ import { Row, RowGroup } from '../../../shared/ui/row.component';
 import { Text } from '../../../shared/ui/text.component';
 import { expensesText } from '../expenses.locales';
 import { useSettlement } from '../hooks/settlement.hook';
+import type { TripMoneyProps } from './with-trip-money.component';
 
-export const RunningTotal = ({ trip }: { trip: Trip }): ReactNode => {
+export const RunningTotal = ({ trip }: { trip: TripMoneyProps['money'] }): ReactNode => {
   const t = useText(expensesText);
   const words = useText(settlementText);
   const { money } = useFormat();
@@ -20,7 +20,7 @@ export const RunningTotal = ({ trip }: { trip: Trip }): ReactNode => {
   const describeDebt = (account: Account): string => {
     const { debtor, amount } = debtOf(account);
     return debtor === 'nobody'
-      ? words('even')
+      ? words(account.state === 'settled' ? 'settled' : 'even')
       : `${t(`owes.${debtor}`)} ${money(amount, account.currency)}`;
   };
 

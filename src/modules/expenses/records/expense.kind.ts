@@ -1,5 +1,5 @@
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
-import type { NewExpense } from '@haulnote/contract/expenses/expense.schema';
+import type { Expense, NewExpense } from '@haulnote/contract/expenses/expense.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { TripDraft } from '../../../store/drafts/drafts.slice';
 import { withTripFromKey } from '../../../store/drafts/trip-draft.migration';
@@ -13,7 +13,22 @@ import {
 } from '../../../store/outbox/trip-record.rule';
 import { expensesText } from '../expenses.locales';
 
-export const expenseKind: RecordKind<PayloadOf<NewExpense, 'receiptKey'>, 'expense'> = {
+type ExpenseKind = RecordKind<PayloadOf<NewExpense, 'receiptKey'>, 'expense'>;
+
+export const withUnsentExpense = (
+  expenses: Expense[],
+  item: Parameters<ExpenseKind['describe']>[0],
+  driverId: string,
+): Expense[] =>
+  addedOnce(expenses, {
+    ...asUnreceived(item, driverId),
+    receiptKey: item.file?.id ?? null,
+    reviewStatus: 'pending',
+    reviewComment: null,
+    originalAmount: null,
+  });
+
+export const expenseKind: ExpenseKind = {
   lane: TRIP_LANE,
   send: (item, { api }) =>
     api.call(createExpense, { body: { ...bodyOf(item), receiptKey: item.storageKey } }),
@@ -24,13 +39,7 @@ export const expenseKind: RecordKind<PayloadOf<NewExpense, 'receiptKey'>, 'expen
 
   showInSummary: null,
   showInTrip: ({ expenses }, item, { driverId }) => ({
-    expenses: addedOnce(expenses, {
-      ...asUnreceived(item, driverId),
-      receiptKey: item.file?.id ?? null,
-      reviewStatus: 'pending',
-      reviewComment: null,
-      originalAmount: null,
-    }),
+    expenses: withUnsentExpense(expenses, item, driverId),
   }),
   describe: ({ payload: { category, amount, currency } }, { text, format }) => ({
     icon: 'wallet-outline',

@@ -16,6 +16,8 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.partial': 'Partial delivery',
     'title.attempted': 'Could not deliver',
     'title.handed_back': 'Stop handed back',
+    'title.goods_difference': 'Returned goods differ',
+    'title.stub_not_returned': 'Signed stub not handed in',
     'title.unseen_stop': 'Stop that the driver never saw',
     'title.unseen_edit': 'Edit that the driver never saw',
     'title.driving_breach': 'Driving-time limit passed',
@@ -55,6 +57,9 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.attempted': 'The driver could not deliver, and may try again later or hand the stop back.',
     'why.handed_back':
       'The driver gave this stop up after an attempt. It left the trip, to be planned again.',
+    'why.goods_difference':
+      'The office counted other quantities than the driver was to bring back.',
+    'why.stub_not_returned': 'This invoice’s signed stub was missing when the trip was checked in.',
     'why.unseen_stop':
       'The trip ended before the phone learned of this stop. It left the trip, to be planned again.',
     'why.unseen_edit':
@@ -90,6 +95,8 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.partial': 'Entrega parcial',
     'title.attempted': 'Entrega não realizada',
     'title.handed_back': 'Parada devolvida',
+    'title.goods_difference': 'Diferença na mercadoria que voltou',
+    'title.stub_not_returned': 'Canhoto não entregue',
     'title.unseen_stop': 'Parada que o motorista não viu',
     'title.unseen_edit': 'Alteração que o motorista não viu',
     'title.driving_breach': 'Limite de jornada excedido',
@@ -134,6 +141,9 @@ export const kindText = defineText('towerDeviationKinds', {
       'O motorista não conseguiu entregar e pode tentar mais tarde ou devolver a parada.',
     'why.handed_back':
       'O motorista devolveu esta parada após uma tentativa. Ela saiu da viagem para ser replanejada.',
+    'why.goods_difference':
+      'O escritório contou quantidades diferentes das que o motorista devia trazer.',
+    'why.stub_not_returned': 'O canhoto assinado desta nota faltou na conferência da viagem.',
     'why.unseen_stop':
       'A viagem terminou antes de o celular receber esta parada. Ela saiu da viagem para ser replanejada.',
     'why.unseen_edit':
@@ -169,6 +179,8 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.partial': 'Entrega parcial',
     'title.attempted': 'No se pudo entregar',
     'title.handed_back': 'Parada devuelta',
+    'title.goods_difference': 'Diferencia en la mercancía devuelta',
+    'title.stub_not_returned': 'Talón firmado no entregado',
     'title.unseen_stop': 'Parada que el conductor no vio',
     'title.unseen_edit': 'Cambio que el conductor no vio',
     'title.driving_breach': 'Límite de jornada superado',
@@ -212,6 +224,9 @@ export const kindText = defineText('towerDeviationKinds', {
       'El conductor no pudo entregar, y puede intentarlo más tarde o devolver la parada.',
     'why.handed_back':
       'El conductor devolvió esta parada tras un intento. Salió del viaje para planificarse de nuevo.',
+    'why.goods_difference':
+      'La oficina contó cantidades distintas de las que el conductor debía traer.',
+    'why.stub_not_returned': 'El talón firmado de esta factura faltaba en la recepción del viaje.',
     'why.unseen_stop':
       'El viaje terminó antes de que el teléfono recibiera esta parada. Salió del viaje para planificarse de nuevo.',
     'why.unseen_edit':

@@ -1,7 +1,9 @@
 import {
   createAdvance,
+  createPayment,
   listSettlingDrivers,
   removeAdvance,
+  removePayment,
 } from '@haulnote/contract/settlement/settlement.route';
 import { defineRead, defineWrite } from '../../core/repository';
 
@@ -9,4 +11,6 @@ export const settlementRepository = {
   drivers: defineRead(listSettlingDrivers, ({ params }) => [`trip:${params.id}`]),
   createAdvance: defineWrite(createAdvance),
   removeAdvance: defineWrite(removeAdvance),
+  createPayment: defineWrite(createPayment),
+  removePayment: defineWrite(removePayment),
 };

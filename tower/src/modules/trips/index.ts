@@ -1,3 +1,4 @@
 export { OneTripFilter, TripLink } from './components/trip-link.component';
 export { TripProgress } from './components/trip-progress.component';
 export { tripsRepository } from './trips.repository';
+export { unclosedText } from './unclosed.locales';

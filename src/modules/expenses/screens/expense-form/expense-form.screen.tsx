@@ -1,4 +1,5 @@
 import { EXPENSE_CATEGORIES, PAYERS } from '@haulnote/contract/expenses/expense.schema';
+import { describeDoubts } from '@haulnote/presentation/expenses/doubt-wording.util';
 import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Routes } from '../../../../navigation/routes';
@@ -10,6 +11,7 @@ import { TextField } from '../../../../shared/forms/text-field.component';
 import { useNow } from '../../../../shared/hooks/now.hook';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
+import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
 import { withOptionalTrip } from '../../../trips';
 import { expensesText } from '../../expenses.locales';
 import { useExpenseFormViewModel } from './expense-form.view-model';
@@ -98,6 +100,17 @@ export const ExpenseFormScreen = withOptionalTrip<Routes['ExpenseForm']>(functio
         emptyLabel={t('today')}
       />
       <TextField control={control} name="note" label={field('note')} multiline />
+      {model.doubted && (
+        <ConfirmSheet
+          icon="help-circle-outline"
+          tone="unsent"
+          title={field('doubtTitle')}
+          text={describeDoubts(model.doubted, field, format)}
+          confirm={{ label: field('doubtConfirm'), onPress: () => model.answerDoubts(true) }}
+          cancelLabel={field('doubtCancel')}
+          onCancel={() => model.answerDoubts(false)}
+        />
+      )}
     </FormScreen>
   );
 });

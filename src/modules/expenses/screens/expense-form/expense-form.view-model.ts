@@ -1,4 +1,5 @@
-import { isOverLimit, lastKnownOdometer } from '@haulnote/contract/expenses/expense.rule';
+import { doubtsAbout, lastKnownOdometer } from '@haulnote/contract/expenses/doubt.rule';
+import { isOverLimit, limitOf } from '@haulnote/contract/expenses/expense.rule';
 import {
   readTypedAmount,
   readTypedExpense,
@@ -6,7 +7,9 @@ import {
   toTypedExpense,
   type TypedExpense,
 } from '@haulnote/contract/expenses/typed-expense.rule';
+import type { DoubtedExpense } from '@haulnote/presentation/expenses/doubt-wording.util';
 import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { isoNow } from '../../../../core/clock';
 import { useWorkspace } from '../../../../shared/app.context';
@@ -33,7 +36,10 @@ interface ExpenseFormViewModel extends RecordForm<ExpenseDraft> {
   amount: string | undefined;
   litres: string | undefined;
   isOdometerPrefilled: boolean;
-  /** The company's limit, while the amount is above it. */
+  /** Set while the form asks about an unlikely date or odometer. */
+  doubted: DoubtedExpense | null;
+  answerDoubts(isRight: boolean): void;
+  /** The category's limit, while the amount is above it. */
   passedLimit: string | null;
   receipt: LocalFile | null;
 }
@@ -58,7 +64,9 @@ export const useExpenseFormViewModel = (
   const { outbox, clock } = useWorkspace();
   const edited = useSavedItem('expense', recordId);
   const companyCurrency = useCurrency();
-  const limit = useAppSelector(state => selectProfile(state)?.company.expenseLimit);
+  const company = useAppSelector(state => selectProfile(state)?.company);
+  const [doubted, setDoubted] = useState<DoubtedExpense | null>(null);
+  const confirmed = useRef<DoubtedExpense['facts']>(undefined);
   const saved = trip?.expenses.find(({ id }) => id === recordId) ?? edited?.payload;
   const currency = saved?.currency ?? companyCurrency;
   const knownOdometer = String((trip && lastKnownOdometer(trip)) ?? '');
@@ -78,14 +86,20 @@ export const useExpenseFormViewModel = (
   const read = (draft: ExpenseDraft): ReturnType<typeof readTypedExpense> =>
     readTypedExpense({ ...draft, date: draft.date || dayOf(clock.now()) }, language);
 
-  const save = (draft: ExpenseDraft): Promise<void> => {
+  const save = async (draft: ExpenseDraft): Promise<false | void> => {
+    const { facts } = read(draft);
+    const doubts = doubtsAbout(facts, trip ?? {}, clock.now());
+    if (doubts.some(field => facts[field] !== confirmed.current?.[field])) {
+      setDoubted({ facts, doubts, trip: trip ?? {} });
+      return false;
+    }
     const item: NewItem = {
       id: draft.id,
       kind: 'expense',
       trip: tripLabel,
       file: draft.receipt,
       payload: {
-        ...read(draft).facts,
+        ...facts,
         currency,
         createdAt: saved?.createdAt ?? isoNow(clock),
       },
@@ -109,9 +123,16 @@ export const useExpenseFormViewModel = (
     name: ['category', 'amount', 'litres', 'odometer', 'receipt'],
   });
   const amount = readTypedAmount(typedAmount, language).value;
+  const limit = company && limitOf(company, category);
 
   return {
     ...recordForm,
+    doubted,
+    answerDoubts: isRight => {
+      confirmed.current = isRight ? doubted?.facts : undefined;
+      setDoubted(null);
+      if (isRight) recordForm.submit();
+    },
     isFuel: category === 'fuel',
     currency,
     amount,

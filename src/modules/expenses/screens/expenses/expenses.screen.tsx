@@ -1,8 +1,8 @@
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import type { Routes } from '../../../../navigation/routes';
 import { Screen } from '../../../../shared/components/screen.component';
 import { usePullToRefresh } from '../../../../shared/hooks/pull-to-refresh.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
@@ -12,26 +12,17 @@ import { Card } from '../../../../shared/ui/card.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { Text } from '../../../../shared/ui/text.component';
 import { DraftMark, StatusBanners } from '../../../sync';
-import { withTrip, useTakesRecords } from '../../../trips';
+import { useTakesRecords } from '../../../trips';
 import { ExpenseSheet } from '../../components/expense-sheet.component';
 import { ExpenseSummary } from '../../components/expense-summary.component';
 import { RunningTotal } from '../../components/running-total.component';
+import { withTripMoney } from '../../components/with-trip-money.component';
 import { expensesText } from '../../expenses.locales';
 
-export const ExpensesScreen = withTrip<Routes['Expenses']>(function Expenses({ trip }) {
+const AddExpense = ({ trip }: { trip: Trip }): ReactNode => {
   const t = useText(expensesText);
-  const field = useText(expenseText);
   const navigation = useNavigation();
-  const pullToRefresh = usePullToRefresh();
-  const takesRecords = useTakesRecords(trip);
-  const [openId, setOpenId] = useState<string | null>(null);
-  const opened = trip.expenses.find(({ id }) => id === openId);
-  const latestFirst = useMemo(
-    () => [...trip.expenses].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
-    [trip.expenses],
-  );
-
-  const footer = takesRecords ? (
+  return useTakesRecords(trip) ? (
     <>
       <DraftMark draftKey={`expense/${trip.id}`} />
       <Button
@@ -43,9 +34,25 @@ export const ExpensesScreen = withTrip<Routes['Expenses']>(function Expenses({ t
   ) : (
     <Text centred>{t(trip.status === 'available' ? 'notStarted' : 'closed')}</Text>
   );
+};
+
+export const ExpensesScreen = withTripMoney(function Expenses({ money, trip }) {
+  const t = useText(expensesText);
+  const field = useText(expenseText);
+  const pullToRefresh = usePullToRefresh();
+  const [openId, setOpenId] = useState<string | null>(null);
+  const opened = money.expenses.find(({ id }) => id === openId);
+  const latestFirst = useMemo(
+    () => [...money.expenses].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+    [money.expenses],
+  );
 
   return (
-    <Screen title={field('title')} subtitle={trip.code} footer={footer}>
+    <Screen
+      title={field('title')}
+      subtitle={money.code}
+      footer={trip ? <AddExpense trip={trip} /> : <Text centred>{t('closed')}</Text>}
+    >
       <FlatList
         data={latestFirst}
         contentContainerStyle={layout.page}
@@ -58,7 +65,7 @@ export const ExpensesScreen = withTrip<Routes['Expenses']>(function Expenses({ t
         ListHeaderComponent={
           <View style={layout.stack}>
             <StatusBanners />
-            <RunningTotal trip={trip} />
+            <RunningTotal trip={money} />
           </View>
         }
         ListEmptyComponent={
@@ -67,7 +74,7 @@ export const ExpensesScreen = withTrip<Routes['Expenses']>(function Expenses({ t
         {...pullToRefresh}
       />
       {opened && (
-        <ExpenseSheet expense={opened} tripCode={trip.code} onClose={() => setOpenId(null)} />
+        <ExpenseSheet expense={opened} tripCode={money.code} onClose={() => setOpenId(null)} />
       )}
     </Screen>
   );

@@ -5,7 +5,6 @@ import { settlementText } from '@haulnote/presentation/settlement/settlement.loc
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
-import type { Routes } from '../../../../navigation/routes';
 import { Screen } from '../../../../shared/components/screen.component';
 import { usePullToRefresh } from '../../../../shared/hooks/pull-to-refresh.hook';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
@@ -18,8 +17,9 @@ import { Text } from '../../../../shared/ui/text.component';
 import { itemsOf } from '../../../../store/outbox/item.rule';
 import { selectPendingItems } from '../../../../store/outbox/outbox.selector';
 import { useAppSelector } from '../../../../store/store.hook';
-import { withTrip } from '../../../trips';
+import { BringBack } from '../../../closing';
 import { Lines } from '../../components/lines.component';
+import { withTripMoney } from '../../components/with-trip-money.component';
 import { expensesText } from '../../expenses.locales';
 import { useSettlement } from '../../hooks/settlement.hook';
 
@@ -33,39 +33,48 @@ const BalanceCard = ({ account }: { account: Account }): ReactNode => {
     <Card tone={tone}>
       <View accessible>
         <Text variant="title" colour={tones[tone].ink}>
-          {debtor === 'nobody' ? words('even') : t(`owes.${debtor}`)}
+          {debtor === 'nobody'
+            ? words(account.state === 'settled' ? 'settled' : 'even')
+            : t(`owes.${debtor}`)}
         </Text>
         <Text variant="display">{format.money(amount, account.currency)}</Text>
+        {account.state === 'reopened' && <Text>{words('reopened')}</Text>}
       </View>
       <Lines lines={balanceLines(account, words, format)} />
     </Card>
   );
 };
 
-export const SettlementScreen = withTrip<Routes['Settlement']>(function Settlement({ trip }) {
+export const SettlementScreen = withTripMoney(function Settlement({ money, trip }) {
   const t = useText(expensesText);
   const field = useText(expenseText);
   const words = useText(settlementText);
   const format = useFormat();
   const navigation = useNavigation();
   const pullToRefresh = usePullToRefresh();
-  const settlement = useSettlement(trip);
+  const settlement = useSettlement(money);
   const { accounts, advances, unreviewedCount, isBalanceUnknown } = settlement;
   const unsentCount = useAppSelector(
     state =>
-      itemsOf(selectPendingItems(state), 'expense').filter(item => item.trip.id === trip.id).length,
+      itemsOf(selectPendingItems(state), 'expense').filter(item => item.trip.id === money.id)
+        .length,
   );
 
   return (
     <Screen
       title={words('title')}
-      subtitle={trip.code}
+      subtitle={money.code}
       footer={<Button label={t('done')} onPress={navigation.goBack} />}
     >
       <ScrollView
         contentContainerStyle={layout.page}
         refreshControl={<RefreshControl {...pullToRefresh} />}
       >
+        {trip ? (
+          <BringBack trip={trip} />
+        ) : (
+          <Banner tone="neutral" icon="swap-horizontal-outline" text={t('formerTrip')} />
+        )}
         {isBalanceUnknown ? (
           <Banner tone="neutral" icon="arrow-up-circle-outline" text={t('balanceUnknown')} />
         ) : (
@@ -81,12 +90,14 @@ export const SettlementScreen = withTrip<Routes['Settlement']>(function Settleme
         {unreviewedCount > 0 && (
           <Text variant="meta">{words('unreviewed', { count: unreviewedCount })}</Text>
         )}
-        <Section title={words('figures')}>
-          <Card>
-            <Lines lines={tripLines(settlement, words, format)} />
-            {trip.status === 'in_progress' && <Text variant="meta">{t('afterEnd')}</Text>}
-          </Card>
-        </Section>
+        {trip && (
+          <Section title={words('figures')}>
+            <Card>
+              <Lines lines={tripLines(settlement, words, format)} />
+              {trip.status === 'in_progress' && <Text variant="meta">{t('afterEnd')}</Text>}
+            </Card>
+          </Section>
+        )}
         {advances.length > 0 && (
           <Section title={words('advanced')}>
             <Card>
@@ -103,7 +114,7 @@ export const SettlementScreen = withTrip<Routes['Settlement']>(function Settleme
           <Row
             icon="wallet-outline"
             label={field('title')}
-            onPress={() => navigation.navigate('Expenses', { tripId: trip.id }, { pop: true })}
+            onPress={() => navigation.navigate('Expenses', { tripId: money.id }, { pop: true })}
           />
         </RowGroup>
       </ScrollView>

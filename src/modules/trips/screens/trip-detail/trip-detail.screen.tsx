@@ -7,6 +7,7 @@ import { usePullToRefresh } from '../../../../shared/hooks/pull-to-refresh.hook'
 import { useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
+import { BringBack } from '../../../closing';
 import { StatusBanners } from '../../../sync';
 import { NextStop } from '../../components/next-stop.component';
 import { StopCard } from '../../components/stop-card.component';
@@ -66,6 +67,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
       )}
       {!isWithdrawn && <TripNotices tripId={trip.id} />}
       <StatusBanners tripId={trip.id} />
+      {isCancelled && <BringBack trip={trip} />}
       {!nextStop && <TripProgress trip={trip} />}
       <Aside trip={trip} />
       <View ref={stopsSection} collapsable={false}>

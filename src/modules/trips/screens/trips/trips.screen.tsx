@@ -12,6 +12,7 @@ import { IconButton } from '../../../../shared/ui/icon-button.component';
 import { SkeletonList } from '../../../../shared/ui/skeleton.component';
 import { Text } from '../../../../shared/ui/text.component';
 import { StatusBanners } from '../../../sync';
+import { FormerTrips } from '../../components/former-trips.component';
 import { TripCard } from '../../components/trip-card.component';
 import { tripsText } from '../../trips.locales';
 import { styles } from './trips.style';
@@ -22,7 +23,7 @@ export const TripsScreen = ({ route: { name: tab } }: { route: { name: TripsTab 
   const common = useText(commonText);
   const navigation = useNavigation();
   const pullToRefresh = usePullToRefresh();
-  const { driverName, trips, failure, retry } = useTripsViewModel(tab);
+  const { driverName, trips, showsFormerTrips, failure, retry } = useTripsViewModel(tab);
 
   const renderEmpty = (): ReactElement => {
     if (trips)
@@ -70,7 +71,8 @@ export const TripsScreen = ({ route: { name: tab } }: { route: { name: TripsTab 
             ) : null}
           </View>
         }
-        ListEmptyComponent={renderEmpty()}
+        ListEmptyComponent={showsFormerTrips ? undefined : renderEmpty()}
+        ListFooterComponent={showsFormerTrips ? <FormerTrips /> : undefined}
         {...pullToRefresh}
       />
     </Screen>

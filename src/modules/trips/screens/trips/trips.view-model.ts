@@ -6,12 +6,18 @@ import type { FailureKind } from '../../../../core/failure';
 import type { TripsTab } from '../../../../navigation/routes';
 import { useWorkspace } from '../../../../shared/app.context';
 import { useAppSelector } from '../../../../store/store.hook';
-import { selectProfile, selectActiveTrip, selectTripSummaries } from '../../../catalog';
+import {
+  selectProfile,
+  selectActiveTrip,
+  selectFormerTrips,
+  selectTripSummaries,
+} from '../../../catalog';
 
 interface TripsViewModel {
   driverName: string | undefined;
   /** Undefined until the first refresh. */
   trips: TripSummary[] | undefined;
+  showsFormerTrips: boolean;
   failure: FailureKind | null;
   retry(): void;
 }
@@ -37,6 +43,7 @@ export const useTripsViewModel = (tab: TripsTab): TripsViewModel => {
   return {
     driverName: useAppSelector(state => selectProfile(state)?.driver.name),
     trips: tab === 'finished' ? trips?.reverse() : trips,
+    showsFormerTrips: useAppSelector(selectFormerTrips).length > 0 && tab === 'finished',
     failure: useAppSelector(state => state.status.refreshFailure),
     retry: useWorkspace().sync.now,
   };

@@ -45,7 +45,9 @@ export const DeviationFacts = ({ deviation, onLeave }: DeviationFactsProps): Rea
         </Group>
       )}
       <Group gap="xl" align="flex-start" p="sm" bg={palette.page} bdrs="md" style={{ rowGap: 8 }}>
-        <Fact label={t('trip')}>{link(`/trips/${tripId}`, deviation.tripCode)}</Fact>
+        <Fact label={t('trip')}>
+          {link(`/trips/${tripId}${context.counts ? '/closing' : ''}`, deviation.tripCode)}
+        </Fact>
         <Fact label={t('driver')}>
           {link(`/chat/${deviation.driverId}`, deviation.driverName, t('message'))}
         </Fact>
@@ -67,6 +69,7 @@ export const DeviationFacts = ({ deviation, onLeave }: DeviationFactsProps): Rea
         )}
         <Fact label={t('flagged')}>{format.dateTime(deviation.raisedAt)}</Fact>
       </Group>
+      <TypedText>{context.comment}</TypedText>
       <Evidence deviation={deviation} />
       {closedAt && (
         <Banner tone="done" icon={IoCheckmarkCircleOutline}>

@@ -1,5 +1,7 @@
 import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
 import { arrivalText } from '@haulnote/presentation/arrivals/arrival.locales';
+import { bringBackText } from '@haulnote/presentation/closing/bring-back.locales';
+import { describeDifference } from '@haulnote/presentation/closing/count-wording.util';
 import { drivingText } from '@haulnote/presentation/journey/driving.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -21,11 +23,15 @@ interface Particulars {
   details?: (string | false | null | undefined)[];
 }
 
+// The trip's closing screen has them all.
+const DIFFERENCES_SHOWN = 3;
+
 export const useWording = ({ kind, subject, figure: measured, context }: Deviation): Wording => {
   const t = useText(kindText);
   const term = useText(termText);
   const driving = useText(drivingText);
   const arrival = useText(arrivalText);
+  const goods = useText(bringBackText);
   const format = useFormat();
   const value = Number(measured);
 
@@ -38,6 +44,18 @@ export const useWording = ({ kind, subject, figure: measured, context }: Deviati
           figure: format.money(measured ?? '', context.currency),
           limit: format.money(context.limit ?? '', context.currency),
         };
+      case 'goods_difference':
+      case 'stub_not_returned': {
+        const { invoiceNumber: number, counts = [] } = context;
+        const shown = kind === 'goods_difference' ? counts.slice(0, DIFFERENCES_SHOWN) : [];
+        return {
+          figure: goods('invoice', { number }),
+          details: [
+            ...shown.map(count => describeDifference(count, goods, format)),
+            counts.length > DIFFERENCES_SHOWN && `+${counts.length - DIFFERENCES_SHOWN}`,
+          ],
+        };
+      }
       case 'silence': {
         const { endedAt, isNavigating, activity, latePoints: count = 0 } = context;
         return {

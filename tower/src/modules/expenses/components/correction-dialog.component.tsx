@@ -1,4 +1,5 @@
 import { findProblems } from '@haulnote/contract/core/problem';
+import { doubtsAbout } from '@haulnote/contract/expenses/doubt.rule';
 import { EXPENSE_CATEGORIES, PAYERS } from '@haulnote/contract/expenses/expense.schema';
 import { ExpenseCorrection } from '@haulnote/contract/expenses/review.route';
 import {
@@ -6,14 +7,19 @@ import {
   readTypedExpense,
   toTypedExpense,
 } from '@haulnote/contract/expenses/typed-expense.rule';
+import {
+  describeDoubts,
+  type DoubtedExpense,
+} from '@haulnote/presentation/expenses/doubt-wording.util';
 import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
-import { SimpleGrid } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { SimpleGrid, Text } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { LongTextField, SelectField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
+import { ConfirmDialog } from '../../../shared/ui/dialog.component';
 import { showToast } from '../../../shared/ui/toast.util';
 import { expensesRepository } from '../expenses.repository';
 import { reviewText } from '../review.locales';
@@ -48,11 +54,24 @@ export const CorrectionDialog = ({ expense, notice, onClose }: ExpenseDialogProp
   });
   const amount = readTypedAmount(form.watch('amount'), language).value;
 
+  const [doubted, setDoubted] = useState<DoubtedExpense | null>(null);
+  const [openedAt] = useState(Date.now);
+  const askOrSubmit = form.handleSubmit(typed => {
+    const { facts } = readTypedExpense(typed, language);
+    const doubts = doubtsAbout(facts, expense, openedAt);
+    if (doubts.length > 0) setDoubted({ facts, doubts, trip: expense });
+    else form.submit();
+  });
+  const confirm = (): void => {
+    setDoubted(null);
+    form.submit();
+  };
+
   return (
     <FormDialog
       title={t('correctTitle')}
       size="xl"
-      form={form}
+      form={{ ...form, submit: askOrSubmit }}
       submitLabel={t('correctAndApprove')}
       onClose={onClose}
     >
@@ -101,6 +120,18 @@ export const CorrectionDialog = ({ expense, notice, onClose }: ExpenseDialogProp
           description={t('correctionHint')}
         />
       </BesideReceipt>
+      {doubted && (
+        <ConfirmDialog
+          title={field('doubtTitle')}
+          label={field('doubtConfirm')}
+          cancelLabel={field('doubtCancel')}
+          isBusy={false}
+          onConfirm={confirm}
+          onCancel={() => setDoubted(null)}
+        >
+          <Text>{describeDoubts(doubted, field, format)}</Text>
+        </ConfirmDialog>
+      )}
     </FormDialog>
   );
 };

@@ -1,24 +1,33 @@
+import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
+import type { Account } from '@haulnote/contract/settlement/settlement.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { paymentLine } from '@haulnote/presentation/settlement/settlement-lines.util';
 import { settlementText } from '@haulnote/presentation/settlement/settlement.locales';
 import { Anchor, Button, Card, Divider, Group, Stack, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoPrintOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { useText } from '../../../shared/i18n/text.hook';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { AddButton } from '../../../shared/ui/add-button.component';
 import { UnsentWarning } from '../../accounts';
 import { settlingText } from '../settling.locales';
 import { AdvanceDialog } from './advance-dialog.component';
-import { AdvanceRow } from './advance-row.component';
 import { EachSettlement, type DriverSettlement } from './each-settlement.component';
+import { EntryRow } from './entry-row.component';
 import { Balance, TripFigures } from './figures.component';
+import { SettleButton } from './settle-button.component';
 
 const DriverAccount = ({ trip, driver, settlement }: DriverSettlement): ReactNode => {
   const t = useText(settlingText);
   const words = useText(settlementText);
+  const format = useFormat();
   const [isAdding, adding] = useDisclosure();
   const isPresentDriver = driver.id === trip.driverId;
+  const isOver = !isPresentDriver || !isOpen(trip);
+  const renderSettleButton = (account: Account): ReactNode => (
+    <SettleButton key={account.balance} tripId={trip.id} driverId={driver.id} account={account} />
+  );
   return (
     <>
       {!isPresentDriver && (
@@ -28,14 +37,37 @@ const DriverAccount = ({ trip, driver, settlement }: DriverSettlement): ReactNod
         </>
       )}
       {trip.status !== 'available' && <UnsentWarning driverId={driver.id} />}
-      <Balance settlement={settlement} />
+      <Balance settlement={settlement} renderAction={isOver ? renderSettleButton : undefined} />
       {trip.status !== 'available' && <TripFigures settlement={settlement} />}
       {settlement.advances.length > 0 && (
         <div>
           <Title order={3}>{words('advanced')}</Title>
           {settlement.advances.map(advance => (
-            <AdvanceRow key={advance.id} advance={advance} />
+            <EntryRow
+              key={advance.id}
+              kind="advance"
+              {...advance}
+              details={[advance.note]}
+              amount={format.money(advance.amount, advance.currency)}
+            />
           ))}
+        </div>
+      )}
+      {settlement.payments.length > 0 && (
+        <div>
+          <Title order={3}>{t('payments')}</Title>
+          {settlement.payments.map(payment => {
+            const { label, value } = paymentLine(payment.amount, payment.currency, words, format);
+            return (
+              <EntryRow
+                key={payment.id}
+                kind="payment"
+                {...payment}
+                details={[label, payment.authorName]}
+                amount={value}
+              />
+            );
+          })}
         </div>
       )}
       {isPresentDriver && (

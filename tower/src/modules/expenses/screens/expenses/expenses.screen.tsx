@@ -2,7 +2,7 @@ import { EXPENSE_CATEGORIES, REVIEW_STATUSES } from '@haulnote/contract/expenses
 import type { CompanyExpense } from '@haulnote/contract/expenses/review.route';
 import { expenseText } from '@haulnote/presentation/expenses/expense.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Checkbox, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoWalletOutline } from 'react-icons/io5';
 import { commonText } from '../../../../shared/i18n/common.locales';
@@ -16,17 +16,39 @@ import { TwoLines } from '../../../../shared/ui/text.component';
 import { DriverDaysFilter } from '../../../accounts';
 import { MediaThumb } from '../../../media';
 import { OneTripFilter, TripLink } from '../../../trips';
+import { ApprovalBar } from '../../components/approval-bar.component';
 import { ExpensePills } from '../../components/expense-pills.component';
+import { LimitsDialog } from '../../components/limits-dialog.component';
 import { OpenExpense } from '../../components/open-expense.component';
 import { reviewText } from '../../review.locales';
-import { useExpensesViewModel } from './expenses.view-model';
+import { useExpensesViewModel, type Approval } from './expenses.view-model';
 
-const useColumns = (open: (id: string) => void): Column<CompanyExpense>[] => {
+const useColumns = (
+  open: (id: string) => void,
+  { chosen, choose }: Approval,
+): Column<CompanyExpense>[] => {
   const t = useText(reviewText);
   const field = useText(expenseText);
   const term = useText(termText);
   const format = useFormat();
   return [
+    {
+      width: 36,
+      render: expense =>
+        expense.reviewStatus === 'pending' && (
+          <Checkbox
+            aria-label={t('select', {
+              name: `${term(`category.${expense.category}`)} ${format.money(expense.amount, expense.currency)}`,
+            })}
+            checked={chosen.includes(expense)}
+            onChange={({ target }) =>
+              choose(
+                target.checked ? [...chosen, expense] : chosen.filter(other => other !== expense),
+              )
+            }
+          />
+        ),
+    },
     {
       title: field('receipt'),
       width: 100,
@@ -79,13 +101,26 @@ export const ExpensesScreen = (): ReactNode => {
   const field = useText(expenseText);
   const term = useText(termText);
   const common = useText(commonText);
-  const { filters, setFilters, page, openId, open, exportList } = useExpensesViewModel();
-  const columns = useColumns(open);
+  const model = useExpensesViewModel();
+  const { filters, setFilters, page, openId, open, approval } = model;
+  const columns = useColumns(open, approval);
   const rows = page.data?.rows ?? [];
   const statuses = REVIEW_STATUSES.map(value => ({ value, label: term(`review.${value}`) }));
 
   return (
-    <Page title={field('title')} actions={<ExportMenu download={exportList} filters={filters} />}>
+    <Page
+      title={field('title')}
+      actions={
+        <>
+          {model.canEditLimits && (
+            <Button variant="default" onClick={model.editingLimits.open}>
+              {t('limits')}
+            </Button>
+          )}
+          <ExportMenu download={model.exportList} filters={filters} />
+        </>
+      }
+    >
       <FilterChips
         label={field('review')}
         options={[{ value: '', label: common('all') }, ...statuses]}
@@ -108,11 +143,13 @@ export const ExpensesScreen = (): ReactNode => {
           onClear={() => setFilters({ tripId: null })}
         />
       </Group>
+      {rows.length > 0 && <ApprovalBar approval={approval} totals={model.totals} />}
       <PagedTable
         query={page}
         columns={columns}
         empty={{ icon: IoWalletOutline, title: t('empty'), hint: t('emptyHint') }}
       />
+      {model.isEditingLimits && <LimitsDialog onClose={model.editingLimits.close} />}
       {openId && (
         <OpenExpense
           key={openId}

@@ -19,6 +19,7 @@ import { NewTripDialog } from '../../components/trip-dialogs.component';
 import { TripLink } from '../../components/trip-link.component';
 import { TripProgress } from '../../components/trip-progress.component';
 import { tripsText } from '../../trips.locales';
+import { useUnclosedFilter } from './unclosed-filter.hook';
 import { useTripsViewModel } from './trips.view-model';
 
 export const TripsScreen = (): ReactNode => {
@@ -28,6 +29,7 @@ export const TripsScreen = (): ReactNode => {
   const format = useFormat();
   const { filters, setFilters, page, isPlanning, planning } = useTripsViewModel();
   const statuses = TRIP_STATUSES.map(value => ({ value, label: term(`status.${value}`) }));
+  const unclosed = useUnclosedFilter(filters.status);
 
   const columns: Column<TripSummary>[] = [
     {
@@ -56,7 +58,7 @@ export const TripsScreen = (): ReactNode => {
     >
       <FilterChips
         label={t('status')}
-        options={[{ value: '', label: common('all') }, ...statuses]}
+        options={[{ value: '', label: common('all') }, ...statuses, ...unclosed.options]}
         value={filters.status}
         onChange={status => setFilters({ status })}
       />
@@ -75,7 +77,7 @@ export const TripsScreen = (): ReactNode => {
       </Group>
       <PagedTable
         query={page}
-        columns={columns}
+        columns={[...columns, ...unclosed.columns]}
         empty={{ icon: IoCubeOutline, title: t('empty'), hint: t('emptyHint') }}
       />
       {isPlanning && <NewTripDialog onClose={planning.close} />}

@@ -1,4 +1,3 @@
-import type { Advance } from '@haulnote/contract/expenses/expense.schema';
 import { ActionIcon, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
@@ -12,42 +11,55 @@ import { showToast } from '../../../shared/ui/toast.util';
 import { settlementRepository } from '../settlement.repository';
 import { settlingText } from '../settling.locales';
 
-export const AdvanceRow = ({ advance }: { advance: Advance }): ReactNode => {
+interface EntryRowProps {
+  kind: 'advance' | 'payment';
+  id: string;
+  createdAt: string;
+  details: (string | null)[];
+  amount: string;
+}
+
+const REMOVALS = {
+  advance: settlementRepository.removeAdvance,
+  payment: settlementRepository.removePayment,
+};
+
+/** Money that the office recorded, and can take back if that was a mistake. */
+export const EntryRow = ({ kind, id, createdAt, details, amount }: EntryRowProps): ReactNode => {
   const t = useText(settlingText);
   const common = useText(commonText);
   const format = useFormat();
   const [isAsking, ask] = useDisclosure();
-  const remove = useRequest(settlementRepository.removeAdvance, {
+  const remove = useRequest(REMOVALS[kind], {
     onDone: () => {
-      showToast(t('removed'));
+      showToast(t(`${kind}.removed`));
       ask.close();
     },
   });
-  const amount = format.money(advance.amount, advance.currency);
   return (
     <Group gap="xs" wrap="nowrap">
       <Text flex={1} c={palette.secondary} style={{ overflowWrap: 'anywhere' }}>
-        {[format.date(advance.createdAt), advance.note].filter(Boolean).join(' · ')}
+        {[format.date(createdAt), ...details].filter(Boolean).join(' · ')}
       </Text>
       <Text fw={600}>{amount}</Text>
       <ActionIcon
         variant="subtle"
         color="neutral"
-        aria-label={t('removeLabel', { amount })}
+        aria-label={t(`${kind}.removeLabel`, { amount })}
         onClick={ask.open}
       >
         <IoTrashOutline size={16} aria-hidden />
       </ActionIcon>
       {isAsking && (
         <ConfirmDialog
-          title={t('removeTitle')}
+          title={t(`${kind}.removeTitle`)}
           label={common('remove')}
           tone="failed"
           isBusy={remove.isPending}
-          onConfirm={() => remove.mutate({ params: { id: advance.id } })}
+          onConfirm={() => remove.mutate({ params: { id } })}
           onCancel={ask.close}
         >
-          <Text>{t('removeText', { amount })}</Text>
+          <Text>{t(`${kind}.removeText`, { amount })}</Text>
         </ConfirmDialog>
       )}
     </Group>

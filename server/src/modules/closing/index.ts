@@ -1,0 +1,1 @@
+export { loadKeysReceivedInFull, loadUndelivered } from './closing.query';

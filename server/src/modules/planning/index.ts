@@ -1,0 +1,1 @@
+export { lockStops } from './lock-stops.service';

@@ -1,0 +1,1 @@
+export { BringBack } from './components/bring-back.component';

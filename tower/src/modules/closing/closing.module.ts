@@ -1,0 +1,13 @@
+import { lazyPage } from '../../shared/lazy-page.util';
+import type { TowerModule } from '../../shared/module.interface';
+import { CloseTripButton } from './components/close-trip-button.component';
+
+export const towerModule: TowerModule = {
+  routes: [
+    {
+      path: 'trips/:id/closing',
+      lazy: lazyPage(() => import('./screens/closing/closing.screen'), 'ClosingScreen'),
+    },
+  ],
+  slots: { tripActions: CloseTripButton },
+};

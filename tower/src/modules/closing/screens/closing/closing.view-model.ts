@@ -1,0 +1,82 @@
+import { expectedCountsOf } from '@haulnote/contract/closing/bring-back.rule';
+import { isLineClosed, receivedOf } from '@haulnote/contract/closing/closing.rule';
+import type { ClosingLine, Destination } from '@haulnote/contract/closing/closing.schema';
+import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
+import { isTripSettled } from '@haulnote/contract/settlement/settlement.rule';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useParams } from 'react-router';
+import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
+import { useRequest } from '../../../../shared/hooks/request.hook';
+import { tripsRepository } from '../../../trips';
+import { closingText } from '../../closing.locales';
+import { closingRepository } from '../../closing.repository';
+
+export interface ClosingActions {
+  /** The trip has not ended, or a change is on its way. */
+  isDisabled: boolean;
+  receiveInFull(lines: ClosingLine[]): void;
+  markMissing(stub: ClosingLine): void;
+  count(line: ClosingLine | null): void;
+  decide(lines: ClosingLine[], to: Destination | null): void;
+}
+
+interface ClosingViewModel {
+  id: string;
+  trip: UseQueryResult<Trip>;
+  lines: UseQueryResult<ClosingLine[]>;
+  /** Empty until the trip has ended and loaded. */
+  states: ('not_checked_in' | 'not_settled' | 'closed')[];
+  uncounted: ClosingLine[];
+  /** As it stood when its dialog opened. */
+  counting: ClosingLine | null;
+  actions: ClosingActions;
+}
+
+const statesOf = (trip?: Trip, lines?: ClosingLine[]): ClosingViewModel['states'] => {
+  if (!trip || !lines || isOpen(trip)) return [];
+  const open = [
+    ...(lines.every(isLineClosed) ? [] : ['not_checked_in' as const]),
+    ...(isTripSettled(trip) ? [] : ['not_settled' as const]),
+  ];
+  return open.length > 0 ? open : ['closed'];
+};
+
+export const useClosingViewModel = (): ClosingViewModel => {
+  const { id = '' } = useParams();
+  const params = { id };
+  const trip = useLiveQuery(tripsRepository.one, { params });
+  const lines = useLiveQuery(closingRepository.lines, { params });
+  const checkIn = useRequest(closingRepository.checkIn, { text: closingText });
+  const decision = useRequest(closingRepository.decide, { text: closingText });
+  const [counting, count] = useState<ClosingLine | null>(null);
+
+  const receive = (chosen: ClosingLine[], countsOf: (line: ClosingLine) => string[]): void => {
+    const counted = chosen.map(line => ({
+      key: line.key,
+      from: receivedOf(line),
+      to: countsOf(line),
+    }));
+    checkIn.mutate({ params, body: { lines: counted } });
+  };
+
+  return {
+    id,
+    trip,
+    lines,
+    states: statesOf(trip.data, lines.data),
+    uncounted: lines.data?.filter(line => !receivedOf(line)) ?? [],
+    counting,
+    actions: {
+      isDisabled: !trip.data || isOpen(trip.data) || checkIn.isPending || decision.isPending,
+      receiveInFull: chosen => receive(chosen, expectedCountsOf),
+      markMissing: stub => receive([stub], () => ['0']),
+      count,
+      decide: (chosen, to) => {
+        const seen = chosen.map(({ key, destination }) => ({ key, from: destination }));
+        decision.mutate({ params, body: { lines: seen, to } });
+      },
+    },
+  };
+};

@@ -1,0 +1,1 @@
+export { kindText as deviationKindText } from './kind.locales';
