@@ -25,6 +25,7 @@ export default {
   media: [],
   notes: ['driver-records', 'journey', 'media', 'stops', 'trips'],
   openapi: [],
+  planner: ['address-book', 'company', 'planning', 'stops', 'trips'],
   planning: ['address-book', 'company', 'deviations', 'exports', 'search', 'stops', 'trips'],
   proof: ['company', 'media', 'stops', 'trips'],
   search: ['stops', 'trips'],

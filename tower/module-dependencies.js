@@ -11,6 +11,7 @@ export default {
   expenses: ['accounts', 'media', 'trips'],
   imports: ['accounts', 'map', 'trips', 'vehicles'],
   journeys: ['accounts', 'timesheets', 'trips'],
+  planner: ['accounts', 'map', 'stops', 'tasks'],
   proof: ['media'],
   search: ['stops'],
   settlement: ['accounts', 'trips'],

@@ -27,6 +27,8 @@ export interface PinMapEvents {
 }
 
 export interface PinMap {
+  /** For a layer that only one page draws, and that the others should not download. */
+  leaflet: LeafletMap;
   showTiles(tileSet: TileSet): void;
   showPins(pins: Pin[], nameGroup?: GroupNamer): void;
   showTrack(points: Point[]): void;
@@ -121,6 +123,7 @@ export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinM
   resizing.observe(container);
 
   return {
+    leaflet: map,
     showTiles: tileSet => {
       areas = tileSet.areas;
       keepFramed();

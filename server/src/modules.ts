@@ -21,6 +21,7 @@ import { mapsModule } from './modules/maps/maps.module';
 import { mediaModule } from './modules/media/media.module';
 import { notesModule } from './modules/notes/notes.module';
 import { openapiModule } from './modules/openapi/openapi.module';
+import { plannerModule } from './modules/planner/planner.module';
 import { planningModule } from './modules/planning/planning.module';
 import { proofModule } from './modules/proof/proof.module';
 import { searchModule } from './modules/search/search.module';
@@ -55,6 +56,7 @@ export const MODULES: readonly ServerModule[] = [
   mediaModule,
   notesModule,
   openapiModule,
+  plannerModule,
   planningModule,
   proofModule,
   searchModule,

@@ -39,6 +39,7 @@ export const ERRORS = {
   last_occurrence_type: error(409, 'Drivers need at least one occurrence type to choose.'),
   late_note_unseen: error(409, 'A driver has recorded this stop. Read the late note first.'),
   nothing_to_keep: error(409, 'This stop was not delivered away from its pin.'),
+  plan_changed: error(409, 'These trips or their stops have changed meanwhile.'),
   stop_changed: error(409, 'Someone else has moved or reopened this stop.'),
   stop_return_decided: error(409, 'Goods of this stop have gone out again or back to the shipper.'),
   stop_resolved: error(409, 'The driver has recorded this stop. Reopen it to change it.'),

@@ -3,6 +3,7 @@ export type Topic =
   | 'trips'
   | `trip:${string}`
   | 'returned-stops'
+  | 'drafts'
   | 'deviations'
   | 'expenses'
   | 'conversations'

@@ -6,7 +6,7 @@ import { StopPlan } from '../planning/stop.schema';
 
 export const MOST_RECEIVING_PERIODS = 14;
 
-const TimeOfDay = v.pipe(v.string(), v.nonEmpty('required'), v.isoTime());
+export const TimeOfDay = v.pipe(v.string(), v.nonEmpty('required'), v.isoTime());
 
 /** Days count from Sunday as 0, and times are the company's. One that ends before it starts runs past midnight. */
 const ReceivingPeriod = v.object({

@@ -16,15 +16,15 @@ export interface TravelMatrix {
 // The curve below fits town deliveries and gains speed without end, so long hauls need a ceiling.
 const TOP_METRES_PER_SECOND = 60_000 / 3600;
 
-/**
- * Estimates a leg from the straight line between its ends. The time is a car's on free roads,
- * multiplied by `slowness`.
- */
-export const estimateLeg = (from: Point, to: Point, slowness = 1): Leg => {
-  const metres = metresBetween(from, to) ?? 0;
+/** The time is a car's on free roads, multiplied by `slowness`. */
+export const legOfLength = (metres: number, slowness = 1): Leg => {
   const seconds = Math.max(1.5 * metres ** 0.72, metres / TOP_METRES_PER_SECOND);
   return { metres, seconds: Math.round(seconds * slowness) };
 };
+
+/** Estimates a leg from the straight line between its ends. */
+export const estimateLeg = (from: Point, to: Point, slowness = 1): Leg =>
+  legOfLength(metresBetween(from, to) ?? 0, slowness);
 
 /** For legs that are the same both ways: each pair of places is measured once. */
 export const symmetricMatrixOf = <P>(

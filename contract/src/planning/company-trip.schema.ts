@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { NullableString } from '../core/value.schema';
-import { Trip } from '../trips/trip.schema';
+import { Trip, TripSummary } from '../trips/trip.schema';
 import { PlannedTrip } from './plan.schema';
 import { Whereabouts } from './stop.schema';
 
@@ -14,6 +14,13 @@ export const TripDetails = v.object({
   plannedStart,
 });
 export type TripDetails = v.InferOutput<typeof TripDetails>;
+
+export const TripRow = v.object({
+  ...TripSummary.entries,
+  /** By how much an open trip's pending stops outweigh its vehicle's capacity, or else 0. */
+  overloadKg: v.number(),
+});
+export type TripRow = v.InferOutput<typeof TripRow>;
 
 export const FormerStop = v.object({
   ...Whereabouts.entries,

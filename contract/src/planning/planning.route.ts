@@ -3,8 +3,8 @@ import { editSchemaOf } from '../core/edit.rule';
 import { pageEntries, pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Day, Done, Id, IdParams, text } from '../core/value.schema';
-import { TRIP_STATUSES, TripSummary } from '../trips/trip.schema';
-import { CompanyTrip, TripDetails } from './company-trip.schema';
+import { TRIP_STATUSES } from '../trips/trip.schema';
+import { CompanyTrip, TripDetails, TripRow } from './company-trip.schema';
 import { PlannedTrip } from './plan.schema';
 
 /** Finished and cancelled trips that the office has yet to close. */
@@ -29,7 +29,7 @@ export const listCompanyTrips = defineRoute({
   summary: 'The company’s trips, latest first',
   access: 'operator',
   query: TripFilter,
-  reply: pageOf(TripSummary),
+  reply: pageOf(TripRow),
 });
 
 export const getCompanyTrip = defineRoute({

@@ -27,6 +27,7 @@ export interface Slots {
   boardDeviations: object;
   tripListActions: object;
   tripActions: { trip: Trip };
+  tripWarnings: { trip: Trip };
   /** The trip page's side column, in this order. */
   tripTrack: { trip: Trip };
   tripDeviations: { trip: Trip };

@@ -263,6 +263,25 @@ export interface DeviationsTable {
   tripId: string;
 }
 
+export interface DraftStopsTable {
+  companyId: string;
+  day: string;
+  deliveryId: string;
+  draftedRevision: number;
+  isLocked: boolean;
+  position: number;
+  vehicleId: string;
+}
+
+export interface DraftTripsTable {
+  companyId: string;
+  day: string;
+  driverId: string | null;
+  isLocked: boolean;
+  startTime: string | null;
+  vehicleId: string;
+}
+
 export interface DrivingWatchesTable {
   checkAt: string;
   companyId: string;
@@ -457,6 +476,15 @@ export interface PaymentsTable {
   driverId: string;
   id: string;
   tripId: string;
+}
+
+export interface PlanSettingsTable {
+  companyId: string;
+  depotLat: number | null;
+  depotLng: number | null;
+  startTime: string;
+  stopMinutes: number;
+  workMinutes: number;
 }
 
 export interface ReturnDecisionsTable {
@@ -692,6 +720,8 @@ export interface Tables {
   deliveries: DeliveriesTable;
   deliveryNotes: DeliveryNotesTable;
   deviations: DeviationsTable;
+  draftStops: DraftStopsTable;
+  draftTrips: DraftTripsTable;
   drivingWatches: DrivingWatchesTable;
   events: EventsTable;
   expenses: ExpensesTable;
@@ -708,6 +738,7 @@ export interface Tables {
   occurrenceTypes: OccurrenceTypesTable;
   passwordTries: PasswordTriesTable;
   payments: PaymentsTable;
+  planSettings: PlanSettingsTable;
   returnDecisions: ReturnDecisionsTable;
   returnedInvoices: ReturnedInvoicesTable;
   sessions: SessionsTable;

@@ -94,6 +94,7 @@ const UNAUDITED_TYPES = {
 
   /** A plan added customers and sites, or told more of known ones. */
   'company.sites_planned': { topics: ['customers'] },
+  'site.pin_learned': { topics: ['customers'] },
   'company.shippers_planned': { topics: ['shippers'] },
 
   'deviation.raised': { topics: ['deviations'] },

@@ -11,7 +11,7 @@ import { selectStopIdsByInvoice } from '../search';
 import { loadDeliveries, loadStopSummaries, selectWhereabouts } from '../stops';
 
 // Worded as the partial indexes are, so that the planner can use them.
-const IS_RETURNED = sql<SqlBool>`returned_at is not null and return_reason is distinct from 'dropped'`;
+export const IS_RETURNED = sql<SqlBool>`returned_at is not null and return_reason is distinct from 'dropped'`;
 const IS_DROPPED = sql<SqlBool>`return_reason = 'dropped'`;
 
 const hasStatus = (status: NonNullable<StopFilter['status']>): Expression<SqlBool> => {

@@ -1,5 +1,6 @@
 import type { DeliveryStatus } from '@haulnote/contract/deliveries/delivery.schema';
 import type { CompanyTransaction } from '../../core/transaction';
+import { learnSitePin } from '../address-book';
 import { restoreWithdrawnInvoices, withdrawDeliveredInvoices } from './moved-invoices.service';
 import { addRest, takeBackRest, type SignedStop } from './rest.service';
 import { loadRevisions } from './revisions.query';
@@ -34,6 +35,7 @@ const show = async (
     .where('id', '=', revision.deliveryId)
     .execute();
   await refreshInvoiceResults(tx, revision.deliveryId);
+  await learnSitePin(tx, revision.siteId);
 };
 
 /**

@@ -10,3 +10,8 @@ export { pathOfStop, stopActionsFor, toStopToMove } from './stop-action.rule';
 export { stopActionsText } from './stop-actions.locales';
 export { stopFormText } from './stop-form.locales';
 export { stopsRepository } from './stops.repository';
+export { StopRows } from './components/stop-rows/stop-rows.component';
+export type { StopColumn } from './components/stop-rows/stop-rows.interface';
+export { useStopDrop } from './hooks/stop-drag.hook';
+export { useStopSelection, type StopSelection } from './hooks/stop-selection.hook';
+export { stopRowsText } from './stop-rows.locales';

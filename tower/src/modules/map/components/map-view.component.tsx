@@ -27,6 +27,7 @@ export interface MapViewProps {
   frame?: Point[];
   onPinClick?(id: string): void;
   onMapClick?(point: Point): void;
+  onReady?(map: PinMap): void;
 }
 
 const NO_TRACK: Point[] = [];
@@ -40,6 +41,7 @@ export const MapView = ({
   frame,
   onPinClick,
   onMapClick,
+  onReady,
 }: MapViewProps): ReactNode => {
   const text = useText(mapText);
   const tileSet = useTileSet();
@@ -48,6 +50,7 @@ export const MapView = ({
 
   const pressPin = useEffectEvent((id: string) => onPinClick?.(id));
   const pressGround = useEffectEvent((point: Point) => onMapClick?.(point));
+  const announce = useEffectEvent((created: PinMap) => onReady?.(created));
   const fit = useEffectEvent(() => map?.frame(frame ?? [...pins, ...track]));
   const hasPins = !frame && pins.length > 0;
   const hasTrack = !frame && track.length > 0;
@@ -58,6 +61,7 @@ export const MapView = ({
       onGroundPress: point => pressGround(point),
     });
     setMap(created);
+    announce(created);
     return created.remove;
   }, []);
   useEffect(() => fit(), [map, fitKey, hasPins, hasTrack]);

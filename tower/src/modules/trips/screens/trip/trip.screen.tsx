@@ -24,7 +24,8 @@ export const TripScreen = (): ReactNode => {
           badge={<StatusPill status={tripStageOf(trip)} />}
           actions={<TripActions trip={trip} />}
         >
-          <TripFacts trip={trip} />
+          <Slot name="tripWarnings" trip={trip} />
+<TripFacts trip={trip} />
           <Grid>
             <Grid.Col span={{ base: 12, md: 8 }}>
               <Tabs value={tab} keepMounted={false} onChange={showTab}>

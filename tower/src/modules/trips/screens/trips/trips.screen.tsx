@@ -1,5 +1,6 @@
+import type { TripRow } from '@haulnote/contract/planning/company-trip.schema';
 import { tripStageOf } from '@haulnote/contract/trips/trip.rule';
-import { TRIP_STATUSES, type TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { TRIP_STATUSES } from '@haulnote/contract/trips/trip.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -11,7 +12,7 @@ import { AddButton } from '../../../../shared/ui/add-button.component';
 import { FilterChips } from '../../../../shared/ui/filter-chips.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
-import { StatusPill } from '../../../../shared/ui/pill.component';
+import { Pill, StatusPill } from '../../../../shared/ui/pill.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
 import { DriverDaysFilter } from '../../../accounts';
 import { VehicleSelect } from '../../../vehicles';
@@ -31,7 +32,7 @@ export const TripsScreen = (): ReactNode => {
   const statuses = TRIP_STATUSES.map(value => ({ value, label: term(`status.${value}`) }));
   const unclosed = useUnclosedFilter(filters.status);
 
-  const columns: Column<TripSummary>[] = [
+  const columns: Column<TripRow>[] = [
     {
       title: t('code'),
       render: trip => <TripLink id={trip.id} code={trip.code} />,
@@ -41,7 +42,7 @@ export const TripsScreen = (): ReactNode => {
       title: t('driver'),
       render: trip => trip.driverName ?? <Text c="dimmed">{t('anyDriver')}</Text>,
     },
-    { title: t('vehicle'), render: trip => trip.vehiclePlate },
+    { title: t('vehicle'), render: trip => (<Group gap={6}>{trip.vehiclePlate}{trip.overloadKg > 0 && <Pill tone="failed">{t('overload', { kg: format.number(Math.ceil(trip.overloadKg)) })}</Pill>}</Group>) },
     { title: t('plannedStart'), render: trip => format.dateTime(trip.plannedStart) },
     { title: t('progress'), width: 200, render: trip => <TripProgress trip={trip} /> },
   ];

@@ -1,10 +1,10 @@
 import { TripFilter } from '@haulnote/contract/planning/planning.route';
-import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
+import type { TripRow } from '@haulnote/contract/planning/company-trip.schema';
 import { useDisclosure } from '@mantine/hooks';
 import { useFilteredList, type FilteredList } from '../../../../shared/lists/list.hook';
 import { tripsRepository } from '../../trips.repository';
 
-interface TripsViewModel extends FilteredList<TripFilter, TripSummary> {
+interface TripsViewModel extends FilteredList<TripFilter, TripRow> {
   isPlanning: boolean;
   planning: { open(): void; close(): void };
 }

@@ -1,0 +1,86 @@
+import type { Company } from '@haulnote/contract/auth/auth.schema';
+import { isLocated } from '@haulnote/contract/core/place.util';
+import { clockOf, windowsOf, type DayClock } from '@haulnote/contract/planner/day.rule';
+import { pinnedAt } from '@haulnote/contract/planner/estimate.rule';
+import { MOST_STOPS_TO_PLAN, type StopToPlan } from '@haulnote/contract/planner/planner.schema';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Services } from '../../core/module';
+import { loadCompany } from '../company';
+import { IS_RETURNED } from '../planning';
+import { IS_LATE_NOTE, IS_SHOWN_REVISION, selectWhereabouts } from '../stops';
+import { approximatePlaces } from './places/approximate-place.query';
+import { loadWorkingDay } from './settings.service';
+
+export type PlaceServices = Pick<Services, 'db' | 'tasks'>;
+
+export const IS_WAITING = sql<SqlBool>`(${IS_RETURNED} and deliveries.status = 'pending')`;
+
+export const HAS_LATE_NOTE = sql<boolean>`exists (
+  select from delivery_notes where delivery_id = deliveries.id and ${IS_LATE_NOTE})`;
+
+const OF_INVOICES = sql`from jsonb_array_elements(stop_revisions.invoices) invoice`;
+
+/** `until` is as in `windowsOf`. */
+export const loadStopsToPlan = async (
+  services: PlaceServices,
+  company: Company,
+  { where, orderBy, clock, until }: { where: Expression<SqlBool>; orderBy: Expression<unknown>; clock: DayClock; until: number },
+): Promise<StopToPlan[]> => {
+  const rows = await selectWhereabouts(services.db, company.id)
+    .innerJoin('stopRevisions', join => join.on(IS_SHOWN_REVISION))
+    .innerJoin('sites', 'sites.id', 'stopRevisions.siteId')
+    .select([
+      'shownRevision as revision',
+      'stopRevisions.name as customerName',
+      'stopRevisions.addressText',
+      'windowFrom',
+      'windowTo',
+      'sites.receivingHours',
+      sql<string[]>`jsonb_path_query_array(invoices, '$[*].number')`.as('invoiceNumbers'),
+      sql<number>`(select round(coalesce(sum((invoice ->> 'weightKg')::numeric), 0) * 1000)::float8 ${OF_INVOICES})`.as('grams'),
+      sql<boolean>`(select bool_and(invoice ->> 'weightKg' is not null) is true ${OF_INVOICES})`.as('isWeightKnown'),
+      HAS_LATE_NOTE.as('hasLateNote'),
+    ])
+    .select(({ fn }) => [
+      fn.coalesce('stopRevisions.addressParts', 'sites.addressParts').as('address'),
+      fn.coalesce('stopRevisions.lat', 'sites.lat').as('lat'),
+      fn.coalesce('stopRevisions.lng', 'sites.lng').as('lng'),
+    ])
+    .where(where)
+    .orderBy(orderBy)
+    .limit(MOST_STOPS_TO_PLAN + 1)
+    .execute();
+
+  const unpinned = rows.flatMap(({ lat, address }) => (lat === null && address) || []);
+  const approximate = await approximatePlaces(services, company, unpinned);
+  return rows.map(row => {
+    const { tripId, tripCode, address, lat, lng, windowFrom, windowTo, receivingHours, ...stop } = row;
+    const window = windowFrom && windowTo ? { from: windowFrom, to: windowTo } : null;
+    return {
+      ...stop,
+      district: address?.district ?? null,
+      city: address?.city ?? null,
+      place: isLocated(row) ? pinnedAt(row) : ((address && approximate.get(address)) ?? null),
+      windows: windowsOf({ window, receivingHours }, clock, until),
+    };
+  });
+};
+
+export const loadWaitingStops = async (
+  services: PlaceServices,
+  companyId: string,
+  day?: string,
+): Promise<{ stops: StopToPlan[]; hasMore: boolean }> => {
+  const company = await loadCompany(services.db, companyId);
+  const workingDay = await loadWorkingDay(services.db, company, day);
+  const clock = clockOf(workingDay);
+  const stops = await loadStopsToPlan(services, company, {
+    where: IS_WAITING,
+    // However many wait, those on this day's drafts are never the ones cut off.
+    orderBy: sql`coalesce((select case when day = ${workingDay.day} then 0 else 2 end
+      from draft_stops where delivery_id = deliveries.id), 1), entry`,
+    clock,
+    until: clock.secondsAtTime(workingDay.startTime) + workingDay.settings.workMinutes * 60,
+  });
+  return { stops: stops.slice(0, MOST_STOPS_TO_PLAN), hasMore: stops.length > MOST_STOPS_TO_PLAN };
+};

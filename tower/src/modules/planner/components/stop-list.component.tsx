@@ -1,0 +1,85 @@
+import { plainWords } from '@haulnote/contract/core/plain-words.util';
+import type { StopToPlan } from '@haulnote/contract/planner/planner.schema';
+import { Button, Center, Group, TextInput } from '@mantine/core';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { IoCheckmarkDoneOutline, IoCubeOutline, IoSearchOutline } from 'react-icons/io5';
+import { Link, useNavigate } from 'react-router';
+import { commonText } from '../../../shared/i18n/common.locales';
+import { useText } from '../../../shared/i18n/text.hook';
+import { EmptyState } from '../../../shared/ui/empty-state.component';
+import { StopRows } from '../../stops';
+import type { Desk } from '../hooks/desk.hook';
+import { useStopColumns } from '../hooks/stop-columns.hook';
+import { areaOf } from '../plan-view.rule';
+import { planText } from '../plan.locales';
+import { DistrictMenu } from './district-menu.component';
+import { DraftTools } from './draft-tools.component';
+import { SelectionTools } from './selection-tools.component';
+
+const matching = (stops: StopToPlan[], typed: string): StopToPlan[] => {
+  const wanted = plainWords(typed).split(' ').filter(Boolean);
+  if (wanted.length === 0) return stops;
+  return stops.filter(stop => {
+    const text = plainWords([stop.customerName, stop.addressText, areaOf(stop), ...stop.invoiceNumbers].join(' '));
+    return wanted.every(word => text.includes(word));
+  });
+};
+
+const NoStops = ({ desk: { opened, view } }: { desk: Desk }): ReactNode => {
+  const t = useText(planText);
+  const common = useText(commonText);
+  if (opened) return <EmptyState icon={IoCubeOutline} title={t('emptyDraft')} hint={t('emptyDraftHint')} />;
+  if (view.waiting.length > 0) return <EmptyState icon={IoSearchOutline} title={common('noMatch')} hint={common('noMatchHint')} />;
+  if (view.stops.length > 0) return <EmptyState icon={IoCheckmarkDoneOutline} tone="done" title={t('allDrafted')} hint={t('allDraftedHint')} />;
+  return (
+    <EmptyState icon={IoCheckmarkDoneOutline} title={t('empty')} hint={t('emptyHint')}>
+      <Button component={Link} to="/trips/import" variant="default">{t('importInvoices')}</Button>
+    </EmptyState>
+  );
+};
+
+/** The waiting stops, or those of the vehicle that is open. */
+export const StopList = ({ desk }: { desk: Desk }): ReactNode => {
+  const t = useText(planText);
+  const navigate = useNavigate();
+  const panel = useRef<HTMLElement>(null);
+  const [typed, setTyped] = useState('');
+  const { view, opened, selection } = desk;
+  const found = useMemo(() => matching(view.waiting, typed), [view.waiting, typed]);
+  const columns = useStopColumns(desk);
+  const stops = opened?.stops ?? found;
+  const label = opened ? t('stopsOf', { name: opened.plate }) : t('waitingStops');
+  const hasSelection = selection.ids.length > 0;
+
+  return (
+    <section ref={panel} className="plan-panel" style={{ gridArea: 'list' }}>
+      <Group gap="xs" px="sm" py={7} mih={44}>
+        {opened && <DraftTools key={opened.id} desk={desk} vehicle={opened} isBrief={hasSelection} />}
+        {!opened && view.waiting.length > 0 && (
+          <>
+            <TextInput type="search" size="xs" flex={1} maw={240} miw={120} aria-label={t('find')} placeholder={t('find')} leftSection={<IoSearchOutline aria-hidden />} value={typed} onChange={({ target }) => setTyped(target.value)} />
+            <DistrictMenu stops={view.waiting.filter(desk.isMovable)} selection={selection} />
+          </>
+        )}
+        {hasSelection && <SelectionTools desk={desk} onDone={() => panel.current?.querySelector<HTMLElement>('[role=grid]')?.focus()} />}
+      </Group>
+      {stops.length > 0 ? (
+        <StopRows
+          key={opened?.id}
+          label={label}
+          stops={stops}
+          columns={columns}
+          nameOf={stop => stop.customerName}
+          selection={selection}
+          isMovable={desk.isMovable}
+          onOpen={({ id }) => navigate(`/deliveries/${id}`)}
+          onReorder={opened && ((ids, index) => desk.move(ids, opened.id, index))}
+        />
+      ) : (
+        <Center flex={1} mih={0} mt={opened || hasSelection ? 0 : -44}>
+          <NoStops desk={desk} />
+        </Center>
+      )}
+    </section>
+  );
+};

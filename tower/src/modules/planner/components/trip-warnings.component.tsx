@@ -1,0 +1,28 @@
+import { estimateTrip } from '@haulnote/contract/planner/estimate.rule';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import type { ReactNode } from 'react';
+import { useText } from '../../../shared/i18n/text.hook';
+import { Banner } from '../../../shared/ui/banner.component';
+import { estimateText } from '../estimate.locales';
+import { useEstimateWords } from '../hooks/estimate-words.hook';
+import { useTripOutlook } from '../hooks/trip-outlook.hook';
+
+const MOST_NAMES = 3;
+
+/** Points out an overload or a missed window on a released trip, however it was made. */
+export const TripWarnings = ({ trip }: { trip: Trip }): ReactNode => {
+  const t = useText(estimateText);
+  const words = useEstimateWords();
+  const outlook = useTripOutlook(trip);
+  if (!outlook) return null;
+
+  const { terms, stops } = outlook;
+  const { overload, visits } = estimateTrip(terms, stops);
+  const late = stops.filter((_, index) => visits[index]?.lateSeconds).map(stop => stop.customerName);
+  const names = late.slice(0, MOST_NAMES).join(', ') + (late.length > MOST_NAMES ? '…' : '.');
+  const warnings = [
+    overload > 0 && t('tripOverloaded', { load: words.weightOf(stops), capacity: words.kilograms(terms.limits.capacity) }),
+    late.length > 0 && t('tripLate', { count: late.length, names }),
+  ].filter(Boolean);
+  return warnings.length > 0 && <Banner tone="occurrence">{warnings.join(' ')}</Banner>;
+};
