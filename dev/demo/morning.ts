@@ -21,7 +21,21 @@ const DISTRICTS: [name: string, lat: number, lng: number][] = [
 ];
 
 const TRADES = ['Mercado', 'Padaria', 'Empório', 'Hortifrúti', 'Lanchonete', 'Mercearia', 'Adega'];
-const NAMES = ['Bela Vista', 'do Porto', 'Santa Luzia', 'Maré Alta', 'Dois Irmãos', 'da Praça', 'Sol Nascente', 'Boa Hora', 'das Palmeiras', 'Estrela', 'Pedra Branca', 'do Canal', 'Primavera'];
+const NAMES = [
+  'Bela Vista',
+  'do Porto',
+  'Santa Luzia',
+  'Maré Alta',
+  'Dois Irmãos',
+  'da Praça',
+  'Sol Nascente',
+  'Boa Hora',
+  'das Palmeiras',
+  'Estrela',
+  'Pedra Branca',
+  'do Canal',
+  'Primavera',
+];
 const STREETS = ['Rua das Acácias', 'Av. Beira-Rio', 'Rua dos Ipês', 'Rua São Pedro', 'Rua do Sol'];
 
 const VEHICLES = [
@@ -45,14 +59,19 @@ export const morningStops = (length: number): PlannedDelivery[] =>
       customer: { name: `${pick(TRADES, n)} ${pick(NAMES, n)}`, taxId: `${52_000_000 + n}000100` },
       addressText: `${pick(STREETS, n)}, ${10 + n * 3} – ${district}, Maricá, RJ`,
       addressParts: { district, city: 'Maricá', state: 'RJ' },
-      ...(n % 5 > 0 && { lat: lat + (scatter(n, 2) - 0.5) * 0.01, lng: lng + (scatter(n, 3) - 0.5) * 0.016 }),
+      ...(n % 5 > 0 && {
+        lat: lat + (scatter(n, 2) - 0.5) * 0.01,
+        lng: lng + (scatter(n, 3) - 0.5) * 0.016,
+      }),
       invoices: [
         {
           number: String(61_000 + n),
           totalValue: (boxes * 57.48).toFixed(2),
           weightKg: (boxes * 12.5).toFixed(1),
           volumes: boxes,
-          items: [{ description: 'Leite integral, caixa 12 × 1 L', unit: 'CX', quantity: String(boxes) }],
+          items: [
+            { description: 'Leite integral, caixa 12 × 1 L', unit: 'CX', quantity: String(boxes) },
+          ],
         },
       ],
     });
@@ -63,16 +82,24 @@ export const seedMorning: DemoStep = async ({ server: { services }, drivers, ope
   const { companyId } = await services.db
     .selectFrom('accounts')
     .select('companyId')
-    .where('id', 'in', drivers.map(({ id }) => id))
+    .where(
+      'id',
+      'in',
+      drivers.map(({ id }) => id),
+    )
     .executeTakeFirstOrThrow();
-  const inHours = (hours: number): string => dayjs().startOf('hour').add(hours, 'hour').toISOString();
+  const inHours = (hours: number): string =>
+    dayjs().startOf('hour').add(hours, 'hour').toISOString();
   const window = { from: inHours(1), to: inHours(5) };
   const stops = morningStops(90).map(({ invoices, ...fields }, n) => ({
     fields: { ...fields, window: n % 8 === 3 ? window : null },
     invoices,
   }));
 
-  await services.db.insertInto('vehicles').values(VEHICLES.map(vehicle => ({ ...vehicle, companyId }))).execute();
+  await services.db
+    .insertInto('vehicles')
+    .values(VEHICLES.map(vehicle => ({ ...vehicle, companyId })))
+    .execute();
   await transact(services, { companyId }, tx => insertStops(tx, stops));
   await operator.call(savePlanSettings, { body: { depot: DEPOT } });
 };

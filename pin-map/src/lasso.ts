@@ -6,9 +6,17 @@ import isInPolygon from 'point-in-polygon-hao';
 const positionOf = ({ lat, lng }: Point): number[] => [lng, lat];
 
 /** Makes a drag outline an area instead of moving the map, until the returned function is called. */
-export const startLasso = (map: LeafletMap, onDrawn: (isInside: (point: Point) => boolean) => void): (() => void) => {
+export const startLasso = (
+  map: LeafletMap,
+  onDrawn: (isInside: (point: Point) => boolean) => void,
+): (() => void) => {
   const container = map.getContainer();
-  const outline = polygon([], { color: palette.action, weight: 2, dashArray: '6 4', interactive: false });
+  const outline = polygon([], {
+    color: palette.action,
+    weight: 2,
+    dashArray: '6 4',
+    interactive: false,
+  });
   const listening = new AbortController();
   let corners: Point[] = [];
 

@@ -114,14 +114,32 @@
   outline-offset: -3px;
 }
 
-.map-pin-planned { min-width: 24px; padding: 0 2px; font-size: 12px; line-height: 20px; text-align: center; }
-
-.map-pin-planned[data-approximate] {
-  border: 2px dashed var(--pin-colour); background: var(--map-card); color: var(--pin-colour);
+.map-pin-planned {
+  min-width: 24px;
+  padding: 0 2px;
+  font-size: 12px;
+  line-height: 20px;
+  text-align: center;
 }
 
-.map-pin-planned[data-selected] { outline: 3px solid var(--map-text); }
+.map-pin-planned[data-approximate] {
+  border: 2px dashed var(--pin-colour);
+  background: var(--map-card);
+  color: var(--pin-colour);
+}
 
-.map-pin-depot { --pin-colour: var(--map-text); line-height: 22px; }
+.map-pin-planned[data-selected] {
+  outline: 3px solid var(--map-text);
+}
 
-.pin-map.map-drawing, .pin-map.map-drawing .leaflet-interactive { cursor: crosshair; touch-action: none; user-select: none; }
+.map-pin-depot {
+  --pin-colour: var(--map-text);
+  line-height: 22px;
+}
+
+.pin-map.map-drawing,
+.pin-map.map-drawing .leaflet-interactive {
+  cursor: crosshair;
+  touch-action: none;
+  user-select: none;
+}

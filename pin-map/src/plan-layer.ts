@@ -1,7 +1,17 @@
 import type { Point } from '@haulnote/contract/core/place.util';
 import { fanOut, PIN_SIZE } from '@haulnote/contract/map/view.rule';
 import { palette } from '@haulnote/presentation/look/palette';
-import { canvas, circleMarker, divIcon, DomUtil, layerGroup, marker, polyline, type Layer, type Map as LeafletMap } from 'leaflet';
+import {
+  canvas,
+  circleMarker,
+  divIcon,
+  DomUtil,
+  layerGroup,
+  marker,
+  polyline,
+  type Layer,
+  type Map as LeafletMap,
+} from 'leaflet';
 import { startLasso } from './lasso';
 
 export interface PlanDot extends Point {
@@ -50,7 +60,11 @@ const elementOf = (text: string, className = ''): HTMLElement =>
   Object.assign(DomUtil.create('div', className), { textContent: text });
 
 const markerOf = (point: Point, face: HTMLElement): Layer =>
-  marker(point, { icon: divIcon({ html: face, className: '', iconSize: [0, 0] }), keyboard: false, riseOnHover: true });
+  marker(point, {
+    icon: divIcon({ html: face, className: '', iconSize: [0, 0] }),
+    keyboard: false,
+    riseOnHover: true,
+  });
 
 const numberedMarkerOf = (dot: PlanDot): Layer => {
   const face = elementOf(String(dot.number), 'map-pin map-pin-planned');
@@ -88,14 +102,24 @@ export const createPlanLayer = (map: LeafletMap, onDotPress: (id: string) => voi
       shownDots = dots;
       drawn.clearLayers();
       for (const { points, colour: color, isFaded } of routes)
-        polyline(points, { renderer, color, weight: 2, opacity: isFaded ? 0.15 : 0.75, interactive: false }).addTo(drawn);
+        polyline(points, {
+          renderer,
+          color,
+          weight: 2,
+          opacity: isFaded ? 0.15 : 0.75,
+          interactive: false,
+        }).addTo(drawn);
       for (const dot of dots)
         (dot.number ? numberedMarkerOf(dot) : circleOf(dot))
           .bindTooltip(() => elementOf(dot.label), { direction: 'top', offset: [0, -8] })
           .on('click', () => onDotPress(dot.id))
           .addTo(drawn);
-      if (depot) markerOf(depot, elementOf(depot.label, 'map-pin map-pin-vehicle map-pin-depot')).addTo(drawn);
+      if (depot)
+        markerOf(depot, elementOf(depot.label, 'map-pin map-pin-vehicle map-pin-depot')).addTo(
+          drawn,
+        );
     },
-    drawArea: onDrawn => startLasso(map, isInside => onDrawn(shownDots.filter(isInside).map(({ id }) => id))),
+    drawArea: onDrawn =>
+      startLasso(map, isInside => onDrawn(shownDots.filter(isInside).map(({ id }) => id))),
   };
 };

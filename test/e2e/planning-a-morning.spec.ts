@@ -12,24 +12,31 @@ const invoiceFileOf = ({ customer, addressParts, invoices }, index) =>
       dest: {
         CNPJ: customer.taxId,
         xNome: customer.name,
-        enderDest: { xLgr: 'Rua São João', nro: index + 1, xBairro: addressParts.district, xMun: addressParts.city, UF: 'RJ' },
+        enderDest: {
+          xLgr: 'Rua São João',
+          nro: index + 1,
+          xBairro: addressParts.district,
+          xMun: addressParts.city,
+          UF: 'RJ',
+        },
       },
       transp: { vol: { qVol: 2, pesoB: (invoices[0].weightKg / 2).toFixed(3) } },
     },
   });
 
-test('A morning is planned', async ({ server, carrier, tower }) => {
+test('A morning is planned', async ({ carrier, tower }) => {
   test.slow();
   const { page } = tower;
-  const planner = plannerOf(server, carrier);
-  for (const [n, name] of 'Ana Bia Caio Duda Enzo Fábio Gil Hugo Ivo João Lia'.split(' ').entries()) {
+  for (const [n, name] of 'Ana Bia Caio Duda Enzo Fábio Gil Hugo Ivo João Lia'
+    .split(' ')
+    .entries()) {
     const vehicle = await carrier.addVehicle(`RJK4B${10 + n}`);
     await carrier.addDriver({ name: `${name} Lopes`, defaultVehicleId: vehicle.id });
   }
   // Earlier deliveries tell where the districts lie.
   const earlier = await carrier.addTrip({ deliveries: morningStops(430).slice(400) });
   await carrier.changeTrip(earlier, { status: 'finished' });
-  const zip = zipOf('manhã.zip', morningStops(400).map(invoiceFileOf));
+  const zip = zipOf(morningStops(400).map(invoiceFileOf));
 
   let clicks = 0;
   await page.exposeFunction('countClick', () => clicks++);
@@ -39,7 +46,10 @@ test('A morning is planned', async ({ server, carrier, tower }) => {
   await expect(tower.text('Nothing to plan')).toBeVisible();
   await inspectPage(tower, 'plan-empty');
   await tower.role('link', 'Import invoices').click();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tower.button('Choose files').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tower.button('Choose files').click(),
+  ]);
   await chooser.setFiles({ name: zip.name, buffer: zip.bytes, mimeType: 'application/zip' });
   await tower.button(/^Import/).click({ timeout: 60_000 });
   await page.getByRole('main').locator('a[href$="/plan"]').click({ timeout: 60_000 });
@@ -57,7 +67,8 @@ test('A morning is planned', async ({ server, carrier, tower }) => {
   await tower.button('Accept').click();
   await tower.button('Release').click();
   await inspectPage(tower, 'plan-release');
-  const available = async () => (await carrier.admin.call(listCompanyTrips, { query: { status: 'available' } })).rows;
+  const available = async () =>
+    (await carrier.admin.call(listCompanyTrips, { query: { status: 'available' } })).rows;
   expect(await available()).toEqual([]);
   await tower.button(/^Release \d+ trips$/).click();
   await expect(tower.text(/^\d+ trips were released\.$/)).toBeVisible();
@@ -69,23 +80,35 @@ test('A morning is planned', async ({ server, carrier, tower }) => {
   expect(trips.filter(trip => trip.overloadKg > 0 || !trip.driverId)).toEqual([]);
 });
 
-test('An operator plans by district, drawing, dragging and keyboard, and is warned of what will not work', async ({ server, carrier, tower }) => {
+test('An operator plans by district, drawing, dragging and keyboard, and is warned of what will not work', async ({
+  server,
+  carrier,
+  tower,
+}) => {
   test.slow();
   const { page } = tower;
   const planner = plannerOf(server, carrier);
   await carrier.addVehicle('RIO3B19');
   await carrier.admin.call(savePlanSettings, { body: { depot: DEPOT } });
   const stopIn = (district, n, kg, more = {}) =>
-    stopWeighing(n, kg, { lat: -22.91 - (n % 3) / 200, lng: -42.85 + n / 150, addressParts: { district, city: 'Maricá', state: 'RJ' }, ...more });
+    stopWeighing(n, kg, {
+      lat: -22.91 - (n % 3) / 200,
+      lng: -42.85 + n / 150,
+      addressParts: { district, city: 'Maricá', state: 'RJ' },
+      ...more,
+    });
   await planner.addStops([
     ...[3, 1, 4, 2].map(n => stopIn('Centro', n, 300)),
     stopIn('Jacaroá', 5, 400, { window: { from: atPlanTime('05:00'), to: atPlanTime('06:00') } }),
     stopIn('Jacaroá', 6, null, { lat: null, lng: null }),
     stopIn('Jacaroá', 7, 2000),
   ]);
-  const [waiting, first, second] = ['Waiting', 'RIO2A18', 'RIO3B19'].map(name => tower.role('group', name));
+  const [waiting, first, second] = ['Waiting', 'RIO2A18', 'RIO3B19'].map(name =>
+    tower.role('group', name),
+  );
   const grid = page.getByRole('grid');
-  const expectRows = (...numbers) => expect(grid.getByRole('link')).toHaveText(numbers.map(n => `Customer ${n}`));
+  const expectRows = (...numbers) =>
+    expect(grid.getByRole('link')).toHaveText(numbers.map(n => `Customer ${n}`));
   const press = async (...keys) => {
     for (const key of keys) await page.keyboard.press(key);
   };
@@ -127,10 +150,18 @@ test('An operator plans by district, drawing, dragging and keyboard, and is warn
 
   await tower.button('Waiting').click();
   await tower.button('Draw to select').click();
-  const { x, y, width, height } = await tower.role('group', 'Map of the stops to plan').boundingBox();
+  const { x, y, width, height } = await tower
+    .role('group', 'Map of the stops to plan')
+    .boundingBox();
   await page.mouse.move(x + 5, y + 5 + height / 2);
   await page.mouse.down();
-  for (const [right, down] of [[0, 0], [1, 0], [1, 1], [0, 1]]) await page.mouse.move(x + right * width, y + down * height);
+  for (const [right, down] of [
+    [0, 0],
+    [1, 0],
+    [1, 1],
+    [0, 1],
+  ])
+    await page.mouse.move(x + right * width, y + down * height);
   await page.mouse.up();
   await expect(tower.text('7 selected · ≥ 3,600 kg')).toBeVisible();
 
@@ -148,7 +179,9 @@ test('An operator plans by district, drawing, dragging and keyboard, and is warn
   await tower.role('link', 'See the day’s trips').click();
   await expect(tower.role('row', /R-1.*Davi Moreira.*100 kg over/)).toBeVisible();
   await tower.role('link', 'R-1').click();
-  await expect(tower.text(/^Overloaded: 1,600 kg on .* 1,500 kg\. 1 stop is likely .*: Customer 5\.$/)).toBeVisible();
+  await expect(
+    tower.text(/^Overloaded: 1,600 kg on .* 1,500 kg\. 1 stop is likely .*: Customer 5\.$/),
+  ).toBeVisible();
   await inspectPage(tower, 'plan-trip-warnings');
   await tower.button('Best order').click();
   await tower.button('Accept').click();

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { editsOf, editsToMove } from '@haulnote/contract/planner/draft.rule';
-import { editDrafts, getDayPlan, listStopsToPlan, releaseDrafts, suggestTrips } from '@haulnote/contract/planner/planner.route';
+import {
+  editDrafts,
+  getDayPlan,
+  listStopsToPlan,
+  releaseDrafts,
+  suggestTrips,
+} from '@haulnote/contract/planner/planner.route';
 import { PlannedDelivery } from '@haulnote/contract/planning/plan.schema';
 import { getTask } from '@haulnote/contract/tasks/task.route';
 import { OPEN_TASK_STATES } from '@haulnote/contract/tasks/task.schema';
@@ -61,13 +67,21 @@ export const plannerOf = ({ services }, { companyId, admin }, day = PLAN_DAY) =>
     release: body => admin.attempt(releaseDrafts, { body }),
     addStops: deliveries =>
       transact(services, { companyId }, tx =>
-        insertStops(tx, deliveries.map(({ invoices, ...fields }) => ({ fields, invoices }))),
+        insertStops(
+          tx,
+          deliveries.map(({ invoices, ...fields }) => ({ fields, invoices })),
+        ),
       ),
     move: async (stopIds, vehicle) =>
       save(editsToMove((await plan()).vehicles, stopIds, { vehicleId: vehicle?.id ?? null })),
     change: async changeOf => save(editsOf((await plan()).vehicles, changeOf)),
-    draftedIds: async () => (await plan()).vehicles.flatMap(({ draft }) => draft.stops.map(({ id }) => id)),
+    draftedIds: async () =>
+      (await plan()).vehicles.flatMap(({ draft }) => draft.stops.map(({ id }) => id)),
     suggest: async () =>
-      resultOf(await admin.call(suggestTrips, { body: { day, vehicles: (await plan()).vehicles.map(({ id }) => ({ id })) } })),
+      resultOf(
+        await admin.call(suggestTrips, {
+          body: { day, vehicles: (await plan()).vehicles.map(({ id }) => ({ id })) },
+        }),
+      ),
   };
 };

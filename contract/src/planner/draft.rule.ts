@@ -7,7 +7,9 @@ export const isSameDraft = (a: Draft, b: Draft): boolean =>
   a.startTime === b.startTime &&
   a.isLocked === b.isLocked &&
   a.stops.length === b.stops.length &&
-  a.stops.every(({ id, isLocked }, n) => id === b.stops[n]?.id && isLocked === b.stops[n]?.isLocked);
+  a.stops.every(
+    ({ id, isLocked }, n) => id === b.stops[n]?.id && isLocked === b.stops[n]?.isLocked,
+  );
 
 /** The edits that make this change to each vehicle's draft. One left as it was gives none. */
 export const editsOf = <Vehicle extends Drafted>(
@@ -32,7 +34,8 @@ export const editsToMove = (
   { vehicleId, index = Infinity }: { vehicleId: string | null; index?: number },
 ): DraftEdit[] => {
   const moving = new Set(stopIds);
-  const staying = (stops: Draft['stops']): Draft['stops'] => stops.filter(({ id }) => !moving.has(id));
+  const staying = (stops: Draft['stops']): Draft['stops'] =>
+    stops.filter(({ id }) => !moving.has(id));
   return editsOf(vehicles, ({ id: ownId, draft: { stops } }) => {
     if (ownId !== vehicleId) return { stops: staying(stops) };
     const moved = stopIds.map(id => stops.find(stop => stop.id === id) ?? { id, isLocked: false });

@@ -2,9 +2,21 @@ import type { DrivingRules } from '../auth/auth.schema';
 import { metresBetween, type Point } from '../core/place.util';
 import { DRIVING_PRESETS } from '../journey/driving-presets';
 import type { DayClock } from './day.rule';
-import type { DayPlan, DayVehicle, PlanPlace, PlanTotals, RoutedStop, TripTerms } from './planner.schema';
+import type {
+  DayPlan,
+  DayVehicle,
+  PlanPlace,
+  PlanTotals,
+  RoutedStop,
+  TripTerms,
+} from './planner.schema';
 import { legOfLength, type Leg } from './travel.rule';
-import { evaluateTrip, type DrivingBreak, type StopNeeds, type TripEvaluation } from './trip-evaluation.rule';
+import {
+  evaluateTrip,
+  type DrivingBreak,
+  type StopNeeds,
+  type TripEvaluation,
+} from './trip-evaluation.rule';
 
 /** A loaded truck in traffic, against a car on free roads. */
 const TRUCK_SLOWNESS = 1.3;
@@ -67,7 +79,11 @@ export const estimateTrip = (terms: TripTerms, stops: readonly RoutedStop[]): Tr
     here = place ?? here;
     return leg;
   });
-  return evaluateTrip(terms.limits, stops.map(stop => needsOf(stop, terms.stopSeconds)), legs);
+  return evaluateTrip(
+    terms.limits,
+    stops.map(stop => needsOf(stop, terms.stopSeconds)),
+    legs,
+  );
 };
 
 export const totalsOf = (estimates: readonly TripEvaluation[]): PlanTotals => {

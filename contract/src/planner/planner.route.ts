@@ -3,7 +3,14 @@ import { LIMITS } from '../core/limits';
 import { defineRoute } from '../core/route';
 import { Day, Done, Id, IdParams, text } from '../core/value.schema';
 import { TripDetails } from '../planning/company-trip.schema';
-import { DayPlan, DraftEdit, PlanSettings, StopToPlan, TripName, TripOutlook } from './planner.schema';
+import {
+  DayPlan,
+  DraftEdit,
+  PlanSettings,
+  StopToPlan,
+  TripName,
+  TripOutlook,
+} from './planner.schema';
 
 const MOST_VEHICLES = 2000;
 

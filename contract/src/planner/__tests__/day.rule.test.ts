@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { clockOf, earliestStartTime, isClosedAllDay, receivesThisDay, windowsOf } from '../day.rule';
+import {
+  clockOf,
+  earliestStartTime,
+  isClosedAllDay,
+  receivesThisDay,
+  windowsOf,
+} from '../day.rule';
 
 const MONDAY = { day: '2027-01-11', timeZone: 'America/Sao_Paulo' };
 const HOUR = 3600;
@@ -14,13 +20,19 @@ test('a stop receives in its own window, or else in its site’s hours of that w
     { days: [1, 2], from: '14:00', to: '17:30' },
   ];
   const window = { from: '2027-01-11T09:00:00.000Z', to: '2027-01-11T10:00:00.000Z' };
-  expect(inHours(windowsFor(hours))).toEqual([[8, 12], [14, 17.5]]);
+  expect(inHours(windowsFor(hours))).toEqual([
+    [8, 12],
+    [14, 17.5],
+  ]);
   expect(inHours(windowsFor(hours, { window }))).toEqual([[6, 7]]);
   expect(windowsFor([])).toEqual([]);
 });
 
 test('hours run past midnight, and the next day’s count only for a trip that is still out', () => {
-  expect(inHours(windowsFor([{ days: [0, 1], from: '22:00', to: '05:00' }]))).toEqual([[-2, 5], [22, 29]]);
+  expect(inHours(windowsFor([{ days: [0, 1], from: '22:00', to: '05:00' }]))).toEqual([
+    [-2, 5],
+    [22, 29],
+  ]);
   const tuesdayDawn = [{ days: [2], from: '02:00', to: '05:00' }];
   expect(inHours(windowsFor(tuesdayDawn, { untilHour: 30 }))).toEqual([[26, 29]]);
   expect(isClosedAllDay(windowsFor(tuesdayDawn))).toBe(true);
@@ -29,5 +41,7 @@ test('hours run past midnight, and the next day’s count only for a trip that i
 
 test('today’s trips do not start in the past', () => {
   const startAt = now => earliestStartTime(MONDAY, '07:00', Date.parse(`${now}:00-03:00`));
-  expect(['2027-01-10T15:00', '2027-01-11T05:10', '2027-01-11T09:01', '2027-01-11T23:50'].map(startAt)).toEqual(['07:00', '07:00', '09:15', '23:59']);
+  expect(
+    ['2027-01-10T15:00', '2027-01-11T05:10', '2027-01-11T09:01', '2027-01-11T23:50'].map(startAt),
+  ).toEqual(['07:00', '07:00', '09:15', '23:59']);
 });

@@ -7,19 +7,23 @@ type Signing = Point & { tripId: string };
 const SAME_SPOT_METRES = 200;
 const RECENT_SIGNINGS = 9;
 
-const isSameSpot = (a: Place, b: Place): boolean => (metresBetween(a, b) ?? Infinity) <= SAME_SPOT_METRES;
+const isSameSpot = (a: Place, b: Place): boolean =>
+  (metresBetween(a, b) ?? Infinity) <= SAME_SPOT_METRES;
 
 /**
  * The most central signing, if most of the others lie around it and come from more than one trip.
  * One note alone proves nothing: its driver may have saved it far down the road.
  */
 const agreedSpotOf = (signings: readonly Signing[]): Point | undefined => {
-  const spreadOf = (spot: Point): number => signings.reduce((sum, other) => sum + (metresBetween(spot, other) ?? 0), 0);
+  const spreadOf = (spot: Point): number =>
+    signings.reduce((sum, other) => sum + (metresBetween(spot, other) ?? 0), 0);
   return [...signings]
     .sort((a, b) => spreadOf(a) - spreadOf(b))
     .find(spot => {
       const near = signings.filter(other => isSameSpot(spot, other));
-      return near.length > signings.length / 2 && new Set(near.map(({ tripId }) => tripId)).size > 1;
+      return (
+        near.length > signings.length / 2 && new Set(near.map(({ tripId }) => tripId)).size > 1
+      );
     });
 };
 
@@ -58,6 +62,10 @@ export const learnSitePin = async (tx: CompanyTransaction, id: string): Promise<
   const spot = agreedSpotOf(await loadSignings(tx, id));
   const { lat, lng } = spot ?? NOWHERE;
   if (lat === site.lat && lng === site.lng) return;
-  await tx.db.updateTable('sites').set({ lat, lng, pinSource: spot ? 'learned' : null }).where('id', '=', id).execute();
+  await tx.db
+    .updateTable('sites')
+    .set({ lat, lng, pinSource: spot ? 'learned' : null })
+    .where('id', '=', id)
+    .execute();
   tx.record({ type: 'site.pin_learned', subjectId: id });
 };

@@ -1,5 +1,10 @@
 import { inOrderOf } from '@haulnote/contract/core/in-order.util';
-import { estimateTrip, legBetween, needsOf, totalsOf } from '@haulnote/contract/planner/estimate.rule';
+import {
+  estimateTrip,
+  legBetween,
+  needsOf,
+  totalsOf,
+} from '@haulnote/contract/planner/estimate.rule';
 import type { BestOrder, RoutedStop, TripTerms } from '@haulnote/contract/planner/planner.schema';
 import { symmetricMatrixOf, type TravelMatrix } from '@haulnote/contract/planner/travel.rule';
 import { defineBackgroundTask } from '../../core/tasks/background-task';
@@ -24,7 +29,10 @@ const matrixOf = ({ terms, stops }: OrderInput): TravelMatrix => {
 };
 
 /** Stops with no place keep their positions, and the others are sorted around them. */
-const sortStops = async ({ terms, stops }: OrderInput, options: SearchOptions): Promise<RoutedStop[]> => {
+const sortStops = async (
+  { terms, stops }: OrderInput,
+  options: SearchOptions,
+): Promise<RoutedStop[]> => {
   const placed = stops.filter(({ place }) => place);
   if (placed.length < 2) return stops;
   const problem = {

@@ -24,7 +24,9 @@ const loadVehicles = (db: Database, companyId: string, day: string) =>
         .onRef('draft.vehicleId', '=', 'vehicles.id')
         .on('draft.day', '=', day),
     )
-    .leftJoin('accounts as driver', join => join.on('driver.id', '=', DRIVER_ID.$castTo<string>()).on('driver.active', '=', true))
+    .leftJoin('accounts as driver', join =>
+      join.on('driver.id', '=', DRIVER_ID.$castTo<string>()).on('driver.active', '=', true),
+    )
     .select(['vehicles.id', 'plate', 'model', 'capacityKg', 'startTime', 'isLocked'])
     .select(['driver.id as driverId', 'driver.name as driverName'])
     .select(sql<boolean>`exists (select ${OF_USUAL_DRIVERS})`.as('hasDrivers'))
@@ -44,7 +46,11 @@ const loadDraftedStops = (db: Database, companyId: string) =>
     .orderBy('position')
     .execute();
 
-const loadOpenTrips = (db: Database, companyId: string, { day, timeZone }: Pick<DayPlan, 'day' | 'timeZone'>) =>
+const loadOpenTrips = (
+  db: Database,
+  companyId: string,
+  { day, timeZone }: Pick<DayPlan, 'day' | 'timeZone'>,
+) =>
   db
     .selectFrom('trips')
     .select(['id', 'code', 'vehicleId'])
@@ -59,7 +65,11 @@ const loadOpenTrips = (db: Database, companyId: string, { day, timeZone }: Pick<
     .orderBy('plannedStart')
     .execute();
 
-export const loadDayPlan = async (db: Database, companyId: string, askedDay?: string): Promise<DayPlan> => {
+export const loadDayPlan = async (
+  db: Database,
+  companyId: string,
+  askedDay?: string,
+): Promise<DayPlan> => {
   const workingDay = await loadWorkingDay(db, await loadCompany(db, companyId), askedDay);
   const vehicles = await loadVehicles(db, companyId, workingDay.day);
   const drafted = await loadDraftedStops(db, companyId);
@@ -76,7 +86,10 @@ export const loadDayPlan = async (db: Database, companyId: string, askedDay?: st
         driverId,
         startTime,
         isLocked: Boolean(isLocked) && stopsOf.has(vehicle.id),
-        stops: (stopsOf.get(vehicle.id) ?? []).map(stop => ({ id: stop.id, isLocked: stop.isLocked })),
+        stops: (stopsOf.get(vehicle.id) ?? []).map(stop => ({
+          id: stop.id,
+          isLocked: stop.isLocked,
+        })),
       },
       trips: (tripsOf.get(vehicle.id) ?? []).map(({ id, code }) => ({ id, code })),
     })),

@@ -33,7 +33,12 @@ export const lockWaitingStops = async (
     .leftJoin('draftStops', 'draftStops.deliveryId', 'deliveries.id')
     .select(['id', 'shownRevision as revision', 'draftedRevision', HAS_LATE_NOTE.as('hasLateNote')])
     .where('deliveries.companyId', '=', companyId)
-    .where(isAnyOf('id', stops.map(({ id }) => id)))
+    .where(
+      isAnyOf(
+        'id',
+        stops.map(({ id }) => id),
+      ),
+    )
     .where(IS_WAITING)
     .orderBy('id')
     .forNoKeyUpdate('deliveries')
@@ -49,12 +54,21 @@ export const deleteDrafts = async (
   await db
     .deleteFrom('draftTrips')
     .where(eb => eb.and({ companyId, day }))
-    .where(isAnyOf('vehicleId', drafts.map(({ vehicleId }) => vehicleId)))
+    .where(
+      isAnyOf(
+        'vehicleId',
+        drafts.map(({ vehicleId }) => vehicleId),
+      ),
+    )
     .execute();
 };
 
 /** Leaves out the edits that are already made, and refuses any that would undo a colleague's unseen. */
-const outstandingEdits = async (tx: Transaction, day: string, edits: DraftEdit[]): Promise<DraftEdit[]> => {
+const outstandingEdits = async (
+  tx: Transaction,
+  day: string,
+  edits: DraftEdit[],
+): Promise<DraftEdit[]> => {
   const { vehicles } = await loadDayPlan(tx.db, tx.companyId, day);
   const draftOf = new Map(vehicles.map(({ id, draft }) => [id, draft]));
   return edits.filter(({ vehicleId, from, to }) => {
@@ -72,13 +86,22 @@ export const changeDrafts = async (
   const { db, companyId } = tx;
   refuseRepeatedVehicle(asked);
   await lockPlan(tx);
-  const waiting = await lockWaitingStops(tx, asked.flatMap(({ from, to }) => [...from.stops, ...to.stops]));
+  const waiting = await lockWaitingStops(
+    tx,
+    asked.flatMap(({ from, to }) => [...from.stops, ...to.stops]),
+  );
   const edits = await outstandingEdits(tx, day, asked);
   if (edits.length === 0) return;
   for (const { vehicleId, from, to } of edits)
-    if (to.driverId !== from.driverId) await checkAssignment(tx, { vehicleId, driverId: to.driverId });
+    if (to.driverId !== from.driverId)
+      await checkAssignment(tx, { vehicleId, driverId: to.driverId });
 
-  const drafts = edits.map(({ vehicleId, to: { stops, ...draft } }) => ({ companyId, day, vehicleId, ...draft }));
+  const drafts = edits.map(({ vehicleId, to: { stops, ...draft } }) => ({
+    companyId,
+    day,
+    vehicleId,
+    ...draft,
+  }));
   const stops = edits.flatMap(({ vehicleId, to }) =>
     to.stops.map(({ id: deliveryId, isLocked }, position) => {
       const stop = waiting.get(deliveryId);
@@ -92,5 +115,7 @@ export const changeDrafts = async (
   await deleteDrafts(tx, day, edits);
   await insertMany(db, 'draftTrips', drafts).execute();
   if (stops.length > 0)
-    await insertMany(db, 'draftStops', stops).execute().catch(onViolation({ draft_stops_taken: planChanged }));
+    await insertMany(db, 'draftStops', stops)
+      .execute()
+      .catch(onViolation({ draft_stops_taken: planChanged }));
 };

@@ -1,5 +1,16 @@
 import { DONE } from '@haulnote/contract/core/value.schema';
-import { editDrafts, findDraftOrder, findTripOrder, getDayPlan, getTripOutlook, listStopsToPlan, releaseDrafts, reorderTrip, savePlanSettings, suggestTrips } from '@haulnote/contract/planner/planner.route';
+import {
+  editDrafts,
+  findDraftOrder,
+  findTripOrder,
+  getDayPlan,
+  getTripOutlook,
+  listStopsToPlan,
+  releaseDrafts,
+  reorderTrip,
+  savePlanSettings,
+  suggestTrips,
+} from '@haulnote/contract/planner/planner.route';
 import { changeHandler } from '../../core/change-handler';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/transaction';
@@ -18,7 +29,9 @@ import { loadTripOutlook } from './trip-outlook.query';
 export const plannerModule: ServerModule = {
   backgroundTasks: [suggestTask, bestOrderTask],
   endpoints: [
-    handle(listStopsToPlan, ({ actor, query }, services) => loadWaitingStops(services, actor.companyId, query.day)),
+    handle(listStopsToPlan, ({ actor, query }, services) =>
+      loadWaitingStops(services, actor.companyId, query.day),
+    ),
     handle(getDayPlan, ({ actor, query }, { db }) => loadDayPlan(db, actor.companyId, query.day)),
     handle(savePlanSettings, async ({ actor, body }, services) => {
       await transact(services, actor, tx => changePlanSettings(tx, body));
@@ -38,7 +51,9 @@ export const plannerModule: ServerModule = {
       })),
     ),
 
-    handle(getTripOutlook, ({ actor, params }, services) => loadTripOutlook(services, actor.companyId, params.id)),
+    handle(getTripOutlook, ({ actor, params }, services) =>
+      loadTripOutlook(services, actor.companyId, params.id),
+    ),
     handle(findTripOrder, async ({ actor, params }, services) =>
       startBestOrder(services, actor, await loadTripOutlook(services, actor.companyId, params.id)),
     ),

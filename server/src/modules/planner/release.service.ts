@@ -5,7 +5,12 @@ import type { Transaction } from '../../core/transaction';
 import { lockStops, planTrip } from '../planning';
 import { placeStops } from '../stops';
 import { loadDayPlan } from './day-plan.query';
-import { deleteDrafts, lockWaitingStops, planChanged, refuseRepeatedVehicle } from './drafts.service';
+import {
+  deleteDrafts,
+  lockWaitingStops,
+  planChanged,
+  refuseRepeatedVehicle,
+} from './drafts.service';
 import { lockPlan } from './lock-plan.service';
 
 interface Release {
@@ -23,13 +28,17 @@ const lockAsSeen = async (tx: Transaction, { day, trips }: Release): Promise<voi
   const waiting = await lockWaitingStops(tx, seen);
   const { vehicles } = await loadDayPlan(tx.db, tx.companyId, day);
   const orderOf = new Map(vehicles.map(({ id, draft }) => [id, idsOf(draft.stops).join()]));
-  if (trips.some(({ vehicleId, stops }) => orderOf.get(vehicleId) !== idsOf(stops).join())) throw planChanged();
+  if (trips.some(({ vehicleId, stops }) => orderOf.get(vehicleId) !== idsOf(stops).join()))
+    throw planChanged();
   if (seen.some(({ id, revision }) => waiting.get(id)?.revision !== revision)) throw planChanged();
   if (seen.some(({ id }) => waiting.get(id)?.hasLateNote)) throw new ApiError('late_note_unseen');
 };
 
 /** Gives each trip without a code the day's next free one, as in 270108-01. */
-const withCodes = async ({ db, companyId }: Transaction, { day, trips }: Release): Promise<TripToRelease[]> => {
+const withCodes = async (
+  { db, companyId }: Transaction,
+  { day, trips }: Release,
+): Promise<TripToRelease[]> => {
   const prefix = `${day.slice(2).replaceAll('-', '')}-`;
   const typed = trips.map(({ code }) => code);
   const stored = await db
@@ -40,7 +49,8 @@ const withCodes = async ({ db, companyId }: Transaction, { day, trips }: Release
     .execute();
   const taken = new Set(stored.map(({ code }) => code));
   for (const { code, vehicleId } of trips) {
-    if (code && taken.has(code)) throw new ApiError('code_taken', { fields: { [`trips.${vehicleId}.code`]: 'taken' } });
+    if (code && taken.has(code))
+      throw new ApiError('code_taken', { fields: { [`trips.${vehicleId}.code`]: 'taken' } });
     taken.add(code);
   }
 

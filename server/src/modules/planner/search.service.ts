@@ -1,7 +1,11 @@
 import { inOrderOf } from '@haulnote/contract/core/in-order.util';
 import { clockOf } from '@haulnote/contract/planner/day.rule';
 import { termsOfDraft } from '@haulnote/contract/planner/estimate.rule';
-import { RoutedStop, type StopToPlan, type TripOutlook } from '@haulnote/contract/planner/planner.schema';
+import {
+  RoutedStop,
+  type StopToPlan,
+  type TripOutlook,
+} from '@haulnote/contract/planner/planner.schema';
 import * as v from 'valibot';
 import type { Actor } from '../../core/access/actors';
 import { invalid, notFound } from '../../core/http/api-error';
@@ -24,17 +28,25 @@ export const startSuggestion = async (
   const plan = await loadDayPlan(services.db, actor.companyId, asked.day);
   if (!plan.settings.depot) throw invalid({ depot: 'required' });
   const chosen = new Set(asked.vehicles.map(({ id }) => id));
-  const vehicles = plan.vehicles.filter(({ id }) => chosen.has(id)).map(vehicle => ({ ...vehicle, driverName: null }));
+  const vehicles = plan.vehicles
+    .filter(({ id }) => chosen.has(id))
+    .map(vehicle => ({ ...vehicle, driverName: null }));
   if (vehicles.length < chosen.size) throw planChanged();
 
   const draftedElsewhere = new Set([
     ...plan.otherDays.flatMap(({ stopIds }) => stopIds),
-    ...plan.vehicles.flatMap(({ id, draft }) => (chosen.has(id) ? [] : draft.stops.map(stop => stop.id))),
+    ...plan.vehicles.flatMap(({ id, draft }) =>
+      chosen.has(id) ? [] : draft.stops.map(stop => stop.id),
+    ),
   ]);
   const waiting = await loadWaitingStops(services, actor.companyId, asked.day);
   const stops = waiting.stops.filter(({ id }) => !draftedElsewhere.has(id)).map(routedOf);
   const input = { plan: { ...plan, vehicles }, stops };
-  return { taskId: await transact(services, actor, tx => services.backgroundTasks.start(tx, suggestTask, input)) };
+  return {
+    taskId: await transact(services, actor, tx =>
+      services.backgroundTasks.start(tx, suggestTask, input),
+    ),
+  };
 };
 
 export const startBestOrder = async (
@@ -43,7 +55,11 @@ export const startBestOrder = async (
   { terms, stops }: TripOutlook,
 ): Promise<{ taskId: string }> => {
   const input = { terms, stops: stops.map(routedOf) };
-  return { taskId: await transact(services, actor, tx => services.backgroundTasks.start(tx, bestOrderTask, input)) };
+  return {
+    taskId: await transact(services, actor, tx =>
+      services.backgroundTasks.start(tx, bestOrderTask, input),
+    ),
+  };
 };
 
 export const loadDraftOutlook = async (
@@ -57,6 +73,9 @@ export const loadDraftOutlook = async (
   const { stops } = await loadWaitingStops(services, companyId, day);
   return {
     terms: termsOfDraft(plan, vehicle, clockOf(plan)),
-    stops: inOrderOf(vehicle.draft.stops.map(({ id }) => id), stops),
+    stops: inOrderOf(
+      vehicle.draft.stops.map(({ id }) => id),
+      stops,
+    ),
   };
 };

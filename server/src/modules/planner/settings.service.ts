@@ -2,7 +2,11 @@ import type { Company } from '@haulnote/contract/auth/auth.schema';
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { dayAt, earliestStartTime } from '@haulnote/contract/planner/day.rule';
 import { drivingBreakOf } from '@haulnote/contract/planner/estimate.rule';
-import { DEFAULT_PLAN_SETTINGS, type DayPlan, type PlanSettings } from '@haulnote/contract/planner/planner.schema';
+import {
+  DEFAULT_PLAN_SETTINGS,
+  type DayPlan,
+  type PlanSettings,
+} from '@haulnote/contract/planner/planner.schema';
 import type { Database } from '../../core/database/database';
 import type { Transaction } from '../../core/transaction';
 import { refuseDoubtfulPin } from '../address-book';
@@ -31,7 +35,10 @@ export const loadWorkingDay = async (
   return { day, timeZone, settings, startTime, drivingBreak: drivingBreakOf(drivingRules) };
 };
 
-export const changePlanSettings = async (tx: Transaction, changes: Partial<PlanSettings>): Promise<void> => {
+export const changePlanSettings = async (
+  tx: Transaction,
+  changes: Partial<PlanSettings>,
+): Promise<void> => {
   const { db, companyId } = tx;
   if (changes.depot) refuseDoubtfulPin(changes.depot, await loadCompany(db, companyId));
   await lockPlan(tx);

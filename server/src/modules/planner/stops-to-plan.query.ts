@@ -24,7 +24,12 @@ const OF_INVOICES = sql`from jsonb_array_elements(stop_revisions.invoices) invoi
 export const loadStopsToPlan = async (
   services: PlaceServices,
   company: Company,
-  { where, orderBy, clock, until }: { where: Expression<SqlBool>; orderBy: Expression<unknown>; clock: DayClock; until: number },
+  {
+    where,
+    orderBy,
+    clock,
+    until,
+  }: { where: Expression<SqlBool>; orderBy: Expression<unknown>; clock: DayClock; until: number },
 ): Promise<StopToPlan[]> => {
   const rows = await selectWhereabouts(services.db, company.id)
     .innerJoin('stopRevisions', join => join.on(IS_SHOWN_REVISION))
@@ -37,8 +42,12 @@ export const loadStopsToPlan = async (
       'windowTo',
       'sites.receivingHours',
       sql<string[]>`jsonb_path_query_array(invoices, '$[*].number')`.as('invoiceNumbers'),
-      sql<number>`(select round(coalesce(sum((invoice ->> 'weightKg')::numeric), 0) * 1000)::float8 ${OF_INVOICES})`.as('grams'),
-      sql<boolean>`(select bool_and(invoice ->> 'weightKg' is not null) is true ${OF_INVOICES})`.as('isWeightKnown'),
+      sql<number>`(select round(coalesce(sum((invoice ->> 'weightKg')::numeric), 0) * 1000)::float8 ${OF_INVOICES})`.as(
+        'grams',
+      ),
+      sql<boolean>`(select bool_and(invoice ->> 'weightKg' is not null) is true ${OF_INVOICES})`.as(
+        'isWeightKnown',
+      ),
       HAS_LATE_NOTE.as('hasLateNote'),
     ])
     .select(({ fn }) => [
@@ -54,7 +63,8 @@ export const loadStopsToPlan = async (
   const unpinned = rows.flatMap(({ lat, address }) => (lat === null && address) || []);
   const approximate = await approximatePlaces(services, company, unpinned);
   return rows.map(row => {
-    const { tripId, tripCode, address, lat, lng, windowFrom, windowTo, receivingHours, ...stop } = row;
+    const { tripId, tripCode, address, lat, lng, windowFrom, windowTo, receivingHours, ...stop } =
+      row;
     const window = windowFrom && windowTo ? { from: windowFrom, to: windowTo } : null;
     return {
       ...stop,

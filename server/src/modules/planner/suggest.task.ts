@@ -1,8 +1,19 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { clockOf, receivesThisDay } from '@haulnote/contract/planner/day.rule';
 import { editsOf } from '@haulnote/contract/planner/draft.rule';
-import { legBetween, needsOf, pinnedAt, termsOfDraft } from '@haulnote/contract/planner/estimate.rule';
-import type { DayPlan, DayVehicle, LeftOutReason, RoutedStop, Suggestion } from '@haulnote/contract/planner/planner.schema';
+import {
+  legBetween,
+  needsOf,
+  pinnedAt,
+  termsOfDraft,
+} from '@haulnote/contract/planner/estimate.rule';
+import type {
+  DayPlan,
+  DayVehicle,
+  LeftOutReason,
+  RoutedStop,
+  Suggestion,
+} from '@haulnote/contract/planner/planner.schema';
 import { symmetricMatrixOf } from '@haulnote/contract/planner/travel.rule';
 import { defineBackgroundTask } from '../../core/tasks/background-task';
 import { searchOptionsOf } from './search-options';
@@ -34,7 +45,10 @@ const problemOf = (plan: DayPlan, vehicles: DayVehicle[], stops: RoutedStop[]): 
       lockedStopIds: lockedIdsOf(vehicle),
     })),
     stops: stops.map(stop => needsOf(stop, plan.settings.stopMinutes * 60)),
-    matrix: symmetricMatrixOf([pinnedAt(plan.settings.depot), ...stops.map(({ place }) => place)], legBetween),
+    matrix: symmetricMatrixOf(
+      [pinnedAt(plan.settings.depot), ...stops.map(({ place }) => place)],
+      legBetween,
+    ),
   };
 };
 
@@ -44,12 +58,17 @@ const withinStopLimit = (stopIds: string[], locked: Set<string>): string[] => {
   return stopIds.filter(id => locked.has(id) || room-- > 0);
 };
 
-const suggest = async ({ plan, stops }: SuggestionInput, options: SearchOptions): Promise<Suggestion> => {
+const suggest = async (
+  { plan, stops }: SuggestionInput,
+  options: SearchOptions,
+): Promise<Suggestion> => {
   const routable = new Set(stops.filter(stop => !obstacleOf(stop)).map(({ id }) => id));
   // No route can be drawn around a locked stop that cannot be routed, so its trip stays as it is.
   const isKept = (vehicle: DayVehicle): boolean =>
     vehicle.draft.isLocked || lockedIdsOf(vehicle).some(id => !routable.has(id));
-  const keptIds = new Set(plan.vehicles.filter(isKept).flatMap(({ draft }) => draft.stops.map(({ id }) => id)));
+  const keptIds = new Set(
+    plan.vehicles.filter(isKept).flatMap(({ draft }) => draft.stops.map(({ id }) => id)),
+  );
   const vehicles = plan.vehicles.filter(vehicle => !isKept(vehicle));
   const open = stops.filter(({ id }) => !keptIds.has(id));
   const toRoute = open.filter(({ id }) => routable.has(id));
@@ -67,10 +86,13 @@ const suggest = async ({ plan, stops }: SuggestionInput, options: SearchOptions)
   const planned = new Set(vehicles.flatMap(stopsOf).map(({ id }) => id));
   const solverReasons = new Map(unplanned.map(({ stopId, reason }) => [stopId, reason]));
   const reasonOf = (stop: RoutedStop): LeftOutReason =>
-    obstacleOf(stop) ?? (receivesThisDay(stop.windows) ? (solverReasons.get(stop.id) ?? 'no_room') : 'not_this_day');
+    obstacleOf(stop) ??
+    (receivesThisDay(stop.windows) ? (solverReasons.get(stop.id) ?? 'no_room') : 'not_this_day');
   return {
     edits: editsOf(vehicles, vehicle => ({ stops: stopsOf(vehicle) })),
-    leftOut: open.filter(({ id }) => !planned.has(id)).map(stop => ({ stopId: stop.id, reason: reasonOf(stop) })),
+    leftOut: open
+      .filter(({ id }) => !planned.has(id))
+      .map(stop => ({ stopId: stop.id, reason: reasonOf(stop) })),
   };
 };
 

@@ -26,7 +26,10 @@ export const reorderPendingStops = async (
   const moves = inOrderOf(to, pending)
     .map((stop, index) => ({ stop, sequence: pending[index]?.sequence as number }))
     .filter(({ stop, sequence }) => stop.sequence !== sequence);
-  await renumberStops(tx, moves.map(({ stop, sequence }) => ({ id: stop.id, sequence })));
+  await renumberStops(
+    tx,
+    moves.map(({ stop, sequence }) => ({ id: stop.id, sequence })),
+  );
   for (const { stop, sequence } of moves)
     tx.record({
       type: 'stop.moved',

@@ -22,7 +22,11 @@ const findLastVisit = async (db: Database, tripId: string): Promise<PlanPlace | 
 };
 
 /** A trip on the road goes on from its last note, now. Any other leaves the depot when planned, or now if that has passed. */
-export const loadTripOutlook = async (services: PlaceServices, companyId: string, id: string): Promise<TripOutlook> => {
+export const loadTripOutlook = async (
+  services: PlaceServices,
+  companyId: string,
+  id: string,
+): Promise<TripOutlook> => {
   const { db } = services;
   const trip = await db
     .selectFrom('trips')
@@ -47,7 +51,11 @@ export const loadTripOutlook = async (services: PlaceServices, companyId: string
       origin: lastVisit ?? depot,
       destination: depot,
       stopSeconds: settings.stopMinutes * 60,
-      limits: { capacity: gramsOf(trip.capacityKg), startAt, drivingBreak: drivingBreakOf(company.drivingRules) },
+      limits: {
+        capacity: gramsOf(trip.capacityKg),
+        startAt,
+        drivingBreak: drivingBreakOf(company.drivingRules),
+      },
     },
     stops: await loadStopsToPlan(services, company, {
       where: sql<SqlBool>`deliveries.trip_id = ${id} and deliveries.status = 'pending'`,

@@ -7,9 +7,19 @@ import { WaitingCount } from './components/waiting-count.component';
 import { estimateText } from './estimate.locales';
 
 export const towerModule: TowerModule = {
-  routes: [{ path: 'plan', lazy: lazyPage(() => import('./screens/plan/plan.screen'), 'PlanScreen') }],
+  routes: [
+    { path: 'plan', lazy: lazyPage(() => import('./screens/plan/plan.screen'), 'PlanScreen') },
+  ],
   nav: [
-    { to: '/plan', icon: IoGitBranchOutline, text: estimateText, label: 'toPlan', section: 'operations', order: 15, Badge: WaitingCount },
+    {
+      to: '/plan',
+      icon: IoGitBranchOutline,
+      text: estimateText,
+      label: 'toPlan',
+      section: 'operations',
+      order: 15,
+      Badge: WaitingCount,
+    },
   ],
   slots: { tripActions: TripBestOrder, tripWarnings: TripWarnings },
 };

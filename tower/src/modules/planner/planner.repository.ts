@@ -1,4 +1,15 @@
-import { editDrafts, findDraftOrder, findTripOrder, getDayPlan, getTripOutlook, listStopsToPlan, releaseDrafts, reorderTrip, savePlanSettings, suggestTrips } from '@haulnote/contract/planner/planner.route';
+import {
+  editDrafts,
+  findDraftOrder,
+  findTripOrder,
+  getDayPlan,
+  getTripOutlook,
+  listStopsToPlan,
+  releaseDrafts,
+  reorderTrip,
+  savePlanSettings,
+  suggestTrips,
+} from '@haulnote/contract/planner/planner.route';
 import { countReturnedStops } from '@haulnote/contract/planning/stop.route';
 import { defineRead, defineWrite } from '../../core/repository';
 

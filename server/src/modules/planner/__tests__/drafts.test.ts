@@ -1,18 +1,28 @@
 import { createNote } from '@haulnote/contract/deliveries/delivery.route';
 import { editsToMove, reversed } from '@haulnote/contract/planner/draft.rule';
-import { findTripOrder, reorderTrip, savePlanSettings } from '@haulnote/contract/planner/planner.route';
+import {
+  findTripOrder,
+  reorderTrip,
+  savePlanSettings,
+} from '@haulnote/contract/planner/planner.route';
 import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
 import { editStop, moveStops } from '@haulnote/contract/planning/stop.route';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
-import { atPlanTime, DEPOT, PLAN_DAY, plannerOf, stopWeighing } from '../../../../../test/support/planner';
+import {
+  atPlanTime,
+  DEPOT,
+  PLAN_DAY,
+  plannerOf,
+  stopWeighing,
+} from '../../../../../test/support/planner';
 import { noteBody } from '../../../../../test/support/records';
 import { serverForSuite } from '../../../../../test/support/suite';
 
 const server = await serverForSuite();
 
 const CHANGED = { status: 409, body: { code: 'plan_changed' } };
-const NOTE_UNSEEN = { status: 409, body: { code: "late_note_unseen" } };
+const NOTE_UNSEEN = { status: 409, body: { code: 'late_note_unseen' } };
 
 const morning = async () => {
   const carrier = await createCarrier(server);
@@ -56,7 +66,8 @@ test('of two planners who take one stop, one gets it, also across days', async (
 test('an edit can be repeated and undone, but not over a later one', async () => {
   const { planner, ids, vehicle } = await morning();
   const edits = editsToMove((await planner.plan()).vehicles, [ids[0]], { vehicleId: vehicle.id });
-  for (const step of [edits, edits, reversed(edits), edits]) expect((await planner.save(step)).status).toBe(200);
+  for (const step of [edits, edits, reversed(edits), edits])
+    expect((await planner.save(step)).status).toBe(200);
   await planner.move([ids[1]], vehicle);
   expect(await planner.save(reversed(edits))).toMatchObject(CHANGED);
   expect(await planner.draftedIds()).toEqual([ids[0], ids[1]]);
@@ -68,7 +79,9 @@ test('a stop that is dropped or planned elsewhere leaves its draft, and an edite
   await planner.move(ids, vehicle);
   const seenWhole = await planner.readRelease();
   await admin.call(moveStops, { body: { stops: [{ id: ids[0], tripId: null }], to: 'dropped' } });
-  await admin.call(moveStops, { body: { stops: [{ id: ids[1], tripId: null }], to: { tripId: trip.id } } });
+  await admin.call(moveStops, {
+    body: { stops: [{ id: ids[1], tripId: null }], to: { tripId: trip.id } },
+  });
   expect(await planner.draftedIds()).toEqual([ids[2]]);
   expect(await planner.release(seenWhole)).toMatchObject(CHANGED);
   expect(await planner.move([ids[0]], vehicle)).toMatchObject(CHANGED);
@@ -110,11 +123,14 @@ test('best order sorts what remains of a running trip from its last note, once i
   await admin.call(savePlanSettings, { body: { depot: DEPOT } });
   const eastOfDepot = km => stopWeighing(km, 10, { lat: DEPOT.lat, lng: DEPOT.lng + km / 100 });
   const trip = await carrier.addTrip({ deliveries: [9, 1, 7, 3, 5].map(eastOfDepot) });
-  const names = async () => (await carrier.readTrip(trip)).deliveries.map(({ customer }) => customer.name.at(-1)).join('');
+  const names = async () =>
+    (await carrier.readTrip(trip)).deliveries.map(({ customer }) => customer.name.at(-1)).join('');
   await driver.start(trip);
   await driver.call(createNote, { body: noteBody(trip.deliveries[0]) });
 
-  const { before, after, ...body } = await plannerOf(server, carrier).resultOf(await admin.call(findTripOrder, { params: trip }));
+  const { before, after, ...body } = await plannerOf(server, carrier).resultOf(
+    await admin.call(findTripOrder, { params: trip }),
+  );
   expect([before, after].map(({ metres }) => Math.round(metres / 1025))).toEqual([25, 9]);
   expect(await names()).toBe('91735');
   await admin.call(reorderTrip, { params: trip, body });

@@ -84,7 +84,10 @@ test('a site learns its pin from notes that agree, whatever was saved far away o
 
 test('notes never replace an operator’s pin', async () => {
   const { admin, waitingId, signAt, addTrip } = await siteWithNoPin();
-  await admin.call(editStop, { params: { id: waitingId }, body: { from: { pin: null }, to: { pin: FAR_AWAY } } });
+  await admin.call(editStop, {
+    params: { id: waitingId },
+    body: { from: { pin: null }, to: { pin: FAR_AWAY } },
+  });
   for (const spot of [DOOR, KERB]) await signAt(spot);
   const next = await addTrip({ deliveries: [{ ...stopIn(1, null), invoices: [] }] });
   expect(next.deliveries[0]).toMatchObject(FAR_AWAY);

@@ -31,7 +31,9 @@ const hourOf = hour => atPlanTime(`${String(hour).padStart(2, '0')}:00`);
 
 const deliveryOf = ({ kg, offset, opensAt }, index) =>
   stopWeighing(index + 1, kg, {
-    ...(offset ? { lat: DEPOT.lat + offset[0] / 1000, lng: DEPOT.lng + offset[1] / 1000 } : NOWHERE),
+    ...(offset
+      ? { lat: DEPOT.lat + offset[0] / 1000, lng: DEPOT.lng + offset[1] / 1000 }
+      : NOWHERE),
     window: opensAt && { from: hourOf(opensAt), to: hourOf(opensAt + 2) },
   });
 
@@ -59,7 +61,9 @@ test('every stop is planned once or listed with its reason, and no limit is brok
     const carrier = await createCarrier(server);
     const planner = plannerOf(server, carrier);
     for (let n = 0; n < morning.moreVehicles; n++) await carrier.addVehicle(`VAN${n}`);
-    await carrier.admin.call(savePlanSettings, { body: { depot: DEPOT, workMinutes: workHours * 60, stopMinutes } });
+    await carrier.admin.call(savePlanSettings, {
+      body: { depot: DEPOT, workMinutes: workHours * 60, stopMinutes },
+    });
     const ids = await planner.addStops(morning.stops.map(deliveryOf));
     const sent = id => morning.stops[ids.indexOf(id)];
 
@@ -71,7 +75,10 @@ test('every stop is planned once or listed with its reason, and no limit is brok
 
     const planned = [];
     for (const { deliveries } of await Promise.all(trips.map(carrier.readTrip))) {
-      expectWithinLimits(deliveries.map(stop => ({ ...stop, ...sent(stop.id) })), morning);
+      expectWithinLimits(
+        deliveries.map(stop => ({ ...stop, ...sent(stop.id) })),
+        morning,
+      );
       planned.push(...deliveries.map(({ id }) => id));
     }
     expect([...planned, ...leftOut.map(({ stopId }) => stopId)].sort()).toEqual(ids.toSorted());
@@ -104,5 +111,10 @@ test('a locked trip stays as it is, and a locked stop stays on its vehicle', asy
   const drafts = (await planner.plan()).vehicles.map(({ draft }) => draft.stops);
   expect(drafts[0].map(({ id }) => id)).toEqual([ids[1], ids[0]]);
   expect(drafts[1]).toEqual([]);
-  expect(drafts[2]).toEqual(expect.arrayContaining([{ id: ids[3], isLocked: true }, { id: ids[2], isLocked: false }]));
+  expect(drafts[2]).toEqual(
+    expect.arrayContaining([
+      { id: ids[3], isLocked: true },
+      { id: ids[2], isLocked: false },
+    ]),
+  );
 });

@@ -22,9 +22,13 @@ const townFinders = new LRUCache<string, TownFinder, () => Promise<Town[]>>({
 
 /** The smallest first. A small town has one postal code, so a district says more than a code alone. */
 const areasOf = (address: AddressParts): Area[] => {
-  const code = plainWords(address.postalCode ?? '').replaceAll(' ', '').replace(/^0+$/, '');
+  const code = plainWords(address.postalCode ?? '')
+    .replaceAll(' ', '')
+    .replace(/^0+$/, '');
   const district = plainWords(address.district ?? '');
-  const town = address.city ? plainWords(`${address.city} ${address.state ?? ''}`) : address.municipalityCode;
+  const town = address.city
+    ? plainWords(`${address.city} ${address.state ?? ''}`)
+    : address.municipalityCode;
   const areas: Area[] = [];
   if (code && district) areas.push({ key: `${code}/${district}`, precision: 'postal_code' });
   if (town && district) areas.push({ key: `${town}:${district}`, precision: 'district' });
@@ -61,8 +65,12 @@ const loadAreaCentres = async (
     .where(({ or }) => or([shares('postalCode'), shares('district')]))
     .groupBy('addressParts')
     .execute();
-  const pins = neighbours.flatMap(({ address, ...pin }) => areasOf(address).map(({ key }) => ({ key, ...pin })));
-  return new Map([...groupBy(pins, ({ key }) => key)].map(([key, inArea]) => [key, middleOf(inArea)]));
+  const pins = neighbours.flatMap(({ address, ...pin }) =>
+    areasOf(address).map(({ key }) => ({ key, ...pin })),
+  );
+  return new Map(
+    [...groupBy(pins, ({ key }) => key)].map(([key, inArea]) => [key, middleOf(inArea)]),
+  );
 };
 
 /** Places each address among the pinned sites of its postal code or district, or else at its town's centre. */
@@ -76,14 +84,18 @@ export const approximatePlaces = async (
   const centres = await loadAreaCentres(db, companyId, addresses);
   for (const address of addresses) {
     const area = areasOf(address).find(({ key }) => centres.has(key));
-    if (area) places.set(address, { ...(centres.get(area.key) as Point), precision: area.precision });
+    if (area)
+      places.set(address, { ...(centres.get(area.key) as Point), precision: area.precision });
   }
 
-  const inTowns = addresses.filter(address => !places.has(address) && (address.city || address.municipalityCode));
+  const inTowns = addresses.filter(
+    address => !places.has(address) && (address.city || address.municipalityCode),
+  );
   if (inTowns.length === 0) return places;
   const findTown = await townFinders.forceFetch(country, {
     // Others may wait for the same answer, so it goes on if this caller leaves.
-    context: () => tasks.run(townsTask, country, { companyId, signal: new AbortController().signal }),
+    context: () =>
+      tasks.run(townsTask, country, { companyId, signal: new AbortController().signal }),
   });
   for (const address of inTowns) {
     const town = findTown(address);

@@ -13,7 +13,9 @@ const readGazetteer = async <Row>(file: string): Promise<Row[]> =>
 const readAreaNames = async (file: string, country: string): Promise<Map<string, string>> => {
   const areas = await readGazetteer<{ code: string; name: string }>(file);
   return new Map(
-    areas.filter(({ code }) => code.startsWith(country)).map(({ code, name }) => [code, plainWords(name)]),
+    areas
+      .filter(({ code }) => code.startsWith(country))
+      .map(({ code, name }) => [code, plainWords(name)]),
   );
 };
 

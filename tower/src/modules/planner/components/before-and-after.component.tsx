@@ -15,15 +15,30 @@ export const BeforeAndAfter = ({ figures, ...totals }: BeforeAndAfterProps): Rea
   const t = useText(estimateText);
   const { number } = useFormat();
   const { distance, duration } = useEstimateWords();
-  const wordingOf = { tripCount: number, stopCount: number, missedWindows: number, metres: distance, seconds: duration };
+  const wordingOf = {
+    tripCount: number,
+    stopCount: number,
+    missedWindows: number,
+    metres: distance,
+    seconds: duration,
+  };
   const missesWindows = totals.before.missedWindows + totals.after.missedWindows > 0;
   const shown: typeof figures = missesWindows ? [...figures, 'missedWindows'] : figures;
   return (
-    <Table w="auto" flex="none" withRowBorders={false} verticalSpacing={0} horizontalSpacing="xs" style={{ whiteSpace: 'nowrap' }}>
+    <Table
+      w="auto"
+      flex="none"
+      withRowBorders={false}
+      verticalSpacing={0}
+      horizontalSpacing="xs"
+      style={{ whiteSpace: 'nowrap' }}
+    >
       <Table.Thead>
         <Table.Tr>
           <Table.Td />
-          {shown.map(figure => <Table.Th key={figure}>{t(`figure.${figure}`)}</Table.Th>)}
+          {shown.map(figure => (
+            <Table.Th key={figure}>{t(`figure.${figure}`)}</Table.Th>
+          ))}
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
@@ -31,7 +46,9 @@ export const BeforeAndAfter = ({ figures, ...totals }: BeforeAndAfterProps): Rea
           <Table.Tr key={moment} fw={moment === 'after' ? 800 : undefined}>
             <Table.Th scope="row">{t(moment)}</Table.Th>
             {shown.map(figure => (
-              <Table.Td key={figure}>{totals[moment].stopCount > 0 ? wordingOf[figure](totals[moment][figure]) : '—'}</Table.Td>
+              <Table.Td key={figure}>
+                {totals[moment].stopCount > 0 ? wordingOf[figure](totals[moment][figure]) : '—'}
+              </Table.Td>
             ))}
           </Table.Tr>
         ))}

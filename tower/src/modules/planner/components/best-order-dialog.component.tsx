@@ -20,7 +20,13 @@ interface BestOrderDialogProps {
   onClose(): void;
 }
 
-export const BestOrderDialog = ({ taskId, stops, isSaving, onAccept, onClose }: BestOrderDialogProps): ReactNode => {
+export const BestOrderDialog = ({
+  taskId,
+  stops,
+  isSaving,
+  onAccept,
+  onClose,
+}: BestOrderDialogProps): ReactNode => {
   const t = useText(estimateText);
   const common = useText(commonText);
   const { status, cancel } = useTask<BestOrder>(taskId);
@@ -34,24 +40,50 @@ export const BestOrderDialog = ({ taskId, stops, isSaving, onAccept, onClose }: 
     <Dialog title={t('bestOrder')} size={560} onClose={close}>
       {order ? (
         <Stack gap="sm">
-          <BeforeAndAfter before={order.before} after={order.after} figures={['metres', 'seconds']} />
+          <BeforeAndAfter
+            before={order.before}
+            after={order.after}
+            figures={['metres', 'seconds']}
+          />
           <EstimateBasis stops={stops} />
           {order.to.join() === order.from.join() ? (
             <>
-              <Text fw={700} role="status">{t('noBetterOrder')}</Text>
-              <Button ml="auto" variant="default" onClick={close}>{common('close')}</Button>
+              <Text fw={700} role="status">
+                {t('noBetterOrder')}
+              </Text>
+              <Button ml="auto" variant="default" onClick={close}>
+                {common('close')}
+              </Button>
             </>
           ) : (
             <>
-              <List type="ordered" size="sm" mah={260} py="xs" pl={44} bg={palette.page} bdrs="md" tabIndex={0} aria-label={t('bestOrder')} style={{ overflowY: 'auto' }}>
+              <List
+                type="ordered"
+                size="sm"
+                mah={260}
+                py="xs"
+                pl={44}
+                bg={palette.page}
+                bdrs="md"
+                tabIndex={0}
+                aria-label={t('bestOrder')}
+                style={{ overflowY: 'auto' }}
+              >
                 {inOrderOf(order.to, stops).map(({ id, customerName }) => (
                   <List.Item key={id}>
                     {customerName}{' '}
-                    <Text span size="xs" c="dimmed">{t('was', { position: order.from.indexOf(id) + 1 })}</Text>
+                    <Text span size="xs" c="dimmed">
+                      {t('was', { position: order.from.indexOf(id) + 1 })}
+                    </Text>
                   </List.Item>
                 ))}
               </List>
-              <DialogButtons label={t('accept')} isBusy={isSaving} onConfirm={() => onAccept(order)} onCancel={close} />
+              <DialogButtons
+                label={t('accept')}
+                isBusy={isSaving}
+                onConfirm={() => onAccept(order)}
+                onCancel={close}
+              />
             </>
           )}
         </Stack>

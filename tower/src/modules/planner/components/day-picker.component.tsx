@@ -9,9 +9,18 @@ import { planText } from '../plan.locales';
 // A date that is being typed passes through other dates.
 const TYPING_PAUSE_MS = 600;
 
-export const DayPicker = ({ day, onChange }: { day: string; onChange(day: string): void }): ReactNode => {
+export const DayPicker = ({
+  day,
+  onChange,
+}: {
+  day: string;
+  onChange(day: string): void;
+}): ReactNode => {
   const [typed, setTyped] = useState(day);
-  const report = useDebouncedCallback((value: string) => v.is(Day, value) && onChange(value), TYPING_PAUSE_MS);
+  const report = useDebouncedCallback(
+    (value: string) => v.is(Day, value) && onChange(value),
+    TYPING_PAUSE_MS,
+  );
   return (
     <TextInput
       type="date"

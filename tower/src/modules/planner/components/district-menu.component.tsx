@@ -31,7 +31,9 @@ const Districts = ({ stops, selection }: DistrictProps): ReactNode => {
             indeterminate={!isWhole && ids.some(selection.has)}
             onChange={() => selection.set(ids, !isWhole)}
           />
-          <Text size="xs" c="dimmed" flex="none">{ids.length} · {words.weightOf(inDistrict)}</Text>
+          <Text size="xs" c="dimmed" flex="none">
+            {ids.length} · {words.weightOf(inDistrict)}
+          </Text>
         </Group>
       );
     });
@@ -43,7 +45,9 @@ export const DistrictMenu = (props: DistrictProps): ReactNode => {
     props.stops.some(areaOf) && (
       <Popover position="bottom-start" shadow="md" width={360} trapFocus returnFocus>
         <Popover.Target>
-          <Button size="xs" variant="default" rightSection={<IoChevronDown aria-hidden />}>{t('byDistrict')}</Button>
+          <Button size="xs" variant="default" rightSection={<IoChevronDown aria-hidden />}>
+            {t('byDistrict')}
+          </Button>
         </Popover.Target>
         <Popover.Dropdown mah={320} py={6} style={{ overflowY: 'auto' }}>
           <Districts {...props} />

@@ -32,7 +32,8 @@ export const DraftTools = ({ desk, vehicle, isBrief }: DraftToolsProps): ReactNo
   const startTime = draft.startTime ?? view.startTime;
 
   const acceptOrder = ({ from, to }: BestOrder): void => {
-    if (from.join() === draft.stops.map(stop => stop.id).join()) changeDraft(id, { stops: inOrderOf(to, draft.stops) });
+    if (from.join() === draft.stops.map(stop => stop.id).join())
+      changeDraft(id, { stops: inOrderOf(to, draft.stops) });
     else showToast(estimate('error.plan_changed'), 'failed');
     search.reset();
   };
@@ -40,32 +41,58 @@ export const DraftTools = ({ desk, vehicle, isBrief }: DraftToolsProps): ReactNo
   return (
     <>
       <ColorSwatch size={10} withShadow={false} color={vehicle.colour} />
-      <Title order={2} fz="sm">{vehicle.plate}</Title>
+      <Title order={2} fz="sm">
+        {vehicle.plate}
+      </Title>
       {isEditable && !isBrief && (
         <>
-          <DriverSelect size="xs" w={170} clearable aria-label={t('driver')} placeholder={t('anyDriver')} value={draft.driverId} onChange={driverId => changeDraft(id, { driverId })} />
+          <DriverSelect
+            size="xs"
+            w={170}
+            clearable
+            aria-label={t('driver')}
+            placeholder={t('anyDriver')}
+            value={draft.driverId}
+            onChange={driverId => changeDraft(id, { driverId })}
+          />
           <TextInput
             key={startTime}
             type="time"
             size="xs"
             aria-label={t('start')}
             defaultValue={startTime}
-            onBlur={({ target }) => target.value !== startTime && changeDraft(id, { startTime: target.value || null })}
+            onBlur={({ target }) =>
+              target.value !== startTime && changeDraft(id, { startTime: target.value || null })
+            }
             onKeyDown={({ key, currentTarget }) => key === 'Enter' && currentTarget.blur()}
           />
         </>
       )}
       {stops.length > 0 && (
         <Text size="xs" c="dimmed" flex={1} truncate>
-          {words.distance(vehicle.estimate.metres)} · {t('backAt', { time: format.time(view.clock.instantAt(vehicle.estimate.endAt)) })}
+          {words.distance(vehicle.estimate.metres)} ·{' '}
+          {t('backAt', { time: format.time(view.clock.instantAt(vehicle.estimate.endAt)) })}
         </Text>
       )}
       {isEditable && !isBrief && stops.length > 1 && (
-        <Button size="xs" variant="default" disabled={desk.editor.unsaved.length > 0} loading={search.isPending} onClick={() => search.mutate({ body: { day: view.day, vehicleId: id } })}>
+        <Button
+          size="xs"
+          variant="default"
+          disabled={desk.editor.unsaved.length > 0}
+          loading={search.isPending}
+          onClick={() => search.mutate({ body: { day: view.day, vehicleId: id } })}
+        >
           {estimate('bestOrder')}
         </Button>
       )}
-      {search.data && <BestOrderDialog taskId={search.data.taskId} stops={stops} onAccept={acceptOrder} onClose={search.reset} />}
+      {search.data && (
+        <BestOrderDialog
+          taskId={search.data.taskId}
+          stops={stops}
+          onAccept={acceptOrder}
+          onClose={search.reset}
+        />
+      )}
     </>
   );
 };

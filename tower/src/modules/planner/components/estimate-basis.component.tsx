@@ -12,7 +12,8 @@ export const EstimateBasis = ({ stops }: { stops: readonly StopToPlan[] }): Reac
   const unplaced = stops.filter(({ place }) => !place).length;
   return (
     <Text size="xs" c="dimmed">
-      {t('basis')} {approximate > 0 && t('basisApproximate', { count: approximate })} {unplaced > 0 && t('basisUnplaced', { count: unplaced })}
+      {t('basis')} {approximate > 0 && t('basisApproximate', { count: approximate })}{' '}
+      {unplaced > 0 && t('basisUnplaced', { count: unplaced })}
     </Text>
   );
 };

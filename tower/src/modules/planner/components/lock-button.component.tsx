@@ -24,6 +24,10 @@ export const LockButton = ({ label, isLocked, onChange, ...props }: LockButtonPr
       onClick={() => onChange(!isLocked)}
       {...props}
     >
-      {isLocked ? <IoLockClosed size={13} aria-hidden /> : <IoLockOpenOutline size={14} aria-hidden />}
+      {isLocked ? (
+        <IoLockClosed size={13} aria-hidden />
+      ) : (
+        <IoLockOpenOutline size={14} aria-hidden />
+      )}
     </ActionIcon>
   );

@@ -1,9 +1,28 @@
-import { MOST_STOPS_TO_PLAN, type DayPlan, type StopToPlan, type TripName } from '@haulnote/contract/planner/planner.schema';
-import { ActionIcon, Anchor, Button, CloseButton, Text, Tooltip, VisuallyHidden } from '@mantine/core';
+import {
+  MOST_STOPS_TO_PLAN,
+  type DayPlan,
+  type StopToPlan,
+  type TripName,
+} from '@haulnote/contract/planner/planner.schema';
+import {
+  ActionIcon,
+  Anchor,
+  Button,
+  CloseButton,
+  Text,
+  Tooltip,
+  VisuallyHidden,
+} from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import type { IconType } from 'react-icons';
-import { IoArrowRedoOutline, IoArrowUndoOutline, IoCheckmarkCircleOutline, IoOptionsOutline, IoSparklesOutline } from 'react-icons/io5';
+import {
+  IoArrowRedoOutline,
+  IoArrowUndoOutline,
+  IoCheckmarkCircleOutline,
+  IoOptionsOutline,
+  IoSparklesOutline,
+} from 'react-icons/io5';
 import { Link } from 'react-router';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -29,9 +48,23 @@ interface PlanDeskProps {
   onDayChange(day: string): void;
 }
 
-const ToolButton = ({ label, icon: Icon, onPress }: { label: string; icon: IconType; onPress?(): void }): ReactNode => (
+const ToolButton = ({
+  label,
+  icon: Icon,
+  onPress,
+}: {
+  label: string;
+  icon: IconType;
+  onPress?(): void;
+}): ReactNode => (
   <Tooltip label={label}>
-    <ActionIcon variant="default" size="input-sm" aria-label={label} disabled={!onPress} onClick={onPress}>
+    <ActionIcon
+      variant="default"
+      size="input-sm"
+      aria-label={label}
+      disabled={!onPress}
+      onClick={onPress}
+    >
       <Icon size={18} aria-hidden />
     </ActionIcon>
   </Tooltip>
@@ -60,7 +93,11 @@ export const PlanDesk = ({ plan, stops, hasMore, onDayChange }: PlanDeskProps): 
         <ToolButton label={t('undo')} icon={IoArrowUndoOutline} onPress={undo} />
         <ToolButton label={t('redo')} icon={IoArrowRedoOutline} onPress={redo} />
       </ActionIcon.Group>
-      <ToolButton label={t('settings')} icon={IoOptionsOutline} onPress={isEditable ? () => openDialog('settings') : undefined} />
+      <ToolButton
+        label={t('settings')}
+        icon={IoOptionsOutline}
+        onPress={isEditable ? () => openDialog('settings') : undefined}
+      />
       <Button
         variant={tripCount > 0 ? 'default' : 'filled'}
         leftSection={<IoSparklesOutline size={16} aria-hidden />}
@@ -69,7 +106,10 @@ export const PlanDesk = ({ plan, stops, hasMore, onDayChange }: PlanDeskProps): 
       >
         {t('suggest')}
       </Button>
-      <Button disabled={!isEditable || tripCount === 0 || editor.unsaved.length > 0} onClick={() => openDialog('release')}>
+      <Button
+        disabled={!isEditable || tripCount === 0 || editor.unsaved.length > 0}
+        onClick={() => openDialog('release')}
+      >
         {t('release')}
       </Button>
     </>
@@ -88,11 +128,23 @@ export const PlanDesk = ({ plan, stops, hasMore, onDayChange }: PlanDeskProps): 
   return (
     <div className="plan-page">
       <Page title={useText(estimateText)('toPlan')} badge={badge} actions={actions}>
-        {hasMore && <Banner tone="unsent">{t('hasMore', { most: format.number(MOST_STOPS_TO_PLAN) })}</Banner>}
+        {hasMore && (
+          <Banner tone="unsent">{t('hasMore', { most: format.number(MOST_STOPS_TO_PLAN) })}</Banner>
+        )}
         {released.length > 0 && isEditable && (
-          <Banner tone="done" icon={IoCheckmarkCircleOutline} action={<CloseButton size="sm" aria-label={common('close')} onClick={() => setReleased([])} />}>
+          <Banner
+            tone="done"
+            icon={IoCheckmarkCircleOutline}
+            action={
+              <CloseButton size="sm" aria-label={common('close')} onClick={() => setReleased([])} />
+            }
+          >
             <span role="status">{t('released', { count: released.length })}</span>{' '}
-            <Anchor component={Link} underline="always" to={`/trips?from=${plan.day}&to=${plan.day}`}>
+            <Anchor
+              component={Link}
+              underline="always"
+              to={`/trips?from=${plan.day}&to=${plan.day}`}
+            >
               {t('seeTrips')}
             </Anchor>
           </Banner>
@@ -105,7 +157,9 @@ export const PlanDesk = ({ plan, stops, hasMore, onDayChange }: PlanDeskProps): 
         </div>
         <VisuallyHidden role="status">{desk.announcement}</VisuallyHidden>
         {dialog === 'settings' && <SettingsDialog plan={view} onClose={close} />}
-        {dialog === 'suggest' && <SettingsDialog plan={view} onSuggesting={desk.suggestion.follow} onClose={close} />}
+        {dialog === 'suggest' && (
+          <SettingsDialog plan={view} onSuggesting={desk.suggestion.follow} onClose={close} />
+        )}
         {dialog === 'release' && (
           <ReleaseDialog
             plan={view}

@@ -24,22 +24,38 @@ export const PlanMap = ({ desk }: { desk: Desk }): ReactNode => {
 
   const select = useEffectEvent((ids: string[], mode: 'add' | 'toggle') => {
     const picked = new Set(ids);
-    const movableIds = view.stops.filter(stop => picked.has(stop.id) && isMovable(stop)).map(({ id }) => id);
+    const movableIds = view.stops
+      .filter(stop => picked.has(stop.id) && isMovable(stop))
+      .map(({ id }) => id);
     selection.set(movableIds, mode === 'add' || !ids.every(selection.has));
     setIsDrawing(false);
   });
-  useEffect(() => setLayer(map && createPlanLayer(map.leaflet, id => select([id], 'toggle'))), [map]);
+  useEffect(
+    () => setLayer(map && createPlanLayer(map.leaflet, id => select([id], 'toggle'))),
+    [map],
+  );
   useEffect(() => layer?.show(drawing), [layer, drawing]);
-  useEffect(() => (isDrawing ? layer?.drawArea(ids => select(ids, 'add')) : undefined), [layer, isDrawing]);
+  useEffect(
+    () => (isDrawing ? layer?.drawArea(ids => select(ids, 'add')) : undefined),
+    [layer, isDrawing],
+  );
   useHotkeys([['Escape', () => setIsDrawing(false), { preventDefault: false }]]);
 
   const numbered = drawing.dots.filter(({ number }) => number);
-  const frame = numbered.length > 0 ? numbered : [...drawing.dots, ...(drawing.depot ? [drawing.depot] : [])];
+  const frame =
+    numbered.length > 0 ? numbered : [...drawing.dots, ...(drawing.depot ? [drawing.depot] : [])];
   const approximateCount = view.stops.filter(isApproximate).length;
 
   return (
     <Box pos="relative" style={{ gridArea: 'map' }}>
-      <MapView label={t('map')} height="100%" pins={NO_PINS} frame={frame} fitKey={`${opened?.id} ${drawing.dots.length > 0} ${drawing.depot?.lat}`} onReady={setMap} />
+      <MapView
+        label={t('map')}
+        height="100%"
+        pins={NO_PINS}
+        frame={frame}
+        fitKey={`${opened?.id} ${drawing.dots.length > 0} ${drawing.depot?.lat}`}
+        onReady={setMap}
+      />
       {desk.isEditable && drawing.dots.length > 0 && (
         <Button
           pos="absolute"
@@ -55,7 +71,15 @@ export const PlanMap = ({ desk }: { desk: Desk }): ReactNode => {
         </Button>
       )}
       {approximateCount > 0 && (
-        <Paper pos="absolute" bottom={10} left={10} px={8} py={2} withBorder style={{ pointerEvents: 'none' }}>
+        <Paper
+          pos="absolute"
+          bottom={10}
+          left={10}
+          px={8}
+          py={2}
+          withBorder
+          style={{ pointerEvents: 'none' }}
+        >
           <Group gap={6}>
             <Box w={12} h={12} bdrs="50%" bd={`2px dashed ${palette.secondary}`} />
             <Text size="xs">{t('approximate', { count: approximateCount })}</Text>

@@ -31,28 +31,64 @@ interface ReleaseValues {
   trips: Record<string, TripValues>;
 }
 
-const TripRow = ({ form, plan, vehicle }: { form: ApiForm<ReleaseValues>; plan: PlanView; vehicle: VehicleView }): ReactNode => {
+const TripRow = ({
+  form,
+  plan,
+  vehicle,
+}: {
+  form: ApiForm<ReleaseValues>;
+  plan: PlanView;
+  vehicle: VehicleView;
+}): ReactNode => {
   const t = useText(planText);
   const formText = useText(planFormText);
   const words = useEstimateWords();
   const { id, plate, stops, draft } = vehicle;
   const { startTime, driverId } = useWatch({ control: form.control, name: `trips.${id}` });
   const { onChange } = useField({ form, name: `trips.${id}.driverId` });
-  const terms = termsOfDraft(plan, { ...vehicle, draft: { ...draft, startTime: startTime || null } }, plan.clock);
+  const terms = termsOfDraft(
+    plan,
+    { ...vehicle, draft: { ...draft, startTime: startTime || null } },
+    plan.clock,
+  );
   return (
     <Table.Tr style={{ verticalAlign: 'top' }}>
       <Table.Td pt={11}>
         <CheckField form={form} name={`trips.${id}.isChosen`} label={plate} fw={700} />
       </Table.Td>
       <Table.Td>
-        <TextField form={form} name={`trips.${id}.code`} size="xs" maxLength={LIMITS.shortText} aria-label={`${formText('code')}, ${plate}`} placeholder={formText('automatic')} />
+        <TextField
+          form={form}
+          name={`trips.${id}.code`}
+          size="xs"
+          maxLength={LIMITS.shortText}
+          aria-label={`${formText('code')}, ${plate}`}
+          placeholder={formText('automatic')}
+        />
       </Table.Td>
       <Table.Td>
-        <DriverSelect size="xs" clearable aria-label={`${t('driver')}, ${plate}`} placeholder={t('anyDriver')} value={driverId} onChange={onChange} />
-        {!driverId && !vehicle.hasDrivers && <Text size="xs" c="unsent.8">{formText('nobodyDrives')}</Text>}
+        <DriverSelect
+          size="xs"
+          clearable
+          aria-label={`${t('driver')}, ${plate}`}
+          placeholder={t('anyDriver')}
+          value={driverId}
+          onChange={onChange}
+        />
+        {!driverId && !vehicle.hasDrivers && (
+          <Text size="xs" c="unsent.8">
+            {formText('nobodyDrives')}
+          </Text>
+        )}
       </Table.Td>
       <Table.Td>
-        <TextField form={form} name={`trips.${id}.startTime`} size="xs" type="time" aria-label={`${t('start')}, ${plate}`} />
+        <TextField
+          form={form}
+          name={`trips.${id}.startTime`}
+          size="xs"
+          type="time"
+          aria-label={`${t('start')}, ${plate}`}
+        />
       </Table.Td>
       <Table.Td pt={11}>
         {useText(stopRowsText)('stops', { count: stops.length })} · {words.weightOf(stops)}
@@ -68,7 +104,11 @@ interface ReleaseDialogProps {
   onClose(): void;
 }
 
-export const ReleaseDialog = ({ plan: livePlan, onReleased, onClose }: ReleaseDialogProps): ReactNode => {
+export const ReleaseDialog = ({
+  plan: livePlan,
+  onReleased,
+  onClose,
+}: ReleaseDialogProps): ReactNode => {
   const t = useText(planText);
   const formText = useText(planFormText);
   // What is released is what this dialog opened with. The server refuses it if that has changed.
@@ -76,7 +116,9 @@ export const ReleaseDialog = ({ plan: livePlan, onReleased, onClose }: ReleaseDi
   const { day, clock } = plan;
   const drafts = plan.vehicles.filter(({ stops }) => stops.length > 0);
   const chosenIn = (trips: ReleaseValues['trips']): (TripValues & { vehicle: VehicleView })[] =>
-    drafts.map(vehicle => ({ ...(trips[vehicle.id] as TripValues), vehicle })).filter(trip => trip.isChosen);
+    drafts
+      .map(vehicle => ({ ...(trips[vehicle.id] as TripValues), vehicle }))
+      .filter(trip => trip.isChosen);
   const valuesOf = ({ draft, stops }: VehicleView): TripValues => ({
     isChosen: !stops.some(stop => stop.hasLateNote),
     code: '',
@@ -90,7 +132,11 @@ export const ReleaseDialog = ({ plan: livePlan, onReleased, onClose }: ReleaseDi
     check: ({ trips }): Problems => {
       const chosen = chosenIn(trips);
       if (chosen.length === 0) return { [`trips.${drafts[0]?.id}.isChosen`]: 'no_vehicle' };
-      return Object.fromEntries(chosen.filter(trip => !trip.startTime).map(({ vehicle }) => [`trips.${vehicle.id}.startTime`, 'required']));
+      return Object.fromEntries(
+        chosen
+          .filter(trip => !trip.startTime)
+          .map(({ vehicle }) => [`trips.${vehicle.id}.startTime`, 'required']),
+      );
     },
     send: values => {
       const trips = chosenIn(values.trips).map(({ vehicle, code, driverId, startTime }) => ({
@@ -107,7 +153,18 @@ export const ReleaseDialog = ({ plan: livePlan, onReleased, onClose }: ReleaseDi
   const count = chosenIn(useWatch({ control: form.control, name: 'trips' })).length;
 
   return (
-    <FormDialog title={formText('releaseTitle')} size={920} form={form} submitLabel={formText('releaseTrips', { count })} aside={<Text c="dimmed" mb={8}>{formText('releaseHint')}</Text>} onClose={onClose}>
+    <FormDialog
+      title={formText('releaseTitle')}
+      size={920}
+      form={form}
+      submitLabel={formText('releaseTrips', { count })}
+      aside={
+        <Text c="dimmed" mb={8}>
+          {formText('releaseHint')}
+        </Text>
+      }
+      onClose={onClose}
+    >
       <Table horizontalSpacing={6} verticalSpacing={6}>
         <Table.Thead>
           <Table.Tr>
@@ -119,7 +176,9 @@ export const ReleaseDialog = ({ plan: livePlan, onReleased, onClose }: ReleaseDi
           </Table.Tr>
         </Table.Thead>
         <Table.Tbody>
-          {drafts.map(vehicle => <TripRow key={vehicle.id} form={form} plan={plan} vehicle={vehicle} />)}
+          {drafts.map(vehicle => (
+            <TripRow key={vehicle.id} form={form} plan={plan} vehicle={vehicle} />
+          ))}
         </Table.Tbody>
       </Table>
     </FormDialog>

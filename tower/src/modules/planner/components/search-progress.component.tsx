@@ -13,7 +13,9 @@ export const SearchProgress = ({ taskId }: { taskId: string }): ReactNode => {
         <TaskProgress id={taskId} label={t('searching')} />
       </Box>
       {status?.state === 'running' && (
-        <Button size="xs" variant="default" loading={status.isFinishingEarly} onClick={finishEarly}>{t('stopSearch')}</Button>
+        <Button size="xs" variant="default" loading={status.isFinishingEarly} onClick={finishEarly}>
+          {t('stopSearch')}
+        </Button>
       )}
     </Group>
   );

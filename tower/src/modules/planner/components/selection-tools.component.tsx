@@ -19,7 +19,9 @@ export const SelectionTools = ({ desk, onDone }: { desk: Desk; onDone(): void })
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { view, selection } = desk;
   const selected = view.stops.filter(({ id }) => selection.has(id));
-  const drafted = view.vehicles.flatMap(({ draft }) => draft.stops).filter(({ id }) => selection.has(id));
+  const drafted = view.vehicles
+    .flatMap(({ draft }) => draft.stops)
+    .filter(({ id }) => selection.has(id));
   const areLocked = drafted.every(({ isLocked }) => isLocked);
   const toggleLocks = (): void => desk.lockStops(selection.ids, !areLocked);
   const outsideDialogs = (run: () => void) => (event: KeyboardEvent) => {
@@ -43,28 +45,58 @@ export const SelectionTools = ({ desk, onDone }: { desk: Desk; onDone(): void })
       </Text>
     );
   };
-  const swatchOf = (colour: string): ReactNode => <ColorSwatch size={10} withShadow={false} color={colour} />;
+  const swatchOf = (colour: string): ReactNode => (
+    <ColorSwatch size={10} withShadow={false} color={colour} />
+  );
 
   return (
     <Group gap={6} ml="auto" wrap="nowrap">
-      <Text size="xs" fw={700} role="status">{t('selected', { count: selected.length })} · {words.weightOf(selected)}</Text>
+      <Text size="xs" fw={700} role="status">
+        {t('selected', { count: selected.length })} · {words.weightOf(selected)}
+      </Text>
       {drafted.length > 0 && (
-        <Button size="xs" variant="default" aria-keyshortcuts="L" onClick={toggleLocks}>{t(areLocked ? 'unlock' : 'lock')}</Button>
+        <Button size="xs" variant="default" aria-keyshortcuts="L" onClick={toggleLocks}>
+          {t(areLocked ? 'unlock' : 'lock')}
+        </Button>
       )}
-      <Menu opened={isMenuOpen} onChange={setIsMenuOpen} position="bottom-end" shadow="md" withInitialFocusPlaceholder={false}>
+      <Menu
+        opened={isMenuOpen}
+        onChange={setIsMenuOpen}
+        position="bottom-end"
+        shadow="md"
+        withInitialFocusPlaceholder={false}
+      >
         <Menu.Target>
-          <Button size="xs" aria-keyshortcuts="M" rightSection={<IoChevronDown aria-hidden />}>{t('moveTo')}</Button>
+          <Button size="xs" aria-keyshortcuts="M" rightSection={<IoChevronDown aria-hidden />}>
+            {t('moveTo')}
+          </Button>
         </Menu.Target>
         <Menu.Dropdown mah={320} miw={240} style={{ overflowY: 'auto' }}>
-          {drafted.length > 0 && <Menu.Item leftSection={swatchOf(palette.secondary)} onClick={() => moveTo(null)}>{t('waiting')}</Menu.Item>}
-          {isMenuOpen && view.vehicles.map(vehicle => (
-            <Menu.Item key={vehicle.id} leftSection={swatchOf(vehicle.colour)} rightSection={roomAfterMove(vehicle)} onClick={() => moveTo(vehicle.id)}>
-              {vehicle.plate}
+          {drafted.length > 0 && (
+            <Menu.Item leftSection={swatchOf(palette.secondary)} onClick={() => moveTo(null)}>
+              {t('waiting')}
             </Menu.Item>
-          ))}
+          )}
+          {isMenuOpen &&
+            view.vehicles.map(vehicle => (
+              <Menu.Item
+                key={vehicle.id}
+                leftSection={swatchOf(vehicle.colour)}
+                rightSection={roomAfterMove(vehicle)}
+                onClick={() => moveTo(vehicle.id)}
+              >
+                {vehicle.plate}
+              </Menu.Item>
+            ))}
         </Menu.Dropdown>
       </Menu>
-      <CloseButton aria-label={t('clearSelection')} onClick={() => { selection.clear(); onDone(); }} />
+      <CloseButton
+        aria-label={t('clearSelection')}
+        onClick={() => {
+          selection.clear();
+          onDone();
+        }}
+      />
     </Group>
   );
 };

@@ -29,7 +29,8 @@ const DepotFields = ({ form, plan }: FieldsProps): ReactNode => {
     const pin = readTypedPin(typedPin);
     return pin ? [{ ...pin, id: 'depot', text: '', label, tone: 'action' }] : [];
   }, [typedPin, label]);
-  const setPin = (pin: string): void => form.setValue('pin', pin, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+  const setPin = (pin: string): void =>
+    form.setValue('pin', pin, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
   return (
     <Stack gap="xs" flex="1 1 340px">
       <TextField
@@ -43,7 +44,14 @@ const DepotFields = ({ form, plan }: FieldsProps): ReactNode => {
           setLastTyped(target.value);
         }}
       />
-      <MapView label={t('depotMap')} height={300} pins={pins} frame={pins.length > 0 ? pins : plan.stops.flatMap(({ place }) => place ?? [])} fitKey={lastTyped} onMapClick={point => setPin(toTypedPin(point))} />
+      <MapView
+        label={t('depotMap')}
+        height={300}
+        pins={pins}
+        frame={pins.length > 0 ? pins : plan.stops.flatMap(({ place }) => place ?? [])}
+        fitKey={lastTyped}
+        onMapClick={point => setPin(toTypedPin(point))}
+      />
     </Stack>
   );
 };
@@ -57,7 +65,15 @@ const VehicleChoice = ({ form, plan: { vehicles } }: FieldsProps): ReactNode => 
   const areAll = chosen.length === vehicles.length;
   return (
     <Box pos="relative">
-      <Anchor component="button" type="button" size="xs" pos="absolute" right={0} top={4} onClick={() => onChange(areAll ? [] : vehicles.map(({ id }) => id))}>
+      <Anchor
+        component="button"
+        type="button"
+        size="xs"
+        pos="absolute"
+        right={0}
+        top={4}
+        onClick={() => onChange(areAll ? [] : vehicles.map(({ id }) => id))}
+      >
         {t(areAll ? 'chooseNone' : 'chooseAll')}
       </Anchor>
       <Checkbox.Group label={t('vehiclesToFill')} value={chosen} onChange={onChange}>
@@ -66,7 +82,9 @@ const VehicleChoice = ({ form, plan: { vehicles } }: FieldsProps): ReactNode => 
             <Group key={id} gap="xs" py={4} wrap="nowrap">
               <Checkbox value={id} label={plate} fw={700} flex="none" />
               <Text size="xs" c={trips.length > 0 ? 'unsent.8' : 'dimmed'} flex={1} truncate>
-                {trips.length > 0 ? plan('hasTrips', { codes: trips.map(({ code }) => code).join(', ') }) : (driverName ?? model)}
+                {trips.length > 0
+                  ? plan('hasTrips', { codes: trips.map(({ code }) => code).join(', ') })
+                  : (driverName ?? model)}
               </Text>
               <Text size="xs">{words.kilograms(gramsOf(capacityKg))}</Text>
             </Group>
@@ -93,17 +111,32 @@ export const SettingsDialog = ({ plan, onSuggesting, onClose }: SettingsDialogPr
   const [asksDepot] = useState(!onSuggesting || !plan.settings.depot);
   const { clock, startTime } = plan;
   return (
-    <FormDialog title={title} size={asksDepot ? 900 : 500} form={form} submitLabel={onSuggesting && title} onClose={onClose}>
+    <FormDialog
+      title={title}
+      size={asksDepot ? 900 : 500}
+      form={form}
+      submitLabel={onSuggesting && title}
+      onClose={onClose}
+    >
       <Group align="flex-start" gap="lg">
         {asksDepot && <DepotFields form={form} plan={plan} />}
         <Stack gap="sm" flex={onSuggesting ? '1 1 420px' : '0 1 220px'} miw={0}>
           <SimpleGrid cols={onSuggesting ? 3 : 1} spacing="xs">
             <TextField form={form} name="startTime" type="time" label={t('startTime')} />
             <TextField form={form} name="workHours" inputMode="decimal" label={t('workHours')} />
-            <TextField form={form} name="stopMinutes" inputMode="numeric" label={t('stopMinutes')} />
+            <TextField
+              form={form}
+              name="stopMinutes"
+              inputMode="numeric"
+              label={t('stopMinutes')}
+            />
           </SimpleGrid>
           {startTime !== plan.settings.startTime && (
-            <Text size="xs" c="dimmed">{t('startPassed', { time: format.time(clock.instantAt(clock.secondsAtTime(startTime))) })}</Text>
+            <Text size="xs" c="dimmed">
+              {t('startPassed', {
+                time: format.time(clock.instantAt(clock.secondsAtTime(startTime))),
+              })}
+            </Text>
           )}
           {onSuggesting && <VehicleChoice form={form} plan={plan} />}
         </Stack>

@@ -20,7 +20,9 @@ const matching = (stops: StopToPlan[], typed: string): StopToPlan[] => {
   const wanted = plainWords(typed).split(' ').filter(Boolean);
   if (wanted.length === 0) return stops;
   return stops.filter(stop => {
-    const text = plainWords([stop.customerName, stop.addressText, areaOf(stop), ...stop.invoiceNumbers].join(' '));
+    const text = plainWords(
+      [stop.customerName, stop.addressText, areaOf(stop), ...stop.invoiceNumbers].join(' '),
+    );
     return wanted.every(word => text.includes(word));
   });
 };
@@ -28,12 +30,26 @@ const matching = (stops: StopToPlan[], typed: string): StopToPlan[] => {
 const NoStops = ({ desk: { opened, view } }: { desk: Desk }): ReactNode => {
   const t = useText(planText);
   const common = useText(commonText);
-  if (opened) return <EmptyState icon={IoCubeOutline} title={t('emptyDraft')} hint={t('emptyDraftHint')} />;
-  if (view.waiting.length > 0) return <EmptyState icon={IoSearchOutline} title={common('noMatch')} hint={common('noMatchHint')} />;
-  if (view.stops.length > 0) return <EmptyState icon={IoCheckmarkDoneOutline} tone="done" title={t('allDrafted')} hint={t('allDraftedHint')} />;
+  if (opened)
+    return <EmptyState icon={IoCubeOutline} title={t('emptyDraft')} hint={t('emptyDraftHint')} />;
+  if (view.waiting.length > 0)
+    return (
+      <EmptyState icon={IoSearchOutline} title={common('noMatch')} hint={common('noMatchHint')} />
+    );
+  if (view.stops.length > 0)
+    return (
+      <EmptyState
+        icon={IoCheckmarkDoneOutline}
+        tone="done"
+        title={t('allDrafted')}
+        hint={t('allDraftedHint')}
+      />
+    );
   return (
     <EmptyState icon={IoCheckmarkDoneOutline} title={t('empty')} hint={t('emptyHint')}>
-      <Button component={Link} to="/trips/import" variant="default">{t('importInvoices')}</Button>
+      <Button component={Link} to="/trips/import" variant="default">
+        {t('importInvoices')}
+      </Button>
     </EmptyState>
   );
 };
@@ -54,14 +70,32 @@ export const StopList = ({ desk }: { desk: Desk }): ReactNode => {
   return (
     <section ref={panel} className="plan-panel" style={{ gridArea: 'list' }}>
       <Group gap="xs" px="sm" py={7} mih={44}>
-        {opened && <DraftTools key={opened.id} desk={desk} vehicle={opened} isBrief={hasSelection} />}
+        {opened && (
+          <DraftTools key={opened.id} desk={desk} vehicle={opened} isBrief={hasSelection} />
+        )}
         {!opened && view.waiting.length > 0 && (
           <>
-            <TextInput type="search" size="xs" flex={1} maw={240} miw={120} aria-label={t('find')} placeholder={t('find')} leftSection={<IoSearchOutline aria-hidden />} value={typed} onChange={({ target }) => setTyped(target.value)} />
+            <TextInput
+              type="search"
+              size="xs"
+              flex={1}
+              maw={240}
+              miw={120}
+              aria-label={t('find')}
+              placeholder={t('find')}
+              leftSection={<IoSearchOutline aria-hidden />}
+              value={typed}
+              onChange={({ target }) => setTyped(target.value)}
+            />
             <DistrictMenu stops={view.waiting.filter(desk.isMovable)} selection={selection} />
           </>
         )}
-        {hasSelection && <SelectionTools desk={desk} onDone={() => panel.current?.querySelector<HTMLElement>('[role=grid]')?.focus()} />}
+        {hasSelection && (
+          <SelectionTools
+            desk={desk}
+            onDone={() => panel.current?.querySelector<HTMLElement>('[role=grid]')?.focus()}
+          />
+        )}
       </Group>
       {stops.length > 0 ? (
         <StopRows

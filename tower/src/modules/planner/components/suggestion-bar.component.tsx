@@ -22,26 +22,50 @@ export const SuggestionBar = ({ desk }: { desk: Desk }): ReactNode => {
   const unweighed = planned.filter(stop => !stop.isWeightKnown).length;
 
   return (
-    <Paper component="section" aria-label={t('suggestion')} radius="lg" px="sm" py={8} bg={tones.action.tint} bd={`1px solid ${tones.action.edge}`}>
+    <Paper
+      component="section"
+      aria-label={t('suggestion')}
+      radius="lg"
+      px="sm"
+      py={8}
+      bg={tones.action.tint}
+      bd={`1px solid ${tones.action.edge}`}
+    >
       <Group gap="sm" mih={62}>
         {offer ? (
           <>
-            <BeforeAndAfter before={desk.current.totals} after={desk.view.totals} figures={['tripCount', 'stopCount', 'metres', 'seconds']} />
+            <BeforeAndAfter
+              before={desk.current.totals}
+              after={desk.view.totals}
+              figures={['tripCount', 'stopCount', 'metres', 'seconds']}
+            />
             <Box flex={1} miw={220} role="status">
               <Text fw={700} c={offer.leftOut.length > 0 ? 'occurrence.8' : undefined}>
-                {offer.leftOut.length > 0 ? t('leftOut', { count: offer.leftOut.length }) : t('allFit')}
+                {offer.leftOut.length > 0
+                  ? t('leftOut', { count: offer.leftOut.length })
+                  : t('allFit')}
               </Text>
-              {unweighed > 0 && <Text size="xs" fw={600} c="unsent.8">{t('countedAsEmpty', { count: unweighed })}</Text>}
+              {unweighed > 0 && (
+                <Text size="xs" fw={600} c="unsent.8">
+                  {t('countedAsEmpty', { count: unweighed })}
+                </Text>
+              )}
               <EstimateBasis stops={planned} />
             </Box>
-            <Button variant="default" onClick={() => close('discarded')}>{t('discard')}</Button>
-            <Button autoFocus onClick={desk.acceptSuggestion}>{estimate('accept')}</Button>
+            <Button variant="default" onClick={() => close('discarded')}>
+              {t('discard')}
+            </Button>
+            <Button autoFocus onClick={desk.acceptSuggestion}>
+              {estimate('accept')}
+            </Button>
           </>
         ) : (
           <SearchProgress taskId={taskId} />
         )}
         {!offer && (loadError || status?.state === 'failed') && (
-          <Button variant="default" size="xs" onClick={() => close('discarded')}>{common('close')}</Button>
+          <Button variant="default" size="xs" onClick={() => close('discarded')}>
+            {common('close')}
+          </Button>
         )}
       </Group>
     </Paper>

@@ -12,12 +12,21 @@ export const TripBestOrder = ({ trip }: { trip: Trip }): ReactNode => {
   const t = useText(estimateText);
   const stops = useTripOutlook(trip)?.stops ?? [];
   const search = useRequest(plannerRepository.findTripOrder);
-  const reorder = useRequest(plannerRepository.reorderTrip, { text: estimateText, onDone: search.reset });
+  const reorder = useRequest(plannerRepository.reorderTrip, {
+    text: estimateText,
+    onDone: search.reset,
+  });
   const params = { id: trip.id };
   return (
     <>
       {stops.filter(({ place }) => place).length > 1 && (
-        <Button variant="default" loading={search.isPending} onClick={() => search.mutate({ params })}>{t('bestOrder')}</Button>
+        <Button
+          variant="default"
+          loading={search.isPending}
+          onClick={() => search.mutate({ params })}
+        >
+          {t('bestOrder')}
+        </Button>
       )}
       {search.data && (
         <BestOrderDialog

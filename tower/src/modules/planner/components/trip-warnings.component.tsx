@@ -18,10 +18,16 @@ export const TripWarnings = ({ trip }: { trip: Trip }): ReactNode => {
 
   const { terms, stops } = outlook;
   const { overload, visits } = estimateTrip(terms, stops);
-  const late = stops.filter((_, index) => visits[index]?.lateSeconds).map(stop => stop.customerName);
+  const late = stops
+    .filter((_, index) => visits[index]?.lateSeconds)
+    .map(stop => stop.customerName);
   const names = late.slice(0, MOST_NAMES).join(', ') + (late.length > MOST_NAMES ? '…' : '.');
   const warnings = [
-    overload > 0 && t('tripOverloaded', { load: words.weightOf(stops), capacity: words.kilograms(terms.limits.capacity) }),
+    overload > 0 &&
+      t('tripOverloaded', {
+        load: words.weightOf(stops),
+        capacity: words.kilograms(terms.limits.capacity),
+      }),
     late.length > 0 && t('tripLate', { count: late.length, names }),
   ].filter(Boolean);
   return warnings.length > 0 && <Banner tone="occurrence">{warnings.join(' ')}</Banner>;

@@ -1,5 +1,15 @@
 import { gramsOf } from '@haulnote/contract/planner/estimate.rule';
-import { Anchor, Box, Button, ColorSwatch, Group, Progress, SimpleGrid, Text, UnstyledButton } from '@mantine/core';
+import {
+  Anchor,
+  Box,
+  Button,
+  ColorSwatch,
+  Group,
+  Progress,
+  SimpleGrid,
+  Text,
+  UnstyledButton,
+} from '@mantine/core';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { IoBusOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
@@ -32,14 +42,34 @@ const Target = ({ desk, vehicle, detail, children }: TargetProps): ReactNode => 
   const isOpened = desk.opened === vehicle;
   const dropHalf = useStopDrop(card, ids => desk.move(ids, vehicleId));
   return (
-    <div ref={card} role="group" aria-label={name} className="plan-target" data-opened={isOpened || undefined} data-drop={dropHalf}>
+    <div
+      ref={card}
+      role="group"
+      aria-label={name}
+      className="plan-target"
+      data-opened={isOpened || undefined}
+      data-drop={dropHalf}
+    >
       <Group gap={6} wrap="nowrap" h={22}>
         <ColorSwatch size={10} withShadow={false} color={vehicle?.colour ?? palette.secondary} />
-        <UnstyledButton className="plan-target-name" fz="sm" fw={800} flex="none" aria-current={isOpened} onClick={() => desk.open(vehicleId)}>
+        <UnstyledButton
+          className="plan-target-name"
+          fz="sm"
+          fw={800}
+          flex="none"
+          aria-current={isOpened}
+          onClick={() => desk.open(vehicleId)}
+        >
           {name}
         </UnstyledButton>
-        <Text size="xs" c="dimmed" flex={1} truncate>{detail}</Text>
-        {count > 0 && <Text size="xs" fw={700}>{rows('stops', { count })}</Text>}
+        <Text size="xs" c="dimmed" flex={1} truncate>
+          {detail}
+        </Text>
+        {count > 0 && (
+          <Text size="xs" fw={700}>
+            {rows('stops', { count })}
+          </Text>
+        )}
         {vehicle && count === 0 && <EmptyCapacity vehicle={vehicle} />}
         {vehicle && count > 0 && (
           <LockButton
@@ -56,13 +86,29 @@ const Target = ({ desk, vehicle, detail, children }: TargetProps): ReactNode => 
 };
 
 const EmptyCapacity = ({ vehicle }: { vehicle: VehicleView }): ReactNode => (
-  <Text size="xs" c="dimmed">{useEstimateWords().kilograms(gramsOf(vehicle.capacityKg))}</Text>
+  <Text size="xs" c="dimmed">
+    {useEstimateWords().kilograms(gramsOf(vehicle.capacityKg))}
+  </Text>
 );
 
-const Gauge = ({ label, share, colour, children }: PropsWithChildren<{ label: string; share: number; colour: string }>): ReactNode => (
+const Gauge = ({
+  label,
+  share,
+  colour,
+  children,
+}: PropsWithChildren<{ label: string; share: number; colour: string }>): ReactNode => (
   <div>
-    <Progress size={5} my={3} aria-label={label} value={Math.min(100, Math.round(share * 100))} color={share > 1 ? 'failed' : colour} bg={palette.border} />
-    <Text size="xs" c={share > 1 ? 'failed.8' : palette.secondary} truncate>{children}</Text>
+    <Progress
+      size={5}
+      my={3}
+      aria-label={label}
+      value={Math.min(100, Math.round(share * 100))}
+      color={share > 1 ? 'failed' : colour}
+      bg={palette.border}
+    />
+    <Text size="xs" c={share > 1 ? 'failed.8' : palette.secondary} truncate>
+      {children}
+    </Text>
   </div>
 );
 
@@ -78,20 +124,32 @@ const VehicleCard = ({ desk, vehicle }: { desk: Desk; vehicle: VehicleView }): R
           <Gauge label={t('load')} share={estimate.load / capacity} colour={colour}>
             {words.weightOf(stops)} / {words.kilograms(capacity)}
           </Gauge>
-          <Gauge label={t('hours')} share={estimate.seconds / 60 / desk.view.settings.workMinutes} colour={colour}>
+          <Gauge
+            label={t('hours')}
+            share={estimate.seconds / 60 / desk.view.settings.workMinutes}
+            colour={colour}
+          >
             {words.duration(estimate.seconds)}
           </Gauge>
         </SimpleGrid>
       )}
       <WarningPills vehicle={vehicle} mt={4} />
       {trips.length > 0 && (
-        <Text size="xs" c="dimmed" truncate>{t('hasTrips', { codes: trips.map(({ code }) => code).join(', ') })}</Text>
+        <Text size="xs" c="dimmed" truncate>
+          {t('hasTrips', { codes: trips.map(({ code }) => code).join(', ') })}
+        </Text>
       )}
     </Target>
   );
 };
 
-export const VehicleList = ({ desk, onDayChange }: { desk: Desk; onDayChange(day: string): void }): ReactNode => {
+export const VehicleList = ({
+  desk,
+  onDayChange,
+}: {
+  desk: Desk;
+  onDayChange(day: string): void;
+}): ReactNode => {
   const t = useText(planText);
   const format = useFormat();
   const words = useEstimateWords();
@@ -112,7 +170,9 @@ export const VehicleList = ({ desk, onDayChange }: { desk: Desk; onDayChange(day
         ))}
         {vehicles.length === 0 && (
           <EmptyState icon={IoBusOutline} title={t('noVehicles')} hint={t('noVehiclesHint')}>
-            <Button component={Link} to="/vehicles" variant="default">{t('vehicles')}</Button>
+            <Button component={Link} to="/vehicles" variant="default">
+              {t('vehicles')}
+            </Button>
           </EmptyState>
         )}
       </Box>

@@ -43,8 +43,14 @@ export const useDesk = (plan: DayPlan, stops: StopToPlan[]): Desk => {
   const { offer } = suggestion;
   const isEditable = !suggestion.taskId;
 
-  const current = useMemo(() => planViewOf(plan, stops, editor.unsaved), [plan, stops, editor.unsaved]);
-  const view = useMemo(() => (offer ? planViewOf(plan, stops, offer.edits) : current), [plan, stops, offer, current]);
+  const current = useMemo(
+    () => planViewOf(plan, stops, editor.unsaved),
+    [plan, stops, editor.unsaved],
+  );
+  const view = useMemo(
+    () => (offer ? planViewOf(plan, stops, offer.edits) : current),
+    [plan, stops, offer, current],
+  );
   // A stop with a signed note may leave a draft, but joins none.
   const movable = useMemo(() => {
     const waiting = new Set(view.waiting);
@@ -77,11 +83,14 @@ export const useDesk = (plan: DayPlan, stops: StopToPlan[]): Desk => {
     suggestion,
     announcement,
     move,
-    changeDraft: (vehicleId, change) => editor.edit(editsOf(current.vehicles, ({ id }) => (id === vehicleId ? change : {}))),
+    changeDraft: (vehicleId, change) =>
+      editor.edit(editsOf(current.vehicles, ({ id }) => (id === vehicleId ? change : {}))),
     lockStops: (stopIds, isLocked) =>
       editor.edit(
         editsOf(current.vehicles, ({ draft }) => ({
-          stops: draft.stops.map(stop => (stopIds.includes(stop.id) ? { ...stop, isLocked } : stop)),
+          stops: draft.stops.map(stop =>
+            stopIds.includes(stop.id) ? { ...stop, isLocked } : stop,
+          ),
         })),
       ),
     acceptSuggestion: () => {

@@ -35,10 +35,14 @@ export const useDraftEditor = (day: string): DraftEditor => {
 
   const { mutate } = useMutation({
     scope: { id: 'drafts' },
-    mutationFn: ({ edits }: { edits: Step; before: History }) => plannerRepository.editDrafts.send({ body: { day, edits } }),
+    mutationFn: ({ edits }: { edits: Step; before: History }) =>
+      plannerRepository.editDrafts.send({ body: { day, edits } }),
     onSuccess: async (_reply, { edits }) => {
       await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData<DayPlan>(queryKey, plan => plan && { ...plan, vehicles: withEdits(plan.vehicles, edits) });
+      queryClient.setQueryData<DayPlan>(
+        queryKey,
+        plan => plan && { ...plan, vehicles: withEdits(plan.vehicles, edits) },
+      );
     },
     onError: (error, { before }) => {
       showToast(describeError(error, estimateText), 'failed');
@@ -63,7 +67,8 @@ export const useDraftEditor = (day: string): DraftEditor => {
   return {
     unsaved: useMemo(() => sending.flat(), [sending]),
     edit: step => take(step, { done: [step, ...history.done], undone: [] }),
-    undo: last && (() => take(reversed(last), { done: earlier, undone: [last, ...history.undone] })),
+    undo:
+      last && (() => take(reversed(last), { done: earlier, undone: [last, ...history.undone] })),
     redo: next && (() => take(next, { done: [next, ...history.done], undone: later })),
     forgetHistory: () => setHistory(NO_HISTORY),
   };

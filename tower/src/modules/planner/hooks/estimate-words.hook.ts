@@ -23,7 +23,8 @@ interface EstimateWords {
 export const useEstimateWords = (): EstimateWords => {
   const t = useText(estimateText);
   const format = useFormat();
-  const kilograms = (grams: number): string => `${format.number(grams / 1000, grams < 10_000 ? 3 : 0)} kg`;
+  const kilograms = (grams: number): string =>
+    `${format.number(grams / 1000, grams < 10_000 ? 3 : 0)} kg`;
   const duration = (seconds: number): string => format.duration(Math.ceil(seconds / 60));
 
   return {
@@ -36,7 +37,8 @@ export const useEstimateWords = (): EstimateWords => {
     distance: metres => `≈ ${format.distance(metres)}`,
     duration: seconds => `≈ ${duration(seconds)}`,
     warningsOf: ({ stops, estimate: { overload, missedWindows, overtimeSeconds } }) => {
-      const warn = (amount: number, tone: Tone, text: string): TripWarning[] => (amount > 0 ? [{ tone, text }] : []);
+      const warn = (amount: number, tone: Tone, text: string): TripWarning[] =>
+        amount > 0 ? [{ tone, text }] : [];
       const signed = stops.filter(stop => stop.hasLateNote).length;
       const unweighed = stops.filter(stop => !stop.isWeightKnown).length;
       const unplaced = stops.filter(stop => !stop.place).length;

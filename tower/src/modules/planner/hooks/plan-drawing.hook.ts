@@ -15,13 +15,18 @@ export const usePlanDrawing = ({ view, opened, selection }: Desk): PlanDrawing =
       .flatMap(stop => (stop.place && isApproximate(stop) ? { id: stop.id, ...stop.place } : []))
       .sort((a, b) => (a.id < b.id ? -1 : 1));
     const spread = new Map(spreadOut(approximate).map(point => [point.id, point]));
-    const isFaded = (vehicle?: VehicleView): boolean => Boolean(opened && vehicle && vehicle !== opened);
+    const isFaded = (vehicle?: VehicleView): boolean =>
+      Boolean(opened && vehicle && vehicle !== opened);
 
     const dotsOf = (stops: StopToPlan[], vehicle?: VehicleView): PlanDot[] =>
       stops.flatMap((stop, index) => {
         if (!stop.place) return [];
         const { lat, lng, precision } = spread.get(stop.id) ?? stop.place;
-        const facts = [stop.customerName, vehicle?.plate, precision !== 'pin' && t(`place.${precision}`)];
+        const facts = [
+          stop.customerName,
+          vehicle?.plate,
+          precision !== 'pin' && t(`place.${precision}`),
+        ];
         return {
           id: stop.id,
           lat,
@@ -41,7 +46,11 @@ export const usePlanDrawing = ({ view, opened, selection }: Desk): PlanDrawing =
       dots: [...trips.flatMap(({ dots }) => dots), ...dotsOf(view.waiting)],
       routes: trips
         .filter(({ dots }) => dots.length > 0)
-        .map(({ vehicle, dots }) => ({ points: depot ? [depot, ...dots, depot] : dots, colour: vehicle.colour, isFaded: isFaded(vehicle) })),
+        .map(({ vehicle, dots }) => ({
+          points: depot ? [depot, ...dots, depot] : dots,
+          colour: vehicle.colour,
+          isFaded: isFaded(vehicle),
+        })),
       depot: depot && { ...depot, label: t('depot') },
     };
   }, [view, opened, selection, t]);

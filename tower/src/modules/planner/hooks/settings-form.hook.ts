@@ -38,12 +38,17 @@ export const useSettingsForm = (
     vehicleIds: likelyVehicleIds(plan),
   });
 
-  const numberOf = (typed: string): number => Number(readTypedNumber(typed, language, 2).value || NaN);
+  const numberOf = (typed: string): number =>
+    Number(readTypedNumber(typed, language, 2).value || NaN);
   const changesOf = (values: SettingsValues): Partial<PlanSettings> => ({
     ...(values.pin !== initial.pin && { depot: readTypedPin(values.pin) }),
     ...(values.startTime !== initial.startTime && { startTime: values.startTime }),
-    ...(values.workHours !== initial.workHours && { workMinutes: Math.round(numberOf(values.workHours) * 60) }),
-    ...(values.stopMinutes !== initial.stopMinutes && { stopMinutes: numberOf(values.stopMinutes) }),
+    ...(values.workHours !== initial.workHours && {
+      workMinutes: Math.round(numberOf(values.workHours) * 60),
+    }),
+    ...(values.stopMinutes !== initial.stopMinutes && {
+      stopMinutes: numberOf(values.stopMinutes),
+    }),
   });
 
   const check = (values: SettingsValues): Problems => {
@@ -63,7 +68,8 @@ export const useSettingsForm = (
     check,
     send: async values => {
       const changes = changesOf(values);
-      if (Object.keys(changes).length > 0) await plannerRepository.saveSettings.send({ body: changes });
+      if (Object.keys(changes).length > 0)
+        await plannerRepository.saveSettings.send({ body: changes });
       const body = { day: plan.day, vehicles: values.vehicleIds.map(id => ({ id })) };
       return onSuggesting && plannerRepository.suggest.send({ body });
     },

@@ -19,10 +19,14 @@ type Column = StopColumn<StopToPlan>;
 const nameOf = (stop: StopToPlan): string => stop.customerName;
 const invoicesOf = (stop: StopToPlan): string => stop.invoiceNumbers.join(', ');
 const gramsOf = (stop: StopToPlan): number => stop.grams;
-const closingOf = ({ windows }: StopToPlan): number => Math.min(Number.MAX_SAFE_INTEGER, ...windows.map(({ to }) => to));
+const closingOf = ({ windows }: StopToPlan): number =>
+  Math.min(Number.MAX_SAFE_INTEGER, ...windows.map(({ to }) => to));
 
 /** A cell may be cut short, so it shows all of its text on hover. */
-const cell = (text: string, { title = text, tone }: { title?: string; tone?: Tone } = {}): ReactNode => (
+const cell = (
+  text: string,
+  { title = text, tone }: { title?: string; tone?: Tone } = {},
+): ReactNode => (
   <Text span inherit title={title} c={tone ? tones[tone].ink : palette.secondary} fw={tone && 700}>
     {text}
   </Text>
@@ -38,7 +42,8 @@ export const useStopColumns = (desk: Desk): Column[] => {
 
   const receivingOf = ({ windows }: StopToPlan): string => {
     if (isClosedAllDay(windows)) return t('closed');
-    if (!receivesThisDay(windows)) return format.dateTime(view.clock.instantAt(windows[0]?.from ?? 0));
+    if (!receivesThisDay(windows))
+      return format.dateTime(view.clock.instantAt(windows[0]?.from ?? 0));
     return windows.map(({ from, to }) => `${timeAt(Math.max(0, from))}–${timeAt(to)}`).join(', ');
   };
 
@@ -47,10 +52,13 @@ export const useStopColumns = (desk: Desk): Column[] => {
     const reason = !opened && suggestion.reasons.get(stop.id);
     const lateSeconds = opened?.estimate.visits[opened.stops.indexOf(stop)]?.lateSeconds;
     if (stop.hasLateNote) return { text: t('reason.late_note'), tone: 'failed' };
-    if (!receivesThisDay(stop.windows)) return { text: t('reason.not_this_day'), tone: opened ? 'failed' : 'occurrence' };
-    if (lateSeconds) return { text: t('late', { time: words.duration(lateSeconds) }), tone: 'failed' };
+    if (!receivesThisDay(stop.windows))
+      return { text: t('reason.not_this_day'), tone: opened ? 'failed' : 'occurrence' };
+    if (lateSeconds)
+      return { text: t('late', { time: words.duration(lateSeconds) }), tone: 'failed' };
     if (!stop.place) return { text: t('reason.no_place'), tone: 'unsent' };
-    if (reason && reason !== 'no_place' && reason !== 'late_note') return { text: t(`reason.${reason}`), tone: 'occurrence' };
+    if (reason && reason !== 'no_place' && reason !== 'late_note')
+      return { text: t(`reason.${reason}`), tone: 'occurrence' };
     if (view.editedStopIds.includes(stop.id)) return { text: t('edited'), tone: 'action' };
     return { text: stop.returnReason ? stopWords(`returned.${stop.returnReason}`) : '' };
   };
@@ -60,7 +68,16 @@ export const useStopColumns = (desk: Desk): Column[] => {
     width: '1.4fr',
     sortKey: nameOf,
     render: stop => (
-      <Anchor component={Link} to={`/deliveries/${stop.id}`} inherit fw={600} c={palette.text} tabIndex={-1} draggable={false} title={`${stop.customerName}\n${stop.addressText}`}>
+      <Anchor
+        component={Link}
+        to={`/deliveries/${stop.id}`}
+        inherit
+        fw={600}
+        c={palette.text}
+        tabIndex={-1}
+        draggable={false}
+        title={`${stop.customerName}\n${stop.addressText}`}
+      >
         {stop.customerName}
       </Anchor>
     ),
@@ -77,28 +94,55 @@ export const useStopColumns = (desk: Desk): Column[] => {
         : cell(`≈ ${name}`, { title: `${stop.addressText}\n${t(`place.${precision}`)}` });
     },
   };
-  const invoices: Column = { title: stopWords('invoices'), width: '66px', sortKey: invoicesOf, render: stop => cell(invoicesOf(stop)) };
+  const invoices: Column = {
+    title: stopWords('invoices'),
+    width: '66px',
+    sortKey: invoicesOf,
+    render: stop => cell(invoicesOf(stop)),
+  };
   const weight: Column = {
     title: t('weight'),
     width: '68px',
     isNumeric: true,
     sortKey: gramsOf,
-    render: stop => cell(words.weightOf([stop]), stop.isWeightKnown ? {} : { title: t('noWeight'), tone: 'unsent' }),
+    render: stop =>
+      cell(
+        words.weightOf([stop]),
+        stop.isWeightKnown ? {} : { title: t('noWeight'), tone: 'unsent' },
+      ),
   };
-  const receiving: Column = { title: t('receives'), width: '128px', sortKey: closingOf, render: stop => cell(receivingOf(stop)) };
+  const receiving: Column = {
+    title: t('receives'),
+    width: '128px',
+    sortKey: closingOf,
+    render: stop => cell(receivingOf(stop)),
+  };
   const remark: Column = {
     title: t('remark'),
     width: '1.2fr',
     sortKey: stop => remarkOf(stop).text,
     render: stop => cell(remarkOf(stop).text, remarkOf(stop)),
   };
-  const ending = [weight, ...(view.stops.some(({ windows }) => windows.length > 0) ? [receiving] : []), remark];
+  const ending = [
+    weight,
+    ...(view.stops.some(({ windows }) => windows.length > 0) ? [receiving] : []),
+    remark,
+  ];
 
   const columnsOfTrip = ({ stops, estimate, draft }: VehicleView): Column[] => [
-    { title: '#', width: '24px', isNumeric: true, render: stop => cell(String(stops.indexOf(stop) + 1)) },
+    {
+      title: '#',
+      width: '24px',
+      isNumeric: true,
+      render: stop => cell(String(stops.indexOf(stop) + 1)),
+    },
     customer,
     area,
-    { title: t('arrival'), width: '76px', render: stop => cell(`≈ ${timeAt(estimate.visits[stops.indexOf(stop)]?.arriveAt ?? 0)}`) },
+    {
+      title: t('arrival'),
+      width: '76px',
+      render: stop => cell(`≈ ${timeAt(estimate.visits[stops.indexOf(stop)]?.arriveAt ?? 0)}`),
+    },
     ...ending,
     {
       title: t('lock'),

@@ -23,7 +23,10 @@ export const useSuggestion = (): SuggestionState => {
     taskId: status?.state === 'cancelled' ? null : taskId,
     follow: setTaskId,
     offer,
-    reasons: useMemo(() => new Map(leftOut?.map(({ stopId, reason }) => [stopId, reason])), [leftOut]),
+    reasons: useMemo(
+      () => new Map(leftOut?.map(({ stopId, reason }) => [stopId, reason])),
+      [leftOut],
+    ),
     close: outcome => {
       if (outcome === 'accepted') setAccepted(offer);
       setTaskId(null);

@@ -9,6 +9,10 @@ const REST_MS = 2000;
 /** Missing until it has loaded, and for a trip that is over. */
 export const useTripOutlook = (trip: Trip): TripOutlook | undefined => {
   const enabled = isOpen(trip);
-  const { data } = useLiveQuery(plannerRepository.tripOutlook, { params: { id: trip.id } }, { enabled, restMs: REST_MS });
+  const { data } = useLiveQuery(
+    plannerRepository.tripOutlook,
+    { params: { id: trip.id } },
+    { enabled, restMs: REST_MS },
+  );
   return enabled ? data : undefined;
 };

@@ -1,5 +1,12 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { useEffect, useId, useRef, type ComponentProps, type MouseEvent, type ReactNode } from 'react';
+import {
+  useEffect,
+  useId,
+  useRef,
+  type ComponentProps,
+  type MouseEvent,
+  type ReactNode,
+} from 'react';
 import { IoArrowDown, IoArrowUp } from 'react-icons/io5';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { useStopDrag, useStopDrop, type DropHalf } from '../../hooks/stop-drag.hook';
@@ -9,7 +16,10 @@ import type { StopRowsProps } from './stop-rows.interface';
 import './stop-rows.css';
 
 const ROW_HEIGHT = 32;
-const SORT_ARROWS = { ascending: <IoArrowUp aria-hidden />, descending: <IoArrowDown aria-hidden /> };
+const SORT_ARROWS = {
+  ascending: <IoArrowUp aria-hidden />,
+  descending: <IoArrowDown aria-hidden />,
+};
 
 interface RowProps extends ComponentProps<'div'> {
   carriedIds?(): string[];
@@ -29,7 +39,8 @@ export const StopRows = <Stop extends { id: string }>(props: StopRowsProps<Stop>
   const t = useText(stopRowsText);
   const id = useId();
   const grid = useRef<HTMLDivElement>(null);
-  const { rows, movableIds, sort, sortBy, activeIndex, press, carriedWith, onKeyDown } = useStopRows(props);
+  const { rows, movableIds, sort, sortBy, activeIndex, press, carriedWith, onKeyDown } =
+    useStopRows(props);
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => grid.current,
@@ -39,12 +50,15 @@ export const StopRows = <Stop extends { id: string }>(props: StopRowsProps<Stop>
     overscan: 8,
   });
   useEffect(() => {
-    if (activeIndex >= 0 && grid.current?.contains(document.activeElement)) virtualizer.scrollToIndex(activeIndex);
+    if (activeIndex >= 0 && grid.current?.contains(document.activeElement))
+      virtualizer.scrollToIndex(activeIndex);
   }, [virtualizer, activeIndex]);
 
   const inView = virtualizer.getVirtualItems();
   const tickedCount = movableIds.filter(selection.has).length;
-  const gridTemplateColumns = ['20px', ...columns.map(({ width }) => `minmax(0, ${width})`)].join(' ');
+  const gridTemplateColumns = ['20px', ...columns.map(({ width }) => `minmax(0, ${width})`)].join(
+    ' ',
+  );
   const click = (event: MouseEvent, index: number): void => {
     const target = event.target as HTMLElement;
     if (!event.currentTarget.contains(target) || target.closest('a, button')) return;
@@ -61,10 +75,17 @@ export const StopRows = <Stop extends { id: string }>(props: StopRowsProps<Stop>
       aria-label={label}
       aria-multiselectable
       aria-rowcount={rows.length + 1}
-      aria-activedescendant={inView.some(({ index }) => index === activeIndex) ? `${id}-${activeIndex}` : undefined}
+      aria-activedescendant={
+        inView.some(({ index }) => index === activeIndex) ? `${id}-${activeIndex}` : undefined
+      }
       onKeyDown={onKeyDown}
     >
-      <div role="row" aria-rowindex={1} className="stop-rows-head" style={{ gridTemplateColumns, height: ROW_HEIGHT }}>
+      <div
+        role="row"
+        aria-rowindex={1}
+        className="stop-rows-head"
+        style={{ gridTemplateColumns, height: ROW_HEIGHT }}
+      >
         <div role="columnheader">
           <input
             type="checkbox"
@@ -107,13 +128,21 @@ export const StopRows = <Stop extends { id: string }>(props: StopRowsProps<Stop>
               data-active={index === activeIndex || undefined}
               style={{ gridTemplateColumns, top: index * ROW_HEIGHT, height: ROW_HEIGHT }}
               carriedIds={canMove ? () => carriedWith(stop) : undefined}
-              onStopsDrop={onReorder && ((ids, half) => onReorder(ids, index + Number(half === 'lower')))}
+              onStopsDrop={
+                onReorder && ((ids, half) => onReorder(ids, index + Number(half === 'lower')))
+              }
               onClick={event => click(event, index)}
               onDoubleClick={() => onOpen?.(stop)}
             >
               <div role="gridcell">
                 {canMove && (
-                  <input type="checkbox" tabIndex={-1} readOnly aria-label={t('select', { name: nameOf(stop) })} checked={isTicked} />
+                  <input
+                    type="checkbox"
+                    tabIndex={-1}
+                    readOnly
+                    aria-label={t('select', { name: nameOf(stop) })}
+                    checked={isTicked}
+                  />
                 )}
               </div>
               {columns.map(({ title, isNumeric, render }) => (

@@ -22,12 +22,19 @@ interface StopRowsState<Stop> {
   onKeyDown(event: KeyboardEvent): void;
 }
 
-const sorted = <Stop>(stops: readonly Stop[], keyOf: StopColumn<Stop>['sortKey'], sort: Sort | null): readonly Stop[] => {
+const sorted = <Stop>(
+  stops: readonly Stop[],
+  keyOf: StopColumn<Stop>['sortKey'],
+  sort: Sort | null,
+): readonly Stop[] => {
   if (!keyOf || !sort) return stops;
   const sign = sort.direction === 'ascending' ? 1 : -1;
   return stops
     .map(stop => ({ stop, key: keyOf(stop) }))
-    .sort(({ key: a }, { key: b }) => sign * (typeof a === 'number' ? a - Number(b) : collator.compare(a, String(b))))
+    .sort(
+      ({ key: a }, { key: b }) =>
+        sign * (typeof a === 'number' ? a - Number(b) : collator.compare(a, String(b))),
+    )
     .map(({ stop }) => stop);
 };
 
@@ -58,20 +65,32 @@ export const useStopRows = <Stop extends { id: string }>({
   };
 
   const carriedWith = (stop: Stop): string[] =>
-    selection.has(stop.id) ? [...new Set([...idsOf(rows).filter(selection.has), ...selection.ids])] : [stop.id];
+    selection.has(stop.id)
+      ? [...new Set([...idsOf(rows).filter(selection.has), ...selection.ids])]
+      : [stop.id];
 
   const nudge = (stop: Stop, step: number): void => {
     const carried = new Set(carriedWith(stop));
     const indexes = rows.flatMap(({ id }, index) => (carried.has(id) ? index : []));
     const target = step < 0 ? Math.min(...indexes) + step : Math.max(...indexes) + step + 1;
-    onReorder?.(idsOf(rows).filter(id => carried.has(id)), Math.max(0, Math.min(rows.length, target)));
+    onReorder?.(
+      idsOf(rows).filter(id => carried.has(id)),
+      Math.max(0, Math.min(rows.length, target)),
+    );
   };
 
   const onKeyDown = (event: KeyboardEvent): void => {
     const stop = rows[activeIndex];
     if (!stop || event.target !== event.currentTarget) return;
     const { key, altKey, shiftKey, ctrlKey, metaKey } = event;
-    const step = { ArrowUp: -1, ArrowDown: 1, PageUp: -PAGE_ROWS, PageDown: PAGE_ROWS, Home: -rows.length, End: rows.length }[key];
+    const step = {
+      ArrowUp: -1,
+      ArrowDown: 1,
+      PageUp: -PAGE_ROWS,
+      PageDown: PAGE_ROWS,
+      Home: -rows.length,
+      End: rows.length,
+    }[key];
     const next = Math.max(0, Math.min(rows.length - 1, activeIndex + (step ?? 0)));
     if (step && altKey && isMovable(stop)) nudge(stop, step);
     else if (step && shiftKey) press(next, true);
@@ -90,5 +109,14 @@ export const useStopRows = <Stop extends { id: string }>({
     setActive({ id: '', index: 0 });
   };
 
-  return { rows, movableIds: idsOf(rows), sort, sortBy, activeIndex, press, carriedWith, onKeyDown };
+  return {
+    rows,
+    movableIds: idsOf(rows),
+    sort,
+    sortBy,
+    activeIndex,
+    press,
+    carriedWith,
+    onKeyDown,
+  };
 };

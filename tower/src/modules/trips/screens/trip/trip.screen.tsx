@@ -25,7 +25,7 @@ export const TripScreen = (): ReactNode => {
           actions={<TripActions trip={trip} />}
         >
           <Slot name="tripWarnings" trip={trip} />
-<TripFacts trip={trip} />
+          <TripFacts trip={trip} />
           <Grid>
             <Grid.Col span={{ base: 12, md: 8 }}>
               <Tabs value={tab} keepMounted={false} onChange={showTab}>

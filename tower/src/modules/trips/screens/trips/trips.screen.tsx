@@ -42,7 +42,19 @@ export const TripsScreen = (): ReactNode => {
       title: t('driver'),
       render: trip => trip.driverName ?? <Text c="dimmed">{t('anyDriver')}</Text>,
     },
-    { title: t('vehicle'), render: trip => (<Group gap={6}>{trip.vehiclePlate}{trip.overloadKg > 0 && <Pill tone="failed">{t('overload', { kg: format.number(Math.ceil(trip.overloadKg)) })}</Pill>}</Group>) },
+    {
+      title: t('vehicle'),
+      render: trip => (
+        <Group gap={6}>
+          {trip.vehiclePlate}
+          {trip.overloadKg > 0 && (
+            <Pill tone="failed">
+              {t('overload', { kg: format.number(Math.ceil(trip.overloadKg)) })}
+            </Pill>
+          )}
+        </Group>
+      ),
+    },
     { title: t('plannedStart'), render: trip => format.dateTime(trip.plannedStart) },
     { title: t('progress'), width: 200, render: trip => <TripProgress trip={trip} /> },
   ];
