@@ -1,7 +1,8 @@
 import * as v from 'valibot';
+import { LIMITS } from '../core/limits';
 import { pageEntries, pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
-import { Done, IdParams, NullableString, text } from '../core/value.schema';
+import { Done, Id, IdParams, NullableString, requiredText, text } from '../core/value.schema';
 import { ChatHistory, ChatMessage, HistoryRange, NewChatMessage, ReadUpTo } from './chat.schema';
 
 const correspondentEntries = {
@@ -69,6 +70,18 @@ export const sendTowerMessage = defineRoute({
   params: IdParams,
   body: NewChatMessage,
   reply: ChatMessage,
+});
+
+export const NewBroadcast = v.object({ id: Id, body: requiredText(LIMITS.freeText) });
+export type NewBroadcast = v.InferOutput<typeof NewBroadcast>;
+
+export const sendBroadcast = defineRoute({
+  method: 'POST',
+  path: '/tower/api/broadcasts',
+  summary: 'Write to every driver whose trip is in progress; a repeat writes to nobody',
+  access: 'operator',
+  body: NewBroadcast,
+  reply: v.object({ driverCount: v.number() }),
 });
 
 export const markConversationRead = defineRoute({

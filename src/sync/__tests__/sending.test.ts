@@ -192,7 +192,7 @@ test('chat and other records do not wait behind files', async () => {
   phone.wire = ({ line }, send) => (line === 'POST /media' ? new Promise(() => {}) : send());
   const photos = await Promise.all(Array.from({ length: 5 }, () => phone.photo()));
   const quick = [chatItem('At the dock'), journeyItem(trip)];
-  await phone.save(noteItems(trip, stop, { photos }), chatItem('', await phone.photo()), quick);
+  await phone.save(noteItems(trip, stop, { photos }), quick, chatItem('', await phone.photo()));
   await expect
     .poll(() => phone.pending.filter(({ id }) => quick.some(item => item.id === id)))
     .toEqual([]);

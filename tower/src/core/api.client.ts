@@ -10,6 +10,7 @@ import {
 } from '@haulnote/contract/core/route';
 import * as v from 'valibot';
 import { RequestError } from './request-error';
+import { setServerClock } from './server-clock';
 
 const unreachable = (): never => {
   throw new RequestError(0, 'unreachable');
@@ -42,7 +43,11 @@ const request = async (route: Route, input: AnyInput & { form?: FormData }): Pro
 export const callApi = async <R extends Route>(
   route: R,
   input: InputOf<R> & { form?: FormData },
-): Promise<ReplyOf<R>> => (await request(route, input)).json().catch(unreachable);
+): Promise<ReplyOf<R>> => {
+  const response = await request(route, input);
+  setServerClock(response);
+  return response.json().catch(unreachable);
+};
 
 export const saveFile = async (route: Route, input: AnyInput): Promise<void> => {
   const response = await request(route, input);

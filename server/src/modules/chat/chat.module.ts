@@ -10,11 +10,13 @@ import {
   getConversation,
   listConversations,
   markConversationRead,
+  sendBroadcast,
   sendTowerMessage,
 } from '@haulnote/contract/chat/inbox.route';
 import { DONE, text } from '@haulnote/contract/core/value.schema';
 import * as v from 'valibot';
 import { handle, type ServerModule, type SocketEvent } from '../../core/module';
+import { postBroadcast } from './broadcast.service';
 import { loadHistory } from './history.query';
 import { countUnread, loadCorrespondent, loadInbox } from './inbox.query';
 import { markRead, postMessage } from './message.service';
@@ -60,6 +62,7 @@ export const chatModule: ServerModule = {
       const driver = await loadCorrespondent(services.db, actor.companyId, params.id);
       return postMessage(services, actor, { driverId: driver.id }, body);
     }),
+    handle(sendBroadcast, ({ actor, body }, services) => postBroadcast(services, actor, body)),
     handle(markConversationRead, async ({ actor, params, body }, services) => {
       const driver = await loadCorrespondent(services.db, actor.companyId, params.id);
       await markRead(services, actor, driver.id, body.seq);

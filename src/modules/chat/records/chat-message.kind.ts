@@ -1,6 +1,6 @@
 import type { NewChatMessage } from '@haulnote/contract/chat/chat.schema';
-import { needsUpload } from '../../../store/outbox/item.rule';
-import type { ItemContent } from '../../../store/outbox/outbox.interface';
+import { isFailed, needsUpload } from '../../../store/outbox/item.rule';
+import type { ItemContent, Progress } from '../../../store/outbox/outbox.interface';
 import type { Fact, PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
 import { chatText } from '../chat.locales';
 import { sendChatMessage } from '../repositories/message.repository';
@@ -8,6 +8,10 @@ import { sendChatMessage } from '../repositories/message.repository';
 type MessagePayload = PayloadOf<NewChatMessage, 'mediaKey'>;
 
 const EARLIER_MESSAGES_SENT: Fact = 'messages-sent:earlier';
+
+/** Messages go in the order of writing. Only one that shows as not sent lets later ones pass. */
+const keepsItsTurn = (item: ItemContent<MessagePayload, null> & Progress): boolean =>
+  item.state === 'queued' && !(needsUpload(item) && isFailed(item));
 
 /** It belongs to no trip, and the Chat screen shows it straight from the outbox. */
 export const chatMessageKind: RecordKind<
@@ -21,7 +25,7 @@ export const chatMessageKind: RecordKind<
     sendChatMessage(socket, clock, { ...payload, id, mediaKey: storageKey }),
   partOf: null,
   dependencies: item => ({
-    holdsBack: item.state === 'queued' && !needsUpload(item) ? [EARLIER_MESSAGES_SENT] : [],
+    holdsBack: keepsItsTurn(item) ? [EARLIER_MESSAGES_SENT] : [],
     waitsFor: [EARLIER_MESSAGES_SENT],
     discardUndoes: [],
     discardedWithout: [],

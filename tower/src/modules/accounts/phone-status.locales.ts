@@ -16,6 +16,8 @@ export const phoneStatusText = defineText('towerPhoneStatus', {
     unsent_other: '{{count}} items are still on {{name}}’s phone, as of its last sync ({{when}}).',
     silent:
       '{{name}}’s phone has not synced since {{when}}. Anything recorded after that has not arrived.',
+    noSyncFor: 'No sync for {{duration}}',
+    days: '{{days}} days',
   },
   pt: {
     neverSynced: 'Nunca sincronizou',
@@ -34,6 +36,8 @@ export const phoneStatusText = defineText('towerPhoneStatus', {
       '{{count}} itens ainda estão no celular de {{name}}, segundo a última sincronização ({{when}}).',
     silent:
       'O celular de {{name}} não sincroniza desde {{when}}. O que foi registrado depois ainda não chegou.',
+    noSyncFor: 'Sem contato há {{duration}}',
+    days: '{{days}} dias',
   },
   es: {
     neverSynced: 'Nunca sincronizó',
@@ -52,5 +56,7 @@ export const phoneStatusText = defineText('towerPhoneStatus', {
       '{{count}} elementos siguen en el teléfono de {{name}}, según su última sincronización ({{when}}).',
     silent:
       'El teléfono de {{name}} no sincroniza desde {{when}}. Lo registrado después aún no ha llegado.',
+    noSyncFor: 'Sin contacto hace {{duration}}',
+    days: '{{days}} días',
   },
 });

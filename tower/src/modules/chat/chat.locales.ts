@@ -23,6 +23,18 @@ export const chatText = defineText('towerChat', {
     keysHint: 'Write a message. Enter sends; Shift+Enter adds a line.',
     notAnImage: 'This file is not an image that the browser can read. Use JPEG, PNG or WebP.',
     notSent: 'Not sent. {{reason}}',
+    queued: 'Queued',
+    removeFirst: 'Remove the first',
+    broadcast: 'Write to all on the road',
+    broadcastBody: 'Message to all',
+    broadcastHint_one:
+      '{{count}} driver has a trip in progress, and gets this in their own conversation.',
+    broadcastHint_other:
+      '{{count}} drivers have a trip in progress. Each gets this in their own conversation.',
+    nobodyOnRoad: 'No driver has a trip in progress.',
+    sendToAll: 'Send to all',
+    broadcastSent_one: 'Sent to {{count}} driver',
+    broadcastSent_other: 'Sent to {{count}} drivers',
   },
   pt: {
     title: 'Chat',
@@ -46,6 +58,18 @@ export const chatText = defineText('towerChat', {
     keysHint: 'Escreva uma mensagem. Enter envia; Shift+Enter pula uma linha.',
     notAnImage: 'Este arquivo não é uma imagem que o navegador consiga ler. Use JPEG, PNG ou WebP.',
     notSent: 'Não enviada. {{reason}}',
+    queued: 'Na fila',
+    removeFirst: 'Remover a primeira',
+    broadcast: 'Escrever para todos em rota',
+    broadcastBody: 'Mensagem para todos',
+    broadcastHint_one:
+      '{{count}} motorista está em viagem e recebe a mensagem na própria conversa.',
+    broadcastHint_other:
+      '{{count}} motoristas estão em viagem. Cada um recebe a mensagem na própria conversa.',
+    nobodyOnRoad: 'Nenhum motorista está em viagem.',
+    sendToAll: 'Enviar para todos',
+    broadcastSent_one: 'Enviada para {{count}} motorista',
+    broadcastSent_other: 'Enviada para {{count}} motoristas',
   },
   es: {
     title: 'Chat',
@@ -69,5 +93,17 @@ export const chatText = defineText('towerChat', {
     keysHint: 'Escribe un mensaje. Intro envía; Mayús+Intro añade una línea.',
     notAnImage: 'Este archivo no es una imagen que el navegador pueda leer. Usa JPEG, PNG o WebP.',
     notSent: 'No enviado. {{reason}}',
+    queued: 'En cola',
+    removeFirst: 'Quitar el primero',
+    broadcast: 'Escribir a todos en ruta',
+    broadcastBody: 'Mensaje para todos',
+    broadcastHint_one:
+      '{{count}} conductor tiene un viaje en curso y lo recibe en su propia conversación.',
+    broadcastHint_other:
+      '{{count}} conductores tienen un viaje en curso. Cada uno lo recibe en su propia conversación.',
+    nobodyOnRoad: 'Ningún conductor tiene un viaje en curso.',
+    sendToAll: 'Enviar a todos',
+    broadcastSent_one: 'Enviado a {{count}} conductor',
+    broadcastSent_other: 'Enviado a {{count}} conductores',
   },
 });

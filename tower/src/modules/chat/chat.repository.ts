@@ -1,8 +1,10 @@
+import { getBoardFigures } from '@haulnote/contract/board/board.route';
 import {
   countUnreadMessages,
   getConversation,
   listConversations,
   markConversationRead,
+  sendBroadcast,
   sendTowerMessage,
 } from '@haulnote/contract/chat/inbox.route';
 import type { ReplyOf } from '@haulnote/contract/core/route';
@@ -18,5 +20,7 @@ export const chatRepository = {
     'accounts',
   ]),
   reply: defineWrite(sendTowerMessage),
+  broadcast: defineWrite(sendBroadcast),
+  fleet: defineRead(getBoardFigures, ['trips', 'vehicles', 'accounts', 'company']),
   markRead: defineWrite(markConversationRead),
 };

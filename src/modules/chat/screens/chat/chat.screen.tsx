@@ -47,7 +47,7 @@ export const ChatScreen = (): ReactNode => {
   const now = useNow();
   const list = useRef<FlatList>(null);
   const { KeyboardAvoider } = useApp().device.views;
-  const { shownMessages, history, isOnline, earlier } = useChatViewModel();
+  const { shownMessages, history, isOnline, earlier, scrolledTo } = useChatViewModel();
 
   const whileEmpty = {
     loading: <SkeletonList />,
@@ -84,6 +84,7 @@ export const ChatScreen = (): ReactNode => {
             data={shownMessages}
             initialNumToRender={12}
             windowSize={7}
+            onScroll={({ nativeEvent }) => scrolledTo(nativeEvent.contentOffset.y)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
             ListFooterComponent={

@@ -15,6 +15,9 @@ import { shownMessagesOf, type ShownMessage } from '../../shown-messages.rule';
 import { selectUnread } from '../../store/chat.selector';
 import { conversationSeen } from '../../store/chat.slice';
 
+// About one line of a message.
+const END_IN_SIGHT = 40;
+
 interface ChatViewModel {
   /** Newest first, as an inverted list takes them. */
   shownMessages: ShownMessage[];
@@ -22,6 +25,8 @@ interface ChatViewModel {
   isOnline: boolean;
   /** Null at the conversation's start. */
   earlier: { busy: boolean; onPress(): void } | null;
+  /** Takes the distance from the newest message, which stays unread while it is out of sight. */
+  scrolledTo(offset: number): void;
 }
 
 export const useChatViewModel = (): ChatViewModel => {
@@ -35,7 +40,8 @@ export const useChatViewModel = (): ChatViewModel => {
   const [busy, setBusy] = useState(false);
   const isOnline = useSignal(device.online);
   const isForeground = useSignal(device.foreground);
-  const isInView = useIsFocused() && isForeground;
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const isInView = useIsFocused() && isForeground && isAtEnd;
 
   useEffect(() => {
     if (isInView && unread.length > 0) store.dispatch(conversationSeen());
@@ -56,6 +62,7 @@ export const useChatViewModel = (): ChatViewModel => {
   const unfetched = isOnline && !isServerAway ? 'loading' : 'unreachable';
   return {
     isOnline,
+    scrolledTo: offset => setIsAtEnd(offset < END_IN_SIGHT),
     shownMessages: useMemo(
       () => shownMessagesOf(messages, chat, outbox).reverse(),
       [messages, chat, outbox],

@@ -3,6 +3,7 @@ import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCloudOfflineOutline, IoPhonePortraitOutline } from 'react-icons/io5';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
+import { minutesSince, useNow } from '../../../shared/hooks/now.hook';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Pill } from '../../../shared/ui/pill.component';
@@ -10,7 +11,20 @@ import { driversRepository } from '../drivers.repository';
 import { phoneStatusText } from '../phone-status.locales';
 
 // A phone with the app open reports every minute.
-const LONG_SILENCE_MS = 30 * 60_000;
+const LONG_SILENCE_MINUTES = 30;
+const MINUTES_A_DAY = 24 * 60;
+
+/** An old report says nothing of what was recorded since, so it shows its age and is never green. */
+const Freshness = ({ report }: { report: SyncReport }): ReactNode => {
+  const t = useText(phoneStatusText);
+  const format = useFormat();
+  const minutes = minutesSince(report.reportedAt, useNow());
+  if (minutes <= LONG_SILENCE_MINUTES)
+    return report.pendingCount === 0 && <Pill tone="done">{t('allSent')}</Pill>;
+  const days = Math.floor(minutes / MINUTES_A_DAY);
+  const duration = days > 1 ? t('days', { days }) : format.duration(minutes);
+  return <Pill tone="neutral">{t('noSyncFor', { duration })}</Pill>;
+};
 
 const AppVersion = ({ report }: { report: SyncReport }): ReactNode => {
   const t = useText(phoneStatusText);
@@ -32,11 +46,8 @@ export const PhoneStatus = ({ report }: { report: SyncReport | null }): ReactNod
   return (
     <div>
       <Group gap={4}>
-        {pendingCount > 0 ? (
-          <Pill tone="unsent">{t('pending', { count: pendingCount })}</Pill>
-        ) : (
-          <Pill tone="done">{t('allSent')}</Pill>
-        )}
+        <Freshness report={report} />
+        {pendingCount > 0 && <Pill tone="unsent">{t('pending', { count: pendingCount })}</Pill>}
         {failedCount > 0 && <Pill tone="failed">{t('failed', { count: failedCount })}</Pill>}
         <AppVersion report={report} />
       </Group>
@@ -51,7 +62,8 @@ export const PhoneStatus = ({ report }: { report: SyncReport | null }): ReactNod
 export const UnsentWarning = ({ driverId }: { driverId: string }): ReactNode => {
   const t = useText(phoneStatusText);
   const format = useFormat();
-  const { data: driver, dataUpdatedAt } = useLiveQuery(driversRepository.withSyncReport, {
+  const now = useNow();
+  const { data: driver } = useLiveQuery(driversRepository.withSyncReport, {
     params: { id: driverId },
   });
   if (!driver?.report) return null;
@@ -64,7 +76,7 @@ export const UnsentWarning = ({ driverId }: { driverId: string }): ReactNode => 
       </Banner>
     );
   return (
-    dataUpdatedAt - Date.parse(reportedAt) > LONG_SILENCE_MS && (
+    minutesSince(reportedAt, now) > LONG_SILENCE_MINUTES && (
       <Banner tone="unsent" icon={IoCloudOfflineOutline}>
         {t('silent', values)}
       </Banner>

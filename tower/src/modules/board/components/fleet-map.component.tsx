@@ -7,7 +7,7 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { MapView, type MapViewPin } from '../../map';
 import { boardText } from '../board.locales';
 import { boardRepository } from '../board.repository';
-import { useNow } from '../hooks/now.hook';
+import { useNow } from '../../../shared/hooks/now.hook';
 import { newerThan, useHeardPositions } from '../hooks/positions.hook';
 import { isSilent } from '../position.rule';
 

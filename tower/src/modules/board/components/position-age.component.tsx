@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Pill } from '../../../shared/ui/pill.component';
 import { boardText } from '../board.locales';
-import { useNow } from '../hooks/now.hook';
-import { isSilent, minutesSince } from '../position.rule';
+import { minutesSince, useNow } from '../../../shared/hooks/now.hook';
+import { isSilent } from '../position.rule';
 
 export const PositionAge = ({ at }: { at: string | null | undefined }): ReactNode => {
   const t = useText(boardText);

@@ -4,6 +4,7 @@ import { Avatar, Box, Divider, Group, NavLink, Stack, Text } from '@mantine/core
 import type { ReactNode } from 'react';
 import { IoChatbubblesOutline, IoSearchOutline } from 'react-icons/io5';
 import { NavLink as RouterLink, useLocation } from 'react-router';
+import { serverNow } from '../../../core/server-clock';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useUrlFilters } from '../../../shared/hooks/url-filters.hook';
 import { commonText } from '../../../shared/i18n/common.locales';
@@ -24,7 +25,7 @@ const InboxEntry = ({ id, name, plate, unreadCount, lastMessage }: InboxRow): Re
   const format = useFormat();
   const { search } = useLocation();
   const text = lastMessage ? lastMessage.body || shared('photo') : shared('empty');
-  const day = lastMessage && describeDay(lastMessage.sentAt, Date.now(), format);
+  const day = lastMessage && describeDay(lastMessage.sentAt, serverNow(), format);
   return (
     <NavLink
       component={RouterLink}

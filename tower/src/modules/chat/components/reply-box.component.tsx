@@ -6,16 +6,19 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { MediaThumb } from '../../media';
 import { chatText } from '../chat.locales';
+import type { QueuedReply } from '../hooks/reply-queue.hook';
 import { useReply } from '../hooks/reply.hook';
 
-export const ReplyBox = ({ driverId, onSent }: { driverId: string; onSent(): void }): ReactNode => {
+interface ReplyBoxProps {
+  driverId: string;
+  onSend(reply: QueuedReply): void;
+}
+
+export const ReplyBox = ({ driverId, onSend }: ReplyBoxProps): ReactNode => {
   const t = useText(chatText);
   const shared = useText(conversationText);
   const forgetFile = useRef<() => void>(null);
-  const { draft, problem, canSend, isSending, isAttaching, edit, attach, send } = useReply(
-    driverId,
-    onSent,
-  );
+  const { draft, problem, canSend, isAttaching, edit, attach, send } = useReply(driverId, onSend);
 
   const sendOnEnter = (event: KeyboardEvent): void => {
     if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
@@ -69,12 +72,7 @@ export const ReplyBox = ({ driverId, onSent }: { driverId: string; onSent(): voi
             clipboardData.getData('text') || attach(clipboardData.files[0])
           }
         />
-        <Button
-          rightSection={<IoSend aria-hidden />}
-          disabled={!canSend && !isSending}
-          loading={isSending}
-          onClick={send}
-        >
+        <Button rightSection={<IoSend aria-hidden />} disabled={!canSend} onClick={send}>
           {shared('send')}
         </Button>
       </Group>

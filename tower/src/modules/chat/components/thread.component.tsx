@@ -5,6 +5,7 @@ import { Anchor, Avatar, Button, Divider, Flex, Group, Stack, Text, Title } from
 import { Fragment, useRef, type ReactNode } from 'react';
 import { IoChatbubbleOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
+import { serverNow } from '../../../core/server-clock';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { palette } from '../../../shared/theme';
 import { Banner } from '../../../shared/ui/banner.component';
@@ -12,8 +13,11 @@ import { EmptyState } from '../../../shared/ui/empty-state.component';
 import { Loaded } from '../../../shared/ui/loaded.component';
 import { chatText } from '../chat.locales';
 import { useConversation } from '../hooks/conversation.hook';
+import { useReplyQueue, type QueuedReply } from '../hooks/reply-queue.hook';
 import { MessageBubble } from './message-bubble.component';
+import { QueuedReplies } from './queued-replies.component';
 import { ReplyBox } from './reply-box.component';
+import { WhenSeen } from './when-seen.component';
 
 const Heading = ({ name, plate, runningTrip }: Correspondent): ReactNode => {
   const t = useText(chatText);
@@ -43,11 +47,13 @@ export const Thread = ({ driverId }: { driverId: string }): ReactNode => {
   const shared = useText(conversationText);
   const format = useFormat();
   const scroller = useRef<HTMLDivElement>(null);
-  const { latest, messages, earlier } = useConversation(driverId);
+  const { latest, messages, earlier, markSeen } = useConversation(driverId);
+  const queue = useReplyQueue(driverId);
+  const isEmpty = messages.length + queue.replies.length === 0;
   const dates = messages.map(({ sentAt }) => format.date(sentAt));
 
-  const showSent = (): void => {
-    latest.refetch();
+  const send = (reply: QueuedReply): void => {
+    queue.add(reply);
     scroller.current?.scrollTo(0, 0);
   };
 
@@ -68,8 +74,8 @@ export const Thread = ({ driverId }: { driverId: string }): ReactNode => {
             bg={palette.page}
             style={{ overflowY: 'auto' }}
           >
-            <Stack gap={8} p="md" my={messages.length === 0 ? 'auto' : 0}>
-              {messages.length === 0 && (
+            <Stack gap={8} p="md" my={isEmpty ? 'auto' : 0}>
+              {isEmpty && (
                 <EmptyState
                   icon={IoChatbubbleOutline}
                   title={shared('empty')}
@@ -84,16 +90,20 @@ export const Thread = ({ driverId }: { driverId: string }): ReactNode => {
               {messages.map((message, index) => (
                 <Fragment key={message.id}>
                   {dates[index] !== dates[index - 1] && (
-                    <Divider label={describeDay(message.sentAt, Date.now(), format)} />
+                    <Divider label={describeDay(message.sentAt, serverNow(), format)} />
                   )}
                   <MessageBubble {...message} isRead={isRead(message, marks)} />
+                  {message.seq > marks.towerReadSeq && (
+                    <WhenSeen seq={message.seq} onSeen={markSeen} />
+                  )}
                 </Fragment>
               ))}
+              <QueuedReplies queue={queue} stored={messages} />
               {!driver.active && <Banner tone="unsent">{t('inactive')}</Banner>}
             </Stack>
           </Flex>
           <Divider />
-          <ReplyBox driverId={driverId} onSent={showSent} />
+          <ReplyBox driverId={driverId} onSend={send} />
         </>
       )}
     </Loaded>

@@ -2,7 +2,7 @@ import { earlierCursorOf, withEarlier } from '@haulnote/contract/chat/chat.rule'
 import type { ChatMessage } from '@haulnote/contract/chat/chat.schema';
 import { useDocumentVisibility } from '@mantine/hooks';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useRequest } from '../../../shared/hooks/request.hook';
 import { chatRepository, type ConversationPage } from '../chat.repository';
@@ -12,6 +12,8 @@ interface Conversation {
   messages: ChatMessage[];
   /** Null at the conversation's start. */
   earlier: { loading: boolean; onClick(): void } | null;
+  /** Says that this message has come into view. */
+  markSeen(seq: number): void;
 }
 
 export const useConversation = (id: string): Conversation => {
@@ -26,7 +28,7 @@ export const useConversation = (id: string): Conversation => {
 
   // A tab behind another tells no driver "read". A mark that fails is sent again after the next reload.
   const isInView = useDocumentVisibility() === 'visible';
-  const seq = data?.messages.at(-1)?.seq ?? 0;
+  const [seq, markSeen] = useReducer((seen: number, shown: number) => Math.max(seen, shown), 0);
   const isMarkDue = isInView && seq > (data?.towerReadSeq ?? 0);
   useEffect(() => {
     if (isMarkDue)
@@ -36,6 +38,7 @@ export const useConversation = (id: string): Conversation => {
   return {
     latest,
     messages,
+    markSeen,
     earlier:
       before === null
         ? null

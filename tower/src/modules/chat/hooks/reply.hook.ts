@@ -2,87 +2,86 @@ import { LIMITS } from '@haulnote/contract/core/limits';
 import { cleanText } from '@haulnote/contract/core/value.schema';
 import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { queryClient } from '../../../core/query.client';
 import { describeError } from '../../../shared/i18n/describe-error.util';
 import { useText } from '../../../shared/i18n/text.hook';
 import { mediaRepository } from '../../media';
 import { chatText } from '../chat.locales';
-import { chatRepository } from '../chat.repository';
+import type { QueuedReply } from './reply-queue.hook';
 
-interface Draft {
-  /** New with each edit, so that sending the same draft again after a lost answer stores it once. */
-  id: string;
-  body: string;
-  mediaKey: string | null;
-}
+type Draft = Omit<QueuedReply, 'id'>;
 
 interface Reply {
   draft: Draft;
   problem: string | null;
   canSend: boolean;
-  isSending: boolean;
   isAttaching: boolean;
   edit(changes: Partial<Draft>): void;
   attach(file: File | null | undefined): void;
   send(): void;
 }
 
-const BLANK: Draft = { id: '', body: '', mediaKey: null };
+const BLANK: Draft = { body: '', mediaKey: null };
+
+const isTooLong = ({ body }: Draft): boolean => body.length > LIMITS.freeText;
+
+const isSendable = (draft: Draft): boolean =>
+  !isTooLong(draft) && Boolean(cleanText(draft.body) || draft.mediaKey);
 
 // In the query cache, a draft outlives a visit to another page and ends with the session.
 const DRAFTS = 'chat-draft';
 queryClient.setQueryDefaults([DRAFTS], { gcTime: Infinity });
 
-export const useReply = (driverId: string, onSent: () => void): Reply => {
+export const useReply = (driverId: string, onSend: (reply: QueuedReply) => void): Reply => {
   const t = useText(chatText);
 
   const draftKey = [DRAFTS, driverId];
   const kept = (): Draft => queryClient.getQueryData(draftKey) ?? BLANK;
   const [draft, setDraft] = useState(kept);
   const edit: Reply['edit'] = changes => {
-    queryClient.setQueryData(draftKey, { ...kept(), ...changes, id: uuid() });
+    queryClient.setQueryData(draftKey, { ...kept(), ...changes });
     setDraft(kept());
   };
 
+  const enqueue = (): void => {
+    if (!isSendable(kept())) return;
+    onSend({ ...kept(), id: uuid() });
+    edit(BLANK);
+  };
+
+  // Enter, pressed while a photo uploads, sends as soon as the photo is there.
+  const isSendDue = useRef(false);
   const attaching = useMutation({
     mutationFn: mediaRepository.uploadPhoto,
-    onSuccess: mediaKey => edit({ mediaKey }),
-  });
-  const sending = useMutation({
-    mutationFn: (body: Draft) => chatRepository.reply.send({ params: { id: driverId }, body }),
-    onMutate: () => attaching.reset(),
-    // What was typed on while it travelled stays.
-    onSuccess: (_, sent) => {
-      const { body, mediaKey } = kept();
-      edit({
-        body: body.startsWith(sent.body) ? body.slice(sent.body.length) : body,
-        mediaKey: mediaKey === sent.mediaKey ? null : mediaKey,
-      });
-      onSent();
+    onMutate: () => (isSendDue.current = false),
+    onSuccess: mediaKey => {
+      edit({ mediaKey });
+      if (isSendDue.current) enqueue();
     },
   });
 
-  const isTooLong = draft.body.length > LIMITS.freeText;
-  const isBusy = sending.isPending || attaching.isPending;
-  const canSend = !isBusy && !isTooLong && Boolean(cleanText(draft.body) || draft.mediaKey);
+  const send = (): void => {
+    isSendDue.current = attaching.isPending;
+    if (attaching.isPending) return;
+    attaching.reset();
+    enqueue();
+  };
 
   const problem = (): string | null => {
-    if (isTooLong) return describeProblem(`too_long:${LIMITS.freeText}`);
+    if (isTooLong(draft)) return describeProblem(`too_long:${LIMITS.freeText}`);
     if (attaching.error instanceof DOMException) return t('notAnImage');
-    const error = attaching.error ?? sending.error;
-    return error && t('notSent', { reason: describeError(error) });
+    return attaching.error && t('notSent', { reason: describeError(attaching.error) });
   };
 
   return {
     draft,
-    canSend,
+    canSend: isSendable(draft),
     problem: problem(),
-    isSending: sending.isPending,
     isAttaching: attaching.isPending,
     edit,
     attach: file => file && attaching.mutate(file),
-    send: () => canSend && sending.mutate(draft),
+    send,
   };
 };

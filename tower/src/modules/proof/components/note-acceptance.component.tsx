@@ -6,6 +6,7 @@ import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { serverNow } from '../../../core/server-clock';
 import { useRequest } from '../../../shared/hooks/request.hook';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Fact } from '../../../shared/ui/fact.component';
@@ -17,7 +18,7 @@ export const NoteAcceptance = ({ note }: { note: Note }): ReactNode => {
   const term = useText(termText);
   const format = useFormat();
   const { mutate: sendLink, isPending } = useRequest(proofRepository.sendWithheldLink);
-  const stage = acceptanceStageOf(note, Date.now());
+  const stage = acceptanceStageOf(note, serverNow());
   const canSend = standsByOffice(note) && lacksLink(stage);
   if (!stage) return null;
 

@@ -4,6 +4,7 @@ import { settlementText } from '@haulnote/presentation/settlement/settlement.loc
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Card, Divider, Group, SimpleGrid, Stack, Table, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { serverNow } from '../../../core/server-clock';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
 import { palette } from '../../../shared/theme';
@@ -82,7 +83,7 @@ export const SettlementSheet = ({ trip, driver, settlement }: DriverSettlement):
             </Text>
           </div>
           <Text size="xs" c="dimmed" ta="right">
-            {t('issued', { at: format.timestamp(Date.now()) })}
+            {t('issued', { at: format.timestamp(serverNow()) })}
           </Text>
         </Group>
         <Divider color={palette.text} />

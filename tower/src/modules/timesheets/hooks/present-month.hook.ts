@@ -1,4 +1,5 @@
 import { monthAt } from '@haulnote/contract/timesheets/month.rule';
+import { serverNow } from '../../../core/server-clock';
 import { useSession } from '../../../shared/session.context';
 
-export const usePresentMonth = (): string => monthAt(Date.now(), useSession().company.timeZone);
+export const usePresentMonth = (): string => monthAt(serverNow(), useSession().company.timeZone);

@@ -7,6 +7,7 @@ import { Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
+import { serverNow } from '../../../core/server-clock';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { useEditForm } from '../../../shared/forms/edit-form.hook';
@@ -31,7 +32,7 @@ export const NewTripDialog = ({ onClose }: Omit<TripDialogProps, 'trip'>): React
   const t = useText(tripsText);
   const navigate = useNavigate();
   const { timeZone } = useSession().company;
-  const nextHour = toWallTime(Date.now() + HOUR_MS, timeZone).replace(/\d\d$/, '00');
+  const nextHour = toWallTime(serverNow() + HOUR_MS, timeZone).replace(/\d\d$/, '00');
   const form = useApiForm<TripDetails, { id: string }>({
     initial: { code: '', driverId: null, vehicleId: '', plannedStart: nextHour },
     text: tripsText,

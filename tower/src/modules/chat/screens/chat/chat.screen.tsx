@@ -7,6 +7,7 @@ import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { DriverSelect } from '../../../accounts';
 import { chatText } from '../../chat.locales';
+import { BroadcastButton } from '../../components/broadcast.component';
 import { Inbox } from '../../components/inbox.component';
 import { Thread } from '../../components/thread.component';
 
@@ -22,14 +23,17 @@ export const ChatScreen = (): ReactNode => {
     <Page
       title={t('title')}
       actions={
-        <DriverSelect
-          key={driverId}
-          w={280}
-          aria-label={t('start')}
-          placeholder={t('start')}
-          leftSection={<IoCreateOutline aria-hidden />}
-          onChange={id => navigate(`/chat/${id}`)}
-        />
+        <>
+          <BroadcastButton />
+          <DriverSelect
+            key={driverId}
+            w={280}
+            aria-label={t('start')}
+            placeholder={t('start')}
+            leftSection={<IoCreateOutline aria-hidden />}
+            onChange={id => navigate(`/chat/${id}`)}
+          />
+        </>
       }
     >
       <Flex gap="md" h={PANES_HEIGHT} mih={360}>

@@ -14,6 +14,7 @@ import {
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import type { Download } from '../../../../core/repository';
+import { serverNow } from '../../../../core/server-clock';
 import { useSocketEvent } from '../../../../shared/hooks/socket-event.hook';
 import { importsRepository, type ImportUpload } from '../../imports.repository';
 
@@ -49,7 +50,7 @@ const draftOf = (files: File[], layouts: ImportChoices['layouts'] = {}): Draft =
     trips: {},
     leftOut: [],
     answers: {},
-    plannedStart: dayjs().add(1, 'hour').startOf('hour').toISOString(),
+    plannedStart: dayjs(serverNow()).add(1, 'hour').startOf('hour').toISOString(),
   },
 });
 
