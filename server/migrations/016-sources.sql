@@ -20,3 +20,14 @@ create table trip_sources (
 alter table trips drop constraint trips_code_taken;
 create unique index trips_code_taken on trips (company_id, code) where status <> 'cancelled';
 create index trips_by_code on trips (company_id, code);
+
+-- A writer that gives a new stop its trip's start and driver saves a lookup for every row.
+drop trigger join_trip on deliveries;
+
+create trigger join_trip before update of trip_id on deliveries for each row
+when (new.trip_id is not null)
+execute function join_trip();
+
+create trigger start_on_trip before insert on deliveries for each row
+when (new.trip_id is not null and new.planned_at = now())
+execute function join_trip();

@@ -21,3 +21,9 @@ export const inBatches = async <Row>(
   await Promise.all(Array.from({ length: BATCHES_AHEAD }, keepWriting));
   if (errors.length > 0) throw errors[0];
 };
+
+/** Runs two writers of one transaction, so that each builds a statement while the other's runs. */
+export const sideBySide = <A, B>(first: Promise<A>, second: Promise<B>): Promise<[A, B]> => {
+  // As above, neither may still be writing when the other's failure rolls back.
+  return Promise.all([first, second]).finally(() => Promise.allSettled([first, second]));
+};

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { sql, type SqlBool } from 'kysely';
 import { insertMany } from '../../core/database/insert-many';
+import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
 
 /** Finds the customers that were entered with no tax id and have no site yet, each only once. */
@@ -47,7 +47,7 @@ export const addCustomers = async (
   const rows = customers.map(customer => {
     const { name, taxId, phone, email } = customer;
     const identity = taxIdentityOf(taxId);
-    const id = (!identity && takeSiteless(customer)) || randomUUID();
+    const id = (!identity && takeSiteless(customer)) || timeOrderedId();
     return { id, companyId, identity, name, taxId, phone, email };
   });
   // An upsert would lock every known customer until a long import ends.

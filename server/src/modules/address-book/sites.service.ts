@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { placeKeyOf, siteKeysOf } from '@haulnote/contract/imports/place.rule';
 import type { PlannedCustomer, PlannedDelivery } from '@haulnote/contract/planning/plan.schema';
 import { inBatches } from '../../core/database/batches';
 import { insertMany } from '../../core/database/insert-many';
 import { updateMany } from '../../core/database/update-many';
+import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
 import { addCustomers } from './customers.service';
 import { pinnedSiteOf } from './pins.service';
@@ -50,7 +50,7 @@ const blankSiteOf = (companyId: string, stop: StopAtSite, neighbours: Site[]): S
   const { addressText } = stop;
   const { nameKey, addressKey } = siteKeysOf({ name, addressText });
   return {
-    id: randomUUID(),
+    id: timeOrderedId(),
     companyId,
     customerId: '',
     name,

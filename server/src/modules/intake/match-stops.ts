@@ -6,7 +6,7 @@ import { forgetInvoice, newDraftOf, takeOffInvoice, type Drafts } from './merge/
 import { confirmByDigests } from './merge/first-release';
 import { mergeInvoice } from './merge/merge-invoice';
 import { mergeStopFields } from './merge/merge-stop-fields';
-import { isSameJson, saidOfInvoice, saidOfVisit, unknownOfInvoice } from './merge/said';
+import { isSameJson, saidOfInvoice, saidOfStop, saidOfVisit, unknownOfInvoice } from './merge/said';
 import { stopOfValues, valuesOfStop } from './merge/values';
 import { findSaid, isBoundFor, isChangeable, type Pairing, type Pairings } from './pair-stops';
 import type { InvoiceCopy } from './plan-index';
@@ -231,14 +231,23 @@ const updateStop = (matching: Matching, pairing: Pairing, stored: StoredStop): S
     .flatMap(invoice => fetchInvoice(matching, pairing, invoice))
     .forEach(arriving => addInvoice(draft, arriving));
   const isUpdated = draft.isEdited || draft.move !== undefined;
-  // A large file that is imported again would otherwise hold a second copy of every stop.
-  if (!isUpdated && isSameJson(draft.said, stored.said)) drafts.all.delete(stored);
   return { stop, invoices, stored, action: isUpdated ? 'updated' : 'kept' };
 };
 
+/** Most stops of a file that is imported again read as they did, and need no merge. */
+const isPlainRepeat = (
+  { destination }: Matching,
+  { stop, invoices }: Pairing,
+  stored: StoredStop,
+): boolean =>
+  !stored.isDropped &&
+  !stored.goodsToRedeliver &&
+  isSameJson(stored.said, saidOfStop(stop, destination, invoices.map(saidOfInvoice)));
+
 /** Decides what becomes of one incoming stop, and notes in the drafts what that does to stored ones. */
 export const matchStop = (matching: Matching, pairing: Pairing): StopMatch => {
-  const { stored } = pairing;
+  const { stop, invoices, stored } = pairing;
   if (!stored) return addStop(matching, pairing);
+  if (isPlainRepeat(matching, pairing, stored)) return { stop, invoices, stored, action: 'kept' };
   return (isChangeable(stored) ? updateStop : keepStop)(matching, pairing, stored);
 };

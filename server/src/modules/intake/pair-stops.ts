@@ -176,6 +176,7 @@ export const pairStops = (destinations: readonly Destination[], index: PlanIndex
   const pairDestination = (destination: Destination): Pairing[] => {
     const findNeighbour = createNeighbourFinder(destination);
     const pairings = destination.incoming.deliveries.flatMap((stop): Pairing[] => {
+      if (index.isEmpty) return [{ stop, invoices: stop.invoices }];
       const unmoved = findUnmoved(stop, destination);
       unmoved.forEach(stored => paired.add(stored));
       const invoicesAt = (stored?: StoredStop): IncomingInvoice[] =>

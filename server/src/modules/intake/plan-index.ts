@@ -13,6 +13,8 @@ export interface InvoiceCopy {
 
 /** Answers questions about what is stored. */
 export interface PlanIndex {
+  /** Nothing that came in is known, as with most first imports. */
+  isEmpty: boolean;
   /** Those that are on the trip, and those that have left it. */
   stopsEverOn(tripId: string | null): StoredStop[];
   /** Those that came without a trip, by `lookupKeyOf`. */
@@ -118,6 +120,7 @@ export const indexPlan = ({ stops }: StoredPlan): PlanIndex => {
   };
 
   return {
+    isEmpty: stops.length === 0,
     findCopy,
     stopsEverOn: indexBy(stops, ({ tripIds }) => tripIds),
     stopsUnder: indexBy(stops, ({ said }) => [said.lookupKey]),

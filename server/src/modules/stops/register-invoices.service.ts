@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import type { RevisionItem } from '@haulnote/contract/deliveries/revision.schema';
@@ -8,6 +7,7 @@ import { inBatches } from '../../core/database/batches';
 import { insertMany } from '../../core/database/insert-many';
 import type { InvoicesTable } from '../../core/database/tables';
 import { updateMany } from '../../core/database/update-many';
+import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
 import { noFieldLeft } from '../../shared/no-field-left.util';
 import { addShippers, type KnownShipper } from '../address-book';
@@ -51,7 +51,12 @@ const loadByNumber = async (
 const identifyItems = ({ items }: InvoiceToWrite, unclaimedIds: Set<string>): RevisionItem[] =>
   items.map(({ id, description, quantity, unit, ...rest }) => {
     noFieldLeft(rest);
-    return { id: id && unclaimedIds.delete(id) ? id : randomUUID(), description, quantity, unit };
+    return {
+      id: id && unclaimedIds.delete(id) ? id : timeOrderedId(),
+      description,
+      quantity,
+      unit,
+    };
   });
 
 const toRevisionInvoice = (
@@ -107,7 +112,7 @@ export const openInvoiceRegister = async (
   const namesakesOf = ({ number }: InvoiceIdentity) => byNumber.get(bareNumberOf(number)) ?? [];
 
   const add = (identity: InvoiceIdentity): string => {
-    const row = { id: randomUUID(), companyId, ...identity };
+    const row = { id: timeOrderedId(), companyId, ...identity };
     added.push(row);
     byNumber.set(bareNumberOf(row.number), namesakesOf(row).concat(row));
     return row.id;

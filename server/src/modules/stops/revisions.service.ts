@@ -14,6 +14,7 @@ interface FirstRevision {
   tripId: string | null;
   sequence?: number;
   plannedAt?: string;
+  tripDriverId?: string | null;
   returnReason?: ReturnReason;
   restOfNoteId?: string;
   content: Omit<RevisionRow, 'deliveryId' | 'companyId' | 'number' | 'editedAt'>;
@@ -26,12 +27,22 @@ export const insertFirstRevisions = async (
 ): Promise<void> => {
   const { db, companyId } = tx;
   const rows = stops.map(
-    ({ id, tripId, sequence = 1, plannedAt, returnReason, restOfNoteId, content }) => ({
+    ({
+      id,
+      tripId,
+      sequence = 1,
+      plannedAt,
+      tripDriverId,
+      returnReason,
+      restOfNoteId,
+      content,
+    }) => ({
       id,
       companyId,
       tripId,
       sequence,
       plannedAt: plannedAt ?? TRANSACTION_TIME,
+      tripDriverId,
       returnReason,
       restOfNoteId,
       returnedAt: tripId ? undefined : TRANSACTION_TIME,

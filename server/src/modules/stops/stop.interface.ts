@@ -28,8 +28,9 @@ export interface Placement {
 /** Without a placement, it waits to be planned. */
 export interface NewStop extends Partial<Placement> {
   id?: string;
-  /** When a stop that waits is meant to go out. */
+  /** When it is meant to go out. On a trip, give that trip's start and driver, or neither. */
   plannedAt?: string;
+  tripDriverId?: string | null;
   fields: StopFields;
   invoices: readonly InvoiceToWrite[];
 }

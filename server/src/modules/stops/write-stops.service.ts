@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { inBatches } from '../../core/database/batches';
+import { sideBySide } from '../../core/database/batches';
 import { isAnyOf } from '../../core/database/database';
 import { ApiError } from '../../core/http/api-error';
+import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
 import { addSites, completeSites, type Site } from '../address-book';
 import { openInvoiceRegister } from './register-invoices.service';
@@ -13,7 +13,7 @@ import { columnsOf, fieldsOf, fillFromSite } from './stop-rows';
 import type { NewStop, RevisionRow, StopChange, StopFields } from './stop.interface';
 
 // Sites and invoices are matched for this many stops at a time, so that memory stays flat.
-const STOPS_PER_ROUND = 5000;
+const STOPS_PER_ROUND = 1000;
 
 interface AddedStop {
   id: string;
@@ -29,23 +29,27 @@ const insertAtSites = async (
     tx,
     stops.flatMap(({ invoices }) => invoices),
   );
-  const added: AddedStop[] = [];
-  await inBatches(stops, batch => {
-    const firsts = batch.map(stop => {
-      const { id = randomUUID(), fields, invoices, tripId = null, sequence, plannedAt } = stop;
-      const site = sites[added.length] as Site;
-      added.push({ id, tripId });
-      const content = Object.assign(fillFromSite(columnsOf(fields), site), {
-        customerId: site.customerId,
-        siteId: site.id,
-        invoices: register.identify(invoices, site.customerId),
-      });
-      return { id, tripId, sequence, plannedAt, content };
+  const firsts = stops.map((stop, index) => {
+    const {
+      id = timeOrderedId(),
+      fields,
+      invoices,
+      tripId = null,
+      sequence,
+      plannedAt,
+      tripDriverId,
+    } = stop;
+    const site = sites[index] as Site;
+    const content = Object.assign(fillFromSite(columnsOf(fields), site), {
+      customerId: site.customerId,
+      siteId: site.id,
+      invoices: register.identify(invoices, site.customerId),
     });
-    return insertFirstRevisions(tx, firsts);
+    return { id, tripId, sequence, plannedAt, tripDriverId, content };
   });
+  await insertFirstRevisions(tx, firsts);
   await register.save();
-  return added;
+  return firsts.map(({ id, tripId }) => ({ id, tripId }));
 };
 
 /** Adds stops with their customers, sites, shippers and invoices, and gives their ids. */
@@ -54,17 +58,27 @@ export const insertStops = async (
   stops: readonly NewStop[],
   onProgress?: (stopsWritten: number) => void,
 ): Promise<string[]> => {
+  const roundFrom = (start: number): NewStop[] => stops.slice(start, start + STOPS_PER_ROUND);
+  const addSitesOf = async (round: NewStop[]) =>
+    round.length > 0
+      ? addSites(
+          tx,
+          round.map(({ fields }) => fields),
+          () => 'file',
+        )
+      : undefined;
+
   const added: AddedStop[] = [];
   const siteGains = [];
-  while (added.length < stops.length) {
-    const round = stops.slice(added.length, added.length + STOPS_PER_ROUND);
-    const sites = await addSites(
-      tx,
-      round.map(({ fields }) => fields),
-      () => 'file',
+  let sites = await addSitesOf(roundFrom(0));
+  while (sites) {
+    const [written, nextSites] = await sideBySide(
+      insertAtSites(tx, roundFrom(added.length), sites.ofStops),
+      addSitesOf(roundFrom(added.length + STOPS_PER_ROUND)),
     );
-    added.push(...(await insertAtSites(tx, round, sites.ofStops)));
+    added.push(...written);
     siteGains.push(sites.gains);
+    sites = nextSites;
     onProgress?.(added.length);
   }
   for (const gains of siteGains) await completeSites(tx, gains);

@@ -7,6 +7,7 @@ import {
   amountOf,
   itemsByKey,
   valuesOfInvoice,
+  valuesOfStop,
   type InvoiceValues,
   type StopValues,
   type Value,
@@ -88,6 +89,15 @@ export const saidOfVisit = (
 ): Pick<SaidStop, 'kind' | 'day' | 'lookupKey'> => {
   const day = dayOf(plannedStart);
   return { kind: kindOf(stop.origin), day, lookupKey: code ? undefined : lookupKeyOf(stop, day) };
+};
+
+export const saidOfStop = (
+  stop: IncomingStop,
+  { id, incoming }: { id: string | null; incoming: IncomingTrip },
+  invoices: SaidInvoice[],
+): SaidStop => {
+  const { kind, day, lookupKey } = saidOfVisit(stop, incoming);
+  return { kind, day, lookupKey, tripId: id, values: valuesOfStop(stop), invoices };
 };
 
 /** As they would be stored, where a blank field is the same as none. */

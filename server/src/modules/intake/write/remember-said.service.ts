@@ -3,23 +3,16 @@ import { inBatches } from '../../../core/database/batches';
 import { insertMany } from '../../../core/database/insert-many';
 import type { CompanyTransaction } from '../../../core/transaction';
 import type { Match, TripMatch } from '../match.interface';
-import {
-  isSameJson,
-  saidOfInvoice,
-  saidOfVisit,
-  type SaidStop,
-  type SaidTrip,
-} from '../merge/said';
-import { valuesOfStop } from '../merge/values';
+import { isSameJson, saidOfInvoice, saidOfStop, type SaidStop, type SaidTrip } from '../merge/said';
 import { isClosed } from '../pair-stops';
 import type { Addition } from './write-round.service';
 
-const saidOfAddition = ({ match: { stop, arriving = [] }, trip }: Addition): SaidStop => ({
-  ...saidOfVisit(stop, trip.incoming),
-  tripId: trip.id,
-  values: valuesOfStop(stop),
-  invoices: arriving.map(({ invoice, said }) => said ?? saidOfInvoice(invoice)),
-});
+const saidOfAddition = ({ match: { stop, arriving = [] }, trip }: Addition): SaidStop =>
+  saidOfStop(
+    stop,
+    trip,
+    arriving.map(({ invoice, said }) => said ?? saidOfInvoice(invoice)),
+  );
 
 const saidOfTrip = (trip: TripMatch, listedIds: readonly string[]): SaidTrip => {
   const ids = new Set([...trip.undecidedStopIds, ...listedIds]);

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { TripChoice } from '@haulnote/contract/imports/import.schema';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql } from 'kysely';
 import { insertMany } from '../../../core/database/insert-many';
+import { timeOrderedId } from '../../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../../core/transaction';
 import { refuseTakenCode } from '../../trips';
 import type { Match, StopDraft, StopMatch, TripMatch } from '../match.interface';
@@ -58,7 +58,7 @@ const numberStops = ({ trips, drafts }: Match) => {
 
   const idOf = (match: StopMatch, trip: TripMatch): string | [] => {
     if (!match.stored && match.action !== 'added') return [];
-    const id = match.stored?.id ?? randomUUID();
+    const id = match.stored?.id ?? timeOrderedId();
     if (!match.stored) additions.push({ id, match, trip });
     if (trip.id && !trip.stored && (!match.stored || movingIds.has(id))) {
       const sequence = (sizes.get(trip.id) ?? 0) + 1;

@@ -187,8 +187,13 @@ export const writeRound = async (
   );
   const newStops = round.additions.map(({ id, trip, match: { stop, arriving = [] } }) => {
     const pin = match.knownPinOf(stop);
+    const created = trip.id && !trip.stored && !trip.isFollower ? trip.values : undefined;
     return {
-      ...(trip.id ? join(id, trip.id) : { id, plannedAt: trip.given.plannedStart }),
+      id,
+      tripId: trip.id ?? undefined,
+      sequence: trip.id ? join(id, trip.id).sequence : undefined,
+      plannedAt: trip.id ? created?.plannedStart : trip.given.plannedStart,
+      tripDriverId: created?.driverId,
       fields: pin ? { ...stop, lat: pin.lat, lng: pin.lng } : stop,
       invoices: arriving.map(({ invoice }) => invoice),
     };
