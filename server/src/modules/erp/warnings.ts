@@ -36,7 +36,7 @@ const reasonFor = ({
     case 'redelivery':
       return {
         code: 'came_back',
-        message: `Came back from trip ${tripCode}. To send it out again, give it another trip, reference or window.`,
+        message: `Came back from trip ${tripCode}. To send it out again, give it another reference, a later window or a trip that has not started.`,
       };
     case 'conflict':
       return {

@@ -75,7 +75,9 @@ const redeliver = (
     field: 'invoice',
     invoiceNumber: given.number,
     question: 'redelivery',
-    isTakenByDefault: destination.isNamed || isNewOrder,
+    // A truck that has left may well have left without these goods.
+    isTakenByDefault:
+      destination.stored?.status !== 'in_progress' && (destination.isNamed || isNewOrder),
   });
   const said = findSaid(from.said.invoices, stored);
   const versions = { said: said?.kind ? said : saidOfInvoice(stored), stored: goods, given };
