@@ -163,7 +163,7 @@ test('A corrected file shows each change, asks where it must, and says what was 
   await expect(tower.text(/will still differ from the files in one place/)).toBeVisible();
   await inspectPage(tower, 'import-changes');
 
-  await tower.button('Import 1 stop').click();
+  await tower.button('Import 1 stop and make 3 changes').click();
   await expect(tower.text('1 stop imported, 3 changes made')).toBeVisible();
   await expect(tower.role('row', /1004.*Left as it was/)).toBeVisible();
   await expect(tower.role('link', 'Plan the stops')).toHaveAttribute('href', '/tower/plan');

@@ -139,11 +139,13 @@ export const ChangesTable = ({
       return <Pill tone="done">{t(question === 'missing' ? 'removed' : 'changed')}</Pill>;
     }
     if (!question) return <Pill tone="action">{t('willChange')}</Pill>;
+    // These two stay open until they are answered, so neither answer looks chosen.
+    const byDefault = question === 'conflict' || question === 'missing' ? undefined : isTaken;
     return (
       <Answer
         question={question}
         label={`${change.customerName ?? change.tripCode}: ${nameOf(change)}`}
-        isTaken={answering.answers[id] ?? answering.answers[question] ?? isTaken}
+        isTaken={answering.answers[id] ?? answering.answers[question] ?? byDefault}
         onChange={answer => answering.onAnswer(id, answer)}
       />
     );

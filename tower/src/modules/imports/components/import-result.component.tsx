@@ -3,8 +3,9 @@ import { Button, Card, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoAlertOutline, IoCheckmarkOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { useText } from '../../../shared/i18n/text.hook';
 import { EmptyState } from '../../../shared/ui/empty-state.component';
+import { useCounted } from '../hooks/counted.hook';
 import { notTakenIn, takenIn } from '../import-outcome.rule';
 import { importsText } from '../imports.locales';
 import { ChangesTable } from './changes-table.component';
@@ -19,8 +20,7 @@ export const ImportResult = ({
   onMore(): void;
 }): ReactNode => {
   const t = useText(importsText);
-  const format = useFormat();
-  const counted = (count: number) => ({ count, shown: format.number(count) });
+  const counted = useCounted();
   const { added, waitingCount } = report;
   const [taken, notTaken] = [takenIn(report), notTakenIn(report)];
   const done = [

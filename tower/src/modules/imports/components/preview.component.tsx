@@ -7,6 +7,7 @@ import { Banner } from '../../../shared/ui/banner.component';
 import { Fact } from '../../../shared/ui/fact.component';
 import { FilterChips } from '../../../shared/ui/filter-chips.component';
 import { Pill } from '../../../shared/ui/pill.component';
+import { useCounted } from '../hooks/counted.hook';
 import { notTakenIn } from '../import-outcome.rule';
 import { importsText } from '../imports.locales';
 import type { ImportViewModel } from '../screens/import/import.view-model';
@@ -23,22 +24,16 @@ interface PreviewProps {
 
 const Verdict = ({ report }: Pick<PreviewProps, 'report'>): ReactNode => {
   const t = useText(importsText);
-  const format = useFormat();
+  const counted = useCounted();
   const { waitingCount } = report;
   const notTaken = notTakenIn(report);
   if (report.errorCount > 0) return <Banner tone="failed">{t('mend')}</Banner>;
   if (!report.isReady) return <Banner tone="unsent">{t('settle')}</Banner>;
-  if (notTaken > 0)
-    return (
-      <Banner tone="unsent">
-        {t('notTaken', { count: notTaken, shown: format.number(notTaken) })}
-      </Banner>
-    );
+  if (notTaken > 0) return <Banner tone="unsent">{t('notTaken', counted(notTaken))}</Banner>;
   return (
     <Banner tone="done" icon={IoCheckmarkCircleOutline}>
       {t(report.added + report.changeCount > 0 ? 'ready' : 'nothingNew')}
-      {waitingCount > 0 &&
-        ` ${t('willWait', { count: waitingCount, shown: format.number(waitingCount) })}`}
+      {waitingCount > 0 && ` ${t('willWait', counted(waitingCount))}`}
       {report.warningCount > 0 && ` ${t('seeWarnings', { count: report.warningCount })}`}
     </Banner>
   );

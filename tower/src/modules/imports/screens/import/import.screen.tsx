@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { isTemporary } from '../../../../core/request-error';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { describeError } from '../../../../shared/i18n/describe-error.util';
-import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
 import { ExportMenu } from '../../../../shared/ui/export-menu.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { FileDrop } from '../../components/file-drop.component';
 import { ImportResult } from '../../components/import-result.component';
 import { Preview } from '../../components/preview.component';
+import { useCounted } from '../../hooks/counted.hook';
 import { takenIn } from '../../import-outcome.rule';
 import { importsText } from '../../imports.locales';
 import { useImportViewModel, type ImportViewModel } from './import.view-model';
@@ -74,7 +75,7 @@ const Review = ({ model }: { model: ImportViewModel }): ReactNode => {
 
 export const ImportScreen = (): ReactNode => {
   const t = useText(importsText);
-  const format = useFormat();
+  const counted = useCounted();
   const model = useImportViewModel();
   const { report, commit } = model;
 
@@ -86,10 +87,11 @@ export const ImportScreen = (): ReactNode => {
     );
   }
 
-  const labelOf = (shown: ImportReport): string | undefined => {
-    const count = shown.added || takenIn(shown);
-    if (count > 0)
-      return t(shown.added > 0 ? 'commit' : 'makeChanges', { count, shown: format.number(count) });
+  const labelOf = (previewed: ImportReport): string | undefined => {
+    const [added, taken] = [counted(previewed.added), counted(takenIn(previewed))];
+    const action = t('commit', added);
+    if (added.count > 0) return taken.count > 0 ? t('andChanges', { action, ...taken }) : action;
+    if (taken.count > 0) return t('makeChanges', taken);
     return Object.keys(model.choices.answers).length > 0 ? t('saveAnswers') : undefined;
   };
   const label = report && labelOf(report);
