@@ -28,6 +28,6 @@ create trigger join_trip before update of trip_id on deliveries for each row
 when (new.trip_id is not null)
 execute function join_trip();
 
-create trigger start_on_trip before insert on deliveries for each row
+create trigger join_first_trip before insert on deliveries for each row
 when (new.trip_id is not null and new.planned_at = now())
 execute function join_trip();

@@ -53,10 +53,18 @@ export const createListedTest = ({ stored }: Destination): ((stop: StoredStop) =
     listedIds ? listedIds.has(id) : digests !== null && tripIds.length === 1;
 };
 
-const isSameVisit = (stored: StoredStop, { key, reference }: IncomingStop): boolean =>
+// Most stops are spelt as before, and that is far quicker to see than their keys.
+const isSamePlace = (known: StopFields, { key, customer, addressText }: IncomingStop): boolean =>
+  (known.addressText === addressText &&
+    known.customer.name === customer.name &&
+    known.customer.taxId === customer.taxId) ||
+  placeKeyOf(known) === key;
+
+const isSameVisit = (stored: StoredStop, stop: IncomingStop): boolean =>
   descriptionsOf(stored).some(
     known =>
-      placeKeyOf(known) === key && (!reference || (known.reference ?? reference) === reference),
+      isSamePlace(known, stop) &&
+      (!stop.reference || (known.reference ?? stop.reference) === stop.reference),
   );
 
 /** Whether a further invoice for this destination may be put on the stop. */
@@ -104,10 +112,11 @@ export const pairStops = (destinations: readonly Destination[], index: PlanIndex
   /** Step 2: a stop that the destination has for the same customer and address. */
   const createNeighbourFinder = (destination: Destination) => {
     const { id, incoming } = destination;
-    const onTrip = indexBy(index.stopsEverOn(destination.replacedId ?? id), stored =>
-      descriptionsOf(stored).flatMap(known => [placeKeyOf(known), known.reference]),
-    );
+    let onTrip: ((key: string | null) => StoredStop[]) | undefined;
     return (stop: IncomingStop): StoredStop | undefined => {
+      onTrip ??= indexBy(index.stopsEverOn(destination.replacedId ?? id), stored =>
+        descriptionsOf(stored).flatMap(known => [placeKeyOf(known), known.reference]),
+      );
       const unplanned = incoming.code
         ? []
         : index.stopsUnder(lookupKeyOf(stop, dayOf(incoming.plannedStart)));
