@@ -1,6 +1,7 @@
 import type { ServerModule } from './core/module';
 import { acceptanceModule } from './modules/acceptance/acceptance.module';
 import { accountsModule } from './modules/accounts/accounts.module';
+import { arrivalsModule } from './modules/arrivals/arrivals.module';
 import { auditModule } from './modules/audit/audit.module';
 import { authModule } from './modules/auth/auth.module';
 import { boardModule } from './modules/board/board.module';
@@ -35,6 +36,7 @@ import { vehiclesModule } from './modules/vehicles/vehicles.module';
 export const MODULES: readonly ServerModule[] = [
   acceptanceModule,
   accountsModule,
+  arrivalsModule,
   auditModule,
   authModule,
   boardModule,

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { createStopTap } from '@haulnote/contract/arrivals/arrival.route';
 import { getProfile, login, logout, refresh } from '@haulnote/contract/auth/auth.route';
 import { listChatMessages } from '@haulnote/contract/chat/chat.route';
 import { sendTowerMessage } from '@haulnote/contract/chat/inbox.route';
@@ -26,6 +27,7 @@ import {
   now,
   plannedStopWithInvoices,
   readingBody,
+  stopTapBody,
 } from '../support/records';
 import { connectSocket } from '../support/socket';
 import { serverForSuite } from '../support/suite';
@@ -104,6 +106,7 @@ describe.each([
         { id: randomUUID(), tripId: trip.id, at: now() },
         { at: '2026-01-01T00:00:00Z' },
       ],
+      [createStopTap, null, stopTapBody(trip.deliveries[0]), { type: 'next' }],
       [createJourneyEvent, null, journeyEventBody(trip), { type: 'rest' }],
       [createExpense, null, expenseBody(trip), { amount: '1.00' }],
       [endTrip, trip, readingBody(150), { odometer: 151 }],
@@ -134,6 +137,7 @@ describe.each([
           notes: [{ acceptanceStatus: 'pending', acceptanceMessage: 'unavailable' }],
         },
       ],
+      stopTaps: [{ type: 'arrived' }],
       journeyEvents: [{}],
       expenses: [{ amount: '12.50', currency: 'BRL' }],
     });
@@ -243,6 +247,7 @@ describe.each([
     await changeTrip(trip, { status: 'cancelled' });
     const late = [
       [createNote, noteBody(trip.deliveries[0])],
+      [createStopTap, stopTapBody(trip.deliveries[0])],
       [createJourneyEvent, journeyEventBody(trip)],
       [createExpense, expenseBody(trip)],
     ];
@@ -253,6 +258,7 @@ describe.each([
     const flagged = { flag: 'after_cancellation' };
     expect(await driver.call(getTrip, { params: trip })).toMatchObject({
       deliveries: [{ status: 'pending', notes: [flagged] }, {}],
+      stopTaps: [flagged],
       journeyEvents: [flagged],
       expenses: [{ flag: null }, flagged],
     });

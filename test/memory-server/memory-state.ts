@@ -104,6 +104,7 @@ export const createMemoryState = () => {
         driverId,
         driverName: null,
         firstDriverId: driverId,
+        stopTaps: [],
         journeyEvents: [],
         expenses: [],
         advances: [],

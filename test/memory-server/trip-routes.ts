@@ -1,3 +1,4 @@
+import { createStopTap } from '@haulnote/contract/arrivals/arrival.route';
 import { DONE } from '@haulnote/contract/core/value.schema';
 import {
   addToNote,
@@ -175,6 +176,7 @@ export const tripRoutes = state => {
       (trip, { flag }, { id }) =>
         flag || changeTrip(trip, { deliveries: trip.deliveries.filter(stop => stop.id !== id) }),
     ),
+    record(createStopTap, isNamed, (trip, tap) => trip.stopTaps.push(tap)),
     record(createJourneyEvent, isNamed, (trip, event) => trip.journeyEvents.push(event)),
     record(createExpense, isNamed, (trip, expense) => {
       refuseProblems(checkExpense(expense));

@@ -1,16 +1,18 @@
+import { createStopTap } from '@haulnote/contract/arrivals/arrival.route';
 import { createNote } from '@haulnote/contract/deliveries/delivery.route';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
 import { createJourneyEvent } from '@haulnote/contract/journey/journey.route';
 import { endTrip, startTrip } from '@haulnote/contract/trips/trip.route';
 import type { ApiClient } from '../../dev/api-client';
 import { drawCargoPhoto, drawSignature } from '../../dev/demo/pictures';
-import { expenseBody, journeyEventBody, noteBody, readingBody } from './records';
+import { expenseBody, journeyEventBody, noteBody, readingBody, stopTapBody } from './records';
 
 /** What a driver does, over the API. Each gives the server's receipt. */
 export const driverActions = ({ call, upload }: ApiClient) => ({
   start: (trip, fields = {}) =>
     call(startTrip, { params: trip, body: readingBody(12_000, fields) }),
   end: (trip, fields = {}) => call(endTrip, { params: trip, body: readingBody(12_080, fields) }),
+  tap: (delivery, fields = {}) => call(createStopTap, { body: stopTapBody(delivery, fields) }),
   note: (delivery, fields = {}) => call(createNote, { body: noteBody(delivery, fields) }),
   log: (trip, fields = {}) => call(createJourneyEvent, { body: journeyEventBody(trip, fields) }),
   spend: (trip, fields = {}) => call(createExpense, { body: expenseBody(trip, fields) }),

@@ -61,6 +61,15 @@ export const noteBody = ({ id, lat, lng }, fields = {}) => ({
   ...fields,
 });
 
+export const stopTapBody = ({ id, tripId }, fields = {}) => ({
+  id: randomUUID(),
+  tripId,
+  deliveryId: id,
+  type: 'arrived',
+  at: now(),
+  ...fields,
+});
+
 export const journeyEventBody = ({ id }, fields = {}) => ({
   id: randomUUID(),
   tripId: id,

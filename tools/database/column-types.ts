@@ -21,6 +21,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'companies.category_limits': contract('expenses/expense.schema', 'CategoryLimits'),
   'companies.driving_rules': contract('auth/auth.schema', "Company['drivingRules']"),
   'companies.language': contract('core/language', 'Language'),
+  'company_paces.pace': contract('arrivals/pace.rule', 'Pace'),
   'deliveries.return_reason': contract('deliveries/delivery.schema', 'ReturnReason'),
   'deliveries.sources': 'Record<string, string>',
   'deliveries.status': contract('deliveries/delivery.schema', 'DeliveryStatus'),
@@ -29,6 +30,7 @@ export const COLUMN_TYPES: Record<string, string> = {
     'deliveries/note.schema',
     "Note['acceptanceStatus']",
   ),
+  'delivery_notes.arrival_source': contract('arrivals/arrival.schema', 'ArrivalSource'),
   'delivery_notes.flag': contract('trips/record.schema', 'NoteFlag'),
   'delivery_notes.invoices': contract('deliveries/note.schema', 'NoteInvoice[]'),
   'delivery_notes.items': contract('deliveries/note.schema', "Note['items']"),
@@ -65,5 +67,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'trip_sources.said': 'object',
   'stop_revisions.address_parts': contract('deliveries/revision.schema', 'AddressParts'),
   'stop_revisions.invoices': `(Required<${contract('deliveries/revision.schema', 'RevisionInvoice')}> & { shipperId: string | null })[]`,
+  'stop_taps.flag': contract('trips/record.schema', 'NoteFlag'),
+  'stop_taps.type': contract('arrivals/arrival.schema', 'StopTapType'),
   'trips.status': contract('trips/trip.schema', 'TripStatus'),
 };

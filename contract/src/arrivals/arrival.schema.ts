@@ -6,6 +6,11 @@ import { NOTE_FLAGS, recordEntries } from '../trips/record.schema';
 export const ARRIVAL_SOURCES = ['tap', 'positions', 'note'] as const;
 export type ArrivalSource = (typeof ARRIVAL_SOURCES)[number];
 
+export const arrivalEntries = {
+  arrivedAt: v.nullish(v.string(), null),
+  arrivalSource: v.nullish(v.picklist(ARRIVAL_SOURCES), null),
+};
+
 /** `not_arrived` takes an arrival back, and `next` chooses the stop as the next one. */
 export const STOP_TAP_TYPES = ['arrived', 'not_arrived', 'next'] as const;
 export type StopTapType = (typeof STOP_TAP_TYPES)[number];

@@ -61,6 +61,8 @@ export const withOutcome = (delivery: Delivery): Delivery => {
     ...note.revision,
     customer: { ...delivery.customer, ...note.revision?.customer },
     status: note.outcome as DeliveryStatus,
+    arrivedAt: note.arrivedAt ?? null,
+    arrivalSource: note.arrivalSource ?? null,
     invoices: invoicesOfNote(delivery, note),
   };
 };

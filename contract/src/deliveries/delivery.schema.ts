@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { arrivalEntries, Eta } from '../arrivals/arrival.schema';
 import { Id, Instant, NullableString } from '../core/value.schema';
 import { Note, RESOLVING_OUTCOMES } from './note.schema';
 import { RevisionCustomer, RevisionInvoice, RevisionItem, StopRevision } from './revision.schema';
@@ -60,6 +61,15 @@ export const Delivery = v.object({
   invoices: v.array(Invoice),
   /** The stop whose note left these goods still to deliver. */
   restOfId: v.nullish(v.string(), null),
+  /** Its site's, which apply unless the stop has a window of its own. */
+  receivingHours: v.nullish(
+    v.array(v.object({ days: v.array(v.number()), from: v.string(), to: v.string() })),
+    null,
+  ),
+  /** From the note that stands. An ERP also gets them for the pending stop at which the driver is. */
+  ...arrivalEntries,
+  /** Worked out when an ERP reads a running trip, and no part of the trip's revision. */
+  eta: v.nullish(Eta, null),
   /** In the order that they arrived. */
   notes: v.array(Note),
 });

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { arrivalEntries } from '../arrivals/arrival.schema';
 import { LIMITS } from '../core/limits';
 import {
   E164Phone,
@@ -61,6 +62,10 @@ export const NewNote = v.object({
   acceptancePhone: orNull(E164Phone),
   ...placeEntries,
   createdAt: Instant,
+  /** When the driver reached the stop. Left out, it is inferred. */
+  arrivedAt: v.nullish(Instant),
+  /** `note` says that `arrivedAt` is only when the form was opened, so that positions may show an earlier time. */
+  arrivalSource: v.nullish(v.picklist(['tap', 'note'])),
   attachments: v.optional(
     v.pipe(
       v.array(
@@ -156,6 +161,8 @@ export const Note = v.object({
   /** The driver recorded the stop as it was before an edit. Only the server knows. */
   missedEdit: v.optional(v.boolean()),
   createdAt: v.string(),
+  /** Fixed when the note arrives. The visit ends at `createdAt`. */
+  ...arrivalEntries,
   attachments: v.array(Attachment),
   items: v.array(v.object({ id: v.string(), deliveredQuantity: v.string() })),
   /** As the driver listed them. `invoiceResultOf` gives the result of any invoice, listed or not. */

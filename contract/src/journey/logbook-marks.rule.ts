@@ -41,6 +41,9 @@ const standingEvents = (events: readonly LogbookEvent[]): LogbookEvent[] => {
   return events.filter(({ id, correction }) => !replacedIds.has(id) && !correction?.isRemoval);
 };
 
+// A shorter one would list as no time at all.
+const SHORTEST_STAY_MS = 60_000;
+
 const visitMarks = (trip: LogbookTrip, visits: readonly Visit[]): Mark[] => {
   const stays = visits
     .map(({ arrivedAt, savedAt }) => ({
@@ -57,7 +60,7 @@ const visitMarks = (trip: LogbookTrip, visits: readonly Visit[]): Mark[] => {
   stays.forEach(({ arrived, saved }, index) => {
     const next = stays[index + 1];
     const isNextAtSamePlace = next && next.arrived <= saved && next.saved < Infinity;
-    infer('arrival', arrived);
+    if (saved - arrived >= SHORTEST_STAY_MS) infer('arrival', arrived);
     if (!isNextAtSamePlace) infer('note', saved);
   });
   return marks;

@@ -1,3 +1,4 @@
+import { tapHistoryOf, tappedArrivalOf, type TapHistory } from '../arrivals/tap.rule';
 import type { Trip, TripSummary } from '../trips/trip.schema';
 import type { Logbook, LogbookTrip, Visit } from './logbook.schema';
 
@@ -14,6 +15,12 @@ export const visitOf = ({ id, tripId, createdAt, arrivedAt = null }: TimedNote):
   arrivedAt,
   savedAt: createdAt,
 });
+
+/** The visit that a tap began and no note has ended, if there is one. */
+export const openVisitsOf = (tripId: string, history: TapHistory): Visit[] => {
+  const tap = tappedArrivalOf(history);
+  return tap ? [{ id: tap.id, tripId, arrivedAt: tap.at, savedAt: null }] : [];
+};
 
 // A trip does not say when it was lost. Dated so early, the loss falls on the driver's last record.
 const UNDATED_LOSS = { at: new Date(0).toISOString(), regainedAt: null };
@@ -33,7 +40,18 @@ export const recordsOnTrip = (trip: Trip, driverId: string): Omit<Logbook, 'trip
   visits: trip.deliveries
     .flatMap(({ notes }) => notes)
     .filter(note => note.driverId === driverId && note.tripId === trip.id)
-    .map(visitOf),
+    .map(visitOf)
+    .concat(
+      trip.status === 'in_progress'
+        ? openVisitsOf(
+            trip.id,
+            tapHistoryOf({
+              ...trip,
+              stopTaps: trip.stopTaps?.filter(tap => tap.driverId === driverId),
+            }),
+          )
+        : [],
+    ),
 });
 
 const firstOfEach = <Row extends { id: string }>(rows: Row[]): Row[] => {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { StopTap } from '../arrivals/arrival.schema';
 import { Vehicle } from '../auth/auth.schema';
 import { UndeliveredStop } from '../closing/bring-back.schema';
 import { LIMITS } from '../core/limits';
@@ -48,6 +49,8 @@ export const Trip = v.object({
   endLng: NullableNumber,
   vehicle: Vehicle,
   deliveries: v.array(Delivery),
+  /** In the order of saving. */
+  stopTaps: v.optional(v.array(StopTap)),
   journeyEvents: v.array(JourneyEvent),
   expenses: v.array(Expense),
   advances: v.array(Advance),

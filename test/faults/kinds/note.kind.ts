@@ -50,6 +50,10 @@ const fillInForm = async ({ version, trip, stop, at, values, keepFile, saveItems
     photos: await keepFiles(pick([0, 1, 2])),
     files: await keepFiles(pick([0, 0, 1])),
     quantities: { ...blank.quantities, ...shortCounts(stop, values) },
+    arrival: maybe(() => ({
+      arrivedAt: new Date(Date.parse(at) - pick([1, 900, 60_000])).toISOString(),
+      arrivalSource: pick(['tap', 'note']),
+    })),
     wantsAcceptance,
     phone: values.phone(),
     ...('stubs' in blank && (await byInvoice(stop, values, keepFile))),
@@ -87,6 +91,10 @@ export const kind: SimulatedKind = {
   read: ({ notes }) =>
     notes.map(note => ({ ...note, attachments: note.attachments.map(({ id }) => id) })),
   agrees: {
+    // Only a tap is the driver's word. The opening of a form is weighed against what else is known.
+    arrivalSource: (source, note) => (source === 'tap') === (note.arrivalSource === 'tap'),
+    arrivedAt: (arrivedAt, note) =>
+      note.arrivedAt === arrivedAt || !['tap', 'note'].includes(note.arrivalSource),
     invoices: (invoices, note) =>
       isDeepStrictEqual(explainedResults(invoices), explainedResults(note.invoices ?? [])),
     // Release 1.0.0 kept no revision that an edit replaced.

@@ -155,6 +155,16 @@ export interface CompanyKeysTable {
   secretHash: string;
 }
 
+export interface CompanyPacesTable {
+  companyId: string;
+  learnedAt: string;
+  pace: ColumnType<
+    import('@haulnote/contract/arrivals/pace.rule').Pace | null,
+    string | null,
+    string | null
+  >;
+}
+
 export interface ConversationsTable {
   companyId: string;
   driverReadSeq: Generated<number>;
@@ -203,11 +213,14 @@ export interface DeliveryNotesTable {
   acceptancePhone: string | null;
   acceptanceStatus: import('@haulnote/contract/deliveries/note.schema').Note['acceptanceStatus'];
   acceptedAt: string | null;
+  arrivalSource: import('@haulnote/contract/arrivals/arrival.schema').ArrivalSource | null;
+  arrivedAt: string | null;
   companyId: string;
   createdAt: string;
   deliveryId: string;
   distanceMetres: number | null;
   driverId: string;
+  dueAt: string | null;
   flag: import('@haulnote/contract/trips/record.schema').NoteFlag | null;
   id: string;
   invoices: ColumnType<
@@ -215,8 +228,8 @@ export interface DeliveryNotesTable {
     string | undefined,
     string
   >;
+  isOnTime: Generated<boolean | null>;
   isRevisionLost: Generated<boolean>;
-  withdrawnInvoiceIds: Generated<string[]>;
   items: ColumnType<
     import('@haulnote/contract/deliveries/note.schema').Note['items'],
     string,
@@ -240,9 +253,11 @@ export interface DeliveryNotesTable {
   receiverDoc: string | null;
   receiverName: string | null;
   revisionNumber: Generated<number>;
+  secondsAtStop: Generated<number | null>;
   signatureKey: string | null;
   text: string | null;
   tripId: string;
+  withdrawnInvoiceIds: Generated<string[]>;
 }
 
 export interface DeviationsTable {
@@ -619,6 +634,18 @@ export interface StopSourcesTable {
   said: ColumnType<object, string, string>;
 }
 
+export interface StopTapsTable {
+  at: string;
+  companyId: string;
+  deliveryId: string;
+  driverId: string;
+  flag: import('@haulnote/contract/trips/record.schema').NoteFlag | null;
+  id: string;
+  receivedAt: Generated<string>;
+  tripId: string;
+  type: import('@haulnote/contract/arrivals/arrival.schema').StopTapType;
+}
+
 export interface SyncReportsTable {
   apiVersion: Generated<number>;
   appVersion: Generated<string>;
@@ -715,6 +742,7 @@ export interface Tables {
   clientWrites: ClientWritesTable;
   companies: CompaniesTable;
   companyKeys: CompanyKeysTable;
+  companyPaces: CompanyPacesTable;
   conversations: ConversationsTable;
   customers: CustomersTable;
   deliveries: DeliveriesTable;
@@ -748,6 +776,7 @@ export interface Tables {
   stopInvoices: StopInvoicesTable;
   stopRevisions: StopRevisionsTable;
   stopSources: StopSourcesTable;
+  stopTaps: StopTapsTable;
   syncReports: SyncReportsTable;
   tripLosses: TripLossesTable;
   tripPositions: TripPositionsTable;

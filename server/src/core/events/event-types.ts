@@ -78,6 +78,7 @@ const UNAUDITED_TYPES = {
   'hand_back.recorded': { changesTrips: true },
   'journey_event.recorded': { changesTrips: true },
   'expense.recorded': { changesTrips: true, topics: ['expenses'] },
+  'trip.stop_tapped': { changesTrips: true },
   'note.added_to': { changesTrips: true },
   'note.acceptance_changed': { changesTrips: true },
 
@@ -89,6 +90,9 @@ const UNAUDITED_TYPES = {
   'stops.updated': { changesTrips: true, topics: ['returned-stops'] },
   'stops.renumbered': { changesTrips: true },
   'stops.returned': { changesTrips: true, topics: ['returned-stops'] },
+  /** Their site's receiving hours, which are no part of a revision. */
+  'stops.hours_changed': { changesTrips: true },
+
   /** Stands for all that happened to a trip before its database had events. */
   'trip.carried_over': { changesTrips: true },
 

@@ -148,6 +148,12 @@ export const editSite = async (
   });
 
   const pending = await loadDeliveries(db, companyId, isPendingHere);
+  if ('receivingHours' in changes)
+    tx.record({
+      type: 'stops.hours_changed',
+      subjectId: id,
+      stopIds: pending.map(stop => stop.id),
+    });
   const stopChanges = pending.map(stop => changeFollowing(stop, stored, changes));
   await changeStops(tx, stopChanges, { source: 'operator' });
 };

@@ -77,6 +77,12 @@ export const flagRecord = (
     context: record.context,
   });
 
+// The phone discards the item on this code, which is safe only because the record commits first.
+export const answerOf = (receipt: Receipt): Answer<Receipt> =>
+  receipt.flag === 'after_cancellation'
+    ? { refusal: { code: 'trip_cancelled' } }
+    : { reply: receipt };
+
 /** Raises the flags that any record can earn, records its event, and gives the phone's answer. */
 export const acknowledgeRecord = async (
   tx: DriverTransaction,
@@ -99,8 +105,5 @@ export const acknowledgeRecord = async (
     stopIds: deliveryId ? [deliveryId] : [],
     after: { flag },
   });
-  // The phone discards the item on this code, which is safe only because the record commits first.
-  return flag === 'after_cancellation'
-    ? { refusal: { code: 'trip_cancelled' } }
-    : { reply: { id, flag } };
+  return answerOf({ id, flag });
 };

@@ -1,5 +1,6 @@
 export {
   acknowledgeRecord,
+  answerOf,
   driverRecordHandler,
   flagRecord,
   type DriverRecord,

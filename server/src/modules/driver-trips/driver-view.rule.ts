@@ -14,6 +14,8 @@ const driverViewOfStop = (stop: Delivery): Delivery => {
     customer: stop.customer,
     addressParts: stop.addressParts,
     window: stop.window,
+    receivingHours: stop.receivingHours,
+    eta: stop.eta,
     invoices: stop.invoices,
     notes: stop.notes,
   };
@@ -26,6 +28,7 @@ export const driverViewOfTrip = (trip: Trip, driverId: string): Trip => {
   const shown: Nested<Trip> = {
     vehicle: trip.vehicle,
     deliveries: trip.deliveries.map(driverViewOfStop),
+    stopTaps: trip.stopTaps?.filter(isOwn),
     journeyEvents: trip.journeyEvents.filter(isOwn),
     ...moneyOfDriver(trip, driverId),
     notices: trip.notices,

@@ -1,5 +1,6 @@
 import type { TripResult } from '@haulnote/contract/erp/erp.route';
 import type { Database } from '../../core/database/database';
+import { withExpectedTimes } from '../arrivals';
 import { selectFormerStops, shownColumn } from '../stops';
 import { loadTrip } from '../trips';
 
@@ -17,5 +18,5 @@ export const loadTripResult = async (
     ...stop,
     invoices: invoices.map(({ number, accessKey }) => ({ number, accessKey })),
   }));
-  return { ...trip, formerDeliveries };
+  return { ...trip, deliveries: await withExpectedTimes(db, companyId, trip), formerDeliveries };
 };

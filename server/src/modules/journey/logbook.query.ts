@@ -1,8 +1,9 @@
-import { mergeLogbooks } from '@haulnote/contract/journey/logbook-parts.rule';
+import type { TapHistory } from '@haulnote/contract/arrivals/tap.rule';
+import { mergeLogbooks, openVisitsOf } from '@haulnote/contract/journey/logbook-parts.rule';
 import { LOGBOOK_MARGIN_MS, type Logbook } from '@haulnote/contract/journey/logbook.schema';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
-import { isOfferedTo } from '../trips';
+import { isOfferedTo, TAP_HISTORY } from '../trips';
 
 /** Gives an empty logbook for a driver who has none. */
 export type LogbookOf = (driverId: string) => Logbook;
@@ -26,8 +27,8 @@ const EVENTS = sql`
   ) order by at, received_at)
   from journey_events where ${IS_OF_PART}`;
 
-/** When the driver reached the stop of a row of `delivery_notes`. */
-const ARRIVED_AT = 'null::timestamptz';
+// A fast clock moves a visit back whole.
+const ARRIVED_AT = "arrived_at - greatest(created_at - received_at, '0')";
 
 const VISITS = sql`
   select json_agg(json_build_object(
@@ -53,17 +54,24 @@ const LOSSES = sql`
 
 const OWN_END = `case when trips.driver_id = part.driver_id and ended_at is not null then least(ended_at, closed_at) end`;
 
+type Part = Logbook & { driverId: string; tripId: string; history: TapHistory | null };
+
+const withOpenVisit = ({ history, ...part }: Part): Logbook =>
+  history ? { ...part, visits: [...part.visits, ...openVisitsOf(part.tripId, history)] } : part;
+
 /** `parts` selects each `driver_id` and `trip_id` once. A driver's part in a trip is always read whole. */
 const loadParts = async (db: Database, parts: RawBuilder<unknown>): Promise<LogbookOf> => {
-  const { rows } = await sql<Logbook & { driverId: string }>`
-    select part.driver_id, coalesce((${EVENTS}), '[]') as events, coalesce((${VISITS}), '[]') as visits,
+  const { rows } = await sql<Part>`
+    select part.*, coalesce((${EVENTS}), '[]') as events, coalesce((${VISITS}), '[]') as visits,
       json_build_array(json_build_object(
         'id', id, 'code', code, 'startedAt', ${iso('least(started_at, start_received_at)')},
         'endedAt', ${iso(OWN_END)}, 'losses', coalesce((${LOSSES}), '[]')
-      )) as trips
+      )) as trips,
+      case when status = 'in_progress' and trips.driver_id = part.driver_id then ${TAP_HISTORY} end as history
     from (${parts}) part join trips on trips.id = part.trip_id
     order by started_at, id`.execute(db);
-  return driverId => mergeLogbooks(rows.filter(row => row.driverId === driverId));
+  return driverId =>
+    mergeLogbooks(rows.filter(row => row.driverId === driverId).map(withOpenVisit));
 };
 
 /** These drivers' logbooks, with every trip that bears on these times. */

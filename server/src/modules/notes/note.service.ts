@@ -5,6 +5,7 @@ import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { isResolved } from '@haulnote/contract/trips/trip.rule';
 import { sql, type Expression } from 'kysely';
 import type { Answer } from '../../shared/write-once.service';
+import { timesOfNote } from '../arrivals';
 import {
   acknowledgeRecord,
   flagRecord,
@@ -52,6 +53,7 @@ export const recordNote = async (
     .insertInto('deliveryNotes')
     .values({
       ...fields,
+      ...(await timesOfNote(tx, trip.id, note, revision)),
       companyId,
       flag,
       distanceMetres,

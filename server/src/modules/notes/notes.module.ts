@@ -1,3 +1,4 @@
+import { createStopTap } from '@haulnote/contract/arrivals/arrival.route';
 import {
   addToNote,
   createNote,
@@ -9,6 +10,7 @@ import { driverRecordHandler } from '../driver-records';
 import { recordAddition } from './addition.service';
 import { recordHandBack } from './hand-back.service';
 import { recordNote } from './note.service';
+import { recordStopTap } from './stop-tap.service';
 
 export const notesModule: ServerModule = {
   endpoints: [
@@ -21,6 +23,7 @@ export const notesModule: ServerModule = {
         .orderBy('code')
         .execute(),
     ),
+    handle(createStopTap, driverRecordHandler(recordStopTap)),
     handle(createNote, driverRecordHandler(recordNote)),
     handle(addToNote, driverRecordHandler(recordAddition)),
     handle(handBackDelivery, driverRecordHandler(recordHandBack)),

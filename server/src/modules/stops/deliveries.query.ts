@@ -44,6 +44,11 @@ const selectStops = (db: Database, companyId: string, which: Expression<SqlBool>
       sql<string | null>`(select delivery_id from delivery_notes where id = rest_of_note_id)`.as(
         'restOfId',
       ),
+      sql<
+        Delivery['receivingHours']
+      >`(select receiving_hours from sites where id = deliveries.site_id and status = 'pending')`.as(
+        'receivingHours',
+      ),
       lastReceiverAt('deliveries.siteId').as('lastReceiver'),
       shippersRequiringStubs(companyId).as('stubShipperIds'),
     ])
@@ -84,6 +89,10 @@ const deliveryOf = (row: StopRow, notes: Note[] = []): Delivery => {
     ...fields,
     customer,
     invoices: invoicesOf(row),
+    receivingHours: row.receivingHours,
+    arrivedAt: null,
+    arrivalSource: null,
+    eta: null,
     notes,
   });
 };

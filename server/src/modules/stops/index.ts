@@ -1,5 +1,5 @@
 export { lastReceiverAt, loadDeliveries } from './deliveries.query';
-export { IS_LATE_NOTE } from './notes.query';
+export { asInstant, IS_LATE_NOTE } from './notes.query';
 export { bareNumberOf } from './invoice-identity.rule';
 export {
   closeSequenceGaps,

@@ -5,14 +5,14 @@ import type {
   NoteAddition,
 } from '@haulnote/contract/deliveries/note.schema';
 import { LATE_NOTE_FLAGS } from '@haulnote/contract/trips/record.schema';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
 
 /** `isLateNote`, for a row of `delivery_notes`. */
 export const IS_LATE_NOTE = sql<SqlBool>`(outcome <> 'attempted' and flag = any(${LATE_NOTE_FLAGS}))`;
 
 /** Inside JSON, PostgreSQL would write a time in its own zone and precision. */
-const asInstant = (column: string) =>
+export const asInstant = (column: string): RawBuilder<string> =>
   sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 const ATTACHMENTS = sql<Attachment[]>`to_json(array(
@@ -69,6 +69,8 @@ export const loadNotes = (
       'items',
       'invoices',
       'createdAt',
+      'arrivedAt',
+      'arrivalSource',
       sql<string | null>`names ->> 'driver'`.as('driverName'),
       sql<string | null>`names ->> 'trip'`.as('tripCode'),
       ATTACHMENTS.as('attachments'),

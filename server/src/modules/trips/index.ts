@@ -4,3 +4,4 @@ export { checkAssignment, insertTrip, refuseTakenCode } from './insert-trip.serv
 export { lockOpenTrips, lockTrip, type LockedTrip } from './lock-trip.service';
 export { IS_OPEN_OR_RECENT, isOfferedTo, wasOfferedTo } from './trip-access.query';
 export { isOrWasOn, loadTrip, loadTripMoney, selectTripSummaries } from './trip.query';
+export { TAP_HISTORY } from './tap-history.query';

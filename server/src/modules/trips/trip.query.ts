@@ -128,8 +128,14 @@ export const loadTrip = async (
 
   const stops = withFormerStops ? isOrWasOn(tripId) : sql<SqlBool>`deliveries.trip_id = ${tripId}`;
 
-  const [deliveries, journeyEvents, money] = await Promise.all([
+  const [deliveries, stopTaps, journeyEvents, money] = await Promise.all([
     loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
+    db
+      .selectFrom('stopTaps')
+      .select([...RECORD_COLUMNS, 'deliveryId', 'type', 'at'])
+      .where('tripId', '=', tripId)
+      .orderBy('receivedAt')
+      .execute(),
     db
       .selectFrom('journeyEvents')
       .select([...RECORD_COLUMNS, 'type', 'at', 'lat', 'lng', 'note', 'correction'])
@@ -140,5 +146,5 @@ export const loadTrip = async (
     loadTripMoney(db, tripId),
   ]);
   const vehicle = { id: trip.vehicleId, plate: trip.vehiclePlate, model, capacityKg, lastOdometer };
-  return { ...trip, vehicle, deliveries, journeyEvents, ...money };
+  return { ...trip, vehicle, deliveries, stopTaps, journeyEvents, ...money };
 };

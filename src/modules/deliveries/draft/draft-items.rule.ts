@@ -69,6 +69,7 @@ export const toOutboxItems = (
     lat,
     lng,
     createdAt: at,
+    ...draft.arrival,
     seenEditedAt: revision.editedAt ?? null,
     ...(!isRevisionLost && { revision }),
     occurrenceCode: (isByInvoice(draft) ? explained[0] : draft)?.occurrenceCode || null,
@@ -113,6 +114,7 @@ export const draftOfSaved = (
 ): NoteDraft => {
   const { invoices = [], revision = { ...LOST_REVISION, editedAt: payload.seenEditedAt } } =
     payload;
+  const { arrivedAt, arrivalSource } = payload;
   const hasResults = invoices.length > 0;
   const delivery = { ...revision, id: payload.deliveryId };
   const blank = blankDraft({ trip, delivery, language }, hasResults ? 'partial' : payload.outcome);
@@ -130,6 +132,7 @@ export const draftOfSaved = (
     ...blank,
     id,
     isRevisionLost: !payload.revision,
+    arrival: arrivedAt && arrivalSource ? { arrivedAt, arrivalSource } : null,
     occurrenceCode: hasResults ? '' : (payload.occurrenceCode ?? ''),
     text: payload.text ?? '',
     receiverName: payload.receiverName ?? '',

@@ -11,6 +11,12 @@ export interface StubPhoto {
   invoiceIds: string[];
 }
 
+/** The driver's "Arrived", or else when the form was opened. */
+export interface DraftArrival {
+  arrivedAt: string;
+  arrivalSource: 'tap' | 'note';
+}
+
 /** The Delivery note form's values, as typed. */
 export interface NoteDraft extends TripDraft {
   deliveryId: string;
@@ -20,6 +26,7 @@ export interface NoteDraft extends TripDraft {
   isRevisionLost: boolean;
   /** The `editedAt` of a newer revision that the driver was shown and did not take. */
   declinedEditedAt: string | null;
+  arrival: DraftArrival | null;
   outcome: Outcome;
   occurrenceCode: string;
   text: string;

@@ -10,6 +10,7 @@ export const toFormat2 = (older: Draft, key: string): TripDraft & Partial<NoteDr
   revision: LOST_REVISION,
   isRevisionLost: true,
   declinedEditedAt: null,
+  arrival: null,
   signingStamp: null,
   refusedInvoiceIds: [],
   invoiceOccurrences: {},

@@ -59,6 +59,7 @@ export const blankDraft = (
   revision: revisionOf(delivery),
   isRevisionLost: false,
   declinedEditedAt: null,
+  arrival: null,
   outcome,
   occurrenceCode: '',
   text: '',

@@ -1,5 +1,7 @@
+import { tappedArrivalAt } from '@haulnote/contract/arrivals/tap.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { useState } from 'react';
+import { isoNow } from '../../../core/clock';
 import type { Routes } from '../../../navigation/routes';
 import { useWorkspace } from '../../../shared/app.context';
 import type { RecordFormOptions } from '../../../shared/forms/record-form.hook';
@@ -9,7 +11,8 @@ import { selectTripDrafts, type KeptDraft } from '../../../store/drafts/drafts.s
 import type { OutboxItem, TripLabel } from '../../../store/outbox/outbox.interface';
 import { partsOf } from '../../../store/outbox/outbox.rule';
 import type { RootState } from '../../../store/root.reducer';
-import { selectOccurrenceTypes } from '../../catalog';
+import { selectOccurrenceTypes, selectTrip } from '../../catalog';
+import { arrivalOnOpening } from '../draft/draft-arrival.rule';
 import { draftOfSaved } from '../draft/draft-items.rule';
 import { withRevisionFound } from '../draft/draft-revision.rule';
 import type { NoteDraft } from '../draft/note-draft.interface';
@@ -42,7 +45,7 @@ export const useNoteOpening = (
   params: Routes['NoteForm'],
 ): NoteOpening | null => {
   const { deliveryId, recordId, isAttempt } = params;
-  const { store } = useWorkspace();
+  const { store, clock } = useWorkspace();
   const language = useLanguage();
   const corrected = useSavedItem('note', recordId);
 
@@ -67,12 +70,21 @@ export const useNoteOpening = (
     if (recordId || (!kept && !stop)) return null;
     const delivery = stop ?? { ...LOST_REVISION, id: deliveryId };
     const occurrenceTypes = selectOccurrenceTypes(state);
+    const keptDraft = kept?.draft as NoteDraft | undefined;
+    const wholeTrip = stop && selectTrip(state, trip.id);
+    const arrival = wholeTrip
+      ? arrivalOnOpening(tappedArrivalAt(wholeTrip, deliveryId), keptDraft, isoNow(clock))
+      : (keptDraft?.arrival ?? null);
     return {
       corrected,
       draftKey: kept?.key ?? `note/${trip.id}/${deliveryId}`,
-      blank: () => blankDraft({ trip, delivery, language }, isAttempt ? 'attempted' : 'delivered'),
+      blank: () => ({
+        ...blankDraft({ trip, delivery, language }, isAttempt ? 'attempted' : 'delivered'),
+        arrival,
+      }),
       resume: draft => ({
         ...placed(draft),
+        arrival,
         ...(isAttempt &&
           !draft.signature &&
           changeOutcome(draft, 'attempted', { occurrenceTypes })),

@@ -54,7 +54,14 @@ export const useNoteSaving = (
 
     const isRefusal = answers.current.get('nothingDelivered') === 'saveAsRefused';
     answers.current.clear();
-    const items = toOutboxItems(draft, setting, stamp, isRefusal ? 'refused' : draft.outcome);
+    // Without the time at which the visit ended, its start would make a wait of all the time since.
+    const arrival = isStranded && !draft.signingStamp ? null : draft.arrival;
+    const items = toOutboxItems(
+      { ...draft, arrival },
+      setting,
+      stamp,
+      isRefusal ? 'refused' : draft.outcome,
+    );
     await (corrected ? outbox.replace(corrected.id, items) : outbox.save(items));
     showToast(t(draft.outcome === 'attempted' ? 'attemptSaved' : 'saved'));
   };

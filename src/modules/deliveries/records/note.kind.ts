@@ -19,12 +19,15 @@ import {
   tripStarted,
 } from '../../../store/outbox/trip-record.rule';
 import { deliveriesText } from '../deliveries.locales';
-import type { NoteDraft } from '../draft/note-draft.interface';
+import type { DraftArrival, NoteDraft } from '../draft/note-draft.interface';
 import { toFormat2 } from '../draft/note-draft.migration';
 import { noteReceived, stopVisited } from './facts';
 
-/** A note that was queued in phone format 1 has neither of the optional fields, and is sent as it was. */
-interface NotePayload extends PayloadOf<NewNote, 'signatureKey' | 'attachments' | 'invoices'> {
+/** A note that was queued in phone format 1 has none of the optional fields, and is sent as it was. */
+interface NotePayload
+  extends
+    PayloadOf<NewNote, 'signatureKey' | 'attachments' | 'invoices' | keyof DraftArrival>,
+    Partial<DraftArrival> {
   /** The invoices that have an occurrence of their own. */
   invoices?: Omit<NewNoteInvoice, 'stubKey'>[];
   /** What the form showed. It is not sent: the server knows it by `seenEditedAt`. */
@@ -67,6 +70,8 @@ const asNote = (
   const labelOf = ({ occurrenceCode }: { occurrenceCode: string | null }): string | null =>
     occurrenceTypes.find(({ code }) => code === occurrenceCode)?.label ?? null;
   return {
+    arrivedAt: null,
+    arrivalSource: null,
     ...asUnreceived(item, driverId),
     ...revisionFactsOf(item.payload, stop),
     occurrenceLabel: labelOf(item.payload),

@@ -1,0 +1,73 @@
+import { isLocated, metresBetween, type Place, type Point } from '../core/place.util';
+import { isFarFromPin } from '../deliveries/note.rule';
+import type { ArrivalSource } from './arrival.schema';
+
+export const AT_STOP_METRES = 200;
+
+export interface TimedPoint extends Point {
+  at: string;
+}
+
+export interface Arrival {
+  arrivedAt: string;
+  arrivalSource: ArrivalSource;
+}
+
+interface TimedNote {
+  createdAt: string;
+  arrivedAt?: string | null;
+  arrivalSource?: ArrivalSource | null;
+}
+
+export const isAt = (point: Place, place: Place): boolean =>
+  (metresBetween(point, place) ?? Infinity) <= AT_STOP_METRES;
+
+const isAwayFrom = (point: Place, place: Place): boolean =>
+  isFarFromPin(metresBetween(point, place));
+
+/** When the vehicle came to the place for the last time, if it has not left. Points are in time order. */
+export const stayStartOf = (points: readonly TimedPoint[], place: Place): string | null =>
+  points.reduce<string | null>(
+    (start, point) =>
+      isAwayFrom(point, place) ? null : (start ?? (isAt(point, place) ? point.at : null)),
+    null,
+  );
+
+export interface VisitEvidence {
+  pin: Place;
+  /** The driver's previous note on the trip, or else its start. */
+  setOutAt: string | null;
+  /** From then until the note, in time order. */
+  points: readonly TimedPoint[];
+}
+
+/** A form that was opened before the previous stop, or somewhere else, tells nothing of the arrival. */
+const isOpenedThere = (openedAt: string, place: Place, evidence: VisitEvidence): boolean => {
+  const isAfterOpening = (at: string | null): boolean =>
+    at !== null && Date.parse(at) > Date.parse(openedAt);
+  return (
+    !isAfterOpening(evidence.setOutAt) &&
+    !evidence.points.some(point => isAfterOpening(point.at) && isAwayFrom(point, place))
+  );
+};
+
+/** The driver's word, or else the earlier of what the positions and the note's opening show. */
+export const arrivalOfNote = (note: TimedNote & Place, evidence: VisitEvidence): Arrival | null => {
+  const { arrivedAt, arrivalSource, createdAt } = note;
+  const sentAt = arrivedAt && Date.parse(arrivedAt) <= Date.parse(createdAt) ? arrivedAt : null;
+  if (sentAt && arrivalSource !== 'note') return { arrivedAt: sentAt, arrivalSource: 'tap' };
+
+  // A pin may lie on the far side of a large site, so the place of the note is the better one.
+  const place = isLocated(note) && !isAwayFrom(note, evidence.pin) ? note : evidence.pin;
+  const seenAt = stayStartOf(evidence.points, place);
+  const isOpeningFirst =
+    sentAt &&
+    isOpenedThere(sentAt, isLocated(note) ? note : place, evidence) &&
+    (!seenAt || Date.parse(sentAt) < Date.parse(seenAt));
+  if (isOpeningFirst) return { arrivedAt: sentAt, arrivalSource: 'note' };
+  return seenAt ? { arrivedAt: seenAt, arrivalSource: 'positions' } : null;
+};
+
+/** From the arrival to the saving of the note, which counts as the departure. */
+export const minutesAtStop = ({ arrivedAt, createdAt }: TimedNote): number | null =>
+  arrivedAt ? Math.max(0, Date.parse(createdAt) - Date.parse(arrivedAt)) / 60_000 : null;

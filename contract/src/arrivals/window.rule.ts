@@ -1,0 +1,57 @@
+import { fromWallTime, toWallTime } from '../core/company-time.util';
+import type { ReceivingPeriod } from '../customers/site.schema';
+import type { DeliveryWindow } from '../deliveries/revision.schema';
+
+const DAY_MS = 86_400_000;
+
+/** The periods of a site's hours that touch the day which lies this many days ahead, in order. */
+export type SiteCalendar = (
+  hours: readonly ReceivingPeriod[],
+  daysAhead?: number,
+) => DeliveryWindow[];
+
+/** Counts days from the company's day of `at`. Time zones are slow, so one calendar should serve many stops. */
+export const createSiteCalendar = (at: string | number, timeZone: string): SiteCalendar => {
+  const today = Date.parse(toWallTime(at, timeZone).slice(0, 10));
+  const instants = new Map<string, string>();
+
+  const instantOf = (daysAhead: number, time: string): string => {
+    const key = `${daysAhead} ${time}`;
+    if (!instants.has(key)) {
+      const day = new Date(today + daysAhead * DAY_MS).toISOString().slice(0, 10);
+      instants.set(key, fromWallTime(`${day}T${time}`, timeZone));
+    }
+    return instants.get(key) as string;
+  };
+
+  return (hours, daysAhead = 0) =>
+    hours
+      .flatMap(({ days, from, to }) => {
+        const nights = to <= from ? 1 : 0;
+        const startDays = nights && to !== '00:00' ? [daysAhead - 1, daysAhead] : [daysAhead];
+        return startDays
+          .filter(start => days.includes(new Date(today + start * DAY_MS).getUTCDay()))
+          .map(start => ({ from: instantOf(start, from), to: instantOf(start + nights, to) }));
+      })
+      .sort((a, b) => Date.parse(a.to) - Date.parse(b.to));
+};
+
+/** Today's periods that the trip could reach at all, or else those of the next day that has any. */
+export const reachableWindows = (
+  calendar: SiteCalendar,
+  hours: readonly ReceivingPeriod[],
+  earliestArrival: number,
+): DeliveryWindow[] => {
+  for (let daysAhead = 0; daysAhead <= 7; daysAhead++) {
+    const windows = calendar(hours, daysAhead).filter(({ to }) => Date.parse(to) > earliestArrival);
+    if (windows.length > 0) return windows;
+  }
+  return [];
+};
+
+/** The first window that has not closed by then, or else the last, which is missed. */
+export const windowFor = (
+  windows: readonly DeliveryWindow[],
+  arrival: number,
+): DeliveryWindow | null =>
+  windows.find(({ to }) => arrival <= Date.parse(to)) ?? windows.at(-1) ?? null;

@@ -1,0 +1,79 @@
+import { closeDeviation } from '@haulnote/contract/deviations/deviation.route';
+import { TIMING_KINDS } from '@haulnote/contract/deviations/deviation.schema';
+import { expect, test } from 'vitest';
+import { createCarrier } from '../../../../../test/support/carrier';
+import { minutesFromNow } from '../../../../../test/support/points';
+import { serverForSuite } from '../../../../../test/support/suite';
+import { watchTiming } from '../timing-watch.service';
+import { DEPOT, onTheRoad, windowOf } from './on-the-road';
+
+const server = await serverForSuite();
+
+/** Watches as if these minutes had gone by, in two processes at once. */
+const watch = async ({ deviations }, minutes = 0) => {
+  const now = Date.now() + minutes * 60_000;
+  await Promise.all([watchTiming(server.services, now), watchTiming(server.services, now)]);
+  return (await deviations()).filter(({ kind }) => TIMING_KINDS.includes(kind));
+};
+
+const statesOf = rows =>
+  rows.map(({ kind, closedAt }) => `${kind} ${closedAt ? 'closed' : 'open'}`).sort();
+
+test('a window at risk closes itself when the driver goes there next', async () => {
+  const road = await onTheRoad(server, [{}, {}, { window: windowOf(-60, 55) }]);
+  await road.seeAt(DEPOT, 0);
+  expect(await watch(road)).toMatchObject([
+    { kind: 'window_at_risk', deliveryId: road.stops[2].id, figure: '27', closedAt: null },
+  ]);
+
+  await road.driver.tap(road.stops[2], { type: 'next' });
+  expect(await watch(road)).toMatchObject([{ closedAt: expect.any(String), closedBy: null }]);
+});
+
+test('a risk becomes a miss, which an offline phone’s earlier arrival disproves', async () => {
+  const road = await onTheRoad(server, [{ window: windowOf(-60, 5) }]);
+  await road.seeAt(DEPOT, 0);
+  expect(statesOf(await watch(road))).toEqual(['window_at_risk open']);
+  expect(statesOf(await watch(road, 10))).toEqual(['window_at_risk closed', 'window_missed open']);
+
+  await road.driver.tap(road.stops[0]);
+  expect(statesOf(await watch(road, 11))).toEqual([
+    'window_at_risk closed',
+    'window_missed closed',
+  ]);
+});
+
+test('a long wait grows, is raised once though an operator closes it, and ends with the note', async () => {
+  const road = await onTheRoad(server);
+  await road.driver.tap(road.stops[0], { at: minutesFromNow(-59.5) });
+  expect(await watch(road, -1)).toEqual([]);
+  const [wait] = await watch(road, 1);
+  expect(wait).toMatchObject({
+    kind: 'long_wait',
+    figure: '61',
+    context: { arrivalSource: 'tap' },
+  });
+
+  await road.admin.call(closeDeviation, { params: wait, body: { comment: 'Called the dock' } });
+  expect(await watch(road, 100)).toMatchObject([{ figure: '160', context: { endedAt: null } }]);
+
+  await road.driver.note(road.stops[0]);
+  expect(await watch(road, 101)).toMatchObject([
+    { figure: '160', closedBy: road.admin.id, context: { endedAt: expect.any(String) } },
+  ]);
+});
+
+test('a late start names the vehicle’s driver, and closes at the start or the cancellation', async () => {
+  const carrier = await createCarrier(server);
+  const planned = (minutes, fields) =>
+    carrier.addTrip({ plannedStart: minutesFromNow(minutes), ...fields });
+  const [started, cancelled] = [await planned(-45), await planned(-45, { driverId: null })];
+  await Promise.all([planned(-20), planned(-3000)]);
+
+  const late = { kind: 'late_start', figure: '46', driverId: carrier.driver.id, closedAt: null };
+  expect(await watch(carrier)).toMatchObject([late, late]);
+
+  await carrier.driver.start(started);
+  await carrier.changeTrip(cancelled, { status: 'cancelled' });
+  expect(statesOf(await watch(carrier))).toEqual(['late_start closed', 'late_start closed']);
+});

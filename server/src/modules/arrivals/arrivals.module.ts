@@ -1,0 +1,17 @@
+import { getTripSituation } from '@haulnote/contract/arrivals/arrival.route';
+import { handle, type ServerModule } from '../../core/module';
+import { learnPaces } from './pace.service';
+import { loadSituation } from './situations.query';
+import { watchTiming } from './timing-watch.service';
+
+export const arrivalsModule: ServerModule = {
+  endpoints: [
+    handle(getTripSituation, async ({ actor, params }, { db }) => ({
+      situation: await loadSituation(db, actor.companyId, params.id),
+    })),
+  ],
+  jobs: [
+    { name: 'watch_timing', cron: '* * * * *', run: services => watchTiming(services) },
+    { name: 'learn_paces', cron: '*/5 * * * *', run: learnPaces },
+  ],
+};

@@ -1,0 +1,2 @@
+export { timesOfNote } from './note-times.query';
+export { loadSituations, withExpectedTimes } from './situations.query';

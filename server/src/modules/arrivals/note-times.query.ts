@@ -1,0 +1,72 @@
+import {
+  arrivalOfNote,
+  type Arrival,
+  type TimedPoint,
+} from '@haulnote/contract/arrivals/arrival.rule';
+import { tappedArrivalOf, type TapHistory } from '@haulnote/contract/arrivals/tap.rule';
+import { createSiteCalendar, windowFor } from '@haulnote/contract/arrivals/window.rule';
+import type { ReceivingPeriod } from '@haulnote/contract/customers/site.schema';
+import type { NewNote } from '@haulnote/contract/deliveries/note.schema';
+import { sql } from 'kysely';
+import type { Transaction } from '../../core/transaction';
+import { asInstant, type RevisionRow } from '../stops';
+import { TAP_HISTORY } from '../trips';
+
+interface VisitFacts {
+  setOutAt: string | null;
+  points: TimedPoint[];
+  history: TapHistory | null;
+  hours: ReceivingPeriod[] | null;
+  timeZone: string;
+}
+
+// Points are read as the phone dated them, so that a wrong clock cannot stretch the time at the stop.
+const loadVisitFacts = async (
+  { db, actor }: Transaction,
+  tripId: string,
+  siteId: string,
+  savedAt: string,
+): Promise<VisitFacts> => {
+  const isTheirs = sql`trip_id = trips.id and driver_id = ${actor.id}`;
+  const { rows } = await sql<VisitFacts>`
+    select set_out_at, case when driver_id = ${actor.id} then ${TAP_HISTORY} end as history,
+      to_json(array(
+        select json_build_object('at', ${asInstant('phone_at')}, 'lat', lat, 'lng', lng) from location_points
+        where ${isTheirs} and phone_at > set_out_at and phone_at <= ${savedAt} order by phone_at
+      )) as points,
+      (select receiving_hours from sites where id = ${siteId}) as hours,
+      (select time_zone from companies where id = trips.company_id)
+    from trips, lateral (
+      select coalesce(max(created_at), trips.started_at) as set_out_at from delivery_notes
+      where ${isTheirs} and created_at <= ${savedAt}
+    ) previous
+    where id = ${tripId}`.execute(db);
+  return rows[0] as VisitFacts;
+};
+
+/** The arrival and the deadline that a new note keeps for good. */
+export const timesOfNote = async (
+  tx: Transaction,
+  tripId: string,
+  note: NewNote,
+  revision: RevisionRow,
+): Promise<Partial<Arrival> & { dueAt: string | null }> => {
+  const { createdAt, deliveryId } = note;
+  const facts = await loadVisitFacts(tx, tripId, revision.siteId, createdAt);
+  const { history, hours, timeZone } = facts;
+
+  const tap = history && tappedArrivalOf(history);
+  const told: NewNote =
+    !note.arrivedAt && tap?.deliveryId === deliveryId
+      ? { ...note, arrivedAt: tap.at, arrivalSource: 'tap' }
+      : note;
+  const arrival = arrivalOfNote(told, { ...facts, pin: revision });
+
+  const siteWindows = hours ? createSiteCalendar(createdAt, timeZone)(hours) : [];
+  const siteWindow = windowFor(siteWindows, Date.parse(arrival?.arrivedAt ?? createdAt));
+  return {
+    arrivedAt: arrival?.arrivedAt,
+    arrivalSource: arrival?.arrivalSource,
+    dueAt: revision.windowTo ?? siteWindow?.to ?? null,
+  };
+};
