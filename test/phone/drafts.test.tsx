@@ -61,7 +61,10 @@ test('drafts whose trip went to another driver are saved and sent after a sign-o
     expect(server.readTrip(trip)).toMatchObject({
       deliveries: [{ notes: [{ ...late, signatureKey: expect.any(String) }] }, {}],
       expenses: [{ ...late, category: 'toll' }],
-      journeyEvents: [{ ...late, type: 'waiting' }],
+      journeyEvents: [
+        { flag: null, type: 'driving_start' },
+        { ...late, type: 'waiting' },
+      ],
     }),
   );
   expect(notesOn(server, trip)[0].createdAt < reassignedAt).toBe(true);
