@@ -5,6 +5,7 @@ export default {
   board: ['accounts', 'map', 'trips'],
   chat: ['accounts', 'media'],
   closing: ['trips'],
+  corrections: ['accounts', 'media', 'stops'],
   customers: ['map'],
   deliveries: ['accounts', 'customers', 'stops', 'trips'],
   deviations: ['accounts', 'map', 'media', 'proof', 'stops', 'trips'],

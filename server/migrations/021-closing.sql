@@ -72,7 +72,8 @@ begin
   select old.company_id, old.trip_id, old.id, invoice_id, old.shown_revision,
     case new.return_reason when 'handed_back' then 'handed_back' else 'taken_off' end
   from trips, stop_invoices
-  where trips.id = old.trip_id and status = 'in_progress' and delivery_id = old.id and is_shown
+  where trips.id = old.trip_id and started_at is not null and status in ('available', 'in_progress')
+    and delivery_id = old.id and is_shown
     -- A stop that the office both added and took off on the road was never loaded.
     and (new.return_reason = 'handed_back' or not exists (
       select from events

@@ -8,6 +8,7 @@ import { boardModule } from './modules/board/board.module';
 import { chatModule } from './modules/chat/chat.module';
 import { closingModule } from './modules/closing/closing.module';
 import { companyModule } from './modules/company/company.module';
+import { correctionsModule } from './modules/corrections/corrections.module';
 import { customersModule } from './modules/customers/customers.module';
 import { deviationsModule } from './modules/deviations/deviations.module';
 import { driverTripsModule } from './modules/driver-trips/driver-trips.module';
@@ -43,6 +44,7 @@ export const MODULES: readonly ServerModule[] = [
   chatModule,
   closingModule,
   companyModule,
+  correctionsModule,
   customersModule,
   shippersModule,
   deviationsModule,

@@ -27,6 +27,7 @@ import { SyncStatusScreen } from '../modules/sync/screens/sync-status/sync-statu
 import { HoursDayScreen } from '../modules/timesheets/screens/day/day.screen';
 import { HoursScreen } from '../modules/timesheets/screens/hours/hours.screen';
 import { OdometerScreen } from '../modules/trips/screens/odometer/odometer.screen';
+import { StartCorrectionScreen } from '../modules/trips/screens/start-correction/start-correction.screen';
 import { ScannerScreen } from '../modules/trips/screens/scanner/scanner.screen';
 import { TripDetailScreen } from '../modules/trips/screens/trip-detail/trip-detail.screen';
 import { TripAsideContext } from '../modules/trips/trip-aside.context';
@@ -100,6 +101,7 @@ export const MainNavigator = (): ReactNode => {
             {/* No swipe closes a form: a signature's stroke would look like one. */}
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
               <Stack.Screen name="Odometer" component={OdometerScreen} />
+              <Stack.Screen name="StartCorrection" component={StartCorrectionScreen} />
               <Stack.Screen name="NoteForm" component={NoteFormScreen} />
               <Stack.Screen name="NoteAddition" component={NoteAdditionScreen} />
               <Stack.Screen name="ResendLink" component={ResendLinkScreen} />

@@ -20,6 +20,7 @@ export type Routes = {
   Trips: NavigatorScreenParams<TabRoutes> | undefined;
   TripDetail: OfTrip & { justRecorded?: string };
   Odometer: RecordFormParams & { step: 'start' | 'end' };
+  StartCorrection: OfTrip;
   DeliveryDetail: OfTrip & { deliveryId: string };
   NoteForm: RecordFormParams & { deliveryId: string; isAttempt?: boolean; draftId?: string };
   NoteAddition: OfTrip & { noteId: string };

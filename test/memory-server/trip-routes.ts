@@ -1,5 +1,6 @@
 import { createStopTap } from '@haulnote/contract/arrivals/arrival.route';
 import { DONE } from '@haulnote/contract/core/value.schema';
+import { correctStart } from '@haulnote/contract/corrections/correction.route';
 import {
   addToNote,
   createNote,
@@ -133,6 +134,11 @@ export const tripRoutes = state => {
       }
       changeTrip(trip, { status: 'in_progress', driverId, startedAt: at, startOdometer: odometer });
     }),
+    record(
+      correctStart,
+      isNamed,
+      (trip, { flag, odometer }) => flag || changeTrip(trip, { startOdometer: odometer }),
+    ),
     record(endTrip, isNamed, (trip, { flag, at, odometer }) => {
       if (flag) return;
       refuseProblems(checkEndOdometer(trip.startOdometer, odometer));

@@ -16,6 +16,9 @@ const stamp = () => ({ at: now(), lat: -22.913, lng: -42.813 });
 export const startItem = (trip, fields = {}) =>
   item('start', trip, { odometer: 12_000, ...stamp(), ...fields });
 
+export const startCorrectionItem = (trip, odometer: number) =>
+  item('start_correction', trip, { odometer, at: now() });
+
 export const endItem = (trip, fields = {}) =>
   item('end', trip, {
     odometer: 12_080,

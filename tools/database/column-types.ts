@@ -31,6 +31,7 @@ export const COLUMN_TYPES: Record<string, string> = {
     "Note['acceptanceStatus']",
   ),
   'delivery_notes.arrival_source': contract('arrivals/arrival.schema', 'ArrivalSource'),
+  'delivery_notes.entered_by_office': contract('corrections/correction.schema', 'OfficeEntry'),
   'delivery_notes.flag': contract('trips/record.schema', 'NoteFlag'),
   'delivery_notes.invoices': contract('deliveries/note.schema', 'NoteInvoice[]'),
   'delivery_notes.items': contract('deliveries/note.schema', "Note['items']"),
@@ -53,6 +54,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'journey_events.correction': contract('journey/journey.schema', 'Correction'),
   'journey_events.flag': contract('trips/record.schema', 'LateFlag'),
   'journey_events.type': contract('journey/journey.schema', "JourneyEvent['type']"),
+  'note_additions.entered_by_office': contract('corrections/correction.schema', 'OfficeEntry'),
   'note_additions.kind': contract('deliveries/note.schema', 'AdditionKind'),
   'note_standings.former_flag': contract('trips/record.schema', 'NoteFlag'),
   'occurrence_types.group': contract('deliveries/note.schema', 'OccurrenceGroup'),
@@ -69,5 +71,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'stop_revisions.invoices': `(Required<${contract('deliveries/revision.schema', 'RevisionInvoice')}> & { shipperId: string | null })[]`,
   'stop_taps.flag': contract('trips/record.schema', 'NoteFlag'),
   'stop_taps.type': contract('arrivals/arrival.schema', 'StopTapType'),
+  'trip_corrections.kind': contract('corrections/correction.schema', "TripCorrection['kind']"),
+  'trip_corrections.step': contract('corrections/correction.schema', 'TripStep'),
   'trips.status': contract('trips/trip.schema', 'TripStatus'),
 };

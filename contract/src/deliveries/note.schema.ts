@@ -12,6 +12,7 @@ import {
   Quantity,
   text,
 } from '../core/value.schema';
+import { OfficeEntry } from '../corrections/correction.schema';
 import { StorageKey } from '../media/media.route';
 import { NOTE_FLAGS, recordEntries } from '../trips/record.schema';
 import { StopRevision } from './revision.schema';
@@ -123,6 +124,7 @@ export const NoteAddition = v.object({
   authorId: v.string(),
   authorName: v.string(),
   createdAt: v.string(),
+  enteredByOffice: v.nullish(OfficeEntry),
   /** Null while it is only on the phone. */
   receivedAt: NullableString,
 });
@@ -174,6 +176,8 @@ export const Note = v.object({
   /** In the order that they arrived. */
   additions: v.optional(v.array(NoteAddition), []),
   madeToStand: v.nullish(MadeToStand, null),
+  /** Set on a note that an operator recorded for the driver. It has no signature or place. */
+  enteredByOffice: v.nullish(OfficeEntry),
   /** As they were named when the note arrived. */
   driverName: v.nullish(v.string(), null),
   tripCode: v.nullish(v.string(), null),

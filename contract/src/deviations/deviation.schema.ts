@@ -40,6 +40,7 @@ export type DeviationKind = (typeof DEVIATION_KINDS)[number];
 const DEVIATION_SUBJECTS = [
   'start',
   'end',
+  'odometer',
   'note',
   'journey_event',
   'expense',

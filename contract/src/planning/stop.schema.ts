@@ -72,6 +72,7 @@ export const StopSummary = v.object({
   occurrenceLabel: NullableString,
   receiverName: NullableString,
   receiverDoc: NullableString,
+  isEnteredByOffice: v.optional(v.boolean()),
 });
 export type StopSummary = v.InferOutput<typeof StopSummary>;
 

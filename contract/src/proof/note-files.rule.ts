@@ -11,7 +11,7 @@ export interface NoteFile {
   /** The invoices whose stubs it shows. */
   invoiceIds?: readonly string[];
   /** Set on one that was added after the note was saved. */
-  added?: Pick<NoteAddition, 'authorName' | 'createdAt'>;
+  added?: Pick<NoteAddition, 'authorName' | 'createdAt' | 'enteredByOffice'>;
 }
 
 /** Every file of a note, with those that were added later at the end. */
@@ -24,8 +24,13 @@ export const filesOfNote = (note: Note): NoteFile[] => {
   }
   for (const { kind, storageKey, name } of attachments)
     files.push({ role: kind, storageKey, name });
-  for (const { kind, storageKey, invoiceIds, authorName, createdAt } of additions)
-    files.push({ role: kind, storageKey, invoiceIds, added: { authorName, createdAt } });
+  for (const { kind, storageKey, invoiceIds, authorName, createdAt, enteredByOffice } of additions)
+    files.push({
+      role: kind,
+      storageKey,
+      invoiceIds,
+      added: { authorName, createdAt, enteredByOffice },
+    });
   return files;
 };
 

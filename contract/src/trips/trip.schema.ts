@@ -11,6 +11,7 @@ import {
   Odometer,
   placeEntries,
 } from '../core/value.schema';
+import { TripCorrection } from '../corrections/correction.schema';
 import { Delivery } from '../deliveries/delivery.schema';
 import { Advance, Expense, Payment } from '../expenses/expense.schema';
 import { JourneyEvent } from '../journey/journey.schema';
@@ -38,6 +39,9 @@ export const TripSummary = v.object({
   endOdometer: NullableNumber,
   deliveryCount: v.number(),
   resolvedCount: v.number(),
+  /** The stops that left it once it was on the road. `deliveryCount` leaves them out. */
+  departedCount: v.optional(v.number()),
+  isEndedByOffice: v.optional(v.boolean()),
 });
 export type TripSummary = v.InferOutput<typeof TripSummary>;
 
@@ -48,6 +52,8 @@ export const Trip = v.object({
   endLat: NullableNumber,
   endLng: NullableNumber,
   vehicle: Vehicle,
+  /** Oldest first. */
+  corrections: v.optional(v.array(TripCorrection)),
   deliveries: v.array(Delivery),
   /** In the order of saving. */
   stopTaps: v.optional(v.array(StopTap)),

@@ -1,5 +1,6 @@
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
 import type { NoteFile } from '@haulnote/contract/proof/note-files.rule';
+import { withReason } from '../corrections/correction-wording.util';
 import type { Format } from '../text/format';
 import type { TranslateOf } from '../text/translate';
 import type { proofText } from './proof.locales';
@@ -30,14 +31,19 @@ export const labelFiles = <File extends NoteFile>(
       .join(', ');
     return numbers ? t('stubOf', { numbers }) : (file.name ?? t(file.role));
   };
+  const originOf = ({
+    authorName,
+    createdAt,
+    enteredByOffice,
+  }: Required<NoteFile>['added']): string => {
+    const values = { author: authorName, at: format.timestamp(createdAt) };
+    return enteredByOffice
+      ? withReason(t('officeEntry', values), enteredByOffice.reason)
+      : t('addedLater', values);
+  };
   return files.map(file => ({
     ...file,
     label: labelOf(file),
-    addedLater:
-      file.added &&
-      t('addedLater', {
-        author: file.added.authorName,
-        at: format.timestamp(file.added.createdAt),
-      }),
+    addedLater: file.added && originOf(file.added),
   }));
 };

@@ -1,4 +1,5 @@
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
+import { withReason } from '../corrections/correction-wording.util';
 import type { ProofWords } from './file-labels.util';
 
 /** Says that a note is not about its stop's newest revision. */
@@ -17,6 +18,15 @@ export const standingRemarkOf = (
 ): string | null => {
   if (!madeToStand) return null;
   const { authorName: author, at, reason } = madeToStand;
-  const decision = t('madeToStand', { author, at: format.timestamp(at) });
-  return reason ? `${decision} “${reason}”` : decision;
+  return withReason(t('madeToStand', { author, at: format.timestamp(at) }), reason);
+};
+
+/** Says who in the office entered a note, when and why. */
+export const officeRemarkOf = (
+  { enteredByOffice, receivedAt }: Pick<Note, 'enteredByOffice' | 'receivedAt'>,
+  { t, format }: ProofWords,
+): string | null => {
+  if (!enteredByOffice || !receivedAt) return null;
+  const { authorName: author, reason } = enteredByOffice;
+  return withReason(t('officeEntry', { author, at: format.timestamp(receivedAt) }), reason);
 };

@@ -39,6 +39,7 @@ export const proofText = defineText('proof', {
     stub: 'Signed stub',
     stubOf: 'Signed stub of {{numbers}}',
     addedLater: 'Added later by {{author}}, {{at}}',
+    officeEntry: 'Entered by the office ({{author}}) on {{at}}.',
     stubWithheld:
       'This stub was photographed together with another shipper’s, so the photo is not printed. The carrier keeps it.',
     stubShared: 'Without its stub: the photo shows another shipper’s too.',
@@ -101,6 +102,7 @@ export const proofText = defineText('proof', {
     stub: 'Canhoto assinado',
     stubOf: 'Canhoto assinado de {{numbers}}',
     addedLater: 'Adicionado depois por {{author}}, {{at}}',
+    officeEntry: 'Lançado pelo escritório ({{author}}) em {{at}}.',
     stubWithheld:
       'Este canhoto foi fotografado junto com o de outro embarcador, por isso a foto não é impressa. A transportadora a mantém guardada.',
     stubShared: 'Sem o canhoto: a foto também mostra o de outro embarcador.',
@@ -163,6 +165,7 @@ export const proofText = defineText('proof', {
     stub: 'Talón firmado',
     stubOf: 'Talón firmado de {{numbers}}',
     addedLater: 'Añadido después por {{author}}, {{at}}',
+    officeEntry: 'Ingresado por la oficina ({{author}}) el {{at}}.',
     stubWithheld:
       'Este talón se fotografió junto con el de otro remitente, por lo que la foto no se imprime. El transportista la conserva.',
     stubShared: 'Sin su talón: la foto también muestra el de otro remitente.',

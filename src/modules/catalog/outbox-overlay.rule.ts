@@ -38,6 +38,7 @@ export const tripWithOutbox = (
   return {
     ...shown,
     deliveryCount: shown.deliveries.length,
+    departedCount: (trip.departedCount ?? 0) + trip.deliveries.length - shown.deliveries.length,
     resolvedCount: shown.deliveries.filter(isResolved).length,
   };
 };

@@ -1,6 +1,9 @@
 import { TripStart } from '@haulnote/contract/trips/trip.schema';
 import type { SimulatedKind } from '../record-kinds';
 
+const originalReadingOf = ({ corrections = [], startOdometer }) =>
+  corrections.find(({ kind }) => kind === 'corrected')?.formerOdometer ?? startOdometer;
+
 export const kind: SimulatedKind = {
   name: 'start',
   schema: TripStart,
@@ -18,7 +21,7 @@ export const kind: SimulatedKind = {
         tripId: trip.id,
         driverId: trip.firstDriverId,
         at: trip.startedAt,
-        odometer: trip.startOdometer,
+        odometer: originalReadingOf(trip),
         lat: trip.startLat,
         lng: trip.startLng,
         wasPostponed: deviations.some(

@@ -1,9 +1,11 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import type { TripDetails } from '@haulnote/contract/planning/company-trip.schema';
 import type { TextBundle } from '@haulnote/presentation/text/translate';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { IconType } from 'react-icons';
 import type { RouteObject } from 'react-router';
+import type { ApiForm } from './forms/api-form.hook';
 
 export const NAV_SECTIONS = ['operations', 'records', 'company'] as const;
 
@@ -28,6 +30,9 @@ export interface Slots {
   tripListActions: object;
   tripActions: { trip: Trip };
   tripWarnings: { trip: Trip };
+  tripCorrections: { trip: Trip };
+  /** A trip's code, driver, vehicle and planned start, in another module's form. */
+  tripFields: { form: ApiForm<TripDetails>; status: Trip['status'] };
   /** The trip page's side column, in this order. */
   tripTrack: { trip: Trip };
   tripDeviations: { trip: Trip };

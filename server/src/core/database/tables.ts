@@ -221,6 +221,11 @@ export interface DeliveryNotesTable {
   distanceMetres: number | null;
   driverId: string;
   dueAt: string | null;
+  enteredByOffice: ColumnType<
+    import('@haulnote/contract/corrections/correction.schema').OfficeEntry | null,
+    string | null,
+    string | null
+  >;
   flag: import('@haulnote/contract/trips/record.schema').NoteFlag | null;
   id: string;
   invoices: ColumnType<
@@ -447,6 +452,11 @@ export interface NoteAdditionsTable {
   authorName: string;
   companyId: string;
   createdAt: string;
+  enteredByOffice: ColumnType<
+    import('@haulnote/contract/corrections/correction.schema').OfficeEntry | null,
+    string | null,
+    string | null
+  >;
   id: string;
   invoiceIds: Generated<string[]>;
   kind: import('@haulnote/contract/deliveries/note.schema').AdditionKind;
@@ -656,6 +666,23 @@ export interface SyncReportsTable {
   reportedAt: Generated<string>;
 }
 
+export interface TripCorrectionsTable {
+  at: string;
+  authorId: string;
+  authorName: string;
+  companyId: string;
+  formerOdometer: number | null;
+  id: Generated<string>;
+  kind: import('@haulnote/contract/corrections/correction.schema').TripCorrection['kind'];
+  lat: number | null;
+  lng: number | null;
+  odometer: number;
+  reason: string | null;
+  receivedAt: Generated<string>;
+  step: import('@haulnote/contract/corrections/correction.schema').TripStep;
+  tripId: string;
+}
+
 export interface TripLossesTable {
   at: Generated<string>;
   companyId: string;
@@ -778,6 +805,7 @@ export interface Tables {
   stopSources: StopSourcesTable;
   stopTaps: StopTapsTable;
   syncReports: SyncReportsTable;
+  tripCorrections: TripCorrectionsTable;
   tripLosses: TripLossesTable;
   tripPositions: TripPositionsTable;
   trips: TripsTable;

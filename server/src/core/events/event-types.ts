@@ -15,9 +15,13 @@ interface Consequences {
 const AUDITED_TYPES = {
   'trip.created': { changesTrips: true },
   'trip.updated': { changesTrips: true },
+  'trip.corrected': { changesTrips: true },
+  'trip.ended': { changesTrips: true },
   'trip.reassigned': { changesTrips: true },
   'trip.cancelled': { changesTrips: true, topics: ['returned-stops'] },
   'stop.created': { changesTrips: true },
+  'stop.entered': { changesTrips: true, topics: ['returned-stops'] },
+  'stop.stub_attached': { changesTrips: true },
   'stop.updated': { changesTrips: true, topics: ['returned-stops'] },
   'stop.moved': { changesTrips: true, topics: ['returned-stops'] },
   'stop.removed': { changesTrips: true, topics: ['returned-stops'] },
@@ -74,6 +78,7 @@ const UNAUDITED_TYPES = {
   // What drivers record. One that arrived too late to take effect has its flag in `changes`.
   'start.recorded': { changesTrips: true },
   'end.recorded': { changesTrips: true },
+  'odometer.recorded': { changesTrips: true },
   'note.recorded': { changesTrips: true },
   'hand_back.recorded': { changesTrips: true },
   'journey_event.recorded': { changesTrips: true },
@@ -101,6 +106,7 @@ const UNAUDITED_TYPES = {
   'site.pin_learned': { topics: ['customers'] },
   'company.shippers_planned': { topics: ['shippers'] },
 
+  'vehicle.odometer_changed': { changesTrips: true, topics: ['vehicles'] },
   'deviation.raised': { topics: ['deviations'] },
   'deviation.revised': { topics: ['deviations'] },
   'conversation.message_sent': { topics: ['conversations', conversationTopic] },

@@ -45,7 +45,7 @@ export const closeLateDeviation = async (
     .selectFrom('deviations')
     .select('id')
     .where('subjectId', '=', subjectId)
-    .where('kind', 'in', LATE_NOTE_FLAGS)
+    .where('kind', 'in', [...LATE_NOTE_FLAGS, 'duplicate_note'])
     .where('closedAt', 'is', null)
     .forNoKeyUpdate()
     .executeTakeFirst();

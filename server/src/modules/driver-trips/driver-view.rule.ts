@@ -27,6 +27,7 @@ export const driverViewOfTrip = (trip: Trip, driverId: string): Trip => {
   const isOwn = (record: { driverId: string }): boolean => record.driverId === driverId;
   const shown: Nested<Trip> = {
     vehicle: trip.vehicle,
+    corrections: trip.corrections,
     deliveries: trip.deliveries.map(driverViewOfStop),
     stopTaps: trip.stopTaps?.filter(isOwn),
     journeyEvents: trip.journeyEvents.filter(isOwn),

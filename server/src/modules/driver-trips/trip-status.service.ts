@@ -13,6 +13,7 @@ import {
   type DriverTransaction,
   type LockedDriverTrip,
 } from '../driver-records';
+import { hasOfficeStoodIn, keepSecondReading } from './lost-phone.service';
 import { returnPendingStops } from './pending-stops.service';
 
 const recordOf = (
@@ -58,7 +59,10 @@ export const recordStart = async (
   const trip = await lockDriverTrip(tx, id);
   const record = recordOf('start', trip, start);
   if (trip.lateFlag) return refuseLate(tx, record);
-  if (trip.status !== 'available') throw new ApiError('trip_already_started');
+  if (trip.status !== 'available') {
+    if (await hasOfficeStoodIn(tx, id)) return keepSecondReading(tx, trip, 'start', start);
+    throw new ApiError('trip_already_started');
+  }
 
   await tx.db
     .updateTable('trips')
@@ -101,7 +105,10 @@ export const recordEnd = async (
   const record = recordOf('end', trip, end);
   if (trip.lateFlag) return refuseLate(tx, record);
   if (trip.status === 'available') throw new ApiError('trip_not_started');
-  if (trip.status !== 'in_progress') throw new ApiError('trip_already_finished');
+  if (trip.status !== 'in_progress') {
+    if (await hasOfficeStoodIn(tx, id)) return keepSecondReading(tx, trip, 'end', end);
+    throw new ApiError('trip_already_finished');
+  }
   refuseProblems(checkEndOdometer(trip.startOdometer ?? 0, end.odometer));
   await returnPendingStops(tx, record, end.knownDeliveryIds);
 

@@ -16,7 +16,7 @@ export type OccurrenceOf = (
 ) => Pick<OccurrenceType, 'label' | 'requiresPhoto'> | null;
 
 /** A field of each element of one of the note's lists, by its path. */
-const byPath = <Field extends string>(
+export const byPath = <Field extends string>(
   list: string,
   elements: readonly Record<Field, string | null>[] = [],
   field: Field,
@@ -25,9 +25,9 @@ const byPath = <Field extends string>(
     elements.map((element, index) => [`${list}.${index}.${field}`, element[field]]),
   );
 
-const findOccurrences = async (
+export const findOccurrences = async (
   { db, companyId }: Transaction,
-  note: NewNote,
+  note: Pick<NewNote, 'occurrenceCode' | 'invoices'>,
   tripCreatedAt: string,
 ): Promise<OccurrenceOf> => {
   const codes = {

@@ -14,13 +14,14 @@ import {
 } from '../driver-records';
 import { checkDrivingTimeSoon } from '../journey';
 import { loadRevisions, refreshInvoiceResults, resolveStop, type RevisionRow } from '../stops';
-import { lockDriverStop, type LockedDriverStop } from './lock-driver-stop.service';
+import type { LockedTrip } from '../trips';
+import { lockDriverStop } from './lock-driver-stop.service';
 import { checkNewNote } from './note-check.service';
 import { findSeenRevision } from './seen-revision.rule';
 
 /** Kept with the note, so that a later change to the company, a driver or a vehicle rewrites no proof. */
-const namesAt = (
-  { trip }: LockedDriverStop,
+export const namesAt = (
+  { trip }: { trip: LockedTrip },
   { name, taxId }: RevisionRow,
   driverId: string,
 ): Expression<string> => sql`(

@@ -1,4 +1,6 @@
-export { lockStops } from './lock-stops.service';
-export { refuseClosed } from './refusals';
-export { IS_RETURNED } from './stop.query';
+export { bringBack, refuseUnseenLateNotes, standNote } from './late-note.service';
+export { lockStops, type LockedStop } from './lock-stops.service';
+export { refuseClosed, refuseResolved, stopChanged } from './refusals';
+export { relocateStops } from './stop-move.service';
+export { IS_RETURNED, loadStop } from './stop.query';
 export { planTrip } from './trip-plan.service';

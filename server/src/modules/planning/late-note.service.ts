@@ -1,5 +1,6 @@
 import { isLateNote } from '@haulnote/contract/deliveries/delivery.rule';
 import type { StopMove } from '@haulnote/contract/planning/stop.schema';
+import type { NoteFlag } from '@haulnote/contract/trips/record.schema';
 import { sql } from 'kysely';
 import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
@@ -21,7 +22,11 @@ export const refuseUnseenLateNotes = async (
 };
 
 /** A stop belongs to the trip that delivered it, even one that has finished or was cancelled. */
-const bringBack = async (tx: Transaction, stop: LockedStop, tripId: string): Promise<void> => {
+export const bringBack = async (
+  tx: Transaction,
+  stop: LockedStop,
+  tripId: string,
+): Promise<void> => {
   const { id, trip: source } = stop;
   const { next } = await tx.db
     .selectFrom('deliveries')
@@ -38,7 +43,7 @@ export const letNoteStand = async (
   id: string,
   { noteId, reason }: { noteId: string; reason: string },
 ): Promise<void> => {
-  const { db, actor, companyId } = tx;
+  const { db, companyId } = tx;
   const noteRow = db
     .selectFrom('deliveryNotes')
     .where(eb => eb.and({ companyId, id: noteId, deliveryId: id }));
@@ -49,7 +54,18 @@ export const letNoteStand = async (
   if (!flag && outcome !== 'attempted') return;
   refuseResolved(stop);
   if (!flag || !isLateNote({ flag, outcome })) throw stopChanged();
+  await standNote(tx, stop, { id: noteId, tripId, flag }, reason);
+};
 
+/** Resolves a locked, pending stop by one of its flagged notes. */
+export const standNote = async (
+  tx: Transaction,
+  stop: LockedStop,
+  { id: noteId, tripId, flag }: { id: string; tripId: string; flag: NoteFlag },
+  reason: string,
+): Promise<void> => {
+  const { db, actor, companyId } = tx;
+  const { id } = stop;
   const authorName = db.selectFrom('accounts').select('name').where('id', '=', actor.id);
   await db
     .insertInto('noteStandings')

@@ -1,4 +1,5 @@
 import { shortInvoicesOf } from '@haulnote/presentation/planning/short-invoices.util';
+import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { stageOfSummary } from '@haulnote/contract/planning/stop.rule';
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
@@ -10,10 +11,12 @@ import type { ExportColumn } from '../exports';
 export const stopColumns = (language: Language): ExportColumn<StopSummary>[] => {
   const t = translator(stopText, language);
   const term = translator(termText, language);
+  const byOffice = translator(correctionText, language)('byOffice');
   const statusOf = (stop: StopSummary): string => {
     const { returnReason, lateOutcome } = stop;
     const whereabouts = returnReason && t(`returned.${returnReason}`);
     const stage = term(`status.${stageOfSummary(stop)}`);
+    if (stop.isEnteredByOffice) return `${stage} · ${byOffice}`;
     if (!lateOutcome) return whereabouts ?? stage;
     return [stage, term(`status.${lateOutcome}`), whereabouts].filter(Boolean).join(' · ');
   };

@@ -1,9 +1,23 @@
+import type { OfficeEntry } from '@haulnote/contract/corrections/correction.schema';
 import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
 import type { ProofFile, Visit } from './proof.interface';
 
+/** The office's reasons are the carrier's own business, and may name other shippers. */
+const withoutReason = <Entered extends { enteredByOffice?: OfficeEntry | null }>(
+  entered: Entered,
+): Entered => ({
+  ...entered,
+  enteredByOffice: entered.enteredByOffice && { ...entered.enteredByOffice, reason: '' },
+});
+
 /** What a visit may tell the shipper of one invoice, or nothing if the invoice was not part of it. */
 export const visitOfInvoice = (visit: Visit, invoiceId: string): Visit | undefined => {
-  const { note, invoices, files } = visit;
+  const { invoices } = visit;
+  const note = withoutReason(visit.note);
+  const files = visit.files.map(file => ({
+    ...file,
+    added: file.added && withoutReason(file.added),
+  }));
   const invoice = invoices.find(({ id }) => id === invoiceId);
   if (!invoice) return undefined;
 

@@ -23,7 +23,7 @@ const ATTACHMENTS = sql<Attachment[]>`to_json(array(
 
 const ADDITIONS = sql<NoteAddition[]>`to_json(array(
   select json_build_object('id', id, 'kind', kind, 'storageKey', storage_key, 'invoiceIds', invoice_ids,
-    'authorId', author_id, 'authorName', author_name,
+    'authorId', author_id, 'authorName', author_name, 'enteredByOffice', note_additions.entered_by_office,
     'createdAt', ${asInstant('createdAt')}, 'receivedAt', ${asInstant('receivedAt')})
   from note_additions where note_id = delivery_notes.id order by received_at
 ))`;
@@ -64,6 +64,7 @@ export const loadNotes = (
       'lng',
       'distanceMetres',
       'missedEdit',
+      'enteredByOffice',
       'revisionNumber',
       'isRevisionLost',
       'items',

@@ -76,6 +76,7 @@ export const loadStopSummaries = async (
             'occurrenceLabel',
             'receiverName',
             'receiverDoc',
+            'enteredByOffice',
           ])
           .whereRef('deliveryId', '=', 'deliveries.id')
           .where(({ or }) => or([IS_LATE_NOTE, IS_NOTE_OF_PRESENT_TRIP]))
@@ -104,6 +105,7 @@ export const loadStopSummaries = async (
       'note.occurrenceLabel',
       'note.receiverName',
       'note.receiverDoc',
+      sql<boolean>`note.entered_by_office is not null`.as('isEnteredByOffice'),
       sql<string | null>`(select name from accounts where id =
         case when deliveries.status = 'pending' and note.flag is null then trips.driver_id else note.driver_id end)`.as(
         'driverName',

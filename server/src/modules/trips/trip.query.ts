@@ -5,6 +5,7 @@ import { isAnyOf, type Database } from '../../core/database/database';
 import type { AccountsTable, Tables } from '../../core/database/tables';
 import { notFound } from '../../core/http/api-error';
 import { loadDeliveries } from '../stops';
+import { DEPARTED_COUNT, IS_ENDED_BY_OFFICE, loadCorrections } from './corrections.query';
 
 const RECORD_COLUMNS = ['id', 'tripId', 'driverId', 'flag', 'receivedAt'] as const;
 
@@ -61,6 +62,8 @@ export const selectTripSummaries = (
       sql<number>`(select count(*) from deliveries where trip_id = trips.id and status <> 'pending')`.as(
         'resolvedCount',
       ),
+      DEPARTED_COUNT.as('departedCount'),
+      IS_ENDED_BY_OFFICE.as('isEndedByOffice'),
     ])
     .where('trips.companyId', '=', companyId);
 
@@ -128,7 +131,8 @@ export const loadTrip = async (
 
   const stops = withFormerStops ? isOrWasOn(tripId) : sql<SqlBool>`deliveries.trip_id = ${tripId}`;
 
-  const [deliveries, stopTaps, journeyEvents, money] = await Promise.all([
+  const [corrections, deliveries, stopTaps, journeyEvents, money] = await Promise.all([
+    loadCorrections(db, tripId),
     loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
     db
       .selectFrom('stopTaps')
@@ -146,5 +150,5 @@ export const loadTrip = async (
     loadTripMoney(db, tripId),
   ]);
   const vehicle = { id: trip.vehicleId, plate: trip.vehiclePlate, model, capacityKg, lastOdometer };
-  return { ...trip, vehicle, deliveries, stopTaps, journeyEvents, ...money };
+  return { ...trip, vehicle, corrections, deliveries, stopTaps, journeyEvents, ...money };
 };

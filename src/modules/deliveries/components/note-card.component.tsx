@@ -1,5 +1,6 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Attachment, Note } from '@haulnote/contract/deliveries/note.schema';
+import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,6 +34,7 @@ export const NoteCard = ({ stop, note, onResend }: NoteCardProps): ReactNode => 
   const term = useText(termText);
   const ofChange = useText(stopChangeText);
   const ofStop = useText(stopScreenText);
+  const ofCorrection = useText(correctionText);
   const format = useFormat();
   const { media, device, driverId } = useWorkspace();
   // The server gives a driver only their own files.
@@ -58,6 +60,13 @@ export const NoteCard = ({ stop, note, onResend }: NoteCardProps): ReactNode => 
         {isOwn ? <SyncBadge recordId={note.id} /> : <Text variant="label">{note.driverName}</Text>}
         <Text variant="meta">{format.dateTime(note.createdAt)}</Text>
       </View>
+      {note.enteredByOffice && (
+        <Banner
+          tone="neutral"
+          icon="business-outline"
+          text={`${ofCorrection('byOffice')}: ${note.enteredByOffice.reason}`}
+        />
+      )}
       {note.flag && <Banner tone="occurrence" text={term(`flag.${note.flag}`)} />}
       {note.missedEdit && <Banner tone="neutral" text={ofChange('kept')} />}
       <NoteInvoices stop={stop} note={note} withStubs={isOwn} />

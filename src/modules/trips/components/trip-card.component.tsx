@@ -1,5 +1,6 @@
 import type { OrUnknown } from '@haulnote/contract/core/unknown-value';
 import type { TripStatus, TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -8,6 +9,7 @@ import { Card } from '../../../shared/ui/card.component';
 import { Icon, IconDisc, type IconName } from '../../../shared/ui/icon.component';
 import { ProgressBar } from '../../../shared/ui/progress-bar.component';
 import { Text } from '../../../shared/ui/text.component';
+import { useProgressWords } from '../hooks/progress-words.hook';
 import { TripMark } from '../notices/news-marks.component';
 import { tripsText } from '../trips.locales';
 import { StatusPill } from './status-pill.component';
@@ -22,10 +24,15 @@ const ICONS: Record<OrUnknown<TripStatus>, IconName> = {
 
 export const TripCard = ({ trip, onPress }: { trip: TripSummary; onPress(): void }): ReactNode => {
   const t = useText(tripsText);
+  const ofCorrection = useText(correctionText);
+  const progress = useProgressWords(trip);
   const format = useFormat();
-  const { status, deliveryCount, resolvedCount } = trip;
+  const { status, deliveryCount, resolvedCount, departedCount = 0 } = trip;
   return (
-    <Card onPress={onPress} tone={status === 'finished' ? 'done' : undefined}>
+    <Card
+      onPress={onPress}
+      tone={status === 'finished' && departedCount === 0 ? 'done' : undefined}
+    >
       <View style={layout.row}>
         <IconDisc
           name={ICONS[status]}
@@ -42,16 +49,15 @@ export const TripCard = ({ trip, onPress }: { trip: TripSummary; onPress(): void
             {trip.vehiclePlate} · {t('deliveries', { count: deliveryCount })}
           </Text>
           <Text variant="meta">{t('planned', { at: format.dateTime(trip.plannedStart) })}</Text>
+          {trip.isEndedByOffice && <Text variant="meta">{ofCorrection('endedByOffice')}</Text>}
         </View>
         <Icon name="chevron-forward" colour={palette.decorative} />
       </View>
       <TripMark tripId={trip.id} />
-      {status === 'in_progress' && (
+      {(status === 'in_progress' || departedCount > 0) && (
         <View style={layout.stack}>
-          <ProgressBar done={resolvedCount} total={deliveryCount} />
-          <Text variant="label">
-            {t('progress', { done: resolvedCount, total: deliveryCount })}
-          </Text>
+          <ProgressBar done={resolvedCount} total={deliveryCount + departedCount} />
+          <Text variant="label">{progress}</Text>
         </View>
       )}
     </Card>

@@ -1,6 +1,8 @@
 import { lateNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
-import type { ReactNode } from 'react';
+import { describeCorrection } from '@haulnote/presentation/corrections/correction-wording.util';
+import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space } from '../../../shared/theme';
@@ -18,12 +20,14 @@ const Fact = ({ icon, text }: { icon: IconName; text: string }): ReactNode => (
   </View>
 );
 
-export const TripProgress = ({ trip }: { trip: Trip }): ReactNode => {
+export const TripProgress = ({ trip, children }: PropsWithChildren<{ trip: Trip }>): ReactNode => {
   const t = useText(tripsText);
+  const ofCorrection = useText(correctionText);
   const format = useFormat();
   const {
     deliveryCount: total,
     resolvedCount: done,
+    departedCount = 0,
     vehicle,
     deliveries,
     startedAt,
@@ -38,7 +42,7 @@ export const TripProgress = ({ trip }: { trip: Trip }): ReactNode => {
 
   const headline = (): string => {
     if (trip.status === 'available') return t('deliveries', { count: total });
-    const isComplete = trip.status === 'in_progress' && done === total;
+    const isComplete = trip.status === 'in_progress' && done === total + departedCount;
     return isComplete ? t('allResolved') : t('progress', { done, total });
   };
 
@@ -50,8 +54,14 @@ export const TripProgress = ({ trip }: { trip: Trip }): ReactNode => {
         </Text>
         <StatusPill status={trip.status} />
       </View>
-      {startedAt ? <ProgressBar done={done} total={total} /> : null}
+      {startedAt ? <ProgressBar done={done} total={total + departedCount} /> : null}
       <View style={styles.facts}>
+        {departedCount > 0 && (
+          <Fact
+            icon="arrow-redo-outline"
+            text={ofCorrection('departed', { count: departedCount })}
+          />
+        )}
         {lateCount > 0 && (
           <Fact icon="return-up-back-outline" text={t('lateStops', { count: lateCount })} />
         )}
@@ -79,7 +89,15 @@ export const TripProgress = ({ trip }: { trip: Trip }): ReactNode => {
         {endedAt ? (
           <Fact icon="flag-outline" text={t('ended', reading(endedAt, trip.endOdometer))} />
         ) : null}
+        {trip.corrections?.map(correction => (
+          <Fact
+            key={correction.id}
+            icon="create-outline"
+            text={describeCorrection(correction, { t: ofCorrection, format })}
+          />
+        ))}
       </View>
+      {children}
     </Card>
   );
 };

@@ -1,8 +1,9 @@
-export { MoveDialog, type MoveKind } from './components/move-dialog.component';
-export { NoteCounts } from './components/note-detail.component';
+export { MoveDialog } from './components/move-dialog.component';
+export { NoteCounts, NoteDetail } from './components/note-detail.component';
 export { StopCard } from './components/stop-card.component';
 export { AddStopDialog } from './components/stop-dialogs.component';
 export { ReturnPill, StopPill, WhereaboutsLink } from './components/whereabouts.component';
+export type { MoveKind } from './hooks/move-form.hook';
 export { useShortInvoices } from './hooks/short-invoices.hook';
 export { useStopActions, type StopActions } from './hooks/stop-actions.hook';
 export { refusalText } from './refusal.locales';

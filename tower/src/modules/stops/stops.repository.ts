@@ -1,3 +1,4 @@
+import { moveStopsToNewTrip } from '@haulnote/contract/corrections/correction.route';
 import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
 import {
   addStop,
@@ -20,6 +21,7 @@ export const stopsRepository = {
   add: defineWrite(addStop),
   edit: defineWrite(editStop),
   move: defineWrite(moveStops),
+  moveToNewTrip: defineWrite(moveStopsToNewTrip),
   reorder: defineWrite(reorderStop),
   reopen: defineWrite(reopenStop),
   makeNoteStand: defineWrite(makeNoteStand),

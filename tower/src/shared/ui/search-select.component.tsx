@@ -9,7 +9,9 @@ import { describeError } from '../i18n/describe-error.util';
 import { useText } from '../i18n/text.hook';
 
 interface SearchSelectProps<Row> extends Omit<SelectProps, 'list'> {
-  list: Read<{ query: { q: string; status: 'active' } }, Page<Row>>;
+  list: Read<{ query: { q: string; status?: 'active' } }, Page<Row>>;
+  /** A filter needs them, since their records remain. */
+  withInactive?: boolean;
   one: Read<{ params: { id: string } }, Row>;
   toOption(row: Row): { value: string; label: string; hint: string };
 }
@@ -19,12 +21,13 @@ export const SearchSelect = <Row,>({
   list,
   one,
   toOption,
+  withInactive,
   ...props
 }: SearchSelectProps<Row>): ReactNode => {
   const common = useText(commonText);
   const [typed, setTyped] = useState('');
   const q = useSettledText(typed);
-  const found = useLiveQuery(list, { query: { q, status: 'active' } });
+  const found = useLiveQuery(list, { query: { q, status: withInactive ? undefined : 'active' } });
   const matches = found.data?.rows.map(toOption) ?? [];
 
   // The chosen one needs its label even when it is inactive or on another page.

@@ -2,7 +2,11 @@ import { standsByOffice } from '@haulnote/contract/acceptance/withheld-link.rule
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
 import { statusTones } from '@haulnote/presentation/look/state-tones';
-import { revisionRemarkOf, standingRemarkOf } from '@haulnote/presentation/proof/note-remarks.util';
+import {
+  officeRemarkOf,
+  revisionRemarkOf,
+  standingRemarkOf,
+} from '@haulnote/presentation/proof/note-remarks.util';
 import type { Visit } from '../proof.interface';
 import { band, facts, GAP, joined, paragraph, type Fact } from '../../../shared/paper.util';
 import { printSignature, type LoadedPicture } from './pictures.document';
@@ -53,6 +57,8 @@ const printFactsBesideSignature = (sheet: Sheet, all: Fact[], signature: LoadedP
 const printRemarks = (sheet: Sheet, { note }: Visit): void => {
   const { paper, t } = sheet;
   const [ofRevision, ofStanding] = [revisionRemarkOf(note, sheet), standingRemarkOf(note, sheet)];
+  const ofOffice = officeRemarkOf(note, sheet);
+  if (ofOffice) paragraph(paper, 'body', ofOffice);
   if (ofRevision) paragraph(paper, 'strong', ofRevision);
   if (ofStanding) paragraph(paper, 'body', ofStanding);
   if (note.text) {
@@ -75,11 +81,15 @@ export const printNote = (
   firstFacts: Fact[] = [],
 ): void => {
   const { paper, term } = sheet;
-  const { outcome, flag } = visit.note;
+  const { outcome, flag, enteredByOffice } = visit.note;
   band(
     paper,
     flag ? 'neutral' : statusTones[outcome],
-    joined(term(`status.${outcome}`), flag && term(`flag.${flag}`)),
+    joined(
+      term(`status.${outcome}`),
+      enteredByOffice && sheet.ofCorrection('byOffice'),
+      flag && term(`flag.${flag}`),
+    ),
   );
   const all = [...firstFacts, ...factsOf(sheet, visit)];
   const signature = pictures.find(({ role }) => role === 'signature');

@@ -1,3 +1,4 @@
+import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/format';
 import { formatTaxId } from '@haulnote/presentation/text/identifiers';
@@ -13,6 +14,7 @@ export interface Sheet {
   paper: Paper;
   t: TranslateOf<typeof proofText>;
   term: TranslateOf<typeof termText>;
+  ofCorrection: TranslateOf<typeof correctionText>;
   format: Format;
   taxId(bare: string): string;
   budget: PictureBudget;
@@ -46,6 +48,7 @@ export const newSheet = (letterhead: Letterhead, budget: PictureBudget): Sheet =
     }),
     t,
     term: translator(termText, language),
+    ofCorrection: translator(correctionText, language),
     format: formats.memo(JSON.stringify({ language, currency, timeZone })),
     taxId: bare => formatTaxId(bare, country),
     budget,

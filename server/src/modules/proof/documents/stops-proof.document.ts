@@ -1,5 +1,6 @@
 import { PassThrough, type Readable } from 'node:stream';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { describeCorrection } from '@haulnote/presentation/corrections/correction-wording.util';
 import { statusTones } from '@haulnote/presentation/look/state-tones';
 import type { ProofStop, StopsProof, Visit } from '../proof.interface';
 import { printInvoice } from './goods.document';
@@ -61,11 +62,16 @@ const invoiceListOf = ({ term }: Sheet, { invoices, stage }: ProofStop): string 
 
 const printCover = async (sheet: Sheet, { trip, stops }: StopsProof): Promise<void> => {
   if (!trip) return;
-  const { paper, t, term, format } = sheet;
+  const { paper, t, term, ofCorrection, format } = sheet;
+  const count = trip.departedCount ?? 0;
   const reading = (at: string | null, km: number | null): string | null =>
     at && `${format.timestamp(at)}\n${format.number(km ?? 0)} km`;
   paragraph(paper.addPage(), 'title', `${t('trip')} ${trip.code}`);
-  band(paper, statusTones[trip.status], term(`status.${trip.status}`));
+  band(
+    paper,
+    count > 0 && trip.status === 'finished' ? 'occurrence' : statusTones[trip.status],
+    joined(term(`status.${trip.status}`), count > 0 ? ofCorrection('departed', { count }) : null),
+  );
   facts(paper, [
     [t('driver'), trip.driverName],
     [t('vehicle'), joined(trip.vehicle.plate, trip.vehicle.model)],
@@ -74,6 +80,8 @@ const printCover = async (sheet: Sheet, { trip, stops }: StopsProof): Promise<vo
     [t('started'), reading(trip.startedAt, trip.startOdometer)],
     [t('ended'), reading(trip.endedAt, trip.endOdometer)],
   ]);
+  for (const correction of trip.corrections ?? [])
+    paragraph(paper, 'body', describeCorrection(correction, { t: ofCorrection, format }));
   tableRow(paper, STOP_COLUMNS, ['#', t('customer'), t('invoices'), t('status')], {
     style: 'small',
   });

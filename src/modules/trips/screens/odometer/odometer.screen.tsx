@@ -1,3 +1,4 @@
+import { mayDriverCorrectStart } from '@haulnote/contract/corrections/correction.rule';
 import { LONG_TRIP_KM } from '@haulnote/contract/trips/trip.rule';
 import { Controller } from 'react-hook-form';
 import type { Routes } from '../../../../navigation/routes';
@@ -6,20 +7,38 @@ import { TextField } from '../../../../shared/forms/text-field.component';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Checkbox } from '../../../../shared/ui/checkbox.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
+import { CorrectStartButton } from '../../components/correct-start-button.component';
 import { LocationExplainer } from '../../components/location-explainer.component';
 import { TripProgress } from '../../components/trip-progress.component';
 import { withTrip } from '../../components/with-trip.component';
+import { odometerText } from '../../odometer.locales';
 import { tripsText } from '../../trips.locales';
 import { useOdometerViewModel } from './odometer.view-model';
 
 export const OdometerScreen = withTrip<Routes['Odometer']>(function Odometer({ trip, ...params }) {
   const t = useText(tripsText);
+  const ofOdometer = useText(odometerText);
   const { number } = useFormat();
   const model = useOdometerViewModel(trip, params);
   const { reading } = model;
   const isStart = params.step === 'start';
   const title = t(isStart ? 'startTrip' : 'endTrip');
   const driven = (reading ?? 0) - (trip.startOdometer ?? 0);
+  const isStartInDoubt = !isStart && reading !== null && (driven < 0 || driven > LONG_TRIP_KM);
+  // A refused end shows its trip as finished, though the server has it running.
+  const offersCorrection =
+    isStartInDoubt && mayDriverCorrectStart({ ...trip, status: 'in_progress' });
+  const question = isStart
+    ? {
+        title: ofOdometer('unlikelyTitle', { km: number(reading ?? 0) }),
+        text: ofOdometer('unlikelyText', { last: number(model.lastReading ?? 0) }),
+        yes: ofOdometer('unlikelyConfirm'),
+      }
+    : {
+        title: t('longTitle', { km: number(driven) }),
+        text: t('longText', { limit: number(LONG_TRIP_KM) }),
+        yes: t('longConfirm'),
+      };
 
   const hint = (): string | undefined => {
     if (reading !== null)
@@ -27,7 +46,7 @@ export const OdometerScreen = withTrip<Routes['Odometer']>(function Odometer({ t
         km: number(reading),
         driven: number(driven),
       });
-    const known = isStart ? trip.vehicle.lastOdometer : trip.startOdometer;
+    const known = isStart ? model.lastReading : trip.startOdometer;
     return known === null
       ? undefined
       : t(isStart ? 'lastReading' : 'startReading', { km: number(known) });
@@ -51,6 +70,7 @@ export const OdometerScreen = withTrip<Routes['Odometer']>(function Odometer({ t
         inputMode="numeric"
         onSubmitEditing={model.submit}
       />
+      {offersCorrection && <CorrectStartButton tripId={trip.id} variant="outline" />}
       {!params.recordId && (
         <Controller
           control={model.form.control}
@@ -70,9 +90,9 @@ export const OdometerScreen = withTrip<Routes['Odometer']>(function Odometer({ t
         <ConfirmSheet
           icon="speedometer-outline"
           tone="unsent"
-          title={t('longTitle', { km: number(driven) })}
-          text={t('longText', { limit: number(LONG_TRIP_KM) })}
-          confirm={{ label: t('longConfirm'), onPress: model.confirmDistance }}
+          title={question.title}
+          text={question.text}
+          confirm={{ label: question.yes, onPress: model.confirmReading }}
           cancelLabel={t('longCancel')}
           onCancel={model.cancelConfirmation}
         />

@@ -1,13 +1,13 @@
-import { findProblems, type Problems } from '@haulnote/contract/core/problem';
+import type { Problems } from '@haulnote/contract/core/problem';
 import { readTypedWhole } from '@haulnote/contract/core/typed-number.rule';
-import { Odometer } from '@haulnote/contract/core/value.schema';
+import { isUnlikelyStart, lastReadingOf } from '@haulnote/contract/corrections/correction.rule';
 import { checkEndOdometer, needsDistanceConfirmation } from '@haulnote/contract/trips/trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { checkTypedOdometer, readOdometer } from '@haulnote/contract/trips/typed-odometer.rule';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
-import * as v from 'valibot';
 import type { Routes, StackNavigation } from '../../../../navigation/routes';
 import { useWorkspace } from '../../../../shared/app.context';
 import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
@@ -17,7 +17,7 @@ import { useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
 import type { NewItem } from '../../../../store/outbox/outbox.interface';
 import { useAppSelector } from '../../../../store/store.hook';
-import { selectActiveTrip } from '../../../catalog';
+import { selectActiveTrip, selectTripSummaries } from '../../../catalog';
 import { tripsText } from '../../trips.locales';
 
 interface OdometerValues {
@@ -30,13 +30,12 @@ interface OdometerValues {
 interface OdometerViewModel extends RecordForm<OdometerValues> {
   /** The typed reading, once it is a number. */
   reading: number | null;
+  lastReading: number | null;
   isBlocked: boolean;
   isConfirming: boolean;
-  confirmDistance(): void;
+  confirmReading(): void;
   cancelConfirmation(): void;
 }
-
-const Reading = v.object({ odometer: Odometer });
 
 export const useOdometerViewModel = (
   trip: Trip,
@@ -52,27 +51,28 @@ export const useOdometerViewModel = (
   const isBlocked = useAppSelector(
     state => step === 'start' && !corrected && (selectActiveTrip(state)?.id ?? trip.id) !== trip.id,
   );
+  const lastReading = useAppSelector(state =>
+    lastReadingOf(trip, selectTripSummaries(state) ?? []),
+  );
   const startOdometer = trip.startOdometer ?? 0;
 
-  const check = ({ odometer }: OdometerValues): Problems => {
-    const { value, problem } = readTypedWhole(odometer);
-    if (problem) return { odometer: problem };
-    return {
-      ...(step === 'end' && checkEndOdometer(startOdometer, Number(value))),
-      ...findProblems(Reading, { odometer: Number(value) }),
-    };
-  };
+  const check = ({ odometer }: OdometerValues): Problems => ({
+    ...(step === 'end' && checkEndOdometer(startOdometer, readOdometer(odometer))),
+    ...checkTypedOdometer('odometer', odometer),
+  });
+
+  const isUnlikely = (odometer: number): boolean =>
+    step === 'start'
+      ? isUnlikelyStart(lastReading, odometer)
+      : needsDistanceConfirmation(startOdometer, odometer);
 
   const save = async ({
     id,
     odometer: typed,
     logsDriving,
   }: OdometerValues): Promise<false | void> => {
-    const odometer = Number(readTypedWhole(typed).value);
-    const mustAsk =
-      step === 'end' &&
-      needsDistanceConfirmation(startOdometer, odometer) &&
-      confirmed.current !== odometer;
+    const odometer = readOdometer(typed);
+    const mustAsk = isUnlikely(odometer) && confirmed.current !== odometer;
     setIsConfirming(mustAsk);
     if (mustAsk || isBlocked) return false;
     const { at, lat, lng } = corrected?.payload ?? (await stamp());
@@ -126,12 +126,19 @@ export const useOdometerViewModel = (
   );
   const reading = value ? Number(value) : null;
 
+  // A corrected start can mend the final reading's problem.
+  const { getFieldState, trigger } = recordForm.form;
+  useEffect(() => {
+    if (getFieldState('odometer').invalid) trigger();
+  }, [getFieldState, startOdometer, trigger]);
+
   return {
     ...recordForm,
     reading,
+    lastReading,
     isBlocked,
     isConfirming,
-    confirmDistance: () => {
+    confirmReading: () => {
       confirmed.current = reading;
       recordForm.submit();
     },

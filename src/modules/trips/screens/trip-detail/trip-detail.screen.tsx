@@ -1,3 +1,4 @@
+import { mayDriverCorrectStart } from '@haulnote/contract/corrections/correction.rule';
 import { useContext, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Routes } from '../../../../navigation/routes';
@@ -9,6 +10,7 @@ import { Banner } from '../../../../shared/ui/banner.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { BringBack } from '../../../closing';
 import { StatusBanners } from '../../../sync';
+import { CorrectStartButton } from '../../components/correct-start-button.component';
 import { NextStop } from '../../components/next-stop.component';
 import { StopCard } from '../../components/stop-card.component';
 import { StopFilter } from '../../components/stop-filter.component';
@@ -16,6 +18,7 @@ import { TripAction } from '../../components/trip-action.component';
 import { TripLinks } from '../../components/trip-links.component';
 import { TripProgress } from '../../components/trip-progress.component';
 import { withTrip } from '../../components/with-trip.component';
+import { useProgressWords } from '../../hooks/progress-words.hook';
 import { TripNotices } from '../../notices/trip-notices.component';
 import { TripAsideContext } from '../../trip-aside.context';
 import { tripsText } from '../../trips.locales';
@@ -32,6 +35,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
   const pullToRefresh = usePullToRefresh();
   const { isWithdrawn, hasAction, nextStop, stopsLeft, stops, filter, openStop, recordStop } =
     useTripDetailViewModel(trip);
+  const progress = useProgressWords(trip);
   const isCancelled = trip.status === 'cancelled';
   const emptiness = trip.deliveryCount > 0 ? 'noMatch' : 'noStops';
 
@@ -51,6 +55,14 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
       );
   };
 
+  const progressCard = (
+    <TripProgress trip={trip}>
+      {!isWithdrawn && mayDriverCorrectStart(trip) && (
+        <CorrectStartButton tripId={trip.id} variant="plain" />
+      )}
+    </TripProgress>
+  );
+
   const header = (
     <View ref={top} collapsable={false} style={styles.header}>
       {isCancelled && <Banner tone="neutral" icon="lock-closed-outline" text={t('cancelled')} />}
@@ -68,7 +80,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
       {!isWithdrawn && <TripNotices tripId={trip.id} />}
       <StatusBanners tripId={trip.id} />
       {isCancelled && <BringBack trip={trip} />}
-      {!nextStop && <TripProgress trip={trip} />}
+      {!nextStop && progressCard}
       <Aside trip={trip} />
       <View ref={stopsSection} collapsable={false}>
         <StopFilter {...filter} onFocus={raiseSearch} />
@@ -79,7 +91,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
   return (
     <Screen
       title={trip.code}
-      subtitle={t('progress', { done: trip.resolvedCount, total: trip.deliveryCount })}
+      subtitle={progress}
       footer={
         <>
           <TripLinks tripId={trip.id} isEndBlocked={nextStop !== undefined} />
@@ -99,7 +111,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
           keyboardShouldPersistTaps="handled"
           renderItem={({ item }) => <StopCard delivery={item} onOpen={openStop} />}
           ListHeaderComponent={header}
-          ListFooterComponent={nextStop && <TripProgress trip={trip} />}
+          ListFooterComponent={nextStop && progressCard}
           ListEmptyComponent={
             <EmptyState icon="search-outline" title={t(emptiness)} hint={t(`${emptiness}Hint`)} />
           }

@@ -16,6 +16,7 @@ export const DriverDaysFilter = (props: FilterProps<Days & { driverId?: string }
     <>
       <DriverSelect
         clearable
+        withInactive
         aria-label={t('driver')}
         placeholder={t('allDrivers')}
         value={props.filters.driverId}

@@ -2,11 +2,16 @@ import { isLocated } from '@haulnote/contract/core/place.util';
 import { isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
-import { revisionRemarkOf, standingRemarkOf } from '@haulnote/presentation/proof/note-remarks.util';
+import {
+  officeRemarkOf,
+  revisionRemarkOf,
+  standingRemarkOf,
+} from '@haulnote/presentation/proof/note-remarks.util';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { IoBusinessOutline } from 'react-icons/io5';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Fact } from '../../../shared/ui/fact.component';
@@ -28,6 +33,7 @@ export const NoteProof = ({ note, invoices = [] }: NoteProofProps): ReactNode =>
   const format = useFormat();
   const revisionRemark = revisionRemarkOf(note, { t, format });
   const standingRemark = standingRemarkOf(note, { t, format });
+  const officeRemark = officeRemarkOf(note, { t, format });
   const distance =
     note.distanceMetres === null
       ? t(isLocated(note) ? 'noPin' : 'noLocation')
@@ -45,6 +51,11 @@ export const NoteProof = ({ note, invoices = [] }: NoteProofProps): ReactNode =>
             </Text>
           )}
         </Group>
+      )}
+      {officeRemark && (
+        <Banner tone="neutral" icon={IoBusinessOutline}>
+          {officeRemark}
+        </Banner>
       )}
       {revisionRemark && <Banner tone="occurrence">{revisionRemark}</Banner>}
       {standingRemark && <Text c="dimmed">{standingRemark}</Text>}

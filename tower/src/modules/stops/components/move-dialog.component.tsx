@@ -1,22 +1,19 @@
-import type { Problems } from '@haulnote/contract/core/problem';
+import type { TripDetails } from '@haulnote/contract/planning/company-trip.schema';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
-import { Checkbox, Text } from '@mantine/core';
+import { Checkbox, SegmentedControl, Text } from '@mantine/core';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useApiForm } from '../../../shared/forms/api-form.hook';
+import type { ApiForm } from '../../../shared/forms/api-form.hook';
 import { useField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
+import { Slot } from '../../../shared/slot.component';
 import { showToast } from '../../../shared/ui/toast.util';
+import { DESTINATIONS, useMoveForm, type MoveKind } from '../hooks/move-form.hook';
+import { moveText } from '../move.locales';
 import type { StopToMove } from '../stop-action.rule';
-import { stopActionsText } from '../stop-actions.locales';
-import { stopsRepository } from '../stops.repository';
 import { LateNoteWarning } from './late-note-warning.component';
 import { OpenTripSelect } from './open-trip-select.component';
 import { ReasonField } from './reason-field.component';
-
-const PLACES = { remove: 'returned', restore: 'returned', drop: 'dropped' } as const;
-
-export type MoveKind = 'move' | keyof typeof PLACES;
 
 interface MoveDialogProps extends PropsWithChildren {
   kind: MoveKind;
@@ -26,7 +23,7 @@ interface MoveDialogProps extends PropsWithChildren {
 }
 
 export const MoveDialog = ({ kind, children, onClose, ...props }: MoveDialogProps): ReactNode => {
-  const t = useText(stopActionsText);
+  const t = useText(moveText);
   const label = useText(stopText);
   // As they were when chosen, so that the server can tell if someone else has moved one since.
   const [stops] = useState(props.stops);
@@ -36,30 +33,16 @@ export const MoveDialog = ({ kind, children, onClose, ...props }: MoveDialogProp
   );
   // A confirmation names its notes, so it does not cover one that arrives afterwards.
   const notesToConfirm = kind === 'move' ? [...lateNoteIds.values()].join() : '';
-  const form = useApiForm({
-    initial: { tripId: '', reason: '', readNotes: '' },
-    text: stopActionsText,
-    check: ({ tripId, readNotes }): Problems => ({
-      ...(kind === 'move' && !tripId && { tripId: 'required' }),
-      ...(notesToConfirm && readNotes !== notesToConfirm && { readNotes: 'unconfirmed' }),
-    }),
-    send: ({ tripId, reason }) =>
-      stopsRepository.move.send({
-        body: {
-          stops: stops.map(stop => ({
-            id: stop.id,
-            tripId: stop.tripId,
-            lateNoteId: lateNoteIds.get(stop.id),
-          })),
-          to: kind === 'move' ? { tripId } : PLACES[kind],
-          reason,
-        },
-      }),
+  const form = useMoveForm({
+    kind,
+    notesToConfirm,
+    stops: stops.map(({ id, tripId }) => ({ id, tripId, lateNoteId: lateNoteIds.get(id) })),
     onDone: () => {
       showToast(t(`done.${kind}`));
       onClose();
     },
   });
+  const destination = useField({ form, name: 'destination' });
   const trip = useField({ form, name: 'tripId' });
   const readNotes = useField({ form, name: 'readNotes' });
 
@@ -84,12 +67,24 @@ export const MoveDialog = ({ kind, children, onClose, ...props }: MoveDialogProp
       {notesToConfirm && (
         <Checkbox
           {...readNotes}
+          value={notesToConfirm}
           label={t('planAnyway', { count: lateNoteIds.size })}
           checked={readNotes.value === notesToConfirm}
           onChange={({ target }) => readNotes.onChange(target.checked ? notesToConfirm : '')}
         />
       )}
       {kind === 'move' && (
+        <SegmentedControl
+          aria-label={t('destination')}
+          data={DESTINATIONS.map(value => ({ value, label: t(`destination.${value}`) }))}
+          value={destination.value ?? undefined}
+          onChange={destination.onChange}
+        />
+      )}
+      {destination.value === 'new' && (
+        <Slot name="tripFields" form={form as unknown as ApiForm<TripDetails>} status="available" />
+      )}
+      {kind === 'move' && destination.value === 'open' && (
         <OpenTripSelect
           {...trip}
           value={trip.value || null}

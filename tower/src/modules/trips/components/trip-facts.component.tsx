@@ -3,6 +3,7 @@ import { Card, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { TripProgress } from './trip-progress.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { Slot } from '../../../shared/slot.component';
 import { Fact } from '../../../shared/ui/fact.component';
 import { tripsText } from '../trips.locales';
 
@@ -30,8 +31,11 @@ export const TripFacts = ({ trip }: { trip: Trip }): ReactNode => {
         </Fact>
         <Fact label={t('started')}>{reading(trip.startedAt, trip.startOdometer)}</Fact>
         <Fact label={t('ended')}>{reading(trip.endedAt, trip.endOdometer)}</Fact>
-        <Fact label={t('progress')}>{trip.deliveryCount > 0 && <TripProgress trip={trip} />}</Fact>
+        <Fact label={t('progress')}>
+          {trip.deliveryCount + (trip.departedCount ?? 0) > 0 && <TripProgress trip={trip} />}
+        </Fact>
       </SimpleGrid>
+      <Slot name="tripCorrections" trip={trip} />
     </Card>
   );
 };

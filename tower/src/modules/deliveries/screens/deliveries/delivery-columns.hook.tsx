@@ -1,4 +1,5 @@
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
+import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { Anchor, Checkbox, Text } from '@mantine/core';
 import { Link } from 'react-router';
@@ -13,6 +14,7 @@ import type { Selection } from './deliveries.view-model';
 export const useDeliveryColumns = (selection: Selection | undefined): Column<StopSummary>[] => {
   const t = useText(deliveriesText);
   const label = useText(stopText);
+  const ofCorrection = useText(correctionText);
   const format = useFormat();
   const written = useIdentifiers();
   const shortInvoicesOf = useShortInvoices();
@@ -55,7 +57,11 @@ export const useDeliveryColumns = (selection: Selection | undefined): Column<Sto
       width: 220,
       render: stop => (
         <TwoLines
-          detail={[shortInvoicesOf(stop), stop.occurrenceLabel ?? stop.receiverName]
+          detail={[
+            stop.isEnteredByOffice && ofCorrection('byOffice'),
+            shortInvoicesOf(stop),
+            stop.occurrenceLabel ?? stop.receiverName,
+          ]
             .filter(Boolean)
             .join(' · ')}
         >

@@ -48,6 +48,7 @@ export const TimesheetsScreen = (): ReactNode => {
         <MonthStepper month={month} onChange={chosen => setFilters({ month: chosen })} />
         <DriverSelect
           clearable
+          withInactive
           aria-label={words('driver')}
           placeholder={t('allDrivers')}
           value={filters.driverId}

@@ -1,6 +1,7 @@
 import type { TripRow } from '@haulnote/contract/planning/company-trip.schema';
 import { tripStageOf } from '@haulnote/contract/trips/trip.rule';
 import { TRIP_STATUSES } from '@haulnote/contract/trips/trip.schema';
+import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -17,6 +18,7 @@ import { SearchBox } from '../../../../shared/ui/search-box.component';
 import { DriverDaysFilter } from '../../../accounts';
 import { VehicleSelect } from '../../../vehicles';
 import { NewTripDialog } from '../../components/trip-dialogs.component';
+import { TwoLines } from '../../../../shared/ui/text.component';
 import { TripLink } from '../../components/trip-link.component';
 import { TripProgress } from '../../components/trip-progress.component';
 import { tripsText } from '../../trips.locales';
@@ -27,6 +29,7 @@ export const TripsScreen = (): ReactNode => {
   const t = useText(tripsText);
   const term = useText(termText);
   const common = useText(commonText);
+  const ofCorrection = useText(correctionText);
   const format = useFormat();
   const { filters, setFilters, page, isPlanning, planning } = useTripsViewModel();
   const statuses = TRIP_STATUSES.map(value => ({ value, label: term(`status.${value}`) }));
@@ -55,7 +58,14 @@ export const TripsScreen = (): ReactNode => {
         </Group>
       ),
     },
-    { title: t('plannedStart'), render: trip => format.dateTime(trip.plannedStart) },
+    {
+      title: t('plannedStart'),
+      render: trip => (
+        <TwoLines detail={trip.isEndedByOffice && ofCorrection('endedByOffice')}>
+          {format.dateTime(trip.plannedStart)}
+        </TwoLines>
+      ),
+    },
     { title: t('progress'), width: 200, render: trip => <TripProgress trip={trip} /> },
   ];
 

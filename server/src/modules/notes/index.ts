@@ -1,0 +1,2 @@
+export { byPath, findOccurrences } from './note-check.service';
+export { namesAt } from './note.service';
