@@ -2,7 +2,10 @@ import * as v from 'valibot';
 import { NullableString } from '../core/value.schema';
 import { StopRevision } from '../deliveries/revision.schema';
 
-/** `moved` is off this trip, `dropped` is given up, and `rest` is a stop for goods that a note did not cover. */
+/**
+ * `moved` is off this trip, `dropped` is given up, and `rest` is a stop for goods that a note did not
+ * cover. `rest_returned` names the signed stop, when those goods wait in the Tower instead.
+ */
 export const NOTICE_KINDS = [
   'edited',
   'added',
@@ -10,6 +13,7 @@ export const NOTICE_KINDS = [
   'moved',
   'reopened',
   'rest',
+  'rest_returned',
   'made_to_stand',
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];

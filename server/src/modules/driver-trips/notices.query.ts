@@ -42,6 +42,17 @@ const loadStopEvents = async (db: Database, tripId: string): Promise<StopEvent[]
   return rows;
 };
 
+/** The trip's signed stops whose rest waits in the Tower, because the trip was over before its driver knew. */
+const loadReturnedRests = async (db: Database, tripId: string): Promise<Notice[]> => {
+  const { rows } = await sql<Pick<Notice, 'id' | 'deliveryId' | 'customerName' | 'at'>>`
+    select rest.id, deliveries.id as delivery_id, ${shownColumn('name')} as customer_name, note.received_at as at
+    from deliveries
+      join delivery_notes note on note.delivery_id = deliveries.id and note.flag is null
+      join deliveries rest on rest.rest_of_note_id = note.id
+    where deliveries.trip_id = ${tripId} and rest.return_reason = 'unseen'`.execute(db);
+  return rows.map(row => ({ ...row, kind: 'rest_returned', reason: null, isPlanning: false }));
+};
+
 export const loadNotices = async (db: Database, tripId: string): Promise<Notice[]> => {
   const notices = noticesOf(await loadStopEvents(db, tripId));
   const edits = notices.filter(({ kind }) => kind === 'edited');
@@ -49,8 +60,9 @@ export const loadNotices = async (db: Database, tripId: string): Promise<Notice[
     db,
     edits.map(({ deliveryId }) => deliveryId),
   );
-  return notices.map(({ editsSince, ...notice }) => {
+  const ofEvents = notices.map(({ editsSince, ...notice }) => {
     const replaced = notice.kind === 'edited' && revisionsOf(notice.deliveryId)[editsSince];
     return replaced ? { ...notice, before: revisionOfRow(replaced) } : notice;
   });
+  return [...ofEvents, ...(await loadReturnedRests(db, tripId))];
 };

@@ -44,7 +44,9 @@ export const withdrawDeliveredInvoices = async (
   const delivered = await db
     .selectFrom('stopInvoices')
     .select('invoiceId')
-    .where(eb => eb.and({ deliveryId: signed.deliveryId, outcome: 'delivered' }))
+    .where('deliveryId', '=', signed.deliveryId)
+    // What a partial delivery left comes back with its trip, and goes out again from the check-in.
+    .where('outcome', 'in', ['delivered', 'partial'])
     .execute();
   const movedIds = delivered
     .map(({ invoiceId }) => invoiceId)

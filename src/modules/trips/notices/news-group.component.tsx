@@ -21,6 +21,7 @@ const ICONS: Record<NoticeKind, IconName> = {
   moved: 'swap-horizontal-outline',
   reopened: 'refresh-outline',
   rest: 'cube-outline',
+  rest_returned: 'cube-outline',
   made_to_stand: 'checkmark-circle-outline',
 };
 
@@ -35,7 +36,8 @@ export const NewsGroup = ({ news, namesStops }: NewsGroupProps): ReactNode => {
   const t = useText(noticeText);
   const { kind, reasons } = news[0] as StopNews;
   const { ink } = tones.occurrence;
-  const hasHint = kind === 'reopened' || kind === 'rest' || kind === 'made_to_stand';
+  const hasHint =
+    kind === 'reopened' || kind === 'rest' || kind === 'rest_returned' || kind === 'made_to_stand';
   const listed = namesStops ? news : news.filter(({ change }) => change);
   return (
     <Card tone="occurrence" style={styles.card}>

@@ -18,6 +18,11 @@ export const noticeText = defineText('notices', {
     'title.made_to_stand_other': '{{count}} late notes accepted',
     'title.mixed': 'Changes to {{count}} stops',
     'hint.reopened': 'The Control Tower set the note aside, so the stop is pending again.',
+    'title.rest_returned_one': 'Goods left to deliver',
+    'title.rest_returned_other': 'Goods left to deliver at {{count}} stops',
+    'mark.rest_returned': 'Goods left',
+    'hint.rest_returned':
+      'The note stands as it was recorded. What the Control Tower added meanwhile was not signed for, and goes on another trip.',
     'hint.rest':
       'The note stands as it was recorded. What the Control Tower added meanwhile is a stop of its own.',
     'hint.made_to_stand': 'The stop is resolved, and needs no further visit.',
@@ -49,6 +54,11 @@ export const noticeText = defineText('notices', {
     'title.mixed': 'Mudanças em {{count}} paradas',
     'hint.reopened':
       'A Torre de Controle desconsiderou o registro, e a parada está pendente de novo.',
+    'title.rest_returned_one': 'Ficou mercadoria por entregar',
+    'title.rest_returned_other': 'Ficou mercadoria por entregar em {{count}} paradas',
+    'mark.rest_returned': 'Ficou mercadoria',
+    'hint.rest_returned':
+      'O registro vale como foi feito. O que a Torre de Controle acrescentou nesse meio-tempo não foi assinado e segue em outra viagem.',
     'hint.rest':
       'O registro vale como foi feito. O que a Torre de Controle acrescentou nesse meio-tempo virou outra parada.',
     'hint.made_to_stand': 'A parada está concluída e não precisa de outra visita.',
@@ -80,6 +90,11 @@ export const noticeText = defineText('notices', {
     'title.mixed': 'Cambios en {{count}} paradas',
     'hint.reopened':
       'La Torre de Control apartó el registro, y la parada vuelve a estar pendiente.',
+    'title.rest_returned_one': 'Quedó mercancía por entregar',
+    'title.rest_returned_other': 'Quedó mercancía por entregar en {{count}} paradas',
+    'mark.rest_returned': 'Quedó mercancía',
+    'hint.rest_returned':
+      'El registro vale tal como se hizo. Lo que la Torre de Control añadió entretanto no se firmó, y sale en otro viaje.',
     'hint.rest':
       'El registro vale tal como se hizo. Lo que la Torre de Control añadió entretanto es otra parada.',
     'hint.made_to_stand': 'La parada está resuelta y no necesita otra visita.',

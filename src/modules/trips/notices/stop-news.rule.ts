@@ -24,7 +24,9 @@ export interface StopNews {
 /** The kinds that still matter for a stop, the weightiest first. */
 const kindsFor = (stop: Delivery | undefined): NoticeKind[] => {
   if (!stop) return ['made_to_stand', 'reopened', 'dropped', 'moved'];
-  return stop.status === 'pending' ? ['reopened', 'rest', 'added', 'edited'] : ['made_to_stand'];
+  return stop.status === 'pending'
+    ? ['reopened', 'rest', 'added', 'edited']
+    : ['rest_returned', 'made_to_stand'];
 };
 
 const changeOf = (notices: Notice[], stop: Delivery | undefined): StopNews['change'] => {

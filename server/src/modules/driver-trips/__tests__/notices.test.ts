@@ -84,6 +84,15 @@ test('goods that a note did not cover are told as a rest', async () => {
   expect(await told()).toEqual([['rest', 'Customer 1', null]]);
 });
 
+test('a driver who ended the trip before hearing of a rest is told of it all the same', async () => {
+  const { office, driver, trip, told } = await runningTrip(1);
+  const [stop] = trip.deliveries;
+  await office.edit(stop, withMoreRice);
+  await driver.deliver(stop, { seenEditedAt: null });
+  await driver.end(trip, { knownDeliveryIds: [stop.id] });
+  expect(await told()).toEqual([['rest_returned', 'Customer 1', null]]);
+});
+
 test('to a driver who takes a trip over, earlier changes are planning and a note made to stand is not', async () => {
   const { office, admin, driver, trip, noticesOf, addDriver } = await runningTrip(1);
   const [stop] = trip.deliveries;

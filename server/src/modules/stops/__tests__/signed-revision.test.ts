@@ -134,6 +134,22 @@ test('an invoice that was moved to another stop while it was signed for leaves t
   ]);
 });
 
+test('so does one that was delivered only in part', async () => {
+  const { seen, edit, sign, stops } = await onTheRoad([
+    plannedStop(1),
+    stopWith(2, invoiceOf('72', 1)),
+  ]);
+  const [first, second] = seen;
+  await edit(first, { invoices: [] });
+  await edit(second, { invoices: [...second.invoices, ...plannedStop(1).invoices] });
+  const items = [{ id: first.invoices[0].items[0].id, deliveredQuantity: '1' }];
+  await sign(first, { outcome: 'partial', occurrenceCode: '35', items });
+  expect(await stops()).toMatchObject([
+    { status: 'partial', invoices: [{ number: '1001' }] },
+    { status: 'pending', invoices: [{ number: '72' }] },
+  ]);
+});
+
 test('such an invoice is to be delivered again when its note is set aside', async () => {
   const { seen, edit, sign, reopen, stops } = await onTheRoad([
     plannedStop(1),
