@@ -1,16 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { palette, tones, type Tone } from '@haulnote/presentation/look/palette';
-import { create as createFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
+import { parseFont } from './font.util';
 
 export type Paper = PDFKit.PDFDocument;
-
-const { resolve } = createRequire(import.meta.url);
-
-// Parsed once for all documents. PDFKit takes a parsed font, though its typings name only files.
-const parseFont = (file: string): string =>
-  createFont(readFileSync(resolve(`@expo-google-fonts/noto-sans/${file}`))) as unknown as string;
 
 // PDF's built-in fonts lack many letters that names hold.
 const REGULAR = parseFont('400Regular/NotoSans_400Regular.ttf');

@@ -48,7 +48,7 @@ export const shareBytes = (
 // Upright and on white, so that a transparent signature prints. Cameras write small flaws that every viewer forgives.
 const toJpeg = async (path: string, longSide: number): Promise<Picture> => {
   const { data, info } = await sharp(path, { failOn: 'none', autoOrient: true })
-    .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
+    .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
     .flatten({ background: palette.card })
     .jpeg({ quality: QUALITY, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true });
