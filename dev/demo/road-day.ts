@@ -11,7 +11,7 @@ import { endTrip, getTrip, startTrip } from '@haulnote/contract/trips/trip.route
 import dayjs from 'dayjs';
 import type { ApiClient } from '../api-client';
 import { TIME_ZONE } from './carrier';
-import { drawCargoPhoto, drawReceipt, drawSignature } from './pictures';
+import { drawCargoPhoto, drawReceipt, drawSignature, drawStubs } from './pictures';
 
 export const DEPOT = { lat: -22.9126, lng: -42.8201 };
 
@@ -24,6 +24,7 @@ const RECEIVERS = [
 ];
 
 const MINUTES_PER_STOP = 25;
+const STOPS_PER_MISSING_STUB = 4;
 
 type NoteScript = Pick<NewNote, 'outcome'> & Partial<NewNote>;
 
@@ -37,6 +38,17 @@ export interface RoadDay {
   endOdometer?: number;
 }
 
+const photographStubs = (
+  driver: ApiClient,
+  invoices: Delivery['invoices'],
+): Promise<{ id: string; stubKey: string }[]> =>
+  Promise.all(
+    invoices.map(async ({ id, number }) => ({
+      id,
+      stubKey: await driver.upload(await drawStubs([number])),
+    })),
+  );
+
 const recordStop = async (
   driver: ApiClient,
   { id: deliveryId, sequence, lat, lng, invoices }: Delivery,
@@ -48,6 +60,10 @@ const recordStop = async (
     receiverName: RECEIVERS[sequence % RECEIVERS.length],
     receiverDoc: `RG 2${sequence}.481.30${sequence}-7`,
     signatureKey: await driver.upload(await drawSignature(sequence)),
+    invoices: await photographStubs(
+      driver,
+      sequence % STOPS_PER_MISSING_STUB === 0 ? [] : invoices,
+    ),
   };
   const photoKey = await driver.upload(await drawCargoPhoto(sequence));
   const items = (invoices[0]?.items ?? [])

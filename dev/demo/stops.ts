@@ -41,7 +41,13 @@ const GOODS: [description: string, unit: string, cents: number][] = [
   ['Queijo muçarela', 'KG', 3_890],
 ];
 
-const SHIPPER_TAX_ID = '11222333000181';
+const STAPLES = { name: 'Alimentos Serra Azul', taxId: '11222333000181' };
+const SHIPPERS = [
+  STAPLES,
+  { name: 'Distribuidora Vale Verde', taxId: '11444777000161' },
+  STAPLES,
+  { name: 'Atacado Guanabara', taxId: '12345678000195' },
+];
 
 let lastInvoiceNumber = 48_200;
 
@@ -55,9 +61,12 @@ const nextInvoice = (): PlannedInvoice => {
       cents,
       count: 2 + ((number + index * 5) % 11),
     }));
-  const key = `33${dayjs().format('YYMM')}${SHIPPER_TAX_ID}55001${String(number).padStart(9, '0')}1${String(number * 731).slice(-8)}`;
+  const shipper = SHIPPERS[number % SHIPPERS.length] ?? STAPLES;
+  const key = `33${dayjs().format('YYMM')}${shipper.taxId}55001${String(number).padStart(9, '0')}1${String(number * 731).slice(-8)}`;
   return {
     ...NO_INVOICE_DETAILS,
+    shipper,
+    series: '1',
     number: String(number),
     accessKey: key + checkDigitOf(key),
     totalValue: (lines.reduce((total, { cents, count }) => total + cents * count, 0) / 100).toFixed(
