@@ -12,10 +12,12 @@ import { correctionsModule } from './modules/corrections/corrections.module';
 import { customersModule } from './modules/customers/customers.module';
 import { deviationsModule } from './modules/deviations/deviations.module';
 import { driverTripsModule } from './modules/driver-trips/driver-trips.module';
+import { erpInvoicesModule } from './modules/erp/erp-invoices.module';
 import { erpModule } from './modules/erp/erp.module';
 import { expensesModule } from './modules/expenses/expenses.module';
 import { healthModule } from './modules/health/health.module';
 import { importsModule } from './modules/imports/imports.module';
+import { invoicesModule } from './modules/invoices/invoices.module';
 import { journeyModule } from './modules/journey/journey.module';
 import { logbookModule } from './modules/journey/logbook.module';
 import { locationsModule } from './modules/locations/locations.module';
@@ -24,6 +26,7 @@ import { mediaModule } from './modules/media/media.module';
 import { notesModule } from './modules/notes/notes.module';
 import { openapiModule } from './modules/openapi/openapi.module';
 import { plannerModule } from './modules/planner/planner.module';
+import { packsModule } from './modules/packs/packs.module';
 import { planningModule } from './modules/planning/planning.module';
 import { proofModule } from './modules/proof/proof.module';
 import { searchModule } from './modules/search/search.module';
@@ -50,9 +53,11 @@ export const MODULES: readonly ServerModule[] = [
   deviationsModule,
   driverTripsModule,
   erpModule,
+  erpInvoicesModule,
   expensesModule,
   healthModule,
   importsModule,
+  invoicesModule,
   journeyModule,
   locationsModule,
   logbookModule,
@@ -61,6 +66,7 @@ export const MODULES: readonly ServerModule[] = [
   notesModule,
   openapiModule,
   plannerModule,
+  packsModule,
   planningModule,
   proofModule,
   searchModule,

@@ -15,6 +15,7 @@ const ID_MEANINGS = {
   stops: 'deliveryId',
   'delivery-notes': 'noteId',
   invoices: 'invoiceId',
+  packs: 'packId',
   expenses: 'expenseId',
   advances: 'advanceId',
   payments: 'paymentId',

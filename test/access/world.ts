@@ -59,6 +59,11 @@ export const createWorld = async (server, word) => {
     .values({ companyId: carrier.companyId, name: word, access: 'operator', input: '{}' })
     .returning('id')
     .executeTakeFirstOrThrow();
+  const pack = { id: randomUUID(), fromDay: '2027-01-01', toDay: '2027-01-07', sizeBytes: 1 };
+  await server.services.db
+    .insertInto('packs')
+    .values({ ...pack, companyId: carrier.companyId, taskId: task.id, authorName: word })
+    .execute();
 
   return {
     ...carrier,
@@ -75,6 +80,7 @@ export const createWorld = async (server, word) => {
       deliveryId: pending.id,
       customerId: pending.customerId,
       invoiceId: pending.invoices[0].id,
+      packId: pack.id,
       siteId: pending.siteId,
       shipperId: (await post(admin, '/tower/api/shippers', { body: { name: word } })).id,
       noteId: note.id,

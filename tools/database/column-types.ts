@@ -51,6 +51,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'import_layouts.layout': contract('imports/import.schema', 'Layout'),
   'invoice_returns.cause': contract('closing/bring-back.schema', 'ReturnCause'),
   'invoice_returns.destination': contract('closing/closing.schema', 'Destination'),
+  'invoice_states.state': contract('invoices/invoice.schema', 'InvoiceState'),
   'journey_events.correction': contract('journey/journey.schema', 'Correction'),
   'journey_events.flag': contract('trips/record.schema', 'LateFlag'),
   'journey_events.type': contract('journey/journey.schema', "JourneyEvent['type']"),
@@ -60,6 +61,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'occurrence_types.group': contract('deliveries/note.schema', 'OccurrenceGroup'),
   'occurrence_types.outcomes': contract('deliveries/note.schema', 'Outcome[]'),
   'return_decisions.destination': contract('closing/closing.schema', 'Destination'),
+  'packs.misfits': contract('packs/pack.schema', 'Misfit[]'),
   'sites.address_parts': contract('deliveries/revision.schema', 'AddressParts'),
   'sites.pin_source': "'file' | 'operator' | 'learned'",
   // Days count from Sunday as 0, and times are `HH:mm` on the company's clocks.

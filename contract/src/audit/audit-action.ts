@@ -1,6 +1,8 @@
 export const AUDIT_SUBJECTS = [
   'trip',
   'stop',
+  'invoice',
+  'pack',
   'import',
   'expense',
   'advance',

@@ -12,6 +12,7 @@ export const SearchHits = v.object({
   /** By code, then the latest ones of the vehicles found. */
   trips: v.array(TripSummary),
   customers: v.array(v.object({ id: v.string(), name: v.string(), taxId: v.string() })),
+  shippers: v.array(v.object({ id: v.string(), name: v.string(), taxId: v.string() })),
   vehicles: v.array(v.object({ id: v.string(), plate: v.string(), model: v.string() })),
 });
 export type SearchHits = v.InferOutput<typeof SearchHits>;
@@ -19,7 +20,8 @@ export type SearchHits = v.InferOutput<typeof SearchHits>;
 export const search = defineRoute({
   method: 'GET',
   path: '/tower/api/search',
-  summary: 'The best few matches for an invoice number, access key, customer, plate or trip code',
+  summary:
+    'The best few matches for an invoice number, access key, customer, shipper, plate or trip code',
   access: 'operator',
   query: v.object({ q: requiredText() }),
   reply: SearchHits,

@@ -38,6 +38,8 @@ export interface Slots {
   tripDeviations: { trip: Trip };
   tripSettlement: { trip: Trip };
   deliveryActions: { delivery: Delivery };
+  invoiceListActions: object;
+  invoicePacks: { invoiceId: string };
 }
 
 /** A module exports this as `towerModule` from its `<name>.module.ts`. */

@@ -141,6 +141,7 @@ export interface CompaniesTable {
   requiresStubs: Generated<boolean>;
   stubIsSignature: Generated<boolean>;
   stubWasSignatureUntil: string | null;
+  taxId: Generated<string>;
   timeZone: string;
 }
 
@@ -404,6 +405,26 @@ export interface InvoicesTable {
   shipperId: string | null;
 }
 
+export interface InvoiceStatesTable {
+  changedSinceSent: Generated<boolean | null>;
+  companyId: string;
+  deliveryId: string;
+  driverId: string | null;
+  id: string;
+  lacksStub: boolean;
+  listedAt: string;
+  noteId: string | null;
+  proofDigest: string | null;
+  provenAt: string | null;
+  returnedAt: string | null;
+  sentDigest: string | null;
+  shipperId: string | null;
+  state: import('@haulnote/contract/invoices/invoice.schema').InvoiceState;
+  totalValue: string;
+  volumes: number | null;
+  weightKg: string | null;
+}
+
 export interface JourneyEventsTable {
   at: string;
   companyId: string;
@@ -484,6 +505,32 @@ export interface OccurrenceTypesTable {
   label: string;
   outcomes: Generated<import('@haulnote/contract/deliveries/note.schema').Outcome[]>;
   requiresPhoto: boolean;
+}
+
+export interface PackInvoicesTable {
+  companyId: string;
+  fileName: string;
+  invoiceId: string;
+  occurrenceKeys: string[];
+  packId: string;
+}
+
+export interface PacksTable {
+  authorName: string;
+  companyId: string;
+  createdAt: Generated<string>;
+  fromDay: string;
+  id: string;
+  invoiceCount: number | null;
+  misfits: ColumnType<
+    import('@haulnote/contract/packs/pack.schema').Misfit[],
+    string | undefined,
+    string
+  >;
+  shipperId: string | null;
+  sizeBytes: number | null;
+  taskId: string;
+  toDay: string;
 }
 
 export interface PasswordTriesTable {
@@ -785,12 +832,15 @@ export interface Tables {
   importLayouts: ImportLayoutsTable;
   invoiceReturns: InvoiceReturnsTable;
   invoices: InvoicesTable;
+  invoiceStates: InvoiceStatesTable;
   journeyEvents: JourneyEventsTable;
   locationPoints: LocationPointsTable;
   media: MediaTable;
   noteAdditions: NoteAdditionsTable;
   noteStandings: NoteStandingsTable;
   occurrenceTypes: OccurrenceTypesTable;
+  packInvoices: PackInvoicesTable;
+  packs: PacksTable;
   passwordTries: PasswordTriesTable;
   payments: PaymentsTable;
   planSettings: PlanSettingsTable;

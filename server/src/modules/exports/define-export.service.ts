@@ -50,8 +50,22 @@ const collect = async (batches: Sheet['batches']): Promise<string[][]> => {
   return rows;
 };
 
-const buildXlsx = async ({ columns, batches }: Sheet): Promise<Buffer> =>
+const buildXlsx = async ({ columns, batches }: Omit<Sheet, 'language'>): Promise<Buffer> =>
   (await import('./xlsx.writer')).writeXlsx({ columns, rows: await collect(batches) });
+
+const headingsOf = <Row>(columns: ExportColumn<Row>[]): Sheet['columns'] =>
+  columns.map(({ title, kind = 'text' }) => ({ title, kind }));
+
+/** An XLSX file of rows that a task has at hand. */
+export const writeWorkbook = <Row>(
+  columns: ExportColumn<Row>[],
+  rows: Row[],
+  timeZone: string,
+): Promise<Buffer> =>
+  buildXlsx({
+    columns: headingsOf(columns),
+    batches: readBatches(async () => ({ rows, next: null }), columns, timeZone),
+  });
 
 type ExportHandler<Filter> = (
   call: TaskCaller & { query: Filter & ExportOptions },
@@ -76,7 +90,7 @@ export const defineExport = <Row, Filter extends { after?: string }>(
     const columns = source.columns(language);
     const sheet: Sheet = {
       language,
-      columns: columns.map(({ title, kind = 'text' }) => ({ title, kind })),
+      columns: headingsOf(columns),
       batches: readBatches(
         after => source.page(db, company, { ...query, after }, PAGE_SIZE),
         columns,

@@ -1,2 +1,2 @@
 export type { CellKind, ExportColumn, ExportSource } from './export.interface';
-export { defineExport } from './define-export.service';
+export { defineExport, writeWorkbook } from './define-export.service';

@@ -1,5 +1,6 @@
 export { checkAccessKey } from './access-key-check';
 export { createFindings, explainProblem, wholeFile, type Findings } from './findings';
+export { forgetWithdrawnInvoice } from './forget-withdrawn.service';
 export { groupRows } from './group-rows';
 export type { IncomingRow, IncomingTrip, Origin, Source, TripHeading } from './intake.interface';
 export { countStops, intakeLockOf, matchTrips } from './match-trips.service';

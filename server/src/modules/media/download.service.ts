@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { open, type FileHandle } from 'node:fs/promises';
 import type { FastifyReply } from 'fastify';
 import type { Actor } from '../../core/access/actors';
 import { ApiError, notFound } from '../../core/http/api-error';
@@ -7,6 +7,18 @@ import { mediaPathOf } from './media-files';
 
 // Anything else, HTML and SVG included, is only ever a download.
 const SHOWN_INLINE = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
+/** `names` tell the log which record has lost its file. */
+export const openStoredFile = (
+  path: string,
+  log: Services['log'],
+  names: object,
+): Promise<FileHandle> =>
+  open(path).catch(err => {
+    if (err.code !== 'ENOENT') throw err;
+    log.error({ err, ...names }, 'media file missing');
+    throw new ApiError('file_missing');
+  });
 
 export const sendMedia = async (
   { db, settings, log }: Services,
@@ -22,11 +34,7 @@ export const sendMedia = async (
     .executeTakeFirstOrThrow(notFound);
   if (actor.role === 'driver' && ![media.uploaderId, media.sharedWith].includes(actor.id))
     throw notFound();
-  const file = await open(mediaPathOf(settings.MEDIA_DIR, media)).catch(err => {
-    if (err.code !== 'ENOENT') throw err;
-    log.error({ err, storageKey }, 'media file missing');
-    throw new ApiError('file_missing');
-  });
+  const file = await openStoredFile(mediaPathOf(settings.MEDIA_DIR, media), log, { storageKey });
   const isInline = SHOWN_INLINE.includes(media.mime);
   return reply
     .headers({

@@ -1,3 +1,3 @@
-export { sendMedia } from './download.service';
-export { mediaPathOf } from './media-files';
+export { openStoredFile, sendMedia } from './download.service';
+export { keepIncoming, mediaPathOf } from './media-files';
 export { checkOwnMedia } from './media.query';

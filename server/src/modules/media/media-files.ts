@@ -45,7 +45,10 @@ export const writeIncoming = async (
 };
 
 /** Puts a file in its place for good: it survives a power cut from here on. */
-export const keepIncoming = async (file: IncomingFile, target: string): Promise<void> => {
+export const keepIncoming = async (
+  file: Pick<IncomingFile, 'path'>,
+  target: string,
+): Promise<void> => {
   await mkdir(dirname(target), { recursive: true });
   await rename(file.path, target);
   // Windows cannot sync a folder.

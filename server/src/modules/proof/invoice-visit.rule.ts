@@ -1,5 +1,4 @@
 import type { OfficeEntry } from '@haulnote/contract/corrections/correction.schema';
-import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
 import type { ProofFile, Visit } from './proof.interface';
 
 /** The office's reasons are the carrier's own business, and may name other shippers. */
@@ -10,8 +9,10 @@ const withoutReason = <Entered extends { enteredByOffice?: OfficeEntry | null }>
   enteredByOffice: entered.enteredByOffice && { ...entered.enteredByOffice, reason: '' },
 });
 
+export type OneShipperTest = (invoices: Visit['invoices']) => boolean;
+
 /** What a visit may tell the shipper of one invoice, or nothing if the invoice was not part of it. */
-export const visitOfInvoice = (visit: Visit, invoiceId: string): Visit | undefined => {
+export const visitOfInvoice = (visit: Visit, invoiceId: string, areOfOneShipper: OneShipperTest): Visit | undefined => {
   const { invoices } = visit;
   const note = withoutReason(visit.note);
   const files = visit.files.map(file => ({
@@ -23,12 +24,12 @@ export const visitOfInvoice = (visit: Visit, invoiceId: string): Visit | undefin
 
   // The driver's words, photos and files are about the whole stop, and on a partial note about what fell short.
   const isAboutOthers =
-    !haveOneShipper(invoices) || (note.outcome === 'partial' && invoice.outcome === 'delivered');
+    !areOfOneShipper(invoices) || (note.outcome === 'partial' && invoice.outcome === 'delivered');
 
   // By content, since one photo may have been uploaded once for each invoice.
   const showsOneShipper = ({ sha256 }: ProofFile): boolean => {
     const shownIds = files.flatMap(file => (file.sha256 === sha256 && file.invoiceIds) || []);
-    return haveOneShipper(invoices.filter(({ id }) => shownIds.includes(id)));
+    return areOfOneShipper(invoices.filter(({ id }) => shownIds.includes(id)));
   };
   const stubs = files.filter(file => file.role === 'stub' && file.invoiceIds?.includes(invoiceId));
   const ownStubs = stubs.filter(showsOneShipper);

@@ -2,11 +2,12 @@ import { groupBy } from '@haulnote/contract/core/group-by.util';
 import type { Language } from '@haulnote/contract/core/language';
 import { lateNoteOf, resolvingNoteOf, stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { sql, type SqlBool } from 'kysely';
+import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
 import { isAnyOf } from '../../core/database/database';
 import { loadCompany } from '../company';
+import { carriesAnyOf } from '../search';
 import { loadDeliveries } from '../stops';
-import { visitOfInvoice } from './invoice-visit.rule';
+import { visitOfInvoice, type OneShipperTest } from './invoice-visit.rule';
 import type { InvoiceProof, Letterhead, ProofStop, StopsProof, Visit } from './proof.interface';
 import { loadVisitReader, type ProofSources } from './visits.query';
 
@@ -67,6 +68,22 @@ export const loadStopsProof = async (
   return { letterhead: asOnDayOf(letterhead, stops.flatMap(({ visits }) => visits)[0]), stops };
 };
 
+/** Invoices that were signed without a shipper may since have been given different ones. */
+const loadOneShipperTest = async (
+  { db }: ProofSources,
+  stops: readonly Delivery[],
+): Promise<OneShipperTest> => {
+  const ids = stops.flatMap(({ invoices }) => invoices.map(({ id }) => id));
+  const rows = await db
+    .selectFrom('invoices')
+    .select(['id', 'shipperId'])
+    .where(isAnyOf('id', ids))
+    .execute();
+  const shipperIdOf = new Map(rows.map(({ id, shipperId }) => [id, shipperId]));
+  return invoices =>
+    haveOneShipper(invoices) && new Set(invoices.map(({ id }) => shipperIdOf.get(id))).size <= 1;
+};
+
 /**
  * The proofs of many invoices, in the order asked, in a fixed number of queries. One that no stop of
  * the company carries is left out. A note that is flagged or was set aside proves nothing to a shipper.
@@ -77,14 +94,11 @@ export const loadInvoiceProofs = async (
   invoiceIds: readonly string[],
   language?: Language,
 ): Promise<InvoiceProof[]> => {
-  const stops = await loadDeliveries(
-    services.db,
-    companyId,
-    sql<SqlBool>`deliveries.id = any(array(select delivery_id from stop_invoices where ${isAnyOf('invoiceId', invoiceIds)}))`,
-  );
-  const [letterhead, visitOf] = await Promise.all([
+  const stops = await loadDeliveries(services.db, companyId, carriesAnyOf(invoiceIds));
+  const [letterhead, visitOf, areOfOneShipper] = await Promise.all([
     loadLetterhead(services, companyId, language),
     loadVisitReader(services, companyId, stops),
+    loadOneShipperTest(services, stops),
   ]);
   const planned = new Map(stops.flatMap(({ invoices }) => invoices.map(each => [each.id, each])));
   const latestFirst = stops
@@ -97,7 +111,7 @@ export const loadInvoiceProofs = async (
 
   return invoiceIds.flatMap(id => {
     const own = (visitsByInvoice.get(id) ?? []).flatMap(
-      ({ visit }) => visitOfInvoice(visit, id) ?? [],
+      ({ visit }) => visitOfInvoice(visit, id, areOfOneShipper) ?? [],
     );
     const isAttempt = ({ note }: Visit): boolean => note.outcome === 'attempted';
     const visits = own.toSorted((a, b) => Number(isAttempt(a)) - Number(isAttempt(b)));

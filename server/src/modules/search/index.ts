@@ -1,6 +1,10 @@
 export {
+  carriesAnyOf,
   codeContains,
+  invoiceKeyOf,
   selectCustomersByText,
+  selectInvoicesByNumberOrKey,
   selectStopIdsByInvoice,
   selectVehiclesByPlate,
+  shipperContains,
 } from './matching.query';

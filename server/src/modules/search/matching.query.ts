@@ -1,6 +1,6 @@
 import { normalPlate } from '@haulnote/contract/vehicles/vehicle.schema';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Database } from '../../core/database/database';
+import { isAnyOf, type Database } from '../../core/database/database';
 import type { Tables } from '../../core/database/tables';
 import { hasWords } from '../../shared/has-words.query';
 
@@ -12,20 +12,35 @@ export const codeContains = (typed: string): RawBuilder<SqlBool> =>
 export const invoiceKeyOf = (column: 'number' | 'accessKey'): RawBuilder<string> =>
   sql<string>`invoice_key(${sql.ref(`invoices.${column}`)}) collate "C"`;
 
+export const selectInvoicesByNumberOrKey = (
+  db: Database,
+  companyId: string,
+  typed: string,
+): SelectQueryBuilder<Tables, 'invoices', object> =>
+  db
+    .selectFrom('invoices')
+    .where('invoices.companyId', '=', companyId)
+    .where(
+      sql<SqlBool>`invoice_key(${typed}) in (${invoiceKeyOf('number')}, ${invoiceKeyOf('accessKey')})`,
+    );
+
+/** Whether a row of `deliveries` shows one of these invoices, or has a note about one. */
+export const carriesAnyOf = (invoiceIds: readonly string[]): RawBuilder<SqlBool> =>
+  sql<SqlBool>`deliveries.id = any(array(select delivery_id from stop_invoices where ${isAnyOf('invoiceId', invoiceIds)}))`;
+
 /** The stops that carry an invoice with exactly this number or access key. */
 export const selectStopIdsByInvoice = (
   db: Database,
   companyId: string,
   typed: string,
 ): SelectQueryBuilder<Tables, 'invoices' | 'stopInvoices', { deliveryId: string }> =>
-  db
-    .selectFrom('invoices')
+  selectInvoicesByNumberOrKey(db, companyId, typed)
     .innerJoin('stopInvoices', 'invoiceId', 'invoices.id')
-    .select('deliveryId')
-    .where('invoices.companyId', '=', companyId)
-    .where(
-      sql<SqlBool>`invoice_key(${typed}) in (${invoiceKeyOf('number')}, ${invoiceKeyOf('accessKey')})`,
-    );
+    .select('deliveryId');
+
+/** Whether a shipper's name or tax id holds the text. */
+export const shipperContains = (typed: string): RawBuilder<SqlBool> =>
+  sql<SqlBool>`strpos(search_key(name || ' ' || tax_id), search_key(${typed})) > 0`;
 
 /** A few customers by name or tax id. Names that start with the text come first. */
 export const selectCustomersByText = (

@@ -1,9 +1,10 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
 import type { CompanyShipper, ShipperFilter } from '@haulnote/contract/shippers/shipper.schema';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
 import type { Tables } from '../../core/database/tables';
+import { shipperContains } from '../search';
 
 export const selectShippers = (
   db: Database,
@@ -19,9 +20,8 @@ export const pageShippers = (
   companyId: string,
   { q = '', after }: ShipperFilter,
 ): Promise<Page<CompanyShipper>> =>
-  paginate(
-    selectShippers(db, companyId).where(
-      sql<SqlBool>`strpos(search_key(name || ' ' || tax_id), search_key(${q})) > 0`,
-    ),
-    { by: ['name', 'id'], direction: 'asc', after },
-  );
+  paginate(selectShippers(db, companyId).where(shipperContains(q)), {
+    by: ['name', 'id'],
+    direction: 'asc',
+    after,
+  });

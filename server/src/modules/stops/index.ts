@@ -1,5 +1,6 @@
 export { lastReceiverAt, loadDeliveries } from './deliveries.query';
 export { asInstant, IS_LATE_NOTE } from './notes.query';
+export { nameShipper } from './name-shipper.service';
 export { bareNumberOf } from './invoice-identity.rule';
 export {
   closeSequenceGaps,

@@ -2,7 +2,7 @@ import { resolvingNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import type { StopInvoicesTable } from '../../core/database/tables';
@@ -59,6 +59,15 @@ export const refreshInvoiceResults = async (
 ): Promise<void> => {
   const stops = await loadDeliveries(db, companyId, isAnyOf('id', stopIds));
   const rows = stops.flatMap(stop => rowsOfStop(companyId, stop));
-  await db.deleteFrom('stopInvoices').where(isAnyOf('deliveryId', stopIds)).execute();
+  const former = await db
+    .deleteFrom('stopInvoices')
+    .where(isAnyOf('deliveryId', stopIds))
+    .returning('invoiceId')
+    .execute();
   if (rows.length > 0) await insertMany(db, 'stopInvoices', rows).execute();
+
+  // The insert restates its own invoices in `invoice_states`. A trigger on the delete would do each twice.
+  const kept = new Set(rows.map(({ invoiceId }) => invoiceId));
+  const gone = former.map(({ invoiceId }) => invoiceId).filter(id => !kept.has(id));
+  if (gone.length > 0) await sql`select restate_invoices(${gone}::uuid[])`.execute(db);
 };

@@ -17,6 +17,8 @@ const closingOfTrip: PathOf = ({ tripId }) => `/trips/${tripId}/closing`;
 /** Where each kind of record is shown. A new kind does not compile until its lines lead somewhere. */
 export const RECORD_PATHS: Record<AuditSubject, PathOf> = {
   trip: ({ subjectId }) => `/trips/${subjectId}`,
+  invoice: ({ subjectId }) => `/invoices/${subjectId}`,
+  pack: () => '/invoices/packs',
   stop: ({ subjectId }) => `/deliveries/${subjectId}`,
   import: () => '/trips',
   expense: ({ subjectId }) => `/expenses?expense=${subjectId}`,

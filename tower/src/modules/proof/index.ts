@@ -1,1 +1,2 @@
 export { NoteProof } from './components/note-proof.component';
+export { proofRepository } from './proof.repository';

@@ -1,1 +1,6 @@
-export { useShipperSuggestions } from './hooks/shippers.hook';
+export { ShipperSelect } from './components/shipper-select.component';
+export {
+  useHasSeveralShippers,
+  useShipperName,
+  useShipperSuggestions,
+} from './hooks/shippers.hook';

@@ -1,3 +1,4 @@
+export { InvoiceLines } from './components/invoice-lines.component';
 export { MoveDialog } from './components/move-dialog.component';
 export { NoteCounts, NoteDetail } from './components/note-detail.component';
 export { StopCard } from './components/stop-card.component';

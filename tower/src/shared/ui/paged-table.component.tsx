@@ -1,8 +1,8 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
-import { Card, Table, VisuallyHidden } from '@mantine/core';
+import { Card, Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { IoSearchOutline } from 'react-icons/io5';
+import { IoArrowDown, IoArrowUp, IoSearchOutline, IoSwapVertical } from 'react-icons/io5';
 import { useLocation } from 'react-router';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
@@ -10,30 +10,56 @@ import { EmptyState, type EmptyStateProps } from './empty-state.component';
 import { Loaded } from './loaded.component';
 import { Pager } from './pager.component';
 
+export interface Sorting {
+  /** Undefined while the list is sorted by another column. */
+  direction: 'ascending' | 'descending' | undefined;
+  toggle(): void;
+}
+
+const SORT_ICONS = { ascending: IoArrowUp, descending: IoArrowDown };
+
+const SortButton = ({ title, direction, toggle }: Sorting & { title?: string }): ReactNode => {
+  const Icon = direction ? SORT_ICONS[direction] : IoSwapVertical;
+  return (
+    <UnstyledButton fz="inherit" fw="inherit" tt="inherit" lts="inherit" mih={24} onClick={toggle}>
+      {title} <Icon aria-hidden style={{ verticalAlign: -2 }} />
+    </UnstyledButton>
+  );
+};
+
+const COMPACT = { verticalSpacing: 6, horizontalSpacing: 'sm', style: { whiteSpace: 'nowrap' } };
+
 export interface Column<Row> {
   /** Left out for a column of buttons. */
   title?: string;
   align?: 'right';
   width?: number;
+  sorting?: Sorting;
   render(row: Row): ReactNode;
 }
 
 export const RowsTable = <Row extends { id: string | number }>({
   rows,
   columns,
+  isCompact,
 }: {
   rows: readonly Row[];
   columns: Column<Row>[];
+  isCompact?: boolean;
 }): ReactNode => {
   const t = useText(commonText);
   return (
     <Table.ScrollContainer minWidth={720} type="native">
-      <Table highlightOnHover>
+      <Table highlightOnHover {...(isCompact && COMPACT)}>
         <Table.Thead>
           <Table.Tr>
-            {columns.map(({ title, align, width }, index) => (
-              <Table.Th key={index} ta={align} w={width}>
-                {title ?? <VisuallyHidden>{t('actions')}</VisuallyHidden>}
+            {columns.map(({ title, align, width, sorting }, index) => (
+              <Table.Th key={index} ta={align} w={width} aria-sort={sorting?.direction}>
+                {sorting ? (
+                  <SortButton title={title} {...sorting} />
+                ) : (
+                  (title ?? <VisuallyHidden>{t('actions')}</VisuallyHidden>)
+                )}
               </Table.Th>
             ))}
           </Table.Tr>
@@ -59,12 +85,15 @@ interface PagedTableProps<Row> {
   columns: Column<Row>[];
   /** Shown when there is nothing at all. With filters set, the table says that nothing matches. */
   empty: EmptyStateProps;
+  /** One line a row, for a list that people work through. */
+  isCompact?: boolean;
 }
 
 export const PagedTable = <Row extends { id: string | number }>({
   query,
   columns,
   empty,
+  isCompact,
 }: PagedTableProps<Row>): ReactNode => {
   const t = useText(commonText);
   const emptyState = useLocation().search
@@ -78,7 +107,7 @@ export const PagedTable = <Row extends { id: string | number }>({
             {rows.length === 0 ? (
               <EmptyState {...emptyState} />
             ) : (
-              <RowsTable rows={rows} columns={columns} />
+              <RowsTable rows={rows} columns={columns} isCompact={isCompact} />
             )}
             <Pager next={next} />
           </>

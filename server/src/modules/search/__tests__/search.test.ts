@@ -66,7 +66,14 @@ test('a code finds its own trip first, and a plate the vehicle’s latest', asyn
 });
 
 test('wildcards and another company find nothing', async () => {
-  const nothing = { stops: [], hasMoreStops: false, trips: [], customers: [], vehicles: [] };
+  const nothing = {
+    shippers: [],
+    stops: [],
+    hasMoreStops: false,
+    trips: [],
+    customers: [],
+    vehicles: [],
+  };
   const stranger = await createCarrier(server);
   for (const q of ['%', '_', '\\', '-', "'"]) expect(await find(q)).toEqual(nothing);
   for (const q of ['48213', '4821', 'Mercado', 'RJ-0412'])

@@ -55,6 +55,11 @@ export const useHitGroups = (
       title: t('ofCustomer', { name }),
       details: [written.taxId(taxId)],
     })),
+    ...found.shippers.map(({ id, name, taxId }) => ({
+      to: `/invoices?shipperId=${id}`,
+      title: t('ofShipper', { name: name || written.taxId(taxId) }),
+      details: [name && written.taxId(taxId)],
+    })),
     ...found.vehicles.map(({ id, plate, model }) => ({
       to: `/trips?vehicleId=${id}`,
       title: t('ofVehicle', { name: plate }),

@@ -1,9 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
-import { shippersRepository } from '../shippers.repository';
+import { useHasSeveralShippers } from '../hooks/shippers.hook';
 
-/** A company with one shipper is never asked about it. */
-export const WithSeveralShippers = ({ children }: PropsWithChildren): ReactNode => {
-  const { data } = useLiveQuery(shippersRepository.list, { query: {} });
-  return data && data.rows.length > 1 && children;
-};
+export const WithSeveralShippers = ({ children }: PropsWithChildren): ReactNode =>
+  useHasSeveralShippers() && children;

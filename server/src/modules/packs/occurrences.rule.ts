@@ -1,0 +1,66 @@
+import type { Outcome } from '@haulnote/contract/deliveries/note.schema';
+import type { InvoiceProof } from '../proof';
+import type { OcorenOccurrence } from './ocoren.writer';
+
+const DELIVERED = '01';
+const REDELIVERED = '24';
+const RETURNED = '25';
+
+const REMARKS: Record<Outcome, OcorenOccurrence['remark']> = {
+  delivered: '00',
+  attempted: '00',
+  refused: '01',
+  partial: '02',
+};
+
+/** Its `at` is an instant. */
+export interface Occurrence extends OcorenOccurrence {
+  /** The same in every pack. */
+  key: string;
+}
+
+type VisitNote = InvoiceProof['visits'][number]['note'];
+
+const occurrencesOfNote = (note: VisitNote, earlier: readonly VisitNote[]): Occurrence[] => {
+  const { id, outcome, occurrenceCode, occurrenceLabel, receiverName, createdAt: at } = note;
+  const remark = REMARKS[outcome];
+  const occurrences: Occurrence[] = [];
+  if (occurrenceCode || outcome !== 'delivered')
+    occurrences.push({
+      key: id,
+      at,
+      remark,
+      code: occurrenceCode ?? '',
+      text: occurrenceLabel ?? '',
+    });
+  if (outcome === 'delivered') {
+    const cameBack = earlier.some(
+      visit => visit.outcome !== 'delivered' && visit.tripId !== note.tripId,
+    );
+    const code = cameBack ? REDELIVERED : DELIVERED;
+    occurrences.push({ key: `${id} delivered`, at, remark, code, text: receiverName ?? '' });
+  }
+  return occurrences;
+};
+
+/** All that a shipper is told of one invoice, oldest first. */
+export const occurrencesOf = (
+  { visits }: InvoiceProof,
+  returnedAt: string | null,
+): Occurrence[] => {
+  const notes = visits
+    .map(({ note }) => note)
+    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  const occurrences = notes.flatMap((note, index) =>
+    occurrencesOfNote(note, notes.slice(0, index)),
+  );
+  if (!returnedAt) return occurrences;
+  const wasPartlyKept = notes.some(
+    ({ outcome }) => outcome === 'partial' || outcome === 'delivered',
+  );
+  const remark = REMARKS[wasPartlyKept ? 'partial' : 'refused'];
+  return [
+    ...occurrences,
+    { key: `returned ${returnedAt}`, at: returnedAt, remark, code: RETURNED, text: '' },
+  ];
+};

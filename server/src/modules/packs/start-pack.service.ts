@@ -1,0 +1,105 @@
+import { problemOfCarrierTaxId, usesOcoren } from '@haulnote/contract/packs/pack.rule';
+import type { NewPack, Pack } from '@haulnote/contract/packs/pack.schema';
+import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
+import { OPEN_TASK_STATES } from '@haulnote/contract/tasks/task.schema';
+import { admits } from '../../core/access/authorize';
+import { lockName } from '../../core/database/lock-name';
+import { ApiError, forbidden, invalid, onViolation } from '../../core/http/api-error';
+import type { Services } from '../../core/module';
+import type { Transaction } from '../../core/transaction';
+import { loadCompany } from '../company';
+import { loadOffer, settleChoice, type PackScope } from './pack-choice.query';
+import { checkPackSize } from './pack-size.rule';
+import { packTask } from './pack.task';
+
+/** Any operator can give it the first time. Changing it takes an administrator, as other settings do. */
+const settleCarrierTaxId = async (
+  tx: Transaction,
+  { carrier }: PackScope,
+  typed = carrier.taxId,
+): Promise<string> => {
+  const problem = problemOfCarrierTaxId(typed);
+  if (problem) throw invalid({ carrierTaxId: problem });
+  const taxId = taxIdentityOf(typed) as string;
+  if (taxId === carrier.taxId) return taxId;
+  if (carrier.taxId && !admits('admin', tx.actor)) throw forbidden();
+  await tx.db.updateTable('companies').set({ taxId }).where('id', '=', tx.companyId).execute();
+  tx.record({
+    type: 'company.updated',
+    subjectId: tx.companyId,
+    subjectLabel: carrier.name,
+    before: { taxId: carrier.taxId || null },
+    after: { taxId },
+  });
+  return taxId;
+};
+
+const selectPacks = ({ db, companyId }: Transaction) =>
+  db.selectFrom('packs').where('packs.companyId', '=', companyId);
+
+/** Two at once would both hold what neither has sent yet. */
+const refuseSecondPack = async (tx: Transaction, { shipper }: PackScope): Promise<void> => {
+  const open = await selectPacks(tx)
+    .innerJoin('backgroundTasks', 'backgroundTasks.id', 'taskId')
+    .select('packs.id')
+    .where('state', 'in', OPEN_TASK_STATES)
+    .where('shipperId', 'is not distinct from', shipper?.id ?? null)
+    .executeTakeFirst();
+  if (open) throw new ApiError('pack_in_progress');
+};
+
+export const startPack = async (
+  tx: Transaction,
+  { backgroundTasks }: Pick<Services, 'backgroundTasks'>,
+  { id, carrierTaxId, language, ...choice }: NewPack,
+): Promise<Pick<Pack, 'id' | 'taskId'>> => {
+  const { db, companyId } = tx;
+  await lockName(db, `packs ${companyId}`);
+  const repeated = await selectPacks(tx)
+    .select(['id', 'taskId'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (repeated) return repeated;
+
+  const scope = await settleChoice(db, companyId, choice);
+  if (!scope) throw invalid({ shipperId: 'required' });
+  await refuseSecondPack(tx, scope);
+  const { count } = await loadOffer(db, scope);
+  checkPackSize(count);
+
+  const company = await loadCompany(db, companyId);
+  const hasOcoren = usesOcoren(company.country);
+  const taxId = hasOcoren ? await settleCarrierTaxId(tx, scope, carrierTaxId) : '';
+  const { sequence } = await selectPacks(tx)
+    .select(({ fn }) => fn.countAll<number>().as('sequence'))
+    .executeTakeFirstOrThrow();
+  const taskId = await backgroundTasks.start(tx, packTask, {
+    ...scope,
+    carrier: { ...scope.carrier, taxId },
+    packId: id,
+    language: language ?? company.language,
+    hasOcoren,
+    sequence,
+  });
+  const { shipper, from, to } = scope;
+  await db
+    .insertInto('packs')
+    .values({
+      id,
+      companyId,
+      taskId,
+      shipperId: shipper?.id,
+      fromDay: from,
+      toDay: to,
+      authorName: tx.actor.name,
+    })
+    .execute()
+    .catch(onViolation({ packs_pkey: () => new ApiError('id_reused') }));
+  tx.record({
+    type: 'pack.created',
+    subjectId: id,
+    subjectLabel: `${shipper?.name || shipper?.taxId || ''} ${from} – ${to}`.trim(),
+    after: { invoices: count },
+  });
+  return { id, taskId };
+};

@@ -1,0 +1,1 @@
+export { UnnamedBanner } from './components/unnamed-banner.component';

@@ -1,0 +1,44 @@
+import {
+  InvoiceFilter,
+  NO_SHIPPER,
+  type InvoiceSummary,
+  type InvoiceTotals,
+} from '@haulnote/contract/invoices/invoice.schema';
+import { useState } from 'react';
+import { useLocation } from 'react-router';
+import type { Download } from '../../../../core/repository';
+import { useFilteredList, type FilteredList } from '../../../../shared/lists/list.hook';
+import { useHasSeveralShippers } from '../../../shippers';
+import type { UnnamedInvoices } from '../../invoices.interface';
+import { invoicesRepository } from '../../invoices.repository';
+import { useTotals } from '../../totals.hook';
+
+export interface InvoicesViewModel extends FilteredList<InvoiceFilter, InvoiceSummary> {
+  totals: InvoiceTotals | null | undefined;
+  exportList: Download;
+  hasSeveralShippers: boolean;
+  /** While the list shows invoices that name no shipper: the ticked ones, or else all. */
+  unnamed: UnnamedInvoices | undefined;
+  tick(id: string, isTicked: boolean): void;
+}
+
+export const useInvoicesViewModel = (): InvoicesViewModel => {
+  const list = useFilteredList(invoicesRepository.list, InvoiceFilter);
+  const { order: _order, after: _after, ...match } = list.filters;
+  const totals = useTotals(match);
+  const visit = useLocation().key;
+  const [ticks, setTicks] = useState({ visit, ids: [] as string[] });
+  const ids = ticks.visit === visit ? ticks.ids : [];
+  const ticked = (list.page.data?.rows ?? []).flatMap(({ id }) => (ids.includes(id) ? { id } : []));
+  const chosen =
+    ticked.length > 0 ? { invoices: ticked, count: ticked.length } : { count: totals?.count ?? 0 };
+  return {
+    ...list,
+    totals,
+    exportList: invoicesRepository.export,
+    hasSeveralShippers: useHasSeveralShippers(),
+    unnamed: match.shipperId === NO_SHIPPER ? { match, ...chosen } : undefined,
+    tick: (id, isTicked) =>
+      setTicks({ visit, ids: isTicked ? [...ids, id] : ids.filter(other => other !== id) }),
+  };
+};
