@@ -15,7 +15,8 @@ export const forgetWithdrawnInvoice = async (
   const invoicesOf = new Map(stops.map(({ id, invoices }) => [id, invoices]));
   const sources = await db
     .selectFrom('stopSources')
-    .select(['deliveryId', 'said']).$narrowType<{ said: SaidStop }>()
+    .select(['deliveryId', 'said'])
+    .$narrowType<{ said: SaidStop }>()
     .where(isAnyOf('deliveryId', [...invoicesOf.keys()]))
     .execute();
   for (const { deliveryId, said } of sources) {

@@ -98,9 +98,7 @@ export const selectPackInvoices = (db: Database, scope: PackScope): Invoices => 
 export const loadOffer = async (db: Database, scope: PackScope): Promise<PackOffer> => {
   const counts = await db
     .selectFrom(
-      selectPackInvoices(db, scope)
-        .select(['changedSinceSent', 'lacksStub'])
-        .as('offered'),
+      selectPackInvoices(db, scope).select(['changedSinceSent', 'lacksStub']).as('offered'),
     )
     .select([
       sql<number>`count(*)`.as('count'),
