@@ -54,7 +54,7 @@ test('Refused, returned, redelivered', async ({ carrier, phone, tower }) => {
   await inspectPage(tower, 'packs-empty');
   await tower.role('link', 'Show').click();
   await tower.role('checkbox', 'Select invoice 900000001').click();
-  await tower.button('Give 1 a shipper').click();
+  await tower.button('Set the shipper of 1 selected').click();
   await choose(tower, 'Shipper', 'Eletro Sul');
   await inspectPage(tower, 'invoices-shipper');
   await confirm(tower, 'Save');

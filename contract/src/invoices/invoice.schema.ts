@@ -60,6 +60,7 @@ export const InvoiceSummary = v.object({
   recordedAt: NullableString,
   /** When the office sent what was left of it back to its shipper. */
   returnedAt: NullableString,
+  isEnteredByOffice: v.boolean(),
   driverName: NullableString,
   receiverName: NullableString,
   receiverDoc: NullableString,

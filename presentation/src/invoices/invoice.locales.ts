@@ -28,7 +28,7 @@ export const invoiceText = defineText('invoices', {
     'misfit.carrier_tax_id': 'Left out, as the carrier’s CNPJ has letters',
     'misfit.shipper_tax_id': 'Left out, as the shipper has no CNPJ of 14 digits',
     'misfit.series': 'Left out, as the series is not a number of up to 3 digits',
-    'misfit.number': 'Left out, as the invoice’s number is not one of up to 8 digits',
+    'misfit.number': 'Left out, as the file takes only invoice numbers of up to 8 digits',
     'misfit.code': 'An occurrence is left out, as it has no code of 2 digits',
     'misfit.text':
       'Sent without its text, which is over 70 characters or has letters that the format lacks',
@@ -60,7 +60,7 @@ export const invoiceText = defineText('invoices', {
     'misfit.carrier_tax_id': 'Ficou de fora, pois o CNPJ da transportadora tem letras',
     'misfit.shipper_tax_id': 'Ficou de fora, pois o embarcador não tem CNPJ de 14 dígitos',
     'misfit.series': 'Ficou de fora, pois a série não é um número de até 3 dígitos',
-    'misfit.number': 'Ficou de fora, pois o número da NF não é um número de até 8 dígitos',
+    'misfit.number': 'Ficou de fora, pois o arquivo só aceita números de NF de até 8 dígitos',
     'misfit.code': 'Uma ocorrência ficou de fora, pois não tem código de 2 dígitos',
     'misfit.text':
       'Enviada sem o texto, que passa de 70 caracteres ou tem letras que o formato não aceita',
@@ -92,7 +92,8 @@ export const invoiceText = defineText('invoices', {
     'misfit.carrier_tax_id': 'Queda fuera, pues el CNPJ del transportista tiene letras',
     'misfit.shipper_tax_id': 'Queda fuera, pues el remitente no tiene un CNPJ de 14 dígitos',
     'misfit.series': 'Queda fuera, pues la serie no es un número de hasta 3 dígitos',
-    'misfit.number': 'Queda fuera, pues el número de la factura no es uno de hasta 8 dígitos',
+    'misfit.number':
+      'Queda fuera, pues el archivo solo admite números de factura de hasta 8 dígitos',
     'misfit.code': 'Una incidencia queda fuera, pues no tiene un código de 2 dígitos',
     'misfit.text':
       'Enviada sin su texto, que pasa de 70 caracteres o tiene letras que el formato no admite',

@@ -1,6 +1,7 @@
 import type { Language } from '@haulnote/contract/core/language';
 import { invoiceStageOf } from '@haulnote/contract/invoices/invoice.rule';
 import type { InvoiceSummary } from '@haulnote/contract/invoices/invoice.schema';
+import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import { invoiceText } from '@haulnote/presentation/invoices/invoice.locales';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
@@ -10,6 +11,9 @@ import type { ExportColumn } from '../exports';
 export const invoiceColumns = (language: Language): ExportColumn<InvoiceSummary>[] => {
   const t = translator(invoiceText, language);
   const label = translator(proofText, language);
+  const byOffice = translator(correctionText, language)('byOffice');
+  const resultOf = (invoice: InvoiceSummary): string =>
+    t(`state.${invoiceStageOf(invoice)}`) + (invoice.isEnteredByOffice ? ` · ${byOffice}` : '');
   const stubOf = ({ lacksStub, stubKey }: InvoiceSummary): string | null =>
     lacksStub ? t('no') : stubKey && t('yes');
   return [
@@ -29,7 +33,7 @@ export const invoiceColumns = (language: Language): ExportColumn<InvoiceSummary>
     },
     { title: t('weight'), kind: 'number', value: invoice => invoice.weightKg },
     { title: t('volumes'), kind: 'number', value: invoice => invoice.volumes },
-    { title: t('result'), value: invoice => t(`state.${invoiceStageOf(invoice)}`) },
+    { title: t('result'), value: resultOf },
     { title: t('deliveryDate'), kind: 'time', value: invoice => invoice.recordedAt },
     { title: t('occurrenceCode'), value: invoice => invoice.occurrenceCode },
     { title: label('occurrence'), value: invoice => invoice.occurrenceLabel },

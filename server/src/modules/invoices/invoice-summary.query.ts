@@ -26,7 +26,7 @@ export const loadInvoiceSummaries = async (
       (select code from trips where id = deliveries.trip_id) as trip_code,
       coalesce(note.names ->> 'driver', (select name from accounts where id = listed.driver_id)) as driver_name,
       note.receiver_name, note.receiver_doc, carried.recorded_at, carried.stub_key, carried.occurrence_code,
-      ${OCCURRENCE_LABEL} as occurrence_label,
+      ${OCCURRENCE_LABEL} as occurrence_label, note.entered_by_office is not null as is_entered_by_office,
       status = 'pending' and carried.invoice_id is not null and exists (
         select from delivery_notes where delivery_id = deliveries.id and ${IS_LATE_NOTE}) as has_late_note
     from invoice_states listed

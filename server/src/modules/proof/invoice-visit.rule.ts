@@ -12,7 +12,11 @@ const withoutReason = <Entered extends { enteredByOffice?: OfficeEntry | null }>
 export type OneShipperTest = (invoices: Visit['invoices']) => boolean;
 
 /** What a visit may tell the shipper of one invoice, or nothing if the invoice was not part of it. */
-export const visitOfInvoice = (visit: Visit, invoiceId: string, areOfOneShipper: OneShipperTest): Visit | undefined => {
+export const visitOfInvoice = (
+  visit: Visit,
+  invoiceId: string,
+  areOfOneShipper: OneShipperTest,
+): Visit | undefined => {
   const { invoices } = visit;
   const note = withoutReason(visit.note);
   const files = visit.files.map(file => ({

@@ -18,9 +18,9 @@ export const invoicesText = defineText('towerInvoices', {
     unnamed: 'Some invoices name no shipper, so no proof pack holds them.',
     show: 'Show',
     select: 'Select invoice {{number}}',
-    assignAll: 'Give all a shipper',
-    assignChosen: 'Give {{count}} a shipper',
-    assign: 'Give a shipper',
+    assignAll: 'Set the shipper of all',
+    assignChosen: 'Set the shipper of {{count}} selected',
+    assign: 'Set the shipper',
     assignHint_one: 'The invoice goes into this shipper’s packs. What was signed stays as it is.',
     assignHint_other:
       'These {{count}} invoices go into this shipper’s packs. What was signed stays as it is.',

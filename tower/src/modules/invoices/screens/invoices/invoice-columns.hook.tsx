@@ -1,5 +1,6 @@
 import { invoiceStageOf } from '@haulnote/contract/invoices/invoice.rule';
 import type { InvoiceOrder, InvoiceSummary } from '@haulnote/contract/invoices/invoice.schema';
+import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import { invoiceText } from '@haulnote/presentation/invoices/invoice.locales';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { Anchor, Checkbox, Text } from '@mantine/core';
@@ -28,6 +29,7 @@ export const useInvoiceColumns = ({
   const t = useText(invoicesText);
   const fact = useText(invoiceText);
   const label = useText(proofText);
+  const byOffice = useText(correctionText)('byOffice');
   const format = useFormat();
   const nameOf = useShipperName();
 
@@ -67,7 +69,19 @@ export const useInvoiceColumns = ({
       sorting: sortingBy('highest', 'lowest'),
       render: ({ totalValue }) => format.invoiceValue(totalValue) || '—',
     },
-    { title: fact('result'), render: invoice => <StagePill stage={invoiceStageOf(invoice)} /> },
+    {
+      title: fact('result'),
+      render: invoice => (
+        <>
+          <StagePill stage={invoiceStageOf(invoice)} />
+          {invoice.isEnteredByOffice && (
+            <Text size="xs" c="dimmed">
+              {byOffice}
+            </Text>
+          )}
+        </>
+      ),
+    },
     {
       title: fact('deliveryDate'),
       sorting: sortingBy('newest', 'oldest'),
