@@ -6,8 +6,9 @@ export default {
   journey: ['catalog', 'sync', 'trips'],
   location: ['catalog'],
   map: ['trips'],
+  problems: [],
   profile: ['catalog', 'sync'],
   sync: ['catalog'],
   timesheets: ['catalog', 'journey'],
-  trips: ['catalog', 'closing', 'sync'],
+  trips: ['catalog', 'problems', 'closing', 'sync'],
 };

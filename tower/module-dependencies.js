@@ -2,7 +2,7 @@
 export default {
   accounts: ['settings', 'vehicles'],
   audit: ['accounts', 'deviations', 'settings', 'timesheets', 'vehicles'],
-  board: ['accounts', 'map', 'trips'],
+  board: ['accounts', 'deviations', 'map', 'trips'],
   chat: ['accounts', 'media'],
   closing: ['trips'],
   corrections: ['accounts', 'media', 'stops'],

@@ -28,6 +28,7 @@ import { openapiModule } from './modules/openapi/openapi.module';
 import { plannerModule } from './modules/planner/planner.module';
 import { packsModule } from './modules/packs/packs.module';
 import { planningModule } from './modules/planning/planning.module';
+import { problemsModule } from './modules/problems/problems.module';
 import { proofModule } from './modules/proof/proof.module';
 import { searchModule } from './modules/search/search.module';
 import { settlementModule } from './modules/settlement/settlement.module';
@@ -68,6 +69,7 @@ export const MODULES: readonly ServerModule[] = [
   plannerModule,
   packsModule,
   planningModule,
+  problemsModule,
   proofModule,
   searchModule,
   settlementModule,

@@ -10,5 +10,6 @@ export { expenseKind as expense } from '../modules/expenses/records/expense.kind
 export { journeyEventKind as journey_event } from '../modules/journey/records/journey-event.kind';
 export { stopTapKind as stop_tap } from '../modules/trips/records/stop-tap.kind';
 export { startCorrectionKind as start_correction } from '../modules/trips/records/start-correction.kind';
+export { problemReportKind as problem_report } from '../modules/problems/records/problem-report.kind';
 export { tripEndKind as end } from '../modules/trips/records/trip-end.kind';
 export { tripStartKind as start } from '../modules/trips/records/trip-start.kind';

@@ -1,3 +1,4 @@
+import { listChatMessages } from '@haulnote/contract/chat/chat.route';
 import { drawCargoPhoto } from '../../dev/demo/pictures';
 import { insertOldMessages, replyTo } from '../support/chat';
 import { expect, test } from './support/fixtures';
@@ -119,4 +120,67 @@ test('Photos cross both ways, drafts are kept and earlier messages come on deman
   await scrollUpTo(phone.text(/^Old [45]$/).first());
   await phone.button('Ver mensagens anteriores').click();
   await scrollUpTo(phone.text('Old 1'));
+});
+
+test('A message stays unread until it is scrolled into view, on both sides', async ({
+  carrier,
+  server,
+  phone,
+  tower,
+}) => {
+  const { driver, admin } = carrier;
+  await insertOldMessages(server.services, [driver.id], 30);
+  await phone.signIn(driver);
+  await phone.button('Chat').click();
+  await tower.visit(`/chat/${driver.id}`);
+  const scroll = (list, top) => list.evaluate((element, to) => (element.scrollTop = to), top);
+  const [towerList, phoneList] = [tower.role('log', 'Messages'), phone.page.getByLabel('Messages')];
+  const marks = () => driver.call(listChatMessages);
+
+  await scroll(towerList, -600);
+  await phone.field('Message').fill('The dock is closed');
+  await phone.button('Send').click();
+  await expect(tower.role('link', 'Chat 1 unread')).toBeVisible();
+  await scroll(phoneList, 400);
+  await inspectPage(tower, 'tower-chat-scrolled-up');
+  await replyTo(admin, driver, 'Wait there');
+  await expect(phone.page.getByText('Wait there')).toBeAttached();
+  await expect(towerList).toContainText('Wait there');
+  expect(await marks()).toMatchObject({ towerReadSeq: 30, driverReadSeq: 30 });
+
+  await Promise.all([scroll(towerList, 0), scroll(phoneList, 0)]);
+  await expect.poll(marks).toMatchObject({ towerReadSeq: 32, driverReadSeq: 32 });
+});
+
+test('Replies queue behind one that is sending, and a broadcast that is tried again arrives once', async ({
+  carrier,
+  tower,
+}) => {
+  const { driver } = carrier;
+  await driver.start(await carrier.addTrip());
+  await tower.visit(`/chat/${driver.id}`);
+  const { promise: held, resolve: hold } = Promise.withResolvers();
+  await tower.page.route('**/messages', hold, { times: 1 });
+  for (const words of ['One', 'Two', 'Three']) {
+    await tower.field('Message').fill(words);
+    await tower.page.keyboard.press('Enter');
+  }
+  await expect(tower.role('article', 'Queued')).toHaveCount(3);
+  await (await held).abort();
+  await expect(tower.text(/^Not sent/)).toBeVisible();
+  await inspectPage(tower, 'tower-chat-queue');
+  await tower.button('Try again').click();
+  await expect(tower.text('Sent')).toHaveCount(3);
+
+  const loseAnswer = route => route.fetch().then(() => route.abort());
+  await tower.page.route('**/broadcasts', loseAnswer, { times: 1 });
+  await tower.button('Write to all on the road').click();
+  await tower.field('Message to all').fill('The bridge is closed');
+  await tower.button('Send to all').click();
+  await expect(tower.page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await inspectPage(tower, 'tower-broadcast');
+  await tower.button('Send to all').click();
+  await expect(tower.text('Sent to 1 driver')).toBeVisible();
+  const { messages } = await driver.call(listChatMessages);
+  expect(messages.map(({ body }) => body)).toEqual(['One', 'Two', 'Three', 'The bridge is closed']);
 });

@@ -30,6 +30,9 @@ export const endItem = (trip, fields = {}) =>
 export const journeyItem = (trip, fields = {}) =>
   item('journey_event', trip, { type: 'waiting', note: null, ...stamp(), ...fields });
 
+export const problemItem = (trip, fields = {}) =>
+  item('problem_report', trip, { type: 'breakdown', isOver: false, ...stamp(), ...fields });
+
 export const expenseItem = (trip, fields = {}, receipt = null) =>
   item(
     'expense',

@@ -87,3 +87,13 @@ export const expenseBody = ({ id }, fields = {}) => ({
   date: now().slice(0, 10),
   ...fields,
 });
+
+export const problemReportBody = ({ id }, fields = {}) => ({
+  id: randomUUID(),
+  tripId: id,
+  type: 'breakdown',
+  isOver: false,
+  at: now(),
+  ...HERE,
+  ...fields,
+});

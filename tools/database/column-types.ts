@@ -59,6 +59,8 @@ export const COLUMN_TYPES: Record<string, string> = {
   'note_additions.kind': contract('deliveries/note.schema', 'AdditionKind'),
   'note_standings.former_flag': contract('trips/record.schema', 'NoteFlag'),
   'occurrence_types.group': contract('deliveries/note.schema', 'OccurrenceGroup'),
+  'problem_reports.flag': contract('trips/record.schema', 'LateFlag'),
+  'problem_reports.type': contract('problems/problem-report.schema', 'ProblemType'),
   'occurrence_types.outcomes': contract('deliveries/note.schema', 'Outcome[]'),
   'return_decisions.destination': contract('closing/closing.schema', 'Destination'),
   'packs.misfits': contract('packs/pack.schema', 'Misfit[]'),

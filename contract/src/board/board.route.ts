@@ -18,7 +18,7 @@ export type BoardFilter = v.InferOutput<typeof BoardFilter>;
 export const listBoardTrips = defineRoute({
   method: 'GET',
   path: '/tower/api/board/trips',
-  summary: 'The trips in progress with their last contact, found by code, plate or driver',
+  summary: 'The trips in progress, the most troubled first, found by code, plate or driver',
   access: 'operator',
   query: BoardFilter,
   reply: pageOf(BoardTrip),

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { SyncReport } from '../accounts/account.schema';
+import { AtStop, ExpectedStop } from '../arrivals/situation.schema';
 import { NullableString } from '../core/value.schema';
+import { Deviation } from '../deviations/deviation.schema';
 import { TripPosition } from '../locations/location.schema';
 import { TripSummary } from '../trips/trip.schema';
 
@@ -24,6 +26,10 @@ export const BoardTrip = v.object({
   ...TripSummary.entries,
   locatedAt: NullableString,
   openDeviations: v.number(),
+  worstDeviation: v.nullable(v.pick(Deviation, ['id', 'kind', 'severity'])),
+  atStop: v.nullable(AtStop),
+  /** The first stop that the driver has not reached. */
+  nextStop: v.nullable(ExpectedStop),
   syncReport: v.nullable(SyncReport),
 });
 export type BoardTrip = v.InferOutput<typeof BoardTrip>;

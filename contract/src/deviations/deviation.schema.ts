@@ -6,12 +6,14 @@ import { Delivery } from '../deliveries/delivery.schema';
 import { Expense } from '../expenses/expense.schema';
 import { LIMIT_RULES } from '../journey/driving-presets';
 import { JOURNEY_TYPES, JourneyEvent } from '../journey/journey.schema';
+import { PROBLEM_TYPES } from '../problems/problem-report.schema';
 
 /** These follow the clock, and close themselves when they cease to be true. Their figure is minutes. */
 export const TIMING_KINDS = ['window_at_risk', 'window_missed', 'long_wait', 'late_start'] as const;
 export type TimingKind = (typeof TIMING_KINDS)[number];
 
 export const DEVIATION_KINDS = [
+  ...PROBLEM_TYPES,
   'far_from_pin',
   'expense_over_limit',
   'silence',
@@ -36,6 +38,10 @@ export const DEVIATION_KINDS = [
 ] as const;
 export type DeviationKind = (typeof DEVIATION_KINDS)[number];
 
+/** Worst first. */
+export const SEVERITIES = ['urgent', 'high', 'normal', 'low'] as const;
+export type Severity = (typeof SEVERITIES)[number];
+
 /** The kind of record that a deviation is about. */
 const DEVIATION_SUBJECTS = [
   'start',
@@ -45,6 +51,7 @@ const DEVIATION_SUBJECTS = [
   'journey_event',
   'expense',
   'hand_back',
+  'problem_report',
   'stop',
   'gap',
 ] as const;
@@ -72,9 +79,11 @@ const DeviationContext = v.partial(
     dueAt: v.string(),
     /** How the start of a long wait is known. */
     arrivalSource: v.picklist(ARRIVAL_SOURCES),
-    /** Null while a silence, or a deviation of timing, lasts. */
+    /** Null while a silence, a problem or a deviation of timing lasts. */
     endedAt: NullableString,
     isNavigating: v.boolean(),
+    /** Navigation or a rest accounts for the silence so far. */
+    isExplained: v.boolean(),
     /** What the driver had last logged when the silence grew too long. */
     activity: v.nullable(v.picklist(JOURNEY_TYPES)),
     /** Points that were taken during the silence, and arrived afterwards. */
@@ -85,6 +94,7 @@ const DeviationContext = v.partial(
 export const Deviation = v.object({
   id: v.string(),
   kind: v.picklist(DEVIATION_KINDS),
+  severity: v.picklist(SEVERITIES),
   subject: v.picklist(DEVIATION_SUBJECTS),
   subjectId: v.string(),
   /** Metres, an amount or minutes, by the kind. */

@@ -15,6 +15,7 @@ import { TripCorrection } from '../corrections/correction.schema';
 import { Delivery } from '../deliveries/delivery.schema';
 import { Advance, Expense, Payment } from '../expenses/expense.schema';
 import { JourneyEvent } from '../journey/journey.schema';
+import { ProblemReport } from '../problems/problem-report.schema';
 import { Notice } from './notice.schema';
 
 export const TRIP_STATUSES = ['available', 'in_progress', 'finished', 'cancelled'] as const;
@@ -60,6 +61,8 @@ export const Trip = v.object({
   journeyEvents: v.array(JourneyEvent),
   expenses: v.array(Expense),
   advances: v.array(Advance),
+  /** In the order in which they arrived. */
+  problemReports: v.optional(v.array(ProblemReport)),
   payments: v.optional(v.array(Payment)),
   /** A driver's trip lacks other drivers' expenses, and has their fuel here. Null if they spent nothing. */
   litresOfOthers: v.nullish(v.string()),

@@ -48,6 +48,7 @@ export const Shell = (): ReactNode => {
           <Box flex={1}>
             <Slot name="header" />
           </Box>
+          <Slot name="headerAlerts" />
           <LiveIndicator />
           <AccountMenu />
         </Group>

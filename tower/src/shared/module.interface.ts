@@ -26,6 +26,7 @@ export interface NavEntry {
 /** Places on one module's page that other modules fill, with the props that each gives. */
 export interface Slots {
   header: object;
+  headerAlerts: object;
   boardDeviations: object;
   tripListActions: object;
   tripActions: { trip: Trip };

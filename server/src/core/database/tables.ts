@@ -559,6 +559,20 @@ export interface PlanSettingsTable {
   workMinutes: number;
 }
 
+export interface ProblemReportsTable {
+  at: string;
+  companyId: string;
+  driverId: string;
+  flag: import('@haulnote/contract/trips/record.schema').LateFlag | null;
+  id: string;
+  isOver: boolean;
+  lat: number | null;
+  lng: number | null;
+  receivedAt: Generated<string>;
+  tripId: string;
+  type: import('@haulnote/contract/problems/problem-report.schema').ProblemType;
+}
+
 export interface ReturnDecisionsTable {
   companyId: string;
   createdAt: Generated<string>;
@@ -844,6 +858,7 @@ export interface Tables {
   passwordTries: PasswordTriesTable;
   payments: PaymentsTable;
   planSettings: PlanSettingsTable;
+  problemReports: ProblemReportsTable;
   returnDecisions: ReturnDecisionsTable;
   returnedInvoices: ReturnedInvoicesTable;
   sessions: SessionsTable;

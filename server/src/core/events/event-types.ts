@@ -87,6 +87,7 @@ const UNAUDITED_TYPES = {
   'journey_event.recorded': { changesTrips: true },
   'expense.recorded': { changesTrips: true, topics: ['expenses'] },
   'trip.stop_tapped': { changesTrips: true },
+  'problem_report.recorded': { changesTrips: true },
   'note.added_to': { changesTrips: true },
   'note.acceptance_changed': { changesTrips: true },
 

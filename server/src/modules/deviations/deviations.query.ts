@@ -1,9 +1,10 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
 import {
   MOST_DEVIATIONS_COUNTED,
+  MOST_DEVIATIONS_RANKED,
   type DeviationFilter,
 } from '@haulnote/contract/deviations/deviation.route';
-import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
+import { SEVERITIES, type Deviation } from '@haulnote/contract/deviations/deviation.schema';
 import { POINT_EVERY_MINUTES, SILENCE_MINUTES } from '@haulnote/contract/locations/location.rule';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
@@ -12,6 +13,7 @@ import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
 import { loadCompany } from '../company';
 import { shownColumn } from '../stops';
+import { hasSeverity, SEVERITY, SEVERITY_WEIGHT } from './severity.query';
 
 // What explains a silence is often still on the phone when it is flagged, so it is read afresh.
 const CONTEXT = sql<Deviation['context']>`case when kind <> 'silence' then context
@@ -43,6 +45,7 @@ const selectDeviations = (db: Database, companyId: string) =>
     .select([
       'deviations.id',
       'kind',
+      SEVERITY.as('severity'),
       'subject',
       'subjectId',
       'figure',
@@ -64,18 +67,39 @@ const selectDeviations = (db: Database, companyId: string) =>
 export const pageDeviations = async (
   db: Database,
   companyId: string,
-  { status, kind, driverId, tripId, from, to, after }: DeviationFilter,
+  { status, kind, severity, driverId, tripId, from, to, after }: DeviationFilter,
 ): Promise<Page<Deviation>> => {
   let deviations = selectDeviations(db, companyId).where(eb =>
     eb.and({ kind, 'deviations.driverId': driverId, 'deviations.tripId': tripId }),
   );
   if (status !== 'all')
     deviations = deviations.where('deviations.closedAt', status ? 'is not' : 'is', null);
+  if (severity) deviations = deviations.where(hasSeverity(severity));
   if (from || to) {
     const { timeZone } = await loadCompany(db, companyId);
     deviations = deviations.where(withinDays('raisedAt', { from, to }, timeZone));
   }
   return paginate(deviations, { by: ['raisedAt', 'deviations.id'], direction: 'desc', after });
+};
+
+/** Only the latest of each severity are sorted, however long a neglected list is. */
+export const listWorst = (db: Database, companyId: string): Promise<Deviation[]> => {
+  const latestOfEach = SEVERITIES.map(
+    severity => sql`(select id from deviations
+      where company_id = ${companyId} and closed_at is null and ${hasSeverity(severity)}
+      order by raised_at desc, id desc limit ${MOST_DEVIATIONS_RANKED})`,
+  );
+  return selectDeviations(db, companyId)
+    .where(
+      'deviations.id',
+      '=',
+      sql<string>`any(array(${sql.join(latestOfEach, sql` union all `)}))`,
+    )
+    .orderBy(SEVERITY_WEIGHT, 'desc')
+    .orderBy('raisedAt', 'desc')
+    .orderBy('deviations.id', 'desc')
+    .limit(MOST_DEVIATIONS_RANKED)
+    .execute();
 };
 
 export const loadDeviation = (db: Database, companyId: string, id: string): Promise<Deviation> =>
@@ -89,6 +113,7 @@ export const countOpen = (db: Database, companyId: string): Promise<{ count: num
         .select('id')
         .where('companyId', '=', companyId)
         .where('closedAt', 'is', null)
+        .where(eb => eb.not(hasSeverity('low')))
         .limit(MOST_DEVIATIONS_COUNTED + 1)
         .as('open'),
     )

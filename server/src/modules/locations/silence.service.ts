@@ -23,14 +23,32 @@ const LONGEST_QUIET = sql`make_interval(mins => ${sql.lit(SILENCE_MINUTES)})`;
 const minutesOf = (interval: Expression<unknown>): Expression<number> =>
   sql`ceil(extract(epoch from ${interval}) / 60)`;
 
-/** A gap ends with its trip, or when a recent point arrives. Old points alone leave it running. */
+// Past these, a phone that is still silent may have died, or its driver be in trouble.
+const LONGEST_NAVIGATION = sql`interval '3 hours'`;
+const LONGEST_BREAK = sql`case when type = 'meal_break' then interval '3 hours'
+  when type in ('rest', 'driving_end') then interval '14 hours' end`;
+
+/** Whether navigation, or a break that was logged last, accounts for a silence on the row of `trips`. */
+const isExplained = (
+  now: Expression<string>,
+  since: Expression<unknown>,
+  isNavigating: Expression<unknown>,
+): Expression<boolean> => sql`(
+  (${isNavigating} and ${now} - ${since} <= ${LONGEST_NAVIGATION}) or (
+    select ${now} - at <= ${LONGEST_BREAK} from journey_events
+    where trip_id = trips.id and driver_id = trips.driver_id and flag is null and stands
+    order by at desc, received_at desc limit 1)
+) is true`;
+
+/** A gap ends, and its flag closes, with its trip or when a recent point arrives. Old points alone leave it running. */
 const measureGaps = (now: Expression<string>): RawBuilder<Gap> => sql`
   with running as (
     select deviations.id, least(trips.closed_at, (
       select min(received_at) from location_points
       where trip_id = trips.id and at > occurred_at and received_at - at <= ${LONGEST_QUIET}
         and at <= (select at from trip_positions where trip_id = trips.id)
-    )) as ended_at
+    )) as ended_at,
+    ${isExplained(now, sql`occurred_at`, sql`(context -> 'isNavigating')::boolean`)} as is_explained
     from deviations join trips on trips.id = deviations.trip_id
     where kind = 'silence' and context ->> 'endedAt' is null
     for no key update of deviations skip locked
@@ -38,6 +56,8 @@ const measureGaps = (now: Expression<string>): RawBuilder<Gap> => sql`
   update deviations
   set figure = greatest(figure, ${minutesOf(sql`coalesce(ended_at, ${now}) - occurred_at`)}),
     context = context || jsonb_build_object('endedAt', ended_at)
+      || case when ended_at is null then jsonb_build_object('isExplained', is_explained) else '{}' end,
+    closed_at = coalesce(closed_at, ended_at)
   from running where running.id = deviations.id
   returning deviations.id, company_id, trip_id,
     case when ended_at is not null then 'deviation.revised' end as event_type`;
@@ -47,7 +67,8 @@ const openGaps = (now: Expression<string>): RawBuilder<Gap> => sql`
   insert into deviations (company_id, trip_id, driver_id, kind, subject, subject_id, occurred_at, figure, context)
   select trips.company_id, trips.id, driver_id, 'silence', 'gap', gen_random_uuid(), since,
     ${minutesOf(sql`${now} - since`)},
-    jsonb_build_object('lat', lat, 'lng', lng, 'isNavigating', before_navigation is true, 'endedAt', null)
+    jsonb_build_object('lat', lat, 'lng', lng, 'isNavigating', before_navigation is true, 'endedAt', null,
+      'isExplained', ${isExplained(now, sql`since`, sql`before_navigation`)})
   from trips
   left join trip_positions on trip_id = trips.id,
   lateral (select greatest(coalesce(at, start_received_at), least(started_at, start_received_at)) as heard_at) heard,

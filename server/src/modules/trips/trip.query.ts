@@ -131,24 +131,40 @@ export const loadTrip = async (
 
   const stops = withFormerStops ? isOrWasOn(tripId) : sql<SqlBool>`deliveries.trip_id = ${tripId}`;
 
-  const [corrections, deliveries, stopTaps, journeyEvents, money] = await Promise.all([
-    loadCorrections(db, tripId),
-    loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
-    db
-      .selectFrom('stopTaps')
-      .select([...RECORD_COLUMNS, 'deliveryId', 'type', 'at'])
-      .where('tripId', '=', tripId)
-      .orderBy('receivedAt')
-      .execute(),
-    db
-      .selectFrom('journeyEvents')
-      .select([...RECORD_COLUMNS, 'type', 'at', 'lat', 'lng', 'note', 'correction'])
-      .where(eb => eb.and({ tripId, stands: true }))
-      .orderBy('at')
-      .orderBy('receivedAt')
-      .execute(),
-    loadTripMoney(db, tripId),
-  ]);
+  const [corrections, deliveries, stopTaps, problemReports, journeyEvents, money] =
+    await Promise.all([
+      loadCorrections(db, tripId),
+      loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
+      db
+        .selectFrom('stopTaps')
+        .select([...RECORD_COLUMNS, 'deliveryId', 'type', 'at'])
+        .where('tripId', '=', tripId)
+        .orderBy('receivedAt')
+        .execute(),
+      db
+        .selectFrom('problemReports')
+        .select([...RECORD_COLUMNS, 'type', 'isOver', 'at', 'lat', 'lng'])
+        .where('tripId', '=', tripId)
+        .orderBy('receivedAt')
+        .execute(),
+      db
+        .selectFrom('journeyEvents')
+        .select([...RECORD_COLUMNS, 'type', 'at', 'lat', 'lng', 'note', 'correction'])
+        .where(eb => eb.and({ tripId, stands: true }))
+        .orderBy('at')
+        .orderBy('receivedAt')
+        .execute(),
+      loadTripMoney(db, tripId),
+    ]);
   const vehicle = { id: trip.vehicleId, plate: trip.vehiclePlate, model, capacityKg, lastOdometer };
-  return { ...trip, vehicle, corrections, deliveries, stopTaps, journeyEvents, ...money };
+  return {
+    ...trip,
+    vehicle,
+    corrections,
+    deliveries,
+    stopTaps,
+    problemReports,
+    journeyEvents,
+    ...money,
+  };
 };

@@ -1,6 +1,7 @@
 import { IoWarningOutline } from 'react-icons/io5';
 import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
+import { Alarm } from './alarm/alarm.component';
 import { BoardDeviations } from './components/board-deviations.component';
 import { OpenCount } from './components/open-count.component';
 import { TripDeviations } from './components/trip-deviations.component';
@@ -24,5 +25,5 @@ export const towerModule: TowerModule = {
       Badge: OpenCount,
     },
   ],
-  slots: { boardDeviations: BoardDeviations, tripDeviations: TripDeviations },
+  slots: { headerAlerts: Alarm, boardDeviations: BoardDeviations, tripDeviations: TripDeviations },
 };

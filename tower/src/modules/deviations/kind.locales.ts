@@ -1,7 +1,11 @@
+import { problemTypeText } from '@haulnote/presentation/problems/problem-type.locales';
 import { defineText } from '@haulnote/presentation/text/translate';
+import { reportedText } from './reported.locales';
 
 export const kindText = defineText('towerDeviationKinds', {
   en: {
+    ...problemTypeText.en,
+    ...reportedText.en,
     'title.far_from_pin': 'Recorded far from the pin',
     'title.expense_over_limit': 'Expense above the limit',
     'title.silence': 'No location update',
@@ -82,6 +86,8 @@ export const kindText = defineText('towerDeviationKinds', {
     latePoints_other: '{{count}} points arrived late',
   },
   pt: {
+    ...problemTypeText.pt,
+    ...reportedText.pt,
     'title.far_from_pin': 'Registro longe do ponto',
     'title.expense_over_limit': 'Despesa acima do limite',
     'title.silence': 'Sem atualização de posição',
@@ -167,6 +173,8 @@ export const kindText = defineText('towerDeviationKinds', {
     latePoints_other: '{{count}} posições chegaram depois',
   },
   es: {
+    ...problemTypeText.es,
+    ...reportedText.es,
     'title.far_from_pin': 'Registro lejos del punto',
     'title.expense_over_limit': 'Gasto por encima del límite',
     'title.silence': 'Sin actualización de posición',

@@ -32,6 +32,8 @@ const COMPACT = { verticalSpacing: 6, horizontalSpacing: 'sm', style: { whiteSpa
 export interface Column<Row> {
   /** Left out for a column of buttons. */
   title?: string;
+  /** Stands in the title's place, such as a box that ticks every row. */
+  control?: ReactNode;
   align?: 'right';
   width?: number;
   sorting?: Sorting;
@@ -53,12 +55,12 @@ export const RowsTable = <Row extends { id: string | number }>({
       <Table highlightOnHover {...(isCompact && COMPACT)}>
         <Table.Thead>
           <Table.Tr>
-            {columns.map(({ title, align, width, sorting }, index) => (
+            {columns.map(({ title, control, align, width, sorting }, index) => (
               <Table.Th key={index} ta={align} w={width} aria-sort={sorting?.direction}>
                 {sorting ? (
                   <SortButton title={title} {...sorting} />
                 ) : (
-                  (title ?? <VisuallyHidden>{t('actions')}</VisuallyHidden>)
+                  (title ?? control ?? <VisuallyHidden>{t('actions')}</VisuallyHidden>)
                 )}
               </Table.Th>
             ))}

@@ -6,6 +6,7 @@ import {
 } from '@haulnote/contract/board/board.route';
 import { fromWallTime } from '@haulnote/contract/core/company-time.util';
 import { expect, test } from 'vitest';
+import { addRunningFleet } from '../../../../../bench/support/running-fleet';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { pointAt, report, zoneAtNoon } from '../../../../../test/support/points';
 import { serverForSuite } from '../../../../../test/support/suite';
@@ -61,7 +62,6 @@ test('only the company’s running trips show, each with its position, phone and
   const find = async q => (await admin.call(listBoardTrips, { query: { q } })).rows;
   expect(await admin.call(listBoardVehicles)).toMatchObject([{ tripId: trip.id, ...point }]);
   expect(await find('rio-2a18')).toMatchObject([
-    { id: unlocated.id, locatedAt: null, syncReport: null, openDeviations: 0 },
     {
       id: trip.id,
       resolvedCount: 1,
@@ -69,7 +69,25 @@ test('only the company’s running trips show, each with its position, phone and
       syncReport: { pendingCount: 3 },
       openDeviations: 1,
     },
+    { id: unlocated.id, locatedAt: null, syncReport: null, openDeviations: 0 },
   ]);
   expect(await find('sonia')).toMatchObject([{ id: unlocated.id }]);
   expect(await find(trip.code)).toMatchObject([{ id: trip.id }]);
+});
+
+test('one urgent deviation outranks many lesser ones, and the pages hold each trip once', async () => {
+  const { companyId, admin, driver, addTrip } = await createCarrier(server);
+  const oldest = await addTrip({ plannedStart: '2020-01-01T10:00:00Z' });
+  await driver.start(oldest);
+  await driver.reportProblem(oldest);
+  await driver.log(oldest, { lat: null, lng: null });
+  await addRunningFleet(server, companyId, 30);
+
+  const first = await admin.call(listBoardTrips);
+  const second = await admin.call(listBoardTrips, { query: { after: first.next } });
+  const [top, ...rest] = [...first.rows, ...second.rows];
+  expect(top).toMatchObject({ id: oldest.id, worstDeviation: { kind: 'breakdown' } });
+  expect(new Set(rest.map(({ id }) => id)).size).toBe(30);
+  const counts = rest.map(({ openDeviations }) => openDeviations);
+  expect(counts).toEqual(counts.toSorted((a, b) => b - a));
 });

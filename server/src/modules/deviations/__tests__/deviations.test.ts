@@ -1,9 +1,11 @@
 import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import {
   closeDeviation,
+  closeDeviations,
   countOpenDeviations,
   getDeviation,
   listDeviations,
+  listWorstDeviations,
 } from '@haulnote/contract/deviations/deviation.route';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
@@ -79,4 +81,42 @@ test('the list is narrowed by kind, trip, driver and the company’s days', asyn
   expect(await list(matching)).toEqual([refusal]);
   for (const other of [{ tripId: admin.id }, { driverId: admin.id }, { to: '2020-01-01' }])
     expect(await list({ ...matching, ...other })).toEqual([]);
+});
+
+test('the worst come first, however old they are, and low ones are not counted', async () => {
+  const { admin, driver, trip, list } = await flagTwo();
+  await driver.reportProblem(trip);
+  await driver.log(trip, { lat: null, lng: null });
+  expect((await admin.call(listWorstDeviations)).rows).toMatchObject([
+    { kind: 'breakdown', severity: 'urgent' },
+    { kind: 'refused', severity: 'high' },
+    { kind: 'expense_over_limit', severity: 'normal' },
+    { kind: 'no_location', severity: 'low' },
+  ]);
+  expect(await list({ severity: 'high' })).toMatchObject([{ kind: 'refused' }]);
+  expect(await admin.call(countOpenDeviations)).toEqual({ count: 3 });
+});
+
+test('many close at once, with a comment only if one needs it, and no closing is replaced', async () => {
+  const { admin, driver, trip, list, refusal, overLimit, auditOf } = await flagTwo();
+  await driver.log(trip, { lat: null, lng: null });
+  const [unlocated] = await list();
+  const close = (rows, comment?) =>
+    admin.attempt(closeDeviations, {
+      body: { deviations: rows.map(({ id }) => ({ id })), comment },
+    });
+
+  expect((await close([unlocated, refusal])).body.fields).toEqual({ comment: 'required' });
+  expect((await close([unlocated, (await flagTwo()).refusal], 'Ours')).status).toBe(404);
+  expect(await list()).toHaveLength(3);
+
+  await close([unlocated]);
+  for (const comment of ['Agreed by phone.', 'Once more.'])
+    expect((await close([unlocated, overLimit, refusal], comment)).status).toBe(200);
+  expect(await list({ status: 'closed' })).toMatchObject([
+    { closingComment: null, closedByName: admin.name },
+    { closingComment: 'Agreed by phone.' },
+    { closingComment: 'Agreed by phone.' },
+  ]);
+  expect(await auditOf(refusal)).toHaveLength(1);
 });

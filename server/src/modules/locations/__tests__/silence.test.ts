@@ -1,5 +1,10 @@
-import { closeDeviation, listDeviations } from '@haulnote/contract/deviations/deviation.route';
+import {
+  closeDeviation,
+  countOpenDeviations,
+  listDeviations,
+} from '@haulnote/contract/deviations/deviation.route';
 import { expect, test } from 'vitest';
+import { RELEASES, upgradeServer } from '../../../../../test/releases/release';
 import { createCarrier } from '../../../../../test/support/carrier';
 import {
   letMinutesPass,
@@ -82,5 +87,44 @@ test('ending a trip ends its gap, and a finished trip is never flagged', async (
   await driver.end(trip);
   expect(await gapsAfter(120)).toMatchObject([
     { figure: '36', context: { endedAt: expect.any(String) } },
+  ]);
+});
+
+test('navigation explains three hours of silence, and the flag closes itself when positions return', async () => {
+  const { admin, driver, trip, gaps, gapsAfter } = await startWatchedTrip();
+  await report(driver, trip, pointAt(0, { beforeNavigation: true }));
+  expect(await gapsAfter(175)).toMatchObject([{ severity: 'low', closedAt: null }]);
+  expect(await admin.call(countOpenDeviations)).toEqual({ count: 0 });
+  expect(await gapsAfter(10)).toMatchObject([{ severity: 'normal', closedAt: null }]);
+  expect(await admin.call(countOpenDeviations)).toEqual({ count: 1 });
+
+  await report(driver, trip, pointAt(0));
+  expect(await gaps()).toMatchObject([{ closedAt: expect.any(String), closedByName: null }]);
+  expect(await admin.call(countOpenDeviations)).toEqual({ count: 0 });
+});
+
+test('a rest explains a night’s silence, even if it arrives after the flag', async () => {
+  const { driver, trip, gaps, gapsAfter } = await startWatchedTrip();
+  expect(await gapsAfter(50)).toMatchObject([{ severity: 'normal' }]);
+  await driver.log(trip, { type: 'rest', at: minutesFromNow(-45) });
+  expect(await gaps()).toMatchObject([{ severity: 'low' }]);
+  expect(await gapsAfter(13 * 60)).toMatchObject([{ severity: 'low' }]);
+  expect(await gapsAfter(20)).toMatchObject([{ severity: 'normal' }]);
+});
+
+test('an upgrade from 1.0.0 closes the flags of silences that had ended, and no others', async () => {
+  const release = RELEASES.find(({ version }) => version === '1.0.0');
+  const endedAt = '2027-01-02T03:04:05.000Z';
+  const { services } = await upgradeServer({
+    ...release,
+    dump: `${release.dump};
+      insert into public.deviations (company_id, trip_id, driver_id, kind, subject, subject_id, occurred_at, context)
+      select company_id, trip_id, driver_id, added, 'gap', gen_random_uuid(), occurred_at, '{"endedAt": "${endedAt}"}'
+      from (table public.deviations limit 1) known, unnest('{silence,wrong_clock}'::text[]) added;`,
+  });
+  const added = services.db.selectFrom('deviations').where('subject', '=', 'gap');
+  expect(await added.select(['kind', 'closedAt']).orderBy('kind').execute()).toEqual([
+    { kind: 'silence', closedAt: endedAt },
+    { kind: 'wrong_clock', closedAt: null },
   ]);
 });

@@ -9,6 +9,7 @@ import { useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { BringBack } from '../../../closing';
+import { ProblemBanners, ReportProblem } from '../../../problems';
 import { StatusBanners } from '../../../sync';
 import { CorrectStartButton } from '../../components/correct-start-button.component';
 import { NextStop } from '../../components/next-stop.component';
@@ -37,6 +38,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
     useTripDetailViewModel(trip);
   const progress = useProgressWords(trip);
   const isCancelled = trip.status === 'cancelled';
+  const takesProblems = !isWithdrawn && !isCancelled && trip.status !== 'finished';
   const emptiness = trip.deliveryCount > 0 ? 'noMatch' : 'noStops';
 
   // After a save the driver wants the next stop, wherever the list was scrolled to.
@@ -65,6 +67,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
 
   const header = (
     <View ref={top} collapsable={false} style={styles.header}>
+      {takesProblems && <ProblemBanners trip={trip} />}
       {isCancelled && <Banner tone="neutral" icon="lock-closed-outline" text={t('cancelled')} />}
       {isWithdrawn && (
         <Banner tone="neutral" icon="lock-closed-outline" text={t('tripWithdrawn')} />
@@ -92,6 +95,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
     <Screen
       title={trip.code}
       subtitle={progress}
+      actions={takesProblems && <ReportProblem trip={trip} />}
       footer={
         <>
           <TripLinks tripId={trip.id} isEndBlocked={nextStop !== undefined} />

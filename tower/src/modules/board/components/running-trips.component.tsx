@@ -1,22 +1,23 @@
 import { BoardFilter } from '@haulnote/contract/board/board.route';
 import type { BoardTrip } from '@haulnote/contract/board/board.schema';
-import { Button, Group, Stack, Text, Title } from '@mantine/core';
+import { Anchor, Button, Group, Stack, Text, Title, UnstyledButton } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoNavigateOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useSocketEvent } from '../../../shared/hooks/socket-event.hook';
 import { useUrlFilters } from '../../../shared/hooks/url-filters.hook';
-import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { useText } from '../../../shared/i18n/text.hook';
 import { PagedTable, type Column } from '../../../shared/ui/paged-table.component';
-import { Pill } from '../../../shared/ui/pill.component';
 import { SearchBox } from '../../../shared/ui/search-box.component';
 import { TwoLines } from '../../../shared/ui/text.component';
 import { PhoneStatus } from '../../accounts';
+import { DeviationDialog, KindPill } from '../../deviations';
 import { TripLink, TripProgress } from '../../trips';
 import { boardText } from '../board.locales';
 import { boardRepository } from '../board.repository';
 import { PositionAge } from './position-age.component';
+import { TripWhereabouts } from './trip-whereabouts.component';
 
 const LONGEST_REST_MS = 1000;
 
@@ -31,8 +32,8 @@ const LastPosition = ({ trip }: { trip: BoardTrip }): ReactNode => {
 
 export const RunningTrips = ({ fleetSize }: { fleetSize: number }): ReactNode => {
   const t = useText(boardText);
-  const format = useFormat();
   const [filters, setFilters] = useUrlFilters(BoardFilter);
+  const [openId, setOpenId] = useState<string | null>(null);
   const trips = useLiveQuery(
     boardRepository.trips,
     { query: filters },
@@ -42,28 +43,32 @@ export const RunningTrips = ({ fleetSize }: { fleetSize: number }): ReactNode =>
   const columns: Column<BoardTrip>[] = [
     {
       title: t('trip'),
-      render: ({ id, code, startedAt }) => (
-        <TwoLines detail={startedAt && t('started', { when: format.dateTime(startedAt) })}>
+      width: 170,
+      render: ({ id, code, driverName, vehiclePlate }) => (
+        <TwoLines detail={`${vehiclePlate} · ${driverName}`}>
           <TripLink id={id} code={code} />
         </TwoLines>
       ),
     },
-    {
-      title: t('driver'),
-      render: ({ driverName, vehiclePlate }) => (
-        <TwoLines detail={vehiclePlate}>{driverName}</TwoLines>
-      ),
-    },
-    { title: t('progress'), width: 190, render: trip => <TripProgress trip={trip} /> },
+    { title: t('now'), render: trip => <TripWhereabouts trip={trip} /> },
+    { title: t('progress'), width: 130, render: trip => <TripProgress trip={trip} /> },
     { title: t('lastPosition'), render: trip => <LastPosition trip={trip} /> },
     { title: t('phone'), render: ({ syncReport }) => <PhoneStatus report={syncReport} /> },
     {
       title: t('deviations'),
-      render: ({ id, openDeviations: count }) =>
-        count > 0 ? (
-          <Link to={`/deviations?tripId=${id}`}>
-            <Pill tone="occurrence">{t('open', { count })}</Pill>
-          </Link>
+      render: ({ id, worstDeviation: worst, openDeviations: count }) =>
+        worst ? (
+          <TwoLines
+            detail={
+              <Anchor component={Link} to={`/deviations?tripId=${id}`} inherit>
+                {t('open', { count })}
+              </Anchor>
+            }
+          >
+            <UnstyledButton onClick={() => setOpenId(worst.id)}>
+              <KindPill {...worst} />
+            </UnstyledButton>
+          </TwoLines>
         ) : (
           <Text c="dimmed">—</Text>
         ),
@@ -90,6 +95,7 @@ export const RunningTrips = ({ fleetSize }: { fleetSize: number }): ReactNode =>
           ),
         }}
       />
+      {openId && <DeviationDialog id={openId} onClose={() => setOpenId(null)} />}
     </Stack>
   );
 };

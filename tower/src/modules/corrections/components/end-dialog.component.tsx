@@ -6,6 +6,7 @@ import { checkTypedOdometer, readOdometer } from '@haulnote/contract/trips/typed
 import { Group } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { v4 as uuid } from 'uuid';
+import { serverNow } from '../../../core/server-clock';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { TextField } from '../../../shared/forms/fields.component';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -26,7 +27,7 @@ export const EndDialog = ({ trip, onClose }: { trip: Trip; onClose(): void }): R
       at: toWallTime(trip.plannedStart, timeZone),
       odometer: String(trip.vehicle.lastOdometer ?? ''),
     },
-    end: { at: toWallTime(Date.now(), timeZone), odometer: '' },
+    end: { at: toWallTime(serverNow(), timeZone), odometer: '' },
     reason: '',
   }));
   const readingOf = ({ at, odometer }: typeof initial.end): OfficeEnd['end'] => ({

@@ -3,6 +3,7 @@ import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { Button, Menu } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoChevronDown, IoFlagOutline, IoSpeedometerOutline } from 'react-icons/io5';
+import { serverNow } from '../../../core/server-clock';
 import { useText } from '../../../shared/i18n/text.hook';
 import type { Slots } from '../../../shared/module.interface';
 import { correctionsText } from '../corrections.locales';
@@ -12,7 +13,7 @@ import { OdometerDialog } from './odometer-dialog.component';
 /** A phone that was lost before it synced leaves its trip unstarted. */
 const mayHaveSetOut = ({ startedAt, driverId, plannedStart, resolvedCount }: Trip): boolean =>
   startedAt !== null ||
-  (driverId !== null && (resolvedCount > 0 || Date.parse(plannedStart) <= Date.now()));
+  (driverId !== null && (resolvedCount > 0 || Date.parse(plannedStart) <= serverNow()));
 
 export const TripCorrectionMenu = ({ trip }: Slots['tripActions']): ReactNode => {
   const t = useText(correctionsText);

@@ -5,56 +5,65 @@ import type { IconType } from 'react-icons';
 import {
   IoAlarmOutline,
   IoBanOutline,
+  IoClipboardOutline,
   IoCloseCircleOutline,
   IoCloudOfflineOutline,
+  IoConstructOutline,
   IoCopyOutline,
   IoCubeOutline,
   IoEyeOffOutline,
   IoHourglassOutline,
   IoLocateOutline,
   IoLocationOutline,
+  IoMedkitOutline,
   IoPieChartOutline,
   IoReceiptOutline,
   IoRefreshOutline,
   IoRemoveCircleOutline,
   IoReturnUpBackOutline,
+  IoShieldOutline,
   IoSwapHorizontalOutline,
   IoThumbsDownOutline,
   IoTimeOutline,
   IoWalletOutline,
 } from 'react-icons/io5';
 import { useText } from '../../../shared/i18n/text.hook';
-import type { Tone } from '../../../shared/theme';
 import { IconDisc } from '../../../shared/ui/empty-state.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { deviationsText } from '../deviations.locales';
 import { useWording } from '../hooks/wording.hook';
+import { SEVERITY_TONES } from '../severity-tones';
 
-const LOOKS: Record<DeviationKind, [IconType, Tone]> = {
-  far_from_pin: [IoLocationOutline, 'occurrence'],
-  expense_over_limit: [IoWalletOutline, 'occurrence'],
-  silence: [IoCloudOfflineOutline, 'unsent'],
-  no_location: [IoLocateOutline, 'unsent'],
-  acceptance_declined: [IoThumbsDownOutline, 'failed'],
-  wrong_clock: [IoTimeOutline, 'unsent'],
-  after_cancellation: [IoBanOutline, 'action'],
-  after_reassignment: [IoSwapHorizontalOutline, 'action'],
-  after_removal: [IoRemoveCircleOutline, 'action'],
-  duplicate_note: [IoCopyOutline, 'action'],
-  refused: [IoCloseCircleOutline, 'failed'],
-  partial: [IoPieChartOutline, 'occurrence'],
-  attempted: [IoRefreshOutline, 'unsent'],
-  goods_difference: [IoCubeOutline, 'failed'],
-  stub_not_returned: [IoReceiptOutline, 'occurrence'],
-  handed_back: [IoReturnUpBackOutline, 'occurrence'],
-  unseen_stop: [IoEyeOffOutline, 'occurrence'],
-  unseen_edit: [IoEyeOffOutline, 'occurrence'],
-  driving_breach: [IoHourglassOutline, 'failed'],
-  start_postponed: [IoSwapHorizontalOutline, 'occurrence'],
-  window_at_risk: [IoAlarmOutline, 'occurrence'],
-  window_missed: [IoAlarmOutline, 'failed'],
-  long_wait: [IoHourglassOutline, 'occurrence'],
-  late_start: [IoTimeOutline, 'occurrence'],
+const ICONS: Record<DeviationKind, IconType> = {
+  breakdown: IoConstructOutline,
+  accident: IoMedkitOutline,
+  theft: IoShieldOutline,
+  inspection: IoClipboardOutline,
+  closed_road: IoRemoveCircleOutline,
+  far_from_pin: IoLocationOutline,
+  expense_over_limit: IoWalletOutline,
+  silence: IoCloudOfflineOutline,
+  no_location: IoLocateOutline,
+  acceptance_declined: IoThumbsDownOutline,
+  wrong_clock: IoTimeOutline,
+  after_cancellation: IoBanOutline,
+  after_reassignment: IoSwapHorizontalOutline,
+  after_removal: IoRemoveCircleOutline,
+  duplicate_note: IoCopyOutline,
+  refused: IoCloseCircleOutline,
+  partial: IoPieChartOutline,
+  attempted: IoRefreshOutline,
+  goods_difference: IoCubeOutline,
+  stub_not_returned: IoReceiptOutline,
+  handed_back: IoReturnUpBackOutline,
+  unseen_stop: IoEyeOffOutline,
+  unseen_edit: IoEyeOffOutline,
+  driving_breach: IoHourglassOutline,
+  start_postponed: IoSwapHorizontalOutline,
+  window_at_risk: IoAlarmOutline,
+  window_missed: IoAlarmOutline,
+  long_wait: IoHourglassOutline,
+  late_start: IoTimeOutline,
 };
 
 interface DeviationButtonProps {
@@ -69,8 +78,7 @@ export const DeviationButton = memo(
   ({ deviation, lead, onOpen }: DeviationButtonProps): ReactNode => {
     const t = useText(deviationsText);
     const { title, figure, details, limit } = useWording(deviation);
-    const [icon, openTone] = LOOKS[deviation.kind];
-    const tone = deviation.closedAt ? 'neutral' : openTone;
+    const tone = deviation.closedAt ? 'neutral' : SEVERITY_TONES[deviation.severity];
     return (
       <NavLink
         component="button"
@@ -89,7 +97,7 @@ export const DeviationButton = memo(
         ]
           .filter(Boolean)
           .join(' · ')}
-        leftSection={<IconDisc icon={icon} tone={tone} />}
+        leftSection={<IconDisc icon={ICONS[deviation.kind]} tone={tone} />}
         rightSection={figure && <Pill tone={tone}>{figure}</Pill>}
         onClick={() => onOpen(deviation.id)}
       />

@@ -1,3 +1,4 @@
+import { checkComment, needsComment } from '@haulnote/contract/deviations/severity.rule';
 import { Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
@@ -18,10 +19,11 @@ export const DeviationDialog = ({ id, onClose }: { id: string; onClose(): void }
   const t = useText(deviationsText);
   const kind = useText(kindText);
   const query = useLiveQuery(deviationsRepository.one, { params: { id } });
+  const isCommentNeeded = query.data !== undefined && needsComment(query.data);
   const form = useApiForm({
     initial: { comment: '' },
     text: deviationsText,
-    check: deviationsRepository.close.check,
+    check: values => checkComment(values, isCommentNeeded),
     send: body => deviationsRepository.close.send({ params: { id }, body }),
     onDone: () => {
       showToast(t('wasClosed'));
@@ -45,7 +47,12 @@ export const DeviationDialog = ({ id, onClose }: { id: string; onClose(): void }
             {/* A comment that is being typed stays when someone else closes first. */}
             {!(deviation.closedAt && isUntouched) && (
               <>
-                <LongTextField form={form} name="comment" label={t('comment')} rows={2} />
+                <LongTextField
+                  form={form}
+                  name="comment"
+                  label={t(isCommentNeeded ? 'comment' : 'optionalComment')}
+                  rows={2}
+                />
                 {form.refusal && <Banner tone="failed">{form.refusal}</Banner>}
                 <DialogButtons
                   label={t('close')}

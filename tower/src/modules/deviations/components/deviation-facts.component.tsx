@@ -73,7 +73,12 @@ export const DeviationFacts = ({ deviation, onLeave }: DeviationFactsProps): Rea
       <Evidence deviation={deviation} />
       {closedAt && (
         <Banner tone="done" icon={IoCheckmarkCircleOutline}>
-          {name && <div>{t('closedBy', { name, when: format.dateTime(closedAt) })}</div>}
+          <div>
+            {t(name ? 'closedBy' : 'closedByItself', {
+              name: name ?? '',
+              when: format.dateTime(closedAt),
+            })}
+          </div>
           {context.disproved && driving('disproved')}
           <TypedText>{deviation.closingComment}</TypedText>
         </Banner>

@@ -1,13 +1,12 @@
 import type { DeviationFilter } from '@haulnote/contract/deviations/deviation.route';
 import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
 import { Anchor, Box, Card, Group, Title, type CardProps } from '@mantine/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
-import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import { Loaded } from '../../../shared/ui/loaded.component';
 import { deviationsText } from '../deviations.locales';
-import { deviationsRepository } from '../deviations.repository';
 import { DeviationButton } from './deviation-button.component';
 import { DeviationDialog } from './deviation-dialog.component';
 
@@ -16,15 +15,18 @@ const MOST_SHOWN = 15;
 interface DeviationFeedProps extends Pick<CardProps, 'h' | 'mah'> {
   title: string;
   badge?: ReactNode;
+  deviations: UseQueryResult<{ rows: Deviation[] }>;
+  /** What "See all" lists. */
   filter: Pick<DeviationFilter, 'tripId' | 'status'>;
   leadOf(deviation: Deviation): string;
   empty: ReactNode;
 }
 
-/** A card with the latest deviations that match, each of which opens in place. */
+/** A card with the first deviations of a list, each of which opens in place. */
 export const DeviationFeed = ({
   title,
   badge,
+  deviations,
   filter,
   leadOf,
   empty,
@@ -32,7 +34,6 @@ export const DeviationFeed = ({
 }: DeviationFeedProps): ReactNode => {
   const t = useText(deviationsText);
   const [openId, setOpenId] = useState<string | null>(null);
-  const deviations = useLiveQuery(deviationsRepository.feed, { query: filter });
   return (
     <Card component="section" aria-label={title} padding={0} {...size}>
       <Group gap="xs" px="md" pt="md" pb={6}>

@@ -26,7 +26,13 @@ interface Particulars {
 // The trip's closing screen has them all.
 const DIFFERENCES_SHOWN = 3;
 
-export const useWording = ({ kind, subject, figure: measured, context }: Deviation): Wording => {
+export const useWording = ({
+  kind,
+  subject,
+  figure: measured,
+  context,
+  occurredAt,
+}: Deviation): Wording => {
   const t = useText(kindText);
   const term = useText(termText);
   const driving = useText(drivingText);
@@ -37,6 +43,17 @@ export const useWording = ({ kind, subject, figure: measured, context }: Deviati
 
   const particulars = (): Particulars => {
     switch (kind) {
+      case 'breakdown':
+      case 'accident':
+      case 'theft':
+      case 'inspection':
+      case 'closed_road':
+        return {
+          details: [
+            t('reportedAt', { time: format.dateTime(occurredAt) }),
+            context.endedAt && t('reportedOver'),
+          ],
+        };
       case 'far_from_pin':
         return { figure: format.distance(value) };
       case 'expense_over_limit':

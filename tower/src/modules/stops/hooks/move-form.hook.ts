@@ -6,6 +6,7 @@ import type { TripDetails } from '@haulnote/contract/planning/company-trip.schem
 import type { StopMove } from '@haulnote/contract/planning/stop.schema';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
+import { serverNow } from '../../../core/server-clock';
 import { useApiForm, type ApiForm } from '../../../shared/forms/api-form.hook';
 import { useSession } from '../../../shared/session.context';
 import { moveText } from '../move.locales';
@@ -41,7 +42,7 @@ export const useMoveForm = ({
   const { timeZone } = useSession().company;
   const [{ requestId, plannedStart }] = useState(() => ({
     requestId: uuid(),
-    plannedStart: toWallTime(Date.now(), timeZone),
+    plannedStart: toWallTime(serverNow(), timeZone),
   }));
   const newTripOf = (values: MoveValues): RescueTrip => ({
     ...detailsOf(values),

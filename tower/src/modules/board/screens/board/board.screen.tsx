@@ -11,7 +11,7 @@ import { RunningTrips } from '../../components/running-trips.component';
 import { StartGuide } from '../../components/start-guide.component';
 import { useBoardViewModel } from './board.view-model';
 
-const MAP_ROW_HEIGHT = 300;
+const MAP_ROW_HEIGHT = 240;
 
 export const BoardScreen = (): ReactNode => {
   const t = useText(boardText);

@@ -1,5 +1,9 @@
-import { DEVIATION_KINDS, type Deviation } from '@haulnote/contract/deviations/deviation.schema';
-import { Group } from '@mantine/core';
+import {
+  DEVIATION_KINDS,
+  SEVERITIES,
+  type Deviation,
+} from '@haulnote/contract/deviations/deviation.schema';
+import { Button, Checkbox, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { commonText } from '../../../../shared/i18n/common.locales';
@@ -12,24 +16,57 @@ import { Pill } from '../../../../shared/ui/pill.component';
 import { TwoLines } from '../../../../shared/ui/text.component';
 import { DriverDaysFilter } from '../../../accounts';
 import { OneTripFilter, TripLink } from '../../../trips';
+import { CloseManyDialog } from '../../components/close-many.component';
 import { DeviationButton } from '../../components/deviation-button.component';
 import { DeviationDialog } from '../../components/deviation-dialog.component';
 import { deviationsText } from '../../deviations.locales';
 import { kindText } from '../../kind.locales';
+import { rankingText } from '../../ranking.locales';
+import { SEVERITY_TONES } from '../../severity-tones';
 import { useDeviationsViewModel } from './deviations.view-model';
 
 export const DeviationsScreen = (): ReactNode => {
   const t = useText(deviationsText);
   const kindName = useText(kindText);
+  const ranking = useText(rankingText);
   const common = useText(commonText);
   const format = useFormat();
-  const { filters, setFilters, page, openId, open } = useDeviationsViewModel();
+  const { filters, setFilters, page, openId, open, closable, chosen, choose, closing, setClosing } =
+    useDeviationsViewModel();
 
   const columns: Column<Deviation>[] = [
     {
+      control: (
+        <Checkbox
+          aria-label={t('selectAll')}
+          disabled={closable.length === 0}
+          checked={chosen.length > 0 && chosen.length === closable.length}
+          indeterminate={chosen.length > 0 && chosen.length < closable.length}
+          onChange={({ target }) => choose(target.checked ? closable : [])}
+        />
+      ),
+      width: 40,
+      render: row =>
+        !row.closedAt && (
+          <Checkbox
+            aria-label={t('select', { name: `${kindName(`title.${row.kind}`)}, ${row.tripCode}` })}
+            checked={chosen.includes(row)}
+            onChange={({ target }) =>
+              choose(target.checked ? [...chosen, row] : chosen.filter(other => other !== row))
+            }
+          />
+        ),
+    },
+    {
       title: t('deviation'),
-      width: 500,
+      width: 460,
       render: row => <DeviationButton deviation={row} onOpen={open} />,
+    },
+    {
+      title: ranking('severity'),
+      render: ({ severity }) => (
+        <Pill tone={SEVERITY_TONES[severity]}>{ranking(`severity.${severity}`)}</Pill>
+      ),
     },
     {
       title: t('trip'),
@@ -40,15 +77,24 @@ export const DeviationsScreen = (): ReactNode => {
     {
       title: t('status'),
       render: ({ closedAt, closedByName }) => (
-        <TwoLines detail={closedByName}>
-          <Pill tone={closedAt ? 'done' : 'occurrence'}>{t(closedAt ? 'closed' : 'open')}</Pill>
+        <TwoLines detail={closedAt && (closedByName ?? t('byItself'))}>
+          {closedAt ? <Pill tone="done">{t('closed')}</Pill> : t('open')}
         </TwoLines>
       ),
     },
   ];
 
   return (
-    <Page title={t('title')}>
+    <Page
+      title={t('title')}
+      actions={
+        chosen.length > 0 && (
+          <Button onClick={() => setClosing(chosen)}>
+            {t('closeMany', { count: chosen.length })}
+          </Button>
+        )
+      }
+    >
       <FilterChips
         label={t('status')}
         options={[
@@ -68,6 +114,14 @@ export const DeviationsScreen = (): ReactNode => {
           value={filters.kind}
           onChange={kind => setFilters({ kind })}
         />
+        <FilterSelect
+          label={ranking('severity')}
+          placeholder={ranking('allSeverities')}
+          values={SEVERITIES}
+          nameOf={severity => ranking(`severity.${severity}`)}
+          value={filters.severity}
+          onChange={severity => setFilters({ severity })}
+        />
         <DriverDaysFilter filters={filters} setFilters={setFilters} />
         <OneTripFilter
           id={filters.tripId}
@@ -86,6 +140,7 @@ export const DeviationsScreen = (): ReactNode => {
         }}
       />
       {openId && <DeviationDialog id={openId} onClose={() => open(null)} />}
+      {closing && <CloseManyDialog deviations={closing} onClose={() => setClosing(null)} />}
     </Page>
   );
 };

@@ -4,6 +4,7 @@ import type { DayPlan, StopToPlan } from '@haulnote/contract/planner/planner.sch
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import * as v from 'valibot';
+import { serverNow } from '../../../../core/server-clock';
 import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
 import { useUrlFilters } from '../../../../shared/hooks/url-filters.hook';
 import { useSession } from '../../../../shared/session.context';
@@ -21,7 +22,7 @@ interface PlanViewModel {
 
 export const usePlanViewModel = (): PlanViewModel => {
   const { timeZone } = useSession().company;
-  const [openedOn] = useState(() => dayAt(Date.now(), timeZone));
+  const [openedOn] = useState(() => dayAt(serverNow(), timeZone));
   const [{ day = openedOn }, setFilters] = useUrlFilters(DayFilter);
   return {
     day,

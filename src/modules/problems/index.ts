@@ -1,0 +1,2 @@
+export { ProblemBanners } from './components/problem-banners.component';
+export { ReportProblem } from './components/report-problem.component';
