@@ -62,8 +62,9 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.handed_back':
       'The driver gave this stop up after an attempt. It left the trip, to be planned again.',
     'why.goods_difference':
-      'The office counted other quantities than the driver was to bring back.',
-    'why.stub_not_returned': 'This invoice’s signed stub was missing when the trip was checked in.',
+      '{{figure}}: the office counted other quantities than the driver was to bring back.',
+    'why.stub_not_returned':
+      '{{figure}}: its signed stub was missing when the trip was checked in.',
     'why.unseen_stop':
       'The trip ended before the phone learned of this stop. It left the trip, to be planned again.',
     'why.unseen_edit':
@@ -149,8 +150,8 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.handed_back':
       'O motorista devolveu esta parada após uma tentativa. Ela saiu da viagem para ser replanejada.',
     'why.goods_difference':
-      'O escritório contou quantidades diferentes das que o motorista devia trazer.',
-    'why.stub_not_returned': 'O canhoto assinado desta nota faltou na conferência da viagem.',
+      '{{figure}}: o escritório contou quantidades diferentes das que o motorista devia trazer.',
+    'why.stub_not_returned': '{{figure}}: o canhoto assinado faltou na conferência da viagem.',
     'why.unseen_stop':
       'A viagem terminou antes de o celular receber esta parada. Ela saiu da viagem para ser replanejada.',
     'why.unseen_edit':
@@ -235,8 +236,8 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.handed_back':
       'El conductor devolvió esta parada tras un intento. Salió del viaje para planificarse de nuevo.',
     'why.goods_difference':
-      'La oficina contó cantidades distintas de las que el conductor debía traer.',
-    'why.stub_not_returned': 'El talón firmado de esta factura faltaba en la recepción del viaje.',
+      '{{figure}}: la oficina contó cantidades distintas de las que el conductor debía traer.',
+    'why.stub_not_returned': '{{figure}}: el talón firmado faltaba en la recepción del viaje.',
     'why.unseen_stop':
       'El viaje terminó antes de que el teléfono recibiera esta parada. Salió del viaje para planificarse de nuevo.',
     'why.unseen_edit':

@@ -34,9 +34,11 @@ test('the audit trail of 1.0.0 reads the same, and grows on', async () => {
     from public.audit_entries order by at desc, id desc`);
   const before = JSON.parse(JSON.stringify(entries));
   const tower = await openTower();
-  expect((await tower('/audit')).rows).toEqual(before);
+  const readStored = async path =>
+    (await tower(path)).rows.map(({ tripId, record, ...stored }) => stored);
+  expect(await readStored('/audit')).toEqual(before);
   const search = new URLSearchParams({ q: before[0].subjectLabel });
-  expect((await tower(`/audit?${search}`)).rows).toContainEqual(before[0]);
+  expect(await readStored(`/audit?${search}`)).toContainEqual(before[0]);
 
   await tower('/company-keys', { name: 'Billing' });
   expect((await tower('/audit')).rows).toMatchObject([{ subjectLabel: 'Billing' }, ...before]);
