@@ -10,7 +10,7 @@ export default {
   chat: ['media'],
   closing: ['deviations', 'planning', 'stops', 'trips'],
   company: ['trips'],
-  corrections: ['driver-records', 'media', 'notes', 'planning', 'stops', 'trips'],
+  corrections: ['arrivals', 'driver-records', 'media', 'notes', 'planning', 'stops', 'trips'],
   customers: ['address-book', 'company', 'search', 'stops', 'trips'],
   deviations: ['company', 'stops'],
   'driver-records': ['deviations', 'trips'],

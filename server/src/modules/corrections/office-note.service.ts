@@ -3,9 +3,12 @@ import {
   checkOfficeNote,
 } from '@haulnote/contract/corrections/office-entry.rule';
 import type { OfficeNote } from '@haulnote/contract/corrections/office-entry.schema';
+import { NewNote } from '@haulnote/contract/deliveries/note.schema';
 import { sql } from 'kysely';
+import * as v from 'valibot';
 import { refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
+import { timesOfNote } from '../arrivals';
 import { checkOwnMedia } from '../media';
 import { byPath, findOccurrences, namesAt } from '../notes';
 import {
@@ -61,13 +64,16 @@ const insertNote = async (
   await checkOwnMedia(tx, byPath('invoices', invoices, 'stubKey'));
   const occurrenceOf = await findOccurrences(tx, note, trip.createdAt);
   const labelOf = (code: string | null): string | null => occurrenceOf(code)?.label ?? null;
+  const { deliveryId } = revision;
+  const { dueAt } = await timesOfNote(tx, trip.id, v.parse(NewNote, { ...note, deliveryId }), revision);
 
   await tx.db
     .insertInto('deliveryNotes')
     .values({
       ...fields,
       companyId: tx.companyId,
-      deliveryId: revision.deliveryId,
+      deliveryId,
+      dueAt,
       tripId: trip.id,
       driverId,
       revisionNumber: revision.number,

@@ -55,7 +55,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.after_removal':
       'This was received after the stop left the trip. Check it before sending the goods again.',
     'why.duplicate_note':
-      'The stop was already resolved. The first note stands, and this one is kept as evidence.',
+      'The stop was already resolved. The first note stands, and this one is kept as evidence. If the office entered the first, open the stop to use the driver’s.',
     'why.refused': 'The customer refused the whole delivery.',
     'why.partial': 'Only part of the goods was delivered.',
     'why.attempted': 'The driver could not deliver, and may try again later or hand the stop back.',
@@ -142,7 +142,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.after_removal':
       'Isto foi recebido após a parada sair da viagem. Confira antes de enviar a mercadoria de novo.',
     'why.duplicate_note':
-      'A parada já estava concluída. Vale o primeiro registro, e este fica guardado como evidência.',
+      'A parada já estava concluída. Vale o primeiro registro, e este fica guardado como evidência. Se o primeiro foi lançado pelo escritório, abra a parada para usar o do motorista.',
     'why.refused': 'O cliente recusou toda a entrega.',
     'why.partial': 'Só parte da mercadoria foi entregue.',
     'why.attempted':
@@ -228,7 +228,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.after_removal':
       'Se recibió tras salir la parada del viaje. Revísalo antes de volver a enviar la mercancía.',
     'why.duplicate_note':
-      'La parada ya estaba resuelta. Vale el primer registro, y este se conserva como evidencia.',
+      'La parada ya estaba resuelta. Vale el primer registro, y este se conserva como evidencia. Si el primero lo ingresó la oficina, abre la parada para usar el del conductor.',
     'why.refused': 'El cliente rechazó toda la entrega.',
     'why.partial': 'Solo se entregó parte de la mercancía.',
     'why.attempted':

@@ -123,6 +123,8 @@ test.each([
   await office.record(entered, { invoices: [{ id: entered.invoices[0].id, stubKey }] });
   await office.end(trip, 12_100, { start: { odometer: 12_005, at: now() } });
   expect(await readStop(returned)).toMatchObject({ tripId: null, returnReason: 'removed' });
+  const expectedBack = server.services.db.selectFrom('invoiceReturns').select('deliveryId').where('tripId', '=', trip.id);
+  expect(await expectedBack.execute()).toEqual([{ deliveryId: returned.id }]);
 
   phone.device.online.set(true);
   await phone.sync();
@@ -158,6 +160,7 @@ test.each([
     ],
   });
   expect(await readTrip(trip)).toMatchObject({ resolvedCount: 2, departedCount: 0 });
+  expect(await expectedBack.execute()).toEqual([]);
   expect((await deviations()).filter(({ closedAt }) => !closedAt)).toEqual([]);
 });
 
