@@ -3,11 +3,15 @@ import { receivedInvoices } from '@haulnote/contract/deliveries/invoice-result.r
 import { NewNoteAddition } from '@haulnote/contract/deliveries/note.schema';
 import type { SimulatedKind } from '../record-kinds';
 
+// An addition names no trip. It belongs to its note's, which the stop may since have left.
+const tripIdByNote = new Map<string, string>();
+
 const addTo = async (stop, note, { trip, at, values, keepFile, save }) => {
   const invoiceIds = receivedInvoices(invoicesOfNote(stop, note), note)
     .filter(() => values.random() < 0.7)
     .map(({ id }) => id);
   const kind = invoiceIds.length > 0 ? 'stub' : 'photo';
+  tripIdByNote.set(note.id, note.tripId);
   return save(
     'note_addition',
     trip,
@@ -24,6 +28,7 @@ export const kind: SimulatedKind = {
       stop.notes.map(note => ({ weight: 6, make: () => addTo(stop, note, turn) })),
     ),
   sentWith: ({ file, payload }) => ({
+    tripId: tripIdByNote.get(payload.noteId),
     storageKey: file.id,
     invoiceIds: payload.invoiceIds.toSorted(),
   }),

@@ -65,7 +65,12 @@ const insertNote = async (
   const occurrenceOf = await findOccurrences(tx, note, trip.createdAt);
   const labelOf = (code: string | null): string | null => occurrenceOf(code)?.label ?? null;
   const { deliveryId } = revision;
-  const { dueAt } = await timesOfNote(tx, trip.id, v.parse(NewNote, { ...note, deliveryId }), revision);
+  const { dueAt } = await timesOfNote(
+    tx,
+    trip.id,
+    v.parse(NewNote, { ...note, deliveryId }),
+    revision,
+  );
 
   await tx.db
     .insertInto('deliveryNotes')

@@ -123,7 +123,10 @@ test.each([
   await office.record(entered, { invoices: [{ id: entered.invoices[0].id, stubKey }] });
   await office.end(trip, 12_100, { start: { odometer: 12_005, at: now() } });
   expect(await readStop(returned)).toMatchObject({ tripId: null, returnReason: 'removed' });
-  const expectedBack = server.services.db.selectFrom('invoiceReturns').select('deliveryId').where('tripId', '=', trip.id);
+  const expectedBack = server.services.db
+    .selectFrom('invoiceReturns')
+    .select('deliveryId')
+    .where('tripId', '=', trip.id);
   expect(await expectedBack.execute()).toEqual([{ deliveryId: returned.id }]);
 
   phone.device.online.set(true);
