@@ -18,6 +18,7 @@ import {
   handBackItem,
   journeyItem,
   startItem,
+  stopTapItem,
 } from '../support/outbox-items';
 import { now, plannedStop } from '../support/records';
 
@@ -89,7 +90,7 @@ export const plainTrip = async world => {
   await davi.note(trip, short, { ...shortOf(short, '7.5'), ...acceptance('21 99876-0001') });
   await davi.note(trip, refused, { outcome: 'refused', photos: [await davi.photo()] });
   await davi.note(trip, shut, ATTEMPT);
-  await davi.save(handBackItem(trip, shut));
+  await davi.save(stopTapItem(trip, shut, 'next'), handBackItem(trip, shut));
   await davi.note(trip, bare, acceptance('21 99876-0002'));
   const fuel = { category: 'fuel', amount: '612.40', litres: '98.7', odometer: 12_040 };
   await davi.save(
@@ -226,6 +227,7 @@ export const unsentWork = async (world, { running, reassigned }) => {
   await davi.note(running, shut, ATTEMPT);
   await davi.save(
     handBackItem(running, shut),
+    stopTapItem(running, open),
     additionItem(running, shortNote, await davi.photo()),
     journeyItem(running, { type: 'rest' }),
     expenseItem(running, { category: 'meal', amount: '38.90' }, await davi.photo()),

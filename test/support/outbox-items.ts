@@ -55,6 +55,9 @@ export const expenseItem = (trip, fields = {}, receipt = null) =>
 export const handBackItem = (trip, { id }) =>
   item('hand_back', trip, { deliveryId: id, at: now() });
 
+export const stopTapItem = (trip, { id }, type = 'arrived') =>
+  item('stop_tap', trip, { deliveryId: id, type, at: now() });
+
 export const additionItem = (trip, note, photo) =>
   item(
     'note_addition',

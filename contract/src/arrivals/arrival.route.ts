@@ -20,5 +20,5 @@ export const getTripSituation = defineRoute({
   summary: 'Where a trip stands and when its stops are expected; null unless it is running',
   access: 'operator',
   params: IdParams,
-  reply: v.object({ situation: v.nullable(TripSituation) }),
+  reply: v.object({ at: v.string(), situation: v.nullable(TripSituation) }),
 });

@@ -1,6 +1,7 @@
 import { fromWallTime, toWallTime } from '../core/company-time.util';
 import type { ReceivingPeriod } from '../customers/site.schema';
 import type { DeliveryWindow } from '../deliveries/revision.schema';
+import { periodsOnWeekday } from './hours.rule';
 
 const DAY_MS = 86_400_000;
 
@@ -25,15 +26,10 @@ export const createSiteCalendar = (at: string | number, timeZone: string): SiteC
   };
 
   return (hours, daysAhead = 0) =>
-    hours
-      .flatMap(({ days, from, to }) => {
-        const nights = to <= from ? 1 : 0;
-        const startDays = nights && to !== '00:00' ? [daysAhead - 1, daysAhead] : [daysAhead];
-        return startDays
-          .filter(start => days.includes(new Date(today + start * DAY_MS).getUTCDay()))
-          .map(start => ({ from: instantOf(start, from), to: instantOf(start + nights, to) }));
-      })
-      .sort((a, b) => Date.parse(a.to) - Date.parse(b.to));
+    periodsOnWeekday(hours, new Date(today + daysAhead * DAY_MS).getUTCDay()).map(period => ({
+      from: instantOf(daysAhead + period.fromDay, period.from),
+      to: instantOf(daysAhead + period.toDay, period.to),
+    }));
 };
 
 /** Today's periods that the trip could reach at all, or else those of the next day that has any. */

@@ -1,5 +1,5 @@
+import { inChosenOrder } from '@haulnote/contract/arrivals/tap.rule';
 import { isLocated, type Point } from '@haulnote/contract/core/place.util';
-import { inWorkingOrder } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Fix, Locator } from '../../../src/core/device.interface';
 import { selectActiveTrip, selectTrip } from '../../../src/modules/catalog';
 import type { Workspace } from '../../../src/session/workspace';
@@ -13,9 +13,8 @@ const OLD_FIX_MS = 40 * 60_000;
 /** Beside the stop whose form is open, or else the next one. */
 const besideStop = (workspace: Workspace | null): Point => {
   const state = workspace?.store.getState();
-  const stops = inWorkingOrder(
-    (state && selectTrip(state, selectActiveTrip(state)?.id ?? '')?.deliveries) ?? [],
-  );
+  const trip = state && selectTrip(state, selectActiveTrip(state)?.id ?? '');
+  const stops = trip ? inChosenOrder(trip) : [];
   const form = state?.drafts.openForm?.at(-1)?.params as { deliveryId?: string } | undefined;
   const stop = stops.find(({ id }) => id === form?.deliveryId) ?? stops[0];
   return stop && isLocated(stop) ? { lat: stop.lat - KERB_OFFSET_DEGREES, lng: stop.lng } : IN_TOWN;

@@ -1,3 +1,5 @@
+export { stopTapText } from './arrival/stop-tap.locales';
+export { StopTaps } from './arrival/stop-taps.component';
 export { NumberSheet } from './components/number-sheet.component';
 export { StatusPill } from './components/status-pill.component';
 export { StopDifference, type StopChange } from './components/stop-difference.component';

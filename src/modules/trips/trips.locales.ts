@@ -20,8 +20,8 @@ export const tripsText = defineText('trips', {
     finishCurrentFirst: 'Finish your current trip first',
     openCurrent: 'Open it',
     summary: 'Trip summary',
-    left_one: '{{count}} stop left',
-    left_other: '{{count}} stops left',
+    left_one: '{{count}} left',
+    left_other: '{{count}} left',
     allResolved: 'Every stop is resolved',
     lateStops_one:
       '{{count}} stop with a late note goes back to the Control Tower when the trip ends',
@@ -95,8 +95,8 @@ export const tripsText = defineText('trips', {
     finishCurrentFirst: 'Finalize sua viagem atual primeiro',
     openCurrent: 'Abrir',
     summary: 'Resumo da viagem',
-    left_one: 'Falta {{count}} parada',
-    left_other: 'Faltam {{count}} paradas',
+    left_one: 'Falta {{count}}',
+    left_other: 'Faltam {{count}}',
     allResolved: 'Paradas concluídas',
     lateStops_one:
       '{{count}} parada com registro tardio volta à Torre de Controle no fim da viagem',
@@ -170,8 +170,8 @@ export const tripsText = defineText('trips', {
     finishCurrentFirst: 'Termina primero tu viaje actual',
     openCurrent: 'Abrir',
     summary: 'Resumen del viaje',
-    left_one: 'Queda {{count}} parada',
-    left_other: 'Quedan {{count}} paradas',
+    left_one: 'Queda {{count}}',
+    left_other: 'Quedan {{count}}',
     allResolved: 'Paradas resueltas',
     lateStops_one:
       '{{count}} parada con registro tardío vuelve a la Torre de Control al finalizar el viaje',

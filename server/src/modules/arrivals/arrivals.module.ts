@@ -8,6 +8,7 @@ export const arrivalsModule: ServerModule = {
   endpoints: [
     handle(getTripSituation, async ({ actor, params }, { db }) => ({
       situation: await loadSituation(db, actor.companyId, params.id),
+      at: new Date().toISOString(),
     })),
   ],
   jobs: [

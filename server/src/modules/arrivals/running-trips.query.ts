@@ -56,7 +56,8 @@ const LAST_PLACE = sql`(
 const LAST_NOTE = sql`
   select at, coalesce(last.lat, pin.lat) as lat, coalesce(last.lng, pin.lng) as lng from (
     select least(created_at, received_at) as at, lat, lng, delivery_id, revision_number as number
-    from delivery_notes where trip_id = trips.id order by 1 desc limit 1
+    from delivery_notes where trip_id = trips.id and flag is distinct from 'after_reassignment'
+    order by 1 desc limit 1
   ) last join stop_revisions pin using (delivery_id, number)`;
 
 const LOGGED = sql`(

@@ -39,7 +39,12 @@ export const selectLogbook = createSelector(
     const summaries = listed ?? [];
     const trips = Object.values(tripsById);
     return mergeLogbooks([
-      { ...copy, trips: copy?.trips.map(trip => withQueuedEnd(trip, summaries)) },
+      {
+        ...copy,
+        trips: copy?.trips.map(trip => withQueuedEnd(trip, summaries)),
+        // The trip knows better whether a visit is still open.
+        visits: copy?.visits.filter(({ savedAt }) => savedAt !== null),
+      },
       { trips: summaries.map(summary => logbookTripOf(summary, true)) },
       // One that the server does not list has been taken from the driver.
       { trips: trips.map(trip => logbookTripOf(trip, false)) },

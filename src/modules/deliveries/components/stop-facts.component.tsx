@@ -1,11 +1,12 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { DeliveryWindow } from '@haulnote/contract/deliveries/revision.schema';
+import { describeReceivingHours } from '@haulnote/presentation/planning/receiving-hours.util';
 import { formatAddress, formatPhone, formatTaxId } from '@haulnote/presentation/text/identifiers';
 import type { ReactNode } from 'react';
-import { useCountry, useFormat, useText } from '../../../shared/i18n/text.hook';
+import { useCountry, useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import type { IconName } from '../../../shared/ui/icon.component';
 import { Row, RowGroup } from '../../../shared/ui/row.component';
-import { stopChangeText } from '../../trips';
+import { stopChangeText, stopTapText } from '../../trips';
 import { deliveriesText } from '../deliveries.locales';
 
 /** Where a stop is and whom to ask for. Only what is known takes a row. */
@@ -13,6 +14,8 @@ export const StopFacts = ({ delivery }: { delivery: Delivery }): ReactNode => {
   const t = useText(deliveriesText);
   const words = useText(stopChangeText);
   const { date, dateTime, time } = useFormat();
+  const ofTaps = useText(stopTapText);
+  const language = useLanguage();
   const country = useCountry();
   const { customer, addressText, window, instructions, reference } = delivery;
 
@@ -21,7 +24,13 @@ export const StopFacts = ({ delivery }: { delivery: Delivery }): ReactNode => {
 
   const facts: [IconName, label: string, value: string | null | undefined][] = [
     ['location-outline', t('address'), formatAddress(addressText, country)],
-    ['time-outline', words('field.window'), window && hoursOf(window)],
+    window
+      ? ['time-outline', words('field.window'), hoursOf(window)]
+      : [
+          'time-outline',
+          ofTaps('receivingHours'),
+          describeReceivingHours(delivery.receivingHours ?? [], language),
+        ],
     ['information-circle-outline', words('field.instructions'), instructions],
     ['card-outline', t('document'), formatTaxId(customer.taxId, country)],
     ['call-outline', t('phone'), formatPhone(customer.phone, country)],

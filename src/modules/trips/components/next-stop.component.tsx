@@ -1,3 +1,4 @@
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -7,6 +8,8 @@ import { Card } from '../../../shared/ui/card.component';
 import { IconButton } from '../../../shared/ui/icon-button.component';
 import { Text } from '../../../shared/ui/text.component';
 import { DraftMark } from '../../sync';
+import { ArrivalButton } from '../arrival/arrival-button.component';
+import { StopBriefing } from '../arrival/stop-briefing.component';
 import { useContact } from '../hooks/contact.hook';
 import { StopMark } from '../notices/news-marks.component';
 import { stopText } from '../stop.locales';
@@ -15,11 +18,18 @@ import { NumberSheet } from './number-sheet.component';
 import { StopHeading, type StopProps } from './stop-heading.component';
 
 interface NextStopProps extends StopProps {
+  trip: Trip;
   stopsLeft: number;
   onRecord(deliveryId: string): void;
 }
 
-export const NextStop = ({ delivery, stopsLeft, onOpen, onRecord }: NextStopProps): ReactNode => {
+export const NextStop = ({
+  trip,
+  delivery,
+  stopsLeft,
+  onOpen,
+  onRecord,
+}: NextStopProps): ReactNode => {
   const t = useText(stopText);
   const trips = useText(tripsText);
   const contact = useContact(delivery);
@@ -29,12 +39,12 @@ export const NextStop = ({ delivery, stopsLeft, onOpen, onRecord }: NextStopProp
         <Text variant="section" colour={palette.link}>
           {trips('nextStop')}
         </Text>
-        <StopMark delivery={delivery} />
-        <Text variant="label" style={styles.count}>
-          {trips('left', { count: stopsLeft })}
-        </Text>
+        <Text variant="label">{trips('left', { count: stopsLeft })}</Text>
+        <ArrivalButton key={delivery.id} trip={trip} delivery={delivery} isCompact />
       </View>
-      <StopHeading delivery={delivery} onOpen={onOpen} />
+      <StopHeading delivery={delivery} onOpen={onOpen} mark={<StopMark delivery={delivery} />}>
+        <StopBriefing delivery={delivery} />
+      </StopHeading>
       <DraftMark deliveryId={delivery.id} />
       <View style={styles.actions}>
         <IconButton
@@ -62,7 +72,6 @@ export const NextStop = ({ delivery, stopsLeft, onOpen, onRecord }: NextStopProp
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md, borderColor: palette.focus, borderWidth: 1.5 },
-  count: { marginLeft: 'auto' },
   actions: { flexDirection: 'row', gap: space.sm },
   outlined: {
     width: 54,

@@ -15,38 +15,57 @@ export interface StopProps {
   onOpen(deliveryId: string): void;
 }
 
+interface StopHeadingProps extends StopProps {
+  /** Follows the customer's name. */
+  mark?: ReactNode;
+  children?: ReactNode;
+}
+
 /** A stop's number, customer and address. It opens Delivery detail. */
-export const StopHeading = ({ delivery, onOpen }: StopProps): ReactNode => {
+export const StopHeading = ({ delivery, onOpen, mark, children }: StopHeadingProps): ReactNode => {
   const t = useText(stopText);
   const country = useCountry();
   const { invoices } = delivery;
   return (
-    <Touchable onPress={() => onOpen(delivery.id)} style={layout.row}>
-      <View
-        style={[styles.sequence, { backgroundColor: tones[statusTones[stageOf(delivery)]].solid }]}
-      >
-        <Text variant="title" colour={palette.onFill} maxFontSizeMultiplier={1.3}>
-          {delivery.sequence}
-        </Text>
-      </View>
-      <View style={layout.grow}>
-        <Text variant="title">{delivery.customer.name}</Text>
-        <Text>{formatAddress(delivery.addressText, country)}</Text>
-        {invoices.length > 0 && (
-          <Text variant="meta" numberOfLines={2}>
-            {t('invoices', {
-              count: invoices.length,
-              numbers: invoices.map(({ number }) => number).join(', '),
-            })}
+    <Touchable onPress={() => onOpen(delivery.id)} style={styles.heading}>
+      <View style={layout.row}>
+        <View
+          style={[
+            styles.sequence,
+            { backgroundColor: tones[statusTones[stageOf(delivery)]].solid },
+          ]}
+        >
+          <Text variant="title" colour={palette.onFill} maxFontSizeMultiplier={1.3}>
+            {delivery.sequence}
           </Text>
-        )}
+        </View>
+        <View style={layout.grow}>
+          <View style={styles.name}>
+            <Text variant="title" style={layout.shrink}>
+              {delivery.customer.name}
+            </Text>
+            {mark}
+          </View>
+          <Text>{formatAddress(delivery.addressText, country)}</Text>
+          {invoices.length > 0 && (
+            <Text variant="meta" numberOfLines={2}>
+              {t('invoices', {
+                count: invoices.length,
+                numbers: invoices.map(({ number }) => number).join(', '),
+              })}
+            </Text>
+          )}
+        </View>
+        <Icon name="chevron-forward" colour={palette.decorative} />
       </View>
-      <Icon name="chevron-forward" colour={palette.decorative} />
+      {children}
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
+  heading: { justifyContent: 'center', gap: space.xs },
+  name: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   sequence: {
     ...layout.centred,
     alignSelf: 'flex-start',

@@ -31,7 +31,7 @@ export const stopTapKind: RecordKind<PayloadOf<NewStopTap>> = {
     stopTaps: addedOnce(stopTaps, asUnreceived(item, driverId)),
   }),
   describe: ({ payload }, { text }) => ({
-    icon: 'flag-outline',
+    icon: 'location-outline',
     label: text(stopTapText)(`outbox.${payload.type}`),
     detail: null,
   }),

@@ -1,3 +1,4 @@
+import { getTripSituation } from '@haulnote/contract/arrivals/arrival.route';
 import { moveStopsToNewTrip } from '@haulnote/contract/corrections/correction.route';
 import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
 import {
@@ -17,6 +18,7 @@ export const stopsRepository = {
   one: defineRead(getStop, ['trips', 'returned-stops']),
   list: defineRead(listStops, ['trips', 'returned-stops']),
   unseenEdit: defineRead(getUnseenEdit, ['trips', 'returned-stops']),
+  situation: defineRead(getTripSituation, ({ params }) => [`trip:${params.id}`]),
   destinationTrips: defineRead(listCompanyTrips, []),
   add: defineWrite(addStop),
   edit: defineWrite(editStop),

@@ -1,6 +1,7 @@
 import { standsByOffice } from '@haulnote/contract/acceptance/withheld-link.rule';
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
+import { stayFactsOf } from '@haulnote/presentation/arrivals/stay-facts.util';
 import { statusTones } from '@haulnote/presentation/look/state-tones';
 import {
   officeRemarkOf,
@@ -35,7 +36,7 @@ const factsOf = (sheet: Sheet, visit: Visit): Fact[] => {
   return [
     [t('occurrence'), joined(note.occurrenceCode, note.occurrenceLabel)],
     [t('receiver'), joined(note.receiverName, note.receiverDoc)],
-    [t('recorded'), format.timestamp(note.createdAt)],
+    [t('recorded'), note.arrivedAt ? null : format.timestamp(note.createdAt)],
     placeOf(sheet, visit),
     [t('received'), note.receivedAt && format.timestamp(note.receivedAt)],
     [t('driver'), note.driverName],
@@ -43,6 +44,9 @@ const factsOf = (sheet: Sheet, visit: Visit): Fact[] => {
     [t('acceptance'), acceptanceOf(sheet, visit)],
   ];
 };
+
+const printStay = ({ paper, ofArrival, format }: Sheet, { note }: Visit): void =>
+  facts(paper, stayFactsOf(note, { t: ofArrival, format, moment: format.timestamp }));
 
 const printFactsBesideSignature = (sheet: Sheet, all: Fact[], signature: LoadedPicture): void => {
   const { paper } = sheet;
@@ -95,5 +99,6 @@ export const printNote = (
   const signature = pictures.find(({ role }) => role === 'signature');
   if (signature) printFactsBesideSignature(sheet, all, signature);
   else facts(paper, all);
+  printStay(sheet, visit);
   printRemarks(sheet, visit);
 };

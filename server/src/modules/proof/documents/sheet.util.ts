@@ -1,3 +1,4 @@
+import { arrivalText } from '@haulnote/presentation/arrivals/arrival.locales';
 import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/format';
@@ -16,6 +17,7 @@ export interface Sheet {
   term: TranslateOf<typeof termText>;
   ofCorrection: TranslateOf<typeof correctionText>;
   format: Format;
+  ofArrival: TranslateOf<typeof arrivalText>;
   taxId(bare: string): string;
   budget: PictureBudget;
 }
@@ -50,6 +52,7 @@ export const newSheet = (letterhead: Letterhead, budget: PictureBudget): Sheet =
     term: translator(termText, language),
     ofCorrection: translator(correctionText, language),
     format: formats.memo(JSON.stringify({ language, currency, timeZone })),
+    ofArrival: translator(arrivalText, language),
     taxId: bare => formatTaxId(bare, country),
     budget,
   };

@@ -18,6 +18,7 @@ import {
   NumberSheet,
   StatusPill,
   StopNotice,
+  StopTaps,
   withTrip,
   useContact,
   stopText,
@@ -63,6 +64,7 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
         </View>
         <DraftMark deliveryId={delivery.id} />
         <StopNotice delivery={delivery} />
+        {model.canRecord && !lateNote && <StopTaps trip={trip} delivery={delivery} />}
         {lateNote && isOpen(trip) && <LateNoteBanner note={lateNote} />}
         {[...notes].reverse().map(note => (
           <NoteCard key={note.id} stop={delivery} note={note} onResend={model.resenderOf(note)} />

@@ -74,6 +74,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
       )}
       {nextStop && (
         <NextStop
+          trip={trip}
           delivery={nextStop}
           stopsLeft={stopsLeft}
           onOpen={openStop}

@@ -1,10 +1,6 @@
+import { inChosenOrder } from '@haulnote/contract/arrivals/tap.rule';
 import { isUnknown } from '@haulnote/contract/core/unknown-value';
-import {
-  inWorkingOrder,
-  needsVisit,
-  nextStopOf,
-  stageOf,
-} from '@haulnote/contract/deliveries/delivery.rule';
+import { needsVisit, stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
@@ -38,7 +34,7 @@ export const useTripDetailViewModel = (trip: Trip): TripDetailViewModel => {
   const { id: tripId, deliveries } = trip;
   useFirstLook(trip);
 
-  const ordered = useMemo(() => inWorkingOrder(deliveries), [deliveries]);
+  const ordered = useMemo(() => inChosenOrder(trip), [trip]);
   const found = useMemo(
     () => (sought ? ordered.filter(stop => matchesSearch(stop, sought)) : ordered),
     [ordered, sought],
@@ -48,7 +44,7 @@ export const useTripDetailViewModel = (trip: Trip): TripDetailViewModel => {
 
   const isWithdrawn = useAppSelector(state => selectIsWithdrawn(state, tripId));
   const isReadOnly = isWithdrawn || trip.status === 'cancelled' || isUnknown(trip.status);
-  const nextStop = isRunning ? nextStopOf(deliveries) : undefined;
+  const nextStop = isRunning ? ordered.find(needsVisit) : undefined;
 
   return {
     isWithdrawn,

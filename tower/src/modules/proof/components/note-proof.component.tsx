@@ -2,6 +2,8 @@ import { isLocated } from '@haulnote/contract/core/place.util';
 import { isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
+import { arrivalText } from '@haulnote/presentation/arrivals/arrival.locales';
+import { stayFactsOf } from '@haulnote/presentation/arrivals/stay-facts.util';
 import {
   officeRemarkOf,
   revisionRemarkOf,
@@ -31,6 +33,7 @@ export const NoteProof = ({ note, invoices = [] }: NoteProofProps): ReactNode =>
   const t = useText(proofText);
   const term = useText(termText);
   const format = useFormat();
+  const stay = stayFactsOf(note, { t: useText(arrivalText), format, moment: format.dateTime });
   const revisionRemark = revisionRemarkOf(note, { t, format });
   const standingRemark = standingRemarkOf(note, { t, format });
   const officeRemark = officeRemarkOf(note, { t, format });
@@ -66,7 +69,12 @@ export const NoteProof = ({ note, invoices = [] }: NoteProofProps): ReactNode =>
             {[note.receiverName, note.receiverDoc].filter(Boolean).join(' · ')}
           </Fact>
         )}
-        <Fact label={t('recorded')}>{format.dateTime(note.createdAt)}</Fact>
+        {stay.map(([label, value]) => (
+          <Fact key={label} label={label}>
+            {value}
+          </Fact>
+        ))}
+        {stay.length === 0 && <Fact label={t('recorded')}>{format.dateTime(note.createdAt)}</Fact>}
         <Fact label={t('received')}>{note.receivedAt && format.dateTime(note.receivedAt)}</Fact>
         <Fact label={t('distance')}>
           {isFarFromPin(note.distanceMetres) ? <Pill tone="occurrence">{distance}</Pill> : distance}

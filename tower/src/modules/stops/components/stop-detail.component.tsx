@@ -1,10 +1,12 @@
 import { lateNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { describeReceivingHours } from '@haulnote/presentation/planning/receiving-hours.util';
 import { Anchor, Button, Divider, Group, Stack, Text } from '@mantine/core';
 import { Fragment, type ReactNode } from 'react';
 import { IoTimeOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { useText } from '../../../shared/i18n/text.hook';
+import { nounText } from '../../../shared/i18n/noun.locales';
+import { useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Fact } from '../../../shared/ui/fact.component';
 import { TypedText } from '../../../shared/ui/text.component';
@@ -14,19 +16,29 @@ import { stopDetailText } from '../stop-detail.locales';
 import { stopActionsText } from '../stop-actions.locales';
 import { InvoiceLines } from './invoice-lines.component';
 import { NoteDetail } from './note-detail.component';
+import { StopOutlook } from './stop-outlook.component';
 
 const VisitFacts = ({
-  stop: { reference, window, instructions },
+  stop: { id, tripId, status, reference, window, receivingHours, instructions },
 }: {
   stop: Delivery;
 }): ReactNode => {
   const t = useText(stopDetailText);
   const words = useStopWords();
-  if (!reference && !window && !instructions) return null;
+  const noun = useText(nounText);
+  const language = useLanguage();
+  const isAwaited = tripId !== null && status === 'pending';
+  if (!isAwaited && !reference && !window && !receivingHours && !instructions) return null;
   return (
     <Group gap="lg" align="flex-start" style={{ rowGap: 6 }}>
+      {isAwaited && <StopOutlook tripId={tripId} stopId={id} />}
       {reference && <Fact label={t('reference')}>{reference}</Fact>}
       {window && <Fact label={t('window')}>{words.window(window)}</Fact>}
+      {!window && receivingHours && (
+        <Fact label={noun('receivingHours')}>
+          {describeReceivingHours(receivingHours, language)}
+        </Fact>
+      )}
       {instructions && (
         <Fact label={t('instructions')}>
           <TypedText>{instructions}</TypedText>
