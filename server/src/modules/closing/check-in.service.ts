@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expectedCountsOf, isSameCount } from '@haulnote/contract/closing/bring-back.rule';
 import { countsOf, isDifferent, receivedOf } from '@haulnote/contract/closing/closing.rule';
 import type { ClosingLine, NewCheckIns } from '@haulnote/contract/closing/closing.schema';
-import { sql } from 'kysely';
 import { insertMany } from '../../core/database/insert-many';
 import type { Transaction } from '../../core/transaction';
-import { raiseDeviation, recordClosing } from '../deviations';
+import { closeRecountedDeviation, raiseDeviation } from '../deviations';
 import type { LockedTrip } from '../trips';
 import { closingChanged, lockClosing } from './lock-closing.service';
 import { passOnCount } from './next-stop.service';
@@ -32,15 +31,7 @@ const flagDifference = async (
   { line, received }: Counted,
   comment: string | null,
 ): Promise<void> => {
-  const outdated = await tx.db
-    .selectFrom('deviations')
-    .select('id')
-    .where('tripId', '=', trip.id)
-    .where(sql`context ->> 'lineKey'`, '=', line.key)
-    .where('closedAt', 'is', null)
-    .forNoKeyUpdate()
-    .execute();
-  for (const { id } of outdated) await recordClosing(tx, id, comment ?? '');
+  await closeRecountedDeviation(tx, { tripId: trip.id, lineKey: line.key }, comment);
 
   const counts = countsOf(line, received).filter(isDifferent);
   if (counts.length === 0) return;

@@ -1,6 +1,7 @@
 import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
 import { needsComment } from '@haulnote/contract/deviations/severity.rule';
 import { LATE_NOTE_FLAGS } from '@haulnote/contract/trips/record.schema';
+import { sql } from 'kysely';
 import { isAnyOf, NOW } from '../../core/database/database';
 import { ApiError, invalid, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
@@ -89,4 +90,21 @@ export const closeLateDeviation = async (
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (open) await recordClosing(tx, open.id, comment);
+};
+
+/** Closes the deviation of a check-in's earlier count. The new count explains that, so it needs no comment. */
+export const closeRecountedDeviation = async (
+  tx: Transaction,
+  { tripId, lineKey }: { tripId: string; lineKey: string },
+  comment: string | null,
+): Promise<void> => {
+  const closed = await tx.db
+    .updateTable('deviations')
+    .set({ closedAt: NOW, closedBy: tx.actor.id, closingComment: comment || null })
+    .where('tripId', '=', tripId)
+    .where(sql`context ->> 'lineKey'`, '=', lineKey)
+    .where('closedAt', 'is', null)
+    .returning('id')
+    .execute();
+  for (const { id } of closed) tx.record({ type: 'deviation.revised', subjectId: id, tripId });
 };
