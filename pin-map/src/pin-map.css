@@ -143,3 +143,9 @@
   touch-action: none;
   user-select: none;
 }
+
+/* Colour is kept for the trips. */
+.map-planning .leaflet-tile-pane {
+  filter: saturate(0.45);
+  opacity: 0.6;
+}

@@ -45,9 +45,10 @@ export interface PlanLayer {
 }
 
 const TOWN_CREDIT = 'GeoNames (CC BY)';
-const SPREAD_DEGREES = 0.0005;
+const SELECTED_FILL = '#FACC15';
+const SPREAD_DEGREES = 0.0008;
 
-/** Spreads points that share a spot some 50 m apart, so that each can be seen and picked. For drawing only. */
+/** Spreads points that share a spot a block apart, so that each can be seen and picked. For drawing only. */
 export const spreadOut = <P extends Point>(points: P[]): P[] =>
   fanOut(points).map(point => ({
     ...point,
@@ -79,6 +80,7 @@ export const createPlanLayer = (map: LeafletMap, onDotPress: (id: string) => voi
   const renderer = canvas({ tolerance: 3 });
   const drawn = layerGroup([], { attribution: TOWN_CREDIT }).addTo(map);
   let shownDots: PlanDot[] = [];
+  map.getContainer().classList.add('map-planning');
 
   const circleOf = (dot: PlanDot): Layer => {
     const { colour, isApproximate, isSelected } = dot;
@@ -86,14 +88,14 @@ export const createPlanLayer = (map: LeafletMap, onDotPress: (id: string) => voi
     const edge = isApproximate ? colour : palette.card;
     return circleMarker(dot, {
       renderer,
-      radius: isSelected ? 7 : 5.5,
+      radius: isSelected ? 7 : 5,
       color: isSelected ? palette.text : edge,
-      weight: isSelected || isApproximate ? 2 : 1.25,
+      weight: isSelected ? 2.5 : 1.5,
       dashArray: isApproximate ? '4 2' : undefined,
       lineCap: 'butt',
-      fillColor: isApproximate ? palette.card : colour,
+      fillColor: isSelected ? SELECTED_FILL : colour,
       opacity,
-      fillOpacity: opacity,
+      fillOpacity: isApproximate && !isSelected ? opacity * 0.15 : opacity,
     });
   };
 

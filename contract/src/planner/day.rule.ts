@@ -4,7 +4,7 @@ import type { ReceivingPeriod } from '../customers/site.schema';
 import type { DeliveryWindow } from '../deliveries/revision.schema';
 import type { ReceivingWindow } from './trip-evaluation.rule';
 
-const DAY_SECONDS = 86_400;
+export const DAY_SECONDS = 86_400;
 const QUARTER_HOUR_MS = 900_000;
 const FARTHEST_SECONDS = 366 * DAY_SECONDS;
 

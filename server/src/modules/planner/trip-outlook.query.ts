@@ -1,5 +1,10 @@
-import { clockOf, dayAt } from '@haulnote/contract/planner/day.rule';
-import { drivingBreakOf, gramsOf, pinnedAt } from '@haulnote/contract/planner/estimate.rule';
+import { clockOf, DAY_SECONDS, dayAt } from '@haulnote/contract/planner/day.rule';
+import {
+  drivingBreakOf,
+  estimateTrip,
+  gramsOf,
+  pinnedAt,
+} from '@haulnote/contract/planner/estimate.rule';
 import type { PlanPlace, TripOutlook } from '@haulnote/contract/planner/planner.schema';
 import { sql, type NotNull, type SqlBool } from 'kysely';
 import type { Database } from '../../core/database/database';
@@ -7,6 +12,8 @@ import { notFound } from '../../core/http/api-error';
 import { loadCompany } from '../company';
 import { loadPlanSettings } from './settings.service';
 import { loadStopsToPlan, type PlaceServices } from './stops-to-plan.query';
+
+const LONGEST_HAUL_SECONDS = 14 * DAY_SECONDS;
 
 const findLastVisit = async (db: Database, tripId: string): Promise<PlanPlace | null> => {
   const note = await db
@@ -46,22 +53,28 @@ export const loadTripOutlook = async (
   const clock = clockOf({ day: dayAt(start, company.timeZone), timeZone: company.timeZone });
   const startAt = clock.secondsAt(start);
   const depot = pinnedAt(settings.depot);
-  return {
-    terms: {
-      origin: lastVisit ?? depot,
-      destination: depot,
-      stopSeconds: settings.stopMinutes * 60,
-      limits: {
-        capacity: gramsOf(trip.capacityKg),
-        startAt,
-        drivingBreak: drivingBreakOf(company.drivingRules),
-      },
+  const terms = {
+    origin: lastVisit ?? depot,
+    destination: depot,
+    stopSeconds: settings.stopMinutes * 60,
+    limits: {
+      capacity: gramsOf(trip.capacityKg),
+      startAt,
+      drivingBreak: drivingBreakOf(company.drivingRules),
     },
-    stops: await loadStopsToPlan(services, company, {
+  };
+  const loadPending = (until: number): Promise<TripOutlook['stops']> =>
+    loadStopsToPlan(services, company, {
       where: sql<SqlBool>`deliveries.trip_id = ${id} and deliveries.status = 'pending'`,
       orderBy: sql`sequence`,
       clock,
-      until: startAt + settings.workMinutes * 60,
-    }),
-  };
+      until: Math.min(until, LONGEST_HAUL_SECONDS),
+    });
+
+  const workEndsAt = startAt + settings.workMinutes * 60;
+  const stops = await loadPending(workEndsAt);
+  const lastArrival = estimateTrip(terms, stops).visits.at(-1)?.arriveAt ?? startAt;
+  // A long haul arrives on a later day, and may wait there for a site to open.
+  const isLongHaul = lastArrival > Math.max(DAY_SECONDS, workEndsAt);
+  return { terms, stops: isLongHaul ? await loadPending(lastArrival + DAY_SECONDS) : stops };
 };

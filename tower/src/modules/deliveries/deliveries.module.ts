@@ -1,7 +1,6 @@
 import { IoLocationOutline } from 'react-icons/io5';
 import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { ReturnedBadge } from './components/returned-stops.component';
 import { deliveriesText } from './deliveries.locales';
 
 export const towerModule: TowerModule = {
@@ -23,7 +22,6 @@ export const towerModule: TowerModule = {
       label: 'title',
       section: 'operations',
       order: 25,
-      Badge: ReturnedBadge,
     },
   ],
 };

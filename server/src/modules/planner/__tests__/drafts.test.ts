@@ -1,7 +1,9 @@
 import { createNote } from '@haulnote/contract/deliveries/delivery.route';
+import { estimateTrip } from '@haulnote/contract/planner/estimate.rule';
 import { editsToMove, reversed } from '@haulnote/contract/planner/draft.rule';
 import {
   findTripOrder,
+  getTripOutlook,
   reorderTrip,
   savePlanSettings,
 } from '@haulnote/contract/planner/planner.route';
@@ -137,4 +139,22 @@ test('best order sorts what remains of a running trip from its last note, once i
   expect(await names()).toBe('97531');
   const stale = { from: body.from, to: body.from.toReversed() };
   expect(await admin.attempt(reorderTrip, { params: trip, body: stale })).toMatchObject(CHANGED);
+});
+
+test('a trip that arrives after a site’s hours misses them, but a long haul keeps the next day’s', async () => {
+  const { admin, addTrip, companyId } = await createCarrier(server);
+  await admin.call(savePlanSettings, { body: { depot: DEPOT } });
+  const missedBy = async stop => {
+    const trip = await addTrip({ plannedStart: atPlanTime('13:00'), deliveries: [stop] });
+    const receivingHours = JSON.stringify([{ days: [1, 2, 3], from: '08:00', to: '12:00' }]);
+    await server.services.db
+      .updateTable('sites')
+      .set({ receivingHours })
+      .where('companyId', '=', companyId)
+      .execute();
+    const { terms, stops } = await admin.call(getTripOutlook, { params: trip });
+    return estimateTrip(terms, stops).missedWindows;
+  };
+  expect(await missedBy(stopWeighing(1, 10))).toBe(1);
+  expect(await missedBy(stopWeighing(2, 10, { lat: -15.8, lng: -47.9 }))).toBe(0);
 });

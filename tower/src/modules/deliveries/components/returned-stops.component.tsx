@@ -5,21 +5,12 @@ import { Link } from 'react-router';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
-import { Pill } from '../../../shared/ui/pill.component';
 import { deliveriesText } from '../deliveries.locales';
 import { deliveriesRepository } from '../deliveries.repository';
 
-const useReturnedCount = (): number =>
-  useLiveQuery(deliveriesRepository.returnedCount, {}).data?.count ?? 0;
-
-export const ReturnedBadge = (): ReactNode => {
-  const count = useReturnedCount();
-  return count > 0 && <Pill tone="unsent">{count}</Pill>;
-};
-
 export const ReturnedBanner = (): ReactNode => {
   const t = useText(deliveriesText);
-  const count = useReturnedCount();
+  const count = useLiveQuery(deliveriesRepository.returnedCount, {}).data?.count ?? 0;
   const link = (
     <Button component={Link} to="/deliveries?status=returned" variant="default" size="xs">
       {t('show')}

@@ -59,7 +59,14 @@
 
 @media (min-width: 1700px) {
   .plan-desk {
-    grid-template: 'list map vehicles' minmax(0, 1fr) / 720px minmax(0, 1fr) 320px;
+    grid-template: 'list map vehicles' minmax(0, 1fr) / 720px minmax(0, 1fr) 310px;
+  }
+}
+
+/* With nothing to list, the map takes the room. */
+@media (min-width: 1101px) {
+  .plan-desk:has([data-brief]) {
+    grid-template: 'map vehicles' minmax(0, 1fr) 'list vehicles' auto / minmax(0, 1fr) 310px;
   }
 }
 

@@ -50,7 +50,7 @@ export const SelectionTools = ({ desk, onDone }: { desk: Desk; onDone(): void })
   );
 
   return (
-    <Group gap={6} ml="auto" wrap="nowrap">
+    <Group gap={6} ml="auto" flex="none" wrap="nowrap">
       <Text size="xs" fw={700} role="status">
         {t('selected', { count: selected.length })} · {words.weightOf(selected)}
       </Text>

@@ -1,12 +1,12 @@
 import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import type { StopToPlan } from '@haulnote/contract/planner/planner.schema';
-import { Button, Center, Group, TextInput } from '@mantine/core';
+import { Button, Center, Group, Text, TextInput } from '@mantine/core';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { IoCheckmarkDoneOutline, IoCubeOutline, IoSearchOutline } from 'react-icons/io5';
 import { Link, useNavigate } from 'react-router';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
-import { EmptyState } from '../../../shared/ui/empty-state.component';
+import { EmptyState, IconDisc } from '../../../shared/ui/empty-state.component';
 import { StopRows } from '../../stops';
 import type { Desk } from '../hooks/desk.hook';
 import { useStopColumns } from '../hooks/stop-columns.hook';
@@ -36,15 +36,6 @@ const NoStops = ({ desk: { opened, view } }: { desk: Desk }): ReactNode => {
     return (
       <EmptyState icon={IoSearchOutline} title={common('noMatch')} hint={common('noMatchHint')} />
     );
-  if (view.stops.length > 0)
-    return (
-      <EmptyState
-        icon={IoCheckmarkDoneOutline}
-        tone="done"
-        title={t('allDrafted')}
-        hint={t('allDraftedHint')}
-      />
-    );
   return (
     <EmptyState icon={IoCheckmarkDoneOutline} title={t('empty')} hint={t('emptyHint')}>
       <Button component={Link} to="/trips/import" variant="default">
@@ -66,6 +57,25 @@ export const StopList = ({ desk }: { desk: Desk }): ReactNode => {
   const stops = opened?.stops ?? found;
   const label = opened ? t('stopsOf', { name: opened.plate }) : t('waitingStops');
   const hasSelection = selection.ids.length > 0;
+  const isAllDrafted = !opened && view.waiting.length === 0 && view.stops.length > 0;
+  const focusList = (): void => panel.current?.querySelector<HTMLElement>('[role=grid]')?.focus();
+  const selectionTools = hasSelection && <SelectionTools desk={desk} onDone={focusList} />;
+
+  if (isAllDrafted)
+    return (
+      <section className="plan-panel" data-brief style={{ gridArea: 'list' }}>
+        <Group gap="sm" p="sm" wrap="nowrap">
+          <IconDisc icon={IoCheckmarkDoneOutline} tone="done" />
+          <div>
+            <Text fw={800}>{t('allDrafted')}</Text>
+            <Text size="xs" c="dimmed">
+              {t('allDraftedHint')}
+            </Text>
+          </div>
+          {selectionTools}
+        </Group>
+      </section>
+    );
 
   return (
     <section ref={panel} className="plan-panel" style={{ gridArea: 'list' }}>
@@ -90,12 +100,7 @@ export const StopList = ({ desk }: { desk: Desk }): ReactNode => {
             <DistrictMenu stops={view.waiting.filter(desk.isMovable)} selection={selection} />
           </>
         )}
-        {hasSelection && (
-          <SelectionTools
-            desk={desk}
-            onDone={() => panel.current?.querySelector<HTMLElement>('[role=grid]')?.focus()}
-          />
-        )}
+        {selectionTools}
       </Group>
       {stops.length > 0 ? (
         <StopRows

@@ -20,11 +20,16 @@ interface EstimateWords {
   warningsOf(trip: { stops: readonly StopToPlan[]; estimate: TripEvaluation }): TripWarning[];
 }
 
+const decimalsFor = (grams: number): number => {
+  if (grams < 1000) return 3;
+  return grams < 100_000 ? 1 : 0;
+};
+
 export const useEstimateWords = (): EstimateWords => {
   const t = useText(estimateText);
   const format = useFormat();
   const kilograms = (grams: number): string =>
-    `${format.number(grams / 1000, grams < 10_000 ? 3 : 0)} kg`;
+    `${format.number(grams / 1000, decimalsFor(grams))} kg`;
   const duration = (seconds: number): string => format.duration(Math.ceil(seconds / 60));
 
   return {

@@ -7,7 +7,7 @@ import { isApproximate, type VehicleView } from '../plan-view.rule';
 import { planText } from '../plan.locales';
 import type { Desk } from './desk.hook';
 
-export const usePlanDrawing = ({ view, opened, selection }: Desk): PlanDrawing => {
+export const usePlanDrawing = ({ view, opened, selection, isEditable }: Desk): PlanDrawing => {
   const t = useText(planText);
   return useMemo(() => {
     // In the order of their ids, so that a stop stays where it is drawn when it changes trips.
@@ -34,7 +34,7 @@ export const usePlanDrawing = ({ view, opened, selection }: Desk): PlanDrawing =
           label: facts.filter(Boolean).join(' · '),
           colour: vehicle?.colour ?? palette.secondary,
           isApproximate: precision !== 'pin',
-          isSelected: selection.has(stop.id),
+          isSelected: isEditable && selection.has(stop.id),
           isFaded: isFaded(vehicle),
           number: vehicle && vehicle === opened ? index + 1 : undefined,
         };
@@ -53,5 +53,5 @@ export const usePlanDrawing = ({ view, opened, selection }: Desk): PlanDrawing =
         })),
       depot: depot && { ...depot, label: t('depot') },
     };
-  }, [view, opened, selection, t]);
+  }, [view, opened, selection, isEditable, t]);
 };

@@ -102,7 +102,7 @@ export const useStopColumns = (desk: Desk): Column[] => {
   };
   const weight: Column = {
     title: t('weight'),
-    width: '68px',
+    width: '76px',
     isNumeric: true,
     sortKey: gramsOf,
     render: stop =>
@@ -119,20 +119,21 @@ export const useStopColumns = (desk: Desk): Column[] => {
   };
   const remark: Column = {
     title: t('remark'),
-    width: '1.2fr',
+    width: opened ? '1.4fr' : '170px',
     sortKey: stop => remarkOf(stop).text,
     render: stop => cell(remarkOf(stop).text, remarkOf(stop)),
   };
+  const listed = opened?.stops ?? view.waiting;
   const ending = [
     weight,
-    ...(view.stops.some(({ windows }) => windows.length > 0) ? [receiving] : []),
-    remark,
+    ...(listed.some(({ windows }) => windows.length > 0) ? [receiving] : []),
+    ...(listed.some(stop => remarkOf(stop).text) ? [remark] : []),
   ];
 
   const columnsOfTrip = ({ stops, estimate, draft }: VehicleView): Column[] => [
     {
       title: '#',
-      width: '24px',
+      width: '30px',
       isNumeric: true,
       render: stop => cell(String(stops.indexOf(stop) + 1)),
     },

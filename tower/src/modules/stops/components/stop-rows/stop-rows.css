@@ -47,6 +47,7 @@
 }
 
 .stop-rows [data-numeric] {
+  padding-right: 6px;
   font-variant-numeric: tabular-nums;
   text-align: right;
 }
