@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { fromWallTime, toWallTime } from '../core/company-time.util';
 import type { ReceivingPeriod } from '../customers/site.schema';
 import type { DeliveryWindow } from '../deliveries/revision.schema';
+import type { DayPlan } from './planner.schema';
 import type { ReceivingWindow } from './trip-evaluation.rule';
 
 export const DAY_SECONDS = 86_400;
@@ -81,5 +82,10 @@ export const windowsOf = (
 export const isClosedAllDay = (windows: readonly ReceivingWindow[]): boolean =>
   windows[0]?.to === CLOSED.to;
 
-export const receivesThisDay = (windows: readonly ReceivingWindow[]): boolean =>
-  windows.length === 0 || windows.some(({ from, to }) => to >= 0 && from < DAY_SECONDS);
+/** A working day that runs past midnight is still this day. */
+export const receivesThisDay = (windows: readonly ReceivingWindow[], workEndsAt: number): boolean =>
+  windows.length === 0 ||
+  windows.some(({ from, to }) => to >= 0 && from < Math.max(DAY_SECONDS, workEndsAt));
+
+export const workEndOf = (plan: Pick<DayPlan, 'startTime' | 'settings'>, clock: DayClock): number =>
+  clock.secondsAtTime(plan.startTime) + plan.settings.workMinutes * 60;

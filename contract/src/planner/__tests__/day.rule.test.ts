@@ -36,7 +36,8 @@ test('hours run past midnight, and the next day’s count only for a trip that i
   const tuesdayDawn = [{ days: [2], from: '02:00', to: '05:00' }];
   expect(inHours(windowsFor(tuesdayDawn, { untilHour: 30 }))).toEqual([[26, 29]]);
   expect(isClosedAllDay(windowsFor(tuesdayDawn))).toBe(true);
-  expect(receivesThisDay(windowsFor(tuesdayDawn))).toBe(false);
+  const atDawn = windowsFor(tuesdayDawn, { untilHour: 30 });
+  expect([16, 30].map(hour => receivesThisDay(atDawn, hour * HOUR))).toEqual([false, true]);
 });
 
 test('today’s trips do not start in the past', () => {

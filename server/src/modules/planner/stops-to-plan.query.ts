@@ -1,6 +1,6 @@
 import type { Company } from '@haulnote/contract/auth/auth.schema';
 import { isLocated } from '@haulnote/contract/core/place.util';
-import { clockOf, windowsOf, type DayClock } from '@haulnote/contract/planner/day.rule';
+import { clockOf, windowsOf, workEndOf, type DayClock } from '@haulnote/contract/planner/day.rule';
 import { pinnedAt } from '@haulnote/contract/planner/estimate.rule';
 import { MOST_STOPS_TO_PLAN, type StopToPlan } from '@haulnote/contract/planner/planner.schema';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -90,7 +90,7 @@ export const loadWaitingStops = async (
     orderBy: sql`coalesce((select case when day = ${workingDay.day} then 0 else 2 end
       from draft_stops where delivery_id = deliveries.id), 1), entry`,
     clock,
-    until: clock.secondsAtTime(workingDay.startTime) + workingDay.settings.workMinutes * 60,
+    until: workEndOf(workingDay, clock),
   });
   return { stops: stops.slice(0, MOST_STOPS_TO_PLAN), hasMore: stops.length > MOST_STOPS_TO_PLAN };
 };

@@ -1,5 +1,5 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { clockOf, receivesThisDay } from '@haulnote/contract/planner/day.rule';
+import { clockOf, receivesThisDay, workEndOf } from '@haulnote/contract/planner/day.rule';
 import { editsOf } from '@haulnote/contract/planner/draft.rule';
 import {
   legBetween,
@@ -85,9 +85,12 @@ const suggest = async (
   };
   const planned = new Set(vehicles.flatMap(stopsOf).map(({ id }) => id));
   const solverReasons = new Map(unplanned.map(({ stopId, reason }) => [stopId, reason]));
+  const workEndsAt = workEndOf(plan, clockOf(plan));
   const reasonOf = (stop: RoutedStop): LeftOutReason =>
     obstacleOf(stop) ??
-    (receivesThisDay(stop.windows) ? (solverReasons.get(stop.id) ?? 'no_room') : 'not_this_day');
+    (receivesThisDay(stop.windows, workEndsAt)
+      ? (solverReasons.get(stop.id) ?? 'no_room')
+      : 'not_this_day');
   return {
     edits: editsOf(vehicles, vehicle => ({ stops: stopsOf(vehicle) })),
     leftOut: open

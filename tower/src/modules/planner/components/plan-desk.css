@@ -59,7 +59,7 @@
 
 @media (min-width: 1700px) {
   .plan-desk {
-    grid-template: 'list map vehicles' minmax(0, 1fr) / 720px minmax(0, 1fr) 310px;
+    grid-template: 'list map vehicles' minmax(0, 1fr) / minmax(0, 1.4fr) minmax(0, 1fr) 310px;
   }
 }
 

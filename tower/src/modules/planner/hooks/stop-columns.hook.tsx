@@ -1,4 +1,4 @@
-import { isClosedAllDay, receivesThisDay } from '@haulnote/contract/planner/day.rule';
+import { isClosedAllDay, receivesThisDay, workEndOf } from '@haulnote/contract/planner/day.rule';
 import type { StopToPlan } from '@haulnote/contract/planner/planner.schema';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { Anchor, Text } from '@mantine/core';
@@ -38,11 +38,13 @@ export const useStopColumns = (desk: Desk): Column[] => {
   const format = useFormat();
   const words = useEstimateWords();
   const { view, opened, suggestion } = desk;
+  const startTime = opened?.draft.startTime ?? view.startTime;
+  const workEndsAt = workEndOf({ ...view, startTime }, view.clock);
   const timeAt = (seconds: number): string => format.time(view.clock.instantAt(seconds));
 
   const receivingOf = ({ windows }: StopToPlan): string => {
     if (isClosedAllDay(windows)) return t('closed');
-    if (!receivesThisDay(windows))
+    if (!receivesThisDay(windows, workEndsAt))
       return format.dateTime(view.clock.instantAt(windows[0]?.from ?? 0));
     return windows.map(({ from, to }) => `${timeAt(Math.max(0, from))}–${timeAt(to)}`).join(', ');
   };
@@ -52,7 +54,7 @@ export const useStopColumns = (desk: Desk): Column[] => {
     const reason = !opened && suggestion.reasons.get(stop.id);
     const lateSeconds = opened?.estimate.visits[opened.stops.indexOf(stop)]?.lateSeconds;
     if (stop.hasLateNote) return { text: t('reason.late_note'), tone: 'failed' };
-    if (!receivesThisDay(stop.windows))
+    if (!receivesThisDay(stop.windows, workEndsAt))
       return { text: t('reason.not_this_day'), tone: opened ? 'failed' : 'occurrence' };
     if (lateSeconds)
       return { text: t('late', { time: words.duration(lateSeconds) }), tone: 'failed' };
@@ -65,7 +67,7 @@ export const useStopColumns = (desk: Desk): Column[] => {
 
   const customer: Column = {
     title: stopWords('customer'),
-    width: '1.4fr',
+    width: '1.8fr',
     sortKey: nameOf,
     render: stop => (
       <Anchor
@@ -119,7 +121,7 @@ export const useStopColumns = (desk: Desk): Column[] => {
   };
   const remark: Column = {
     title: t('remark'),
-    width: opened ? '1.4fr' : '170px',
+    width: opened ? '1.3fr' : '170px',
     sortKey: stop => remarkOf(stop).text,
     render: stop => cell(remarkOf(stop).text, remarkOf(stop)),
   };
