@@ -38,6 +38,8 @@ export interface Progress {
   arrivedAt: string | null;
   /** What the driver last logged, unless a note has come since. */
   logged: { type: JourneyType; at: string } | null;
+  /** The driver has reported a problem since the last note, and not that it is over. */
+  isHeldUp: boolean;
 }
 
 /** A moment, in milliseconds, and how far from it the truth may lie. */
@@ -82,10 +84,11 @@ const leavingOf = (stop: StopAhead, arrival: number, pace: Pace, now: number): G
 /** When the vehicle sets out for the next stop, or why nobody can say. */
 const departureOf = (
   first: StopAhead,
-  { lastPlace, arrivedAt, logged }: Progress,
+  { lastPlace, arrivedAt, logged, isHeldUp }: Progress,
   pace: Pace,
   now: number,
 ): Guess | NoEtaReason => {
+  if (isHeldUp) return 'held_up';
   if (!lastPlace) return 'no_position';
   const departure = arrivedAt
     ? leavingOf(first, Date.parse(arrivedAt), pace, now)

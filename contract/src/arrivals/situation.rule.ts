@@ -45,6 +45,7 @@ export const situationOf = (trip: RunningTrip, now: number): TripSituation => {
     lastPlace: stay && isLocated(stay.stop) ? { ...stay.stop, at: stay.since } : trip.lastPlace,
     arrivedAt: stay?.since ?? null,
     logged: trip.logged,
+    isHeldUp: trip.isHeldUp,
   };
   return {
     atStop: stay && {

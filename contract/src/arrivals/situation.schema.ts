@@ -9,6 +9,7 @@ export const NO_ETA_REASONS = [
   'old_position',
   'no_pin',
   'resting',
+  'held_up',
   'too_far_ahead',
 ] as const;
 export type NoEtaReason = (typeof NO_ETA_REASONS)[number];

@@ -84,6 +84,3 @@ export const inWorkingOrder = (deliveries: readonly Delivery[]): Delivery[] => {
 /** A stop with a late note is never offered as the next one, and does not keep its trip from ending. */
 export const needsVisit = (stop: Pick<Delivery, 'status' | 'notes'>): boolean =>
   stop.status === 'pending' && !lateNoteOf(stop);
-
-export const nextStopOf = (deliveries: readonly Delivery[]): Delivery | undefined =>
-  inWorkingOrder(deliveries).find(needsVisit);

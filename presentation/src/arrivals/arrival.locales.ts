@@ -21,8 +21,8 @@ export const arrivalText = defineText('arrival', {
     'noEta.old_position': 'No estimate: the last position is too old',
     'noEta.no_pin': 'No estimate: the stop has no pin',
     'noEta.resting': 'No estimate: the driver is resting',
+    'noEta.held_up': 'No estimate: the driver reported a problem',
     'noEta.too_far_ahead': 'No estimate: over 12 hours away',
-    assumedPace: 'A rough estimate, until the company has more deliveries to learn from',
   },
   pt: {
     'arrival.tap': 'Chegada, marcada pelo motorista',
@@ -44,8 +44,8 @@ export const arrivalText = defineText('arrival', {
     'noEta.old_position': 'Sem previsão: a última posição é muito antiga',
     'noEta.no_pin': 'Sem previsão: a parada não tem ponto no mapa',
     'noEta.resting': 'Sem previsão: o motorista está em descanso',
+    'noEta.held_up': 'Sem previsão: o motorista informou um problema',
     'noEta.too_far_ahead': 'Sem previsão: faltam mais de 12 horas',
-    assumedPace: 'Estimativa aproximada, até a empresa ter mais entregas no histórico',
   },
   es: {
     'arrival.tap': 'Llegada, marcada por el conductor',
@@ -67,7 +67,7 @@ export const arrivalText = defineText('arrival', {
     'noEta.old_position': 'Sin previsión: la última posición es muy antigua',
     'noEta.no_pin': 'Sin previsión: la parada no tiene punto en el mapa',
     'noEta.resting': 'Sin previsión: el conductor está descansando',
+    'noEta.held_up': 'Sin previsión: el conductor informó de un problema',
     'noEta.too_far_ahead': 'Sin previsión: faltan más de 12 horas',
-    assumedPace: 'Estimación aproximada, hasta que la empresa tenga más entregas en su historial',
   },
 });

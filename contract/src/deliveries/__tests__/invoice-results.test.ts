@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { inWorkingOrder, nextStopOf, stageOf, withOutcome } from '../delivery.rule';
+import { inWorkingOrder, needsVisit, stageOf, withOutcome } from '../delivery.rule';
 import {
   checkInvoiceResults,
   hasEveryStub,
@@ -128,6 +128,7 @@ test('a stop with a late note goes behind the others, and is never the next one'
     [{ outcome: 'delivered', flag: 'reopened' }],
   ].map(notes => ({ tripId: 't', status: 'pending', notes }));
   expect(inWorkingOrder(stops).map(stageOf)).toEqual(['pending', 'attempted', 'late_note']);
+  const nextStopOf = all => inWorkingOrder(all).find(needsVisit);
   expect([nextStopOf(stops), nextStopOf([stops[0]])]).toEqual([stops[2], undefined]);
 });
 

@@ -16,7 +16,10 @@ export interface PendingStop extends Place {
   hours: ReceivingPeriod[] | null;
 }
 
-export interface RunningTripRow extends Pick<RunningTrip, 'lastPlace' | 'logged' | 'pace'> {
+export interface RunningTripRow extends Pick<
+  RunningTrip,
+  'lastPlace' | 'logged' | 'isHeldUp' | 'pace'
+> {
   id: string;
   timeZone: string;
   startedAt: string;
@@ -67,6 +70,12 @@ const LOGGED = sql`(
   order by at desc, received_at desc limit 1
 )`;
 
+const IS_HELD_UP = sql`false in (
+  select distinct on (type) is_over from problem_reports
+  where trip_id = trips.id and driver_id = trips.driver_id and least(at, received_at) >= set_out_at
+  order by type, received_at desc
+)`;
+
 export const loadRunningTrips = async (
   db: Database,
   which: Expression<SqlBool>,
@@ -74,7 +83,7 @@ export const loadRunningTrips = async (
   const { rows } = await sql<RunningTripRow>`
     select trips.id, time_zone, pace, started as started_at, start_lat, start_lng, set_out_at,
       position.before_navigation is true as is_navigating, ${PENDING_STOPS} as stops,
-      ${LAST_PLACE} as last_place, ${LOGGED} as logged, ${TAP_HISTORY} as history
+      ${LAST_PLACE} as last_place, ${LOGGED} as logged, ${IS_HELD_UP} as is_held_up, ${TAP_HISTORY} as history
     from trips
     join companies on companies.id = trips.company_id
     left join company_paces on company_paces.company_id = trips.company_id

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { updateSite } from '@haulnote/contract/customers/site.route';
 import { getOwnLogbook } from '@haulnote/contract/journey/logbook.route';
 import { periodsOf } from '@haulnote/contract/journey/logbook.rule';
+import { createProblemReport } from '@haulnote/contract/problems/problem-report.route';
 import { expect, test } from 'vitest';
 import { minutesFromNow } from '../../../../../test/support/points';
 import { serverForSuite } from '../../../../../test/support/suite';
@@ -109,6 +111,17 @@ test('positions put the trip at a stop, unless the driver was setting out from t
 
   await seeAt(stops[0], -10, { beforeNavigation: true });
   expect((await situation()).atStop).toBeNull();
+});
+
+test('a breakdown withholds the expected times until it is over', async () => {
+  const { driver, trip, seeAt, situation } = await onTheRoad(server, [{}]);
+  const at = await seeAt(DEPOT, 0);
+  const reasonAfter = async (isOver: boolean) => {
+    const body = { id: randomUUID(), tripId: trip.id, type: 'breakdown', isOver, at, ...DEPOT };
+    await driver.call(createProblemReport, { body });
+    return (await situation()).stops[0].noEtaReason;
+  };
+  expect([await reasonAfter(false), await reasonAfter(true)]).toEqual(['held_up', null]);
 });
 
 test('a former driver’s tap is kept, but moves nothing and raises nothing', async () => {

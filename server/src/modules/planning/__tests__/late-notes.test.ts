@@ -1,5 +1,5 @@
 import { createNote } from '@haulnote/contract/deliveries/delivery.route';
-import { lateNoteOf, nextStopOf } from '@haulnote/contract/deliveries/delivery.rule';
+import { lateNoteOf, needsVisit } from '@haulnote/contract/deliveries/delivery.rule';
 import { getDeviation } from '@haulnote/contract/deviations/deviation.route';
 import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
 import { getErpTrip } from '@haulnote/contract/erp/erp.route';
@@ -174,7 +174,7 @@ test('a stop is planned only by someone who saw its late note, which its next dr
       id: note.id,
       items: note.items,
     });
-    expect(nextStopOf(deliveries)).toBeUndefined();
+    expect(deliveries.find(needsVisit)).toBeUndefined();
   }
 });
 
