@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
+import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import { MISFIT_CAUSES, type Misfit } from '@haulnote/contract/packs/pack.schema';
@@ -14,8 +15,8 @@ import { drawInvoiceProof, type InvoiceProof } from '../proof';
 import { writeOcoren } from './ocoren.writer';
 import type { PackEntry, PackOrder } from './pack.interface';
 
-// One is laid out while the next one's pictures shrink on another thread. More would take the drivers' cores.
-const PROOFS_AT_ONCE = 2;
+// One is laid out while the next ones' pictures shrink on other threads. More would take the drivers' cores.
+const PROOFS_AT_ONCE = 3;
 
 const EXAMPLES_PER_MISFIT = 10;
 
@@ -75,8 +76,10 @@ export const writePackZip = async (
       { concurrency: PROOFS_AT_ONCE },
     );
     for await (const { entry, pdf } of drawn) {
-      // A PDF is compressed already.
-      zip.addBuffer(pdf, `PDF/${entry.fileName}`, { compress: false });
+      // The zip would hold on to a buffer until its end. A PDF gains little from compression.
+      zip.addReadStream(new PassThrough().end(pdf), `PDF/${entry.fileName}`, {
+        compressionLevel: 1,
+      });
       onProgress(entries.push(entry));
       while (file.writableNeedDrain) await once(file, 'drain');
     }
