@@ -96,7 +96,7 @@ test('Photos cross both ways, drafts are kept and earlier messages come on deman
 
   await phone.page.route(
     '**/media',
-    route => route.fulfill({ status: 400, json: { code: 'bad_request', message: '' } }),
+    route => route.fulfill({ status: 413, json: { code: 'too_large', message: '' } }),
     { times: 1 },
   );
   await phone.set({ isOffline: false });
@@ -159,7 +159,8 @@ test('Replies queue behind one that is sending, and a broadcast that is tried ag
   const { driver } = carrier;
   await driver.start(await carrier.addTrip());
   await tower.visit(`/chat/${driver.id}`);
-  const { promise: held, resolve: hold } = Promise.withResolvers();
+  let hold;
+  const held = new Promise(resolve => (hold = resolve));
   await tower.page.route('**/messages', hold, { times: 1 });
   for (const words of ['One', 'Two', 'Three']) {
     await tower.field('Message').fill(words);

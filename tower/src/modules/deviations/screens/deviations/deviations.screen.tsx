@@ -95,6 +95,7 @@ export const DeviationsScreen = (): ReactNode => {
         )
       }
     >
+<Group justify="space-between">
       <FilterChips
         label={t('status')}
         options={[
@@ -105,6 +106,15 @@ export const DeviationsScreen = (): ReactNode => {
         value={filters.status}
         onChange={status => setFilters({ status })}
       />
+      <FilterChips
+        label={ranking('severity')}
+        options={[
+          { value: '', label: ranking('allSeverities') },
+          ...SEVERITIES.map(value => ({ value, label: ranking(`severity.${value}`) })),
+        ]}
+        value={filters.severity}
+        onChange={severity => setFilters({ severity })}
+      /></Group>
       <Group gap="xs">
         <FilterSelect
           label={t('kind')}
@@ -113,14 +123,6 @@ export const DeviationsScreen = (): ReactNode => {
           nameOf={kind => kindName(`title.${kind}`)}
           value={filters.kind}
           onChange={kind => setFilters({ kind })}
-        />
-        <FilterSelect
-          label={ranking('severity')}
-          placeholder={ranking('allSeverities')}
-          values={SEVERITIES}
-          nameOf={severity => ranking(`severity.${severity}`)}
-          value={filters.severity}
-          onChange={severity => setFilters({ severity })}
         />
         <DriverDaysFilter filters={filters} setFilters={setFilters} />
         <OneTripFilter
