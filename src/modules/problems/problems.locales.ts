@@ -11,6 +11,7 @@ export const problemsText = defineText('problemReports', {
     over: 'It’s over',
     'outbox.begun': 'Problem report',
     'outbox.over': 'End of a problem',
+    saved: 'Report saved',
   },
   pt: {
     report: 'Avisar de um problema',
@@ -22,6 +23,7 @@ export const problemsText = defineText('problemReports', {
     over: 'Resolvido',
     'outbox.begun': 'Aviso de problema',
     'outbox.over': 'Fim de um problema',
+    saved: 'Aviso salvo',
   },
   es: {
     report: 'Avisar de un problema',
@@ -33,5 +35,6 @@ export const problemsText = defineText('problemReports', {
     over: 'Resuelto',
     'outbox.begun': 'Aviso de problema',
     'outbox.over': 'Fin de un problema',
+    saved: 'Aviso guardado',
   },
 });

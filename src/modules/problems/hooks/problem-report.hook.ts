@@ -7,6 +7,7 @@ import { useStamp } from '../../../shared/forms/stamp.hook';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.component';
+import { problemsText } from '../problems.locales';
 
 type Report = Pick<NewProblemReport, 'type' | 'isOver'>;
 
@@ -17,6 +18,7 @@ interface ProblemReporting {
 
 /** Saves a report here and now. A second tap while it saves does nothing. */
 export const useProblemReport = ({ id, code }: Trip): ProblemReporting => {
+  const t = useText(problemsText);
   const common = useText(commonText);
   const { outbox } = useWorkspace();
   const stamp = useStamp();
@@ -28,9 +30,10 @@ export const useProblemReport = ({ id, code }: Trip): ProblemReporting => {
     isTaken.current = true;
     setSaving(report);
     const payload = { ...report, ...(await stamp()) };
-    await outbox
-      .save([{ id: uuid(), kind: 'problem_report', trip: { id, code }, payload }])
-      .catch(() => showToast(common('save.failed'), 'failed'));
+    await outbox.save([{ id: uuid(), kind: 'problem_report', trip: { id, code }, payload }]).then(
+      () => showToast(t('saved')),
+      () => showToast(common('save.failed'), 'failed'),
+    );
     isTaken.current = false;
     setSaving(null);
   };

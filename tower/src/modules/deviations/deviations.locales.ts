@@ -42,6 +42,8 @@ export const deviationsText = defineText('towerDeviations', {
     closedMany_one: '{{count}} deviation closed',
     closedMany_other: '{{count}} deviations closed',
     needsComment: 'Needs a comment',
+    coordinates: 'Coordinates',
+    noPlace: 'The phone had none',
   },
   pt: {
     ...nounText.pt,
@@ -83,6 +85,8 @@ export const deviationsText = defineText('towerDeviations', {
     closedMany_one: '{{count}} desvio encerrado',
     closedMany_other: '{{count}} desvios encerrados',
     needsComment: 'Exige comentário',
+    coordinates: 'Coordenadas',
+    noPlace: 'O celular não tinha',
   },
   es: {
     ...nounText.es,
@@ -124,5 +128,7 @@ export const deviationsText = defineText('towerDeviations', {
     closedMany_one: '{{count}} desvío cerrado',
     closedMany_other: '{{count}} desvíos cerrados',
     needsComment: 'Requiere comentario',
+    coordinates: 'Coordenadas',
+    noPlace: 'El teléfono no tenía',
   },
 });

@@ -1,6 +1,7 @@
 import type { ExpectedStop } from '@haulnote/contract/arrivals/situation.schema';
 import type { BoardTrip } from '@haulnote/contract/board/board.schema';
 import { arrivalText } from '@haulnote/presentation/arrivals/arrival.locales';
+import { describeRange } from '@haulnote/presentation/arrivals/time-range.util';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { minutesSince, useNow } from '../../../shared/hooks/now.hook';
@@ -13,10 +14,11 @@ const Expectation = ({ eta, noEtaReason, lateMinutes }: ExpectedStop): ReactNode
   const t = useText(boardText);
   const arrival = useText(arrivalText);
   const format = useFormat();
+  const now = useNow();
   if (!eta) return noEtaReason && arrival(`noEta.${noEtaReason}`);
   return (
     <>
-      {arrival('about', { range: `${format.time(eta.from)}–${format.time(eta.to)}` })}
+      {arrival('about', { range: describeRange(eta, format, now) })}
       {lateMinutes > 0 && (
         <Text span inherit fw={700} c={tones.occurrence.ink}>
           {` · ${t('late')}`}

@@ -27,7 +27,7 @@ export const QueuedReplies = ({ queue, stored }: QueuedRepliesProps): ReactNode 
       {queue.error && unstored.length > 0 && (
         <Banner tone="failed">
           <Group gap="xs">
-            <Box mr="auto">{t('notSent', { reason: describeError(queue.error) })}</Box>
+            <Box flex="1 1 200px">{t('notSent', { reason: describeError(queue.error) })}</Box>
             <Button size="xs" variant="default" onClick={queue.retry}>
               {common('retry')}
             </Button>

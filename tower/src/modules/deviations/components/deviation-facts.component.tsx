@@ -1,3 +1,4 @@
+import { isLocated, NOWHERE } from '@haulnote/contract/core/place.util';
 import type { DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
 import { drivingText } from '@haulnote/presentation/journey/driving.locales';
 import { Anchor, Group, Text } from '@mantine/core';
@@ -26,6 +27,7 @@ export const DeviationFacts = ({ deviation, onLeave }: DeviationFactsProps): Rea
   const format = useFormat();
   const { explanation, details } = useWording(deviation);
   const { tripId, delivery, context, closedAt, closedByName: name } = deviation;
+  const place = { ...NOWHERE, ...context };
   const link = (to: string, words: string, title?: string): ReactNode => (
     <Anchor component={Link} to={to} title={title} onClick={onLeave}>
       {words}
@@ -56,6 +58,11 @@ export const DeviationFacts = ({ deviation, onLeave }: DeviationFactsProps): Rea
             {delivery.tripId === tripId
               ? link(`/trips/${tripId}?stop=${delivery.id}`, delivery.customer.name)
               : delivery.customer.name}
+          </Fact>
+        )}
+        {deviation.subject === 'problem_report' && (
+          <Fact label={t('coordinates')}>
+            {isLocated(place) ? `${place.lat.toFixed(5)}, ${place.lng.toFixed(5)}` : t('noPlace')}
           </Fact>
         )}
         {context.odometer !== undefined && (

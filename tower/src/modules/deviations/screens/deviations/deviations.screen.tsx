@@ -95,26 +95,27 @@ export const DeviationsScreen = (): ReactNode => {
         )
       }
     >
-<Group justify="space-between">
-      <FilterChips
-        label={t('status')}
-        options={[
-          { value: '', label: t('openOnes') },
-          { value: 'closed', label: t('closedOnes') },
-          { value: 'all', label: common('all') },
-        ]}
-        value={filters.status}
-        onChange={status => setFilters({ status })}
-      />
-      <FilterChips
-        label={ranking('severity')}
-        options={[
-          { value: '', label: ranking('allSeverities') },
-          ...SEVERITIES.map(value => ({ value, label: ranking(`severity.${value}`) })),
-        ]}
-        value={filters.severity}
-        onChange={severity => setFilters({ severity })}
-      /></Group>
+      <Group justify="space-between">
+        <FilterChips
+          label={t('status')}
+          options={[
+            { value: '', label: t('openOnes') },
+            { value: 'closed', label: t('closedOnes') },
+            { value: 'all', label: common('all') },
+          ]}
+          value={filters.status}
+          onChange={status => setFilters({ status })}
+        />
+        <FilterChips
+          label={ranking('severity')}
+          options={[
+            { value: '', label: ranking('allSeverities') },
+            ...SEVERITIES.map(value => ({ value, label: ranking(`severity.${value}`) })),
+          ]}
+          value={filters.severity}
+          onChange={severity => setFilters({ severity })}
+        />
+      </Group>
       <Group gap="xs">
         <FilterSelect
           label={t('kind')}
