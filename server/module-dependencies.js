@@ -23,6 +23,7 @@ export default {
   intake: ['address-book', 'stops', 'trips'],
   invoices: ['company', 'exports', 'intake', 'planning', 'search', 'stops'],
   journey: ['company', 'deviations', 'driver-records', 'exports', 'trips'],
+  loading: ['company', 'driver-records', 'trips'],
   locations: ['trips'],
   maps: [],
   media: [],

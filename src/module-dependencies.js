@@ -4,6 +4,7 @@ export default {
   deliveries: ['catalog', 'sync', 'trips'],
   expenses: ['catalog', 'closing', 'sync', 'trips'],
   journey: ['catalog', 'sync', 'trips'],
+  loading: ['catalog', 'trips'],
   location: ['catalog'],
   map: ['trips'],
   problems: [],

@@ -20,5 +20,5 @@ export default {
   settlement: ['accounts', 'trips'],
   stops: ['accounts', 'customers', 'map', 'media', 'proof', 'shippers'],
   timesheets: ['accounts'],
-  trips: ['accounts', 'media', 'proof', 'stops', 'vehicles'],
+  trips: ['accounts', 'corrections', 'media', 'proof', 'stops', 'vehicles'],
 };

@@ -20,6 +20,7 @@ import { importsModule } from './modules/imports/imports.module';
 import { invoicesModule } from './modules/invoices/invoices.module';
 import { journeyModule } from './modules/journey/journey.module';
 import { logbookModule } from './modules/journey/logbook.module';
+import { loadingModule } from './modules/loading/loading.module';
 import { locationsModule } from './modules/locations/locations.module';
 import { mapsModule } from './modules/maps/maps.module';
 import { mediaModule } from './modules/media/media.module';
@@ -60,6 +61,7 @@ export const MODULES: readonly ServerModule[] = [
   importsModule,
   invoicesModule,
   journeyModule,
+  loadingModule,
   locationsModule,
   logbookModule,
   mapsModule,

@@ -1,3 +1,4 @@
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
@@ -19,6 +20,8 @@ import { SettlementScreen } from '../modules/expenses/screens/settlement/settlem
 import { DrivingClock } from '../modules/journey/components/driving-clock.component';
 import { JourneyScreen } from '../modules/journey/screens/journey/journey.screen';
 import { JourneyEventFormScreen } from '../modules/journey/screens/journey-event-form/journey-event-form.screen';
+import { LoadBanner } from '../modules/loading/components/load-banner.component';
+import { LoadCheckScreen } from '../modules/loading/screens/load-check/load-check.screen';
 import { DeliveriesMapScreen } from '../modules/map/screens/deliveries-map/deliveries-map.screen';
 import { PasswordFormScreen } from '../modules/profile/screens/password-form/password-form.screen';
 import { ProfileScreen } from '../modules/profile/screens/profile/profile.screen';
@@ -59,6 +62,13 @@ const BAR_ACTIONS = (
   </>
 );
 
+const TripAside = ({ trip }: { trip: Trip }): ReactNode => (
+  <>
+    <LoadBanner trip={trip} />
+    <DrivingClock trip={trip} />
+  </>
+);
+
 const guarded = ({ children }: PropsWithChildren): ReactElement => (
   <ErrorBoundary>{children}</ErrorBoundary>
 );
@@ -77,7 +87,7 @@ export const MainNavigator = (): ReactNode => {
 
   return (
     <BarActionsContext value={BAR_ACTIONS}>
-      <TripAsideContext value={DrivingClock}>
+      <TripAsideContext value={TripAside}>
         <NavigationContainer
           onReady={() => setIsReady(true)}
           theme={THEME}
@@ -100,6 +110,7 @@ export const MainNavigator = (): ReactNode => {
             <Stack.Screen name="Profile" component={ProfileScreen} />
             {/* No swipe closes a form: a signature's stroke would look like one. */}
             <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+              <Stack.Screen name="LoadCheck" component={LoadCheckScreen} />
               <Stack.Screen name="Odometer" component={OdometerScreen} />
               <Stack.Screen name="StartCorrection" component={StartCorrectionScreen} />
               <Stack.Screen name="NoteForm" component={NoteFormScreen} />

@@ -26,6 +26,7 @@ export type Routes = {
   NoteAddition: OfTrip & { noteId: string };
   ResendLink: OfTrip & { noteId: string };
   Scanner: OfTrip;
+  LoadCheck: OfTrip;
   DeliveriesMap: OfTrip;
   Journey: OfTrip;
   JourneyEventForm: RecordFormParams;

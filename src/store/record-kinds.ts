@@ -8,6 +8,7 @@ export { noteKind as note } from '../modules/deliveries/records/note.kind';
 export { stubKind as stub } from '../modules/deliveries/records/stub.kind';
 export { expenseKind as expense } from '../modules/expenses/records/expense.kind';
 export { journeyEventKind as journey_event } from '../modules/journey/records/journey-event.kind';
+export { loadCheckKind as load_check } from '../modules/loading/records/load-check.kind';
 export { stopTapKind as stop_tap } from '../modules/trips/records/stop-tap.kind';
 export { startCorrectionKind as start_correction } from '../modules/trips/records/start-correction.kind';
 export { problemReportKind as problem_report } from '../modules/problems/records/problem-report.kind';

@@ -6,6 +6,7 @@ import { plannedStop } from '../support/records';
 import { expect, test } from './support/fixtures';
 import { inspectPage, inspectPhoneScreen } from './support/inspect';
 import { onTheRoad, recordSigned } from './support/on-the-road';
+import { openStop, stopRow } from './support/trip-page';
 
 test('A driver goes to a stop with a window next and marks the arrival, and the Tower follows', async ({
   carrier,
@@ -32,12 +33,10 @@ test('A driver goes to a stop with a window next and marks the arrival, and the 
   expect(proof.text).toMatch(/Arrival, marked by the driver.*Departure.*2 h 40 min/);
 
   const card = phone.text('Next stop').locator('../..');
-  const inTower = (name: string) => tower.page.getByRole('article', { name });
   await expect(card).toContainText('Receives 00:00–23:59');
   await tower.visit(`/trips/${trip.id}`);
-  await expect(inTower('Customer 1')).toContainText('Time at the stop2 h 40 min');
-  await expect(inTower('Customer 4')).toContainText('After its window');
-  await inTower('Customer 4').scrollIntoViewIfNeeded();
+  await expect(await openStop(tower, 'Customer 1')).toContainText('Time at the stop2 h 40 min');
+  await expect(stopRow(tower, 'Customer 4')).toContainText('After its window');
   await inspectPage(tower, 'trip-expected');
 
   await phone.set({ isOffline: true });
@@ -56,14 +55,20 @@ test('A driver goes to a stop with a window next and marks the arrival, and the 
 
   await phone.button('Arrived').click();
   await phone.set({ isOffline: false });
-  await expect(inTower('Customer 4')).toContainText(/Arrival, marked by the driver.*so far/);
-  await expect(inTower('Customer 2')).toContainText('Expected');
+  await expect(await openStop(tower, 'Customer 4')).toContainText(
+    /Arrival, marked by the driver.*so far/,
+  );
+  await expect(await openStop(tower, 'Customer 2')).toContainText('Expected');
   await inspectPhoneScreen(phone, 'next-stop-arrived');
   await expect(phone.text('Customer 4').nth(1)).toBeInViewport({ ratio: 1 });
 
   await recordSigned(phone);
   await expect(card).toContainText('Customer 2');
   await recordSigned(phone);
-  await expect(inTower('Customer 4')).toContainText(/Arrival, marked by the driver.*Departure/);
-  await expect(inTower('Customer 2')).toContainText(/Arrival, inferred from.*Departure/);
+  await expect(await openStop(tower, 'Customer 4')).toContainText(
+    /Arrival, marked by the driver.*Departure/,
+  );
+  await expect(await openStop(tower, 'Customer 2')).toContainText(
+    /Arrival, inferred from.*Departure/,
+  );
 });

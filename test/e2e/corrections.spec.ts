@@ -87,13 +87,11 @@ test('The office stands in for a lost phone, and gives way to the driver’s sig
   await saveWithReason(tower, 'Attach stub', 'office-stub');
   await expect(tower.text('Signed stub of 2001')).toBeVisible();
 
-  await tower.button('Correct').click();
-  await tower.role('menuitem', 'End the trip').click();
+  await act(tower, trip.code, 'End the trip');
   await tower.field('Final reading (km)').fill('12,900');
   await saveWithReason(tower, 'End the trip', 'office-end');
   await expect(main).toContainText('End at 12,900 km entered by the office');
-  await tower.button('Correct').click();
-  await tower.role('menuitem', 'Correct the odometer').click();
+  await act(tower, trip.code, 'Correct the odometer');
   await tower.field('Final reading (km)').fill('12090');
   await saveWithReason(tower, 'Correct the odometer', 'office-odometer');
   await expect(main).toContainText('Final reading corrected from 12,900 to 12,090 km');

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 import { inspectPhoneScreen } from './support/inspect';
 import { chooseOccurrence, countTaps, onTheRoad, recordSigned } from './support/on-the-road';
+import { openStop, stopRow } from './support/trip-page';
 
 const notesOf = async (carrier, trip) =>
   (await carrier.readTrip(trip)).deliveries.flatMap(({ notes }) => notes);
@@ -181,7 +182,8 @@ test('A closed shop is tried, moved behind and handed back, all offline', async 
   await phone.expectPending(5);
   await phone.set({ isOffline: false });
 
-  await expect(tower.role('article', 'Customer 1')).toContainText('21 · Closed');
+  await expect(stopRow(tower, 'Customer 1')).toContainText('Left this trip');
+  await expect(await openStop(tower, 'Customer 1')).toContainText('21 · Closed');
   await expect
     .poll(() => carrier.readTrip(trip))
     .toMatchObject({ status: 'finished', deliveryCount: 1 });

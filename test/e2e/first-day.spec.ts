@@ -4,6 +4,7 @@ import { createTestStorage } from '../support/server';
 import { spawnServer } from '../support/server-process';
 import { expect, test as base } from './support/fixtures';
 import { inspectPage } from './support/inspect';
+import { openStop } from './support/trip-page';
 
 // Browsers treat loopback as secure. Under this name it is plain HTTP, as on a depot's network.
 const LAN_HOST = 'haulnote.test';
@@ -96,7 +97,7 @@ test('The production build goes from an empty database to a finished trip', asyn
   await phone.button('Save').click();
   await phone.enterOdometer('End trip', '12080');
 
-  await expect(tower.role('article', 'Padaria Sol')).toContainText('Ana Conceição');
+  await expect(await openStop(tower, 'Padaria Sol')).toContainText('Ana Conceição');
   await expect(tower.text('Finished').first()).toBeVisible();
   await tower.role('link', 'Audit trail').click();
   await expect(tower.role('row', /Helena Prado Added trip H-001/)).toBeVisible();

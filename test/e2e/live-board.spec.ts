@@ -1,3 +1,4 @@
+import { createLoadCheck } from '@haulnote/contract/loading/loading.route';
 import { editStop } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import { randomUUID } from 'node:crypto';
@@ -15,6 +16,7 @@ import { startLocalGateway } from '../../dev/sms-gateway';
 import { watchSilence } from '../../server/src/modules/locations/silence.service';
 import { createCarrier } from '../support/carrier';
 import { letMinutesPass, minutesFromNow, pointAt, report, zoneAtNoon } from '../support/points';
+import { loadCheckBody } from '../support/load-checks';
 import { expect, test } from './support/fixtures';
 import { inspectPage } from './support/inspect';
 
@@ -172,6 +174,10 @@ test('Every kind of deviation arrives on the board live, with its figure', async
   );
 
   const [running, waiting] = [await carrier.addTrip(), await carrier.addTrip()];
+  await arrives(
+    /Missing from the load.*1001, Customer 1.*1 invoice/,
+    driver.call(createLoadCheck, { body: loadCheckBody(running, [running.deliveries[0]]) }),
+  );
   await driver.start(running);
   await expect(driver.start(waiting)).rejects.toThrow('active_trip_exists');
   await arrives(/T-4/, driver.deliver(waiting.deliveries[0]));

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { inspectPage } from './support/inspect';
+import { openStop } from './support/trip-page';
 
 test('A signed delivery goes from an offline phone to the Control Tower', async ({
   carrier,
@@ -35,7 +36,7 @@ test('A signed delivery goes from an offline phone to the Control Tower', async 
   await phone.set({ isOffline: false });
   await phone.expectPending(0);
 
-  const stop = tower.role('article', 'Customer 1');
+  const stop = await openStop(tower, 'Customer 1');
   await expect(stop).toContainText('Ana Conceição');
   for (const name of ['Signature', 'Photo 1', 'Photo 2']) {
     await expect

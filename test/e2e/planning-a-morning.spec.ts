@@ -1,8 +1,10 @@
+import { openAsBlob } from 'node:fs';
 import { savePlanSettings } from '@haulnote/contract/planner/planner.route';
 import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
 import { morningStops } from '../../dev/demo/morning';
 import { xmlOf, zipOf } from '../support/import-files';
 import { atPlanTime, DEPOT, PLAN_DAY, plannerOf, stopWeighing } from '../support/planner';
+import { openPdf } from '../support/pdf';
 import { expect, test } from './support/fixtures';
 import { inspectPage } from './support/inspect';
 
@@ -76,6 +78,13 @@ test('A morning is planned', async ({ carrier, tower }) => {
   expect(clicks).toBeGreaterThan(0);
   expect(clicks).toBeLessThanOrEqual(12);
   const trips = await available();
+  const [lists] = await Promise.all([
+    tower.page.waitForEvent('download'),
+    tower.button('Loading lists').click(),
+  ]);
+  const { text } = await openPdf(await openAsBlob(await lists.path()));
+  expect(trips.filter(({ code }) => !text.includes(code))).toEqual([]);
+  await inspectPage(tower, 'plan-released');
   expect(trips.reduce((sum, trip) => sum + trip.deliveryCount, 0)).toBe(400);
   expect(trips.filter(trip => trip.overloadKg > 0 || !trip.driverId)).toEqual([]);
 });

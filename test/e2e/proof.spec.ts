@@ -32,7 +32,7 @@ test('An operator sees a stop’s stubs, takes one invoice’s proof and asks fo
     params: stop,
     body: { noteId: note.id, reason: 'It arrived' },
   });
-  await tower.visit(`/trips/${trip.id}`);
+  await tower.visit(`/trips/${trip.id}?stop=${trip.deliveries[0].id}`);
   await expect(tower.text('Signed stub of 48214, 7781')).toBeVisible();
 
   const storageKey = await driver.upload(await drawStubs(['48213']));

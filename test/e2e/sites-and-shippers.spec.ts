@@ -4,6 +4,7 @@ import { accessKeyOf, plannedStop } from '../support/records';
 import { expect, test } from './support/fixtures';
 import { inspectPage } from './support/inspect';
 import { confirm } from './support/tower-dialogs';
+import { stopRows } from './support/trip-page';
 
 const branch = (n, name, phone) => ({
   ...plannedStop(n),
@@ -92,9 +93,9 @@ test('A typed stop loses a stale pin, keeps its details, and is checked as an im
   await tower.field('Pin').fill('');
   await confirm(tower, 'Save');
 
+  await stopRows(tower).filter({ hasText: '48213' }).click();
   await tower.page
     .getByRole('article')
-    .last()
     .filter({ hasText: 'PO-77' })
     .locator(tower.button(/^Actions/))
     .click();

@@ -47,9 +47,7 @@ test('A stop shows what was signed invoice by invoice, beside what the office ha
   ]);
   await inspectPage(tower, 'stop-by-invoice');
   await tower.role('link', 'The rest, still to deliver').click();
-  await expect(tower.page.locator('article[aria-current=true]')).toContainText(
-    /Pending.*40 CX.*Invoice 1003/,
-  );
+  await expect(tower.page.getByRole('article')).toContainText(/Pending.*40 CX.*Invoice 1003/);
   await inspectPage(tower, 'stop-rest');
 
   await tower.role('link', 'Deliveries').click();

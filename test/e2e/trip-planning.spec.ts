@@ -6,6 +6,7 @@ import { accessKeyOf, now } from '../support/records';
 import { expect, test } from './support/fixtures';
 import { inspectPage } from './support/inspect';
 import { act, choose, confirm } from './support/tower-dialogs';
+import { actOnStop, stopRow, stopRows } from './support/trip-page';
 
 test('An operator abroad plans a trip in Portuguese, on the company’s clocks', async ({
   carrier,
@@ -54,7 +55,7 @@ test('An operator abroad plans a trip in Portuguese, on the company’s clocks',
   await inspectPage(tower, 'stop-customers');
   await tower.page.keyboard.press('Enter');
   await confirm(tower, 'Salvar');
-  await expect(tower.role('article', 'Customer 1')).toBeVisible();
+  await expect(stopRow(tower, 'Customer 1')).toBeVisible();
   await inspectPage(tower, 'trip-planned');
 
   expect(await carrier.readTrip({ id: tower.page.url().split('/').pop() })).toMatchObject({
@@ -84,7 +85,7 @@ test('A running trip is edited beside a colleague, reassigned and cancelled', as
   await carrier.driver.start(trip);
   await tower.visit(`/trips/${trip.id}`);
 
-  await act(tower, 'Customer 2', 'Edit stop');
+  await actOnStop(tower, 'Customer 2', 'Edit stop');
   await tower.field('Address').fill('Rua Minha, 1');
   await tower.button('Remove item 1').click();
   await carrier.driver.deliver(first);
@@ -103,12 +104,12 @@ test('A running trip is edited beside a colleague, reassigned and cancelled', as
   await expect(tower.button('Actions for Customer 2')).toBeFocused();
   await expect(tower.role('article', 'Customer 2')).not.toContainText(rice.description);
 
-  await act(tower, 'Customer 3', 'Move up');
-  await expect(tower.page.getByRole('article').nth(1)).toContainText('Customer 3');
-  await act(tower, 'Customer 1', 'Reopen stop');
+  await actOnStop(tower, 'Customer 3', 'Move up');
+  await expect(stopRows(tower).nth(1)).toContainText('Customer 3');
+  await actOnStop(tower, 'Customer 1', 'Reopen stop');
   await confirm(tower, 'Reopen stop');
   await expect(tower.text('Set aside by the office')).toBeVisible();
-  await act(tower, 'Customer 1', 'Change position');
+  await actOnStop(tower, 'Customer 1', 'Change position');
   await tower.field('Position').fill('3');
   await confirm(tower, 'Save');
 
@@ -224,7 +225,7 @@ test('A disputed invoice is found as printed, and opens on its proof', async ({
   await expect(stop).toContainText('7 of 10 CX');
   await inspectPage(tower, 'search-hit');
 
-  await act(tower, 'Customer 55', 'Take off the trip');
+  await actOnStop(tower, 'Customer 55', 'Take off the trip');
   await confirm(tower, 'Take off the trip');
   // As a barcode reader types: Enter follows the key at once.
   await tower.field('Search everything').fill(accessKeyOf(1055));

@@ -56,6 +56,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'journey_events.flag': contract('trips/record.schema', 'LateFlag'),
   'journey_events.type': contract('journey/journey.schema', "JourneyEvent['type']"),
   'note_additions.entered_by_office': contract('corrections/correction.schema', 'OfficeEntry'),
+  'load_checks.flag': contract('trips/record.schema', 'LateFlag'),
   'note_additions.kind': contract('deliveries/note.schema', 'AdditionKind'),
   'note_standings.former_flag': contract('trips/record.schema', 'NoteFlag'),
   'occurrence_types.group': contract('deliveries/note.schema', 'OccurrenceGroup'),

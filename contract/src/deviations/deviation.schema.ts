@@ -6,6 +6,7 @@ import { Delivery } from '../deliveries/delivery.schema';
 import { Expense } from '../expenses/expense.schema';
 import { LIMIT_RULES } from '../journey/driving-presets';
 import { JOURNEY_TYPES, JourneyEvent } from '../journey/journey.schema';
+import { MissingInvoice } from '../loading/load-check.schema';
 import { PROBLEM_TYPES } from '../problems/problem-report.schema';
 
 /** These follow the clock, and close themselves when they cease to be true. Their figure is minutes. */
@@ -34,6 +35,7 @@ export const DEVIATION_KINDS = [
   'unseen_edit',
   'driving_breach',
   'start_postponed',
+  'not_loaded',
   ...TIMING_KINDS,
 ] as const;
 export type DeviationKind = (typeof DEVIATION_KINDS)[number];
@@ -51,6 +53,7 @@ const DEVIATION_SUBJECTS = [
   'journey_event',
   'expense',
   'hand_back',
+  'load_check',
   'problem_report',
   'stop',
   'gap',
@@ -67,6 +70,8 @@ const DeviationContext = v.partial(
     invoiceNumber: v.string(),
     counts: v.array(Count),
     comment: NullableString,
+    /** What a load check did not find. */
+    invoices: v.array(MissingInvoice),
     /** The limit of the expense's category at the time. */
     limit: v.string(),
     currency: v.string(),

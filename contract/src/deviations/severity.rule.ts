@@ -22,6 +22,7 @@ const HANDLING: Record<DeviationKind, Handling> = {
   window_missed: { severity: 'high', needsComment: false },
   long_wait: { severity: 'high', needsComment: false },
   late_start: { severity: 'high', needsComment: false },
+  not_loaded: { severity: 'high', needsComment: true },
   driving_breach: { severity: 'high', needsComment: true },
   refused: { severity: 'high', needsComment: true },
   acceptance_declined: { severity: 'high', needsComment: true },

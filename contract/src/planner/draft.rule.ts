@@ -1,3 +1,4 @@
+import { movedBefore } from '../core/in-order.util';
 import type { DayVehicle, Draft, DraftEdit } from './planner.schema';
 
 type Drafted = Pick<DayVehicle, 'id' | 'draft'>;
@@ -34,12 +35,10 @@ export const editsToMove = (
   { vehicleId, index = Infinity }: { vehicleId: string | null; index?: number },
 ): DraftEdit[] => {
   const moving = new Set(stopIds);
-  const staying = (stops: Draft['stops']): Draft['stops'] =>
-    stops.filter(({ id }) => !moving.has(id));
   return editsOf(vehicles, ({ id: ownId, draft: { stops } }) => {
-    if (ownId !== vehicleId) return { stops: staying(stops) };
+    if (ownId !== vehicleId) return { stops: stops.filter(({ id }) => !moving.has(id)) };
     const moved = stopIds.map(id => stops.find(stop => stop.id === id) ?? { id, isLocked: false });
-    return { stops: [...staying(stops.slice(0, index)), ...moved, ...staying(stops.slice(index))] };
+    return { stops: movedBefore(stops, moved, index) };
   });
 };
 

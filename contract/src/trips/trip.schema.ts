@@ -15,6 +15,7 @@ import { TripCorrection } from '../corrections/correction.schema';
 import { Delivery } from '../deliveries/delivery.schema';
 import { Advance, Expense, Payment } from '../expenses/expense.schema';
 import { JourneyEvent } from '../journey/journey.schema';
+import { LoadCheck } from '../loading/load-check.schema';
 import { ProblemReport } from '../problems/problem-report.schema';
 import { Notice } from './notice.schema';
 
@@ -61,6 +62,8 @@ export const Trip = v.object({
   journeyEvents: v.array(JourneyEvent),
   expenses: v.array(Expense),
   advances: v.array(Advance),
+  /** Oldest first. */
+  loadChecks: v.optional(v.array(LoadCheck)),
   /** In the order in which they arrived. */
   problemReports: v.optional(v.array(ProblemReport)),
   payments: v.optional(v.array(Payment)),

@@ -92,17 +92,20 @@ export interface Cell {
   align?: 'right';
 }
 
+const boxOf = ({ share, align }: Cell): PDFKit.Mixins.TextOptions => ({
+  width: WIDTH * share - (align ? 0 : GAP),
+  align,
+});
+
+export const heightOfRow = (paper: Paper, cells: Cell[], padding = 3): number =>
+  Math.max(
+    ...cells.map(cell => pen(paper, cell.style ?? 'body').heightOfString(cell.text, boxOf(cell))),
+  ) +
+  2 * padding;
+
 /** Cells side by side, kept together on one page. */
 export const row = (paper: Paper, cells: Cell[], padding = 3): void => {
-  const boxOf = ({ share, align }: Cell): PDFKit.Mixins.TextOptions => ({
-    width: WIDTH * share - (align ? 0 : GAP),
-    align,
-  });
-  const height =
-    Math.max(
-      ...cells.map(cell => pen(paper, cell.style ?? 'body').heightOfString(cell.text, boxOf(cell))),
-    ) +
-    2 * padding;
+  const height = heightOfRow(paper, cells, padding);
   makeRoom(paper, height);
   const top = paper.y;
   let left = MARGIN;
@@ -147,4 +150,23 @@ export const facts = (paper: Paper, all: Fact[], perLine = 3): void => {
     );
     paper.y += GAP / 2;
   }
+};
+
+const SIGNING_HEIGHT = 40;
+
+export const signatureLines = (paper: Paper, labels: readonly string[]): void => {
+  makeRoom(paper, SIGNING_HEIGHT + 30);
+  paper.y += SIGNING_HEIGHT;
+  const share = 1 / labels.length;
+  labels.forEach((_, index) => {
+    const left = MARGIN + index * share * WIDTH;
+    paper
+      .moveTo(left, paper.y)
+      .lineTo(left + share * WIDTH - 2 * GAP, paper.y)
+      .stroke(palette.text);
+  });
+  row(
+    paper,
+    labels.map(text => ({ text, share, style: 'small' })),
+  );
 };

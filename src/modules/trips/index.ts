@@ -1,12 +1,17 @@
 export { stopTapText } from './arrival/stop-tap.locales';
 export { StopTaps } from './arrival/stop-taps.component';
+export { InvoiceCamera, useInvoiceCamera } from './components/invoice-camera.component';
 export { NumberSheet } from './components/number-sheet.component';
 export { StatusPill } from './components/status-pill.component';
 export { StopDifference, type StopChange } from './components/stop-difference.component';
+export { StopSearch } from './components/stop-search.component';
 export { withOptionalTrip, type OptionalTrip } from './components/with-optional-trip.component';
 export { withTrip } from './components/with-trip.component';
 export { useContact } from './hooks/contact.hook';
+export { useScannedInvoice } from './hooks/scanned-invoice.hook';
 export { useIsRunning, useTakesRecords } from './hooks/trip-access.hook';
 export { StopNotice } from './notices/stop-notice.component';
 export { stopChangeText } from './stop-change.locales';
+export { matchesSearch } from './stop-search.rule';
 export { stopText } from './stop.locales';
+export { tripsText } from './trips.locales';

@@ -31,12 +31,15 @@ export interface Slots {
   tripListActions: object;
   tripActions: { trip: Trip };
   tripWarnings: { trip: Trip };
-  tripCorrections: { trip: Trip };
+  /** Above the trip page's list of stops. */
+  tripStopTools: { trip: Trip };
+  releaseActions: { trips: readonly { id: string }[] };
   /** A trip's code, driver, vehicle and planned start, in another module's form. */
   tripFields: { form: ApiForm<TripDetails>; status: Trip['status'] };
   /** The trip page's side column, in this order. */
   tripTrack: { trip: Trip };
   tripDeviations: { trip: Trip };
+  tripCorrections: { trip: Trip };
   tripSettlement: { trip: Trip };
   deliveryActions: { delivery: Delivery };
   invoiceListActions: object;

@@ -445,6 +445,19 @@ export interface JourneyEventsTable {
   type: import('@haulnote/contract/journey/journey.schema').JourneyEvent['type'];
 }
 
+export interface LoadChecksTable {
+  at: string;
+  companyId: string;
+  driverId: string;
+  flag: import('@haulnote/contract/trips/record.schema').LateFlag | null;
+  id: string;
+  loadedInvoiceIds: string[];
+  missingInvoiceIds: string[];
+  receivedAt: Generated<string>;
+  tripId: string;
+  vehicleId: string;
+}
+
 export interface LocationPointsTable {
   at: string;
   beforeNavigation: boolean;
@@ -848,6 +861,7 @@ export interface Tables {
   invoices: InvoicesTable;
   invoiceStates: InvoiceStatesTable;
   journeyEvents: JourneyEventsTable;
+  loadChecks: LoadChecksTable;
   locationPoints: LocationPointsTable;
   media: MediaTable;
   noteAdditions: NoteAdditionsTable;

@@ -84,6 +84,7 @@ const UNAUDITED_TYPES = {
   'odometer.recorded': { changesTrips: true },
   'note.recorded': { changesTrips: true },
   'hand_back.recorded': { changesTrips: true },
+  'load_check.recorded': { changesTrips: true },
   'journey_event.recorded': { changesTrips: true },
   'expense.recorded': { changesTrips: true, topics: ['expenses'] },
   'trip.stop_tapped': { changesTrips: true },

@@ -33,6 +33,7 @@ export const driverViewOfTrip = (trip: Trip, driverId: string): Trip => {
     journeyEvents: trip.journeyEvents.filter(isOwn),
     ...moneyOfDriver(trip, driverId),
     notices: trip.notices,
+    loadChecks: trip.loadChecks?.filter(isOwn),
     problemReports: trip.problemReports?.filter(isOwn),
     undelivered: trip.undelivered,
     checkedIn: trip.checkedIn,

@@ -3,7 +3,6 @@ import type { Language } from '@haulnote/contract/core/language';
 import type { LogbookEvent } from '@haulnote/contract/journey/logbook.schema';
 import { isWithin } from '@haulnote/contract/timesheets/month.rule';
 import { logbookText } from '@haulnote/presentation/journey/logbook.locales';
-import { palette } from '@haulnote/presentation/look/palette';
 import { createFormat, LOCALES } from '@haulnote/presentation/text/format';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { translator } from '@haulnote/presentation/text/translate';
@@ -18,13 +17,11 @@ import {
   paragraph,
   pen,
   printFrame,
-  row,
+  signatureLines,
   WIDTH,
 } from '../../shared/paper.util';
 import { printDays, type Sheet } from './timesheet-table.document';
 import { hasHours, type DriverTimesheet, type TimesheetBook } from './timesheets.query';
-
-const SIGNING_HEIGHT = 40;
 
 const gapNotes = ({ t, format }: Sheet, { days }: DriverTimesheet): string[] =>
   [...new Set(days.flatMap(({ gaps }) => gaps))].map(reason => {
@@ -66,23 +63,6 @@ const printNotes = ({ paper }: Sheet, title: string, notes: readonly string[]): 
   for (const note of notes) paragraph(paper, 'small', note);
 };
 
-const printSignatures = ({ paper, t }: Sheet, names: readonly string[]): void => {
-  makeRoom(paper, SIGNING_HEIGHT + 30);
-  paper.y += SIGNING_HEIGHT;
-  const share = 1 / names.length;
-  names.forEach((_, index) => {
-    const left = MARGIN + index * share * WIDTH;
-    paper
-      .moveTo(left, paper.y)
-      .lineTo(left + share * WIDTH - 2 * GAP, paper.y)
-      .stroke(palette.text);
-  });
-  row(
-    paper,
-    names.map(name => ({ text: t('signedBy', { name }), share, style: 'small' })),
-  );
-};
-
 const printTimesheet = (
   sheet: Sheet,
   timesheet: DriverTimesheet,
@@ -107,7 +87,10 @@ const printTimesheet = (
     paragraph(paper, 'small', `* ${t('partlyInferred')}`);
   printNotes(sheet, t('incompleteDays', { count: incompleteDays }), gapNotes(sheet, timesheet));
   printNotes(sheet, t('corrections'), correctionNotes(sheet, timesheet, language));
-  printSignatures(sheet, [driver.name, company.name]);
+  signatureLines(
+    paper,
+    [driver.name, company.name].map(name => t('signedBy', { name })),
+  );
 };
 
 async function* everyTimesheet({ page }: TimesheetBook): AsyncGenerator<DriverTimesheet> {

@@ -131,10 +131,16 @@ export const loadTrip = async (
 
   const stops = withFormerStops ? isOrWasOn(tripId) : sql<SqlBool>`deliveries.trip_id = ${tripId}`;
 
-  const [corrections, deliveries, stopTaps, problemReports, journeyEvents, money] =
+  const [corrections, deliveries, loadChecks, stopTaps, problemReports, journeyEvents, money] =
     await Promise.all([
       loadCorrections(db, tripId),
       loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
+      db
+        .selectFrom('loadChecks')
+        .select([...RECORD_COLUMNS, 'vehicleId', 'at', 'loadedInvoiceIds', 'missingInvoiceIds'])
+        .where('tripId', '=', tripId)
+        .orderBy('receivedAt')
+        .execute(),
       db
         .selectFrom('stopTaps')
         .select([...RECORD_COLUMNS, 'deliveryId', 'type', 'at'])
@@ -162,6 +168,7 @@ export const loadTrip = async (
     vehicle,
     corrections,
     deliveries,
+    loadChecks,
     stopTaps,
     problemReports,
     journeyEvents,

@@ -1,25 +1,21 @@
 import type { StopStage } from '@haulnote/contract/deliveries/delivery.rule';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
-import { boxStyles } from '../../../shared/forms/field.component';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, radius, space, statusTones, tones } from '../../../shared/theme';
-import { IconButton } from '../../../shared/ui/icon-button.component';
 import { Icon, type IconName } from '../../../shared/ui/icon.component';
 import { Text } from '../../../shared/ui/text.component';
 import { Touchable } from '../../../shared/ui/touchable.component';
 import { tripsText } from '../trips.locales';
+import { StopSearch, type StopSearchProps } from './stop-search.component';
 
 export type StopChip = StopStage | 'all';
 
-export interface StopFilterProps {
-  search: string;
+export interface StopFilterProps extends StopSearchProps {
   chip: StopChip;
   countOf(chip: StopChip): number;
-  onSearch(search: string): void;
   onChip(chip: StopChip): void;
-  onScan(): void;
 }
 
 const CHIPS: [StopChip, IconName][] = [
@@ -32,49 +28,12 @@ const CHIPS: [StopChip, IconName][] = [
   ['refused', 'close-circle-outline'],
 ];
 
-export const StopFilter = ({
-  search,
-  chip,
-  countOf,
-  onSearch,
-  onChip,
-  onScan,
-  onFocus,
-}: StopFilterProps & { onFocus(): void }): ReactNode => {
+export const StopFilter = ({ chip, countOf, onChip, ...search }: StopFilterProps): ReactNode => {
   const t = useText(tripsText);
   const term = useText(termText);
   return (
     <View style={styles.filter}>
-      <View style={[boxStyles.box, styles.search]}>
-        <Icon name="search-outline" colour={palette.muted} />
-        <TextInput
-          aria-label={t('searchLabel')}
-          placeholder={t('search')}
-          placeholderTextColor={palette.muted}
-          value={search}
-          onChangeText={onSearch}
-          onFocus={onFocus}
-          maxFontSizeMultiplier={2}
-          autoCorrect={false}
-          enterKeyHint="search"
-          style={boxStyles.input}
-        />
-        {search ? (
-          <IconButton
-            icon="close-circle"
-            label={t('clearSearch')}
-            colour={palette.muted}
-            onPress={() => onSearch('')}
-          />
-        ) : (
-          <IconButton
-            icon="barcode-outline"
-            label={t('scan')}
-            colour={palette.link}
-            onPress={onScan}
-          />
-        )}
-      </View>
+      <StopSearch {...search} />
       <ScrollView
         horizontal
         role="radiogroup"
@@ -113,7 +72,6 @@ export const StopFilter = ({
 
 const styles = StyleSheet.create({
   filter: { gap: space.xs },
-  search: { gap: space.sm, paddingRight: 2 },
   bleed: { marginHorizontal: -space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
   chip: {

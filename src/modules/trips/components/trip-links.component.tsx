@@ -43,9 +43,11 @@ const Tile = ({ icon, label, onPress }: TileProps): ReactNode => (
 export const TripLinks = ({
   tripId,
   isEndBlocked,
+  canCheckLoad,
 }: {
   tripId: string;
   isEndBlocked: boolean;
+  canCheckLoad: boolean;
 }): ReactNode => {
   const t = useText(tripsText);
   const navigation = useNavigation();
@@ -59,6 +61,13 @@ export const TripLinks = ({
           onPress={() => navigation.navigate(screen, { tripId })}
         />
       ))}
+      {canCheckLoad && (
+        <Tile
+          icon="barcode-outline"
+          label={t('checkLoad')}
+          onPress={() => navigation.navigate('LoadCheck', { tripId })}
+        />
+      )}
       {isEndBlocked && <Tile icon="flag-outline" label={t('endTrip')} />}
     </View>
   );

@@ -2,7 +2,6 @@ import { defineText } from '@haulnote/presentation/text/translate';
 
 export const correctionsText = defineText('towerCorrections', {
   en: {
-    correct: 'Correct',
     reason: 'Reason',
     reasonHint: 'Kept with your name',
     'action.odometer': 'Correct the odometer',
@@ -51,7 +50,6 @@ export const correctionsText = defineText('towerCorrections', {
     'error.id_reused': 'Your earlier try was saved after all. Close this to see it.',
   },
   pt: {
-    correct: 'Corrigir',
     reason: 'Motivo',
     reasonHint: 'Fica guardado com o seu nome',
     'action.odometer': 'Corrigir o hodômetro',
@@ -101,7 +99,6 @@ export const correctionsText = defineText('towerCorrections', {
     'error.id_reused': 'A tentativa anterior chegou a ser salva. Feche para conferir.',
   },
   es: {
-    correct: 'Corregir',
     reason: 'Motivo',
     reasonHint: 'Se guarda con tu nombre',
     'action.odometer': 'Corregir el odómetro',

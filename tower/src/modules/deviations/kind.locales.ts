@@ -1,11 +1,13 @@
 import { problemTypeText } from '@haulnote/presentation/problems/problem-type.locales';
 import { defineText } from '@haulnote/presentation/text/translate';
+import { notLoadedText } from './not-loaded.locales';
 import { reportedText } from './reported.locales';
 
 export const kindText = defineText('towerDeviationKinds', {
   en: {
     ...problemTypeText.en,
     ...reportedText.en,
+    ...notLoadedText.en,
     'title.far_from_pin': 'Recorded far from the pin',
     'title.expense_over_limit': 'Expense above the limit',
     'title.silence': 'No location update',
@@ -89,6 +91,7 @@ export const kindText = defineText('towerDeviationKinds', {
   pt: {
     ...problemTypeText.pt,
     ...reportedText.pt,
+    ...notLoadedText.pt,
     'title.far_from_pin': 'Registro longe do ponto',
     'title.expense_over_limit': 'Despesa acima do limite',
     'title.silence': 'Sem atualização de posição',
@@ -176,6 +179,7 @@ export const kindText = defineText('towerDeviationKinds', {
   es: {
     ...problemTypeText.es,
     ...reportedText.es,
+    ...notLoadedText.es,
     'title.far_from_pin': 'Registro lejos del punto',
     'title.expense_over_limit': 'Gasto por encima del límite',
     'title.silence': 'Sin actualización de posición',

@@ -21,5 +21,5 @@ export const towerModule: TowerModule = {
       Badge: WaitingCount,
     },
   ],
-  slots: { tripActions: TripBestOrder, tripWarnings: TripWarnings },
+  slots: { tripStopTools: TripBestOrder, tripWarnings: TripWarnings },
 };

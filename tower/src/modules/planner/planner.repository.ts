@@ -6,7 +6,6 @@ import {
   getTripOutlook,
   listStopsToPlan,
   releaseDrafts,
-  reorderTrip,
   savePlanSettings,
   suggestTrips,
 } from '@haulnote/contract/planner/planner.route';
@@ -24,6 +23,5 @@ export const plannerRepository = {
   suggest: defineWrite(suggestTrips),
   findDraftOrder: defineWrite(findDraftOrder),
   findTripOrder: defineWrite(findTripOrder),
-  reorderTrip: defineWrite(reorderTrip),
   release: defineWrite(releaseDrafts),
 };

@@ -17,3 +17,7 @@ export type { StopColumn } from './components/stop-rows/stop-rows.interface';
 export { useStopDrop } from './hooks/stop-drag.hook';
 export { useStopSelection, type StopSelection } from './hooks/stop-selection.hook';
 export { stopRowsText } from './stop-rows.locales';
+export { SelectionBar, StopFinder } from './components/stop-rows/list-tools.component';
+export { stopCell } from './components/stop-rows/stop-cell.util';
+export { useListKeys } from './hooks/list-keys.hook';
+export { matchingStops } from './matching-stops.rule';

@@ -1,5 +1,6 @@
 import { getTripSituation } from '@haulnote/contract/arrivals/arrival.route';
 import { moveStopsToNewTrip } from '@haulnote/contract/corrections/correction.route';
+import { reorderTrip } from '@haulnote/contract/planner/planner.route';
 import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
 import {
   addStop,
@@ -25,6 +26,7 @@ export const stopsRepository = {
   move: defineWrite(moveStops),
   moveToNewTrip: defineWrite(moveStopsToNewTrip),
   reorder: defineWrite(reorderStop),
+  reorderTrip: defineWrite(reorderTrip),
   reopen: defineWrite(reopenStop),
   makeNoteStand: defineWrite(makeNoteStand),
 };

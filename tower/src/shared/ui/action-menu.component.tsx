@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import { IoEllipsisHorizontal } from 'react-icons/io5';
 
-interface MenuAction {
+export interface MenuAction {
   label: string;
   icon: IconType;
   isDestructive?: boolean;

@@ -1,9 +1,9 @@
-import { Select } from '@mantine/core';
+import { Select, type SelectProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
 
-interface FilterSelectProps<Value extends string> {
+interface FilterSelectProps<Value extends string> extends Pick<SelectProps, 'size' | 'w'> {
   label: string;
   /** Stands for no filter, as in "All kinds". */
   placeholder: string;
@@ -20,6 +20,7 @@ export const FilterSelect = <Value extends string>({
   nameOf,
   value,
   onChange,
+  ...look
 }: FilterSelectProps<Value>): ReactNode => (
   <Select<string>
     clearable
@@ -31,5 +32,6 @@ export const FilterSelect = <Value extends string>({
     data={values.map(option => ({ value: option, label: nameOf(option) }))}
     value={value ?? null}
     onChange={chosen => onChange(chosen as Value | null)}
+    {...look}
   />
 );

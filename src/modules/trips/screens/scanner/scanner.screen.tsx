@@ -1,31 +1,23 @@
-import { useState } from 'react';
-import { View } from 'react-native';
 import type { Routes } from '../../../../navigation/routes';
-import { useApp } from '../../../../shared/app.context';
 import { Screen } from '../../../../shared/components/screen.component';
-import { usePermission } from '../../../../shared/hooks/permission.hook';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
-import { EmptyScreen } from '../../../../shared/ui/empty-state.component';
+import { InvoiceCamera, useInvoiceCamera } from '../../components/invoice-camera.component';
 import { withTrip } from '../../components/with-trip.component';
 import { tripsText } from '../../trips.locales';
-import { styles } from './scanner.style';
 import { useScannerViewModel } from './scanner.view-model';
 
 export const ScannerScreen = withTrip<Routes['Scanner']>(function InvoiceScanner({ trip }) {
   const t = useText(tripsText);
-  const { Scanner } = useApp().device.views;
-  const camera = usePermission('camera');
-  const [isUnavailable, setIsUnavailable] = useState(false);
+  const camera = useInvoiceCamera();
   const { miss, onScan } = useScannerViewModel(trip);
-  const canScan = camera.state === 'granted' && !isUnavailable;
 
   return (
     <Screen
       title={t('scan')}
       subtitle={trip.code}
       footer={
-        canScan && (
+        camera.canScan && (
           <Banner
             tone={miss ? 'failed' : 'action'}
             icon="barcode-outline"
@@ -34,20 +26,7 @@ export const ScannerScreen = withTrip<Routes['Scanner']>(function InvoiceScanner
         )
       }
     >
-      {canScan && (
-        <View style={styles.camera}>
-          <Scanner onScan={onScan} onUnavailable={() => setIsUnavailable(true)} />
-          <View style={styles.sight} />
-        </View>
-      )}
-      {!canScan && camera.state !== null && (
-        <EmptyScreen
-          icon="camera-outline"
-          title={t('scanNeedsCamera')}
-          hint={t('scanNeedsCameraHint')}
-          action={isUnavailable ? undefined : camera.remedy}
-        />
-      )}
+      <InvoiceCamera camera={camera} onScan={onScan} />
     </Screen>
   );
 });

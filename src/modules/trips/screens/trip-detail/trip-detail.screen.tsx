@@ -39,6 +39,10 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
   const progress = useProgressWords(trip);
   const isCancelled = trip.status === 'cancelled';
   const takesProblems = !isWithdrawn && !isCancelled && trip.status !== 'finished';
+  const canCheckLoad =
+    trip.status === 'available' &&
+    !isWithdrawn &&
+    trip.deliveries.some(({ invoices }) => invoices.length > 0);
   const emptiness = trip.deliveryCount > 0 ? 'noMatch' : 'noStops';
 
   // After a save the driver wants the next stop, wherever the list was scrolled to.
@@ -99,7 +103,11 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
       actions={takesProblems && <ReportProblem trip={trip} />}
       footer={
         <>
-          <TripLinks tripId={trip.id} isEndBlocked={nextStop !== undefined} />
+          <TripLinks
+            canCheckLoad={canCheckLoad}
+            tripId={trip.id}
+            isEndBlocked={nextStop !== undefined}
+          />
           {hasAction && <TripAction trip={trip} />}
         </>
       }

@@ -29,7 +29,9 @@ export const TripTrack = ({ trip }: { trip: Trip }): ReactNode => {
   const position = isRunning ? track?.position : null;
 
   const pins = useMemo((): MapViewPin[] => {
-    const stops = deliveries.filter(isLocated).map((stop): MapViewPin => {
+    // A stop that has left carries its number on another trip.
+    const own = deliveries.filter(({ tripId }) => tripId === id);
+    const stops = own.filter(isLocated).map((stop): MapViewPin => {
       const stage = stageOf(stop);
       return {
         id: stop.id,
@@ -46,14 +48,14 @@ export const TripTrack = ({ trip }: { trip: Trip }): ReactNode => {
   }, [deliveries, position, id, plate, term]);
 
   return (
-    <Card component="section" aria-label={t('track')}>
+    <Card p="sm" component="section" aria-label={t('track')}>
       <Group justify="space-between" mb="xs">
         <Title order={2}>{t('track')}</Title>
         {isRunning && track && <PositionAge at={position?.at} />}
       </Group>
       <MapView
         label={t('trackMap')}
-        height={300}
+        height={220}
         pins={pins}
         track={track?.points}
         fitKey={id}

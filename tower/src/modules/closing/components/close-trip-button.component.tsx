@@ -14,7 +14,7 @@ export const CloseTripButton = ({ trip }: { trip: Trip }): ReactNode => {
       <Button
         component={Link}
         to={`/trips/${trip.id}/closing`}
-        variant="default"
+        variant={trip.status === 'finished' ? 'filled' : 'default'}
         leftSection={<IoCheckmarkDoneOutline size={18} aria-hidden />}
       >
         {t('closeTrip')}

@@ -1,6 +1,6 @@
 import { describeCorrection } from '@haulnote/presentation/corrections/correction-wording.util';
 import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
-import { Divider, Stack, Text } from '@mantine/core';
+import { Card, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import type { Slots } from '../../../shared/module.interface';
@@ -13,8 +13,7 @@ export const TripCorrections = ({
   const format = useFormat();
   if (corrections.length === 0) return null;
   return (
-    <Stack gap={2} mt="xs">
-      <Divider mb={6} />
+    <Card p="sm" style={{ gap: 6 }}>
       {corrections.map(correction => (
         <Text
           key={correction.id}
@@ -25,6 +24,6 @@ export const TripCorrections = ({
           {describeCorrection(correction, { t, format })}
         </Text>
       ))}
-    </Stack>
+    </Card>
   );
 };

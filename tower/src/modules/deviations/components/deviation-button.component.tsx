@@ -53,6 +53,7 @@ const ICONS: Record<DeviationKind, IconType> = {
   refused: IoCloseCircleOutline,
   partial: IoPieChartOutline,
   attempted: IoRefreshOutline,
+  not_loaded: IoCubeOutline,
   goods_difference: IoCubeOutline,
   stub_not_returned: IoReceiptOutline,
   handed_back: IoReturnUpBackOutline,

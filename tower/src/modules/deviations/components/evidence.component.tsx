@@ -60,7 +60,7 @@ export const Evidence = ({ deviation }: { deviation: DeviationDetail }): ReactNo
       lat,
       lng,
       tone: 'action',
-      text: String(sequence),
+      text: delivery.tripId === deviation.tripId ? String(sequence) : '',
       label: customer.name,
     });
   }

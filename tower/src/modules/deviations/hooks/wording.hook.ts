@@ -23,7 +23,7 @@ interface Particulars {
   details?: (string | false | null | undefined)[];
 }
 
-// The trip's closing screen has them all.
+// The trip's own screens have them all.
 const DIFFERENCES_SHOWN = 3;
 
 export const useWording = ({
@@ -70,6 +70,18 @@ export const useWording = ({
           details: [
             ...shown.map(count => describeDifference(count, goods, format)),
             counts.length > DIFFERENCES_SHOWN && `+${counts.length - DIFFERENCES_SHOWN}`,
+          ],
+        };
+      }
+      case 'not_loaded': {
+        const { invoices = [] } = context;
+        return {
+          figure: t('invoiceCount', { count: invoices.length }),
+          details: [
+            ...invoices
+              .slice(0, DIFFERENCES_SHOWN)
+              .map(({ number, customerName }) => `${number}, ${customerName}`),
+            invoices.length > DIFFERENCES_SHOWN && `+${invoices.length - DIFFERENCES_SHOWN}`,
           ],
         };
       }

@@ -26,6 +26,7 @@ import {
 import { Link } from 'react-router';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { Slot } from '../../../shared/slot.component';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Page } from '../../../shared/ui/page.component';
 import { estimateText } from '../estimate.locales';
@@ -136,7 +137,14 @@ export const PlanDesk = ({ plan, stops, hasMore, onDayChange }: PlanDeskProps): 
             tone="done"
             icon={IoCheckmarkCircleOutline}
             action={
-              <CloseButton size="sm" aria-label={common('close')} onClick={() => setReleased([])} />
+              <>
+                <Slot name="releaseActions" trips={released} />
+                <CloseButton
+                  size="sm"
+                  aria-label={common('close')}
+                  onClick={() => setReleased([])}
+                />
+              </>
             }
           >
             <span role="status">{t('released', { count: released.length })}</span>{' '}

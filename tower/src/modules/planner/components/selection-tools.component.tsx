@@ -1,10 +1,10 @@
 import { gramsOf } from '@haulnote/contract/planner/estimate.rule';
-import { Button, CloseButton, ColorSwatch, Group, Menu, Text } from '@mantine/core';
-import { useHotkeys } from '@mantine/hooks';
+import { Button, ColorSwatch, Menu, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoChevronDown } from 'react-icons/io5';
 import { useText } from '../../../shared/i18n/text.hook';
 import { palette } from '../../../shared/theme';
+import { SelectionBar, useListKeys } from '../../stops';
 import { estimateText } from '../estimate.locales';
 import type { Desk } from '../hooks/desk.hook';
 import { useEstimateWords } from '../hooks/estimate-words.hook';
@@ -24,13 +24,7 @@ export const SelectionTools = ({ desk, onDone }: { desk: Desk; onDone(): void })
     .filter(({ id }) => selection.has(id));
   const areLocked = drafted.every(({ isLocked }) => isLocked);
   const toggleLocks = (): void => desk.lockStops(selection.ids, !areLocked);
-  const outsideDialogs = (run: () => void) => (event: KeyboardEvent) => {
-    if (!(event.target as HTMLElement).closest('[aria-modal]')) run();
-  };
-  useHotkeys([
-    ['M', outsideDialogs(() => setIsMenuOpen(true))],
-    ['L', outsideDialogs(toggleLocks)],
-  ]);
+  useListKeys({ M: () => setIsMenuOpen(true), L: toggleLocks });
 
   const moveTo = (vehicleId: string | null): void => {
     desk.move(selection.ids, vehicleId);
@@ -50,10 +44,7 @@ export const SelectionTools = ({ desk, onDone }: { desk: Desk; onDone(): void })
   );
 
   return (
-    <Group gap={6} ml="auto" flex="none" wrap="nowrap">
-      <Text size="xs" fw={700} role="status">
-        {t('selected', { count: selected.length })} · {words.weightOf(selected)}
-      </Text>
+    <SelectionBar selection={selection} weight={words.weightOf(selected)} onCleared={onDone}>
       {drafted.length > 0 && (
         <Button size="xs" variant="default" aria-keyshortcuts="L" onClick={toggleLocks}>
           {t(areLocked ? 'unlock' : 'lock')}
@@ -90,13 +81,6 @@ export const SelectionTools = ({ desk, onDone }: { desk: Desk; onDone(): void })
             ))}
         </Menu.Dropdown>
       </Menu>
-      <CloseButton
-        aria-label={t('clearSelection')}
-        onClick={() => {
-          selection.clear();
-          onDone();
-        }}
-      />
-    </Group>
+    </SelectionBar>
   );
 };

@@ -1,13 +1,12 @@
-import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import type { StopToPlan } from '@haulnote/contract/planner/planner.schema';
-import { Button, Center, Group, Text, TextInput } from '@mantine/core';
+import { Button, Center, Group, Text } from '@mantine/core';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { IoCheckmarkDoneOutline, IoCubeOutline, IoSearchOutline } from 'react-icons/io5';
 import { Link, useNavigate } from 'react-router';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { EmptyState, IconDisc } from '../../../shared/ui/empty-state.component';
-import { StopRows } from '../../stops';
+import { matchingStops, StopFinder, StopRows } from '../../stops';
 import type { Desk } from '../hooks/desk.hook';
 import { useStopColumns } from '../hooks/stop-columns.hook';
 import { areaOf } from '../plan-view.rule';
@@ -16,16 +15,12 @@ import { DistrictMenu } from './district-menu.component';
 import { DraftTools } from './draft-tools.component';
 import { SelectionTools } from './selection-tools.component';
 
-const matching = (stops: StopToPlan[], typed: string): StopToPlan[] => {
-  const wanted = plainWords(typed).split(' ').filter(Boolean);
-  if (wanted.length === 0) return stops;
-  return stops.filter(stop => {
-    const text = plainWords(
-      [stop.customerName, stop.addressText, areaOf(stop), ...stop.invoiceNumbers].join(' '),
-    );
-    return wanted.every(word => text.includes(word));
-  });
-};
+const searchedTextOf = (stop: StopToPlan): string[] => [
+  stop.customerName,
+  stop.addressText,
+  areaOf(stop),
+  ...stop.invoiceNumbers,
+];
 
 const NoStops = ({ desk: { opened, view } }: { desk: Desk }): ReactNode => {
   const t = useText(planText);
@@ -52,7 +47,10 @@ export const StopList = ({ desk }: { desk: Desk }): ReactNode => {
   const panel = useRef<HTMLElement>(null);
   const [typed, setTyped] = useState('');
   const { view, opened, selection } = desk;
-  const found = useMemo(() => matching(view.waiting, typed), [view.waiting, typed]);
+  const found = useMemo(
+    () => matchingStops(view.waiting, typed, searchedTextOf),
+    [view.waiting, typed],
+  );
   const columns = useStopColumns(desk);
   const stops = opened?.stops ?? found;
   const label = opened ? t('stopsOf', { name: opened.plate }) : t('waitingStops');
@@ -85,18 +83,7 @@ export const StopList = ({ desk }: { desk: Desk }): ReactNode => {
         )}
         {!opened && view.waiting.length > 0 && (
           <>
-            <TextInput
-              type="search"
-              size="xs"
-              flex={1}
-              maw={240}
-              miw={120}
-              aria-label={t('find')}
-              placeholder={t('find')}
-              leftSection={<IoSearchOutline aria-hidden />}
-              value={typed}
-              onChange={({ target }) => setTyped(target.value)}
-            />
+            <StopFinder typed={typed} onChange={setTyped} />
             <DistrictMenu stops={view.waiting.filter(desk.isMovable)} selection={selection} />
           </>
         )}

@@ -3,6 +3,7 @@ import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useRequest } from '../../../shared/hooks/request.hook';
 import { useText } from '../../../shared/i18n/text.hook';
+import { stopsRepository } from '../../stops';
 import { estimateText } from '../estimate.locales';
 import { useTripOutlook } from '../hooks/trip-outlook.hook';
 import { plannerRepository } from '../planner.repository';
@@ -12,7 +13,7 @@ export const TripBestOrder = ({ trip }: { trip: Trip }): ReactNode => {
   const t = useText(estimateText);
   const stops = useTripOutlook(trip)?.stops ?? [];
   const search = useRequest(plannerRepository.findTripOrder);
-  const reorder = useRequest(plannerRepository.reorderTrip, {
+  const reorder = useRequest(stopsRepository.reorderTrip, {
     text: estimateText,
     onDone: search.reset,
   });
@@ -21,6 +22,7 @@ export const TripBestOrder = ({ trip }: { trip: Trip }): ReactNode => {
     <>
       {stops.filter(({ place }) => place).length > 1 && (
         <Button
+          size="xs"
           variant="default"
           loading={search.isPending}
           onClick={() => search.mutate({ params })}

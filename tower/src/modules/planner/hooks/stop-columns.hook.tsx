@@ -1,12 +1,11 @@
 import { isClosedAllDay, receivesThisDay, workEndOf } from '@haulnote/contract/planner/day.rule';
 import type { StopToPlan } from '@haulnote/contract/planner/planner.schema';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
-import { Anchor, Text } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { Anchor } from '@mantine/core';
 import { Link } from 'react-router';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
-import { palette, tones, type Tone } from '../../../shared/theme';
-import type { StopColumn } from '../../stops';
+import { palette, type Tone } from '../../../shared/theme';
+import { stopCell, type StopColumn } from '../../stops';
 import { LockButton } from '../components/lock-button.component';
 import { areaOf, type VehicleView } from '../plan-view.rule';
 import { planText } from '../plan.locales';
@@ -21,16 +20,6 @@ const invoicesOf = (stop: StopToPlan): string => stop.invoiceNumbers.join(', ');
 const gramsOf = (stop: StopToPlan): number => stop.grams;
 const closingOf = ({ windows }: StopToPlan): number =>
   Math.min(Number.MAX_SAFE_INTEGER, ...windows.map(({ to }) => to));
-
-/** A cell may be cut short, so it shows all of its text on hover. */
-const cell = (
-  text: string,
-  { title = text, tone }: { title?: string; tone?: Tone } = {},
-): ReactNode => (
-  <Text span inherit title={title} c={tone ? tones[tone].ink : palette.secondary} fw={tone && 700}>
-    {text}
-  </Text>
-);
 
 export const useStopColumns = (desk: Desk): Column[] => {
   const t = useText(planText);
@@ -92,15 +81,15 @@ export const useStopColumns = (desk: Desk): Column[] => {
       const name = areaOf(stop) || stop.addressText;
       const precision = stop.place?.precision ?? 'pin';
       return precision === 'pin'
-        ? cell(name, { title: stop.addressText })
-        : cell(`≈ ${name}`, { title: `${stop.addressText}\n${t(`place.${precision}`)}` });
+        ? stopCell(name, { title: stop.addressText })
+        : stopCell(`≈ ${name}`, { title: `${stop.addressText}\n${t(`place.${precision}`)}` });
     },
   };
   const invoices: Column = {
     title: stopWords('invoices'),
     width: '66px',
     sortKey: invoicesOf,
-    render: stop => cell(invoicesOf(stop)),
+    render: stop => stopCell(invoicesOf(stop)),
   };
   const weight: Column = {
     title: t('weight'),
@@ -108,7 +97,7 @@ export const useStopColumns = (desk: Desk): Column[] => {
     isNumeric: true,
     sortKey: gramsOf,
     render: stop =>
-      cell(
+      stopCell(
         words.weightOf([stop]),
         stop.isWeightKnown ? {} : { title: t('noWeight'), tone: 'unsent' },
       ),
@@ -117,13 +106,13 @@ export const useStopColumns = (desk: Desk): Column[] => {
     title: t('receives'),
     width: '128px',
     sortKey: closingOf,
-    render: stop => cell(receivingOf(stop)),
+    render: stop => stopCell(receivingOf(stop)),
   };
   const remark: Column = {
     title: t('remark'),
     width: opened ? '1.3fr' : '170px',
     sortKey: stop => remarkOf(stop).text,
-    render: stop => cell(remarkOf(stop).text, remarkOf(stop)),
+    render: stop => stopCell(remarkOf(stop).text, remarkOf(stop)),
   };
   const listed = opened?.stops ?? view.waiting;
   const ending = [
@@ -137,14 +126,14 @@ export const useStopColumns = (desk: Desk): Column[] => {
       title: '#',
       width: '30px',
       isNumeric: true,
-      render: stop => cell(String(stops.indexOf(stop) + 1)),
+      render: stop => stopCell(String(stops.indexOf(stop) + 1)),
     },
     customer,
     area,
     {
       title: t('arrival'),
       width: '76px',
-      render: stop => cell(`≈ ${timeAt(estimate.visits[stops.indexOf(stop)]?.arriveAt ?? 0)}`),
+      render: stop => stopCell(`≈ ${timeAt(estimate.visits[stops.indexOf(stop)]?.arriveAt ?? 0)}`),
     },
     ...ending,
     {

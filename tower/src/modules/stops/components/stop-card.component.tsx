@@ -1,12 +1,12 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Whereabouts } from '@haulnote/contract/planning/stop.schema';
-import { Box, Card, Center, Group, Text, Title } from '@mantine/core';
+import { Box, Card, Center, CloseButton, Group, Text, Title } from '@mantine/core';
 import { memo, type ReactNode } from 'react';
+import { commonText } from '../../../shared/i18n/common.locales';
 import { useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import { Slot } from '../../../shared/slot.component';
 import { palette, statusTones } from '../../../shared/theme';
-import { bringIntoView } from '../../../shared/ui/bring-into-view.util';
 import { Pill, StatusPill } from '../../../shared/ui/pill.component';
 import { useStopWords } from '../hooks/stop-words.hook';
 import { stopActionsText } from '../stop-actions.locales';
@@ -19,14 +19,13 @@ interface StopCardProps extends StopMenuProps {
   tripId?: string;
   /** Where the stop is, if it has left that trip. */
   departure?: Whereabouts;
-  isChosen?: boolean;
+  onClose?(): void;
 }
 
-const CHOSEN = { outline: `2px solid ${palette.focus}`, scrollMargin: 72 };
-
 export const StopCard = memo(
-  ({ tripId, departure, isChosen, ...menu }: StopCardProps): ReactNode => {
+  ({ tripId, departure, onClose, ...menu }: StopCardProps): ReactNode => {
     const t = useText(stopActionsText);
+    const common = useText(commonText);
     const written = useIdentifiers();
     const words = useStopWords();
     const { stop } = menu;
@@ -34,13 +33,7 @@ export const StopCard = memo(
     const stage = stageOf(stop);
     const isOnTrip = stop.tripId === tripId;
     return (
-      <Card
-        component="article"
-        ref={isChosen ? bringIntoView : undefined}
-        aria-label={customer.name}
-        aria-current={isChosen}
-        style={{ overflowWrap: 'anywhere', ...(isChosen && CHOSEN) }}
-      >
+      <Card component="article" aria-label={customer.name} style={{ overflowWrap: 'anywhere' }}>
         <Group wrap="nowrap" align="flex-start" gap="sm">
           {isOnTrip && (
             <Center
@@ -74,6 +67,7 @@ export const StopCard = memo(
             <Slot name="deliveryActions" delivery={stop} />
           </Group>
           {!departure && <StopMenu {...menu} />}
+          {onClose && <CloseButton size={30} aria-label={common('close')} onClick={onClose} />}
         </Group>
         <StopDetail stop={stop} tripId={tripId} onAction={menu.onAction} />
       </Card>

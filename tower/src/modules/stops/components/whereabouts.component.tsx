@@ -29,7 +29,7 @@ export const WhereaboutsLink = ({ stop }: { stop: Whereabouts }): ReactNode => {
   const t = useText(stopActionsText);
   const label = useText(stopText);
   return (
-    <Anchor component={Link} to={pathOfStop(stop)}>
+    <Anchor inherit component={Link} to={pathOfStop(stop)}>
       {stop.returnReason
         ? label(`returned.${stop.returnReason}`)
         : t('nowOn', { code: stop.tripCode })}

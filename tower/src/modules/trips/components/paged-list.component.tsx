@@ -9,8 +9,6 @@ interface PagedListProps<Row> {
   children(rows: Row[]): ReactNode;
 }
 
-export const pageHolding = (index: number): number => Math.floor(index / LIMITS.pageSize) + 1;
-
 /** Draws a page at a time of a list that is already loaded, so a long trip costs what a short one does. */
 export const PagedList = <Row,>({
   rows,
@@ -18,11 +16,12 @@ export const PagedList = <Row,>({
   onTurn,
   children,
 }: PagedListProps<Row>): ReactNode => {
-  const total = pageHolding(rows.length - 1);
+  const total = Math.ceil(rows.length / LIMITS.pageSize);
   const shown = Math.max(1, Math.min(page, total));
   const turner = (
     <Pagination
       size="sm"
+      p="sm"
       hideWithOnePage
       withControls={false}
       siblings={4}

@@ -11,6 +11,7 @@ import { Slot } from '../../../shared/slot.component';
 import { ActionMenu } from '../../../shared/ui/action-menu.component';
 import { AddButton } from '../../../shared/ui/add-button.component';
 import { UnsentWarning } from '../../accounts';
+import { useTripCorrections } from '../../corrections';
 import { AddStopDialog, MoveDialog, stopFormText, toStopToMove } from '../../stops';
 import { tripsText } from '../trips.locales';
 import { CancelTripDialog, EditTripDialog } from './trip-dialogs.component';
@@ -20,6 +21,7 @@ export const TripActions = ({ trip }: { trip: Trip }): ReactNode => {
   const stopForm = useText(stopFormText);
   const common = useText(commonText);
   const [dialog, open] = useState<'edit' | 'cancel' | 'add' | 'move' | null>(null);
+  const corrections = useTripCorrections(trip);
   const close = (): void => open(null);
   const pending = trip.deliveries.filter(stop => stop.tripId === trip.id && !isResolved(stop));
   const isCancelled = trip.status === 'cancelled';
@@ -43,17 +45,19 @@ export const TripActions = ({ trip }: { trip: Trip }): ReactNode => {
           {stopForm('addStop')}
         </AddButton>
       )}
-      {!isCancelled && (
+      {(!isCancelled || corrections.actions.some(Boolean)) && (
         <ActionMenu
           size="input-sm"
           label={common('actionsFor', { name: trip.code })}
           actions={[
-            pending.length > 0 && {
-              label: t('movePending'),
-              icon: IoArrowRedoOutline,
-              run: () => open('move'),
-            },
-            {
+            !isCancelled &&
+              pending.length > 0 && {
+                label: t('movePending'),
+                icon: IoArrowRedoOutline,
+                run: () => open('move'),
+              },
+            ...corrections.actions,
+            !isCancelled && {
               label: t('cancelTrip'),
               icon: IoBanOutline,
               isDestructive: true,
@@ -63,6 +67,7 @@ export const TripActions = ({ trip }: { trip: Trip }): ReactNode => {
         />
       )}
 
+      {corrections.dialog}
       {dialog === 'edit' && <EditTripDialog trip={trip} onClose={close} />}
       {dialog === 'cancel' && <CancelTripDialog trip={trip} onClose={close} />}
       {dialog === 'add' && <AddStopDialog trip={trip} onClose={close} />}

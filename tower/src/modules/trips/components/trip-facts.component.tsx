@@ -3,7 +3,6 @@ import { Card, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { TripProgress } from './trip-progress.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
-import { Slot } from '../../../shared/slot.component';
 import { Fact } from '../../../shared/ui/fact.component';
 import { tripsText } from '../trips.locales';
 
@@ -22,7 +21,7 @@ export const TripFacts = ({ trip }: { trip: Trip }): ReactNode => {
   const reading = (at: string | null, km: number | null): ReactNode =>
     at && withDetail(format.dateTime(at), `${format.number(km ?? 0)} km`);
   return (
-    <Card>
+    <Card py="xs">
       <SimpleGrid cols={{ base: 2, sm: 3, lg: 6 }}>
         <Fact label={t('driver')}>{trip.driverName ?? t('anyDriver')}</Fact>
         <Fact label={t('vehicle')}>{withDetail(trip.vehiclePlate, trip.vehicle.model)}</Fact>
@@ -35,7 +34,6 @@ export const TripFacts = ({ trip }: { trip: Trip }): ReactNode => {
           {trip.deliveryCount + (trip.departedCount ?? 0) > 0 && <TripProgress trip={trip} />}
         </Fact>
       </SimpleGrid>
-      <Slot name="tripCorrections" trip={trip} />
     </Card>
   );
 };

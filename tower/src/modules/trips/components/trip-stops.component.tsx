@@ -1,91 +1,88 @@
-import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
-import type { CompanyTrip } from '@haulnote/contract/planning/company-trip.schema';
-import { termText } from '@haulnote/presentation/text/term.locales';
-import { Card, Group, Stack, Text, Title } from '@mantine/core';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { Center } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { IoLocationOutline } from 'react-icons/io5';
+import { IoLocationOutline, IoSearchOutline } from 'react-icons/io5';
+import { useNavigate } from 'react-router';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { EmptyState } from '../../../shared/ui/empty-state.component';
-import { FilterChips } from '../../../shared/ui/filter-chips.component';
-import {
-  stopActionsFor,
-  stopActionsText,
-  StopCard,
-  useStopActions,
-  WhereaboutsLink,
-} from '../../stops';
-import { STAGES, useTripView } from '../hooks/trip-view.hook';
+import { pathOfStop, stopActionsFor, StopCard, StopRows, useStopActions } from '../../stops';
+import { useTripColumns } from '../hooks/trip-columns.hook';
+import type { TripStopList } from '../hooks/trip-stops.hook';
+import { useTripView } from '../hooks/trip-view.hook';
+import { isPendingRow, type TripStopRow } from '../trip-rows.rule';
 import { tripsText } from '../trips.locales';
-import { PagedList, pageHolding } from './paged-list.component';
 
-export const TripStops = ({ trip }: { trip: CompanyTrip }): ReactNode => {
+interface TripStopsProps {
+  trip: Trip;
+  list: TripStopList;
+  focusList(): void;
+}
+
+/** The rows, and below them the stop that is open. */
+export const TripStops = ({ trip, list, focusList }: TripStopsProps): ReactNode => {
   const t = useText(tripsText);
-  const term = useText(termText);
   const common = useText(commonText);
-  const stopWords = useText(stopActionsText);
-  const { stage, stopId, page, show, turnTo } = useTripView();
+  const navigate = useNavigate();
+  const { stopId, openStop } = useTripView();
+  const columns = useTripColumns(trip);
   const actions = useStopActions(trip.deliveries, trip);
+  const opened = list.allRows.find(({ id }) => id === stopId);
 
-  const departures = new Map(trip.formerStops.map(stop => [stop.id, stop]));
-  const current = trip.deliveries.filter(({ tripId }) => tripId === trip.id);
-  const departed = trip.deliveries.filter(({ tripId }) => tripId !== trip.id);
-  const stops = stage ? current.filter(stop => stageOf(stop) === stage) : [...current, ...departed];
-  const traceless = trip.formerStops.filter(({ id }) => !departed.some(stop => stop.id === id));
-  const chips = STAGES.flatMap(value => {
-    const count = current.filter(stop => stageOf(stop) === value).length;
-    return count > 0 || value === stage
-      ? { value, label: `${term(`status.${value}`)} · ${count}` }
-      : [];
-  });
+  const toggle = ({ id, stop, departure }: TripStopRow): void => {
+    if (departure && !stop) navigate(pathOfStop(departure));
+    else openStop(id === stopId ? null : id);
+  };
+  const close = (): void => {
+    openStop(null);
+    focusList();
+  };
 
   return (
-    <Stack gap="sm">
-      {(chips.length > 1 || stage) && (
-        <FilterChips
-          label={t('status')}
-          options={[{ value: '', label: `${common('all')} · ${current.length}` }, ...chips]}
-          value={stage}
-          onChange={chosen => show({ stage: chosen })}
+    <>
+      {list.rows.length > 0 ? (
+        <StopRows
+          label={t('stops')}
+          stops={list.rows}
+          columns={columns}
+          nameOf={({ name }) => name}
+          selection={list.selection}
+          isMovable={isPendingRow}
+          openId={stopId ?? null}
+          onOpen={toggle}
+          onReorder={list.reorder}
         />
-      )}
-      {current.length === 0 && isOpen(trip) && (
-        <Card>
-          <EmptyState icon={IoLocationOutline} title={t('noStops')} hint={t('noStopsHint')} />
-        </Card>
-      )}
-      <PagedList
-        rows={stops}
-        page={page ?? pageHolding(stops.findIndex(({ id }) => id === stopId))}
-        onTurn={turnTo}
-      >
-        {shown =>
-          shown.map(stop => (
-            <StopCard
-              key={stop.id}
-              stop={stop}
-              tripId={trip.id}
-              departure={departures.get(stop.id)}
-              isChosen={stop.id === stopId}
-              actions={stopActionsFor(stop, trip)}
-              onAction={actions.start}
+      ) : (
+        <Center flex={1}>
+          {list.allRows.length > 0 ? (
+            <EmptyState
+              icon={IoSearchOutline}
+              title={common('noMatch')}
+              hint={common('noMatchHint')}
             />
-          ))
-        }
-      </PagedList>
-      {!stage && traceless.length > 0 && (
-        <Card component="section" aria-label={stopWords('left')}>
-          <Title order={2}>{stopWords('left')}</Title>
-          {traceless.map(stop => (
-            <Group key={stop.id} justify="space-between" mt={6}>
-              <Text>{stop.customerName}</Text>
-              <WhereaboutsLink stop={stop} />
-            </Group>
-          ))}
-        </Card>
+          ) : (
+            <EmptyState
+              icon={IoLocationOutline}
+              title={t('noStops')}
+              hint={isOpen(trip) ? t('noStopsHint') : ''}
+            />
+          )}
+        </Center>
+      )}
+      {opened?.stop && (
+        <div key={opened.id} className="trip-open-stop">
+          <StopCard
+            stop={opened.stop}
+            tripId={trip.id}
+            departure={opened.departure}
+            actions={stopActionsFor(opened.stop, trip)}
+            onAction={actions.start}
+            onClose={close}
+          />
+        </div>
       )}
       {actions.dialog}
-    </Stack>
+    </>
   );
 };

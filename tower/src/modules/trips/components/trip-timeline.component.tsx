@@ -68,7 +68,7 @@ export const TripTimeline = ({ trip }: { trip: CompanyTrip }): ReactNode => {
     [trip, track],
   );
   return (
-    <Stack gap="sm">
+    <Stack key={page} className="trip-timeline" gap={0} tabIndex={0}>
       <PagedList rows={rows} page={page} onTurn={turnTo}>
         {shown =>
           shown.length === 0 ? (

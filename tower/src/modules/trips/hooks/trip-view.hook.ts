@@ -17,6 +17,7 @@ interface TripView extends Pick<Address, 'view' | 'stage'> {
   stopId: string | undefined;
   page: number | undefined;
   show: SetFilters<Pick<Address, 'view' | 'stage'>>;
+  openStop(id: string | null): void;
   turnTo(page: number): void;
 }
 
@@ -29,9 +30,7 @@ export const useTripView = (): TripView => {
     stopId: stop,
     page: page ? Number(page) : undefined,
     show: changes => setAddress({ stop: null, page: null, ...changes }),
-    turnTo: next => {
-      setAddress({ stop: null, page: String(next) });
-      window.scrollTo(0, 0);
-    },
+    openStop: id => setAddress({ stop: id }),
+    turnTo: next => setAddress({ page: String(next) }),
   };
 };

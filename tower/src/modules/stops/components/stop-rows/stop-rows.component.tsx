@@ -1,6 +1,7 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
 import {
   useEffect,
+  useEffectEvent,
   useId,
   useRef,
   type ComponentProps,
@@ -35,11 +36,11 @@ const Row = ({ carriedIds, onStopsDrop, ...props }: RowProps): ReactNode => {
 
 /** Compact rows to tick, sort and drag, by mouse or keyboard. It fills a flex column and draws only the rows in view. */
 export const StopRows = <Stop extends { id: string }>(props: StopRowsProps<Stop>): ReactNode => {
-  const { label, columns, nameOf, selection, isMovable, onOpen, onReorder } = props;
+  const { label, columns, nameOf, selection, isMovable, openId, onOpen, onReorder } = props;
   const t = useText(stopRowsText);
   const id = useId();
   const grid = useRef<HTMLDivElement>(null);
-  const { rows, movableIds, sort, sortBy, activeIndex, press, carriedWith, onKeyDown } =
+  const { rows, movableIds, sort, sortBy, activeIndex, goTo, press, carriedWith, onKeyDown } =
     useStopRows(props);
   const virtualizer = useVirtualizer({
     count: rows.length,
@@ -53,16 +54,30 @@ export const StopRows = <Stop extends { id: string }>(props: StopRowsProps<Stop>
     if (activeIndex >= 0 && grid.current?.contains(document.activeElement))
       virtualizer.scrollToIndex(activeIndex);
   }, [virtualizer, activeIndex]);
+  const openIndex = rows.findIndex(stop => stop.id === openId);
+  const showOpenRow = useEffectEvent(() => openIndex >= 0 && virtualizer.scrollToIndex(openIndex));
+  // The list shrinks to make room for the stop.
+  const height = virtualizer.scrollRect?.height;
+  useEffect(() => {
+    showOpenRow();
+  }, [openId, height]);
 
   const inView = virtualizer.getVirtualItems();
   const tickedCount = movableIds.filter(selection.has).length;
   const gridTemplateColumns = ['20px', ...columns.map(({ width }) => `minmax(0, ${width})`)].join(
     ' ',
   );
+  const opensOnClick = openId !== undefined;
   const click = (event: MouseEvent, index: number): void => {
     const target = event.target as HTMLElement;
     if (!event.currentTarget.contains(target) || target.closest('a, button')) return;
-    press(index, event.shiftKey);
+    const isTicking =
+      event.shiftKey || event.ctrlKey || event.metaKey || target.closest('[data-tick]');
+    if (opensOnClick && !isTicking) {
+      goTo(index);
+      // A double click would close what it opened.
+      if (event.detail < 2) onOpen?.(rows[index] as Stop);
+    } else press(index, event.shiftKey);
     grid.current?.focus({ preventScroll: true });
   };
 
@@ -125,6 +140,7 @@ export const StopRows = <Stop extends { id: string }>(props: StopRowsProps<Stop>
               id={`${id}-${index}`}
               aria-rowindex={index + 2}
               aria-selected={isTicked}
+              aria-current={index === openIndex || undefined}
               data-active={index === activeIndex || undefined}
               style={{ gridTemplateColumns, top: index * ROW_HEIGHT, height: ROW_HEIGHT }}
               carriedIds={canMove ? () => carriedWith(stop) : undefined}
@@ -132,9 +148,9 @@ export const StopRows = <Stop extends { id: string }>(props: StopRowsProps<Stop>
                 onReorder && ((ids, half) => onReorder(ids, index + Number(half === 'lower')))
               }
               onClick={event => click(event, index)}
-              onDoubleClick={() => onOpen?.(stop)}
+              onDoubleClick={() => opensOnClick || onOpen?.(stop)}
             >
-              <div role="gridcell">
+              <div role="gridcell" data-tick={canMove || undefined}>
                 {canMove && (
                   <input
                     type="checkbox"

@@ -79,6 +79,11 @@
   background: var(--mantine-color-action-0);
 }
 
+.stop-row[aria-current='true'] {
+  background: var(--mantine-color-gray-1);
+  box-shadow: inset 3px 0 var(--mantine-color-action-6);
+}
+
 .stop-rows:focus-visible .stop-row[data-active] {
   outline: 2px solid var(--mantine-color-action-6);
   outline-offset: -2px;

@@ -16,6 +16,7 @@ interface StopRowsState<Stop> {
   sortBy(title: string): void;
   /** The row that the keyboard is on. */
   activeIndex: number;
+  goTo(index: number): void;
   press(index: number, isRange: boolean): void;
   /** A ticked row takes the other ticked ones along. */
   carriedWith(stop: Stop): string[];
@@ -43,11 +44,12 @@ export const useStopRows = <Stop extends { id: string }>({
   columns,
   selection,
   isMovable = () => true,
+  openId,
   onOpen,
   onReorder,
 }: StopRowsProps<Stop>): StopRowsState<Stop> => {
   const [sort, setSort] = useState<Sort | null>(null);
-  const [active, setActive] = useState({ id: '', index: 0 });
+  const [active, setActive] = useState({ id: openId ?? '', index: 0 });
   const keyOf = onReorder ? undefined : columns.find(({ title }) => title === sort?.title)?.sortKey;
   const rows = useMemo(() => sorted(stops, keyOf, sort), [stops, keyOf, sort]);
 
@@ -72,7 +74,10 @@ export const useStopRows = <Stop extends { id: string }>({
   const nudge = (stop: Stop, step: number): void => {
     const carried = new Set(carriedWith(stop));
     const indexes = rows.flatMap(({ id }, index) => (carried.has(id) ? index : []));
-    const target = step < 0 ? Math.min(...indexes) + step : Math.max(...indexes) + step + 1;
+    let passed = (step < 0 ? Math.min(...indexes) : Math.max(...indexes)) + step;
+    // A row that cannot move keeps its place, so passing it alone would change nothing.
+    while (rows[passed] && !isMovable(rows[passed] as Stop)) passed += Math.sign(step);
+    const target = step < 0 ? passed : passed + 1;
     onReorder?.(
       idsOf(rows).filter(id => carried.has(id)),
       Math.max(0, Math.min(rows.length, target)),
@@ -115,6 +120,7 @@ export const useStopRows = <Stop extends { id: string }>({
     sort,
     sortBy,
     activeIndex,
+    goTo,
     press,
     carriedWith,
     onKeyDown,

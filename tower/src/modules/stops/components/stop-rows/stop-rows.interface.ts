@@ -21,6 +21,8 @@ export interface StopRowsProps<Stop> {
   isMovable?(stop: Stop): boolean;
   /** On Enter or a double click. */
   onOpen?(stop: Stop): void;
+  /** For a list whose stops open beside it: the one that is open, or null. A plain click then opens a row. */
+  openId?: string | null;
   /** Puts stops before the row that is now at `index`. A list with an order of its own is not sortable. */
   onReorder?(stopIds: string[], index: number): void;
 }

@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+import { Id, Instant } from '../core/value.schema';
+import { recordEntries } from '../trips/record.schema';
+
+/** What a driver found on the vehicle. It says nothing of an invoice that is in neither list. */
+export const NewLoadCheck = v.object({
+  id: Id,
+  tripId: Id,
+  vehicleId: Id,
+  at: Instant,
+  loadedInvoiceIds: v.array(Id),
+  missingInvoiceIds: v.array(Id),
+});
+export type NewLoadCheck = v.InferOutput<typeof NewLoadCheck>;
+
+export const LoadCheck = v.object({
+  ...recordEntries,
+  vehicleId: v.string(),
+  at: v.string(),
+  loadedInvoiceIds: v.array(v.string()),
+  missingInvoiceIds: v.array(v.string()),
+});
+export type LoadCheck = v.InferOutput<typeof LoadCheck>;
+
+export const MissingInvoice = v.object({
+  id: v.string(),
+  number: v.string(),
+  customerName: v.string(),
+});
+export type MissingInvoice = v.InferOutput<typeof MissingInvoice>;

@@ -1,0 +1,72 @@
+import { needsVisit } from '../deliveries/delivery.rule';
+import type { Delivery, Invoice } from '../deliveries/delivery.schema';
+import type { Trip } from '../trips/trip.schema';
+import type { LoadCheck } from './load-check.schema';
+
+type LoadedTrip = Pick<Trip, 'id' | 'vehicleId' | 'deliveries' | 'loadChecks'>;
+
+export interface LoadLine {
+  stop: Delivery;
+  invoice: Invoice;
+}
+
+/** The stops still to be visited, last first, so that the first stop's goods end up at the door. */
+export const stopsToLoad = ({ id, deliveries }: LoadedTrip): Delivery[] =>
+  deliveries
+    .filter(stop => stop.tripId === id && needsVisit(stop))
+    .sort((a, b) => b.sequence - a.sequence);
+
+/** An invoice that two stops share is listed once. */
+export const linesToLoad = (trip: LoadedTrip): LoadLine[] => [
+  ...new Map(
+    stopsToLoad(trip).flatMap(stop =>
+      stop.invoices.map((invoice): [string, LoadLine] => [invoice.id, { stop, invoice }]),
+    ),
+  ).values(),
+];
+
+export interface LoadState {
+  check: LoadCheck;
+  loaded: LoadLine[];
+  missing: LoadLine[];
+  /** These reached the phone after the check. */
+  unchecked: LoadLine[];
+}
+
+/** The last check of the trip's present vehicle, held against the invoices that it has now. */
+export const loadStateOf = (trip: LoadedTrip): LoadState | null => {
+  const check = trip.loadChecks
+    ?.filter(({ flag, vehicleId }) => !flag && vehicleId === trip.vehicleId)
+    .at(-1);
+  if (!check) return null;
+  const [loaded, missing] = [new Set(check.loadedInvoiceIds), new Set(check.missingInvoiceIds)];
+  const state: LoadState = { check, loaded: [], missing: [], unchecked: [] };
+  for (const line of linesToLoad(trip)) {
+    if (missing.has(line.invoice.id)) state.missing.push(line);
+    else if (loaded.has(line.invoice.id)) state.loaded.push(line);
+    else state.unchecked.push(line);
+  }
+  return state;
+};
+
+export interface Total {
+  /** Null when no invoice gives the figure. */
+  sum: number | null;
+  unknownCount: number;
+}
+
+/** A stop with no invoice counts as one unknown figure. */
+export const totalOf = (
+  stops: readonly Pick<Delivery, 'invoices'>[],
+  figure: 'weightKg' | 'volumes',
+): Total => {
+  const figures = stops.flatMap(({ invoices }) =>
+    invoices.length > 0 ? invoices.map(invoice => invoice[figure]) : [null],
+  );
+  const known = figures.flatMap(value => value ?? []);
+  const thousandths = known.reduce((sum: number, value) => sum + Number(value) * 1000, 0);
+  return {
+    sum: known.length > 0 ? Math.round(thousandths) / 1000 : null,
+    unknownCount: figures.length - known.length,
+  };
+};

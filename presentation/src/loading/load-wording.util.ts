@@ -1,0 +1,42 @@
+import { loadStateOf, type LoadLine, type Total } from '@haulnote/contract/loading/load.rule';
+import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
+import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import type { Tone } from '../look/palette';
+import type { Format } from '../text/format';
+import type { TranslateOf } from '../text/translate';
+import type { loadingText } from './loading.locales';
+
+const NUMBERS_NAMED = 5;
+
+/** "≥" marks a sum that lacks some weights, and "?" one that lacks them all. */
+export const writtenWeight = ({ sum, unknownCount }: Total, format: Format): string =>
+  sum === null
+    ? '? kg'
+    : `${unknownCount > 0 ? '≥ ' : ''}${format.number(sum, sum < 10 ? 3 : 0)} kg`;
+
+export const firstNumbersOf = (lines: readonly LoadLine[]): string => {
+  const numbers = lines
+    .slice(0, NUMBERS_NAMED)
+    .map(({ invoice }) => invoice.number)
+    .join(', ');
+  return lines.length > NUMBERS_NAMED ? `${numbers} +${lines.length - NUMBERS_NAMED}` : numbers;
+};
+
+/** What the load check says of a trip. Once the trip has started, only what is missing still matters. */
+export const describeLoad = (
+  trip: Trip,
+  t: TranslateOf<typeof loadingText>,
+): { tone: Tone; text: string } | null => {
+  const state = isOpen(trip) && loadStateOf(trip);
+  if (!state) return null;
+  const isAtDepot = trip.status === 'available';
+  const sentenceOn = (group: 'missing' | 'unchecked'): string | false =>
+    state[group].length > 0 &&
+    t(group, { count: state[group].length, numbers: firstNumbersOf(state[group]) });
+  const text = [sentenceOn('missing'), isAtDepot && sentenceOn('unchecked')]
+    .filter(Boolean)
+    .join(' ');
+  if (text) return { tone: state.missing.length > 0 ? 'occurrence' : 'action', text };
+  const count = state.loaded.length;
+  return isAtDepot && count > 0 ? { tone: 'done', text: t('allLoaded', { count }) } : null;
+};

@@ -1,0 +1,1 @@
+export { useTripCorrections } from './hooks/trip-corrections.hook';

@@ -1,0 +1,18 @@
+import { describeLoad } from '@haulnote/presentation/loading/load-wording.util';
+import { loadingText } from '@haulnote/presentation/loading/loading.locales';
+import type { ReactNode } from 'react';
+import { IoCubeOutline } from 'react-icons/io5';
+import { useText } from '../../../shared/i18n/text.hook';
+import type { Slots } from '../../../shared/module.interface';
+import { Banner } from '../../../shared/ui/banner.component';
+
+export const LoadBanner = ({ trip }: Slots['tripWarnings']): ReactNode => {
+  const load = describeLoad(trip, useText(loadingText));
+  return (
+    load && (
+      <Banner tone={load.tone} icon={IoCubeOutline}>
+        {load.text}
+      </Banner>
+    )
+  );
+};

@@ -1,0 +1,86 @@
+.trip-page > * {
+  gap: 10px;
+}
+
+.trip-page > * > * {
+  flex: none;
+}
+
+.trip-desk {
+  display: grid;
+  gap: 10px;
+  grid-template: 80dvh auto / minmax(0, 1fr);
+}
+
+.trip-tabs,
+.trip-tab,
+.trip-side,
+.trip-cards {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+}
+
+.trip-side,
+.trip-cards {
+  gap: 10px;
+}
+
+.trip-side > :first-child,
+.trip-cards > *,
+.trip-timeline > * {
+  flex: none;
+}
+
+.trip-cards,
+.trip-timeline,
+.trip-open-stop {
+  overflow-y: auto;
+}
+
+.trip-tools {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 10px;
+  padding-right: 12px;
+  border-bottom: 1px solid var(--mantine-color-gray-3);
+}
+
+.trip-tools [role='tablist'] {
+  min-height: 44px;
+}
+
+.trip-tools [role='tablist']::before {
+  content: none;
+}
+
+/* An open stop leaves the list its headings and four rows. */
+.trip-tab:has(.trip-open-stop) .stop-rows {
+  flex: none;
+  max-height: max(160px, 25%);
+}
+
+.trip-open-stop {
+  flex: 1;
+  border-top: 2px solid var(--mantine-color-gray-3);
+}
+
+.trip-open-stop > .mantine-Card-root,
+.trip-timeline .mantine-Card-root {
+  border: 0;
+  box-shadow: none;
+}
+
+/* On a desk the page fills the window below the header, and only its lists scroll. */
+@media (width >= 62em) {
+  .trip-page > * {
+    min-height: calc(100dvh - 96px);
+  }
+
+  .trip-page .trip-desk {
+    flex: 1 0 420px;
+    grid-template: minmax(0, 1fr) / minmax(0, 1fr) max(320px, 28%);
+    contain: size;
+  }
+}
