@@ -34,7 +34,7 @@ export const StopCorrectionButtons = ({ delivery }: Slots['deliveryActions']): R
           key={action}
           size="xs"
           flex="none"
-          variant={action === 'replace' ? 'filled' : 'subtle'}
+          variant={action === 'replace' ? 'default' : 'subtle'}
           onClick={() => open({ action, stop: delivery })}
         >
           {t(`action.${action}`)}

@@ -50,7 +50,7 @@ export const StopCard = memo(
               {stop.sequence}
             </Center>
           )}
-          <Box flex={1} miw="40%">
+          <Box flex={1} miw="30%">
             <Group gap="xs" style={{ rowGap: 0 }}>
               <Title order={2}>{customer.name}</Title>
               {isOnTrip && <StatusPill status={stage} />}

@@ -2,7 +2,7 @@ import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { stageOfSummary } from '@haulnote/contract/planning/stop.rule';
 import type { StopSummary, Whereabouts } from '@haulnote/contract/planning/stop.schema';
-import { Anchor } from '@mantine/core';
+import { Anchor, type AnchorProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -25,11 +25,14 @@ export const StopPill = ({ stop }: { stop: StopSummary }): ReactNode =>
   );
 
 /** Leads to where a stop that left a trip is now. */
-export const WhereaboutsLink = ({ stop }: { stop: Whereabouts }): ReactNode => {
+export const WhereaboutsLink = ({
+  stop,
+  ...look
+}: { stop: Whereabouts } & AnchorProps): ReactNode => {
   const t = useText(stopActionsText);
   const label = useText(stopText);
   return (
-    <Anchor inherit component={Link} to={pathOfStop(stop)}>
+    <Anchor {...look} component={Link} to={pathOfStop(stop)}>
       {stop.returnReason
         ? label(`returned.${stop.returnReason}`)
         : t('nowOn', { code: stop.tripCode })}

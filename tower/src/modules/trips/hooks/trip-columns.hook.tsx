@@ -109,7 +109,7 @@ export const useTripColumns = (trip: Trip): StopColumn<TripStopRow>[] => {
       sortKey: addressOf,
       render: ({ stop, departure }) =>
         departure ? (
-          <WhereaboutsLink stop={departure} />
+          <WhereaboutsLink stop={departure} inherit />
         ) : (
           stopCell(written.address(stop.addressText))
         ),
