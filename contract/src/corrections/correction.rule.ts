@@ -3,6 +3,7 @@ import type { Delivery } from '../deliveries/delivery.schema';
 import type { Note } from '../deliveries/note.schema';
 import { LONG_TRIP_KM } from '../trips/trip.rule';
 import type { Trip, TripSummary } from '../trips/trip.schema';
+import type { TripCorrection, TripStep } from './correction.schema';
 
 /** An odometer does not run backwards, and seldom runs far between two trips. */
 export const isUnlikelyStart = (lastReading: number | null, reading: number): boolean =>
@@ -22,12 +23,23 @@ export const lastReadingOf = (
     : Math.max(ownReading, vehicle.lastOdometer ?? 0);
 };
 
+/** Whether the office entered a trip's start or end, or corrected its reading. */
+export const isSetByOffice = (corrections: readonly TripCorrection[], wanted: TripStep): boolean =>
+  corrections.some(({ step, reason }) => step === wanted && reason);
+
 /** A driver corrects the start of a running trip, unless the office has set that reading. */
 export const mayDriverCorrectStart = ({
   status,
   corrections = [],
 }: Pick<Trip, 'status' | 'corrections'>): boolean =>
-  status === 'in_progress' && !corrections.some(({ step, reason }) => step === 'start' && reason);
+  status === 'in_progress' && !isSetByOffice(corrections, 'start');
+
+/** A phone without signal ends its trip by the start that it knows, which the office may have replaced. */
+export const fitsReplacedStart = (corrections: readonly TripCorrection[], end: number): boolean =>
+  corrections.some(({ step, kind, reason, odometer, formerOdometer }) => {
+    const replaced = reason ? formerOdometer : null;
+    return step === 'start' && (kind === 'kept' ? odometer : (replaced ?? Infinity)) <= end;
+  });
 
 /** A driver's note that arrived after the office's, and can be made to stand in its place. */
 export const displacedNoteOf = (stop: Pick<Delivery, 'notes'>): Note | undefined =>

@@ -1,4 +1,5 @@
 import { metresBetween } from '../core/place.util';
+import { isSetByOffice } from '../corrections/correction.rule';
 import type { Delivery } from '../deliveries/delivery.schema';
 import type { Note } from '../deliveries/note.schema';
 import type { Advance, Expense } from '../expenses/expense.schema';
@@ -14,7 +15,7 @@ import type { CompanyTrip, FormerStop } from './company-trip.schema';
 const LEAST_LEG_METRES = 200;
 
 export type Moment = { id: string; at: string } & (
-  | { kind: 'started' | 'ended'; odometer: number | null }
+  | { kind: 'started' | 'ended'; odometer: number | null; isByOffice: boolean }
   | { kind: 'cancelled' }
   | { kind: 'note'; note: Note; stop: Delivery }
   | ({ kind: 'journey'; event: JourneyEvent } & Length)
@@ -27,11 +28,21 @@ export type Moment = { id: string; at: string } & (
 /** `metres` is the length of the track since the entry before, or 0 if the vehicle stood still. */
 export type TimelineEntry = Moment & { metres: number };
 
-const milestonesOf = (trip: CompanyTrip): Moment[] =>
+const milestonesOf = ({ corrections = [], ...trip }: CompanyTrip): Moment[] =>
   (
     [
-      { kind: 'started', at: trip.startedAt, odometer: trip.startOdometer },
-      { kind: 'ended', at: trip.endedAt, odometer: trip.endOdometer },
+      {
+        kind: 'started',
+        at: trip.startedAt,
+        odometer: trip.startOdometer,
+        isByOffice: isSetByOffice(corrections, 'start'),
+      },
+      {
+        kind: 'ended',
+        at: trip.endedAt,
+        odometer: trip.endOdometer,
+        isByOffice: isSetByOffice(corrections, 'end'),
+      },
       { kind: 'cancelled', at: trip.cancelledAt },
     ] as const
   ).flatMap(({ at, ...milestone }) => (at ? { ...milestone, id: milestone.kind, at } : []));

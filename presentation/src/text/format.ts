@@ -16,6 +16,8 @@ export interface Format {
   money(amount: string, currency?: string): string;
   /** Empty for zero, which is what an invoice holds when nobody gave its value. */
   invoiceValue(amount: string): string;
+  /** An odometer's kilometres, or a dash for a reading that is missing. */
+  reading(km: number | null): string;
   distance(metres: number): string;
   duration(minutes: number): string;
   fileSize(bytes: number): string;
@@ -76,6 +78,7 @@ export const createFormat = ({ language, currency, timeZone }: FormatSettings): 
     number,
     money: (amount, code = currency) => amounts(code).format(Number(amount)),
     invoiceValue: amount => (Number(amount) > 0 ? amounts(currency).format(Number(amount)) : ''),
+    reading: km => (km === null ? '—' : number(km)),
     distance: metres =>
       metres < 1000 ? `${number(metres, 0)} m` : `${number(metres / 1000, 1)} km`,
     duration: minutes => {

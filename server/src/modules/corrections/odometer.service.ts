@@ -56,13 +56,17 @@ export const recordStartCorrection = async (
   return acknowledgeRecord(tx, { id, subject: 'odometer', trip, at, flag, context: { odometer } });
 };
 
+/** What the driver read at the end of a trip that finished without a final reading. */
+const findKeptEnd = async ({ db }: Transaction, tripId: string): Promise<number | undefined> =>
+  (await loadCorrections(db, tripId)).findLast(({ step }) => step === 'end')?.odometer;
+
 /** Replaces the readings that the operator changed, unless someone else has. A repeat changes nothing. */
 export const changeReadings = async (
   tx: Transaction,
   tripId: string,
   { from, to, reason }: OdometerEdit,
 ): Promise<void> => {
-  const { code, startOdometer, endOdometer } = await lockTrip(tx, tripId);
+  const { code, status, startOdometer, endOdometer } = await lockTrip(tx, tripId);
   if (startOdometer === null) throw new ApiError('trip_not_started');
   const before = { startOdometer, endOdometer };
   const after = { ...before };
@@ -72,7 +76,7 @@ export const changeReadings = async (
     const field = `${step}Odometer` as const;
     const [odometer, formerOdometer] = [to[field], before[field]];
     if (odometer === from[field] || odometer === formerOdometer) continue;
-    if (odometer === null || formerOdometer === null)
+    if (odometer === null || (formerOdometer === null && status !== 'finished'))
       return refuseProblems({ [`to.${field}`]: 'invalid' });
     if (formerOdometer !== from[field])
       throw new ApiError('edit_conflict', { fields: { [`to.${field}`]: 'changed_meanwhile' } });
@@ -82,7 +86,7 @@ export const changeReadings = async (
       step,
       kind: 'corrected',
       odometer,
-      formerOdometer,
+      formerOdometer: formerOdometer ?? (await findKeptEnd(tx, tripId)),
       reason,
       at,
     });

@@ -1,3 +1,4 @@
+import { fitsReplacedStart } from '@haulnote/contract/corrections/correction.rule';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { checkEndOdometer } from '@haulnote/contract/trips/trip.rule';
 import type { TripEnd, TripStart } from '@haulnote/contract/trips/trip.schema';
@@ -13,6 +14,7 @@ import {
   type DriverTransaction,
   type LockedDriverTrip,
 } from '../driver-records';
+import { addCorrection, loadCorrections } from '../trips';
 import { hasOfficeStoodIn, keepSecondReading } from './lost-phone.service';
 import { returnPendingStops } from './pending-stops.service';
 
@@ -96,6 +98,19 @@ export const postponeStart = async (
 ): Promise<void> =>
   flagRecord(tx, recordOf('start', await lockDriverTrip(tx, tripId), start), 'start_postponed');
 
+/** A reading that fits the driver's start but not the office's is kept, and leaves the trip without one. */
+const settleFinalReading = async (
+  tx: DriverTransaction,
+  { id: tripId, startOdometer }: LockedDriverTrip,
+  { id, at, odometer }: TripEnd,
+): Promise<number | null> => {
+  const problems = checkEndOdometer(startOdometer ?? 0, odometer);
+  if (!problems.odometer) return odometer;
+  if (!fitsReplacedStart(await loadCorrections(tx.db, tripId), odometer)) refuseProblems(problems);
+  await addCorrection(tx, { id, tripId, step: 'end', kind: 'kept', at, odometer });
+  return null;
+};
+
 export const recordEnd = async (
   tx: DriverTransaction,
   end: TripEnd,
@@ -109,7 +124,7 @@ export const recordEnd = async (
     if (await hasOfficeStoodIn(tx, id)) return keepSecondReading(tx, trip, 'end', end);
     throw new ApiError('trip_already_finished');
   }
-  refuseProblems(checkEndOdometer(trip.startOdometer ?? 0, end.odometer));
+  const endOdometer = await settleFinalReading(tx, trip, end);
   await returnPendingStops(tx, record, end.knownDeliveryIds);
 
   await tx.db
@@ -118,11 +133,11 @@ export const recordEnd = async (
       status: 'finished',
       endedAt: end.at,
       closedAt: NOW,
-      endOdometer: end.odometer,
+      endOdometer,
       endLat: end.lat,
       endLng: end.lng,
     })
     .where('id', '=', id)
     .execute();
-  return accept(tx, record, end.odometer);
+  return endOdometer === null ? acknowledgeRecord(tx, record) : accept(tx, record, endOdometer);
 };

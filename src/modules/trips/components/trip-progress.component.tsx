@@ -35,7 +35,7 @@ export const TripProgress = ({ trip, children }: PropsWithChildren<{ trip: Trip 
   } = trip;
   const reading = (at: string, km: number | null): Record<string, string> => ({
     at: format.dateTime(at),
-    km: format.number(km ?? 0),
+    km: format.reading(km),
   });
 
   const lateCount = trip.status === 'in_progress' ? deliveries.filter(lateNoteOf).length : 0;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { moveStopsToNewTrip } from '@haulnote/contract/corrections/correction.route';
 import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';
 import { listStops } from '@haulnote/contract/planning/stop.route';
+import { timelineOf } from '@haulnote/contract/planning/timeline.rule';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { openHeadlessPhone } from '../../../../../test/support/headless-phone';
@@ -68,6 +69,34 @@ test('the office corrects a reading once, and the vehicle follows only its lates
     vehicle: { lastOdometer: 12_200 },
     corrections: [120_800, 12_000, 12_080].map(formerOdometer => ({ formerOdometer })),
   });
+});
+
+test('a start that the office raises meanwhile does not refuse an offline driver’s end', async () => {
+  const { admin, driver, addTrip, readTrip } = await createCarrier(server);
+  const office = officeActions(admin.call);
+  const trip = await addTrip({ stops: 0 });
+  const marks = async () =>
+    timelineOf({ ...(await readTrip(trip)), formerStops: [] }, []).map(each => each.isByOffice);
+  await driver.start(trip);
+  await office.correct(await readTrip(trip), { startOdometer: 21_000 });
+  await expect(driver.end(trip, { odometer: 11_000 })).rejects.toThrow(/odometer_below_start/);
+  await driver.end(trip, { odometer: 12_150 });
+  expect(await readTrip(trip)).toMatchObject({
+    status: 'finished',
+    endOdometer: null,
+    vehicle: { lastOdometer: 21_000 },
+    corrections: [{ step: 'start' }, { step: 'end', kind: 'kept', odometer: 12_150 }],
+  });
+  expect(await marks()).toEqual([true, false]);
+
+  await office.correct(await readTrip(trip), { endOdometer: 21_150 });
+  expect(await readTrip(trip)).toMatchObject({
+    endOdometer: 21_150,
+    isEndedByOffice: false,
+    vehicle: { lastOdometer: 21_150 },
+    corrections: [{}, {}, { kind: 'corrected', formerOdometer: 12_150 }],
+  });
+  expect(await marks()).toEqual([true, true]);
 });
 
 test('deliveries are listed under whoever delivered them', async () => {

@@ -65,7 +65,7 @@ const printCover = async (sheet: Sheet, { trip, stops }: StopsProof): Promise<vo
   const { paper, t, term, ofCorrection, format } = sheet;
   const count = trip.departedCount ?? 0;
   const reading = (at: string | null, km: number | null): string | null =>
-    at && `${format.timestamp(at)}\n${format.number(km ?? 0)} km`;
+    at && `${format.timestamp(at)}\n${format.reading(km)} km`;
   paragraph(paper.addPage(), 'title', `${t('trip')} ${trip.code}`);
   band(
     paper,

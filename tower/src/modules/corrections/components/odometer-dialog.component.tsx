@@ -17,7 +17,7 @@ export const OdometerDialog = ({ trip, onClose }: { trip: Trip; onClose(): void 
     startOdometer: trip.startOdometer ?? 0,
     endOdometer: trip.endOdometer,
   });
-  const hasEnd = from.endOdometer !== null;
+  const [hasEnd] = useState(trip.status === 'finished');
   const initial = {
     startOdometer: String(from.startOdometer),
     endOdometer: String(from.endOdometer ?? ''),

@@ -66,7 +66,7 @@ export const SettlementSheet = ({ trip, driver, settlement }: DriverSettlement):
     at && (
       <>
         {format.dateTime(at)}
-        <Text>{format.number(km ?? 0)} km</Text>
+        <Text>{format.reading(km)} km</Text>
       </>
     );
 

@@ -1,5 +1,6 @@
 import type { Moment } from '@haulnote/contract/planning/timeline.rule';
 import type { LateFlag } from '@haulnote/contract/trips/record.schema';
+import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import {
   describeLength,
   describeOrigin,
@@ -46,15 +47,17 @@ export const useMomentView = (moment: Moment): MomentView => {
   const t = useText(tripsText);
   const term = useText(termText);
   const logbook = useText(logbookText);
+  const byOffice = useText(correctionText)('byOffice');
   const format = useFormat();
 
   switch (moment.kind) {
     case 'started':
     case 'ended': {
-      const title = [t(`moment.${moment.kind}`), `${format.number(moment.odometer ?? 0)} km`];
+      const title = [t(`moment.${moment.kind}`), `${format.reading(moment.odometer)} km`];
+      const badge = moment.isByOffice && <Pill tone="neutral">{byOffice}</Pill>;
       return moment.kind === 'started'
-        ? { icon: IoPlayOutline, tone: 'action', title }
-        : { icon: IoFlagOutline, tone: 'done', title };
+        ? { icon: IoPlayOutline, tone: 'action', title, badge }
+        : { icon: IoFlagOutline, tone: 'done', title, badge };
     }
     case 'cancelled':
       return { icon: IoCloseOutline, tone: 'failed', title: [t('moment.cancelled')] };
