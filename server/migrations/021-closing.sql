@@ -16,7 +16,8 @@ create table payments (
 create index payments_by_trip on payments (trip_id);
 create index former_drivers_by_driver on former_drivers (driver_id);
 
--- The goods that were on a truck when their stop left its running trip, or when that trip was cancelled.
+-- The goods that were on a truck when their stop left its running trip, when their invoice was withdrawn, or when
+-- that trip was cancelled.
 create table undelivered_invoices (
   company_id uuid not null,
   trip_id uuid not null references trips,
@@ -66,21 +67,27 @@ create table return_decisions (
 create index return_decisions_by_trip on return_decisions (trip_id);
 create index return_decisions_by_invoice on return_decisions (invoice_id);
 
-create function remember_undelivered_stop() returns trigger language plpgsql as $$
+-- Without an invoice, it takes all of the stop's.
+create function remember_undelivered(stop deliveries, reason text, invoice uuid) returns void language plpgsql as $$
 begin
   insert into undelivered_invoices (company_id, trip_id, delivery_id, invoice_id, revision_number, cause)
-  select old.company_id, old.trip_id, old.id, invoice_id, old.shown_revision,
-    case new.return_reason when 'handed_back' then 'handed_back' else 'taken_off' end
+  select stop.company_id, stop.trip_id, stop.id, invoice_id, stop.shown_revision,
+    case reason when 'handed_back' then 'handed_back' else 'taken_off' end
   from trips, stop_invoices
-  where trips.id = old.trip_id and started_at is not null and status in ('available', 'in_progress')
-    and delivery_id = old.id and is_shown
+  where trips.id = stop.trip_id and started_at is not null and status in ('available', 'in_progress')
+    and delivery_id = stop.id and is_shown and invoice_id = coalesce(invoice, invoice_id)
     -- A stop that the office both added and took off on the road was never loaded.
-    and (new.return_reason = 'handed_back' or not exists (
+    and (reason = 'handed_back' or not exists (
       select from events
-      where trip_id = old.trip_id and at > start_received_at and old.id = any(stop_ids)
+      where trip_id = stop.trip_id and at > start_received_at and stop.id = any(stop_ids)
         and type in ('stops.added', 'stops.rest_added', 'stops.placed')))
   on conflict (trip_id, delivery_id, invoice_id)
   do update set revision_number = excluded.revision_number, cause = excluded.cause, left_at = now();
+end $$;
+
+create function remember_undelivered_stop() returns trigger language plpgsql as $$
+begin
+  perform remember_undelivered(old, new.return_reason, null);
   return null;
 end $$;
 
@@ -117,6 +124,7 @@ where not exists (
   where note.delivery_id = stop.id and (note.trip_id = load.trip_id or received_at < left_at)
     and case when flag is null then outcome <> 'attempted'
       else flag like 'after%' and outcome in ('delivered', 'partial') end
+    and exists (select from stop_invoices noted where (noted.delivery_id, noted.invoice_id) = (stop.id, load.invoice_id))
 );
 
 -- Adds where each one went. It is out again while a later stop carries it, however that stop was planned.
@@ -124,11 +132,10 @@ create view invoice_returns as
 select returned.company_id, returned.trip_id, returned.delivery_id, returned.invoice_id, note_id, revision_number,
   cause, returned_at, next_stop.id as next_delivery_id, coalesce(next_stop.has_left, false) as has_left_again,
   case when decision.destination = 'to_shipper' then 'to_shipper' when next_stop.id is not null then 'out_again' end
-    as destination,
-  decision.created_at as decided_at
+    as destination
 from returned_invoices returned
 left join lateral (
-  select destination, created_at from return_decisions
+  select destination from return_decisions
   where (trip_id, delivery_id, invoice_id) = (returned.trip_id, returned.delivery_id, returned.invoice_id)
   order by id desc limit 1
 ) decision on true

@@ -1,5 +1,8 @@
 alter table companies add column tax_id text not null default '';
 
+-- The stop carries only what came back of the invoice.
+alter table stop_invoices add column is_part boolean not null default false;
+
 -- Where each invoice stands after all its visits, for the list to filter, sort and sum. Triggers keep it.
 create table invoice_states (
   id uuid primary key,
@@ -37,30 +40,53 @@ begin
     id, company_id, shipper_id, delivery_id, state, total_value, weight_kg, volumes, note_id, driver_id,
     listed_at, lacks_stub, returned_at, proven_at, proof_digest)
   select invoice.id, company_id, shipper_id, delivery_id,
-    case when returned_at is not null and state in ('refused', 'withdrawn') then 'returned' else state end,
-    total_value, weight_kg, volumes, note_id, driver_id, coalesce(recorded_at, now()),
-    state in ('delivered', 'partial') and stub_key is null, returned_at, greatest(last_result_at, returned_at),
+    case when state = 'refused' and was_received then 'partial'
+      when returned_at is not null and (state = 'withdrawn' or state = 'refused' and returned_entry >= entry)
+      then 'returned' else state end,
+    total_value + coalesce(added_value, 0), weight_kg + coalesce(added_kg, 0), volumes + coalesce(added_volumes, 0),
+    note_id, driver_id, coalesce(recorded_at, now()),
+    was_received and not has_stub, returned_at, greatest(last_result_at, returned_at),
     md5(nullif(concat(results, extract(epoch from returned_at)), ''))::uuid
   from invoices invoice
   cross join lateral (
-    (select delivery_id, total_value, weight_kg, volumes, note_id, driver_id, recorded_at, stub_key,
+    (select delivery_id, entry, note_id, driver_id, recorded_at,
       case when note_id is not null then coalesce(outcome, 'unconfirmed')
         when return_reason = 'dropped' then 'withdrawn' else 'pending' end as state
     from stop_invoices, lateral (select return_reason, entry from deliveries where id = delivery_id offset 0) stop
     where invoice_id = invoice.id and is_shown
     order by return_reason is not distinct from 'dropped', recorded_at desc nulls first, entry desc)
     union all
-    select delivery_id, total_value, weight_kg, volumes, null, null, null, null, 'withdrawn'
+    select delivery_id, null, null, null, null, 'withdrawn'
     from invoice_states where id = invoice.id
     limit 1
   ) latest
   cross join lateral (
-    select max(recorded_at) as last_result_at,
+    select max(recorded_at) as last_result_at, array_agg(note_id) as note_ids,
+      count(*) filter (where outcome <> 'refused') > 0 as was_received, count(stub_key) > 0 as has_stub,
       string_agg(concat(note_id, outcome, occurrence_code, stub_key), '' order by note_id) as results
     from stop_invoices where invoice_id = invoice.id and note_id is not null
   ) proof
+  -- The figures are those first signed for, or else the newest. A stop with a part of the goods does not know them.
+  cross join lateral (
+    (select total_value, weight_kg, volumes
+    from stop_invoices,
+      lateral (select return_reason, entry, rest_of_note_id from deliveries where id = delivery_id offset 0) stop
+    where invoice_id = invoice.id and is_shown and not is_part and (rest_of_note_id = any(note_ids)) is not true
+    order by case when outcome <> 'refused' then recorded_at end, return_reason is not distinct from 'dropped', entry desc)
+    union all
+    select total_value, weight_kg, volumes from invoice_states where id = invoice.id
+    limit 1
+  ) whole
+  -- What the office added while the invoice was being delivered goes on a stop of its own.
+  cross join lateral (
+    select sum(total_value) as added_value, sum(weight_kg) as added_kg, sum(volumes) as added_volumes
+    from stop_invoices, lateral (select return_reason, rest_of_note_id from deliveries where id = delivery_id offset 0) stop
+    where note_ids is not null and invoice_id = invoice.id and is_shown and rest_of_note_id = any(note_ids)
+      and return_reason is distinct from 'dropped'
+  ) rests
   left join lateral (
-    select case when destination = 'to_shipper' then created_at end as returned_at
+    select case when destination = 'to_shipper' then created_at end as returned_at,
+      (select entry from deliveries where id = return_decisions.delivery_id) as returned_entry
     from return_decisions where invoice_id = invoice.id order by id desc limit 1
   ) decision on true
   where invoice.id = any(ids)

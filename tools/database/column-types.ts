@@ -73,7 +73,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'stop_sources.said': 'object',
   'trip_sources.said': 'object',
   'stop_revisions.address_parts': contract('deliveries/revision.schema', 'AddressParts'),
-  'stop_revisions.invoices': `(Required<${contract('deliveries/revision.schema', 'RevisionInvoice')}> & { shipperId: string | null })[]`,
+  'stop_revisions.invoices': `(${contract('deliveries/revision.schema', 'StoredInvoice')} & { shipperId: string | null })[]`,
   'stop_taps.flag': contract('trips/record.schema', 'NoteFlag'),
   'stop_taps.type': contract('arrivals/arrival.schema', 'StopTapType'),
   'trip_corrections.kind': contract('corrections/correction.schema', "TripCorrection['kind']"),

@@ -15,9 +15,10 @@ const withKey = (line: Omit<BringBackLine, 'key'>): BringBackLine => ({
   key: lineKeyOf({ ...line, invoiceId: line.invoice.id }),
 });
 
-/** Nobody knows what a part of an invoice weighs, or how it is packed. */
+/** Nobody knows what a part of an invoice is worth or weighs, or how it is packed. */
 const partOf = (invoice: RevisionInvoice, quantities: readonly string[]): RevisionInvoice => ({
   ...invoice,
+  isPart: true,
   weightKg: null,
   volumes: null,
   items: invoice.items
@@ -70,10 +71,14 @@ export const bringBackOf = ({
 }): BringBackLine[] => {
   const resolved = deliveries.filter(({ status }) => status !== 'pending');
   // A stop that was handed back may have been put on the trip again, and delivered.
-  const resolvedIds = new Set(resolved.map(({ id }) => id));
+  const recorded = new Set(
+    resolved.flatMap(stop => stop.invoices.map(({ id }) => `${stop.id}:${id}`)),
+  );
   return [
     ...resolved.flatMap(bringBackFromStop),
-    ...undelivered.filter(({ id }) => !resolvedIds.has(id)).flatMap(bringBackUndelivered),
+    ...undelivered
+      .flatMap(bringBackUndelivered)
+      .filter(({ stopId, invoice }) => !recorded.has(`${stopId}:${invoice.id}`)),
   ];
 };
 

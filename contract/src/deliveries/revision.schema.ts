@@ -40,6 +40,8 @@ export const RevisionInvoice = v.object({
   number: v.string(),
   accessKey: v.string(),
   totalValue: v.string(),
+  /** The stop carries only what came back of the invoice, and `totalValue` is that of the whole. */
+  isPart: v.optional(v.boolean()),
   issuedAt: NullableString,
   shipper: v.nullish(Shipper, null),
   series: v.nullish(v.string(), null),
@@ -49,6 +51,9 @@ export const RevisionInvoice = v.object({
   items: v.array(RevisionItem),
 });
 export type RevisionInvoice = v.InferOutput<typeof RevisionInvoice>;
+
+/** As the server keeps it, with every field but the rare `isPart` spelt out. */
+export type StoredInvoice = RevisionInvoice & Required<Omit<RevisionInvoice, 'isPart'>>;
 
 /** All that a driver is shown of a stop at one time. A `Delivery` can stand wherever one is read. */
 export const StopRevision = v.object({

@@ -51,6 +51,7 @@ export const proofText = defineText('proof', {
     invoiceDate: 'Invoice date',
     volumes_one: '{{count}} volume',
     volumes_other: '{{count}} volumes',
+    sentBack: 'Sent back to the shipper on {{at}}',
     noInvoiceRecord: 'No delivery of this invoice has been recorded yet.',
     madeToStand: 'This record arrived late. {{author}} confirmed it on {{at}}.',
     revisionLost:
@@ -114,6 +115,7 @@ export const proofText = defineText('proof', {
     invoiceDate: 'Emissão',
     volumes_one: '{{count}} volume',
     volumes_other: '{{count}} volumes',
+    sentBack: 'Devolvida ao embarcador em {{at}}',
     noInvoiceRecord: 'Nenhuma entrega desta nota fiscal foi registrada ainda.',
     madeToStand: 'Este registro chegou com atraso. {{author}} o validou em {{at}}.',
     revisionLost:
@@ -177,6 +179,7 @@ export const proofText = defineText('proof', {
     invoiceDate: 'Emisión',
     volumes_one: '{{count}} bulto',
     volumes_other: '{{count}} bultos',
+    sentBack: 'Devuelta al remitente el {{at}}',
     noInvoiceRecord: 'Aún no se ha registrado ninguna entrega de esta factura.',
     madeToStand: 'Este registro llegó tarde. {{author}} lo validó el {{at}}.',
     revisionLost:

@@ -3,6 +3,7 @@ import { defineText } from './translate';
 /** The names of the domain's values, the same in the app, the Tower and documents. */
 export const termText = defineText('terms', {
   en: {
+    partOfValue: 'Part of {{value}}',
     'status.available': 'Available',
     'status.in_progress': 'In progress',
     'status.finished': 'Finished',
@@ -61,6 +62,7 @@ export const termText = defineText('terms', {
     'occurrenceGroup.other': 'Others',
   },
   pt: {
+    partOfValue: 'Parte de {{value}}',
     'status.available': 'Disponível',
     'status.in_progress': 'Em andamento',
     'status.finished': 'Finalizada',
@@ -119,6 +121,7 @@ export const termText = defineText('terms', {
     'occurrenceGroup.other': 'Outras',
   },
   es: {
+    partOfValue: 'Parte de {{value}}',
     'status.available': 'Disponible',
     'status.in_progress': 'En curso',
     'status.finished': 'Finalizado',

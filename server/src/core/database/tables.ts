@@ -382,7 +382,6 @@ export interface ImportLayoutsTable {
 export interface InvoiceReturnsTable {
   cause: import('@haulnote/contract/closing/bring-back.schema').ReturnCause | null;
   companyId: string | null;
-  decidedAt: string | null;
   deliveryId: string | null;
   destination: import('@haulnote/contract/closing/closing.schema').Destination | null;
   hasLeftAgain: boolean | null;
@@ -668,6 +667,7 @@ export interface StopInvoicesTable {
   deliveryId: string;
   driverId: string | null;
   invoiceId: string;
+  isPart: Generated<boolean>;
   isShown: boolean;
   noteId: string | null;
   occurrenceCode: string | null;
@@ -693,7 +693,7 @@ export interface StopRevisionsTable {
   email: string | null;
   instructions: string | null;
   invoices: ColumnType<
-    (Required<import('@haulnote/contract/deliveries/revision.schema').RevisionInvoice> & {
+    (import('@haulnote/contract/deliveries/revision.schema').StoredInvoice & {
       shipperId: string | null;
     })[],
     string,

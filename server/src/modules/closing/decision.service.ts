@@ -4,7 +4,7 @@ import type { ClosingLine, NewDecision } from '@haulnote/contract/closing/closin
 import { insertMany } from '../../core/database/insert-many';
 import type { Transaction } from '../../core/transaction';
 import { closingChanged, lockClosing } from './lock-closing.service';
-import { sendOutAgain, withdrawFromNextStops } from './next-stop.service';
+import { keepOnDroppedStops, sendOutAgain, withdrawFromNextStops } from './next-stop.service';
 
 const VERBS = { out_again: 'sent_again', to_shipper: 'sent_back' } as const;
 
@@ -34,6 +34,7 @@ export const recordDecision = async (
       tx,
       lines.filter(({ destination }) => destination === 'out_again'),
     );
+  if (to === 'to_shipper') await keepOnDroppedStops(tx, lines);
 
   const rows = lines.map(({ stopId, invoice }) => ({
     companyId,

@@ -49,6 +49,27 @@ export const withdrawFromNextStops = async (
   }
 };
 
+/** A withdrawn invoice may be on no stop, and its shipper's proof is read from one. */
+export const keepOnDroppedStops = async (
+  tx: Transaction,
+  lines: readonly ClosingLine[],
+): Promise<void> => {
+  const carried = await tx.db
+    .selectFrom('stopInvoices')
+    .select('invoiceId')
+    .where(
+      isAnyOf(
+        'invoiceId',
+        lines.map(({ invoice }) => invoice.id),
+      ),
+    )
+    .execute();
+  const carriedIds = new Set(carried.map(({ invoiceId }) => invoiceId));
+  const loose = lines.filter(({ invoice }) => !carriedIds.has(invoice.id));
+  for (const [originId, ofStop] of groupBy(loose, ({ stopId }) => stopId))
+    await addStopForGoods(tx, { originId, invoices: ofStop.map(line => line.invoice) }, 'dropped');
+};
+
 /** So that bringing such a stop back cannot send the same goods out twice. */
 const takeOffDroppedStops = async (
   tx: Transaction,

@@ -25,7 +25,9 @@ export const loadInvoiceSummaries = async (
       stop_revisions.name as customer_name, stop_revisions.tax_id as customer_tax_id, address_text,
       (select code from trips where id = deliveries.trip_id) as trip_code,
       coalesce(note.names ->> 'driver', (select name from accounts where id = listed.driver_id)) as driver_name,
-      note.receiver_name, note.receiver_doc, carried.recorded_at, carried.stub_key, carried.occurrence_code,
+      note.receiver_name, note.receiver_doc, carried.recorded_at, carried.occurrence_code,
+      (select stub_key from stop_invoices where invoice_id = listed.id and stub_key is not null
+        order by recorded_at desc limit 1) as stub_key,
       ${OCCURRENCE_LABEL} as occurrence_label, note.entered_by_office is not null as is_entered_by_office,
       status = 'pending' and carried.invoice_id is not null and exists (
         select from delivery_notes where delivery_id = deliveries.id and ${IS_LATE_NOTE}) as has_late_note

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { isAnyOf } from '../../core/database/database';
 import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { forgetWithdrawnInvoice } from '../intake';
@@ -5,6 +7,27 @@ import { relocateStops } from '../planning';
 import { changeStops } from '../stops';
 import { loadInvoiceSummaries } from './invoice-summary.query';
 import { lockPendingStops } from './pending-stops.service';
+
+/** One that was withdrawn from its redelivery shows its earlier result again, until a note arrives. */
+const wasJustWithdrawn = async ({ db, companyId }: Transaction, id: string): Promise<boolean> => {
+  const { rows } = await sql`
+    select from audited_events
+    where company_id = ${companyId} and subject_id = ${id} and type = 'invoice.removed' and at > all(
+      select received_at from stop_invoices join delivery_notes on id = note_id where invoice_id = ${id}
+    )`.execute(db);
+  return rows.length > 0;
+};
+
+/** The stops go on without the invoice, whose goods may already be on the truck. */
+const expectGoodsBack = async (
+  { db }: Transaction,
+  id: string,
+  stopIds: readonly string[],
+): Promise<void> => {
+  await sql`
+    select remember_undelivered(deliveries, 'removed', ${id})
+    from deliveries where ${isAnyOf('id', stopIds)}`.execute(db);
+};
 
 /**
  * Takes an invoice off the stops that it waits on. A stop with no other is dropped as it is.
@@ -15,10 +38,15 @@ export const withdrawInvoice = async (tx: Transaction, id: string): Promise<void
   const [invoice] = await loadInvoiceSummaries(tx.db, tx.companyId, [id]);
   if (!invoice) throw notFound();
   const isPending = invoice.state === 'pending';
-  if (invoice.hasLateNote || !(isPending || invoice.state === 'withdrawn'))
-    throw new ApiError('invoice_resolved');
+  const isOpen = isPending || invoice.state === 'withdrawn' || (await wasJustWithdrawn(tx, id));
+  if (invoice.hasLateNote || !isOpen) throw new ApiError('invoice_resolved');
 
   const shared = stops.filter(({ invoices }) => invoices.length > 1);
+  await expectGoodsBack(
+    tx,
+    id,
+    shared.map(stop => stop.id),
+  );
   await changeStops(
     tx,
     shared.map(stop => ({

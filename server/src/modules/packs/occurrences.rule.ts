@@ -21,9 +21,15 @@ export interface Occurrence extends OcorenOccurrence {
 
 type VisitNote = InvoiceProof['visits'][number]['note'];
 
+/** Goods that come back are only a part of their invoice once the receiver has kept some. */
+const refusalRemarkAfter = (earlier: readonly VisitNote[]): OcorenOccurrence['remark'] =>
+  earlier.some(({ outcome }) => outcome === 'partial' || outcome === 'delivered')
+    ? REMARKS.partial
+    : REMARKS.refused;
+
 const occurrencesOfNote = (note: VisitNote, earlier: readonly VisitNote[]): Occurrence[] => {
   const { id, outcome, occurrenceCode, occurrenceLabel, receiverName, createdAt: at } = note;
-  const remark = REMARKS[outcome];
+  const remark = outcome === 'refused' ? refusalRemarkAfter(earlier) : REMARKS[outcome];
   const occurrences: Occurrence[] = [];
   if (occurrenceCode || outcome !== 'delivered')
     occurrences.push({
@@ -55,12 +61,12 @@ export const occurrencesOf = (
     occurrencesOfNote(note, notes.slice(0, index)),
   );
   if (!returnedAt) return occurrences;
-  const wasPartlyKept = notes.some(
-    ({ outcome }) => outcome === 'partial' || outcome === 'delivered',
+  // A shipper may send the same invoice again after it came back.
+  const remark = refusalRemarkAfter(
+    notes.filter(({ createdAt }) => Date.parse(createdAt) <= Date.parse(returnedAt)),
   );
-  const remark = REMARKS[wasPartlyKept ? 'partial' : 'refused'];
   return [
     ...occurrences,
     { key: `returned ${returnedAt}`, at: returnedAt, remark, code: RETURNED, text: '' },
-  ];
+  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 };

@@ -39,6 +39,8 @@ export interface Visit extends Consignment {
 }
 
 export interface InvoiceProof {
+  /** When the office sent what was left of it back to the shipper. */
+  returnedAt: string | null;
   letterhead: Letterhead;
   /** As it was last signed for, or else as it is planned. */
   invoice: Invoice;

@@ -1,7 +1,7 @@
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import type { Language } from '@haulnote/contract/core/language';
 import { lateNoteOf, resolvingNoteOf, stageOf } from '@haulnote/contract/deliveries/delivery.rule';
-import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.schema';
 import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
 import { isAnyOf } from '../../core/database/database';
 import { loadCompany } from '../company';
@@ -84,6 +84,23 @@ const loadOneShipperTest = async (
     haveOneShipper(invoices) && new Set(invoices.map(({ id }) => shipperIdOf.get(id))).size <= 1;
 };
 
+type Standing = Pick<InvoiceProof, 'returnedAt'> & {
+  /** A visit may have brought only a part. */
+  whole: Pick<Invoice, 'totalValue' | 'weightKg' | 'volumes'>;
+};
+
+const loadStandings = async (
+  { db }: ProofSources,
+  invoiceIds: readonly string[],
+): Promise<Map<string, Standing>> => {
+  const rows = await db
+    .selectFrom('invoiceStates')
+    .select(['id', 'returnedAt', 'totalValue', 'weightKg', 'volumes'])
+    .where(isAnyOf('id', invoiceIds))
+    .execute();
+  return new Map(rows.map(({ id, returnedAt, ...whole }) => [id, { returnedAt, whole }]));
+};
+
 /**
  * The proofs of many invoices, in the order asked, in a fixed number of queries. One that no stop of
  * the company carries is left out. A note that is flagged or was set aside proves nothing to a shipper.
@@ -95,10 +112,11 @@ export const loadInvoiceProofs = async (
   language?: Language,
 ): Promise<InvoiceProof[]> => {
   const stops = await loadDeliveries(services.db, companyId, carriesAnyOf(invoiceIds));
-  const [letterhead, visitOf, areOfOneShipper] = await Promise.all([
+  const [letterhead, visitOf, areOfOneShipper, standings] = await Promise.all([
     loadLetterhead(services, companyId, language),
     loadVisitReader(services, companyId, stops),
     loadOneShipperTest(services, stops),
+    loadStandings(services, invoiceIds),
   ]);
   const planned = new Map(stops.flatMap(({ invoices }) => invoices.map(each => [each.id, each])));
   const latestFirst = stops
@@ -115,7 +133,11 @@ export const loadInvoiceProofs = async (
     );
     const isAttempt = ({ note }: Visit): boolean => note.outcome === 'attempted';
     const visits = own.toSorted((a, b) => Number(isAttempt(a)) - Number(isAttempt(b)));
-    const invoice = visits[0]?.invoices[0] ?? planned.get(id);
-    return invoice ? { letterhead: asOnDayOf(letterhead, visits[0]), invoice, visits } : [];
+    const latest = visits[0]?.invoices[0] ?? planned.get(id);
+    if (!latest) return [];
+    const wentInParts = latest.isPart || visits.filter(visit => !isAttempt(visit)).length > 1;
+    const { returnedAt = null, whole } = standings.get(id) ?? {};
+    const invoice = wentInParts ? { ...latest, ...whole } : latest;
+    return { letterhead: asOnDayOf(letterhead, visits[0]), invoice, visits, returnedAt };
   });
 };

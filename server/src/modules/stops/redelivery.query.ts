@@ -33,7 +33,7 @@ export const loadGoodsToRedeliver = async (
       bringBackFromStop(stop)
         .filter(({ kind }) => kind === 'goods')
         .flatMap(line => invoiceToRedeliver(line, lastCountOf.get(line.key) ?? null) ?? [])
-        .map(planOfInvoice),
+        .map(invoice => ({ ...planOfInvoice(invoice), isPart: invoice.isPart })),
     ]),
   );
 };

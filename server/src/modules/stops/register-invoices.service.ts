@@ -68,6 +68,7 @@ const toRevisionInvoice = (
   const {
     id: _id,
     items: _items,
+    isPart: _isPart,
     number,
     accessKey,
     totalValue,
@@ -156,7 +157,14 @@ export const openInvoiceRegister = async (
       const knownId = findKnownId(invoice, identity);
       const id = knownId ? correct(knownId, identity) : add(identity);
       takenIds.add(id);
-      return toRevisionInvoice(invoice, id, identifyItems(invoice, unclaimedItemIds), shipper);
+      const written = toRevisionInvoice(
+        invoice,
+        id,
+        identifyItems(invoice, unclaimedItemIds),
+        shipper,
+      );
+      const isPart = invoice.isPart ?? earlier.find(each => each.id === id)?.isPart;
+      return isPart ? { ...written, isPart } : written;
     });
   };
 

@@ -28,7 +28,11 @@ const toStoredInvoices = async (
 ): Promise<InvoiceInRevision[]> => {
   const stored = (await loadRevisions(db, [originId]))(originId).flatMap(each => each.invoices);
   return invoices.map(
-    invoice => ({ ...stored.find(({ id }) => id === invoice.id), ...invoice }) as InvoiceInRevision,
+    invoice =>
+      ({
+        ...invoice,
+        shipperId: stored.find(({ id }) => id === invoice.id)?.shipperId ?? null,
+      }) as InvoiceInRevision,
   );
 };
 
@@ -88,7 +92,6 @@ export const refuseDecidedReturn = async (
     .select('invoiceId')
     .where('deliveryId', '=', stopId)
     .where('noteId', 'is not', null)
-    .where('decidedAt', 'is not', null)
     .where('destination', 'is not', null)
     .executeTakeFirst();
   if (decided) throw new ApiError('stop_return_decided');

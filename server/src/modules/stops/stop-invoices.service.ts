@@ -15,6 +15,7 @@ const rowOf = (companyId: string, deliveryId: string, invoice: RevisionInvoice) 
   deliveryId,
   invoiceId: invoice.id,
   isShown: true,
+  isPart: invoice.isPart ?? false,
   totalValue: invoice.totalValue,
   weightKg: invoice.weightKg ?? null,
   volumes: invoice.volumes ?? null,

@@ -96,7 +96,9 @@ export const loadStopSummaries = async (
       sql<string[]>`jsonb_path_query_array(invoices, '$[*].number')`.as('invoiceNumbers'),
       SHORT_INVOICES.as('shortInvoices'),
       sql<string>`(select coalesce(sum((invoice ->> 'totalValue')::numeric), 0.00)
-        from jsonb_array_elements(invoices) invoice)`.as('totalValue'),
+        from jsonb_array_elements(invoices) invoice where invoice -> 'isPart' is null)`.as(
+        'totalValue',
+      ),
       sql<string | null>`case when note.flag is not null then note.id end`.as('lateNoteId'),
       sql<StopSummary['lateOutcome']>`case when note.flag is not null then note.outcome end`.as(
         'lateOutcome',

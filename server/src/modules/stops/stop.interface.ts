@@ -14,6 +14,7 @@ type WithKeptId<Row> = Required<Row> & { id?: string | null };
 
 export interface InvoiceToWrite extends WithKeptId<PlannedInvoice> {
   items: WithKeptId<PlannedItem>[];
+  isPart?: boolean;
 }
 
 export type RevisionRow = Selectable<StopRevisionsTable>;

@@ -1,4 +1,6 @@
 import type { Invoice } from '@haulnote/contract/deliveries/delivery.schema';
+import { describeGoodsValue } from '@haulnote/presentation/text/goods-value.util';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -12,13 +14,14 @@ import { deliveriesText } from '../deliveries.locales';
 export const InvoiceCard = ({ invoice }: { invoice: Invoice }): ReactNode => {
   const t = useText(deliveriesText);
   const format = useFormat();
+  const value = describeGoodsValue(invoice, useText(termText), format);
   return (
     <Card style={layout.stack}>
       <View style={layout.row}>
         <Text variant="title" style={layout.fill}>
           {useText(stopText)('invoices', { count: 1, numbers: invoice.number })}
         </Text>
-        <Text variant="title">{format.invoiceValue(invoice.totalValue)}</Text>
+        <Text variant={invoice.isPart ? 'meta' : 'title'}>{value}</Text>
       </View>
       {invoice.remark ? <Text selectable>{invoice.remark}</Text> : null}
       {invoice.accessKey ? (

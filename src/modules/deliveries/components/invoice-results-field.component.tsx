@@ -1,4 +1,5 @@
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
+import { describeGoodsValue } from '@haulnote/presentation/text/goods-value.util';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -61,7 +62,7 @@ const RefuseToggle = ({
 };
 
 const InvoiceResultRow = ({
-  invoice: { id, number, items, shipper, totalValue },
+  invoice: { id, number, items, shipper, totalValue, isPart },
   result: { outcome, occurrenceCode, hasWrongCount },
   form,
   setting,
@@ -72,6 +73,7 @@ const InvoiceResultRow = ({
   const t = useText(noteFormText);
   const stop = useText(stopText);
   const format = useFormat();
+  const term = useText(termText);
   const [wasOpened, setWasOpened] = useState(hasWrongCount);
   const [wasJustRefused, setWasJustRefused] = useState(false);
   const isRefused = refusedIds.includes(id);
@@ -80,7 +82,7 @@ const InvoiceResultRow = ({
   const facts = [
     shipper?.name,
     items.length > 0 && t('items', { count: items.length }),
-    format.invoiceValue(totalValue),
+    describeGoodsValue({ totalValue, isPart }, term, format),
   ];
 
   const toggleRefusal = (): void => {

@@ -1,7 +1,9 @@
 import { defineText } from '@haulnote/presentation/text/translate';
+import { refusalText } from '../stops';
 
 export const correctionsText = defineText('towerCorrections', {
   en: {
+    ...refusalText.en,
     reason: 'Reason',
     reasonHint: 'Kept with your name',
     'action.odometer': 'Correct the odometer',
@@ -50,6 +52,7 @@ export const correctionsText = defineText('towerCorrections', {
     'error.id_reused': 'Your earlier try was saved after all. Close this to see it.',
   },
   pt: {
+    ...refusalText.pt,
     reason: 'Motivo',
     reasonHint: 'Fica guardado com o seu nome',
     'action.odometer': 'Corrigir o hodômetro',
@@ -99,6 +102,7 @@ export const correctionsText = defineText('towerCorrections', {
     'error.id_reused': 'A tentativa anterior chegou a ser salva. Feche para conferir.',
   },
   es: {
+    ...refusalText.es,
     reason: 'Motivo',
     reasonHint: 'Se guarda con tu nombre',
     'action.odometer': 'Corregir el odómetro',

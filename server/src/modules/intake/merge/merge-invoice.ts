@@ -74,7 +74,7 @@ export const mergeInvoice = (
   });
   const { items, said: saidItems } = mergeItems(versions, propose);
   return {
-    invoice: { ...invoiceOfValues(merged.result), id: stored.id, items },
+    invoice: { ...invoiceOfValues(merged.result), id: stored.id, isPart: stored.isPart, items },
     said: { kind: kindOf(origin), values: merged.said, items: saidItems },
   };
 };

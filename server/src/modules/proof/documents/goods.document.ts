@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { describeGoodsValue } from '@haulnote/presentation/text/goods-value.util';
 import type { Invoice } from '@haulnote/contract/deliveries/delivery.schema';
 import { tones } from '@haulnote/presentation/look/palette';
 import { statusTones } from '@haulnote/presentation/look/state-tones';
@@ -60,7 +61,7 @@ export const printInvoice = async (sheet: Sheet, invoice: Invoice): Promise<void
     shipper?.name,
     shipper && taxId(shipper.taxId),
     issuedAt && format.day(issuedAt),
-    format.invoiceValue(invoice.totalValue),
+    describeGoodsValue(invoice, term, format),
   );
   paragraph(paper, 'body', origin);
   if (accessKey) paragraph(paper, 'small', `${t('accessKey')} ${accessKey}`);

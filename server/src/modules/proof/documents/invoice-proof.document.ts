@@ -42,10 +42,12 @@ const printHeading = (sheet: Sheet, invoice: Invoice): void => {
 };
 
 export const printInvoiceProof = async (proof: InvoiceProof): Promise<Buffer> => {
-  const { letterhead, invoice, visits } = proof;
+  const { letterhead, invoice, visits, returnedAt } = proof;
   const sheet = newSheet(letterhead, shareBytes(visits, bytesForPictures(proof)));
   printHeading(sheet, invoice);
-  if (visits.length === 0) band(sheet.paper, 'neutral', sheet.t('noInvoiceRecord'));
+  if (returnedAt)
+    band(sheet.paper, 'neutral', sheet.t('sentBack', { at: sheet.format.date(returnedAt) }));
+  else if (visits.length === 0) band(sheet.paper, 'neutral', sheet.t('noInvoiceRecord'));
   for (const visit of visits) {
     const pictures = await loadPictures(sheet, visit);
     printNote(sheet, visit, pictures, consigneeFacts(sheet, visit));

@@ -99,7 +99,9 @@ export const InvoiceHistory = ({ invoice }: { invoice: InvoiceResult }): ReactNo
           title={tripCode ? t('onTrip', { code: tripCode }) : t('unplanned')}
           stopId={deliveryId}
         >
-          <InvoiceLines invoices={[invoice]} />
+          <InvoiceLines
+            invoices={[invoice.isPart ? { ...invoice, weightKg: null, volumes: null } : invoice]}
+          />
         </Entry>
       )}
       {state === 'withdrawn' && (

@@ -1,4 +1,6 @@
 import type { Invoice, Item } from '@haulnote/contract/deliveries/delivery.schema';
+import { describeGoodsValue } from '@haulnote/presentation/text/goods-value.util';
+import { termText } from '@haulnote/presentation/text/term.locales';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { Anchor, Box, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
@@ -76,9 +78,10 @@ const StubMark = ({
 export const InvoiceLines = ({ invoices }: { invoices: readonly Invoice[] }): ReactNode => {
   const label = useText(stopText);
   const format = useFormat();
+  const term = useText(termText);
   const words = useStopWords();
   return invoices.map(invoice => {
-    const { id, number, totalValue, remark, outcome, occurrenceCode, occurrenceLabel } = invoice;
+    const { id, number, remark, outcome, occurrenceCode, occurrenceLabel } = invoice;
     const title = label('invoice', { number });
     const hasResult = invoices.length > 1 && outcome;
     const cargo = words.cargo(invoice);
@@ -94,7 +97,7 @@ export const InvoiceLines = ({ invoices }: { invoices: readonly Invoice[] }): Re
             </Text>
           </Group>
           <Text fw={700} flex="none">
-            {format.invoiceValue(totalValue)}
+            {describeGoodsValue(invoice, term, format)}
           </Text>
         </Group>
         {cargo && (
