@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { editSchemaOf } from '../core/edit.rule';
+import { exportEntries } from '../core/export.schema';
 import { pageEntries, pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Day, Done, Id, IdParams, text } from '../core/value.schema';
@@ -30,6 +31,14 @@ export const listCompanyTrips = defineRoute({
   access: 'operator',
   query: TripFilter,
   reply: pageOf(TripRow),
+});
+
+export const exportTrips = defineRoute({
+  method: 'GET',
+  path: '/tower/api/trips/export',
+  summary: 'The company’s trips, as CSV or XLSX',
+  access: 'operator',
+  query: v.object({ ...TripFilter.entries, ...exportEntries }),
 });
 
 export const getCompanyTrip = defineRoute({

@@ -5,6 +5,7 @@ import {
   editTrip,
   getCompanyTrip,
   getTripChanges,
+  exportTrips,
   listCompanyTrips,
 } from '@haulnote/contract/planning/planning.route';
 import {
@@ -36,6 +37,7 @@ import { renumberStop } from './stop-order.service';
 import { appendStop, changeStop } from './stop-plan.service';
 import { setNoteAside } from './stop-reopen.service';
 import { countReturned, loadStop, pageStops } from './stop.query';
+import { sendTripExport } from './trip-export.task';
 import { pageTrips } from './trip-list.query';
 import { changeTrip, planTrip } from './trip-plan.service';
 
@@ -58,6 +60,7 @@ export const planningModule: ServerModule = {
     ),
 
     handle(listStops, ({ actor, query }, { db }) => pageStops(db, actor.companyId, query)),
+    handle(exportTrips, sendTripExport),
     handle(exportStops, sendStopExport),
     handle(countReturnedStops, ({ actor }, { db }) => countReturned(db, actor.companyId)),
     handle(getStop, ({ actor, params }, { db }) => loadStop(db, actor.companyId, params.id)),

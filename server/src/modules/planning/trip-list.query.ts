@@ -19,7 +19,7 @@ const OVERLOAD_KG = sql<number>`case when trips.status = any(${OPEN_STATUSES}) t
 export const pageTrips = async (
   db: Database,
   companyId: string,
-  { status, q, driverId, vehicleId, from, to, after }: TripFilter,
+  { status, q, driverId, vehicleId, from, to, after, size }: TripFilter & { size?: number },
 ): Promise<Page<TripRow>> => {
   let trips = selectTripSummaries(db, companyId).select(OVERLOAD_KG.as('overloadKg'));
   if (status) trips = trips.where(hasStatus(companyId, status));
@@ -35,5 +35,10 @@ export const pageTrips = async (
     const { timeZone } = await loadCompany(db, companyId);
     trips = trips.where(withinDays('plannedStart', { from, to }, timeZone));
   }
-  return paginate(trips, { by: ['trips.plannedStart', 'trips.id'], direction: 'desc', after });
+  return paginate(trips, {
+    by: ['trips.plannedStart', 'trips.id'],
+    direction: 'desc',
+    after,
+    size,
+  });
 };

@@ -10,6 +10,7 @@ import { commonText } from '../../../../shared/i18n/common.locales';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Slot } from '../../../../shared/slot.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
+import { ExportMenu } from '../../../../shared/ui/export-menu.component';
 import { FilterChips } from '../../../../shared/ui/filter-chips.component';
 import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable, type Column } from '../../../../shared/ui/paged-table.component';
@@ -31,7 +32,7 @@ export const TripsScreen = (): ReactNode => {
   const common = useText(commonText);
   const ofCorrection = useText(correctionText);
   const format = useFormat();
-  const { filters, setFilters, page, isPlanning, planning } = useTripsViewModel();
+  const { filters, setFilters, page, isPlanning, planning, download } = useTripsViewModel();
   const statuses = TRIP_STATUSES.map(value => ({ value, label: term(`status.${value}`) }));
   const unclosed = useUnclosedFilter(filters.status);
 
@@ -74,6 +75,7 @@ export const TripsScreen = (): ReactNode => {
       title={t('title')}
       actions={
         <>
+          <ExportMenu download={download} filters={filters} />
           <Slot name="tripListActions" />
           <AddButton onClick={planning.open}>{t('newTrip')}</AddButton>
         </>
