@@ -15,7 +15,7 @@ import { drawCargoPhoto, drawReceipt, drawSignature, drawStubs } from './picture
 
 export const DEPOT = { lat: -22.9126, lng: -42.8201 };
 
-const RECEIVERS = [
+export const RECEIVERS = [
   'Cláudia Menezes',
   'Paulo Henrique Sá',
   'Rita Figueira',

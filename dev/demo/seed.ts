@@ -10,6 +10,7 @@ import { seedAdvances } from './advances';
 import { backdateArrivals } from './arrivals';
 import { insertCarrier, type DemoAccount } from './carrier';
 import { seedChat } from './chat';
+import { seedHistory } from './history';
 import { seedMorning } from './morning';
 import { playRoadDay, type RoadDay } from './road-day';
 import { cityStops, longHaulStops } from './stops';
@@ -145,6 +146,13 @@ export const seedOnce = async (server: RunningServer): Promise<void> => {
       .map(async person => ({ id: person.id, ...(await signInDriver(url, person)) })),
   );
   const operator = await signInStaff(url, people.at(-1) as DemoAccount);
-  for (const step of [seedTracks, seedChat, seedAdvances, seedMorning, backdateArrivals])
+  for (const step of [
+    seedTracks,
+    seedChat,
+    seedAdvances,
+    seedMorning,
+    seedHistory,
+    backdateArrivals,
+  ])
     await step({ server, drivers, operator });
 };
