@@ -34,6 +34,7 @@ export default {
   planning: ['address-book', 'company', 'deviations', 'exports', 'search', 'stops', 'trips'],
   problems: ['driver-records'],
   proof: ['company', 'media', 'search', 'stops', 'trips'],
+  reports: ['company', 'exports'],
   search: ['stops', 'trips'],
   settlement: ['trips'],
   shippers: ['search', 'stops', 'trips'],

@@ -31,6 +31,7 @@ import { packsModule } from './modules/packs/packs.module';
 import { planningModule } from './modules/planning/planning.module';
 import { problemsModule } from './modules/problems/problems.module';
 import { proofModule } from './modules/proof/proof.module';
+import { reportsModule } from './modules/reports/reports.module';
 import { searchModule } from './modules/search/search.module';
 import { settlementModule } from './modules/settlement/settlement.module';
 import { shippersModule } from './modules/shippers/shippers.module';
@@ -73,6 +74,7 @@ export const MODULES: readonly ServerModule[] = [
   planningModule,
   problemsModule,
   proofModule,
+  reportsModule,
   searchModule,
   settlementModule,
   siteModule,

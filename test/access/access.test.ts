@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { createApiClient } from '../../dev/api-client';
 import { connectSocket } from '../support/socket';
+import { catchUp } from '../../server/src/modules/reports/restate.service';
 import { serverForSuite } from '../support/suite';
 import { inputOf, named, ROUTES, sampleOf, SOCKET_EVENTS } from './samples';
 import { emitAndSettle } from './socket-events';
@@ -21,6 +22,9 @@ const { rows: tables } = await pool.query(
 
 /** Every stored row that is, or points at, one of these records. */
 const rowsTouching = async ids => {
+  // Or else the minute's job might store a report's sums between two readings.
+  for (const { id } of (await pool.query('select id from companies')).rows)
+    await catchUp(server.services.db, id);
   const everyRow = tables
     .map(({ table_name }) => `select stored::text as row from ${table_name} stored`)
     .join(' union all ');

@@ -1,7 +1,7 @@
 import { plannedStop } from './records';
 
-const FOODS = { name: 'Alimentos Serra Azul', taxId: '11222333000181' };
-const ELECTRONICS = { name: 'Eletro Sul', taxId: '45723174000110' };
+export const FOODS = { name: 'Alimentos Serra Azul', taxId: '11222333000181' };
+export const ELECTRONICS = { name: 'Eletro Sul', taxId: '45723174000110' };
 
 const invoiceOf = (shipper, number, totalValue, [description, quantity, unit]) => ({
   shipper,

@@ -585,6 +585,78 @@ export interface ProblemReportsTable {
   type: import('@haulnote/contract/problems/problem-report.schema').ProblemType;
 }
 
+export interface ReportDaysTable {
+  companyId: string;
+  costCents: number;
+  costedDeliveries: number;
+  day: string;
+  deliveries: number;
+  endedTrips: number;
+  factCount: number;
+  firstSuccesses: number;
+  firstVisits: number;
+  foreignExpenses: number;
+  fuelledMetres: number;
+  fuelledTrips: number;
+  groupedBy: string;
+  inFull: number;
+  metres: number;
+  millilitres: number;
+  onTimeInFull: number;
+  partialReturns: number;
+  returnedCents: number;
+  returns: number;
+  rowId: string;
+  secondsAtStops: number;
+  timedVisits: number;
+  unendedTrips: number;
+  unvaluedReturns: number;
+  visits: number;
+  withWindow: number;
+}
+
+export interface ReportFactsTable {
+  companyId: string;
+  costCents: number;
+  costedDeliveries: number;
+  customerId: string;
+  day: string;
+  deliveries: number;
+  driverId: string;
+  endedTrips: number;
+  firstSuccesses: number;
+  firstVisits: number;
+  foreignExpenses: number;
+  fuelledMetres: number;
+  fuelledTrips: number;
+  inFull: number;
+  metres: number;
+  millilitres: number;
+  noteId: string | null;
+  onTimeInFull: number;
+  partialReturns: number;
+  reason: string | null;
+  returnedCents: number;
+  returns: number;
+  secondsAtStops: number;
+  shipperId: string;
+  timedVisits: number;
+  tripId: string;
+  unendedTrips: number;
+  unvaluedReturns: number;
+  vehicleId: string;
+  visits: number;
+  withWindow: number;
+}
+
+export interface ReportMarksTable {
+  companyId: string;
+  deliveryId: string | null;
+  id: Generated<number>;
+  mayChangeFuel: Generated<boolean>;
+  tripId: string;
+}
+
 export interface ReturnDecisionsTable {
   companyId: string;
   createdAt: Generated<string>;
@@ -873,6 +945,9 @@ export interface Tables {
   payments: PaymentsTable;
   planSettings: PlanSettingsTable;
   problemReports: ProblemReportsTable;
+  reportDays: ReportDaysTable;
+  reportFacts: ReportFactsTable;
+  reportMarks: ReportMarksTable;
   returnDecisions: ReturnDecisionsTable;
   returnedInvoices: ReturnedInvoicesTable;
   sessions: SessionsTable;

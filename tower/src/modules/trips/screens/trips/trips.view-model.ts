@@ -13,5 +13,10 @@ interface TripsViewModel extends FilteredList<TripFilter, TripRow> {
 
 export const useTripsViewModel = (): TripsViewModel => {
   const [isPlanning, planning] = useDisclosure();
-  return { ...useFilteredList(tripsRepository.list, TripFilter), download: tripsRepository.export, isPlanning, planning };
+  return {
+    ...useFilteredList(tripsRepository.list, TripFilter),
+    download: tripsRepository.export,
+    isPlanning,
+    planning,
+  };
 };

@@ -1,0 +1,15 @@
+import type { Job } from '../../core/module';
+import { catchUp } from './restate.service';
+
+// Under the minute, so that a long history never has two of these jobs at it.
+const PATIENCE_MS = 50_000;
+
+/** Leaves a report little to catch up on when it is opened. */
+export const restateJob: Job = {
+  name: 'restate-reports',
+  cron: '* * * * *',
+  run: async ({ db }) => {
+    const marked = await db.selectFrom('reportMarks').select('companyId').distinct().execute();
+    for (const { companyId } of marked) await catchUp(db, companyId, PATIENCE_MS / marked.length);
+  },
+};
