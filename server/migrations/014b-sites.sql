@@ -50,8 +50,7 @@ drop table customer_pins;
 drop function first_site_id, plain_words;
 
 alter table sites
-  add constraint sites_place_taken unique (company_id, address_key, name_key, customer_id),
-  add foreign key (company_id, customer_id) references customers (company_id, id);
+  add constraint sites_place_taken unique (company_id, address_key, name_key, customer_id);
 create index sites_by_customer on sites (customer_id);
 create index sites_by_words on sites using gin (search_text gin_trgm_ops);
 

@@ -6,11 +6,18 @@ export const lockName = async (transaction: Database, name: string): Promise<voi
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(transaction);
 };
 
+const tryingWith =
+  (lockFunction: string) =>
+  async (transaction: Database, name: string): Promise<boolean> => {
+    const { rows } = await sql<{ isLocked: boolean }>`
+      select ${sql.id(lockFunction)}(hashtextextended(${name}, 0)) as is_locked`.execute(
+      transaction,
+    );
+    return rows[0]?.isLocked === true;
+  };
+
 /** As `lockName`, but gives false at once if another transaction holds the name. */
-export const tryLockName = async (transaction: Database, name: string): Promise<boolean> => {
-  const { rows } = await sql<{ isLocked: boolean }>`
-    select pg_try_advisory_xact_lock(hashtextextended(${name}, 0)) as is_locked`.execute(
-    transaction,
-  );
-  return rows[0]?.isLocked === true;
-};
+export const tryLockName = tryingWith('pg_try_advisory_xact_lock');
+
+/** As `tryLockName`, but any number of transactions may share the name. */
+export const tryShareName = tryingWith('pg_try_advisory_xact_lock_shared');

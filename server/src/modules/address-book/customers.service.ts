@@ -44,17 +44,23 @@ export const addCustomers = async (
 ): Promise<string[]> => {
   const { db, companyId } = tx;
   const takeSiteless = await openSitelessCustomers(tx, customers);
+  const sitelessIds = new Set<string>();
   const rows = customers.map(customer => {
     const { name, taxId, phone, email } = customer;
     const identity = taxIdentityOf(taxId);
-    const id = (!identity && takeSiteless(customer)) || timeOrderedId();
-    return { id, companyId, identity, name, taxId, phone, email };
+    const sitelessId = identity ? undefined : takeSiteless(customer);
+    if (sitelessId) sitelessIds.add(sitelessId);
+    return { id: sitelessId ?? timeOrderedId(), companyId, identity, name, taxId, phone, email };
   });
+  const newRows = rows.filter(({ id }) => !sitelessIds.has(id));
+  const ids = rows.map(({ id }) => id);
+  if (newRows.length === 0) return ids;
+
   // An upsert would lock every known customer until a long import ends.
-  const { numInsertedOrUpdatedRows: addedCount } = await insertMany(db, 'customers', rows)
-    .onConflict(known => known.doNothing())
+  const { numInsertedOrUpdatedRows: addedCount } = await insertMany(db, 'customers', newRows)
+    .onConflict(known => known.constraint('customers_identity_taken').doNothing())
     .executeTakeFirstOrThrow();
-  if (Number(addedCount) === rows.length) return rows.map(({ id }) => id);
+  if (Number(addedCount) === newRows.length) return ids;
 
   const stored = await db
     .selectFrom('customers')

@@ -1,3 +1,4 @@
+export { intakeLockOf } from './intake-lock.service';
 export { learnSitePin } from './learn-pin.service';
 export { doubtOfPin, kmBetween, refuseDoubtfulPin } from './pin-doubt.rule';
 export { loadKnownPins, setSitePin, type KnownPin } from './pins.service';

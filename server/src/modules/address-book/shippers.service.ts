@@ -10,6 +10,7 @@ import type { PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
 import { sql } from 'kysely';
 import { insertMany } from '../../core/database/insert-many';
 import type { CompanyTransaction } from '../../core/transaction';
+import { givingWayToIntake } from './intake-lock.service';
 
 export type KnownShipper = Shipper & { id: string };
 
@@ -54,14 +55,14 @@ export const addShippers = async (
     const rows = [...toStore.keys()]
       .sort()
       .map(identity => ({ ...(toStore.get(identity) as Shipper), companyId, identity }));
-    const written = await insertMany(db, 'shippers', rows)
+    const upsert = insertMany(db, 'shippers', rows)
       .onConflict(taken =>
         taken
           .columns(['companyId', 'identity'])
           .doUpdateSet({ name: sql`coalesce(nullif(shippers.name, ''), excluded.name)` }),
       )
-      .returning(COLUMNS)
-      .execute();
+      .returning(COLUMNS);
+    const written = await givingWayToIntake(tx, () => upsert.execute());
     for (const shipper of written) known.set(shipper.identity, shipper);
     tx.record({
       type: 'company.shippers_planned',

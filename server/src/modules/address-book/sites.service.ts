@@ -7,6 +7,7 @@ import { updateMany } from '../../core/database/update-many';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
 import { addCustomers } from './customers.service';
+import { givingWayToIntake } from './intake-lock.service';
 import { pinnedSiteOf } from './pins.service';
 import { loadSitesByPlace, type Site } from './sites.query';
 
@@ -117,7 +118,8 @@ export const addSites = async (
   const inOrder = [...added.values()].sort(
     (a, b) => Number(a.placeKey > b.placeKey) - Number(a.placeKey < b.placeKey),
   );
-  await inBatches(inOrder, batch => insertSites(tx, batch));
+  if (added.size > 0)
+    await givingWayToIntake(tx, () => inBatches(inOrder, batch => insertSites(tx, batch)));
   if (added.size + gains.size > 0)
     tx.record({
       type: 'company.sites_planned',
@@ -130,8 +132,8 @@ export const addSites = async (
 
 /** It locks the sites, so a long import calls it last. */
 export const completeSites = async (
-  { db }: CompanyTransaction,
+  tx: CompanyTransaction,
   gains: Sites['gains'],
 ): Promise<void> => {
-  await updateMany(db, 'sites', gains);
+  if (gains.length > 0) await givingWayToIntake(tx, () => updateMany(tx.db, 'sites', gains));
 };

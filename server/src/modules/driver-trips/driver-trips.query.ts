@@ -1,5 +1,6 @@
 import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
+import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../core/access/actors';
 import type { Database } from '../../core/database/database';
 import { prepared } from '../../core/database/prepared';
@@ -8,12 +9,18 @@ import { IS_OPEN_OR_RECENT, isOfferedTo, loadTrip, selectTripSummaries } from '.
 import { driverViewOfTrip } from './driver-view.rule';
 import { loadNotices } from './notices.query';
 
+// It is not cancelled, so that a later file can fill it again.
+const IS_EMPTIED_IMPORT = sql<SqlBool>`(trips.status = 'available'
+  and (select id from deliveries where trip_id = trips.id limit 1) is null
+  and (select trip_id from trip_sources where trip_id = trips.id) is not null)`;
+
 export const listDriverTrips = prepared<'id' | 'companyId', TripSummary>(
   'list_driver_trips',
   (db, driver) =>
     selectTripSummaries(db, driver.companyId)
       .where(isOfferedTo(driver.id))
       .where(IS_OPEN_OR_RECENT)
+      .where(eb => eb.not(IS_EMPTIED_IMPORT))
       .orderBy('plannedStart')
       .orderBy('code'),
 );

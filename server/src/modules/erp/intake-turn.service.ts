@@ -4,7 +4,7 @@ import type { Actor } from '../../core/access/actors';
 import { tryLockName } from '../../core/database/lock-name';
 import type { Services } from '../../core/module';
 import { transact, type Transaction } from '../../core/transaction';
-import { intakeLockOf } from '../intake';
+import { intakeLockOf } from '../address-book';
 
 const RETRY_MS = 100;
 

@@ -3,7 +3,7 @@ export { createFindings, explainProblem, wholeFile, type Findings } from './find
 export { forgetWithdrawnInvoice } from './forget-withdrawn.service';
 export { groupRows } from './group-rows';
 export type { IncomingRow, IncomingTrip, Origin, Source, TripHeading } from './intake.interface';
-export { countStops, intakeLockOf, matchTrips } from './match-trips.service';
+export { countStops, matchTrips } from './match-trips.service';
 export type { Match, StopMatch, TripMatch } from './match.interface';
 export type { Change } from './merge/change-log';
 export { writeMatch } from './write/write-match.service';

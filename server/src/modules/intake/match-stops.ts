@@ -8,7 +8,14 @@ import { mergeInvoice } from './merge/merge-invoice';
 import { mergeStopFields } from './merge/merge-stop-fields';
 import { isSameJson, saidOfInvoice, saidOfStop, saidOfVisit, unknownOfInvoice } from './merge/said';
 import { stopOfValues, valuesOfStop } from './merge/values';
-import { findSaid, isBoundFor, isChangeable, type Pairing, type Pairings } from './pair-stops';
+import {
+  findSaid,
+  isBoundFor,
+  isChangeable,
+  isErpAddition,
+  type Pairing,
+  type Pairings,
+} from './pair-stops';
 import type { InvoiceCopy } from './plan-index';
 import type { StoredStop } from './stored-plan.interface';
 
@@ -152,16 +159,23 @@ const offerAgain = (draft: StopDraft, given: IncomingInvoice, propose: Propose):
 /** Merges the stop's own fields, and the invoices that it has. */
 const mergeContent = (
   { knownPinOf, copyOf, destination }: Matching,
-  { stop, invoices }: Pairing,
+  pairing: Pairing,
   draft: StopDraft,
   propose: Propose,
 ): void => {
+  const { stop, invoices } = pairing;
   const { stored } = draft;
   const day = dayOf(destination.incoming.plannedStart);
   if (stored.digests) draft.said = confirmByDigests(draft.said, stored.digests, stop, day);
 
   const merged = mergeStopFields(
-    { stop, stored, said: draft.said, knownPin: knownPinOf(stop) },
+    {
+      stop,
+      stored,
+      said: draft.said,
+      knownPin: knownPinOf(stop),
+      onlyAdds: isErpAddition(pairing, copyOf),
+    },
     propose,
   );
   if (draft.isEdited) draft.fields = stopOfValues(merged.result);

@@ -1,7 +1,7 @@
 import type { ImportField, StopCounts } from '@haulnote/contract/imports/import.schema';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import type { Database } from '../../core/database/database';
-import { loadKnownPins } from '../address-book';
+import { loadKnownPins, type KnownPin } from '../address-book';
 import { datedCodeOf, findDestinations } from './find-destinations';
 import { createFindings, type Findings } from './findings';
 import { loadFleet, type Fleet } from './fleet.query';
@@ -11,12 +11,9 @@ import { createChangeLog } from './merge/change-log';
 import { createDrafts } from './merge/drafts';
 import { askAboutLeftOut, dropEmptiedStops } from './merge/left-out';
 import { mergeHeading, mergeOrder } from './merge/merge-trip';
-import { isClosed, pairStops } from './pair-stops';
+import { isClosed, isErpAddition, pairStops } from './pair-stops';
 import { indexPlan } from './plan-index';
 import { loadStoredPlan } from './stored-plan.query';
-
-/** A company's imports and ERP requests take turns under this name, from their match to their commit. */
-export const intakeLockOf = (companyId: string): string => `intake:${companyId}`;
 
 export const countStops = (stops: readonly StopMatch[]): StopCounts => {
   const counts = { added: 0, updated: 0, kept: 0 };
@@ -63,6 +60,14 @@ const findUnsettled = (
   return checkFleet(trip, fleet, findings.error) ? [...unsettled, 'driverId'] : unsettled;
 };
 
+// It outlives the matching, so it is made out here, where it keeps none of the indexes in memory.
+const createPinFinder =
+  (pins: Map<string, KnownPin>): Match['knownPinOf'] =>
+  stop => {
+    const pin = pins.get(stop.key);
+    return stop.lat === null || pin?.isConfirmed ? pin : undefined;
+  };
+
 /** Holds incoming trips against what the company has, and against what their source said before. It writes nothing. */
 export const matchTrips = async (db: Database, intake: Intake): Promise<Match> => {
   const { company, trips, choices } = intake;
@@ -75,10 +80,7 @@ export const matchTrips = async (db: Database, intake: Intake): Promise<Match> =
     { db, companyId: company.id },
     trips.flatMap(({ deliveries }) => deliveries),
   );
-  const knownPinOf: Match['knownPinOf'] = stop => {
-    const pin = pins.get(stop.key);
-    return stop.lat === null || pin?.isConfirmed ? pin : undefined;
-  };
+  const knownPinOf = createPinFinder(pins);
 
   const findings = createFindings();
   const log = createChangeLog(choices.answers);
@@ -91,10 +93,11 @@ export const matchTrips = async (db: Database, intake: Intake): Promise<Match> =
   const matches = destinations.map((destination, place): TripMatch => {
     const { code, stored } = destination;
     const pairings = byDestination[place] ?? [];
-    const heading = mergeHeading(destination, log, findings);
+    const onlyAdds = pairings.every(pairing => isErpAddition(pairing, copyOf));
+    const heading = mergeHeading({ ...destination, onlyAdds }, log, findings);
     const matching = { drafts, destination, copyOf, knownPinOf };
     const stops = pairings.map(pairing => matchStop(matching, pairing));
-    const order = mergeOrder(destination, stops, log);
+    const order = onlyAdds ? 'kept' : mergeOrder(destination, stops, log);
     const undecidedStopIds = askAboutLeftOut(destination, pairings, { index, drafts, isListed });
 
     const joiningCount = stops.filter(stop =>
@@ -104,7 +107,7 @@ export const matchTrips = async (db: Database, intake: Intake): Promise<Match> =
     const trip = { ...destination, joiningCount, isFollower: !stored && sizes.has(code) };
     if (code && joiningCount > 0) sizes.set(code, size);
     const unsettled = findUnsettled(trip, size, fleet, findings);
-    return { ...trip, ...heading, stops, order, undecidedStopIds, unsettled };
+    return { ...trip, ...heading, stops, order, onlyAdds, undecidedStopIds, unsettled };
   });
   dropEmptiedStops({ index, drafts, isListed });
 

@@ -73,6 +73,8 @@ export interface TripMatch extends Destination {
   /** The vehicle, driver or start that a stored trip takes. */
   changedHeading: Omit<TripChoice, 'code'>;
   saidHeading: SaidTrip['values'];
+  /** An ERP sent only new deliveries, so it says nothing of the order, and its blanks empty nothing. */
+  onlyAdds: boolean;
   /** `open` is a question that nobody answered. */
   order: 'kept' | 'taken' | 'open';
   /** Stops that the source left out, and that nobody has decided on. */

@@ -5,7 +5,7 @@ import { dayOf } from './group-rows';
 import type { IncomingInvoice, IncomingStop } from './intake.interface';
 import type { Destination } from './match.interface';
 import { kindOf, lookupKeyOf, type SaidInvoice } from './merge/said';
-import { mayBeOneInvoice, valuesOfInvoice } from './merge/values';
+import { mayBeOneInvoice, valuesOfInvoice, valuesOfStop } from './merge/values';
 import { descriptionsOf, indexBy, wasOn, type InvoiceCopy, type PlanIndex } from './plan-index';
 import type { StoredStop } from './stored-plan.interface';
 
@@ -38,6 +38,13 @@ export const findSaid = (
   return said.find(({ values }) => mayBeOneInvoice(values, wanted));
 };
 
+/** An ERP may send only what is new. Such a delivery corrects nothing that it sent before. */
+export const isErpAddition = (
+  { stop, invoices, stored }: Pairing,
+  copyOf: Pairings['copyOf'],
+): boolean =>
+  kindOf(stop.origin) === 'erp' && (!stored || (invoices.length > 0 && !invoices.some(copyOf)));
+
 /** Whether listing the stop for this destination asks for no move. */
 export const isBoundFor = (stored: StoredStop, destination: Destination): boolean => {
   const { id, isNamed } = destination;
@@ -67,6 +74,15 @@ const isSameVisit = (stored: StoredStop, stop: IncomingStop): boolean =>
       (!stop.reference || (known.reference ?? stop.reference) === stop.reference),
   );
 
+/** An ERP's orders for one place stay apart if they differ in these, in one request or in several. */
+const isAnotherErpOrder = ({ said }: StoredStop, stop: IncomingStop): boolean => {
+  if (kindOf(stop.origin) !== 'erp') return false;
+  const given = valuesOfStop(stop);
+  return (['instructions', 'window'] as const).some(
+    field => given[field] && said.values[field] && given[field] !== said.values[field],
+  );
+};
+
 /** Whether a further invoice for this destination may be put on the stop. */
 const canTakeMore = (stored: StoredStop, { id, isNamed }: Destination): boolean =>
   isChangeable(stored) &&
@@ -79,6 +95,7 @@ export const pairStops = (destinations: readonly Destination[], index: PlanIndex
   /** The incoming stop that lists each stored invoice. */
   const listedBy = new Map<InvoiceToWrite, IncomingStop>();
   const paired = new Set<StoredStop>();
+  const copyOf: Pairings['copyOf'] = invoice => copies.get(invoice);
 
   const findCopies = ({ incoming, id, isNamed }: Destination): void => {
     for (const stop of incoming.deliveries) {
@@ -125,7 +142,12 @@ export const pairStops = (destinations: readonly Destination[], index: PlanIndex
       );
       const alike = free.filter(stored => isSameVisit(stored, stop));
       if (stop.invoices.length > 0)
-        return alike.find(stored => stored.tripId === id && canTakeMore(stored, destination));
+        return alike.find(
+          stored =>
+            stored.tripId === id &&
+            canTakeMore(stored, destination) &&
+            !isAnotherErpOrder(stored, stop),
+        );
       // Only its reference tells a stop without invoices whose address has changed.
       return (
         alike.find(stored => stored.tripId === id) ??
@@ -155,7 +177,9 @@ export const pairStops = (destinations: readonly Destination[], index: PlanIndex
     const wasListed = createListedTest(destination);
     const listed = index.stopsEverOn(destination.id).filter(wasListed);
     const isListedAgain =
-      pairings.some(({ stored }) => stored && wasListed(stored)) ||
+      pairings.some(
+        pairing => pairing.stored && wasListed(pairing.stored) && !isErpAddition(pairing, copyOf),
+      ) ||
       (pairings.length === listed.length && kindOf(destination.incoming.origin) !== 'erp');
     if (!destination.isWholeTrip || !isListedAgain) return;
 
@@ -195,7 +219,8 @@ export const pairStops = (destinations: readonly Destination[], index: PlanIndex
       const parts: Pairing[] = unmoved.map(stored => ({
         stop,
         stored,
-        invoices: invoicesAt(stored),
+        // A filtered list keeps room for 17, and most stops have one invoice.
+        invoices: invoicesAt(stored).slice(),
       }));
       const others = parts.length > 0 ? invoicesAt(undefined) : stop.invoices;
       if (parts.length > 0 && others.length === 0) return parts;
@@ -216,7 +241,7 @@ export const pairStops = (destinations: readonly Destination[], index: PlanIndex
   destinations.forEach(findCopies);
   return {
     byDestination: destinations.map(pairDestination),
-    copyOf: invoice => copies.get(invoice),
+    copyOf,
     isListed: stored => ('said' in stored ? paired.has(stored) : listedBy.has(stored)),
   };
 };

@@ -14,6 +14,7 @@ import { dayOf } from './group-rows';
 import type { IncomingTrip } from './intake.interface';
 import { assumeSaid } from './merge/first-release';
 import { lookupKeyOf, type SaidStop, type SaidTrip } from './merge/said';
+import { createTextSharer } from './share-texts';
 import type { StoredPlan, StoredStop, StoredTrip } from './stored-plan.interface';
 
 type StopRow = RevisionRow &
@@ -102,7 +103,9 @@ const loadStops = async (db: Database, companyId: string, ids: string[]): Promis
     idsOf(({ status }) => status === 'refused' || status === 'partial'),
   );
 
+  const shareTexts = createTextSharer();
   return rows.map(row => {
+    shareTexts(row);
     const { deliveryId: id, invoices, editedAt, digests } = row;
     const fields = fieldsOf(row);
     return {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { commitImport } from '@haulnote/contract/imports/import.route';
 import { editStop } from '@haulnote/contract/planning/stop.route';
-import { getTrip } from '@haulnote/contract/trips/trip.route';
+import { getTrip, listTrips } from '@haulnote/contract/trips/trip.route';
 import { expect, test } from 'vitest';
 import { editOf } from '../../../../../test/support/edits';
 import { csvOf, importForm, rowOf, xmlOf } from '../../../../../test/support/import-files';
@@ -233,4 +233,19 @@ test('a person’s correction stays on a stop of which release 1.0.0 kept only a
   expect(await importOverDigest({})).toMatchObject({ kept: 1, changes: [] });
   await importOverDigest({ Value: 8 });
   expect(await trips()).toMatchObject([{ deliveries: [FIXED] }]);
+});
+
+test('a trip that a correction empties is offered to nobody, until the old file fills it again', async () => {
+  const { driver, importRows, trips } = await createImporter(server);
+  const offered = async () => (await driver.call(listTrips)).map(({ code }) => code);
+  await importRows(rowOf(1), rowOf(2));
+  await importRows(rowOf(1, { Trip: 'R-2' }), rowOf(2, { Trip: 'R-2', Value: 7 }));
+  expect(await offered()).toEqual(['R-2']);
+  await importRows(rowOf(1, { Trip: 'R-2' }), rowOf(2, { Trip: 'R-2', Value: 8 }));
+
+  await Promise.all([importRows(rowOf(1), rowOf(2)), importRows(rowOf(1), rowOf(2))]);
+  expect(await offered()).toEqual(['R-1']);
+  const after = await trips();
+  expect(after.map(numbersOf)).toEqual([['1001', '1002'], []]);
+  expect(after[0].deliveries[1].invoices[0].totalValue).toBe('1250.50');
 });

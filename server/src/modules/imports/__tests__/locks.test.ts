@@ -2,9 +2,11 @@ import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
 import { sendErpDeliveries } from '@haulnote/contract/erp/erp.route';
 import { commitImport } from '@haulnote/contract/imports/import.route';
 import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
+import { editStop } from '@haulnote/contract/planning/stop.route';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createApiClient } from '../../../../../dev/api-client';
+import { editOf } from '../../../../../test/support/edits';
 import { csvOf, importForm, rowOf } from '../../../../../test/support/import-files';
 import { createImporter } from '../../../../../test/support/importer';
 import { plannedStop } from '../../../../../test/support/records';
@@ -20,11 +22,13 @@ const connectErp = async ({ admin }) => {
 };
 
 /** Corrects a running trip's second stop and adds a trip, whose new customer is held up while `meanwhile` runs. */
-const importSlowly = async (carrier, meanwhile) => {
+const importSlowly = async (carrier, meanwhile, moreRows = []) => {
   await carrier.importRows(rowOf(1), rowOf(2));
   const [trip] = await carrier.trips();
   await carrier.driver.start(trip);
-  const files = [csvOf([rowOf(1), rowOf(2, { Quantity: 4 }), rowOf(3, { Trip: 'R-2' })])];
+  const files = [
+    csvOf([rowOf(1), rowOf(2, { Quantity: 4 }), rowOf(3, { Trip: 'R-2' }), ...moreRows]),
+  ];
 
   let importing;
   await db.transaction().execute(async holder => {
@@ -63,4 +67,22 @@ test('an import saves nothing if a stop that it corrects is delivered while it r
   expect(await carrier.trips()).toMatchObject([
     { deliveries: [{}, { status: 'delivered', invoices: [{ items: [{ quantity: '10' }] }] }] },
   ]);
+});
+
+test('an edit that adds the same new customer as a running import gives way, and works afterwards', async () => {
+  const carrier = await createImporter(server);
+  // Its tax id sorts before that of the customer who is held up.
+  const customer = { name: 'Banco', taxId: '00000000000191', phone: '', email: null };
+  let edit;
+  const { body } = await importSlowly(
+    carrier,
+    async ([first]) => {
+      edit = () => carrier.admin.attempt(editStop, editOf(first, { customer }));
+      expect((await edit()).body.code).toBe('changed_meanwhile');
+    },
+    [rowOf(4, { Trip: 'R-2', Customer: customer.name, 'Tax id': customer.taxId })],
+  );
+  expect(body).toMatchObject({ added: 2, updated: 1 });
+  await edit();
+  expect((await carrier.trips())[0].deliveries[0].customer.name).toBe('Banco');
 });

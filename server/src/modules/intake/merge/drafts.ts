@@ -19,8 +19,9 @@ export interface Drafts {
 }
 
 export const newDraftOf = (stored: StoredStop): StopDraft => {
-  const { fields, invoices, said } = stored;
-  return { stored, fields, invoices, said: { ...said }, isEdited: false };
+  const { kind, day, lookupKey, tripId, values, invoices } = stored.said;
+  const said = { kind, day, lookupKey, tripId, values, invoices };
+  return { stored, fields: stored.fields, invoices: stored.invoices, said, isEdited: false };
 };
 
 /** From here on, the invoice counts as a person's. */

@@ -2,7 +2,7 @@ import type { InvoiceToWrite } from '../../stops';
 import type { IncomingInvoice } from '../intake.interface';
 import type { Propose } from './change-log';
 import { mergeFields, mergeValue } from './merge-values';
-import { kindOf, type SaidInvoice } from './said';
+import { isSameJson, kindOf, type SaidInvoice } from './said';
 import {
   amountOf,
   invoiceOfValues,
@@ -46,7 +46,10 @@ const mergeItems = (
     if (item) items.push(item);
     if (merged.said !== undefined) saidNow.push([key, merged.said]);
   }
-  return { items: isChanged ? items : stored.items, said: saidNow };
+  return {
+    items: isChanged ? items : stored.items,
+    said: isSameJson(saidNow, said.items) ? said.items : saidNow,
+  };
 };
 
 export const mergeInvoice = (
@@ -74,7 +77,8 @@ export const mergeInvoice = (
   });
   const { items, said: saidItems } = mergeItems(versions, propose);
   return {
-    invoice: { ...invoiceOfValues(merged.result), id: stored.id, isPart: stored.isPart, items },
+    // A spread would give each invoice a hidden class of its own, several times its size.
+    invoice: Object.assign(invoiceOfValues(merged.result), { id: stored.id, isPart: stored.isPart, items }),
     said: { kind: kindOf(origin), values: merged.said, items: saidItems },
   };
 };

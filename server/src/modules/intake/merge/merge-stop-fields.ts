@@ -4,7 +4,7 @@ import type { IncomingStop } from '../intake.interface';
 import type { StoredStop } from '../stored-plan.interface';
 import type { Propose } from './change-log';
 import { mergeFields, type FieldRules, type Merged, type Versions } from './merge-values';
-import type { SaidStop } from './said';
+import { isSameJson, type SaidStop } from './said';
 import { pinValueOf, valuesOfStop, type StopField, type StopValues } from './values';
 
 const OWN_FIELDS = [
@@ -25,6 +25,9 @@ type Rules = FieldRules<StopField>;
 
 const pick = (values: StopValues, fields: readonly StopField[]): StopValues =>
   Object.fromEntries(fields.map(field => [field, values[field]]));
+
+const withoutBlanks = (values: StopValues): StopValues =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value));
 
 /** The old pin would send the driver to the old address, yet a person's is replaced only if they agree. */
 const pinAtNewAddress = (
@@ -79,16 +82,18 @@ interface StopToMerge {
   said: SaidStop;
   /** The pin on record at the incoming address, where it counts before the source's. */
   knownPin: KnownPin | undefined;
+  /** The source only adds goods to the stop, so what it leaves blank stands as it said before. */
+  onlyAdds: boolean;
 }
 
 export const mergeStopFields = (
-  { stop, stored, said, knownPin }: StopToMerge,
+  { stop, stored, said, knownPin, onlyAdds }: StopToMerge,
   propose: Propose,
 ): Merged<StopValues> => {
   const versions = {
     said: said.values,
     stored: valuesOfStop(stored.fields),
-    given: valuesOfStop(stop),
+    given: onlyAdds ? { ...said.values, ...withoutBlanks(valuesOfStop(stop)) } : valuesOfStop(stop),
   };
   const first = stored.firstFields ? valuesOfStop(stored.firstFields) : versions.stored;
   const rules: Rules = {
@@ -99,5 +104,10 @@ export const mergeStopFields = (
   };
   const own = mergeFields(OWN_FIELDS, versions, rules);
   const place = mergePlace(versions, own, knownPin, rules);
-  return { result: { ...own.result, ...place.result }, said: { ...own.said, ...place.said } };
+  const saidNow = Object.assign(own.said, place.said);
+  return {
+    result: Object.assign(own.result, place.result),
+    // One copy where they agree, since a large import holds this for every stop.
+    said: isSameJson(saidNow, said.values) ? said.values : saidNow,
+  };
 };

@@ -43,7 +43,7 @@ const proposeFor = (
 
 /** The vehicle, the driver and the start follow the source until the trip starts. */
 export const mergeHeading = (
-  destination: Destination,
+  destination: Destination & Pick<TripMatch, 'onlyAdds'>,
   log: ChangeLog,
   findings: Findings,
 ): Pick<TripMatch, 'changedHeading' | 'saidHeading'> => {
@@ -66,6 +66,7 @@ export const mergeHeading = (
       field === 'driverId' &&
       saidHeading.driverId &&
       !incoming.driver &&
+      !destination.onlyAdds &&
       canSay(incoming.origin, column);
     if (!given[field] && !isDriverTakenOff) continue;
     const versions = { said: saidHeading[field], stored: current[field], given: given[field] };

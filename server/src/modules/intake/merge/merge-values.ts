@@ -70,7 +70,10 @@ export const mergeFields = <Field extends ImportField>(
   };
 
   const merged: Merged<Values<Field>> = { result: {}, said: {} };
-  for (const field of fields)
-    ({ result: merged.result[field], said: merged.said[field] } = mergeField(field));
+  for (const field of fields) {
+    const value = mergeField(field);
+    if (value.result !== undefined) merged.result[field] = value.result;
+    if (value.said !== undefined) merged.said[field] = value.said;
+  }
   return merged;
 };

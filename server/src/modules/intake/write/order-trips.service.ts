@@ -45,7 +45,9 @@ export const orderTrips = async (
   { orders, joinedIds }: { orders: Map<TripMatch, string[]>; joinedIds: Set<string> },
 ): Promise<void> => {
   const wholeTrips = new Map(
-    [...orders.keys()].filter(trip => trip.isWholeTrip).map(trip => [trip.id, trip]),
+    [...orders.keys()]
+      .filter(trip => trip.isWholeTrip && !trip.onlyAdds)
+      .map(trip => [trip.id, trip]),
   );
   const stopsByTrip = groupBy(await loadSequences(tx, tripIds), ({ tripId }) => tripId);
 

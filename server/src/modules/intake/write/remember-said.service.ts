@@ -17,7 +17,7 @@ const saidOfAddition = ({ match: { stop, arriving = [] }, trip }: Addition): Sai
 const saidOfTrip = (trip: TripMatch, listedIds: readonly string[]): SaidTrip => {
   const ids = new Set([...trip.undecidedStopIds, ...listedIds]);
   // While the order is in question, the old one stays on record, so that it is asked about again.
-  const earlier = trip.order === 'open' ? (trip.stored?.said?.stopIds ?? []) : [];
+  const earlier = trip.order === 'open' || trip.onlyAdds ? (trip.stored?.said?.stopIds ?? []) : [];
   return {
     values: trip.saidHeading,
     stopIds: [...new Set([...earlier.filter(id => ids.has(id)), ...ids])],

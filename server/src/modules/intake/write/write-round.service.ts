@@ -36,7 +36,7 @@ interface Writing {
   onAdded(count: number): void;
 }
 
-const EDITS_AT_A_TIME = 2000;
+const EDITS_AT_A_TIME = 500;
 
 export const destinationOf = ({ move }: StopDraft): Destination | undefined =>
   move === 'dropped' ? undefined : move;
