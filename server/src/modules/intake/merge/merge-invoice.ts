@@ -78,7 +78,11 @@ export const mergeInvoice = (
   const { items, said: saidItems } = mergeItems(versions, propose);
   return {
     // A spread would give each invoice a hidden class of its own, several times its size.
-    invoice: Object.assign(invoiceOfValues(merged.result), { id: stored.id, isPart: stored.isPart, items }),
+    invoice: Object.assign(invoiceOfValues(merged.result), {
+      id: stored.id,
+      isPart: stored.isPart,
+      items,
+    }),
     said: { kind: kindOf(origin), values: merged.said, items: saidItems },
   };
 };
