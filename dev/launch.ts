@@ -1,6 +1,6 @@
 import { createServer, type InlineConfig } from 'vite';
 import { runCommand, SetupError } from '../server/src/core/setup-error';
-import { hasGateway } from '../server/src/modules/acceptance/gateway/gateway.service';
+import { hasGateway } from '../server/src/modules/messaging/gateway/gateway.service';
 import { startServer } from '../server/src/server';
 import accounts from './accounts.json';
 import { createDatabaseIfMissing, devDatabaseUrl } from './database';

@@ -1,6 +1,6 @@
 // The modules that each module may import, through their index.ts. The linter refuses a cycle.
 export default {
-  acceptance: ['company', 'deviations', 'stops'],
+  acceptance: ['company', 'deviations', 'messaging', 'stops'],
   accounts: ['auth', 'company', 'vehicles'],
   'address-book': [],
   arrivals: ['stops', 'trips'],
@@ -14,7 +14,7 @@ export default {
   customers: ['address-book', 'company', 'search', 'stops', 'trips'],
   deviations: ['company', 'stops'],
   'driver-records': ['deviations', 'trips'],
-  'driver-trips': ['closing', 'driver-records', 'stops', 'trips'],
+  'driver-trips': ['closing', 'driver-records', 'stops', 'tracking', 'trips'],
   erp: [
     'address-book',
     'arrivals',
@@ -37,6 +37,7 @@ export default {
   locations: ['trips'],
   maps: [],
   media: [],
+  messaging: [],
   notes: ['arrivals', 'driver-records', 'journey', 'media', 'stops', 'trips'],
   openapi: [],
   planner: ['address-book', 'company', 'planning', 'stops', 'trips'],
@@ -51,6 +52,7 @@ export default {
   site: [],
   stops: ['address-book'],
   timesheets: ['company', 'exports', 'journey'],
+  tracking: ['arrivals', 'company', 'messaging', 'stops'],
   trips: ['stops'],
   vehicles: ['company', 'trips'],
 };

@@ -11,5 +11,5 @@ export default {
   profile: ['catalog', 'sync'],
   sync: ['catalog'],
   timesheets: ['catalog', 'journey'],
-  trips: ['catalog', 'problems', 'closing', 'sync'],
+  trips: ['catalog', 'location', 'problems', 'closing', 'sync'],
 };

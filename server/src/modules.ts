@@ -38,6 +38,7 @@ import { shippersModule } from './modules/shippers/shippers.module';
 import { siteModule } from './modules/site/site.module';
 import { tasksModule } from './modules/tasks/tasks.module';
 import { timesheetsModule } from './modules/timesheets/timesheets.module';
+import { trackingModule } from './modules/tracking/tracking.module';
 import { vehiclesModule } from './modules/vehicles/vehicles.module';
 
 export const MODULES: readonly ServerModule[] = [
@@ -80,5 +81,6 @@ export const MODULES: readonly ServerModule[] = [
   siteModule,
   tasksModule,
   timesheetsModule,
+  trackingModule,
   vehiclesModule,
 ];

@@ -21,8 +21,8 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-// Two connections listen for ever; the rest carry notifications and claim jobs.
-const BACKGROUND_POOL_SIZE = 5;
+// Three connections listen for ever; the rest carry notifications and claim jobs.
+const BACKGROUND_POOL_SIZE = 6;
 
 // At shutdown, a request whose task has not finished by then is told to try again.
 const TASK_GRACE_MS = 10_000;

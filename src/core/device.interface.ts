@@ -81,6 +81,12 @@ export interface Fix extends Point {
 export interface Locator {
   /** May reject, hang past its timeout or give an old fix. */
   locate(options: { timeoutMs: number; maxAgeMs: number }): Promise<Fix>;
+  /**
+   * Gives fixes, also behind other apps, until it is stopped or the app ends. It must begin on screen
+   * and with permission. Android shows `notice` meanwhile, and iOS its own indicator.
+   */
+  startTracking(notice: { title: string; text: string }, onFix: (fix: Fix) => void): Promise<void>;
+  stopTracking(): Promise<void>;
 }
 
 export type PermissionName = 'camera' | 'location' | 'notifications';

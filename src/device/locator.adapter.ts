@@ -1,37 +1,76 @@
-import BackgroundGeolocation from 'react-native-background-geolocation';
-import type { Locator } from '../core/device.interface';
+import BackgroundGeolocation, {
+  type Location,
+  type Subscription,
+} from 'react-native-background-geolocation';
+import { ignore } from '../core/async.util';
+import type { Fix, Locator } from '../core/device.interface';
 
 const GOOD_ENOUGH_METRES = 100;
+const ANDROID_FIX_EVERY_MS = 30_000;
 
 let readiness: Promise<unknown> | null = null;
+let fixes: Subscription | null = null;
 
-// Tracking is never started and no address is set: the library only answers when asked.
+// No address is set and nothing is stored: the library only hands over fixes.
 export const whenReady = (): Promise<unknown> =>
   (readiness ??= BackgroundGeolocation.ready({
     geolocation: {
       locationAuthorizationRequest: 'WhenInUse',
       disableLocationAuthorizationAlert: true,
+      // A truck in a queue must not fall silent.
+      distanceFilter: 0,
+      allowIdenticalLocations: true,
+      locationUpdateInterval: ANDROID_FIX_EVERY_MS,
+      pausesLocationUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
     },
-    activity: { disableMotionActivityUpdates: true },
-    persistence: { disableProviderChangeRecord: true },
-  }).catch(error => {
-    readiness = null;
-    throw error;
-  }));
+    // With permission for use only, tracking that paused at a stop could not resume by itself.
+    activity: { disableMotionActivityUpdates: true, disableStopDetection: true },
+    app: { stopOnTerminate: true, startOnBoot: false },
+    persistence: {
+      disableProviderChangeRecord: true,
+      persistMode: BackgroundGeolocation.PersistMode.None,
+    },
+  })
+    // After a crash the library resumes what it was doing, though the trip may be over.
+    .then(({ enabled }) => (enabled ? BackgroundGeolocation.stop() : undefined))
+    .catch(error => {
+      readiness = null;
+      throw error;
+    }));
+
+const toFix = ({ coords, timestamp }: Location): Fix => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  timestamp: new Date(timestamp).getTime(),
+});
 
 export const locator: Locator = {
   locate: async ({ timeoutMs, maxAgeMs }) => {
     await whenReady();
-    const { coords, timestamp } = await BackgroundGeolocation.getCurrentPosition({
-      timeout: Math.ceil(timeoutMs / 1000),
-      maximumAge: maxAgeMs,
-      desiredAccuracy: GOOD_ENOUGH_METRES,
-      persist: false,
+    return toFix(
+      await BackgroundGeolocation.getCurrentPosition({
+        timeout: Math.ceil(timeoutMs / 1000),
+        maximumAge: maxAgeMs,
+        desiredAccuracy: GOOD_ENOUGH_METRES,
+        persist: false,
+      }),
+    );
+  },
+  startTracking: async (notice, onFix) => {
+    await whenReady();
+    await BackgroundGeolocation.setConfig({
+      app: { notification: { ...notice, channelName: notice.title } },
     });
-    return {
-      lat: coords.latitude,
-      lng: coords.longitude,
-      timestamp: new Date(timestamp).getTime(),
-    };
+    fixes?.remove();
+    fixes = BackgroundGeolocation.onLocation(location => onFix(toFix(location)), ignore);
+    await BackgroundGeolocation.start();
+    await BackgroundGeolocation.changePace(true);
+  },
+  stopTracking: async () => {
+    fixes?.remove();
+    fixes = null;
+    await whenReady();
+    await BackgroundGeolocation.stop();
   },
 };

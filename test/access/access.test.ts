@@ -79,6 +79,7 @@ test('only these routes are open to anyone', () => {
     'GET /map/manifest',
     'GET /map/tiles/:z/:x/:y.png',
     'GET /openapi.json',
+    'GET /t/:token',
     'POST /a/:token',
     'POST /auth/login',
     'POST /auth/logout',
@@ -116,10 +117,11 @@ test.each(named(ROUTES.filter(({ access }) => access !== 'public')))(
 );
 
 test('a socket needs an account’s session, from the Tower’s own pages', async () => {
-  const { erp, admin } = victim.callers;
+  const { erp, tracker, admin } = victim.callers;
   for (const caller of [
     {},
     { token: erp.headers.authorization.split(' ')[1] },
+    { token: tracker.headers.authorization.split(' ')[1] },
     { headers: { ...admin.headers, origin: 'https://elsewhere.example' } },
   ]) {
     await expect(connectSocket(server.url, caller)).rejects.toThrow('unauthorized');

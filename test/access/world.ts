@@ -54,6 +54,9 @@ export const createWorld = async (server, word) => {
   const [key, spareKey] = await Promise.all(
     [1, 2].map(number => post(admin, '/tower/api/company-keys', { body: { name: word + number } })),
   );
+  const trackerKey = await post(admin, '/tower/api/company-keys', {
+    body: { name: word, role: 'tracker' },
+  });
   const task = await server.services.db
     .insertInto('backgroundTasks')
     .values({ companyId: carrier.companyId, name: word, access: 'operator', input: '{}' })
@@ -72,6 +75,7 @@ export const createWorld = async (server, word) => {
       driver,
       admin,
       operator: await carrier.addStaff('operator'),
+      tracker: createApiClient(server.url, { authorization: `Bearer ${trackerKey.secret}` }),
       erp: createApiClient(server.url, { authorization: `Bearer ${key.secret}` }),
     },
     ids: {
@@ -106,4 +110,5 @@ export const ADMITTED = {
   admin: ['admin'],
   member: ['driver', 'admin', 'operator'],
   erp: ['erp'],
+  tracker: ['tracker'],
 };

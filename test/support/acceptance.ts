@@ -12,3 +12,9 @@ export const expireLinks = async ({ services: { pool } }, { companyId }) => {
     [companyId],
   );
 };
+
+export const LONG_CARRIER_NAME =
+  'São João Transportes Rodoviários, Logística Integrada e Armazéns Gerais do Médio Paraíba Ltda.';
+
+/** At most 160 characters of GSM's basic alphabet, from that carrier, with a whole link. */
+export const ONE_SEGMENT = /^(?=[ -Z_a-zé]{1,160}$)Sao Joao Transportes .*: .* http\S+\/[\w-]{22}$/;

@@ -106,7 +106,11 @@ export const createFakeDevice = (serverUrl: string, disk = createDisk()) => {
       choosePhotos: pickPhoto,
       chooseDocuments: async () => [],
     },
-    locator: { locate: async () => ({ lat: -22.913, lng: -42.813, timestamp: Date.now() }) },
+    locator: {
+      locate: async () => ({ lat: -22.913, lng: -42.813, timestamp: Date.now() }),
+      startTracking: async () => {},
+      stopTracking: async () => {},
+    },
     permissions: {
       check: async name => system.permissions[name],
       request: async name => system.permissions[name],

@@ -21,6 +21,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'companies.category_limits': contract('expenses/expense.schema', 'CategoryLimits'),
   'companies.driving_rules': contract('auth/auth.schema', "Company['drivingRules']"),
   'companies.language': contract('core/language', 'Language'),
+  'company_keys.role': contract('erp/company-key.route', 'KeyRole'),
   'company_paces.pace': contract('arrivals/pace.rule', 'Pace'),
   'deliveries.return_reason': contract('deliveries/delivery.schema', 'ReturnReason'),
   'deliveries.sources': 'Record<string, string>',
@@ -78,5 +79,6 @@ export const COLUMN_TYPES: Record<string, string> = {
   'stop_taps.type': contract('arrivals/arrival.schema', 'StopTapType'),
   'trip_corrections.kind': contract('corrections/correction.schema', "TripCorrection['kind']"),
   'trip_corrections.step': contract('corrections/correction.schema', 'TripStep'),
+  'tracking_messages.state': contract('tracking/tracking.route', 'TrackingMessageState'),
   'trips.status': contract('trips/trip.schema', 'TripStatus'),
 };

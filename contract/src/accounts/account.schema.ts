@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { STAFF_ROLES } from '../auth/auth.schema';
 import { searchEntries } from '../core/search.schema';
-import { Email, Id, NullableString, orNull, requiredText } from '../core/value.schema';
+import { Email, Id, NullableString, orNull, requiredText, text } from '../core/value.schema';
 
 /** What a driver's phone last said about the work that it still holds. */
 export const SyncReport = v.object({
@@ -23,6 +23,7 @@ const fieldEntries = { name: requiredText(), email: Email };
 export const CompanyDriver = v.object({
   ...recordEntries,
   licenceNumber: v.string(),
+  mobile: v.string(),
   defaultVehicleId: NullableString,
   vehiclePlate: NullableString,
   openTripCount: v.number(),
@@ -33,6 +34,8 @@ export type CompanyDriver = v.InferOutput<typeof CompanyDriver>;
 export const DriverFields = v.object({
   ...fieldEntries,
   licenceNumber: requiredText(),
+  /** As typed. Empty for none. */
+  mobile: v.optional(text()),
   defaultVehicleId: orNull(Id),
 });
 export type DriverFields = v.InferOutput<typeof DriverFields>;

@@ -51,6 +51,10 @@ export const Company = v.object({
   requiresStubs: v.optional(v.boolean()),
   /** A note with every invoice's signed stub needs no signature on the screen. */
   stubIsSignature: v.optional(v.boolean()),
+  /** During a trip, phones report their position from behind other apps too. */
+  tracksTrips: v.optional(v.boolean()),
+  /** Receivers get a tracking link by SMS when their trip starts. */
+  sendsTrackingLinks: v.optional(v.boolean()),
 });
 export type Company = v.InferOutput<typeof Company>;
 

@@ -24,6 +24,8 @@ export const CompanyFields = v.object({
   drivingRules: v.picklist(DRIVING_RULES),
   requiresStubs: v.optional(v.boolean()),
   stubIsSignature: v.optional(v.boolean()),
+  tracksTrips: v.optional(v.boolean()),
+  sendsTrackingLinks: v.optional(v.boolean()),
 });
 export type CompanyFields = v.InferOutput<typeof CompanyFields>;
 

@@ -2,9 +2,9 @@ import type * as v from 'valibot';
 
 /**
  * Who may call a route. `operator` admits administrators too, `member` is anyone signed in
- * to the company, and `erp` is a company key.
+ * to the company, and `erp` and `tracker` are the two roles of a company key.
  */
-export type Access = 'public' | 'driver' | 'operator' | 'admin' | 'member' | 'erp';
+export type Access = 'public' | 'driver' | 'operator' | 'admin' | 'member' | 'erp' | 'tracker';
 
 /** One HTTP route. The server, both clients and the OpenAPI document all read this. */
 export interface Route {

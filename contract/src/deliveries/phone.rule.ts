@@ -3,6 +3,7 @@ import {
   type CountryCode,
   type PhoneNumber,
 } from 'libphonenumber-js/min';
+import { parsePhoneNumberFromString as parseMobile } from 'libphonenumber-js/mobile';
 
 const readPhone = (typed: string, country: string): PhoneNumber | undefined => {
   const phone = parsePhoneNumberFromString(typed.trim(), {
@@ -12,9 +13,20 @@ const readPhone = (typed: string, country: string): PhoneNumber | undefined => {
   return phone?.isValid() ? phone : undefined;
 };
 
-/** A number as typed, nationally or not, in E.164. Null when it is not a real number. */
-export const toE164 = (typed: string, country: string): string | null =>
-  readPhone(typed, country)?.number ?? null;
+// The library still admits the 10 digits of Brazil's former radio phones, which a mobile that lacks its 9 resembles.
+const BRAZILIAN_MOBILE_DIGITS = 11;
+
+/** A number as typed, nationally or not, in E.164. Null unless it could be a mobile's. */
+export const toMobileNumber = (typed: string, country?: string): string | null => {
+  const phone = parseMobile(typed.trim(), {
+    defaultCountry: country as CountryCode,
+    extract: false,
+  });
+  if (phone?.country === 'BR' && phone.nationalNumber.length !== BRAZILIAN_MOBILE_DIGITS)
+    return null;
+  const type = phone?.getType();
+  return phone && (type === 'MOBILE' || type === 'FIXED_LINE_OR_MOBILE') ? phone.number : null;
+};
 
 export interface FoundPhone {
   /** The part of the text that holds it. */
@@ -78,3 +90,9 @@ export const findPhones = (text: string, country: string): FoundPhone[] => {
   }
   return found;
 };
+
+/** The first number in a contact that could take an SMS, in E.164. */
+export const findMobileNumber = (text: string, country: string): string | null =>
+  findPhones(text, country)
+    .map(({ phone }) => phone && toMobileNumber(phone.number))
+    .find(Boolean) ?? null;

@@ -20,6 +20,8 @@ export const DEVIATION_KINDS = [
   'silence',
   'no_location',
   'acceptance_declined',
+  'acceptance_failed',
+  'acceptance_expired',
   'wrong_clock',
   'after_cancellation',
   'after_reassignment',

@@ -26,6 +26,8 @@ const HANDLING: Record<DeviationKind, Handling> = {
   driving_breach: { severity: 'high', needsComment: true },
   refused: { severity: 'high', needsComment: true },
   acceptance_declined: { severity: 'high', needsComment: true },
+  acceptance_failed: { severity: 'normal', needsComment: true },
+  acceptance_expired: { severity: 'normal', needsComment: true },
 
   partial: { severity: 'normal', needsComment: true },
   expense_over_limit: { severity: 'normal', needsComment: true },

@@ -5,9 +5,14 @@ import { Done, IdParams, NullableString, requiredText } from '../core/value.sche
 
 export const COMPANY_KEY_PREFIX = 'haulnote_key_';
 
+/** A tracker's key can only post positions, so it is safe to give to a tracking provider. */
+export const KEY_ROLES = ['erp', 'tracker'] as const;
+export type KeyRole = (typeof KEY_ROLES)[number];
+
 export const CompanyKey = v.object({
   id: v.string(),
   name: v.string(),
+  role: v.picklist(KEY_ROLES),
   /** The key's last characters, by which people tell it from the others. */
   ending: v.string(),
   createdAt: v.string(),
@@ -32,7 +37,7 @@ export const createCompanyKey = defineRoute({
   path,
   summary: 'Make an ERP key. Only this reply holds its secret',
   access: 'admin',
-  body: v.object({ name: requiredText() }),
+  body: v.object({ name: requiredText(), role: v.optional(v.picklist(KEY_ROLES), 'erp') }),
   reply: v.object({ ...CompanyKey.entries, secret: v.string() }),
 });
 

@@ -6,13 +6,19 @@ import { requiredText, text } from '../core/value.schema';
 /** `abc-1234` and `ABC 1234` are one plate. */
 export const normalPlate = (typed: string): string => typed.replace(/[\s.·–-]/g, '').toUpperCase();
 
-export const CompanyVehicle = v.object({ ...Vehicle.entries, active: v.boolean() });
+export const CompanyVehicle = v.object({
+  ...Vehicle.entries,
+  trackerId: v.string(),
+  active: v.boolean(),
+});
 export type CompanyVehicle = v.InferOutput<typeof CompanyVehicle>;
 
 export const VehicleFields = v.object({
   plate: v.pipe(text(20), v.transform(normalPlate), v.nonEmpty('required')),
   model: requiredText(),
   capacityKg: v.pipe(v.number(), v.minValue(1), v.maxValue(1_000_000)),
+  /** As its tracker names itself. Empty for none. */
+  trackerId: v.optional(text()),
   active: v.optional(v.boolean(), true),
 });
 export type VehicleFields = v.InferOutput<typeof VehicleFields>;

@@ -60,6 +60,7 @@ export const Panel = (): ReactNode => {
       <section>
         <h2>Notifications</h2>
         {state.keepAliveNotice && <p>{state.keepAliveNotice}</p>}
+        {state.trackingNotice && <p>{state.trackingNotice}</p>}
         {state.shown.map(notification => (
           <button key={notification.id} onClick={() => tapNotification(notification)}>
             <b>{notification.title}</b> {notification.body}

@@ -27,6 +27,7 @@ export interface Outputs {
   shown: LocalNotification[];
   scheduled: LocalNotification[];
   keepAliveNotice: string | null;
+  trackingNotice: string | null;
   crashes: string[];
 }
 
@@ -51,6 +52,7 @@ let state: Switches & Outputs = {
   shown: [],
   scheduled: [],
   keepAliveNotice: null,
+  trackingNotice: null,
   crashes: [],
 };
 

@@ -1,5 +1,6 @@
 import { inChosenOrder } from '@haulnote/contract/arrivals/tap.rule';
 import { isLocated, type Point } from '@haulnote/contract/core/place.util';
+import { ignore } from '../../../src/core/async.util';
 import type { Fix, Locator } from '../../../src/core/device.interface';
 import { selectActiveTrip, selectTrip } from '../../../src/modules/catalog';
 import type { Workspace } from '../../../src/session/workspace';
@@ -9,6 +10,7 @@ const IN_TOWN = { lat: -22.9174, lng: -42.8192 };
 const OUT_OF_TOWN = { lat: -22.9121, lng: -42.8523 };
 const KERB_OFFSET_DEGREES = 0.0003;
 const OLD_FIX_MS = 40 * 60_000;
+const TRACKED_FIX_EVERY_MS = 10_000;
 
 /** Beside the stop whose form is open, or else the next one. */
 const besideStop = (workspace: Workspace | null): Point => {
@@ -30,8 +32,10 @@ const askBrowser = (timeout: number): Promise<Fix> =>
     ),
   );
 
-export const createLocator = (currentWorkspace: () => Workspace | null): Locator => ({
-  locate: async ({ timeoutMs }) => {
+export const createLocator = (currentWorkspace: () => Workspace | null): Locator => {
+  let tracking: ReturnType<typeof setInterval> | undefined;
+
+  const locate: Locator['locate'] = async ({ timeoutMs }) => {
     const { position } = controls.get();
     const timestamp = Date.now();
     switch (position) {
@@ -48,5 +52,19 @@ export const createLocator = (currentWorkspace: () => Workspace | null): Locator
       default:
         return { ...position, timestamp };
     }
-  },
-});
+  };
+
+  return {
+    locate,
+    startTracking: async ({ text }, onFix) => {
+      const search = { timeoutMs: TRACKED_FIX_EVERY_MS, maxAgeMs: 0 };
+      clearInterval(tracking);
+      tracking = setInterval(() => locate(search).then(onFix, ignore), TRACKED_FIX_EVERY_MS);
+      controls.set({ trackingNotice: text });
+    },
+    stopTracking: async () => {
+      clearInterval(tracking);
+      controls.set({ trackingNotice: null });
+    },
+  };
+};

@@ -4,7 +4,7 @@ import type pg from 'pg';
 import type { Database } from './database/database';
 import type { Job, Services } from './module';
 
-export const startJobs = (
+const startRunner = (
   services: Services,
   pgPool: pg.Pool,
   jobs: readonly Job[],
@@ -36,13 +36,40 @@ export const startJobs = (
   });
 };
 
-/** Queues a job in the caller's transaction, so that it exists exactly when its cause does. */
+export const startJobs = async (
+  services: Services,
+  pgPool: pg.Pool,
+  jobs: readonly Job[],
+): Promise<{ stop(): Promise<unknown> }> => {
+  const runners = [
+    await startRunner(
+      services,
+      pgPool,
+      jobs.filter(job => !job.usesGateway),
+    ),
+    await startRunner(
+      services,
+      pgPool,
+      jobs.filter(job => job.usesGateway),
+    ),
+  ];
+  return { stop: () => Promise.all(runners.map(runner => runner.stop())) };
+};
+
+/**
+ * Queues a job in the caller's transaction, so that it exists exactly when its cause does. With a
+ * key, it takes the place of the same job that is still waiting under that key.
+ */
 export const queueJob = async <Payload>(
   db: Database,
   job: Job<Payload>,
   payload: Payload,
+  key?: string,
 ): Promise<void> => {
-  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttempts ?? 25}::int)`.execute(
-    db,
-  );
+  await sql`
+    select graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(payload)}::json,
+      max_attempts => ${job.maxAttempts ?? 25}::int, priority => ${job.priority ?? 0}::int,
+      job_key => ${key ? `${job.name}:${key}` : null}::text, job_key_mode => 'preserve_run_at'
+    )`.execute(db);
 };

@@ -51,7 +51,7 @@ export const handle = <R extends Route>(
 
 export interface SocketEvent<S extends GenericSchema = GenericSchema> {
   name: string;
-  access: Exclude<Access, 'public' | 'erp'>;
+  access: Exclude<Access, 'public' | 'erp' | 'tracker'>;
   payload: S;
   handler(
     call: { actor: Actor; socket: Socket; payload: InferOutput<S> },
@@ -65,6 +65,10 @@ export interface Job<Payload = never> {
   /** Runs on this schedule, once however many processes there are. */
   cron?: string;
   maxAttempts?: number;
+  /** It waits on the message gateway, so it runs on workers of its own and can delay no other job. */
+  usesGateway?: boolean;
+  /** Lower goes first. The default is 0. */
+  priority?: number;
   run(services: Services, payload: Payload, attempt: { isLastAttempt: boolean }): Promise<void>;
 }
 

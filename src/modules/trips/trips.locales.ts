@@ -76,6 +76,8 @@ export const tripsText = defineText('trips', {
     tripUnavailable: 'This trip is not on the phone yet',
     tripWithdrawn: 'This trip is no longer assigned to you',
     tripWithdrawnHint: 'Ask the Control Tower if you expected it.',
+    trackedLocationText:
+      'Haulnote marks where you record each delivery, and shows the Control Tower where you are every 2 minutes. Your company has it do so behind other apps and with the screen locked too, but only during a trip.',
   },
   pt: {
     title: 'Viagens',
@@ -152,6 +154,8 @@ export const tripsText = defineText('trips', {
     tripUnavailable: 'Esta viagem ainda não está no celular',
     tripWithdrawn: 'Esta viagem não é mais sua',
     tripWithdrawnHint: 'Fale com a Torre de Controle se você contava com ela.',
+    trackedLocationText:
+      'O Haulnote marca onde você registra cada entrega e mostra à Torre de Controle onde você está a cada 2 minutos. Por opção da sua empresa, isso vale também com outro app aberto ou a tela bloqueada, mas só durante a viagem.',
   },
   es: {
     title: 'Viajes',
@@ -228,5 +232,7 @@ export const tripsText = defineText('trips', {
     tripUnavailable: 'Este viaje aún no está en el teléfono',
     tripWithdrawn: 'Este viaje ya no es tuyo',
     tripWithdrawnHint: 'Consulta a la Torre de Control si contabas con él.',
+    trackedLocationText:
+      'Haulnote marca dónde registras cada entrega y muestra a la Torre de Control dónde estás cada 2 minutos. Por decisión de tu empresa, también lo hace con otra app abierta o la pantalla bloqueada, pero solo durante un viaje.',
   },
 });

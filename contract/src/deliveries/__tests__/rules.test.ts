@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { bareAccessKey, hasRightCheckDigit, isAccessKey } from '../access-key.rule';
 import { inWorkingOrder } from '../delivery.rule';
 import { acceptanceStageOf, checkNote, checkPartialQuantities } from '../note.rule';
-import { toE164 } from '../phone.rule';
+import { toMobileNumber } from '../phone.rule';
 
 const bare = {
   outcome: 'delivered',
@@ -75,8 +75,13 @@ test.each([
   ['021 99876 5432', '+5521998765432'],
   ['+351 912 345 678', '+351912345678'],
   ['5432', null],
+  ['99876-5432', null],
+  ['(21) 99876-543', null],
+  ['(21) 7876-5432', null],
+  ['(21) 2637-0001', null],
+  ['+1 213 373 4253', '+12133734253'],
 ])('“%s” typed in Brazil is %s', (typed, number) => {
-  expect(toE164(typed, 'BR')).toBe(number);
+  expect(toMobileNumber(typed, 'BR')).toBe(number);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import type { Role } from '@haulnote/contract/auth/auth.schema';
-import { COMPANY_KEY_PREFIX } from '@haulnote/contract/erp/company-key.route';
+import { COMPANY_KEY_PREFIX, type KeyRole } from '@haulnote/contract/erp/company-key.route';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { NOW, type Database } from '../database/database';
@@ -10,7 +10,7 @@ import { digest } from './secrets';
 export interface Actor {
   id: string;
   companyId: string;
-  role: Role | 'erp';
+  role: Role | KeyRole;
   name: string;
   sessionId: string;
 }
@@ -34,7 +34,7 @@ const loadCompanyKey = async (db: Database, secret: string): Promise<Actor | und
       update company_keys set last_used_at = now() from found
       where company_keys.id = found.id and coalesce(found.last_used_at < now() - interval '1 minute', true)
     )
-    select id, company_id, 'erp' as role, name, id as session_id from found`.execute(db);
+    select id, company_id, role, name, id as session_id from found`.execute(db);
   return rows[0];
 };
 

@@ -13,6 +13,7 @@ const ROLES: Record<Exclude<Access, 'public'>, readonly Actor['role'][]> = {
   admin: ['admin'],
   member: ['driver', 'operator', 'admin'],
   erp: ['erp'],
+  tracker: ['tracker'],
 };
 
 export const admits = (access: Exclude<Access, 'public'>, actor: Actor): boolean =>

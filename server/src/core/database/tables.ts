@@ -33,6 +33,7 @@ export interface AccountsTable {
   email: string;
   id: Generated<string>;
   licenceNumber: Generated<string>;
+  mobile: Generated<string>;
   name: string;
   passwordHash: string;
   role: import('@haulnote/contract/auth/auth.schema').Role;
@@ -139,10 +140,12 @@ export interface CompaniesTable {
   language: import('@haulnote/contract/core/language').Language;
   name: string;
   requiresStubs: Generated<boolean>;
+  sendsTrackingLinks: Generated<boolean>;
   stubIsSignature: Generated<boolean>;
   stubWasSignatureUntil: string | null;
   taxId: Generated<string>;
   timeZone: string;
+  tracksTrips: Generated<boolean>;
 }
 
 export interface CompanyKeysTable {
@@ -153,6 +156,7 @@ export interface CompanyKeysTable {
   lastUsedAt: string | null;
   name: string;
   revokedAt: string | null;
+  role: Generated<import('@haulnote/contract/erp/company-key.route').KeyRole>;
   secretHash: string;
 }
 
@@ -812,6 +816,21 @@ export interface SyncReportsTable {
   reportedAt: Generated<string>;
 }
 
+export interface TrackingLinksTable {
+  companyId: string;
+  customerId: string;
+  deliveryId: string;
+  expiresAt: string;
+  tokenHash: string;
+}
+
+export interface TrackingMessagesTable {
+  companyId: string;
+  deliveryId: string;
+  sendBy: string;
+  state: Generated<import('@haulnote/contract/tracking/tracking.route').TrackingMessageState>;
+}
+
 export interface TripCorrectionsTable {
   at: string;
   authorId: string;
@@ -901,6 +920,7 @@ export interface VehiclesTable {
   model: string;
   plate: string;
   searchText: Generated<string | null>;
+  trackerId: Generated<string>;
 }
 
 export interface Tables {
@@ -959,6 +979,8 @@ export interface Tables {
   stopSources: StopSourcesTable;
   stopTaps: StopTapsTable;
   syncReports: SyncReportsTable;
+  trackingLinks: TrackingLinksTable;
+  trackingMessages: TrackingMessagesTable;
   tripCorrections: TripCorrectionsTable;
   tripLosses: TripLossesTable;
   tripPositions: TripPositionsTable;

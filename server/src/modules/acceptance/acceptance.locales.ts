@@ -3,7 +3,7 @@ import { defineText } from '@haulnote/presentation/text/translate';
 // `message` keeps to the GSM alphabet: one other letter would more than halve what an SMS holds.
 export const acceptanceText = defineText('acceptance', {
   en: {
-    message: '{{carrier}}: please confirm your delivery within {{hours}} h. {{link}}',
+    message: 'please confirm your delivery within {{hours}} h. {{link}}',
     'open.title': 'Confirm your delivery',
     'open.hint': 'Check what the driver recorded, then give your answer.',
     'accepted.title': 'Delivery accepted',
@@ -16,8 +16,6 @@ export const acceptanceText = defineText('acceptance', {
     'replaced.hint': 'Use the link in the latest message from {{carrier}}.',
     'withdrawn.title': 'No answer is needed',
     'withdrawn.hint': '{{carrier}} has withdrawn this record of the delivery.',
-    'unknown.title': 'This link is not valid',
-    'unknown.hint': 'Check that you opened the whole address in the message.',
     recordedAt: 'Recorded',
     receiver: 'Received by',
     occurrence: 'Occurrence',
@@ -28,7 +26,7 @@ export const acceptanceText = defineText('acceptance', {
     decline: 'Decline',
   },
   pt: {
-    message: '{{carrier}}: confirme sua entrega dentro de {{hours}} h. {{link}}',
+    message: 'confirme sua entrega dentro de {{hours}} h. {{link}}',
     'open.title': 'Confirme sua entrega',
     'open.hint': 'Confira o que o motorista registrou e dê sua resposta.',
     'accepted.title': 'Entrega aceita',
@@ -41,8 +39,6 @@ export const acceptanceText = defineText('acceptance', {
     'replaced.hint': 'Use o link da mensagem mais recente de {{carrier}}.',
     'withdrawn.title': 'Não é preciso responder',
     'withdrawn.hint': '{{carrier}} retirou este registro da entrega.',
-    'unknown.title': 'Este link não é válido',
-    'unknown.hint': 'Confira se você abriu o endereço completo da mensagem.',
     recordedAt: 'Registro',
     receiver: 'Recebido por',
     occurrence: 'Ocorrência',
@@ -53,7 +49,7 @@ export const acceptanceText = defineText('acceptance', {
     decline: 'Recusar',
   },
   es: {
-    message: '{{carrier}}: confirme su entrega en un plazo de {{hours}} h. {{link}}',
+    message: 'confirme su entrega en un plazo de {{hours}} h. {{link}}',
     'open.title': 'Confirme su entrega',
     'open.hint': 'Revise lo que registró el conductor y dé su respuesta.',
     'accepted.title': 'Entrega aceptada',
@@ -66,8 +62,6 @@ export const acceptanceText = defineText('acceptance', {
     'replaced.hint': 'Use el enlace del mensaje más reciente de {{carrier}}.',
     'withdrawn.title': 'No hace falta responder',
     'withdrawn.hint': '{{carrier}} retiró este registro de la entrega.',
-    'unknown.title': 'Este enlace no es válido',
-    'unknown.hint': 'Compruebe que abrió la dirección completa del mensaje.',
     recordedAt: 'Registro',
     receiver: 'Recibido por',
     occurrence: 'Incidencia',

@@ -6,16 +6,16 @@ import {
 import { urlOf } from '@haulnote/contract/core/route';
 import { DONE } from '@haulnote/contract/core/value.schema';
 import { requestAcceptance } from '@haulnote/contract/deliveries/delivery.route';
-import { pickLanguage } from '@haulnote/presentation/text/translate';
 import { errorCodes, type FastifyRequest } from 'fastify';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { writeOnce } from '../../shared/write-once.service';
+import { gatewayOf, hasGateway, sendUnknownLinkPage } from '../messaging';
 import { recordAnswer } from './answer.service';
-import { gatewayOf, hasGateway } from './gateway/gateway.service';
+import { flagExpiredLinksJob } from './expiry.job';
 import { findLink } from './link.query';
 import { sendPage } from './page/page.view';
-import { describeLink, describeUnknownLink } from './page/page.view-model';
+import { describeLink } from './page/page.view-model';
 import { recordOfficeRequest, recordRequest } from './request.service';
 import { rescueLinksJob, sendLinkJob } from './send-link.job';
 
@@ -49,16 +49,14 @@ export const acceptanceModule: ServerModule = {
       await transact(services, actor, tx => recordOfficeRequest(tx, params.id, messaging));
       return DONE;
     }),
-    handle(showAcceptancePage, async ({ params, request, reply }, { db }) => {
+    handle(showAcceptancePage, async ({ params, reply }, { db }) => {
       const link = await findLink(db, params.token);
-      if (link) return sendPage(reply, await describeLink(db, link));
-      const language = pickLanguage(request.headers['accept-language']?.split(/[\s,;]+/) ?? []);
-      return sendPage(reply.status(404), describeUnknownLink(language));
+      return link ? sendPage(reply, await describeLink(db, link)) : sendUnknownLinkPage(reply);
     }),
     handle(answerAcceptance, async ({ params, body, reply }, services) => {
       await recordAnswer(services, params.token, body.answer);
       return reply.redirect(urlOf(showAcceptancePage, { params }), 303);
     }),
   ],
-  jobs: [sendLinkJob, rescueLinksJob],
+  jobs: [sendLinkJob, rescueLinksJob, flagExpiredLinksJob],
 };

@@ -1,7 +1,7 @@
 import type { ReceiverAnswer } from '@haulnote/contract/acceptance/acceptance.route';
 import type { Services } from '../../core/module';
 import { transact } from '../../core/transaction';
-import { raiseDeviation } from '../deviations';
+import { closeUnansweredFlags, flagAcceptance } from './deviation.service';
 import { findLink } from './link.query';
 import { lockNote } from './lock-note.service';
 
@@ -27,16 +27,7 @@ export const recordAnswer = async (
       .execute();
     const acceptedAt = new Date().toISOString();
     await note.change({ acceptanceStatus: answer, acceptanceMessage: 'sent', acceptedAt });
-    if (answer === 'declined') {
-      await raiseDeviation(tx, {
-        kind: 'acceptance_declined',
-        tripId: note.tripId,
-        driverId: note.driverId,
-        deliveryId: note.deliveryId,
-        subject: 'note',
-        subjectId: note.id,
-        occurredAt: acceptedAt,
-      });
-    }
+    await closeUnansweredFlags(tx, note.id);
+    if (answer === 'declined') await flagAcceptance(tx, note, 'declined', acceptedAt);
   });
 };

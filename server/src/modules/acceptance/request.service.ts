@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { lacksLink } from '@haulnote/contract/acceptance/withheld-link.rule';
 import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
 import type { MessageState } from '@haulnote/contract/deliveries/note.schema';
+import { toMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { ApiError, notFound } from '../../core/http/api-error';
 import { queueJob } from '../../core/jobs';
 import type { Transaction } from '../../core/transaction';
 import type { Answer } from '../../shared/write-once.service';
+import { flagAcceptance } from './deviation.service';
 import { lockNote, type LockedNote } from './lock-note.service';
 import { checkMessageLimits } from './message-limit.service';
 import { sendLinkJob } from './send-link.job';
@@ -21,12 +23,19 @@ interface Messaging {
   hasGateway: boolean;
 }
 
+const firstStateOf = (note: LockedNote, phone: string, { hasGateway }: Messaging): MessageState => {
+  if (!note.maySendLink) return 'withheld';
+  if (!hasGateway) return 'unavailable';
+  // A gateway would take a message to a landline, and nobody would get it.
+  return toMobileNumber(phone) ? 'queued' : 'failed';
+};
+
 /** Voids the note's earlier link, and queues a new one if it can go out. */
 const replaceLink = async (
   tx: Transaction,
   note: LockedNote,
   { id, noteId, phone }: AcceptanceRequest,
-  { hasGateway }: Messaging,
+  messaging: Messaging,
 ): Promise<void> => {
   const { db, actor, companyId } = tx;
   await db
@@ -35,16 +44,15 @@ const replaceLink = async (
     .where('noteId', '=', noteId)
     .where('state', '<>', 'replaced')
     .execute();
-  const ifAllowed: MessageState = hasGateway ? 'queued' : 'unavailable';
-  const acceptanceMessage = note.maySendLink ? ifAllowed : 'withheld';
+  const acceptanceMessage = firstStateOf(note, phone, messaging);
   if (acceptanceMessage === 'queued') {
     await checkMessageLimits(tx, noteId, phone);
     await db
       .insertInto('acceptanceRequests')
       .values({ id, companyId, noteId, phone, driverId: actor.id, state: 'waiting' })
       .execute();
-    await queueJob(db, sendLinkJob, { id });
-  }
+    await queueJob(db, sendLinkJob, { id }, id);
+  } else if (acceptanceMessage !== 'withheld') await flagAcceptance(tx, note, 'failed');
   await note.change({
     acceptancePhone: phone,
     acceptanceStatus: 'pending',

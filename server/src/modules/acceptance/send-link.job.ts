@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { showAcceptancePage } from '@haulnote/contract/acceptance/acceptance.route';
 import { urlOf } from '@haulnote/contract/core/route';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
@@ -10,18 +9,20 @@ import { queueJob } from '../../core/jobs';
 import type { Job, Services } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { loadCompany } from '../company';
+import { gatewayOf, inOneSegment, isWorthRetrying, newLinkToken } from '../messaging';
 import { acceptanceText } from './acceptance.locales';
-import { gatewayOf } from './gateway/gateway.service';
-import { SendFailure } from './gateway/sender.interface';
+import { flagAcceptance } from './deviation.service';
 import { lockNote } from './lock-note.service';
 
 const LINK_HOURS = 24;
 
-// 128 bits, in 22 characters, leave an SMS room for the carrier's name.
-const TOKEN_BYTES = 16;
+// A message that has not left by then is given up, so that the driver can get another proof.
+const OVERDUE_BEFORE = sql<string>`now() - interval '5 minutes'`;
 
 // Longer than any try at sending, so a claim this old belongs to a process that died.
 const ABANDONED_BEFORE = sql<string>`now() - interval '2 minutes'`;
+
+const IS_UNCLAIMED = sql<boolean>`(claimed_at is null or claimed_at < ${ABANDONED_BEFORE})`;
 
 interface Claim {
   id: string;
@@ -44,7 +45,7 @@ const sendLink = async (services: Services, claim: Claim): Promise<Sending> => {
   if (!maySendLink) return { acceptanceMessage: 'withheld' };
 
   // The token is born here and leaves only in the message.
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const token = newLinkToken();
   const { expiresAt } = await db
     .insertInto('acceptanceLinks')
     .values({
@@ -56,12 +57,11 @@ const sendLink = async (services: Services, claim: Claim): Promise<Sending> => {
     .returning('expiresAt')
     .executeTakeFirstOrThrow();
   const { name, language } = await loadCompany(db, companyId);
-  const text = translator(acceptanceText, language)('message', {
-    carrier: name,
+  const message = translator(acceptanceText, language)('message', {
     hours: LINK_HOURS,
     link: new URL(urlOf(showAcceptancePage, { params: { token } }), gateway.publicUrl).href,
   });
-  await gateway.send({ id, phone, text });
+  await gateway.send({ id, phone, text: inOneSegment(name, message) });
   return { acceptanceMessage: 'sent', acceptanceExpiresAt: expiresAt };
 };
 
@@ -72,23 +72,28 @@ const settle = (services: Services, claim: Claim, sending: Sending): Promise<voi
     const { numUpdatedRows: stillStands } = await whileWaiting(tx.db, claim.id)
       .set({ state: 'settled' })
       .executeTakeFirstOrThrow();
-    if (stillStands) await note.change(sending);
+    if (!stillStands) return;
+    await note.change(sending);
+    if (note.maySendLink && sending.acceptanceMessage !== 'sent')
+      await flagAcceptance(tx, note, 'failed');
   });
 
 export const sendLinkJob: Job<{ id: string }> = {
   name: 'send_acceptance_link',
   // About a minute and a half in all, so that the driver hears of a failure while still at the stop.
   maxAttempts: 5,
+  usesGateway: true,
   run: async (services, { id }, { isLastAttempt }) => {
     const claim = await whileWaiting(services.db, id)
       .set({ claimedAt: NOW })
-      .where(eb => eb('claimedAt', 'is', null).or('claimedAt', '<', ABANDONED_BEFORE))
+      .where(IS_UNCLAIMED)
+      .where('requestedAt', '>=', OVERDUE_BEFORE)
       .returning(['id', 'companyId', 'noteId', 'phone'])
       .executeTakeFirst();
     if (!claim) return;
 
     const sending = await sendLink(services, claim).catch(async (error): Promise<Sending> => {
-      if (!isLastAttempt && !(error instanceof SendFailure && error.isFinal)) {
+      if (!isLastAttempt && isWorthRetrying(error)) {
         await whileWaiting(services.db, id).set({ claimedAt: null }).execute();
         throw error;
       }
@@ -99,17 +104,25 @@ export const sendLinkJob: Job<{ id: string }> = {
   },
 };
 
-/** The job runner waits four hours before it frees the jobs of a process that was killed. */
+/**
+ * Gives up overdue messages, and queues again those of a process that was killed, whose jobs the
+ * runner would free only after four hours.
+ */
 export const rescueLinksJob: Job = {
   name: 'rescue_acceptance_links',
   cron: '* * * * *',
-  run: async ({ db }) => {
-    const stranded = await db
+  run: async services => {
+    const stranded = await services.db
       .selectFrom('acceptanceRequests')
-      .select('id')
+      .select(['id', 'companyId', 'noteId', 'phone'])
+      .select(eb => eb('requestedAt', '<', OVERDUE_BEFORE).as('isOverdue'))
       .where('state', '=', 'waiting')
       .where('requestedAt', '<', ABANDONED_BEFORE)
+      .where(IS_UNCLAIMED)
       .execute();
-    for (const request of stranded) await queueJob(db, sendLinkJob, request);
+    for (const { isOverdue, ...request } of stranded) {
+      if (isOverdue) await settle(services, request, { acceptanceMessage: 'failed' });
+      else await queueJob(services.db, sendLinkJob, { id: request.id }, request.id);
+    }
   },
 };

@@ -23,6 +23,7 @@ const selectDrivers = (db: Database, companyId: string) =>
       'email',
       'active',
       'licenceNumber',
+      'mobile',
       'defaultVehicleId',
       sql<string | null>`(select plate from vehicles where id = default_vehicle_id)`.as(
         'vehiclePlate',

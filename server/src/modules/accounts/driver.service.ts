@@ -1,10 +1,11 @@
 import type { DriverFields } from '@haulnote/contract/accounts/account.schema';
 import type { Edit } from '@haulnote/contract/core/edit.rule';
+import { toMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
 import type { EventValues } from '../../core/events/new-event';
 import { invalid } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
-import { refreshProfiles } from '../company';
+import { loadCompany, refreshProfiles } from '../company';
 import { loadVehicle } from '../vehicles';
 import { addAccount, recordAccountEvent, lockAccount, storeAccount } from './account.service';
 
@@ -17,13 +18,19 @@ const checkVehicle = async ({ db, companyId }: Transaction, id?: string | null):
     .executeTakeFirstOrThrow(() => invalid({ defaultVehicleId: 'unknown' }));
 };
 
+const checkMobile = async ({ db, companyId }: Transaction, mobile?: string): Promise<void> => {
+  if (mobile && !toMobileNumber(mobile, (await loadCompany(db, companyId)).country))
+    throw invalid({ mobile: 'not_a_phone' });
+};
+
 const describe = async (
   { db, companyId }: Transaction,
-  { name, email, licenceNumber, defaultVehicleId }: DriverFields,
+  { name, email, licenceNumber, mobile, defaultVehicleId }: DriverFields,
 ): Promise<EventValues> => ({
   name,
   email,
   licenceNumber,
+  mobile: mobile || null,
   vehicle: defaultVehicleId && (await loadVehicle(db, companyId, defaultVehicleId)).plate,
 });
 
@@ -32,6 +39,7 @@ export const addDriver = async (
   driver: DriverFields & { password: string },
 ): Promise<{ id: string }> => {
   await checkVehicle(tx, driver.defaultVehicleId);
+  await checkMobile(tx, driver.mobile);
   return addAccount(tx, { ...driver, role: 'driver' }, await describe(tx, driver));
 };
 
@@ -44,6 +52,7 @@ export const editDriver = async (
   const changes = changesOf<DriverFields>(stored, edit);
   if (!changes) return;
   await checkVehicle(tx, changes.defaultVehicleId);
+  await checkMobile(tx, changes.mobile);
   await storeAccount(tx, stored, changes);
   const edited = { ...stored, ...changes };
   recordAccountEvent(tx, edited, 'updated', {

@@ -16,6 +16,8 @@ export const loadCompany = (db: Database, companyId: string): Promise<Company> =
       'drivingRules',
       'requiresStubs',
       'stubIsSignature',
+      'tracksTrips',
+      'sendsTrackingLinks',
     ])
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow();

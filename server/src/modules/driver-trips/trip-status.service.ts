@@ -15,6 +15,7 @@ import {
   type LockedDriverTrip,
 } from '../driver-records';
 import { addCorrection, loadCorrections } from '../trips';
+import { announceStart } from '../tracking';
 import { hasOfficeStoodIn, keepSecondReading } from './lost-phone.service';
 import { returnPendingStops } from './pending-stops.service';
 
@@ -84,6 +85,7 @@ export const recordStart = async (
         trips_one_active: () => new ApiError('active_trip_exists'),
       }),
     );
+  await announceStart(tx, id);
   return accept(tx, record, start.odometer);
 };
 

@@ -6,7 +6,7 @@ import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 
-const COLUMNS = ['id', 'name', 'ending', 'createdAt', 'lastUsedAt', 'revokedAt'] as const;
+const COLUMNS = ['id', 'name', 'role', 'ending', 'createdAt', 'lastUsedAt', 'revokedAt'] as const;
 
 const selectKeys = (db: Database, companyId: string) =>
   db.selectFrom('companyKeys').select(COLUMNS).where('companyId', '=', companyId);
@@ -20,7 +20,7 @@ export const pageKeys = (
 
 export const createKey = async (
   tx: Transaction,
-  name: string,
+  { name, role }: Pick<CompanyKey, 'name' | 'role'>,
 ): Promise<CompanyKey & { secret: string }> => {
   const secret = COMPANY_KEY_PREFIX + newToken();
   const key = await tx.db
@@ -28,6 +28,7 @@ export const createKey = async (
     .values({
       companyId: tx.companyId,
       name,
+      role,
       secretHash: digest(secret),
       ending: secret.slice(-4),
     })

@@ -70,7 +70,7 @@ export const erpModule: ServerModule = {
       pageKeys(db, actor.companyId, query.after),
     ),
     handle(createCompanyKey, ({ actor, body }, services) =>
-      transact(services, actor, tx => createKey(tx, body.name)),
+      transact(services, actor, tx => createKey(tx, body)),
     ),
     handle(revokeCompanyKey, changeHandler(revokeKey)),
   ],

@@ -1,5 +1,6 @@
 import { DONE } from '@haulnote/contract/core/value.schema';
 import { getTripTrack, sendLocations } from '@haulnote/contract/locations/location.route';
+import { sendTrackerPosition } from '@haulnote/contract/locations/tracker.route';
 import { PHONE_TIME_HEADER } from '@haulnote/contract/trips/record.schema';
 import { notFound } from '../../core/http/api-error';
 import { handle, type ServerModule } from '../../core/module';
@@ -9,6 +10,7 @@ import { createPositionFeed } from './position-feed.service';
 import { readRetentionDays, sweepPoints } from './retention.service';
 import { watchSilence } from './silence.service';
 import { loadTrack } from './track.query';
+import { recordTrackerPosition } from './tracker.service';
 
 const STORE_POINTS = 'storePoints';
 
@@ -30,6 +32,10 @@ export const locationsModule: ServerModule = {
       });
       if (!isStored) throw notFound();
       return DONE;
+    }),
+    handle(sendTrackerPosition, async ({ actor, body, request }, { db }) => {
+      const storePoints = request.server.getDecorator<StorePoints>(STORE_POINTS);
+      return { result: await recordTrackerPosition(db, storePoints, actor.companyId, body) };
     }),
     handle(getTripTrack, ({ actor, params }, { db }) => loadTrack(db, actor.companyId, params.id)),
   ],

@@ -17,6 +17,7 @@ const AUDIENCES: Record<Access, { tag: string; schemes: (keyof typeof SECURITY_S
   operator: { tag: 'Control Tower', schemes: ['towerSession'] },
   admin: { tag: 'Control Tower, administrators', schemes: ['towerSession'] },
   erp: { tag: 'ERP', schemes: ['companyKey'] },
+  tracker: { tag: 'ERP', schemes: ['companyKey'] },
 };
 
 /** Checks that JSON Schema cannot say are left out; the server still makes them. */

@@ -8,11 +8,16 @@ import { refreshProfiles } from '../company';
 import { lockOpenTrips } from '../trips';
 import { selectVehicles } from './vehicles.query';
 
-const refuseTakenPlate = onViolation({
+const refuseTaken = onViolation({
   vehicles_plate_taken: () =>
     new ApiError('taken', {
       message: 'Another vehicle has this plate.',
       fields: { plate: 'taken' },
+    }),
+  vehicles_tracker_taken: () =>
+    new ApiError('taken', {
+      message: 'Another vehicle has this tracker.',
+      fields: { trackerId: 'taken' },
     }),
 });
 
@@ -25,7 +30,7 @@ export const addVehicle = async (
     .values({ ...vehicle, companyId: tx.companyId })
     .returning('id')
     .executeTakeFirstOrThrow()
-    .catch(refuseTakenPlate);
+    .catch(refuseTaken);
   tx.record({
     type: 'vehicle.created',
     subjectId: id,
@@ -48,12 +53,7 @@ export const editVehicle = async (
     .executeTakeFirstOrThrow(notFound);
   const changes = changesOf<VehicleFields>(stored, edit);
   if (!changes) return;
-  await db
-    .updateTable('vehicles')
-    .set(changes)
-    .where('id', '=', id)
-    .execute()
-    .catch(refuseTakenPlate);
+  await db.updateTable('vehicles').set(changes).where('id', '=', id).execute().catch(refuseTaken);
   tx.record({
     type: 'vehicle.updated',
     subjectId: id,

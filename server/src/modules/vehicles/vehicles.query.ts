@@ -13,7 +13,7 @@ export const selectVehicles = (
 ): SelectQueryBuilder<Tables, 'vehicles', CompanyVehicle> =>
   db
     .selectFrom('vehicles')
-    .select(['id', 'plate', 'model', 'capacityKg', 'lastOdometer', 'active'])
+    .select(['id', 'plate', 'model', 'capacityKg', 'lastOdometer', 'trackerId', 'active'])
     .where('companyId', '=', companyId);
 
 export const pageVehicles = (

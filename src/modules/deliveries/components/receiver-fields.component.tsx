@@ -1,5 +1,5 @@
 import type { Customer } from '@haulnote/contract/deliveries/delivery.schema';
-import { toE164 } from '@haulnote/contract/deliveries/phone.rule';
+import { toMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
@@ -30,7 +30,7 @@ export const ReceiverFields = ({
     name: ['outcome', 'receiverName', 'wantsAcceptance', 'phone'],
   });
   const { lastReceiverName, lastReceiverDoc } = lastReceiver ?? {};
-  const phone = toE164(typedPhone, country);
+  const phone = toMobileNumber(typedPhone, country);
   return (
     <>
       {lastReceiverName && !receiverName ? (

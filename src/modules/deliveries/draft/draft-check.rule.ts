@@ -1,7 +1,7 @@
 import { findProblems, hasProblems, type Problems } from '@haulnote/contract/core/problem';
 import { checkNote } from '@haulnote/contract/deliveries/note.rule';
 import { NewNote } from '@haulnote/contract/deliveries/note.schema';
-import { toE164 } from '@haulnote/contract/deliveries/phone.rule';
+import { toMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
 import * as v from 'valibot';
 import { attachmentsOfDraft } from './draft-items.rule';
 import {
@@ -86,7 +86,8 @@ export const checkDraft = (draft: NoteDraft, setting: NoteSetting): Problems => 
     ...checkCounts(draft, results),
     ...checkOccurrencesAndProof(draft, results, setting),
     ...checkStubs(draft, results, setting),
-    ...(asksAcceptance(draft) && !toE164(draft.phone, setting.country) && { phone: 'not_a_phone' }),
+    ...(asksAcceptance(draft) &&
+      !toMobileNumber(draft.phone, setting.country) && { phone: 'not_a_phone' }),
   };
 };
 

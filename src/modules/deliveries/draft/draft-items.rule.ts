@@ -6,7 +6,7 @@ import type {
   DeliveredItem,
   Outcome,
 } from '@haulnote/contract/deliveries/note.schema';
-import { toE164 } from '@haulnote/contract/deliveries/phone.rule';
+import { toMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
 import { v4 as uuid } from 'uuid';
 import type { Stamp } from '../../../shared/forms/stamp.hook';
 import { itemsOf } from '../../../store/outbox/item.rule';
@@ -61,7 +61,7 @@ export const toOutboxItems = (
   const counts = isRevisionLost
     ? everyCountOf(draft, language)
     : results.flatMap(({ items }) => items);
-  const phone = asksAcceptance({ ...draft, outcome }) ? toE164(draft.phone, country) : null;
+  const phone = asksAcceptance({ ...draft, outcome }) ? toMobileNumber(draft.phone, country) : null;
   const receiver = outcome === 'attempted' ? NO_RECEIVER : draft;
   const payload = {
     deliveryId: draft.deliveryId,

@@ -6,8 +6,14 @@ export interface QueuedPoint extends NewPoint {
   tripId: string;
 }
 
-/** The points that the server does not hold yet, in the order of taking. */
-const initialState: { queue: QueuedPoint[] } = { queue: [] };
+interface PointsState {
+  /** The points that the server does not hold yet, in the order of taking. */
+  queue: QueuedPoint[];
+  /** The driver has been told that the company tracks trips. */
+  knowsOfTracking?: boolean;
+}
+
+const initialState: PointsState = { queue: [] };
 
 const keyOf = ({ tripId, at }: QueuedPoint): string => tripId + at;
 
@@ -18,6 +24,12 @@ export const pointsSlice = createSlice({
     pointQueued: (state, { payload }: PayloadAction<QueuedPoint>) => {
       state.queue.push(payload);
     },
+    trackingDisclosed: state => {
+      state.knowsOfTracking = true;
+    },
+    trackingTurnedOff: state => {
+      state.knowsOfTracking = false;
+    },
     pointsSettled: (state, { payload }: PayloadAction<QueuedPoint[]>) => {
       const settled = new Set(payload.map(keyOf));
       state.queue = state.queue.filter(point => !settled.has(keyOf(point)));
@@ -25,7 +37,8 @@ export const pointsSlice = createSlice({
   },
 });
 
-export const { pointQueued, pointsSettled } = pointsSlice.actions;
+export const { pointQueued, pointsSettled, trackingDisclosed, trackingTurnedOff } =
+  pointsSlice.actions;
 
 export const pointsStorage: SliceStorage<typeof initialState> = {
   isKeptAfterSignOut: true,

@@ -14,6 +14,7 @@ import { DraftMark, SyncBadge } from '../../sync';
 import { useContact } from '../hooks/contact.hook';
 import { StopMark } from '../notices/news-marks.component';
 import { stopText } from '../stop.locales';
+import { AcceptanceMark } from './acceptance-trouble.component';
 import { NumberSheet } from './number-sheet.component';
 import { StatusPill } from './status-pill.component';
 import { StopHeading, type StopProps } from './stop-heading.component';
@@ -29,6 +30,7 @@ export const StopCard = memo(({ delivery, onOpen }: StopProps): ReactNode => {
       <View style={styles.strip}>
         <View style={[layout.wrap, layout.fill]}>
           <StatusPill status={stageOf(delivery)} />
+          {note?.acceptancePhone ? <AcceptanceMark delivery={delivery} /> : null}
           <StopMark delivery={delivery} />
           {note && <SyncBadge recordId={note.id} />}
           <DraftMark deliveryId={delivery.id} />

@@ -7,17 +7,20 @@ export const accountFieldText = defineText('towerAccountFields', {
     role: 'Role',
     'role.operator': 'Operator',
     'role.admin': 'Administrator',
+    mobile: 'Mobile',
   },
   pt: {
     licenceNumber: 'CNH',
     role: 'Função',
     'role.operator': 'Operador',
     'role.admin': 'Administrador',
+    mobile: 'Celular',
   },
   es: {
     licenceNumber: 'Licencia',
     role: 'Rol',
     'role.operator': 'Operador',
     'role.admin': 'Administrador',
+    mobile: 'Móvil',
   },
 });

@@ -43,6 +43,7 @@ export const accountsText = defineText('towerAccounts', {
     reactivated: 'Account reactivated',
     'error.last_administrator':
       'This is the only active administrator. Make someone else an administrator first.',
+    mobileHint: 'Optional. Receivers see it on their tracking page during the trip.',
   },
   pt: {
     ...rowText.pt,
@@ -87,6 +88,7 @@ export const accountsText = defineText('towerAccounts', {
     reactivated: 'Conta reativada',
     'error.last_administrator':
       'Este é o único administrador ativo. Antes, torne outra pessoa administradora.',
+    mobileHint: 'Opcional. O recebedor o vê na página de rastreio durante a viagem.',
   },
   es: {
     ...rowText.es,
@@ -131,5 +133,6 @@ export const accountsText = defineText('towerAccounts', {
     reactivated: 'Cuenta reactivada',
     'error.last_administrator':
       'Es el único administrador activo. Nombra antes a otro administrador.',
+    mobileHint: 'Opcional. El receptor lo ve en su página de seguimiento durante el viaje.',
   },
 });

@@ -87,6 +87,12 @@ export const kindText = defineText('towerDeviationKinds', {
     logged: 'Logged: {{activity}}',
     latePoints_one: '{{count}} point arrived late',
     latePoints_other: '{{count}} points arrived late',
+    'title.acceptance_failed': 'Acceptance link not sent',
+    'title.acceptance_expired': 'Acceptance link expired',
+    'why.acceptance_failed':
+      'The message to the receiver could not be sent. Ask the driver to check the number and send it again.',
+    'why.acceptance_expired':
+      'The receiver did not answer within 24 hours. Ask the driver to send a new link.',
   },
   pt: {
     ...problemTypeText.pt,
@@ -175,6 +181,12 @@ export const kindText = defineText('towerDeviationKinds', {
     logged: 'Registrou: {{activity}}',
     latePoints_one: '{{count}} posição chegou depois',
     latePoints_other: '{{count}} posições chegaram depois',
+    'title.acceptance_failed': 'Link de aceite não enviado',
+    'title.acceptance_expired': 'Link de aceite expirado',
+    'why.acceptance_failed':
+      'A mensagem ao recebedor não pôde ser enviada. Peça ao motorista que confira o número e a reenvie.',
+    'why.acceptance_expired':
+      'O recebedor não respondeu em 24 horas. Peça ao motorista que envie um novo link.',
   },
   es: {
     ...problemTypeText.es,
@@ -262,5 +274,11 @@ export const kindText = defineText('towerDeviationKinds', {
     logged: 'Registró: {{activity}}',
     latePoints_one: '{{count}} posición llegó después',
     latePoints_other: '{{count}} posiciones llegaron después',
+    'title.acceptance_failed': 'Enlace de aceptación no enviado',
+    'title.acceptance_expired': 'Enlace de aceptación caducado',
+    'why.acceptance_failed':
+      'No se pudo enviar el mensaje al receptor. Pide al conductor que revise el número y lo reenvíe.',
+    'why.acceptance_expired':
+      'El receptor no respondió en 24 horas. Pide al conductor que envíe un enlace nuevo.',
   },
 });

@@ -18,6 +18,8 @@ export const settingFieldText = defineText('towerSettingFields', {
     stubIsSignature: 'The stub serves as the signature',
     group: 'Group',
     outcomes: 'Offered under',
+    tracksTrips: 'Track phones during trips',
+    sendsTrackingLinks: 'Send tracking links by SMS',
   },
   pt: {
     code: 'Código',
@@ -35,6 +37,8 @@ export const settingFieldText = defineText('towerSettingFields', {
     stubIsSignature: 'O canhoto vale como assinatura',
     group: 'Grupo',
     outcomes: 'Oferecida em',
+    tracksTrips: 'Rastrear celulares nas viagens',
+    sendsTrackingLinks: 'Enviar link de rastreio por SMS',
   },
   es: {
     code: 'Código',
@@ -52,5 +56,7 @@ export const settingFieldText = defineText('towerSettingFields', {
     stubIsSignature: 'El talón sirve de firma',
     group: 'Grupo',
     outcomes: 'Se ofrece en',
+    tracksTrips: 'Rastrear teléfonos en los viajes',
+    sendsTrackingLinks: 'Enviar el seguimiento por SMS',
   },
 });

@@ -32,6 +32,8 @@ export const settingsText = defineText('towerSettings', {
     'problem.no_outcome': 'Choose at least one outcome',
     'error.last_occurrence_type':
       'Drivers need an active occurrence type for a partial delivery, a refusal and an attempt.',
+    'hint.tracksTrips': 'Positions also come from behind a navigation app. Drivers are told first.',
+    'hint.sendsTrackingLinks': 'Each stop with a mobile number gets one when its trip starts.',
   },
   pt: {
     ...rowText.pt,
@@ -62,6 +64,9 @@ export const settingsText = defineText('towerSettings', {
     'problem.no_outcome': 'Escolha ao menos um resultado',
     'error.last_occurrence_type':
       'Os motoristas precisam de um tipo de ocorrência ativo para entrega parcial, recusa e tentativa.',
+    'hint.tracksTrips':
+      'As posições chegam mesmo com o app de navegação aberto. O motorista é avisado antes.',
+    'hint.sendsTrackingLinks': 'Cada parada com celular recebe um quando a viagem começa.',
   },
   es: {
     ...rowText.es,
@@ -93,5 +98,8 @@ export const settingsText = defineText('towerSettings', {
     'problem.no_outcome': 'Elige al menos un resultado',
     'error.last_occurrence_type':
       'Los conductores necesitan un tipo de incidencia activo para entrega parcial, rechazo e intento.',
+    'hint.tracksTrips':
+      'Las posiciones llegan también con la app de navegación abierta. Se avisa antes al conductor.',
+    'hint.sendsTrackingLinks': 'Cada parada con móvil recibe un enlace al empezar su viaje.',
   },
 });

@@ -13,6 +13,7 @@ import {
   reopenStop,
   reorderStop,
 } from '@haulnote/contract/planning/stop.route';
+import { createTrackingLink, getTripTracking } from '@haulnote/contract/tracking/tracking.route';
 import { defineRead, defineWrite } from '../../core/repository';
 
 export const stopsRepository = {
@@ -20,6 +21,7 @@ export const stopsRepository = {
   list: defineRead(listStops, ['trips', 'returned-stops']),
   unseenEdit: defineRead(getUnseenEdit, ['trips', 'returned-stops']),
   situation: defineRead(getTripSituation, ({ params }) => [`trip:${params.id}`]),
+  tracking: defineRead(getTripTracking, ({ params }) => [`trip:${params.id}`]),
   destinationTrips: defineRead(listCompanyTrips, []),
   add: defineWrite(addStop),
   edit: defineWrite(editStop),
@@ -28,5 +30,6 @@ export const stopsRepository = {
   reorder: defineWrite(reorderStop),
   reorderTrip: defineWrite(reorderTrip),
   reopen: defineWrite(reopenStop),
+  createTrackingLink: defineWrite(createTrackingLink),
   makeNoteStand: defineWrite(makeNoteStand),
 };

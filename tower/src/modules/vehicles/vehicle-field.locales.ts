@@ -6,15 +6,18 @@ export const vehicleFieldText = defineText('towerVehicleFields', {
     plate: 'Plate',
     model: 'Model',
     capacityKg: 'Capacity (kg)',
+    trackerId: 'Tracker id',
   },
   pt: {
     plate: 'Placa',
     model: 'Modelo',
     capacityKg: 'Capacidade (kg)',
+    trackerId: 'ID do rastreador',
   },
   es: {
     plate: 'Matrícula',
     model: 'Modelo',
     capacityKg: 'Capacidad (kg)',
+    trackerId: 'ID del rastreador',
   },
 });

@@ -15,6 +15,7 @@ export const vehiclesText = defineText('towerVehicles', {
     activeHint: 'An inactive vehicle keeps its trips, but cannot be chosen for new ones.',
     empty: 'No vehicles yet',
     emptyHint: 'Every trip needs a vehicle. Add the first one to start planning.',
+    trackerHint: 'Optional. The identifier that its tracker reports, often an IMEI.',
   },
   pt: {
     ...rowText.pt,
@@ -28,6 +29,7 @@ export const vehiclesText = defineText('towerVehicles', {
     activeHint: 'Um veículo inativo mantém suas viagens, mas não pode ser escolhido para novas.',
     empty: 'Nenhum veículo ainda',
     emptyHint: 'Toda viagem precisa de um veículo. Adicione o primeiro para começar a planejar.',
+    trackerHint: 'Opcional. O identificador que o rastreador informa, em geral o IMEI.',
   },
   es: {
     ...rowText.es,
@@ -41,5 +43,6 @@ export const vehiclesText = defineText('towerVehicles', {
     activeHint: 'Un vehículo inactivo conserva sus viajes, pero no se puede elegir para otros.',
     empty: 'Aún no hay vehículos',
     emptyHint: 'Todo viaje necesita un vehículo. Añade el primero para empezar a planificar.',
+    trackerHint: 'Opcional. El identificador que envía su rastreador, a menudo el IMEI.',
   },
 });

@@ -4,11 +4,18 @@ import { createNote, requestAcceptance } from '@haulnote/contract/deliveries/del
 import { editStop, makeNoteStand } from '@haulnote/contract/planning/stop.route';
 import { afterAll, expect, test } from 'vitest';
 import { startLocalGateway } from '../../../../../dev/sms-gateway';
-import { expireLinks, linkIn, PUBLIC_URL } from '../../../../../test/support/acceptance';
+import {
+  expireLinks,
+  linkIn,
+  LONG_CARRIER_NAME,
+  ONE_SEGMENT,
+  PUBLIC_URL,
+} from '../../../../../test/support/acceptance';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { noteBody } from '../../../../../test/support/records';
 import { refusingTelevisions, stopOfTwoShippers } from '../../../../../test/support/shippers';
 import { serverForSuite } from '../../../../../test/support/suite';
+import { flagExpiredLinksJob } from '../expiry.job';
 import { HOURLY_LIMITS } from '../message-limit.service';
 import { rescueLinksJob, sendLinkJob } from '../send-link.job';
 
@@ -180,6 +187,47 @@ test('a message that a dead process had claimed still goes out', async () => {
   await Promise.all([rescueLinksJob.run(services), rescueLinksJob.run(services)]);
   await messageBecomes('sent');
   expect(sent()).toHaveLength(1);
+});
+
+test('a landline gets no message and raises a deviation, which an answer to a resend closes', async () => {
+  const { request, note, sendLink, deviations } = await arrange();
+  const landline = '+552126370001';
+  await request({ phone: landline });
+  expect((await note()).acceptanceMessage).toBe('failed');
+  expect(await deviations()).toMatchObject([{ kind: 'acceptance_failed', closedAt: null }]);
+  await answer(await sendLink(), 'accepted');
+  expect(await deviations()).toMatchObject([{ closedAt: expect.any(String), closedBy: null }]);
+  expect(gateway.sent.map(({ to }) => to)).not.toContain(landline);
+});
+
+test('a link that expires unanswered raises one deviation', async () => {
+  const carrier = await arrange();
+  await carrier.sendLink();
+  await flagExpiredLinksJob.run(services);
+  expect(await carrier.deviations()).toEqual([]);
+  await expireLinks(server, carrier);
+  await Promise.all([flagExpiredLinksJob.run(services), flagExpiredLinksJob.run(services)]);
+  expect(await carrier.deviations()).toMatchObject([{ kind: 'acceptance_expired' }]);
+});
+
+test('a message that has waited five minutes fails unsent, and raises a deviation', async () => {
+  const { companyId, driver, phone, note, sent, deviations } = await arrange();
+  const requestedAt = new Date(Date.now() - 301_000).toISOString();
+  const overdue = { id: randomUUID(), state: 'waiting', requestedAt, companyId, phone };
+  await services.db
+    .insertInto('acceptanceRequests')
+    .values({ ...overdue, driverId: driver.id, noteId: (await note()).id })
+    .execute();
+  await sendLinkJob.run(services, overdue, { isLastAttempt: false });
+  await rescueLinksJob.run(services);
+  expect([(await note()).acceptanceMessage, sent()]).toEqual(['failed', []]);
+  expect(await deviations()).toMatchObject([{ kind: 'acceptance_failed' }]);
+});
+
+test.each(['en', 'pt', 'es'])('the message is one SMS segment in %s', async language => {
+  const { sendLink, sent } = await arrange({ language, name: LONG_CARRIER_NAME });
+  await sendLink();
+  expect(sent()[0].text).toMatch(ONE_SEGMENT);
 });
 
 test('racing resends stop at the note’s limit, and leave its last link working', async () => {

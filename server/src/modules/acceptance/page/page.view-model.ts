@@ -9,6 +9,7 @@ import type { Language } from '@haulnote/contract/core/language';
 import { translator } from '@haulnote/presentation/text/translate';
 import { isAnyOf, type Database } from '../../../core/database/database';
 import { loadCompany } from '../../company';
+import { GLYPHS, type ReceiverPage } from '../../messaging';
 import { loadDeliveries } from '../../stops';
 import { acceptanceText } from '../acceptance.locales';
 import type { Link } from '../link.query';
@@ -35,27 +36,18 @@ interface DeliveryView {
   invoices: InvoiceView[];
 }
 
-export interface PageView {
-  locale: string;
-  title: string;
-  hint: string;
-  carrier?: string;
-  /** `path` is an SVG path in a box of 24. */
-  emblem: { tone: Tone; path: string } | null;
+export interface PageView extends ReceiverPage {
   delivery?: DeliveryView;
   question?: { final: string; accept: string; decline: string };
 }
 
-const RING = 'M12 3a9 9 0 1 0 .01 0';
-
-const EMBLEMS: Record<Link['standing'] | 'unknown', PageView['emblem']> = {
+const EMBLEMS: Record<Link['standing'], PageView['emblem']> = {
   open: null,
-  accepted: { tone: 'done', path: 'M5 13l4.5 4.5L19 7' },
-  declined: { tone: 'failed', path: 'M6 6l12 12M18 6L6 18' },
-  expired: { tone: 'occurrence', path: `${RING}M12 7v5l3 2` },
-  replaced: { tone: 'action', path: 'M4 8h15l-4-4M20 16H5l4 4' },
-  withdrawn: { tone: 'neutral', path: `${RING}M8 12h8` },
-  unknown: { tone: 'occurrence', path: `${RING}M12 8v5M12 16v.01` },
+  accepted: { tone: 'done', path: GLYPHS.tick },
+  declined: { tone: 'failed', path: GLYPHS.cross },
+  expired: { tone: 'occurrence', path: GLYPHS.clock },
+  replaced: { tone: 'action', path: GLYPHS.swap },
+  withdrawn: { tone: 'neutral', path: GLYPHS.dash },
 };
 
 const describeDelivery = (
@@ -100,16 +92,6 @@ const describeDelivery = (
       { label: t('occurrence'), value: isByInvoice ? null : note.occurrenceLabel },
     ].filter(({ value }) => value),
     invoices: invoices.map(describeInvoice),
-  };
-};
-
-export const describeUnknownLink = (language: Language): PageView => {
-  const t = translator(acceptanceText, language);
-  return {
-    locale: LOCALES[language],
-    title: t('unknown.title'),
-    hint: t('unknown.hint'),
-    emblem: EMBLEMS.unknown,
   };
 };
 

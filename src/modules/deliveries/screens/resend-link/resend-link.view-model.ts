@@ -1,4 +1,4 @@
-import { toE164 } from '@haulnote/contract/deliveries/phone.rule';
+import { toMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
@@ -29,7 +29,7 @@ export const useResendLinkViewModel = (trip: Trip, noteId: string): ResendLinkVi
     blank: () => ({
       phone: delivery?.notes.find(({ id }) => id === noteId)?.acceptancePhone ?? '',
     }),
-    check: ({ phone }) => ({ ...(!toE164(phone, country) && { phone: 'not_a_phone' }) }),
+    check: ({ phone }) => ({ ...(!toMobileNumber(phone, country) && { phone: 'not_a_phone' }) }),
     save: ({ id, phone }) =>
       outbox.save([
         {
@@ -37,7 +37,7 @@ export const useResendLinkViewModel = (trip: Trip, noteId: string): ResendLinkVi
           kind: 'acceptance',
           trip: { id: trip.id, code: trip.code },
           customerName,
-          payload: { noteId, phone: toE164(phone, country) ?? phone },
+          payload: { noteId, phone: toMobileNumber(phone, country) ?? phone },
         },
       ]),
     onSaved: useNavigation().goBack,
@@ -45,6 +45,6 @@ export const useResendLinkViewModel = (trip: Trip, noteId: string): ResendLinkVi
   return {
     ...recordForm,
     customerName,
-    phone: toE164(useWatch({ control: recordForm.form.control, name: 'phone' }), country),
+    phone: toMobileNumber(useWatch({ control: recordForm.form.control, name: 'phone' }), country),
   };
 };

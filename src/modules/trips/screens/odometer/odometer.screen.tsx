@@ -7,6 +7,8 @@ import { TextField } from '../../../../shared/forms/text-field.component';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Checkbox } from '../../../../shared/ui/checkbox.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
+import { TrackingDisclosure } from '../../../location';
+import { AcceptanceWarning } from '../../components/acceptance-trouble.component';
 import { CorrectStartButton } from '../../components/correct-start-button.component';
 import { LocationExplainer } from '../../components/location-explainer.component';
 import { TripProgress } from '../../components/trip-progress.component';
@@ -60,6 +62,7 @@ export const OdometerScreen = withTrip<Routes['Odometer']>(function Odometer({ t
       submission={model}
       refusal={model.isBlocked ? t('finishCurrentFirst') : null}
     >
+      {!isStart && <AcceptanceWarning deliveries={trip.deliveries} />}
       <TextField
         control={model.form.control}
         name="odometer"
@@ -84,6 +87,7 @@ export const OdometerScreen = withTrip<Routes['Odometer']>(function Odometer({ t
           )}
         />
       )}
+      {isStart && <TrackingDisclosure />}
       <TripProgress trip={trip} />
       {isStart && <LocationExplainer />}
       {model.isConfirming && (

@@ -9,6 +9,7 @@ import { useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { BringBack } from '../../../closing';
+import { TrackingStatus } from '../../../location';
 import { ProblemBanners, ReportProblem } from '../../../problems';
 import { StatusBanners } from '../../../sync';
 import { CorrectStartButton } from '../../components/correct-start-button.component';
@@ -71,6 +72,7 @@ export const TripDetailScreen = withTrip<Routes['TripDetail']>(function TripDeta
 
   const header = (
     <View ref={top} collapsable={false} style={styles.header}>
+      {trip.status === 'in_progress' && !isWithdrawn && <TrackingStatus />}
       {takesProblems && <ProblemBanners trip={trip} />}
       {isCancelled && <Banner tone="neutral" icon="lock-closed-outline" text={t('cancelled')} />}
       {isWithdrawn && (

@@ -22,6 +22,7 @@ export const DriverDialog = ({ row, onClose }: RowDialogProps<CompanyDriver>): R
       name: '',
       email: '',
       licenceNumber: '',
+      mobile: '',
       defaultVehicleId: null,
       password: '',
       ...row,
@@ -40,6 +41,14 @@ export const DriverDialog = ({ row, onClose }: RowDialogProps<CompanyDriver>): R
       <TextField form={form} name="name" label={t('name')} autoComplete="off" data-autofocus />
       <TextField form={form} name="email" label={t('email')} type="email" autoComplete="off" />
       <TextField form={form} name="licenceNumber" label={t('licenceNumber')} autoComplete="off" />
+      <TextField
+        form={form}
+        name="mobile"
+        label={t('mobile')}
+        description={t('mobileHint')}
+        type="tel"
+        autoComplete="off"
+      />
       <VehicleSelect
         {...useField({ form, name: 'defaultVehicleId' })}
         value={form.watch('defaultVehicleId')}

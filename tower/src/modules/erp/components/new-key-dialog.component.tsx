@@ -1,8 +1,9 @@
+import { KEY_ROLES, type KeyRole } from '@haulnote/contract/erp/company-key.route';
 import { Button, Group, Stack, TextInput } from '@mantine/core';
 import { useClipboard } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
-import { TextField } from '../../../shared/forms/fields.component';
+import { SelectField, TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
@@ -16,7 +17,7 @@ export const NewKeyDialog = ({ onClose }: { onClose(): void }): ReactNode => {
   const clipboard = useClipboard();
   const [made, setMade] = useState<{ name: string; secret: string }>();
   const form = useApiForm({
-    initial: { name: '' },
+    initial: { name: '', role: 'erp' as KeyRole },
     check: keysRepository.create.check,
     send: body => keysRepository.create.send({ body }),
     onDone: key => setMade(key),
@@ -31,6 +32,13 @@ export const NewKeyDialog = ({ onClose }: { onClose(): void }): ReactNode => {
           label={t('name')}
           description={t('nameHint')}
           data-autofocus
+        />
+        <SelectField
+          form={form}
+          name="role"
+          label={t('role')}
+          description={t(`roleHint.${form.watch('role')}`)}
+          data={KEY_ROLES.map(value => ({ value, label: t(`role.${value}`) }))}
         />
       </FormDialog>
     );

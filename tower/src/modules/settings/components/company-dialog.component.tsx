@@ -13,7 +13,7 @@ import { useRowForm } from '../../../shared/lists/row-form.hook';
 import { companyRepository } from '../company.repository';
 import {
   CHOSEN_SETTINGS,
-  STUB_SETTINGS,
+  YES_NO_SETTINGS,
   useSettingNames,
   type ChosenSetting,
 } from '../hooks/setting-names.hook';
@@ -73,7 +73,7 @@ export const CompanyDialog = ({ row, onClose }: { row: Company; onClose(): void 
           description={limit && t('hint.expenseLimit', { limit: format.money(limit, currency) })}
           inputMode="decimal"
         />
-        {STUB_SETTINGS.map(setting => (
+        {YES_NO_SETTINGS.map(setting => (
           <CheckField
             key={setting}
             form={form}

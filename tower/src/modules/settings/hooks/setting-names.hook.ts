@@ -15,7 +15,12 @@ export const CHOSEN_SETTINGS = [
 ] as const;
 export type ChosenSetting = (typeof CHOSEN_SETTINGS)[number];
 
-export const STUB_SETTINGS = ['requiresStubs', 'stubIsSignature'] as const;
+export const YES_NO_SETTINGS = [
+  'requiresStubs',
+  'stubIsSignature',
+  'tracksTrips',
+  'sendsTrackingLinks',
+] as const;
 
 /** Puts the code that a company setting holds into the reader's words. */
 export const useSettingNames = (): Record<ChosenSetting, (code: string) => string> => {

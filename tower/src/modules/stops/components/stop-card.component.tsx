@@ -10,6 +10,7 @@ import { palette, statusTones } from '../../../shared/theme';
 import { Pill, StatusPill } from '../../../shared/ui/pill.component';
 import { useStopWords } from '../hooks/stop-words.hook';
 import { stopActionsText } from '../stop-actions.locales';
+import { AcceptanceMark } from './acceptance-mark.component';
 import { StopDetail } from './stop-detail.component';
 import { StopMenu, type StopMenuProps } from './stop-menu.component';
 import { WhereaboutsLink } from './whereabouts.component';
@@ -54,6 +55,7 @@ export const StopCard = memo(
             <Group gap="xs" style={{ rowGap: 0 }}>
               <Title order={2}>{customer.name}</Title>
               {isOnTrip && <StatusPill status={stage} />}
+              <AcceptanceMark stop={stop} />
               {departure && <Pill tone="neutral">{t('left')}</Pill>}
               {departure && <WhereaboutsLink stop={departure} />}
               {!isLocated(stop) && <Pill tone="neutral">{t('noPin')}</Pill>}

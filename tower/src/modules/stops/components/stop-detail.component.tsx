@@ -17,6 +17,7 @@ import { stopActionsText } from '../stop-actions.locales';
 import { InvoiceLines } from './invoice-lines.component';
 import { NoteDetail } from './note-detail.component';
 import { StopOutlook } from './stop-outlook.component';
+import { StopTracking } from './stop-tracking.component';
 
 const VisitFacts = ({
   stop: { id, tripId, status, reference, window, receivingHours, instructions },
@@ -32,6 +33,7 @@ const VisitFacts = ({
   return (
     <Group gap="lg" align="flex-start" style={{ rowGap: 6 }}>
       {isAwaited && <StopOutlook tripId={tripId} stopId={id} />}
+      {isAwaited && <StopTracking tripId={tripId} stopId={id} />}
       {reference && <Fact label={t('reference')}>{reference}</Fact>}
       {window && <Fact label={t('window')}>{words.window(window)}</Fact>}
       {!window && receivingHours && (

@@ -6,11 +6,13 @@ import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Fact } from '../../../shared/ui/fact.component';
 import { Pill } from '../../../shared/ui/pill.component';
+import { stopTrackingText } from '../stop-tracking.locales';
 import { stopsRepository } from '../stops.repository';
 
 /** When a pending stop of a running trip is expected, or since when the driver is there. */
 export const StopOutlook = ({ tripId, stopId }: { tripId: string; stopId: string }): ReactNode => {
   const t = useText(arrivalText);
+  const ofTracking = useText(stopTrackingText);
   const format = useFormat();
   const { data } = useLiveQuery(stopsRepository.situation, { params: { id: tripId } });
   const expected = data?.situation?.stops.find(({ deliveryId }) => deliveryId === stopId);
@@ -18,7 +20,7 @@ export const StopOutlook = ({ tripId, stopId }: { tripId: string; stopId: string
 
   const now = Date.parse(data.at);
   const { atStop, isPaceLearned } = data.situation;
-  const { eta, noEtaReason, lateMinutes } = expected;
+  const { eta, noEtaReason, lateMinutes, stopsAhead } = expected;
 
   if (atStop?.deliveryId === stopId)
     return (
@@ -31,12 +33,17 @@ export const StopOutlook = ({ tripId, stopId }: { tripId: string; stopId: string
     );
 
   return (
-    <Fact label={t(eta && !isPaceLearned ? 'expectedRoughly' : 'expected')}>
-      <Group gap="xs">
-        {eta && describeRange(eta, format, now)}
-        {noEtaReason && <Text c="dimmed">{t(`noEta.${noEtaReason}`)}</Text>}
-        {lateMinutes > 0 && <Pill tone="occurrence">{t('afterWindow')}</Pill>}
-      </Group>
-    </Fact>
+    <>
+      <Fact label={ofTracking('turn')}>
+        {stopsAhead === 0 ? ofTracking('next') : ofTracking('ahead', { count: stopsAhead })}
+      </Fact>
+      <Fact label={t(eta && !isPaceLearned ? 'expectedRoughly' : 'expected')}>
+        <Group gap="xs">
+          {eta && describeRange(eta, format, now)}
+          {noEtaReason && <Text c="dimmed">{t(`noEta.${noEtaReason}`)}</Text>}
+          {lateMinutes > 0 && <Pill tone="occurrence">{t('afterWindow')}</Pill>}
+        </Group>
+      </Fact>
+    </>
   );
 };

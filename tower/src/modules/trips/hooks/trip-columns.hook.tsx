@@ -1,3 +1,4 @@
+import { acceptanceTroubleOf } from '@haulnote/contract/acceptance/acceptance-trouble.rule';
 import {
   lastAttemptOf,
   lateNoteOf,
@@ -14,6 +15,7 @@ import { loadingText } from '@haulnote/presentation/loading/loading.locales';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import { Text } from '@mantine/core';
 import { useMemo, type ReactNode } from 'react';
+import { serverNow } from '../../../core/server-clock';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useFormat, useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import { Pill, StatusPill } from '../../../shared/ui/pill.component';
@@ -58,6 +60,8 @@ export const useTripColumns = (trip: Trip): StopColumn<TripStopRow>[] => {
       return <Pill tone="occurrence">{loading('notLoaded')}</Pill>;
     if (stage === 'pending' && expected.get(stop.id)?.lateMinutes)
       return <Pill tone="occurrence">{arrival('afterWindow')}</Pill>;
+    if (acceptanceTroubleOf(stop, serverNow()))
+      return <Pill tone="occurrence">{listWords('notAccepted')}</Pill>;
     return <StatusPill status={stage} />;
   };
   const weight: StopColumn<TripStopRow> = {

@@ -18,7 +18,7 @@ export const VehicleDialog = ({ row, onClose }: RowDialogProps<CompanyVehicle>):
     onClose,
     text: vehiclesText,
     write: row ? vehiclesRepository.edit : vehiclesRepository.create,
-    initial: { plate: '', model: '', active: true, ...row, capacityKg },
+    initial: { plate: '', model: '', trackerId: '', active: true, ...row, capacityKg },
     read: values => {
       const { value, problem } = readTypedNumber(values.capacityKg, language, 2);
       return {
@@ -32,6 +32,13 @@ export const VehicleDialog = ({ row, onClose }: RowDialogProps<CompanyVehicle>):
       <TextField form={form} name="plate" label={t('plate')} autoComplete="off" data-autofocus />
       <TextField form={form} name="model" label={t('model')} />
       <TextField form={form} name="capacityKg" label={t('capacityKg')} inputMode="decimal" />
+      <TextField
+        form={form}
+        name="trackerId"
+        label={t('trackerId')}
+        description={t('trackerHint')}
+        autoComplete="off"
+      />
       {row && (
         <CheckField form={form} name="active" label={t('active')} description={t('activeHint')} />
       )}

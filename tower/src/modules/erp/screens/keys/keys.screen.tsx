@@ -19,6 +19,7 @@ export const KeysScreen = (): ReactNode => {
 
   const columns: Column<CompanyKey>[] = [
     { title: t('name'), render: key => <Text fw={600}>{key.name}</Text> },
+    { title: t('role'), render: key => t(`role.${key.role}`) },
     { title: t('key'), render: key => <Code>••••{key.ending}</Code> },
     { title: t('created'), render: key => format.date(key.createdAt) },
     {

@@ -5,7 +5,7 @@ import { useText } from '../../../../shared/i18n/text.hook';
 import { IconDisc } from '../../../../shared/ui/empty-state.component';
 import { Fact } from '../../../../shared/ui/fact.component';
 import { CompanyDialog } from '../../components/company-dialog.component';
-import { CHOSEN_SETTINGS, STUB_SETTINGS } from '../../hooks/setting-names.hook';
+import { CHOSEN_SETTINGS, YES_NO_SETTINGS } from '../../hooks/setting-names.hook';
 import { settingsText } from '../../settings.locales';
 import { useCompanyViewModel } from './company.view-model';
 
@@ -31,7 +31,7 @@ export const CompanyScreen = (): ReactNode => {
             </Text>
           </Fact>
         ))}
-        {STUB_SETTINGS.map(setting => (
+        {YES_NO_SETTINGS.map(setting => (
           <Fact key={setting} label={t(setting)}>
             {t(company[setting] ? 'yes' : 'no')}
             <Text size="xs" c="dimmed" mt={4}>

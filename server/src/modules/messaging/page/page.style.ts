@@ -11,7 +11,7 @@ export const PAGE_STYLE = `
 * { box-sizing: border-box; margin: 0 }
 body { display: flex; flex-direction: column; min-height: 100dvh; font: 15px/1.4 system-ui, sans-serif;
   color: ${palette.text}; background: ${palette.page}; overflow-wrap: anywhere }
-header, main, form { padding: 16px max(16px, 50% - 240px) }
+header, main, form, footer { padding: 16px max(16px, 50% - 240px) }
 header { font-size: 17px; font-weight: 700; background: ${palette.card}; border-bottom: 1px solid ${palette.border} }
 main { display: grid; flex: 1; gap: 12px; align-content: start }
 h1 { font-size: 22px; font-weight: 800; letter-spacing: -0.3px }
@@ -35,6 +35,15 @@ form p { grid-column: span 2; font-size: 12.5px }
 button { min-height: 54px; font: 700 16.5px system-ui, sans-serif; color: ${tones.failed.ink};
   background: ${palette.card}; border: 1px solid ${palette.fieldBorder}; border-radius: 14px; cursor: pointer }
 button[value=accepted] { color: ${palette.onFill}; background: ${palette.action}; border: 0 }
-button:active { opacity: 0.65 }
+button:active, a:active { opacity: 0.65 }
+.estimate { gap: 2px; text-align: center }
+.estimate strong { font-size: 24px; font-weight: 800; letter-spacing: -0.3px }
+.estimate small, .updated { font-size: 12.5px; color: ${palette.secondary}; text-align: center }
+.updated a { display: inline-block; padding: 0 10px; font-size: 15px; font-weight: 700; line-height: 48px; color: ${palette.link} }
+footer { position: sticky; bottom: 0; padding-block: 10px; background: ${palette.card};
+  border-top: 1px solid ${palette.border} }
+footer a { display: grid; place-content: center; min-height: 54px; font-size: 13px; line-height: 1.25;
+  color: ${palette.onFill}; text-align: center; text-decoration: none; background: ${palette.action}; border-radius: 14px }
+footer b { font-size: 16.5px }
 ${TONE_CLASSES}
 `;

@@ -21,3 +21,6 @@ export class SendFailure extends Error {
     super(`The message gateway failed with ${code}.`);
   }
 }
+
+export const isWorthRetrying = (error: unknown): boolean =>
+  !(error instanceof SendFailure && error.isFinal);

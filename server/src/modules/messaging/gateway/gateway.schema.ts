@@ -54,5 +54,5 @@ export const SmtpSettings = v.object({
 export type SmtpSettings = v.InferOutput<typeof SmtpSettings>;
 
 export const LinkSettings = v.object({
-  PUBLIC_URL: address(/^https?:/, 'must be set, since acceptance messages carry a link to it'),
+  PUBLIC_URL: address(/^https?:/, 'must be set, since messages carry a link to it'),
 });

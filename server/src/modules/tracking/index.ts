@@ -1,0 +1,1 @@
+export { announceStart } from './announce-start.job';

@@ -1,0 +1,2 @@
+export { TrackingDisclosure, TrackingStatus } from './components/tracking-notices.component';
+export { selectTracksTrips } from './store/tracking.selector';

@@ -1,0 +1,58 @@
+import { defineText } from '@haulnote/presentation/text/translate';
+
+export const stopTrackingText = defineText('towerStopTracking', {
+  en: {
+    turn: 'Its turn',
+    next: 'Next stop',
+    ahead_one: '{{count}} stop ahead',
+    ahead_other: '{{count}} stops ahead',
+    driverMobile: 'Driver’s phone',
+    message: 'Tracking SMS',
+    'message.waiting': 'Not sent yet',
+    'message.sent': 'Sent',
+    'message.failed': 'Could not be sent',
+    link: 'Tracking link',
+    linkHint:
+      'The receiver sees when to expect the delivery and the driver’s phone, but no position, goods or values.',
+    expiry: 'It works until {{at}}, or for a day after the delivery if that is sooner.',
+    open: 'Open page',
+    copy: 'Copy link',
+    copied: 'Copied',
+  },
+  pt: {
+    turn: 'Vez',
+    next: 'Próxima parada',
+    ahead_one: '{{count}} parada antes',
+    ahead_other: '{{count}} paradas antes',
+    driverMobile: 'Celular do motorista',
+    message: 'SMS de rastreio',
+    'message.waiting': 'Ainda não enviado',
+    'message.sent': 'Enviado',
+    'message.failed': 'Não pôde ser enviado',
+    link: 'Link de rastreio',
+    linkHint:
+      'O recebedor vê a previsão da entrega e o celular do motorista, mas não vê posição, mercadorias nem valores.',
+    expiry: 'Vale até {{at}}, ou até um dia após a entrega, se for antes.',
+    open: 'Abrir página',
+    copy: 'Copiar link',
+    copied: 'Copiado',
+  },
+  es: {
+    turn: 'Turno',
+    next: 'Próxima parada',
+    ahead_one: '{{count}} parada antes',
+    ahead_other: '{{count}} paradas antes',
+    driverMobile: 'Móvil del conductor',
+    message: 'SMS de seguimiento',
+    'message.waiting': 'Aún sin enviar',
+    'message.sent': 'Enviado',
+    'message.failed': 'No se pudo enviar',
+    link: 'Enlace de seguimiento',
+    linkHint:
+      'El receptor ve la hora prevista y el móvil del conductor, pero no la posición, la mercancía ni los importes.',
+    expiry: 'Vale hasta el {{at}}, o hasta un día después de la entrega si es antes.',
+    open: 'Abrir página',
+    copy: 'Copiar enlace',
+    copied: 'Copiado',
+  },
+});
