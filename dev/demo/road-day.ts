@@ -5,7 +5,7 @@ import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { NewNote } from '@haulnote/contract/deliveries/note.schema';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
 import type { NewExpense } from '@haulnote/contract/expenses/expense.schema';
-import { createJourneyEvent } from '@haulnote/contract/journey/journey.route';
+import { createJourneyEvent } from '@haulnote/contract/journey/journey-event.route';
 import type { JourneyType } from '@haulnote/contract/journey/journey.schema';
 import { endTrip, getTrip, startTrip } from '@haulnote/contract/trips/trip.route';
 import dayjs from 'dayjs';

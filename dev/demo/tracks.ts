@@ -1,6 +1,6 @@
 import { reportSync } from '@haulnote/contract/auth/auth.route';
 import { isLocated, type Point } from '@haulnote/contract/core/place.util';
-import { sendLocations } from '@haulnote/contract/locations/location.route';
+import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 import { POINT_EVERY_MINUTES } from '@haulnote/contract/locations/location.rule';
 import type { NewPoint } from '@haulnote/contract/locations/location.schema';
 import { getTrip, listTrips } from '@haulnote/contract/trips/trip.route';

@@ -1,4 +1,4 @@
-import { createLoadCheck } from '@haulnote/contract/loading/loading.route';
+import { createLoadCheck } from '@haulnote/contract/loading/load-check.route';
 import { editStop } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import { randomUUID } from 'node:crypto';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { handBackDelivery } from '@haulnote/contract/deliveries/delivery.route';
-import { sendLocations } from '@haulnote/contract/locations/location.route';
+import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 import { editStop } from '@haulnote/contract/planning/stop.route';
 import { accessKeyOf, now } from '../support/records';
 import { expect, test } from './support/fixtures';

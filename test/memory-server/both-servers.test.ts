@@ -11,8 +11,8 @@ import {
   requestAcceptance,
 } from '@haulnote/contract/deliveries/delivery.route';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
-import { createJourneyEvent } from '@haulnote/contract/journey/journey.route';
-import { sendLocations } from '@haulnote/contract/locations/location.route';
+import { createJourneyEvent } from '@haulnote/contract/journey/journey-event.route';
+import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
 import * as v from 'valibot';

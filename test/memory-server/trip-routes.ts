@@ -1,6 +1,6 @@
 import { createStopTap } from '@haulnote/contract/arrivals/arrival.route';
 import { DONE } from '@haulnote/contract/core/value.schema';
-import { correctStart } from '@haulnote/contract/corrections/correction.route';
+import { correctStart } from '@haulnote/contract/corrections/start-correction.route';
 import {
   addToNote,
   createNote,
@@ -11,16 +11,16 @@ import {
 import { resolvingNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
 import { checkExpense } from '@haulnote/contract/expenses/expense.rule';
-import { createJourneyEvent } from '@haulnote/contract/journey/journey.route';
+import { createJourneyEvent } from '@haulnote/contract/journey/journey-event.route';
 import {
   logbookTripOf,
   mergeLogbooks,
   recordsOnTrip,
 } from '@haulnote/contract/journey/logbook-parts.rule';
-import { getOwnLogbook } from '@haulnote/contract/journey/logbook.route';
-import { sendLocations } from '@haulnote/contract/locations/location.route';
+import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
+import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
-import { listFormerTrips } from '@haulnote/contract/settlement/settlement.route';
+import { listFormerTrips } from '@haulnote/contract/settlement/former-trip.route';
 import { moneyOfDriver } from '@haulnote/contract/settlement/settlement.rule';
 import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
 import { checkEndOdometer } from '@haulnote/contract/trips/trip.rule';

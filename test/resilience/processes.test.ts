@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { sendTowerMessage } from '@haulnote/contract/chat/inbox.route';
 import { requestAcceptance } from '@haulnote/contract/deliveries/delivery.route';
-import { sendLocations } from '@haulnote/contract/locations/location.route';
+import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 import { POSITIONS_EVENT } from '@haulnote/contract/locations/location.schema';
 import { listTrips } from '@haulnote/contract/trips/trip.route';
 import { afterAll, expect, onTestFinished, test } from 'vitest';

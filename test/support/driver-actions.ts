@@ -1,7 +1,7 @@
 import { createStopTap } from '@haulnote/contract/arrivals/arrival.route';
 import { createNote } from '@haulnote/contract/deliveries/delivery.route';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
-import { createJourneyEvent } from '@haulnote/contract/journey/journey.route';
+import { createJourneyEvent } from '@haulnote/contract/journey/journey-event.route';
 import { createProblemReport } from '@haulnote/contract/problems/problem-report.route';
 import { endTrip, startTrip } from '@haulnote/contract/trips/trip.route';
 import type { ApiClient } from '../../dev/api-client';

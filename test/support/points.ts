@@ -1,4 +1,4 @@
-import { sendLocations } from '@haulnote/contract/locations/location.route';
+import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 
 export const minutesFromNow = (minutes: number) =>
   new Date(Date.now() + minutes * 60_000).toISOString();

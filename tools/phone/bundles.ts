@@ -39,6 +39,9 @@ const HERMES_FLAGS: Record<Platform, string[]> = {
 const NOT_FOR_PHONES =
   /^(dev|test|bench|tools|server|tower)\/|\/__tests__\/|node_modules\/react-(native-web|dom)\//;
 
+/** It gives invalid dates on Hermes, and wrong years on iOS. */
+const BROKEN_ON_HERMES = /node_modules\/dayjs\/(esm\/)?plugin\/timezone/;
+
 const WORKERS = Math.ceil(availableParallelism() / PLATFORMS.length);
 
 /** With the flags that Gradle and Xcode pass for a release. */
@@ -68,6 +71,7 @@ export const findIntruders = ({ sources }: Pick<Bundle, 'sources'>): string[] =>
     .filter(
       ({ path, text }) =>
         NOT_FOR_PHONES.test(path) ||
+        BROKEN_ON_HERMES.test(path) ||
         accounts.some(({ email, password }) => text.includes(email) || text.includes(password)),
     )
     .map(({ path }) => path);

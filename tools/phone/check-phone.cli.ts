@@ -4,6 +4,7 @@ import { findHermesGaps } from './hermes-gaps';
 import { findHermesTests, runOnHermes } from './hermes/run-tests';
 import { findUnlinked, runCodegen } from './linking';
 import { OUTPUT, PLATFORMS, type Platform } from './run-tool';
+import { findTowerParts } from './tower-parts';
 
 const LARGEST_ANDROID_BYTECODE = 5_500_000;
 
@@ -26,7 +27,11 @@ const checkLinking = async (): Promise<void> => {
 const checkBundle = async (platform: Platform): Promise<void> => {
   const bundle = await buildBundle(platform);
   const ours = bundle.sources.filter(({ path }) => /^(?!.*node_modules).*\.(js|tsx?)$/.test(path));
-  report(`${platform}: the bundle holds no development code or login`, findIntruders(bundle));
+  report(
+    `${platform}: the bundle holds no development code, login or unfit library`,
+    findIntruders(bundle),
+  );
+  report(`${platform}: the bundle holds none of the Tower's routes or words`, findTowerParts(ours));
   report(`${platform}: our code uses nothing that Hermes lacks`, ours.flatMap(findHermesGaps));
   const size = await compileBytecode(bundle);
   report(

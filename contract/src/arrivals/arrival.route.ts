@@ -1,9 +1,6 @@
-import * as v from 'valibot';
 import { defineRoute } from '../core/route';
-import { IdParams } from '../core/value.schema';
 import { Receipt } from '../trips/record.schema';
 import { NewStopTap } from './arrival.schema';
-import { TripSituation } from './situation.schema';
 
 export const createStopTap = defineRoute({
   method: 'POST',
@@ -12,13 +9,4 @@ export const createStopTap = defineRoute({
   access: 'driver',
   body: NewStopTap,
   reply: Receipt,
-});
-
-export const getTripSituation = defineRoute({
-  method: 'GET',
-  path: '/tower/api/trips/:id/situation',
-  summary: 'Where a trip stands and when its stops are expected; null unless it is running',
-  access: 'operator',
-  params: IdParams,
-  reply: v.object({ at: v.string(), situation: v.nullable(TripSituation) }),
 });

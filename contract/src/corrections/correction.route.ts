@@ -1,19 +1,7 @@
 import * as v from 'valibot';
 import { defineRoute } from '../core/route';
 import { Done, Id, IdParams, requiredText } from '../core/value.schema';
-import { Receipt } from '../trips/record.schema';
-import { StartCorrection } from './correction.schema';
 import { OdometerEdit, OfficeEnd, OfficeNote, OfficeStub, RescueTrip } from './office-entry.schema';
-
-export const correctStart = defineRoute({
-  method: 'POST',
-  path: '/trips/:id/start-corrections',
-  summary: 'Correct the odometer reading on which a trip started',
-  access: 'driver',
-  params: IdParams,
-  body: StartCorrection,
-  reply: Receipt,
-});
 
 export const correctOdometer = defineRoute({
   method: 'PUT',

@@ -3,17 +3,7 @@ import { exportEntries } from '../core/export.schema';
 import { pageEntries, pageOf } from '../core/page.schema';
 import { defineRoute } from '../core/route';
 import { Day, Id, NullableNumber } from '../core/value.schema';
-import { Receipt } from '../trips/record.schema';
-import { Correction, JOURNEY_TYPES, JourneyEvent, NewJourneyEvent } from './journey.schema';
-
-export const createJourneyEvent = defineRoute({
-  method: 'POST',
-  path: '/journey-events',
-  summary: 'Record a journey event',
-  access: 'driver',
-  body: NewJourneyEvent,
-  reply: Receipt,
-});
+import { Correction, JOURNEY_TYPES, JourneyEvent } from './journey.schema';
 
 export const CompanyJourneyEvent = v.object({
   ...JourneyEvent.entries,

@@ -1,20 +1,9 @@
 import * as v from 'valibot';
 import { defineRoute } from '../core/route';
 import { Done, Id, IdParams, Instant, orNull, requiredText } from '../core/value.schema';
-import { Month } from '../timesheets/month.rule';
 import { JOURNEY_TYPES } from './journey.schema';
 import { Logbook } from './logbook.schema';
-
-export const MonthFilter = v.object({ month: v.optional(Month) });
-
-export const getOwnLogbook = defineRoute({
-  method: 'GET',
-  path: '/logbook',
-  summary: 'The driver’s logbook for a month, or for the last two days',
-  access: 'driver',
-  query: MonthFilter,
-  reply: Logbook,
-});
+import { MonthFilter } from './own-logbook.route';
 
 export const DriverLogbook = v.object({ driverName: v.string(), logbook: Logbook });
 export type DriverLogbook = v.InferOutput<typeof DriverLogbook>;

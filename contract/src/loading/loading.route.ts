@@ -2,17 +2,6 @@ import * as v from 'valibot';
 import { documentEntries } from '../core/export.schema';
 import { defineRoute } from '../core/route';
 import { Id, IdParams } from '../core/value.schema';
-import { Receipt } from '../trips/record.schema';
-import { NewLoadCheck } from './load-check.schema';
-
-export const createLoadCheck = defineRoute({
-  method: 'POST',
-  path: '/load-checks',
-  summary: 'Say which invoices are on the vehicle, in place of the trip’s last check',
-  access: 'driver',
-  body: NewLoadCheck,
-  reply: Receipt,
-});
 
 /** As many as an address of 8 KB can name. */
 export const MOST_LOADING_LISTS = 150;

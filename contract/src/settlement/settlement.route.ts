@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { defineRoute } from '../core/route';
 import { Done, Id, IdParams, Money, orNull, text } from '../core/value.schema';
-import { Advance, Expense, Payment } from '../expenses/expense.schema';
 
 export const NewAdvance = v.object({
   /** Minted when the form opens, which makes a repeat harmless. */
@@ -71,23 +70,4 @@ export const removePayment = defineRoute({
   access: 'operator',
   params: IdParams,
   reply: Done,
-});
-
-/** All that a driver keeps of a trip that went to somebody else. */
-const FormerTrip = v.object({
-  id: v.string(),
-  code: v.string(),
-  plannedStart: v.string(),
-  expenses: v.array(Expense),
-  advances: v.array(Advance),
-  payments: v.array(Payment),
-});
-export type FormerTrip = v.InferOutput<typeof FormerTrip>;
-
-export const listFormerTrips = defineRoute({
-  method: 'GET',
-  path: '/former-trips',
-  summary: 'The driver’s own money on the open and recent trips that were taken from them',
-  access: 'driver',
-  reply: v.array(FormerTrip),
 });

@@ -4,7 +4,7 @@ import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { Tone } from '../look/palette';
 import type { Format } from '../text/format';
 import type { TranslateOf } from '../text/translate';
-import type { loadingText } from './loading.locales';
+import type { loadStateText } from './load-state.locales';
 
 const NUMBERS_NAMED = 5;
 
@@ -25,7 +25,7 @@ export const firstNumbersOf = (lines: readonly LoadLine[]): string => {
 /** What the load check says of a trip. Once the trip has started, only what is missing still matters. */
 export const describeLoad = (
   trip: Trip,
-  t: TranslateOf<typeof loadingText>,
+  t: TranslateOf<typeof loadStateText>,
 ): { tone: Tone; text: string } | null => {
   const state = isOpen(trip) && loadStateOf(trip);
   if (!state) return null;

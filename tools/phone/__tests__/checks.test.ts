@@ -7,6 +7,7 @@ import { readBuildSettings } from '../build-settings.cjs';
 import { compileBytecode, findIntruders } from '../bundles';
 import { findHermesGaps } from '../hermes-gaps';
 import { runOnHermes } from '../hermes/run-tests';
+import { findTowerParts } from '../tower-parts';
 
 const folder = mkdtempSync(join(tmpdir(), 'haulnote-phone-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -24,7 +25,7 @@ describe('the Hermes check', () => {
     ['new URL(trip).origin;', 'URL'],
     ['new Intl.RelativeTimeFormat(trip);', 'Intl.RelativeTimeFormat'],
     ['new Intl.NumberFormat(trip).formatToParts(1);', 'formatToParts'],
-    ["new Intl.NumberFormat(trip, { notation: 'compact' });", 'notation'],
+    ["new Intl.NumberFormat(trip, { numberStyle: 'compact' });", 'numberStyle'],
   ])('names the line of %s', (line, name) => {
     const text = `import trip from './trip';\n${line}`;
     expect(findHermesGaps({ path: 'src/a.ts', text })).toEqual([`src/a.ts:2 uses ${name}.`]);
@@ -113,4 +114,14 @@ describe('build settings', () => {
       /HAULNOTE_SERVER_URL must be an address.*\nHAULNOTE_BUILD_NUMBER must be a whole number/,
     );
   });
+});
+
+test('the Tower’s routes and words are found in a bundle, and a driver’s are not', () => {
+  const sources = [
+    { path: 'contract/src/trips/trip.route.ts', text: "path: '/trips', access: 'driver'" },
+    { path: 'contract/src/board/board.route.ts', text: "access: 'operator'" },
+    { path: 'presentation/src/text/term.locales.ts', text: '' },
+    { path: 'presentation/src/imports/finding.locales.ts', text: '' },
+  ];
+  expect(findTowerParts(sources)).toEqual([sources[1].path, sources[3].path]);
 });

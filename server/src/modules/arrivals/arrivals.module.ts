@@ -1,4 +1,4 @@
-import { getTripSituation } from '@haulnote/contract/arrivals/arrival.route';
+import { getTripSituation } from '@haulnote/contract/arrivals/situation.route';
 import { handle, type ServerModule } from '../../core/module';
 import { learnPaces } from './pace.service';
 import { loadSituation } from './situations.query';

@@ -1,8 +1,8 @@
 import type { Route } from '@haulnote/contract/core/route';
 import { DONE } from '@haulnote/contract/core/value.schema';
+import { correctStart } from '@haulnote/contract/corrections/start-correction.route';
 import {
   correctOdometer,
-  correctStart,
   enterNote,
   enterStub,
   enterTripEnd,

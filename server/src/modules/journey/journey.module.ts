@@ -1,8 +1,5 @@
-import {
-  createJourneyEvent,
-  exportJourneyEvents,
-  listJourneyEvents,
-} from '@haulnote/contract/journey/journey.route';
+import { createJourneyEvent } from '@haulnote/contract/journey/journey-event.route';
+import { exportJourneyEvents, listJourneyEvents } from '@haulnote/contract/journey/journey.route';
 import { handle, type ServerModule } from '../../core/module';
 import { loadCompany } from '../company';
 import { driverRecordHandler } from '../driver-records';

@@ -1,9 +1,6 @@
 import { DONE } from '@haulnote/contract/core/value.schema';
-import {
-  correctLogbook,
-  getDriverLogbook,
-  getOwnLogbook,
-} from '@haulnote/contract/journey/logbook.route';
+import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
+import { correctLogbook, getDriverLogbook } from '@haulnote/contract/journey/logbook.route';
 import { monthAt, spanOfMonth, type Span } from '@haulnote/contract/timesheets/month.rule';
 import type { Database } from '../../core/database/database';
 import { handle, type ServerModule } from '../../core/module';

@@ -1,4 +1,5 @@
-import { createLoadCheck, getLoadingList } from '@haulnote/contract/loading/loading.route';
+import { createLoadCheck } from '@haulnote/contract/loading/load-check.route';
+import { getLoadingList } from '@haulnote/contract/loading/loading.route';
 import { handle, type ServerModule } from '../../core/module';
 import { sendDownload } from '../../shared/download-task.service';
 import { driverRecordHandler } from '../driver-records';

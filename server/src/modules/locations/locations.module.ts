@@ -1,6 +1,7 @@
 import { DONE } from '@haulnote/contract/core/value.schema';
-import { getTripTrack, sendLocations } from '@haulnote/contract/locations/location.route';
 import { sendTrackerPosition } from '@haulnote/contract/locations/tracker.route';
+import { sendLocations } from '@haulnote/contract/locations/own-location.route';
+import { getTripTrack } from '@haulnote/contract/locations/location.route';
 import { PHONE_TIME_HEADER } from '@haulnote/contract/trips/record.schema';
 import { notFound } from '../../core/http/api-error';
 import { handle, type ServerModule } from '../../core/module';

@@ -1,4 +1,4 @@
-import type { FormerTrip } from '@haulnote/contract/settlement/settlement.route';
+import type { FormerTrip } from '@haulnote/contract/settlement/former-trip.route';
 import { moneyOfDriver } from '@haulnote/contract/settlement/settlement.rule';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../core/access/actors';

@@ -1,8 +1,8 @@
 import { DONE } from '@haulnote/contract/core/value.schema';
+import { listFormerTrips } from '@haulnote/contract/settlement/former-trip.route';
 import {
   createAdvance,
   createPayment,
-  listFormerTrips,
   listSettlingDrivers,
   removeAdvance,
   removePayment,

@@ -1,4 +1,4 @@
-import { listFormerTrips } from '@haulnote/contract/settlement/settlement.route';
+import { listFormerTrips } from '@haulnote/contract/settlement/former-trip.route';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import type { Api } from '../../../core/api.client';
 import { itemsOf } from '../../../store/outbox/item.rule';

@@ -1,4 +1,4 @@
-import { getOwnLogbook } from '@haulnote/contract/journey/logbook.route';
+import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
 import type { Api } from '../../../core/api.client';
 import type { DriverStore } from '../../../store/store';
 import { catalogReceived } from '../store/catalog.slice';

@@ -1,6 +1,6 @@
 import type { Profile } from '@haulnote/contract/auth/auth.schema';
 import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
-import type { FormerTrip } from '@haulnote/contract/settlement/settlement.route';
+import type { FormerTrip } from '@haulnote/contract/settlement/former-trip.route';
 import type { RootState } from '../../../store/root.reducer';
 
 export const selectProfile = (state: RootState): Profile | null => state.catalog.profile;

@@ -2,7 +2,7 @@ import type { Profile } from '@haulnote/contract/auth/auth.schema';
 import { API_VERSION, FIRST_API_VERSION } from '@haulnote/contract/core/version';
 import type { OccurrenceType } from '@haulnote/contract/deliveries/note.schema';
 import type { Logbook } from '@haulnote/contract/journey/logbook.schema';
-import type { FormerTrip } from '@haulnote/contract/settlement/settlement.route';
+import type { FormerTrip } from '@haulnote/contract/settlement/former-trip.route';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SliceStorage } from '../../../store/persistence/stored-slice';

@@ -1,4 +1,4 @@
-import type { FormerTrip } from '@haulnote/contract/settlement/settlement.route';
+import type { FormerTrip } from '@haulnote/contract/settlement/former-trip.route';
 import { createSelector } from '@reduxjs/toolkit';
 import { itemsOf } from '../../../store/outbox/item.rule';
 import { selectOutboxItems } from '../../../store/outbox/outbox.selector';

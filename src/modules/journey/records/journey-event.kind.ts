@@ -1,4 +1,4 @@
-import { createJourneyEvent } from '@haulnote/contract/journey/journey.route';
+import { createJourneyEvent } from '@haulnote/contract/journey/journey-event.route';
 import type { NewJourneyEvent } from '@haulnote/contract/journey/journey.schema';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { TripDraft } from '../../../store/drafts/drafts.slice';

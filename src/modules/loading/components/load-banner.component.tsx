@@ -1,6 +1,6 @@
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { describeLoad } from '@haulnote/presentation/loading/load-wording.util';
-import { loadingText } from '@haulnote/presentation/loading/loading.locales';
+import { loadStateText } from '@haulnote/presentation/loading/load-state.locales';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -13,7 +13,7 @@ export const LoadBanner = ({ trip }: { trip: Trip }): ReactNode => {
   const t = useText(loadCheckText);
   const navigation = useNavigation();
   const isWithdrawn = useAppSelector(state => selectIsWithdrawn(state, trip.id));
-  const load = describeLoad(trip, useText(loadingText));
+  const load = describeLoad(trip, useText(loadStateText));
   if (!load || isWithdrawn) return null;
   const again = {
     label: t('again'),

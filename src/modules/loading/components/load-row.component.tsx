@@ -1,5 +1,4 @@
 import type { LoadLine } from '@haulnote/contract/loading/load.rule';
-import { stopText } from '@haulnote/presentation/planning/stop.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -17,7 +16,6 @@ interface LoadRowProps {
 
 export const LoadRow = ({ line, isTicked, onTick }: LoadRowProps): ReactNode => {
   const t = useText(loadCheckText);
-  const stopWords = useText(stopText);
   const format = useFormat();
   const { sequence, customer } = line.stop;
   const { number, volumes, weightKg } = line.invoice;
@@ -33,8 +31,8 @@ export const LoadRow = ({ line, isTicked, onTick }: LoadRowProps): ReactNode => 
         size={26}
         colour={isTicked ? tones.done.solid : palette.link}
       />
-      <View style={layout.grow}>
-        <Text variant="title">{stopWords('invoice', { number })}</Text>
+      <View style={layout.lead}>
+        <Text variant="title">{t('invoice', { number })}</Text>
         <Text>{t('stop', { sequence, name: customer.name })}</Text>
       </View>
       <View style={styles.figures}>
@@ -47,7 +45,7 @@ export const LoadRow = ({ line, isTicked, onTick }: LoadRowProps): ReactNode => 
 
 const styles = StyleSheet.create({
   row: {
-    ...layout.row,
+    ...layout.spread,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     backgroundColor: palette.card,
@@ -56,5 +54,5 @@ const styles = StyleSheet.create({
     borderColor: palette.border,
   },
   ticked: { backgroundColor: tones.done.tint, borderColor: tones.done.edge },
-  figures: { alignItems: 'flex-end', gap: 2, maxWidth: '35%' },
+  figures: { alignItems: 'flex-end', gap: 2, marginLeft: 'auto' },
 });

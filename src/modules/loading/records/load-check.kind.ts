@@ -1,5 +1,5 @@
 import type { NewLoadCheck } from '@haulnote/contract/loading/load-check.schema';
-import { createLoadCheck } from '@haulnote/contract/loading/loading.route';
+import { createLoadCheck } from '@haulnote/contract/loading/load-check.route';
 import type { Fact, PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
 import { addedOnce, asUnreceived, bodyOf, TRIP_LANE } from '../../../store/outbox/trip-record.rule';
 import { loadCheckText } from '../load-check.locales';

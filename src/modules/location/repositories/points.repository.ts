@@ -1,5 +1,5 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { sendLocations } from '@haulnote/contract/locations/location.route';
+import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 import { asFailure } from '../../../core/failure';
 import type { Workspace } from '../../../session/workspace';
 import { pointsSettled, type QueuedPoint } from '../store/points.slice';

@@ -1,4 +1,4 @@
-import { getOwnLogbook } from '@haulnote/contract/journey/logbook.route';
+import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
 import type { Workspace } from '../../../session/workspace';
 import { monthReceived } from '../store/months.slice';
 

@@ -1,4 +1,4 @@
-import { correctStart } from '@haulnote/contract/corrections/correction.route';
+import { correctStart } from '@haulnote/contract/corrections/start-correction.route';
 import type { StartCorrection } from '@haulnote/contract/corrections/correction.schema';
 import type { PayloadOf, RecordKind } from '../../../store/outbox/record-kind.interface';
 import { TRIP_LANE, tripStarted } from '../../../store/outbox/trip-record.rule';

@@ -1,4 +1,4 @@
-import { getTripSituation } from '@haulnote/contract/arrivals/arrival.route';
+import { getTripSituation } from '@haulnote/contract/arrivals/situation.route';
 import { moveStopsToNewTrip } from '@haulnote/contract/corrections/correction.route';
 import { reorderTrip } from '@haulnote/contract/planner/planner.route';
 import { listCompanyTrips } from '@haulnote/contract/planning/planning.route';

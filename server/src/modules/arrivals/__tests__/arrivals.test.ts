@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { updateSite } from '@haulnote/contract/customers/site.route';
-import { getOwnLogbook } from '@haulnote/contract/journey/logbook.route';
+import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
 import { periodsOf } from '@haulnote/contract/journey/logbook.rule';
 import { createProblemReport } from '@haulnote/contract/problems/problem-report.route';
 import { expect, test } from 'vitest';

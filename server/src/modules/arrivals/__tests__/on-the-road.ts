@@ -1,4 +1,4 @@
-import { getTripSituation } from '@haulnote/contract/arrivals/arrival.route';
+import { getTripSituation } from '@haulnote/contract/arrivals/situation.route';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { minutesFromNow, report, zoneAtNoon } from '../../../../../test/support/points';
 import { plannedStop } from '../../../../../test/support/records';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { exportJourneyEvents, listJourneyEvents } from '@haulnote/contract/journey/journey.route';
 import { linesOf } from '@haulnote/contract/journey/logbook-lines.rule';
-import { correctLogbook, getOwnLogbook } from '@haulnote/contract/journey/logbook.route';
+import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
+import { correctLogbook } from '@haulnote/contract/journey/logbook.route';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';

@@ -1,5 +1,5 @@
 import { loadStateOf } from '@haulnote/contract/loading/load.rule';
-import { createLoadCheck } from '@haulnote/contract/loading/loading.route';
+import { createLoadCheck } from '@haulnote/contract/loading/load-check.route';
 import { moveStops } from '@haulnote/contract/planning/stop.route';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getTripTrack, sendLocations } from '@haulnote/contract/locations/location.route';
+import { sendLocations } from '@haulnote/contract/locations/own-location.route';
+import { getTripTrack } from '@haulnote/contract/locations/location.route';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';

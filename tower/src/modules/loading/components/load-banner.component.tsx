@@ -1,5 +1,5 @@
 import { describeLoad } from '@haulnote/presentation/loading/load-wording.util';
-import { loadingText } from '@haulnote/presentation/loading/loading.locales';
+import { loadStateText } from '@haulnote/presentation/loading/load-state.locales';
 import type { ReactNode } from 'react';
 import { IoCubeOutline } from 'react-icons/io5';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -7,7 +7,7 @@ import type { Slots } from '../../../shared/module.interface';
 import { Banner } from '../../../shared/ui/banner.component';
 
 export const LoadBanner = ({ trip }: Slots['tripWarnings']): ReactNode => {
-  const load = describeLoad(trip, useText(loadingText));
+  const load = describeLoad(trip, useText(loadStateText));
   return (
     load && (
       <Banner tone={load.tone} icon={IoCubeOutline}>

@@ -1,5 +1,6 @@
 import { Day } from '@haulnote/contract/core/value.schema';
-import { MonthFilter, type DriverLogbook } from '@haulnote/contract/journey/logbook.route';
+import { MonthFilter } from '@haulnote/contract/journey/own-logbook.route';
+import type { DriverLogbook } from '@haulnote/contract/journey/logbook.route';
 import { calendarOf } from '@haulnote/contract/timesheets/month.rule';
 import {
   timesheetOf,

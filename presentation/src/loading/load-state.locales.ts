@@ -1,0 +1,28 @@
+import { defineText } from '../text/translate';
+
+export const loadStateText = defineText('load-state', {
+  en: {
+    allLoaded_one: 'Load checked: {{count}} invoice on board.',
+    allLoaded_other: 'Load checked: all {{count}} invoices on board.',
+    missing_one: '{{count}} invoice not loaded ({{numbers}}).',
+    missing_other: '{{count}} invoices not loaded ({{numbers}}).',
+    unchecked_one: '{{count}} invoice added since the load check ({{numbers}}).',
+    unchecked_other: '{{count}} invoices added since the load check ({{numbers}}).',
+  },
+  pt: {
+    allLoaded_one: 'Carga conferida: {{count}} nota a bordo.',
+    allLoaded_other: 'Carga conferida: as {{count}} notas estão a bordo.',
+    missing_one: '{{count}} nota não carregada ({{numbers}}).',
+    missing_other: '{{count}} notas não carregadas ({{numbers}}).',
+    unchecked_one: '{{count}} nota incluída após a conferência ({{numbers}}).',
+    unchecked_other: '{{count}} notas incluídas após a conferência ({{numbers}}).',
+  },
+  es: {
+    allLoaded_one: 'Carga revisada: {{count}} factura a bordo.',
+    allLoaded_other: 'Carga revisada: las {{count}} facturas están a bordo.',
+    missing_one: '{{count}} factura sin cargar ({{numbers}}).',
+    missing_other: '{{count}} facturas sin cargar ({{numbers}}).',
+    unchecked_one: '{{count}} factura añadida tras la revisión ({{numbers}}).',
+    unchecked_other: '{{count}} facturas añadidas tras la revisión ({{numbers}}).',
+  },
+});
