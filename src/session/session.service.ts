@@ -1,5 +1,6 @@
 import { login, logout } from '@haulnote/contract/auth/auth.route';
 import type { Credentials } from '@haulnote/contract/auth/auth.schema';
+import { followRegionOf } from '@haulnote/presentation/text/format';
 import { i18n, pickLanguage } from '@haulnote/presentation/text/translate';
 import { Mutex } from 'async-mutex';
 import { ignore } from '../core/async.util';
@@ -62,6 +63,7 @@ export const createSession = ({
   };
   let active: { tokens: TokenKeeper; connection: ServerConnection } | null = null;
   let isSignInLost = false;
+  followRegionOf(facts.languageTags[0]);
 
   const update = (changes: Partial<SessionState>): void => {
     state = { ...state, ...changes };

@@ -44,7 +44,7 @@ test('Acceptance 7: Odometer check', async ({ carrier, phone }) => {
   const trip = await onTheRoad(carrier, phone, { stops: 1 });
   await carrier.driver.deliver(trip.deliveries[0]);
   await phone.enterOdometer('End trip', '11900');
-  await expect(phone.text('Must be at least the starting reading, 12000 km')).toBeVisible();
+  await expect(phone.text('Must be at least the starting reading, 12,000 km')).toBeVisible();
   await expect(phone.field('Final odometer')).toHaveValue('11900');
 
   await phone.field('Final odometer').fill('14001');

@@ -44,7 +44,7 @@ export const launchPhone = async (device, transport = networkTransport) => {
       delivery: trip({ id: tripId }).deliveries.find(({ id }) => id === deliveryId),
       occurrenceTypes: state().catalog.occurrenceTypes,
       country: 'BR',
-      language: 'en',
+      numberStyle: '.',
     }),
     /** What the driver sees of a trip, unsent work included. */
     shownTrip: async tripId => {

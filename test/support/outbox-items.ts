@@ -71,7 +71,7 @@ export const chatItem = (body, image = null) =>
 
 /** The items that the Delivery note form would save. Without a signature it is a refusal. */
 export const noteItems = (trip, delivery, draft = {}, at = now()) => {
-  const setting = { trip, delivery, occurrenceTypes: [], country: 'BR', language: 'en' };
+  const setting = { trip, delivery, occurrenceTypes: [], country: 'BR', numberStyle: 'en' };
   const blank = draft.signature
     ? blankDraft(setting, 'delivered')
     : { ...blankDraft(setting, 'refused'), occurrenceCode: '03' };

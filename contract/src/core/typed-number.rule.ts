@@ -9,7 +9,11 @@ type Mark = keyof typeof GROUPED;
 
 const otherMark = (mark: Mark): Mark => (mark === '.' ? ',' : '.');
 
-export const decimalMarkOf = (language: Language): Mark => (language === 'en' ? '.' : ',');
+/** A decimal mark, or a language, which stands for its usual one. */
+export type NumberStyle = Mark | Language;
+
+export const decimalMarkOf = (numberStyle: NumberStyle): Mark =>
+  numberStyle === '.' || numberStyle === 'en' ? '.' : ',';
 
 const CURRENCY = /^(\p{Lu}{0,2}\p{Sc}|BRL|USD|EUR)|(\p{Sc}|BRL|USD|EUR)$/u;
 
@@ -26,26 +30,26 @@ export const readWith = (typed: string, decimalMark: Mark): string | null => {
 
 /**
  * Reads a number as people type it, into an exact decimal string. Either mark may be the decimal
- * one. Where both readings are possible (`2.000`), the language decides.
+ * one. Where both readings are possible (`2.000`), the style decides.
  */
 export const readTypedNumber = (
   input: string,
-  language: Language,
+  numberStyle: NumberStyle,
   maxDecimals: number,
 ): TypedNumber => {
   const typed = input.replace(/\s/g, '');
   if (!typed) return { problem: 'required' };
-  const mark = decimalMarkOf(language);
+  const mark = decimalMarkOf(numberStyle);
   const value = readWith(typed, mark) ?? readWith(typed, otherMark(mark));
   if (value === null) return { problem: 'not_a_number' };
   if ((value.split('.')[1] ?? '').length <= maxDecimals) return { value };
   return { problem: maxDecimals === 0 ? 'not_whole' : `too_many_decimals:${maxDecimals}` };
 };
 
-/** A whole number has no decimals, so either mark groups thousands, whatever the language. */
+/** A whole number has no decimals, so either mark groups thousands, whatever the style. */
 export const readTypedWhole = (typed: string): TypedNumber =>
-  readTypedNumber(typed, typed.includes(',') ? 'en' : 'pt', 0);
+  readTypedNumber(typed, typed.includes(',') ? '.' : ',', 0);
 
 /** A stored decimal as a form shows it, so that reading it back gives the same number. */
-export const toTypedNumber = (value: string, language: Language): string =>
-  value.replace('.', decimalMarkOf(language));
+export const toTypedNumber = (value: string, numberStyle: NumberStyle): string =>
+  value.replace('.', decimalMarkOf(numberStyle));

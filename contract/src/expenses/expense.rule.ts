@@ -8,7 +8,7 @@ import {
   type NewExpense,
 } from './expense.schema';
 
-const AMOUNT = { min: '0.01', max: '100000' };
+export const AMOUNT = { min: '0.01', max: '100000' };
 
 export const checkAmount = (amount: string): Problems =>
   Big(amount).lt(AMOUNT.min) || Big(amount).gt(AMOUNT.max) ? { amount: 'amount_out_of_range' } : {};

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { findProblems, type Problems } from '../core/problem';
 import { cleanText } from '../core/value.schema';
-import type { Language } from '../core/language';
 import {
   readTypedNumber,
   readTypedWhole,
   toTypedNumber,
+  type NumberStyle,
   type TypedNumber,
 } from '../core/typed-number.rule';
 import { checkExpense } from './expense.rule';
@@ -22,24 +22,24 @@ export interface TypedExpense {
   note: string;
 }
 
-// Pumps show three decimals, so 40.500 typed with the other language's mark reads as thousands.
+// Pumps show three decimals, so 40.500 typed with the other decimal mark reads as thousands.
 const Tankful = v.object({ litres: v.pipe(v.number(), v.maxValue(3000)) });
 
-export const readTypedAmount = (typed: string, language: Language): TypedNumber =>
-  readTypedNumber(typed, language, 2);
+export const readTypedAmount = (typed: string, numberStyle: NumberStyle): TypedNumber =>
+  readTypedNumber(typed, numberStyle, 2);
 
-export const readTypedLitres = (typed: string, language: Language): TypedNumber =>
-  readTypedNumber(typed, language, 3);
+export const readTypedLitres = (typed: string, numberStyle: NumberStyle): TypedNumber =>
+  readTypedNumber(typed, numberStyle, 3);
 
 /** `facts` holds only when there are no problems. Litres and odometer are read for fuel alone. */
 export const readTypedExpense = (
   typed: TypedExpense,
-  language: Language,
+  numberStyle: NumberStyle,
 ): { facts: ExpenseFacts; problems: Problems } => {
   const numbers: Partial<Record<'amount' | 'litres' | 'odometer', TypedNumber>> = {
-    amount: readTypedAmount(typed.amount, language),
+    amount: readTypedAmount(typed.amount, numberStyle),
     ...(typed.category === 'fuel' && {
-      litres: readTypedLitres(typed.litres, language),
+      litres: readTypedLitres(typed.litres, numberStyle),
       odometer: readTypedWhole(typed.odometer),
     }),
   };
@@ -66,11 +66,11 @@ export const readTypedExpense = (
   };
 };
 
-export const toTypedExpense = (facts: ExpenseFacts, language: Language): TypedExpense => ({
+export const toTypedExpense = (facts: ExpenseFacts, numberStyle: NumberStyle): TypedExpense => ({
   category: facts.category,
-  amount: toTypedNumber(facts.amount, language),
+  amount: toTypedNumber(facts.amount, numberStyle),
   date: facts.date,
-  litres: toTypedNumber(facts.litres ?? '', language),
+  litres: toTypedNumber(facts.litres ?? '', numberStyle),
   odometer: String(facts.odometer ?? ''),
   paidBy: facts.paidBy,
   note: facts.note ?? '',

@@ -1,13 +1,13 @@
 import type { Language } from '@haulnote/contract/core/language';
 import type { ReceivingPeriod } from '@haulnote/contract/customers/site.schema';
-import { LOCALES } from '../text/format';
+import { localeOf } from '../text/format';
 
 /** From Monday to Sunday. */
 export const WEEK = [1, 2, 3, 4, 5, 6, 0];
 
 // 1 January 2023 was a Sunday.
 export const weekdayName = (day: number, language: Language): string =>
-  new Date(2023, 0, 1 + day).toLocaleDateString(LOCALES[language], { weekday: 'short' });
+  new Date(2023, 0, 1 + day).toLocaleDateString(localeOf(language), { weekday: 'short' });
 
 const describeDays = (days: readonly number[], language: Language): string => {
   const inOrder = WEEK.filter(day => days.includes(day));

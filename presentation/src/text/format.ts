@@ -13,6 +13,8 @@ export interface Format {
   /** A `YYYY-MM-DD` date, which has no time zone. */
   day(day: string): string;
   number(value: string | number, maxDecimals?: number): string;
+  /** The one that `number` writes, and so the one by which typed numbers are read. */
+  decimalMark(): '.' | ',';
   money(amount: string, currency?: string): string;
   /** Empty for zero, which is what an invoice holds when nobody gave its value. */
   invoiceValue(amount: string): string;
@@ -32,6 +34,16 @@ export interface FormatSettings {
 
 export const LOCALES: Record<Language, string> = { en: 'en-US', pt: 'pt-BR', es: 'es' };
 
+let region: string | undefined;
+
+/** Makes all numbers and dates in this process follow the region of a tag such as `es-MX` or `zh_Hans_CN`. */
+export const followRegionOf = (tag = ''): void => {
+  region = /^[a-z]+(?:[-_][a-z]{4})?[-_]([a-z]{2}|\d{3})(?![a-z\d])/i.exec(tag)?.[1];
+};
+
+export const localeOf = (language: Language): string =>
+  region ? `${language}-${region}` : LOCALES[language];
+
 // Intl formatters are slow to build, so each is built at its first use and kept.
 const lazily = <Key, Value>(build: (key: Key) => Value): ((key: Key) => Value) => {
   const built = new Map<Key, Value>();
@@ -39,7 +51,7 @@ const lazily = <Key, Value>(build: (key: Key) => Value): ((key: Key) => Value) =
 };
 
 export const createFormat = ({ language, currency, timeZone }: FormatSettings): Format => {
-  const locale = LOCALES[language];
+  const locale = localeOf(language);
   const clock = { hour: language === 'en' ? 'numeric' : '2-digit', minute: '2-digit' } as const;
   const dayMonth =
     language === 'pt'
@@ -76,6 +88,7 @@ export const createFormat = ({ language, currency, timeZone }: FormatSettings): 
     timestamp: dateStyle({ ...calendar, ...clock, second: '2-digit', timeZoneName: 'short' }),
     day: dateStyle({ ...calendar, timeZone: 'UTC' }),
     number,
+    decimalMark: () => (number(0.5).includes(',') ? ',' : '.'),
     money: (amount, code = currency) => amounts(code).format(Number(amount)),
     invoiceValue: amount => (Number(amount) > 0 ? amounts(currency).format(Number(amount)) : ''),
     reading: km => (km === null ? '—' : number(km)),

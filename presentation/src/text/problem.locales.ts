@@ -1,5 +1,13 @@
 import type { Language } from '@haulnote/contract/core/language';
-import { currentLanguage, defineText, translator, type TextBundle } from './translate';
+import { AMOUNT } from '@haulnote/contract/expenses/expense.rule';
+import { localeOf } from './format';
+import {
+  currentLanguage,
+  defineText,
+  translator,
+  type TextBundle,
+  type TextValues,
+} from './translate';
 
 const problemText = defineText('problems', {
   en: {
@@ -28,7 +36,7 @@ const problemText = defineText('problems', {
     photo_required: 'This occurrence needs at least one photo',
     proof_required: 'Collect a signature or request acceptance by message',
     shortfall_required: 'Lower the delivered quantity of at least one item',
-    amount_out_of_range: 'The amount must be between 0.01 and 100,000',
+    amount_out_of_range: 'The amount must be between {{min}} and {{max}}',
     litres_required: 'Litres must be greater than 0',
     in_future: 'The time cannot be in the future',
     before_trip_start: 'The time cannot be before the trip started',
@@ -59,7 +67,7 @@ const problemText = defineText('problems', {
     photo_required: 'Esta ocorrência exige pelo menos uma foto',
     proof_required: 'Colha a assinatura ou peça o aceite por mensagem',
     shortfall_required: 'Reduza a quantidade entregue de pelo menos um item',
-    amount_out_of_range: 'O valor deve ficar entre 0,01 e 100.000',
+    amount_out_of_range: 'O valor deve ficar entre {{min}} e {{max}}',
     litres_required: 'Os litros devem ser maiores que 0',
     in_future: 'O horário não pode estar no futuro',
     before_trip_start: 'O horário não pode ser anterior ao início da viagem',
@@ -90,12 +98,23 @@ const problemText = defineText('problems', {
     photo_required: 'Esta incidencia necesita al menos una foto',
     proof_required: 'Recoge una firma o pide la aceptación por mensaje',
     shortfall_required: 'Reduce la cantidad entregada de al menos un artículo',
-    amount_out_of_range: 'El importe debe estar entre 0,01 y 100.000',
+    amount_out_of_range: 'El importe debe estar entre {{min}} y {{max}}',
     litres_required: 'Los litros deben ser mayores que 0',
     in_future: 'La hora no puede estar en el futuro',
     before_trip_start: 'La hora no puede ser anterior al inicio del viaje',
   },
 });
+
+/** Their limits are measures. Others are small counts, or names such as a row's or an invoice's number. */
+const MEASURED = ['too_large', 'too_small', 'odometer_below_start'];
+
+const valuesOf = (code: string, limit: string | undefined, language: Language): TextValues => {
+  const written = (value: string): string =>
+    Number(value).toLocaleString(localeOf(language), { maximumFractionDigits: 4 });
+  if (code === 'amount_out_of_range') return { min: written(AMOUNT.min), max: written(AMOUNT.max) };
+  const isMeasure = limit && MEASURED.includes(code) && Number.isFinite(Number(limit));
+  return { limit: isMeasure ? written(limit) : limit };
+};
 
 /** A problem code in words. A feature's own codes stand in its bundle as `problem.<code>`. */
 export const describeProblem = (
@@ -104,9 +123,11 @@ export const describeProblem = (
   language: Language = currentLanguage(),
 ): string => {
   const [code = '', limit] = problem.split(/:(.*)/);
+  const values = valuesOf(code, limit, language);
   if (own && `problem.${code}` in own.en)
-    return translator(own, language)(`problem.${code}`, { limit });
-  return translator<string>(problemText, language)(code in problemText.en ? code : 'invalid', {
-    limit,
-  });
+    return translator(own, language)(`problem.${code}`, values);
+  return translator<string>(problemText, language)(
+    code in problemText.en ? code : 'invalid',
+    values,
+  );
 };

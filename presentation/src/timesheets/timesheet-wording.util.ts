@@ -1,7 +1,7 @@
 import type { Language } from '@haulnote/contract/core/language';
 import type { TimesheetDay } from '@haulnote/contract/timesheets/timesheet.rule';
 import type { Tone } from '../look/palette';
-import { LOCALES } from '../text/format';
+import { localeOf } from '../text/format';
 import type { TranslateOf } from '../text/translate';
 import type { timesheetText } from './timesheet.locales';
 
@@ -24,7 +24,7 @@ const capitalised = (text: string): string => text.charAt(0).toUpperCase() + tex
 
 export const createTimesheetFormat = (language: Language, timeZone: string): TimesheetFormat => {
   const style = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
-    new Intl.DateTimeFormat(LOCALES[language], { timeZone: 'UTC', ...options });
+    new Intl.DateTimeFormat(localeOf(language), { timeZone: 'UTC', ...options });
   const months = style({ month: 'long', year: 'numeric' });
   const weekdays = style({ weekday: 'short' });
   const clock = style({ timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });

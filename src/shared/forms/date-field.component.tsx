@@ -1,4 +1,4 @@
-import { LOCALES } from '@haulnote/presentation/text/format';
+import { localeOf } from '@haulnote/presentation/text/format';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
@@ -29,7 +29,7 @@ export const DateField = <Values extends FieldValues>({
 }: DateFieldProps<Values>): ReactNode => {
   const t = useText(commonText);
   const format = useFormat();
-  const locale = LOCALES[useLanguage()];
+  const locale = localeOf(useLanguage());
   const { DatePicker } = useApp().device.views;
   const { field, fieldState } = useController({ control, name });
   const [openAt, setOpenAt] = useState<Date | null>(null);

@@ -1,5 +1,6 @@
 import { createFormat, type Format } from '@haulnote/presentation/text/format';
 import type { Language } from '@haulnote/contract/core/language';
+import type { NumberStyle } from '@haulnote/contract/core/typed-number.rule';
 import {
   currentLanguage,
   i18n,
@@ -39,3 +40,5 @@ export const useCountry = (): string =>
   useAppSelector(state => state.catalog.profile?.company.country ?? '');
 
 export const useFormat = (): Format => formatFor(useLanguage(), useCurrency());
+
+export const useNumberStyle = (): NumberStyle => useFormat().decimalMark();

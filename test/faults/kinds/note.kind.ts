@@ -33,7 +33,15 @@ const byInvoice = async ({ invoices }, { random, pick }, keepFile) => {
 
 const fillInForm = async ({ version, trip, stop, at, values, keepFile, saveItems }) => {
   const { pick, maybe, text } = values;
-  const setting = { trip, delivery: stop, occurrenceTypes: [], country: 'BR', language: 'en' };
+  // The released app reads typed numbers by `language`.
+  const setting = {
+    trip,
+    delivery: stop,
+    occurrenceTypes: [],
+    country: 'BR',
+    language: 'en',
+    numberStyle: '.',
+  };
   const keepFiles = length => Promise.all(Array.from({ length }, keepFile));
   const outcome = pick(OUTCOMES);
   const blank = version.blankDraft(setting, outcome);

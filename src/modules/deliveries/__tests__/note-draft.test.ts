@@ -12,7 +12,7 @@ const occurrenceTypes = [
   { code: 'price', outcomes: ['partial', 'refused'] },
   { code: 'damage', requiresPhoto: true },
 ];
-const setting = { occurrenceTypes, country: 'BR', language: 'en' };
+const setting = { occurrenceTypes, country: 'BR', numberStyle: 'en' };
 const stamp = { at: '2026-12-01T12:00:00.000Z', lat: null, lng: null };
 const EDITED_AT = '2026-12-01T11:00:00.000Z';
 
@@ -25,7 +25,7 @@ const [rice, cheese] = first.items;
 const file = () => ({ id: randomUUID() });
 const stubOf = (...invoices) => ({ file: file(), invoiceIds: invoices.map(({ id }) => id) });
 const draftOf = (outcome, { quantities, ...typed } = {}, delivery = stop) => {
-  const blank = blankDraft({ trip, delivery, language: 'en' }, outcome);
+  const blank = blankDraft({ trip, delivery, numberStyle: 'en' }, outcome);
   return {
     id: randomUUID(),
     ...blank,

@@ -3,7 +3,7 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { fold } from '../../../core/fold.util';
 import { TextField } from '../../../shared/forms/text-field.component';
-import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
+import { useFormat, useNumberStyle, useText } from '../../../shared/i18n/text.hook';
 import { FirstFew } from '../../../shared/ui/first-few.component';
 import { deliveriesText } from '../deliveries.locales';
 import type { NoteDraft } from '../draft/note-draft.interface';
@@ -20,7 +20,7 @@ export const QuantitiesField = memo(
   ({ form: { control, getValues }, items }: QuantitiesFieldProps): ReactNode => {
     const t = useText(deliveriesText);
     const format = useFormat();
-    const language = useLanguage();
+    const numberStyle = useNumberStyle();
     const finder = useForm({ defaultValues: { sought: '' } }).control;
     const sought = useWatch({ control: finder, name: 'sought' });
     const isLong = items.length > SHORT_LIST;
@@ -33,9 +33,9 @@ export const QuantitiesField = memo(
       const found = items.filter(({ description }) =>
         words.every(word => fold(description).includes(word)),
       );
-      const changed = found.filter(item => typed[item.id] !== typedQuantityOf(item, language));
+      const changed = found.filter(item => typed[item.id] !== typedQuantityOf(item, numberStyle));
       return [...new Set([...changed, ...found])];
-    }, [getValues, isLong, items, language, sought]);
+    }, [getValues, isLong, items, numberStyle, sought]);
 
     return (
       <>

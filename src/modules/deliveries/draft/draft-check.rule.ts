@@ -80,7 +80,7 @@ const checkStubs = (
 };
 
 export const checkDraft = (draft: NoteDraft, setting: NoteSetting): Problems => {
-  const results = resultsOfDraft(draft, setting.language);
+  const results = resultsOfDraft(draft, setting.numberStyle);
   return {
     ...findProblems(FreeText, draft),
     ...checkCounts(draft, results),
@@ -95,7 +95,7 @@ export type Doubt = 'nothingDelivered' | 'unsigned' | 'dropsSignature' | 'dropsS
 
 /** What the driver is asked about before a valid draft is saved. */
 export const doubtsAbout = (draft: NoteDraft, setting: NoteSetting): Doubt[] => {
-  const results = resultsOfDraft(draft, setting.language);
+  const results = resultsOfDraft(draft, setting.numberStyle);
   const receivedIds = receivedIdsOf(results);
   const doubts: Doubt[] = [];
   if (draft.outcome === 'partial') {

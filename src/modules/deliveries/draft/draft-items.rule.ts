@@ -1,5 +1,4 @@
-import type { Language } from '@haulnote/contract/core/language';
-import { toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
+import { toTypedNumber, type NumberStyle } from '@haulnote/contract/core/typed-number.rule';
 import { cleanText } from '@haulnote/contract/core/value.schema';
 import type {
   AttachmentKind,
@@ -37,9 +36,9 @@ export const attachmentsOfDraft = ({
 ];
 
 /** Without the revision, nobody can tell which of the counts are short. */
-const everyCountOf = ({ quantities }: NoteDraft, language: Language): DeliveredItem[] =>
+const everyCountOf = ({ quantities }: NoteDraft, numberStyle: NumberStyle): DeliveredItem[] =>
   Object.entries(quantities).flatMap(([id, typed]) => {
-    const { value } = readTypedQuantity(typed, language);
+    const { value } = readTypedQuantity(typed, numberStyle);
     return value ? { id, deliveredQuantity: value } : [];
   });
 
@@ -49,17 +48,17 @@ const everyCountOf = ({ quantities }: NoteDraft, language: Language): DeliveredI
  */
 export const toOutboxItems = (
   draft: NoteDraft,
-  { language, country }: NoteSetting,
+  { numberStyle, country }: NoteSetting,
   { at, lat, lng }: Stamp,
   outcome: Outcome = draft.outcome,
 ): NewItem[] => {
   const { id, trip, revision, isRevisionLost } = draft;
   const about = { trip, customerName: revision.customer.name };
-  const results = resultsOfDraft(draft, language);
+  const results = resultsOfDraft(draft, numberStyle);
   const explained = results.filter(({ occurrenceCode }) => occurrenceCode);
   const stubs = stubsOfInvoices(draft.stubs, receivedIdsOf(results));
   const counts = isRevisionLost
-    ? everyCountOf(draft, language)
+    ? everyCountOf(draft, numberStyle)
     : results.flatMap(({ items }) => items);
   const phone = asksAcceptance({ ...draft, outcome }) ? toMobileNumber(draft.phone, country) : null;
   const receiver = outcome === 'attempted' ? NO_RECEIVER : draft;
@@ -110,14 +109,17 @@ export const toOutboxItems = (
 export const draftOfSaved = (
   { id, trip, payload, file }: OutboxItem<'note'>,
   parts: readonly OutboxItem[],
-  language: Language,
+  numberStyle: NumberStyle,
 ): NoteDraft => {
   const { invoices = [], revision = { ...LOST_REVISION, editedAt: payload.seenEditedAt } } =
     payload;
   const { arrivedAt, arrivalSource } = payload;
   const hasResults = invoices.length > 0;
   const delivery = { ...revision, id: payload.deliveryId };
-  const blank = blankDraft({ trip, delivery, language }, hasResults ? 'partial' : payload.outcome);
+  const blank = blankDraft(
+    { trip, delivery, numberStyle },
+    hasResults ? 'partial' : payload.outcome,
+  );
   const filesOf = (kind: AttachmentKind): LocalFile[] =>
     itemsOf(parts, 'attachment').flatMap(part => (part.payload.kind === kind && part.file) || []);
   const refusedInvoiceIds = invoices
@@ -127,7 +129,7 @@ export const draftOfSaved = (
   const refusedItemIds = new Set(itemsOfStop({ invoices: refused }).map(item => item.id));
   const counted = payload.items
     .filter(item => !refusedItemIds.has(item.id))
-    .map(item => [item.id, toTypedNumber(item.deliveredQuantity, language)]);
+    .map(item => [item.id, toTypedNumber(item.deliveredQuantity, numberStyle)]);
   return {
     ...blank,
     id,

@@ -1,6 +1,5 @@
-import type { Language } from '@haulnote/contract/core/language';
 import type { Problems } from '@haulnote/contract/core/problem';
-import { readTypedNumber } from '@haulnote/contract/core/typed-number.rule';
+import { readTypedNumber, type NumberStyle } from '@haulnote/contract/core/typed-number.rule';
 import { invoiceResultOf } from '@haulnote/contract/deliveries/invoice-result.rule';
 import { checkPartialQuantities } from '@haulnote/contract/deliveries/note.rule';
 import type { DeliveredItem, InvoiceOutcome } from '@haulnote/contract/deliveries/note.schema';
@@ -27,13 +26,18 @@ const QUANTITY_DECIMALS = 4;
 
 export const readTypedQuantity = (
   typed: string | undefined,
-  language: Language,
-): ReturnType<typeof readTypedNumber> => readTypedNumber(typed ?? '', language, QUANTITY_DECIMALS);
+  numberStyle: NumberStyle,
+): ReturnType<typeof readTypedNumber> =>
+  readTypedNumber(typed ?? '', numberStyle, QUANTITY_DECIMALS);
 
-const readTypedCounts = (draft: NoteDraft, ordered: RevisionItem[], language: Language): Counts => {
+const readTypedCounts = (
+  draft: NoteDraft,
+  ordered: RevisionItem[],
+  numberStyle: NumberStyle,
+): Counts => {
   const problems: Problems = {};
   const items = ordered.flatMap(({ id, quantity }) => {
-    const { value, problem } = readTypedQuantity(draft.quantities[id], language);
+    const { value, problem } = readTypedQuantity(draft.quantities[id], numberStyle);
     if (problem) problems[`quantities.${id}`] = problem;
     return value && Number(value) !== Number(quantity) ? { id, deliveredQuantity: value } : [];
   });
@@ -45,18 +49,18 @@ const readTypedCounts = (draft: NoteDraft, ordered: RevisionItem[], language: La
   return { items, problems };
 };
 
-const countsOf = (draft: NoteDraft, invoice: RevisionInvoice, language: Language): Counts => {
+const countsOf = (draft: NoteDraft, invoice: RevisionInvoice, numberStyle: NumberStyle): Counts => {
   if (draft.outcome !== 'partial') return { items: [], problems: {} };
   if (!draft.refusedInvoiceIds.includes(invoice.id))
-    return readTypedCounts(draft, invoice.items, language);
+    return readTypedCounts(draft, invoice.items, numberStyle);
   // To a reader of a note's items alone, one that is not listed was delivered in full.
   return { items: invoice.items.map(({ id }) => ({ id, deliveredQuantity: '0' })), problems: {} };
 };
 
-export const resultsOfDraft = (draft: NoteDraft, language: Language): DraftResult[] =>
+export const resultsOfDraft = (draft: NoteDraft, numberStyle: NumberStyle): DraftResult[] =>
   draft.revision.invoices.map(invoice => {
     const { id } = invoice;
-    const counts = countsOf(draft, invoice, language);
+    const counts = countsOf(draft, invoice, numberStyle);
     const { outcome } = invoiceResultOf(invoice, {
       outcome: draft.outcome,
       items: counts.items,

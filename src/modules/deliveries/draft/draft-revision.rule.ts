@@ -1,4 +1,4 @@
-import type { Language } from '@haulnote/contract/core/language';
+import type { NumberStyle } from '@haulnote/contract/core/typed-number.rule';
 import {
   differenceBetween,
   revisionOf,
@@ -18,12 +18,16 @@ export const changesWhatIsSigned = ({ fields, ...ofInvoices }: RevisionDifferenc
   Object.values(ofInvoices).some(changes => changes.length > 0);
 
 /** All that a draft without its revision knows of the goods is the count that it holds for each item. */
-const asCountedIn = (draft: NoteDraft, stop: StopRevision, language: Language): StopRevision => ({
+const asCountedIn = (
+  draft: NoteDraft,
+  stop: StopRevision,
+  numberStyle: NumberStyle,
+): StopRevision => ({
   ...stop,
   invoices: stop.invoices.map(invoice => ({
     ...invoice,
     items: invoice.items.flatMap(item => {
-      const { value } = readTypedQuantity(draft.quantities[item.id], language);
+      const { value } = readTypedQuantity(draft.quantities[item.id], numberStyle);
       return value ? { ...item, quantity: value } : [];
     }),
   })),
@@ -33,11 +37,11 @@ const asCountedIn = (draft: NoteDraft, stop: StopRevision, language: Language): 
 export const changeSinceDraft = (
   draft: NoteDraft,
   stop: StopRevision,
-  language: Language,
+  numberStyle: NumberStyle,
 ): RevisionDifference | null => {
   if ((stop.editedAt ?? null) === (draft.revision.editedAt ?? null)) return null;
   return differenceBetween(
-    draft.isRevisionLost ? asCountedIn(draft, stop, language) : draft.revision,
+    draft.isRevisionLost ? asCountedIn(draft, stop, numberStyle) : draft.revision,
     stop,
   );
 };
@@ -46,14 +50,14 @@ export const changeSinceDraft = (
 export const withRevisionFound = (
   draft: NoteDraft,
   stop: StopRevision,
-  language: Language,
+  numberStyle: NumberStyle,
 ): NoteDraft =>
-  draft.isRevisionLost && !changeSinceDraft(draft, stop, language)
+  draft.isRevisionLost && !changeSinceDraft(draft, stop, numberStyle)
     ? {
         ...draft,
         revision: revisionOf(stop),
         isRevisionLost: false,
-        quantities: { ...wholeQuantitiesOf(stop, language), ...draft.quantities },
+        quantities: { ...wholeQuantitiesOf(stop, numberStyle), ...draft.quantities },
       }
     : draft;
 
@@ -61,13 +65,13 @@ export const withRevisionFound = (
 const typedCountsFor = (
   draft: NoteDraft,
   stop: StopRevision,
-  language: Language,
+  numberStyle: NumberStyle,
 ): NoteDraft['quantities'] => {
   const itemsNow = new Map(itemsOfStop(stop).map(item => [item.id, item]));
   return Object.fromEntries(
     itemsOfStop(draft.revision).flatMap(({ id, quantity, description, unit }) => {
       const typed = draft.quantities[id] ?? '';
-      const wasChanged = Number(readTypedQuantity(typed, language).value) !== Number(quantity);
+      const wasChanged = Number(readTypedQuantity(typed, numberStyle).value) !== Number(quantity);
       const now = itemsNow.get(id);
       return wasChanged && now?.description === description && now.unit === unit
         ? [[id, typed]]
@@ -80,9 +84,9 @@ const typedCountsFor = (
 export const moveToRevision = (
   draft: NoteDraft,
   stop: StopRevision,
-  language: Language,
+  numberStyle: NumberStyle,
 ): Partial<NoteDraft> => {
-  const change = changeSinceDraft(draft, stop, language);
+  const change = changeSinceDraft(draft, stop, numberStyle);
   const invoiceIds = stop.invoices.map(({ id }) => id);
   const unchangedIds = invoiceIds.filter(
     id => !change?.changedInvoices.some(({ after }) => after.id === id),
@@ -91,7 +95,10 @@ export const moveToRevision = (
     revision: revisionOf(stop),
     isRevisionLost: false,
     declinedEditedAt: null,
-    quantities: { ...wholeQuantitiesOf(stop, language), ...typedCountsFor(draft, stop, language) },
+    quantities: {
+      ...wholeQuantitiesOf(stop, numberStyle),
+      ...typedCountsFor(draft, stop, numberStyle),
+    },
     // A stop with one invoice has no list in which a refusal would show.
     refusedInvoiceIds:
       invoiceIds.length > 1 ? draft.refusedInvoiceIds.filter(id => invoiceIds.includes(id)) : [],

@@ -1,4 +1,4 @@
-import type { Language } from '@haulnote/contract/core/language';
+import type { NumberStyle } from '@haulnote/contract/core/typed-number.rule';
 import type { OccurrenceType, Outcome } from '@haulnote/contract/deliveries/note.schema';
 import type { RevisionInvoice, StopRevision } from '@haulnote/contract/deliveries/revision.schema';
 import type { Stamp } from '../../../shared/forms/stamp.hook';
@@ -48,11 +48,11 @@ export interface NoteDraft extends TripDraft {
   phone: string;
 }
 
-/** The company's rules, and the phone's language. */
+/** The company's rules, and how the phone writes numbers. */
 export interface NoteSetting {
   occurrenceTypes: readonly OccurrenceType[];
   country: string;
-  language: Language;
+  numberStyle: NumberStyle;
   stubRequiredIds?: readonly string[];
   stubIsSignature?: boolean;
 }

@@ -1,5 +1,4 @@
-import type { Language } from '@haulnote/contract/core/language';
-import { toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
+import { toTypedNumber, type NumberStyle } from '@haulnote/contract/core/typed-number.rule';
 import type { OccurrenceType, Outcome } from '@haulnote/contract/deliveries/note.schema';
 import { fitsOutcome } from '@haulnote/contract/deliveries/occurrence.rule';
 import { revisionOf } from '@haulnote/contract/deliveries/revision.rule';
@@ -37,21 +36,23 @@ export const isByInvoice = ({
 }: Pick<NoteDraft, 'outcome' | 'revision'>): boolean =>
   outcome === 'partial' && revision.invoices.length > 1;
 
-export const typedQuantityOf = ({ quantity }: RevisionItem, language: Language): string =>
-  toTypedNumber(String(Number(quantity)), language);
+export const typedQuantityOf = ({ quantity }: RevisionItem, numberStyle: NumberStyle): string =>
+  toTypedNumber(String(Number(quantity)), numberStyle);
 
 export const wholeQuantitiesOf = (
   revision: StopRevision,
-  language: Language,
+  numberStyle: NumberStyle,
 ): NoteDraft['quantities'] =>
-  Object.fromEntries(itemsOfStop(revision).map(item => [item.id, typedQuantityOf(item, language)]));
+  Object.fromEntries(
+    itemsOfStop(revision).map(item => [item.id, typedQuantityOf(item, numberStyle)]),
+  );
 
 export const blankDraft = (
   {
     trip,
     delivery,
-    language,
-  }: { trip: TripLabel; delivery: StopRevision & { id: string }; language: Language },
+    numberStyle,
+  }: { trip: TripLabel; delivery: StopRevision & { id: string }; numberStyle: NumberStyle },
   outcome: Outcome,
 ): Omit<NoteDraft, 'id'> => ({
   trip: { id: trip.id, code: trip.code },
@@ -69,7 +70,7 @@ export const blankDraft = (
   signingStamp: null,
   photos: [],
   files: [],
-  quantities: wholeQuantitiesOf(delivery, language),
+  quantities: wholeQuantitiesOf(delivery, numberStyle),
   refusedInvoiceIds: [],
   invoiceOccurrences: {},
   stubs: [],

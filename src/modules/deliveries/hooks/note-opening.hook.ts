@@ -6,7 +6,7 @@ import type { Routes } from '../../../navigation/routes';
 import { useWorkspace } from '../../../shared/app.context';
 import type { RecordFormOptions } from '../../../shared/forms/record-form.hook';
 import { useSavedItem } from '../../../shared/forms/saved-item.hook';
-import { useLanguage } from '../../../shared/i18n/text.hook';
+import { useNumberStyle } from '../../../shared/i18n/text.hook';
 import { selectTripDrafts, type KeptDraft } from '../../../store/drafts/drafts.selector';
 import type { OutboxItem, TripLabel } from '../../../store/outbox/outbox.interface';
 import { partsOf } from '../../../store/outbox/outbox.rule';
@@ -46,18 +46,18 @@ export const useNoteOpening = (
 ): NoteOpening | null => {
   const { deliveryId, recordId, isAttempt } = params;
   const { store, clock } = useWorkspace();
-  const language = useLanguage();
+  const numberStyle = useNumberStyle();
   const corrected = useSavedItem('note', recordId);
 
   const [opening] = useState((): NoteOpening | null => {
     const state = store.getState();
     const placed = (draft: NoteDraft): NoteDraft => ({
-      ...(stop ? withRevisionFound(draft, stop, language) : draft),
+      ...(stop ? withRevisionFound(draft, stop, numberStyle) : draft),
       trip,
       deliveryId,
     });
     if (corrected) {
-      const saved = draftOfSaved(corrected, partsOf(state.outbox.items, corrected.id), language);
+      const saved = draftOfSaved(corrected, partsOf(state.outbox.items, corrected.id), numberStyle);
       return {
         corrected,
         draftKey: `note/${trip.id}/${corrected.id}`,
@@ -79,7 +79,7 @@ export const useNoteOpening = (
       corrected,
       draftKey: kept?.key ?? `note/${trip.id}/${deliveryId}`,
       blank: () => ({
-        ...blankDraft({ trip, delivery, language }, isAttempt ? 'attempted' : 'delivered'),
+        ...blankDraft({ trip, delivery, numberStyle }, isAttempt ? 'attempted' : 'delivered'),
         arrival,
       }),
       resume: draft => ({

@@ -1,6 +1,6 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { useState } from 'react';
-import { useLanguage } from '../../../shared/i18n/text.hook';
+import { useNumberStyle } from '../../../shared/i18n/text.hook';
 import type { StopChange } from '../../trips';
 import { changeSinceDraft, moveToRevision } from '../draft/draft-revision.rule';
 import type { NoteDraft } from '../draft/note-draft.interface';
@@ -26,11 +26,11 @@ export const useStopChange = (
     onChange,
   }: { mayInterrupt: boolean; onChange(changes: Partial<NoteDraft>): void },
 ): StopChangeChoice => {
-  const language = useLanguage();
+  const numberStyle = useNumberStyle();
   const [isAskedFor, setIsAskedFor] = useState(false);
   const [putOffEditedAt, setPutOffEditedAt] = useState<string | null>();
   const editedAt = stop?.editedAt ?? null;
-  const difference = stop && changeSinceDraft(draft, stop, language);
+  const difference = stop && changeSinceDraft(draft, stop, numberStyle);
   const change = difference ? { before: draft.revision, after: stop, difference } : null;
   const isUndecided = change !== null && draft.declinedEditedAt !== editedAt;
 
@@ -49,6 +49,6 @@ export const useStopChange = (
       setPutOffEditedAt(editedAt);
     },
     keep: () => decide({ declinedEditedAt: editedAt }),
-    take: () => decide(stop ? moveToRevision(draft, stop, language) : {}),
+    take: () => decide(stop ? moveToRevision(draft, stop, numberStyle) : {}),
   };
 };

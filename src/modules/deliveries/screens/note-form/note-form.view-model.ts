@@ -9,7 +9,7 @@ import { isoNow } from '../../../../core/clock';
 import type { StackNavigation } from '../../../../navigation/routes';
 import { useWorkspace } from '../../../../shared/app.context';
 import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
-import { useLanguage } from '../../../../shared/i18n/text.hook';
+import { useNumberStyle } from '../../../../shared/i18n/text.hook';
 import type { LocalFile } from '../../../../store/outbox/outbox.interface';
 import { useAppSelector } from '../../../../store/store.hook';
 import { selectOccurrenceTypes, selectProfile } from '../../../catalog';
@@ -45,7 +45,7 @@ const useNoteSetting = (openStop: Delivery | undefined): NoteSetting => {
   return {
     occurrenceTypes: useAppSelector(selectOccurrenceTypes),
     country: company?.country ?? '',
-    language: useLanguage(),
+    numberStyle: useNumberStyle(),
     // Away from the door no stub can be had, and signed work must still be saved.
     stubRequiredIds: openStop?.invoices
       .filter(({ stubRequired }) => stubRequired || company?.requiresStubs)
@@ -99,12 +99,14 @@ export const useNoteFormViewModel = (
   const results = useWatch({
     control,
     compute: draft =>
-      resultsOfDraft(draft, setting.language).map(({ id, outcome, occurrenceCode, problems }) => ({
-        id,
-        outcome,
-        occurrenceCode,
-        hasWrongCount: hasProblems(problems),
-      })),
+      resultsOfDraft(draft, setting.numberStyle).map(
+        ({ id, outcome, occurrenceCode, problems }) => ({
+          id,
+          outcome,
+          occurrenceCode,
+          hasWrongCount: hasProblems(problems),
+        }),
+      ),
   });
   const receivedIds = receivedIdsOf(results);
 

@@ -16,7 +16,7 @@ import { useWorkspace } from '../../../../shared/app.context';
 import { dayOf } from '../../../../shared/forms/date-field.component';
 import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
 import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
-import { useCurrency, useLanguage, useText } from '../../../../shared/i18n/text.hook';
+import { useCurrency, useNumberStyle, useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
 import type { TripDraft } from '../../../../store/drafts/drafts.slice';
 import type { LocalFile, NewItem } from '../../../../store/outbox/outbox.interface';
@@ -59,7 +59,7 @@ export const useExpenseFormViewModel = (
   recordId?: string,
 ): ExpenseFormViewModel => {
   const t = useText(expensesText);
-  const language = useLanguage();
+  const numberStyle = useNumberStyle();
   const navigation = useNavigation();
   const { outbox, clock } = useWorkspace();
   const edited = useSavedItem('expense', recordId);
@@ -72,7 +72,7 @@ export const useExpenseFormViewModel = (
   const knownOdometer = String((trip && lastKnownOdometer(trip)) ?? '');
 
   const blank = (): Omit<ExpenseDraft, 'id'> & { id?: string } => {
-    const typed = saved ? toTypedExpense(saved, language) : UNTYPED;
+    const typed = saved ? toTypedExpense(saved, numberStyle) : UNTYPED;
     return {
       ...typed,
       ...(recordId && { id: recordId }),
@@ -84,7 +84,7 @@ export const useExpenseFormViewModel = (
 
   // No date means the day of saving, so that a draft left from yesterday does not backdate.
   const read = (draft: ExpenseDraft): ReturnType<typeof readTypedExpense> =>
-    readTypedExpense({ ...draft, date: draft.date || dayOf(clock.now()) }, language);
+    readTypedExpense({ ...draft, date: draft.date || dayOf(clock.now()) }, numberStyle);
 
   const save = async (draft: ExpenseDraft): Promise<false | void> => {
     const { facts } = read(draft);
@@ -122,7 +122,7 @@ export const useExpenseFormViewModel = (
     control: recordForm.form.control,
     name: ['category', 'amount', 'litres', 'odometer', 'receipt'],
   });
-  const amount = readTypedAmount(typedAmount, language).value;
+  const amount = readTypedAmount(typedAmount, numberStyle).value;
   const limit = company && limitOf(company, category);
 
   return {
@@ -136,7 +136,7 @@ export const useExpenseFormViewModel = (
     isFuel: category === 'fuel',
     currency,
     amount,
-    litres: readTypedLitres(litres, language).value,
+    litres: readTypedLitres(litres, numberStyle).value,
     isOdometerPrefilled: odometer !== '' && odometer === knownOdometer,
     passedLimit: amount && limit && isOverLimit(amount, limit) ? limit : null,
     receipt,
