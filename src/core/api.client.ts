@@ -2,6 +2,7 @@ import { urlOf, type InputOf, type ReplyOf } from '@haulnote/contract/core/route
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { PHONE_TIME_HEADER } from '@haulnote/contract/trips/record.schema';
 import { isoNow, type Clock } from './clock';
+import { isDiskFull } from './device-error.rule';
 import type { DeviceServices } from './device.interface';
 import { asFailure, Failure, failureOf, readReply } from './failure';
 import { exchange, type JsonRoute, type ServerConnection } from './http.client';
@@ -67,10 +68,13 @@ export const createApi = (
       };
       return authorized(async headers => {
         const reply = await exchange(connection.online, () =>
-          files.upload({ ...transfer, headers }),
+          files.upload({ ...transfer, headers }).catch(error => {
+            throw isDiskFull(error) ? new Failure('storage') : error;
+          }),
         );
-        // The file is whole, so its bytes were lost on the way, as to a full disk. That may pass.
-        if (sizeBytes > 0 && saysBodyIsMissing(failureOf(reply))) throw new Failure('unreachable');
+        // The file is whole, so its bytes were lost on the way. That may pass.
+        if (sizeBytes > 0 && saysBodyIsMissing(failureOf(reply)))
+          throw new Failure('unreachable', { code: 'upload_cut' });
         return readReply(uploadMedia.reply, reply).storageKey;
       });
     },

@@ -64,7 +64,10 @@ export interface PickedFile {
   sizeBytes: number | null;
 }
 
-/** Each gives nothing when the driver cancels. Photos come upright, as JPEG, within the photo limits. */
+/**
+ * Each gives nothing when the driver cancels, and rejects with `PickFailed`. Photos come upright, as
+ * JPEG, within the photo limits.
+ */
 export interface Pickers {
   takePhoto(): Promise<PickedFile[]>;
   /** The photo of a camera opened at `since`, behind which Android ended the app. */

@@ -9,15 +9,24 @@ import { readKnown } from './known-values';
  * - `offline`: the phone knows that it has no connection.
  * - `unreachable`: no answer, or one that is not our server's, such as a captive portal's.
  * - `outage`: our server could not serve this now.
+ * - `rate_limited`: our server took nothing, and will after a wait.
+ * - `storage`: the phone could not read or write its own disk.
  * - `rejected`: our server understood and refused. Sending the same again will not help.
  * - `signed_out`: the session is over.
  * - `app_too_old`, `server_too_old`: nothing was taken, and the same will work after that one's update.
  */
 export type FailureKind =
-  'offline' | 'unreachable' | 'outage' | 'rejected' | 'signed_out' | VersionMismatch;
+  | 'offline'
+  | 'unreachable'
+  | 'outage'
+  | 'rate_limited'
+  | 'storage'
+  | 'rejected'
+  | 'signed_out'
+  | VersionMismatch;
 
-/** The server's code, or the kind where it gave none. */
-export type FailureCode = ErrorCode | FailureKind;
+/** The server's code, or the phone's own where it gave none. */
+export type FailureCode = ErrorCode | FailureKind | 'upload_cut';
 
 export interface FailureFacts {
   kind: FailureKind;
@@ -47,14 +56,15 @@ export class Failure extends Error implements FailureFacts {
   }
 }
 
+/** Whatever the network throws is a `Failure` already, which leaves the disk. */
 export const asFailure = (error: unknown): Failure =>
-  error instanceof Failure ? error : new Failure('unreachable');
+  error instanceof Failure ? error : new Failure('storage');
 
 export const refusalOf = (status: number, { code, fields }: ApiErrorBody): Failure => {
   if (isVersionMismatch(code)) return new Failure(code, { status });
+  if (status === 429) return new Failure('rate_limited', { status });
   // A redirect turns a POST into a GET of a route that does not exist.
-  const isPassing =
-    status >= 500 || status < 400 || status === 408 || status === 429 || code === 'no_such_route';
+  const isPassing = status >= 500 || status < 400 || status === 408 || code === 'no_such_route';
   return new Failure(isPassing ? 'outage' : 'rejected', { code, fields, status });
 };
 

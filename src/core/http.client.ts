@@ -26,7 +26,8 @@ export const exchange = async (
   send: () => Promise<RawReply>,
 ): Promise<RawReply> => {
   if (!online.get()) throw new Failure('offline');
-  return send().catch(() => {
+  return send().catch(error => {
+    if (error instanceof Failure) throw error;
     throw new Failure(online.get() ? 'unreachable' : 'offline');
   });
 };

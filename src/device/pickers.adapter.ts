@@ -8,6 +8,7 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import { ignore } from '../core/async.util';
+import { PickFailed, rethrowAsUnreadable } from '../core/device-error.rule';
 import type { PickedFile, Pickers } from '../core/device.interface';
 import { discard, pathOfUri, uriOfPath } from './files/disk.util';
 
@@ -26,18 +27,23 @@ const shrink = async (original: string): Promise<PickedFile> => {
     null,
     false,
     { mode: 'contain', onlyScaleDown: true },
-  );
+  ).catch(rethrowAsUnreadable);
   // The picker's temporary copy, which would otherwise outlive a sign-out.
   discard(pathOfUri(original)).catch(ignore);
   return { uri, mime: 'image/jpeg', name: null, sizeBytes: size };
 };
 
-const photosOf = async ({ assets = [], errorCode }: ImagePickerResponse): Promise<PickedFile[]> => {
-  if (errorCode) throw new Error(`The photo picker failed: ${errorCode}`);
+const photosOf = async ({
+  assets = [],
+  errorCode,
+  errorMessage,
+}: ImagePickerResponse): Promise<PickedFile[]> => {
+  if (errorCode === 'camera_unavailable') throw new PickFailed('no_camera');
+  if (errorCode) rethrowAsUnreadable(errorMessage);
   const photos: PickedFile[] = [];
   // One at a time: ten decoded photos do not fit in a cheap phone's memory.
   for (const { uri } of assets) {
-    if (!uri) throw new Error('The photo picker gave no file');
+    if (!uri) throw new PickFailed('unreadable');
     photos.push(await shrink(uri));
   }
   return photos;
@@ -68,7 +74,7 @@ export const pickers: Pickers = {
       }));
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
-      throw error;
+      return rethrowAsUnreadable(error);
     }
   },
 };

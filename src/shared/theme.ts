@@ -38,6 +38,16 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  /** A label and its figure, which moves to the next line when they do not both fit. */
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  /** The label in a `spread` that may take several lines beside its figure. */
+  lead: { flexGrow: 1, flexBasis: '58%' },
   stack: { gap: space.sm },
   centred: { alignItems: 'center', justifyContent: 'center' },
   /** The content of a scrolling screen. */

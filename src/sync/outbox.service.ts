@@ -2,7 +2,6 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { ignore } from '../core/async.util';
 import { draftsDropped } from '../store/drafts/drafts.slice';
-import { isFailed } from '../store/outbox/item.rule';
 import type { NewItem, OutboxItem, Progress } from '../store/outbox/outbox.interface';
 import {
   isFileOnly,
@@ -33,6 +32,7 @@ export interface Outbox {
   save(items: NewItem[]): Promise<void>;
   /** Puts a corrected record and its parts in the old one's place. */
   replace(id: string, items: NewItem[]): Promise<void>;
+  /** A passing fault never allows this, however long it lasts: the phone may hold the only copy. */
   discard(id: string): Promise<void>;
 }
 
@@ -68,9 +68,9 @@ export const createOutbox = (store: DriverStore, onChange: () => void): OutboxSe
     onChange();
   };
 
-  const find = (id: string, isAllowed: (item: OutboxItem) => boolean): OutboxItem => {
+  const findEditable = (id: string): OutboxItem => {
     const item = saved.find(candidate => candidate.id === id);
-    if (!item || !isAllowed(item)) throw new RecordLocked();
+    if (!item || !isEditable(item)) throw new RecordLocked();
     return item;
   };
 
@@ -86,15 +86,11 @@ export const createOutbox = (store: DriverStore, onChange: () => void): OutboxSe
         items.map(({ id }) => id),
       ),
 
-    replace: (id, items) =>
-      change(() => recordReplaced({ id: find(id, isEditable).id, items }), [id]),
+    replace: (id, items) => change(() => recordReplaced({ id: findEditable(id).id, items }), [id]),
 
     discard: id =>
       change(() => {
-        const item = find(
-          id,
-          candidate => isEditable(candidate) || (isFailed(candidate) && !candidate.isUnconfirmed),
-        );
+        const item = findEditable(id);
         return itemsRemoved([item, ...dependantsOf(saved, item)].map(removed => removed.id));
       }, [id]),
 

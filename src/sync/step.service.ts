@@ -1,3 +1,4 @@
+import { getProfile } from '@haulnote/contract/auth/auth.route';
 import type { NoteFlag } from '@haulnote/contract/trips/record.schema';
 import { isVersionMismatch } from '@haulnote/contract/core/version';
 import type { DeviceServices } from '../core/device.interface';
@@ -29,6 +30,11 @@ const NOTICES: Partial<Record<FailureCode | NoteFlag, Notice['reason']>> = {
 const namesUnknownMedia = ({ fields = {} }: Failure): boolean =>
   Object.entries(fields).some(([field, problem]) => field.endsWith('Key') && problem === 'unknown');
 
+const tookNothing = ({ kind, code }: Failure): boolean =>
+  (kind === 'rejected' && code !== 'id_reused') ||
+  kind === 'rate_limited' ||
+  isVersionMismatch(kind);
+
 export const createStep = ({
   outbox,
   api,
@@ -52,8 +58,14 @@ export const createStep = ({
     if (failure.status === 409 && code in NOTICES) return finish(item, code);
     if (kind === 'offline' || kind === 'signed_out' || (kind === 'unreachable' && !online.get()))
       return item;
+    // An answer speaks only of its own request: an earlier one that got none may still have landed.
+    if (tookNothing(failure)) await outbox.progress(item, { isUnconfirmed: item.isUnconfirmed });
     // The record is not at fault, so it neither fails nor is tried again soon.
     if (isVersionMismatch(kind)) return { attempts: ATTEMPTS_BEFORE_FAILED };
+    if (kind === 'rate_limited') {
+      await outbox.progress(item, { attempts: 0, lastError: { kind, code } });
+      return { attempts: ATTEMPTS_BEFORE_FAILED };
+    }
     if (code === POSTPONING_CODE) {
       await outbox.progress(item, { attempts: 0, lastError: { kind, code } });
       // A pull that finds no trip running cuts this wait short.
@@ -64,14 +76,25 @@ export const createStep = ({
     const isFinal = kind === 'rejected' && !namesUnknownMedia(failure);
     if (isFinal || failed.attempts === ATTEMPTS_BEFORE_FAILED)
       reportCrash({ kind: 'sync_failed', code, recordKind: item.kind, recordId: item.id });
-    if (isFinal)
-      return outbox.progress(item, { ...failed, state: 'rejected', isUnconfirmed: false });
+    if (isFinal) return outbox.progress(item, { ...failed, state: 'rejected' });
     if (kind === 'rejected') {
       for (const part of [...partsOf(outbox.items(), item.id).filter(isFileOnly), item])
         await outbox.progress(part, { state: 'queued', storageKey: null });
     }
     await outbox.progress(item, failed);
     return failed;
+  };
+
+  /**
+   * No network error shows that a request never left: Android repeats one unasked and reports only
+   * its last try, and iOS gives a translated sentence. So a record that the driver may still change
+   * goes only to a server that has just answered something else.
+   */
+  const lockOnceServerAnswers = async (item: OutboxItem): Promise<OutboxItem | undefined> => {
+    await api.call(getProfile, {}).catch(error => {
+      if (asFailure(error).status === undefined) throw error;
+    });
+    return outbox.markUnconfirmed(item);
   };
 
   const advance = async (item: OutboxItem): Promise<void> => {
@@ -85,8 +108,11 @@ export const createStep = ({
       });
     }
     const { send, isEditableWhileQueued } = kindOf(item);
-    const sendable = isEditableWhileQueued ? await outbox.markUnconfirmed(item) : item;
+    const mustLock = isEditableWhileQueued && !item.isUnconfirmed;
+    const sendable = mustLock ? await lockOnceServerAnswers(item) : item;
     if (!sendable) return;
+    // Where the mark locks nothing, the request need not wait for it.
+    if (!sendable.isUnconfirmed) outbox.progress(item, { isUnconfirmed: true });
     const parts = partsOf(outbox.items(), item.id);
     const receipt = await send?.(sendable, { api, socket, clock, parts });
     await finish(item, receipt?.flag ?? null);

@@ -1,3 +1,4 @@
+import { rethrowAsUnreadable } from '../../../src/core/device-error.rule';
 import type { PickedFile, Pickers } from '../../../src/core/device.interface';
 import { shrinkPhoto } from '@haulnote/presentation/browser/shrink-photo.util';
 
@@ -27,7 +28,8 @@ const asPicked = (blob: Blob, name: string | null): PickedFile => ({
   sizeBytes: blob.size,
 });
 
-const resize = async (file: File): Promise<PickedFile> => asPicked(await shrinkPhoto(file), null);
+const resize = async (file: File): Promise<PickedFile> =>
+  asPicked(await shrinkPhoto(file).catch(rethrowAsUnreadable), null);
 
 export const pickers: Pickers = {
   takePhoto: async () =>

@@ -31,7 +31,7 @@ export const expensesText = defineText('expenses', {
     requestCorrection: 'Request a correction',
     correctionDraft: 'Please correct this expense on trip {{code}}: {{expense}}. It should be: ',
     deleteTitle: 'Delete this expense?',
-    deleteText: '{{expense}} has not been sent. It will be erased from this phone.',
+    deleteText: '{{expense}} will be erased from this phone, which will not send it.',
     'owes.driver': 'You owe the company',
     'owes.company': 'The company owes you',
     unsent_one:
@@ -75,7 +75,7 @@ export const expensesText = defineText('expenses', {
     correctionDraft:
       'Por favor, corrijam esta despesa da viagem {{code}}: {{expense}}. O certo é: ',
     deleteTitle: 'Excluir esta despesa?',
-    deleteText: '{{expense}} ainda não foi enviada. Ela será apagada deste celular.',
+    deleteText: '{{expense}} será apagada deste celular, que não a enviará.',
     'owes.driver': 'Você deve à empresa',
     'owes.company': 'A empresa deve a você',
     unsent_one:
@@ -118,7 +118,7 @@ export const expensesText = defineText('expenses', {
     requestCorrection: 'Pedir una corrección',
     correctionDraft: 'Por favor, corrijan este gasto del viaje {{code}}: {{expense}}. Debe ser: ',
     deleteTitle: '¿Eliminar este gasto?',
-    deleteText: '{{expense}} aún no se ha enviado. Se borrará de este teléfono.',
+    deleteText: '{{expense}} se borrará de este teléfono, que no lo enviará.',
     'owes.driver': 'Debes a la empresa',
     'owes.company': 'La empresa te debe',
     unsent_one: '{{count}} gasto sigue en este teléfono. La Torre lo contará al sincronizarse.',

@@ -18,11 +18,18 @@ export const syncText = defineText('sync', {
     correct: 'Correct',
     discard: 'Discard',
     discardTitle: 'Discard this item?',
-    discardText: 'It is deleted from this phone and is not sent to the Control Tower.',
+    discardText: 'It is deleted from this phone, which will not send it again.',
+    discardUnconfirmed:
+      'It is deleted from this phone only. An earlier try may have reached the Control Tower, so ask before you record it again.',
     discardAlso: 'These depend on it, and are discarded too:',
-    'cause.passing':
-      'The server has not answered after {{count}} attempts. Haulnote keeps trying by itself.',
-    'cause.refused': 'The server refused this item. Retry, or ask the Control Tower in Chat.',
+    keepsTrying: 'Haulnote keeps trying by itself.',
+    'cause.unreachable': 'The server has not answered after {{count}} attempts.',
+    'cause.outage':
+      'The server answers with an error of its own. Tell the Control Tower if this lasts.',
+    'cause.rate_limited': 'The server’s limit for such requests is used up, for an hour at most.',
+    'cause.storage': 'This phone could not use its storage to send this. Free some space.',
+    'cause.upload_cut': 'The file does not reach the server whole.',
+    'cause.rejected': 'The server refused this item. Retry, or ask the Control Tower in Chat.',
     'cause.invalid_input': 'The server did not accept a value. Correct it and save again.',
     'cause.active_trip_exists':
       'Another trip of yours was in progress. Retry, and what you recorded goes up.',
@@ -76,11 +83,19 @@ export const syncText = defineText('sync', {
     correct: 'Corrigir',
     discard: 'Descartar',
     discardTitle: 'Descartar este item?',
-    discardText: 'Ele é apagado deste celular e não vai para a Torre de Controle.',
+    discardText: 'Ele é apagado deste celular, que não tentará enviá-lo de novo.',
+    discardUnconfirmed:
+      'Ele é apagado só deste celular. Uma tentativa anterior pode ter chegado à Torre de Controle: pergunte antes de registrar de novo.',
     discardAlso: 'Estes dependem dele e também são descartados:',
-    'cause.passing':
-      'O servidor não respondeu após {{count}} tentativas. O Haulnote continua tentando sozinho.',
-    'cause.refused':
+    keepsTrying: 'O Haulnote continua tentando sozinho.',
+    'cause.unreachable': 'O servidor não respondeu após {{count}} tentativas.',
+    'cause.outage':
+      'O servidor responde com um erro dele. Avise a Torre de Controle se isso continuar.',
+    'cause.rate_limited':
+      'O limite do servidor para pedidos assim foi atingido, por no máximo uma hora.',
+    'cause.storage': 'Este celular não conseguiu usar o armazenamento para enviar. Libere espaço.',
+    'cause.upload_cut': 'O arquivo não chega inteiro ao servidor.',
+    'cause.rejected':
       'O servidor recusou este item. Repita ou fale com a Torre de Controle pelo Chat.',
     'cause.invalid_input': 'O servidor não aceitou um valor. Corrija e salve de novo.',
     'cause.active_trip_exists':
@@ -133,11 +148,19 @@ export const syncText = defineText('sync', {
     correct: 'Corregir',
     discard: 'Descartar',
     discardTitle: '¿Descartar este elemento?',
-    discardText: 'Se borra de este teléfono y no se envía a la Torre de Control.',
+    discardText: 'Se borra de este teléfono, que no volverá a enviarlo.',
+    discardUnconfirmed:
+      'Solo se borra de este teléfono. Un intento anterior pudo llegar a la Torre de Control: pregunta antes de registrarlo de nuevo.',
     discardAlso: 'Estos dependen de él y también se descartan:',
-    'cause.passing':
-      'El servidor no respondió tras {{count}} intentos. Haulnote sigue intentándolo solo.',
-    'cause.refused':
+    keepsTrying: 'Haulnote sigue intentándolo solo.',
+    'cause.unreachable': 'El servidor no respondió tras {{count}} intentos.',
+    'cause.outage':
+      'El servidor responde con un error propio. Avisa a la Torre de Control si continúa.',
+    'cause.rate_limited':
+      'Se alcanzó el límite del servidor para estas solicitudes, por una hora como máximo.',
+    'cause.storage': 'Este teléfono no pudo usar su memoria para enviarlo. Libera espacio.',
+    'cause.upload_cut': 'El archivo no llega entero al servidor.',
+    'cause.rejected':
       'El servidor rechazó este elemento. Repite o consulta a la Torre de Control por Chat.',
     'cause.invalid_input': 'El servidor no aceptó un valor. Corrígelo y guarda de nuevo.',
     'cause.active_trip_exists':

@@ -61,7 +61,7 @@ export const MediaImage = ({ source, label, fit = 'cover', style }: MediaImagePr
         <>
           <Icon name="cloud-offline-outline" colour={palette.muted} />
           <Text variant="meta" centred>
-            {t('imageUnavailable')}
+            {t(isOnline ? 'imageFailed' : 'imageUnavailable')}
           </Text>
         </>
       )}

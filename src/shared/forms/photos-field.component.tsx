@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { pickErrorOf } from '../../core/device-error.rule';
 import type { PickedFile } from '../../core/device.interface';
 import type { LocalFile } from '../../store/outbox/outbox.interface';
 import { useWorkspace } from '../app.context';
@@ -40,7 +41,7 @@ export const PhotosField = ({
     attach(async () => {
       const kept = await Promise.all((await pick()).slice(0, room).map(media.keep));
       onChange([...photos, ...kept]);
-    }).catch(() => showToast(t('pickFailed'), 'failed'));
+    }).catch(error => showToast(t(`pick.${pickErrorOf(error)}`), 'failed'));
 
   const camera = useCamera(fieldId, add);
 

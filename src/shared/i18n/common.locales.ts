@@ -20,6 +20,8 @@ export const commonText = defineText('common', {
     'failure.offline': 'No signal. Connect and try again.',
     'failure.unreachable': 'The server does not answer. Try again in a moment.',
     'failure.outage': 'The server is having trouble. Try again in a moment.',
+    'failure.rate_limited': 'Too many tries. Wait a few minutes and try again.',
+    'failure.storage': 'This phone could not use its storage. Free some space and try again.',
     'failure.rejected': 'The server refused this request.',
     'failure.app_too_old': 'Update this app to sync again. Your work is safe on this phone.',
     'failure.server_too_old':
@@ -42,7 +44,10 @@ export const commonText = defineText('common', {
     previous: 'Previous',
     next: 'Next',
     imageUnavailable: 'Needs signal',
-    pickFailed: 'That could not be added. Check the phone’s free space and try again.',
+    imageFailed: 'Not loaded',
+    'pick.storage': 'That could not be added. Check the phone’s free space and try again.',
+    'pick.unreadable': 'That photo or file could not be read. Try another.',
+    'pick.no_camera': 'The camera could not be opened. Choose from the gallery.',
     cameraDenied: 'The camera is not allowed. You can still choose from the gallery.',
   },
   pt: {
@@ -64,6 +69,9 @@ export const commonText = defineText('common', {
     'failure.offline': 'Sem sinal. Conecte-se e tente de novo.',
     'failure.unreachable': 'O servidor não responde. Tente de novo em instantes.',
     'failure.outage': 'O servidor está com problemas. Tente de novo em instantes.',
+    'failure.rate_limited': 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
+    'failure.storage':
+      'Este celular não conseguiu usar o armazenamento. Libere espaço e tente de novo.',
     'failure.rejected': 'O servidor recusou este pedido.',
     'failure.app_too_old':
       'Atualize este app para voltar a sincronizar. Seu trabalho está salvo neste celular.',
@@ -86,7 +94,11 @@ export const commonText = defineText('common', {
     previous: 'Anterior',
     next: 'Próxima',
     imageUnavailable: 'Requer sinal',
-    pickFailed: 'Não foi possível adicionar. Confira o espaço livre do celular e tente de novo.',
+    imageFailed: 'Não carregou',
+    'pick.storage':
+      'Não foi possível adicionar. Confira o espaço livre do celular e tente de novo.',
+    'pick.unreadable': 'Não foi possível ler essa foto ou arquivo. Tente outro.',
+    'pick.no_camera': 'Não foi possível abrir a câmera. Escolha da galeria.',
     cameraDenied: 'A câmera não está permitida. Você ainda pode escolher da galeria.',
   },
   es: {
@@ -108,6 +120,9 @@ export const commonText = defineText('common', {
     'failure.offline': 'Sin señal. Conéctate e inténtalo de nuevo.',
     'failure.unreachable': 'El servidor no responde. Inténtalo en un momento.',
     'failure.outage': 'El servidor tiene problemas. Inténtalo en un momento.',
+    'failure.rate_limited': 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
+    'failure.storage':
+      'Este teléfono no pudo usar su memoria. Libera espacio e inténtalo de nuevo.',
     'failure.rejected': 'El servidor rechazó esta solicitud.',
     'failure.app_too_old':
       'Actualiza esta app para volver a sincronizar. Tu trabajo está guardado en este teléfono.',
@@ -130,7 +145,10 @@ export const commonText = defineText('common', {
     previous: 'Anterior',
     next: 'Siguiente',
     imageUnavailable: 'Requiere señal',
-    pickFailed: 'No se pudo añadir. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
+    imageFailed: 'No cargó',
+    'pick.storage': 'No se pudo añadir. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
+    'pick.unreadable': 'No se pudo leer esa foto o archivo. Prueba con otro.',
+    'pick.no_camera': 'No se pudo abrir la cámara. Elige de la galería.',
     cameraDenied: 'La cámara no está permitida. Aún puedes elegir de la galería.',
   },
 });

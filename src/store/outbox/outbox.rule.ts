@@ -7,7 +7,7 @@ import type { Fact, RecordKind } from './record-kind.interface';
 export const kindOf = (item: NewItem): RecordKind<unknown, never, NewItem> =>
   RECORD_KINDS[item.kind] as RecordKind<unknown, never, NewItem>;
 
-/** The driver may change a record only while it is certain that the server does not hold it. */
+/** The driver may change a record only once the server has refused it, or before any request has gone out. */
 export const isEditable = (item: OutboxItem): boolean =>
   item.state === 'rejected' ||
   (kindOf(item).isEditableWhileQueued && item.state === 'queued' && !item.isUnconfirmed);

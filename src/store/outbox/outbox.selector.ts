@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../root.reducer';
 import { isFailed, isUnsent } from './item.rule';
 import type { OutboxItem, SyncState } from './outbox.interface';
-import { recordIdOf } from './outbox.rule';
+import { isFileOnly, recordIdOf } from './outbox.rule';
 
 export const selectOutboxItems = (state: RootState): OutboxItem[] => state.outbox.items;
 
@@ -18,9 +18,11 @@ export const selectFailedCount = createSelector(
   items => items.filter(isFailed).length,
 );
 
-/** The state of a record and its parts together. */
+/** The state of a record and its files together. A part that is sent after it has a state of its own. */
 export const selectSyncState = (state: RootState, recordId: string): SyncState => {
-  const parts = selectPendingItems(state).filter(item => recordIdOf(item) === recordId);
+  const parts = selectPendingItems(state).filter(
+    item => (isFileOnly(item) ? recordIdOf(item) : item.id) === recordId,
+  );
   if (parts.length === 0) return 'synced';
   if (parts.some(isFailed)) return 'failed';
   return parts.some(({ id }) => state.status.sendingIds.includes(id)) ? 'uploading' : 'local';

@@ -36,7 +36,11 @@ export const outboxSlice = createSlice({
     },
     recordReplaced: (state, { payload }: PayloadAction<{ id: string; items: NewItem[] }>) => {
       state.items = state.items.flatMap(item => {
-        if (item.id === payload.id) return payload.items.map(queued);
+        if (item.id === payload.id)
+          return payload.items.map(added => ({
+            ...queued(added),
+            isUnconfirmed: added.id === item.id && item.isUnconfirmed,
+          }));
         return recordIdOf(item) === payload.id ? [] : item;
       });
     },

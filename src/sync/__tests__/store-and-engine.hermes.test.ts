@@ -43,7 +43,7 @@ const openPhone = async (rows = {}) => {
   const transport = {
     openSocket: () => silentSocket,
     send: async ({ body }) => {
-      if (!body?.id) throw new Error('This server only takes records');
+      if (!body?.id) return reply(500, { code: 'server_error', message: 'Records only' });
       phone.sent.push(JSON.parse(JSON.stringify(body)));
       return phone.answer(body);
     },

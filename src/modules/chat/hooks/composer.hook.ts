@@ -3,6 +3,7 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { isoNow } from '../../../core/clock';
+import { pickErrorOf, type PickError } from '../../../core/device-error.rule';
 import type { PickedFile } from '../../../core/device.interface';
 import type { Routes, StackNavigation } from '../../../navigation/routes';
 import { useWorkspace } from '../../../shared/app.context';
@@ -21,7 +22,7 @@ interface Composer {
   /** Another screen opened the chat with the start of a message. */
   isSuggested: boolean;
   canSend: boolean;
-  errorKey: 'pickFailed' | 'save.failed' | null;
+  errorKey: `pick.${PickError}` | 'save.failed' | null;
   edit(changes: Partial<ChatDraft>): void;
   attach(pick: () => Promise<PickedFile[]>): Promise<void>;
   send(): Promise<void>;
@@ -75,8 +76,8 @@ export const useComposer = (onSent: () => void): Composer => {
         await store.commit('drafts');
         const [picked] = await pick();
         if (picked) edit({ photo: await media.keep(picked) });
-      } catch {
-        setErrorKey('pickFailed');
+      } catch (error) {
+        setErrorKey(`pick.${pickErrorOf(error)}`);
       }
     },
 

@@ -11,6 +11,7 @@ import { Banner } from '../../../shared/ui/banner.component';
 import { Button } from '../../../shared/ui/button.component';
 import { Text } from '../../../shared/ui/text.component';
 import { deliveriesText } from '../deliveries.locales';
+import { UnsentLinks } from './unsent-link.component';
 
 const RESENDABLE: AcceptanceStage[] = ['sent', 'expired', 'failed', 'unavailable'];
 
@@ -41,6 +42,7 @@ export const AcceptanceStatus = ({
         icon={stage === 'accepted' ? 'checkmark-done-outline' : 'paper-plane-outline'}
         text={text}
       />
+      <UnsentLinks note={note} />
       {onResend && canResend && <Button variant="outline" label={t('resend')} onPress={onResend} />}
     </View>
   );

@@ -1,6 +1,7 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { pickErrorOf } from '../../../core/device-error.rule';
 import { useWorkspace } from '../../../shared/app.context';
 import { useAttaching } from '../../../shared/forms/attaching.hook';
 import { Field } from '../../../shared/forms/field.component';
@@ -45,8 +46,8 @@ export const FilesField = ({ files, onChange, keepDraft }: FilesFieldProps): Rea
         else if (file.sizeBytes === 0) refused.push(t('fileEmpty', { name }));
         else kept.push(file);
       }
-    } catch {
-      refused.push(common('pickFailed'));
+    } catch (error) {
+      refused.push(common(`pick.${pickErrorOf(error)}`));
     }
     setRefusals(refused);
     onChange(kept);

@@ -1,5 +1,6 @@
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { shipperKeyOf } from '@haulnote/contract/proof/note-files.rule';
+import { pickErrorOf } from '../../../core/device-error.rule';
 import type { PickedFile } from '../../../core/device.interface';
 import { useWorkspace } from '../../../shared/app.context';
 import { useAttaching } from '../../../shared/forms/attaching.hook';
@@ -74,7 +75,7 @@ export const useStubTaking = ({
       if (!picked) return;
       const added = { file: await media.keep(picked), invoiceIds: queue.slice(0, 1) };
       onChange({ stubs: [...stubs, added], awaitedStubId: queue[1] ?? null });
-    }).catch(() => showToast(common('pickFailed'), 'failed'));
+    }).catch(error => showToast(common(`pick.${pickErrorOf(error)}`), 'failed'));
 
   const reuseLastPhotoFor = (count: number): void =>
     onChange({

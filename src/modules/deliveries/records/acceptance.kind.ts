@@ -22,8 +22,11 @@ export const acceptanceKind: RecordKind<{ noteId: string; phone: string }, 'acce
 
   showInSummary: null,
   showInTrip: ({ deliveries }, { payload, state }) => {
+    // A link that is out goes on working until the server takes the request for a new one.
+    const keepsItsLink = (note: Note): boolean =>
+      state !== 'synced' && note.acceptanceMessage === 'sent';
     const isAskedAbout = (note: Note): boolean =>
-      note.id === payload.noteId && note.acceptedAt === null;
+      note.id === payload.noteId && note.acceptedAt === null && !keepsItsLink(note);
     const withRequest = (note: Note): Note =>
       isAskedAbout(note)
         ? {

@@ -19,9 +19,7 @@ export const DraftList = ({ drafts }: { drafts: ListedDraft[] }): ReactNode => {
           <IconDisc name={icon} tone="unsent" />
           <View style={layout.grow}>
             <Text variant="title">{label}</Text>
-            <Text variant="meta" numberOfLines={3}>
-              {[detail, tripCode].filter(Boolean).join(' · ')}
-            </Text>
+            <Text variant="meta">{[detail, tripCode].filter(Boolean).join(' · ')}</Text>
           </View>
           <Icon name="chevron-forward" colour={palette.decorative} />
         </Card>

@@ -25,12 +25,16 @@ export const OutboxItemRow = ({
     <View style={layout.row}>
       <IconDisc name={icon} tone={isFailed(item) ? 'failed' : 'unsent'} />
       <View style={layout.grow}>
-        <Text variant="title">{label}</Text>
-        <Text variant="meta" numberOfLines={3}>
+        <View style={layout.spread}>
+          <Text variant="title" style={layout.shrink}>
+            {label}
+          </Text>
+          {children}
+        </View>
+        <Text variant="meta">
           {[detail, item.customerName, item.trip?.code].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {children}
     </View>
   );
 };

@@ -1,4 +1,3 @@
-import { describeProblem } from '@haulnote/presentation/text/problem.locales';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -10,6 +9,7 @@ import { Text } from '../../../shared/ui/text.component';
 import { isFailed, isPostponed } from '../../../store/outbox/item.rule';
 import type { OutboxItem } from '../../../store/outbox/outbox.interface';
 import { useAppSelector } from '../../../store/store.hook';
+import { useCause } from '../hooks/cause.hook';
 import { usePostponedStart } from '../hooks/postponed-start.hook';
 import { syncText } from '../sync.locales';
 import { OutboxItemRow } from './outbox-item.component';
@@ -20,14 +20,6 @@ interface PendingItemProps {
   onCorrect?(): void;
   onDiscard(): void;
 }
-
-type CauseKey = Extract<keyof typeof syncText.en, `cause.${string}`>;
-
-const causeOf = ({ state, lastError }: OutboxItem): CauseKey => {
-  if (state !== 'rejected') return 'cause.passing';
-  const key = `cause.${lastError?.code}`;
-  return key in syncText.en ? (key as CauseKey) : 'cause.refused';
-};
 
 export const PendingItem = ({
   item,
@@ -42,9 +34,7 @@ export const PendingItem = ({
   const stages = { sending: isSending, failed: hasFailed, confirming: item.isUnconfirmed };
   const stage =
     (['sending', 'failed', 'confirming'] as const).find(name => stages[name]) ?? 'waiting';
-  const problems = new Set(
-    Object.values(item.lastError?.fields ?? {}).map(problem => `${describeProblem(problem)}.`),
-  );
+  const cause = useCause(item);
 
   return (
     <Card>
@@ -52,32 +42,28 @@ export const PendingItem = ({
         <Pill label={t(stage)} tone={stage === 'failed' ? 'failed' : 'unsent'} />
       </OutboxItemRow>
       {isPostponed(item) && postponed && <Text>{postponed.advice}</Text>}
+      {cause && <Text colour={hasFailed ? tones.failed.ink : undefined}>{cause}</Text>}
       {hasFailed && (
-        <>
-          <Text colour={tones.failed.ink}>
-            {[t(causeOf(item), { count: item.attempts }), ...problems].join(' ')}
-          </Text>
-          <View style={layout.wrap}>
-            <Button variant="outline" label={t('retry')} style={styles.remedy} onPress={onRetry} />
-            {onCorrect && (
-              <Button
-                variant="outline"
-                label={t('correct')}
-                style={styles.remedy}
-                onPress={onCorrect}
-              />
-            )}
-            {!item.isUnconfirmed && (
-              <Button
-                variant="outline"
-                tone="failed"
-                label={t('discard')}
-                style={styles.remedy}
-                onPress={onDiscard}
-              />
-            )}
-          </View>
-        </>
+        <View style={layout.wrap}>
+          <Button variant="outline" label={t('retry')} style={styles.remedy} onPress={onRetry} />
+          {onCorrect && (
+            <Button
+              variant="outline"
+              label={t('correct')}
+              style={styles.remedy}
+              onPress={onCorrect}
+            />
+          )}
+          {item.state === 'rejected' && (
+            <Button
+              variant="outline"
+              tone="failed"
+              label={t('discard')}
+              style={styles.remedy}
+              onPress={onDiscard}
+            />
+          )}
+        </View>
       )}
     </Card>
   );

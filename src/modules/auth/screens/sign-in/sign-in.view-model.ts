@@ -31,8 +31,7 @@ export const useSignInViewModel = (): SignInViewModel => {
 
   const explain = (error: unknown): string => {
     if (!(error instanceof Failure)) return t('cannotStore');
-    if (error.status === 401) return t('invalidCredentials');
-    return error.status === 429 ? t('tooManyTries') : common(`failure.${error.kind}`);
+    return error.status === 401 ? t('invalidCredentials') : common(`failure.${error.kind}`);
   };
 
   const signIn = form.handleSubmit(async credentials => {

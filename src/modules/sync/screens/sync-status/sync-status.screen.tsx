@@ -82,7 +82,7 @@ export const SyncStatusScreen = (): ReactNode => {
           icon="trash-outline"
           tone="failed"
           title={t('discardTitle')}
-          text={t('discardText')}
+          text={t(discarded.isUnconfirmed ? 'discardUnconfirmed' : 'discardText')}
           confirm={{ label: t('discard'), onPress: model.discard }}
           onCancel={() => model.askDiscard(null)}
         >
