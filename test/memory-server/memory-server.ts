@@ -16,6 +16,7 @@ interface Fault {
   status?: keyof typeof CODES;
   code?: string;
   delayMs?: number;
+  hangs?: boolean;
   /** Commits, then cuts the connection. */
   dropReply?: boolean;
   times?: number;
@@ -44,9 +45,11 @@ export const startMemoryServer = async () => {
         status,
         code = CODES[status],
         delayMs,
+        hangs,
         dropReply,
       } = faults.get(`${route.method} ${route.path}`)?.shift() ?? {};
       if (delayMs) await sleep(delayMs);
+      if (hangs) await new Promise(() => {});
       if (status) throw Object.assign(new ApiError('server_error'), { status, code });
       const actor = driverOf(request.headers.authorization?.split(' ')[1]);
       if (route.access !== 'public' && !actor) throw unauthorized();

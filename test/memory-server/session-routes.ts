@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { getProfile, login, logout, refresh, reportSync } from '@haulnote/contract/auth/auth.route';
+import {
+  changePassword,
+  getProfile,
+  login,
+  logout,
+  refresh,
+  reportSync,
+} from '@haulnote/contract/auth/auth.route';
 import { getHealth } from '@haulnote/contract/core/health.route';
 import { DONE } from '@haulnote/contract/core/value.schema';
 import { API_VERSION } from '@haulnote/contract/core/version';
@@ -41,6 +48,12 @@ export const sessionRoutes = ({ drivers, sessions, vehicle, company }) => {
       return DONE;
     }),
     handle(getProfile, ({ actor }) => ({ driver: actor, vehicle, company })),
+    handle(changePassword, ({ actor, body }) => {
+      if (body.currentPassword !== actor.password)
+        throw new ApiError('invalid_input', { fields: { currentPassword: 'wrong_password' } });
+      actor.password = body.newPassword;
+      return DONE;
+    }),
     handle(reportSync, () => DONE),
   ];
 };

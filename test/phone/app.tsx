@@ -3,6 +3,7 @@ import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-rean
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { launchSession } from '../../src/launch';
+import { openFormChanged } from '../../src/store/drafts/drafts.slice';
 import { startMemoryServer } from '../memory-server/memory-server';
 import { createFakeDevice } from '../support/fake-device';
 import { views } from './views';
@@ -52,12 +53,13 @@ export const sign = async () => {
 };
 
 /** The whole App on React Native's renderer, at Sign-in, with one trip waiting on the server. */
-export const openApp = async ({ stops = 2, invoices = 1, company = {} } = {}) => {
+export const openApp = async ({ stops = 2, invoices = 1, company = {}, facts = {} } = {}) => {
   const server = await startMemoryServer();
   Object.assign(server.company, company);
   const driver = server.addDriver();
   const trip = server.addTrip({ driverId: driver.id, stops, invoices });
   const device = { ...createFakeDevice(server.url), views };
+  Object.assign(device.facts, facts);
   let session = launchSession(device);
   const close = () => session.getState().workspace?.close({ forgetSynced: false });
   cleanUps.push(server.stop, close);
@@ -79,6 +81,13 @@ export const openApp = async ({ stops = 2, invoices = 1, company = {} } = {}) =>
       await type('E-mail', driver.email);
       await type('Password', password);
       await press('Sign in');
+    },
+    workspace: () => session.getState().workspace,
+    /** Shows one screen by itself, in the way that the app restores an open form. */
+    openScreen: (name, params?) => {
+      screen.unmount();
+      session.getState().workspace.store.dispatch(openFormChanged([{ name, params }]));
+      show();
     },
     signOut: () => act(() => session.signOut()),
     openTrip: () => press(new RegExp(`^${trip.code}\\b`)),
