@@ -2,6 +2,7 @@ import { cityStops } from '../../dev/demo/stops';
 import { createCarrier } from '../support/carrier';
 import { expect, test } from './support/fixtures';
 import { inspectPhoneScreen } from './support/inspect';
+import { inspectLargeText } from './support/large-text';
 
 test('The trip and delivery screens suit a small phone in Portuguese', async ({
   server,
@@ -15,6 +16,7 @@ test('The trip and delivery screens suit a small phone in Portuguese', async ({
   const look = async (name, landmark) => {
     await expect(landmark.first()).toBeVisible();
     await inspectPhoneScreen(phone, name);
+    await inspectLargeText(phone, name);
   };
 
   await look('sign-in', phone.button('Entrar'));

@@ -16,11 +16,11 @@ export const AppBar = ({ title, subtitle, left, children }: AppBarProps): ReactN
     <View style={styles.content}>
       {left}
       <View style={[layout.fill, !left && styles.indented]}>
-        <Text variant="bar" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="bar" role="heading" maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="meta" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text variant="meta" numberOfLines={3} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         ) : null}

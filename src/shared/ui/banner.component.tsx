@@ -60,14 +60,15 @@ export const Banner = ({
 
 const styles = StyleSheet.create({
   banner: {
-    ...layout.row,
-    gap: space.sm,
+    ...layout.spread,
+    columnGap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.group,
     borderWidth: 1,
   },
   dismissible: { paddingRight: 0 },
-  text: { flex: 1, paddingVertical: 10 },
-  action: { justifyContent: 'center', maxWidth: '45%' },
+  // An action that would leave the text less room than this goes below it.
+  text: { flexGrow: 1, flexBasis: 140, paddingVertical: 10 },
+  action: { justifyContent: 'center', maxWidth: '100%', marginLeft: 'auto' },
   pill: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.round },
 });

@@ -8,6 +8,9 @@ interface TextProps extends NativeTextProps {
   centred?: boolean;
 }
 
+// Large text grows less, as the systems' own does, so that an amount still fits a small phone's line.
+const LARGEST_SIZE = 32;
+
 export const Text = ({
   variant = 'body',
   colour,
@@ -16,7 +19,7 @@ export const Text = ({
   ...rest
 }: TextProps): ReactNode => (
   <NativeText
-    maxFontSizeMultiplier={2}
+    maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / typography[variant].fontSize)}
     style={[
       typography[variant],
       colour !== undefined && { color: colour },

@@ -17,8 +17,8 @@ export const InvoiceCard = ({ invoice }: { invoice: Invoice }): ReactNode => {
   const value = describeGoodsValue(invoice, useText(termText), format);
   return (
     <Card style={layout.stack}>
-      <View style={layout.row}>
-        <Text variant="title" style={layout.fill}>
+      <View style={layout.spread}>
+        <Text variant="title" style={layout.shrink}>
           {useText(stopText)('invoices', { count: 1, numbers: invoice.number })}
         </Text>
         <Text variant={invoice.isPart ? 'meta' : 'title'}>{value}</Text>
@@ -36,7 +36,7 @@ export const InvoiceCard = ({ invoice }: { invoice: Invoice }): ReactNode => {
             deliveredQuantity !== null && Number(deliveredQuantity) < Number(quantity);
           return (
             <View key={id} style={styles.item}>
-              <Text style={layout.fill}>{description}</Text>
+              <Text style={layout.lead}>{description}</Text>
               <Text variant="label" colour={isShort ? tones.occurrence.ink : palette.text}>
                 {isShort
                   ? t('quantityOf', {
@@ -54,5 +54,5 @@ export const InvoiceCard = ({ invoice }: { invoice: Invoice }): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  item: { ...layout.row, paddingTop: space.sm, borderTopWidth: 1, borderColor: palette.well },
+  item: { ...layout.spread, paddingTop: space.sm, borderTopWidth: 1, borderColor: palette.well },
 });

@@ -7,8 +7,8 @@ import { Text } from '../../../shared/ui/text.component';
 export const Lines = ({ lines }: { lines: readonly Line[] }): ReactNode => (
   <View style={layout.stack}>
     {lines.map(({ label, value }, index) => (
-      <View key={index} accessible style={layout.row}>
-        <Text style={layout.fill}>{label}</Text>
+      <View key={index} accessible style={layout.spread}>
+        <Text style={layout.shrink}>{label}</Text>
         <Text variant="title">{value}</Text>
       </View>
     ))}

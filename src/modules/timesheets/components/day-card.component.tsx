@@ -26,16 +26,18 @@ export const DayCard = ({
   const navigation = useNavigation();
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('HoursDay', { day: day.day })}>
-      <View style={layout.grow}>
-        <View style={styles.heading}>
-          <Text variant="title">{format.day(day.day)}</Text>
-          {remarksOn(day, t).map(remark => (
-            <Pill key={remark.label} {...remark} />
-          ))}
+      <View style={[layout.fill, layout.spread]}>
+        <View style={layout.shrink}>
+          <View style={styles.heading}>
+            <Text variant="title">{format.day(day.day)}</Text>
+            {remarksOn(day, t).map(remark => (
+              <Pill key={remark.label} {...remark} />
+            ))}
+          </View>
+          {day.work && <Text variant="meta">{format.workTimes(day).join(' – ')}</Text>}
         </View>
-        {day.work && <Text variant="meta">{format.workTimes(day).join(' – ')}</Text>}
+        {day.work && <Text variant="title">{duration(day.minutes.worked)}</Text>}
       </View>
-      {day.work && <Text variant="title">{duration(day.minutes.worked)}</Text>}
       <Icon name="chevron-forward" colour={palette.decorative} />
     </Card>
   );

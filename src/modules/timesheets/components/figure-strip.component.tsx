@@ -22,7 +22,7 @@ export const FigureStrip = ({ minutes }: { minutes: Minutes }): ReactNode => {
             <Text variant="figure" maxFontSizeMultiplier={1.2}>
               {hoursOf(minutes[figure])}
             </Text>
-            <Text variant="meta" centred>
+            <Text variant="meta" centred maxFontSizeMultiplier={1.5}>
               {t(figure)}
             </Text>
           </View>

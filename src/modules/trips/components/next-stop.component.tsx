@@ -63,7 +63,7 @@ export const NextStop = ({
             onPress={contact.call}
           />
         )}
-        <Button label={t('record')} style={layout.fill} onPress={() => onRecord(delivery.id)} />
+        <Button label={t('record')} style={styles.record} onPress={() => onRecord(delivery.id)} />
       </View>
       {contact.choice && <NumberSheet {...contact.choice} />}
     </Card>
@@ -72,7 +72,8 @@ export const NextStop = ({
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md, borderColor: palette.focus, borderWidth: 1.5 },
-  actions: { flexDirection: 'row', gap: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  record: { flexGrow: 1, flexShrink: 1 },
   outlined: {
     width: 54,
     borderRadius: radius.card,

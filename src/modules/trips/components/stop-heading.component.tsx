@@ -65,7 +65,7 @@ export const StopHeading = ({ delivery, onOpen, mark, children }: StopHeadingPro
 
 const styles = StyleSheet.create({
   heading: { justifyContent: 'center', gap: space.xs },
-  name: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { ...layout.wrap, rowGap: 2 },
   sequence: {
     ...layout.centred,
     alignSelf: 'flex-start',

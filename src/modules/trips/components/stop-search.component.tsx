@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { boxStyles } from '../../../shared/forms/field.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { palette, space } from '../../../shared/theme';
@@ -16,12 +16,14 @@ export interface StopSearchProps {
 
 export const StopSearch = ({ search, onSearch, onScan, onFocus }: StopSearchProps): ReactNode => {
   const t = useText(tripsText);
+  // A placeholder has only one line.
+  const isTextLarge = useWindowDimensions().fontScale > 1.15;
   return (
     <View style={[boxStyles.box, styles.search]}>
       <Icon name="search-outline" colour={palette.muted} />
       <TextInput
         aria-label={t('searchLabel')}
-        placeholder={t('search')}
+        placeholder={t(isTextLarge ? 'searchLabel' : 'search')}
         placeholderTextColor={palette.muted}
         value={search}
         onChangeText={onSearch}

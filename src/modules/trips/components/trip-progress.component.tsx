@@ -48,8 +48,8 @@ export const TripProgress = ({ trip, children }: PropsWithChildren<{ trip: Trip 
 
   return (
     <Card>
-      <View style={layout.row}>
-        <Text variant="heading" style={layout.fill}>
+      <View style={layout.spread}>
+        <Text variant="heading" style={layout.lead}>
           {headline()}
         </Text>
         <StatusPill status={trip.status} />

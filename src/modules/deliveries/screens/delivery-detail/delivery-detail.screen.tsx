@@ -54,8 +54,8 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
       }
     >
       <ScrollView contentContainerStyle={layout.page}>
-        <View style={layout.row}>
-          <Text variant="figure" style={layout.fill}>
+        <View style={layout.spread}>
+          <Text variant="figure" style={layout.lead}>
             {customer.name}
           </Text>
           {(delivery.status === 'pending' || isUnknown(delivery.status)) && (
@@ -87,19 +87,19 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
             onPress={contact.navigate}
           />
           {contact.hasPhone && (
-            <View style={styles.contacts}>
+            <View style={layout.wrap}>
               <Button
                 variant="outline"
                 icon="call-outline"
                 label={stop('call')}
-                style={layout.fill}
+                style={styles.contact}
                 onPress={contact.call}
               />
               <Button
                 variant="outline"
                 icon="chatbox-outline"
                 label={stop('message')}
-                style={layout.fill}
+                style={styles.contact}
                 onPress={contact.message}
               />
             </View>

@@ -1,4 +1,3 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../../../shared/theme';
 
-export const styles = StyleSheet.create({ contacts: { flexDirection: 'row', gap: space.sm } });
+export const styles = StyleSheet.create({ contact: { flexGrow: 1, minWidth: '48%' } });
