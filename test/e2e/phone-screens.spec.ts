@@ -45,12 +45,13 @@ test('The trip and delivery screens suit a small phone in Portuguese', async ({
   await phone.sign();
   await look('note', phone.button('Limpar assinatura'));
   await phone.role('radio', 'Parcial').click();
+  await phone.button(/^NF 48202/).click();
+  await phone.page.locator('input[inputmode=decimal]').first().fill('1');
   await phone.button('Salvar').click();
   await look('note-problems', phone.text('Escolha uma ocorrência'));
   await phone.button(/^Ocorrência/).click();
   await look('occurrences', phone.role('radio', 'Pedido cancelado'));
   await phone.role('radio', /^Avaria parcial/).click();
-  await phone.page.locator('input[inputmode=decimal]').first().fill('1');
   await phone.addPhotos(3);
   await look('note-photos', phone.button('Foto 3'));
   await phone.button('Salvar').click();
