@@ -23,6 +23,7 @@ const change =
   ({ server, trip }) =>
     server.changeTrip(trip, changes);
 const reassign = change({ driverId: crypto.randomUUID() });
+const turnTrackingOn = ({ server }) => Object.assign(server.company, { tracksTrips: true });
 const signIn = async app => {
   await app.signIn();
   await waitFor(() => expect(app.workspace()).toBeTruthy());
@@ -57,6 +58,7 @@ const SITUATIONS = {
   withdrawn: [reassign, ...planned],
   withdrawnWhileOpen: [...planned, reassign, sync],
   started,
+  tracked: [turnTrackingOn, ...started],
   notAllowed: [refusePermissions, ...started],
   unsent: [...started, goOffline, work, sync],
   refused: [...started, spoil(WRITES, { status: 409 }), work, sync],

@@ -28,6 +28,7 @@ export const SCREENS = {
     planned: 'Start trip',
     withdrawnWhileOpen: 'This trip is no longer assigned to you',
     started: 'Next stop',
+    tracked: 'Your company tracks trips',
     unsent: 'local',
     refused: 'failed',
     synced: 'synced',

@@ -3,6 +3,7 @@ import type { Source } from './bundles';
 
 /** The words in `presentation/` that a driver reads. The rest are the Tower's and the server's. */
 const DRIVER_WORDS = [
+  'acceptance-trouble',
   'bring-back',
   'chat',
   'correction',
