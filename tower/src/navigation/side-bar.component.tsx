@@ -10,6 +10,9 @@ import { MODULES } from './modules';
 
 const ENTRIES = MODULES.flatMap(module => module.nav ?? []).sort((a, b) => a.order - b.order);
 
+/** The entries close up in a short window, so that all stay in view. */
+const ENTRY_HEIGHT = { usual: 36, least: 24 };
+
 export const SideBar = ({ onNavigate }: { onNavigate(): void }): ReactNode => {
   const t = useText(commonText);
   const isAdmin = useIsAdmin();
@@ -19,8 +22,8 @@ export const SideBar = ({ onNavigate }: { onNavigate(): void }): ReactNode => {
     );
     return (
       entries.length > 0 && (
-        <div key={section}>
-          <Text size="xs" fw={700} tt="uppercase" c="dimmed" lts={0.6} px="sm" pt="sm" pb={4}>
+        <Fragment key={section}>
+          <Text size="xs" fw={700} tt="uppercase" c="dimmed" lts={0.6} px="sm" pt={8} pb={2}>
             {t(`nav.${section}`)}
           </Text>
           {entries.map(({ to, icon: Icon, text, label, Badge, Gate = Fragment }) => (
@@ -33,12 +36,14 @@ export const SideBar = ({ onNavigate }: { onNavigate(): void }): ReactNode => {
                 rightSection={Badge && <Badge />}
                 onClick={onNavigate}
                 fw={600}
-                py={6}
+                h={ENTRY_HEIGHT.usual}
+                mih={ENTRY_HEIGHT.least}
+                py={0}
                 bdrs="md"
               />
             </Gate>
           ))}
-        </div>
+        </Fragment>
       )
     );
   });
