@@ -54,6 +54,22 @@ export const earliestStartTime = (
   return soonTime > usualTime ? soonTime : usualTime;
 };
 
+/** A window that was missed on an earlier day keeps its hours on the planned day. Null for any other. */
+export const renewedWindow = (
+  { from, to }: DeliveryWindow,
+  { day, timeZone }: { day: string; timeZone: string },
+  now: number,
+): DeliveryWindow | null => {
+  if (Date.parse(to) >= now) return null;
+  const delay = Date.parse(day) - Date.parse(dayAt(from, timeZone));
+  if (delay <= 0) return null;
+  const delayed = (instant: string): string => {
+    const wallTime = new Date(Date.parse(`${toWallTime(instant, timeZone)}Z`) + delay);
+    return fromWallTime(wallTime.toISOString().slice(0, 16), timeZone);
+  };
+  return { from: delayed(from), to: delayed(to) };
+};
+
 /**
  * When a stop receives: in its own window, or else in its site's hours. A later day's hours count
  * only if they begin by `until`, so that a vehicle is never planned to wait overnight at a door.

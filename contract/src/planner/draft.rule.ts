@@ -45,6 +45,24 @@ export const editsToMove = (
 export const reversed = (edits: readonly DraftEdit[]): DraftEdit[] =>
   edits.map(({ vehicleId, from, to }) => ({ vehicleId, from: to, to: from }));
 
+/**
+ * What is left of edits that were made a while ago, as for a suggestion or an undo. A stop that has
+ * been withdrawn since, or a vehicle retired, must not make the server refuse all the rest.
+ */
+export const stillApplicable = (
+  edits: readonly DraftEdit[],
+  present: Record<'vehicles' | 'stops', readonly { id: string }[]>,
+): DraftEdit[] => {
+  const ids = new Set([...present.vehicles, ...present.stops].map(({ id }) => id));
+  const whatRemainsOf = (draft: Draft): Draft => {
+    const stops = draft.stops.filter(({ id }) => ids.has(id));
+    return { ...draft, stops, isLocked: draft.isLocked && stops.length > 0 };
+  };
+  return edits
+    .map(edit => ({ ...edit, from: whatRemainsOf(edit.from), to: whatRemainsOf(edit.to) }))
+    .filter(({ vehicleId, from, to }) => ids.has(vehicleId) && !isSameDraft(from, to));
+};
+
 export const withEdits = <Vehicle extends Drafted>(
   vehicles: readonly Vehicle[],
   edits: readonly DraftEdit[],

@@ -4,6 +4,7 @@ import {
   earliestStartTime,
   isClosedAllDay,
   receivesThisDay,
+  renewedWindow,
   windowsOf,
 } from '../day.rule';
 
@@ -38,6 +39,18 @@ test('hours run past midnight, and the next day’s count only for a trip that i
   expect(isClosedAllDay(windowsFor(tuesdayDawn))).toBe(true);
   const atDawn = windowsFor(tuesdayDawn, { untilHour: 30 });
   expect([16, 30].map(hour => receivesThisDay(atDawn, hour * HOUR))).toEqual([false, true]);
+});
+
+test('a window that was missed on an earlier day keeps its hours, also over a change of clocks', () => {
+  const lisbon = day => ({ day, timeZone: 'Europe/Lisbon' });
+  const fridayNight = { from: '2027-03-26T22:00:00.000Z', to: '2027-03-27T05:00:00.000Z' };
+  const [before, after] = ['2027-03-27T04:00Z', '2027-03-27T06:00Z'].map(Date.parse);
+  expect(renewedWindow(fridayNight, lisbon('2027-03-29'), after)).toEqual({
+    from: '2027-03-29T21:00:00.000Z',
+    to: '2027-03-30T04:00:00.000Z',
+  });
+  expect(renewedWindow(fridayNight, lisbon('2027-03-29'), before)).toBeNull();
+  expect(renewedWindow(fridayNight, lisbon('2027-03-26'), after)).toBeNull();
 });
 
 test('today’s trips do not start in the past', () => {

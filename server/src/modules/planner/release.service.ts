@@ -12,6 +12,7 @@ import {
   refuseRepeatedVehicle,
 } from './drafts.service';
 import { lockPlan } from './lock-plan.service';
+import { renewWindows } from './renew-windows.service';
 
 interface Release {
   day: string;
@@ -67,6 +68,7 @@ export const release = async (tx: Transaction, asked: Release): Promise<{ trips:
   await lockPlan(tx);
   await lockAsSeen(tx, asked);
   await deleteDrafts(tx, asked.day, asked.trips);
+  await renewWindows(tx, asked.day, idsOf(asked.trips.flatMap(({ stops }) => stops)));
 
   const trips: TripName[] = [];
   const placements = [];

@@ -1,6 +1,12 @@
 import type { Company } from '@haulnote/contract/auth/auth.schema';
 import { isLocated } from '@haulnote/contract/core/place.util';
-import { clockOf, windowsOf, workEndOf, type DayClock } from '@haulnote/contract/planner/day.rule';
+import {
+  clockOf,
+  renewedWindow,
+  windowsOf,
+  workEndOf,
+  type DayClock,
+} from '@haulnote/contract/planner/day.rule';
 import { pinnedAt } from '@haulnote/contract/planner/estimate.rule';
 import { MOST_STOPS_TO_PLAN, type StopToPlan } from '@haulnote/contract/planner/planner.schema';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -49,6 +55,7 @@ export const loadStopsToPlan = async (
         'isWeightKnown',
       ),
       HAS_LATE_NOTE.as('hasLateNote'),
+      IS_WAITING.as('isWaiting'),
     ])
     .select(({ fn }) => [
       fn.coalesce('stopRevisions.addressParts', 'sites.addressParts').as('address'),
@@ -62,16 +69,19 @@ export const loadStopsToPlan = async (
 
   const unpinned = rows.flatMap(({ lat, address }) => (lat === null && address) || []);
   const approximate = await approximatePlaces(services, company, unpinned);
-  return rows.map(row => {
+  const planned = { day: clock.day, timeZone: company.timeZone };
+  return rows.map(({ isWaiting, ...row }) => {
     const { tripId, tripCode, address, lat, lng, windowFrom, windowTo, receivingHours, ...stop } =
       row;
     const window = windowFrom && windowTo ? { from: windowFrom, to: windowTo } : null;
+    const renewed = window && isWaiting ? renewedWindow(window, planned, Date.now()) : null;
     return {
       ...stop,
+      isWindowRenewed: renewed !== null,
       district: address?.district ?? null,
       city: address?.city ?? null,
       place: isLocated(row) ? pinnedAt(row) : ((address && approximate.get(address)) ?? null),
-      windows: windowsOf({ window, receivingHours }, clock, until),
+      windows: windowsOf({ window: renewed ?? window, receivingHours }, clock, until),
     };
   });
 };

@@ -13,7 +13,6 @@ import {
   Tooltip,
   VisuallyHidden,
 } from '@mantine/core';
-import { useHotkeys } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import {
@@ -29,6 +28,7 @@ import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Slot } from '../../../shared/slot.component';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Page } from '../../../shared/ui/page.component';
+import { useListKeys } from '../../stops';
 import { estimateText } from '../estimate.locales';
 import { useDesk } from '../hooks/desk.hook';
 import { useEstimateWords } from '../hooks/estimate-words.hook';
@@ -83,10 +83,7 @@ export const PlanDesk = ({ plan, stops, hasMore, onDayChange }: PlanDeskProps): 
   const { tripCount, metres } = view.totals;
   const { undo, redo } = isEditable && !dialog ? editor : { undo: undefined, redo: undefined };
   const close = (): void => openDialog(null);
-  useHotkeys([
-    ['mod+Z', () => undo?.()],
-    ['mod+shift+Z', () => redo?.()],
-  ]);
+  useListKeys({ 'mod+Z': () => undo?.(), 'mod+shift+Z': () => redo?.() });
 
   const actions = (
     <>

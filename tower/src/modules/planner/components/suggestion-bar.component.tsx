@@ -15,11 +15,14 @@ export const SuggestionBar = ({ desk }: { desk: Desk }): ReactNode => {
   const t = useText(planText);
   const estimate = useText(estimateText);
   const common = useText(commonText);
-  const { taskId, offer, close } = desk.suggestion;
+  const { taskId, offer, reasons, close } = desk.suggestion;
   const { status, loadError } = useTask(taskId);
   if (!taskId) return null;
   const planned = desk.view.vehicles.flatMap(({ stops }) => stops);
   const unweighed = planned.filter(stop => !stop.isWeightKnown).length;
+  // Stops come and go while the offer stands, so these are counted from what waits now.
+  const leftOut = desk.view.waiting.filter(({ id }) => reasons.has(id)).length;
+  const notSearched = desk.view.waiting.length - leftOut;
 
   return (
     <Paper
@@ -40,11 +43,13 @@ export const SuggestionBar = ({ desk }: { desk: Desk }): ReactNode => {
               figures={['tripCount', 'stopCount', 'metres', 'seconds']}
             />
             <Box flex={1} miw={220} role="status">
-              <Text fw={700} c={offer.leftOut.length > 0 ? 'occurrence.8' : undefined}>
-                {offer.leftOut.length > 0
-                  ? t('leftOut', { count: offer.leftOut.length })
-                  : t('allFit')}
-              </Text>
+              {desk.view.waiting.length === 0 && <Text fw={700}>{t('allFit')}</Text>}
+              {leftOut > 0 && (
+                <Text fw={700} c="occurrence.8">
+                  {t('leftOut', { count: leftOut })}
+                </Text>
+              )}
+              {notSearched > 0 && <Text fw={700}>{t('notSearched', { count: notSearched })}</Text>}
               {unweighed > 0 && (
                 <Text size="xs" fw={600} c="unsent.8">
                   {t('countedAsEmpty', { count: unweighed })}

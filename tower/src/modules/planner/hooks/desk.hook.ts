@@ -36,7 +36,7 @@ export interface Desk {
 export const useDesk = (plan: DayPlan, stops: StopToPlan[]): Desk => {
   const t = useText(planText);
   const refusal = useText(refusalText);
-  const editor = useDraftEditor(plan.day);
+  const editor = useDraftEditor(plan, stops);
   const suggestion = useSuggestion();
   const [openedId, open] = useState<string | null>(null);
   const [announcement, announce] = useState('');

@@ -1,8 +1,9 @@
-import { reversed, withEdits } from '@haulnote/contract/planner/draft.rule';
-import type { DayPlan, DraftEdit } from '@haulnote/contract/planner/planner.schema';
+import { reversed, stillApplicable, withEdits } from '@haulnote/contract/planner/draft.rule';
+import type { DayPlan, DraftEdit, StopToPlan } from '@haulnote/contract/planner/planner.schema';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { queryClient } from '../../../core/query.client';
+import { RequestError } from '../../../core/request-error';
 import { describeError } from '../../../shared/i18n/describe-error.util';
 import { showToast } from '../../../shared/ui/toast.util';
 import { estimateText } from '../estimate.locales';
@@ -28,14 +29,14 @@ export interface DraftEditor {
 
 const NO_HISTORY: History = { done: [], undone: [] };
 
-export const useDraftEditor = (day: string): DraftEditor => {
+export const useDraftEditor = ({ day, vehicles }: DayPlan, stops: StopToPlan[]): DraftEditor => {
   const [sending, setSending] = useState<Step[]>([]);
   const [history, setHistory] = useState(NO_HISTORY);
   const queryKey = plannerRepository.day.keyOf({ query: { day } });
 
   const { mutate } = useMutation({
     scope: { id: 'drafts' },
-    mutationFn: ({ edits }: { edits: Step; before: History }) =>
+    mutationFn: ({ edits }: { edits: Step; before: History; without: History }) =>
       plannerRepository.editDrafts.send({ body: { day, edits } }),
     onSuccess: async (_reply, { edits }) => {
       await queryClient.cancelQueries({ queryKey });
@@ -44,9 +45,11 @@ export const useDraftEditor = (day: string): DraftEditor => {
         plan => plan && { ...plan, vehicles: withEdits(plan.vehicles, edits) },
       );
     },
-    onError: (error, { before }) => {
+    onError: (error, { before, without }) => {
       showToast(describeError(error, estimateText), 'failed');
-      setHistory(before);
+      // A step that a colleague has overtaken would be refused for ever, and bar the way to earlier ones.
+      const isOvertaken = error instanceof RequestError && error.code === 'plan_changed';
+      setHistory(isOvertaken ? without : before);
     },
     onSettled: (_reply, _error, { edits }) => {
       setSending(steps => steps.filter(step => step !== edits));
@@ -54,22 +57,30 @@ export const useDraftEditor = (day: string): DraftEditor => {
     },
   });
 
-  const take = (step: Step, after: History): void => {
+  const take = (step: Step, after: History, without = history): void => {
     if (step.length === 0) return;
-    const edits = [...step];
-    setSending(steps => [...steps, edits]);
     setHistory(after);
-    mutate({ edits, before: history });
+    const edits = stillApplicable(step, { vehicles, stops });
+    if (edits.length === 0) return;
+    setSending(steps => [...steps, edits]);
+    mutate({ edits, before: history, without });
   };
 
   const [last, ...earlier] = history.done;
   const [next, ...later] = history.undone;
+  const undo = (step: Step): void =>
+    take(
+      reversed(step),
+      { done: earlier, undone: [step, ...history.undone] },
+      { ...history, done: earlier },
+    );
+  const redo = (step: Step): void =>
+    take(step, { done: [step, ...history.done], undone: later }, { ...history, undone: later });
   return {
     unsaved: useMemo(() => sending.flat(), [sending]),
     edit: step => take(step, { done: [step, ...history.done], undone: [] }),
-    undo:
-      last && (() => take(reversed(last), { done: earlier, undone: [last, ...history.undone] })),
-    redo: next && (() => take(next, { done: [next, ...history.done], undone: later })),
+    undo: last && (() => undo(last)),
+    redo: next && (() => redo(next)),
     forgetHistory: () => setHistory(NO_HISTORY),
   };
 };

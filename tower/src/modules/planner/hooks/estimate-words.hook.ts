@@ -16,7 +16,7 @@ interface EstimateWords {
   weightOf(stops: readonly StopToPlan[]): string;
   distance(metres: number): string;
   duration(seconds: number): string;
-  /** The limits that a trip breaks, and then what its estimate could not count. */
+  /** The limits that a trip breaks, and then what its estimate could not count or had to assume. */
   warningsOf(trip: { stops: readonly StopToPlan[]; estimate: TripEvaluation }): TripWarning[];
 }
 
@@ -47,6 +47,7 @@ export const useEstimateWords = (): EstimateWords => {
       const signed = stops.filter(stop => stop.hasLateNote).length;
       const unweighed = stops.filter(stop => !stop.isWeightKnown).length;
       const unplaced = stops.filter(stop => !stop.place).length;
+      const renewed = stops.filter(stop => stop.isWindowRenewed).length;
       return [
         ...warn(signed, 'failed', t('alreadySigned', { count: signed })),
         ...warn(overload, 'failed', t('overload', { weight: kilograms(overload) })),
@@ -54,6 +55,7 @@ export const useEstimateWords = (): EstimateWords => {
         ...warn(overtimeSeconds, 'occurrence', t('overtime', { time: duration(overtimeSeconds) })),
         ...warn(unweighed, 'unsent', t('unweighed', { count: unweighed })),
         ...warn(unplaced, 'unsent', t('unplaced', { count: unplaced })),
+        ...warn(renewed, 'action', t('renewedWindows', { count: renewed })),
       ];
     },
   };

@@ -51,6 +51,7 @@ export const useStopColumns = (desk: Desk): Column[] => {
     if (reason && reason !== 'no_place' && reason !== 'late_note')
       return { text: t(`reason.${reason}`), tone: 'occurrence' };
     if (view.editedStopIds.includes(stop.id)) return { text: t('edited'), tone: 'action' };
+    if (stop.isWindowRenewed) return { text: t('windowRenewed'), tone: 'action' };
     return { text: stop.returnReason ? stopWords(`returned.${stop.returnReason}`) : '' };
   };
 
