@@ -180,6 +180,7 @@ test('An operator plans by district, drawing, dragging and keyboard, and is warn
   await expect(tower.role('row', /Customer 7.*Too heavy for any vehicle/)).toBeVisible();
   await inspectPage(tower, 'plan-left-out');
   await tower.button('Discard').click();
+  await expect(tower.button('Suggest trips')).toBeFocused();
   await expect(waiting).toContainText('≥ 2,000 kg');
 
   await tower.button('Release').click();

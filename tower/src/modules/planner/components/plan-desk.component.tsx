@@ -13,7 +13,8 @@ import {
   Tooltip,
   VisuallyHidden,
 } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import { useDidUpdate } from '@mantine/hooks';
+import { useRef, useState, type ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import {
   IoArrowRedoOutline,
@@ -84,6 +85,11 @@ export const PlanDesk = ({ plan, stops, hasMore, onDayChange }: PlanDeskProps): 
   const { undo, redo } = isEditable && !dialog ? editor : { undo: undefined, redo: undefined };
   const close = (): void => openDialog(null);
   useListKeys({ 'mod+Z': () => undo?.(), 'mod+shift+Z': () => redo?.() });
+  const suggestButton = useRef<HTMLButtonElement>(null);
+  // Accept and Discard leave with the suggestion, and the focus must not go with them.
+  useDidUpdate(() => {
+    if (isEditable) suggestButton.current?.focus();
+  }, [isEditable]);
 
   const actions = (
     <>
@@ -97,6 +103,7 @@ export const PlanDesk = ({ plan, stops, hasMore, onDayChange }: PlanDeskProps): 
         onPress={isEditable ? () => openDialog('settings') : undefined}
       />
       <Button
+        ref={suggestButton}
         variant={tripCount > 0 ? 'default' : 'filled'}
         leftSection={<IoSparklesOutline size={16} aria-hidden />}
         disabled={!isEditable || view.stops.length === 0 || view.vehicles.length === 0}

@@ -88,7 +88,7 @@ export const useStopColumns = (desk: Desk): Column[] => {
   };
   const invoices: Column = {
     title: stopWords('invoices'),
-    width: '66px',
+    width: '82px',
     sortKey: invoicesOf,
     render: stop => stopCell(invoicesOf(stop)),
   };
