@@ -8,6 +8,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../setup-error';
+import { withCopy } from './copy-many';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -45,7 +46,9 @@ export const CAMEL_CASE = new CamelCasePlugin({ maintainNestedObjectKeys: true }
 
 export const createDatabase = (pool: pg.Pool): Database =>
   new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool: { connect: async () => withCopy(await pool.connect()), end: () => pool.end() },
+    }),
     plugins: [CAMEL_CASE],
   });
 

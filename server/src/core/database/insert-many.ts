@@ -12,7 +12,7 @@ export const toSnakeCase = (name: string): string =>
   name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
 /** A row as it is read, so a JSON column takes its value and not a string. */
-type NewRow<Table> = {
+export type NewRow<Table> = {
   [Column in keyof Insertable<Table>]: Selectable<Table>[Column & keyof Selectable<Table>];
 };
 

@@ -1,6 +1,6 @@
 import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
 import { inBatches } from '../../core/database/batches';
-import { insertMany } from '../../core/database/insert-many';
+import { copyMany } from '../../core/database/copy-many';
 import { updateMany } from '../../core/database/update-many';
 import type { CompanyTransaction } from '../../core/transaction';
 import { listInvoicesOfNewStops, refreshInvoiceResults } from './stop-invoices.service';
@@ -54,8 +54,8 @@ export const insertFirstRevisions = async (
   const revisions = stops.map(({ id, content }) =>
     Object.assign(content, { deliveryId: id, companyId, number: 0, editedAt: null }),
   );
-  await insertMany(db, 'deliveries', rows).execute();
-  await insertMany(db, 'stopRevisions', revisions).execute();
+  await copyMany(db, 'deliveries', rows);
+  await copyMany(db, 'stopRevisions', revisions);
   await listInvoicesOfNewStops(tx, revisions);
 };
 
@@ -81,7 +81,7 @@ export const appendRevisions = (
       number: row.number + 1,
       editedAt: timeAfter(row.editedAt),
     }));
-    await insertMany(tx.db, 'stopRevisions', rows).execute();
+    await copyMany(tx.db, 'stopRevisions', rows);
     await updateMany(
       tx.db,
       'deliveries',

@@ -3,6 +3,7 @@ import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.s
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
 import { sql, type Selectable } from 'kysely';
+import { copyMany } from '../../core/database/copy-many';
 import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import type { StopInvoicesTable } from '../../core/database/tables';
@@ -50,7 +51,7 @@ export const listInvoicesOfNewStops = async (
   const rows = revisions.flatMap(({ deliveryId, invoices }) =>
     invoices.map(invoice => rowOf(companyId, deliveryId, invoice)),
   );
-  if (rows.length > 0) await insertMany(db, 'stopInvoices', rows).execute();
+  await copyMany(db, 'stopInvoices', rows);
 };
 
 /** Restates locked stops' invoices and results, after a change to their revisions, notes or stubs. */

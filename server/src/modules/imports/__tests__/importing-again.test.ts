@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { editOf } from '../../../../../test/support/edits';
 import { csvOf, importForm, rowOf, xmlOf } from '../../../../../test/support/import-files';
 import { createImporter, NO_INVOICE, numbersOf } from '../../../../../test/support/importer';
+import { PLAN_DAY, plannerOf } from '../../../../../test/support/planner';
 import { serverForSuite } from '../../../../../test/support/suite';
 
 const server = await serverForSuite();
@@ -248,4 +249,35 @@ test('a trip that a correction empties is offered to nobody, until the old file 
   const after = await trips();
   expect(after.map(numbersOf)).toEqual([['1001', '1002'], []]);
   expect(after[0].deliveries[1].invoices[0].totalValue).toBe('1250.50');
+});
+
+test('a change tells a missing value from a zero, and texts are stored as they were written', async () => {
+  const { importRows, trips } = await createImporter(server);
+  const texts = { Customer: 'Bar \\N "Zé"', Item: 'Cano 3\\4" \\t', Instructions: '\\. Doca \\2' };
+  const change = async Value => (await importRows(rowOf(1, { ...texts, Value }))).changes;
+  await change('');
+  expect(await change(5)).toMatchObject([{ from: null, to: '5.00' }]);
+  expect(await change(0)).toMatchObject([{ from: '5.00', to: '0.00' }]);
+  expect((await trips())[0].deliveries[0]).toMatchObject({
+    customer: { name: texts.Customer },
+    instructions: texts.Instructions,
+    invoices: [{ items: [{ description: texts.Item }] }],
+  });
+});
+
+test('a drafted stop takes a correction where it is, and leaves its draft for a trip that a file names', async () => {
+  const carrier = await createImporter(server);
+  const planner = plannerOf(server, carrier);
+  const waiting = { Trip: '', Plate: '', 'Planned start': `${PLAN_DAY} 07:30` };
+  await carrier.importRows(rowOf(1, waiting));
+  const ids = (await planner.stops()).map(({ id }) => id);
+  await planner.move(ids, carrier.vehicle);
+
+  expect(await carrier.importRows(rowOf(1, { ...waiting, Value: 9 }))).toMatchObject({
+    updated: 1,
+  });
+  expect(await planner.draftedIds()).toEqual(ids);
+  await carrier.importRows(rowOf(1));
+  expect(await planner.draftedIds()).toEqual([]);
+  expect(await carrier.trips()).toMatchObject([{ deliveries: [{ id: ids[0] }] }]);
 });

@@ -58,8 +58,11 @@ export const mergeInvoice = (
 ): { invoice: InvoiceToWrite; said: SaidInvoice } => {
   const { said, stored, given } = versions;
   const { origin } = given;
-  const propose: Propose = change =>
-    proposeForStop({ invoiceNumber: stored.number, origin, ...change });
+  const hadNoValue = said.values.totalValue === undefined && Number(stored.totalValue) === 0;
+  const propose: Propose = change => {
+    const from = change.field === 'totalValue' && hadNoValue ? undefined : change.from;
+    return proposeForStop({ invoiceNumber: stored.number, origin, ...change, from });
+  };
   const values = {
     said: said.values,
     stored: valuesOfInvoice(stored),

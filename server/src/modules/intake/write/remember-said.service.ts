@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { inBatches } from '../../../core/database/batches';
+import { copyMany } from '../../../core/database/copy-many';
 import { insertMany } from '../../../core/database/insert-many';
 import type { CompanyTransaction } from '../../../core/transaction';
 import type { Match, TripMatch } from '../match.interface';
@@ -38,11 +39,11 @@ export const rememberSaid = async (
     said,
   });
   await inBatches(additions, batch =>
-    insertMany(
+    copyMany(
       db,
       'stopSources',
       batch.map(addition => rowOf(addition.id, saidOfAddition(addition))),
-    ).execute(),
+    ),
   );
   await inBatches(
     drafts.filter(({ said, stored }) => !isSameJson(said, stored.said)),

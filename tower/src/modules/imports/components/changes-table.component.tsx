@@ -60,7 +60,7 @@ const OldAndNew = ({
   const format = useFormat();
   const show = (value: string | null): string => {
     if (value === null) return t(field === 'tripCode' ? 'toPlan' : 'empty');
-    if (field === 'totalValue') return format.invoiceValue(value);
+    if (field === 'totalValue') return format.money(value);
     if (field === 'issuedAt') return format.day(value);
     if (field === 'quantity' || field === 'weightKg')
       return value.replace(/^[\d.]+/, amount => format.number(amount, 4));
