@@ -31,6 +31,8 @@ export interface LoadState {
   missing: LoadLine[];
   /** These reached the phone after the check. */
   unchecked: LoadLine[];
+  /** Invoices that were loaded, and that the office has since taken off the trip. */
+  takenOffCount: number;
 }
 
 /** The last check of the trip's present vehicle, held against the invoices that it has now. */
@@ -40,7 +42,13 @@ export const loadStateOf = (trip: LoadedTrip): LoadState | null => {
     .at(-1);
   if (!check) return null;
   const [loaded, missing] = [new Set(check.loadedInvoiceIds), new Set(check.missingInvoiceIds)];
-  const state: LoadState = { check, loaded: [], missing: [], unchecked: [] };
+  const onTrip = new Set(
+    trip.deliveries.flatMap(stop =>
+      stop.tripId === trip.id ? stop.invoices.map(({ id }) => id) : [],
+    ),
+  );
+  const takenOffCount = [...loaded].filter(id => !onTrip.has(id)).length;
+  const state: LoadState = { check, loaded: [], missing: [], unchecked: [], takenOffCount };
   for (const line of linesToLoad(trip)) {
     if (missing.has(line.invoice.id)) state.missing.push(line);
     else if (loaded.has(line.invoice.id)) state.loaded.push(line);

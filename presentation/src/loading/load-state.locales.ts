@@ -8,6 +8,8 @@ export const loadStateText = defineText('load-state', {
     missing_other: '{{count}} invoices not loaded ({{numbers}}).',
     unchecked_one: '{{count}} invoice added since the load check ({{numbers}}).',
     unchecked_other: '{{count}} invoices added since the load check ({{numbers}}).',
+    takenOff_one: '{{count}} loaded invoice has left this trip. Unload its goods.',
+    takenOff_other: '{{count}} loaded invoices have left this trip. Unload their goods.',
   },
   pt: {
     allLoaded_one: 'Carga conferida: {{count}} nota a bordo.',
@@ -16,6 +18,8 @@ export const loadStateText = defineText('load-state', {
     missing_other: '{{count}} notas não carregadas ({{numbers}}).',
     unchecked_one: '{{count}} nota incluída após a conferência ({{numbers}}).',
     unchecked_other: '{{count}} notas incluídas após a conferência ({{numbers}}).',
+    takenOff_one: '{{count}} nota já carregada saiu desta viagem. Descarregue a mercadoria.',
+    takenOff_other: '{{count}} notas já carregadas saíram desta viagem. Descarregue a mercadoria.',
   },
   es: {
     allLoaded_one: 'Carga revisada: {{count}} factura a bordo.',
@@ -24,5 +28,7 @@ export const loadStateText = defineText('load-state', {
     missing_other: '{{count}} facturas sin cargar ({{numbers}}).',
     unchecked_one: '{{count}} factura añadida tras la revisión ({{numbers}}).',
     unchecked_other: '{{count}} facturas añadidas tras la revisión ({{numbers}}).',
+    takenOff_one: '{{count}} factura ya cargada salió de este viaje. Descarga su mercancía.',
+    takenOff_other: '{{count}} facturas ya cargadas salieron de este viaje. Descarga su mercancía.',
   },
 });

@@ -33,10 +33,12 @@ export const describeLoad = (
   const sentenceOn = (group: 'missing' | 'unchecked'): string | false =>
     state[group].length > 0 &&
     t(group, { count: state[group].length, numbers: firstNumbersOf(state[group]) });
-  const text = [sentenceOn('missing'), isAtDepot && sentenceOn('unchecked')]
+  const takenOff =
+    isAtDepot && state.takenOffCount > 0 && t('takenOff', { count: state.takenOffCount });
+  const text = [sentenceOn('missing'), takenOff, isAtDepot && sentenceOn('unchecked')]
     .filter(Boolean)
     .join(' ');
-  if (text) return { tone: state.missing.length > 0 ? 'occurrence' : 'action', text };
+  if (text) return { tone: state.missing.length > 0 || takenOff ? 'occurrence' : 'action', text };
   const count = state.loaded.length;
   return isAtDepot && count > 0 ? { tone: 'done', text: t('allLoaded', { count }) } : null;
 };

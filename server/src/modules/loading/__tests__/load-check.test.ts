@@ -66,6 +66,17 @@ test('what the office added meanwhile is neither loaded nor missing, and what it
   });
 });
 
+test('goods that were loaded and then taken off the trip are counted until the next check', async () => {
+  const { trip, stops, check, move, readTrip, driver } = await atTheDock();
+  const takenOffCount = async () => loadStateOf(await readTrip(trip)).takenOffCount;
+  await check([stops[1]]);
+  expect(await takenOffCount()).toBe(0);
+  for (const stop of stops.slice(0, 2)) await move(stop, 'returned');
+  expect(await takenOffCount()).toBe(1);
+  await driver.call(createLoadCheck, { body: loadCheckBody({ ...trip, deliveries: [stops[2]] }) });
+  expect(await takenOffCount()).toBe(0);
+});
+
 test('a check of the former vehicle, or by the former driver, is kept and does not stand', async () => {
   const { trip, stops, check, changeTrip, readTrip, openShortages, ...carrier } = await atTheDock();
   await changeTrip(trip, { vehicleId: (await carrier.addVehicle('RIO9Z99')).id });
