@@ -2,7 +2,7 @@ import type { Role } from '@haulnote/contract/auth/auth.schema';
 import { hashPassword } from '../../server/src/core/access/secrets';
 import type { Database } from '../../server/src/core/database/database';
 import { insertCompany } from '../../server/src/modules/company/create-company.service';
-import accounts from '../accounts.json';
+import accounts from '../accounts.json' with { type: 'json' };
 
 export const TIME_ZONE = 'America/Sao_Paulo';
 

@@ -4,7 +4,7 @@ import { NOW } from '../../server/src/core/database/database';
 import { transact } from '../../server/src/core/transaction';
 import type { RunningServer } from '../../server/src/server';
 import { insertTrip } from '../../server/src/modules/trips/insert-trip.service';
-import accounts from '../accounts.json';
+import accounts from '../accounts.json' with { type: 'json' };
 import { signInDriver, signInStaff } from '../api-client';
 import { seedAdvances } from './advances';
 import { backdateArrivals } from './arrivals';
