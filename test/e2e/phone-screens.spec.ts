@@ -45,7 +45,10 @@ test('The trip and delivery screens suit a small phone in Portuguese', async ({
   await phone.sign();
   await look('note', phone.button('Limpar assinatura'));
   await phone.role('radio', 'Parcial').click();
-  await phone.button(/^NF 48202/).click();
+  await phone
+    .button(/^NF \d/)
+    .first()
+    .click();
   await phone.page.locator('input[inputmode=decimal]').first().fill('1');
   await phone.button('Salvar').click();
   await look('note-problems', phone.text('Escolha uma ocorrência'));
