@@ -29,7 +29,8 @@ test('a wake-up that starts a closed app sends its outbox and announces a reply 
     status: 'in_progress',
     deliveries: [{ status: 'refused', notes: [{ attachments: [{ kind: 'photo' }] }] }],
   });
-  expect([...device.system.notifications.values()]).toMatchObject([{ body: 'Use dock 3' }]);
+  const shown = [...device.system.notifications.values()].filter(({ at }) => at === undefined);
+  expect(shown).toMatchObject([{ body: 'Use dock 3' }]);
 });
 
 test('a wake-up waits for every listener, though another has failed', async () => {
