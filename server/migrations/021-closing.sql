@@ -16,7 +16,7 @@ create table payments (
 create index payments_by_trip on payments (trip_id);
 create index former_drivers_by_driver on former_drivers (driver_id);
 
--- The goods that were on a truck when their stop left its running trip, when their invoice was withdrawn, or when
+-- The goods that were on a truck when their stop left its running trip, when their invoice left that stop, or when
 -- that trip was cancelled.
 create table undelivered_invoices (
   company_id uuid not null,
@@ -125,6 +125,11 @@ where not exists (
     and case when flag is null then outcome <> 'attempted'
       else flag like 'after%' and outcome in ('delivered', 'partial') end
     and exists (select from stop_invoices noted where (noted.delivery_id, noted.invoice_id) = (stop.id, load.invoice_id))
+) and not exists (
+  -- The invoice was put back, or moved to another stop of the same trip.
+  select from stop_invoices carried join deliveries carrier on carrier.id = carried.delivery_id
+  where carried.invoice_id = load.invoice_id and is_shown and carrier.trip_id = load.trip_id
+    and cause = 'taken_off' and stop.trip_id = load.trip_id
 );
 
 -- Adds where each one went. It is out again while a later stop carries it, however that stop was planned.

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { isAnyOf } from '../../core/database/database';
 import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { forgetWithdrawnInvoice } from '../intake';
@@ -18,17 +17,6 @@ const wasJustWithdrawn = async ({ db, companyId }: Transaction, id: string): Pro
   return rows.length > 0;
 };
 
-/** The stops go on without the invoice, whose goods may already be on the truck. */
-const expectGoodsBack = async (
-  { db }: Transaction,
-  id: string,
-  stopIds: readonly string[],
-): Promise<void> => {
-  await sql`
-    select remember_undelivered(deliveries, 'removed', ${id})
-    from deliveries where ${isAnyOf('id', stopIds)}`.execute(db);
-};
-
 /**
  * Takes an invoice off the stops that it waits on. A stop with no other is dropped as it is.
  * Either way, the revision that an offline driver may be signing stays.
@@ -42,11 +30,6 @@ export const withdrawInvoice = async (tx: Transaction, id: string): Promise<void
   if (invoice.hasLateNote || !isOpen) throw new ApiError('invoice_resolved');
 
   const shared = stops.filter(({ invoices }) => invoices.length > 1);
-  await expectGoodsBack(
-    tx,
-    id,
-    shared.map(stop => stop.id),
-  );
   await changeStops(
     tx,
     shared.map(stop => ({

@@ -5,6 +5,7 @@ import { ApiError } from '../../core/http/api-error';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
 import { addSites, completeSites, type Site } from '../address-book';
+import { expectGoodsBack } from './goods-left-aboard.service';
 import { openInvoiceRegister } from './register-invoices.service';
 import { loadRevisions } from './revisions.query';
 import { appendRevisions, insertFirstRevisions } from './revisions.service';
@@ -154,9 +155,15 @@ export const changeStops = async (
       invoices: invoices ? register.identify(invoices, site.customerId, earlier) : newest.invoices,
     };
     if (isDeepStrictEqual(revision, newest)) return [];
-    return { id, tripId, revision: { ...revision, customerId: site.customerId, siteId: site.id } };
+    return {
+      id,
+      tripId,
+      before: newest,
+      revision: { ...revision, customerId: site.customerId, siteId: site.id },
+    };
   });
 
+  await expectGoodsBack(tx, revised);
   await appendRevisions(
     tx,
     revised.map(({ revision }) => revision),

@@ -48,7 +48,13 @@ test.each([
     expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
     const { notes, invoices } = await road.readStop();
     expect(notes[0].additions).toEqual([
-      { ...stub, authorId: driver.id, authorName: 'Davi Moreira', enteredByOffice: null, receivedAt: expect.any(String) },
+      {
+        ...stub,
+        authorId: driver.id,
+        authorName: 'Davi Moreira',
+        enteredByOffice: null,
+        receivedAt: expect.any(String),
+      },
     ]);
     expect(notes[0].invoices, 'the note itself is as it was signed').toEqual([]);
     expect(invoices[0].stubKey).toBe(stub.storageKey);

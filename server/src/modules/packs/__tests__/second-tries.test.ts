@@ -170,6 +170,23 @@ test('an invoice withdrawn from a stop on the road comes back, and its shipper i
   expect(await day.offered()).toBe(0);
 });
 
+test('an invoice that an operator edits off a stop on the road is expected back, unless it was moved or misnamed', async () => {
+  const { admin, driver, trip, stop } = await onTheRoad(plannedStopWithInvoices(1, 4));
+  const office = stopActions(admin);
+  const other = await office.add(trip, 9);
+  const [, , moved] = plannedStopWithInvoices(1, 4).invoices;
+  await office.edit(stop, ({ invoices }) => ({ invoices: [invoices[0], invoices[3]] }));
+  await office.edit(other, ({ invoices }) => ({
+    invoices: [...invoices, { ...moved, id: stop.invoices[2].id }],
+  }));
+  await office.edit(stop, ({ invoices: [first, misnamed] }) => ({
+    invoices: [first, { ...misnamed, number: '4010', accessKey: '' }],
+  }));
+  expect(bringBackOf(await driver.call(getTrip, { params: trip }))).toMatchObject([
+    { cause: 'taken_off', invoice: { number: '2001' } },
+  ]);
+});
+
 test('a withdrawn invoice that an offline driver delivered is not expected back', async () => {
   const day = await onTheRoad(plannedStopWithInvoices(1, 2));
   await day.withdraw(day.stop.invoices[1]);
