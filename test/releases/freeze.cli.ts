@@ -10,6 +10,7 @@ import { linkIn, PUBLIC_URL } from '../support/acceptance';
 import { createCarrier } from '../support/carrier';
 import { startTestServer } from '../support/server';
 import { senderTo } from './exchange';
+import { PRESENT_APP } from './present-app';
 import { openRecordingPhone } from './recording-phone';
 import { BLANKS } from './secrets';
 import * as story from './story';
@@ -150,6 +151,7 @@ try {
   await writeFile(join(folder, 'database.sql'), await dumpDatabase(world));
   await cp(server.environment.MEDIA_DIR, join(folder, 'media'), { recursive: true });
   await writeJson('phones', [await davi.freeze(), await bia.freeze()]);
+  await writeJson('app', PRESENT_APP);
   await writeJson('requests', requests);
   await writeJson('reply-schemas', await readReplySchemas(world));
   await writeJson(

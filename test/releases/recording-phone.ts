@@ -120,6 +120,7 @@ export const openRecordingPhone = async (url, caller, account, record) => {
         ),
         shownTrips: await Promise.all(Object.keys(catalog.storedRevisions).map(phone.shownTrip)),
         unsentIds: phone.unsentIds(),
+        storedKinds: store.getState().outbox.items.map(({ kind }) => kind),
         unsentPoints: points.queue,
         noteDrafts: notedDrafts,
       };

@@ -23,6 +23,7 @@ const readRelease = (version: string) => {
     version,
     dump: read('database.sql'),
     accounts: json('accounts'),
+    app: json('app'),
     phones: json('phones'),
     requests: json('requests'),
     answers: withCorrections(json('answers')),

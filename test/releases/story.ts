@@ -17,6 +17,9 @@ import {
   expenseItem,
   handBackItem,
   journeyItem,
+  loadCheckItem,
+  problemItem,
+  startCorrectionItem,
   startItem,
   stopTapItem,
 } from '../support/outbox-items';
@@ -182,7 +185,8 @@ export const runningTrip = async (world, handedBack) => {
   await move(world, handedBack, null, { tripId: trip.id });
   await edit(world, readdressed, 'addressText', () => 'Rua Abreu Rangel, 12, fundos – Maricá');
   await davi.goOnline();
-  await davi.save(startItem(trip, { odometer: 12_200 }));
+  await davi.save(loadCheckItem(trip), startItem(trip, { odometer: 122_000 }));
+  await davi.save(startCorrectionItem(trip, 12_200), problemItem(trip));
 
   await reopen(redone, await davi.note(trip, redone));
   await reopen(reopened, await davi.note(trip, reopened, { outcome: 'refused' }));
@@ -228,6 +232,9 @@ export const unsentWork = async (world, { running, reassigned }) => {
   await davi.save(
     handBackItem(running, shut),
     stopTapItem(running, open),
+    loadCheckItem(running),
+    startCorrectionItem(running, 12_210),
+    problemItem(running, { isOver: true }),
     additionItem(running, shortNote, await davi.photo()),
     journeyItem(running, { type: 'rest' }),
     expenseItem(running, { category: 'meal', amount: '38.90' }, await davi.photo()),

@@ -30,6 +30,20 @@ export const endItem = (trip, fields = {}) =>
 export const journeyItem = (trip, fields = {}) =>
   item('journey_event', trip, { type: 'waiting', note: null, ...stamp(), ...fields });
 
+/** All of the trip's invoices but the first were found. */
+export const loadCheckItem = trip => {
+  const [missingId, ...loadedInvoiceIds] = trip.deliveries.flatMap(({ invoices }) =>
+    invoices.map(({ id }) => id),
+  );
+  const { vehicleId } = trip;
+  return item('load_check', trip, {
+    vehicleId,
+    at: now(),
+    loadedInvoiceIds,
+    missingInvoiceIds: [missingId],
+  });
+};
+
 export const problemItem = (trip, fields = {}) =>
   item('problem_report', trip, { type: 'breakdown', isOver: false, ...stamp(), ...fields });
 
