@@ -68,7 +68,7 @@ export const TrendCharts = ({ report }: { report: Report }): ReactNode => {
           type="stacked"
           maxBarWidth={32}
           valueFormatter={value => number(value)}
-          yAxisProps={{ width: 'auto', allowDecimals: false }}
+          yAxisProps={{ width: 'auto', allowDecimals: false, padding: { top: 10 } }}
           series={[
             { name: 'inFull', label: t('inFull'), color: tones.action.solid },
             { name: 'short', label: t('short'), color: tones.occurrence.solid },
@@ -87,7 +87,7 @@ export const TrendCharts = ({ report }: { report: Report }): ReactNode => {
           dotProps={{ r: 2 }}
           lineProps={({ name }) => (name === 'previous' ? { dot: false } : {})}
           valueFormatter={value => `${number(value)}%`}
-          yAxisProps={{ width: 52, domain: [0, 100] }}
+          yAxisProps={{ width: 52, domain: [0, 100], padding: { top: 10 } }}
           series={[
             { name: 'onTimeInFull', label: t('thisPeriod'), color: tones.action.solid },
             ...(previous === null ? [] : [previousLine]),
