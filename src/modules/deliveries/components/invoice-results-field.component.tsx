@@ -110,9 +110,7 @@ const InvoiceResultRow = ({
               <Text variant="title">{stop('invoices', { count: 1, numbers: number })}</Text>
               {outcome === 'partial' && <StatusPill status={outcome} />}
             </View>
-            <Text variant="meta">
-              {facts.filter(Boolean).join(' · ')}
-            </Text>
+            <Text variant="meta">{facts.filter(Boolean).join(' · ')}</Text>
           </View>
         </Touchable>
         <RefuseToggle number={number} isRefused={isRefused} onPress={toggleRefusal} />

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getTripSituation } from '@haulnote/contract/arrivals/arrival.route';
+import { getTripSituation } from '@haulnote/contract/arrivals/situation.route';
 import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
 import { listErpChanges } from '@haulnote/contract/erp/erp.route';
 import { findErpInvoices, withdrawErpInvoice } from '@haulnote/contract/erp/erp-invoice.route';
