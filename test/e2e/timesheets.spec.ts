@@ -16,7 +16,7 @@ test('An operator completes a timesheet, and the driver sees the same month, off
   await inspectPage(tower, 'tower-timesheets');
   await tower.role('link', 'Davi Moreira').click();
   await expect(
-    tower.role('row', /^Total 21:10 3:30 1:15 25:55 1:45 0:20 2:10 10:45/),
+    tower.role('row', /^Total 21:10 3:30 1:15 25:55 1:45 0:20 3:25 10:45/),
   ).toBeVisible();
   await inspectPage(tower, 'tower-timesheet');
   const [pdf] = await Promise.all([

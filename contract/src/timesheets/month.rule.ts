@@ -13,6 +13,8 @@ export interface Span {
 export interface CalendarDay extends Span {
   day: string;
   daytime: Span;
+  /** When the day before began. */
+  eveFrom: number;
 }
 
 const NIGHT = { from: '22:00', to: '05:00' };
@@ -49,6 +51,7 @@ export const calendarOf = (month: string, timeZone: string): CalendarDay[] =>
       day,
       from: instantOf(day, '00:00', timeZone),
       to: instantOf(dayOf(month, 0, index + 2), '00:00', timeZone),
+      eveFrom: instantOf(dayOf(month, 0, index), '00:00', timeZone),
       daytime: {
         from: instantOf(day, NIGHT.to, timeZone),
         to: instantOf(day, NIGHT.from, timeZone),

@@ -5,6 +5,7 @@ import { periodsOf, type Period } from '../journey/logbook.rule';
 import type { Logbook } from '../journey/logbook.schema';
 import { checkPeriods, type GapReason } from './gaps.rule';
 import { isWithin, type CalendarDay, type Span } from './month.rule';
+import { overtimeIn } from './overtime.rule';
 
 export const FIGURES = [
   'driving',
@@ -42,8 +43,6 @@ export interface Timesheet {
   incompleteDays: number;
 }
 
-const ORDINARY_DAY_MINUTES = 480;
-
 const COUNTS_AS: Record<OrUnknown<JourneyType>, Figure | null> = {
   driving_start: 'driving',
   loading: 'otherWork',
@@ -66,7 +65,11 @@ const sharedMinutes = (a: Span, b: Span): number =>
 
 const isWork = ({ activity }: Period): boolean => activity !== 'resting';
 
-const countMinutes = (day: CalendarDay, periods: readonly Period[]): Minutes => {
+const countMinutes = (
+  day: CalendarDay,
+  periods: readonly Period[],
+  overtime: readonly Span[],
+): Minutes => {
   const minutes = eachFigure(() => 0);
   for (const period of periods) {
     const figure = COUNTS_AS[period.type];
@@ -76,7 +79,8 @@ const countMinutes = (day: CalendarDay, periods: readonly Period[]): Minutes => 
     minutes.worked += length;
     minutes.night += length - sharedMinutes(period, day.daytime);
   }
-  return { ...minutes, overtime: Math.max(0, minutes.worked - ORDINARY_DAY_MINUTES) };
+  for (const stretch of overtime) minutes.overtime += sharedMinutes(stretch, day);
+  return minutes;
 };
 
 const spanOfWork = (day: Span, periods: readonly Period[]): Span | null => {
@@ -85,6 +89,14 @@ const spanOfWork = (day: Span, periods: readonly Period[]): Span | null => {
   return first && last
     ? { from: Math.max(first.from, day.from), to: Math.min(last.to, day.to) }
     : null;
+};
+
+/** An event that is moved to another day changes both. */
+const correctedTimesOf = ({ events }: Logbook): number[] => {
+  const replacedIds = new Set(events.map(({ correction }) => correction?.replacesId));
+  return events
+    .filter(({ id, correction }) => correction || replacedIds.has(id))
+    .map(({ at }) => Date.parse(at));
 };
 
 /** A driver's hours on these days. Time that runs past midnight is split there. */
@@ -97,9 +109,8 @@ export const timesheetOf = (
   const { known, gaps } = checkPeriods(logbook, periods);
   const onDuty = known.filter(({ type }) => COUNTS_AS[type]);
   const inferred = periods.filter(({ source }) => source !== 'logged');
-  const correctedTimes = logbook.events.flatMap(({ at, correction }) =>
-    correction ? Date.parse(at) : [],
-  );
+  const overtime = overtimeIn(known.filter(isWork), calendar);
+  const correctedTimes = correctedTimesOf(logbook);
 
   const days = calendar
     .filter(({ from }) => from <= now)
@@ -109,7 +120,7 @@ export const timesheetOf = (
       const isCorrected = correctedTimes.some(at => isWithin(at, day));
       return {
         ...day,
-        minutes: countMinutes(day, counted),
+        minutes: countMinutes(day, counted, overtime),
         work: spanOfWork(day, counted),
         gaps: [...reasons],
         isOngoing: isWithin(now, day) && counted.some(period => period === periods.at(-1)),

@@ -17,6 +17,8 @@ const countByWallClock = (start, steps, timeZone) => {
     timeStyle: 'short',
   });
   const days = {};
+  const workedSince = {};
+  let shift = { day: '', lastMinute: -Infinity };
   steps
     .flatMap(([type, length]) => Array(length).fill(type))
     .forEach((type, minute) => {
@@ -26,7 +28,10 @@ const countByWallClock = (start, steps, timeZone) => {
       const count = column => (counts[column] = (counts[column] ?? 0) + 1);
       count(COLUMNS[type] ?? 'otherWork');
       if (type === 'meal_break' || type === 'rest') return;
-      if (count('worked') > 480) count('overtime');
+      count('worked');
+      shift = { day: minute - shift.lastMinute > 240 ? day : shift.day, lastMinute: minute };
+      workedSince[shift.day] = (workedSince[shift.day] ?? 0) + 1;
+      if (workedSince[shift.day] > 480) count('overtime');
       if (time >= '22:00' || time < '05:00') count('night');
     });
   return days;
@@ -108,6 +113,57 @@ test.each([
   const { days, incompleteDays } = timesheetOf(logbook, JANUARY, Date.parse(at('23:00')));
   expect(days.at(-1)).toMatchObject({ minutes: { worked }, gaps, isOngoing: false });
   expect(incompleteDays).toBe(gaps.length);
+});
+
+test.each([
+  ['a long night across a month’s end keeps its overtime', [['01-31T19', '02-01T05']], [0, 120]],
+  [
+    'two ordinary shifts that share a day make none',
+    [
+      ['01-31T20', '02-01T04'],
+      ['02-01T15', '02-01T23'],
+    ],
+    [0, 0],
+  ],
+  [
+    'a split day adds up',
+    [
+      ['01-31T06', '01-31T12'],
+      ['01-31T21', '02-01T02'],
+    ],
+    [60, 120],
+  ],
+  [
+    'a short night’s sleep still begins a new day',
+    [
+      ['01-31T14', '01-31T23'],
+      ['02-01T04', '02-01T12'],
+    ],
+    [60, 0],
+  ],
+])('%s', (_, shifts, overtimeByMonth) => {
+  const logbook = logbookOf(
+    shifts.flatMap(([from, to]) => [
+      [`2027-${from}:00Z`, 'driving_start'],
+      [`2027-${to}:00Z`, 'driving_end'],
+    ]),
+  );
+  const overtimeOf = month =>
+    timesheetOf(logbook, calendarOf(month, 'UTC'), Infinity).minutes.overtime;
+  expect(['2027-01', '2027-02'].map(overtimeOf)).toEqual(overtimeByMonth);
+});
+
+test('an event that the office moves to another day marks both days as corrected', () => {
+  const logbook = logbookOf([
+    [at('18:00'), 'driving_start'],
+    ['2027-01-05T01:00Z', 'driving_end'],
+    [at('23:00'), 'driving_end', { correction: { replacesId: 'trip 1' } }],
+  ]);
+  const { days } = timesheetOf(logbook, JANUARY, Infinity);
+  expect(days.filter(day => day.isCorrected).map(({ day }) => day)).toEqual([
+    '2027-01-04',
+    '2027-01-05',
+  ]);
 });
 
 test('a day that is still being worked counts up to now', () => {

@@ -33,7 +33,7 @@ test('the payroll sheet adds up across midnight, a month’s ends and a clock ch
     `10-14,10-14 08:00:00,10-14 09:00:00,0,60,0,60,0,0,0,0,${incomplete}`,
     `10-15,,,0,0,0,0,0,0,0,0,${incomplete}`,
     '10-24,10-24 21:00:00,10-25 00:00:00,180,0,0,180,0,0,0,120,,',
-    '10-25,10-25 00:00:00,10-25 06:00:00,285,90,0,375,45,0,0,315,,',
+    '10-25,10-25 00:00:00,10-25 06:00:00,285,90,0,375,45,0,75,315,,',
     '10-31,10-31 20:00:00,11-01 00:00:00,240,0,0,240,0,0,0,120,,',
   ]);
 });
@@ -46,7 +46,7 @@ test('the list gives each driver’s month, and the months beside it hold the re
       id: driver.id,
       workedDays: 6,
       incompleteDays: 2,
-      minutes: { driving: 1270, worked: 1555, meals: 105, overtime: 130, night: 645 },
+      minutes: { driving: 1270, worked: 1555, meals: 105, overtime: 205, night: 645 },
     },
     { id: idle.id, workedDays: 0, incompleteDays: 0 },
   ]);
@@ -58,8 +58,8 @@ test('the PDF holds the same figures, what is missing, each correction and the p
   const { text } = await openPdf(await admin.fetch(printTimesheets, { query: { month } }));
   for (const words of [
     'October 2026 · Licence 04817320561',
-    'Sat 24 21:00 24:00 3:00 3:00 2:00 Sun 25 00:00 06:00 4:45 1:30 6:15 0:45 5:15',
-    'Total 21:10 3:30 1:15 25:55 1:45 0:20 2:10 10:45',
+    'Sat 24 21:00 24:00 3:00 3:00 2:00 Sun 25 00:00 06:00 4:45 1:30 6:15 0:45 1:15 5:15',
+    'Total 21:10 3:30 1:15 25:55 1:45 0:20 3:25 10:45',
     '2 incomplete days Wed 14, Thu 15 · An event was left running',
     'Driving end 17:30 · Replaced: Driving end 17:00 · Olívia Ramos: Took the truck to the workshop',
     'Thu 15* Incomplete',
