@@ -53,9 +53,10 @@ const isOpenedThere = (openedAt: string, place: Place, evidence: VisitEvidence):
 
 /** The driver's word, or else the earlier of what the positions and the note's opening show. */
 export const arrivalOfNote = (note: TimedNote & Place, evidence: VisitEvidence): Arrival | null => {
-  const { arrivedAt, arrivalSource, createdAt } = note;
+  const { arrivedAt, createdAt } = note;
+  const arrivalSource = note.arrivalSource ?? 'tap';
   const sentAt = arrivedAt && Date.parse(arrivedAt) <= Date.parse(createdAt) ? arrivedAt : null;
-  if (sentAt && arrivalSource !== 'note') return { arrivedAt: sentAt, arrivalSource: 'tap' };
+  if (sentAt && arrivalSource === 'tap') return { arrivedAt: sentAt, arrivalSource };
 
   // A pin may lie on the far side of a large site, so the place of the note is the better one.
   const place = isLocated(note) && !isAwayFrom(note, evidence.pin) ? note : evidence.pin;
@@ -64,7 +65,7 @@ export const arrivalOfNote = (note: TimedNote & Place, evidence: VisitEvidence):
     sentAt &&
     isOpenedThere(sentAt, isLocated(note) ? note : place, evidence) &&
     (!seenAt || Date.parse(sentAt) < Date.parse(seenAt));
-  if (isOpeningFirst) return { arrivedAt: sentAt, arrivalSource: 'note' };
+  if (isOpeningFirst) return { arrivedAt: sentAt, arrivalSource };
   return seenAt ? { arrivedAt: seenAt, arrivalSource: 'positions' } : null;
 };
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { arrivalEntries } from '../arrivals/arrival.schema';
+import { ARRIVAL_SOURCES, arrivalEntries } from '../arrivals/arrival.schema';
 import { LIMITS } from '../core/limits';
 import {
   E164Phone,
@@ -65,8 +65,8 @@ export const NewNote = v.object({
   createdAt: Instant,
   /** When the driver reached the stop. Left out, it is inferred. */
   arrivedAt: v.nullish(Instant),
-  /** `note` says that `arrivedAt` is only when the form was opened, so that positions may show an earlier time. */
-  arrivalSource: v.nullish(v.picklist(['tap', 'note'])),
+  /** Unless it is `tap` or left out, `arrivedAt` is only inferred, and the server's positions may show an earlier time. */
+  arrivalSource: v.nullish(v.picklist(ARRIVAL_SOURCES)),
   attachments: v.optional(
     v.pipe(
       v.array(

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { arrivalOnOpening } from '../draft/draft-arrival.rule';
+import { arrivalOnOpening, arrivalOnSaving } from '../draft/draft-arrival.rule';
 
 const at = (time: string) => `2027-01-08T${time}:00.000Z`;
 const arrival = (time, arrivalSource = 'note') => ({ arrivedAt: at(time), arrivalSource });
@@ -23,4 +23,24 @@ test.each([
   ],
 ])('%s', (_title, tappedAt, draft, expected) => {
   expect(arrivalOnOpening(tappedAt, draft, at('12:00'))).toEqual(expected);
+});
+
+test('a note saved with no signal takes its arrival from the positions that are still on the phone', () => {
+  const door = { lat: -22.9, lng: -42.8 };
+  const points = [
+    { ...door, at: at('10:50') },
+    { ...door, at: at('11:35') },
+    { ...door, at: at('11:55') },
+  ];
+  const trip = { startedAt: at('08:00'), deliveries: [{ notes: [{ createdAt: at('11:00') }] }] };
+  const saved = (opened, unsent) =>
+    arrivalOnSaving(
+      { arrival: opened, revision: door },
+      { ...door, at: at('12:00') },
+      trip,
+      unsent,
+    );
+  expect(saved(arrival('11:59'), points)).toEqual(arrival('11:35', 'positions'));
+  expect(saved(arrival('11:40', 'tap'), points)).toEqual(arrival('11:40', 'tap'));
+  expect(saved(arrival('11:59'), [])).toEqual(arrival('11:59'));
 });

@@ -1,3 +1,4 @@
+import type { Arrival } from '@haulnote/contract/arrivals/arrival.rule';
 import type { NumberStyle } from '@haulnote/contract/core/typed-number.rule';
 import type { OccurrenceType, Outcome } from '@haulnote/contract/deliveries/note.schema';
 import type { RevisionInvoice, StopRevision } from '@haulnote/contract/deliveries/revision.schema';
@@ -12,10 +13,7 @@ export interface StubPhoto {
 }
 
 /** The driver's "Arrived", or else when the form was opened. */
-export interface DraftArrival {
-  arrivedAt: string;
-  arrivalSource: 'tap' | 'note';
-}
+export type DraftArrival = Arrival;
 
 /** The Delivery note form's values, as typed. */
 export interface NoteDraft extends TripDraft {

@@ -6,8 +6,10 @@ import { useStamp, type Stamp } from '../../../shared/forms/stamp.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.component';
 import type { OutboxItem } from '../../../store/outbox/outbox.interface';
+import { selectTrip } from '../../catalog';
 import type { SaveQuestion } from '../components/save-question-sheet.component';
 import { deliveriesText } from '../deliveries.locales';
+import { arrivalOnSaving } from '../draft/draft-arrival.rule';
 import { doubtsAbout } from '../draft/draft-check.rule';
 import { toOutboxItems } from '../draft/draft-items.rule';
 import type { NoteDraft, NoteSetting } from '../draft/note-draft.interface';
@@ -28,7 +30,7 @@ export const useNoteSaving = (
   { corrected, isStranded }: { corrected: OutboxItem<'note'> | undefined; isStranded: boolean },
 ): NoteSaving => {
   const t = useText(deliveriesText);
-  const { outbox } = useWorkspace();
+  const { outbox, store } = useWorkspace();
   const stampNow = useStamp();
   const [question, setQuestion] = useState<SaveQuestion | null>(null);
   const answers = useRef(new Map<SaveQuestion['about'], Answer>());
@@ -37,6 +39,14 @@ export const useNoteSaving = (
   const stampOf = async ({ signingStamp }: NoteDraft): Promise<Stamp> => {
     if (corrected) return { ...corrected.payload, at: corrected.payload.createdAt };
     return isStranded && signingStamp ? signingStamp : stampNow();
+  };
+
+  const arrivalOf = (draft: NoteDraft, stamp: Stamp): NoteDraft['arrival'] => {
+    // Without the time at which the visit ended, its start would make a wait of all the time since.
+    if (isStranded && !draft.signingStamp) return null;
+    if (isStranded || corrected) return draft.arrival;
+    const state = store.getState();
+    return arrivalOnSaving(draft, stamp, selectTrip(state, draft.trip.id), state.points.queue);
   };
 
   const ask = (asked: SaveQuestion): false => {
@@ -54,10 +64,8 @@ export const useNoteSaving = (
 
     const isRefusal = answers.current.get('nothingDelivered') === 'saveAsRefused';
     answers.current.clear();
-    // Without the time at which the visit ended, its start would make a wait of all the time since.
-    const arrival = isStranded && !draft.signingStamp ? null : draft.arrival;
     const items = toOutboxItems(
-      { ...draft, arrival },
+      { ...draft, arrival: arrivalOf(draft, stamp) },
       setting,
       stamp,
       isRefusal ? 'refused' : draft.outcome,
