@@ -14,7 +14,7 @@ export default {
   customers: ['address-book', 'company', 'search', 'stops', 'trips'],
   deviations: ['company', 'stops'],
   'driver-records': ['deviations', 'trips'],
-  'driver-trips': ['closing', 'driver-records', 'stops', 'tracking', 'trips'],
+  'driver-trips': ['closing', 'driver-records', 'journey', 'stops', 'tracking', 'trips'],
   erp: [
     'address-book',
     'arrivals',

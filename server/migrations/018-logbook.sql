@@ -25,14 +25,19 @@ insert into trip_losses
 select company_id, id, driver_id, closed_at from trips
 where status = 'cancelled' and driver_id is not null and closed_at is not null and ended_at is null;
 
+-- The first reassignment after the driver's first record, or the last one if all their records came later.
 insert into trip_losses
-select former.company_id, former.trip_id, former.driver_id, min(events.at)
+select former.company_id, former.trip_id, former.driver_id,
+  coalesce(min(events.at) filter (where events.at >= first_record.at), max(events.at))
 from former_drivers former
 join trips on trips.id = former.trip_id and trips.driver_id is distinct from former.driver_id
 join events on events.trip_id = former.trip_id and events.type = 'trip.reassigned'
-where events.at >= (
-  select min(at) from journey_events where trip_id = former.trip_id and driver_id = former.driver_id
-)
+cross join lateral (
+  select least(
+    (select min(at) from journey_events where trip_id = former.trip_id and driver_id = former.driver_id),
+    (select min(created_at) from delivery_notes where trip_id = former.trip_id and driver_id = former.driver_id)
+  ) as at
+) first_record
 group by 1, 2, 3;
 
 create function remember_trip_loss() returns trigger language plpgsql as $$

@@ -39,7 +39,7 @@ export const recordsOnTrip = (trip: Trip, driverId: string): Omit<Logbook, 'trip
   events: trip.journeyEvents.filter(event => event.driverId === driverId),
   visits: trip.deliveries
     .flatMap(({ notes }) => notes)
-    .filter(note => note.driverId === driverId && note.tripId === trip.id)
+    .filter(note => note.driverId === driverId && note.tripId === trip.id && !note.enteredByOffice)
     .map(visitOf)
     .concat(
       trip.status === 'in_progress'

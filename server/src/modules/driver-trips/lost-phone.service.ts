@@ -9,6 +9,7 @@ import {
   type DriverTransaction,
   type LockedDriverTrip,
 } from '../driver-records';
+import { checkDrivingTimeSoon } from '../journey';
 import { addCorrection, IS_ENDED_BY_OFFICE } from '../trips';
 
 /** Whether the office ended the trip or recorded one of its deliveries, as it does for a lost phone. */
@@ -35,5 +36,7 @@ export const keepSecondReading = async (
   { id, at, odometer, lat, lng }: TripStart,
 ): Promise<Answer<Receipt>> => {
   await addCorrection(tx, { id, tripId: trip.id, step, kind: 'kept', at, odometer, lat, lng });
+  const since = trip.startedAt ?? at;
+  await checkDrivingTimeSoon(tx, { driverId: tx.actor.id, tripId: trip.id, since });
   return acknowledgeRecord(tx, { id, subject: 'odometer', trip, at, flag: null });
 };

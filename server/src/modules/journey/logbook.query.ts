@@ -3,7 +3,7 @@ import { mergeLogbooks, openVisitsOf } from '@haulnote/contract/journey/logbook-
 import { LOGBOOK_MARGIN_MS, type Logbook } from '@haulnote/contract/journey/logbook.schema';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
-import { isOfferedTo, TAP_HISTORY } from '../trips';
+import { IS_ENDED_BY_OFFICE, isOfferedTo, TAP_HISTORY } from '../trips';
 
 /** Gives an empty logbook for a driver who has none. */
 export type LogbookOf = (driverId: string) => Logbook;
@@ -14,8 +14,8 @@ interface Times {
   to?: number;
 }
 
-const iso = (time: string): RawBuilder<string> =>
-  sql.raw(`to_char((${time}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+const iso = (time: string | RawBuilder<unknown>): RawBuilder<string> =>
+  sql`to_char((${typeof time === 'string' ? sql.raw(time) : time}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 const IS_OF_PART = sql`trip_id = part.trip_id and driver_id = part.driver_id`;
 
@@ -30,12 +30,15 @@ const EVENTS = sql`
 // A fast clock moves a visit back whole.
 const ARRIVED_AT = "arrived_at - greatest(created_at - received_at, '0')";
 
+// The office's note says when goods were delivered, and nothing of what the driver did next.
+const OWN_NOTES = sql`delivery_notes where ${IS_OF_PART} and entered_by_office is null`;
+
 const VISITS = sql`
   select json_agg(json_build_object(
     'id', id, 'tripId', trip_id, 'arrivedAt', ${iso(ARRIVED_AT)},
     'savedAt', ${iso('least(created_at, received_at)')}
   ) order by created_at)
-  from delivery_notes where ${IS_OF_PART}`;
+  from ${OWN_NOTES}`;
 
 const IS_STILL_THEIRS = sql`coalesce(
   ${isOfferedTo(sql.ref('part.driver_id'))} and (status in ('available', 'in_progress') or ended_at is not null),
@@ -52,7 +55,19 @@ const LOSSES = sql`
     having not ${IS_STILL_THEIRS}
   ) losses`;
 
-const OWN_END = `case when trips.driver_id = part.driver_id and ended_at is not null then least(ended_at, closed_at) end`;
+// The office ends a trip whose phone is silent. If that phone comes back, it knows better.
+const END_AFTER_OFFICE = sql`coalesce(
+  (select min(least(at, received_at)) from trip_corrections
+    where trip_id = trips.id and step = 'end' and kind = 'kept'),
+  (select greatest(max(least(created_at, received_at)), trips.ended_at) from ${OWN_NOTES}))`;
+
+const OWN_END = sql`case when trips.driver_id is distinct from part.driver_id or ended_at is null then null
+  when ${IS_ENDED_BY_OFFICE} then ${END_AFTER_OFFICE} else least(ended_at, closed_at) end`;
+
+const START = sql`coalesce(
+  (select min(least(at, received_at)) from trip_corrections
+    where trip_id = trips.id and step = 'start' and kind = 'kept' and at < trips.started_at),
+  least(started_at, start_received_at))`;
 
 type Part = Logbook & { driverId: string; tripId: string; history: TapHistory | null };
 
@@ -64,7 +79,7 @@ const loadParts = async (db: Database, parts: RawBuilder<unknown>): Promise<Logb
   const { rows } = await sql<Part>`
     select part.*, coalesce((${EVENTS}), '[]') as events, coalesce((${VISITS}), '[]') as visits,
       json_build_array(json_build_object(
-        'id', id, 'code', code, 'startedAt', ${iso('least(started_at, start_received_at)')},
+        'id', id, 'code', code, 'startedAt', ${iso(START)},
         'endedAt', ${iso(OWN_END)}, 'losses', coalesce((${LOSSES}), '[]')
       )) as trips,
       case when status = 'in_progress' and trips.driver_id = part.driver_id then ${TAP_HISTORY} end as history

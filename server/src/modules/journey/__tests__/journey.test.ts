@@ -7,6 +7,8 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { startedAgo } from '../../../../../test/support/driving-day';
+import { officeActions } from '../../../../../test/support/office-actions';
+import { report } from '../../../../../test/support/points';
 import { serverForSuite } from '../../../../../test/support/suite';
 import { drivingWatchJob } from '../driving-watch.service';
 
@@ -247,4 +249,55 @@ test('a correction needs a reason, a possible time, and the driver’s own trip 
   ])
     await expect(correct(minute, 'rest', fields)).rejects.toThrow(problem);
   expect(await lines()).toEqual([]);
+});
+
+const minutesOf = (lines, type) =>
+  lines.filter(line => line.type === type).reduce((sum, { minutes }) => sum + minutes, 0);
+
+test('a plain day of eight stops and no extra tap is half driving, and breaks no limit', async () => {
+  const { driver, trip, log, at, lines, breaches, watch } = await onTheRoadFor(520, { stops: 8 });
+  await log([0, 'driving_start']);
+  for (const [hour, stop] of trip.deliveries.entries()) {
+    const [arrivedAt, createdAt] = [at(hour * 60 + 30), at(hour * 60 + 60)];
+    const hasSignal = hour < 4;
+    if (hasSignal) await report(driver, trip, { lat: stop.lat, lng: stop.lng, at: arrivedAt });
+    const arrival = hasSignal
+      ? { arrivedAt: createdAt, arrivalSource: 'note' }
+      : { arrivedAt, arrivalSource: 'positions' };
+    await driver.note(stop, { ...arrival, createdAt });
+  }
+  await log([500, 'driving_end']);
+  await driver.end(trip, { at: at(500) });
+  await watch();
+  const day = await lines();
+  expect([minutesOf(day, 'driving_start'), minutesOf(day, 'unloading')]).toEqual([260, 240]);
+  expect(await breaches()).toEqual([]);
+});
+
+test('a phone that comes back after the office ended its trip keeps its stops and its own end', async () => {
+  const { admin, driver, trip, log, at, lines, breaches, watch } = await onTheRoadFor(500, {
+    stops: 2,
+  });
+  await log([0, 'driving_start']);
+  await officeActions(admin.call).end(trip, 0, { end: { odometer: 12_080, at: at(60) } });
+  const visit = (stop, from, to) =>
+    driver.note(stop, { arrivedAt: at(from), createdAt: at(to) }).catch(() => 'kept as late');
+  await visit(trip.deliveries[0], 100, 200);
+  await visit(trip.deliveries[1], 300, 400);
+  expect((await lines()).map(({ minutes }) => minutes)).toEqual([100, 100, 100, 100, null]);
+
+  await driver.end(trip, { at: at(430) });
+  await watch();
+  expect((await lines()).map(({ minutes }) => minutes)).toEqual([100, 100, 100, 100, 30, null]);
+  expect(await breaches()).toEqual([]);
+});
+
+test('a delivery that the office records starts no driving', async () => {
+  const { admin, trip, log, at, lines, breaches, watch } = await onTheRoadFor(500, { stops: 1 });
+  await log([0, 'driving_start'], [60, 'waiting']);
+  await officeActions(admin.call).record(trip.deliveries[0], { createdAt: at(90) });
+  await log([480, 'driving_end']);
+  await watch();
+  expect((await lines()).map(({ minutes }) => minutes)).toEqual([60, 420, null]);
+  expect(await breaches()).toEqual([]);
 });
