@@ -95,12 +95,14 @@ export const recordCorrection = async (
   const since = original && original.at < at ? original.at : at;
   await checkDrivingTime(tx, { driverId, tripId, since }, 'now');
   const change = isRemoval ? 'removed' : 'corrected';
+  // The audit trail drops what did not change, and would then not say which event was moved.
+  const formerType = isRemoval || original?.type !== type ? original?.type : undefined;
   tx.record({
     type: `journey_event.${original ? change : 'created'}`,
     subjectId: id,
     subjectLabel: driverName,
     tripId,
-    before: { journeyType: original?.type, journeyTime: original?.at },
+    before: { journeyType: formerType, journeyTime: original?.at },
     after: { journeyType: isRemoval ? null : type, journeyTime: isRemoval ? null : at },
     reason,
   });

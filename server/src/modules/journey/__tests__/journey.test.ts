@@ -216,11 +216,12 @@ test('the office’s corrections withdraw and raise a breach, and every original
 });
 
 test('a correction raises a breach in a lawful day of weeks ago', async () => {
-  const { driver, trip, log, at, correct, lines, breaches } = await onTheRoadFor(30_000);
+  const { driver, trip, log, at, correct, lines, breaches, auditOf } = await onTheRoadFor(30_000);
   await log([0, 'driving_start'], [300, 'driving_end']);
   const [, end] = await lines();
   await driver.end(trip, { at: at(300) });
-  await correct(345, 'driving_end', { replacesId: end.id });
+  const moved = await correct(345, 'driving_end', { replacesId: end.id });
+  expect(await auditOf(moved)).toMatchObject([{ changes: { journeyType: { to: 'driving_end' } } }]);
   expect(await breaches()).toMatchObject([{ figure: '345', occurredAt: at(330) }]);
 });
 

@@ -31,6 +31,7 @@ export const MonthTable = ({ timesheet, onOpen }: MonthTableProps): ReactNode =>
     <Table.Tr key={day.day} bg={day.gaps.length > 0 ? tones.unsent.tint : undefined}>
       <Table.Td>
         <Anchor
+          style={{ whiteSpace: 'nowrap' }}
           component="button"
           mih={24}
           fw={day.isEmpty ? 400 : 600}
