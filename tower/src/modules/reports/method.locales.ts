@@ -12,7 +12,7 @@ export const methodText = defineText('reportMethods', {
     returnedValue:
       'The value of invoices refused whole, each time that one came back. Items have no prices, so a partial return is counted but adds no value.',
     timeAtStop:
-      'The average time from the driver’s arrival to the saving of the note, attempts included.',
+      'The average time from the driver’s arrival to the saving of the note, attempts included. Where the driver did not tap Arrived, the arrival is inferred, and the stay may have been longer.',
     distance:
       'The final odometer reading less the first, as corrected, of the trips that ended in the period.',
     kmPerLitre:
@@ -32,7 +32,7 @@ export const methodText = defineText('reportMethods', {
     returnedValue:
       'O valor das notas recusadas por inteiro, a cada vez que uma voltou. Os itens não têm preço, então uma devolução parcial é contada, mas não soma valor.',
     timeAtStop:
-      'O tempo médio entre a chegada do motorista e o registro salvo, incluindo tentativas.',
+      'O tempo médio entre a chegada do motorista e o registro salvo, incluindo tentativas. Se o motorista não marcou a chegada, ela é deduzida, e a parada pode ter sido mais longa.',
     distance:
       'O odômetro final menos o inicial, já corrigidos, das viagens finalizadas no período.',
     kmPerLitre:
@@ -52,7 +52,7 @@ export const methodText = defineText('reportMethods', {
     returnedValue:
       'El valor de las facturas rechazadas por completo, cada vez que una volvió. Los artículos no tienen precio, así que una devolución parcial se cuenta, pero no suma valor.',
     timeAtStop:
-      'El tiempo medio entre la llegada del conductor y el registro guardado, intentos incluidos.',
+      'El tiempo medio entre la llegada del conductor y el registro guardado, intentos incluidos. Si el conductor no marcó la llegada, se deduce, y la parada pudo ser más larga.',
     distance:
       'El odómetro final menos el inicial, ya corregidos, de los viajes finalizados en el período.',
     kmPerLitre:
