@@ -8,7 +8,9 @@ create table stop_taps (
   received_at timestamptz not null default clock_timestamp(),
   delivery_id uuid not null references deliveries,
   type text not null check (type in ('arrived', 'not_arrived', 'next')),
-  at timestamptz not null
+  at timestamptz not null,
+  -- The same moment by the server's clock.
+  server_at timestamptz not null
 );
 
 create index stop_taps_by_trip on stop_taps (trip_id, received_at);

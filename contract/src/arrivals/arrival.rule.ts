@@ -4,6 +4,9 @@ import type { ArrivalSource } from './arrival.schema';
 
 export const AT_STOP_METRES = 200;
 
+/** No queue or yard is longer than this. */
+const DRIVEN_ON_METRES = 2000;
+
 export interface TimedPoint extends Point {
   at: string;
 }
@@ -33,6 +36,13 @@ export const stayStartOf = (points: readonly TimedPoint[], place: Place): string
     null,
   );
 
+/** Whether the vehicle has left the place of an "Arrived" tap. It asks nothing of the pin, which may be wrong. */
+export const hasDrivenOn = (tappedAt: string, points: readonly TimedPoint[]): boolean => {
+  const first = points.find(({ at }) => Date.parse(at) >= Date.parse(tappedAt));
+  const last = points.at(-1);
+  return Boolean(first && last && (metresBetween(first, last) ?? 0) > DRIVEN_ON_METRES);
+};
+
 export interface VisitEvidence {
   pin: Place;
   /** The driver's previous note on the trip, or else its start. */
@@ -51,18 +61,31 @@ const isOpenedThere = (openedAt: string, place: Place, evidence: VisitEvidence):
   );
 };
 
+/** A drive between the tap and a note at the stop would be printed on the proof as a wait. */
+const isTappedOnTheWay = (
+  tappedAt: string,
+  note: TimedNote & Place,
+  { pin, points }: VisitEvidence,
+): boolean => {
+  const notePoints = isLocated(note) ? [{ lat: note.lat, lng: note.lng, at: note.createdAt }] : [];
+  return !isAwayFrom(note, pin) && hasDrivenOn(tappedAt, [...points, ...notePoints]);
+};
+
 /** The driver's word, or else the earlier of what the positions and the note's opening show. */
 export const arrivalOfNote = (note: TimedNote & Place, evidence: VisitEvidence): Arrival | null => {
   const { arrivedAt, createdAt } = note;
   const arrivalSource = note.arrivalSource ?? 'tap';
   const sentAt = arrivedAt && Date.parse(arrivedAt) <= Date.parse(createdAt) ? arrivedAt : null;
-  if (sentAt && arrivalSource === 'tap') return { arrivedAt: sentAt, arrivalSource };
+  const isTap = arrivalSource === 'tap';
+  if (sentAt && isTap && !isTappedOnTheWay(sentAt, note, evidence))
+    return { arrivedAt: sentAt, arrivalSource: 'tap' };
 
   // A pin may lie on the far side of a large site, so the place of the note is the better one.
   const place = isLocated(note) && !isAwayFrom(note, evidence.pin) ? note : evidence.pin;
   const seenAt = stayStartOf(evidence.points, place);
   const isOpeningFirst =
     sentAt &&
+    !isTap &&
     isOpenedThere(sentAt, isLocated(note) ? note : place, evidence) &&
     (!seenAt || Date.parse(sentAt) < Date.parse(seenAt));
   if (isOpeningFirst) return { arrivedAt: sentAt, arrivalSource };

@@ -1,6 +1,6 @@
 import { isLocated } from '../core/place.util';
 import type { Delivery } from '../deliveries/delivery.schema';
-import { isAt, stayStartOf, type TimedPoint } from './arrival.rule';
+import { hasDrivenOn, isAt, stayStartOf, type TimedPoint } from './arrival.rule';
 import { expectStops, type Progress, type StopAhead } from './expected-times.rule';
 import { USUAL_PACE, type Pace } from './pace.rule';
 import type { AtStop, TripSituation } from './situation.schema';
@@ -13,18 +13,18 @@ export interface RunningTrip extends Omit<Progress, 'arrivedAt'> {
   /** Those that need a visit, in working order. */
   stops: readonly StopAhead[];
   history: TapHistory;
-  /** Since the last note, in time order. They matter only if the last one is at a stop. */
+  /** Since the last note, in time order. They matter only at a stop or after an "Arrived" tap. */
   points: readonly TimedPoint[];
   pace: Pace | null;
 }
 
 type Stay = Pick<AtStop, 'since' | 'source'> & { stop: StopAhead };
 
-const tappedStay = ([stop]: readonly StopAhead[], history: TapHistory): Stay | null => {
+const tappedStay = ([stop]: readonly StopAhead[], { history, points }: RunningTrip): Stay | null => {
   const arrival = tappedArrivalOf(history);
-  return stop && arrival?.deliveryId === stop.id
-    ? { stop, since: arrival.at, source: 'tap' }
-    : null;
+  if (!stop || arrival?.deliveryId !== stop.id) return null;
+  const since = arrival.serverAt ?? arrival.at;
+  return hasDrivenOn(since, points) ? null : { stop, since, source: 'tap' };
 };
 
 const seenStay = (stops: readonly StopAhead[], points: readonly TimedPoint[]): Stay | null => {
@@ -40,7 +40,7 @@ export const situationOf = (trip: RunningTrip, now: number): TripSituation => {
   const chosenId = chosenStopIdOf(trip.history);
   const chosen = trip.stops.find(({ id }) => id === chosenId);
   const stops = withFirst(trip.stops, chosen);
-  const stay = tappedStay(stops, trip.history) ?? seenStay(stops, trip.points);
+  const stay = tappedStay(stops, trip) ?? seenStay(stops, trip.points);
   const progress: Progress = {
     lastPlace: stay && isLocated(stay.stop) ? { ...stay.stop, at: stay.since } : trip.lastPlace,
     arrivedAt: stay?.since ?? null,

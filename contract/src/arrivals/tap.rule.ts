@@ -12,6 +12,8 @@ interface AtSite {
 export interface Tap extends AtSite {
   id: string;
   type: StopTapType;
+  /** `at` by the server's clock, which the phone does not know. */
+  serverAt?: string;
 }
 
 /** One driver's taps on a trip, in the order of saving, and the trip's notes. */

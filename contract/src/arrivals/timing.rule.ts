@@ -1,5 +1,5 @@
 import type { Deviation, TimingKind } from '../deviations/deviation.schema';
-import type { AtStop, ExpectedStop, TripSituation } from './situation.schema';
+import type { ExpectedStop, TripSituation } from './situation.schema';
 
 export const LONG_WAIT_MINUTES = 60;
 export const LATE_START_MINUTES = 30;
@@ -34,17 +34,21 @@ const windowTroubles = (stop: ExpectedStop, now: number): TimingTrouble[] => {
   return [{ ...about, kind: 'window_at_risk', minutes, occurredAt: new Date(now).toISOString() }];
 };
 
-const waitTroubles = ({ deliveryId, since, source }: AtStop, now: number): TimingTrouble[] => {
+/** A driver who came early is not being kept waiting until the window has opened. */
+const waitTroubles = ({ atStop, stops: [stop] }: TripSituation, now: number): TimingTrouble[] => {
+  if (!atStop) return [];
+  const { deliveryId, since, source } = atStop;
   const minutes = minutesSince(since, now);
+  const minutesOpen = minutesSince(stop?.window?.from ?? since, now);
   const context = { arrivalSource: source };
-  return minutes > LONG_WAIT_MINUTES
+  return Math.min(minutes, minutesOpen) > LONG_WAIT_MINUTES
     ? [{ kind: 'long_wait', deliveryId, minutes, occurredAt: since, context }]
     : [];
 };
 
-export const troublesOf = ({ atStop, stops }: TripSituation, now: number): TimingTrouble[] => [
-  ...(atStop ? waitTroubles(atStop, now) : []),
-  ...stops.flatMap(stop => windowTroubles(stop, now)),
+export const troublesOf = (situation: TripSituation, now: number): TimingTrouble[] => [
+  ...waitTroubles(situation, now),
+  ...situation.stops.flatMap(stop => windowTroubles(stop, now)),
 ];
 
 /** For a trip that has not started. */

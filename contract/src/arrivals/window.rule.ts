@@ -13,20 +13,25 @@ export type SiteCalendar = (
 
 /** Counts days from the company's day of `at`. Time zones are slow, so one calendar should serve many stops. */
 export const createSiteCalendar = (at: string | number, timeZone: string): SiteCalendar => {
-  const today = Date.parse(toWallTime(at, timeZone).slice(0, 10));
   const instants = new Map<string, string>();
+  let today: number | undefined;
+
+  const dayAhead = (days: number): Date => {
+    today ??= Date.parse(toWallTime(at, timeZone).slice(0, 10));
+    return new Date(today + days * DAY_MS);
+  };
 
   const instantOf = (daysAhead: number, time: string): string => {
     const key = `${daysAhead} ${time}`;
     if (!instants.has(key)) {
-      const day = new Date(today + daysAhead * DAY_MS).toISOString().slice(0, 10);
+      const day = dayAhead(daysAhead).toISOString().slice(0, 10);
       instants.set(key, fromWallTime(`${day}T${time}`, timeZone));
     }
     return instants.get(key) as string;
   };
 
   return (hours, daysAhead = 0) =>
-    periodsOnWeekday(hours, new Date(today + daysAhead * DAY_MS).getUTCDay()).map(period => ({
+    periodsOnWeekday(hours, dayAhead(daysAhead).getUTCDay()).map(period => ({
       from: instantOf(daysAhead + period.fromDay, period.from),
       to: instantOf(daysAhead + period.toDay, period.to),
     }));

@@ -802,6 +802,7 @@ export interface StopTapsTable {
   flag: import('@haulnote/contract/trips/record.schema').NoteFlag | null;
   id: string;
   receivedAt: Generated<string>;
+  serverAt: string;
   tripId: string;
   type: import('@haulnote/contract/arrivals/arrival.schema').StopTapType;
 }

@@ -14,6 +14,9 @@ export interface PendingStop extends Place {
   name: string;
   window: DeliveryWindow | null;
   hours: ReceivingPeriod[] | null;
+  sequence: number;
+  /** The last visit on this trip that could not deliver. */
+  attemptedAt: string | null;
 }
 
 export interface RunningTripRow extends Pick<
@@ -36,6 +39,7 @@ export interface RunningTripRow extends Pick<
 // In `inWorkingOrder`, without the stops that `needsVisit` leaves out.
 const PENDING_STOPS = sql`to_json(array(
   select json_build_object('id', deliveries.id, 'name', name, 'lat', lat, 'lng', lng,
+    'sequence', sequence, 'attemptedAt', ${asInstant('attempted_at')},
     'window', case when window_to is not null then
       json_build_object('from', ${asInstant('window_from')}, 'to', ${asInstant('window_to')}) end,
     'hours', (select receiving_hours from sites where id = deliveries.site_id))

@@ -1,33 +1,27 @@
 import { isAt } from '@haulnote/contract/arrivals/arrival.rule';
 import { situationOf, withSituation } from '@haulnote/contract/arrivals/situation.rule';
 import type { TripSituation } from '@haulnote/contract/arrivals/situation.schema';
+import { tappedArrivalOf } from '@haulnote/contract/arrivals/tap.rule';
 import {
   createSiteCalendar,
-  reachableWindows,
   type SiteCalendar,
 } from '@haulnote/contract/arrivals/window.rule';
-import { isLocated } from '@haulnote/contract/core/place.util';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import type { DeliveryWindow } from '@haulnote/contract/deliveries/revision.schema';
-import { estimateLeg } from '@haulnote/contract/planner/travel.rule';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
 import { notFound } from '../../core/http/api-error';
 import {
   loadRecentPoints,
   loadRunningTrips,
-  type PendingStop,
   type RunningTripRow,
 } from './running-trips.query';
+import { withWindows } from './stop-windows.rule';
 
 const isSeenAtStop = ({ lastPlace, isNavigating, stops }: RunningTripRow): boolean =>
   lastPlace !== null && !isNavigating && stops.some(stop => isAt(lastPlace, stop));
 
-const earliestArrivalOf = (trip: RunningTripRow, stop: PendingStop): number => {
-  const start = { lat: trip.startLat, lng: trip.startLng };
-  const seconds = isLocated(start) && isLocated(stop) ? estimateLeg(start, stop).seconds : 0;
-  return Date.parse(trip.startedAt) + seconds * 1000;
-};
+const hasTappedArrival = ({ history }: RunningTripRow): boolean =>
+  history !== null && tappedArrivalOf(history) !== undefined;
 
 /** For the running trips among the rows of `trips` that match, by trip id. */
 export const loadSituationsWhere = async (
@@ -36,19 +30,14 @@ export const loadSituationsWhere = async (
   now: number,
 ): Promise<Map<string, TripSituation>> => {
   const trips = await loadRunningTrips(db, which);
-  const pointsByTrip = await loadRecentPoints(db, trips.filter(isSeenAtStop));
+  const atStops = trips.filter(trip => hasTappedArrival(trip) || isSeenAtStop(trip));
+  const pointsByTrip = await loadRecentPoints(db, atStops);
   const calendars: Record<string, SiteCalendar> = {};
-
-  const windowsOf = (trip: RunningTripRow, stop: PendingStop): DeliveryWindow[] => {
-    if (stop.window) return [stop.window];
-    if (!stop.hours) return [];
-    const calendar = (calendars[trip.timeZone] ??= createSiteCalendar(now, trip.timeZone));
-    return reachableWindows(calendar, stop.hours, earliestArrivalOf(trip, stop));
-  };
 
   return new Map(
     trips.map(trip => {
-      const stops = trip.stops.map(stop => ({ ...stop, windows: windowsOf(trip, stop) }));
+      const calendar = (calendars[trip.timeZone] ??= createSiteCalendar(now, trip.timeZone));
+      const stops = withWindows(trip, calendar);
       const history = trip.history ?? { taps: [], notes: [] };
       const points = pointsByTrip.get(trip.id) ?? [];
       return [trip.id, situationOf({ ...trip, stops, history, points }, now)];

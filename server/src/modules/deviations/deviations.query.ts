@@ -82,11 +82,19 @@ export const pageDeviations = async (
   return paginate(deviations, { by: ['raisedAt', 'deviations.id'], direction: 'desc', after });
 };
 
+// One delay endangers every window behind it, and those would fill the list.
+const FOLLOWS_ANOTHER_WINDOW = sql`kind in ('window_at_risk', 'window_missed') and (
+  select true from deviations sooner
+  where sooner.trip_id = deviations.trip_id and sooner.kind = deviations.kind and sooner.closed_at is null
+    and (sooner.context ->> 'dueAt', sooner.id) < (deviations.context ->> 'dueAt', deviations.id)
+  limit 1) is true`;
+
 /** Only the latest of each severity are sorted, however long a neglected list is. */
 export const listWorst = (db: Database, companyId: string): Promise<Deviation[]> => {
   const latestOfEach = SEVERITIES.map(
     severity => sql`(select id from deviations
       where company_id = ${companyId} and closed_at is null and ${hasSeverity(severity)}
+        and not (${FOLLOWS_ANOTHER_WINDOW})
       order by raised_at desc, id desc limit ${MOST_DEVIATIONS_RANKED})`,
   );
   return selectDeviations(db, companyId)

@@ -5,7 +5,7 @@ import { getTripTrack } from '@haulnote/contract/locations/location.route';
 import { PHONE_TIME_HEADER } from '@haulnote/contract/trips/record.schema';
 import { notFound } from '../../core/http/api-error';
 import { handle, type ServerModule } from '../../core/module';
-import { skewSecondsOf } from './clock-skew.rule';
+import { skewSecondsOf } from '../../shared/clock-skew.rule';
 import { createPointStore, type StorePoints } from './point-store.service';
 import { createPositionFeed } from './position-feed.service';
 import { readRetentionDays, sweepPoints } from './retention.service';

@@ -1,9 +1,17 @@
 import type { NewStopTap } from '@haulnote/contract/arrivals/arrival.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
+import { skewSecondsOf } from '../../shared/clock-skew.rule';
 import type { Answer } from '../../shared/write-once.service';
 import { answerOf, type DriverTransaction } from '../driver-records';
 import { checkDrivingTimeSoon } from '../journey';
 import { lockDriverStop } from './lock-driver-stop.service';
+
+/** Without this, a phone whose clock is hours behind would seem to have waited for as long. */
+const byServerClock = (at: string, { phoneTime }: DriverTransaction): string => {
+  const now = Date.now();
+  const corrected = Date.parse(at) - 1000 * skewSecondsOf(phoneTime, now);
+  return new Date(Math.max(0, Math.min(now, corrected))).toISOString();
+};
 
 /** A tap moves no goods, so one that comes too late is kept with its flag and raises no deviation. */
 export const recordStopTap = async (
@@ -15,7 +23,7 @@ export const recordStopTap = async (
   const { trip, lateFlag: flag } = await lockDriverStop(tx, deliveryId, tripId);
   await tx.db
     .insertInto('stopTaps')
-    .values({ ...tap, companyId: tx.companyId, driverId, flag })
+    .values({ ...tap, companyId: tx.companyId, driverId, flag, serverAt: byServerClock(at, tx) })
     .execute();
 
   if (type !== 'next')

@@ -8,7 +8,8 @@ const SITE_ID = sql`(select site_id from deliveries where id = delivery_id)`;
 export const TAP_HISTORY = sql<TapHistory | null>`(
   select json_build_object(
     'taps', json_agg(json_build_object(
-      'id', id, 'type', type, 'deliveryId', delivery_id, 'siteId', ${SITE_ID}, 'at', ${asInstant('tapped')}
+      'id', id, 'type', type, 'deliveryId', delivery_id, 'siteId', ${SITE_ID}, 'at', ${asInstant('tapped')},
+      'serverAt', ${asInstant('server_at')}
     ) order by received_at),
     'notes', array(
       select json_build_object('deliveryId', delivery_id, 'siteId', ${SITE_ID}, 'at', ${asInstant('saved')})
