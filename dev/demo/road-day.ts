@@ -1,5 +1,6 @@
 import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import { randomUUID } from 'node:crypto';
+import { createStopTap } from '@haulnote/contract/arrivals/arrival.route';
 import { createNote } from '@haulnote/contract/deliveries/delivery.route';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { NewNote } from '@haulnote/contract/deliveries/note.schema';
@@ -7,6 +8,8 @@ import { createExpense } from '@haulnote/contract/expenses/expense.route';
 import type { NewExpense } from '@haulnote/contract/expenses/expense.schema';
 import { createJourneyEvent } from '@haulnote/contract/journey/journey-event.route';
 import type { JourneyType } from '@haulnote/contract/journey/journey.schema';
+import { createProblemReport } from '@haulnote/contract/problems/problem-report.route';
+import type { ProblemType } from '@haulnote/contract/problems/problem-report.schema';
 import { endTrip, getTrip, startTrip } from '@haulnote/contract/trips/trip.route';
 import dayjs from 'dayjs';
 import type { ApiClient } from '../api-client';
@@ -23,7 +26,8 @@ export const RECEIVERS = [
   'Bianca Duarte',
 ];
 
-const MINUTES_PER_STOP = 25;
+export const MINUTES_PER_STOP = 25;
+const MINUTES_DRIVING = 9;
 const STOPS_PER_MISSING_STUB = 4;
 
 type NoteScript = Pick<NewNote, 'outcome'> & Partial<NewNote>;
@@ -35,6 +39,8 @@ export interface RoadDay {
   notes: NoteScript[];
   journey: [minute: number, type: JourneyType][];
   expenses: (Pick<NewExpense, 'category' | 'amount'> & Partial<NewExpense>)[];
+  /** After the last note: the driver is at the next stop, or held up on the way there. */
+  standstill?: 'arrived' | ProblemType;
   endOdometer?: number;
 }
 
@@ -84,6 +90,16 @@ const recordStop = async (
   });
 };
 
+const recordStandstill = (
+  driver: ApiClient,
+  type: NonNullable<RoadDay['standstill']>,
+  { id: deliveryId, lat, lng }: Delivery,
+  record: { id: string; tripId: string; at: string },
+): Promise<unknown> =>
+  type === 'arrived'
+    ? driver.call(createStopTap, { body: { ...record, type, deliveryId } })
+    : driver.call(createProblemReport, { body: { ...record, type, isOver: false, lat, lng } });
+
 /** Plays a day through the driver API, so that the demo holds only what the server itself would store. */
 export const playRoadDay = async (
   driver: ApiClient,
@@ -108,7 +124,7 @@ export const playRoadDay = async (
     await recordStop(
       driver,
       trip.deliveries[index] as Delivery,
-      script,
+      { arrivedAt: at(index * MINUTES_PER_STOP + MINUTES_DRIVING), ...script },
       at((index + 1) * MINUTES_PER_STOP),
     );
   }
@@ -123,6 +139,13 @@ export const playRoadDay = async (
         receiptKey: await driver.upload(await drawReceipt(index)),
         ...expense,
       },
+    });
+  }
+  if (day.standstill) {
+    await recordStandstill(driver, day.standstill, trip.deliveries[day.notes.length] as Delivery, {
+      id: randomUUID(),
+      tripId,
+      at: at(day.notes.length * MINUTES_PER_STOP + MINUTES_DRIVING),
     });
   }
   if (day.endOdometer) {

@@ -1,5 +1,5 @@
 import type { PlannedDelivery } from '@haulnote/contract/planning/plan.schema';
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import { NOW } from '../../server/src/core/database/database';
 import { transact } from '../../server/src/core/transaction';
 import type { RunningServer } from '../../server/src/server';
@@ -12,7 +12,7 @@ import { insertCarrier, type DemoAccount } from './carrier';
 import { seedChat } from './chat';
 import { seedHistory } from './history';
 import { seedMorning } from './morning';
-import { playRoadDay, type RoadDay } from './road-day';
+import { MINUTES_PER_STOP, playRoadDay, type RoadDay } from './road-day';
 import { cityStops, longHaulStops } from './stops';
 import { seedTracks } from './tracks';
 
@@ -24,6 +24,7 @@ interface DemoTrip {
   day?: RoadDay;
   isForVehicle?: boolean;
   isCancelled?: boolean;
+  isLongHaul?: boolean;
 }
 
 const DELIVERED = { outcome: 'delivered' } as const;
@@ -73,6 +74,7 @@ const demoTrips = (): DemoTrip[] => [
         [60, 'driving_start'],
       ],
       expenses: [{ category: 'parking', amount: '12.00' }],
+      standstill: 'arrived',
     },
   },
   {
@@ -90,12 +92,30 @@ const demoTrips = (): DemoTrip[] => [
       expenses: [
         { category: 'fuel', amount: '928.50', litres: '150', odometer: 212_607, paidBy: 'company' },
       ],
+      standstill: 'closed_road',
     },
   },
   { driver: 0, startsInHours: 0.5, deliveries: cityStops(0, 1, 2, 3, 4) },
   { driver: 1, startsInHours: 5, deliveries: cityStops(5, 7, 11), isForVehicle: true },
-  { driver: 0, startsInHours: 24, deliveries: longHaulStops() },
+  { driver: 0, startsInHours: 24, deliveries: longHaulStops(), isLongHaul: true },
 ];
+
+const INSTRUCTIONS = [
+  'Doca nos fundos, pela rua lateral. Procurar a Marta.',
+  'Tocar o interfone e aguardar o conferente.',
+];
+
+/** Every other stop receives for two hours around its turn, and has instructions. */
+const withWindows = (stops: PlannedDelivery[], start: Dayjs): PlannedDelivery[] =>
+  stops.map((stop, index) => {
+    if (index % 2 > 0) return stop;
+    const opening = start.add(index * MINUTES_PER_STOP, 'minute').startOf('hour');
+    return {
+      ...stop,
+      window: { from: opening.toISOString(), to: opening.add(2, 'hour').toISOString() },
+      instructions: INSTRUCTIONS[(index / 2) % INSTRUCTIONS.length] as string,
+    };
+  });
 
 export const seedOnce = async (server: RunningServer): Promise<void> => {
   const { url, services } = server;
@@ -119,7 +139,7 @@ export const seedOnce = async (server: RunningServer): Promise<void> => {
 
   for (const [
     index,
-    { driver, startsInHours, deliveries, day, isForVehicle, isCancelled },
+    { driver, startsInHours, deliveries, day, isForVehicle, isCancelled, isLongHaul },
   ] of demoTrips().entries()) {
     const account = people[driver] as DemoAccount;
     const start = now.add(startsInHours * 60, 'minute');
@@ -128,7 +148,7 @@ export const seedOnce = async (server: RunningServer): Promise<void> => {
       vehicleId: account.defaultVehicleId as string,
       driverId: isForVehicle ? null : account.id,
       plannedStart: start.toISOString(),
-      deliveries,
+      deliveries: isLongHaul ? deliveries : withWindows(deliveries, start),
     };
     const tripId = await transact(services, account, tx => insertTrip(tx, plan));
     // Records older than their trip would be flagged as a wrong clock.

@@ -24,15 +24,15 @@ const legBetween = (from: NewPoint, to: NewPoint): NewPoint[] => {
   });
 };
 
-/** From the depot through each note, and on to the depot or halfway to the next stop. */
-const trackOf = ({ plannedStart, endedAt, deliveries }: Trip): NewPoint[] => {
+/** From the depot through each note, and on to the depot, or to the next stop or halfway there. */
+const trackOf = ({ plannedStart, endedAt, deliveries, stopTaps = [] }: Trip): NewPoint[] => {
   const start = { ...DEPOT, at: plannedStart };
   const visited = deliveries
     .flatMap(({ notes }) => notes)
     .filter(isLocated)
     .map(({ lat, lng, createdAt }) => ({ lat, lng, at: createdAt }));
-  const last: Point = visited.at(-1) ?? DEPOT;
   const next: Point = deliveries.filter(isLocated).find(({ notes }) => notes.length === 0) ?? DEPOT;
+  const last: Point = stopTaps.length > 0 ? next : (visited.at(-1) ?? DEPOT);
   const end = endedAt
     ? { ...DEPOT, at: endedAt }
     : {
