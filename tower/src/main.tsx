@@ -9,12 +9,15 @@ import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
 import logo from '../../assets/brand/logo.svg';
 import { queryClient } from './core/query.client';
+import { prefetchFirstPage } from './navigation/prefetch';
 import { router } from './navigation/router';
 import { cssVariables, theme } from './shared/theme';
 
 // The content policy admits only styles that carry this: Mantine's, and those of its scroll lock.
 const nonce = document.querySelector<HTMLElement>('meta[property=csp-nonce]')?.nonce ?? '';
 setNonce(nonce);
+
+prefetchFirstPage();
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>

@@ -1,5 +1,3 @@
-import { findPhones, type FoundPhone } from '@haulnote/contract/deliveries/phone.rule';
-
 /** A bare value's shape, and how people write it. */
 type Mask = [bare: RegExp, written: string];
 
@@ -39,20 +37,3 @@ export const formatAddress = (addressText: string, country: string): string =>
     (_, space: string, digits: string) => space + formatPostalCode(digits, country),
   );
 
-export const formatFoundPhone = ({ written, phone }: FoundPhone, country: string): string => {
-  const formatted =
-    phone?.country === country ? phone.formatNational() : phone?.formatInternational();
-  return formatted && /\D/.test(formatted) ? formatted : written;
-};
-
-/** Formats each number in a contact, and keeps its extensions and remarks. */
-export const formatPhone = (text: string, country: string): string => {
-  let formatted = '';
-  let rest = text.replace(/\s/g, ' ');
-  for (const found of findPhones(rest, country)) {
-    const start = rest.indexOf(found.written);
-    formatted += rest.slice(0, start) + formatFoundPhone(found, country);
-    rest = rest.slice(start + found.written.length);
-  }
-  return formatted + rest;
-};

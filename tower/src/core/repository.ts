@@ -9,6 +9,7 @@ import {
 } from '@haulnote/contract/core/route';
 import { callApi, saveFile } from './api.client';
 import { socket } from './live.client';
+import { queryClient } from './query.client';
 
 /** One call to the server. */
 export interface Call<Input, Reply> {
@@ -43,6 +44,15 @@ export const defineRead = <R extends Route>(
   },
   topicsOf: input => (Array.isArray(topics) ? topics : topics(input)),
 });
+
+/** Starts a read for the component that is about to ask for it. */
+export const prefetch = <Input>(read: Read<Input, unknown>, input: NoInfer<Input>): void => {
+  queryClient.prefetchQuery({
+    queryKey: read.keyOf(input),
+    queryFn: () => read.send(input),
+    meta: { topics: read.topicsOf(input) },
+  });
+};
 
 export const defineWrite = <R extends Route>(
   route: R,

@@ -1,9 +1,18 @@
 import { createBrowserRouter, type RouteObject } from 'react-router';
+import { lazyPage } from '../shared/lazy-page.util';
 import { Crashed, NotFound } from './fallback.screen';
 import { MODULES } from './modules';
 import { SessionGate } from './session-gate.component';
 
-const pages = MODULES.flatMap(module => module.routes ?? []);
+const routes = MODULES.flatMap(module => module.routes ?? []);
+
+const pages: RouteObject[] = [
+  ...routes.filter(route => route.index),
+  {
+    lazy: lazyPage(() => import('./page-slots.component'), 'PageSlots'),
+    children: routes.filter(route => !route.index),
+  },
+];
 
 const PRELOAD_AFTER_MS = 10_000;
 

@@ -46,9 +46,15 @@ export interface Slots {
   invoicePacks: { invoiceId: string };
 }
 
+/** A module exports this as `slots` from its `<name>.slots.ts`, which the live board does not wait for. */
+export type Fillings = { [Name in keyof Slots]?: ComponentType<Slots[Name]> };
+
 /** A module exports this as `towerModule` from its `<name>.module.ts`. */
 export interface TowerModule {
   routes?: RouteObject[];
   nav?: NavEntry[];
-  slots?: { [Name in keyof Slots]?: ComponentType<Slots[Name]> };
+  /** For the header and the live board. They are part of the first download. */
+  slots?: Fillings;
+  /** Asks for what the module shows on the live board, when the Tower opens there. */
+  prefetchBoard?(): void;
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { formatAddress, formatPhone, formatPostalCode, formatTaxId } from '../identifiers';
+import { formatPhone } from '../phone-format';
+import { formatAddress, formatPostalCode, formatTaxId } from '../identifiers';
 
 test.each([
   ['11222333000181', '11.222.333/0001-81', formatTaxId],

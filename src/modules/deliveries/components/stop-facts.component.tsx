@@ -1,7 +1,8 @@
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import type { DeliveryWindow } from '@haulnote/contract/deliveries/revision.schema';
 import { describeReceivingHours } from '@haulnote/presentation/planning/receiving-hours.util';
-import { formatAddress, formatPhone, formatTaxId } from '@haulnote/presentation/text/identifiers';
+import { formatPhone } from '@haulnote/presentation/text/phone-format';
+import { formatAddress, formatTaxId } from '@haulnote/presentation/text/identifiers';
 import type { ReactNode } from 'react';
 import { useCountry, useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import type { IconName } from '../../../shared/ui/icon.component';

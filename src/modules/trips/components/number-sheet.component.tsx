@@ -1,4 +1,4 @@
-import { formatFoundPhone, formatPhone } from '@haulnote/presentation/text/identifiers';
+import { formatFoundPhone, formatPhone } from '@haulnote/presentation/text/phone-format';
 import type { ReactNode } from 'react';
 import { useCountry, useText } from '../../../shared/i18n/text.hook';
 import { Button } from '../../../shared/ui/button.component';

@@ -10,7 +10,8 @@ import type {
   StopRevision,
 } from '@haulnote/contract/deliveries/revision.schema';
 import type { Format } from '@haulnote/presentation/text/format';
-import { formatAddress, formatPhone, formatTaxId } from '@haulnote/presentation/text/identifiers';
+import { formatPhone } from '@haulnote/presentation/text/phone-format';
+import { formatAddress, formatTaxId } from '@haulnote/presentation/text/identifiers';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCountry, useFormat, useText } from '../../../shared/i18n/text.hook';

@@ -1,7 +1,8 @@
 import { IoPulseOutline } from 'react-icons/io5';
+import { prefetch } from '../../core/repository';
 import type { TowerModule } from '../../shared/module.interface';
 import { boardText } from './board.locales';
-import { TripTrack } from './components/trip-track.component';
+import { boardRepository } from './board.repository';
 import { BoardScreen } from './screens/board/board.screen';
 
 export const towerModule: TowerModule = {
@@ -16,5 +17,9 @@ export const towerModule: TowerModule = {
       order: 10,
     },
   ],
-  slots: { tripTrack: TripTrack },
+  prefetchBoard: () => {
+    prefetch(boardRepository.trips, { query: {} });
+    prefetch(boardRepository.vehicles, {});
+    prefetch(boardRepository.figures, {});
+  },
 };

@@ -1,6 +1,5 @@
 import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { CloseTripButton } from './components/close-trip-button.component';
 
 export const towerModule: TowerModule = {
   routes: [
@@ -9,5 +8,4 @@ export const towerModule: TowerModule = {
       lazy: lazyPage(() => import('./screens/closing/closing.screen'), 'ClosingScreen'),
     },
   ],
-  slots: { tripActions: CloseTripButton },
 };

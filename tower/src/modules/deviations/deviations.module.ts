@@ -1,11 +1,12 @@
 import { IoWarningOutline } from 'react-icons/io5';
 import { lazyPage } from '../../shared/lazy-page.util';
+import { prefetch } from '../../core/repository';
 import type { TowerModule } from '../../shared/module.interface';
 import { Alarm } from './alarm/alarm.component';
 import { BoardDeviations } from './components/board-deviations.component';
 import { OpenCount } from './components/open-count.component';
-import { TripDeviations } from './components/trip-deviations.component';
 import { deviationsText } from './deviations.locales';
+import { deviationsRepository } from './deviations.repository';
 
 export const towerModule: TowerModule = {
   routes: [
@@ -25,5 +26,6 @@ export const towerModule: TowerModule = {
       Badge: OpenCount,
     },
   ],
-  slots: { headerAlerts: Alarm, boardDeviations: BoardDeviations, tripDeviations: TripDeviations },
+  slots: { headerAlerts: Alarm, boardDeviations: BoardDeviations },
+  prefetchBoard: () => prefetch(deviationsRepository.worst, {}),
 };

@@ -1,3 +1,3 @@
 export { kindText as deviationKindText } from './kind.locales';
-export { DeviationDialog } from './components/deviation-dialog.component';
+export { DeviationDialog } from './components/lazy-deviation-dialog.component';
 export { KindPill } from './components/kind-pill.component';

@@ -1,6 +1,5 @@
 import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { InvoicePacks, PacksButton } from './components/pack-links.component';
 
 export const towerModule: TowerModule = {
   routes: [
@@ -9,5 +8,4 @@ export const towerModule: TowerModule = {
       lazy: lazyPage(() => import('./screens/packs/packs.screen'), 'PacksScreen'),
     },
   ],
-  slots: { invoiceListActions: PacksButton, invoicePacks: InvoicePacks },
 };

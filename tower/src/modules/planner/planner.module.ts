@@ -1,8 +1,6 @@
 import { IoGitBranchOutline } from 'react-icons/io5';
 import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { TripBestOrder } from './components/trip-best-order.component';
-import { TripWarnings } from './components/trip-warnings.component';
 import { WaitingCount } from './components/waiting-count.component';
 import { estimateText } from './estimate.locales';
 
@@ -21,5 +19,4 @@ export const towerModule: TowerModule = {
       Badge: WaitingCount,
     },
   ],
-  slots: { tripStopTools: TripBestOrder, tripWarnings: TripWarnings },
 };

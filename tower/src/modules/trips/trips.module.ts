@@ -1,7 +1,6 @@
 import { IoCubeOutline } from 'react-icons/io5';
 import { lazyPage } from '../../shared/lazy-page.util';
 import type { TowerModule } from '../../shared/module.interface';
-import { TripFields } from './components/trip-fields.component';
 import { tripsText } from './trips.locales';
 
 export const towerModule: TowerModule = {
@@ -9,7 +8,6 @@ export const towerModule: TowerModule = {
     { path: 'trips', lazy: lazyPage(() => import('./screens/trips/trips.screen'), 'TripsScreen') },
     { path: 'trips/:id', lazy: lazyPage(() => import('./screens/trip/trip.screen'), 'TripScreen') },
   ],
-  slots: { tripFields: TripFields },
   nav: [
     {
       to: '/trips',

@@ -1,5 +1,5 @@
 import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/format';
-import { formatAddress, formatPhone, formatTaxId } from '@haulnote/presentation/text/identifiers';
+import { formatAddress, formatTaxId } from '@haulnote/presentation/text/identifiers';
 import type { Language } from '@haulnote/contract/core/language';
 import {
   currentLanguage,
@@ -51,14 +51,10 @@ export const useFormat = (): Format => {
 };
 
 /** Writes these as people do in the company's country. */
-export const useIdentifiers = (): Record<
-  'taxId' | 'phone' | 'address',
-  (text: string) => string
-> => {
+export const useIdentifiers = (): Record<'taxId' | 'address', (text: string) => string> => {
   const { country } = useSession().company;
   return {
     taxId: text => formatTaxId(text, country),
-    phone: text => formatPhone(text, country),
     address: text => formatAddress(text, country),
   };
 };

@@ -4,7 +4,7 @@ import { lastAttemptOf, resolvingNoteOf } from '@haulnote/contract/deliveries/de
 import { toMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
 import { describeRange } from '@haulnote/presentation/arrivals/time-range.util';
 import { createFormat, LOCALES } from '@haulnote/presentation/text/format';
-import { formatPhone } from '@haulnote/presentation/text/identifiers';
+import { formatPhone } from '@haulnote/presentation/text/phone-format';
 import { translator } from '@haulnote/presentation/text/translate';
 import type { Database } from '../../../core/database/database';
 import { loadSituations } from '../../arrivals';

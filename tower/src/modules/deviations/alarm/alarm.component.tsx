@@ -4,7 +4,7 @@ import { IoNotificationsOffOutline, IoWarning } from 'react-icons/io5';
 import { useNavigate } from 'react-router';
 import { useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.util';
-import { DeviationDialog } from '../components/deviation-dialog.component';
+import { DeviationDialog } from '../components/lazy-deviation-dialog.component';
 import { rankingText } from '../ranking.locales';
 import { notificationPermission, useAlarm } from './alarm.hook';
 

@@ -8,7 +8,7 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { Loaded } from '../../../shared/ui/loaded.component';
 import { deviationsText } from '../deviations.locales';
 import { DeviationButton } from './deviation-button.component';
-import { DeviationDialog } from './deviation-dialog.component';
+import { DeviationDialog } from './lazy-deviation-dialog.component';
 
 const MOST_SHOWN = 15;
 

@@ -1,7 +1,8 @@
 import { Anchor } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
-import { useIdentifiers, useText } from '../../../shared/i18n/text.hook';
+import { usePhoneFormat } from '../../../shared/i18n/phone-format.hook';
+import { useText } from '../../../shared/i18n/text.hook';
 import { Fact } from '../../../shared/ui/fact.component';
 import { stopTrackingText } from '../stop-tracking.locales';
 import { stopsRepository } from '../stops.repository';
@@ -10,7 +11,7 @@ import { TrackingLinkButton } from './tracking-link-button.component';
 /** What an operator can give a receiver who asks where a pending stop is. */
 export const StopTracking = ({ tripId, stopId }: { tripId: string; stopId: string }): ReactNode => {
   const t = useText(stopTrackingText);
-  const written = useIdentifiers();
+  const formatPhone = usePhoneFormat();
   const { data } = useLiveQuery(stopsRepository.tracking, { params: { id: tripId } });
   const message = data?.messages.find(({ deliveryId }) => deliveryId === stopId);
   return (
@@ -18,7 +19,7 @@ export const StopTracking = ({ tripId, stopId }: { tripId: string; stopId: strin
       {data?.driverMobile && (
         <Fact label={t('driverMobile')}>
           <Anchor href={`tel:${data.driverMobile}`} inherit>
-            {written.phone(data.driverMobile)}
+            {formatPhone(data.driverMobile)}
           </Anchor>
         </Fact>
       )}

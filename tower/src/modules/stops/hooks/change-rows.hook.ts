@@ -12,6 +12,7 @@ import type {
 import { pinOf } from '@haulnote/contract/planning/stop.rule';
 import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
+import { usePhoneFormat } from '../../../shared/i18n/phone-format.hook';
 import { useFormat, useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import { stopDetailText } from '../stop-detail.locales';
 import { stopFormText } from '../stop-form.locales';
@@ -28,6 +29,7 @@ export const useChangeRows = (before: StopRevision, after: StopRevision): Change
   const fieldLabel = useText(stopFormText);
   const format = useFormat();
   const written = useIdentifiers();
+  const formatPhone = usePhoneFormat();
   const words = useStopWords();
   const difference = differenceBetween(before, after);
   if (!difference) return [];
@@ -35,7 +37,7 @@ export const useChangeRows = (before: StopRevision, after: StopRevision): Change
   const stopValues = (stop: StopRevision): Record<RevisionField, Words> => ({
     name: stop.customer.name,
     taxId: written.taxId(stop.customer.taxId),
-    phone: written.phone(stop.customer.phone),
+    phone: formatPhone(stop.customer.phone),
     email: stop.customer.email,
     address: written.address(stop.addressText),
     pin: toTypedPin(pinOf(stop)),

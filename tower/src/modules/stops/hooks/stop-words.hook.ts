@@ -4,6 +4,7 @@ import type {
   RevisionInvoice,
   RevisionItem,
 } from '@haulnote/contract/deliveries/revision.schema';
+import { usePhoneFormat } from '../../../shared/i18n/phone-format.hook';
 import { useFormat, useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import { stopDetailText } from '../stop-detail.locales';
 
@@ -24,8 +25,9 @@ export const useStopWords = (): StopWords => {
   const t = useText(stopDetailText);
   const format = useFormat();
   const written = useIdentifiers();
+  const formatPhone = usePhoneFormat();
   return {
-    contact: ({ taxId, phone, email }) => line(written.taxId(taxId), written.phone(phone), email),
+    contact: ({ taxId, phone, email }) => line(written.taxId(taxId), formatPhone(phone), email),
     window: ({ from, to }) =>
       `${format.dateTime(from)} – ${format.date(from) === format.date(to) ? format.time(to) : format.dateTime(to)}`,
     issue: ({ series, issuedAt, accessKey }) =>

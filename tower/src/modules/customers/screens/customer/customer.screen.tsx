@@ -4,6 +4,7 @@ import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoLocationOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
+import { usePhoneFormat } from '../../../../shared/i18n/phone-format.hook';
 import { useIdentifiers, useLanguage, useText } from '../../../../shared/i18n/text.hook';
 import { EditButton } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
@@ -22,6 +23,7 @@ export const CustomerScreen = (): ReactNode => {
   const t = useText(customersText);
   const language = useLanguage();
   const written = useIdentifiers();
+  const formatPhone = usePhoneFormat();
   const { query, sites, dialog, openDialog } = useCustomerViewModel();
 
   const columns: Column<CompanySite>[] = [
@@ -35,7 +37,7 @@ export const CustomerScreen = (): ReactNode => {
     },
     {
       title: t('contact'),
-      render: ({ phone, email }) => <TwoLines detail={email}>{written.phone(phone)}</TwoLines>,
+      render: ({ phone, email }) => <TwoLines detail={email}>{formatPhone(phone)}</TwoLines>,
     },
     {
       title: t('receivingHours'),

@@ -3,6 +3,7 @@ import { Anchor, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoStorefrontOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
+import { usePhoneFormat } from '../../../../shared/i18n/phone-format.hook';
 import { useIdentifiers, useText } from '../../../../shared/i18n/text.hook';
 import { EditButton } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
@@ -17,6 +18,7 @@ import { useCustomersViewModel } from './customers.view-model';
 export const CustomersScreen = (): ReactNode => {
   const t = useText(customersText);
   const written = useIdentifiers();
+  const formatPhone = usePhoneFormat();
   const { filters, setFilters, page, dialog, openDialog } = useCustomersViewModel();
 
   const columns: Column<CustomerSummary>[] = [
@@ -37,7 +39,7 @@ export const CustomersScreen = (): ReactNode => {
     },
     {
       title: t('contact'),
-      render: ({ phone, email }) => <TwoLines detail={email}>{written.phone(phone)}</TwoLines>,
+      render: ({ phone, email }) => <TwoLines detail={email}>{formatPhone(phone)}</TwoLines>,
     },
     {
       render: customer => (

@@ -1,0 +1,4 @@
+import type { Fillings } from '../../shared/module.interface';
+import { CloseTripButton } from './components/close-trip-button.component';
+
+export const slots: Fillings = { tripActions: CloseTripButton };
