@@ -18,7 +18,7 @@ import { shownColumn } from '../stops';
 import { loadSituationsWhere } from './situations.query';
 
 // Small enough that a batch holds up no driver's request for long.
-const TRIPS_AT_A_TIME = 50;
+const TRIPS_AT_A_TIME = 25;
 
 interface WatchedTrip {
   id: string;
@@ -26,6 +26,7 @@ interface WatchedTrip {
   driverId: string | null;
   /** Null once it has started, or if it was planned for a day with no hour. */
   startDueAt: string | null;
+  wasInTrouble: boolean;
 }
 
 type TripTrouble = TimingTrouble & { tripId: string; driverId: string | null };
@@ -51,7 +52,8 @@ const findWatchedTrips = async (db: Database, at: string): Promise<WatchedTrip[]
         select id from accounts where company_id = trips.company_id and default_vehicle_id = vehicle_id
         order by active desc, id limit 1)) as driver_id,
       case when status = 'available' and (planned_start at time zone time_zone)::time <> '00:00'
-        then planned_start end as start_due_at
+        then planned_start end as start_due_at,
+      trips.id in (select trip_id from deviations where ${IS_RUNNING}) as was_in_trouble
     from (
       select trip_id as id from deviations where ${IS_RUNNING}
       union
@@ -141,6 +143,7 @@ export const watchTiming = async (
       const ids = trips.map(({ id }) => id);
       const situations = await loadSituationsWhere(services.db, isAnyOf('trips.id', ids), now);
       const troubles = trips.flatMap(trip => troublesOnTrip(trip, situations.get(trip.id), now));
-      await transact(services, { companyId }, tx => storeTroubles(tx, ids, troubles, at));
+      if (troubles.length > 0 || trips.some(trip => trip.wasInTrouble))
+        await transact(services, { companyId }, tx => storeTroubles(tx, ids, troubles, at));
     }
 };

@@ -13,7 +13,7 @@ import {
   type DriverTransaction,
 } from '../driver-records';
 import { checkDrivingTimeSoon } from '../journey';
-import { loadRevisions, refreshInvoiceResults, resolveStop, type RevisionRow } from '../stops';
+import { loadRevisions, refreshInvoiceResults, resolveSignedStop, type RevisionRow } from '../stops';
 import type { LockedTrip } from '../trips';
 import { lockDriverStop } from './lock-driver-stop.service';
 import { checkNewNote } from './note-check.service';
@@ -40,7 +40,8 @@ export const recordNote = async (
   const { id, outcome, deliveryId } = note;
   const stop = await lockDriverStop(tx, deliveryId, note.tripId);
   const { trip, delivery } = stop;
-  const seen = findSeenRevision((await loadRevisions(db, [deliveryId]))(deliveryId), note);
+  const revisions = (await loadRevisions(db, [deliveryId]))(deliveryId);
+  const seen = findSeenRevision(revisions, note);
   const { revision, missedEdit } = seen;
   const occurrenceOf = await checkNewNote(tx, note, seen, trip.createdAt);
   const labelOf = (code: string | null): string | null => occurrenceOf(code)?.label ?? null;
@@ -86,7 +87,7 @@ export const recordNote = async (
       )
       .execute();
   }
-  if (!flag && outcome !== 'attempted') await resolveStop(tx, deliveryId, id);
+  if (!flag && outcome !== 'attempted') await resolveSignedStop(tx, { noteId: id, outcome, signed: revision, newest: revisions[0] });
   else if (missedEdit) await refreshInvoiceResults(tx, deliveryId);
 
   const record: DriverRecord = {

@@ -10,7 +10,7 @@ export {
   setStopsAside,
 } from './place-stops.service';
 export { loadGoodsToRedeliver } from './redelivery.query';
-export { resolveStop, unresolveStop } from './resolve-stop.service';
+export { resolveSignedStop, resolveStop, unresolveStop } from './resolve-stop.service';
 export { IS_SHOWN_REVISION, loadRevisions, shownColumn } from './revisions.query';
 export { addStopForGoods, putGoodsOn, takeInvoicesOff } from './send-again.service';
 export { refreshInvoiceResults } from './stop-invoices.service';

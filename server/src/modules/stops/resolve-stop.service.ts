@@ -9,11 +9,13 @@ import { refuseDecidedReturn } from './send-again.service';
 import { refreshInvoiceResults } from './stop-invoices.service';
 import type { RevisionRow } from './stop.interface';
 
+type ResolvedStop = SignedStop & { outcome: DeliveryStatus };
+
 const loadSignedStop = async (
   { db }: CompanyTransaction,
   stopId: string,
   noteId: string,
-): Promise<SignedStop & { outcome: DeliveryStatus }> => {
+): Promise<ResolvedStop> => {
   const { outcome, revisionNumber } = await db
     .selectFrom('deliveryNotes')
     .select(['outcome', 'revisionNumber'])
@@ -42,18 +44,24 @@ const show = async (
  * Resolves a locked stop by a note that has come to stand. The stop shows what was signed, and
  * whatever the office added since becomes a stop of its own.
  */
-export const resolveStop = async (
+export const resolveSignedStop = async (
   tx: CompanyTransaction,
-  stopId: string,
-  noteId: string,
+  stop: ResolvedStop,
   { wasDropped = false } = {},
 ): Promise<void> => {
-  const stop = await loadSignedStop(tx, stopId, noteId);
   await show(tx, stop.signed, stop.outcome);
   if (stop.signed === stop.newest && !wasDropped) return;
   await withdrawDeliveredInvoices(tx, stop, wasDropped ? [] : stop.newest.invoices);
   await addRest(tx, stop);
 };
+
+/** As `resolveSignedStop`, for a caller that has not read the note and the stop's revisions. */
+export const resolveStop = async (
+  tx: CompanyTransaction,
+  stopId: string,
+  noteId: string,
+  options?: { wasDropped?: boolean },
+): Promise<void> => resolveSignedStop(tx, await loadSignedStop(tx, stopId, noteId), options);
 
 /** Makes a stop pending again, once its note is set aside. Lock it together with that note's rest. */
 export const unresolveStop = async (
