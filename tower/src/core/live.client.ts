@@ -13,6 +13,9 @@ export const socket = io({ transports: ['websocket'], autoConnect: false });
 
 const reloading = new Map<Query, { isOutdated: boolean }>();
 
+const leastRestOf = ({ meta: { restMs = 0 } = {} }: Query): number =>
+  Number(typeof restMs === 'function' ? restMs() : restMs);
+
 /** Reloads at once, and once more if something changed while it did. */
 const reload = async (query: Query): Promise<void> => {
   const running = reloading.get(query);
@@ -30,7 +33,7 @@ const reload = async (query: Query): Promise<void> => {
     await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     const earnedRestMs = Math.min(LONGEST_REST_MS, (performance.now() - startedAt) * REST_FACTOR);
     await new Promise(resolve =>
-      setTimeout(resolve, Math.max(Number(query.meta?.restMs ?? 0), earnedRestMs)),
+      setTimeout(resolve, Math.max(leastRestOf(query), earnedRestMs)),
     );
   }
   reloading.delete(query);

@@ -54,6 +54,11 @@ export const prefetch = <Input>(read: Read<Input, unknown>, input: NoInfer<Input
   });
 };
 
+export const lastReplyOf = <Input, Reply>(
+  read: Read<Input, Reply>,
+  input: NoInfer<Input>,
+): Reply | undefined => queryClient.getQueryData<Reply>(read.keyOf(input));
+
 export const defineWrite = <R extends Route>(
   route: R,
 ): Write<InputOf<R> & { form?: FormData }, ReplyOf<R>> => ({

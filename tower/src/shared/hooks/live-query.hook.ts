@@ -8,7 +8,7 @@ interface LiveQueryOptions {
   enabled?: boolean;
   refetchInterval?: number;
   /** The least pause between reloads, for a costly query. The first change still shows at once. */
-  restMs?: number;
+  restMs?: number | (() => number);
 }
 
 /** Reads from a repository, and again whenever the server announces one of the read's topics. */

@@ -9,12 +9,10 @@ import {
   type TextBundle,
   type Translate,
 } from '@haulnote/presentation/text/translate';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useSession } from '../session.context';
 
 const LANGUAGE_KEY = 'haulnote.language';
-const OPTIONS = { i18n, useSuspense: false };
 
 const speak = (language: Language): void => {
   i18n.changeLanguage(language);
@@ -28,10 +26,12 @@ export const chooseLanguage = (language: Language): void => {
   speak(language);
 };
 
-export const useLanguage = (): Language => {
-  useTranslation(undefined, OPTIONS);
-  return currentLanguage();
+const watchLanguage = (onChange: () => void): (() => void) => {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
 };
+
+export const useLanguage = (): Language => useSyncExternalStore(watchLanguage, currentLanguage);
 
 export const useText = <Key extends string>(bundle: TextBundle<Key>): Translate<Key> => {
   const language = useLanguage();

@@ -1,7 +1,7 @@
 import type { Page } from '@haulnote/contract/core/page.schema';
 import { Card, Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { IoArrowDown, IoArrowUp, IoSearchOutline, IoSwapVertical } from 'react-icons/io5';
 import { useLocation } from 'react-router';
 import { commonText } from '../i18n/common.locales';
@@ -40,16 +40,29 @@ export interface Column<Row> {
   render(row: Row): ReactNode;
 }
 
+const TableRow = memo(({ row, columns }: { row: unknown; columns: Column<unknown>[] }): ReactNode => (
+  <Table.Tr>
+    {columns.map(({ align, render }, index) => (
+      <Table.Td key={index} ta={align}>
+        {render(row)}
+      </Table.Td>
+    ))}
+  </Table.Tr>
+));
+
 export const RowsTable = <Row extends { id: string | number }>({
   rows,
   columns,
   isCompact,
+  firstRows,
 }: {
   rows: readonly Row[];
   columns: Column<Row>[];
   isCompact?: boolean;
+  firstRows?: number;
 }): ReactNode => {
   const t = useText(commonText);
+  const drawnRows = useDeferredValue(Infinity, firstRows);
   return (
     <Table.ScrollContainer minWidth={720} type="native">
       <Table highlightOnHover {...(isCompact && COMPACT)}>
@@ -67,14 +80,8 @@ export const RowsTable = <Row extends { id: string | number }>({
           </Table.Tr>
         </Table.Thead>
         <Table.Tbody>
-          {rows.map(row => (
-            <Table.Tr key={row.id}>
-              {columns.map(({ align, render }, index) => (
-                <Table.Td key={index} ta={align}>
-                  {render(row)}
-                </Table.Td>
-              ))}
-            </Table.Tr>
+          {rows.slice(0, drawnRows).map(row => (
+            <TableRow key={row.id} row={row} columns={columns} />
           ))}
         </Table.Tbody>
       </Table>
@@ -89,6 +96,8 @@ interface PagedTableProps<Row> {
   empty: EmptyStateProps;
   /** One line a row, for a list that people work through. */
   isCompact?: boolean;
+  /** How many rows to draw at once. Those below follow a moment later. */
+  firstRows?: number;
 }
 
 export const PagedTable = <Row extends { id: string | number }>({
@@ -96,6 +105,7 @@ export const PagedTable = <Row extends { id: string | number }>({
   columns,
   empty,
   isCompact,
+  firstRows,
 }: PagedTableProps<Row>): ReactNode => {
   const t = useText(commonText);
   const emptyState = useLocation().search
@@ -109,7 +119,7 @@ export const PagedTable = <Row extends { id: string | number }>({
             {rows.length === 0 ? (
               <EmptyState {...emptyState} />
             ) : (
-              <RowsTable rows={rows} columns={columns} isCompact={isCompact} />
+              <RowsTable rows={rows} columns={columns} isCompact={isCompact} firstRows={firstRows} />
             )}
             <Pager next={next} />
           </>

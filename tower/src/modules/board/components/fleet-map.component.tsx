@@ -7,6 +7,7 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { MapView, type MapViewPin } from '../../map';
 import { boardText } from '../board.locales';
 import { boardRepository } from '../board.repository';
+import { fleetSize } from '../fleet-size.util';
 import { useNow } from '../../../shared/hooks/now.hook';
 import { newerThan, useHeardPositions } from '../hooks/positions.hook';
 import { isSilent } from '../position.rule';
@@ -17,7 +18,7 @@ const REST_MS_PER_TRIP = 3;
 const FRAME_STEP_DEGREES = 0.001;
 
 /** Keeps the whole fleet in view as it moves, until the operator takes hold of the map. */
-export const FleetMap = ({ fleetSize }: { fleetSize: number }): ReactNode => {
+export const FleetMap = (): ReactNode => {
   const t = useText(boardText);
   const navigate = useNavigate();
   const [view, setView] = useState<{ resets: number; heldAt?: string }>({ resets: 0 });
@@ -27,7 +28,7 @@ export const FleetMap = ({ fleetSize }: { fleetSize: number }): ReactNode => {
     boardRepository.vehicles,
     {},
     {
-      restMs: fleetSize * REST_MS_PER_TRIP,
+      restMs: () => fleetSize() * REST_MS_PER_TRIP,
     },
   );
 

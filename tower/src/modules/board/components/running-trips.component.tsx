@@ -1,7 +1,7 @@
 import { BoardFilter } from '@haulnote/contract/board/board.route';
 import type { BoardTrip } from '@haulnote/contract/board/board.schema';
 import { Anchor, Button, Group, Stack, Text, Title, UnstyledButton } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { IoNavigateOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
@@ -16,10 +16,12 @@ import { DeviationDialog, KindPill } from '../../deviations';
 import { TripLink, TripProgress } from '../../trips';
 import { boardText } from '../board.locales';
 import { boardRepository } from '../board.repository';
+import { fleetSize } from '../fleet-size.util';
 import { PositionAge } from './position-age.component';
 import { TripWhereabouts } from './trip-whereabouts.component';
 
 const LONGEST_REST_MS = 1000;
+const ROWS_IN_VIEW = 5;
 
 /** Follows the live feed by itself, so that a moving fleet does not redraw the table. */
 const LastPosition = ({ trip }: { trip: BoardTrip }): ReactNode => {
@@ -30,17 +32,20 @@ const LastPosition = ({ trip }: { trip: BoardTrip }): ReactNode => {
   return <PositionAge at={heardAt > (trip.locatedAt ?? '') ? heardAt : trip.locatedAt} />;
 };
 
-export const RunningTrips = ({ fleetSize }: { fleetSize: number }): ReactNode => {
+export const RunningTrips = (): ReactNode => {
   const t = useText(boardText);
   const [filters, setFilters] = useUrlFilters(BoardFilter);
   const [openId, setOpenId] = useState<string | null>(null);
   const trips = useLiveQuery(
     boardRepository.trips,
     { query: filters },
-    { restMs: Math.min(fleetSize, LONGEST_REST_MS) },
+    { restMs: () => Math.min(fleetSize(), LONGEST_REST_MS) },
   );
 
-  const columns: Column<BoardTrip>[] = [
+  // On a return to the board every row is drawn at once, so that its scroll position can be restored.
+  const [firstRows] = useState(trips.isPending ? ROWS_IN_VIEW : undefined);
+
+  const columns = useMemo((): Column<BoardTrip>[] => [
     {
       title: t('trip'),
       width: 170,
@@ -73,7 +78,7 @@ export const RunningTrips = ({ fleetSize }: { fleetSize: number }): ReactNode =>
           <Text c="dimmed">—</Text>
         ),
     },
-  ];
+  ], [t]);
 
   return (
     <Stack gap="xs">
@@ -84,6 +89,7 @@ export const RunningTrips = ({ fleetSize }: { fleetSize: number }): ReactNode =>
       <PagedTable
         query={trips}
         columns={columns}
+        firstRows={firstRows}
         empty={{
           icon: IoNavigateOutline,
           title: t('empty'),

@@ -2,7 +2,7 @@ import type { DeviationFilter } from '@haulnote/contract/deviations/deviation.ro
 import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
 import { Anchor, Box, Card, Group, Title, type CardProps } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useText } from '../../../shared/i18n/text.hook';
 import { Loaded } from '../../../shared/ui/loaded.component';
@@ -11,6 +11,7 @@ import { DeviationButton } from './deviation-button.component';
 import { DeviationDialog } from './lazy-deviation-dialog.component';
 
 const MOST_SHOWN = 15;
+const IN_VIEW = 5;
 
 interface DeviationFeedProps extends Pick<CardProps, 'h' | 'mah'> {
   title: string;
@@ -34,6 +35,8 @@ export const DeviationFeed = ({
 }: DeviationFeedProps): ReactNode => {
   const t = useText(deviationsText);
   const [openId, setOpenId] = useState<string | null>(null);
+  // Those in view are drawn as the list arrives, and the rest a moment later.
+  const drawn = useDeferredValue(deviations.data ? MOST_SHOWN : IN_VIEW);
   return (
     <Card component="section" aria-label={title} padding={0} {...size}>
       <Group gap="xs" px="md" pt="md" pb={6}>
@@ -51,7 +54,7 @@ export const DeviationFeed = ({
             rows.length === 0
               ? empty
               : rows
-                  .slice(0, MOST_SHOWN)
+                  .slice(0, drawn)
                   .map(row => (
                     <DeviationButton
                       key={row.id}

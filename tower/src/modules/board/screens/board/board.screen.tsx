@@ -1,5 +1,5 @@
 import { Grid, Text } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Slot } from '../../../../shared/slot.component';
 import { LoadFailure } from '../../../../shared/ui/loaded.component';
@@ -13,10 +13,25 @@ import { useBoardViewModel } from './board.view-model';
 
 const MAP_ROW_HEIGHT = 240;
 
+// New figures leave these as they are.
+const Fleet = memo((): ReactNode => (
+<>
+        <Grid>
+          <Grid.Col span={{ base: 12, md: 7 }} h={MAP_ROW_HEIGHT}>
+            <FleetMap />
+          </Grid.Col>
+          <Grid.Col span={{ base: 12, md: 5 }} h={MAP_ROW_HEIGHT}>
+            <Slot name="boardDeviations" />
+          </Grid.Col>
+        </Grid>
+        <RunningTrips />
+</>
+));
+
 export const BoardScreen = (): ReactNode => {
   const t = useText(boardText);
   const format = useFormat();
-  const { figures, fleetSize } = useBoardViewModel();
+  const { figures } = useBoardViewModel();
   const { data, error, refetch } = figures;
 
   const content = (): ReactNode => {
@@ -25,15 +40,7 @@ export const BoardScreen = (): ReactNode => {
     return (
       <>
         <DayFigures figures={data} />
-        <Grid>
-          <Grid.Col span={{ base: 12, md: 7 }} h={MAP_ROW_HEIGHT}>
-            <FleetMap fleetSize={fleetSize} />
-          </Grid.Col>
-          <Grid.Col span={{ base: 12, md: 5 }} h={MAP_ROW_HEIGHT}>
-            <Slot name="boardDeviations" />
-          </Grid.Col>
-        </Grid>
-        <RunningTrips fleetSize={fleetSize} />
+        <Fleet />
       </>
     );
   };
