@@ -7,6 +7,9 @@ export const AT_STOP_METRES = 200;
 /** No queue or yard is longer than this. */
 const DRIVEN_ON_METRES = 2000;
 
+/** Covering that distance any faster is a faulty fix. */
+const SHORTEST_DRIVE_MS = 90_000;
+
 export interface TimedPoint extends Point {
   at: string;
 }
@@ -40,7 +43,8 @@ export const stayStartOf = (points: readonly TimedPoint[], place: Place): string
 export const hasDrivenOn = (tappedAt: string, points: readonly TimedPoint[]): boolean => {
   const first = points.find(({ at }) => Date.parse(at) >= Date.parse(tappedAt));
   const last = points.at(-1);
-  return Boolean(first && last && (metresBetween(first, last) ?? 0) > DRIVEN_ON_METRES);
+  if (!first || !last || Date.parse(last.at) - Date.parse(first.at) < SHORTEST_DRIVE_MS) return false;
+  return (metresBetween(first, last) ?? 0) > DRIVEN_ON_METRES;
 };
 
 export interface VisitEvidence {

@@ -20,7 +20,10 @@ export interface RunningTrip extends Omit<Progress, 'arrivedAt'> {
 
 type Stay = Pick<AtStop, 'since' | 'source'> & { stop: StopAhead };
 
-const tappedStay = ([stop]: readonly StopAhead[], { history, points }: RunningTrip): Stay | null => {
+const tappedStay = (
+  [stop]: readonly StopAhead[],
+  { history, points }: RunningTrip,
+): Stay | null => {
   const arrival = tappedArrivalOf(history);
   if (!stop || arrival?.deliveryId !== stop.id) return null;
   const since = arrival.serverAt ?? arrival.at;

@@ -36,4 +36,3 @@ export const formatAddress = (addressText: string, country: string): string =>
     /(^|\s)(\d{7,9})(?=$|[\s,])/g,
     (_, space: string, digits: string) => space + formatPostalCode(digits, country),
   );
-

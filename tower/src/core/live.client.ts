@@ -32,9 +32,7 @@ const reload = async (query: Query): Promise<void> => {
     const startedAt = performance.now();
     await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     const earnedRestMs = Math.min(LONGEST_REST_MS, (performance.now() - startedAt) * REST_FACTOR);
-    await new Promise(resolve =>
-      setTimeout(resolve, Math.max(leastRestOf(query), earnedRestMs)),
-    );
+    await new Promise(resolve => setTimeout(resolve, Math.max(leastRestOf(query), earnedRestMs)));
   }
   reloading.delete(query);
 };

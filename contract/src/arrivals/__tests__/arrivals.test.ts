@@ -50,6 +50,8 @@ test.each([
     seen([15, 400], [20, 150], [30, 400]),
     [20, 'positions'],
   ],
+  ['a tap before a drive is no arrival', { arrivedAt: at(30) }, seen([31, 5000]), null],
+  ['a leap within a minute is no drive', { arrivedAt: at(30) }, seen([59, 5000]), [30, 'tap']],
   ['only the last stay counts', {}, seen([15, 0], [20, 900], [40, 0]), [40, 'positions']],
   ['the opening outranks later positions', opened(50), seen([55, 0]), [50, 'note']],
   ['a form opened on the way is no arrival', opened(20), seen([30, 2000]), null],

@@ -2,19 +2,12 @@ import { isAt } from '@haulnote/contract/arrivals/arrival.rule';
 import { situationOf, withSituation } from '@haulnote/contract/arrivals/situation.rule';
 import type { TripSituation } from '@haulnote/contract/arrivals/situation.schema';
 import { tappedArrivalOf } from '@haulnote/contract/arrivals/tap.rule';
-import {
-  createSiteCalendar,
-  type SiteCalendar,
-} from '@haulnote/contract/arrivals/window.rule';
+import { createSiteCalendar, type SiteCalendar } from '@haulnote/contract/arrivals/window.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
 import { notFound } from '../../core/http/api-error';
-import {
-  loadRecentPoints,
-  loadRunningTrips,
-  type RunningTripRow,
-} from './running-trips.query';
+import { loadRecentPoints, loadRunningTrips, type RunningTripRow } from './running-trips.query';
 import { withWindows } from './stop-windows.rule';
 
 const isSeenAtStop = ({ lastPlace, isNavigating, stops }: RunningTripRow): boolean =>

@@ -31,8 +31,10 @@ const earliestArrivalsOf = (trip: RunningTripRow): number[] => {
 };
 
 /** A visit answers the window that had opened by then, even if nothing could be delivered. */
-const notYetVisited = (windows: DeliveryWindow[], { attemptedAt }: PendingStop): DeliveryWindow[] =>
-  attemptedAt ? windows.filter(({ from }) => from > attemptedAt) : windows;
+const notYetVisited = (
+  windows: DeliveryWindow[],
+  { attemptedAt }: PendingStop,
+): DeliveryWindow[] => (attemptedAt ? windows.filter(({ from }) => from > attemptedAt) : windows);
 
 /** A trip's pending stops, each with the windows that the driver has yet to meet. */
 export const withWindows = (trip: RunningTripRow, calendar: SiteCalendar): StopAhead[] => {

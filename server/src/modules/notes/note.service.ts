@@ -13,7 +13,12 @@ import {
   type DriverTransaction,
 } from '../driver-records';
 import { checkDrivingTimeSoon } from '../journey';
-import { loadRevisions, refreshInvoiceResults, resolveSignedStop, type RevisionRow } from '../stops';
+import {
+  loadRevisions,
+  refreshInvoiceResults,
+  resolveSignedStop,
+  type RevisionRow,
+} from '../stops';
 import type { LockedTrip } from '../trips';
 import { lockDriverStop } from './lock-driver-stop.service';
 import { checkNewNote } from './note-check.service';
@@ -87,7 +92,8 @@ export const recordNote = async (
       )
       .execute();
   }
-  if (!flag && outcome !== 'attempted') await resolveSignedStop(tx, { noteId: id, outcome, signed: revision, newest: revisions[0] });
+  if (!flag && outcome !== 'attempted')
+    await resolveSignedStop(tx, { noteId: id, outcome, signed: revision, newest: revisions[0] });
   else if (missedEdit) await refreshInvoiceResults(tx, deliveryId);
 
   const record: DriverRecord = {

@@ -107,14 +107,24 @@ export const loadTripMoney = async (db: Database, tripId: string): Promise<TripM
   return { expenses, advances, payments };
 };
 
-const RECORD_TABLES = ['trip_corrections', 'load_checks', 'stop_taps', 'problem_reports', 'journey_events', 'expenses', 'advances', 'payments'] as const;
+const RECORD_TABLES = [
+  'trip_corrections',
+  'load_checks',
+  'stop_taps',
+  'problem_reports',
+  'journey_events',
+  'expenses',
+  'advances',
+  'payments',
+] as const;
 
 type RecordTable = (typeof RECORD_TABLES)[number];
 
 // Most of them hold nothing for a trip, and reading all at once would take the whole pool of connections.
 const FILLED_TABLES = sql<(RecordTable | null)[]>`array[${sql.join(
   RECORD_TABLES.map(
-    table => sql`(select ${sql.lit(table)} from ${sql.table(table)} where trip_id = trips.id having count(*) > 0)`,
+    table =>
+      sql`(select ${sql.lit(table)} from ${sql.table(table)} where trip_id = trips.id having count(*) > 0)`,
   ),
 )}]`;
 
@@ -134,46 +144,60 @@ export const loadTrip = async (
   { onlyIf = sql.lit(true), withFormerStops, stopIds }: TripReading = {},
 ): Promise<Trip> => {
   // The revision is read first, so the rest is never older than it says.
-  const { model, capacityKg, lastOdometer, filledTables, ...trip } = await selectTripSummaries(db, companyId)
+  const { model, capacityKg, lastOdometer, filledTables, ...trip } = await selectTripSummaries(
+    db,
+    companyId,
+  )
     .select(['startLat', 'startLng', 'endLat', 'endLng', 'model', 'capacityKg', 'lastOdometer'])
     .select(FILLED_TABLES.as('filledTables'))
     .where('trips.id', '=', tripId)
     .where(onlyIf)
     .executeTakeFirstOrThrow(notFound);
 
-  const has = (...tables: RecordTable[]): boolean => tables.some(table => filledTables.includes(table));
+  const has = (...tables: RecordTable[]): boolean =>
+    tables.some(table => filledTables.includes(table));
   const stops = withFormerStops ? isOrWasOn(tripId) : sql<SqlBool>`deliveries.trip_id = ${tripId}`;
 
   const [corrections, deliveries, loadChecks, stopTaps, problemReports, journeyEvents, money] =
     await Promise.all([
-has('trip_corrections') ? loadCorrections(db, tripId) : [],
+      has('trip_corrections') ? loadCorrections(db, tripId) : [],
       loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
-has('load_checks') ?       db
-        .selectFrom('loadChecks')
-        .select([...RECORD_COLUMNS, 'vehicleId', 'at', 'loadedInvoiceIds', 'missingInvoiceIds'])
-        .where('tripId', '=', tripId)
-        .orderBy('receivedAt')
-        .execute() : [],
-has('stop_taps') ?       db
-        .selectFrom('stopTaps')
-        .select([...RECORD_COLUMNS, 'deliveryId', 'type', 'at'])
-        .where('tripId', '=', tripId)
-        .orderBy('receivedAt')
-        .execute() : [],
-has('problem_reports') ?       db
-        .selectFrom('problemReports')
-        .select([...RECORD_COLUMNS, 'type', 'isOver', 'at', 'lat', 'lng'])
-        .where('tripId', '=', tripId)
-        .orderBy('receivedAt')
-        .execute() : [],
-has('journey_events') ?       db
-        .selectFrom('journeyEvents')
-        .select([...RECORD_COLUMNS, 'type', 'at', 'lat', 'lng', 'note', 'correction'])
-        .where(eb => eb.and({ tripId, stands: true }))
-        .orderBy('at')
-        .orderBy('receivedAt')
-        .execute() : [],
-has('expenses', 'advances', 'payments') ? loadTripMoney(db, tripId) : { expenses: [], advances: [], payments: [] },
+      has('load_checks')
+        ? db
+            .selectFrom('loadChecks')
+            .select([...RECORD_COLUMNS, 'vehicleId', 'at', 'loadedInvoiceIds', 'missingInvoiceIds'])
+            .where('tripId', '=', tripId)
+            .orderBy('receivedAt')
+            .execute()
+        : [],
+      has('stop_taps')
+        ? db
+            .selectFrom('stopTaps')
+            .select([...RECORD_COLUMNS, 'deliveryId', 'type', 'at'])
+            .where('tripId', '=', tripId)
+            .orderBy('receivedAt')
+            .execute()
+        : [],
+      has('problem_reports')
+        ? db
+            .selectFrom('problemReports')
+            .select([...RECORD_COLUMNS, 'type', 'isOver', 'at', 'lat', 'lng'])
+            .where('tripId', '=', tripId)
+            .orderBy('receivedAt')
+            .execute()
+        : [],
+      has('journey_events')
+        ? db
+            .selectFrom('journeyEvents')
+            .select([...RECORD_COLUMNS, 'type', 'at', 'lat', 'lng', 'note', 'correction'])
+            .where(eb => eb.and({ tripId, stands: true }))
+            .orderBy('at')
+            .orderBy('receivedAt')
+            .execute()
+        : [],
+      has('expenses', 'advances', 'payments')
+        ? loadTripMoney(db, tripId)
+        : { expenses: [], advances: [], payments: [] },
     ]);
   const vehicle = { id: trip.vehicleId, plate: trip.vehiclePlate, model, capacityKg, lastOdometer };
   return {

@@ -40,15 +40,17 @@ export interface Column<Row> {
   render(row: Row): ReactNode;
 }
 
-const TableRow = memo(({ row, columns }: { row: unknown; columns: Column<unknown>[] }): ReactNode => (
-  <Table.Tr>
-    {columns.map(({ align, render }, index) => (
-      <Table.Td key={index} ta={align}>
-        {render(row)}
-      </Table.Td>
-    ))}
-  </Table.Tr>
-));
+const TableRow = memo(
+  ({ row, columns }: { row: unknown; columns: Column<unknown>[] }): ReactNode => (
+    <Table.Tr>
+      {columns.map(({ align, render }, index) => (
+        <Table.Td key={index} ta={align}>
+          {render(row)}
+        </Table.Td>
+      ))}
+    </Table.Tr>
+  ),
+);
 
 export const RowsTable = <Row extends { id: string | number }>({
   rows,
@@ -119,7 +121,12 @@ export const PagedTable = <Row extends { id: string | number }>({
             {rows.length === 0 ? (
               <EmptyState {...emptyState} />
             ) : (
-              <RowsTable rows={rows} columns={columns} isCompact={isCompact} firstRows={firstRows} />
+              <RowsTable
+                rows={rows}
+                columns={columns}
+                isCompact={isCompact}
+                firstRows={firstRows}
+              />
             )}
             <Pager next={next} />
           </>

@@ -45,40 +45,43 @@ export const RunningTrips = (): ReactNode => {
   // On a return to the board every row is drawn at once, so that its scroll position can be restored.
   const [firstRows] = useState(trips.isPending ? ROWS_IN_VIEW : undefined);
 
-  const columns = useMemo((): Column<BoardTrip>[] => [
-    {
-      title: t('trip'),
-      width: 170,
-      render: ({ id, code, driverName, vehiclePlate }) => (
-        <TwoLines detail={`${vehiclePlate} · ${driverName}`}>
-          <TripLink id={id} code={code} />
-        </TwoLines>
-      ),
-    },
-    { title: t('now'), render: trip => <TripWhereabouts trip={trip} /> },
-    { title: t('progress'), width: 130, render: trip => <TripProgress trip={trip} /> },
-    { title: t('lastPosition'), render: trip => <LastPosition trip={trip} /> },
-    { title: t('phone'), render: ({ syncReport }) => <PhoneStatus report={syncReport} /> },
-    {
-      title: t('deviations'),
-      render: ({ id, worstDeviation: worst, openDeviations: count }) =>
-        worst ? (
-          <TwoLines
-            detail={
-              <Anchor component={Link} to={`/deviations?tripId=${id}`} inherit>
-                {t('open', { count })}
-              </Anchor>
-            }
-          >
-            <UnstyledButton onClick={() => setOpenId(worst.id)}>
-              <KindPill {...worst} />
-            </UnstyledButton>
+  const columns = useMemo(
+    (): Column<BoardTrip>[] => [
+      {
+        title: t('trip'),
+        width: 170,
+        render: ({ id, code, driverName, vehiclePlate }) => (
+          <TwoLines detail={`${vehiclePlate} · ${driverName}`}>
+            <TripLink id={id} code={code} />
           </TwoLines>
-        ) : (
-          <Text c="dimmed">—</Text>
         ),
-    },
-  ], [t]);
+      },
+      { title: t('now'), render: trip => <TripWhereabouts trip={trip} /> },
+      { title: t('progress'), width: 130, render: trip => <TripProgress trip={trip} /> },
+      { title: t('lastPosition'), render: trip => <LastPosition trip={trip} /> },
+      { title: t('phone'), render: ({ syncReport }) => <PhoneStatus report={syncReport} /> },
+      {
+        title: t('deviations'),
+        render: ({ id, worstDeviation: worst, openDeviations: count }) =>
+          worst ? (
+            <TwoLines
+              detail={
+                <Anchor component={Link} to={`/deviations?tripId=${id}`} inherit>
+                  {t('open', { count })}
+                </Anchor>
+              }
+            >
+              <UnstyledButton onClick={() => setOpenId(worst.id)}>
+                <KindPill {...worst} />
+              </UnstyledButton>
+            </TwoLines>
+          ) : (
+            <Text c="dimmed">—</Text>
+          ),
+      },
+    ],
+    [t],
+  );
 
   return (
     <Stack gap="xs">

@@ -15,17 +15,17 @@ const MAP_ROW_HEIGHT = 240;
 
 // New figures leave these as they are.
 const Fleet = memo((): ReactNode => (
-<>
-        <Grid>
-          <Grid.Col span={{ base: 12, md: 7 }} h={MAP_ROW_HEIGHT}>
-            <FleetMap />
-          </Grid.Col>
-          <Grid.Col span={{ base: 12, md: 5 }} h={MAP_ROW_HEIGHT}>
-            <Slot name="boardDeviations" />
-          </Grid.Col>
-        </Grid>
-        <RunningTrips />
-</>
+  <>
+    <Grid>
+      <Grid.Col span={{ base: 12, md: 7 }} h={MAP_ROW_HEIGHT}>
+        <FleetMap />
+      </Grid.Col>
+      <Grid.Col span={{ base: 12, md: 5 }} h={MAP_ROW_HEIGHT}>
+        <Slot name="boardDeviations" />
+      </Grid.Col>
+    </Grid>
+    <RunningTrips />
+  </>
 ));
 
 export const BoardScreen = (): ReactNode => {
