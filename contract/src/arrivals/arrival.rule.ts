@@ -43,7 +43,8 @@ export const stayStartOf = (points: readonly TimedPoint[], place: Place): string
 export const hasDrivenOn = (tappedAt: string, points: readonly TimedPoint[]): boolean => {
   const first = points.find(({ at }) => Date.parse(at) >= Date.parse(tappedAt));
   const last = points.at(-1);
-  if (!first || !last || Date.parse(last.at) - Date.parse(first.at) < SHORTEST_DRIVE_MS) return false;
+  if (!first || !last || Date.parse(last.at) - Date.parse(first.at) < SHORTEST_DRIVE_MS)
+    return false;
   return (metresBetween(first, last) ?? 0) > DRIVEN_ON_METRES;
 };
 
