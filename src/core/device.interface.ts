@@ -86,7 +86,8 @@ export interface Locator {
   locate(options: { timeoutMs: number; maxAgeMs: number }): Promise<Fix>;
   /**
    * Gives fixes, also behind other apps, until it is stopped or the app ends. It must begin on screen
-   * and with permission. Android shows `notice` meanwhile, and iOS its own indicator.
+   * and with permission. Android shows `notice` meanwhile, and iOS its own indicator. It may be called
+   * again while it runs.
    */
   startTracking(notice: { title: string; text: string }, onFix: (fix: Fix) => void): Promise<void>;
   stopTracking(): Promise<void>;

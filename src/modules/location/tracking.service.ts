@@ -16,22 +16,25 @@ const CALL_WAIT_MS = 30_000;
 
 /** Keeps the phone tracking for exactly as long as a trip runs, the company asks and the driver knows. */
 export const trackDuringTrips = (
-  { store, clock, sync, device: { locator, permissions, foreground } }: Workspace,
+  { store, clock, sync, position, device: { locator, permissions, foreground } }: Workspace,
   onFix: (fix: Fix) => void,
 ): Unsubscribe => {
   let isDue = false;
-  // `unsure`: a call failed, or the app's last run may have left it on.
+  // `unsure`: a call failed, the system may have ended it, or the app's last run may have left it on.
   let tracking: 'on' | 'off' | 'unsure' = selectKnowsOfTracking(store.getState())
     ? 'unsure'
     : 'off';
 
+  const checkAgain = (): void => {
+    tracking = 'unsure';
+    reconcile();
+  };
+
   const turn = async (wanted: 'on' | 'off', call: Promise<void>): Promise<void> => {
-    tracking =
-      (await orNullAfter(
-        clock,
-        CALL_WAIT_MS,
-        call.then(() => wanted),
-      )) ?? 'unsure';
+    const done = call.then(() => wanted);
+    tracking = (await orNullAfter(clock, CALL_WAIT_MS, done)) ?? 'unsure';
+    // A call that ends late may undo the one that was made after it.
+    if (tracking === 'unsure') call.then(checkAgain, ignore);
   };
 
   const start = (): Promise<void> => {
@@ -61,7 +64,10 @@ export const trackDuringTrips = (
 
   const stops = [
     store.subscribe(follow),
-    foreground.subscribe(reconcile),
+    // Swiping the app away ends tracking on Android, while the trip's service keeps this code running.
+    foreground.subscribe(isOnScreen => (isOnScreen && isDue ? checkAgain() : reconcile())),
+    // On iOS a permission is given without leaving the screen, and this is the last chance to start.
+    position.onNavigation(reconcile),
     // Each sync tries a failed call again, and does not wait for it.
     sync.onRun(async () => {
       reconcile();

@@ -112,3 +112,45 @@ test('after a restart it resumes once the app is on screen and has permission', 
   foreground.set(true);
   await expect.poll(isTracking).toBe(true);
 });
+
+test('tracking that the system ended behind other apps resumes when the app is next on screen', async () => {
+  const { phone, gps, tell, isTracking } = await startTrip();
+  tell();
+  expect(await isTracking()).toBe(true);
+  phone.device.foreground.set(false);
+  gps.onFix = null;
+  await phone.sync();
+  expect(await isTracking()).toBe(false);
+  phone.device.foreground.set(true);
+  expect(await isTracking()).toBe(true);
+});
+
+test('a start that hangs until after the trip’s end does not leave the phone tracking', async () => {
+  const { phone, trip, gps, tell, isTracking } = await startTrip();
+  let endHang;
+  phone.device.locator.startTracking = async (_, onFix) => {
+    await new Promise(resolve => {
+      endHang = resolve;
+    });
+    gps.onFix = onFix;
+  };
+  tell();
+  await nextTurn();
+  phone.device.online.set(false);
+  await phone.save(noteItems(trip, trip.deliveries[0]), endItem(trip));
+  phone.clock.advance(30_000);
+  await nextTurn();
+  endHang();
+  expect(await isTracking()).toBe(false);
+});
+
+test('a permission given during the trip starts tracking before the navigation app opens', async () => {
+  const { phone, tell, isTracking } = await startTrip();
+  phone.device.system.permissions.location = 'askable';
+  tell();
+  expect(await isTracking()).toBe(false);
+  phone.device.system.permissions.location = 'granted';
+  await phone.workspace.position.announceNavigation();
+  phone.device.foreground.set(false);
+  expect(await isTracking()).toBe(true);
+});

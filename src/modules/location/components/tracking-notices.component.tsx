@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ignore } from '../../../core/async.util';
 import { useWorkspace } from '../../../shared/app.context';
 import { usePermission } from '../../../shared/hooks/permission.hook';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -30,7 +31,12 @@ export const TrackingDisclosure = (): ReactNode => {
 const LateDisclosure = (): ReactNode => {
   const t = useText(trackingText);
   const { store } = useWorkspace();
-  const acknowledge = (): unknown => store.dispatch(trackingDisclosed());
+  const location = usePermission('location');
+  // A driver who took the trip over may never have been asked.
+  const acknowledge = async (): Promise<void> => {
+    if (location.state === 'askable') await location.request().catch(ignore);
+    store.dispatch(trackingDisclosed());
+  };
   // It waits until the driver is back from any form.
   if (!useIsFocused()) return null;
   return (
