@@ -92,7 +92,8 @@ export const createStep = ({
    */
   const lockOnceServerAnswers = async (item: OutboxItem): Promise<OutboxItem | undefined> => {
     await api.call(getProfile, {}).catch(error => {
-      if (asFailure(error).status === undefined) throw error;
+      const { kind, status } = asFailure(error);
+      if (kind === 'unreachable' || status === undefined) throw error;
     });
     return outbox.markUnconfirmed(item);
   };

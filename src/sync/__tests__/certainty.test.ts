@@ -70,10 +70,14 @@ test.each([
   expect(phone.pending).toMatchObject([progress, progress]);
 });
 
-test('an expense stays editable while connections are refused', async () => {
+test.each([
+  ['connections are refused', refuseConnection],
+  ['a proxy answers for a server that is down', async () => ({ status: 502, text: 'Bad Gateway' })],
+  ['a Wi-Fi’s sign-in page answers', async () => ({ status: 200, text: '<h1>Welcome</h1>' })],
+])('an expense stays editable while %s', async (_cause, wire) => {
   const { server, trip, phone, tryManyTimes } = await onTrip();
   const expense = expenseItem(trip);
-  phone.wire = refuseConnection;
+  phone.wire = wire;
   await phone.save(expense);
   await tryManyTimes();
   expect(phone.requests).not.toContain('POST /expenses');
