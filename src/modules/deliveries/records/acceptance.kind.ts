@@ -18,7 +18,7 @@ export const acceptanceKind: RecordKind<{ noteId: string; phone: string }, 'acce
     discardedWithout: [],
   }),
   uniqueKey: null,
-  isEditableWhileQueued: false,
+  isEditableWhileQueued: true,
 
   showInSummary: null,
   showInTrip: ({ deliveries }, { payload, state }) => {

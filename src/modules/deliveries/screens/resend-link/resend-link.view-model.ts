@@ -6,6 +6,7 @@ import { useWorkspace } from '../../../../shared/app.context';
 import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
 import { useAppSelector } from '../../../../store/store.hook';
 import { selectProfile } from '../../../catalog';
+import { requestNewLink } from '../../link-request.service';
 
 interface ResendValues {
   id: string;
@@ -19,7 +20,7 @@ interface ResendLinkViewModel extends RecordForm<ResendValues> {
 }
 
 export const useResendLinkViewModel = (trip: Trip, noteId: string): ResendLinkViewModel => {
-  const { outbox } = useWorkspace();
+  const workspace = useWorkspace();
   const country = useAppSelector(state => selectProfile(state)?.company.country ?? '');
   const delivery = trip.deliveries.find(({ notes }) => notes.some(({ id }) => id === noteId));
   const customerName = delivery?.customer.name;
@@ -31,15 +32,13 @@ export const useResendLinkViewModel = (trip: Trip, noteId: string): ResendLinkVi
     }),
     check: ({ phone }) => ({ ...(!toMobileNumber(phone, country) && { phone: 'not_a_phone' }) }),
     save: ({ id, phone }) =>
-      outbox.save([
-        {
-          id,
-          kind: 'acceptance',
-          trip: { id: trip.id, code: trip.code },
-          customerName,
-          payload: { noteId, phone: toMobileNumber(phone, country) ?? phone },
-        },
-      ]),
+      requestNewLink(workspace, {
+        id,
+        kind: 'acceptance',
+        trip: { id: trip.id, code: trip.code },
+        customerName,
+        payload: { noteId, phone: toMobileNumber(phone, country) ?? phone },
+      }),
     onSaved: useNavigation().goBack,
   });
   return {
