@@ -3,7 +3,7 @@ import { buildBundle, compileBytecode, findIntruders } from './bundles';
 import { findHermesGaps } from './hermes-gaps';
 import { findHermesTests, runOnHermes } from './hermes/run-tests';
 import { findUnlinked, runCodegen } from './linking';
-import { OUTPUT, PLATFORMS, type Platform } from './run-tool';
+import { OUTPUT, PLATFORMS, runTool, type Platform } from './run-tool';
 import { findTowerParts } from './tower-parts';
 
 const LARGEST_ANDROID_BYTECODE = 5_500_000;
@@ -22,6 +22,11 @@ const checkLinking = async (): Promise<void> => {
     await runCodegen(platform);
     report(`${platform}: codegen accepts every library`);
   }
+};
+
+const checkMapExport = async (): Promise<void> => {
+  await runTool(process.execPath, ['--import', 'tsx', 'tools/map/export-map.cli.ts', OUTPUT]);
+  report('The step that adds the map to both builds runs');
 };
 
 const checkBundle = async (platform: Platform): Promise<void> => {
@@ -54,4 +59,5 @@ const checkOnHermes = async (): Promise<void> => {
 await rm(OUTPUT, { recursive: true, force: true });
 await mkdir(OUTPUT, { recursive: true });
 await checkLinking();
+await checkMapExport();
 await Promise.all([...PLATFORMS.map(checkBundle), checkOnHermes()]);
