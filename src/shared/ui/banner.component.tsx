@@ -69,6 +69,11 @@ const styles = StyleSheet.create({
   dismissible: { paddingRight: 0 },
   // An action that would leave the text less room than this goes below it.
   text: { flexGrow: 1, flexBasis: 140, paddingVertical: 10 },
-  action: { justifyContent: 'center', maxWidth: '100%', marginLeft: 'auto' },
+  action: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    marginLeft: 'auto',
+    paddingVertical: space.xs,
+  },
   pill: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.round },
 });
