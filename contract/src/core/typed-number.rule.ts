@@ -53,3 +53,9 @@ export const readTypedWhole = (typed: string): TypedNumber =>
 /** A stored decimal as a form shows it, so that reading it back gives the same number. */
 export const toTypedNumber = (value: string, numberStyle: NumberStyle): string =>
   value.replace('.', decimalMarkOf(numberStyle));
+
+/** What was typed in one style, written so that another reads the same number. Other text is kept. */
+export const retypeNumber = (typed: string, from: NumberStyle, to: NumberStyle): string => {
+  const { value } = readTypedNumber(typed, from, Infinity);
+  return value && decimalMarkOf(from) !== decimalMarkOf(to) ? toTypedNumber(value, to) : typed;
+};

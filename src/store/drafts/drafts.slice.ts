@@ -1,3 +1,4 @@
+import type { NumberStyle } from '@haulnote/contract/core/typed-number.rule';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TripLabel } from '../outbox/outbox.interface';
 import type { DraftKey } from './drafts.storage';
@@ -12,6 +13,8 @@ export interface TripDraft extends Draft {
   trip: TripLabel;
   /** Set on a stop's own draft. */
   deliveryId?: string;
+  /** How its numbers were typed. Phone format 1 did not say, and went by the language. */
+  numberStyle?: NumberStyle;
 }
 
 export interface SavedRoute {

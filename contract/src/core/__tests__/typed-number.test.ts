@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { LANGUAGES } from '../language';
-import { readTypedNumber, toTypedNumber } from '../typed-number.rule';
+import { readTypedNumber, retypeNumber, toTypedNumber } from '../typed-number.rule';
 
 const language = fc.constantFrom(...LANGUAGES);
 
@@ -41,4 +41,15 @@ test.each([
   [' ', 'en', { problem: 'required' }],
 ])('the amount “%s” in %s gives %o', (typed, spoken, reading) => {
   expect(readTypedNumber(typed, spoken, 2)).toEqual(reading);
+});
+
+test('a number keeps its value when the phone’s way of writing numbers changes under a draft', () => {
+  expect(retypeNumber('40,125', 'es', '.')).toBe('40.125');
+  expect(retypeNumber('1.125', 'es', '.')).toBe('1125');
+  expect(retypeNumber('ten', 'es', '.')).toBe('ten');
+  fc.assert(
+    fc.property(fc.stringMatching(/^[\d.,]{0,8}$/), language, language, (typed, from, to) => {
+      expect(readTypedNumber(retypeNumber(typed, from, to), to, 4)).toEqual(readTypedNumber(typed, from, 4));
+    }),
+  );
 });

@@ -1,4 +1,4 @@
-import { toTypedNumber, type NumberStyle } from '@haulnote/contract/core/typed-number.rule';
+import { retypeNumber, toTypedNumber, type NumberStyle } from '@haulnote/contract/core/typed-number.rule';
 import type { OccurrenceType, Outcome } from '@haulnote/contract/deliveries/note.schema';
 import { fitsOutcome } from '@haulnote/contract/deliveries/occurrence.rule';
 import { revisionOf } from '@haulnote/contract/deliveries/revision.rule';
@@ -70,6 +70,7 @@ export const blankDraft = (
   signingStamp: null,
   photos: [],
   files: [],
+  numberStyle,
   quantities: wholeQuantitiesOf(delivery, numberStyle),
   refusedInvoiceIds: [],
   invoiceOccurrences: {},
@@ -99,3 +100,12 @@ export const changeOutcome = (
     (isInSight && offeredOccurrence(draft.occurrenceCode, outcome, setting));
   return { outcome, occurrenceCode: isKept ? draft.occurrenceCode : '' };
 };
+
+/** The same counts, as the phone writes numbers today. */
+export const retypeCounts = (draft: NoteDraft, from: NumberStyle, numberStyle: NumberStyle): NoteDraft => ({
+  ...draft,
+  numberStyle,
+  quantities: Object.fromEntries(
+    Object.entries(draft.quantities).map(([id, typed]) => [id, retypeNumber(typed, from, numberStyle)]),
+  ),
+});

@@ -6,7 +6,7 @@ import type { Routes } from '../../../navigation/routes';
 import { useWorkspace } from '../../../shared/app.context';
 import type { RecordFormOptions } from '../../../shared/forms/record-form.hook';
 import { useSavedItem } from '../../../shared/forms/saved-item.hook';
-import { useNumberStyle } from '../../../shared/i18n/text.hook';
+import { useLanguage, useNumberStyle } from '../../../shared/i18n/text.hook';
 import { selectTripDrafts, type KeptDraft } from '../../../store/drafts/drafts.selector';
 import type { OutboxItem, TripLabel } from '../../../store/outbox/outbox.interface';
 import { partsOf } from '../../../store/outbox/outbox.rule';
@@ -16,7 +16,7 @@ import { arrivalOnOpening } from '../draft/draft-arrival.rule';
 import { draftOfSaved } from '../draft/draft-items.rule';
 import { withRevisionFound } from '../draft/draft-revision.rule';
 import type { NoteDraft } from '../draft/note-draft.interface';
-import { blankDraft, changeOutcome, LOST_REVISION } from '../draft/note-draft.rule';
+import { blankDraft, changeOutcome, retypeCounts, LOST_REVISION } from '../draft/note-draft.rule';
 
 export interface NoteOpening extends Pick<
   RecordFormOptions<NoteDraft>,
@@ -46,16 +46,16 @@ export const useNoteOpening = (
 ): NoteOpening | null => {
   const { deliveryId, recordId, isAttempt } = params;
   const { store, clock } = useWorkspace();
+  const language = useLanguage();
   const numberStyle = useNumberStyle();
   const corrected = useSavedItem('note', recordId);
 
   const [opening] = useState((): NoteOpening | null => {
     const state = store.getState();
-    const placed = (draft: NoteDraft): NoteDraft => ({
-      ...(stop ? withRevisionFound(draft, stop, numberStyle) : draft),
-      trip,
-      deliveryId,
-    });
+    const placed = (stored: NoteDraft): NoteDraft => {
+      const draft = retypeCounts(stored, stored.numberStyle ?? language, numberStyle);
+      return { ...(stop ? withRevisionFound(draft, stop, numberStyle) : draft), trip, deliveryId };
+    };
     if (corrected) {
       const saved = draftOfSaved(corrected, partsOf(state.outbox.items, corrected.id), numberStyle);
       return {

@@ -1,3 +1,4 @@
+import { retypeNumber } from '@haulnote/contract/core/typed-number.rule';
 import { doubtsAbout, lastKnownOdometer } from '@haulnote/contract/expenses/doubt.rule';
 import { isOverLimit, limitOf } from '@haulnote/contract/expenses/expense.rule';
 import {
@@ -16,7 +17,7 @@ import { useWorkspace } from '../../../../shared/app.context';
 import { dayOf } from '../../../../shared/forms/date-field.component';
 import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
 import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
-import { useCurrency, useNumberStyle, useText } from '../../../../shared/i18n/text.hook';
+import { useCurrency, useLanguage, useNumberStyle, useText } from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
 import type { TripDraft } from '../../../../store/drafts/drafts.slice';
 import type { LocalFile, NewItem } from '../../../../store/outbox/outbox.interface';
@@ -59,6 +60,7 @@ export const useExpenseFormViewModel = (
   recordId?: string,
 ): ExpenseFormViewModel => {
   const t = useText(expensesText);
+  const language = useLanguage();
   const numberStyle = useNumberStyle();
   const navigation = useNavigation();
   const { outbox, clock } = useWorkspace();
@@ -77,9 +79,15 @@ export const useExpenseFormViewModel = (
       ...typed,
       ...(recordId && { id: recordId }),
       trip: tripLabel,
+      numberStyle,
       odometer: typed.odometer || knownOdometer,
       receipt: edited?.file ?? null,
     };
+  };
+
+  const resume = (draft: ExpenseDraft): ExpenseDraft => {
+    const retyped = (typed: string): string => retypeNumber(typed, draft.numberStyle ?? language, numberStyle);
+    return { ...draft, numberStyle, amount: retyped(draft.amount), litres: retyped(draft.litres) };
   };
 
   // No date means the day of saving, so that a draft left from yesterday does not backdate.
@@ -111,6 +119,7 @@ export const useExpenseFormViewModel = (
   const recordForm = useRecordForm<ExpenseDraft>({
     draftKey: `expense/${recordId ?? tripLabel.id}`,
     blank,
+    resume,
     check: draft => read(draft).problems,
     save,
     onSaved: () => {
