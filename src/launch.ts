@@ -2,7 +2,7 @@ import { finishSendingFeature } from './modules/background/finish-sending.featur
 import { keepAliveFeature } from './modules/background/keep-alive.feature';
 import { chatFeature } from './modules/chat/chat.feature';
 import { breakWarningFeature } from './modules/journey/break-warning.feature';
-import { locationFeature } from './modules/location/location.feature';
+import { locationFeature } from './modules/locations/location.feature';
 import { noticesFeature } from './modules/trips/notices/notices.feature';
 import { createSession, type Session, type SessionParts } from './session/session.service';
 import type { Feature } from './session/workspace';

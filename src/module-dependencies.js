@@ -1,15 +1,15 @@
 // The modules that each module may import, through their index.ts. The linter refuses a cycle.
 export default {
   background: ['catalog'],
-  deliveries: ['catalog', 'sync', 'trips'],
-  expenses: ['catalog', 'closing', 'sync', 'trips'],
-  journey: ['catalog', 'sync', 'trips'],
+  deliveries: ['catalog', 'sync-status', 'trips'],
+  expenses: ['catalog', 'closing', 'sync-status', 'trips'],
+  journey: ['catalog', 'sync-status', 'trips'],
   loading: ['catalog', 'trips'],
-  location: ['catalog'],
+  locations: ['catalog'],
   map: ['trips'],
   problems: [],
-  profile: ['catalog', 'sync'],
-  sync: ['catalog'],
+  profile: ['catalog', 'sync-status'],
+  'sync-status': ['catalog'],
   timesheets: ['catalog', 'journey'],
-  trips: ['catalog', 'location', 'problems', 'closing', 'sync'],
+  trips: ['catalog', 'locations', 'problems', 'closing', 'sync-status'],
 };

@@ -12,7 +12,7 @@ export default {
   expenses: ['accounts', 'media', 'trips'],
   imports: ['accounts', 'map', 'trips', 'vehicles'],
   invoices: ['accounts', 'media', 'proof', 'shippers', 'stops'],
-  journeys: ['accounts', 'timesheets', 'trips'],
+  journey: ['accounts', 'timesheets', 'trips'],
   planner: ['accounts', 'map', 'stops', 'tasks'],
   packs: ['invoices', 'shippers', 'tasks'],
   proof: ['media'],

@@ -22,7 +22,7 @@ import { journeyModule } from './modules/journey/journey.module';
 import { logbookModule } from './modules/journey/logbook.module';
 import { loadingModule } from './modules/loading/loading.module';
 import { locationsModule } from './modules/locations/locations.module';
-import { mapsModule } from './modules/maps/maps.module';
+import { mapModule } from './modules/map/map.module';
 import { mediaModule } from './modules/media/media.module';
 import { notesModule } from './modules/notes/notes.module';
 import { openapiModule } from './modules/openapi/openapi.module';
@@ -35,7 +35,7 @@ import { reportsModule } from './modules/reports/reports.module';
 import { searchModule } from './modules/search/search.module';
 import { settlementModule } from './modules/settlement/settlement.module';
 import { shippersModule } from './modules/shippers/shippers.module';
-import { siteModule } from './modules/site/site.module';
+import { towerFilesModule } from './modules/tower-files/tower-files.module';
 import { tasksModule } from './modules/tasks/tasks.module';
 import { timesheetsModule } from './modules/timesheets/timesheets.module';
 import { trackingModule } from './modules/tracking/tracking.module';
@@ -66,7 +66,7 @@ export const MODULES: readonly ServerModule[] = [
   loadingModule,
   locationsModule,
   logbookModule,
-  mapsModule,
+  mapModule,
   mediaModule,
   notesModule,
   openapiModule,
@@ -78,7 +78,7 @@ export const MODULES: readonly ServerModule[] = [
   reportsModule,
   searchModule,
   settlementModule,
-  siteModule,
+  towerFilesModule,
   tasksModule,
   timesheetsModule,
   trackingModule,

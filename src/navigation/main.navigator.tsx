@@ -25,8 +25,8 @@ import { LoadCheckScreen } from '../modules/loading/screens/load-check/load-chec
 import { DeliveriesMapScreen } from '../modules/map/screens/deliveries-map/deliveries-map.screen';
 import { PasswordFormScreen } from '../modules/profile/screens/password-form/password-form.screen';
 import { ProfileScreen } from '../modules/profile/screens/profile/profile.screen';
-import { SyncAction } from '../modules/sync/components/sync-action.component';
-import { SyncStatusScreen } from '../modules/sync/screens/sync-status/sync-status.screen';
+import { SyncAction } from '../modules/sync-status/components/sync-action.component';
+import { SyncStatusScreen } from '../modules/sync-status/screens/sync-status/sync-status.screen';
 import { HoursDayScreen } from '../modules/timesheets/screens/day/day.screen';
 import { HoursScreen } from '../modules/timesheets/screens/hours/hours.screen';
 import { OdometerScreen } from '../modules/trips/screens/odometer/odometer.screen';

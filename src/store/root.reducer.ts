@@ -2,7 +2,7 @@ import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 import { catalogSlice, catalogStorage } from '../modules/catalog/store/catalog.slice';
 import { tripsSlice } from '../modules/catalog/store/trips.slice';
 import { chatSlice, chatStorage } from '../modules/chat/store/chat.slice';
-import { pointsSlice, pointsStorage } from '../modules/location/store/points.slice';
+import { pointsSlice, pointsStorage } from '../modules/locations/store/points.slice';
 import { noticesSlice, noticesStorage } from '../modules/trips/store/notices.slice';
 import { monthsSlice, monthsStorage } from '../modules/timesheets/store/months.slice';
 import { draftsSlice } from './drafts/drafts.slice';

@@ -1,7 +1,7 @@
 import { networkTransport } from '../../src/core/transport';
 import { selectTrip } from '../../src/modules/catalog';
 import { chatFeature } from '../../src/modules/chat/chat.feature';
-import { locationFeature } from '../../src/modules/location/location.feature';
+import { locationFeature } from '../../src/modules/locations/location.feature';
 import { createSession } from '../../src/session/session.service';
 import { selectPendingItems } from '../../src/store/outbox/outbox.selector';
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { basename } from 'node:path';
 import { tilePath, tilesOf, type Tile } from '@haulnote/contract/map/tile.rule';
 import { SetupError } from '../../server/src/core/setup-error';
-import type { TilePack } from '../../server/src/modules/maps/tile-pack';
+import type { TilePack } from '../../server/src/modules/map/tile-pack';
 import type { Painter } from './draw/painter';
 import { readOptions, USAGE, type Options } from './options';
 import { openPack, packedSizeOf, writePack } from './pack';

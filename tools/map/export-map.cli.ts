@@ -2,7 +2,7 @@ import { copyFileSync, existsSync, mkdirSync, readdirSync, rmSync, writeFileSync
 import { dirname, join, resolve } from 'node:path';
 import { build } from 'vite';
 import { runCommand, SetupError } from '../../server/src/core/setup-error';
-import { BUNDLED_PACK, MANIFEST_FILE } from '../../server/src/modules/maps/tile-pack';
+import { BUNDLED_PACK, MANIFEST_FILE } from '../../server/src/modules/map/tile-pack';
 import { openPack } from './pack';
 
 const PAGE = join(import.meta.dirname, 'page');

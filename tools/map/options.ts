@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { Bounds } from '@haulnote/contract/map/map.schema';
 import * as v from 'valibot';
 import { SetupError } from '../../server/src/core/setup-error';
-import { BUNDLED_PACK } from '../../server/src/modules/maps/tile-pack';
+import { BUNDLED_PACK } from '../../server/src/modules/map/tile-pack';
 
 export const USAGE = `Usage:
   npm run map:build -- REGION.osm.pbf   Add a region, or redraw the one of the same name

@@ -11,7 +11,7 @@ import {
   MANIFEST_FILE,
   readPack,
   type TilePack,
-} from '../../server/src/modules/maps/tile-pack';
+} from '../../server/src/modules/map/tile-pack';
 
 /** What the archive spends on each file's name and headers. */
 const ENTRY_BYTES = 120;

@@ -1,7 +1,7 @@
 import type { Bounds, MapArea } from '@haulnote/contract/map/map.schema';
 import { cornerTiles, MAX_LATITUDE, zoomsOf } from '@haulnote/contract/map/tile.rule';
 import { SetupError } from '../../server/src/core/setup-error';
-import type { TilePack } from '../../server/src/modules/maps/tile-pack';
+import type { TilePack } from '../../server/src/modules/map/tile-pack';
 import { createPainter, type Painter } from './draw/painter';
 import { withoutRegion } from './pack';
 import { readBaseData } from './source/base-data';

@@ -6,7 +6,7 @@ import { LAND_COLOUR } from '@haulnote/contract/map/view.rule';
 import sharp from 'sharp';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { SetupError } from '../../../server/src/core/setup-error';
-import { readPack } from '../../../server/src/modules/maps/tile-pack';
+import { readPack } from '../../../server/src/modules/map/tile-pack';
 import { buildMap } from '../build-map';
 import { LABELS, LAYERS, WATER } from '../draw/style';
 import { writePack } from '../pack';

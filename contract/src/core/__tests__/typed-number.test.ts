@@ -49,7 +49,9 @@ test('a number keeps its value when the phone’s way of writing numbers changes
   expect(retypeNumber('ten', 'es', '.')).toBe('ten');
   fc.assert(
     fc.property(fc.stringMatching(/^[\d.,]{0,8}$/), language, language, (typed, from, to) => {
-      expect(readTypedNumber(retypeNumber(typed, from, to), to, 4)).toEqual(readTypedNumber(typed, from, 4));
+      expect(readTypedNumber(retypeNumber(typed, from, to), to, 4)).toEqual(
+        readTypedNumber(typed, from, 4),
+      );
     }),
   );
 });

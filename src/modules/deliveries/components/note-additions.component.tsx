@@ -9,7 +9,7 @@ import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { layout } from '../../../shared/theme';
 import { Button } from '../../../shared/ui/button.component';
 import { Text } from '../../../shared/ui/text.component';
-import { DraftMark, SyncBadge } from '../../sync';
+import { DraftMark, SyncBadge } from '../../sync-status';
 import { stubsText } from '../stubs.locales';
 
 const Additions = ({

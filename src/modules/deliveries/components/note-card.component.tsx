@@ -14,7 +14,7 @@ import { Button } from '../../../shared/ui/button.component';
 import { Card } from '../../../shared/ui/card.component';
 import { Text } from '../../../shared/ui/text.component';
 import { showToast } from '../../../shared/ui/toast.component';
-import { SyncBadge } from '../../sync';
+import { SyncBadge } from '../../sync-status';
 import { StatusPill, stopChangeText } from '../../trips';
 import { deliveriesText } from '../deliveries.locales';
 import { stopScreenText } from '../stop-screen.locales';

@@ -6,7 +6,7 @@ import { isFailed, itemsOf } from '../../../store/outbox/item.rule';
 import type { OutboxItem } from '../../../store/outbox/outbox.interface';
 import { selectPendingItems } from '../../../store/outbox/outbox.selector';
 import { useAppSelector } from '../../../store/store.hook';
-import { useCause } from '../../sync';
+import { useCause } from '../../sync-status';
 import { deliveriesText } from '../deliveries.locales';
 
 const UnsentLink = ({

@@ -1,4 +1,8 @@
-import { retypeNumber, toTypedNumber, type NumberStyle } from '@haulnote/contract/core/typed-number.rule';
+import {
+  retypeNumber,
+  toTypedNumber,
+  type NumberStyle,
+} from '@haulnote/contract/core/typed-number.rule';
 import type { OccurrenceType, Outcome } from '@haulnote/contract/deliveries/note.schema';
 import { fitsOutcome } from '@haulnote/contract/deliveries/occurrence.rule';
 import { revisionOf } from '@haulnote/contract/deliveries/revision.rule';
@@ -102,10 +106,17 @@ export const changeOutcome = (
 };
 
 /** The same counts, as the phone writes numbers today. */
-export const retypeCounts = (draft: NoteDraft, from: NumberStyle, numberStyle: NumberStyle): NoteDraft => ({
+export const retypeCounts = (
+  draft: NoteDraft,
+  from: NumberStyle,
+  numberStyle: NumberStyle,
+): NoteDraft => ({
   ...draft,
   numberStyle,
   quantities: Object.fromEntries(
-    Object.entries(draft.quantities).map(([id, typed]) => [id, retypeNumber(typed, from, numberStyle)]),
+    Object.entries(draft.quantities).map(([id, typed]) => [
+      id,
+      retypeNumber(typed, from, numberStyle),
+    ]),
   ),
 });

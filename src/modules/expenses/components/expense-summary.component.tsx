@@ -9,7 +9,7 @@ import { layout, palette, space, tones } from '../../../shared/theme';
 import { IconDisc, type IconName } from '../../../shared/ui/icon.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { Text } from '../../../shared/ui/text.component';
-import { SyncBadge } from '../../sync';
+import { SyncBadge } from '../../sync-status';
 import { expensesText } from '../expenses.locales';
 import { useExpenseStage } from '../hooks/expense-stage.hook';
 

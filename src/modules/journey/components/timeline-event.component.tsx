@@ -19,7 +19,7 @@ import { Card } from '../../../shared/ui/card.component';
 import { IconDisc, type IconName } from '../../../shared/ui/icon.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { Text } from '../../../shared/ui/text.component';
-import { SyncBadge } from '../../sync';
+import { SyncBadge } from '../../sync-status';
 
 export const JOURNEY_ICONS: Record<OrUnknown<JourneyType>, IconName> = {
   driving_start: 'play-outline',

@@ -5,7 +5,7 @@ import { Button } from '../../../shared/ui/button.component';
 import { Sheet } from '../../../shared/ui/sheet.component';
 import { Text } from '../../../shared/ui/text.component';
 import { useAppSelector } from '../../../store/store.hook';
-import { selectTracksTrips } from '../../location';
+import { selectTracksTrips } from '../../locations';
 import { tripsText } from '../trips.locales';
 
 /** Says what location is for before the system asks, since its prompt may come only once. */

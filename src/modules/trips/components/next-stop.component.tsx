@@ -7,7 +7,7 @@ import { Button } from '../../../shared/ui/button.component';
 import { Card } from '../../../shared/ui/card.component';
 import { IconButton } from '../../../shared/ui/icon-button.component';
 import { Text } from '../../../shared/ui/text.component';
-import { DraftMark } from '../../sync';
+import { DraftMark } from '../../sync-status';
 import { ArrivalButton } from '../arrival/arrival-button.component';
 import { StopBriefing } from '../arrival/stop-briefing.component';
 import { useContact } from '../hooks/contact.hook';

@@ -10,7 +10,7 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space, TOUCH_TARGET } from '../../../shared/theme';
 import { Card } from '../../../shared/ui/card.component';
 import { IconButton } from '../../../shared/ui/icon-button.component';
-import { DraftMark, SyncBadge } from '../../sync';
+import { DraftMark, SyncBadge } from '../../sync-status';
 import { useContact } from '../hooks/contact.hook';
 import { StopMark } from '../notices/news-marks.component';
 import { stopText } from '../stop.locales';

@@ -13,7 +13,7 @@ import { Button } from '../../../../shared/ui/button.component';
 import { Section } from '../../../../shared/ui/card.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
 import { Text } from '../../../../shared/ui/text.component';
-import { DraftMark } from '../../../sync';
+import { DraftMark } from '../../../sync-status';
 import {
   NumberSheet,
   StatusPill,

@@ -17,7 +17,12 @@ import { useWorkspace } from '../../../../shared/app.context';
 import { dayOf } from '../../../../shared/forms/date-field.component';
 import { useRecordForm, type RecordForm } from '../../../../shared/forms/record-form.hook';
 import { useSavedItem } from '../../../../shared/forms/saved-item.hook';
-import { useCurrency, useLanguage, useNumberStyle, useText } from '../../../../shared/i18n/text.hook';
+import {
+  useCurrency,
+  useLanguage,
+  useNumberStyle,
+  useText,
+} from '../../../../shared/i18n/text.hook';
 import { showToast } from '../../../../shared/ui/toast.component';
 import type { TripDraft } from '../../../../store/drafts/drafts.slice';
 import type { LocalFile, NewItem } from '../../../../store/outbox/outbox.interface';
@@ -86,7 +91,8 @@ export const useExpenseFormViewModel = (
   };
 
   const resume = (draft: ExpenseDraft): ExpenseDraft => {
-    const retyped = (typed: string): string => retypeNumber(typed, draft.numberStyle ?? language, numberStyle);
+    const retyped = (typed: string): string =>
+      retypeNumber(typed, draft.numberStyle ?? language, numberStyle);
     return { ...draft, numberStyle, amount: retyped(draft.amount), litres: retyped(draft.litres) };
   };
 

@@ -11,7 +11,7 @@ import { Button } from '../../../../shared/ui/button.component';
 import { Card } from '../../../../shared/ui/card.component';
 import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { Text } from '../../../../shared/ui/text.component';
-import { DraftMark, StatusBanners } from '../../../sync';
+import { DraftMark, StatusBanners } from '../../../sync-status';
 import { useTakesRecords } from '../../../trips';
 import { ExpenseSheet } from '../../components/expense-sheet.component';
 import { ExpenseSummary } from '../../components/expense-summary.component';

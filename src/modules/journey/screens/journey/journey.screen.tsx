@@ -14,7 +14,7 @@ import { Row, RowGroup } from '../../../../shared/ui/row.component';
 import { Text } from '../../../../shared/ui/text.component';
 import { useAppSelector } from '../../../../store/store.hook';
 import { selectLogbook } from '../../../catalog';
-import { DraftMark, StatusBanners } from '../../../sync';
+import { DraftMark, StatusBanners } from '../../../sync-status';
 import { withTrip, useTakesRecords } from '../../../trips';
 import { DrivingClock } from '../../components/driving-clock.component';
 import { TimelineEvent } from '../../components/timeline-event.component';

@@ -16,7 +16,7 @@ import { FirstFew } from '../../../../shared/ui/first-few.component';
 import { OptionSheet } from '../../../../shared/ui/option-sheet.component';
 import { Row, RowGroup } from '../../../../shared/ui/row.component';
 import { Text } from '../../../../shared/ui/text.component';
-import { OutboxItemRow } from '../../../sync';
+import { OutboxItemRow } from '../../../sync-status';
 import { profileText } from '../../profile.locales';
 import { styles } from './profile.style';
 import { useProfileViewModel } from './profile.view-model';

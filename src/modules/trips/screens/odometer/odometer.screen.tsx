@@ -7,7 +7,7 @@ import { TextField } from '../../../../shared/forms/text-field.component';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
 import { Checkbox } from '../../../../shared/ui/checkbox.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
-import { TrackingDisclosure } from '../../../location';
+import { TrackingDisclosure } from '../../../locations';
 import { AcceptanceWarning } from '../../components/acceptance-trouble.component';
 import { CorrectStartButton } from '../../components/correct-start-button.component';
 import { LocationExplainer } from '../../components/location-explainer.component';

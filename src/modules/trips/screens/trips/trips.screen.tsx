@@ -11,7 +11,7 @@ import { EmptyState } from '../../../../shared/ui/empty-state.component';
 import { IconButton } from '../../../../shared/ui/icon-button.component';
 import { SkeletonList } from '../../../../shared/ui/skeleton.component';
 import { Text } from '../../../../shared/ui/text.component';
-import { StatusBanners } from '../../../sync';
+import { StatusBanners } from '../../../sync-status';
 import { FormerTrips } from '../../components/former-trips.component';
 import { TripCard } from '../../components/trip-card.component';
 import { tripsText } from '../../trips.locales';

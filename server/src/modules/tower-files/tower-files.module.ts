@@ -42,7 +42,7 @@ const sendTower = async (reply: FastifyReply, isSecure: boolean): Promise<Fastif
 };
 
 /** Serves the built Tower. In development Vite does, and there may be no build. */
-export const siteModule: ServerModule = {
+export const towerFilesModule: ServerModule = {
   setUp: async (app, { settings }) => {
     if (!existsSync(PATHS.towerBuild)) return;
     // Helmet's hooks stay in this scope, so that they cost the drivers' routes nothing.

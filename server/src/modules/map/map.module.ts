@@ -13,7 +13,7 @@ const openPack = (): Promise<TilePack> =>
     throw error;
   }));
 
-export const mapsModule: ServerModule = {
+export const mapModule: ServerModule = {
   endpoints: [
     handle(getMapManifest, async () => (await openPack()).manifest),
     handle(getMapTile, async ({ params, query, reply }) => {

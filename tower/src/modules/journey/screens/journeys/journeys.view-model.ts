@@ -1,7 +1,7 @@
 import { JourneyFilter, type CompanyJourneyEvent } from '@haulnote/contract/journey/journey.route';
 import type { Download } from '../../../../core/repository';
 import { useFilteredList, type FilteredList } from '../../../../shared/lists/list.hook';
-import { journeysRepository } from '../../journeys.repository';
+import { journeysRepository } from '../../journey.repository';
 
 interface JourneysViewModel extends FilteredList<JourneyFilter, CompanyJourneyEvent> {
   exportList: Download;
