@@ -12,6 +12,8 @@ import {
 } from '@haulnote/contract/deliveries/delivery.route';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
 import { createJourneyEvent } from '@haulnote/contract/journey/journey-event.route';
+import { createLoadCheck } from '@haulnote/contract/loading/load-check.route';
+import { createProblemReport } from '@haulnote/contract/problems/problem-report.route';
 import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
@@ -90,7 +92,20 @@ describe.each([
       occurrenceCode: null,
       acceptancePhone: '+5521998765432',
     });
+    const named = () => ({ id: randomUUID(), tripId: trip.id, at: now() });
     const writes = [
+      [
+        createLoadCheck,
+        null,
+        { ...named(), vehicleId: trip.vehicleId, loadedInvoiceIds: [], missingInvoiceIds: [] },
+        { missingInvoiceIds: [second.invoices[0].id] },
+      ],
+      [
+        createProblemReport,
+        null,
+        { ...named(), type: 'breakdown', isOver: false },
+        { type: 'theft' },
+      ],
       [startTrip, trip, readingBody(100), { odometer: 101 }],
       [createNote, null, note, { text: 'other' }],
       [

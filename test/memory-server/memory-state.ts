@@ -105,6 +105,8 @@ export const createMemoryState = () => {
         driverName: null,
         firstDriverId: driverId,
         stopTaps: [],
+        loadChecks: [],
+        problemReports: [],
         journeyEvents: [],
         expenses: [],
         advances: [],

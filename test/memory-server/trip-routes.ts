@@ -18,6 +18,8 @@ import {
   recordsOnTrip,
 } from '@haulnote/contract/journey/logbook-parts.rule';
 import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
+import { createLoadCheck } from '@haulnote/contract/loading/load-check.route';
+import { createProblemReport } from '@haulnote/contract/problems/problem-report.route';
 import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { listFormerTrips } from '@haulnote/contract/settlement/former-trip.route';
@@ -50,7 +52,8 @@ export const tripRoutes = state => {
 
   const postponedStarts = new Set();
   const takesBeforeStart = (route, trip) =>
-    route === startTrip || (route !== endTrip && postponedStarts.has(trip.id));
+    [startTrip, createLoadCheck, createProblemReport].includes(route) ||
+    (route !== endTrip && postponedStarts.has(trip.id));
 
   const record = (route, isOnTrip, write) =>
     handle(route, ({ actor, params, body }) => {
@@ -182,6 +185,8 @@ export const tripRoutes = state => {
       (trip, { flag }, { id }) =>
         flag || changeTrip(trip, { deliveries: trip.deliveries.filter(stop => stop.id !== id) }),
     ),
+    record(createLoadCheck, isNamed, (trip, check) => trip.loadChecks.push(check)),
+    record(createProblemReport, isNamed, (trip, report) => trip.problemReports.push(report)),
     record(createStopTap, isNamed, (trip, tap) => trip.stopTaps.push(tap)),
     record(createJourneyEvent, isNamed, (trip, event) => trip.journeyEvents.push(event)),
     record(createExpense, isNamed, (trip, expense) => {
