@@ -6,7 +6,14 @@ import { forgetInvoice, newDraftOf, takeOffInvoice, type Drafts } from './merge/
 import { confirmByDigests } from './merge/first-release';
 import { mergeInvoice } from './merge/merge-invoice';
 import { mergeStopFields } from './merge/merge-stop-fields';
-import { isSameJson, saidOfInvoice, saidOfStop, saidOfVisit, unknownOfInvoice } from './merge/said';
+import {
+  isSameJson,
+  saidOfInvoice,
+  saidOfStop,
+  saidOfVisit,
+  unknownOfInvoice,
+  type SaidStop,
+} from './merge/said';
 import { stopOfValues, valuesOfStop } from './merge/values';
 import {
   findSaid,
@@ -196,14 +203,18 @@ const mergeContent = (
   }
 };
 
-const addStop = (matching: Matching, { stop, invoices }: Pairing): StopMatch => {
+const addStop = (matching: Matching, { stop, invoices }: Pairing): StopMatch<StoredStop> => {
   const arriving = invoices.flatMap(invoice => fetchInvoice(matching, { stop, invoices }, invoice));
   const isWanted = arriving.length > 0 || invoices.length === 0;
   return { stop, invoices, arriving, action: isWanted ? 'added' : 'kept' };
 };
 
 /** What was signed for stays as it is. The merge is only tried, to learn whether to warn. */
-const keepStop = (matching: Matching, pairing: Pairing, stored: StoredStop): StopMatch => {
+const keepStop = (
+  matching: Matching,
+  pairing: Pairing,
+  stored: StoredStop,
+): StopMatch<StoredStop> => {
   const { drafts, destination, copyOf } = matching;
   const { stop, invoices } = pairing;
   const cameBack = invoices.filter(given =>
@@ -236,10 +247,20 @@ const mergePlacement = (matching: Matching, stop: IncomingStop, draft: StopDraft
   if (isSettled) said.tripId = destination.id;
 };
 
-const updateStop = (matching: Matching, pairing: Pairing, stored: StoredStop): StopMatch => {
+const restaterOf =
+  ({ id, incoming }: Destination, { stop, invoices }: Pairing) =>
+  (): SaidStop =>
+    saidOfStop(stop, { id, incoming }, invoices.map(saidOfInvoice));
+
+const updateStop = (
+  matching: Matching,
+  pairing: Pairing,
+  stored: StoredStop,
+): StopMatch<StoredStop> => {
   const { drafts, copyOf } = matching;
   const { stop, invoices } = pairing;
   const draft = drafts.of(stored);
+  draft.restate = restaterOf(matching.destination, pairing);
   mergeContent(matching, pairing, draft, drafts.proposeEdit(draft, stop.origin));
   mergePlacement(matching, stop, draft);
   invoices
@@ -251,17 +272,13 @@ const updateStop = (matching: Matching, pairing: Pairing, stored: StoredStop): S
 };
 
 /** Most stops of a file that is imported again read as they did, and need no merge. */
-const isPlainRepeat = (
-  { destination }: Matching,
-  { stop, invoices }: Pairing,
-  stored: StoredStop,
-): boolean =>
+const isPlainRepeat = ({ destination }: Matching, pairing: Pairing, stored: StoredStop): boolean =>
   !stored.isDropped &&
   !stored.goodsToRedeliver &&
-  isSameJson(stored.said, saidOfStop(stop, destination, invoices.map(saidOfInvoice)));
+  isSameJson(stored.said, restaterOf(destination, pairing)());
 
 /** Decides what becomes of one incoming stop, and notes in the drafts what that does to stored ones. */
-export const matchStop = (matching: Matching, pairing: Pairing): StopMatch => {
+export const matchStop = (matching: Matching, pairing: Pairing): StopMatch<StoredStop> => {
   const { stop, invoices, stored } = pairing;
   if (!stored) return addStop(matching, pairing);
   if (isPlainRepeat(matching, pairing, stored)) return { stop, invoices, stored, action: 'kept' };

@@ -1,19 +1,25 @@
 import type { ImportField, StopCounts } from '@haulnote/contract/imports/import.schema';
+import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { LIMITS } from '@haulnote/contract/core/limits';
+import { sideBySide } from '../../core/database/batches';
 import type { Database } from '../../core/database/database';
 import { loadKnownPins, type KnownPin } from '../address-book';
 import { datedCodeOf, findDestinations } from './find-destinations';
 import { createFindings, type Findings } from './findings';
 import { loadFleet, type Fleet } from './fleet.query';
+import type { IncomingStop } from './intake.interface';
 import { matchStop } from './match-stops';
 import type { Destination, Intake, Match, StopMatch, TripMatch } from './match.interface';
-import { createChangeLog } from './merge/change-log';
+import { createChangeLog, type ChangeLog } from './merge/change-log';
 import { createDrafts } from './merge/drafts';
+import { asMatched, finishDraft } from './merge/finish-draft';
 import { askAboutLeftOut, dropEmptiedStops } from './merge/left-out';
 import { mergeHeading, mergeOrder } from './merge/merge-trip';
 import { isClosed, isErpAddition, pairStops } from './pair-stops';
-import { indexPlan } from './plan-index';
-import { loadStoredPlan } from './stored-plan.query';
+import { indexBy, indexPlan } from './plan-index';
+import { splitIntake } from './split-intake';
+import type { StoredPlan } from './stored-plan.interface';
+import { findStops, loadStoredPlan, loadStoredTrips } from './stored-plan.query';
 
 export const countStops = (stops: readonly StopMatch[]): StopCounts => {
   const counts = { added: 0, updated: 0, kept: 0 };
@@ -60,30 +66,43 @@ const findUnsettled = (
   return checkFleet(trip, fleet, findings.error) ? [...unsettled, 'driverId'] : unsettled;
 };
 
-// It outlives the matching, so it is made out here, where it keeps none of the indexes in memory.
-const createPinFinder =
-  (pins: Map<string, KnownPin>): Match['knownPinOf'] =>
-  stop => {
-    const pin = pins.get(stop.key);
-    return stop.lat === null || pin?.isConfirmed ? pin : undefined;
-  };
+/** It outlives the matching, so it keeps only the pins that are to be used. */
+const loadPinFinder = async (
+  db: Database,
+  { company, trips }: Intake,
+): Promise<Match['knownPinOf']> => {
+  const stops = trips.flatMap(({ deliveries }) => deliveries);
+  const known = await loadKnownPins({ db, companyId: company.id }, stops);
+  const used = new Map<IncomingStop, KnownPin>();
+  for (const stop of stops) {
+    const pin = known.get(stop.key);
+    if (pin && (stop.lat === null || pin.isConfirmed)) used.set(stop, pin);
+  }
+  return stop => used.get(stop);
+};
 
-/** Holds incoming trips against what the company has, and against what their source said before. It writes nothing. */
-export const matchTrips = async (db: Database, intake: Intake): Promise<Match> => {
-  const { company, trips, choices } = intake;
-  const codes = trips.flatMap(
-    trip => choices.trips[trip.key]?.code || [trip.code, datedCodeOf(trip)],
-  );
-  const plan = await loadStoredPlan(db, company.id, codes, trips);
-  const fleet = await loadFleet(db, company.id, trips, Object.values(choices.trips));
-  const pins = await loadKnownPins(
-    { db, companyId: company.id },
-    trips.flatMap(({ deliveries }) => deliveries),
-  );
-  const knownPinOf = createPinFinder(pins);
+const findParts = async (db: Database, { company, trips, choices }: Intake) => {
+  const codes = trips.map(trip => {
+    const chosen = choices.trips[trip.key]?.code;
+    return chosen ? [chosen] : [trip.code, datedCodeOf(trip)];
+  });
+  const namedTrips = await loadStoredTrips(db, company.id, codes.flat());
+  const tripsCalled = indexBy(namedTrips, ({ code }) => [code]);
+  const namedIds = codes.map(ofTrip => ofTrip.flatMap(tripsCalled).map(({ id }) => id));
+  const found = await findStops(db, company.id, trips, namedIds);
+  return { namedTrips, parts: splitIntake(trips, codes, found) };
+};
 
-  const findings = createFindings();
-  const log = createChangeLog(choices.answers);
+interface SharedByParts extends Pick<Match, 'findings' | 'knownPinOf'> {
+  fleet: Fleet;
+  log: ChangeLog;
+}
+
+const matchPart = (
+  intake: Intake,
+  plan: StoredPlan,
+  { fleet, log, findings, knownPinOf }: SharedByParts,
+): Pick<Match, 'trips' | 'drafts'> => {
   const drafts = createDrafts(log, findings);
   const index = indexPlan(plan);
   const destinations = findDestinations(intake, { plan, index, fleet });
@@ -107,13 +126,39 @@ export const matchTrips = async (db: Database, intake: Intake): Promise<Match> =
     const trip = { ...destination, joiningCount, isFollower: !stored && sizes.has(code) };
     if (code && joiningCount > 0) sizes.set(code, size);
     const unsettled = findUnsettled(trip, size, fleet, findings);
+    for (const stop of stops as StopMatch[]) stop.stored &&= asMatched(stop.stored);
     return { ...trip, ...heading, stops, order, onlyAdds, undecidedStopIds, unsettled };
   });
   dropEmptiedStops({ index, drafts, isListed });
+  return { trips: matches, drafts: Array.from(drafts.all.values(), finishDraft) };
+};
 
+/** Holds incoming trips against what the company has, and against what their source said before. It writes nothing. */
+export const matchTrips = async (db: Database, intake: Intake): Promise<Match> => {
+  const { company, trips, choices } = intake;
+  const fleet = await loadFleet(db, company.id, trips, Object.values(choices.trips));
+  const [{ namedTrips, parts }, knownPinOf] = await sideBySide(
+    findParts(db, intake),
+    loadPinFinder(db, intake),
+  );
+  const findings = createFindings();
+  const log = createChangeLog(choices.answers);
+
+  const matchedParts = [];
+  for (const part of parts) {
+    const plan = await loadStoredPlan(db, company.id, part.stopIds, namedTrips);
+    matchedParts.push(
+      matchPart({ ...intake, trips: part.trips }, plan, { fleet, log, findings, knownPinOf }),
+    );
+  }
+  const matchesOf = groupBy(
+    matchedParts.flatMap(part => part.trips),
+    ({ incoming }) => incoming,
+  );
+  const matches = trips.flatMap(trip => matchesOf.get(trip) ?? []);
   return {
     trips: matches,
-    drafts: [...drafts.all.values()],
+    drafts: matchedParts.flatMap(({ drafts }) => drafts),
     changes: log.changes,
     findings,
     isReady: matches.every(({ unsettled }) => unsettled.length === 0),

@@ -5,7 +5,7 @@ import type {
   TripChoice,
 } from '@haulnote/contract/imports/import.schema';
 import type { KnownPin } from '../address-book';
-import type { InvoiceToWrite, StopFields } from '../stops';
+import type { InvoiceToWrite, StopChange, StopFields } from '../stops';
 import type { Findings } from './findings';
 import type { IncomingInvoice, IncomingStop, IncomingTrip } from './intake.interface';
 import type { Change } from './merge/change-log';
@@ -43,8 +43,24 @@ export interface StopDraft {
   fields: StopFields;
   invoices: InvoiceToWrite[];
   said: SaidStop;
+  /** Gives the source's own words for the stop, if it lists it. */
+  restate?: () => SaidStop;
   isEdited: boolean;
   move?: Destination | 'dropped';
+}
+
+/** The little that the writing needs of a stored stop. */
+export type MatchedStop = Pick<
+  StoredStop,
+  'id' | 'tripId' | 'tripStatus' | 'status' | 'shownRevision' | 'isDropped'
+>;
+
+/** A draft, less all that stays as it is. */
+export interface FinishedDraft extends Pick<StopDraft, 'move'> {
+  stored: MatchedStop;
+  edit: StopChange | undefined;
+  /** Worked out only on writing, since it is as large as all the rest. */
+  newSaid: (() => SaidStop) | undefined;
 }
 
 /** An invoice for a stop that does not have it yet. Without `said`, it is just what the source says. */
@@ -53,12 +69,12 @@ export interface ArrivingInvoice {
   said?: SaidInvoice;
 }
 
-export interface StopMatch {
+export interface StopMatch<Stored = MatchedStop> {
   stop: IncomingStop;
   /** Not all of the stop's, if the Control Tower has them on several stops. */
   invoices: IncomingInvoice[];
   action: StopAction;
-  stored?: StoredStop;
+  stored?: Stored;
   /** What an added stop is to carry. */
   arriving?: ArrivingInvoice[];
 }
@@ -83,7 +99,7 @@ export interface TripMatch extends Destination {
 
 export interface Match {
   trips: TripMatch[];
-  drafts: StopDraft[];
+  drafts: FinishedDraft[];
   changes: Change[];
   /** Each warning names something that the source says and that cannot be taken. */
   findings: Findings;

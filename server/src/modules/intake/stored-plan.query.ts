@@ -22,51 +22,60 @@ type StopRow = RevisionRow &
     said: SaidStop | null;
   };
 
-// In these two, `offset 0` holds the planner to one index probe for each, whatever its statistics say.
+export interface FoundStops {
+  /** Newest first, each with the clues that led to it. */
+  stops: { id: string; clues: string[] }[];
+  /** What was searched for, on behalf of each incoming trip. */
+  cluesByTrip: string[][];
+}
 
-const stopsWithInvoices = (
+// `offset 0` holds the planner to one index probe for each, whatever its statistics say.
+const searchForEach = (
+  clues: readonly string[][],
+  search: RawBuilder<unknown>,
+): RawBuilder<unknown> => sql`
+  select found.*, wanted from unnest(${[...new Set(clues.flat())]}::text[]) wanted, lateral (${search} offset 0) found`;
+
+const stopsWithInvoice = (
   companyId: string,
   field: 'number' | 'accessKey',
-  wanted: readonly string[],
 ): RawBuilder<unknown> => sql`
-  select found.* from unnest(${[...new Set(wanted)]}::text[]) wanted, lateral (
-    select delivery_id from invoices join stop_invoices on invoice_id = id and is_shown
-    where invoices.company_id = ${companyId} and invoice_key(${sql.ref(field)}) collate "C" = invoice_key(wanted)
-    offset 0
-  ) found`;
+  select delivery_id from invoices join stop_invoices on invoice_id = id and is_shown
+  where invoices.company_id = ${companyId} and invoice_key(${sql.ref(field)}) collate "C" = invoice_key(wanted)`;
 
 // Without a day or a reference, a customer who comes up again after a delivery is a new visit.
-const stopsWithLookupKeys = (
-  companyId: string,
-  keys: readonly string[],
-): RawBuilder<unknown> => sql`
-  select found.* from unnest(${[...new Set(keys)]}::text[]) wanted, lateral (
-    select delivery_id from stop_sources where company_id = ${companyId} and lookup_key = wanted
-      and (not starts_with(wanted, chr(10)) or (select status from deliveries where id = delivery_id) = 'pending')
-    offset 0
-  ) found`;
+const stopsWithLookupKey = (companyId: string): RawBuilder<unknown> => sql`
+  select delivery_id from stop_sources where company_id = ${companyId} and lookup_key = wanted
+    and (not starts_with(wanted, chr(10)) or (select status from deliveries where id = delivery_id) = 'pending')`;
 
-const findStopIds = async (
+const STOPS_EVER_ON_TRIP = sql`
+  select id from deliveries where trip_id = wanted::uuid
+  union all select delivery_id from former_stops where trip_id = wanted::uuid`;
+
+/** The stored stops of these trips: by the trips that they name, and by their stops and invoices. */
+export const findStops = async (
   db: Database,
   companyId: string,
-  tripIds: readonly string[],
   incoming: readonly IncomingTrip[],
-): Promise<string[]> => {
-  const invoices = incoming.flatMap(({ deliveries }) => deliveries.flatMap(stop => stop.invoices));
-  const keys = invoices.map(({ accessKey }) => accessKey).filter(isAccessKey);
-  const numbers = invoices.map(({ number }) => number);
-  const lookupKeys = incoming.flatMap(({ code, plannedStart, deliveries }) =>
+  namedTripIds: readonly string[][],
+): Promise<FoundStops> => {
+  const invoices = incoming.map(({ deliveries }) => deliveries.flatMap(stop => stop.invoices));
+  const keys = invoices.map(ofTrip => ofTrip.map(({ accessKey }) => accessKey).filter(isAccessKey));
+  const numbers = invoices.map(ofTrip => ofTrip.map(({ number }) => number));
+  const lookupKeys = incoming.map(({ code, plannedStart, deliveries }) =>
     code ? [] : deliveries.map(stop => lookupKeyOf(stop, dayOf(plannedStart))),
   );
-  const { rows } = await sql<{ id: string }>`
-    select id from (
-      select id from deliveries where trip_id = any(${tripIds}::uuid[])
-      union select delivery_id from former_stops where trip_id = any(${tripIds}::uuid[])
-      union ${stopsWithInvoices(companyId, 'accessKey', keys)}
-      union ${stopsWithInvoices(companyId, 'number', numbers)}
-      union ${stopsWithLookupKeys(companyId, lookupKeys)}
-    ) stop order by (select entry from deliveries where deliveries.id = stop.id) desc`.execute(db);
-  return rows.map(({ id }) => id);
+  const { rows } = await sql<FoundStops['stops'][number]>`
+    select id, json_agg(wanted) as clues from (
+      ${searchForEach(namedTripIds, STOPS_EVER_ON_TRIP)}
+      union all ${searchForEach(keys, stopsWithInvoice(companyId, 'accessKey'))}
+      union all ${searchForEach(numbers, stopsWithInvoice(companyId, 'number'))}
+      union all ${searchForEach(lookupKeys, stopsWithLookupKey(companyId))}
+    ) stop group by id
+    order by (select entry from deliveries where deliveries.id = stop.id) desc`.execute(db);
+  const cluesOf = (place: number): string[] =>
+    [namedTripIds, keys, numbers, lookupKeys].flatMap(clues => clues[place] ?? []);
+  return { stops: rows, cluesByTrip: incoming.map((_, place) => cluesOf(place)) };
 };
 
 const loadStops = async (db: Database, companyId: string, ids: string[]): Promise<StoredStop[]> => {
@@ -129,25 +138,29 @@ const loadStops = async (db: Database, companyId: string, ids: string[]): Promis
   });
 };
 
-/** What the company already has of these trips: by their codes, and by their stops and invoices. */
-export const loadStoredPlan = async (
+/** Oldest first. */
+export const loadStoredTrips = (
   db: Database,
   companyId: string,
   codes: readonly string[],
-  incoming: readonly IncomingTrip[],
+): Promise<StoredTrip[]> =>
+  selectTripSummaries(db, companyId)
+    .select(
+      sql<SaidTrip | null>`(select said from trip_sources where trip_id = trips.id)`.as('said'),
+    )
+    .where(sql<SqlBool>`code = any(${codes})`)
+    .orderBy('trips.createdAt')
+    .execute();
+
+/** These stops in full, with the named trips and any others that they bring into play. */
+export const loadStoredPlan = async (
+  db: Database,
+  companyId: string,
+  stopIds: readonly string[],
+  trips: StoredTrip[],
 ): Promise<StoredPlan> => {
-  const loadTrips = (wanted: readonly string[]): Promise<StoredTrip[]> =>
-    selectTripSummaries(db, companyId)
-      .select(
-        sql<SaidTrip | null>`(select said from trip_sources where trip_id = trips.id)`.as('said'),
-      )
-      .where(sql<SqlBool>`code = any(${wanted})`)
-      .orderBy('trips.createdAt')
-      .execute();
-  const trips = await loadTrips(codes);
-  const tripIds = trips.map(({ id }) => id);
   const batches: StoredStop[][] = [];
-  await inBatches(await findStopIds(db, companyId, tripIds, incoming), async ids => {
+  await inBatches(stopIds, async ids => {
     const place = batches.push([]) - 1;
     batches[place] = await loadStops(db, companyId, ids);
   });
@@ -157,9 +170,8 @@ export const loadStoredPlan = async (
   const otherCodes = new Set(
     stops.flatMap(({ said, tripCode }) => (said.lookupKey && tripCode) || []),
   );
-  codes.forEach(code => otherCodes.delete(code));
-  return {
-    stops,
-    trips: otherCodes.size > 0 ? trips.concat(await loadTrips([...otherCodes])) : trips,
-  };
+  trips.forEach(({ code }) => otherCodes.delete(code));
+  const otherTrips =
+    otherCodes.size > 0 ? await loadStoredTrips(db, companyId, [...otherCodes]) : [];
+  return { stops, trips: trips.concat(otherTrips) };
 };

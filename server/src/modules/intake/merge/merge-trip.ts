@@ -94,7 +94,7 @@ const describeOrder = (stops: readonly StoredStop[], other: readonly StoredStop[
 /** The order is one value, of the pending stops that the source has listed on this trip both times. */
 export const mergeOrder = (
   destination: Destination,
-  stops: readonly StopMatch[],
+  stops: readonly StopMatch<StoredStop>[],
   log: ChangeLog,
 ): TripMatch['order'] => {
   const { stored: trip, isWholeTrip } = destination;

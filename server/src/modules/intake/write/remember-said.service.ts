@@ -46,12 +46,12 @@ export const rememberSaid = async (
     ),
   );
   await inBatches(
-    drafts.filter(({ said, stored }) => !isSameJson(said, stored.said)),
+    drafts.flatMap(({ stored: { id }, newSaid }) => (newSaid ? { id, newSaid } : [])),
     batch =>
       insertMany(
         db,
         'stopSources',
-        batch.map(({ stored, said }) => rowOf(stored.id, said)),
+        batch.map(({ id, newSaid }) => rowOf(id, newSaid())),
       )
         .onConflict(known =>
           known

@@ -5,7 +5,7 @@ import { insertMany } from '../../../core/database/insert-many';
 import { timeOrderedId } from '../../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../../core/transaction';
 import { refuseTakenCode } from '../../trips';
-import type { Match, StopDraft, StopMatch, TripMatch } from '../match.interface';
+import type { Match, FinishedDraft, StopMatch, TripMatch } from '../match.interface';
 import { rememberSaid } from './remember-said.service';
 import { destinationOf, writeRound, type Addition, type Round } from './write-round.service';
 
@@ -38,7 +38,7 @@ const splitIntoRounds = (match: Match, additions: readonly Addition[]): Round[] 
     if (statuses.includes('in_progress')) return running;
     return statuses.some(Boolean) ? idle : unlocked;
   };
-  const isWritten = ({ isEdited, move }: StopDraft): boolean => isEdited || move !== undefined;
+  const isWritten = ({ edit, move }: FinishedDraft): boolean => Boolean(edit ?? move);
 
   for (const trip of match.trips.filter(changesTrip))
     roundFor(trip.stored?.status).trips.push(trip);

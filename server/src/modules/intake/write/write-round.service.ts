@@ -3,15 +3,8 @@ import { isAnyOf } from '../../../core/database/database';
 import { updateMany } from '../../../core/database/update-many';
 import { ApiError } from '../../../core/http/api-error';
 import type { CompanyTransaction } from '../../../core/transaction';
-import {
-  changeStops,
-  insertStops,
-  placeStops,
-  returnStops,
-  setStopsAside,
-  type StopChange,
-} from '../../stops';
-import type { Destination, Match, StopDraft, StopMatch, TripMatch } from '../match.interface';
+import { changeStops, insertStops, placeStops, returnStops, setStopsAside } from '../../stops';
+import type { Destination, Match, FinishedDraft, StopMatch, TripMatch } from '../match.interface';
 import { loadSequences, orderTrips } from './order-trips.service';
 
 export interface Addition {
@@ -23,7 +16,7 @@ export interface Addition {
 /** The part of a match that is written under one set of locks. */
 export interface Round {
   trips: TripMatch[];
-  drafts: StopDraft[];
+  drafts: FinishedDraft[];
   additions: Addition[];
 }
 
@@ -38,7 +31,7 @@ interface Writing {
 
 const EDITS_AT_A_TIME = 500;
 
-export const destinationOf = ({ move }: StopDraft): Destination | undefined =>
+export const destinationOf = ({ move }: FinishedDraft): Destination | undefined =>
   move === 'dropped' ? undefined : move;
 
 const changedMeanwhile = (): ApiError =>
@@ -129,27 +122,19 @@ const changeHeadings = async (
   }
 };
 
-/** A site learns a pin only when the source changes it. */
-const changeOf = ({ stored, fields, invoices }: StopDraft): StopChange => {
-  const isPinKept = fields.lat === stored.fields.lat && fields.lng === stored.fields.lng;
-  const isAddressKept = fields.addressText === stored.fields.addressText;
-  return {
-    id: stored.id,
-    seenTripId: stored.tripId,
-    fields: isPinKept && isAddressKept ? { ...fields, lat: undefined, lng: undefined } : fields,
-    invoices,
-  };
+const editStops = async (
+  tx: CompanyTransaction,
+  drafts: readonly FinishedDraft[],
+): Promise<void> => {
+  const edits = drafts.flatMap(({ edit }) => edit ?? []);
+  for (let done = 0; done < edits.length; done += EDITS_AT_A_TIME)
+    await changeStops(tx, edits.slice(done, done + EDITS_AT_A_TIME), { source: 'file' });
 };
 
-const editStops = async (tx: CompanyTransaction, drafts: readonly StopDraft[]): Promise<void> => {
-  const edited = drafts.filter(({ isEdited }) => isEdited);
-  for (let done = 0; done < edited.length; done += EDITS_AT_A_TIME)
-    await changeStops(tx, edited.slice(done, done + EDITS_AT_A_TIME).map(changeOf), {
-      source: 'file',
-    });
-};
-
-const dropStops = async (tx: CompanyTransaction, drafts: readonly StopDraft[]): Promise<void> => {
+const dropStops = async (
+  tx: CompanyTransaction,
+  drafts: readonly FinishedDraft[],
+): Promise<void> => {
   const dropped = drafts.filter(({ move }) => move === 'dropped').map(({ stored }) => stored);
   for (const [tripId, stops] of groupBy(dropped, stop => stop.tripId)) {
     const ids = stops.map(({ id }) => id);
