@@ -16,7 +16,9 @@ create table sites (
   pin_source text check (pin_source in ('file', 'operator', 'learned')),
   receiving_hours jsonb,
   instructions text,
-  search_text text generated always as (search_key(name)) stored,
+  -- Such a site is found through its customer, which spares an import a second trigram index.
+  has_customers_name boolean not null default false,
+  search_text text generated always as (case when not has_customers_name then search_key(name) end) stored,
   check (num_nulls(lat, lng, pin_source) in (0, 3))
 );
 
@@ -52,7 +54,18 @@ drop function first_site_id, plain_words;
 alter table sites
   add constraint sites_place_taken unique (company_id, address_key, name_key, customer_id);
 create index sites_by_customer on sites (customer_id);
-create index sites_by_words on sites using gin (search_text gin_trgm_ops);
+create index sites_by_words on sites using gin (search_text gin_trgm_ops) where search_text is not null;
+
+create function list_own_site_name() returns trigger language plpgsql as $$
+begin
+  update sites set has_customers_name = false where has_customers_name and (id = new.id or customer_id = new.id);
+  return null;
+end $$;
+
+create trigger list_own_site_name after update of name on customers for each row
+when (old.name <> new.name) execute function list_own_site_name();
+create trigger list_own_site_name after update of name, customer_id on sites for each row
+when ((old.name, old.customer_id) <> (new.name, new.customer_id)) execute function list_own_site_name();
 
 -- A site's last receiver is read from its resolved stops.
 create index deliveries_resolved_by_site on deliveries (site_id, planned_at, entry) where status <> 'pending';

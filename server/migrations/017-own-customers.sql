@@ -36,3 +36,5 @@ when ((old.company_id, old.customer_id) <> (new.company_id, new.customer_id)) ex
 -- What was checked stays true, because a customer never goes away or changes company.
 create trigger refuse_change before delete or update of id, company_id on customers
 for each row execute function refuse_change();
+
+alter table customers drop constraint customers_company_id_id_key;

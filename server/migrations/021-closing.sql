@@ -235,7 +235,7 @@ begin
   select distinct trips.id, trips.company_id, true
   from stop_invoices carried
   cross join lateral (select trip_id from returned_invoices where invoice_id = carried.invoice_id offset 0) returned
-  join trips on trips.id = trip_id
+  cross join lateral (select * from trips where id = trip_id offset 0) trips
   where carried.delivery_id = old.id and status in ('finished', 'cancelled')
   on conflict (trip_id) do update set may_await_check_in = true;
   return null;

@@ -8,12 +8,9 @@ export const isAccessKey = (key: string): boolean => ACCESS_KEY.test(key);
 
 /** The 44th character of a key, from the first 43. */
 export const checkDigitOf = (first43: string): string => {
-  const sum = [...first43]
-    .reverse()
-    .reduce(
-      (total, character, index) => total + (character.charCodeAt(0) - 48) * (2 + (index % 8)),
-      0,
-    );
+  let sum = 0;
+  for (let fromEnd = 0; fromEnd < first43.length; fromEnd++)
+    sum += (first43.charCodeAt(first43.length - 1 - fromEnd) - 48) * (2 + (fromEnd % 8));
   return String(sum % 11 < 2 ? 0 : 11 - (sum % 11));
 };
 

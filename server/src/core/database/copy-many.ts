@@ -1,4 +1,4 @@
-import { finished } from 'node:stream/promises';
+import { pipeline } from 'node:stream/promises';
 import { CompiledQuery, type PostgresPoolClient } from 'kysely';
 import type { PoolClient } from 'pg';
 import copyStreams from 'pg-copy-streams';
@@ -8,11 +8,32 @@ import type { Tables } from './tables';
 
 const FROM_CLIENT = ' from stdin';
 
+// PostgreSQL stores one chunk while the next is being written out.
+const ROWS_PER_CHUNK = 200;
+
+const SPECIALS = /[\\\t\n\r]/g;
+
+const escape = (text: string): string =>
+  text.search(SPECIALS) < 0
+    ? text
+    : text.replace(SPECIALS, special => JSON.stringify(special).slice(1, -1));
+
 const cellOf = (value: unknown): string => {
   if (value === null || value === undefined) return '\\N';
-  const text = typeof value === 'object' ? JSON.stringify(value) : String(value);
-  return text.replace(/[\\\t\n\r]/g, special => JSON.stringify(special).slice(1, -1));
+  // JSON holds no raw tab or line break.
+  if (typeof value === 'object') return JSON.stringify(value).replaceAll('\\', '\\\\');
+  return typeof value === 'string' ? escape(value) : String(value);
 };
+
+function* chunksOf<Row>(rows: readonly Row[], fields: readonly string[]): Generator<string> {
+  const lineOf = (row: Row): string =>
+    `${fields.map(field => cellOf(row[field as keyof Row])).join('\t')}\n`;
+  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK)
+    yield rows
+      .slice(start, start + ROWS_PER_CHUNK)
+      .map(lineOf)
+      .join('');
+}
 
 /**
  * Adds rows with `COPY`, which PostgreSQL reads far quicker than `insertMany`'s JSON. It has no
@@ -25,19 +46,16 @@ export const copyMany = async <Name extends keyof Tables>(
 ): Promise<void> => {
   if (!rows[0]) return;
   const fields = Object.keys(rows[0]);
-  const lines = rows.map(row =>
-    fields.map(field => cellOf(row[field as keyof typeof row])).join('\t'),
-  );
   const columns = fields.map(field => `"${toSnakeCase(field)}"`).join();
   const statement = `copy ${toSnakeCase(table)} (${columns})${FROM_CLIENT}`;
-  await db.executeQuery(CompiledQuery.raw(statement, [Buffer.from(`${lines.join('\n')}\n`)]));
+  await db.executeQuery(CompiledQuery.raw(statement, [chunksOf(rows, fields)]));
 };
 
 /** Kysely knows no `COPY`, so its rows travel as the statement's one parameter as far as here. */
 export const withCopy = (client: PoolClient): PostgresPoolClient => {
   const query = async (statement: string, parameters: unknown[]) => {
     if (!statement.endsWith(FROM_CLIENT)) return client.query(statement, parameters);
-    await finished(client.query(copyStreams.from(statement)).end(parameters[0]));
+    await pipeline(parameters[0] as Iterable<string>, client.query(copyStreams.from(statement)));
     return { command: 'COPY', rows: [] };
   };
   // Kysely's other form of `query` takes a cursor, and no cursor is set up.

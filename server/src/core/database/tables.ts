@@ -716,6 +716,7 @@ export interface SitesTable {
   companyId: string;
   customerId: string;
   email: string | null;
+  hasCustomersName: Generated<boolean>;
   id: Generated<string>;
   instructions: string | null;
   lat: number | null;

@@ -35,13 +35,13 @@ const openSitelessCustomers = async (
 };
 
 /**
- * Gives the customer id of each new site. Without a real tax id that is a new customer, unless one
+ * Gives the customer of each new site. Without a real tax id that is a new customer, unless one
  * of that name is still waiting for its first site.
  */
 export const addCustomers = async (
   tx: CompanyTransaction,
   customers: readonly PlannedCustomer[],
-): Promise<string[]> => {
+): Promise<{ id: string; isNew: boolean }[]> => {
   const { db, companyId } = tx;
   const takeSiteless = await openSitelessCustomers(tx, customers);
   const sitelessIds = new Set<string>();
@@ -53,14 +53,14 @@ export const addCustomers = async (
     return { id: sitelessId ?? timeOrderedId(), companyId, identity, name, taxId, phone, email };
   });
   const newRows = rows.filter(({ id }) => !sitelessIds.has(id));
-  const ids = rows.map(({ id }) => id);
-  if (newRows.length === 0) return ids;
+  const planned = rows.map(({ id }) => ({ id, isNew: !sitelessIds.has(id) }));
+  if (newRows.length === 0) return planned;
 
   // An upsert would lock every known customer until a long import ends.
   const { numInsertedOrUpdatedRows: addedCount } = await insertMany(db, 'customers', newRows)
     .onConflict(known => known.constraint('customers_identity_taken').doNothing())
     .executeTakeFirstOrThrow();
-  if (Number(addedCount) === newRows.length) return ids;
+  if (Number(addedCount) === newRows.length) return planned;
 
   const stored = await db
     .selectFrom('customers')
@@ -69,5 +69,8 @@ export const addCustomers = async (
     .where(sql<SqlBool>`identity = any(${rows.map(({ identity }) => identity)})`)
     .execute();
   const idOf = new Map(stored.map(({ id, identity }) => [identity, id]));
-  return rows.map(({ id, identity }) => idOf.get(identity) ?? id);
+  return rows.map(row => {
+    const id = idOf.get(row.identity) ?? row.id;
+    return { id, isNew: id === row.id && !sitelessIds.has(id) };
+  });
 };

@@ -8,7 +8,10 @@ import { sql, type Selectable } from 'kysely';
 import type { SitesTable } from '../../core/database/tables';
 import type { CompanyTransaction } from '../../core/transaction';
 
-export type Site = Omit<Selectable<SitesTable>, 'searchText' | 'receivingHours'>;
+export type Site = Omit<
+  Selectable<SitesTable>,
+  'searchText' | 'hasCustomersName' | 'receivingHours'
+>;
 
 /** The sites at these stops' addresses, by `placeKeyOf`. Those of one place differ in name. */
 export const loadSitesByPlace = async (

@@ -69,12 +69,15 @@ const blankSiteOf = (companyId: string, stop: StopAtSite, neighbours: Site[]): S
 };
 
 const insertSites = async (tx: CompanyTransaction, batch: NewSite[]): Promise<void> => {
-  const customerIds = await addCustomers(
+  const customers = await addCustomers(
     tx,
     batch.map(({ customer }) => customer),
   );
   const sites = batch.map(({ site }, index) =>
-    Object.assign(site, { customerId: customerIds[index] }),
+    Object.assign(site, {
+      customerId: customers[index]?.id,
+      hasCustomersName: customers[index]?.isNew,
+    }),
   );
   // A site that another plan added meanwhile is touched, so that its id comes back.
   const stored = await insertMany(tx.db, 'sites', sites)

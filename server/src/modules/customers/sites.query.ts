@@ -71,7 +71,7 @@ export const findSites = async (
     .where(
       sql<boolean>`id = any(array${ids.where(isNamed).limit(MOST_SUGGESTIONS)} || array${ids.where(isAnyOf('customerId', customerIds))})`,
     )
-    .orderBy(isNamed, 'desc')
+    .orderBy(sql`has_customers_name or ${isNamed}`, 'desc')
     .orderBy(sql`array_position(${customerIds}::uuid[], customer_id)`)
     .orderBy('nameKey')
     .orderBy('addressKey')

@@ -4,7 +4,7 @@ import type { RevisionItem } from '@haulnote/contract/deliveries/revision.schema
 import Big from 'big.js';
 import { sql, type Selectable } from 'kysely';
 import { inBatches } from '../../core/database/batches';
-import { copyMany } from '../../core/database/copy-many';
+import { insertMany } from '../../core/database/insert-many';
 import type { InvoicesTable } from '../../core/database/tables';
 import { updateMany } from '../../core/database/update-many';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
@@ -169,7 +169,8 @@ export const openInvoiceRegister = async (
   };
 
   const save = async (): Promise<void> => {
-    await inBatches(added, batch => copyMany(db, 'invoices', batch));
+    // Unlike `COPY`, an insert runs to its end while this process is busy with something else.
+    await inBatches(added, batch => insertMany(db, 'invoices', batch).execute());
     await updateMany(db, 'invoices', [...corrected]);
   };
   return { identify, save };

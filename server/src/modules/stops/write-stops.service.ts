@@ -6,7 +6,7 @@ import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
 import { addSites, completeSites, type Site } from '../address-book';
 import { expectGoodsBack } from './goods-left-aboard.service';
-import { openInvoiceRegister } from './register-invoices.service';
+import { openInvoiceRegister, type InvoiceRegister } from './register-invoices.service';
 import { loadRevisions } from './revisions.query';
 import { appendRevisions, insertFirstRevisions } from './revisions.service';
 import { recordForEachTrip } from './stop-events.service';
@@ -21,11 +21,12 @@ interface AddedStop {
   tripId: string | null;
 }
 
+/** The caller saves the register. */
 const insertAtSites = async (
   tx: CompanyTransaction,
   stops: readonly NewStop[],
   sites: readonly Site[],
-): Promise<AddedStop[]> => {
+): Promise<{ stops: AddedStop[]; register: InvoiceRegister }> => {
   const register = await openInvoiceRegister(
     tx,
     stops.flatMap(({ invoices }) => invoices),
@@ -49,8 +50,7 @@ const insertAtSites = async (
     return { id, tripId, sequence, plannedAt, tripDriverId, content };
   });
   await insertFirstRevisions(tx, firsts);
-  await register.save();
-  return firsts.map(({ id, tripId }) => ({ id, tripId }));
+  return { stops: firsts.map(({ id, tripId }) => ({ id, tripId })), register };
 };
 
 /** Adds stops with their customers, sites, shippers and invoices, and gives their ids. */
@@ -71,17 +71,27 @@ export const insertStops = async (
 
   const added: AddedStop[] = [];
   const siteGains = [];
+  let unsaved: InvoiceRegister | undefined;
+  const insertRoundAt = async (sitesOfRound: Site[]): Promise<AddedStop[]> => {
+    // The last round's invoices keep PostgreSQL busy while the next round's sites are matched.
+    await unsaved?.save();
+    const written = await insertAtSites(tx, roundFrom(added.length), sitesOfRound);
+    unsaved = written.register;
+    return written.stops;
+  };
+
   let sites = await addSitesOf(roundFrom(0));
   while (sites) {
-    const [written, nextSites] = await sideBySide(
-      insertAtSites(tx, roundFrom(added.length), sites.ofStops),
+    const [nextSites, written] = await sideBySide(
       addSitesOf(roundFrom(added.length + STOPS_PER_ROUND)),
+      insertRoundAt(sites.ofStops),
     );
     added.push(...written);
     siteGains.push(sites.gains);
     sites = nextSites;
     onProgress?.(added.length);
   }
+  await unsaved?.save();
   for (const gains of siteGains) await completeSites(tx, gains);
   recordForEachTrip(tx, 'stops.added', added);
   return added.map(({ id }) => id);
