@@ -1,6 +1,5 @@
 import { isLocated, type Point } from '@haulnote/contract/core/place.util';
 import type { CustomerPlace } from '@haulnote/contract/imports/place.rule';
-import { inBatches } from '../../core/database/batches';
 import type { CompanyTransaction } from '../../core/transaction';
 import { loadSitesByPlace, type Site } from './sites.query';
 
@@ -18,17 +17,15 @@ export const loadKnownPins = async (
   stops: readonly CustomerPlace[],
 ): Promise<Map<string, KnownPin>> => {
   const pins = new Map<string, KnownPin>();
-  await inBatches(stops, async batch => {
-    for (const [placeKey, sites] of await loadSitesByPlace(tx, batch)) {
-      const site = pinnedSiteOf(sites);
-      if (site)
-        pins.set(placeKey, {
-          lat: site.lat,
-          lng: site.lng,
-          isConfirmed: site.pinSource === 'operator',
-        });
-    }
-  });
+  for (const [placeKey, sites] of await loadSitesByPlace(tx, stops)) {
+    const site = pinnedSiteOf(sites);
+    if (site)
+      pins.set(placeKey, {
+        lat: site.lat,
+        lng: site.lng,
+        isConfirmed: site.pinSource === 'operator',
+      });
+  }
   return pins;
 };
 

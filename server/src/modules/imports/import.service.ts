@@ -12,8 +12,7 @@ import { transact, type Transaction } from '../../core/transaction';
 import { intakeLockOf } from '../address-book';
 import { loadCompany } from '../company';
 import { matchTrips, writeMatch } from '../intake';
-import { readImport, type Reading } from './reader/import.reader';
-import type { InputFile } from './reader/reader.interface';
+import { readImport, type Reading, type ReadOptions } from './reader/import.reader';
 import { reportImport } from './report';
 import type { Upload } from './upload.service';
 
@@ -57,9 +56,13 @@ const rememberLayouts = async (
     .execute();
 };
 
-const loadFiles = async ({ path, files }: Upload): Promise<InputFile[]> => {
+// In a function of its own, so that the files' bytes are freed before the writing.
+const readUpload = async ({ path, files }: Upload, options: ReadOptions): Promise<Reading> => {
   const bytes = await readFile(path);
-  return files.map(({ name, start, end }) => ({ name, bytes: bytes.subarray(start, end) }));
+  return readImport(
+    files.map(({ name, start, end }) => ({ name, bytes: bytes.subarray(start, end) })),
+    options,
+  );
 };
 
 const labelOf = ({ files }: Upload): string => {
@@ -80,7 +83,7 @@ export const runImport = async (
   const { actor, choices } = request;
   const company = await loadCompany(db, actor.companyId);
   const layouts = await loadLayouts(db, company.id, choices.layouts);
-  const reading = await readImport(await loadFiles(request), {
+  const reading = await readUpload(request, {
     country: company.country,
     leftOut: choices.leftOut,
     layoutOf: id => layouts[id] ?? {},

@@ -1,7 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ImportField, StopCounts } from '@haulnote/contract/imports/import.schema';
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { sideBySide } from '../../core/database/batches';
+import { inBatches, sideBySide } from '../../core/database/batches';
 import type { Database } from '../../core/database/database';
 import { loadKnownPins, type KnownPin } from '../address-book';
 import { datedCodeOf, findDestinations } from './find-destinations';
@@ -72,12 +73,14 @@ const loadPinFinder = async (
   { company, trips }: Intake,
 ): Promise<Match['knownPinOf']> => {
   const stops = trips.flatMap(({ deliveries }) => deliveries);
-  const known = await loadKnownPins({ db, companyId: company.id }, stops);
   const used = new Map<IncomingStop, KnownPin>();
-  for (const stop of stops) {
-    const pin = known.get(stop.key);
-    if (pin && (stop.lat === null || pin.isConfirmed)) used.set(stop, pin);
-  }
+  await inBatches(stops, async batch => {
+    const known = await loadKnownPins({ db, companyId: company.id }, batch);
+    for (const stop of batch) {
+      const pin = known.get(stop.key);
+      if (pin && (stop.lat === null || pin.isConfirmed)) used.set(stop, pin);
+    }
+  });
   return stop => used.get(stop);
 };
 
@@ -144,12 +147,26 @@ export const matchTrips = async (db: Database, intake: Intake): Promise<Match> =
   const findings = createFindings();
   const log = createChangeLog(choices.answers);
 
-  const matchedParts = [];
-  for (const part of parts) {
-    const plan = await loadStoredPlan(db, company.id, part.stopIds, namedTrips);
-    matchedParts.push(
-      matchPart({ ...intake, trips: part.trips }, plan, { fleet, log, findings, knownPinOf }),
+  const shared = { fleet, log, findings, knownPinOf };
+  const loadNextPart = async () => {
+    const part = parts.shift();
+    return (
+      part && {
+        trips: part.trips,
+        plan: await loadStoredPlan(db, company.id, part.stopIds, namedTrips),
+      }
     );
+  };
+
+  const matchedParts = [];
+  let loaded = await loadNextPart();
+  while (loaded) {
+    const { trips: ofPart, plan } = loaded;
+    // A turn later the next part's query is on its way, so PostgreSQL works meanwhile.
+    const matching = nextTurn().then(() => matchPart({ ...intake, trips: ofPart }, plan, shared));
+    const [matched, next] = await sideBySide(matching, loadNextPart());
+    matchedParts.push(matched);
+    loaded = next;
   }
   const matchesOf = groupBy(
     matchedParts.flatMap(part => part.trips),

@@ -8,7 +8,8 @@ export interface IntakePart {
   stopIds: string[];
 }
 
-export const STOPS_PER_PART = 2000;
+// Few enough to be freed by the garbage collector's quick passes.
+export const STOPS_PER_PART = 250;
 
 /** Groups the trips that share a clue or a stored stop. A group is known by the place of its first trip. */
 const groupTrips = ({ stops, cluesByTrip }: FoundStops, codesByTrip: readonly string[][]) => {

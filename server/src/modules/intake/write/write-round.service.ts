@@ -29,7 +29,7 @@ interface Writing {
   onAdded(count: number): void;
 }
 
-const EDITS_AT_A_TIME = 500;
+const EDITS_AT_A_TIME = 250;
 
 export const destinationOf = ({ move }: FinishedDraft): Destination | undefined =>
   move === 'dropped' ? undefined : move;
