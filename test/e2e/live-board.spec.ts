@@ -189,7 +189,13 @@ test('Every kind of deviation arrives on the board live, with its figure', async
     );
 
   // These come from scheduled checks, the SMS gateway and closing a trip, which have their own tests.
-  const raisedElsewhere = [...TIMING_KINDS, 'acceptance_expired', 'acceptance_failed', 'goods_difference', 'stub_not_returned'];
+  const raisedElsewhere = [
+    ...TIMING_KINDS,
+    'acceptance_expired',
+    'acceptance_failed',
+    'goods_difference',
+    'stub_not_returned',
+  ];
   const raised = (await carrier.deviations()).map(({ kind }) => kind);
   expect([...raised, ...raisedElsewhere].sort()).toEqual(DEVIATION_KINDS.toSorted());
   await tower.visit('/deviations?status=all');

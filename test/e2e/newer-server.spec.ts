@@ -37,6 +37,7 @@ test('The app carries on with a server that knows more states, and says when one
     journeyEvents[0].type = LATER;
     Object.assign(expenses[0], { category: LATER, paidBy: LATER, reviewStatus: LATER });
   });
+  await alterReplies(phone, /\/logbook/, ({ events }) => (events[0].type = LATER));
   const expectText = text => expect(phone.text(text).first()).toBeVisible();
   const goBack = () => phone.button('Back').click();
 
