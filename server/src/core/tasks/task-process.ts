@@ -51,6 +51,8 @@ const forkWorker = (): ChildProcess => {
   const loader = PATHS.taskWorker.endsWith('.ts') ? ['--import', 'tsx'] : [];
   const child = fork(PATHS.taskWorker, {
     execArgv: [...HEAP_FLAGS, ...loader],
+    // With an arena for each thread, glibc keeps much of what picture work has freed.
+    env: { MALLOC_ARENA_MAX: '2', ...process.env },
     serialization: 'advanced',
     stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
   });

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { PassThrough } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import { MISFIT_CAUSES, type Misfit } from '@haulnote/contract/packs/pack.schema';
 import { invoiceText } from '@haulnote/presentation/invoices/invoice.locales';
@@ -48,6 +47,14 @@ const addOcoren = (zip: ZipFile, order: PackOrder, entries: readonly PackEntry[]
   return misfitNames;
 };
 
+/** Resolves when the zip has read the PDF, or those drawn meanwhile would pile up in memory. */
+const addProof = (zip: ZipFile, name: string, pdf: Buffer): Promise<void> => {
+  // The zip would hold on to a buffer until its end. A PDF gains little from compression.
+  const content = new PassThrough().end(pdf);
+  zip.addReadStream(content, name, { compressionLevel: 1 });
+  return finished(content);
+};
+
 const misfitsOf = (entries: readonly PackEntry[], names: string[]): Misfit[] =>
   MISFIT_CAUSES.flatMap(cause => {
     const all =
@@ -76,12 +83,8 @@ export const writePackZip = async (
       { concurrency: PROOFS_AT_ONCE },
     );
     for await (const { entry, pdf } of drawn) {
-      // The zip would hold on to a buffer until its end. A PDF gains little from compression.
-      zip.addReadStream(new PassThrough().end(pdf), `PDF/${entry.fileName}`, {
-        compressionLevel: 1,
-      });
+      await addProof(zip, `PDF/${entry.fileName}`, pdf);
       onProgress(entries.push(entry));
-      while (file.writableNeedDrain) await once(file, 'drain');
     }
     zip.addBuffer(
       await writeIndex(order, entries),
