@@ -77,3 +77,17 @@ test('a late start names the vehicle’s driver, and closes at the start or the 
   await carrier.changeTrip(cancelled, { status: 'cancelled' });
   expect(statesOf(await watch(carrier))).toEqual(['late_start closed', 'late_start closed']);
 });
+
+test('every trip of a fleet too large to check in the server’s own process is checked once', async () => {
+  const carrier = await createCarrier(server);
+  const { companyId, vehicle, driver } = carrier;
+  const trips = Array.from({ length: 250 }, (_, n) => ({
+    companyId,
+    code: `F-${n}`,
+    vehicleId: vehicle.id,
+    driverId: driver.id,
+    plannedStart: minutesFromNow(-90),
+  }));
+  await server.services.db.insertInto('trips').values(trips).execute();
+  expect(statesOf(await watch(carrier))).toEqual(trips.map(() => 'late_start open'));
+});
