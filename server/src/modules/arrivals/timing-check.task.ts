@@ -1,5 +1,9 @@
 import type { TripSituation } from '@haulnote/contract/arrivals/situation.schema';
-import { startTroubles, troublesOf, type TimingTrouble } from '@haulnote/contract/arrivals/timing.rule';
+import {
+  startTroubles,
+  troublesOf,
+  type TimingTrouble,
+} from '@haulnote/contract/arrivals/timing.rule';
 import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import { TIMING_KINDS, type TimingKind } from '@haulnote/contract/deviations/deviation.schema';
 import { sql } from 'kysely';
@@ -97,7 +101,9 @@ export const checkTiming = async (
   const situations = await loadSituationsWhere(db, isAnyOf('trips.id', ids), now);
   const troubles = trips.flatMap(trip => troublesOnTrip(trip, situations.get(trip.id), now));
   if (troubles.length > 0 || trips.some(trip => trip.wasInTrouble))
-    await transact(context, { companyId }, tx => storeTroubles(tx, ids, troubles, new Date(now).toISOString()));
+    await transact(context, { companyId }, tx =>
+      storeTroubles(tx, ids, troubles, new Date(now).toISOString()),
+    );
 };
 
 export const timingCheckTask = defineTask({

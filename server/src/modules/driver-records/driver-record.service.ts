@@ -13,6 +13,7 @@ import {
 import { clockErrorMinutes } from '@haulnote/contract/trips/trip.rule';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
+import { preparingDatabase } from '../../core/database/preparing-database';
 import type { Actor } from '../../core/access/actors';
 import type { RecordSubject } from '../../core/events/event-types';
 import type { Services } from '../../core/module';
@@ -56,7 +57,10 @@ export const driverRecordHandler =
     const phoneTime = v.is(Instant, header) ? header : undefined;
     const route = request.routeOptions.config.contract as Route;
     const sent = { id: body.id, route, targetId: (params as { id?: string }).id, body };
-    return writeOnce(services, actor, sent, tx => store({ ...tx, phoneTime }, body, params));
+    const db = preparingDatabase(services.pool);
+    return writeOnce({ ...services, db }, actor, sent, tx =>
+      store({ ...tx, phoneTime }, body, params),
+    );
   };
 
 export const flagRecord = (

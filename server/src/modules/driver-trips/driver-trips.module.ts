@@ -1,5 +1,6 @@
 import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
 import { ApiError } from '../../core/http/api-error';
+import { preparingDatabase } from '../../core/database/preparing-database';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { driverRecordHandler } from '../driver-records';
@@ -11,7 +12,9 @@ const takeStart = driverRecordHandler(recordStart);
 export const driverTripsModule: ServerModule = {
   endpoints: [
     handle(listTrips, ({ actor }, services) => listDriverTrips(services, actor)),
-    handle(getTrip, ({ actor, params }, { db }) => loadDriverTrip(db, actor, params.id)),
+    handle(getTrip, ({ actor, params }, { pool }) =>
+      loadDriverTrip(preparingDatabase(pool), actor, params.id),
+    ),
     handle(startTrip, (call, services) =>
       takeStart(call, services).catch(async error => {
         if (error instanceof ApiError && error.code === 'active_trip_exists')

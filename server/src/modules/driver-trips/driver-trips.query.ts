@@ -18,7 +18,8 @@ export const listDriverTrips = prepared<'id' | 'companyId', TripSummary>(
   'list_driver_trips',
   (db, driver) =>
     selectTripSummaries(db, driver.companyId)
-      .where(isOfferedTo(driver.id))
+      // With the id out of its sight, PostgreSQL keeps one plan and stops making one for each call.
+      .where(isOfferedTo(sql`(select ${driver.id}::uuid)`))
       .where(IS_OPEN_OR_RECENT)
       .where(eb => eb.not(IS_EMPTIED_IMPORT))
       .orderBy('plannedStart')
