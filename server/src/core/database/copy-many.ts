@@ -51,10 +51,13 @@ export const copyMany = async <Name extends keyof Tables>(
   await db.executeQuery(CompiledQuery.raw(statement, [chunksOf(rows, fields)]));
 };
 
+/** A statement with a name is prepared once for each connection. */
+export type StatementNamer = (statement: string) => string | undefined;
+
 /** Kysely knows no `COPY`, so its rows travel as the statement's one parameter as far as here. */
-export const withCopy = (client: PoolClient): PostgresPoolClient => {
+export const withCopy = (client: PoolClient, nameOf?: StatementNamer): PostgresPoolClient => {
   const query = async (statement: string, parameters: unknown[]) => {
-    if (!statement.endsWith(FROM_CLIENT)) return client.query(statement, parameters);
+    if (!statement.endsWith(FROM_CLIENT)) return client.query({ name: nameOf?.(statement), text: statement, values: parameters });
     await pipeline(parameters[0] as Iterable<string>, client.query(copyStreams.from(statement)));
     return { command: 'COPY', rows: [] };
   };

@@ -8,7 +8,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../setup-error';
-import { withCopy } from './copy-many';
+import { withCopy, type StatementNamer } from './copy-many';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -44,10 +44,10 @@ export const createPool = (
 
 export const CAMEL_CASE = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
-export const createDatabase = (pool: pg.Pool): Database =>
+export const createDatabase = (pool: pg.Pool, nameOf?: StatementNamer): Database =>
   new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: { connect: async () => withCopy(await pool.connect()), end: () => pool.end() },
+      pool: { connect: async () => withCopy(await pool.connect(), nameOf), end: () => pool.end() },
     }),
     plugins: [CAMEL_CASE],
   });
