@@ -57,7 +57,8 @@ export type StatementNamer = (statement: string) => string | undefined;
 /** Kysely knows no `COPY`, so its rows travel as the statement's one parameter as far as here. */
 export const withCopy = (client: PoolClient, nameOf?: StatementNamer): PostgresPoolClient => {
   const query = async (statement: string, parameters: unknown[]) => {
-    if (!statement.endsWith(FROM_CLIENT)) return client.query({ name: nameOf?.(statement), text: statement, values: parameters });
+    if (!statement.endsWith(FROM_CLIENT))
+      return client.query({ name: nameOf?.(statement), text: statement, values: parameters });
     await pipeline(parameters[0] as Iterable<string>, client.query(copyStreams.from(statement)));
     return { command: 'COPY', rows: [] };
   };

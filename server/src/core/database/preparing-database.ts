@@ -15,5 +15,4 @@ const nameOf = (text: string): string | undefined => {
  * The same database, with each statement prepared once for a connection. It suits a driver's requests,
  * which repeat a few look-ups by id that take longer to plan than to run.
  */
-export const preparingDatabase = (pool: pg.Pool): Database =>
-  createDatabase(pool, nameOf);
+export const preparingDatabase = (pool: pg.Pool): Database => createDatabase(pool, nameOf);
