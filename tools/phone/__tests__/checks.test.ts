@@ -25,7 +25,7 @@ describe('the Hermes check', () => {
     ['new URL(trip).origin;', 'URL'],
     ['new Intl.RelativeTimeFormat(trip);', 'Intl.RelativeTimeFormat'],
     ['new Intl.NumberFormat(trip).formatToParts(1);', 'formatToParts'],
-    ["new Intl.NumberFormat(trip, { numberStyle: 'compact' });", 'numberStyle'],
+    ["new Intl.NumberFormat(trip, { notation: 'compact' });", 'notation'],
   ])('names the line of %s', (line, name) => {
     const text = `import trip from './trip';\n${line}`;
     expect(findHermesGaps({ path: 'src/a.ts', text })).toEqual([`src/a.ts:2 uses ${name}.`]);

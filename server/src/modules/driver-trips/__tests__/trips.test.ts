@@ -98,7 +98,7 @@ test('an invalid body names each field and stores nothing', async () => {
     status: 400,
     body: {
       code: 'invalid_input',
-      message: 'odometer: Must be 9999999 or less. at: Enter a real date and time.',
+      message: 'odometer: Must be 9,999,999 or less. at: Enter a real date and time.',
       fields: { odometer: 'too_large:9999999', at: 'not_a_time' },
     },
   });
