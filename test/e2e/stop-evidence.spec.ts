@@ -102,7 +102,8 @@ test('A late note is read before its stop is planned again, and an operator make
   await inspectPage(tower, 'stop-stand');
   await confirm(tower, 'Make it stand');
   await expect(stop).not.toContainText('Late note');
-  expect((await carrier.readTrip(trip)).deliveries[0]).toMatchObject({
+  const { deliveries } = await carrier.readTrip(trip);
+  expect(deliveries.find(({ id }) => id === first.id)).toMatchObject({
     status: 'partial',
     notes: [{ madeToStand: { reason: 'The shop confirmed by phone' } }],
   });
