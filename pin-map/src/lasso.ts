@@ -5,7 +5,10 @@ import isInPolygon from 'point-in-polygon-hao';
 
 const positionOf = ({ lat, lng }: Point): number[] => [lng, lat];
 
-/** Makes a drag outline an area instead of moving the map, until the returned function is called. */
+/**
+ * Makes a drag outline an area instead of moving the map, until the returned function is called.
+ * By keyboard, the map is moved to the area, and Enter takes all that is in view.
+ */
 export const startLasso = (
   map: LeafletMap,
   onDrawn: (isInside: (point: Point) => boolean) => void,
@@ -36,11 +39,17 @@ export const startLasso = (
     outline.remove();
     if (ring.length > 3) onDrawn(point => isInPolygon(positionOf(point), [ring]) !== false);
   };
+  const takeView = ({ key, target, repeat }: KeyboardEvent): void => {
+    if (key === 'Enter' && target === container && !repeat)
+      onDrawn(point => map.getBounds().contains(point));
+  };
 
   const { signal } = listening;
   container.addEventListener('pointerdown', begin, { signal });
   container.addEventListener('pointermove', extend, { signal });
   container.addEventListener('pointerup', finish, { signal });
+  container.addEventListener('keydown', takeView, { signal });
+  container.focus();
   container.classList.add('map-drawing');
   map.dragging.disable();
   return () => {

@@ -173,6 +173,11 @@ test('An operator plans by district, drawing, dragging and keyboard, and is warn
     await page.mouse.move(x + right * width, y + down * height);
   await page.mouse.up();
   await expect(tower.text('7 selected · ≥ 3,600 kg')).toBeVisible();
+  await tower.button('Clear the selection').click();
+  await tower.button('Draw to select').press('Enter');
+  await inspectPage(tower, 'plan-drawing');
+  await page.keyboard.press('Enter');
+  await expect(tower.text('7 selected · ≥ 3,600 kg')).toBeVisible();
 
   await tower.button('Suggest trips').click();
   await page.getByRole('dialog').locator(tower.button('Suggest trips')).click();
