@@ -18,7 +18,13 @@ export type SyncReport = v.InferOutput<typeof SyncReport>;
 
 const recordEntries = { id: v.string(), name: v.string(), email: v.string(), active: v.boolean() };
 
-const fieldEntries = { name: requiredText(), email: Email };
+/**
+ * Empty for a driver who has none. Sign-in takes an address, so such a driver gets into the app by
+ * invitation only, and needs a new one after signing out.
+ */
+export const DriverEmail = v.lazy(typed =>
+  typeof typed === 'string' && !typed.trim() ? text() : Email,
+);
 
 export const CompanyDriver = v.object({
   ...recordEntries,
@@ -32,7 +38,8 @@ export const CompanyDriver = v.object({
 export type CompanyDriver = v.InferOutput<typeof CompanyDriver>;
 
 export const DriverFields = v.object({
-  ...fieldEntries,
+  name: requiredText(),
+  email: DriverEmail,
   licenceNumber: requiredText(),
   /** As typed. Empty for none. */
   mobile: v.optional(text()),
@@ -51,7 +58,11 @@ export type DriverFilter = v.InferOutput<typeof DriverFilter>;
 export const CompanyOperator = v.object({ ...recordEntries, role: v.picklist(STAFF_ROLES) });
 export type CompanyOperator = v.InferOutput<typeof CompanyOperator>;
 
-export const OperatorFields = v.object({ ...fieldEntries, role: v.picklist(STAFF_ROLES) });
+export const OperatorFields = v.object({
+  name: requiredText(),
+  email: Email,
+  role: v.picklist(STAFF_ROLES),
+});
 export type OperatorFields = v.InferOutput<typeof OperatorFields>;
 
 export const OperatorFilter = v.object(searchEntries);

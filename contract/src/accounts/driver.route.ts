@@ -26,9 +26,9 @@ export const getDriver = defineRoute({
 export const createDriver = defineRoute({
   method: 'POST',
   path: '/tower/api/drivers',
-  summary: 'Add a driver',
+  summary: 'Add a driver; one with no password needs an invitation',
   access: 'admin',
-  body: v.object({ ...DriverFields.entries, password: NewPassword }),
+  body: v.object({ ...DriverFields.entries, password: v.optional(NewPassword) }),
   reply: v.object({ id: v.string() }),
 });
 

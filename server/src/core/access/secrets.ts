@@ -11,8 +11,8 @@ export const hashPassword = (password: string): Promise<string> => hash(password
 
 let decoy: Promise<string> | undefined;
 
-/** Takes as long for an unknown account as for a known one. */
+/** Takes as long for an unknown account, or one with no password, as for any other. */
 export const isRightPassword = async (
-  passwordHash: string | undefined,
+  passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> => verify(passwordHash ?? (await (decoy ??= hash(newToken()))), password);

@@ -35,7 +35,7 @@ export interface AccountsTable {
   licenceNumber: Generated<string>;
   mobile: Generated<string>;
   name: string;
-  passwordHash: string;
+  passwordHash: string | null;
   role: import('@haulnote/contract/auth/auth.schema').Role;
   searchText: Generated<string | null>;
   sortName: Generated<string | null>;
@@ -381,6 +381,16 @@ export interface ImportLayoutsTable {
   companyId: string;
   layout: ColumnType<import('@haulnote/contract/imports/import.schema').Layout, string, string>;
   layoutId: string;
+}
+
+export interface InvitationsTable {
+  acceptedAt: string | null;
+  codeHash: string;
+  companyId: string;
+  driverId: string;
+  expiresAt: string;
+  phoneKeyHash: string | null;
+  sentAt: string | null;
 }
 
 export interface InvoiceReturnsTable {
@@ -951,6 +961,7 @@ export interface Tables {
   formerDrivers: FormerDriversTable;
   formerStops: FormerStopsTable;
   importLayouts: ImportLayoutsTable;
+  invitations: InvitationsTable;
   invoiceReturns: InvoiceReturnsTable;
   invoices: InvoicesTable;
   invoiceStates: InvoiceStatesTable;

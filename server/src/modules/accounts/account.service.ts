@@ -10,16 +10,19 @@ import { lockCompany } from '../company';
 
 type Account = Selectable<AccountsTable>;
 
-type NewAccount = Pick<Account, 'role' | 'name' | 'email'> & { password: string };
+type NewAccount = Pick<Account, 'role' | 'name' | 'email'> & { password?: string };
 
 const ANY_ROLE: readonly Role[] = ['driver', 'operator', 'admin'];
 
+const emailTaken = (): ApiError =>
+  new ApiError('taken', {
+    message: 'Another account has this e-mail address.',
+    fields: { email: 'taken' },
+  });
+
 const refuseTakenEmail = onViolation({
-  accounts_email_taken: () =>
-    new ApiError('taken', {
-      message: 'Another account has this e-mail address.',
-      fields: { email: 'taken' },
-    }),
+  accounts_email_taken: emailTaken,
+  accounts_email_in_company: emailTaken,
 });
 
 export const recordAccountEvent = (
@@ -77,9 +80,10 @@ export const addAccount = async (
   { password, ...account }: NewAccount,
   described: EventValues,
 ): Promise<{ id: string }> => {
+  const passwordHash = password === undefined ? null : await hashPassword(password);
   const { id } = await tx.db
     .insertInto('accounts')
-    .values({ ...account, companyId: tx.companyId, passwordHash: await hashPassword(password) })
+    .values({ ...account, companyId: tx.companyId, passwordHash })
     .returning('id')
     .executeTakeFirstOrThrow()
     .catch(refuseTakenEmail);

@@ -34,10 +34,12 @@ const describe = async (
   vehicle: defaultVehicleId && (await loadVehicle(db, companyId, defaultVehicleId)).plate,
 });
 
+/** With no password, the driver cannot sign in until they accept an invitation. */
 export const addDriver = async (
   tx: Transaction,
-  driver: DriverFields & { password: string },
+  driver: DriverFields & { password?: string },
 ): Promise<{ id: string }> => {
+  if (driver.password && !driver.email) throw invalid({ email: 'required' });
   await checkVehicle(tx, driver.defaultVehicleId);
   await checkMobile(tx, driver.mobile);
   return addAccount(tx, { ...driver, role: 'driver' }, await describe(tx, driver));

@@ -26,7 +26,7 @@ export const signIn = async <Session>(
       .where(eb => eb.and({ email, active: true }))
       .where('role', 'in', roles);
 
-  const passwordHash = (await selectAccount(db).executeTakeFirst())?.passwordHash;
+  const passwordHash = (await selectAccount(db).executeTakeFirst())?.passwordHash ?? undefined;
   const isRight = await limitSignIn(
     pool,
     { address, login: `${roles} ${email}`, passwordHash },

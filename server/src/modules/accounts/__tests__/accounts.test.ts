@@ -54,6 +54,46 @@ test('a new driver signs in, and a taken address or another company’s vehicle 
   expect(JSON.stringify(rows)).not.toContain('password');
 });
 
+test('a driver needs neither a password nor an e-mail address, and cannot sign in without them', async () => {
+  const { admin, driver } = await createCarrier(server);
+  const add = fields =>
+    admin.attempt(createDriver, { body: { name: 'Caio', licenceNumber: '1', ...fields } });
+  const added = [
+    await add({ email: 'caio@example.com' }),
+    await add({ email: '' }),
+    await add({ email: ' ' }),
+  ];
+  expect(added.map(({ status }) => status)).toEqual([200, 200, 200]);
+  expect((await add({ email: 'caio' })).body.fields).toEqual({ email: 'not_an_email' });
+  expect((await add({ email: '', password })).body.fields).toEqual({ email: 'required' });
+  const body = { email: 'caio@example.com', password };
+  expect((await driver.attempt(login, { body })).status).toBe(401);
+});
+
+test('a deactivated driver’s address is free for another carrier, and they return once it is free again', async () => {
+  const [first, next] = await Promise.all([createCarrier(server), createCarrier(server)]);
+  const { email } = first.driver;
+  const body = { name: 'Davi', email, licenceNumber: '1', password };
+  const setActive = ({ admin }, params, active) =>
+    admin.attempt(setAccountActive, { params, body: { active } });
+  expect((await next.admin.attempt(createDriver, { body })).body.code).toBe('taken');
+
+  await setActive(first, first.driver, false);
+  expect((await first.admin.attempt(createDriver, { body })).body.code).toBe('taken');
+  const moved = await next.admin.call(createDriver, { body });
+  const signedIn = await signInDriver(server.url, body);
+  expect((await signedIn.call(getProfile)).driver).toMatchObject({
+    id: moved.id,
+    companyId: next.companyId,
+  });
+  expect((await signedIn.attempt(login, { body: first.driver })).status).toBe(401);
+
+  expect((await setActive(first, first.driver, true)).body.fields).toEqual({ email: 'taken' });
+  await setActive(next, moved, false);
+  expect((await setActive(first, first.driver, true)).status).toBe(200);
+  expect((await signedIn.call(login, { body: first.driver })).driver.id).toBe(first.driver.id);
+});
+
 test('drivers page in alphabetical order, and are found whatever the accents and word order', async () => {
   const { admin, companyId } = await createCarrier(server);
   const names = ['Álvaro Conceição', ...Array.from({ length: 60 }, (_, n) => `zeca ${100 + n}`)];
