@@ -1,5 +1,5 @@
 import { urlOf, type InputOf, type ReplyOf } from '@haulnote/contract/core/route';
-import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
+import { getMedia, uploadMedia, type MediaSize } from '@haulnote/contract/media/media.route';
 import { PHONE_TIME_HEADER } from '@haulnote/contract/trips/record.schema';
 import { isoNow, type Clock } from './clock';
 import { isDiskFull } from './device-error.rule';
@@ -14,8 +14,8 @@ export interface Api {
   call<R extends JsonRoute>(route: R, input: InputOf<R>): Promise<ReplyOf<R>>;
   /** Gives the storage key. */
   upload(file: { id: string; path: string; mime: string; sizeBytes: number }): Promise<string>;
-  /** Fetches media into the cache, and gives its URI. */
-  download(storageKey: string): Promise<string>;
+  /** Fetches media into the cache, unless it is there, and gives its URI. */
+  download(storageKey: string, size: MediaSize): Promise<string>;
 }
 
 const TRANSFER_GRACE_MS = 60_000;
@@ -79,15 +79,20 @@ export const createApi = (
       });
     },
 
-    download: storageKey =>
-      authorized(async headers => {
-        const url = connection.serverUrl + urlOf(getMedia, { params: { storageKey } });
+    download: async (storageKey, size) => {
+      const name = size === 'original' ? storageKey : `${storageKey}-${size}`;
+      const cached = await mediaCache.find(name);
+      if (cached) return cached;
+      const url =
+        connection.serverUrl + urlOf(getMedia, { params: { storageKey }, query: { size } });
+      return authorized(async headers => {
         const reply = await exchange(connection.online, () =>
-          mediaCache.download({ url, headers, name: storageKey, deadlineMs: DOWNLOAD_DEADLINE_MS }),
+          mediaCache.download({ url, headers, name, deadlineMs: DOWNLOAD_DEADLINE_MS }),
         );
-        const uri = await mediaCache.find(storageKey);
+        const uri = await mediaCache.find(name);
         if (!uri) throw failureOf(reply);
         return uri;
-      }),
+      });
+    },
   };
 };

@@ -1,4 +1,5 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
+import type { MediaSize } from '@haulnote/contract/media/media.route';
 import { v4 as uuid } from 'uuid';
 import type { Api } from '../core/api.client';
 import { ignore } from '../core/async.util';
@@ -11,7 +12,7 @@ export interface MediaRepository {
   keep(picked: PickedFile): Promise<LocalFile>;
   keepPng(base64: string): Promise<LocalFile>;
   /** A URI to show: the phone's own file if it has one, else a download. Rejects with a `Failure`. */
-  uriOf(media: LocalFile | string): Promise<string>;
+  uriOf(media: LocalFile | string, size?: MediaSize): Promise<string>;
   /** Moves the files of released items to the cache, so that they still show offline. */
   retire(items: OutboxItem[]): Promise<void>;
   /** Deletes the files that nothing stored points at. Safe only before any form can open. */
@@ -48,7 +49,7 @@ export const createMediaRepository = (
 
     keepPng: base64 => create('image/png', null, path => files.writeBase64(path, base64)),
 
-    uriOf: async media => {
+    uriOf: async (media, size = 'original') => {
       if (typeof media !== 'string') return files.uriOf(media.path);
       const own = store
         .getState()
@@ -56,7 +57,7 @@ export const createMediaRepository = (
           ({ file, storageKey }) => file?.id === media || storageKey === media,
         )?.file;
       if (own) return files.uriOf(own.path);
-      return (await mediaCache.find(media)) ?? api.download(media);
+      return (await mediaCache.find(media)) ?? api.download(media, size);
     },
 
     retire: async items => {

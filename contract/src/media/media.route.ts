@@ -20,10 +20,14 @@ export const uploadMedia = defineRoute({
   reply: StoredMedia,
 });
 
+export const MediaSize = v.picklist(['original', 'thumbnail']);
+export type MediaSize = v.InferOutput<typeof MediaSize>;
+
 export const getMedia = defineRoute({
   method: 'GET',
   path: '/media/:storageKey',
-  summary: 'Read a stored file',
+  summary: 'Read a stored file, or the thumbnail of a picture',
   access: 'member',
   params: v.object({ storageKey: StorageKey }),
+  query: v.object({ size: v.optional(MediaSize) }),
 });

@@ -1,3 +1,4 @@
+import type { MediaSize } from '@haulnote/contract/media/media.route';
 import { useEffect, useState, type ReactNode } from 'react';
 import {
   ActivityIndicator,
@@ -23,10 +24,18 @@ interface MediaImageProps {
   source: MediaSource;
   label: string;
   fit?: 'cover' | 'contain';
+  /** What to download, if the phone does not hold the picture. */
+  size?: MediaSize;
   style: StyleProp<ViewStyle>;
 }
 
-export const MediaImage = ({ source, label, fit = 'cover', style }: MediaImageProps): ReactNode => {
+export const MediaImage = ({
+  source,
+  label,
+  fit = 'cover',
+  size,
+  style,
+}: MediaImageProps): ReactNode => {
   const t = useText(commonText);
   const { media, device } = useWorkspace();
   const isOnline = useSignal(device.online);
@@ -35,13 +44,13 @@ export const MediaImage = ({ source, label, fit = 'cover', style }: MediaImagePr
   useEffect(() => {
     let isWanted = true;
     media
-      .uriOf(source)
+      .uriOf(source, size)
       .catch(() => null)
       .then(found => isWanted && setUri(found));
     return () => {
       isWanted = false;
     };
-  }, [media, source, isOnline]);
+  }, [media, source, size, isOnline]);
 
   return (
     <View style={[styles.frame, style]}>

@@ -28,6 +28,7 @@ export const PhotoGrid = ({ photos, onRemove, label, isSmall }: PhotoGridProps):
         >
           <MediaImage
             source={photo}
+            size="thumbnail"
             label={label ?? t('photo', { number: index + 1 })}
             style={[styles.tile, isSmall && styles.small]}
           />

@@ -1,9 +1,11 @@
 import { open, type FileHandle } from 'node:fs/promises';
+import type { MediaSize } from '@haulnote/contract/media/media.route';
 import type { FastifyReply } from 'fastify';
 import type { Actor } from '../../core/access/actors';
 import { ApiError, notFound } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { mediaPathOf } from './media-files';
+import { readThumbnail } from './thumbnail.service';
 
 // Anything else, HTML and SVG included, is only ever a download.
 const SHOWN_INLINE = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
@@ -20,12 +22,27 @@ export const openStoredFile = (
     throw new ApiError('file_missing');
   });
 
+const headersOf = (mime: string, sizeBytes: number): Record<string, number | string> => {
+  const isInline = SHOWN_INLINE.includes(mime);
+  return {
+    'content-type': isInline || mime === 'application/pdf' ? mime : 'application/octet-stream',
+    'content-length': sizeBytes,
+    'content-disposition': isInline ? 'inline' : 'attachment',
+    'content-security-policy': "default-src 'none'; sandbox",
+    'cache-control': 'private, max-age=86400, immutable',
+    vary: 'cookie, authorization',
+  };
+};
+
+/** A file that can have no thumbnail is sent as it is. */
 export const sendMedia = async (
-  { db, settings, log }: Services,
+  services: Services,
   actor: Actor,
   storageKey: string,
   reply: FastifyReply,
+  size: MediaSize = 'original',
 ): Promise<FastifyReply> => {
+  const { db, settings, log } = services;
   const media = await db
     .selectFrom('media')
     .selectAll()
@@ -34,17 +51,11 @@ export const sendMedia = async (
     .executeTakeFirstOrThrow(notFound);
   if (actor.role === 'driver' && ![media.uploaderId, media.sharedWith].includes(actor.id))
     throw notFound();
+
+  if (size === 'thumbnail' && SHOWN_INLINE.includes(media.mime)) {
+    const thumbnail = await readThumbnail(services, { actor, reply }, media);
+    if (thumbnail) return reply.headers(headersOf('image/jpeg', thumbnail.length)).send(thumbnail);
+  }
   const file = await openStoredFile(mediaPathOf(settings.MEDIA_DIR, media), log, { storageKey });
-  const isInline = SHOWN_INLINE.includes(media.mime);
-  return reply
-    .headers({
-      'content-type':
-        isInline || media.mime === 'application/pdf' ? media.mime : 'application/octet-stream',
-      'content-length': media.sizeBytes,
-      'content-disposition': isInline ? 'inline' : 'attachment',
-      'content-security-policy': "default-src 'none'; sandbox",
-      'cache-control': 'private, max-age=86400, immutable',
-      vary: 'cookie, authorization',
-    })
-    .send(file.createReadStream());
+  return reply.headers(headersOf(media.mime, media.sizeBytes)).send(file.createReadStream());
 };

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdir, open, rename, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileTypeFromFile } from 'file-type';
 
@@ -14,11 +14,27 @@ export interface IncomingFile extends MediaContent {
   path: string;
 }
 
+export interface StoredFile {
+  companyId: string;
+  sha256: string;
+}
+
 /** A file is named by its content, so that a repeated upload cannot replace different bytes. */
-export const mediaPathOf = (
-  mediaDir: string,
-  { companyId, sha256 }: { companyId: string; sha256: string },
-): string => join(mediaDir, companyId, sha256.slice(0, 2), sha256);
+export const mediaPathOf = (mediaDir: string, { companyId, sha256 }: StoredFile): string =>
+  join(mediaDir, companyId, sha256.slice(0, 2), sha256);
+
+export const thumbnailPathOf = (mediaDir: string, file: StoredFile): string =>
+  `${mediaPathOf(mediaDir, file)}.thumbnail`;
+
+/**
+ * Removes a file and all that derives from it, and is safe to repeat. Rows of `media` with the same
+ * content share one file, so the caller must know that none of them still needs it.
+ */
+export const removeStoredFile = async (mediaDir: string, file: StoredFile): Promise<void> => {
+  // The original first: a thumbnail that is being made checks for it afterwards.
+  await rm(mediaPathOf(mediaDir, file), { force: true });
+  await rm(thumbnailPathOf(mediaDir, file), { force: true });
+};
 
 export const writeIncoming = async (
   path: string,

@@ -7,8 +7,8 @@ import { receiveUpload } from './upload.service';
 export const mediaModule: ServerModule = {
   endpoints: [
     handle(uploadMedia, ({ actor, request }, services) => receiveUpload(services, actor, request)),
-    handle(getMedia, ({ actor, params, reply }, services) =>
-      sendMedia(services, actor, params.storageKey, reply),
+    handle(getMedia, ({ actor, params, query, reply }, services) =>
+      sendMedia(services, actor, params.storageKey, reply, query.size),
     ),
   ],
   jobs: [

@@ -6,6 +6,8 @@ import { callApi } from '../../core/api.client';
 
 export const mediaRepository = {
   urlOf: (storageKey: string): string => urlOf(getMedia, { params: { storageKey } }),
+  thumbnailUrlOf: (storageKey: string): string =>
+    urlOf(getMedia, { params: { storageKey }, query: { size: 'thumbnail' } }),
   /** Shrinks the photo first, and answers with its storage key. */
   uploadPhoto: async (file: File): Promise<string> => {
     const form = new FormData();

@@ -28,6 +28,7 @@ export const MediaThumb = ({
       <UnstyledButton onClick={open} bdrs="md" display="block">
         <Image
           {...picture}
+          src={mediaRepository.thumbnailUrlOf(storageKey)}
           loading="lazy"
           w={width}
           h={height}
