@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { tilePath, tilesOf, type Tile } from '@haulnote/contract/map/tile.rule';
 import { SetupError } from '../../server/src/core/setup-error';
 import type { TilePack } from '../../server/src/modules/map/tile-pack';
-import type { Painter } from './draw/painter';
+import type { Painter } from '../../server/src/modules/map/painter/draw/painter';
 import { readOptions, USAGE, type Options } from './options';
 import { openPack, packedSizeOf, writePack } from './pack';
 import { DRAW_LESS, planBase, planRegion, planRemoval, type Plan } from './plan';

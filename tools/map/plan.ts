@@ -2,11 +2,11 @@ import type { Bounds, MapArea } from '@haulnote/contract/map/map.schema';
 import { cornerTiles, MAX_LATITUDE, zoomsOf } from '@haulnote/contract/map/tile.rule';
 import { SetupError } from '../../server/src/core/setup-error';
 import type { TilePack } from '../../server/src/modules/map/tile-pack';
-import { createPainter, type Painter } from './draw/painter';
+import { createPainter, type Painter } from '../../server/src/modules/map/painter/draw/painter';
 import { withoutRegion } from './pack';
-import { readBaseData } from './source/base-data';
-import { osmData, roadBoundsOf } from './source/osm-data';
-import { readExtract } from './source/osm-file';
+import { readBaseData } from './base-data';
+import { osmData, roadBoundsOf } from '../../server/src/modules/map/painter/source/osm-data';
+import { readExtract } from '../../server/src/modules/map/painter/source/osm-file';
 
 export interface Plan {
   /** What stays of the old pack. */

@@ -8,9 +8,9 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { SetupError } from '../../../server/src/core/setup-error';
 import { readPack } from '../../../server/src/modules/map/tile-pack';
 import { buildMap } from '../build-map';
-import { LABELS, LAYERS, WATER } from '../draw/style';
+import { LABELS, LAYERS, WATER } from '../../../server/src/modules/map/painter/draw/style';
 import { writePack } from '../pack';
-import { writeExtract } from './write-extract';
+import { writeExtract } from '../../../test/support/osm-extract';
 
 const folder = mkdtempSync(join(tmpdir(), 'haulnote-map-'));
 const pack = join(folder, 'tiles.zip');

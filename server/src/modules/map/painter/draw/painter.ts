@@ -11,7 +11,7 @@ import {
 import { MAX_ZOOM } from '@haulnote/contract/map/view.rule';
 import { createCanvas, loadImage, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
-import type { TilePack } from '../../../server/src/modules/map/tile-pack';
+import type { TilePack } from '../../tile-pack';
 import type { MapData } from '../source/map-data.interface';
 import { layOutLabels, type PixelBox } from './label-layout';
 import { drawLabel } from './lettering';

@@ -2,10 +2,15 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Feature, FeatureCollection, Geometry, Point } from 'geojson';
 import Papa from 'papaparse';
-import { SetupError } from '../../../server/src/core/setup-error';
-import { WATER, type LayerName } from '../draw/style';
-import { shapeOf } from './geometry.util';
-import type { LngLat, MapData, Name, Shape } from './map-data.interface';
+import { SetupError } from '../../server/src/core/setup-error';
+import { WATER, type LayerName } from '../../server/src/modules/map/painter/draw/style';
+import { shapeOf } from '../../server/src/modules/map/painter/source/geometry.util';
+import type {
+  LngLat,
+  MapData,
+  Name,
+  Shape,
+} from '../../server/src/modules/map/painter/source/map-data.interface';
 
 /** The Natural Earth fields that are read. Each file has only some of them. */
 interface Fields {

@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import { pipeline, type TransformCallback } from 'node:stream';
 import type { Bounds } from '@haulnote/contract/map/map.schema';
 import { OSMTransform } from 'osm-pbf-parser-node';
-import { SetupError } from '../../../server/src/core/setup-error';
+import { SetupError } from '../../../../core/setup-error';
 import type { LngLat } from './map-data.interface';
 import type { Tags } from './osm-tags';
 
