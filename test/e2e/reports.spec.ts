@@ -66,7 +66,7 @@ test('The month adds up', async ({ server, newTower }) => {
   await rowOf('Customer 2').getByRole('button').nth(1).click();
   await expect(dialog.getByRole('row')).toHaveText([
     /Result/,
-    /Oct 25, 2:40.AM.*SHARED.*Bia Prado.*Late.*10 min/,
+    /Oct 25, 2026, 2:40.AM.*SHARED.*Bia Prado.*Late.*10 min/,
   ]);
   await inspectPage(tower, 'tower-report-figure');
   await dialog.getByText('Deliveries with no window (1)').click();

@@ -1,3 +1,4 @@
+import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import { MEGABYTE } from '@haulnote/contract/core/limits';
 import type { Language } from '@haulnote/contract/core/language';
 
@@ -6,7 +7,7 @@ type Moment = string | number | Date;
 export interface Format {
   time(at: Moment): string;
   date(at: Moment): string;
-  /** Day, month and time. */
+  /** Day, month and time, and the year unless it is this one. */
   dateTime(at: Moment): string;
   /** With the year, seconds and zone, for evidence. */
   timestamp(at: Moment): string;
@@ -66,6 +67,12 @@ export const createFormat = ({ language, currency, timeZone }: FormatSettings): 
     (options: Intl.DateTimeFormatOptions) =>
     (at: Moment): string =>
       dates(options).format(new Date(at));
+  const yearOf = (at: Moment): number =>
+    timeZone
+      ? parseInt(toWallTime(new Date(at).getTime(), timeZone), 10)
+      : new Date(at).getFullYear();
+  const withoutYear = dateStyle({ ...dayMonth, ...clock });
+  const withYear = dateStyle({ ...calendar, ...clock });
   const numbers = lazily(
     (maximumFractionDigits: number) => new Intl.NumberFormat(locale, { maximumFractionDigits }),
   );
@@ -84,7 +91,7 @@ export const createFormat = ({ language, currency, timeZone }: FormatSettings): 
   return {
     time: dateStyle(clock),
     date: dateStyle(calendar),
-    dateTime: dateStyle({ ...dayMonth, ...clock }),
+    dateTime: at => (yearOf(at) === yearOf(Date.now()) ? withoutYear(at) : withYear(at)),
     timestamp: dateStyle({ ...calendar, ...clock, second: '2-digit', timeZoneName: 'short' }),
     day: dateStyle({ ...calendar, timeZone: 'UTC' }),
     number,

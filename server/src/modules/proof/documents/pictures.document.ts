@@ -125,7 +125,8 @@ export const printHashes = (sheet: Sheet, visits: readonly Visit[]): void => {
   paper.y += GAP;
   paragraph(paper, 'strong', t('hashes'));
   for (const { files, invoices, note } of withFiles) {
-    const when = withFiles.length > 1 && format.dateTime(note.createdAt);
+    const when =
+      withFiles.length > 1 && `${format.date(note.createdAt)}, ${format.time(note.createdAt)}`;
     for (const { label, sha256 } of labelFiles(files, invoices, sheet)) {
       row(
         paper,

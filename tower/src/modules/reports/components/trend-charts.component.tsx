@@ -7,6 +7,7 @@ import { reportText } from '@haulnote/presentation/reports/report.locales';
 import { LOCALES } from '@haulnote/presentation/text/format';
 import { BarChart, LineChart } from '@mantine/charts';
 import type { ReactNode } from 'react';
+import { useNow } from '../../../shared/hooks/now.hook';
 import { useFormat, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { palette, tones } from '../../../shared/theme';
 import { reportsText } from '../reports.locales';
@@ -39,8 +40,11 @@ export const TrendCharts = ({ report }: { report: Report }): ReactNode => {
   const nameOfSet = useText(entrySetText);
   const { number } = useFormat();
   const step = stepOf(report.period);
+  const isThisYear =
+    new Date(report.period.from).getUTCFullYear() === new Date(useNow()).getFullYear();
   const labels = new Intl.DateTimeFormat(LOCALES[useLanguage()], {
     ...STEP_LABELS[step],
+    ...(!isThisYear && { year: 'numeric' }),
     timeZone: 'UTC',
   });
   const previous = valueOf('onTimeInFull', report.total.previous);
