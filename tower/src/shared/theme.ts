@@ -11,6 +11,7 @@ import {
   type CSSVariablesResolver,
   type MantineColorsTuple,
 } from '@mantine/core';
+import { matchingOptions } from './ui/matching-options.util';
 
 export { statusTones } from '@haulnote/presentation/look/state-tones';
 export { palette, tones, type Tone } from '@haulnote/presentation/look/palette';
@@ -51,6 +52,7 @@ export const theme = createTheme({
       defaultProps: { radius: 'lg', padding: 'lg' },
       styles: { title: { fontSize: 18, fontWeight: 800 } },
     }),
+    Select: { defaultProps: { filter: matchingOptions } },
     Table: Table.extend({
       defaultProps: { verticalSpacing: 'xs', horizontalSpacing: 'md' },
       styles: {

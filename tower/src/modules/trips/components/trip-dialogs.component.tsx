@@ -15,6 +15,7 @@ import { TextField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
+import { Banner } from '../../../shared/ui/banner.component';
 import { UnsentWarning } from '../../accounts';
 import { stopActionsText } from '../../stops';
 import { tripsText } from '../trips.locales';
@@ -106,6 +107,7 @@ export const CancelTripDialog = ({ trip, onClose }: TripDialogProps): ReactNode 
       form={form}
       onClose={onClose}
     >
+      {trip.status === 'finished' && <Banner tone="unsent">{t('cancelFinished')}</Banner>}
       <Text>
         {t('cancelHint')} {count > 0 && t('cancelStops', { count })}
       </Text>
