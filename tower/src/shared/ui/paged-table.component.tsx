@@ -7,6 +7,7 @@ import { useLocation } from 'react-router';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
 import { EmptyState, type EmptyStateProps } from './empty-state.component';
+import { FittingTable } from './fitting-table.component';
 import { Loaded } from './loaded.component';
 import { Pager } from './pager.component';
 
@@ -66,28 +67,32 @@ export const RowsTable = <Row extends { id: string | number }>({
   const t = useText(commonText);
   const drawnRows = useDeferredValue(Infinity, firstRows);
   return (
-    <Table.ScrollContainer minWidth={720} type="native">
-      <Table highlightOnHover {...(isCompact && COMPACT)}>
-        <Table.Thead>
-          <Table.Tr>
-            {columns.map(({ title, control, align, width, sorting }, index) => (
-              <Table.Th key={index} ta={align} w={width} aria-sort={sorting?.direction}>
-                {sorting ? (
-                  <SortButton title={title} {...sorting} />
-                ) : (
-                  (title ?? control ?? <VisuallyHidden>{t('actions')}</VisuallyHidden>)
-                )}
-              </Table.Th>
-            ))}
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {rows.slice(0, drawnRows).map(row => (
-            <TableRow key={row.id} row={row} columns={columns} />
+    <FittingTable highlightOnHover {...(isCompact && COMPACT)}>
+      <Table.Thead>
+        <Table.Tr>
+          {columns.map(({ title, control, align, width, sorting }, index) => (
+            <Table.Th
+              key={index}
+              ta={align}
+              w={width}
+              aria-sort={sorting?.direction}
+              mod={{ untitled: !title }}
+            >
+              {sorting ? (
+                <SortButton title={title} {...sorting} />
+              ) : (
+                (title ?? control ?? <VisuallyHidden>{t('actions')}</VisuallyHidden>)
+              )}
+            </Table.Th>
           ))}
-        </Table.Tbody>
-      </Table>
-    </Table.ScrollContainer>
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {rows.slice(0, drawnRows).map(row => (
+          <TableRow key={row.id} row={row} columns={columns} />
+        ))}
+      </Table.Tbody>
+    </FittingTable>
   );
 };
 

@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { tones } from '../../../shared/theme';
+import { FittingTable } from '../../../shared/ui/fitting-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { closingText } from '../closing.locales';
 import type { ClosingActions } from '../screens/closing/closing.view-model';
@@ -91,8 +92,8 @@ export const GoodsTable = ({
   const undecided = lines.filter(awaitsDecision);
   return (
     <Card component="section" aria-label={t('goods')} padding={0}>
-      <Group gap="xs" px="md" mih={52}>
-        <Title order={2} flex={1}>
+      <Group gap="xs" px="md" py="xs" mih={52}>
+        <Title order={2} flex="1 1 auto">
           {t('goods')}
         </Title>
         {undecided.length > 1 &&
@@ -108,28 +109,26 @@ export const GoodsTable = ({
             </Button>
           ))}
       </Group>
-      <Table.ScrollContainer minWidth={720} type="native">
-        <Table layout="fixed">
-          <Table.Thead>
-            <Table.Tr>
-              <Table.Th>{t('invoice')}</Table.Th>
-              <Table.Th>{t('item')}</Table.Th>
-              <Table.Th w={96} ta="right">
-                {t('expected')}
-              </Table.Th>
-              <Table.Th w={96} ta="right">
-                {t('received')}
-              </Table.Th>
-              <Table.Th w={220}>{t('next')}</Table.Th>
-            </Table.Tr>
-          </Table.Thead>
-          <Table.Tbody>
-            {lines.map(line => (
-              <GoodsRow key={line.key} line={line} actions={actions} />
-            ))}
-          </Table.Tbody>
-        </Table>
-      </Table.ScrollContainer>
+      <FittingTable layout="fixed" miw={680}>
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th>{t('invoice')}</Table.Th>
+            <Table.Th>{t('item')}</Table.Th>
+            <Table.Th w={96} ta="right">
+              {t('expected')}
+            </Table.Th>
+            <Table.Th w={96} ta="right">
+              {t('received')}
+            </Table.Th>
+            <Table.Th w={220}>{t('next')}</Table.Th>
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {lines.map(line => (
+            <GoodsRow key={line.key} line={line} actions={actions} />
+          ))}
+        </Table.Tbody>
+      </FittingTable>
     </Card>
   );
 };

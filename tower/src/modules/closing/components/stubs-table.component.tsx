@@ -4,6 +4,7 @@ import { Anchor, Button, Card, Group, Table, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import { FittingTable } from '../../../shared/ui/fitting-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { closingText } from '../closing.locales';
 import type { ClosingActions } from '../screens/closing/closing.view-model';
@@ -68,13 +69,13 @@ export const StubsTable = ({
           {t('stubsIn', { received: lines.filter(isAsExpected).length, expected: lines.length })}
         </Text>
       </Group>
-      <Table verticalSpacing={4}>
+      <FittingTable verticalSpacing={4}>
         <Table.Tbody>
           {lines.map(line => (
             <StubRow key={line.key} line={line} actions={actions} />
           ))}
         </Table.Tbody>
-      </Table>
+      </FittingTable>
     </Card>
   );
 };

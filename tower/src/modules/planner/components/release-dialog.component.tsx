@@ -10,6 +10,7 @@ import { useApiForm, type ApiForm } from '../../../shared/forms/api-form.hook';
 import { CheckField, TextField, useField } from '../../../shared/forms/fields.component';
 import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useText } from '../../../shared/i18n/text.hook';
+import { FittingTable } from '../../../shared/ui/fitting-table.component';
 import { DriverSelect } from '../../accounts';
 import { stopRowsText } from '../../stops';
 import { useEstimateWords } from '../hooks/estimate-words.hook';
@@ -165,7 +166,7 @@ export const ReleaseDialog = ({
       }
       onClose={onClose}
     >
-      <Table horizontalSpacing={6} verticalSpacing={6}>
+      <FittingTable miw={760} horizontalSpacing={6} verticalSpacing={6}>
         <Table.Thead>
           <Table.Tr>
             <Table.Th w={130}>{formText('vehicle')}</Table.Th>
@@ -180,7 +181,7 @@ export const ReleaseDialog = ({
             <TripRow key={vehicle.id} form={form} plan={plan} vehicle={vehicle} />
           ))}
         </Table.Tbody>
-      </Table>
+      </FittingTable>
     </FormDialog>
   );
 };

@@ -14,6 +14,12 @@ article.settlement-sheet {
   white-space: nowrap;
 }
 
+@media screen and (width < 48em) {
+  article.settlement-sheet {
+    padding: 16px;
+  }
+}
+
 @page {
   margin: 15mm;
 }

@@ -9,6 +9,7 @@ import { Anchor, Group, Table } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useText } from '../../../shared/i18n/text.hook';
 import { palette, tones } from '../../../shared/theme';
+import { FittingTable } from '../../../shared/ui/fitting-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { useFigureColumns } from '../hooks/figure-columns.hook';
 import { useTimesheetFormat } from '../hooks/timesheet-format.hook';
@@ -62,38 +63,36 @@ export const MonthTable = ({ timesheet, onOpen }: MonthTableProps): ReactNode =>
   );
 
   return (
-    <Table.ScrollContainer minWidth={900} type="native">
-      <Table highlightOnHover verticalSpacing={3}>
-        <Table.Thead>
-          <Table.Tr h={38}>
-            {(['day', 'start', 'end'] as const).map(key => (
-              <Table.Th key={key}>{words(key)}</Table.Th>
-            ))}
-            {figures.map(({ title }) => (
-              <Table.Th key={title} ta="right">
-                {title}
-              </Table.Th>
-            ))}
-            <Table.Th w={200}>{words('remarks')}</Table.Th>
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          <Table.Tr h={44} fw={800} fz={16} bg={palette.well}>
-            <Table.Td colSpan={3}>{words('total')}</Table.Td>
-            {FIGURES.map(figure => (
-              <Table.Td key={figure} ta="right">
-                {hoursOf(minutes[figure])}
-              </Table.Td>
-            ))}
-            <Table.Td>
-              {incompleteDays > 0 && (
-                <Pill tone="unsent">{words('incompleteDays', { count: incompleteDays })}</Pill>
-              )}
+    <FittingTable highlightOnHover verticalSpacing={3}>
+      <Table.Thead>
+        <Table.Tr h={38}>
+          {(['day', 'start', 'end'] as const).map(key => (
+            <Table.Th key={key}>{words(key)}</Table.Th>
+          ))}
+          {figures.map(({ title }) => (
+            <Table.Th key={title} ta="right">
+              {title}
+            </Table.Th>
+          ))}
+          <Table.Th w={200}>{words('remarks')}</Table.Th>
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        <Table.Tr h={44} fw={800} fz={16} bg={palette.well}>
+          <Table.Td colSpan={3}>{words('total')}</Table.Td>
+          {FIGURES.map(figure => (
+            <Table.Td key={figure} ta="right">
+              {hoursOf(minutes[figure])}
             </Table.Td>
-          </Table.Tr>
-          {days.map(rowOf)}
-        </Table.Tbody>
-      </Table>
-    </Table.ScrollContainer>
+          ))}
+          <Table.Td>
+            {incompleteDays > 0 && (
+              <Pill tone="unsent">{words('incompleteDays', { count: incompleteDays })}</Pill>
+            )}
+          </Table.Td>
+        </Table.Tr>
+        {days.map(rowOf)}
+      </Table.Tbody>
+    </FittingTable>
   );
 };
