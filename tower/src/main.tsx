@@ -9,6 +9,7 @@ import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
 import logo from '../../assets/brand/logo.svg';
 import { queryClient } from './core/query.client';
+import { keepKeyboardFocus } from './navigation/focus-keeper';
 import { prefetchFirstPage } from './navigation/prefetch';
 import { router } from './navigation/router';
 import { cssVariables, theme } from './shared/theme';
@@ -18,6 +19,7 @@ const nonce = document.querySelector<HTMLElement>('meta[property=csp-nonce]')?.n
 setNonce(nonce);
 
 prefetchFirstPage();
+keepKeyboardFocus();
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>

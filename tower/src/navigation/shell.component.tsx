@@ -2,15 +2,17 @@ import { termText } from '@haulnote/presentation/text/term.locales';
 import { AppShell, Box, Burger, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { Outlet, ScrollRestoration } from 'react-router';
+import { ScrollRestoration } from 'react-router';
 import { AccountMenu } from '../modules/auth';
 import { commonText } from '../shared/i18n/common.locales';
 import { useText } from '../shared/i18n/text.hook';
 import { Slot } from '../shared/slot.component';
-import { palette } from '../shared/theme';
 import { Logo } from '../shared/ui/logo.component';
+import { LeaveGuard } from './leave-guard.component';
 import { LiveIndicator } from './live-indicator.component';
+import { PageArea, SkipLink } from './page-area.component';
 import { SideBar } from './side-bar.component';
+import './shell.css';
 
 const SIDE_BAR_WIDTH = 216;
 
@@ -22,19 +24,21 @@ export const Shell = (): ReactNode => {
   return (
     <AppShell
       header={{ height: 56 }}
-      navbar={{ width: SIDE_BAR_WIDTH, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
-      padding="lg"
+      navbar={{ width: SIDE_BAR_WIDTH, breakpoint: 'md', collapsed: { mobile: !isMenuOpen } }}
+      padding={{ base: 'sm', sm: 'lg' }}
     >
+      <SkipLink />
       <AppShell.Header>
         <Group h="100%" px="md" wrap="nowrap">
           <Burger
-            hiddenFrom="sm"
+            hiddenFrom="md"
             size="sm"
             opened={isMenuOpen}
             onClick={menu.toggle}
             aria-label={t('menu')}
+            aria-expanded={isMenuOpen}
           />
-          <Group gap="xs" w={SIDE_BAR_WIDTH - 12} wrap="nowrap" visibleFrom="sm">
+          <Group gap="xs" w={{ md: SIDE_BAR_WIDTH - 12 }} wrap="nowrap" visibleFrom="sm">
             <Logo size={34} />
             <div>
               <Text fw={800} size="md" lh={1.1}>
@@ -53,12 +57,16 @@ export const Shell = (): ReactNode => {
           <AccountMenu />
         </Group>
       </AppShell.Header>
-      <AppShell.Navbar p="xs" style={{ overflowY: 'auto' }}>
+      <AppShell.Navbar
+        className="side-bar"
+        mod={{ open: isMenuOpen }}
+        p="xs"
+        style={{ overflowY: 'auto' }}
+      >
         <SideBar onNavigate={menu.close} />
       </AppShell.Navbar>
-      <AppShell.Main bg={palette.page}>
-        <Outlet />
-      </AppShell.Main>
+      <PageArea />
+      <LeaveGuard />
       <ScrollRestoration />
     </AppShell>
   );

@@ -20,7 +20,7 @@ interface FormDialogProps<Values extends FieldValues>
   aside?: ReactNode;
 }
 
-/** Shows for as long as it is mounted. Once something is typed, only its buttons close it. */
+/** Shows for as long as it is mounted. Once something is typed, only its buttons close it without a question. */
 export const FormDialog = <Values extends FieldValues>({
   form,
   submitLabel,
@@ -31,14 +31,13 @@ export const FormDialog = <Values extends FieldValues>({
   ...dialog
 }: FormDialogProps<Values>): ReactNode => {
   const t = useText(commonText);
-  const isUntouched = !form.formState.isDirty;
   // React would pass the event on to a form that this dialog is mounted in.
   const submit = (event: FormEvent): void => {
     event.stopPropagation();
     form.submit(event);
   };
   return (
-    <Dialog closeOnClickOutside={isUntouched} closeOnEscape={isUntouched} {...dialog}>
+    <Dialog isUnsaved={form.isUnsaved} {...dialog}>
       <Stack component="form" gap="sm" {...{ noValidate: true }} onSubmit={submit}>
         {children}
         <Stack
@@ -55,8 +54,8 @@ export const FormDialog = <Values extends FieldValues>({
           className="dialog-footer"
         >
           {form.refusal && <Banner tone="failed">{form.refusal}</Banner>}
-          <Group align="flex-end" wrap="nowrap">
-            <Box flex={1}>{aside}</Box>
+          <Group align="flex-end" justify="flex-end" style={{ rowGap: 0 }}>
+            {aside && <Box flex="1 1 200px">{aside}</Box>}
             <DialogButtons
               label={submitLabel ?? t('save')}
               cancelLabel={cancelLabel}

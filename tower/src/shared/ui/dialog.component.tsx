@@ -1,15 +1,30 @@
 import { Button, Group, Modal, Stack, type ModalProps } from '@mantine/core';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useDisclosure } from '@mantine/hooks';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useFocusBack } from '../hooks/focus-back.hook';
 import { commonText } from '../i18n/common.locales';
 import { useText } from '../i18n/text.hook';
+import { useDialogStack } from '../leaving/dialog-stack.hook';
+import { DiscardQuestion } from '../leaving/discard-question.component';
 import type { Tone } from '../theme';
 
+interface DialogProps extends Omit<ModalProps, 'opened'> {
+  /** While this holds, Back, Escape, the cross and a click outside ask before they close it. */
+  isUnsaved?(): boolean;
+}
+
 /** Shows for as long as it is mounted, then gives the focus back to what opened it. */
-export const Dialog = (props: Omit<ModalProps, 'opened'>): ReactNode => {
+export const Dialog = ({ isUnsaved, onClose, ...props }: DialogProps): ReactNode => {
   const t = useText(commonText);
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
-  useEffect(() => () => opener?.focus(), [opener]);
-  return <Modal opened closeButtonProps={{ 'aria-label': t('close') }} {...props} />;
+  const [isAsking, question] = useDisclosure();
+  const dismiss = useDialogStack(() => (isUnsaved?.() ? question.open() : onClose()));
+  useFocusBack();
+  return (
+    <>
+      <Modal opened closeButtonProps={{ 'aria-label': t('close') }} onClose={dismiss} {...props} />
+      {isAsking && <DiscardQuestion onKeep={question.close} onDiscard={() => onClose()} />}
+    </>
+  );
 };
 
 interface DialogButtonsProps {

@@ -18,12 +18,18 @@ export const ReplyBox = ({ driverId, onSend }: ReplyBoxProps): ReactNode => {
   const t = useText(chatText);
   const shared = useText(conversationText);
   const forgetFile = useRef<() => void>(null);
+  const box = useRef<HTMLTextAreaElement>(null);
   const { draft, problem, canSend, isAttaching, edit, attach, send } = useReply(driverId, onSend);
 
   const sendOnEnter = (event: KeyboardEvent): void => {
     if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
     event.preventDefault();
     send();
+  };
+
+  const sendAndWriteOn = (): void => {
+    send();
+    box.current?.focus();
   };
 
   const attachChosen = (file: File | null): void => {
@@ -58,6 +64,7 @@ export const ReplyBox = ({ driverId, onSend }: ReplyBoxProps): ReactNode => {
           )}
         </FileButton>
         <Textarea
+          ref={box}
           autoFocus
           autosize
           maxRows={6}
@@ -72,7 +79,7 @@ export const ReplyBox = ({ driverId, onSend }: ReplyBoxProps): ReactNode => {
             clipboardData.getData('text') || attach(clipboardData.files[0])
           }
         />
-        <Button rightSection={<IoSend aria-hidden />} disabled={!canSend} onClick={send}>
+        <Button rightSection={<IoSend aria-hidden />} disabled={!canSend} onClick={sendAndWriteOn}>
           {shared('send')}
         </Button>
       </Group>

@@ -1,6 +1,6 @@
-import { useWindowEvent } from '@mantine/hooks';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../../core/query.client';
+import { askBeforeUnload } from '../../../shared/leaving/unsaved-work.hook';
 import { chatRepository } from '../chat.repository';
 
 export interface QueuedReply {
@@ -28,6 +28,11 @@ const EMPTY: QueueState = { replies: [], isSending: false, error: null };
 // In the query cache, a queue outlives a visit to another page and ends with the session.
 const QUEUES = 'chat-queue';
 queryClient.setQueryDefaults([QUEUES], { gcTime: Infinity });
+askBeforeUnload(() =>
+  queryClient
+    .getQueriesData<QueueState>({ queryKey: [QUEUES] })
+    .some(([, queue = EMPTY]) => queue.replies.length > 0),
+);
 
 const queueOf = (driverId: string): QueueState =>
   queryClient.getQueryData([QUEUES, driverId]) ?? EMPTY;
@@ -60,9 +65,6 @@ export const useReplyQueue = (driverId: string): ReplyQueue => {
   const { data: state = EMPTY } = useQuery<QueueState>({
     queryKey: [QUEUES, driverId],
     queryFn: skipToken,
-  });
-  useWindowEvent('beforeunload', event => {
-    if (queueOf(driverId).replies.length > 0) event.preventDefault();
   });
 
   const sendOn = (replies: QueuedReply[]): void => {

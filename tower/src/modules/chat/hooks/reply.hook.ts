@@ -7,6 +7,7 @@ import { v4 as uuid } from 'uuid';
 import { queryClient } from '../../../core/query.client';
 import { describeError } from '../../../shared/i18n/describe-error.util';
 import { useText } from '../../../shared/i18n/text.hook';
+import { askBeforeUnload } from '../../../shared/leaving/unsaved-work.hook';
 import { mediaRepository } from '../../media';
 import { chatText } from '../chat.locales';
 import type { QueuedReply } from './reply-queue.hook';
@@ -27,12 +28,18 @@ const BLANK: Draft = { body: '', mediaKey: null };
 
 const isTooLong = ({ body }: Draft): boolean => body.length > LIMITS.freeText;
 
-const isSendable = (draft: Draft): boolean =>
-  !isTooLong(draft) && Boolean(cleanText(draft.body) || draft.mediaKey);
+const hasContent = ({ body, mediaKey }: Draft): boolean => Boolean(cleanText(body) || mediaKey);
+
+const isSendable = (draft: Draft): boolean => !isTooLong(draft) && hasContent(draft);
 
 // In the query cache, a draft outlives a visit to another page and ends with the session.
 const DRAFTS = 'chat-draft';
 queryClient.setQueryDefaults([DRAFTS], { gcTime: Infinity });
+askBeforeUnload(() =>
+  queryClient
+    .getQueriesData<Draft>({ queryKey: [DRAFTS] })
+    .some(([, draft = BLANK]) => hasContent(draft)),
+);
 
 export const useReply = (driverId: string, onSend: (reply: QueuedReply) => void): Reply => {
   const t = useText(chatText);

@@ -36,14 +36,13 @@ export const DeviationDialog = ({ id, onClose }: { id: string; onClose(): void }
     <Dialog
       title={query.data ? kind(`title.${query.data.kind}`) : t('deviation')}
       size={860}
-      closeOnClickOutside={isUntouched}
-      closeOnEscape={isUntouched}
+      isUnsaved={form.isUnsaved}
       onClose={onClose}
     >
       <Loaded query={query}>
         {deviation => (
           <Stack gap="sm">
-            <DeviationFacts deviation={deviation} onLeave={onClose} />
+            <DeviationFacts deviation={deviation} onLeave={() => form.isUnsaved() || onClose()} />
             {/* A comment that is being typed stays when someone else closes first. */}
             {!(deviation.closedAt && isUntouched) && (
               <>

@@ -36,7 +36,6 @@ export const ReviewDialog = ({
       onClose();
     },
   });
-  const isUntouched = form.watch('reviewComment') === '';
 
   const deciding = (status: ExpenseVerdict['reviewStatus']) => ({
     disabled: status === expense.reviewStatus,
@@ -48,13 +47,7 @@ export const ReviewDialog = ({
   });
 
   return (
-    <Dialog
-      title={field('one')}
-      size="xl"
-      closeOnClickOutside={isUntouched}
-      closeOnEscape={isUntouched}
-      onClose={onClose}
-    >
+    <Dialog title={field('one')} size="xl" isUnsaved={form.isUnsaved} onClose={onClose}>
       <Stack gap="sm">
         {!form.isSending && notice}
         <BesideReceipt receiptKey={expense.receiptKey}>

@@ -1,5 +1,6 @@
 import type { LeftOutReason, Suggestion } from '@haulnote/contract/planner/planner.schema';
 import { useMemo, useState } from 'react';
+import { useUnsavedWork } from '../../../shared/leaving/unsaved-work.hook';
 import { useTask } from '../../tasks';
 
 export interface SuggestionState {
@@ -18,6 +19,7 @@ export const useSuggestion = (): SuggestionState => {
   const [accepted, setAccepted] = useState<Suggestion | null>(null);
   const { status } = useTask<Suggestion>(taskId);
   const offer = (taskId && status?.result) || null;
+  useUnsavedWork(() => offer !== null, 'day');
   const leftOut = (offer ?? accepted)?.leftOut;
   return {
     taskId: status?.state === 'cancelled' ? null : taskId,

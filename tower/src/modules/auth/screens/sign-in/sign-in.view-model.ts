@@ -6,6 +6,7 @@ import { authRepository } from '../../auth.repository';
 
 export const useSignInViewModel = (): ApiForm<Credentials> =>
   useApiForm({
+    isDisposable: true,
     text: authText,
     initial: { email: '', password: '' },
     check: authRepository.signIn.check,

@@ -16,6 +16,7 @@ import { useState } from 'react';
 import type { Download } from '../../../../core/repository';
 import { serverNow } from '../../../../core/server-clock';
 import { useSocketEvent } from '../../../../shared/hooks/socket-event.hook';
+import { useUnsavedWork } from '../../../../shared/leaving/unsaved-work.hook';
 import { importsRepository, type ImportUpload } from '../../imports.repository';
 
 interface Draft extends ImportUpload {
@@ -84,6 +85,7 @@ export const useImportViewModel = (): ImportViewModel => {
   });
 
   useSocketEvent(importsRepository.progress, setProgress);
+  useUnsavedWork(() => preview.data !== undefined && !commit.isSuccess);
 
   const { layouts, trips, leftOut } = draft.choices;
   const change = (next: Draft): void => {
