@@ -165,7 +165,8 @@ analyze invoice_states;
 create table packs (
   id uuid primary key,
   company_id uuid not null references companies,
-  task_id uuid not null references background_tasks,
+  -- A pack outlives its row of background_tasks.
+  task_id uuid not null,
   -- Null in a company whose invoices name no shipper.
   shipper_id uuid references shippers,
   from_day date not null,

@@ -6,9 +6,9 @@ import { paginate } from '../../core/database/paginate';
 import type { Tables } from '../../core/database/tables';
 
 // A failure stays in the list for a day, so that whoever asked for the pack learns of it.
-const IS_LISTED = sql<SqlBool>`exists (
+const IS_LISTED = sql<SqlBool>`(size_bytes is not null or exists (
   select from background_tasks where id = task_id and state <> 'cancelled'
-    and (state <> 'failed' or ended_at > now() - interval '1 day'))`;
+    and (state <> 'failed' or ended_at > now() - interval '1 day')))`;
 
 export const selectPacks = (
   db: Database,

@@ -4,6 +4,7 @@ import { OPEN_TASK_STATES } from '@haulnote/contract/tasks/task.schema';
 import { handle, type ServerModule } from '../../core/module';
 import { announceTask } from '../../core/tasks/background-rows';
 import { transact } from '../../core/transaction';
+import { pruneEndedTasks } from './prune-tasks.service';
 import { loadTask } from './task.query';
 
 export const tasksModule: ServerModule = {
@@ -26,4 +27,5 @@ export const tasksModule: ServerModule = {
       return DONE;
     }),
   ],
+  jobs: [{ name: 'prune_ended_tasks', cron: '43 * * * *', run: ({ db }) => pruneEndedTasks(db) }],
 };

@@ -171,3 +171,12 @@ test('an invoice that goes back to its shipper is told of once more, with code 2
   expect((await admin.call(getInvoice, { params: stops[0].invoices[0] })).state).toBe('returned');
   expect(occurrencesIn(await pack())).toEqual(['1001 25 01']);
 });
+
+test('a pack outlives the record of the task that made it', async () => {
+  const { admin, driver, stops, download } = await onTheRoad([plannedStop(1)]);
+  await driver.deliver(stops[0]);
+  const { id, taskId } = await makePack(admin);
+  await server.services.db.deleteFrom('backgroundTasks').where('id', '=', taskId).execute();
+  expect((await admin.call(listPacks)).rows).toMatchObject([{ id, invoiceCount: 1 }]);
+  expect(Object.keys(await download({ id }))).toContain('index.xlsx');
+});

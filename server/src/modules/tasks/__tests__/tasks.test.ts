@@ -7,6 +7,7 @@ import { sampleBackgroundTask, settled } from '../../../core/tasks/__tests__/sam
 import { createBackgroundTasks } from '../../../core/tasks/background-tasks';
 import { createTaskRunner } from '../../../core/tasks/task-runner';
 import { transact } from '../../../core/transaction';
+import { pruneEndedTasks } from '../prune-tasks.service';
 import { tasksModule } from '../tasks.module';
 
 tasksModule.backgroundTasks = [sampleBackgroundTask];
@@ -134,4 +135,18 @@ test('a server that has lost its claim stops, and keeps nothing', async () => {
   await expect.poll(() => isRunning(pid)).toBe(false);
   await task.reaches({ state: 'running' });
   expect(task.settled()).toEqual([]);
+});
+
+test('a task that ended days ago is deleted, while a recent or an open one stays', async () => {
+  await services.pool.query(
+    `insert into background_tasks (company_id, name, access, input, state, created_at, ended_at)
+     select $1, 'aged', 'admin', '{}', state, now() - interval '9 days', now() - ago::interval
+     from (values ('done', '5 days'), ('failed', '3 days'), ('queued', null)) aged (state, ago)`,
+    [companyId],
+  );
+  await pruneEndedTasks(services.db);
+  const { rows } = await services.pool.query(
+    `select state from background_tasks where name = 'aged' order by state`,
+  );
+  expect(rows).toEqual([{ state: 'failed' }, { state: 'queued' }]);
 });
