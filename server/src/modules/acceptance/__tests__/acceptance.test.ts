@@ -15,6 +15,7 @@ import { createCarrier } from '../../../../../test/support/carrier';
 import { noteBody } from '../../../../../test/support/records';
 import { refusingTelevisions, stopOfTwoShippers } from '../../../../../test/support/shippers';
 import { serverForSuite } from '../../../../../test/support/suite';
+import { queueJob } from '../../../core/jobs';
 import { flagExpiredLinksJob } from '../expiry.job';
 import { HOURLY_LIMITS } from '../message-limit.service';
 import { rescueLinksJob, sendLinkJob } from '../send-link.job';
@@ -222,6 +223,43 @@ test('a message that has waited five minutes fails unsent, and raises a deviatio
   await rescueLinksJob.run(services);
   expect([(await note()).acceptanceMessage, sent()]).toEqual(['failed', []]);
   expect(await deviations()).toMatchObject([{ kind: 'acceptance_failed' }]);
+});
+
+test('behind a gateway that hangs each message has one job and fails on time, and the checks still run', async () => {
+  const expiring = await arrange();
+  await expiring.sendLink();
+  await expireLinks(server, expiring);
+
+  let answerAll;
+  const hanging = new Promise(resolve => (answerAll = resolve));
+  const receivers = await Promise.all(Array.from({ length: 6 }, () => arrange()));
+  for (const { phone, request } of receivers) {
+    gatewayAnswers.set(phone, () => hanging);
+    await request();
+  }
+  const untried = () => receivers.filter(({ sent }) => sent().length === 0);
+  await expect.poll(() => untried().length).toBe(2);
+
+  await queueJob(services.db, flagExpiredLinksJob, {});
+  await expect.poll(expiring.deviations).toMatchObject([{ kind: 'acceptance_expired' }]);
+
+  const rescueAfter = async minutes => {
+    await services.pool.query(
+      `update acceptance_requests set requested_at = now() - $1 * interval '1 minute' where state = 'waiting'`,
+      [minutes],
+    );
+    await rescueLinksJob.run(services);
+  };
+  for (const minutes of [2.5, 3.5, 4.5]) await rescueAfter(minutes);
+  const jobs = await services.pool.query(
+    'select from graphile_worker.jobs where task_identifier = $1',
+    [sendLinkJob.name],
+  );
+  expect(jobs.rowCount).toBe(receivers.length);
+
+  await rescueAfter(5.5);
+  for (const { messageBecomes } of untried()) await messageBecomes('failed');
+  answerAll(202);
 });
 
 test.each(['en', 'pt', 'es'])('the message is one SMS segment in %s', async language => {
