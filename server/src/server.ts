@@ -1,9 +1,10 @@
 import { createActors } from './core/access/actors';
-import { createPool } from './core/database/database';
 import { openDatabase } from './core/database/open-database';
+import { createSilenceWatch } from './core/database/silence-watch';
 import { drainOnClose } from './core/http/drain-on-close';
 import { createHttpApp, mountEndpoint } from './core/http/http-app';
 import type { LogSink } from './core/http/logger';
+import { cutSilentCallers } from './core/http/unfinished-requests';
 import { startJobs } from './core/jobs';
 import { createLive } from './core/live/live';
 import { acceptSockets } from './core/live/sockets';
@@ -12,6 +13,7 @@ import { readSettings, type Environment, type Settings } from './core/settings';
 import { SetupError } from './core/setup-error';
 import { createBackgroundTasks } from './core/tasks/background-tasks';
 import { createTaskRunner } from './core/tasks/task-runner';
+import { TIMEOUTS, type Timeouts } from './core/timeouts';
 import { MODULES } from './modules';
 
 export interface RunningServer {
@@ -24,9 +26,6 @@ export interface RunningServer {
 // Three connections listen for ever; the rest carry notifications and claim jobs.
 const BACKGROUND_POOL_SIZE = 6;
 
-// At shutdown, a request whose task has not finished by then is told to try again.
-const TASK_GRACE_MS = 10_000;
-
 const cannotListen = ({ HOST, PORT }: Settings, code: string): SetupError =>
   new SetupError(
     code === 'EADDRINUSE'
@@ -37,15 +36,21 @@ const cannotListen = ({ HOST, PORT }: Settings, code: string): SetupError =>
 export const startServer = async (
   environment: Environment,
   logSink?: LogSink,
+  timeouts: Timeouts = TIMEOUTS,
 ): Promise<RunningServer> => {
   const settings = readSettings(environment);
   const app = await createHttpApp(settings, logSink);
   const onConnectionError = (err: Error): void => app.log.warn({ err }, 'database connection lost');
 
-  const pool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, onConnectionError);
+  const silenceWatch = createSilenceWatch(
+    settings.DATABASE_URL,
+    timeouts.databaseSilenceMs,
+    onConnectionError,
+  );
+  const pool = silenceWatch.createPool(settings.DATABASE_POOL_SIZE);
   const db = await openDatabase(pool, settings.DATABASE_URL);
 
-  const backgroundPool = createPool(settings.DATABASE_URL, BACKGROUND_POOL_SIZE, onConnectionError);
+  const backgroundPool = silenceWatch.createPool(BACKGROUND_POOL_SIZE);
   const actors = createActors({ db, pool });
   const live = createLive(app.server, backgroundPool, actors, onConnectionError);
   const { log } = app;
@@ -57,6 +62,7 @@ export const startServer = async (
   const services: Services = {
     settings,
     environment,
+    timeouts,
     db,
     pool,
     actors,
@@ -74,21 +80,24 @@ export const startServer = async (
     services,
     MODULES.flatMap(module => module.socketEvents ?? []),
   );
-  drainOnClose(app, live);
+  cutSilentCallers(app, timeouts);
+  drainOnClose(app, live, timeouts.requestGraceMs);
   const jobs = await startJobs(
     services,
     backgroundPool,
     MODULES.flatMap(module => module.jobs ?? []),
   );
   backgroundTasks.watch();
+  silenceWatch.start();
 
   const stop = async (): Promise<void> => {
-    const cutOff = setTimeout(tasks.stop, TASK_GRACE_MS);
+    const cutOff = setTimeout(tasks.stop, timeouts.taskGraceMs);
     await Promise.all([app.close(), jobs.stop(), backgroundTasks.stop()]);
     clearTimeout(cutOff);
     await tasks.stop();
     await live.io.close();
     await Promise.all([pool.end(), backgroundPool.end()]);
+    await silenceWatch.stop();
   };
 
   // Last, so that no request arrives before the server can queue a job or stop gracefully.

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { TIMEOUTS } from '../../server/src/core/timeouts';
 import { startServer } from '../../server/src/server';
 import { createTestDatabase } from './database';
 
@@ -22,10 +23,10 @@ export const createTestStorage = async () => {
 };
 
 /** The real server in this process, on storage of its own. */
-export const startTestServer = async (settings = {}, logSink?) => {
+export const startTestServer = async (settings = {}, logSink?, timeouts = {}) => {
   const storage = await createTestStorage();
   const environment = { ...storage.environment, ...settings };
-  const server = await startServer(environment, logSink);
+  const server = await startServer(environment, logSink, { ...TIMEOUTS, ...timeouts });
   return { ...server, environment, stop: () => server.stop().then(storage.remove) };
 };
 

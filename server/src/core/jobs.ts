@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Database } from './database/database';
 import type { Job, Services } from './module';
+
+const RESTART_MS = 1000;
 
 const startRunner = (
   services: Services,
@@ -24,6 +27,8 @@ const startRunner = (
     pgPool,
     concurrency: 4,
     noHandleSignals: true,
+    // Without batches, an outcome that cannot be stored is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(
       () => (level, message) => services.log[level === 'error' ? 'warn' : 'debug'](message),
     ),
@@ -36,18 +41,48 @@ const startRunner = (
   });
 };
 
+/** A runner gives up when it cannot store a job's outcome, so another takes its place. */
+const keepRunning = async (
+  services: Services,
+  pgPool: pg.Pool,
+  jobs: readonly Job[],
+): Promise<{ stop(): Promise<void> }> => {
+  const warn = (err: Error): void => services.log.warn({ err }, 'jobs interrupted');
+  let runner: Runner | void = await startRunner(services, pgPool, jobs);
+  let isWanted = true;
+
+  const replaceWhenStopped = async (): Promise<void> => {
+    while (isWanted) {
+      await runner?.promise.catch(warn);
+      runner = undefined;
+      if (isWanted) await sleep(RESTART_MS);
+      if (isWanted) runner = await startRunner(services, pgPool, jobs).catch(warn);
+    }
+    await runner?.stop();
+  };
+  const replacing = replaceWhenStopped();
+
+  return {
+    stop: async () => {
+      isWanted = false;
+      await runner?.stop().catch(warn);
+      await replacing;
+    },
+  };
+};
+
 export const startJobs = async (
   services: Services,
   pgPool: pg.Pool,
   jobs: readonly Job[],
 ): Promise<{ stop(): Promise<unknown> }> => {
   const runners = [
-    await startRunner(
+    await keepRunning(
       services,
       pgPool,
       jobs.filter(job => !job.usesGateway),
     ),
-    await startRunner(
+    await keepRunning(
       services,
       pgPool,
       jobs.filter(job => job.usesGateway),

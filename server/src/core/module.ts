@@ -11,11 +11,13 @@ import type { Environment, Settings } from './settings';
 import type { BackgroundTask } from './tasks/background-task';
 import type { BackgroundTasks } from './tasks/background-tasks';
 import type { TaskRunner } from './tasks/task-runner';
+import type { Timeouts } from './timeouts';
 
 export interface Services {
   settings: Settings;
   /** For a module to read its own settings from, in `setUp`. */
   environment: Environment;
+  timeouts: Timeouts;
   db: Database;
   /** The pool under `db`, for the few hot statements that are worth preparing. */
   pool: pg.Pool;

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import {
   CamelCasePlugin,
   Kysely,
@@ -26,6 +27,7 @@ export const createPool = (
   connectionString: string,
   max: number,
   onError: (error: Error) => void,
+  createSocket?: () => Socket,
 ): pg.Pool => {
   const pool = new pg.Pool({
     connectionString,
@@ -33,8 +35,11 @@ export const createPool = (
     types,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
-    // On a large table, compiling a query costs far more than running it.
-    options: '-c jit=off',
+    keepAliveInitialDelayMillis: 30_000,
+    stream: createSocket,
+    // On a large table, compiling a query costs far more than running it. PgBouncer would refuse
+    // this as a startup option.
+    onConnect: client => client.query('set jit = off'),
   });
   // Unheard, a cut connection would end the process.
   pool.on('error', onError);

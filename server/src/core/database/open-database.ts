@@ -7,7 +7,9 @@ const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** The database with its schema up to date, or one plain message about what is wrong with it. */
 export const openDatabase = async (pool: pg.Pool, url: string): Promise<Database> => {
-  const { rows } = await pool.query('show server_encoding').catch(error => {
+  // Async, since the pool throws at once if the address names a certificate file that is missing.
+  const askForEncoding = async (): Promise<pg.QueryResult> => pool.query('show server_encoding');
+  const { rows } = await askForEncoding().catch(error => {
     throw unreachableDatabase(url, error);
   });
   if (rows[0].server_encoding !== 'UTF8')

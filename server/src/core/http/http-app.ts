@@ -15,6 +15,8 @@ import type { Settings } from '../settings';
 import { ApiError, parseOrRefuse } from './api-error';
 import { describeRequest, loggerOptions, type LogSink } from './logger';
 import { toApiError } from './to-api-error';
+import { trustedProxiesOf } from './trusted-proxies';
+import { discardUnreadBodies } from './unfinished-requests';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -37,7 +39,7 @@ export const createHttpApp = async (
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: logger => logger,
     bodyLimit: LIMITS.jsonBodyBytes,
-    trustProxy: settings.TRUST_PROXY,
+    trustProxy: trustedProxiesOf(settings),
     frameworkErrors: refuse,
   });
   await app.register(multipart);
@@ -46,6 +48,7 @@ export const createHttpApp = async (
     encodings: ['gzip'],
     globalDecompression: false,
   });
+  discardUnreadBodies(app);
   app.decorateRequest('actor', null);
 
   // Valibot replaces Ajv, whose coercion would read a null coordinate as 0.

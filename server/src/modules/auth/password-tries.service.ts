@@ -9,8 +9,17 @@ const FAMILIAR_SECONDS = 90 * 24 * 3600;
 
 export const TRIES_PER_PASSWORD = 10;
 export const FAILURES_PER_NETWORK = 100;
+export const TRIES_FROM_NEW_NETWORKS = 50;
 
 type Verify = () => Promise<boolean>;
+
+interface SignInAttempt {
+  address: string;
+  /** A proxy that nobody has vouched for may pass on whatever address a caller claims. */
+  isAddressDoubtful: boolean;
+  login: string;
+  passwordHash: string | undefined;
+}
 
 const countersIn = (pool: pg.Pool): RateLimiterPostgres =>
   new RateLimiterPostgres({
@@ -28,10 +37,15 @@ const networkOf = (address: string): string =>
   ipaddr.isValid(address) ? ipaddr.process(address).toByteArray().slice(0, 8).join('.') : '';
 
 /** Allows a few wrong tries under one key. Each counts before it is checked, so a burst gains nothing. */
-export const limitTries = async (pool: pg.Pool, key: string, verify: Verify): Promise<boolean> => {
+export const limitTries = async (
+  pool: pg.Pool,
+  key: string,
+  verify: Verify,
+  mostTries = TRIES_PER_PASSWORD,
+): Promise<boolean> => {
   const counters = countersIn(pool);
   const tries = await counters.penalty(digest(key));
-  if (tries.consumedPoints > TRIES_PER_PASSWORD) throw rateLimited(tries.msBeforeNext / 1000);
+  if (tries.consumedPoints > mostTries) throw rateLimited(tries.msBeforeNext / 1000);
   const isRight = await verify();
   if (isRight) await counters.delete(digest(key));
   return isRight;
@@ -40,11 +54,12 @@ export const limitTries = async (pool: pg.Pool, key: string, verify: Verify): Pr
 /**
  * Every count is per network, so that a stranger elsewhere locks nobody out. A network that fails
  * on many accounts is refused too, but not for those that have signed in from it: it may be a depot.
- * Tries count against one password, so resetting it lifts the limit.
+ * Tries count against one password, so resetting it lifts the limit. Where addresses are doubtful,
+ * the networks that are new to an account also share one allowance.
  */
 export const limitSignIn = async (
   pool: pg.Pool,
-  attempt: { address: string; login: string; passwordHash: string | undefined },
+  attempt: SignInAttempt,
   verify: Verify,
 ): Promise<boolean> => {
   const counters = countersIn(pool);
@@ -55,7 +70,21 @@ export const limitSignIn = async (
   if (failures && failures.consumedPoints >= FAILURES_PER_NETWORK && !(await counters.get(visitor)))
     throw rateLimited(failures.msBeforeNext / 1000);
 
-  const isRight = await limitTries(pool, `${visitor} ${attempt.passwordHash}`, verify);
+  const verifyWithinAllowance: Verify = async () =>
+    attempt.isAddressDoubtful && !(await counters.get(visitor))
+      ? limitTries(
+          pool,
+          `${attempt.login} ${attempt.passwordHash}`,
+          verify,
+          TRIES_FROM_NEW_NETWORKS,
+        )
+      : verify();
+
+  const isRight = await limitTries(
+    pool,
+    `${visitor} ${attempt.passwordHash}`,
+    verifyWithinAllowance,
+  );
   await (isRight ? counters.set(visitor, 1, FAMILIAR_SECONDS) : counters.penalty(network));
   return isRight;
 };

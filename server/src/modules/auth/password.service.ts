@@ -3,6 +3,7 @@ import type { Actor } from '../../core/access/actors';
 import { hashPassword, isRightPassword } from '../../core/access/secrets';
 import type { Database } from '../../core/database/database';
 import { ApiError, invalid } from '../../core/http/api-error';
+import { isProxyAssumed } from '../../core/http/trusted-proxies';
 import type { Services } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { endSessions } from './end-sessions.service';
@@ -15,7 +16,7 @@ const invalidCredentials = (): ApiError => new ApiError('invalid_credentials');
 const wrongPassword = (): ApiError => invalid({ currentPassword: 'wrong_password' });
 
 export const signIn = async <Session>(
-  { db, pool }: Services,
+  { db, pool, settings }: Services,
   { email, password, address, roles }: Credentials & { address: string; roles: readonly Role[] },
   openSession: (db: Database, account: AccountRef) => Promise<Session>,
 ): Promise<{ account: AccountRef; session: Session }> => {
@@ -29,7 +30,12 @@ export const signIn = async <Session>(
   const passwordHash = (await selectAccount(db).executeTakeFirst())?.passwordHash ?? undefined;
   const isRight = await limitSignIn(
     pool,
-    { address, login: `${roles} ${email}`, passwordHash },
+    {
+      address,
+      isAddressDoubtful: isProxyAssumed(settings),
+      login: `${roles} ${email}`,
+      passwordHash,
+    },
     () => isRightPassword(passwordHash, password),
   );
   if (!passwordHash || !isRight) throw invalidCredentials();

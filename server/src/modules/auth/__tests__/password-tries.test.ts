@@ -9,12 +9,19 @@ import { startServer } from '../../../server';
 import {
   FAILURES_PER_NETWORK,
   sweepPasswordTries,
+  TRIES_FROM_NEW_NETWORKS,
   TRIES_PER_PASSWORD,
 } from '../password-tries.service';
 
 const server = await serverForSuite({ TRUST_PROXY: 'loopback' });
 const withoutProxy = await startServer({ ...server.environment, TRUST_PROXY: '' });
 afterAll(withoutProxy.stop);
+const withUnnamedProxy = await startServer({
+  ...server.environment,
+  TRUST_PROXY: '',
+  PUBLIC_URL: 'https://haulnote.example',
+});
+afterAll(withUnnamedProxy.stop);
 
 const from = (address, { url } = server) => createApiClient(url, { 'x-forwarded-for': address });
 
@@ -23,7 +30,7 @@ const signIn = async (client, { email, password }, route = login) =>
 
 const times = (length, act) => Promise.all(Array.from({ length }, (_, index) => act(index)));
 
-const useUpTries = (clientFor, { email }, route = login) =>
+const spendTries = (clientFor, { email }, route = login) =>
   times(TRIES_PER_PASSWORD, n => signIn(clientFor(n), { email, password: 'wrong' }, route));
 
 test('guessing stops at the limit, and locks out neither the depot nor the driver elsewhere', async () => {
@@ -43,13 +50,39 @@ test('guessing stops at the limit, and locks out neither the depot nor the drive
 
 test('the limit holds across processes, and a forwarded address counts only from a trusted proxy', async () => {
   const { admin } = await createCarrier(server);
-  await useUpTries(n => from(`203.0.113.${n}`, withoutProxy), admin, openTowerSession);
+  await spendTries(n => from(`203.0.113.${n}`, withoutProxy), admin, openTowerSession);
   expect(await signIn(createApiClient(server.url), admin, openTowerSession)).toBe(429);
+});
+
+test('behind an unnamed HTTPS proxy, a stranger neither locks the administrator out nor passes for another', async () => {
+  const { admin } = await createCarrier(server);
+  const signInFrom = addresses =>
+    signIn(from(addresses, withUnnamedProxy), admin, openTowerSession);
+  for (const stranger of ['203.0.113.9', '127.0.0.9']) {
+    await spendTries(
+      n => from(`10.0.0.${n}, ${stranger}`, withUnnamedProxy),
+      admin,
+      openTowerSession,
+    );
+    expect(await signInFrom(`198.51.100.9, ${stranger}`)).toBe(429);
+  }
+  expect(await signInFrom('198.51.100.9')).toBe(200);
+});
+
+test('if that proxy passes on invented addresses, guessing still stops, and the office still signs in', async () => {
+  const { driver } = await createCarrier(server);
+  const office = from('198.51.100.10', withUnnamedProxy);
+  await signIn(office, driver);
+  const guesses = await times(TRIES_FROM_NEW_NETWORKS + 5, n =>
+    signIn(from(`10.1.0.${n}`, withUnnamedProxy), { ...driver, password: 'wrong' }),
+  );
+  expect(guesses.filter(status => status === 429)).toHaveLength(5);
+  expect(await signIn(office, driver)).toBe(200);
 });
 
 test('one IPv6 network counts as one address, and a password reset lifts the limit', async () => {
   const { driver, admin } = await createCarrier(server);
-  await useUpTries(n => from(`2001:db8::${n}`), driver);
+  await spendTries(n => from(`2001:db8::${n}`), driver);
   expect(await signIn(from('2001:db8::ffff'), driver)).toBe(429);
   await admin.call(resetPassword, { params: driver, body: driver });
   expect(await signIn(from('2001:db8::ffff'), driver)).toBe(200);
