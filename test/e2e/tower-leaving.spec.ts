@@ -115,6 +115,15 @@ test('The keyboard skips to the page, and its focus moves on when a row or a but
   await expect(tower.button('Review')).toHaveCount(2);
   await expect(tower.button('Review').first()).toBeFocused();
 
+  await press('Enter');
+  await tower.field('Comment for the driver').fill('The receipt says 25');
+  await tower.button('Correct').press('Enter');
+  await expect(tower.field('Amount')).toBeFocused();
+  await expect(tower.field('Comment for the driver')).toHaveValue('The receipt says 25');
+  await press('Escape');
+  await tower.button('Discard changes').press('Enter');
+  await expect(tower.button('Review').first()).toBeFocused();
+
   await tower.role('link', 'Settings').press('Enter');
   await expect(page.getByRole('main')).toBeFocused();
   await tower.button(/^Edit/).first().click();

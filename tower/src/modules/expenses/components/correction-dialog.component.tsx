@@ -25,7 +25,13 @@ import { expensesRepository } from '../expenses.repository';
 import { reviewText } from '../review.locales';
 import { BesideReceipt, type ExpenseDialogProps } from './beside-receipt.component';
 
-export const CorrectionDialog = ({ expense, notice, onClose }: ExpenseDialogProps): ReactNode => {
+/** `comment` is what was typed in the review that led here. */
+export const CorrectionDialog = ({
+  expense,
+  notice,
+  comment,
+  onClose,
+}: ExpenseDialogProps & { comment: string }): ReactNode => {
   const t = useText(reviewText);
   const field = useText(expenseText);
   const term = useText(termText);
@@ -34,7 +40,7 @@ export const CorrectionDialog = ({ expense, notice, onClose }: ExpenseDialogProp
   const { currency } = expense;
   const form = useApiForm({
     text: reviewText,
-    initial: { ...toTypedExpense(expense, language), reviewComment: '' },
+    initial: { ...toTypedExpense(expense, language), reviewComment: comment },
     check: ({ reviewComment, ...typed }) => {
       const { facts, problems } = readTypedExpense(typed, language);
       return {
@@ -71,7 +77,7 @@ export const CorrectionDialog = ({ expense, notice, onClose }: ExpenseDialogProp
     <FormDialog
       title={t('correctTitle')}
       size="xl"
-      form={{ ...form, submit: askOrSubmit }}
+      form={{ ...form, submit: askOrSubmit, isUnsaved: () => comment !== '' || form.isUnsaved() }}
       submitLabel={t('correctAndApprove')}
       onClose={onClose}
     >

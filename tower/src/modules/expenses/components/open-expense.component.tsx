@@ -24,7 +24,7 @@ export const OpenExpense = ({ id, listed, onClose }: OpenExpenseProps): ReactNod
   const field = useText(expenseText);
   const { data: latest, error, refetch } = useLiveQuery(expensesRepository.one, { params: { id } });
   const [seen, setSeen] = useState(listed);
-  const [isCorrecting, setIsCorrecting] = useState(false);
+  const [correction, setCorrection] = useState<{ comment: string } | null>(null);
   if (!seen && latest) setSeen(latest);
   if (!seen)
     return (
@@ -37,7 +37,7 @@ export const OpenExpense = ({ id, listed, onClose }: OpenExpenseProps): ReactNod
 
   const showLatest = (): void => {
     setSeen(latest);
-    setIsCorrecting(false);
+    setCorrection(null);
   };
   const notice = latest?.reviewedAt && latest.reviewedAt > (seen.reviewedAt ?? '') && (
     <ConflictNotice choices={[{ label: t('showLatest'), choose: showLatest }]}>
@@ -45,9 +45,9 @@ export const OpenExpense = ({ id, listed, onClose }: OpenExpenseProps): ReactNod
     </ConflictNotice>
   );
   const dialog = { expense: seen, notice, onClose };
-  return isCorrecting ? (
-    <CorrectionDialog {...dialog} />
+  return correction ? (
+    <CorrectionDialog {...dialog} {...correction} />
   ) : (
-    <ReviewDialog {...dialog} onCorrect={() => setIsCorrecting(true)} />
+    <ReviewDialog {...dialog} onCorrect={comment => setCorrection({ comment })} />
   );
 };

@@ -20,7 +20,7 @@ export const ReviewDialog = ({
   notice,
   onCorrect,
   onClose,
-}: ExpenseDialogProps & { onCorrect(): void }): ReactNode => {
+}: ExpenseDialogProps & { onCorrect(comment: string): void }): ReactNode => {
   const t = useText(reviewText);
   const field = useText(expenseText);
   const form = useApiForm<ExpenseVerdict, ExpenseVerdict>({
@@ -64,7 +64,11 @@ export const ReviewDialog = ({
         </BesideReceipt>
         {form.refusal && <Banner tone="failed">{form.refusal}</Banner>}
         <Group gap="xs" mt="xs">
-          <Button variant="default" mr="auto" onClick={onCorrect}>
+          <Button
+            variant="default"
+            mr="auto"
+            onClick={() => onCorrect(form.getValues('reviewComment'))}
+          >
             {t('correct')}
           </Button>
           <Button variant="outline" color="failed" {...deciding('rejected')}>
