@@ -19,3 +19,10 @@ main:focus {
     visibility: hidden;
   }
 }
+
+/* On a phone, a page's filters fill their lines. */
+@media (width < 36em) {
+  main .mantine-Group-root > .mantine-InputWrapper-root {
+    flex-grow: 1;
+  }
+}

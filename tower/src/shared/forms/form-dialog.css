@@ -7,3 +7,11 @@
 [role='dialog']:has(.dialog-footer) {
   scroll-padding-block: 100px 150px;
 }
+
+/* On a phone, fields that share a line each get their own. */
+@media (width < 36em) {
+  [role='dialog'] .mantine-Group-root[data-grow] > * {
+    flex-basis: 100%;
+    max-width: none;
+  }
+}

@@ -44,7 +44,7 @@ const DayFilter = ({
 };
 
 export const DaysFilter = (props: FilterProps): ReactNode => (
-  <Group gap={6} wrap="nowrap">
+  <Group gap={6} wrap="nowrap" w={{ base: '100%', xs: 'auto' }}>
     <DayFilter end="from" {...props} />
     <Text c="dimmed" aria-hidden>
       –

@@ -5,6 +5,9 @@ import './fitting-table.css';
 
 const LAYOUTS = ['roomy', 'tight', 'cards'];
 
+const isBlank = (cell: HTMLElement): boolean =>
+  !cell.textContent && !cell.querySelector('input, button, img, svg, [role]');
+
 /** A card has no heading above it, so each cell carries its column's title. */
 const labelCells = (frame: HTMLElement): void => {
   const titles = [...frame.querySelectorAll('thead th')].map(heading =>
@@ -14,6 +17,7 @@ const labelCells = (frame: HTMLElement): void => {
     let column = 0;
     for (const cell of row.cells) {
       cell.dataset.label = cell.colSpan > 1 ? '' : (titles[column] ?? '');
+      cell.toggleAttribute('data-blank', isBlank(cell));
       column += cell.colSpan;
     }
   }
@@ -39,7 +43,7 @@ export const FittingTable = (props: TableProps): ReactNode => {
   });
   return (
     <div ref={useMergedRef(frame, redrawOnResize)} className="fitting-table">
-      <Table miw={600} {...props} />
+      <Table miw={600} mod={{ fixed: props.layout === 'fixed' }} {...props} />
     </div>
   );
 };

@@ -6,16 +6,27 @@
   container-type: inline-size;
 }
 
+/* Widths that suit a desk would leave a small window's longest column a sliver. */
+@media (width < 75em) {
+  .fitting-table[data-layout='roomy'] table {
+    min-width: 900px !important;
+  }
+}
+
+.fitting-table[data-layout='tight'] table:not([data-fixed]) th {
+  width: auto !important;
+}
+
 .fitting-table[data-layout='tight'] :is(th, td) {
   padding-inline: 6px;
   white-space: normal;
 
   &:first-child {
-    padding-left: 12px;
+    padding-left: 16px;
   }
 
   &:last-child {
-    padding-right: 12px;
+    padding-right: 16px;
   }
 }
 
@@ -30,7 +41,7 @@
     display: flex;
     flex-wrap: wrap;
     height: auto !important;
-    padding: 8px 6px;
+    padding: 8px;
   }
 
   :is(th, td) {
@@ -43,7 +54,7 @@
 
   /* Of the headings, only those that sort or select remain. */
   thead :is(tr, th):not(:has(button, input)),
-  td:empty {
+  td[data-blank] {
     display: none;
   }
 

@@ -67,7 +67,7 @@ export const CountDialog = ({ tripId, line, onClose }: CountDialogProps): ReactN
           <Table.Tr>
             <Table.Th>{t('item')}</Table.Th>
             <Table.Th ta="right">{t('expected')}</Table.Th>
-            <Table.Th w={160}>{t('received')}</Table.Th>
+            <Table.Th w={{ base: 90, xs: 160 }}>{t('received')}</Table.Th>
           </Table.Tr>
         </Table.Thead>
         <Table.Tbody>

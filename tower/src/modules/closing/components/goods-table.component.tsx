@@ -17,6 +17,7 @@ import { Pill } from '../../../shared/ui/pill.component';
 import { closingText } from '../closing.locales';
 import type { ClosingActions } from '../screens/closing/closing.view-model';
 import { NextStep } from './next-step.component';
+import './goods-table.css';
 
 // The count's dialog lists them all.
 const ITEMS_SHOWN = 5;
@@ -32,7 +33,7 @@ const GoodsRow = ({ line, actions }: { line: ClosingLine; actions: ClosingAction
   const why = [cause && words(`cause.${cause}`), line.occurrenceLabel].filter(Boolean).join(' · ');
 
   return (
-    <Table.Tr style={{ verticalAlign: 'top' }}>
+    <Table.Tr className="goods-row" style={{ verticalAlign: 'top' }}>
       <Table.Td style={{ overflowWrap: 'anywhere' }}>
         <Anchor component={Link} to={`/deliveries/${line.stopId}`}>
           {invoice.number}

@@ -64,7 +64,7 @@ export const ResultFields = ({ form, index, invoice }: ResultFieldsProps): React
         <OccurrenceSelect form={form} name={`${path}.occurrenceCode`} outcome={outcome.value} />
       )}
       {outcome.value === 'partial' && (
-        <SimpleGrid cols={3} spacing="xs">
+        <SimpleGrid cols={{ base: 1, xs: 3 }} spacing="xs">
           {items.map(({ id, description, quantity, unit }, row) => (
             <TextField
               key={id}

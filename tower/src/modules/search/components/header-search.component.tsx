@@ -1,5 +1,5 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
-import { Box, Combobox, Group, Kbd, Text, TextInput, useCombobox } from '@mantine/core';
+import { Box, Combobox, Group, Kbd, Text, TextInput, useCombobox, useMatches } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
@@ -32,6 +32,7 @@ const HitOption = ({ to, title, details, pill }: Hit): ReactNode => (
 export const HeaderSearch = (): ReactNode => {
   const t = useText(searchText);
   const common = useText(commonText);
+  const hasRoom = useMatches({ base: false, md: true }, { getInitialValueInEffect: false });
   const navigate = useNavigate();
   const combobox = useCombobox();
   const input = useRef<HTMLInputElement>(null);
@@ -76,9 +77,11 @@ export const HeaderSearch = (): ReactNode => {
           maxLength={LIMITS.shortText}
           leftSection={<IoSearchOutline aria-hidden />}
           rightSection={
-            <Kbd size="sm" aria-hidden visibleFrom="sm">
-              Ctrl K
-            </Kbd>
+            hasRoom && (
+              <Kbd size="sm" aria-hidden>
+                Ctrl K
+              </Kbd>
+            )
           }
           rightSectionWidth={68}
           rightSectionPointerEvents="none"

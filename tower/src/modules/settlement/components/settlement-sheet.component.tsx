@@ -87,7 +87,7 @@ export const SettlementSheet = ({ trip, driver, settlement }: DriverSettlement):
           </Text>
         </Group>
         <Divider color={palette.text} />
-        <SimpleGrid cols={4}>
+        <SimpleGrid cols={4} className="settlement-facts">
           <Fact label={field('driver')}>{driver.name}</Fact>
           <Fact label={field('vehicle')}>
             {trip.vehicle.plate}
@@ -100,7 +100,13 @@ export const SettlementSheet = ({ trip, driver, settlement }: DriverSettlement):
           <Banner tone="neutral">{t('provisional')}</Banner>
         )}
         <Ledger settlement={settlement} />
-        <SimpleGrid cols={2} spacing={40} verticalSpacing={72} style={{ breakInside: 'avoid' }}>
+        <SimpleGrid
+          className="settlement-ending"
+          cols={2}
+          spacing={40}
+          verticalSpacing={72}
+          style={{ breakInside: 'avoid' }}
+        >
           <TripFigures settlement={settlement} />
           <Balance settlement={settlement} />
           {[driver.name, company.name].map((name, index) => (

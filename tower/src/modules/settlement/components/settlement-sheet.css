@@ -14,9 +14,44 @@ article.settlement-sheet {
   white-space: nowrap;
 }
 
-@media screen and (width < 48em) {
+@media screen and (width < 40em) {
   article.settlement-sheet {
     padding: 16px;
+  }
+
+  .settlement-facts {
+    grid-template-columns: 1fr 1fr;
+  }
+
+  .settlement-ending {
+    grid-template-columns: 1fr;
+    row-gap: 40px;
+  }
+
+  /* An entry's details go beneath each other, beside its amount. */
+  .settlement-sheet tr {
+    display: grid;
+    grid-template-columns: 1fr auto;
+    padding-block: 6px;
+  }
+
+  .settlement-sheet tr > * {
+    grid-column: 1;
+    padding: 0;
+  }
+
+  .settlement-sheet tr > :nth-child(2) {
+    grid-row: 1;
+    font-weight: 600;
+  }
+
+  .settlement-sheet tr > :last-child {
+    grid-area: 1 / 2;
+    font-weight: 600;
+  }
+
+  .settlement-sheet th:not(:nth-child(2), :last-child) {
+    display: none;
   }
 }
 

@@ -12,7 +12,7 @@ import { Inbox } from '../../components/inbox.component';
 import { Thread } from '../../components/thread.component';
 
 // The window, less the header, the page's title and their padding.
-const PANES_HEIGHT = 'calc(100dvh - 148px)';
+const PANES_HEIGHT = { base: 'calc(100dvh - 224px)', sm: 'calc(100dvh - 148px)' };
 
 /** A narrow window has room for the inbox or one conversation; a wide one shows both. */
 export const ChatScreen = (): ReactNode => {

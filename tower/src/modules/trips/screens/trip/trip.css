@@ -55,6 +55,11 @@
   content: none;
 }
 
+/* Any narrower, and the customer's column would vanish, so the list scrolls sideways. */
+.trip-desk .stop-rows > * {
+  min-width: 660px;
+}
+
 /* An open stop leaves the list its headings and four rows. */
 .trip-tab:has(.trip-open-stop) .stop-rows {
   flex: none;
@@ -73,7 +78,7 @@
 }
 
 /* On a desk the page fills the window below the header, and only its lists scroll. */
-@media (width >= 62em) {
+@media (width >= 78em) {
   .trip-page > * {
     min-height: calc(100dvh - 96px);
   }

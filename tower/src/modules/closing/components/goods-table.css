@@ -1,0 +1,14 @@
+/* In a card, each item stays on one line with its two counts. */
+.fitting-table[data-layout='cards'] .goods-row > td {
+  flex-basis: 100%;
+
+  &:nth-child(2) {
+    flex: 1 1 120px;
+    min-width: 0;
+  }
+
+  &:is(:nth-child(3), :nth-child(4)) {
+    flex-basis: auto;
+    text-align: right !important;
+  }
+}
