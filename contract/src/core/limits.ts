@@ -19,6 +19,7 @@ export const LIMITS = {
   importBytes: 50 * MEGABYTE,
   importRows: 50_000,
   importInvoices: 5000,
+  registerRows: 5000,
   xlsxExportRows: 50_000,
   pageSize: 50,
 } as const;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { Id, Instant, NullableNumber, NullableString, text } from '../core/value.schema';
 import { ChangeQuestion, ImportChange } from './change.schema';
 
-/** What a column can hold. */
+/** What a column can hold in a sheet of stops. */
 export const IMPORT_FIELD_GROUPS = {
   trip: ['tripCode', 'vehiclePlate', 'driver', 'plannedStart', 'plannedTime'],
   customer: ['customerName', 'surname', 'taxId', 'phone', 'email'],
@@ -35,7 +35,43 @@ export const IMPORT_FIELD_GROUPS = {
   item: ['description', 'quantity', 'unit', 'itemValue'],
 } as const;
 export const IMPORT_FIELDS = Object.values(IMPORT_FIELD_GROUPS).flat();
-export type ImportField = (typeof IMPORT_FIELDS)[number];
+export type StopField = (typeof IMPORT_FIELDS)[number];
+
+/** What a column can hold in a sheet of drivers, vehicles or sites. */
+export const REGISTER_FIELD_GROUPS = {
+  driver: ['driverName', 'surname', 'email', 'licenceNumber', 'mobile'],
+  vehicle: ['vehiclePlate', 'make', 'model', 'capacityKg', 'capacityTonnes', 'trackerId'],
+  customer: ['customerName', 'taxId'],
+  site: ['siteName', 'phone', 'email', 'instructions'],
+  address: IMPORT_FIELD_GROUPS.address,
+  hours: [
+    'receivingHours',
+    'receivingDays',
+    'opensAt',
+    'closesAt',
+    'reopensAt',
+    'closesAgainAt',
+    'weekdayHours',
+    'mondayHours',
+    'tuesdayHours',
+    'wednesdayHours',
+    'thursdayHours',
+    'fridayHours',
+    'saturdayHours',
+    'sundayHours',
+  ],
+  row: ['status'],
+} as const;
+const REGISTER_FIELDS = Object.values(REGISTER_FIELD_GROUPS).flat();
+
+export type ImportField = StopField | (typeof REGISTER_FIELDS)[number];
+
+export type FieldGroups = Partial<
+  Record<
+    keyof typeof IMPORT_FIELD_GROUPS | keyof typeof REGISTER_FIELD_GROUPS,
+    readonly ImportField[]
+  >
+>;
 
 /** What a file may leave open, with the two answers to each. */
 export const CONVENTIONS = {
@@ -44,7 +80,7 @@ export const CONVENTIONS = {
 } as const;
 export type Convention = keyof typeof CONVENTIONS;
 
-const FieldOrNone = v.nullable(v.picklist(IMPORT_FIELDS));
+const FieldOrNone = v.nullable(v.picklist([...new Set([...IMPORT_FIELDS, ...REGISTER_FIELDS])]));
 
 const conventionEntries = {
   dateOrder: v.optional(v.picklist(CONVENTIONS.dateOrder)),
@@ -147,33 +183,38 @@ export const TripReport = v.object({
 });
 export type TripReport = v.InferOutput<typeof TripReport>;
 
-/** The lists are cut short; the counts are whole. */
-export const ImportReport = v.object({
+/** What every import reports. The lists are cut short; the counts are whole. */
+export const CommonReport = v.object({
   isReady: v.boolean(),
   ...StopCounts.entries,
   /** Of all that the import does to what the Control Tower already has. */
   fingerprint: v.string(),
-  tripCount: v.number(),
-  /** The new stops that wait to be planned. */
-  waitingCount: v.number(),
   changeCount: v.number(),
   /** The changes that are not taken. */
   declinedCount: v.number(),
   /** The warnings about something in the files that cannot be taken, such as a change to a resolved stop. */
   unchangeableCount: v.number(),
   questionCounts: v.record(ChangeQuestion, v.number()),
-  /** Those with a question come first. */
-  changes: v.array(ImportChange),
-  invoiceCount: v.number(),
-  unpinnedCount: v.number(),
   errorCount: v.number(),
   warningCount: v.number(),
   errors: v.array(Finding),
   warnings: v.array(Finding),
   layouts: v.array(LayoutReport),
+});
+export type CommonReport = v.InferOutput<typeof CommonReport>;
+
+export const ImportReport = v.object({
+  ...CommonReport.entries,
+  tripCount: v.number(),
+  /** The new stops that wait to be planned. */
+  waitingCount: v.number(),
+  /** Those with a question come first. */
+  changes: v.array(ImportChange),
+  invoiceCount: v.number(),
+  unpinnedCount: v.number(),
   trips: v.array(TripReport),
 });
 export type ImportReport = v.InferOutput<typeof ImportReport>;
 
-/** To the session that is importing, with the share of the stops written so far, from 0 to 1. */
+/** To the session that is importing, with the share written so far, from 0 to 1. */
 export const IMPORT_PROGRESS_EVENT = 'import:progress';

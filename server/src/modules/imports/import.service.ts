@@ -1,10 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import type { ImportChoices, ImportReport } from '@haulnote/contract/imports/import.schema';
-import { sql } from 'kysely';
-import type { Actor } from '../../core/access/actors';
-import type { Database } from '../../core/database/database';
-import { insertMany } from '../../core/database/insert-many';
+import type { ImportReport } from '@haulnote/contract/imports/import.schema';
 import { lockName } from '../../core/database/lock-name';
 import { ApiError } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
@@ -12,66 +7,15 @@ import { transact, type Transaction } from '../../core/transaction';
 import { intakeLockOf } from '../address-book';
 import { loadCompany } from '../company';
 import { matchTrips, writeMatch } from '../intake';
-import { readImport, type Reading, type ReadOptions } from './reader/import.reader';
+import { loadLayouts, rememberLayouts } from './layouts.service';
+import { readImport, type Reading } from './reader/import.reader';
+import type { ReadOptions } from './reader/reader.interface';
 import { reportImport } from './report';
-import type { Upload } from './upload.service';
-
-export interface ImportRequest extends Upload {
-  actor: Actor;
-  step: 'preview' | 'commit';
-}
-
-type Layouts = ImportChoices['layouts'];
-
-const NAMES_IN_AUDIT = 3;
-
-/** The company's remembered layouts, with the operator's present choices laid over them. */
-const loadLayouts = async (db: Database, companyId: string, chosen: Layouts): Promise<Layouts> => {
-  const remembered = await db
-    .selectFrom('importLayouts')
-    .selectAll()
-    .where('companyId', '=', companyId)
-    .execute();
-  const layouts = { ...chosen };
-  for (const { layoutId, layout } of remembered) {
-    const now = chosen[layoutId];
-    layouts[layoutId] = { ...layout, ...now, columns: { ...layout.columns, ...now?.columns } };
-  }
-  return layouts;
-};
-
-const rememberLayouts = async (
-  { db, companyId }: Transaction,
-  reading: Reading,
-  layouts: Layouts,
-): Promise<void> => {
-  const rows = reading.layouts.flatMap(({ id }) =>
-    layouts[id] ? { companyId, layoutId: id, layout: layouts[id] } : [],
-  );
-  if (rows.length === 0) return;
-  await insertMany(db, 'importLayouts', rows)
-    .onConflict(known =>
-      known.columns(['companyId', 'layoutId']).doUpdateSet({ layout: sql`excluded.layout` }),
-    )
-    .execute();
-};
+import { labelOf, loadFiles, type ImportRequest, type Upload } from './upload.service';
 
 // In a function of its own, so that the files' bytes are freed before the writing.
-const readUpload = async ({ path, files }: Upload, options: ReadOptions): Promise<Reading> => {
-  const bytes = await readFile(path);
-  return readImport(
-    files.map(({ name, start, end }) => ({ name, bytes: bytes.subarray(start, end) })),
-    options,
-  );
-};
-
-const labelOf = ({ files }: Upload): string => {
-  const names = files
-    .slice(0, NAMES_IN_AUDIT)
-    .map(({ name }) => name)
-    .join(', ');
-  return files.length > NAMES_IN_AUDIT ? `${names} +${files.length - NAMES_IN_AUDIT}` : names;
-};
+const readUpload = async (upload: Upload, options: ReadOptions): Promise<Reading> =>
+  readImport(await loadFiles(upload), options);
 
 /** A commit reads the files afresh, so nothing is kept between it and its preview. */
 export const runImport = async (

@@ -1,5 +1,5 @@
 import { defineTask, type TaskContext } from '../../core/tasks/task';
-import type { ImportRequest } from './import.service';
+import type { ImportRequest } from './upload.service';
 
 const MOST_BYTES_READ_IN_A_MOMENT = 200_000;
 

@@ -11,11 +11,10 @@ import { ROOMS } from '../../core/live/rooms';
 import { handle, type Call, type ServerModule, type Services } from '../../core/module';
 import { forCaller } from '../../core/tasks/for-caller';
 import { withScratchFile } from '../../core/scratch-files';
-import type { ImportRequest } from './import.service';
 import { importTask } from './import.task';
 import { findPinOffers, keepOfferedPin } from './pin-offer.service';
 import { sendTemplate } from './template.task';
-import { receiveFiles } from './upload.service';
+import { receiveFiles, type ImportRequest } from './upload.service';
 
 const handOver =
   (step: ImportRequest['step']) =>

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { CHANGE_QUESTIONS } from '@haulnote/contract/imports/change.schema';
 import {
   TripChoice,
+  type CommonReport,
   type Finding,
   type ImportReport,
   type StopReport,
@@ -12,7 +13,7 @@ import { countStops, type Match, type StopMatch, type TripMatch } from '../intak
 import type { Reading } from './reader/import.reader';
 
 const MOST_FINDINGS = 200;
-const MOST_CHANGES = 300;
+export const MOST_CHANGES = 300;
 const MOST_TRIPS = 100;
 const MOST_STOPS = 3000;
 const LONGEST_REMARKS = 600;
@@ -23,6 +24,16 @@ const inFileOrder = (findings: Finding[]): Finding[] =>
   findings
     .sort((a, b) => (a.file === b.file ? (a.row ?? 0) - (b.row ?? 0) : a.file < b.file ? -1 : 1))
     .slice(0, MOST_FINDINGS);
+
+export const reportFindings = (
+  errors: Finding[],
+  warnings: Finding[],
+): Pick<CommonReport, 'errorCount' | 'warningCount' | 'errors' | 'warnings'> => ({
+  errorCount: errors.length,
+  warningCount: warnings.length,
+  errors: inFileOrder(errors),
+  warnings: inFileOrder(warnings),
+});
 
 const pinOf = ({ stop }: StopMatch, { knownPinOf }: Match): StopReport['pin'] => {
   if (knownPinOf(stop)) return 'known';
@@ -121,10 +132,7 @@ export const reportImport = (reading: Reading, match: Match): ImportReport => {
     invoiceCount: stops.reduce((count, { invoices }) => count + invoices.length, 0),
     unpinnedCount: stops.filter(stop => stop.action === 'added' && pinOf(stop, match) === 'none')
       .length,
-    errorCount: errors.length,
-    warningCount: warnings.length,
-    errors: inFileOrder(errors),
-    warnings: inFileOrder(warnings),
+    ...reportFindings(errors, warnings),
     layouts: reading.layouts,
     trips: match.trips
       .filter(({ unsettled }, index) => index < MOST_TRIPS || unsettled.length > 0)

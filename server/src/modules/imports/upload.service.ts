@@ -1,12 +1,14 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { cleanText } from '@haulnote/contract/core/value.schema';
 import { ImportChoices } from '@haulnote/contract/imports/import.schema';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
+import type { Actor } from '../../core/access/actors';
 import { ApiError, invalid, parseOrRefuse } from '../../core/http/api-error';
 import { explainProblem } from '../intake';
 import { MOST_FILES } from './reader/allowance';
+import type { InputFile } from './reader/reader.interface';
 
 export interface Upload {
   /** Holds the files end to end. */
@@ -15,7 +17,13 @@ export interface Upload {
   choices: ImportChoices;
 }
 
+export interface ImportRequest extends Upload {
+  actor: Actor;
+  step: 'preview' | 'commit';
+}
+
 const PART_HEADER_BYTES = 300;
+const NAMES_IN_AUDIT = 3;
 
 const Fields = v.object({ choices: v.pipe(v.string(), v.parseJson(), ImportChoices) });
 
@@ -65,4 +73,17 @@ export const receiveFiles = async (request: FastifyRequest, path: string): Promi
   await writeFile(path, contents());
   if (files.length === 0) throw invalid({ file: 'required' });
   return { path, files, ...parseOrRefuse(Fields, { choices }) };
+};
+
+export const loadFiles = async ({ path, files }: Upload): Promise<InputFile[]> => {
+  const bytes = await readFile(path);
+  return files.map(({ name, start, end }) => ({ name, bytes: bytes.subarray(start, end) }));
+};
+
+export const labelOf = ({ files }: Upload): string => {
+  const names = files
+    .slice(0, NAMES_IN_AUDIT)
+    .map(({ name }) => name)
+    .join(', ');
+  return files.length > NAMES_IN_AUDIT ? `${names} +${files.length - NAMES_IN_AUDIT}` : names;
 };

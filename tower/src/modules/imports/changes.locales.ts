@@ -31,6 +31,10 @@ export const changesText = defineText('towerImportChanges', {
     removed: 'Removed',
     sentAgain: 'Sent out again',
     unchanged: 'Left as it was',
+    entry: 'Entry',
+    resembles: 'This may be a correction, or a new entry',
+    'resembles.no': 'Add as new',
+    'resembles.yes': 'Correct',
   },
   pt: {
     where: 'Parada ou viagem',
@@ -62,6 +66,10 @@ export const changesText = defineText('towerImportChanges', {
     removed: 'Removida',
     sentAgain: 'Em reentrega',
     unchanged: 'Ficou como estava',
+    entry: 'Cadastro',
+    resembles: 'Pode ser uma correção ou um novo cadastro',
+    'resembles.no': 'Criar novo',
+    'resembles.yes': 'Corrigir',
   },
   es: {
     where: 'Parada o viaje',
@@ -93,5 +101,9 @@ export const changesText = defineText('towerImportChanges', {
     removed: 'Quitada',
     sentAgain: 'Enviada de nuevo',
     unchanged: 'Quedó como estaba',
+    entry: 'Registro',
+    resembles: 'Puede ser una corrección o un registro nuevo',
+    'resembles.no': 'Crear nuevo',
+    'resembles.yes': 'Corregir',
   },
 });

@@ -27,8 +27,8 @@ export class LimitPassed extends Error {
 export type Spend = (measure: Measure, amount: number, file: string) => void;
 
 /** Counts one import's files against its limits. */
-export const createAllowance = (): Spend => {
-  const left: Record<Measure, number> = { ...ALLOWED };
+export const createAllowance = (rows: number = ALLOWED.rows): Spend => {
+  const left: Record<Measure, number> = { ...ALLOWED, rows };
   return (measure, amount, file) => {
     left[measure] -= amount;
     if (left[measure] < 0) throw new LimitPassed(measure, file);

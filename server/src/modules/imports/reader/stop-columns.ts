@@ -3,12 +3,11 @@ import {
   type ImportField,
   type Layout,
 } from '@haulnote/contract/imports/import.schema';
+import type { Fields } from './reader.interface';
 import type { HeadedTable } from './sheets/table.interface';
 import { isBlank } from './sheets/cell.rule';
 import { assignFields, type Candidate } from './sheets/titles';
 import { STOP_TITLES } from './stop-titles';
-
-type Fields = (ImportField | null)[];
 
 /** A table's columns while their fields are being settled. */
 interface Columns {

@@ -1,5 +1,5 @@
 import { bareAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
-import type { ImportField } from '@haulnote/contract/imports/import.schema';
+import type { StopField } from '@haulnote/contract/imports/import.schema';
 import {
   EXPONENT,
   readDegrees,
@@ -14,7 +14,8 @@ import { readWindowRange } from './window.rule';
 
 type Fits = (value: string) => boolean;
 
-const hasWords: Fits = value => /\p{L}{2}/u.test(value) && !/^\p{L}{0,4}[-_ ]?\d+$/u.test(value);
+export const hasWords: Fits = value =>
+  /\p{L}{2}/u.test(value) && !/^\p{L}{0,4}[-_ ]?\d+$/u.test(value);
 const isCode: Fits = value => /\d/.test(value) && !/\p{L}{3} \p{L}/u.test(value);
 const isNumber: Fits = value => Boolean(readNumber(value, 'point') ?? readNumber(value, 'comma'));
 const isWhole: Fits = value => /^\d{1,4}([.,]0+)?$/.test(value);
@@ -23,7 +24,8 @@ const isDate: Fits = value =>
 const isSpan: Fits = value => new Set(readWindowRange(value)).size === 2;
 const isTime: Fits = value => readTime(value) !== null && !isSpan(value);
 const isDegrees: Fits = value => Math.abs(readDegrees(value)) <= 180;
-const isLongNumber: Fits = value => value.replace(/\D/g, '').length >= 7 || EXPONENT.test(value);
+export const isLongNumber: Fits = value =>
+  value.replace(/\D/g, '').length >= 7 || EXPONENT.test(value);
 
 const OF_CUSTOMER = {
   qualifiers: 'customer recipient contact billing address number full 1',
@@ -37,7 +39,7 @@ const OF_PLACE = {
 const OF_WINDOW = 'time delivery receiving customer planned 1';
 const OF_GOODS = 'total invoice order delivery item load';
 
-const FIELDS: Record<ImportField, FieldTitles> = {
+export const STOP_FIELD_TITLES: Record<StopField, FieldTitles> = {
   tripCode: {
     titles: 'trip code, trip number, trip, load code, route',
     guesses: 'load',
@@ -229,5 +231,5 @@ const FIELDS: Record<ImportField, FieldTitles> = {
 export const STOP_TITLES = createTitleReader({
   synonyms: SYNONYMS,
   countInBrackets: ['delivery', 'billing', 'origin', 'notkg', 'cubic'],
-  fields: FIELDS,
+  fields: STOP_FIELD_TITLES,
 });

@@ -10,14 +10,19 @@ import { readDegrees, splitDegrees } from './sheets/cell.rule';
 import { DAY_END, DAY_START, readClock, readWindowRange } from './window.rule';
 
 type Stop = IncomingRow['stop'];
-type Padded = 'taxId' | 'shipperTaxId' | 'postalCode';
+type Padded = 'taxId' | 'shipperTaxId' | 'postalCode' | 'licenceNumber';
 
 const BRAZILIAN_TAX_ID = { 9: 11, 10: 11, 12: 14, 13: 14 };
 const FIVE_DIGIT_POSTAL_CODE = { postalCode: { 4: 5 } };
 
 /** The lengths of a country's numbers, by the lengths that a spreadsheet leaves of them. */
 const PADDED_LENGTHS: Record<string, Partial<Record<Padded, Record<number, number>>>> = {
-  BR: { taxId: BRAZILIAN_TAX_ID, shipperTaxId: BRAZILIAN_TAX_ID, postalCode: { 7: 8 } },
+  BR: {
+    taxId: BRAZILIAN_TAX_ID,
+    shipperTaxId: BRAZILIAN_TAX_ID,
+    postalCode: { 7: 8 },
+    licenceNumber: { 9: 11, 10: 11 },
+  },
   ES: FIVE_DIGIT_POSTAL_CODE,
   MX: FIVE_DIGIT_POSTAL_CODE,
   US: FIVE_DIGIT_POSTAL_CODE,
@@ -31,7 +36,7 @@ export const readPadded = (row: RowValues, field: Padded, country: string): stri
   return length && /^\d+$/.test(value) ? value.padStart(length, '0') : value;
 };
 
-const readAddress = (
+export const readAddress = (
   row: RowValues,
   street: string,
   country: string,
@@ -65,7 +70,7 @@ const readAddress = (
   };
 };
 
-const readEmail = (row: RowValues): string | null => {
+export const readEmail = (row: RowValues): string | null => {
   const typed = row.text('email', Infinity);
   if (!typed) return null;
   const email = v.safeParse(Email, typed.split(/[;,]/)[0], { abortPipeEarly: true });
@@ -84,7 +89,7 @@ const readCustomer = (row: RowValues, street: string, country: string): PlannedC
   };
 };
 
-const readPlace = (row: RowValues): Place => {
+export const readPlace = (row: RowValues): Place => {
   const apart = [row.text('lat', Infinity), row.text('lng', Infinity)];
   const together = apart.some(Boolean) ? '' : row.text('coordinates');
   const [lat = null, lng = null] = (together ? splitDegrees(together) : apart).map(text =>

@@ -3,7 +3,7 @@ import { readTime } from './sheets/cell.rule';
 export const DAY_START = '00:00';
 export const DAY_END = '23:59';
 
-const CLOCK = String.raw`\d\d?(?:[:.h]\d\d(?::00)?)? ?(?:[ap]\.? ?m\.?|h(?:rs?|s|oras)?\.?)?`;
+export const CLOCK = String.raw`\d\d?(?:[:.h]\d\d(?::00)?)? ?(?:[ap]\.? ?m\.?|h(?:rs?|s|oras)?\.?)?`;
 const RANGE = new RegExp(
   `^(?:(?:from|between|das?|de|desde|entre)(?: las?)? )?(${CLOCK}) ?(?:[-–—~/]|to|and|[aà]s?|at[eé]|e|y|hasta)(?: las?)? ?(${CLOCK})$`,
   'i',
