@@ -66,6 +66,7 @@ export const COLUMN_TYPES: Record<string, string> = {
   'occurrence_types.outcomes': contract('deliveries/note.schema', 'Outcome[]'),
   'return_decisions.destination': contract('closing/closing.schema', 'Destination'),
   'packs.misfits': contract('packs/pack.schema', 'Misfit[]'),
+  'sheet_entries.said': 'Record<string, string>',
   'sites.address_parts': contract('deliveries/revision.schema', 'AddressParts'),
   'sites.pin_source': "'file' | 'operator' | 'learned'",
   // Days count from Sunday as 0, and times are `HH:mm` on the company's clocks.

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { Id, Instant, NullableNumber, NullableString, text } from '../core/value.schema';
-import { ChangeQuestion, ImportChange } from './change.schema';
+import { ChangeQuestion, FieldChange, ImportChange } from './change.schema';
 
 /** What a column can hold in a sheet of stops. */
 export const IMPORT_FIELD_GROUPS = {
@@ -195,6 +195,8 @@ export const CommonReport = v.object({
   /** The warnings about something in the files that cannot be taken, such as a change to a resolved stop. */
   unchangeableCount: v.number(),
   questionCounts: v.record(ChangeQuestion, v.number()),
+  /** Those with a question come first. */
+  changes: v.array(FieldChange),
   errorCount: v.number(),
   warningCount: v.number(),
   errors: v.array(Finding),
@@ -208,7 +210,6 @@ export const ImportReport = v.object({
   tripCount: v.number(),
   /** The new stops that wait to be planned. */
   waitingCount: v.number(),
-  /** Those with a question come first. */
   changes: v.array(ImportChange),
   invoiceCount: v.number(),
   unpinnedCount: v.number(),

@@ -86,6 +86,37 @@ export const findingText = defineText('importFindings', {
     'problem.already_resolved': 'Already resolved on trip {{limit}}, and left as it is',
     'problem.already_planned': 'Already on trip {{limit}}, and left as it is',
     'problem.already_returned': 'Was taken off its trip, and is left as it is',
+    'problem.too_many_entries': 'One import of drivers, vehicles or sites takes at most 5,000 rows',
+    'problem.not_a_sheet': 'Only CSV and XLSX files are read here',
+    'problem.no_entries': 'There is nothing to import in it',
+    'problem.no_driver_column':
+      'No column was recognised as the driver’s name. Say which one holds it',
+    'problem.no_licence_column':
+      'A new driver needs a licence number. Say which column holds it, or add one',
+    'problem.no_plate_column': 'No column was recognised as the plate. Say which one holds it',
+    'problem.no_model_column':
+      'A new vehicle needs its model. Say which column holds it, or add one',
+    'problem.no_capacity_column':
+      'A new vehicle needs its capacity. Say which column holds it, or add one',
+    'problem.no_name_column':
+      'A new site needs its own name or its customer’s. Say which column holds it',
+    'problem.not_a_weight': 'Write the weight with its unit, such as 3,500 kg or 3.5 t',
+    'problem.mobile_left_out': 'Not a mobile number with its area code, so it is left out',
+    'problem.first_mobile_kept': 'A driver has one mobile number, so only the first is kept',
+    'problem.hours_left_out':
+      'Not understood, so this row’s hours are left out. Write them as in “Mon–Fri 8:00–12:00”',
+    'problem.too_many_periods': 'A site has at most {{limit}} periods of receiving hours',
+    'problem.vehicle_left_out':
+      'No vehicle has this plate, so the driver does not get it. A model and a capacity would add it',
+    'problem.row_out_of_use': 'Marked as inactive, so this row is passed over',
+    'problem.entry_inactive': 'Deactivated in the Control Tower, and left as it is',
+    'problem.row_conflict': 'Row {{limit}} says otherwise, and is followed',
+    'problem.two_drivers':
+      'Row {{limit}} gives this licence number or e-mail address to another driver',
+    'problem.correction_kept':
+      'The Control Tower’s value stays, since the file has not changed this one',
+    'problem.one_customer': 'A tax id has one customer, so this site goes to {{limit}}',
+    'problem.site_stays': 'This site is known under another tax id, and stays with that customer',
   },
   pt: {
     'problem.too_many_bytes':
@@ -172,6 +203,38 @@ export const findingText = defineText('importFindings', {
     'problem.already_resolved': 'Já concluída na viagem {{limit}}; fica como está',
     'problem.already_planned': 'Já está na viagem {{limit}}; fica como está',
     'problem.already_returned': 'Foi retirada da viagem; fica como está',
+    'problem.too_many_entries':
+      'Uma importação de motoristas, veículos ou locais aceita no máximo 5.000 linhas',
+    'problem.not_a_sheet': 'Aqui só são lidos arquivos CSV e XLSX',
+    'problem.no_entries': 'Não há nada para importar nele',
+    'problem.no_driver_column':
+      'Nenhuma coluna foi reconhecida como o nome do motorista. Indique qual é',
+    'problem.no_licence_column':
+      'Um novo motorista precisa do número da CNH. Indique a coluna ou acrescente uma',
+    'problem.no_plate_column': 'Nenhuma coluna foi reconhecida como a placa. Indique qual é',
+    'problem.no_model_column':
+      'Um novo veículo precisa do modelo. Indique a coluna ou acrescente uma',
+    'problem.no_capacity_column':
+      'Um novo veículo precisa da capacidade. Indique a coluna ou acrescente uma',
+    'problem.no_name_column':
+      'Um novo local precisa de nome próprio ou do nome do cliente. Indique a coluna',
+    'problem.not_a_weight': 'Escreva o peso com a unidade, como 3.500 kg ou 3,5 t',
+    'problem.mobile_left_out': 'Não é um celular com DDD, por isso fica de fora',
+    'problem.first_mobile_kept': 'O motorista tem um só celular, por isso fica apenas o primeiro',
+    'problem.hours_left_out':
+      'Não foi entendido, por isso o horário desta linha fica de fora. Escreva como “seg a sex 8h às 12h”',
+    'problem.too_many_periods': 'Um local tem no máximo {{limit}} períodos de recebimento',
+    'problem.vehicle_left_out':
+      'Nenhum veículo tem esta placa, por isso o motorista fica sem ele. Com modelo e capacidade, ele seria cadastrado',
+    'problem.row_out_of_use': 'Marcada como inativa, por isso esta linha é ignorada',
+    'problem.entry_inactive': 'Está desativado na Torre de Controle e fica como está',
+    'problem.row_conflict': 'A linha {{limit}} diz outra coisa, e é ela que vale',
+    'problem.two_drivers': 'A linha {{limit}} dá esta CNH ou este e-mail a outro motorista',
+    'problem.correction_kept': 'O valor da Torre de Controle fica, pois o arquivo não mudou este',
+    'problem.one_customer':
+      'Um CNPJ ou CPF tem um só cliente, por isso este local fica com {{limit}}',
+    'problem.site_stays':
+      'Este local já existe com outro CNPJ ou CPF e continua com aquele cliente',
   },
   es: {
     'problem.too_many_bytes': 'Una importación admite como máximo 50 MB, también al descomprimir',
@@ -262,5 +325,38 @@ export const findingText = defineText('importFindings', {
     'problem.already_resolved': 'Ya resuelta en el viaje {{limit}}; queda como está',
     'problem.already_planned': 'Ya está en el viaje {{limit}}; queda como está',
     'problem.already_returned': 'Se retiró de su viaje; queda como está',
+    'problem.too_many_entries':
+      'Una importación de conductores, vehículos o lugares admite como máximo 5000 filas',
+    'problem.not_a_sheet': 'Aquí solo se leen archivos CSV y XLSX',
+    'problem.no_entries': 'No contiene nada que importar',
+    'problem.no_driver_column':
+      'No se reconoció ninguna columna como el nombre del conductor. Indica cuál es',
+    'problem.no_licence_column':
+      'Un conductor nuevo necesita su número de licencia. Indica la columna o añade una',
+    'problem.no_plate_column': 'No se reconoció ninguna columna como la matrícula. Indica cuál es',
+    'problem.no_model_column':
+      'Un vehículo nuevo necesita su modelo. Indica la columna o añade una',
+    'problem.no_capacity_column':
+      'Un vehículo nuevo necesita su capacidad. Indica la columna o añade una',
+    'problem.no_name_column':
+      'Un lugar nuevo necesita su nombre o el de su cliente. Indica la columna',
+    'problem.not_a_weight': 'Escribe el peso con su unidad, como 3.500 kg o 3,5 t',
+    'problem.mobile_left_out': 'No es un móvil con su prefijo, así que se omite',
+    'problem.first_mobile_kept': 'Un conductor tiene un solo móvil, así que se guarda el primero',
+    'problem.hours_left_out':
+      'No se entendió, así que se omite el horario de esta fila. Escríbelo como «lun a vie 8:00–12:00»',
+    'problem.too_many_periods': 'Un lugar tiene como máximo {{limit}} periodos de recepción',
+    'problem.vehicle_left_out':
+      'Ningún vehículo tiene esta matrícula, así que no se asigna al conductor. Con modelo y capacidad se añadiría',
+    'problem.row_out_of_use': 'Marcada como inactiva, así que esta fila se omite',
+    'problem.entry_inactive': 'Está desactivado en la Torre de Control y se queda como está',
+    'problem.row_conflict': 'La fila {{limit}} dice otra cosa, y es la que vale',
+    'problem.two_drivers': 'La fila {{limit}} da esta licencia o este correo a otro conductor',
+    'problem.correction_kept':
+      'Se queda el valor de la Torre de Control, porque el archivo no cambió este',
+    'problem.one_customer':
+      'Una identificación fiscal tiene un solo cliente, así que este lugar va a {{limit}}',
+    'problem.site_stays':
+      'Este lugar ya existe con otra identificación fiscal y sigue con ese cliente',
   },
 });

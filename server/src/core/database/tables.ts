@@ -706,6 +706,12 @@ export interface SessionsTable {
   tokenHash: string;
 }
 
+export interface SheetEntriesTable {
+  companyId: string;
+  said: ColumnType<Record<string, string>, string, string>;
+  subjectId: string;
+}
+
 export interface ShippersTable {
   companyId: string;
   id: Generated<string>;
@@ -984,6 +990,7 @@ export interface Tables {
   returnDecisions: ReturnDecisionsTable;
   returnedInvoices: ReturnedInvoicesTable;
   sessions: SessionsTable;
+  sheetEntries: SheetEntriesTable;
   shippers: ShippersTable;
   sites: SitesTable;
   socketIoAttachments: SocketIoAttachmentsTable;

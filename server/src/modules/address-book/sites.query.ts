@@ -8,10 +8,7 @@ import { sql, type Selectable } from 'kysely';
 import type { SitesTable } from '../../core/database/tables';
 import type { CompanyTransaction } from '../../core/transaction';
 
-export type Site = Omit<
-  Selectable<SitesTable>,
-  'searchText' | 'hasCustomersName' | 'receivingHours'
->;
+export type Site = Omit<Selectable<SitesTable>, 'searchText' | 'hasCustomersName'>;
 
 /** The sites at these stops' addresses, by `placeKeyOf`. Those of one place differ in name. */
 export const loadSitesByPlace = async (
@@ -23,7 +20,7 @@ export const loadSitesByPlace = async (
   const { rows } = await sql<Site & { taxId: string }>`
     select found.* from unnest(${[...addressKeys]}::text[]) wanted, lateral (
       select id, company_id, customer_id, name, address_text, name_key, address_key, address_parts,
-        phone, email, lat, lng, pin_source, instructions,
+        phone, email, lat, lng, pin_source, instructions, receiving_hours,
         (select tax_id from customers where id = customer_id)
       from sites where company_id = ${companyId} and address_key = wanted
       offset 0

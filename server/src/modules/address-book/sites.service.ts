@@ -44,7 +44,7 @@ const gainsOf = (site: Site, stop: StopAtSite, pinSource: PinSource | null): Par
   return gains;
 };
 
-/** Another name at a known place starts with that place's pin. Its customer is settled on storing. */
+/** Another name at a known place starts with that place's pin and hours. Its customer is settled on storing. */
 const blankSiteOf = (companyId: string, stop: StopAtSite, neighbours: Site[]): Site => {
   const { lat = null, lng = null, pinSource = null } = pinnedSiteOf(neighbours) ?? {};
   const { name } = stop.customer;
@@ -65,6 +65,7 @@ const blankSiteOf = (companyId: string, stop: StopAtSite, neighbours: Site[]): S
     lng,
     pinSource,
     instructions: null,
+    receivingHours: neighbours.find(site => site.receivingHours?.length)?.receivingHours ?? null,
   };
 };
 

@@ -2,6 +2,8 @@ import type { Edit } from '@haulnote/contract/core/edit.rule';
 import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { sql } from 'kysely';
+import { insertMany } from '../../core/database/insert-many';
+import { timeOrderedId } from '../../core/database/time-ordered-id';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
@@ -9,31 +11,35 @@ import { lockOpenTrips } from '../trips';
 import { selectCustomers } from './customers.query';
 import { passOnCorrection } from './pass-on-correction.service';
 
-const refuseDuplicateOf = ({ taxId }: PlannedCustomer) =>
-  onViolation({
-    customers_identity_taken: () =>
-      new ApiError('taken', {
-        message: 'This customer exists already.',
-        fields: { [taxId ? 'taxId' : 'name']: 'taken' },
-      }),
+const refuseDuplicate = onViolation({
+  customers_identity_taken: () =>
+    new ApiError('taken', { message: 'This customer exists already.', fields: { taxId: 'taken' } }),
+});
+
+/** Adds customers that a person has entered, at least one, and gives their ids. */
+export const enterCustomers = async (
+  tx: Transaction,
+  customers: readonly PlannedCustomer[],
+): Promise<string[]> => {
+  const rows = customers.map(customer => {
+    const id = timeOrderedId();
+    tx.record({
+      type: 'customer.created',
+      subjectId: id,
+      subjectLabel: customer.name,
+      after: customer,
+    });
+    return { ...customer, id, companyId: tx.companyId, identity: taxIdentityOf(customer.taxId) };
   });
+  await insertMany(tx.db, 'customers', rows).execute().catch(refuseDuplicate);
+  return rows.map(({ id }) => id);
+};
 
 export const addCustomer = async (
   tx: Transaction,
   customer: PlannedCustomer,
 ): Promise<{ id: string }> => {
-  const { id } = await tx.db
-    .insertInto('customers')
-    .values({ ...customer, companyId: tx.companyId, identity: taxIdentityOf(customer.taxId) })
-    .returning('id')
-    .executeTakeFirstOrThrow()
-    .catch(refuseDuplicateOf(customer));
-  tx.record({
-    type: 'customer.created',
-    subjectId: id,
-    subjectLabel: customer.name,
-    after: customer,
-  });
+  const [id = ''] = await enterCustomers(tx, [customer]);
   return { id };
 };
 
@@ -55,7 +61,7 @@ export const editCustomer = async (
     .set({ ...changes, identity: taxIdentityOf(edited.taxId) })
     .where('id', '=', id)
     .execute()
-    .catch(refuseDuplicateOf(edited));
+    .catch(refuseDuplicate);
   tx.record({
     type: 'customer.updated',
     subjectId: id,

@@ -7,6 +7,9 @@ import { siteKeysOf } from '@haulnote/contract/imports/place.rule';
 import { pinOf } from '@haulnote/contract/planning/stop.rule';
 import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
 import { sql, type SqlBool } from 'kysely';
+import { insertMany } from '../../core/database/insert-many';
+import { timeOrderedId } from '../../core/database/time-ordered-id';
+import { updateMany } from '../../core/database/update-many';
 import type { EventValues } from '../../core/events/new-event';
 import { ApiError, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
@@ -40,9 +43,9 @@ const columnsOf = ({
   email,
   addressText,
   ...siteKeysOf({ name, addressText }),
-  addressParts: addressParts && JSON.stringify(addressParts),
+  addressParts,
   instructions: instructions || null,
-  receivingHours: JSON.stringify(receivingHours),
+  receivingHours,
 });
 
 const pinColumnsOf = (pin: Point | null) => ({
@@ -60,6 +63,28 @@ const readable = ({ name, phone, email, instructions, ...site }: SiteFields): Ev
   receivingHours: site.receivingHours.length > 0 ? JSON.stringify(site.receivingHours) : null,
 });
 
+/** Adds sites that a person has entered, at least one, and gives their ids. Their pins are checked already. */
+export const enterSites = async (
+  tx: Transaction,
+  sites: readonly { customer: { id: string; name: string }; site: SiteFields }[],
+): Promise<string[]> => {
+  const { db, companyId } = tx;
+  const rows = sites.map(({ customer, site }) => {
+    const id = timeOrderedId();
+    const after = { customer: customer.name, ...readable(site) };
+    tx.record({ type: 'site.created', subjectId: id, subjectLabel: site.name, after });
+    return {
+      ...columnsOf(site),
+      ...pinColumnsOf(site.pin),
+      id,
+      companyId,
+      customerId: customer.id,
+    };
+  });
+  await insertMany(db, 'sites', rows).execute().catch(refuseDuplicate);
+  return rows.map(({ id }) => id);
+};
+
 export const addSite = async (
   tx: Transaction,
   customerId: string,
@@ -68,18 +93,7 @@ export const addSite = async (
   const { db, companyId } = tx;
   const customer = await loadCustomer(db, companyId, customerId);
   if (site.pin) refuseDoubtfulPin(site.pin, await loadCompany(db, companyId));
-  const { id } = await db
-    .insertInto('sites')
-    .values({ ...columnsOf(site), ...pinColumnsOf(site.pin), companyId, customerId })
-    .returning('id')
-    .executeTakeFirstOrThrow()
-    .catch(refuseDuplicate);
-  tx.record({
-    type: 'site.created',
-    subjectId: id,
-    subjectLabel: site.name,
-    after: { customer: customer.name, ...readable(site) },
-  });
+  const [id = ''] = await enterSites(tx, [{ customer, site }]);
   return { id };
 };
 
@@ -133,12 +147,9 @@ export const editSite = async (
   if (changes.pin) refuseDoubtfulPin(changes.pin, await loadCompany(db, companyId));
 
   const edited = { ...stored, ...changes };
-  await db
-    .updateTable('sites')
-    .set({ ...columnsOf(edited), ...('pin' in changes && pinColumnsOf(edited.pin)) })
-    .where('id', '=', id)
-    .execute()
-    .catch(refuseDuplicate);
+  await updateMany(db, 'sites', [
+    { id, ...columnsOf(edited), ...('pin' in changes && pinColumnsOf(edited.pin)) },
+  ]).catch(refuseDuplicate);
   tx.record({
     type: 'site.updated',
     subjectId: id,

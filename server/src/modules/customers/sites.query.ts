@@ -26,11 +26,13 @@ const selectSites = (db: Database, companyId: string) =>
     ])
     .where('companyId', '=', companyId);
 
-const selectWholeSites = (db: Database, companyId: string) =>
-  selectSites(db, companyId).select([
+export const selectSitesWithHours = (db: Database, companyId: string) =>
+  selectSites(db, companyId).select(
     sql<CompanySite['receivingHours']>`coalesce(receiving_hours, '[]')`.as('receivingHours'),
-    lastReceiverAt('sites.id').as('lastReceiver'),
-  ]);
+  );
+
+const selectWholeSites = (db: Database, companyId: string) =>
+  selectSitesWithHours(db, companyId).select(lastReceiverAt('sites.id').as('lastReceiver'));
 
 export const lockSite = ({ db, companyId }: CompanyTransaction, id: string): Promise<CompanySite> =>
   selectWholeSites(db, companyId)

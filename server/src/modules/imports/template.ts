@@ -1,9 +1,12 @@
 import { columnText } from '@haulnote/presentation/imports/column.locales';
+import type { Language } from '@haulnote/contract/core/language';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import { translator } from '@haulnote/presentation/text/translate';
 import type { CellKind, ExportSource } from '../exports';
 
-type Example = Partial<Record<ImportField, string>>;
+export type Example = Partial<Record<ImportField, string | ((language: Language) => string)>>;
+
+export type Template = ExportSource<Example>;
 
 const KINDS: Partial<Record<ImportField, CellKind>> = {
   plannedStart: 'time',
@@ -14,7 +17,20 @@ const KINDS: Partial<Record<ImportField, CellKind>> = {
   weightKg: 'number',
   volumes: 'number',
   quantity: 'number',
+  capacityKg: 'number',
 };
+
+/** Its columns are those of its first row. */
+export const defineTemplate = (name: string, rows: [Example, ...Example[]]): Template => ({
+  name,
+  columns: language =>
+    (Object.keys(rows[0]) as ImportField[]).map(field => ({
+      title: translator(columnText, language)(field),
+      kind: KINDS[field],
+      value: ({ [field]: value }) => (typeof value === 'function' ? value(language) : value),
+    })),
+  page: async () => ({ rows, next: null }),
+});
 
 // The key is in groups, as printed, which no spreadsheet takes for a number.
 const EXAMPLE: Example = {
@@ -51,16 +67,7 @@ const EXAMPLE: Example = {
 };
 
 /** One invoice with two items, which shows that a row is an item. */
-export const IMPORT_TEMPLATE: ExportSource<Example> = {
-  name: 'import-template',
-  columns: language =>
-    (Object.keys(EXAMPLE) as ImportField[]).map(field => ({
-      title: translator(columnText, language)(field),
-      kind: KINDS[field],
-      value: row => row[field],
-    })),
-  page: async () => ({
-    rows: [EXAMPLE, { ...EXAMPLE, description: 'Banana', quantity: '42.5', unit: 'KG' }],
-    next: null,
-  }),
-};
+export const IMPORT_TEMPLATE = defineTemplate('import-template', [
+  EXAMPLE,
+  { ...EXAMPLE, description: 'Banana', quantity: '42.5', unit: 'KG' },
+]);

@@ -1,1 +1,2 @@
-export { loadVehicle } from './vehicles.query';
+export { addVehicle, editVehicle } from './vehicle.service';
+export { loadVehicle, selectVehicles } from './vehicles.query';

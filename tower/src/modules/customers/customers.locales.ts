@@ -10,7 +10,8 @@ export const customersText = defineText('towerCustomers', {
     add: 'Add customer',
     edit: 'Edit customer',
     empty: 'No customers yet',
-    emptyHint: 'Customers appear here as you plan or import trips. You can also add one now.',
+    emptyHint:
+      'Customers appear here as you plan or import trips. You can also import your list of them, with their receiving hours.',
     taxIdHint: 'Stops with this tax id belong to this customer. A name alone joins nothing.',
     editHint:
       'A change reaches the pending stops. Recorded deliveries and their proofs stay as they are.',
@@ -41,7 +42,7 @@ export const customersText = defineText('towerCustomers', {
     edit: 'Editar cliente',
     empty: 'Nenhum cliente ainda',
     emptyHint:
-      'Os clientes aparecem aqui ao planejar ou importar viagens. Você também pode adicionar um agora.',
+      'Os clientes aparecem aqui ao planejar ou importar viagens. Você também pode importar sua lista, com os horários de recebimento.',
     taxIdHint: 'Paradas com este CNPJ/CPF pertencem a este cliente. Só o nome não junta cadastros.',
     editHint:
       'A alteração chega às paradas pendentes. Entregas registradas e seus comprovantes não mudam.',
@@ -72,7 +73,7 @@ export const customersText = defineText('towerCustomers', {
     edit: 'Editar cliente',
     empty: 'Aún no hay clientes',
     emptyHint:
-      'Los clientes aparecen aquí al planificar o importar viajes. También puedes añadir uno ahora.',
+      'Los clientes aparecen aquí al planificar o importar viajes. También puedes importar tu lista, con sus horarios de recepción.',
     taxIdHint:
       'Las paradas con esta identificación son de este cliente. El nombre solo no une registros.',
     editHint:

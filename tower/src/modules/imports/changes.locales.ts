@@ -35,6 +35,7 @@ export const changesText = defineText('towerImportChanges', {
     resembles: 'This may be a correction, or a new entry',
     'resembles.no': 'Add as new',
     'resembles.yes': 'Correct',
+    addedAsNew: 'Added as new',
   },
   pt: {
     where: 'Parada ou viagem',
@@ -70,6 +71,7 @@ export const changesText = defineText('towerImportChanges', {
     resembles: 'Pode ser uma correção ou um novo cadastro',
     'resembles.no': 'Criar novo',
     'resembles.yes': 'Corrigir',
+    addedAsNew: 'Criado como novo',
   },
   es: {
     where: 'Parada o viaje',
@@ -105,5 +107,6 @@ export const changesText = defineText('towerImportChanges', {
     resembles: 'Puede ser una corrección o un registro nuevo',
     'resembles.no': 'Crear nuevo',
     'resembles.yes': 'Corregir',
+    addedAsNew: 'Creado como nuevo',
   },
 });

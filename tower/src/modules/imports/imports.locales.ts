@@ -4,7 +4,6 @@ import { nounText } from '../../shared/i18n/noun.locales';
 export const importsText = defineText('towerImports', {
   en: {
     ...nounText.en,
-    open: 'Import',
     title: 'Import trips',
     subtitle: 'Nothing is saved until you confirm, and importing a file again adds nothing twice.',
     template: 'Template',
@@ -21,7 +20,7 @@ export const importsText = defineText('towerImports', {
     commit_one: 'Import {{shown}} stop',
     commit_other: 'Import {{shown}} stops',
     reading: 'Reading the files…',
-    writing: 'Saving the stops…',
+    writing: 'Saving…',
     mend: 'Nothing can be imported until the errors are settled. Answer them here, or mend the file and choose it again.',
     settle: 'Complete the marked trips below.',
     ready: 'Ready to import.',
@@ -115,10 +114,14 @@ export const importsText = defineText('towerImports', {
     'error.too_many_files': 'One import takes at most 15,000 files.',
     'error.import_not_ready':
       'Something changed meanwhile, and nothing was imported. Check the preview again.',
+    'fields.driver': 'Driver',
+    'fields.vehicle': 'Vehicle',
+    'fields.site': 'Site',
+    'fields.hours': 'Receiving hours',
+    'fields.row': 'Whole row',
   },
   pt: {
     ...nounText.pt,
-    open: 'Importar',
     title: 'Importar viagens',
     subtitle: 'Nada é salvo até você confirmar, e importar um arquivo de novo não duplica nada.',
     template: 'Modelo',
@@ -135,7 +138,7 @@ export const importsText = defineText('towerImports', {
     commit_one: 'Importar {{shown}} parada',
     commit_other: 'Importar {{shown}} paradas',
     reading: 'Lendo os arquivos…',
-    writing: 'Salvando as paradas…',
+    writing: 'Salvando…',
     mend: 'Nada é importado enquanto houver erros. Resolva-os aqui, ou corrija o arquivo e escolha-o de novo.',
     settle: 'Complete as viagens marcadas abaixo.',
     ready: 'Pronto para importar.',
@@ -229,10 +232,14 @@ export const importsText = defineText('towerImports', {
     'error.too_many_files': 'Uma importação aceita no máximo 15.000 arquivos.',
     'error.import_not_ready':
       'Algo mudou nesse meio-tempo, e nada foi importado. Confira a prévia de novo.',
+    'fields.driver': 'Motorista',
+    'fields.vehicle': 'Veículo',
+    'fields.site': 'Local de entrega',
+    'fields.hours': 'Horário de recebimento',
+    'fields.row': 'Linha inteira',
   },
   es: {
     ...nounText.es,
-    open: 'Importar',
     title: 'Importar viajes',
     subtitle: 'Nada se guarda hasta que confirmes, y volver a importar un archivo no duplica nada.',
     template: 'Plantilla',
@@ -249,7 +256,7 @@ export const importsText = defineText('towerImports', {
     commit_one: 'Importar {{shown}} parada',
     commit_other: 'Importar {{shown}} paradas',
     reading: 'Leyendo los archivos…',
-    writing: 'Guardando las paradas…',
+    writing: 'Guardando…',
     mend: 'No se importa nada mientras haya errores. Resuélvelos aquí, o corrige el archivo y elígelo de nuevo.',
     settle: 'Completa los viajes marcados abajo.',
     ready: 'Listo para importar.',
@@ -343,5 +350,10 @@ export const importsText = defineText('towerImports', {
     'error.too_many_files': 'Una importación admite como máximo 15.000 archivos.',
     'error.import_not_ready':
       'Algo cambió mientras tanto y no se importó nada. Revisa de nuevo la vista previa.',
+    'fields.driver': 'Conductor',
+    'fields.vehicle': 'Vehículo',
+    'fields.site': 'Lugar de entrega',
+    'fields.hours': 'Horario de recepción',
+    'fields.row': 'Fila entera',
   },
 });

@@ -14,7 +14,7 @@ export const vehiclesText = defineText('towerVehicles', {
     edit: 'Edit vehicle',
     activeHint: 'An inactive vehicle keeps its trips, but cannot be chosen for new ones.',
     empty: 'No vehicles yet',
-    emptyHint: 'Every trip needs a vehicle. Add the first one to start planning.',
+    emptyHint: 'Every trip needs a vehicle. Add the first one, or import your whole fleet.',
     trackerHint: 'Optional. The identifier that its tracker reports, often an IMEI.',
   },
   pt: {
@@ -28,7 +28,7 @@ export const vehiclesText = defineText('towerVehicles', {
     edit: 'Editar veículo',
     activeHint: 'Um veículo inativo mantém suas viagens, mas não pode ser escolhido para novas.',
     empty: 'Nenhum veículo ainda',
-    emptyHint: 'Toda viagem precisa de um veículo. Adicione o primeiro para começar a planejar.',
+    emptyHint: 'Toda viagem precisa de um veículo. Adicione o primeiro ou importe a frota inteira.',
     trackerHint: 'Opcional. O identificador que o rastreador informa, em geral o IMEI.',
   },
   es: {
@@ -42,7 +42,7 @@ export const vehiclesText = defineText('towerVehicles', {
     edit: 'Editar vehículo',
     activeHint: 'Un vehículo inactivo conserva sus viajes, pero no se puede elegir para otros.',
     empty: 'Aún no hay vehículos',
-    emptyHint: 'Todo viaje necesita un vehículo. Añade el primero para empezar a planificar.',
+    emptyHint: 'Todo viaje necesita un vehículo. Añade el primero o importa toda tu flota.',
     trackerHint: 'Opcional. El identificador que envía su rastreador, a menudo el IMEI.',
   },
 });

@@ -33,6 +33,10 @@ export const nounText = defineText('towerNouns', {
     receivingHours: 'Receiving hours',
     lastReceiver: 'Last receiver',
     requiresStubs: 'Require signed stubs',
+    drivers: 'Drivers',
+    vehicles: 'Vehicles',
+    customers: 'Customers',
+    sites: 'Sites',
   },
   pt: {
     trip: 'Viagem',
@@ -65,6 +69,10 @@ export const nounText = defineText('towerNouns', {
     receivingHours: 'Horário de recebimento',
     lastReceiver: 'Último recebedor',
     requiresStubs: 'Exigir canhoto assinado',
+    drivers: 'Motoristas',
+    vehicles: 'Veículos',
+    customers: 'Clientes',
+    sites: 'Locais de entrega',
   },
   es: {
     trip: 'Viaje',
@@ -97,5 +105,9 @@ export const nounText = defineText('towerNouns', {
     receivingHours: 'Horario de recepción',
     lastReceiver: 'Último receptor',
     requiresStubs: 'Exigir talón firmado',
+    drivers: 'Conductores',
+    vehicles: 'Vehículos',
+    customers: 'Clientes',
+    sites: 'Lugares de entrega',
   },
 });

@@ -10,6 +10,8 @@ export const rowText = defineText('towerRows', {
     unsent: 'With items on the phone',
     editNamed: 'Edit {{name}}',
     'error.taken': 'Check the marked fields.',
+    import: 'Import',
+    importSheet: 'Import from a sheet',
   },
   pt: {
     ...nounText.pt,
@@ -18,6 +20,8 @@ export const rowText = defineText('towerRows', {
     unsent: 'Com itens no celular',
     editNamed: 'Editar {{name}}',
     'error.taken': 'Confira os campos marcados.',
+    import: 'Importar',
+    importSheet: 'Importar de uma planilha',
   },
   es: {
     ...nounText.es,
@@ -26,5 +30,7 @@ export const rowText = defineText('towerRows', {
     unsent: 'Con elementos en el teléfono',
     editNamed: 'Editar {{name}}',
     'error.taken': 'Revisa los campos marcados.',
+    import: 'Importar',
+    importSheet: 'Importar desde una hoja',
   },
 });

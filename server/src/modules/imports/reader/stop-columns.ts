@@ -6,11 +6,11 @@ import {
 import type { Fields } from './reader.interface';
 import type { HeadedTable } from './sheets/table.interface';
 import { isBlank } from './sheets/cell.rule';
-import { assignFields, type Candidate } from './sheets/titles';
+import { assignFields, type Candidate, type TitleReader } from './sheets/titles';
 import { STOP_TITLES } from './stop-titles';
 
 /** A table's columns while their fields are being settled. */
-interface Columns {
+export interface Columns {
   table: HeadedTable;
   fields: Fields;
   /** The words of each title. */
@@ -19,7 +19,7 @@ interface Columns {
   assign(column: number, field: ImportField): void;
 }
 
-const PARTS_OF_ADDRESS: ImportField[] = [
+export const PARTS_OF_ADDRESS: ImportField[] = [
   'houseNumber',
   'addressExtra',
   'district',
@@ -29,7 +29,7 @@ const PARTS_OF_ADDRESS: ImportField[] = [
   'municipalityCode',
 ];
 const TAKES_NO_SURNAME = ['alias', 'company', 'legalname', 'location', 'stop', 'full'];
-const STREET =
+export const STREET =
   /^(r|rua|av|avda|avenida|al|alameda|estr|estrada|rod|rodovia|trav|travessa|pra[cç]a|calle|carrera|paseo|camino)[. ]|^\d+\w? .+ (st|street|rd|road|ave?|avenue|dr|drive|ln|lane|blvd|way)\b/i;
 
 const sideOf = (words: readonly string[] = []): string | undefined =>
@@ -183,15 +183,24 @@ const settleItemValue = ({ table, fields, words, assign }: Columns): void => {
   if (hasUnitPrice || variesByItem(table, fields, 'totalValue')) assign(column, 'itemValue');
 };
 
+/** A sheet of sites has no invoices, so its bare "Number" after the street is the house's. */
+const settleHouseNumber = (columns: Columns): void => {
+  const address = columns.fields.indexOf('addressText');
+  const isBare = (title: string, column: number): boolean =>
+    title === 'number' && column > address && !isOfAnotherAddress(columns.words, address, column);
+  columns.assign(findUnread(columns, isBare), 'houseNumber');
+};
+
 /** The field of each column: what was chosen for it, else what its title, values and neighbours say. */
-export const assignStopFields = (table: HeadedTable, chosen: Layout['columns'] = {}): Fields => {
-  const words = table.columns.map(({ title }) => STOP_TITLES.wordsOf(title));
-  const byApiName = table.columns.flatMap(({ title }, column): Candidate<ImportField>[] =>
-    IMPORT_FIELDS.filter(
-      field => field === title && (/[A-Z]/.test(field) || field === 'remark'),
-    ).map(field => ({ column, field, score: Infinity })),
-  );
-  const candidates = [...byApiName, ...STOP_TITLES.candidatesOf(table.columns)];
+const settleFields = (
+  titles: TitleReader<ImportField>,
+  table: HeadedTable,
+  chosen: NonNullable<Layout['columns']>,
+  steps: readonly ((columns: Columns) => void)[],
+  certain: Candidate<ImportField>[] = [],
+): Fields => {
+  const words = table.columns.map(({ title }) => titles.wordsOf(title));
+  const candidates = [...certain, ...titles.candidatesOf(table.columns)];
   const likeliest = assignFields(table.columns, candidates, chosen);
   const fields = assignFields(
     table.columns,
@@ -202,13 +211,30 @@ export const assignStopFields = (table: HeadedTable, chosen: Layout['columns'] =
     const key = table.columns[column]?.key;
     if (key && !Object.hasOwn(chosen, key) && !fields.includes(field)) fields[column] = field;
   };
-  for (const settle of [
+  for (const settle of steps) settle({ table, fields, words, assign });
+  return fields;
+};
+
+export const assignStopFields = (table: HeadedTable, chosen: Layout['columns'] = {}): Fields => {
+  const byApiName = table.columns.flatMap(({ title }, column): Candidate<ImportField>[] =>
+    IMPORT_FIELDS.filter(
+      field => field === title && (/[A-Z]/.test(field) || field === 'remark'),
+    ).map(field => ({ column, field, score: Infinity })),
+  );
+  const steps = [
     findAddressByValues,
     settleBareNumber,
     settleBareCode,
     settleWindowStart,
     settleItemValue,
-  ])
-    settle({ table, fields, words, assign });
-  return fields;
+  ];
+  return settleFields(STOP_TITLES, table, chosen, steps, byApiName);
 };
+
+export const assignSiteFields = (
+  titles: TitleReader<ImportField>,
+  table: HeadedTable,
+  chosen: Layout['columns'],
+  settleMore: (columns: Columns) => void,
+): Fields =>
+  settleFields(titles, table, chosen ?? {}, [findAddressByValues, settleHouseNumber, settleMore]);

@@ -1,14 +1,10 @@
-import {
-  CHANGE_QUESTIONS,
-  WINDOW_SEPARATOR,
-  type ChangeQuestion,
-  type ImportChange,
-} from '@haulnote/contract/imports/change.schema';
+import { ChangeQuestion, type FieldChange } from '@haulnote/contract/imports/change.schema';
 import type {
   ImportChoices,
   ImportField,
   ImportReport,
 } from '@haulnote/contract/imports/import.schema';
+import type { RegisterReport } from '@haulnote/contract/imports/register.schema';
 import { columnText } from '@haulnote/presentation/imports/column.locales';
 import { Group, Text, VisuallyHidden } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -19,9 +15,14 @@ import type { Column } from '../../../shared/ui/paged-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { TwoLines } from '../../../shared/ui/text.component';
 import { changesText } from '../changes.locales';
+import { useValueFormat } from '../hooks/value-format.hook';
 import { ShortTable } from './short-table.component';
 
 const OUTCOME_WIDTH = 300;
+
+export type AnyReport = ImportReport | RegisterReport;
+
+type Change = AnyReport['changes'][number];
 
 interface Answering {
   answers: ImportChoices['answers'];
@@ -54,19 +55,12 @@ const Answer = ({ question, label, isTaken, onChange }: AnswerProps): ReactNode 
 const OldAndNew = ({
   change: { field, from, to, question },
 }: {
-  change: ImportChange;
+  change: FieldChange;
 }): ReactNode => {
   const t = useText(changesText);
-  const format = useFormat();
-  const show = (value: string | null): string => {
-    if (value === null) return t(field === 'tripCode' ? 'toPlan' : 'empty');
-    if (field === 'totalValue') return format.money(value);
-    if (field === 'issuedAt') return format.day(value);
-    if (field === 'quantity' || field === 'weightKg')
-      return value.replace(/^[\d.]+/, amount => format.number(amount, 4));
-    if (field !== 'window' && field !== 'plannedStart') return value;
-    return value.split(WINDOW_SEPARATOR).map(format.dateTime).join(' – ');
-  };
+  const formatValue = useValueFormat();
+  const show = (value: string | null): string =>
+    value === null ? t(field === 'tripCode' ? 'toPlan' : 'empty') : formatValue(field, value);
   return (
     <div style={{ overflowWrap: 'anywhere' }}>
       {question === 'missing' || question === 'redelivery' ? (
@@ -90,10 +84,10 @@ const AnswersForAll = ({
   report,
   answers,
   onAnswer,
-}: Answering & { report: ImportReport }): ReactNode => {
+}: Answering & { report: AnyReport }): ReactNode => {
   const t = useText(changesText);
   const format = useFormat();
-  return CHANGE_QUESTIONS.map(question => {
+  return ChangeQuestion.options.map(question => {
     const count = report.questionCounts[question] ?? 0;
     const label = `${t('allOfKind', { shown: format.number(count) })}: ${t(question)}`;
     return (
@@ -119,21 +113,29 @@ export const ChangesTable = ({
   report,
   answering,
 }: {
-  report: ImportReport;
+  report: AnyReport;
   answering?: Answering;
 }): ReactNode => {
   const t = useText(changesText);
   const columnName = useText(columnText);
 
-  const nameOf = ({ field, item }: ImportChange): string =>
-    item ??
-    (field === 'stop' || field === 'invoice' || field === 'sequence'
-      ? t(field)
-      : columnName(field as ImportField));
+  const nameOf = (change: Change): string => {
+    const { field } = change;
+    if ('item' in change && change.item) return change.item;
+    const isWhole = field === 'stop' || field === 'invoice' || field === 'sequence';
+    return isWhole ? t(field) : columnName(field as ImportField);
+  };
 
-  const outcome = (change: ImportChange): ReactNode => {
+  const placeOf = (change: Change): { name: string | null; detail: string | null } => {
+    if ('name' in change) return change;
+    const { customerName, tripCode } = change;
+    return { name: customerName ?? tripCode, detail: customerName && (tripCode ?? t('toPlan')) };
+  };
+
+  const outcome = (change: Change): ReactNode => {
     const { id, question, isTaken } = change;
     if (!answering) {
+      if (!isTaken && question === 'resembles') return <Pill tone="done">{t('addedAsNew')}</Pill>;
       if (!isTaken) return <Pill tone="unsent">{t('unchanged')}</Pill>;
       if (question === 'redelivery') return <Pill tone="done">{t('sentAgain')}</Pill>;
       return <Pill tone="done">{t(question === 'missing' ? 'removed' : 'changed')}</Pill>;
@@ -144,20 +146,20 @@ export const ChangesTable = ({
     return (
       <Answer
         question={question}
-        label={`${change.customerName ?? change.tripCode}: ${nameOf(change)}`}
+        label={`${placeOf(change).name}: ${nameOf(change)}`}
         isTaken={answering.answers[id] ?? answering.answers[question] ?? byDefault}
         onChange={answer => answering.onAnswer(id, answer)}
       />
     );
   };
 
-  const columns: Column<ImportChange>[] = [
+  const columns: Column<Change>[] = [
     {
-      title: t('where'),
+      title: t('trips' in report ? 'where' : 'entry'),
       width: 200,
-      render: ({ customerName, tripCode }) => (
-        <TwoLines fw={600} detail={customerName && (tripCode ?? t('toPlan'))}>
-          {customerName ?? tripCode}
+      render: change => (
+        <TwoLines fw={600} detail={placeOf(change).detail}>
+          {placeOf(change).name}
         </TwoLines>
       ),
     },
@@ -166,7 +168,11 @@ export const ChangesTable = ({
       width: 170,
       render: change => (
         <TwoLines
-          detail={change.invoiceNumber && t('invoiceNumber', { number: change.invoiceNumber })}
+          detail={
+            'invoiceNumber' in change &&
+            change.invoiceNumber &&
+            t('invoiceNumber', { number: change.invoiceNumber })
+          }
         >
           {nameOf(change)}
         </TwoLines>
@@ -178,7 +184,7 @@ export const ChangesTable = ({
   return (
     <>
       {answering && <AnswersForAll report={report} {...answering} />}
-      <ShortTable
+      <ShortTable<Change>
         rows={report.changes}
         idOf={({ id }) => id}
         columns={columns}

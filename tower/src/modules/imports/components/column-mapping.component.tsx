@@ -1,5 +1,5 @@
 import {
-  IMPORT_FIELD_GROUPS,
+  type FieldGroups,
   type ImportField,
   type Layout,
   type LayoutReport,
@@ -15,18 +15,24 @@ const LEFT_OUT = { backgroundColor: tones.unsent.tint, borderColor: tones.unsent
 
 interface ColumnMappingProps {
   layout: LayoutReport;
+  groups: FieldGroups;
   /** Shown ahead of the server's answer. */
   chosen: Layout['columns'];
   onChange(changes: Layout): void;
 }
 
-export const ColumnMapping = ({ layout, chosen = {}, onChange }: ColumnMappingProps): ReactNode => {
+export const ColumnMapping = ({
+  layout,
+  groups,
+  chosen = {},
+  onChange,
+}: ColumnMappingProps): ReactNode => {
   const t = useText(importsText);
   const fieldName = useText(columnText);
   const options = [
     { value: '', label: t('ignored') },
-    ...Object.entries(IMPORT_FIELD_GROUPS).map(([group, fields]) => ({
-      group: t(`fields.${group as keyof typeof IMPORT_FIELD_GROUPS}`),
+    ...Object.entries(groups).map(([group, fields]) => ({
+      group: t(`fields.${group as keyof FieldGroups}`),
       items: fields.map(value => ({ value, label: fieldName(value) })),
     })),
   ];

@@ -9,13 +9,22 @@ import { importsText } from '../imports.locales';
 
 const NAMES_SHOWN = 12;
 
+export const SHEET_ENDINGS = '.csv,.tsv,.txt,.xlsx';
+
+export interface WantedFiles {
+  title: string;
+  hint: string;
+  endings: string;
+}
+
 interface FileDropProps extends PropsWithChildren {
+  wanted: WantedFiles;
   files: readonly File[];
   onChoose(files: File[]): void;
 }
 
 /** Invites files, and shrinks to one line that names them once there are some. */
-export const FileDrop = ({ files, onChoose, children }: FileDropProps): ReactNode => {
+export const FileDrop = ({ wanted, files, onChoose, children }: FileDropProps): ReactNode => {
   const t = useText(importsText);
   const format = useFormat();
   const [isHovered, setHovered] = useState(false);
@@ -33,12 +42,7 @@ export const FileDrop = ({ files, onChoose, children }: FileDropProps): ReactNod
     if (event.type === 'drop') choose([...event.dataTransfer.files]);
   };
   const picker = (
-    <FileButton
-      multiple
-      accept=".csv,.tsv,.txt,.xlsx,.xml,.zip"
-      resetRef={resetInput}
-      onChange={choose}
-    >
+    <FileButton multiple accept={wanted.endings} resetRef={resetInput} onChange={choose}>
       {props => (
         <Button {...props} variant={isEmpty ? 'filled' : 'default'} mt={isEmpty ? 'xs' : 0}>
           {t(isEmpty ? 'choose' : 'chooseAgain')}
@@ -57,7 +61,7 @@ export const FileDrop = ({ files, onChoose, children }: FileDropProps): ReactNod
       onDrop={onDrag}
     >
       {isEmpty ? (
-        <EmptyState icon={IoCloudUploadOutline} title={t('drop')} hint={t('dropHint')}>
+        <EmptyState icon={IoCloudUploadOutline} title={wanted.title} hint={wanted.hint}>
           {picker}
         </EmptyState>
       ) : (

@@ -1,8 +1,10 @@
-import { CONVENTIONS, type ImportReport } from '@haulnote/contract/imports/import.schema';
+import { CONVENTIONS, type FieldGroups } from '@haulnote/contract/imports/import.schema';
+import type { EntryKind } from '@haulnote/contract/imports/register.schema';
 import { Card, SimpleGrid, Tabs } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { IoCheckmarkCircleOutline, IoHelpCircleOutline } from 'react-icons/io5';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
+import type { Tone } from '../../../shared/theme';
 import { Banner } from '../../../shared/ui/banner.component';
 import { Fact } from '../../../shared/ui/fact.component';
 import { FilterChips } from '../../../shared/ui/filter-chips.component';
@@ -11,21 +13,32 @@ import { useCounted } from '../hooks/counted.hook';
 import { notTakenIn } from '../import-outcome.rule';
 import { importsText } from '../imports.locales';
 import type { ImportViewModel } from '../screens/import/import.view-model';
-import { ChangesTable } from './changes-table.component';
+import { ChangesTable, type AnyReport } from './changes-table.component';
 import { ColumnMapping } from './column-mapping.component';
 import { FindingsTable } from './findings-table.component';
 import { LeftOutColumns } from './left-out-columns.component';
-import { TripsTable } from './trips-table.component';
 
-interface PreviewProps {
-  report: ImportReport;
-  model: ImportViewModel;
+interface Tab {
+  name: 'errors' | 'changes' | 'trips' | `${EntryKind}s` | 'warnings' | 'columns';
+  tone?: Tone;
+  count: number;
+  content: ReactNode;
 }
 
-const Verdict = ({ report }: Pick<PreviewProps, 'report'>): ReactNode => {
+interface PreviewProps<Report extends AnyReport> {
+  report: Report;
+  model: ImportViewModel<Report>;
+  /** Follows the verdict on an import that is ready. */
+  remark?: string;
+  figures: [label: string, count: number][];
+  /** What the files hold. */
+  lists: Tab[];
+  fieldGroups: FieldGroups;
+}
+
+const Verdict = ({ report, remark }: { report: AnyReport; remark?: string }): ReactNode => {
   const t = useText(importsText);
   const counted = useCounted();
-  const { waitingCount } = report;
   const notTaken = notTakenIn(report);
   if (report.errorCount > 0) return <Banner tone="failed">{t('mend')}</Banner>;
   if (!report.isReady) return <Banner tone="unsent">{t('settle')}</Banner>;
@@ -33,13 +46,16 @@ const Verdict = ({ report }: Pick<PreviewProps, 'report'>): ReactNode => {
   return (
     <Banner tone="done" icon={IoCheckmarkCircleOutline}>
       {t(report.added + report.changeCount > 0 ? 'ready' : 'nothingNew')}
-      {waitingCount > 0 && ` ${t('willWait', counted(waitingCount))}`}
+      {remark && ` ${remark}`}
       {report.warningCount > 0 && ` ${t('seeWarnings', { count: report.warningCount })}`}
     </Banner>
   );
 };
 
-const Questions = ({ report, model }: PreviewProps): ReactNode => {
+const Questions = <Report extends AnyReport>({
+  report,
+  model,
+}: Pick<PreviewProps<Report>, 'report' | 'model'>): ReactNode => {
   const t = useText(importsText);
   return report.layouts.flatMap(layout =>
     layout.questions.map(convention => {
@@ -66,45 +82,83 @@ const Questions = ({ report, model }: PreviewProps): ReactNode => {
   );
 };
 
-export const Preview = ({ report, model }: PreviewProps): ReactNode => {
+export const Preview = <Report extends AnyReport>({
+  report,
+  model,
+  remark,
+  figures,
+  lists,
+  fieldGroups,
+}: PreviewProps<Report>): ReactNode => {
   const t = useText(importsText);
   const format = useFormat();
   const [chosenTab, setTab] = useState<string | null>(null);
   const { files, choices } = model;
-  const { added, updated, kept } = report;
-  const figures = {
-    added,
-    updated,
-    kept,
-    invoices: report.invoiceCount,
-    unpinned: report.unpinnedCount,
-  };
-  const tabs = (
-    [
-      { name: 'errors', tone: 'failed', count: report.errorCount },
-      { name: 'changes', tone: 'action', count: report.changeCount },
-      { name: 'trips', tone: 'neutral', count: report.tripCount },
-      { name: 'warnings', tone: 'unsent', count: report.warningCount },
-      {
-        name: 'columns',
-        tone: 'neutral',
-        count: report.layouts.flatMap(({ columns }) => columns).length,
-      },
-    ] as const
-  ).filter(({ count }) => count > 0);
   const hasOtherFiles = files.length > 1 || report.errors[0]?.file !== files[0]?.name;
   const isOfManyFiles = files.length > 1 || /\.zip$/i.test(files[0]?.name ?? '');
+  const allTabs: Tab[] = [
+    {
+      name: 'errors',
+      tone: 'failed',
+      count: report.errorCount,
+      content: (
+        <FindingsTable
+          findings={report.errors}
+          total={report.errorCount}
+          onLeaveOut={hasOtherFiles ? model.leaveOut : undefined}
+        />
+      ),
+    },
+    {
+      name: 'changes',
+      tone: 'action',
+      count: Math.max(report.changeCount, report.changes.length),
+      content: (
+        <ChangesTable
+          report={report}
+          answering={{ answers: choices.answers, onAnswer: model.answer }}
+        />
+      ),
+    },
+    ...lists,
+    {
+      name: 'warnings',
+      tone: 'unsent',
+      count: report.warningCount,
+      content: (
+        <FindingsTable
+          findings={report.warnings}
+          total={report.warningCount}
+          onLeaveOut={isOfManyFiles ? model.leaveOut : undefined}
+        />
+      ),
+    },
+    {
+      name: 'columns',
+      count: report.layouts.flatMap(({ columns }) => columns).length,
+      content: report.layouts.map(layout => (
+        <ColumnMapping
+          key={layout.id}
+          layout={layout}
+          groups={fieldGroups}
+          chosen={choices.layouts[layout.id]?.columns}
+          onChange={changes => model.chooseLayout(layout.id, changes)}
+        />
+      )),
+    },
+  ];
+  const tabs = allTabs.filter(({ count }) => count > 0);
 
   return (
     <>
-      <Verdict report={report} />
+      <Verdict report={report} remark={remark} />
       <Questions report={report} model={model} />
       <LeftOutColumns layouts={report.layouts} onChoose={() => setTab('columns')} />
       <Card padding={0}>
-        {report.tripCount > 0 && (
+        {lists.some(({ count }) => count > 0) && (
           <SimpleGrid cols={{ base: 3, md: 5 }} p="md" pb="xs">
-            {Object.entries(figures).map(([name, figure]) => (
-              <Fact key={name} label={t(name as keyof typeof figures)}>
+            {figures.map(([label, figure]) => (
+              <Fact key={label} label={label}>
                 {format.number(figure)}
               </Fact>
             ))}
@@ -116,7 +170,7 @@ export const Preview = ({ report, model }: PreviewProps): ReactNode => {
           keepMounted={false}
         >
           <Tabs.List>
-            {tabs.map(({ name, tone, count }) => (
+            {tabs.map(({ name, tone = 'neutral', count }) => (
               <Tabs.Tab
                 key={name}
                 value={name}
@@ -127,39 +181,11 @@ export const Preview = ({ report, model }: PreviewProps): ReactNode => {
               </Tabs.Tab>
             ))}
           </Tabs.List>
-          <Tabs.Panel value="errors">
-            <FindingsTable
-              findings={report.errors}
-              total={report.errorCount}
-              onLeaveOut={hasOtherFiles ? model.leaveOut : undefined}
-            />
-          </Tabs.Panel>
-          <Tabs.Panel value="changes">
-            <ChangesTable
-              report={report}
-              answering={{ answers: choices.answers, onAnswer: model.answer }}
-            />
-          </Tabs.Panel>
-          <Tabs.Panel value="trips">
-            <TripsTable report={report} choices={choices.trips} onChoose={model.chooseTrip} />
-          </Tabs.Panel>
-          <Tabs.Panel value="warnings">
-            <FindingsTable
-              findings={report.warnings}
-              total={report.warningCount}
-              onLeaveOut={isOfManyFiles ? model.leaveOut : undefined}
-            />
-          </Tabs.Panel>
-          <Tabs.Panel value="columns">
-            {report.layouts.map(layout => (
-              <ColumnMapping
-                key={layout.id}
-                layout={layout}
-                chosen={choices.layouts[layout.id]?.columns}
-                onChange={changes => model.chooseLayout(layout.id, changes)}
-              />
-            ))}
-          </Tabs.Panel>
+          {tabs.map(({ name, content }) => (
+            <Tabs.Panel key={name} value={name}>
+              {content}
+            </Tabs.Panel>
+          ))}
         </Tabs>
       </Card>
     </>

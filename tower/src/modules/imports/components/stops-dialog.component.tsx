@@ -1,20 +1,14 @@
-import type { StopAction, StopReport, TripReport } from '@haulnote/contract/imports/import.schema';
+import type { StopReport, TripReport } from '@haulnote/contract/imports/import.schema';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
-import type { Tone } from '../../../shared/theme';
 import { Dialog } from '../../../shared/ui/dialog.component';
 import type { Column } from '../../../shared/ui/paged-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { TwoLines } from '../../../shared/ui/text.component';
+import { ACTION_TONES } from '../import-outcome.rule';
 import { importsText } from '../imports.locales';
 import { ShortTable } from './short-table.component';
-
-const ACTION_TONES: Record<StopAction, Tone> = {
-  added: 'done',
-  updated: 'action',
-  kept: 'neutral',
-};
 
 export const StopsDialog = ({
   trip,

@@ -5,6 +5,7 @@ import { IoStorefrontOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { usePhoneFormat } from '../../../../shared/i18n/phone-format.hook';
 import { useIdentifiers, useText } from '../../../../shared/i18n/text.hook';
+import { ImportLink } from '../../../../shared/lists/import-link.component';
 import { EditButton } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
 import { Page } from '../../../../shared/ui/page.component';
@@ -56,13 +57,23 @@ export const CustomersScreen = (): ReactNode => {
   return (
     <Page
       title={t('title')}
-      actions={<AddButton onClick={() => openDialog(null)}>{t('add')}</AddButton>}
+      actions={
+        <>
+          <ImportLink to="/customers/import" />
+          <AddButton onClick={() => openDialog(null)}>{t('add')}</AddButton>
+        </>
+      }
     >
       <SearchBox label={t('search')} value={filters.q} onChange={q => setFilters({ q })} />
       <PagedTable
         query={page}
         columns={columns}
-        empty={{ icon: IoStorefrontOutline, title: t('empty'), hint: t('emptyHint') }}
+        empty={{
+          icon: IoStorefrontOutline,
+          title: t('empty'),
+          hint: t('emptyHint'),
+          children: <ImportLink to="/customers/import" isInEmptyList />,
+        }}
       />
       {dialog && <CustomerDialog {...dialog} />}
     </Page>

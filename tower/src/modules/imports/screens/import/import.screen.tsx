@@ -1,117 +1,73 @@
-import type { ImportReport } from '@haulnote/contract/imports/import.schema';
-import { Button, Card, Progress, Text } from '@mantine/core';
+import { IMPORT_FIELD_GROUPS, type ImportReport } from '@haulnote/contract/imports/import.schema';
 import type { ReactNode } from 'react';
-import { isTemporary } from '../../../../core/request-error';
-import { commonText } from '../../../../shared/i18n/common.locales';
-import { describeError } from '../../../../shared/i18n/describe-error.util';
 import { useText } from '../../../../shared/i18n/text.hook';
-import { Banner } from '../../../../shared/ui/banner.component';
-import { ExportMenu } from '../../../../shared/ui/export-menu.component';
-import { Page } from '../../../../shared/ui/page.component';
-import { FileDrop } from '../../components/file-drop.component';
+import { SHEET_ENDINGS } from '../../components/file-drop.component';
+import { ImportFlow } from '../../components/import-flow.component';
 import { ImportResult } from '../../components/import-result.component';
 import { Preview } from '../../components/preview.component';
+import { TripsTable } from '../../components/trips-table.component';
 import { useCounted } from '../../hooks/counted.hook';
-import { takenIn } from '../../import-outcome.rule';
 import { importsText } from '../../imports.locales';
-import { useImportViewModel, type ImportViewModel } from './import.view-model';
-
-/** Without a share, the bar only shows that work goes on. */
-const Working = ({ share }: { share?: number }): ReactNode => {
-  const label = useText(importsText)(share ? 'writing' : 'reading');
-  return (
-    <Card>
-      <Text fw={700} mb="xs">
-        {label} {share ? `${Math.round(share * 100)}%` : null}
-      </Text>
-      <Progress
-        aria-label={label}
-        size="lg"
-        value={(share || 1) * 100}
-        color={share ? 'action' : 'action.2'}
-        animated
-      />
-    </Card>
-  );
-};
-
-const Review = ({ model }: { model: ImportViewModel }): ReactNode => {
-  const t = useText(importsText);
-  const common = useText(commonText);
-  const { files, choices, preview, report, commit } = model;
-  const error = files.length > 0 && (preview.error ?? commit.error);
-  const retry = preview.error && isTemporary(preview.error) && (
-    <Button
-      variant="default"
-      size="xs"
-      loading={preview.isFetching}
-      onClick={() => preview.refetch()}
-    >
-      {common('retry')}
-    </Button>
-  );
-  return (
-    <>
-      <FileDrop files={files} onChoose={model.chooseFiles}>
-        {choices.leftOut.length > 0 && (
-          <Button variant="default" onClick={model.bringBack}>
-            {t('leftOut', { count: choices.leftOut.length })}
-          </Button>
-        )}
-      </FileDrop>
-      {error && (
-        <Banner tone="failed" action={retry}>
-          {describeError(error, importsText)}
-        </Banner>
-      )}
-      {report ? (
-        <Preview key={model.chosenAt} report={report} model={model} />
-      ) : (
-        files.length > 0 && !error && <Working />
-      )}
-    </>
-  );
-};
+import { useTripImportViewModel } from './import.view-model';
 
 export const ImportScreen = (): ReactNode => {
   const t = useText(importsText);
   const counted = useCounted();
-  const model = useImportViewModel();
-  const { report, commit } = model;
+  const model = useTripImportViewModel();
 
-  if (commit.isSuccess) {
-    return (
-      <Page title={t('title')}>
-        <ImportResult report={commit.data} onMore={() => model.chooseFiles([])} />
-      </Page>
-    );
-  }
-
-  const labelOf = (previewed: ImportReport): string | undefined => {
-    const [added, taken] = [counted(previewed.added), counted(takenIn(previewed))];
-    const action = t('commit', added);
-    if (added.count > 0) return taken.count > 0 ? t('andChanges', { action, ...taken }) : action;
-    if (taken.count > 0) return t('makeChanges', taken);
-    return Object.keys(model.choices.answers).length > 0 ? t('saveAnswers') : undefined;
-  };
-  const label = report && labelOf(report);
-  const actions = (
-    <>
-      <ExportMenu download={model.template} filters={{}} label={t('template')} />
-      {label && (
-        <Button
-          disabled={!report?.isReady}
-          loading={commit.isPending || !model.isCurrent}
-          onClick={() => commit.mutate()}
-        >
-          {label}
-        </Button>
-      )}
-    </>
+  const renderPreview = (report: ImportReport): ReactNode => (
+    <Preview
+      report={report}
+      model={model}
+      remark={report.waitingCount > 0 ? t('willWait', counted(report.waitingCount)) : undefined}
+      fieldGroups={IMPORT_FIELD_GROUPS}
+      figures={[
+        [t('added'), report.added],
+        [t('updated'), report.updated],
+        [t('kept'), report.kept],
+        [t('invoices'), report.invoiceCount],
+        [t('unpinned'), report.unpinnedCount],
+      ]}
+      lists={[
+        {
+          name: 'trips',
+          count: report.tripCount,
+          content: (
+            <TripsTable report={report} choices={model.choices.trips} onChoose={model.chooseTrip} />
+          ),
+        },
+      ]}
+    />
   );
+
+  const renderResult = (report: ImportReport): ReactNode => {
+    const { added, waitingCount } = report;
+    return (
+      <ImportResult
+        report={report}
+        addedText={t('done', counted(added))}
+        hints={[
+          waitingCount > 0 && t('waitingHint', counted(waitingCount)),
+          added > waitingCount && t('doneHint'),
+        ]}
+        next={
+          waitingCount > 0
+            ? { to: '/plan', label: t('planThem') }
+            : { to: '/trips', label: t('seeTrips') }
+        }
+        onMore={() => model.chooseFiles([])}
+      />
+    );
+  };
+
   return (
-    <Page title={t('title')} subtitle={t('subtitle')} actions={actions}>
-      {commit.isPending ? <Working share={model.progress} /> : <Review model={model} />}
-    </Page>
+    <ImportFlow
+      title={t('title')}
+      wanted={{ title: t('drop'), hint: t('dropHint'), endings: `${SHEET_ENDINGS},.xml,.zip` }}
+      model={model}
+      describeAdded={({ added }) => t('commit', counted(added))}
+      renderPreview={renderPreview}
+      renderResult={renderResult}
+    />
   );
 };

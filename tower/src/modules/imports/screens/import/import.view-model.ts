@@ -1,4 +1,5 @@
 import type {
+  CommonReport,
   ImportChoices,
   ImportReport,
   Layout,
@@ -17,18 +18,18 @@ import type { Download } from '../../../../core/repository';
 import { serverNow } from '../../../../core/server-clock';
 import { useSocketEvent } from '../../../../shared/hooks/socket-event.hook';
 import { useUnsavedWork } from '../../../../shared/leaving/unsaved-work.hook';
-import { importsRepository, type ImportUpload } from '../../imports.repository';
+import { importsRepository, type ImportRoutes, type ImportUpload } from '../../imports.repository';
 
 interface Draft extends ImportUpload {
   chosenAt: number;
 }
 
-export interface ImportViewModel extends Draft {
-  preview: UseQueryResult<ImportReport>;
+export interface ImportViewModel<Report extends CommonReport> extends Draft {
+  preview: UseQueryResult<Report>;
   /** The preview of the present files, perhaps from before the last choice. */
-  report: ImportReport | undefined;
+  report: Report | undefined;
   isCurrent: boolean;
-  commit: UseMutationResult<ImportReport, Error, void>;
+  commit: UseMutationResult<Report, Error, void>;
   /** The share of the stops written so far. */
   progress: number;
   template: Download;
@@ -55,26 +56,27 @@ const draftOf = (files: File[], layouts: ImportChoices['layouts'] = {}): Draft =
   },
 });
 
-export const useImportViewModel = (): ImportViewModel => {
+export const useImportViewModel = <Report extends CommonReport>(
+  routes: ImportRoutes<Report>,
+): ImportViewModel<Report> => {
   const [draft, setDraft] = useState(() => draftOf([]));
   const [asked] = useDebouncedValue(draft, TYPING_PAUSE_MS, { leading: true });
   const [progress, setProgress] = useState(0);
 
   const preview = useQuery({
     queryKey: ['import', asked.chosenAt, asked.choices],
-    queryFn: () => importsRepository.preview(asked),
+    queryFn: () => routes.preview(asked),
     enabled: asked.files.length > 0,
     gcTime: 0,
     // The operator may have gone to add a missing vehicle or driver.
-    refetchOnWindowFocus: ({ state }) =>
-      Boolean(state.data?.trips.some(({ unsettled }) => unsettled.length > 0)),
+    refetchOnWindowFocus: ({ state }) => state.data?.isReady === false,
     placeholderData: (previous, query) =>
       query?.queryKey[1] === asked.chosenAt ? previous : undefined,
   });
 
   const commit = useMutation({
     mutationFn: () =>
-      importsRepository.commit({
+      routes.commit({
         ...draft,
         choices: { ...draft.choices, previewed: preview.data?.fingerprint },
       }),
@@ -102,7 +104,7 @@ export const useImportViewModel = (): ImportViewModel => {
     isCurrent: asked === draft && !preview.isFetching,
     commit,
     progress,
-    template: importsRepository.template,
+    template: routes.template,
     chooseFiles: files => change(draftOf(files, layouts)),
     chooseLayout: (id, changes) =>
       choose({ layouts: { ...layouts, [id]: { ...layouts[id], ...changes } } }),
@@ -119,3 +121,6 @@ export const useImportViewModel = (): ImportViewModel => {
     bringBack: () => choose({ leftOut: [] }),
   };
 };
+
+export const useTripImportViewModel = (): ImportViewModel<ImportReport> =>
+  useImportViewModel(importsRepository.trips);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { IoBusOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useFormat, useText } from '../../../../shared/i18n/text.hook';
+import { ImportLink } from '../../../../shared/lists/import-link.component';
 import { ActivePill, EditButton, StatusChips } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
 import { Page } from '../../../../shared/ui/page.component';
@@ -48,7 +49,12 @@ export const VehiclesScreen = (): ReactNode => {
   return (
     <Page
       title={t('title')}
-      actions={<AddButton onClick={() => openDialog(null)}>{t('add')}</AddButton>}
+      actions={
+        <>
+          <ImportLink to="/vehicles/import" />
+          <AddButton onClick={() => openDialog(null)}>{t('add')}</AddButton>
+        </>
+      }
     >
       <Group gap="sm">
         <SearchBox label={t('search')} value={filters.q} onChange={q => setFilters({ q })} />
@@ -61,7 +67,12 @@ export const VehiclesScreen = (): ReactNode => {
       <PagedTable
         query={page}
         columns={columns}
-        empty={{ icon: IoBusOutline, title: t('empty'), hint: t('emptyHint') }}
+        empty={{
+          icon: IoBusOutline,
+          title: t('empty'),
+          hint: t('emptyHint'),
+          children: <ImportLink to="/vehicles/import" isInEmptyList />,
+        }}
       />
       {dialog && <VehicleDialog {...dialog} />}
     </Page>

@@ -1,0 +1,1 @@
+export { addDriver, editDriver } from './driver.service';
