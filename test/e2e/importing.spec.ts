@@ -9,6 +9,7 @@ import { editOf } from '../support/edits';
 import { csvOf, fileOf, importForm, rowOf, xmlOf, zipOf } from '../support/import-files';
 import { expect, test } from './support/fixtures';
 import { inspectPage } from './support/inspect';
+import { upload } from './support/upload';
 
 const MORNING = `Entregas do dia
 
@@ -18,15 +19,6 @@ R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Padaria São João;Álvares de Cast
 R-101;RIO-2A18;Davi Moreira;04/02/2027 07:30;Mercado Conceição;Av. Roberto Silveira, 900;-22,9141;-42,8262;48215;4.980,00;Arroz 5 kg;1.200;UN
 R-102;RIO-2A18;;04/02/2027 13:00;Bar do Zé;Rua Abreu Rangel, 7;-42,8190;-22,9170;48216;96,40;Café 500 g;8;UN
 `;
-
-const upload = (tower, ...files) =>
-  tower.page.locator('input[type=file]').setInputFiles(
-    files.map(({ name, bytes }) => ({
-      name,
-      buffer: bytes,
-      mimeType: 'application/octet-stream',
-    })),
-  );
 
 const downloadBy = async (tower, link) =>
   (await Promise.all([tower.page.waitForEvent('download'), link.click()]))[0];

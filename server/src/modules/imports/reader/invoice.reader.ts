@@ -8,7 +8,7 @@ import { readPadded } from './stop.reader';
 
 const GROUPED_DIGITS = /^\d{1,3}([., ]\d{3})+$/;
 
-const withoutGrouping = (typed: string): string =>
+export const withoutGrouping = (typed: string): string =>
   GROUPED_DIGITS.test(typed) ? typed.replace(/\D/g, '') : typed;
 
 export const readItems = (row: RowValues): PlannedItem[] => {

@@ -118,7 +118,7 @@ test.each([
 ])('the titles %s are recognised', async (titles, capacity) => {
   const { drivers, vehicles, warnings } = await read(
     'drivers',
-    `${titles}\nInés,Ruiz Gil,12345678Z,612 34 56 78,Ines@example.com,1234 BCD,Iveco Daily,${capacity},358899051234567`,
+    `${titles}\nInés,Ruiz Gil,12345678Z,612 34 56 78,Ines@example.com,1234 BCD,Iveco Daily,${capacity},358 899 051 234 567`,
     'ES',
   );
   expect(warnings).toEqual([]);

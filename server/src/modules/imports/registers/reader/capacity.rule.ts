@@ -22,7 +22,7 @@ export const unitIn = (text: string): number | undefined => {
 
 /** Kilograms from `3.500 kg`, `3,5 t` or a bare number in its column's unit. */
 export const readCapacity = (text: string, columnUnit?: number): TypedNumber => {
-  const [, digits = '', named = ''] = /^([\d.,\s']*)(.*)$/.exec(text) ?? [];
+  const [, digits = '', named = ''] = /^([\d.,\s']*)(.*)$/.exec(text.normalize('NFKC')) ?? [];
   const unit = named ? unitIn(named) : columnUnit;
   // No vehicle takes 3.500 kg to the gram or 3.500 tonnes, so such a number has one reading.
   const [least, most = least] = (['point', 'comma'] as const)

@@ -3,6 +3,7 @@ import { findProblems } from '@haulnote/contract/core/problem';
 import { findPhones, toMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import { normalPlate, VehicleFields } from '@haulnote/contract/vehicles/vehicle.schema';
+import { withoutGrouping } from '../../reader/invoice.reader';
 import type { RowValues } from '../../reader/row-values';
 import { readEmail, readPadded } from '../../reader/stop.reader';
 import type { Values } from '../register.interface';
@@ -56,5 +57,5 @@ export const readVehicle = (row: RowValues): Values =>
     vehiclePlate: readPlate(row),
     model: readJoined(row, 'make', 'model'),
     capacityKg: readKilograms(row, 'capacityKg') || readKilograms(row, 'capacityTonnes'),
-    trackerId: row.code('trackerId'),
+    trackerId: withoutGrouping(row.code('trackerId')),
   });

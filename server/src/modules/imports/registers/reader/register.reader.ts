@@ -24,7 +24,7 @@ export type RegisterReading = Entries & CommonReading;
 /** Words alone on their row, such as "Filial Niterói" or "Atualizado em 05/01", whichever column they stand in. */
 const headingIn = ({ cells }: Row, { indexes }: MappedTable): string | undefined => {
   const [text = '', ...others] = cells.map(String).filter(Boolean);
-  return indexes.size > 1 && others.length === 0 && /\p{L}{4}/u.test(text) ? text : undefined;
+  return indexes.size > 1 && others.length === 0 && /\p{L}{4}|^\D*$/u.test(text) ? text : undefined;
 };
 
 function* rowsInUse(tables: readonly MappedTable[], findings: Findings): Generator<RowValues> {

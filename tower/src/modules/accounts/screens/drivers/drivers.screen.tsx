@@ -3,6 +3,7 @@ import { Anchor, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
+import { ImportLink } from '../../../../shared/lists/import-link.component';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { ActivePill, StatusChips } from '../../../../shared/lists/row-parts.component';
 import { AddButton } from '../../../../shared/ui/add-button.component';
@@ -60,7 +61,14 @@ export const DriversScreen = (): ReactNode => {
   return (
     <Page
       title={t('drivers')}
-      actions={isAdmin && <AddButton onClick={() => openDialog(null)}>{t('addDriver')}</AddButton>}
+      actions={
+        isAdmin && (
+          <>
+            <ImportLink to="/drivers/import" />
+            <AddButton onClick={() => openDialog(null)}>{t('addDriver')}</AddButton>
+          </>
+        )
+      }
     >
       <Group gap="sm">
         <SearchBox label={t('searchDrivers')} value={filters.q} onChange={q => setFilters({ q })} />
@@ -73,7 +81,12 @@ export const DriversScreen = (): ReactNode => {
       <PagedTable
         query={page}
         columns={columns}
-        empty={{ icon: IoPeopleOutline, title: t('noDrivers'), hint: t('noDriversHint') }}
+        empty={{
+          icon: IoPeopleOutline,
+          title: t('noDrivers'),
+          hint: t('noDriversHint'),
+          children: isAdmin && <ImportLink to="/drivers/import" isInEmptyList />,
+        }}
       />
       {accessDialog}
       {dialog && <DriverDialog {...dialog} />}
