@@ -4,6 +4,7 @@ import type pg from 'pg';
 import { Server } from 'socket.io';
 import type { Actors } from '../access/actors';
 import { createLiveAdapter } from './adapter';
+import { createRelay, type Emit } from './relay';
 import { ROOMS } from './rooms';
 
 const SESSIONS_ENDED = 'sessions:ended';
@@ -11,7 +12,7 @@ const SESSIONS_ENDED = 'sessions:ended';
 /** Reaches sockets on every server process. Call it after the commit. */
 export interface Live {
   io: Server;
-  emit(rooms: string | string[], event: string, payload?: unknown): void;
+  emit: Emit;
   dropSessions(sessionIds: readonly string[]): void;
 }
 
@@ -36,12 +37,9 @@ export const createLive = (
   });
   io.on(SESSIONS_ENDED, actors.forgetAll);
 
-  // Socket.IO reads an empty list of rooms as "everyone".
   return {
     io,
-    emit: (rooms, event, payload) => {
-      if (rooms.length > 0) io.to(rooms).emit(event, payload);
-    },
+    emit: createRelay(io),
     dropSessions: sessionIds => {
       if (sessionIds.length === 0) return;
       actors.forgetAll();

@@ -1,0 +1,25 @@
+import type { Server } from 'socket.io';
+
+const RELAYED = 'relayed';
+
+export type Emit = (rooms: string | string[], event: string, payload?: unknown) => void;
+
+type Emitted = Parameters<Emit>;
+
+/**
+ * This process's sockets hear at once. The other processes get all that one commit says as one
+ * message, where the adapter alone would ask PostgreSQL once for each event, and wait for it.
+ */
+export const createRelay = (io: Server): Emit => {
+  const emitHere = ([rooms, ...event]: Emitted): unknown => io.local.to(rooms).emit(...event);
+  io.on(RELAYED, (batch: Emitted[]) => batch.forEach(emitHere));
+
+  const unsent: Emitted[] = [];
+  return (...emitted) => {
+    // Socket.IO reads an empty list of rooms as "everyone".
+    if (emitted[0].length === 0) return;
+    emitHere(emitted);
+    if (unsent.push(emitted) === 1)
+      queueMicrotask(() => io.serverSideEmit(RELAYED, unsent.splice(0)));
+  };
+};
