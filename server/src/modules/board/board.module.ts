@@ -3,6 +3,7 @@ import {
   listBoardTrips,
   listBoardVehicles,
 } from '@haulnote/contract/board/board.route';
+import { asJsonReply } from '../../core/http/json-text';
 import { handle, type ServerModule } from '../../core/module';
 import { loadFigures } from './figures.query';
 import { listVehiclesOnRoad, pageRunningTrips } from './running-trips.query';
@@ -13,6 +14,6 @@ export const boardModule: ServerModule = {
     handle(listBoardTrips, ({ actor, query }, { db }) =>
       pageRunningTrips(db, actor.companyId, query),
     ),
-    handle(listBoardVehicles, ({ actor }, { db }) => listVehiclesOnRoad(db, actor.companyId)),
+    handle(listBoardVehicles, async ({ actor, reply }, { db }) => asJsonReply(reply, await listVehiclesOnRoad(db, actor.companyId))),
   ],
 };

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
 import { containsText } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
+import type { JsonText } from '../../core/http/json-text';
 import { hasWords } from '../../shared/has-words.query';
 import { loadSituations } from '../arrivals';
 import { syncReportOf } from '../auth';
@@ -90,26 +91,25 @@ export const pageRunningTrips = async (
   };
 };
 
-/** As one JSON value: reading a large fleet row by row would hold up every driver's request. */
 export const listVehiclesOnRoad = async (
   db: Database,
   companyId: string,
-): Promise<BoardVehicle[]> => {
+): Promise<JsonText<BoardVehicle[]>> => {
   const { onRoad } = await db
     .selectFrom('trips')
     .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
     .innerJoin('accounts', 'accounts.id', 'trips.driverId')
     .leftJoin('tripPositions', 'tripPositions.tripId', 'trips.id')
     .select(
-      sql<BoardVehicle[] | null>`json_agg(json_build_object(
+      sql<string | null>`json_agg(json_build_object(
         'tripId', trips.id, 'plate', plate, 'driverName', accounts.name,
         'at', to_char(coalesce(at, least(started_at, start_received_at)) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
         'lat', coalesce(lat, start_lat), 'lng', coalesce(lng, start_lng)
-      ))`.as('onRoad'),
+      ))::text`.as('onRoad'),
     )
     .where('trips.companyId', '=', companyId)
     .where('status', '=', 'in_progress')
     .where(sql<boolean>`(lat is not null or (start_lat, start_lng) is not null)`)
     .executeTakeFirstOrThrow();
-  return onRoad ?? [];
+  return onRoad ?? '[]';
 };

@@ -1,5 +1,6 @@
 import { boundsOf } from '@haulnote/contract/map/view.rule';
 import { Box, Button, Skeleton } from '@mantine/core';
+import { useThrottledValue } from '@mantine/hooks';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
@@ -15,6 +16,9 @@ import { isSilent } from '../position.rule';
 // Pins move by the live feed. A reload only adds and removes them, and reads the whole fleet.
 const REST_MS_PER_TRIP = 3;
 
+// Every move groups the whole fleet again, so a large one moves in fewer steps.
+const REDRAW_MS_PER_TRIP = 0.5;
+
 const FRAME_STEP_DEGREES = 0.001;
 
 /** Keeps the whole fleet in view as it moves, until the operator takes hold of the map. */
@@ -23,7 +27,7 @@ export const FleetMap = (): ReactNode => {
   const navigate = useNavigate();
   const [view, setView] = useState<{ resets: number; heldAt?: string }>({ resets: 0 });
   const now = useNow();
-  const heard = useHeardPositions();
+  const heard = useThrottledValue(useHeardPositions(), fleetSize() * REDRAW_MS_PER_TRIP);
   const { data: vehicles, isPending } = useLiveQuery(
     boardRepository.vehicles,
     {},
