@@ -1,5 +1,6 @@
 import { createActors } from './core/access/actors';
 import { openDatabase } from './core/database/open-database';
+import { createPreparedDatabase } from './core/database/prepared';
 import { createSilenceWatch } from './core/database/silence-watch';
 import { drainOnClose } from './core/http/drain-on-close';
 import { createHttpApp, mountEndpoint } from './core/http/http-app';
@@ -51,7 +52,8 @@ export const startServer = async (
   const db = await openDatabase(pool, settings.DATABASE_URL);
 
   const backgroundPool = silenceWatch.createPool(BACKGROUND_POOL_SIZE);
-  const actors = createActors({ db, pool });
+  const preparedDb = createPreparedDatabase(pool);
+  const actors = createActors(preparedDb);
   const live = createLive(app.server, backgroundPool, actors, onConnectionError);
   const { log } = app;
   const tasks = createTaskRunner({ settings, live, log });
@@ -64,6 +66,7 @@ export const startServer = async (
     environment,
     timeouts,
     db,
+    preparedDb,
     pool,
     actors,
     live,

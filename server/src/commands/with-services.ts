@@ -25,7 +25,7 @@ export const withServices = async (
   const report = (error: Error): void => console.error(error.message);
   const pool = createPool(DATABASE_URL, DATABASE_POOL_SIZE, report);
   const db = await openDatabase(pool, DATABASE_URL);
-  const live = createLive(createServer(), pool, createActors({ db, pool }), report);
+  const live = createLive(createServer(), pool, createActors(db), report);
   await run({ db, live }).catch(error => {
     throw error instanceof ApiError ? new SetupError(error.message) : error;
   });

@@ -19,7 +19,8 @@ export interface Services {
   environment: Environment;
   timeouts: Timeouts;
   db: Database;
-  /** The pool under `db`, for the few hot statements that are worth preparing. */
+  /** For requests that repeat a few look-ups by id, which take longer to plan than to run. */
+  preparedDb: Database;
   pool: pg.Pool;
   actors: Actors;
   live: Live;

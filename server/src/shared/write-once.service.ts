@@ -21,8 +21,9 @@ export const writeOnce = async <Reply>(
   write: (tx: Transaction) => Promise<Answer<Reply>>,
 ): Promise<Reply> => {
   const { id } = sent;
+  const db = actor.role === 'driver' ? services.preparedDb : services.db;
 
-  const answer = await transact(services, actor, async tx => {
+  const answer = await transact({ db, live: services.live }, actor, async tx => {
     const { numInsertedOrUpdatedRows: isFirst } = await tx.db
       .insertInto('clientWrites')
       .values({ id, companyId: actor.companyId, accountId: actor.id, ...fingerprintOf(sent) })

@@ -3,7 +3,7 @@ import { COMPANY_KEY_PREFIX, type KeyRole } from '@haulnote/contract/erp/company
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { NOW, type Database } from '../database/database';
-import { prepared, type Connections } from '../database/prepared';
+import { compiledOnce } from '../database/prepared';
 import { digest } from './secrets';
 
 /** Who is calling: a signed-in account, or a company key. */
@@ -38,7 +38,7 @@ const loadCompanyKey = async (db: Database, secret: string): Promise<Actor | und
   return rows[0];
 };
 
-const findSession = prepared('find_session', (db, { tokenHash }: { tokenHash: string }) =>
+const findSession = compiledOnce((db, { tokenHash }: { tokenHash: string }) =>
   db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
@@ -48,11 +48,11 @@ const findSession = prepared('find_session', (db, { tokenHash }: { tokenHash: st
     .where('active', '=', true),
 );
 
-export const createActors = (connections: Connections): Actors => {
+export const createActors = (db: Database): Actors => {
   const cache = new LRUCache<string, Promise<Actor | undefined>>({ max: 20_000, ttl: CACHE_MS });
 
   const load = (token: string): Promise<Actor | undefined> => {
-    const actor = findSession(connections, { tokenHash: digest(token) }).then(([found]) => found);
+    const actor = findSession(db, { tokenHash: digest(token) }).then(([found]) => found);
     cache.set(token, actor);
     actor.catch(() => cache.delete(token));
     return actor;
@@ -61,7 +61,7 @@ export const createActors = (connections: Connections): Actors => {
   return {
     bySessionToken: token =>
       token.startsWith(COMPANY_KEY_PREFIX)
-        ? loadCompanyKey(connections.db, token)
+        ? loadCompanyKey(db, token)
         : (cache.get(token) ?? load(token)),
     forgetAll: () => cache.clear(),
   };

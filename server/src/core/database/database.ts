@@ -33,6 +33,8 @@ export const createPool = (
     connectionString,
     max,
     types,
+    // A new connection has to plan every statement afresh, so those that a burst opened are kept.
+    idleTimeoutMillis: 10 * 60_000,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
@@ -47,7 +49,7 @@ export const createPool = (
   return pool;
 };
 
-export const CAMEL_CASE = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+const CAMEL_CASE = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
 export const createDatabase = (pool: pg.Pool, nameOf?: StatementNamer): Database =>
   new Kysely<Tables>({

@@ -1,22 +1,29 @@
-import type { Compilable } from 'kysely';
+import type { Compilable, CompiledQuery } from 'kysely';
 import type pg from 'pg';
-import { CAMEL_CASE, type Database } from './database';
+import { createDatabase, type Database } from './database';
 
-export interface Connections {
-  db: Database;
-  pool: pg.Pool;
-}
+// Each connection keeps every statement that it has prepared, so their number has a limit.
+const MOST_STATEMENTS = 300;
+
+/** The database on this pool, with each statement prepared once for a connection. Make one for a pool. */
+export const createPreparedDatabase = (pool: pg.Pool): Database => {
+  const names = new Map<string, string>();
+  return createDatabase(pool, text => {
+    if (!names.has(text) && names.size < MOST_STATEMENTS)
+      names.set(text, `statement_${names.size}`);
+    return names.get(text);
+  });
+};
 
 /**
- * A query that is built once and planned once a connection, for the few that every phone makes each
- * minute. `build` is given stand-ins for its values, so it may only pass them on as parameters.
+ * A query whose SQL is written once, for the few that every phone makes each minute. `build` is
+ * given stand-ins for its values, so it may only pass them on as parameters.
  */
-export const prepared = <Key extends string, Row>(
-  name: string,
+export const compiledOnce = <Key extends string, Row>(
   build: (db: Database, values: Record<Key, string>) => Compilable<Row>,
-): ((connections: Connections, values: Record<Key, string>) => Promise<Row[]>) => {
-  let compiled: ReturnType<Compilable<Row>['compile']> | undefined;
-  return async ({ db, pool }, values) => {
+): ((db: Database, values: Record<Key, string>) => Promise<Row[]>) => {
+  let compiled: CompiledQuery<Row> | undefined;
+  return async (db, values) => {
     const standIns = new Map<unknown, string>(
       Object.entries<string>(values).map(([key, value]) => [`:${key}`, value]),
     );
@@ -24,12 +31,7 @@ export const prepared = <Key extends string, Row>(
       db,
       Object.fromEntries(Object.keys(values).map(key => [key, `:${key}`])) as typeof values,
     ).compile();
-    const { sql: text, parameters, queryId } = compiled;
-    const { rows } = await pool.query({
-      name,
-      text,
-      values: parameters.map(given => standIns.get(given) ?? given),
-    });
-    return (await CAMEL_CASE.transformResult({ queryId, result: { rows } })).rows as Row[];
+    const parameters = compiled.parameters.map(given => standIns.get(given) ?? given);
+    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
   };
 };

@@ -1,8 +1,7 @@
 import { rmSync } from 'node:fs';
 import { createDatabase, createPool } from '../database/database';
-import type { Connections } from '../database/prepared';
 import type { Live } from '../live/live';
-import { importTask } from './task';
+import { importTask, type TaskContext } from './task';
 import {
   OUT_OF_MEMORY_EXIT,
   toErrorOutcome,
@@ -11,6 +10,8 @@ import {
   type RunOrder,
   type TaskOutcome,
 } from './task-messages';
+
+type Connections = Pick<TaskContext, 'db' | 'pool'>;
 
 const POOL_SIZE = 2;
 

@@ -39,7 +39,7 @@ export const authModule: ServerModule = {
       const { account, session } = await signIn(services, attempt, openDriverSession);
       return { ...session, driver: await loadDriver(services.db, account.id) };
     }),
-    handle(refresh, ({ body }, { db }) => refreshSession(db, body.refreshToken)),
+    handle(refresh, ({ body }, { preparedDb }) => refreshSession(preparedDb, body.refreshToken)),
     handle(logout, ({ body }, services) =>
       endSessionByRefreshToken(services, body.refreshToken).then(() => DONE),
     ),

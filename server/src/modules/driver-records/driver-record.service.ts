@@ -13,7 +13,6 @@ import {
 import { clockErrorMinutes } from '@haulnote/contract/trips/trip.rule';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
-import { preparingDatabase } from '../../core/database/preparing-database';
 import type { Actor } from '../../core/access/actors';
 import type { RecordSubject } from '../../core/events/event-types';
 import type { Services } from '../../core/module';
@@ -57,8 +56,7 @@ export const driverRecordHandler =
     const phoneTime = v.is(Instant, header) ? header : undefined;
     const route = request.routeOptions.config.contract as Route;
     const sent = { id: body.id, route, targetId: (params as { id?: string }).id, body };
-    const db = preparingDatabase(services.pool);
-    return writeOnce({ ...services, db }, actor, sent, tx =>
+    return writeOnce(services, actor, sent, tx =>
       store({ ...tx, phoneTime }, body, params),
     );
   };

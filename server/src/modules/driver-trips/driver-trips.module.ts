@@ -1,6 +1,5 @@
 import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
 import { ApiError } from '../../core/http/api-error';
-import { preparingDatabase } from '../../core/database/preparing-database';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { driverRecordHandler } from '../driver-records';
@@ -11,9 +10,9 @@ const takeStart = driverRecordHandler(recordStart);
 
 export const driverTripsModule: ServerModule = {
   endpoints: [
-    handle(listTrips, ({ actor }, services) => listDriverTrips(services, actor)),
-    handle(getTrip, ({ actor, params }, { pool }) =>
-      loadDriverTrip(preparingDatabase(pool), actor, params.id),
+    handle(listTrips, ({ actor }, { preparedDb }) => listDriverTrips(preparedDb, actor)),
+    handle(getTrip, ({ actor, params }, { preparedDb }) =>
+      loadDriverTrip(preparedDb, actor, params.id),
     ),
     handle(startTrip, (call, services) =>
       takeStart(call, services).catch(async error => {

@@ -3,7 +3,7 @@ import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../core/access/actors';
 import type { Database } from '../../core/database/database';
-import { prepared } from '../../core/database/prepared';
+import { compiledOnce } from '../../core/database/prepared';
 import { loadKeysReceivedInFull, loadUndelivered } from '../closing';
 import { IS_OPEN_OR_RECENT, isOfferedTo, loadTrip, selectTripSummaries } from '../trips';
 import { driverViewOfTrip } from './driver-view.rule';
@@ -14,8 +14,7 @@ const IS_EMPTIED_IMPORT = sql<SqlBool>`(trips.status = 'available'
   and (select id from deliveries where trip_id = trips.id limit 1) is null
   and (select trip_id from trip_sources where trip_id = trips.id) is not null)`;
 
-export const listDriverTrips = prepared<'id' | 'companyId', TripSummary>(
-  'list_driver_trips',
+export const listDriverTrips = compiledOnce<'id' | 'companyId', TripSummary>(
   (db, driver) =>
     selectTripSummaries(db, driver.companyId)
       // With the id out of its sight, PostgreSQL keeps one plan and stops making one for each call.

@@ -37,7 +37,7 @@ const readParts = async (
 
 /** Takes a file whatever the state of its trip. The file is on disk before its row exists. */
 export const receiveUpload = (
-  { db, settings }: Services,
+  { preparedDb, settings }: Services,
   actor: Actor,
   request: FastifyRequest,
 ): Promise<StoredMedia> =>
@@ -46,7 +46,7 @@ export const receiveUpload = (
     const { sha256, sizeBytes, mime } = file;
     const { companyId } = actor;
     await keepIncoming(file, mediaPathOf(settings.MEDIA_DIR, { companyId, sha256 }));
-    const stored = await db
+    const stored = await preparedDb
       .insertInto('media')
       .values({ id, companyId, uploaderId: actor.id, sha256, sizeBytes, mime })
       .onConflict(first => first.column('id').doUpdateSet(eb => ({ mime: eb.ref('media.mime') })))
