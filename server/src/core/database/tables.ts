@@ -694,6 +694,12 @@ export interface ReturnedInvoicesTable {
   tripId: string | null;
 }
 
+export interface SessionChangesTable {
+  accountId: string;
+  at: Generated<string>;
+  transactionId: Generated<string>;
+}
+
 export interface SessionsTable {
   accountId: string;
   companyId: string;
@@ -989,6 +995,7 @@ export interface Tables {
   reportMarks: ReportMarksTable;
   returnDecisions: ReturnDecisionsTable;
   returnedInvoices: ReturnedInvoicesTable;
+  sessionChanges: SessionChangesTable;
   sessions: SessionsTable;
   sheetEntries: SheetEntriesTable;
   shippers: ShippersTable;

@@ -96,4 +96,5 @@ export const endSessionById = (services: Services, id: string): Promise<void> =>
 
 export const sweepSessions = async (db: Database): Promise<void> => {
   await db.deleteFrom('sessions').where('expiresAt', '<', NOW).execute();
+  await db.deleteFrom('sessionChanges').where('at', '<', inHours(-1)).execute();
 };
