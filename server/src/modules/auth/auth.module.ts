@@ -28,11 +28,16 @@ import {
   STAFF_SESSION_HOURS,
   sweepSessions,
 } from './session.service';
-import { saveSyncReport } from './sync-report.service';
+import { createSyncReportStore, type SaveSyncReport } from './sync-report.service';
 import { callingAppOf, checkVersions } from './version-check.service';
 
+const SAVE_SYNC_REPORT = 'saveSyncReport';
+
 export const authModule: ServerModule = {
-  setUp: checkVersions,
+  setUp: async (app, services) => {
+    app.decorate(SAVE_SYNC_REPORT, createSyncReportStore(services));
+    await checkVersions(app);
+  },
   endpoints: [
     handle(login, async ({ body, request }, services) => {
       const attempt = { ...body, address: request.ip, roles: ['driver'] as const };
@@ -47,11 +52,11 @@ export const authModule: ServerModule = {
     handle(changePassword, ({ actor, body }, services) =>
       replacePassword(services, actor, body).then(() => DONE),
     ),
-    handle(reportSync, ({ actor, body, request }, services) =>
-      saveSyncReport(services, actor, { ...body, ...callingAppOf(request.headers) }).then(
-        () => DONE,
-      ),
-    ),
+    handle(reportSync, async ({ actor: { id, companyId }, body, request }) => {
+      const save = request.server.getDecorator<SaveSyncReport>(SAVE_SYNC_REPORT);
+      await save({ ...body, ...callingAppOf(request.headers), driverId: id, companyId });
+      return DONE;
+    }),
 
     handle(openTowerSession, async ({ body, request, reply }, services) => {
       const attempt = { ...body, address: request.ip, roles: STAFF_ROLES };

@@ -14,6 +14,8 @@ export const boardModule: ServerModule = {
     handle(listBoardTrips, ({ actor, query }, { db }) =>
       pageRunningTrips(db, actor.companyId, query),
     ),
-    handle(listBoardVehicles, async ({ actor, reply }, { db }) => asJsonReply(reply, await listVehiclesOnRoad(db, actor.companyId))),
+    handle(listBoardVehicles, async ({ actor, reply }, { db }) =>
+      asJsonReply(reply, await listVehiclesOnRoad(db, actor.companyId)),
+    ),
   ],
 };

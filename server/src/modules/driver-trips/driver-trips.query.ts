@@ -14,15 +14,14 @@ const IS_EMPTIED_IMPORT = sql<SqlBool>`(trips.status = 'available'
   and (select id from deliveries where trip_id = trips.id limit 1) is null
   and (select trip_id from trip_sources where trip_id = trips.id) is not null)`;
 
-export const listDriverTrips = compiledOnce<'id' | 'companyId', TripSummary>(
-  (db, driver) =>
-    selectTripSummaries(db, driver.companyId)
-      // With the id out of its sight, PostgreSQL keeps one plan and stops making one for each call.
-      .where(isOfferedTo(sql`(select ${driver.id}::uuid)`))
-      .where(IS_OPEN_OR_RECENT)
-      .where(eb => eb.not(IS_EMPTIED_IMPORT))
-      .orderBy('plannedStart')
-      .orderBy('code'),
+export const listDriverTrips = compiledOnce<'id' | 'companyId', TripSummary>((db, driver) =>
+  selectTripSummaries(db, driver.companyId)
+    // With the id out of its sight, PostgreSQL keeps one plan and stops making one for each call.
+    .where(isOfferedTo(sql`(select ${driver.id}::uuid)`))
+    .where(IS_OPEN_OR_RECENT)
+    .where(eb => eb.not(IS_EMPTIED_IMPORT))
+    .orderBy('plannedStart')
+    .orderBy('code'),
 );
 
 export const loadDriverTrip = async (

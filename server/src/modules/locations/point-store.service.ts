@@ -2,7 +2,7 @@ import type { NewPoint, TripPosition } from '@haulnote/contract/locations/locati
 import { sql } from 'kysely';
 import type { Services } from '../../core/module';
 import { isOfferedTo, wasOfferedTo } from '../trips';
-import { groupCommits } from './group-commit.util';
+import { groupCommits } from '../../core/database/group-commits';
 import type { PositionFeed } from './position-feed.service';
 
 export interface PointReport {

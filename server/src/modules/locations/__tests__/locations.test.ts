@@ -7,7 +7,7 @@ import { createCarrier } from '../../../../../test/support/carrier';
 import { minutesFromNow, pointAt, report } from '../../../../../test/support/points';
 import { connectSocket } from '../../../../../test/support/socket';
 import { serverForSuite } from '../../../../../test/support/suite';
-import { groupCommits } from '../group-commit.util';
+import { groupCommits } from '../../../core/database/group-commits';
 import { readRetentionDays, sweepPoints } from '../retention.service';
 
 const server = await serverForSuite({ LOCATION_RETENTION_DAYS: '30' });

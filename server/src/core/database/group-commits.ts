@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 interface Waiter<Item, Result> {
   item: Item;
   resolve(result: Result): void;
@@ -8,10 +10,12 @@ const LARGEST_GROUP = 100;
 
 /**
  * Lets concurrent callers share one commit, and so one wait for the disk. Nobody waits for a group
- * to fill: it holds whatever arrived while the last one was written. `commit` answers item by item.
+ * to fill: it holds whatever arrived while the last one was written, and in the `restMs` after that.
+ * `commit` answers item by item.
  */
 export const groupCommits = <Item, Result>(
   commit: (items: Item[]) => Promise<Result[]>,
+  restMs = 0,
 ): ((item: Item) => Promise<Result>) => {
   const waiting: Waiter<Item, Result>[] = [];
   let isWriting = false;
@@ -23,6 +27,7 @@ export const groupCommits = <Item, Result>(
         results => group.forEach(({ resolve }, index) => resolve(results[index] as Result)),
         error => group.forEach(({ reject }) => reject(error)),
       );
+      if (restMs > 0) await sleep(restMs);
     }
     isWriting = false;
   };
