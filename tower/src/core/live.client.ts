@@ -5,8 +5,10 @@ import { queryClient, suspendSession } from './query.client';
 
 const RETRY_MS = 2000;
 
-// A busy fleet changes many times a second. Each query rests for a multiple of its own cost.
+// A busy fleet changes many times a second. Each query rests for a multiple of its own cost,
+// and for twice as long each time that it is outdated again meanwhile.
 const REST_FACTOR = 3;
+const SHORTEST_REST_MS = 50;
 const LONGEST_REST_MS = 1500;
 
 export const socket = io({ transports: ['websocket'], autoConnect: false });
@@ -27,11 +29,12 @@ const reload = async (query: Query): Promise<void> => {
   reloading.set(query, state);
   // A fetch that is already under way may have read the data before this change.
   await query.promise?.catch(() => undefined);
-  while (state.isOutdated) {
+  for (let busyRestMs = SHORTEST_REST_MS; state.isOutdated; busyRestMs *= 2) {
     state.isOutdated = false;
     const startedAt = performance.now();
     await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
-    const earnedRestMs = Math.min(LONGEST_REST_MS, (performance.now() - startedAt) * REST_FACTOR);
+    const costRestMs = (performance.now() - startedAt) * REST_FACTOR;
+    const earnedRestMs = Math.min(LONGEST_REST_MS, Math.max(costRestMs, busyRestMs));
     await new Promise(resolve => setTimeout(resolve, Math.max(leastRestOf(query), earnedRestMs)));
   }
   reloading.delete(query);
