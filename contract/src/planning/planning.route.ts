@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { editSchemaOf } from '../core/edit.rule';
 import { exportEntries } from '../core/export.schema';
 import { pageEntries, pageOf } from '../core/page.schema';
+import { AsOf } from '../trips/trip-changes.schema';
 import { defineRoute } from '../core/route';
 import { Day, Done, Id, IdParams, text } from '../core/value.schema';
 import { TRIP_STATUSES } from '../trips/trip.schema';
@@ -56,7 +57,7 @@ export const getTripChanges = defineRoute({
   summary: 'A trip with only the stops that may have changed since an earlier reading',
   access: 'operator',
   params: IdParams,
-  query: v.object({ since: v.optional(v.pipe(v.string(), v.regex(/^[1-9]\d{0,17}$/))) }),
+  query: v.object({ since: v.optional(AsOf) }),
   reply: CompanyTrip,
 });
 

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { defineRoute } from '../core/route';
 import { IdParams } from '../core/value.schema';
 import { Receipt } from './record.schema';
+import { TripChanges, TripListChanges, TripListMarks, TripMarks } from './trip-changes.schema';
 import { Trip, TripEnd, TripStart, TripSummary } from './trip.schema';
 
 export const listTrips = defineRoute({
@@ -12,6 +13,15 @@ export const listTrips = defineRoute({
   reply: v.array(TripSummary),
 });
 
+export const getTripListChanges = defineRoute({
+  method: 'GET',
+  path: '/trip-list',
+  summary: 'How the driver’s list of trips differs from the copy that they hold',
+  access: 'driver',
+  query: TripListMarks,
+  reply: TripListChanges,
+});
+
 export const getTrip = defineRoute({
   method: 'GET',
   path: '/trips/:id',
@@ -19,6 +29,17 @@ export const getTrip = defineRoute({
   access: 'driver',
   params: IdParams,
   reply: Trip,
+});
+
+export const getOwnTripChanges = defineRoute({
+  method: 'GET',
+  path: '/trips/:id/changes',
+  summary:
+    'How a trip differs from the copy that the driver holds, or null if it must be fetched whole',
+  access: 'driver',
+  params: IdParams,
+  query: TripMarks,
+  reply: v.object({ changes: v.nullable(TripChanges) }),
 });
 
 export const startTrip = defineRoute({

@@ -30,6 +30,8 @@ export const TripSummary = v.object({
   isStartPostponed: v.optional(v.boolean()),
   /** Changes whenever anything in the trip does, so a phone fetches only what changed. */
   revision: v.number(),
+  /** Only a driver's trip has it. Unlike a revision, it is not given out again after a backup is restored. */
+  asOf: v.optional(v.string()),
   vehicleId: v.string(),
   vehiclePlate: v.string(),
   driverId: NullableString,
@@ -74,6 +76,8 @@ export const Trip = v.object({
   checkedIn: v.optional(v.array(v.string())),
   /** Only a driver's trip has them, oldest first. */
   notices: v.optional(v.array(Notice)),
+  /** A driver's phone hands it back when it asks for the trip's changes. */
+  stopsMark: v.optional(v.string()),
 });
 export type Trip = v.InferOutput<typeof Trip>;
 

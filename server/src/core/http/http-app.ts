@@ -44,7 +44,7 @@ export const createHttpApp = async (
   });
   await app.register(multipart);
   await app.register(compress, {
-    threshold: 2048,
+    threshold: 1024,
     encodings: ['gzip'],
     globalDecompression: false,
   });

@@ -49,7 +49,7 @@ const PENDING_STOPS = sql`to_json(array(
     from delivery_notes where delivery_id = deliveries.id
   ) notes
   where trip_id = trips.id and status = 'pending' and has_late_note is not true
-  order by attempted_at nulls first, sequence
+  order by attempted_at nulls first, sequence, entry
 ))`;
 
 // A note without a location was made at its stop.

@@ -5,9 +5,10 @@ import type { Actor } from '../../core/access/actors';
 import type { Database } from '../../core/database/database';
 import { compiledOnce } from '../../core/database/prepared';
 import { loadKeysReceivedInFull, loadUndelivered } from '../closing';
-import { IS_OPEN_OR_RECENT, isOfferedTo, loadTrip, selectTripSummaries } from '../trips';
+import { AS_OF, IS_OPEN_OR_RECENT, isOfferedTo, loadTrip, selectTripSummaries } from '../trips';
 import { driverViewOfTrip } from './driver-view.rule';
 import { loadNotices } from './notices.query';
+import { loadTripOutline } from './trip-outline.query';
 
 // It is not cancelled, so that a later file can fill it again.
 const IS_EMPTIED_IMPORT = sql<SqlBool>`(trips.status = 'available'
@@ -16,6 +17,7 @@ const IS_EMPTIED_IMPORT = sql<SqlBool>`(trips.status = 'available'
 
 export const listDriverTrips = compiledOnce<'id' | 'companyId', TripSummary>((db, driver) =>
   selectTripSummaries(db, driver.companyId)
+    .select(AS_OF.as('asOf'))
     // With the id out of its sight, PostgreSQL keeps one plan and stops making one for each call.
     .where(isOfferedTo(sql`(select ${driver.id}::uuid)`))
     .where(IS_OPEN_OR_RECENT)
@@ -24,16 +26,28 @@ export const listDriverTrips = compiledOnce<'id' | 'companyId', TripSummary>((db
     .orderBy('code'),
 );
 
+/** The trip as its driver may see it, with only these stops if any are named. */
+export const loadDriverView = async (
+  db: Database,
+  driver: Actor,
+  tripId: string,
+  stopIds?: readonly string[],
+): Promise<Trip> => {
+  const onlyIf = isOfferedTo(driver.id);
+  const trip = await loadTrip(db, driver.companyId, tripId, { onlyIf, stopIds });
+  const [notices, undelivered, checkedIn] = await Promise.all([
+    loadNotices(db, trip, stopIds),
+    trip.startedAt ? loadUndelivered(db, tripId) : [],
+    isOpen(trip) ? [] : loadKeysReceivedInFull(db, tripId),
+  ]);
+  return driverViewOfTrip({ ...trip, notices, undelivered, checkedIn }, driver.id);
+};
+
 export const loadDriverTrip = async (
   db: Database,
   driver: Actor,
   tripId: string,
 ): Promise<Trip> => {
-  const trip = await loadTrip(db, driver.companyId, tripId, { onlyIf: isOfferedTo(driver.id) });
-  const [notices, undelivered, checkedIn] = await Promise.all([
-    loadNotices(db, tripId),
-    trip.startedAt ? loadUndelivered(db, tripId) : [],
-    isOpen(trip) ? [] : loadKeysReceivedInFull(db, tripId),
-  ]);
-  return driverViewOfTrip({ ...trip, notices, undelivered, checkedIn }, driver.id);
+  const { asOf, stopsMark } = await loadTripOutline(db, driver, tripId);
+  return { ...(await loadDriverView(db, driver, tripId)), asOf, stopsMark };
 };

@@ -1,3 +1,5 @@
+import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
+import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import type { Notice } from '@haulnote/contract/trips/notice.schema';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
@@ -38,7 +40,7 @@ const loadStopEvents = async (db: Database, tripId: string): Promise<StopEvent[]
       ) stop
     where event.trip_id = ${tripId} and (event.type, event.trip_revision) <> ('stops.added', first_revision)
       and starts_with(event.type, 'stop') and event.type <> 'stops.renumbered'
-    order by event.id`.execute(db);
+    order by event.id, delivery_id`.execute(db);
   return rows;
 };
 
@@ -49,20 +51,28 @@ const loadReturnedRests = async (db: Database, tripId: string): Promise<Notice[]
     from deliveries
       join delivery_notes note on note.delivery_id = deliveries.id and note.flag is null
       join deliveries rest on rest.rest_of_note_id = note.id
-    where deliveries.trip_id = ${tripId} and rest.return_reason = 'unseen'`.execute(db);
+    where deliveries.trip_id = ${tripId} and rest.return_reason = 'unseen'
+    order by rest.entry`.execute(db);
   return rows.map(row => ({ ...row, kind: 'rest_returned', reason: null, isPlanning: false }));
 };
 
-export const loadNotices = async (db: Database, tripId: string): Promise<Notice[]> => {
-  const notices = noticesOf(await loadStopEvents(db, tripId));
-  const edits = notices.filter(({ kind }) => kind === 'edited');
+/** With `stopIds`, only those stops' notices have the revision that an edit replaced. */
+export const loadNotices = async (
+  db: Database,
+  trip: TripSummary,
+  stopIds?: readonly string[],
+): Promise<Notice[]> => {
+  const notices = noticesOf(await loadStopEvents(db, trip.id));
+  const edits = notices.filter(
+    ({ kind, deliveryId }) => kind === 'edited' && (stopIds?.includes(deliveryId) ?? true),
+  );
   const revisionsOf = await loadRevisions(
     db,
     edits.map(({ deliveryId }) => deliveryId),
   );
   const ofEvents = notices.map(({ editsSince, ...notice }) => {
-    const replaced = notice.kind === 'edited' && revisionsOf(notice.deliveryId)[editsSince];
+    const replaced = notice.kind === 'edited' && revisionsOf(notice.deliveryId)?.[editsSince];
     return replaced ? { ...notice, before: revisionOfRow(replaced) } : notice;
   });
-  return [...ofEvents, ...(await loadReturnedRests(db, tripId))];
+  return isOpen(trip) ? ofEvents : [...ofEvents, ...(await loadReturnedRests(db, trip.id))];
 };

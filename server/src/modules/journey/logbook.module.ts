@@ -1,5 +1,6 @@
 import { DONE } from '@haulnote/contract/core/value.schema';
-import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
+import { changesOfLogbook } from '@haulnote/contract/journey/logbook-changes.rule';
+import { getOwnLogbook, getOwnLogbookChanges } from '@haulnote/contract/journey/own-logbook.route';
 import { correctLogbook, getDriverLogbook } from '@haulnote/contract/journey/logbook.route';
 import { monthAt, spanOfMonth, type Span } from '@haulnote/contract/timesheets/month.rule';
 import type { Database } from '../../core/database/database';
@@ -24,6 +25,10 @@ export const logbookModule: ServerModule = {
         month ? await loadMonthSpan(db, actor.companyId, month) : { from: Date.now() },
       ),
     ),
+    handle(getOwnLogbookChanges, async ({ actor, query }, { preparedDb }) => {
+      const logbook = await loadLogbook(preparedDb, actor.id, { from: Date.now() });
+      return { changes: changesOfLogbook(logbook, query) };
+    }),
     handle(getDriverLogbook, async ({ actor: { companyId }, params, query }, { db }) => ({
       driverName: await loadDriverName(db, companyId, params.id),
       logbook: await loadLogbook(db, params.id, await loadMonthSpan(db, companyId, query.month)),

@@ -18,6 +18,7 @@ export const reorderPendingStops = async (
     .select(['id', 'sequence', shownColumn('name').as('customerName')])
     .where(eb => eb.and({ tripId, status: 'pending' }))
     .orderBy('sequence')
+    .orderBy('entry')
     .execute();
   const storedOrder = pending.map(({ id }) => id).join();
   if (storedOrder === to.join()) return;

@@ -66,7 +66,7 @@ export const loadTripOutlook = async (
   const loadPending = (until: number): Promise<TripOutlook['stops']> =>
     loadStopsToPlan(services, company, {
       where: sql<SqlBool>`deliveries.trip_id = ${id} and deliveries.status = 'pending'`,
-      orderBy: sql`sequence`,
+      orderBy: sql`sequence, deliveries.entry`,
       clock,
       until: Math.min(until, LONGEST_HAUL_SECONDS),
     });

@@ -9,12 +9,7 @@ export const loadCompanyTrip = async (
   id: string,
   since?: string,
 ): Promise<CompanyTrip> => {
-  const { revision, stopIds, changedIds } = await findChangedStops(
-    db,
-    companyId,
-    id,
-    Number(since ?? 0),
-  );
+  const { asOf, stopIds, changedIds } = await findChangedStops(db, companyId, id, since);
   const [trip, formerStops, cancelled] = await Promise.all([
     loadTrip(db, companyId, id, { stopIds: changedIds }),
     selectFormerStops(db, companyId, id).execute(),
@@ -26,7 +21,7 @@ export const loadCompanyTrip = async (
   ]);
   return {
     ...trip,
-    asOf: String(revision),
+    asOf,
     stopIds,
     formerStops,
     cancelledAt: cancelled?.closedAt ?? null,

@@ -36,6 +36,7 @@ export const renumberStop = async (
     .select(['id', 'sequence'])
     .where(eb => eb.and({ tripId, status: 'pending' }))
     .orderBy('sequence')
+    .orderBy('entry')
     .execute();
   const shifted = resequence(pending, { id, sequence });
   if (shifted.length === 0) return;

@@ -9,18 +9,22 @@ import { IS_SHOWN_REVISION, loadRevisions } from './revisions.query';
 import { fieldsOf, revisionOfRow } from './stop-rows';
 
 /** Read from the notes that stand, so that whoever signed at the wrong stop is forgotten on reopening it. */
-export const lastReceiverAt = (
-  siteIdColumn: string,
-): RawBuilder<{ name: string; doc: string | null } | null> => sql`(
-  select json_build_object('name', receiver_name, 'doc', receiver_doc)
+export const lastSignedNoteAt = (siteIdColumn: string): RawBuilder<unknown> => sql`(
+  select receiver_name, receiver_doc, received_at
   from deliveries visit join delivery_notes on delivery_notes.delivery_id = visit.id
   where visit.site_id = ${sql.ref(siteIdColumn)} and visit.status <> 'pending'
     and flag is null and outcome <> 'attempted' and receiver_name <> ''
   order by visit.planned_at desc, visit.entry desc limit 1
 )`;
 
+export const lastReceiverAt = (
+  siteIdColumn: string,
+): RawBuilder<{ name: string; doc: string | null } | null> => sql`(
+  select json_build_object('name', receiver_name, 'doc', receiver_doc) from ${lastSignedNoteAt(siteIdColumn)} signed
+)`;
+
 /** Null when the company requires the stubs of every shipper. */
-const shippersRequiringStubs = (companyId: string) => sql<string[] | null>`(
+export const shippersRequiringStubs = (companyId: string): RawBuilder<string[] | null> => sql`(
   select array(select id from shippers where company_id = companies.id and requires_stubs)
   from companies where id = ${companyId} and not requires_stubs
 )`;
@@ -52,7 +56,8 @@ const selectStops = (db: Database, companyId: string, which: Expression<SqlBool>
       lastReceiverAt('deliveries.siteId').as('lastReceiver'),
       shippersRequiringStubs(companyId).as('stubShipperIds'),
     ])
-    .orderBy('sequence');
+    .orderBy('sequence')
+    .orderBy('entry');
 
 type StopRow = InferResult<ReturnType<typeof selectStops>>[number];
 

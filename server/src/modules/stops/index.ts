@@ -1,4 +1,9 @@
-export { lastReceiverAt, loadDeliveries } from './deliveries.query';
+export {
+  lastReceiverAt,
+  lastSignedNoteAt,
+  loadDeliveries,
+  shippersRequiringStubs,
+} from './deliveries.query';
 export { asInstant, IS_LATE_NOTE } from './notes.query';
 export { nameShipper } from './name-shipper.service';
 export { bareNumberOf } from './invoice-identity.rule';

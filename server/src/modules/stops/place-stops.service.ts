@@ -83,7 +83,7 @@ export const renumberStops = async (
 export const closeSequenceGaps = async (tx: CompanyTransaction, tripId: string): Promise<void> => {
   const { rows } = await sql<{ id: string; tripId: string }>`
     update deliveries set sequence = place
-    from (select id, row_number() over (order by sequence) as place from deliveries where trip_id = ${tripId}) ranked
+    from (select id, row_number() over (order by sequence, entry) as place from deliveries where trip_id = ${tripId}) ranked
     where deliveries.id = ranked.id and sequence <> place
     returning deliveries.id, trip_id`.execute(tx.db);
   recordForEachTrip(tx, 'stops.renumbered', rows);

@@ -1,6 +1,13 @@
 export { addCorrection } from './add-correction.service';
 export { cancelTrip } from './cancel-trip.service';
-export { findChangedStops } from './changed-stops.query';
+export {
+  AS_OF,
+  changesAmong,
+  eventsSince,
+  findChangedStops,
+  stopsNamedBy,
+  type TripEvent,
+} from './changed-stops.query';
 export { IS_ENDED_BY_OFFICE, loadCorrections } from './corrections.query';
 export { checkAssignment, insertTrip, refuseTakenCode } from './insert-trip.service';
 export { lockOpenTrips, lockTrip, type LockedTrip } from './lock-trip.service';

@@ -121,12 +121,13 @@ const RECORD_TABLES = [
 type RecordTable = (typeof RECORD_TABLES)[number];
 
 // Most of them hold nothing for a trip, and reading all at once would take the whole pool of connections.
-const FILLED_TABLES = sql<(RecordTable | null)[]>`array[${sql.join(
-  RECORD_TABLES.map(
-    table =>
-      sql`(select ${sql.lit(table)} from ${sql.table(table)} where trip_id = trips.id having count(*) > 0)`,
-  ),
-)}]`;
+const filledAmong = (tables: readonly RecordTable[]) =>
+  sql<(RecordTable | null)[]>`array[${sql.join(
+    tables.map(
+      table =>
+        sql`(select ${sql.lit(table)} from ${sql.table(table)} where trip_id = trips.id having count(*) > 0)`,
+    ),
+  )}]::text[]`;
 
 export interface TripReading {
   /** A further condition on the row of `trips`; without a match the answer is 404. */
@@ -135,13 +136,20 @@ export interface TripReading {
   withFormerStops?: boolean;
   /** Reads these stops in place of the trip's own. */
   stopIds?: readonly string[];
+  /** Reads only these records, and leaves the other lists empty. */
+  recordTables?: readonly RecordTable[];
 }
 
 export const loadTrip = async (
   db: Database,
   companyId: string,
   tripId: string,
-  { onlyIf = sql.lit(true), withFormerStops, stopIds }: TripReading = {},
+  {
+    onlyIf = sql.lit(true),
+    withFormerStops,
+    stopIds,
+    recordTables = RECORD_TABLES,
+  }: TripReading = {},
 ): Promise<Trip> => {
   // The revision is read first, so the rest is never older than it says.
   const { model, capacityKg, lastOdometer, filledTables, ...trip } = await selectTripSummaries(
@@ -149,7 +157,7 @@ export const loadTrip = async (
     companyId,
   )
     .select(['startLat', 'startLng', 'endLat', 'endLng', 'model', 'capacityKg', 'lastOdometer'])
-    .select(FILLED_TABLES.as('filledTables'))
+    .select(filledAmong(recordTables).as('filledTables'))
     .where('trips.id', '=', tripId)
     .where(onlyIf)
     .executeTakeFirstOrThrow(notFound);
@@ -161,7 +169,9 @@ export const loadTrip = async (
   const [corrections, deliveries, loadChecks, stopTaps, problemReports, journeyEvents, money] =
     await Promise.all([
       has('trip_corrections') ? loadCorrections(db, tripId) : [],
-      loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
+      stopIds?.length === 0
+        ? []
+        : loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
       has('load_checks')
         ? db
             .selectFrom('loadChecks')

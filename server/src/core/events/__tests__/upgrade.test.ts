@@ -52,5 +52,5 @@ test('a trip read at a revision that no event explains is answered whole', async
   const stale = await tower(`/trips/${id}/changes?since=${revision - 1}`);
   expect(stale.deliveries).not.toEqual([]);
   expect(stale.deliveries.map(stop => stop.id)).toEqual(stale.stopIds);
-  expect((await tower(`/trips/${id}/changes?since=${revision}`)).deliveries).toEqual([]);
+  expect((await tower(`/trips/${id}/changes?since=${stale.asOf}`)).deliveries).toEqual([]);
 });

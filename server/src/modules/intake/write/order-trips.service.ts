@@ -14,6 +14,7 @@ export const loadSequences = async ({ db }: CompanyTransaction, tripIds: readonl
         .select(['deliveries.id', 'trips.id as tripId', 'sequence', 'trips.status as tripStatus'])
         .where(isAnyOf('tripId', tripIds))
         .orderBy('sequence')
+        .orderBy('entry')
         .execute();
 
 /** The wanted stops swap places among themselves, and every other stop keeps its own. */
