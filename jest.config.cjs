@@ -5,6 +5,7 @@ const UNCOMPILED = [
   '@react-navigation',
   '@gorhom',
   'immer',
+  'jsondiffpatch',
   'react-redux',
   'uuid',
 ];

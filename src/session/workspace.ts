@@ -12,7 +12,7 @@ import { draftsDropped } from '../store/drafts/drafts.slice';
 import { isUnsent } from '../store/outbox/item.rule';
 import { recordIdOf } from '../store/outbox/outbox.rule';
 import { itemsRemoved } from '../store/outbox/outbox.slice';
-import { openRows } from '../store/persistence/rows.service';
+import { openRows, type Rows } from '../store/persistence/rows.service';
 import { isKeptAfterSignOut } from '../store/root.reducer';
 import { openStore, type DriverStore } from '../store/store';
 import { createMediaRepository, type MediaRepository } from '../sync/media.repository';
@@ -75,12 +75,16 @@ export const openWorkspace = async ({
   await media.sweep().catch(ignore);
 
   // A fetch that ends after a sign-out must not put a trip back on the phone.
+  const whileOpen =
+    (write: Rows['write']): Rows['write'] =>
+    async (name, text) => {
+      if (isClosed) throw new Error('The workspace is closed');
+      await write(name, text);
+    };
   const tripRows = {
     ...rows,
-    write: async (name: string, value: string) => {
-      if (isClosed) throw new Error('The workspace is closed');
-      await rows.write(name, value);
-    },
+    write: whileOpen(rows.write),
+    appendChange: whileOpen(rows.appendChange),
   };
   const trips = createTripsRepository(api, store, tripRows, clock);
   const link = openLiveLink(connection, tokens, clock);
@@ -118,7 +122,7 @@ export const openWorkspace = async ({
           .map(({ id }) => id),
       ),
     );
-    await store.commit('outbox', 'drafts');
+    await store.rewrite('outbox', 'drafts');
     await media.sweep();
   };
 

@@ -8,6 +8,8 @@ import { SLICE_STORAGE, reducers, type RootState, type StoredKey } from './root.
 export interface DriverStore extends Store<RootState> {
   /** Resolves when these slices are on disk, and rejects if they cannot be written. */
   commit(...keys: StoredKey[]): Promise<void>;
+  /** As `commit`, and leaves no trace on disk of what these slices held before. */
+  rewrite(...keys: StoredKey[]): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -46,6 +48,10 @@ export const openStore = async (
     commit: async (...keys) => {
       await persistor.flush();
       await Promise.all(keys.map(storage.settle));
+    },
+    rewrite: async (...keys) => {
+      await persistor.flush();
+      await Promise.all(keys.map(storage.rewrite));
     },
     close: async () => {
       await persistor.flush();

@@ -25,8 +25,8 @@ test('The app carries on with a server that knows more states, and says when one
   await driver.spend(trip);
 
   await alterReplies(phone, '**/me', ({ company }) => (company.drivingRules = LATER));
-  await alterReplies(phone, '**/trips', trips => {
-    trips.find(({ id }) => id === held.id).status = LATER;
+  await alterReplies(phone, /\/trip-list/, ({ details }) => {
+    for (const { item } of details?.items ?? []) if (item.id === held.id) item.status = LATER;
   });
   await alterReplies(phone, `**/trips/${held.id}`, reply => (reply.status = LATER));
   await alterReplies(phone, '**/delivery-notes', receipt => (receipt.flag = LATER));
@@ -37,7 +37,9 @@ test('The app carries on with a server that knows more states, and says when one
     journeyEvents[0].type = LATER;
     Object.assign(expenses[0], { category: LATER, paidBy: LATER, reviewStatus: LATER });
   });
-  await alterReplies(phone, /\/logbook/, ({ events }) => (events[0].type = LATER));
+  await alterReplies(phone, /\/logbook\/changes/, ({ changes }) => {
+    changes.events.items[0].item.type = LATER;
+  });
   const expectText = text => expect(phone.text(text).first()).toBeVisible();
   const goBack = () => phone.button('Back').click();
 

@@ -134,6 +134,9 @@ export const openScenario = async (version, server, seed: string, report) => {
       phone.app.kill();
       await office.takeBackHandedTrips();
       const breaches = [];
+      // Before the drivers sign out, which removes the copies that came through the faults.
+      const workspace = await phone.open(drivers[0]);
+      breaches.push(...((await phone.version.findWrongCopies?.(workspace)) ?? []));
       for (const driver of drivers) breaches.push(...(await phone.drain(driver)));
       breaches.push(...(await findBreaches(ledger, await readTower(company), report.coverage)));
       report.breaches.push(...breaches.map(breach => `seed ${seed}, ${breach}`));

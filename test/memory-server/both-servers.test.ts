@@ -16,7 +16,20 @@ import { createLoadCheck } from '@haulnote/contract/loading/load-check.route';
 import { createProblemReport } from '@haulnote/contract/problems/problem-report.route';
 import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
-import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
+import {
+  marksOfTrip,
+  marksOfTripList,
+  withTripChanges,
+  withTripListChanges,
+} from '@haulnote/contract/trips/trip-changes.rule';
+import {
+  endTrip,
+  getOwnTripChanges,
+  getTrip,
+  getTripListChanges,
+  listTrips,
+  startTrip,
+} from '@haulnote/contract/trips/trip.route';
 import * as v from 'valibot';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { signInDriver, uploadForm } from '../../dev/api-client';
@@ -68,6 +81,24 @@ describe.each([
     const world = await open();
     return { ...world, trip: await world.addTrip({ driverId: world.driver.id }) };
   };
+
+  test('gives the changes that turn a copy of a trip, or of the list, into the present one', async () => {
+    const { driver, trip } = await withTrip();
+    const read = () => driver.call(getTrip, { params: trip });
+    const [held, heldList] = [await read(), await driver.call(listTrips)];
+    await driver.start(trip);
+    await driver.note(trip.deliveries[1]);
+    await driver.spend(trip);
+
+    const { changes } = await driver.call(getOwnTripChanges, {
+      params: trip,
+      query: marksOfTrip(held),
+    });
+    expect(changes.stops).toMatchObject([{ at: 1 }]);
+    expect(withTripChanges(held, changes)).toEqual(await read());
+    const ofList = await driver.call(getTripListChanges, { query: marksOfTripList(heldList) });
+    expect(withTripListChanges(heldList, ofList)).toEqual(await driver.call(listTrips));
+  });
 
   test('refuses a wrong password, and honours a refresh token until its successor is used', async () => {
     const { driver } = await open();

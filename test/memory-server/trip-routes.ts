@@ -12,23 +12,18 @@ import { resolvingNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
 import { createExpense } from '@haulnote/contract/expenses/expense.route';
 import { checkExpense } from '@haulnote/contract/expenses/expense.rule';
 import { createJourneyEvent } from '@haulnote/contract/journey/journey-event.route';
-import {
-  logbookTripOf,
-  mergeLogbooks,
-  recordsOnTrip,
-} from '@haulnote/contract/journey/logbook-parts.rule';
-import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
 import { createLoadCheck } from '@haulnote/contract/loading/load-check.route';
 import { createProblemReport } from '@haulnote/contract/problems/problem-report.route';
 import { sendLocations } from '@haulnote/contract/locations/own-location.route';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
 import { listFormerTrips } from '@haulnote/contract/settlement/former-trip.route';
 import { moneyOfDriver } from '@haulnote/contract/settlement/settlement.rule';
-import { endTrip, getTrip, listTrips, startTrip } from '@haulnote/contract/trips/trip.route';
+import { endTrip, startTrip } from '@haulnote/contract/trips/trip.route';
 import { checkEndOdometer } from '@haulnote/contract/trips/trip.rule';
 import { ApiError, notFound, refuseProblems } from '../../server/src/core/http/api-error';
 import { handle } from '../../server/src/core/module';
 import { storeNote } from './memory-notes';
+import { readingRoutes } from './reading-routes';
 
 const UNREVIEWED = { reviewStatus: 'pending', reviewComment: null, originalAmount: null };
 
@@ -46,7 +41,7 @@ const noteOf = (trip, noteId) =>
   trip.deliveries.flatMap(({ notes }) => notes).find(({ id }) => id === noteId);
 
 export const tripRoutes = state => {
-  const { trips, media, occurrenceTypes, company, readTrip, changeTrip } = state;
+  const { trips, media, occurrenceTypes, company, changeTrip } = state;
   const tripsOf = actor =>
     [...trips.values()].filter(({ driverId }) => (driverId ?? actor.id) === actor.id);
 
@@ -88,21 +83,7 @@ export const tripRoutes = state => {
 
   return [
     handle(listOccurrenceTypes, () => occurrenceTypes),
-    handle(listTrips, ({ actor }) => tripsOf(actor).map(readTrip)),
-    handle(getTrip, ({ actor, params }) => {
-      if (!tripsOf(actor).includes(trips.get(params.id))) throw notFound();
-      return readTrip(params);
-    }),
-    handle(getOwnLogbook, ({ actor }) =>
-      mergeLogbooks(
-        [...trips.values()]
-          .map(trip => ({
-            trips: [logbookTripOf(trip, tripsOf(actor).includes(trip))],
-            ...recordsOnTrip(trip, actor.id),
-          }))
-          .filter(({ events, visits }) => events.length + visits.length > 0),
-      ),
-    ),
+    ...readingRoutes(state, tripsOf),
     handle(listFormerTrips, ({ actor }) =>
       [...trips.values()]
         .filter(trip => !tripsOf(actor).includes(trip))

@@ -11,7 +11,7 @@ import {
 import { openApp, press } from './app';
 import { SCREENS } from './screens';
 
-const READS = ['GET /trips', 'GET /logbook', 'GET /chat/messages'];
+const READS = ['GET /trip-list', 'GET /logbook', 'GET /logbook/changes', 'GET /chat/messages'];
 const WRITES = ['POST /delivery-notes', 'POST /expenses'];
 
 const spoil =

@@ -39,6 +39,47 @@ export const plannedStopWithInvoices = (n: number, length: number) => ({
   invoices: Array.from({ length }, (_, index) => plannedStop(n + index * 1000).invoices[0]),
 });
 
+const GOODS = [
+  ['ARROZ BRANCO TIPO 1 5KG', 'FD'],
+  ['FEIJAO CARIOCA TIPO 1 1KG', 'FD'],
+  ['OLEO DE SOJA PET 900ML', 'CX'],
+  ['CAFE TORRADO E MOIDO 500G', 'CX'],
+  ['LEITE UHT INTEGRAL 1L', 'CX'],
+  ['QUEIJO MUSSARELA PECA', 'KG'],
+  ['DETERGENTE NEUTRO 500ML', 'CX'],
+];
+
+/** Stop n as a wholesaler's invoices fill it: three of them, with four items each. */
+export const wholesaleStop = (n: number) => {
+  const stop = plannedStopWithInvoices(n, 3);
+  const itemOf = (code: number) => {
+    const [name, unit] = GOODS[code % GOODS.length];
+    return { description: `${code} ${name}`, quantity: String(1 + (code % 24)), unit };
+  };
+  return {
+    ...stop,
+    addressParts: {
+      district: 'Centro',
+      city: 'Maricá',
+      state: 'RJ',
+      postalCode: String(24_900_000 + n),
+      municipalityCode: '3302700',
+    },
+    invoices: stop.invoices.map(invoice => {
+      const seed = Number(invoice.number) * 7919;
+      return {
+        ...invoice,
+        shipper: { name: 'Alimentos Serra Azul Ltda', taxId: '11222333000181' },
+        series: '1',
+        totalValue: ((seed % 400_000) / 100).toFixed(2),
+        weightKg: String(1 + (seed % 90)),
+        volumes: 1 + (seed % 12),
+        items: [1, 2, 3, 4].map(line => itemOf(1000 + ((seed + line * 131) % 900))),
+      };
+    }),
+  };
+};
+
 const HERE = { lat: -22.92, lng: -42.82 };
 
 export const readingBody = (odometer: number, fields = {}) => ({

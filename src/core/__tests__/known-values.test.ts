@@ -26,10 +26,12 @@ test.each(['flag', 'outcome'])('a note with an unknown %s does not stand', async
   const [stop] = trip.deliveries;
   phone.wire = async ({ line }, send) => {
     const reply = await send();
-    if (line !== `GET /trips/${trip.id}`) return reply;
+    if (line !== `GET /trips/${trip.id}/changes`) return reply;
     const sent = JSON.parse(reply.text);
-    sent.deliveries[0].status = 'pending';
-    sent.deliveries[0].notes.forEach(note => (note[field] = 'later'));
+    for (const { whole } of sent.changes.stops) {
+      whole.status = 'pending';
+      whole.notes.forEach(note => (note[field] = 'later'));
+    }
     return { ...reply, text: JSON.stringify(sent) };
   };
   await phone.save(startItem(trip), noteItems(trip, stop));

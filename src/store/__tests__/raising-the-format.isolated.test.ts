@@ -84,7 +84,8 @@ test('with signal, a migrated trip is fetched afresh though it has not changed, 
   await phone.sync();
   expect(phone.trip(waiting)).not.toHaveProperty('steps');
   const tripKeys = [...phone.device.disk.rows.keys()].filter(key => key.includes('/trip/'));
-  expect(tripKeys.map(key => Number(key.split('/')[2]))).toEqual([NEXT, NEXT]);
+  const names = new Set(tripKeys.map(key => key.split('#')[0]));
+  expect([...names].map(name => Number(name.split('/')[2]))).toEqual([NEXT, NEXT]);
 });
 
 test.each([

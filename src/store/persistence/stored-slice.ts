@@ -38,6 +38,8 @@ export const persistSlice = (
       keyPrefix: '',
       storage,
       timeout: 0,
+      // The storage compares values before it turns them into text. The types lack `deserialize`.
+      ...{ serialize: false, deserialize: false },
       version: FORMAT_VERSION,
       transforms: slice.transforms,
       migrate: async stored => toPresentFormat(stored, slice),

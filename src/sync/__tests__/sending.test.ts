@@ -259,13 +259,13 @@ test('news of the running trip does not wait for a long fetch of other trips', a
   };
   await phone.sync();
   const fetched = phone.requests.filter(line => line.startsWith('GET /trips/'));
-  expect(fetched.indexOf(`GET /trips/${trip.id}`)).toBe(3);
+  expect(fetched.indexOf(`GET /trips/${trip.id}/changes`)).toBe(3);
   expect(fetched).toHaveLength(21);
 });
 
 test('an acknowledged note stays on screen, and is sent once, while every refresh fails', async () => {
   const { server, trip, phone, count, stop } = await onTrip();
-  server.spoil('GET /trips/:id', { status: 500, times: 99 });
+  server.spoil('GET /trips/:id/changes', { status: 500, times: 99 });
   await phone.save(noteItems(trip, stop));
   await phone.sync();
   await phone.restart();

@@ -32,6 +32,7 @@ const openPhone = async (rows = {}) => {
         if (phone.isDiskFull) throw new Error('The disk is full');
         Object.assign(rows, entries);
       },
+      removeMany: async keys => keys.forEach(key => delete rows[key]),
     },
     files: {
       list: async () => [],

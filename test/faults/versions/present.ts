@@ -22,6 +22,7 @@ export { isEditable } from '../../../src/store/outbox/outbox.rule';
 export { selectPendingItems } from '../../../src/store/outbox/outbox.selector';
 export { selectActiveTrip, selectTrip, selectTripSummaries } from '../../../src/modules/catalog';
 export { createCarrier } from '../../support/carrier';
+export { findWrongCopies } from '../wrong-copies';
 export { createFakeDevice } from '../../support/fake-device';
 
 /** The kinds of outbox record that the app declares. */

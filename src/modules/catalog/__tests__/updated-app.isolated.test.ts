@@ -37,6 +37,6 @@ test('the update that the app asked for shows what it could not, though the trip
   phone.requests.length = 0;
   await phone.restart(nextApp);
   await phone.sync();
-  expect(phone.requests).toContain('GET /trips');
-  expect(phone.requests).not.toContain(`GET /trips/${trip.id}`);
+  expect(phone.requests).toContain('GET /trip-list');
+  expect(phone.requests.join()).not.toContain(`GET /trips/${trip.id}`);
 });

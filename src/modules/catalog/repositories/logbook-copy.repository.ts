@@ -1,4 +1,8 @@
-import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
+import {
+  marksOfLogbook,
+  withLogbookChanges,
+} from '@haulnote/contract/journey/logbook-changes.rule';
+import { getOwnLogbookChanges } from '@haulnote/contract/journey/own-logbook.route';
 import type { Api } from '../../../core/api.client';
 import type { DriverStore } from '../../../store/store';
 import { catalogReceived } from '../store/catalog.slice';
@@ -21,7 +25,9 @@ export const createLogbookCopy = (api: Api, store: DriverStore): LogbookCopy => 
     },
     pullIfStale: async () => {
       if (!isStale && !hasSyncedRecord()) return;
-      store.dispatch(catalogReceived({ logbook: await api.call(getOwnLogbook, { query: {} }) }));
+      const held = store.getState().catalog.logbook;
+      const { changes } = await api.call(getOwnLogbookChanges, { query: marksOfLogbook(held) });
+      store.dispatch(catalogReceived({ logbook: withLogbookChanges(held, changes) }));
       isStale = false;
     },
   };

@@ -1,7 +1,9 @@
 import { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
+import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import * as v from 'valibot';
 import { FORMAT_VERSION } from '../../../store/persistence/format-version';
+import { openJournal, type Journal } from '../../../store/persistence/journal.service';
 import { migrate, type Migrations } from '../../../store/persistence/migrations';
 import type { Rows } from '../../../store/persistence/rows.service';
 
@@ -19,20 +21,36 @@ const PREFIX = 'trip/';
 const rowOf = (tripId: string, format: number = FORMAT_VERSION): string =>
   `${PREFIX}${format}/${tripId}`;
 
-/** The copy in the newest format that is on disk, migrated in memory. */
-export const readTripRow = async (rows: Rows, tripId: string): Promise<Trip | null> => {
-  for (let format = FORMAT_VERSION; format > 0; format--) {
-    const row = await rows.read(rowOf(tripId, format));
-    if (row !== null) return migrate<Trip>(JSON.parse(row), format, TRIP_MIGRATIONS);
-  }
-  return null;
-};
+interface TripRows {
+  /** The copy in the newest format that is on disk, migrated in memory. */
+  read(tripId: string): Promise<Trip | null>;
+  writeWhole(trip: Trip): Promise<void>;
+  /** For a trip that was made from the one last read or written. */
+  writeChanges(trip: Trip): Promise<void>;
+  /** Removes other trips, and every row of an older format. Call it only once these trips are fetched. */
+  keepOnly(tripIds: string[]): Promise<void>;
+}
 
-export const writeTripRow = (rows: Rows, trip: Trip): Promise<void> =>
-  rows.write(rowOf(trip.id), JSON.stringify(trip));
+export const openTripRows = (rows: Rows): TripRows => {
+  const journals: Record<string, Journal<Trip>> = {};
+  const journalOf = (name: string): Journal<Trip> =>
+    (journals[name] ??= openJournal(rows, name, { onlyGrows: true }));
+  const writeWhole = (trip: Trip): Promise<void> => journalOf(rowOf(trip.id)).writeWhole(trip);
 
-/** Removes other trips, and every row of an older format. Call it only once these trips are fetched. */
-export const keepOnlyTripRows = (rows: Rows, tripIds: string[]): Promise<void> => {
-  const kept = new Set(tripIds.map(id => rowOf(id)));
-  return rows.removeWhere(name => name.startsWith(PREFIX) && !kept.has(name));
+  return {
+    read: async tripId => {
+      for (let format = FORMAT_VERSION; format > 0; format--) {
+        const trip = await journalOf(rowOf(tripId, format)).read();
+        if (trip) return migrate(trip, format, TRIP_MIGRATIONS);
+      }
+      return null;
+    },
+    writeWhole,
+    // A trip that is over stays for two weeks, and what the office erases from it must leave the disk.
+    writeChanges: trip => (isOpen(trip) ? journalOf(rowOf(trip.id)).write(trip) : writeWhole(trip)),
+    keepOnly: tripIds => {
+      const kept = new Set(tripIds.map(id => rowOf(id)));
+      return rows.removeWhere(name => name.startsWith(PREFIX) && !kept.has(name));
+    },
+  };
 };

@@ -1,8 +1,18 @@
 import { getProfile } from '@haulnote/contract/auth/auth.route';
 import { API_VERSION } from '@haulnote/contract/core/version';
 import { listOccurrenceTypes } from '@haulnote/contract/deliveries/delivery.route';
-import { getTrip, listTrips } from '@haulnote/contract/trips/trip.route';
-import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
+import {
+  marksOfTrip,
+  marksOfTripList,
+  withTripChanges,
+  withTripListChanges,
+} from '@haulnote/contract/trips/trip-changes.rule';
+import {
+  getOwnTripChanges,
+  getTrip,
+  getTripListChanges,
+} from '@haulnote/contract/trips/trip.route';
+import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { Semaphore } from 'async-mutex';
 import type { Api } from '../../../core/api.client';
 import { isoNow, type Clock } from '../../../core/clock';
@@ -25,7 +35,7 @@ import {
 import { tripLoaded } from '../store/trips.slice';
 import { createFormerTripsCopy } from './former-trips-copy.repository';
 import { createLogbookCopy } from './logbook-copy.repository';
-import { keepOnlyTripRows, readTripRow, writeTripRow } from './trip-rows.repository';
+import { openTripRows } from './trip-rows.repository';
 
 export interface TripsRepository extends ServerCopy {
   /** Brings a trip from disk into memory. If it is not there, the next pull fetches it. */
@@ -39,13 +49,16 @@ const PARALLEL_FETCHES = 3;
 // The last days' closed trips still take late records, so they are kept whole too.
 const RECENT_MS = 48 * 3_600_000;
 
-/** Whole trips lie one to a row, apart from the store's keys, and are read only when needed. */
+const versionOf = ({ asOf, revision }: TripSummary): string => asOf ?? String(revision);
+
+/** Each whole trip is stored apart from the store's keys, and are read only when needed. */
 export const createTripsRepository = (
   api: Api,
   store: DriverStore,
   rows: Rows,
   clock: Clock,
 ): TripsRepository => {
+  const tripRows = openTripRows(rows);
   const opened = new Set<string>();
   const fetches = new Semaphore(PARALLEL_FETCHES);
   const logbook = createLogbookCopy(api, store);
@@ -64,17 +77,32 @@ export const createTripsRepository = (
     lastOpenedId = tripId;
     const isInMemory = (): boolean => tripId in store.getState().trips;
     if (isInMemory()) return true;
-    const trip = await readTripRow(rows, tripId).catch(() => null);
+    const trip = await tripRows.read(tripId).catch(() => null);
     if (!isInMemory()) store.dispatch(trip ? tripLoaded(trip) : tripsUnstored([tripId]));
     return isInMemory();
   };
 
-  const fetchTrip = async (id: string): Promise<void> => {
-    const trip = await api.call(getTrip, { params: { id } });
-    store.dispatch(tripLoaded(trip));
-    await writeTripRow(rows, trip);
-    store.dispatch(tripStored({ id, revision: trip.revision }));
+  /** The phone's copy, brought up to date. Null if there is none that can be. */
+  const fetchChanges = async (id: string): Promise<Trip | null> => {
+    const { catalog, trips } = store.getState();
+    if ((catalog.storedRevisions[id] ?? FROM_OLDER_APP) === FROM_OLDER_APP) return null;
+    const held = trips[id] ?? (await tripRows.read(id).catch(() => null));
+    const query = held && marksOfTrip(held);
+    if (!query) return null;
+    const { changes } = await api.call(getOwnTripChanges, { params: { id }, query });
+    return changes && withTripChanges(held, changes);
   };
+
+  const fetchTrip = async (id: string): Promise<void> => {
+    const merged = await fetchChanges(id);
+    const trip = merged ?? (await api.call(getTrip, { params: { id } }));
+    store.dispatch(tripLoaded(trip));
+    await (merged ? tripRows.writeChanges(trip) : tripRows.writeWhole(trip));
+    store.dispatch(tripStored({ id, asOf: versionOf(trip) }));
+  };
+
+  const fetchSummaries = async (held: TripSummary[]): Promise<TripSummary[]> =>
+    withTripListChanges(held, await api.call(getTripListChanges, { query: marksOfTripList(held) }));
 
   /** The running trip and the one on screen go first. Gives false if news cut it short. */
   const fetchTrips = async (stale: TripSummary[]): Promise<boolean> => {
@@ -145,9 +173,9 @@ export const createTripsRepository = (
 
     pullTrips: async () => {
       hasNews = false;
-      const summaries = await api.call(listTrips, {});
-      const hasChanged =
-        JSON.stringify(store.getState().catalog.summaries) !== JSON.stringify(summaries);
+      const held = store.getState().catalog.summaries;
+      const summaries = await fetchSummaries(held ?? []);
+      const hasChanged = summaries !== held;
       if (hasChanged) logbook.markStale();
       await formerTrips.pullIfStale(summaries);
       await tellOfLostRunningTrips(summaries);
@@ -157,7 +185,7 @@ export const createTripsRepository = (
 
       const stale = summaries.filter(
         trip =>
-          trip.revision !== storedRevisions[trip.id] &&
+          versionOf(trip) !== storedRevisions[trip.id] &&
           (isCurrent(trip) || opened.has(trip.id) || trip.id in storedRevisions),
       );
       if (!(await fetchTrips(stale))) return repository.pullTrips();
@@ -167,10 +195,7 @@ export const createTripsRepository = (
         storedId => !summaries.some(({ id }) => id === storedId),
       );
       if (gone.length > 0 || Object.values(storedRevisions).includes(FROM_OLDER_APP)) {
-        await keepOnlyTripRows(
-          rows,
-          summaries.map(({ id }) => id),
-        );
+        await tripRows.keepOnly(summaries.map(({ id }) => id));
         store.dispatch(tripsUnstored(gone));
       }
       await store.commit('catalog');

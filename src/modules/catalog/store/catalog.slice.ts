@@ -17,8 +17,8 @@ export interface CatalogState {
   logbook: Logbook | null;
   /** The driver's money on trips that went to somebody else. */
   formerTrips: FormerTrip[];
-  /** The revision of each whole trip that is on disk. */
-  storedRevisions: Record<string, number>;
+  /** The `asOf` of each whole trip that is on disk. */
+  storedRevisions: Record<string, string>;
   /** The driver API of the app that fetched those trips. What it did not know, it stored as `unknown`. */
   apiVersion: number;
   lastSyncAt: string | null;
@@ -35,8 +35,8 @@ const initialState: CatalogState = {
   lastSyncAt: null,
 };
 
-/** The revision of a trip that an older app stored. It matches no server's, so the trip is fetched again. */
-export const FROM_OLDER_APP = -1;
+/** Stands for the `asOf` of a trip that an older app stored. It matches no server's, so the trip is fetched again. */
+export const FROM_OLDER_APP = 'older';
 
 const withTripsFromOlderApp = (state: CatalogState): CatalogState => ({
   ...state,
@@ -52,8 +52,8 @@ export const catalogSlice = createSlice({
     catalogReceived: (state, { payload }: PayloadAction<Partial<CatalogState>>) => {
       Object.assign(state, payload);
     },
-    tripStored: (state, { payload }: PayloadAction<{ id: string; revision: number }>) => {
-      state.storedRevisions[payload.id] = payload.revision;
+    tripStored: (state, { payload }: PayloadAction<{ id: string; asOf: string }>) => {
+      state.storedRevisions[payload.id] = payload.asOf;
     },
     tripsUnstored: (state, { payload: ids }: PayloadAction<string[]>) => {
       ids.forEach(id => delete state.storedRevisions[id]);
