@@ -69,9 +69,9 @@ export const TripDetails = v.omit(Trip, [...FIELDS_APART]);
 export type TripDetails = v.InferOutput<typeof TripDetails>;
 
 export const TripMarks = v.object({
-  since: AsOf,
-  stopsMark: v.pipe(v.string(), v.regex(/^\d{1,17}(\.[0-9a-z]{1,11})?$/)),
-  noticeCount: v.pipe(v.string(), v.regex(/^\d{1,6}$/)),
+  since: v.optional(AsOf),
+  stopsMark: v.optional(v.pipe(v.string(), v.regex(/^\d{1,17}(\.[0-9a-z]{1,11})?$/)), '0'),
+  noticeCount: v.optional(v.pipe(v.string(), v.regex(/^\d{1,6}$/)), '0'),
   details: ListMark,
   ...forEachList(() => ListMark),
 });

@@ -1,5 +1,5 @@
 import { digestOf } from '@haulnote/contract/core/digest.util';
-import type { StopOutline } from '@haulnote/contract/trips/trip-changes.schema';
+import type { StopOutline, TripMarks } from '@haulnote/contract/trips/trip-changes.schema';
 import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actors';
@@ -32,7 +32,7 @@ export const loadTripOutline = async (
   db: Database,
   driver: Actor,
   tripId: string,
-  held = { since: '0', stopsMark: '0' },
+  held: Pick<TripMarks, 'since' | 'stopsMark'> = { stopsMark: '0' },
 ): Promise<TripOutline> => {
   const { status, asOf, stops, stubShipperIds, events } = await db
     .selectFrom('trips')

@@ -24,7 +24,7 @@ export interface TripEvent {
 }
 
 /** For a row of `trips`, its events since an earlier `AS_OF`. Null if the trip never stood so. */
-export const eventsSince = (asOf: string): RawBuilder<TripEvent[] | null> => {
+export const eventsSince = (asOf = '0'): RawBuilder<TripEvent[] | null> => {
   const [revision, reached = '', unnumbered = '0'] = asOf.split('.');
   const event = sql`json_build_object('type', type, 'stopIds', stop_ids, 'isRenumbering',
     type = 'stops.renumbered' or changes -> 'sequence' is not null and changes - 'sequence' - 'reason' = '{}')`;
@@ -37,9 +37,12 @@ export const eventsSince = (asOf: string): RawBuilder<TripEvent[] | null> => {
   )) end`;
 };
 
-/** Those that changed the trip. Null when they cannot tell which stops. */
+// The first cannot tell which stops changed. After the second, no trace of the old copy may stay on a phone.
+const VOIDING_TYPES = ['trip.carried_over', 'person.erased'];
+
+/** Those that changed the trip. Null when it must be read whole. */
 export const changesAmong = (events: TripEvent[] | null): TripEvent[] | null =>
-  events?.every(({ type }) => type !== 'trip.carried_over')
+  events?.every(({ type }) => !VOIDING_TYPES.includes(type))
     ? events.filter(({ type }) => EVENT_TYPES[type].changesTrips)
     : null;
 
@@ -61,7 +64,7 @@ export const findChangedStops = async (
   db: Database,
   companyId: string,
   tripId: string,
-  since = '0',
+  since?: string,
 ): Promise<ChangedStops> => {
   const { asOf, stopIds, events } = await db
     .selectFrom('trips')

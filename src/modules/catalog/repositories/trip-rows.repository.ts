@@ -1,5 +1,4 @@
 import { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
-import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import * as v from 'valibot';
 import { FORMAT_VERSION } from '../../../store/persistence/format-version';
@@ -35,7 +34,6 @@ export const openTripRows = (rows: Rows): TripRows => {
   const journals: Record<string, Journal<Trip>> = {};
   const journalOf = (name: string): Journal<Trip> =>
     (journals[name] ??= openJournal(rows, name, { onlyGrows: true }));
-  const writeWhole = (trip: Trip): Promise<void> => journalOf(rowOf(trip.id)).writeWhole(trip);
 
   return {
     read: async tripId => {
@@ -45,9 +43,8 @@ export const openTripRows = (rows: Rows): TripRows => {
       }
       return null;
     },
-    writeWhole,
-    // A trip that is over stays for two weeks, and what the office erases from it must leave the disk.
-    writeChanges: trip => (isOpen(trip) ? journalOf(rowOf(trip.id)).write(trip) : writeWhole(trip)),
+    writeWhole: trip => journalOf(rowOf(trip.id)).writeWhole(trip),
+    writeChanges: trip => journalOf(rowOf(trip.id)).write(trip),
     keepOnly: tripIds => {
       const kept = new Set(tripIds.map(id => rowOf(id)));
       return rows.removeWhere(name => name.startsWith(PREFIX) && !kept.has(name));
