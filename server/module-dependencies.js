@@ -40,6 +40,7 @@ export default {
     'vehicles',
   ],
   intake: ['address-book', 'stops', 'trips'],
+  invitations: ['auth', 'company', 'messaging'],
   invoices: ['company', 'exports', 'intake', 'planning', 'search', 'stops'],
   journey: ['company', 'deviations', 'driver-records', 'exports', 'trips'],
   loading: ['company', 'driver-records', 'trips'],

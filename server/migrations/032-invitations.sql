@@ -22,8 +22,7 @@ create table invitations (
   code_hash text not null unique,
   expires_at timestamptz not null,
   sent_at timestamptz,
-  accepted_at timestamptz,
-  -- Of a secret that the accepting phone made up. Only that phone can repeat its request.
+  -- Null until it is accepted, then the hash of a secret that the phone made up. Only that phone can repeat its request.
   phone_key_hash text,
   foreign key (company_id, driver_id) references accounts (company_id, id)
 );

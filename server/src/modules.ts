@@ -17,6 +17,7 @@ import { erpModule } from './modules/erp/erp.module';
 import { expensesModule } from './modules/expenses/expenses.module';
 import { healthModule } from './modules/health/health.module';
 import { importsModule } from './modules/imports/imports.module';
+import { invitationsModule } from './modules/invitations/invitations.module';
 import { invoicesModule } from './modules/invoices/invoices.module';
 import { journeyModule } from './modules/journey/journey.module';
 import { logbookModule } from './modules/journey/logbook.module';
@@ -61,6 +62,7 @@ export const MODULES: readonly ServerModule[] = [
   expensesModule,
   healthModule,
   importsModule,
+  invitationsModule,
   invoicesModule,
   journeyModule,
   loadingModule,

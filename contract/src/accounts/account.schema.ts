@@ -26,6 +26,18 @@ export const DriverEmail = v.lazy(typed =>
   typeof typed === 'string' && !typed.trim() ? text() : Email,
 );
 
+/** How a driver gets into the app. With the last three they cannot, until they are invited. */
+const DRIVER_ACCESS_STATES = [
+  'invited',
+  'invited_by_sms',
+  'signed_in',
+  'has_password',
+  'invitation_expired',
+  'signed_out',
+  'not_invited',
+] as const;
+export type DriverAccess = (typeof DRIVER_ACCESS_STATES)[number];
+
 export const CompanyDriver = v.object({
   ...recordEntries,
   licenceNumber: v.string(),
@@ -34,6 +46,7 @@ export const CompanyDriver = v.object({
   vehiclePlate: NullableString,
   openTripCount: v.number(),
   report: v.nullable(SyncReport),
+  access: v.picklist(DRIVER_ACCESS_STATES),
 });
 export type CompanyDriver = v.InferOutput<typeof CompanyDriver>;
 

@@ -18,6 +18,7 @@ export const ERRORS = {
   forbidden: error(403, 'This account may not do that.'),
 
   file_missing: error(404, 'This file is missing from the server’s media folder.'),
+  invitation_unknown: error(404, 'This invitation is mistyped, or was replaced or voided.'),
   no_such_route: error(404, 'There is no such route.'),
   not_found: error(404, 'There is no such record.'),
 
@@ -32,9 +33,12 @@ export const ERRORS = {
   deliveries_pending: error(409, 'Every delivery must be resolved before the trip can end.'),
   driver_busy: error(409, 'This driver has another trip in progress.'),
   driver_changed: error(409, 'This trip is not assigned to that driver.'),
+  driver_inactive: error(409, 'A deactivated driver cannot be invited.'),
   edit_conflict: error(409, 'Someone else has changed the same fields.'),
   id_reused: error(409, 'This id was already used for something else.'),
   import_not_ready: error(409, 'Nothing was imported. The preview says why.'),
+  invitation_expired: error(409, 'This invitation has expired.'),
+  invitation_used: error(409, 'This invitation has been used.'),
   invoice_resolved: error(409, 'This invoice already has a result.'),
   last_administrator: error(409, 'A company needs at least one active administrator.'),
   last_occurrence_type: error(409, 'Drivers need at least one occurrence type to choose.'),

@@ -7,6 +7,10 @@ export const isOverHttps = (request: FastifyRequest, publicUrl: string | undefin
   request.headers.origin?.startsWith('https:') ||
   publicUrl?.replace(/\/$/, '') === `https://${request.host}`;
 
+/** What links begin with: the setting, or else the address at which this request reached the server. */
+export const publicUrlOf = (request: FastifyRequest, publicUrl: string | undefined): string =>
+  publicUrl ?? `${isOverHttps(request, publicUrl) ? 'https' : 'http'}://${request.host}`;
+
 /** Whether a browser sent this for another site's page. Its cookie must then count for nothing. */
 export const isCrossOrigin = (
   headers: IncomingHttpHeaders,

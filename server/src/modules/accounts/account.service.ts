@@ -5,7 +5,7 @@ import type { AccountsTable } from '../../core/database/tables';
 import type { EventDetails, EventValues } from '../../core/events/new-event';
 import { ApiError, notFound, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { endSessions } from '../auth';
+import { endSessions, voidInvitation } from '../auth';
 import { lockCompany } from '../company';
 
 type Account = Selectable<AccountsTable>;
@@ -100,6 +100,7 @@ export const assignPassword = async (
   const account = await lockAccount(tx, id);
   await storeAccount(tx, account, { passwordHash });
   await endSessions(tx, id);
+  await voidInvitation(tx, id);
   recordAccountEvent(tx, account, 'password_reset');
 };
 
@@ -112,5 +113,6 @@ export const switchAccount = async (
   if (account.active === active) return;
   await storeAccount(tx, account, { active });
   await endSessions(tx, id);
+  await voidInvitation(tx, id);
   recordAccountEvent(tx, account, active ? 'reactivated' : 'deactivated');
 };

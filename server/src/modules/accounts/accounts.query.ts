@@ -10,7 +10,7 @@ import type { Database } from '../../core/database/database';
 import { paginate } from '../../core/database/paginate';
 import { notFound } from '../../core/http/api-error';
 import { hasWords } from '../../shared/has-words.query';
-import { syncReportOf } from '../auth';
+import { DRIVER_ACCESS, syncReportOf } from '../auth';
 
 const BY_NAME = { by: ['accounts.sortName', 'accounts.id'], direction: 'asc' } as const;
 
@@ -32,6 +32,7 @@ const selectDrivers = (db: Database, companyId: string) =>
         'openTripCount',
       ),
       syncReportOf('accounts.id').as('report'),
+      DRIVER_ACCESS.as('access'),
     ])
     .where(eb => eb.and({ companyId, role: 'driver' }));
 

@@ -5,6 +5,7 @@ import type { EventValues } from '../../core/events/new-event';
 import { invalid } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import { changesOf } from '../../shared/edit-changes.rule';
+import { voidSentInvitation } from '../auth';
 import { loadCompany, refreshProfiles } from '../company';
 import { loadVehicle } from '../vehicles';
 import { addAccount, recordAccountEvent, lockAccount, storeAccount } from './account.service';
@@ -21,6 +22,11 @@ const checkVehicle = async ({ db, companyId }: Transaction, id?: string | null):
 const checkMobile = async ({ db, companyId }: Transaction, mobile?: string): Promise<void> => {
   if (mobile && !toMobileNumber(mobile, (await loadCompany(db, companyId)).country))
     throw invalid({ mobile: 'not_a_phone' });
+};
+
+const isSameMobile = async (tx: Transaction, one: string, other: string): Promise<boolean> => {
+  const { country } = await loadCompany(tx.db, tx.companyId);
+  return toMobileNumber(one, country) === toMobileNumber(other, country);
 };
 
 const describe = async (
@@ -56,6 +62,8 @@ export const editDriver = async (
   await checkVehicle(tx, changes.defaultVehicleId);
   await checkMobile(tx, changes.mobile);
   await storeAccount(tx, stored, changes);
+  if (changes.mobile !== undefined && !(await isSameMobile(tx, stored.mobile, changes.mobile)))
+    await voidSentInvitation(tx, id);
   const edited = { ...stored, ...changes };
   recordAccountEvent(tx, edited, 'updated', {
     before: await describe(tx, stored),

@@ -36,6 +36,12 @@ const countersIn = (pool: pg.Pool): RateLimiterPostgres =>
 const networkOf = (address: string): string =>
   ipaddr.isValid(address) ? ipaddr.process(address).toByteArray().slice(0, 8).join('.') : '';
 
+/** Refuses once the key has been tried more than `most` times in 15 minutes. */
+export const countTry = async (pool: pg.Pool, key: string, most: number): Promise<void> => {
+  const tries = await countersIn(pool).penalty(digest(key));
+  if (tries.consumedPoints > most) throw rateLimited(tries.msBeforeNext / 1000);
+};
+
 /** Allows a few wrong tries under one key. Each counts before it is checked, so a burst gains nothing. */
 export const limitTries = async (
   pool: pg.Pool,
@@ -43,11 +49,9 @@ export const limitTries = async (
   verify: Verify,
   mostTries = TRIES_PER_PASSWORD,
 ): Promise<boolean> => {
-  const counters = countersIn(pool);
-  const tries = await counters.penalty(digest(key));
-  if (tries.consumedPoints > mostTries) throw rateLimited(tries.msBeforeNext / 1000);
+  await countTry(pool, key, mostTries);
   const isRight = await verify();
-  if (isRight) await counters.delete(digest(key));
+  if (isRight) await countersIn(pool).delete(digest(key));
   return isRight;
 };
 
@@ -87,6 +91,22 @@ export const limitSignIn = async (
   );
   await (isRight ? counters.set(visitor, 1, FAMILIAR_SECONDS) : counters.penalty(network));
   return isRight;
+};
+
+/** Limits a network's tries at codes. Only misses count, so a whole depot can join at once. */
+export const limitGuesses = async <Found>(
+  pool: pg.Pool,
+  address: string,
+  find: () => Promise<Found | undefined>,
+): Promise<Found | undefined> => {
+  const counters = countersIn(pool);
+  const key = digest(`guesses ${networkOf(address)}`);
+  const misses = await counters.get(key);
+  if (misses && misses.consumedPoints >= FAILURES_PER_NETWORK)
+    throw rateLimited(misses.msBeforeNext / 1000);
+  const found = await find();
+  if (!found) await counters.penalty(key);
+  return found;
 };
 
 export const sweepPasswordTries = async (pool: pg.Pool): Promise<void> => {

@@ -8,6 +8,7 @@ import type { Services } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { endSessions } from './end-sessions.service';
 import { limitSignIn, limitTries } from './password-tries.service';
+import { voidInvitation } from './void-invitation.service';
 
 export type AccountRef = Pick<Actor, 'id' | 'companyId'>;
 
@@ -73,5 +74,6 @@ export const replacePassword = async (
       .returning('id')
       .executeTakeFirstOrThrow(wrongPassword);
     await endSessions(tx, actor.id, actor.sessionId);
+    await voidInvitation(tx, actor.id);
   });
 };

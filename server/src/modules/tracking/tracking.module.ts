@@ -5,6 +5,7 @@ import {
   showTrackingPage,
 } from '@haulnote/contract/tracking/tracking.route';
 import { notFound } from '../../core/http/api-error';
+import { publicUrlOf } from '../../core/http/same-origin';
 import { handle, type ServerModule } from '../../core/module';
 import { sendUnknownLinkPage } from '../messaging';
 import { announceStartJob } from './announce-start.job';
@@ -21,8 +22,7 @@ export const trackingModule: ServerModule = {
       handle(route, async ({ actor, params, request }, { db, settings }) => {
         const stop = await findTrackedStop(db, actor.companyId, params.id);
         if (!stop) throw notFound();
-        const publicUrl = settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
-        return createLink(db, actor.companyId, stop, publicUrl);
+        return createLink(db, actor.companyId, stop, publicUrlOf(request, settings.PUBLIC_URL));
       }),
     ),
     handle(getTripTracking, ({ actor, params }, { db }) =>
