@@ -6,6 +6,7 @@ import type { Device } from '../../src/shared/device-views.interface';
 import { controls } from './stand-ins/controls';
 import { files, mediaCache } from './stand-ins/files';
 import { createLocator } from './stand-ins/locator';
+import { proxied, PROXY_URL } from './stand-ins/network';
 import { keepAlive, notifications, push } from './stand-ins/notifications';
 import { pickers } from './stand-ins/pickers';
 import { secrets, storage } from './stand-ins/storage';
@@ -19,8 +20,8 @@ import { SignaturePad } from './views/signature-pad.view';
 export const createBrowserDevice = (currentWorkspace: () => Workspace | null): Device => ({
   secrets,
   storage,
-  files,
-  mediaCache,
+  files: { ...files, upload: transfer => files.upload(proxied(transfer)) },
+  mediaCache: { ...mediaCache, download: transfer => mediaCache.download(proxied(transfer)) },
   pickers,
   permissions,
   online,
@@ -36,7 +37,7 @@ export const createBrowserDevice = (currentWorkspace: () => Workspace | null): D
   facts: {
     appVersion: version,
     languageTags: [...navigator.languages],
-    defaultServerUrl: `${window.location.origin}/api`,
+    defaultServerUrl: PROXY_URL,
     allowsPlainHttp: true,
     navigationUrl: geoUrl,
   },

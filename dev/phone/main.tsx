@@ -5,6 +5,7 @@ import { launchSession } from '../../src/launch';
 import { createBrowserDevice } from './browser-device';
 import { Panel } from './panel/panel.component';
 import { controls, type Controls } from './stand-ins/controls';
+import { transport } from './stand-ins/network';
 
 declare global {
   interface Window {
@@ -14,7 +15,7 @@ declare global {
 }
 
 const device = createBrowserDevice(() => session.getState().workspace);
-const session = launchSession(device);
+const session = launchSession(device, { transport });
 window.phoneControls = controls;
 
 AppRegistry.registerComponent('Haulnote', () => App);

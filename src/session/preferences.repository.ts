@@ -7,6 +7,8 @@ export interface Preferences {
   language: Language | null;
   /** The latest answer to each of the system's prompts. */
   permissionAnswers: Partial<Record<PermissionName, PermissionState>>;
+  /** Lets this phone alone accept an invitation again after a lost reply. Dropped once a reply comes. */
+  phoneKey?: string;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {

@@ -1,5 +1,10 @@
 import { login, logout } from '@haulnote/contract/auth/auth.route';
 import type { Credentials } from '@haulnote/contract/auth/auth.schema';
+import type { ReplyOf } from '@haulnote/contract/core/route';
+import {
+  acceptInvitation,
+  type InvitationAnswer,
+} from '@haulnote/contract/invitations/own-invitation.route';
 import { followRegionOf } from '@haulnote/presentation/text/format';
 import { i18n, pickLanguage } from '@haulnote/presentation/text/translate';
 import { Mutex } from 'async-mutex';
@@ -32,6 +37,8 @@ export interface Session {
   /** Picks up the stored sign-in, if there is one. Safe to call again. */
   launch(): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
+  /** Signs in at the invitation's server, which becomes the phone's. */
+  acceptInvitation(serverUrl: string, answer: InvitationAnswer): Promise<void>;
   /** Keeps the driver's unsynced work, and clears their tokens and synced data. */
   signOut(): Promise<void>;
   setPreferences(changes: Partial<Preferences>): Promise<void>;
@@ -72,6 +79,15 @@ export const createSession = ({
     listeners.forEach(listener => listener());
   };
 
+  const storePreferences = async (changes: Partial<Preferences>): Promise<void> => {
+    const preferences = { ...state.preferences, ...changes };
+    await writePreferences(storage, preferences);
+    update({ preferences });
+  };
+
+  const setPreferences: Session['setPreferences'] = changes =>
+    turn.runExclusive(() => storePreferences(changes));
+
   const connectionTo: Session['connectionTo'] = (
     serverUrl = state.preferences.serverUrl ?? facts.defaultServerUrl,
   ) => ({ serverUrl, transport, online });
@@ -108,6 +124,20 @@ export const createSession = ({
     update({ phase: 'unreadable' });
   };
 
+  const signInAt = (
+    serverUrl: string,
+    ask: (connection: ServerConnection) => Promise<ReplyOf<typeof login>>,
+  ): Promise<void> =>
+    turn.runExclusive(async () => {
+      if (active) return;
+      const { driver, ...tokens } = await ask(connectionTo(serverUrl));
+      const signIn: SignIn = { driverId: driver.id, serverUrl, tokens };
+      await storePreferences(serverUrl === connectionTo().serverUrl ? {} : { serverUrl });
+      await signIns.write(signIn);
+      isSignInLost = false;
+      await enter(signIn).catch(showUnreadable);
+    });
+
   const restore = async (): Promise<void> => {
     if (state.phase !== 'launching' && state.phase !== 'unreadable' && !isSignInLost) return;
     const preferences = await readPreferences(storage);
@@ -126,23 +156,20 @@ export const createSession = ({
   return {
     connectionTo,
     launch,
+    setPreferences,
     getState: () => state,
     subscribe: listener => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
 
-    signIn: credentials =>
-      turn.runExclusive(async () => {
-        if (active) return;
-        const connection = connectionTo();
-        const { driver, ...tokens } = await callServer(connection, login, { body: credentials });
-        const signIn: SignIn = { driverId: driver.id, serverUrl: connection.serverUrl, tokens };
-        await writePreferences(storage, state.preferences);
-        await signIns.write(signIn);
-        isSignInLost = false;
-        await enter(signIn).catch(showUnreadable);
-      }),
+    signIn: body =>
+      signInAt(connectionTo().serverUrl, connection => callServer(connection, login, { body })),
+
+    acceptInvitation: async (serverUrl, body) => {
+      await signInAt(serverUrl, connection => callServer(connection, acceptInvitation, { body }));
+      await setPreferences({ phoneKey: undefined }).catch(ignore);
+    },
 
     signOut: () =>
       turn.runExclusive(async () => {
@@ -152,13 +179,6 @@ export const createSession = ({
           body: { refreshToken: active.tokens.current().refreshToken },
         }).catch(ignore);
         await leave('signed_out');
-      }),
-
-    setPreferences: changes =>
-      turn.runExclusive(async () => {
-        const preferences = { ...state.preferences, ...changes };
-        await writePreferences(storage, preferences);
-        update({ preferences });
       }),
   };
 };

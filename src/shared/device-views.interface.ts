@@ -50,6 +50,8 @@ export interface MapProps {
 
 /** Fills its parent with the camera, which must already be allowed. */
 export interface ScannerProps {
+  /** An invoice's barcode, or an invitation's QR code. */
+  format: 'barcode' | 'qr';
   onScan(code: string): void;
   onUnavailable(): void;
 }

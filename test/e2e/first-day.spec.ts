@@ -73,10 +73,13 @@ test('The production build goes from an empty database to a finished trip', asyn
   const email = 'caio@horizonte.example';
   await fill({ Name: 'Caio Farias', 'E-mail': email, Licence: '04817320561', Vehicle: 'kxt-4' });
   await tower.role('option', /^KXT4B21/).click();
-  await tower.button('Generate').click();
-  const password = await tower.field('Password').inputValue();
   await inspectPage(tower, 'driver-new');
   await submit('Save');
+  await tower.button('Actions for Caio Farias').click();
+  await tower.role('menuitem', 'Reset password').click();
+  await tower.button('Generate').click();
+  const password = await tower.field('New password').inputValue();
+  await submit('Reset password');
 
   await tower.role('link', 'Trips').click();
   await tower.button('New trip').click();

@@ -10,17 +10,20 @@ import { useSignal } from '../../shared/hooks/signal.hook';
 import { layout } from '../../shared/theme';
 import { foreground } from '../foreground.adapter';
 
-// A constant, since a new array would restart the camera.
-const INVOICE_FORMATS: TargetBarcodeFormat[] = ['code-128'];
+// Constants, since a new array would restart the camera.
+const FORMATS: Record<ScannerProps['format'], TargetBarcodeFormat[]> = {
+  barcode: ['code-128'],
+  qr: ['qr-code'],
+};
 
 // The library gives no camera both while it looks for one and when there is none.
 const CAMERA_SEARCH_MS = 8000;
 
-export const Scanner = ({ onScan, onUnavailable }: ScannerProps): ReactNode => {
+export const Scanner = ({ format, onScan, onUnavailable }: ScannerProps): ReactNode => {
   const camera = useCameraDevice('back');
   const isActive = useSignal(foreground);
   const output = useBarcodeScannerOutput({
-    barcodeFormats: INVOICE_FORMATS,
+    barcodeFormats: FORMATS[format],
     // The bars of a 44-character key blur together at the preview's size.
     outputResolution: 'full',
     onBarcodeScanned: barcodes => barcodes.forEach(({ rawValue }) => rawValue && onScan(rawValue)),

@@ -1,6 +1,6 @@
 export { stopTapText } from './arrival/stop-tap.locales';
 export { StopTaps } from './arrival/stop-taps.component';
-export { InvoiceCamera, useInvoiceCamera } from './components/invoice-camera.component';
+export { InvoiceCamera } from './components/invoice-camera.component';
 export { NumberSheet } from './components/number-sheet.component';
 export { StatusPill } from './components/status-pill.component';
 export { StopDifference, type StopChange } from './components/stop-difference.component';

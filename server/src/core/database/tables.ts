@@ -384,7 +384,6 @@ export interface ImportLayoutsTable {
 }
 
 export interface InvitationsTable {
-  acceptedAt: string | null;
   codeHash: string;
   companyId: string;
   driverId: string;

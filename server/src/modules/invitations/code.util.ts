@@ -6,7 +6,9 @@ import { CODE_ALPHABET, CODE_LENGTH } from '@haulnote/contract/invitations/invit
 const HASH_ROUNDS = 4096;
 
 export const newCode = (): string =>
-  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
+    '',
+  );
 
 export const hashCode = async (code: string): Promise<string> =>
   (await promisify(pbkdf2)(code, 'invitation', HASH_ROUNDS, 32, 'sha256')).toString('base64url');

@@ -1,23 +1,24 @@
 import type { Language } from '@haulnote/contract/core/language';
 import { invitationLinkOf } from '@haulnote/contract/invitations/invitation.rule';
 import { createFormat, LOCALES } from '@haulnote/presentation/text/format';
-import { translator } from '@haulnote/presentation/text/translate';
+import { pickLanguage, translator } from '@haulnote/presentation/text/translate';
 import type { FastifyReply } from 'fastify';
 import { ApiError } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { limitGuesses } from '../auth';
 import { loadCompany } from '../company';
-import { browserLanguageOf, GLYPHS, sendReceiverPage, type ReceiverPage } from '../messaging';
+import { GLYPHS, sendReceiverPage, type ReceiverPage } from '../messaging';
 import { invitationText } from './invitation.locales';
 import { findInvitation } from './invitation.query';
 import { refusalOf } from './usable.rule';
 
 const STEPS = `
-<section><ol>
-  <li>{{install}}</li>
-  <li>{{copy}}<code>{{link}}</code></li>
-  <li>{{paste}}</li>
-</ol></section>
+<section>
+  <p>1. {{install}}</p>
+  <p>2. {{copy}}</p>
+  <strong>{{link}}</strong>
+  <p>3. {{paste}}</p>
+</section>
 <p class="updated">{{validity}}</p>`;
 
 const REFUSAL_GLYPHS = {
@@ -51,7 +52,10 @@ export const sendInvitationPage = async (
     error => (error instanceof ApiError ? ('rate_limited' as const) : Promise.reject(error)),
   );
   if (!invitation || invitation === 'rate_limited') {
-    const page = describeRefusal(invitation ?? 'invitation_unknown', browserLanguageOf(request));
+    const page = describeRefusal(
+      invitation ?? 'invitation_unknown',
+      pickLanguage(request.headers['accept-language']?.split(/[\s,;]+/) ?? []),
+    );
     return sendReceiverPage(reply.status(invitation ? 429 : 404), page);
   }
 

@@ -1,6 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { BackHandler, Platform } from 'react-native';
 import { useApp } from '../../../shared/app.context';
 import { TextField } from '../../../shared/forms/text-field.component';
 import { commonText } from '../../../shared/i18n/common.locales';
@@ -8,6 +7,7 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { Button } from '../../../shared/ui/button.component';
 import { showToast } from '../../../shared/ui/toast.component';
 import { authText } from '../auth.locales';
+import { useHardwareBack } from '../hooks/hardware-back.hook';
 import { chooseServer } from '../repositories/server.repository';
 
 export const ServerForm = ({ onDone }: { onDone(): void }): ReactNode => {
@@ -18,15 +18,7 @@ export const ServerForm = ({ onDone }: { onDone(): void }): ReactNode => {
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { address: serverUrl },
   });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !serverUrl) return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDone();
-      return true;
-    });
-    return () => back.remove();
-  }, [onDone, serverUrl]);
+  useHardwareBack(onDone);
 
   const check = handleSubmit(async ({ address }) => {
     const problem = await chooseServer(session, address, device.facts.allowsPlainHttp);
@@ -51,7 +43,7 @@ export const ServerForm = ({ onDone }: { onDone(): void }): ReactNode => {
         onSubmitEditing={save}
       />
       <Button label={t('checkAndSave')} busy={formState.isSubmitting} onPress={save} />
-      {serverUrl ? <Button variant="plain" label={common('cancel')} onPress={onDone} /> : null}
+      <Button variant="plain" label={common('cancel')} onPress={onDone} />
     </>
   );
 };

@@ -2,10 +2,11 @@ import type { LoadLine } from '@haulnote/contract/loading/load.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCodeCamera } from '../../../shared/components/code-camera.component';
 import { useText } from '../../../shared/i18n/text.hook';
 import { radius, space, type Tone } from '../../../shared/theme';
 import { Banner } from '../../../shared/ui/banner.component';
-import { InvoiceCamera, tripsText, useInvoiceCamera, useScannedInvoice } from '../../trips';
+import { InvoiceCamera, tripsText, useScannedInvoice } from '../../trips';
 import { loadCheckText } from '../load-check.locales';
 
 interface LoadScannerProps {
@@ -18,7 +19,7 @@ interface LoadScannerProps {
 export const LoadScanner = ({ trip, onFound, onClose }: LoadScannerProps): ReactNode => {
   const t = useText(loadCheckText);
   const tripWords = useText(tripsText);
-  const camera = useInvoiceCamera();
+  const camera = useCodeCamera();
   const findScanned = useScannedInvoice(trip);
   const [result, setResult] = useState<{ tone: Tone; text: string }>({
     tone: 'action',

@@ -14,7 +14,8 @@ export const accountsText = defineText('towerAccounts', {
     tripCount_one: '{{count}} trip',
     tripCount_other: '{{count}} trips',
     noDrivers: 'No drivers yet',
-    noDriversHint: 'An administrator adds each driver, with the e-mail and password for the app.',
+    noDriversHint:
+      'An administrator adds the drivers. Anyone in the office can then invite them to the app.',
     addDriver: 'Add driver',
     editDriver: 'Edit driver',
     addOperator: 'Add operator',
@@ -43,7 +44,9 @@ export const accountsText = defineText('towerAccounts', {
     reactivated: 'Account reactivated',
     'error.last_administrator':
       'This is the only active administrator. Make someone else an administrator first.',
-    mobileHint: 'Optional. Receivers see it on their tracking page during the trip.',
+    mobileHint: 'Optional. It takes invitations by SMS, and receivers see it during a trip.',
+    noEmail: 'No e-mail',
+    driverEmailHint: 'They sign in with it. Without one, each sign-in takes an invitation.',
   },
   pt: {
     ...rowText.pt,
@@ -57,7 +60,7 @@ export const accountsText = defineText('towerAccounts', {
     tripCount_other: '{{count}} viagens',
     noDrivers: 'Nenhum motorista ainda',
     noDriversHint:
-      'Um administrador cadastra cada motorista, com o e-mail e a senha do aplicativo.',
+      'Um administrador cadastra os motoristas. Depois, qualquer operador os convida para o aplicativo.',
     addDriver: 'Adicionar motorista',
     editDriver: 'Editar motorista',
     addOperator: 'Adicionar operador',
@@ -88,7 +91,9 @@ export const accountsText = defineText('towerAccounts', {
     reactivated: 'Conta reativada',
     'error.last_administrator':
       'Este é o único administrador ativo. Antes, torne outra pessoa administradora.',
-    mobileHint: 'Opcional. O recebedor o vê na página de rastreio durante a viagem.',
+    mobileHint: 'Opcional. Recebe convites por SMS, e o recebedor o vê durante a viagem.',
+    noEmail: 'Sem e-mail',
+    driverEmailHint: 'Serve para entrar no aplicativo. Sem ele, cada acesso exige um convite.',
   },
   es: {
     ...rowText.es,
@@ -102,7 +107,7 @@ export const accountsText = defineText('towerAccounts', {
     tripCount_other: '{{count}} viajes',
     noDrivers: 'Aún no hay conductores',
     noDriversHint:
-      'Un administrador añade a cada conductor, con el correo y la contraseña de la app.',
+      'Un administrador añade a los conductores. Luego cualquier operador los invita a la app.',
     addDriver: 'Añadir conductor',
     editDriver: 'Editar conductor',
     addOperator: 'Añadir operador',
@@ -133,6 +138,8 @@ export const accountsText = defineText('towerAccounts', {
     reactivated: 'Cuenta reactivada',
     'error.last_administrator':
       'Es el único administrador activo. Nombra antes a otro administrador.',
-    mobileHint: 'Opcional. El receptor lo ve en su página de seguimiento durante el viaje.',
+    mobileHint: 'Opcional. Recibe invitaciones por SMS, y el receptor lo ve durante el viaje.',
+    noEmail: 'Sin correo',
+    driverEmailHint: 'Sirve para entrar en la app. Sin él, cada acceso requiere una invitación.',
   },
 });

@@ -66,7 +66,12 @@ const readPage = async ({ code }) =>
 
 const addDriver = (admin, fields = {}) =>
   admin.call(createDriver, {
-    body: { name: 'Bia Nunes', email: `${randomUUID()}@example.com`, licenceNumber: '1', ...fields },
+    body: {
+      name: 'Bia Nunes',
+      email: `${randomUUID()}@example.com`,
+      licenceNumber: '1',
+      ...fields,
+    },
   });
 
 const accessOf = async (admin, params) => (await admin.call(getDriver, { params })).access;
@@ -187,15 +192,18 @@ test('a driver with no e-mail address gets in without a password, and needs an i
   expect(await admin.call(listUninvitedDrivers)).toEqual({ drivers: [bia] });
 });
 
-test.each(['en', 'pt', 'es'])('the SMS in %s is one segment with the whole link', async language => {
-  const { admin } = await createCarrier(server, { name: LONG_CARRIER_NAME, language });
-  const invitation = await invite(admin, await addDriver(admin, { mobile: '(51) 99876-5432' }));
-  expect(await send(admin, invitation)).toEqual({ outcome: 'sent' });
-  const [{ to, text }] = gateway.sent;
-  expect(to).toBe('+5551998765432');
-  expect(text).toMatch(/^(?=[ -Z_a-z]{1,160}$)Sao Joao Transportes /);
-  expect(text.endsWith(` ${invitation.url}`)).toBe(true);
-});
+test.each(['en', 'pt', 'es'])(
+  'the SMS in %s is one segment with the whole link',
+  async language => {
+    const { admin } = await createCarrier(server, { name: LONG_CARRIER_NAME, language });
+    const invitation = await invite(admin, await addDriver(admin, { mobile: '(51) 99876-5432' }));
+    expect(await send(admin, invitation)).toEqual({ outcome: 'sent' });
+    const [{ to, text }] = gateway.sent;
+    expect(to).toBe('+5551998765432');
+    expect(text).toMatch(/^(?=[ -Z_a-zé]{1,160}$)Sao Joao Transportes /);
+    expect(text.endsWith(` ${invitation.url}`)).toBe(true);
+  },
+);
 
 test('a message that does not go says why, and correcting the number voids one that went', async () => {
   const { admin, companyId } = await createCarrier(server);

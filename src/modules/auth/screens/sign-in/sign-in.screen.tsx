@@ -12,28 +12,40 @@ import { Text } from '../../../../shared/ui/text.component';
 import { Touchable } from '../../../../shared/ui/touchable.component';
 import { authText } from '../../auth.locales';
 import { ServerForm } from '../../components/server-form.component';
+import { InvitationScreen } from '../invitation/invitation.screen';
 import { styles } from './sign-in.style';
 import { useSignInViewModel } from './sign-in.view-model';
 
 export const SignInScreen = (): ReactNode => {
   const t = useText(authText);
   const { facts, views } = useApp().device;
-  const { form, refusal, hasExpired, isChoosingServer, setIsChoosingServer, signIn } =
-    useSignInViewModel();
+  const { form, refusal, hasExpired, step, show, signIn } = useSignInViewModel();
+  const invitation = {
+    icon: 'qr-code-outline',
+    label: t('useInvitation'),
+    onPress: () => show('invitation'),
+  } as const;
+
+  if (step === 'invitation') return <InvitationScreen onLeave={() => show('credentials')} />;
   return (
     <SafeAreaView style={styles.screen}>
       <views.FormScroll contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
         <View style={styles.main}>
           <View style={styles.brand}>
-            <Logo size={72} />
+            <Logo size={56} />
             <Text variant="display" role="heading">
               Haulnote
             </Text>
             <Text centred>{t('tagline')}</Text>
           </View>
-          {isChoosingServer ? (
-            <ServerForm onDone={() => setIsChoosingServer(false)} />
-          ) : (
+          {step === 'welcome' && (
+            <>
+              <Button {...invitation} />
+              <Button variant="outline" label={t('usePassword')} onPress={() => show('server')} />
+            </>
+          )}
+          {step === 'server' && <ServerForm onDone={() => show('credentials')} />}
+          {step === 'credentials' && (
             <>
               {refusal ? (
                 <Banner tone="failed" text={refusal} />
@@ -62,15 +74,18 @@ export const SignInScreen = (): ReactNode => {
                 onSubmitEditing={() => signIn()}
               />
               <Button label={t('signIn')} busy={form.formState.isSubmitting} onPress={signIn} />
-              <Text variant="meta" centred>
-                {t('noAccount')}
-              </Text>
+              <Button variant="outline" {...invitation} />
             </>
+          )}
+          {step !== 'server' && (
+            <Text variant="meta" centred>
+              {t('askForInvitation')}
+            </Text>
           )}
         </View>
         <View style={styles.smallPrint}>
           <Text variant="meta">{t('version', { version: facts.appVersion })}</Text>
-          <Touchable onPress={() => setIsChoosingServer(true)} style={styles.server}>
+          <Touchable onPress={() => show('server')} style={styles.server}>
             <Icon name="server-outline" size={14} />
             <Text variant="label">{t('server')}</Text>
           </Touchable>

@@ -9,12 +9,15 @@ import { commonText } from '../../../../shared/i18n/common.locales';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { authText } from '../../auth.locales';
 
+/** `welcome` stands in for `credentials` while the phone knows no server. */
+type Step = 'welcome' | 'credentials' | 'server' | 'invitation';
+
 interface SignInViewModel {
   form: UseFormReturn<Credentials>;
   refusal: string | null;
   hasExpired: boolean;
-  isChoosingServer: boolean;
-  setIsChoosingServer(isChoosing: boolean): void;
+  step: Step;
+  show(step: Step): void;
   signIn(): Promise<void>;
 }
 
@@ -23,7 +26,7 @@ export const useSignInViewModel = (): SignInViewModel => {
   const common = useText(commonText);
   const { session, phase } = useApp();
   const [refusal, setRefusal] = useState<string | null>(null);
-  const [isChoosingServer, setIsChoosingServer] = useState(session.connectionTo().serverUrl === '');
+  const [step, show] = useState<Step>('credentials');
   const form = useForm<Credentials>({
     defaultValues: { email: '', password: '' },
     resolver: problemResolver(values => findProblems(Credentials, values)),
@@ -43,8 +46,8 @@ export const useSignInViewModel = (): SignInViewModel => {
     form,
     refusal,
     hasExpired: phase === 'expired',
-    isChoosingServer,
-    setIsChoosingServer,
+    step: step === 'credentials' && !session.connectionTo().serverUrl ? 'welcome' : step,
+    show,
     signIn,
   };
 };

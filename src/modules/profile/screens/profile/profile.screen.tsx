@@ -9,6 +9,7 @@ import { Screen } from '../../../../shared/components/screen.component';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { layout, palette } from '../../../../shared/theme';
+import { Banner } from '../../../../shared/ui/banner.component';
 import { Button } from '../../../../shared/ui/button.component';
 import { Card, Section } from '../../../../shared/ui/card.component';
 import { ConfirmSheet } from '../../../../shared/ui/confirm-sheet.component';
@@ -34,6 +35,7 @@ export const ProfileScreen = (): ReactNode => {
     label: value ? LANGUAGE_NAMES[value] : t('phoneLanguage'),
   }));
   const hasUnsent = pendingItems.length > 0;
+  const signsInByInvitation = profile?.driver.email === '';
 
   return (
     <Screen title={common('profile')}>
@@ -48,7 +50,7 @@ export const ProfileScreen = (): ReactNode => {
               </View>
               <View style={layout.grow}>
                 <Text variant="heading">{profile.driver.name}</Text>
-                <Text>{profile.driver.email}</Text>
+                {profile.driver.email ? <Text>{profile.driver.email}</Text> : null}
               </View>
             </Card>
             <Section title={t('driver')}>
@@ -83,11 +85,13 @@ export const ProfileScreen = (): ReactNode => {
               value={languages.find(({ value }) => value === preferences.language)?.label}
               onPress={() => showSheet('language')}
             />
-            <Row
-              icon="key-outline"
-              label={t('changePassword')}
-              onPress={() => navigation.navigate('PasswordForm')}
-            />
+            {!signsInByInvitation && (
+              <Row
+                icon="key-outline"
+                label={t('changePassword')}
+                onPress={() => navigation.navigate('PasswordForm')}
+              />
+            )}
             <Row
               icon="shield-checkmark-outline"
               label={t('permissions')}
@@ -125,6 +129,7 @@ export const ProfileScreen = (): ReactNode => {
           confirm={{ label: t(hasUnsent ? 'signOutAnyway' : 'signOut'), onPress: signOut }}
           onCancel={() => showSheet(null)}
         >
+          {signsInByInvitation && <Banner tone="unsent" text={t('needsInvitation')} />}
           <FirstFew count={3}>
             {pendingItems.map(item => (
               <OutboxItemRow key={item.id} item={item} />

@@ -1,15 +1,16 @@
 import type { Routes } from '../../../../navigation/routes';
+import { useCodeCamera } from '../../../../shared/components/code-camera.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { Banner } from '../../../../shared/ui/banner.component';
-import { InvoiceCamera, useInvoiceCamera } from '../../components/invoice-camera.component';
+import { InvoiceCamera } from '../../components/invoice-camera.component';
 import { withTrip } from '../../components/with-trip.component';
 import { tripsText } from '../../trips.locales';
 import { useScannerViewModel } from './scanner.view-model';
 
 export const ScannerScreen = withTrip<Routes['Scanner']>(function InvoiceScanner({ trip }) {
   const t = useText(tripsText);
-  const camera = useInvoiceCamera();
+  const camera = useCodeCamera();
   const { miss, onScan } = useScannerViewModel(trip);
 
   return (

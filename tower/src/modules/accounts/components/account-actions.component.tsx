@@ -10,6 +10,7 @@ import { ActionMenu } from '../../../shared/ui/action-menu.component';
 import { showToast } from '../../../shared/ui/toast.util';
 import { accountsText } from '../accounts.locales';
 import { accountsRepository } from '../accounts.repository';
+import { reactivationText } from '../reactivation.locales';
 import { DeactivateDialog, ResetPasswordDialog, type Account } from './access-dialogs.component';
 
 interface AccountActionsProps {
@@ -24,6 +25,7 @@ export const AccountActions = ({ account, onEdit, showDialog }: AccountActionsPr
   const isOwn = useSession().account.id === account.id;
   const common = useText(commonText);
   const reactivate = useRequest(accountsRepository.setActive, {
+    text: reactivationText,
     onDone: () => showToast(t('reactivated')),
   });
 
@@ -37,7 +39,11 @@ export const AccountActions = ({ account, onEdit, showDialog }: AccountActionsPr
         label={common('actionsFor', { name: account.name })}
         disabled={isOwn}
         actions={[
-          { label: t('resetPassword'), icon: IoKeyOutline, run: () => open(ResetPasswordDialog) },
+          account.email !== '' && {
+            label: t('resetPassword'),
+            icon: IoKeyOutline,
+            run: () => open(ResetPasswordDialog),
+          },
           account.active
             ? {
                 label: t('deactivate'),

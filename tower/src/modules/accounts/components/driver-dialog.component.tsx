@@ -9,7 +9,6 @@ import { useRowForm, type RowDialogProps } from '../../../shared/lists/row-form.
 import { VehicleSelect, vehiclesRepository } from '../../vehicles';
 import { accountsText } from '../accounts.locales';
 import { driversRepository } from '../drivers.repository';
-import { GivenPasswordField } from './given-password-field.component';
 
 export const DriverDialog = ({ row, onClose }: RowDialogProps<CompanyDriver>): ReactNode => {
   const t = useText(accountsText);
@@ -24,7 +23,6 @@ export const DriverDialog = ({ row, onClose }: RowDialogProps<CompanyDriver>): R
       licenceNumber: '',
       mobile: '',
       defaultVehicleId: null,
-      password: '',
       ...row,
     },
   });
@@ -39,7 +37,14 @@ export const DriverDialog = ({ row, onClose }: RowDialogProps<CompanyDriver>): R
   return (
     <FormDialog title={t(row ? 'editDriver' : 'addDriver')} form={form} onClose={onClose}>
       <TextField form={form} name="name" label={t('name')} autoComplete="off" data-autofocus />
-      <TextField form={form} name="email" label={t('email')} type="email" autoComplete="off" />
+      <TextField
+        form={form}
+        name="email"
+        label={t('email')}
+        description={t('driverEmailHint')}
+        type="email"
+        autoComplete="off"
+      />
       <TextField form={form} name="licenceNumber" label={t('licenceNumber')} autoComplete="off" />
       <TextField
         form={form}
@@ -56,7 +61,6 @@ export const DriverDialog = ({ row, onClose }: RowDialogProps<CompanyDriver>): R
         description={t('vehicleHint')}
         clearable
       />
-      {!row && <GivenPasswordField form={form} label={t('password')} />}
       <FieldConflicts
         form={form}
         words={{ defaultVehicleId: [t('vehicle'), theirVehicle?.plate] }}
