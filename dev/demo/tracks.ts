@@ -5,6 +5,8 @@ import { POINT_EVERY_MINUTES } from '@haulnote/contract/locations/location.rule'
 import type { NewPoint } from '@haulnote/contract/locations/location.schema';
 import { getTrip, listTrips } from '@haulnote/contract/trips/trip.route';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
+import { version } from '../../package.json';
+import { versionHeadersOf } from '../../src/core/versioned.client';
 import type { DemoStep } from './demo.interface';
 import { DEPOT } from './road-day';
 
@@ -48,7 +50,10 @@ const trackOf = ({ plannedStart, endedAt, deliveries, stopTaps = [] }: Trip): Ne
 
 export const seedTracks: DemoStep = async ({ drivers }) => {
   for (const driver of drivers) {
-    await driver.call(reportSync, { body: { pendingCount: 0, failedCount: 0 } });
+    await driver.call(reportSync, {
+      body: { pendingCount: 0, failedCount: 0 },
+      headers: versionHeadersOf(version),
+    });
     for (const { id, startedAt } of await driver.call(listTrips)) {
       if (!startedAt) continue;
       const points = trackOf(await driver.call(getTrip, { params: { id } }));
