@@ -31,6 +31,10 @@ test('A plan is accepted, undone and released by keyboard while colleagues chang
   await colleague.addStops([stopWeighing(5, 50)]);
   await expect(tower.text('1 more stop is waiting. Suggest again to include it.')).toBeVisible();
   await inspectPage(tower, 'plan-overtaken');
+  await tower.role('link', 'Vehicles').dispatchEvent('click');
+  await expect(tower.button('Keep working')).toBeFocused();
+  await press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await press('Enter');
   await expectDrafted(3);
 

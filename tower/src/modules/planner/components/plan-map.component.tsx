@@ -73,7 +73,7 @@ export const PlanMap = ({ desk }: { desk: Desk }): ReactNode => {
       {approximateCount > 0 && (
         <Paper
           pos="absolute"
-          bottom={10}
+          bottom={{ base: 24, sm: 10 }}
           left={10}
           px={8}
           py={2}

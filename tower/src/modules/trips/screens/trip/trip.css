@@ -43,12 +43,13 @@
   display: flex;
   flex-wrap: wrap;
   column-gap: 10px;
-  padding-right: 12px;
+  padding-inline: 12px;
   border-bottom: 1px solid var(--mantine-color-gray-3);
 }
 
 .trip-tools [role='tablist'] {
   min-height: 44px;
+  margin-left: -12px;
 }
 
 .trip-tools [role='tablist']::before {
