@@ -10,9 +10,17 @@ export interface CustomerPlace {
 export const addressKeyOf = (addressText: string): string =>
   plainWords(addressText).slice(0, LIMITS.address);
 
+export const nameKeyOf = (name: string): string => plainWords(name).slice(0, LIMITS.shortText);
+
+export const placeKeyAt = (customer: CustomerPlace['customer'], addressKey: string): string =>
+  `${customerIdentityOf(customer)}\n${addressKey}`;
+
 /** The same for all stops of one customer at one address. */
 export const placeKeyOf = ({ customer, addressText }: CustomerPlace): string =>
-  `${customerIdentityOf(customer)}\n${addressKeyOf(addressText)}`;
+  placeKeyAt(customer, addressKeyOf(addressText));
+
+export const addressKeyIn = (placeKey: string): string =>
+  placeKey.slice(placeKey.lastIndexOf('\n') + 1);
 
 /** With its customer, these tell a site from every other. */
 export const siteKeysOf = ({
@@ -22,6 +30,6 @@ export const siteKeysOf = ({
   name: string;
   addressText: string;
 }): { nameKey: string; addressKey: string } => ({
-  nameKey: plainWords(name).slice(0, LIMITS.shortText),
+  nameKey: nameKeyOf(name),
   addressKey: addressKeyOf(addressText),
 });

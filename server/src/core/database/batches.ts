@@ -1,4 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 const ROWS_PER_STATEMENT = 1000;
+
+const ROWS_PER_SLICE = 25;
 
 // One connection runs statements in turn, but the next ones can be built meanwhile.
 const BATCHES_AHEAD = 2;
@@ -26,4 +30,17 @@ export const inBatches = async <Row>(
 export const sideBySide = <A, B>(first: Promise<A>, second: Promise<B>): Promise<[A, B]> => {
   // As above, neither may still be writing when the other's failure rolls back.
   return Promise.all([first, second]).finally(() => Promise.allSettled([first, second]));
+};
+
+/** As `map`, but it pauses often, so that a writer beside it can hand PostgreSQL its next statement. */
+export const mapInSlices = async <Row, Result>(
+  rows: readonly Row[],
+  convert: (row: Row, index: number) => Result,
+): Promise<Result[]> => {
+  const results: Result[] = [];
+  for (const row of rows) {
+    results.push(convert(row, results.length));
+    if (results.length % ROWS_PER_SLICE === 0) await nextTurn();
+  }
+  return results;
 };

@@ -9,7 +9,7 @@ import type { Tables } from './tables';
 const FROM_CLIENT = ' from stdin';
 
 // PostgreSQL stores one chunk while the next is being written out.
-const ROWS_PER_CHUNK = 200;
+const ROWS_PER_CHUNK = 100;
 
 const SPECIALS = /[\\\t\n\r]/g;
 
@@ -26,8 +26,16 @@ const cellOf = (value: unknown): string => {
 };
 
 function* chunksOf<Row>(rows: readonly Row[], fields: readonly string[]): Generator<string> {
-  const lineOf = (row: Row): string =>
-    `${fields.map(field => cellOf(row[field as keyof Row])).join('\t')}\n`;
+  // Many a column repeats the row above, and is then not written out again.
+  const above: unknown[] = fields.map(() => null);
+  const cells = above.map(cellOf);
+  const lineOf = (row: Row): string => {
+    fields.forEach((field, column) => {
+      const value = row[field as keyof Row];
+      if (value !== above[column]) cells[column] = cellOf((above[column] = value));
+    });
+    return `${cells.join('\t')}\n`;
+  };
   for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK)
     yield rows
       .slice(start, start + ROWS_PER_CHUNK)

@@ -1,5 +1,5 @@
 import { isLocated, type Point } from '@haulnote/contract/core/place.util';
-import type { CustomerPlace } from '@haulnote/contract/imports/place.rule';
+import { sql, type SqlBool } from 'kysely';
 import type { CompanyTransaction } from '../../core/transaction';
 import { loadSitesByPlace, type Site } from './sites.query';
 
@@ -11,13 +11,15 @@ export const pinnedSiteOf = (sites: readonly Site[]): (Site & Point) | undefined
   return pinned.find(({ pinSource }) => pinSource === 'operator') ?? pinned[0];
 };
 
-/** The pins on record for these stops, by `placeKeyOf`. */
+/** The pins on record for these places, by `placeKeyOf`. */
 export const loadKnownPins = async (
   tx: Pick<CompanyTransaction, 'db' | 'companyId'>,
-  stops: readonly CustomerPlace[],
+  placeKeys: readonly string[],
+  { onlyConfirmed = false } = {},
 ): Promise<Map<string, KnownPin>> => {
+  const which = onlyConfirmed ? sql<SqlBool>`pin_source = 'operator'` : sql<SqlBool>`lat is not null`;
   const pins = new Map<string, KnownPin>();
-  for (const [placeKey, sites] of await loadSitesByPlace(tx, stops)) {
+  for (const [placeKey, sites] of await loadSitesByPlace(tx, placeKeys, which)) {
     const site = pinnedSiteOf(sites);
     if (site)
       pins.set(placeKey, {

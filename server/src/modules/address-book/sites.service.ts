@@ -1,7 +1,7 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
-import { placeKeyOf, siteKeysOf } from '@haulnote/contract/imports/place.rule';
+import { addressKeyIn, nameKeyOf, placeKeyOf } from '@haulnote/contract/imports/place.rule';
 import type { PlannedCustomer, PlannedDelivery } from '@haulnote/contract/planning/plan.schema';
-import { inBatches } from '../../core/database/batches';
+import { inBatches, mapInSlices } from '../../core/database/batches';
 import { insertMany } from '../../core/database/insert-many';
 import { updateMany } from '../../core/database/update-many';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
@@ -45,19 +45,18 @@ const gainsOf = (site: Site, stop: StopAtSite, pinSource: PinSource | null): Par
 };
 
 /** Another name at a known place starts with that place's pin and hours. Its customer is settled on storing. */
-const blankSiteOf = (companyId: string, stop: StopAtSite, neighbours: Site[]): Site => {
+const blankSiteOf = (companyId: string, stop: StopAtSite, placeKey: string, neighbours: Site[]): Site => {
   const { lat = null, lng = null, pinSource = null } = pinnedSiteOf(neighbours) ?? {};
   const { name } = stop.customer;
   const { addressText } = stop;
-  const { nameKey, addressKey } = siteKeysOf({ name, addressText });
   return {
     id: timeOrderedId(),
     companyId,
     customerId: '',
     name,
     addressText,
-    nameKey,
-    addressKey,
+    nameKey: nameKeyOf(name),
+    addressKey: addressKeyIn(placeKey),
     addressParts: null,
     phone: '',
     email: null,
@@ -99,14 +98,15 @@ export const addSites = async (
   stops: readonly StopAtSite[],
   pinSourceOf: (index: number) => PinSource | null,
 ): Promise<Sites> => {
-  const byPlace = await loadSitesByPlace(tx, stops);
+  const placeKeys = await mapInSlices(stops, placeKeyOf);
+  const byPlace = await loadSitesByPlace(tx, placeKeys);
   const added = new Map<Site, NewSite>();
   const gains = new Map<string, Partial<Site>>();
 
-  const ofStops = stops.map((stop, index) => {
-    const placeKey = placeKeyOf(stop);
+  const ofStops = await mapInSlices(stops, (stop, index) => {
+    const placeKey = placeKeys[index] as string;
     const neighbours = byPlace.get(placeKey) ?? [];
-    const blank = blankSiteOf(tx.companyId, stop, neighbours);
+    const blank = blankSiteOf(tx.companyId, stop, placeKey, neighbours);
     const site = neighbours.find(({ nameKey }) => nameKey === blank.nameKey) ?? blank;
     if (site === blank) {
       byPlace.set(placeKey, [...neighbours, site]);

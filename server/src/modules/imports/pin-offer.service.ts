@@ -23,7 +23,7 @@ export const findPinOffers = async (
     companyId,
     sql`trip_id = ${tripId} and status <> 'pending'`,
   );
-  const known = await loadKnownPins({ db, companyId }, stops);
+  const known = await loadKnownPins({ db, companyId }, stops.map(placeKeyOf));
   return stops.flatMap(stop => {
     const place = offeredPinOf(stop);
     return place && missesPlace(known.get(placeKeyOf(stop)) ?? NOWHERE, place) ? stop.id : [];

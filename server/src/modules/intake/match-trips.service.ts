@@ -74,13 +74,17 @@ const loadPinFinder = async (
 ): Promise<Match['knownPinOf']> => {
   const stops = trips.flatMap(({ deliveries }) => deliveries);
   const used = new Map<IncomingStop, KnownPin>();
-  await inBatches(stops, async batch => {
-    const known = await loadKnownPins({ db, companyId: company.id }, batch);
-    for (const stop of batch) {
-      const pin = known.get(stop.key);
-      if (pin && (stop.lat === null || pin.isConfirmed)) used.set(stop, pin);
-    }
-  });
+  // Only an operator's pin counts before a stop's own.
+  for (const [onlyConfirmed, alike] of groupBy(stops, ({ lat }) => lat !== null)) {
+    await inBatches(alike, async batch => {
+      const placeKeys = batch.map(({ key }) => key);
+      const known = await loadKnownPins({ db, companyId: company.id }, placeKeys, { onlyConfirmed });
+      for (const stop of batch) {
+        const pin = known.get(stop.key);
+        if (pin) used.set(stop, pin);
+      }
+    });
+  }
   return stop => used.get(stop);
 };
 

@@ -3,8 +3,7 @@ import { groupBy } from '@haulnote/contract/core/group-by.util';
 import type { RevisionItem } from '@haulnote/contract/deliveries/revision.schema';
 import Big from 'big.js';
 import { sql, type Selectable } from 'kysely';
-import { inBatches } from '../../core/database/batches';
-import { insertMany } from '../../core/database/insert-many';
+import { copyMany } from '../../core/database/copy-many';
 import type { InvoicesTable } from '../../core/database/tables';
 import { updateMany } from '../../core/database/update-many';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
@@ -169,8 +168,7 @@ export const openInvoiceRegister = async (
   };
 
   const save = async (): Promise<void> => {
-    // Unlike `COPY`, an insert runs to its end while this process is busy with something else.
-    await inBatches(added, batch => insertMany(db, 'invoices', batch).execute());
+    await copyMany(db, 'invoices', added);
     await updateMany(db, 'invoices', [...corrected]);
   };
   return { identify, save };

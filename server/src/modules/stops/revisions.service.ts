@@ -3,13 +3,13 @@ import { inBatches } from '../../core/database/batches';
 import { copyMany } from '../../core/database/copy-many';
 import { updateMany } from '../../core/database/update-many';
 import type { CompanyTransaction } from '../../core/transaction';
-import { listInvoicesOfNewStops, refreshInvoiceResults } from './stop-invoices.service';
+import { listInvoicesOfNewStops, relistInvoices } from './stop-invoices.service';
 import type { RevisionRow } from './stop.interface';
 
 // PostgreSQL reads this text as the transaction's time.
 const TRANSACTION_TIME = 'now';
 
-interface FirstRevision {
+export interface FirstRevision {
   id: string;
   tripId: string | null;
   sequence?: number;
@@ -20,11 +20,11 @@ interface FirstRevision {
   content: Omit<RevisionRow, 'deliveryId' | 'companyId' | 'number' | 'editedAt'>;
 }
 
-/** Stores new stops, whose sites and invoices are known already. */
-export const insertFirstRevisions = async (
+/** As `insertFirstRevisions`, but it leaves the rows of `stop_revisions` for the caller to store. */
+export const insertBareStops = async (
   tx: CompanyTransaction,
   stops: readonly FirstRevision[],
-): Promise<void> => {
+): Promise<RevisionRow[]> => {
   const { db, companyId } = tx;
   const rows = stops.map(
     ({
@@ -55,9 +55,15 @@ export const insertFirstRevisions = async (
     Object.assign(content, { deliveryId: id, companyId, number: 0, editedAt: null }),
   );
   await copyMany(db, 'deliveries', rows);
-  await copyMany(db, 'stopRevisions', revisions);
   await listInvoicesOfNewStops(tx, revisions);
+  return revisions;
 };
+
+/** Stores new stops, whose sites and invoices are known already. */
+export const insertFirstRevisions = async (
+  tx: CompanyTransaction,
+  stops: readonly FirstRevision[],
+): Promise<void> => copyMany(tx.db, 'stopRevisions', await insertBareStops(tx, stops));
 
 /** The columns of a stop that follow the revision which it shows. */
 export const showing = ({ number, customerId, siteId }: RevisionRow) => ({
@@ -87,5 +93,5 @@ export const appendRevisions = (
       'deliveries',
       rows.map(row => ({ id: row.deliveryId, ...showing(row) })),
     );
-    await refreshInvoiceResults(tx, ...rows.map(({ deliveryId }) => deliveryId));
+    await relistInvoices(tx, rows);
   });

@@ -4,8 +4,8 @@ import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
 import { sql, type Selectable } from 'kysely';
 import { copyMany } from '../../core/database/copy-many';
-import { isAnyOf } from '../../core/database/database';
-import { insertMany } from '../../core/database/insert-many';
+import { isAnyOf, type Database } from '../../core/database/database';
+import { insertMany, type NewRow } from '../../core/database/insert-many';
 import type { StopInvoicesTable } from '../../core/database/tables';
 import type { CompanyTransaction } from '../../core/transaction';
 import { loadDeliveries } from './deliveries.query';
@@ -44,23 +44,21 @@ const rowsOfStop = (companyId: string, stop: Delivery): Selectable<StopInvoicesT
   return [...new Map([...signed, ...shown].map(row => [row.invoiceId, row])).values()];
 };
 
-export const listInvoicesOfNewStops = async (
-  { db, companyId }: CompanyTransaction,
-  revisions: readonly RevisionRow[],
-): Promise<void> => {
-  const rows = revisions.flatMap(({ deliveryId, invoices }) =>
+const rowsOfRevisions = (companyId: string, revisions: readonly RevisionRow[]) =>
+  revisions.flatMap(({ deliveryId, invoices }) =>
     invoices.map(invoice => rowOf(companyId, deliveryId, invoice)),
   );
-  await copyMany(db, 'stopInvoices', rows);
-};
 
-/** Restates locked stops' invoices and results, after a change to their revisions, notes or stubs. */
-export const refreshInvoiceResults = async (
+export const listInvoicesOfNewStops = (
   { db, companyId }: CompanyTransaction,
-  ...stopIds: string[]
+  revisions: readonly RevisionRow[],
+): Promise<void> => copyMany(db, 'stopInvoices', rowsOfRevisions(companyId, revisions));
+
+const replaceRows = async (
+  db: Database,
+  stopIds: readonly string[],
+  rows: readonly NewRow<StopInvoicesTable>[],
 ): Promise<void> => {
-  const stops = await loadDeliveries(db, companyId, isAnyOf('id', stopIds));
-  const rows = stops.flatMap(stop => rowsOfStop(companyId, stop));
   const former = await db
     .deleteFrom('stopInvoices')
     .where(isAnyOf('deliveryId', stopIds))
@@ -72,4 +70,28 @@ export const refreshInvoiceResults = async (
   const kept = new Set(rows.map(({ invoiceId }) => invoiceId));
   const gone = former.map(({ invoiceId }) => invoiceId).filter(id => !kept.has(id));
   if (gone.length > 0) await sql`select restate_invoices(${gone}::uuid[])`.execute(db);
+};
+
+/** Restates locked stops' invoices and results, after a change to their revisions, notes or stubs. */
+export const refreshInvoiceResults = async (
+  { db, companyId }: CompanyTransaction,
+  ...stopIds: string[]
+): Promise<void> => {
+  const stops = await loadDeliveries(db, companyId, isAnyOf('id', stopIds));
+  await replaceRows(db, stopIds, stops.flatMap(stop => rowsOfStop(companyId, stop)));
+};
+
+/** As `refreshInvoiceResults`, for stops that show these revisions. Without notes they need not be read again. */
+export const relistInvoices = async (
+  tx: CompanyTransaction,
+  shown: readonly RevisionRow[],
+): Promise<void> => {
+  const stopIds = shown.map(({ deliveryId }) => deliveryId);
+  const notes = await tx.db
+    .selectFrom('deliveryNotes')
+    .select('id')
+    .where(isAnyOf('deliveryId', stopIds))
+    .execute();
+  if (notes.length > 0) await refreshInvoiceResults(tx, ...stopIds);
+  else await replaceRows(tx.db, stopIds, rowsOfRevisions(tx.companyId, shown));
 };

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sideBySide } from '../../core/database/batches';
+import { mapInSlices, sideBySide } from '../../core/database/batches';
+import { copyMany } from '../../core/database/copy-many';
 import { isAnyOf } from '../../core/database/database';
 import { ApiError } from '../../core/http/api-error';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
@@ -8,7 +9,7 @@ import { addSites, completeSites, type Site } from '../address-book';
 import { expectGoodsBack } from './goods-left-aboard.service';
 import { openInvoiceRegister, type InvoiceRegister } from './register-invoices.service';
 import { loadRevisions } from './revisions.query';
-import { appendRevisions, insertFirstRevisions } from './revisions.service';
+import { appendRevisions, insertBareStops, type FirstRevision } from './revisions.service';
 import { recordForEachTrip } from './stop-events.service';
 import { columnsOf, fieldsOf, fillFromSite } from './stop-rows';
 import type { NewStop, RevisionRow, StopChange, StopFields } from './stop.interface';
@@ -21,77 +22,50 @@ interface AddedStop {
   tripId: string | null;
 }
 
-/** The caller saves the register. */
-const insertAtSites = async (
-  tx: CompanyTransaction,
-  stops: readonly NewStop[],
-  sites: readonly Site[],
-): Promise<{ stops: AddedStop[]; register: InvoiceRegister }> => {
-  const register = await openInvoiceRegister(
-    tx,
-    stops.flatMap(({ invoices }) => invoices),
-  );
-  const firsts = stops.map((stop, index) => {
-    const {
-      id = timeOrderedId(),
-      fields,
-      invoices,
-      tripId = null,
-      sequence,
-      plannedAt,
-      tripDriverId,
-    } = stop;
-    const site = sites[index] as Site;
-    const content = Object.assign(fillFromSite(columnsOf(fields), site), {
-      customerId: site.customerId,
-      siteId: site.id,
-      invoices: register.identify(invoices, site.customerId),
-    });
-    return { id, tripId, sequence, plannedAt, tripDriverId, content };
+const firstRevisionOf = (stop: NewStop, site: Site, register: InvoiceRegister): FirstRevision => {
+  const { id = timeOrderedId(), tripId = null, sequence, plannedAt, tripDriverId } = stop;
+  const content = Object.assign(fillFromSite(columnsOf(stop.fields), site), {
+    customerId: site.customerId,
+    siteId: site.id,
+    invoices: register.identify(stop.invoices, site.customerId),
   });
-  await insertFirstRevisions(tx, firsts);
-  return { stops: firsts.map(({ id, tripId }) => ({ id, tripId })), register };
+  return { id, tripId, sequence, plannedAt, tripDriverId, content };
 };
 
-/** Adds stops with their customers, sites, shippers and invoices, and gives their ids. */
+/**
+ * Adds stops with their customers, sites, shippers and invoices, and gives their ids. PostgreSQL stores
+ * one round's stops while the next round's sites are matched, and its revisions while the next are built.
+ */
 export const insertStops = async (
   tx: CompanyTransaction,
   stops: readonly NewStop[],
   onProgress?: (stopsWritten: number) => void,
 ): Promise<string[]> => {
-  const roundFrom = (start: number): NewStop[] => stops.slice(start, start + STOPS_PER_ROUND);
-  const addSitesOf = async (round: NewStop[]) =>
-    round.length > 0
-      ? addSites(
-          tx,
-          round.map(({ fields }) => fields),
-          () => 'file',
-        )
-      : undefined;
-
   const added: AddedStop[] = [];
   const siteGains = [];
-  let unsaved: InvoiceRegister | undefined;
-  const insertRoundAt = async (sitesOfRound: Site[]): Promise<AddedStop[]> => {
-    // The last round's invoices keep PostgreSQL busy while the next round's sites are matched.
-    await unsaved?.save();
-    const written = await insertAtSites(tx, roundFrom(added.length), sitesOfRound);
-    unsaved = written.register;
-    return written.stops;
-  };
+  let storeLastStops = async (): Promise<RevisionRow[]> => [];
 
-  let sites = await addSitesOf(roundFrom(0));
-  while (sites) {
-    const [nextSites, written] = await sideBySide(
-      addSitesOf(roundFrom(added.length + STOPS_PER_ROUND)),
-      insertRoundAt(sites.ofStops),
+  while (added.length < stops.length) {
+    const round = stops.slice(added.length, added.length + STOPS_PER_ROUND);
+    const [lastRevisions, sites] = await sideBySide(
+      storeLastStops(),
+      addSites(tx, round.map(({ fields }) => fields), () => 'file'),
     );
-    added.push(...written);
+    const register = await openInvoiceRegister(tx, round.flatMap(({ invoices }) => invoices));
+    const [, firsts] = await sideBySide(
+      copyMany(tx.db, 'stopRevisions', lastRevisions),
+      mapInSlices(round, (stop, index) => firstRevisionOf(stop, sites.ofStops[index] as Site, register)),
+    );
+    storeLastStops = async () => {
+      const revisions = await insertBareStops(tx, firsts);
+      await register.save();
+      return revisions;
+    };
+    added.push(...firsts.map(({ id, tripId }) => ({ id, tripId })));
     siteGains.push(sites.gains);
-    sites = nextSites;
     onProgress?.(added.length);
   }
-  await unsaved?.save();
+  await copyMany(tx.db, 'stopRevisions', await storeLastStops());
   for (const gains of siteGains) await completeSites(tx, gains);
   recordForEachTrip(tx, 'stops.added', added);
   return added.map(({ id }) => id);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { inBatches } from '../../../core/database/batches';
+import { inBatches, mapInSlices } from '../../../core/database/batches';
 import { copyMany } from '../../../core/database/copy-many';
 import { insertMany } from '../../../core/database/insert-many';
 import type { CompanyTransaction } from '../../../core/transaction';
@@ -38,20 +38,20 @@ export const rememberSaid = async (
     lookupKey: said.lookupKey,
     said,
   });
-  await inBatches(additions, batch =>
+  await inBatches(additions, async batch =>
     copyMany(
       db,
       'stopSources',
-      batch.map(addition => rowOf(addition.id, saidOfAddition(addition))),
+      await mapInSlices(batch, addition => rowOf(addition.id, saidOfAddition(addition))),
     ),
   );
   await inBatches(
     drafts.flatMap(({ stored: { id }, newSaid }) => (newSaid ? { id, newSaid } : [])),
-    batch =>
+    async batch =>
       insertMany(
         db,
         'stopSources',
-        batch.map(({ id, newSaid }) => rowOf(id, newSaid())),
+        await mapInSlices(batch, ({ id, newSaid }) => rowOf(id, newSaid())),
       )
         .onConflict(known =>
           known

@@ -1,6 +1,7 @@
 import type { TripChoice } from '@haulnote/contract/imports/import.schema';
 import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql } from 'kysely';
+import { sideBySide } from '../../../core/database/batches';
 import { insertMany } from '../../../core/database/insert-many';
 import { timeOrderedId } from '../../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../../core/transaction';
@@ -31,7 +32,7 @@ const insertTrips = async (
  * A lock is held until the commit, so the work that needs none comes first, then the trips that have
  * not started, and the running ones last. Their drivers wait only for their own changes.
  */
-const splitIntoRounds = (match: Match, additions: readonly Addition[]): Round[] => {
+const splitIntoRounds = (match: Match, additions: readonly Addition[]): Record<'unlocked' | 'idle' | 'running', Round> => {
   const newRound = (): Round => ({ trips: [], drafts: [], additions: [] });
   const [unlocked, idle, running] = [newRound(), newRound(), newRound()];
   const roundFor = (...statuses: (TripSummary['status'] | null | undefined)[]): Round => {
@@ -45,7 +46,7 @@ const splitIntoRounds = (match: Match, additions: readonly Addition[]): Round[] 
   for (const addition of additions) roundFor(addition.trip.stored?.status).additions.push(addition);
   for (const draft of match.drafts.filter(isWritten))
     roundFor(draft.stored.tripStatus, destinationOf(draft)?.stored?.status).drafts.push(draft);
-  return [unlocked, idle, running];
+  return { unlocked, idle, running };
 };
 
 /** Gives each new stop its id, and each stop that joins a new trip its number there. */
@@ -85,16 +86,21 @@ export const writeMatch = async (
   onProgress?: (share: number) => void,
 ): Promise<void> => {
   const { additions, sequences, orders } = numberStops(match);
-  await insertTrips(tx, match);
-  await rememberSaid(tx, match, additions, orders);
+  const { unlocked, idle, running } = splitIntoRounds(match, additions);
 
   let addedBefore = 0;
-  for (const round of splitIntoRounds(match, additions)) {
-    const onAdded = (added: number): void => onProgress?.((addedBefore + added) / additions.length);
-    await writeRound(tx, round, { match, sequences, orders, onAdded });
-    addedBefore += round.additions.length;
-    // By the old statistics, PostgreSQL could read every stop for each trip that a driver lists.
-    if (round.additions.length > STOPS_THAT_OUTDATE_STATISTICS)
-      await sql`analyze (skip_locked) deliveries (trip_id)`.execute(tx.db);
-  }
+  const onAdded = (added: number): void => onProgress?.((addedBefore + added) / additions.length);
+  const write = async (...rounds: Round[]): Promise<void> => {
+    for (const round of rounds) {
+      await writeRound(tx, round, { match, sequences, orders, onAdded });
+      addedBefore += round.additions.length;
+      // By the old statistics, PostgreSQL could read every stop for each trip that a driver lists.
+      if (round.additions.length > STOPS_THAT_OUTDATE_STATISTICS)
+        await sql`analyze (skip_locked) deliveries (trip_id)`.execute(tx.db);
+    }
+  };
+
+  await insertTrips(tx, match);
+  await sideBySide(write(unlocked, idle), rememberSaid(tx, match, additions, orders));
+  await write(running);
 };
