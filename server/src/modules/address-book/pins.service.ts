@@ -17,7 +17,9 @@ export const loadKnownPins = async (
   placeKeys: readonly string[],
   { onlyConfirmed = false } = {},
 ): Promise<Map<string, KnownPin>> => {
-  const which = onlyConfirmed ? sql<SqlBool>`pin_source = 'operator'` : sql<SqlBool>`lat is not null`;
+  const which = onlyConfirmed
+    ? sql<SqlBool>`pin_source = 'operator'`
+    : sql<SqlBool>`lat is not null`;
   const pins = new Map<string, KnownPin>();
   for (const [placeKey, sites] of await loadSitesByPlace(tx, placeKeys, which)) {
     const site = pinnedSiteOf(sites);

@@ -2,6 +2,7 @@ import { isLocated } from '@haulnote/contract/core/place.util';
 import { addressKeyIn, nameKeyOf, placeKeyOf } from '@haulnote/contract/imports/place.rule';
 import type { PlannedCustomer, PlannedDelivery } from '@haulnote/contract/planning/plan.schema';
 import { inBatches, mapInSlices } from '../../core/database/batches';
+import { copyMany } from '../../core/database/copy-many';
 import { insertMany } from '../../core/database/insert-many';
 import { updateMany } from '../../core/database/update-many';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
@@ -45,7 +46,12 @@ const gainsOf = (site: Site, stop: StopAtSite, pinSource: PinSource | null): Par
 };
 
 /** Another name at a known place starts with that place's pin and hours. Its customer is settled on storing. */
-const blankSiteOf = (companyId: string, stop: StopAtSite, placeKey: string, neighbours: Site[]): Site => {
+const blankSiteOf = (
+  companyId: string,
+  stop: StopAtSite,
+  placeKey: string,
+  neighbours: Site[],
+): Site => {
   const { lat = null, lng = null, pinSource = null } = pinnedSiteOf(neighbours) ?? {};
   const { name } = stop.customer;
   const { addressText } = stop;
@@ -79,14 +85,23 @@ const insertSites = async (tx: CompanyTransaction, batch: NewSite[]): Promise<vo
       hasCustomersName: customers[index]?.isNew,
     }),
   );
+  // No other plan can see a customer that this one has just added, let alone give it a site.
+  await copyMany(
+    tx.db,
+    'sites',
+    sites.filter(site => site.hasCustomersName),
+  );
+
+  const contested = sites.filter(site => !site.hasCustomersName);
+  if (contested.length === 0) return;
   // A site that another plan added meanwhile is touched, so that its id comes back.
-  const stored = await insertMany(tx.db, 'sites', sites)
+  const stored = await insertMany(tx.db, 'sites', contested)
     .onConflict(known =>
       known.constraint('sites_place_taken').doUpdateSet({ companyId: tx.companyId }),
     )
     .returning('id')
     .execute();
-  sites.forEach((site, index) => Object.assign(site, stored[index]));
+  contested.forEach((site, index) => Object.assign(site, stored[index]));
 };
 
 /**

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { fromWallTime, toWallTime } from '@haulnote/contract/core/company-time.util';
 import type { TripChoice } from '@haulnote/contract/imports/import.schema';
+import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { Fleet } from './fleet.query';
 import { dayOf } from './group-rows';
 import type { IncomingStop, IncomingTrip } from './intake.interface';
@@ -131,7 +131,7 @@ export const findDestinations = (
       namesake?.status === 'cancelled' &&
       (Boolean(chosen.code) || isMended(incoming, given, namesake));
     const stored = isReplaced ? undefined : namesake;
-    if (code && !stored && !newIds.has(code)) newIds.set(code, randomUUID());
+    if (code && !stored && !newIds.has(code)) newIds.set(code, timeOrderedId());
 
     const plannedStart = given.plannedStart ?? choices.plannedStart;
     const values = stored ? { ...given, code } : { ...given, plannedStart, ...chosen, code };

@@ -206,7 +206,8 @@ const mergeContent = (
 const addStop = (matching: Matching, { stop, invoices }: Pairing): StopMatch<StoredStop> => {
   const arriving = invoices.flatMap(invoice => fetchInvoice(matching, { stop, invoices }, invoice));
   const isWanted = arriving.length > 0 || invoices.length === 0;
-  return { stop, invoices, arriving, action: isWanted ? 'added' : 'kept' };
+  // A flattened list keeps room for 17, and most stops have one invoice.
+  return { stop, invoices, arriving: arriving.slice(), action: isWanted ? 'added' : 'kept' };
 };
 
 /** What was signed for stays as it is. The merge is only tried, to learn whether to warn. */

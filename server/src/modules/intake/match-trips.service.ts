@@ -78,7 +78,9 @@ const loadPinFinder = async (
   for (const [onlyConfirmed, alike] of groupBy(stops, ({ lat }) => lat !== null)) {
     await inBatches(alike, async batch => {
       const placeKeys = batch.map(({ key }) => key);
-      const known = await loadKnownPins({ db, companyId: company.id }, placeKeys, { onlyConfirmed });
+      const known = await loadKnownPins({ db, companyId: company.id }, placeKeys, {
+        onlyConfirmed,
+      });
       for (const stop of batch) {
         const pin = known.get(stop.key);
         if (pin) used.set(stop, pin);

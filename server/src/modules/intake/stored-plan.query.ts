@@ -15,6 +15,7 @@ import type { IncomingTrip } from './intake.interface';
 import { assumeSaid } from './merge/first-release';
 import { lookupKeyOf, type SaidStop, type SaidTrip } from './merge/said';
 import { createTextSharer } from './share-texts';
+import { STOPS_PER_PART } from './split-intake';
 import type { StoredPlan, StoredStop, StoredTrip } from './stored-plan.interface';
 
 type StopRow = RevisionRow &
@@ -112,9 +113,10 @@ const loadStops = async (db: Database, companyId: string, ids: string[]): Promis
     idsOf(({ status }) => status === 'refused' || status === 'partial'),
   );
 
-  const shareTexts = createTextSharer();
+  // A small part's stops are freed too soon for this to pay.
+  const shareTexts = ids.length > 2 * STOPS_PER_PART ? createTextSharer() : undefined;
   return rows.map(row => {
-    shareTexts(row);
+    shareTexts?.(row);
     const { deliveryId: id, invoices, editedAt, digests } = row;
     const fields = fieldsOf(row);
     return {

@@ -30,4 +30,5 @@ export type {
   StopFields,
 } from './stop.interface';
 export { loadUnseenEdit } from './unseen-edit.query';
-export { changeStops, insertStops } from './write-stops.service';
+export { changeStops } from './change-stops.service';
+export { insertStops } from './insert-stops.service';

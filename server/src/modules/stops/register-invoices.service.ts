@@ -1,13 +1,12 @@
-import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import type { RevisionItem } from '@haulnote/contract/deliveries/revision.schema';
-import Big from 'big.js';
 import { sql, type Selectable } from 'kysely';
 import { copyMany } from '../../core/database/copy-many';
 import type { InvoicesTable } from '../../core/database/tables';
 import { updateMany } from '../../core/database/update-many';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
+import { withCents } from '../../shared/decimals.util';
 import { noFieldLeft } from '../../shared/no-field-left.util';
 import { addShippers, type KnownShipper } from '../address-book';
 import {
@@ -84,7 +83,7 @@ const toRevisionInvoice = (
     id,
     number,
     accessKey,
-    totalValue: Big(totalValue).toFixed(2),
+    totalValue: withCents(totalValue),
     issuedAt,
     shipperId: known?.id ?? null,
     shipper: known
@@ -120,9 +119,10 @@ export const openInvoiceRegister = async (
 
   const correct = (id: string, identity: InvoiceIdentity): string => {
     const row = namesakesOf(identity).find(each => each.id === id);
-    const given = Object.fromEntries(Object.entries(identity).filter(([, value]) => value));
-    if (row && !isDeepStrictEqual(row, { ...row, ...given }))
-      corrected.add(Object.assign(row, given));
+    const learned = Object.entries(identity).filter(
+      ([field, value]) => value && value !== row?.[field as keyof InvoiceIdentity],
+    );
+    if (row && learned.length > 0) corrected.add(Object.assign(row, Object.fromEntries(learned)));
     return id;
   };
 

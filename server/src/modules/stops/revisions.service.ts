@@ -1,4 +1,5 @@
 import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
+import { sql } from 'kysely';
 import { inBatches } from '../../core/database/batches';
 import { copyMany } from '../../core/database/copy-many';
 import { updateMany } from '../../core/database/update-many';
@@ -92,6 +93,9 @@ export const appendRevisions = (
       tx.db,
       'deliveries',
       rows.map(row => ({ id: row.deliveryId, ...showing(row) })),
+    );
+    await sql`select review_earlier_trips(${rows.map(row => row.deliveryId)}::uuid[])`.execute(
+      tx.db,
     );
     await relistInvoices(tx, rows);
   });

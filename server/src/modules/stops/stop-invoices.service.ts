@@ -78,7 +78,11 @@ export const refreshInvoiceResults = async (
   ...stopIds: string[]
 ): Promise<void> => {
   const stops = await loadDeliveries(db, companyId, isAnyOf('id', stopIds));
-  await replaceRows(db, stopIds, stops.flatMap(stop => rowsOfStop(companyId, stop)));
+  await replaceRows(
+    db,
+    stopIds,
+    stops.flatMap(stop => rowsOfStop(companyId, stop)),
+  );
 };
 
 /** As `refreshInvoiceResults`, for stops that show these revisions. Without notes they need not be read again. */

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import type { Readable } from 'node:stream';
 import { constants, inflateRawSync } from 'node:zlib';
 import { ensureString } from 'ensure-string';
@@ -24,6 +25,8 @@ const CLUTTER = /\/$|(^|\/)(__MACOSX\/|\.[^./]|~\$|thumbs\.db$|desktop\.ini$)/i;
 const decode = ({ name, bytes }: InputFile): string | null => {
   // chardet also guesses each file's language, which takes longer than reading an invoice.
   if (/\.xml$/i.test(name)) return ensureString(bytes);
+  // Valid UTF-8 needs no guessing, unless its zeros say that it is UTF-16.
+  if (isUtf8(bytes) && !bytes.includes(0)) return new TextDecoder().decode(bytes);
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: bytes.length || 1,

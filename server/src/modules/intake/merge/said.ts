@@ -102,7 +102,10 @@ export const saidOfStop = (
 
 /** As they would be stored, where a blank field is the same as none. */
 export const isSameJson = (a: unknown, b: unknown): boolean => {
-  if (!a || !b || typeof a !== 'object' || typeof b !== 'object') return a === b;
-  const agree = (key: string): boolean => isSameJson(Reflect.get(a, key), Reflect.get(b, key));
-  return Object.keys(a).every(agree) && Object.keys(b).every(key => key in a || agree(key));
+  if (a === b) return true;
+  if (!a || !b || typeof a !== 'object' || typeof b !== 'object') return false;
+  const [first, second] = [a as Record<string, unknown>, b as Record<string, unknown>];
+  for (const key in first) if (!isSameJson(first[key], second[key])) return false;
+  for (const key in second) if (second[key] !== undefined && !(key in first)) return false;
+  return true;
 };

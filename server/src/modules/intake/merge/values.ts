@@ -1,7 +1,7 @@
 import { hasRightCheckDigit } from '@haulnote/contract/deliveries/access-key.rule';
 import { WINDOW_SEPARATOR } from '@haulnote/contract/imports/change.schema';
 import { nameIdentityOf, taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
-import Big from 'big.js';
+import { withCents, withoutZeros } from '../../../shared/decimals.util';
 import { noFieldLeft } from '../../../shared/no-field-left.util';
 import { bareNumberOf, type InvoiceToWrite, type StopFields } from '../../stops';
 
@@ -62,12 +62,12 @@ export const stopOfValues = (values: StopValues): StopFields => {
 export const valuesOfInvoice = (invoice: InvoiceToWrite & { isValueMissing?: boolean }) => ({
   invoiceNumber: invoice.number,
   accessKey: invoice.accessKey || undefined,
-  totalValue: invoice.isValueMissing ? undefined : Big(invoice.totalValue).toFixed(2),
+  totalValue: invoice.isValueMissing ? undefined : withCents(invoice.totalValue),
   issuedAt: invoice.issuedAt ?? undefined,
   shipperName: invoice.shipper?.name || undefined,
   shipperTaxId: invoice.shipper?.taxId || undefined,
   series: invoice.series || undefined,
-  weightKg: invoice.weightKg ? Big(invoice.weightKg).toFixed() : undefined,
+  weightKg: invoice.weightKg ? withoutZeros(invoice.weightKg) : undefined,
   volumes: invoice.volumes?.toString(),
   remark: invoice.remark || undefined,
 });
@@ -105,7 +105,7 @@ export const itemsByKey = (items: readonly Item[]): Map<string, Item> => {
 /** A quantity means nothing without its unit, so the two merge as one value. */
 export const amountOf = ({ id, description, quantity, unit, ...rest }: Item): string => {
   noFieldLeft(rest);
-  return `${Big(quantity).toFixed()} ${unit}`.trim();
+  return `${withoutZeros(quantity)} ${unit}`.trim();
 };
 
 const differ = (a: Value, b: Value, identityOf: (text: string) => string | null): boolean =>

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { inBatches, mapInSlices } from '../../../core/database/batches';
 import { copyMany } from '../../../core/database/copy-many';
+import { isAnyOf } from '../../../core/database/database';
 import { insertMany } from '../../../core/database/insert-many';
 import type { CompanyTransaction } from '../../../core/transaction';
 import type { Match, TripMatch } from '../match.interface';
@@ -25,41 +26,35 @@ const saidOfTrip = (trip: TripMatch, listedIds: readonly string[]): SaidTrip => 
   };
 };
 
+const insertSaid = async <Stop extends { id: string }>(
+  { db, companyId }: CompanyTransaction,
+  stops: readonly Stop[],
+  saidOf: (stop: Stop) => SaidStop,
+): Promise<void> => {
+  const rows = await mapInSlices(stops, stop => {
+    const said = saidOf(stop);
+    return { deliveryId: stop.id, companyId, lookupKey: said.lookupKey, said };
+  });
+  await copyMany(db, 'stopSources', rows);
+};
+
 /** Stores what the source has said of each stop and trip. It locks neither. */
 export const rememberSaid = async (
-  { db, companyId }: CompanyTransaction,
+  tx: CompanyTransaction,
   { drafts, trips }: Match,
   additions: readonly Addition[],
   orders: Map<TripMatch, string[]>,
 ): Promise<void> => {
-  const rowOf = (deliveryId: string, said: SaidStop) => ({
-    deliveryId,
-    companyId,
-    lookupKey: said.lookupKey,
-    said,
+  const { db, companyId } = tx;
+  await inBatches(additions, batch => insertSaid(tx, batch, saidOfAddition));
+  const restated = drafts.flatMap(({ stored: { id }, newSaid }) =>
+    newSaid ? { id, newSaid } : [],
+  );
+  await inBatches(restated, async batch => {
+    const ids = batch.map(({ id }) => id);
+    await db.deleteFrom('stopSources').where(isAnyOf('deliveryId', ids)).execute();
+    await insertSaid(tx, batch, ({ newSaid }) => newSaid());
   });
-  await inBatches(additions, async batch =>
-    copyMany(
-      db,
-      'stopSources',
-      await mapInSlices(batch, addition => rowOf(addition.id, saidOfAddition(addition))),
-    ),
-  );
-  await inBatches(
-    drafts.flatMap(({ stored: { id }, newSaid }) => (newSaid ? { id, newSaid } : [])),
-    async batch =>
-      insertMany(
-        db,
-        'stopSources',
-        await mapInSlices(batch, ({ id, newSaid }) => rowOf(id, newSaid())),
-      )
-        .onConflict(known =>
-          known
-            .column('deliveryId')
-            .doUpdateSet({ said: sql`excluded.said`, lookupKey: sql`excluded.lookup_key` }),
-        )
-        .execute(),
-  );
 
   const tripRows = new Map<string, { tripId: string; companyId: string; said: SaidTrip }>();
   for (const trip of trips) {

@@ -32,7 +32,10 @@ const insertTrips = async (
  * A lock is held until the commit, so the work that needs none comes first, then the trips that have
  * not started, and the running ones last. Their drivers wait only for their own changes.
  */
-const splitIntoRounds = (match: Match, additions: readonly Addition[]): Record<'unlocked' | 'idle' | 'running', Round> => {
+const splitIntoRounds = (
+  match: Match,
+  additions: readonly Addition[],
+): Record<'unlocked' | 'idle' | 'running', Round> => {
   const newRound = (): Round => ({ trips: [], drafts: [], additions: [] });
   const [unlocked, idle, running] = [newRound(), newRound(), newRound()];
   const roundFor = (...statuses: (TripSummary['status'] | null | undefined)[]): Round => {

@@ -1,4 +1,5 @@
 import { groupBy } from '@haulnote/contract/core/group-by.util';
+import { inBatches } from '../../../core/database/batches';
 import { isAnyOf } from '../../../core/database/database';
 import { updateMany } from '../../../core/database/update-many';
 import { ApiError } from '../../../core/http/api-error';
@@ -29,8 +30,6 @@ interface Writing {
   onAdded(count: number): void;
 }
 
-const EDITS_AT_A_TIME = 250;
-
 export const destinationOf = ({ move }: FinishedDraft): Destination | undefined =>
   move === 'dropped' ? undefined : move;
 
@@ -39,11 +38,11 @@ const changedMeanwhile = (): ApiError =>
     message: 'One of these trips or stops changed meanwhile. Try again.',
   });
 
-/** Locks the round's stored trips and then its stops, checks that they are as matched, and gives the trips' ids. */
+/** Locks the round's stored trips and then its stops, and checks that they are as matched. */
 const lockAsMatched = async (
   { db }: CompanyTransaction,
   { trips, drafts }: Round,
-): Promise<string[]> => {
+): Promise<void> => {
   const destinations = [...trips, ...drafts.map(destinationOf)].flatMap(trip => trip?.stored ?? []);
   const statuses = new Map<string, string | null>(
     destinations.map(({ id, status }) => [id, status]),
@@ -56,7 +55,7 @@ const lockAsMatched = async (
       .filter(({ status }) => status === 'available')
       .map(({ id, revision }) => [id, revision]),
   );
-  if (statuses.size + drafts.length === 0) return [];
+  if (statuses.size + drafts.length === 0) return;
 
   const lockedTrips = await db
     .selectFrom('trips')
@@ -69,24 +68,30 @@ const lockAsMatched = async (
     if (status !== statuses.get(id) || revision !== (revisions.get(id) ?? revision))
       throw changedMeanwhile();
 
-  const matched = new Map(drafts.map(({ stored }) => [stored.id, stored]));
-  const compared = ['tripId', 'status', 'shownRevision'] as const;
-  const lockedStops = await db
-    .selectFrom('deliveries')
-    .select(['id', 'returnReason', ...compared])
-    .where(isAnyOf('id', [...matched.keys()]))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  for (const stop of lockedStops) {
-    const seen = matched.get(stop.id);
-    if (
-      compared.some(field => stop[field] !== seen?.[field]) ||
-      (stop.returnReason === 'dropped') !== seen?.isDropped
-    )
-      throw changedMeanwhile();
-  }
-  return [...statuses.keys()];
+  const compared = ['id', 'tripId', 'status', 'shownRevision'] as const;
+  const matched = drafts.map(({ stored }) => stored).sort((a, b) => (a.id < b.id ? -1 : 1));
+  await inBatches(matched, async batch => {
+    const lockedStops = await db
+      .selectFrom('deliveries')
+      .select(['returnReason', ...compared])
+      .where(
+        isAnyOf(
+          'id',
+          batch.map(({ id }) => id),
+        ),
+      )
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute();
+    lockedStops.forEach((stop, place) => {
+      const seen = batch[place];
+      if (
+        compared.some(field => stop[field] !== seen?.[field]) ||
+        (stop.returnReason === 'dropped') !== seen?.isDropped
+      )
+        throw changedMeanwhile();
+    });
+  });
 };
 
 const changeHeadings = async (
@@ -122,13 +127,11 @@ const changeHeadings = async (
   }
 };
 
-const editStops = async (
-  tx: CompanyTransaction,
-  drafts: readonly FinishedDraft[],
-): Promise<void> => {
-  const edits = drafts.flatMap(({ edit }) => edit ?? []);
-  for (let done = 0; done < edits.length; done += EDITS_AT_A_TIME)
-    await changeStops(tx, edits.slice(done, done + EDITS_AT_A_TIME), { source: 'file' });
+/** The stored trips that a stop joins or leaves, or that change as a whole. */
+const rearrangedTripIds = ({ trips, drafts }: Round): string[] => {
+  const moving = drafts.filter(({ move }) => move);
+  const joined = [...trips, ...moving.map(destinationOf)].flatMap(trip => trip?.stored?.id ?? []);
+  return [...new Set([...joined, ...moving.flatMap(({ stored }) => stored.tripId ?? [])])];
 };
 
 const dropStops = async (
@@ -147,13 +150,18 @@ export const writeRound = async (
   round: Round,
   { match, sequences, orders, onAdded }: Writing,
 ): Promise<void> => {
-  const lockedIds = await lockAsMatched(tx, round);
+  await lockAsMatched(tx, round);
   await changeHeadings(tx, round.trips);
-  await editStops(tx, round.drafts);
+  await changeStops(
+    tx,
+    round.drafts.flatMap(({ edit }) => edit ?? []),
+    { source: 'file' },
+  );
 
+  const tripIds = rearrangedTripIds(round);
   // A stop joins a stored trip at its end, and `orderTrips` then finds its place.
   const ends = new Map<string, number>();
-  for (const { tripId, sequence } of await loadSequences(tx, lockedIds)) ends.set(tripId, sequence);
+  for (const { tripId, sequence } of await loadSequences(tx, tripIds)) ends.set(tripId, sequence);
   const joinedIds = new Set<string>();
   const join = (id: string, tripId: string) => {
     const sequence = sequences.get(id) ?? (ends.get(tripId) ?? 0) + 1;
@@ -184,5 +192,5 @@ export const writeRound = async (
     };
   });
   await insertStops(tx, newStops, onAdded);
-  await orderTrips(tx, lockedIds, { orders, joinedIds });
+  await orderTrips(tx, tripIds, { orders, joinedIds });
 };

@@ -5,7 +5,8 @@ import { createCarrier } from '../../../../../test/support/carrier';
 import { plannedStop } from '../../../../../test/support/records';
 import { serverForSuite } from '../../../../../test/support/suite';
 import { transact } from '../../../core/transaction';
-import { changeStops, insertStops } from '../write-stops.service';
+import { changeStops } from '../change-stops.service';
+import { insertStops } from '../insert-stops.service';
 
 const server = await serverForSuite();
 

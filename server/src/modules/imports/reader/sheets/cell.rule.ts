@@ -28,6 +28,7 @@ export const readNumber = (text: string, mark: Layout['decimalMark']): string | 
 
 /** Degrees have no thousands, so either mark is the decimal one. NaN when it is no number. */
 export const readDegrees = (text: string): number =>
+  Number(text) ||
   Number(
     text
       .normalize('NFKC')

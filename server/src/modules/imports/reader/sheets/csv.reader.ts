@@ -33,13 +33,18 @@ export const readCsv = (
   const delimiter = separatorOf(text, titles);
   const rows: Row[] = [];
   let row = 0;
+  let above = { data: [] as string[], cells: [] as string[] };
   Papa.parse<string[]>(text.replace(new RegExp(`([${delimiter}]) +"(?!")`, 'g'), '$1"'), {
     delimiter,
     newline: '\n',
     fastMode: false,
     step: ({ data, errors }) => {
       row++;
-      const cells = data.map(cleanCell);
+      // Many a cell repeats the one above, and then the two are one string.
+      const cells = data.map(
+        (raw, at) => (raw === above.data[at] && above.cells[at]) || cleanCell(raw),
+      );
+      above = { data, cells };
       if (errors.length > 0)
         findings.error('broken_quotes', wholeFile(file, row), undefined, cells.at(-1));
       else if (cells.some(Boolean)) rows.push({ row, cells });
