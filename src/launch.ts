@@ -3,6 +3,7 @@ import { keepAliveFeature } from './modules/background/keep-alive.feature';
 import { chatFeature } from './modules/chat/chat.feature';
 import { breakWarningFeature } from './modules/journey/break-warning.feature';
 import { locationFeature } from './modules/locations/location.feature';
+import { streetsFeature } from './modules/map/streets.feature';
 import { noticesFeature } from './modules/trips/notices/notices.feature';
 import { createSession, type Session, type SessionParts } from './session/session.service';
 import type { Feature } from './session/workspace';
@@ -12,6 +13,7 @@ const FEATURES: readonly Feature[] = [
   chatFeature,
   breakWarningFeature,
   noticesFeature,
+  streetsFeature,
   keepAliveFeature,
   finishSendingFeature,
 ];

@@ -6,7 +6,7 @@ export default {
   journey: ['catalog', 'sync-status', 'trips'],
   loading: ['catalog', 'trips'],
   locations: ['catalog'],
-  map: ['trips'],
+  map: ['catalog', 'trips'],
   problems: [],
   profile: ['catalog', 'sync-status'],
   'sync-status': ['catalog'],

@@ -16,6 +16,7 @@ export default {
   planner: ['accounts', 'map', 'stops', 'tasks'],
   packs: ['invoices', 'shippers', 'tasks'],
   proof: ['media'],
+  regions: ['map', 'settings', 'tasks'],
   search: ['stops'],
   settlement: ['accounts', 'trips'],
   stops: ['accounts', 'customers', 'map', 'media', 'proof', 'shippers'],

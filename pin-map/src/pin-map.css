@@ -8,10 +8,15 @@
 
 .map-tile {
   overflow: hidden;
+  background: var(--map-land);
 }
 
 .map-tile img {
   position: absolute;
+}
+
+.map-faded {
+  opacity: 0.2;
 }
 
 .map-pin {

@@ -17,7 +17,7 @@ import {
 } from '@haulnote/contract/map/view.rule';
 import { control, latLngBounds, Map as LeafletMap, polyline, type Control } from 'leaflet';
 import { createFleetLayer, type GroupNamer } from './fleet-layer';
-import { PackLayer, type TileSet } from './pack-layer';
+import { PackLayer, type Ground } from './pack-layer';
 import { createPinLayer } from './pin-layer';
 
 export interface PinMapEvents {
@@ -29,11 +29,11 @@ export interface PinMapEvents {
 export interface PinMap {
   /** For a layer that only one page draws, and that the others should not download. */
   leaflet: LeafletMap;
-  showTiles(tileSet: TileSet): void;
+  showTiles(ground: Ground): void;
   showPins(pins: Pin[], nameGroup?: GroupNamer): void;
   showTrack(points: Point[]): void;
   showZoomButtons(labels: ZoomLabels): void;
-  /** Brings the points into view or, given none, the pack's own region. */
+  /** Brings the points into view or, given none, the newest region. */
   frame(points: Point[]): void;
   remove(): void;
 }
@@ -82,7 +82,7 @@ export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinM
   ];
   let stops: Pin[] = [];
   let areas: MapArea[] = [];
-  let ground: PackLayer | undefined;
+  const groundLayers: PackLayer[] = [];
   let zoomButtons: Control | undefined;
   /** Kept in view as the tiles arrive and the size settles, until the user takes over. */
   let framed: Point[] | null = [];
@@ -124,11 +124,15 @@ export const createPinMap = (container: HTMLElement, events: PinMapEvents): PinM
 
   return {
     leaflet: map,
-    showTiles: tileSet => {
-      areas = tileSet.areas;
+    showTiles: ground => {
+      areas = [...ground.pack.areas, ...(ground.streets?.areas ?? [])];
       keepFramed();
-      ground?.remove();
-      ground = new PackLayer(tileSet).addTo(map);
+      const layer = new PackLayer(ground);
+      // The former ground stays until this one is whole, so that the map does not blink.
+      layer.once('load', () =>
+        groundLayers.splice(0, groundLayers.indexOf(layer)).forEach(former => former.remove()),
+      );
+      groundLayers.push(layer.addTo(map));
     },
     showPins: (pins, nameGroup = String) => {
       const ofKind = (wanted: Pin['kind']): Pin[] => pins.filter(({ kind }) => kind === wanted);

@@ -24,6 +24,7 @@ import { logbookModule } from './modules/journey/logbook.module';
 import { loadingModule } from './modules/loading/loading.module';
 import { locationsModule } from './modules/locations/locations.module';
 import { mapModule } from './modules/map/map.module';
+import { regionsModule } from './modules/map/regions.module';
 import { mediaModule } from './modules/media/media.module';
 import { notesModule } from './modules/notes/notes.module';
 import { openapiModule } from './modules/openapi/openapi.module';
@@ -77,6 +78,7 @@ export const MODULES: readonly ServerModule[] = [
   planningModule,
   problemsModule,
   proofModule,
+  regionsModule,
   reportsModule,
   searchModule,
   settlementModule,

@@ -35,11 +35,14 @@ export interface Files {
   keep(uri: string, path: string): Promise<number>;
   /** Gives the size in bytes. */
   writeBase64(path: string, base64: string): Promise<number>;
+  readBase64(path: string): Promise<string>;
   /** Null when there is no such file. */
   sizeOf(path: string): Promise<number | null>;
   /** The names in a folder; none if it does not exist. */
   list(folder: string): Promise<string[]>;
+  /** Removes a file, or a folder with all that it holds. */
   remove(path: string): Promise<void>;
+  freeBytes(): Promise<number>;
   uriOf(path: string): Promise<string>;
   /** Posts the multipart fields `id` and `file`. Resolves for any status; rejects when no answer comes. */
   upload(transfer: Transfer & { id: string; path: string; mime: string }): Promise<RawReply>;

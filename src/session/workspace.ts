@@ -35,6 +35,8 @@ export interface Workspace {
   media: MediaRepository;
   position: Position;
   camera: Camera;
+  /** Adds a step to the sign-out that removes the server's data from the phone. */
+  onForget(step: () => Promise<void>): void;
 }
 
 /** A module's work outside React, which runs for as long as a driver is signed in. */
@@ -89,6 +91,7 @@ export const openWorkspace = async ({
   const trips = createTripsRepository(api, store, tripRows, clock);
   const link = openLiveLink(connection, tokens, clock);
   const { sync, outbox, start } = createSync({ device, clock, api, link, store, trips, media });
+  const forgetSteps = [device.mediaCache.clear];
   const workspace: Workspace = {
     driverId,
     device,
@@ -102,6 +105,7 @@ export const openWorkspace = async ({
     media,
     position: createPosition(device, clock),
     camera: createCamera(store, device.pickers, clock),
+    onForget: step => forgetSteps.push(step),
   };
 
   const stops = [...features.map(feature => feature(workspace)), start()];
@@ -133,7 +137,8 @@ export const openWorkspace = async ({
       stops.forEach(stop => stop());
       if (forgetSynced) await forgetSyncedRecords().catch(ignore);
       await store.close();
-      if (forgetSynced) await Promise.allSettled([forgetServerCopies(), device.mediaCache.clear()]);
+      if (forgetSynced)
+        await Promise.allSettled([forgetServerCopies(), ...forgetSteps.map(step => step())]);
     },
   };
 };

@@ -1,4 +1,5 @@
 import type { Point } from '@haulnote/contract/core/place.util';
+import type { HeldStreets } from '@haulnote/contract/map/map-page.interface';
 import type { ComponentType, PropsWithChildren, ReactNode, Ref } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import type { DeviceServices } from '../core/device.interface';
@@ -39,8 +40,16 @@ export interface MapPin extends Point {
   colour: string;
 }
 
+/** Drawn over the bundled pack. */
+export interface OwnStreets extends HeldStreets {
+  /** Where a tile's file lies in the documents folder. */
+  pathOf(key: string): string;
+  readBase64(key: string): Promise<string>;
+}
+
 /** Fills its parent. */
 export interface MapProps {
+  streets: OwnStreets;
   pins: MapPin[];
   /** What to bring into view. The map moves only when this array is replaced. */
   frame: Point[];

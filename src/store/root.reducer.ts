@@ -3,6 +3,7 @@ import { catalogSlice, catalogStorage } from '../modules/catalog/store/catalog.s
 import { tripsSlice } from '../modules/catalog/store/trips.slice';
 import { chatSlice, chatStorage } from '../modules/chat/store/chat.slice';
 import { pointsSlice, pointsStorage } from '../modules/locations/store/points.slice';
+import { streetsSlice, streetsStorage } from '../modules/map/store/streets.slice';
 import { noticesSlice, noticesStorage } from '../modules/trips/store/notices.slice';
 import { monthsSlice, monthsStorage } from '../modules/timesheets/store/months.slice';
 import { draftsSlice } from './drafts/drafts.slice';
@@ -21,6 +22,7 @@ const storedReducers = {
   chat: chatSlice.reducer,
   months: monthsSlice.reducer,
   notices: noticesSlice.reducer,
+  streets: streetsSlice.reducer,
 };
 
 export const reducers = {
@@ -41,6 +43,7 @@ export const SLICE_STORAGE: { [Key in StoredKey]: SliceStorage<RootState[Key]> }
   chat: chatStorage,
   months: monthsStorage,
   notices: noticesStorage,
+  streets: streetsStorage,
 };
 
 export const isKeptAfterSignOut = (rowName: string): boolean =>

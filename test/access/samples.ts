@@ -16,6 +16,8 @@ const ID_MEANINGS = {
   'delivery-notes': 'noteId',
   invoices: 'invoiceId',
   packs: 'packId',
+  'map-regions': 'regionId',
+  'map-extracts': 'extractId',
   expenses: 'expenseId',
   advances: 'advanceId',
   payments: 'paymentId',
@@ -49,6 +51,7 @@ const plainValues = () => [
   '2027-01',
   '2027-01-07',
   '08:00',
+  '16-23446-38505',
   new Date().toISOString(),
 ];
 

@@ -67,6 +67,14 @@ export const createWorld = async (server, word) => {
     .insertInto('packs')
     .values({ ...pack, companyId: carrier.companyId, taskId: task.id, authorName: word })
     .execute();
+  const mapFile = { companyId: carrier.companyId, fileName: word, sizeBytes: 1 };
+  const region = { ...mapFile, id: randomUUID(), name: word, version: randomUUID() };
+  const extract = { ...mapFile, id: randomUUID(), step: 'estimate', taskId: task.id };
+  await server.services.db
+    .insertInto('mapRegions')
+    .values({ ...region, bounds: '[0,0,1,1]', minZoom: 9, maxZoom: 15, drawnAt: new Date() })
+    .execute();
+  await server.services.db.insertInto('mapExtracts').values(extract).execute();
 
   return {
     ...carrier,
@@ -85,6 +93,8 @@ export const createWorld = async (server, word) => {
       customerId: pending.customerId,
       invoiceId: pending.invoices[0].id,
       packId: pack.id,
+      regionId: region.id,
+      extractId: extract.id,
       siteId: pending.siteId,
       shipperId: (await post(admin, '/tower/api/shippers', { body: { name: word } })).id,
       noteId: note.id,

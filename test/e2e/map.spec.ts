@@ -168,7 +168,9 @@ test('The map page works from its bundled files, as an Android WebView opens it'
   await page.goto(pathToFileURL('.cache/phone-preview/map/index.html').href);
   await page.evaluate(
     data => {
-      window.ReactNativeWebView = { postMessage: id => (document.title = `Pressed ${id}`) };
+      window.ReactNativeWebView = {
+        postMessage: event => (document.title = `Pressed ${JSON.parse(event).pressedPin}`),
+      };
       document.dispatchEvent(new MessageEvent('message', { data }));
     },
     JSON.stringify({ frame: [point], pins }),

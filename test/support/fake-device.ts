@@ -26,6 +26,7 @@ export const createFakeDevice = (serverUrl: string, disk = createDisk()) => {
     keepAliveNotice: null,
     backgroundTasks: new Set(),
     crashes: [],
+    freeBytes: Infinity,
     pushListeners: new Set<(message) => Promise<void>>(),
     openListeners: new Set<(topic) => void>(),
   };
@@ -72,14 +73,17 @@ export const createFakeDevice = (serverUrl: string, disk = createDisk()) => {
       keep: async (uri, path) => move(cache, uri, documents, path),
       writeBase64: async (path, base64) =>
         documents.set(path, Buffer.from(base64, 'base64')).get(path).length,
+      readBase64: async path => documents.get(path).toString('base64'),
       sizeOf: async path => documents.get(path)?.length ?? null,
       list: async folder =>
         [...documents.keys()]
           .filter(path => path.startsWith(`${folder}/`))
           .map(path => path.slice(folder.length + 1)),
       remove: async path => {
-        documents.delete(path);
+        for (const held of documents.keys())
+          if (held === path || held.startsWith(`${path}/`)) documents.delete(held);
       },
+      freeBytes: async () => system.freeBytes,
       uriOf: async path => `file:///documents/${path}`,
       upload: async ({ url, headers, id, path }) => {
         const body = new FormData();

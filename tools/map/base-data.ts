@@ -1,15 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Feature, FeatureCollection, Geometry, Point } from 'geojson';
+import type { Feature, FeatureCollection, Geometry, Point, Position } from 'geojson';
 import Papa from 'papaparse';
 import { SetupError } from '../../server/src/core/setup-error';
 import { WATER, type LayerName } from '../../server/src/modules/map/painter/draw/style';
-import { shapeOf } from '../../server/src/modules/map/painter/source/geometry.util';
+import { createShapeList } from '../../server/src/modules/map/painter/shapes';
 import type {
   LngLat,
   MapData,
   Name,
-  Shape,
 } from '../../server/src/modules/map/painter/source/map-data.interface';
 
 /** The Natural Earth fields that are read. Each file has only some of them. */
@@ -96,28 +95,49 @@ const readNames = (folder: string): Record<'countries' | 'cities' | 'municipalit
   };
 };
 
+/** A file's major features, such as great rivers, may have a layer of their own. */
+type LayerFile = [file: string, minor: LayerName, major?: LayerName];
+
+const linesOf = (geometry: Geometry): Position[][] => {
+  if (geometry.type === 'LineString') return [geometry.coordinates];
+  if (geometry.type === 'MultiPolygon') return geometry.coordinates.flat();
+  return geometry.type === 'Polygon' || geometry.type === 'MultiLineString'
+    ? geometry.coordinates
+    : [];
+};
+
+const readShapes = (folder: string, files: LayerFile[]): MapData['shapesOn'] => {
+  const shapes = createShapeList();
+  for (const [file, minor, major = minor] of files) {
+    for (const { properties, geometry } of readFeatures(folder, file)) {
+      const layer = properties.scalerank <= MAJOR_RANK ? major : minor;
+      if (properties.type !== 'Ferry Route') shapes.add(layer, linesOf(geometry) as LngLat[][]);
+    }
+  }
+  return shapes.index();
+};
+
+const landscape = (prefix: string): LayerFile[] => [
+  [`${prefix}_land`, 'land'],
+  [`${prefix}_lakes`, 'water'],
+  [`${prefix}_rivers`, 'river', 'greatRiver'],
+  [`${prefix}_state_lines`, 'stateLine'],
+  [`${prefix}_borders`, 'border'],
+  ['latam_roads', 'primary', 'highway'],
+];
+
 /** Reads the coarse world, and Latin America with its roads. */
 export const readBaseData = (folder: string): Record<'world' | 'latinAmerica', MapData> => {
-  const shapes = (file: string, minor: LayerName, major = minor): Shape[] =>
-    readFeatures(folder, file)
-      .filter(({ properties }) => properties.type !== 'Ferry Route')
-      .map(({ properties, geometry }) =>
-        shapeOf(properties.scalerank <= MAJOR_RANK ? major : minor, geometry),
-      );
-  const landscape = (prefix: string): Shape[] => [
-    ...shapes(`${prefix}_land`, 'land'),
-    ...shapes(`${prefix}_lakes`, 'water'),
-    ...shapes(`${prefix}_rivers`, 'river', 'greatRiver'),
-    ...shapes(`${prefix}_state_lines`, 'stateLine'),
-    ...shapes(`${prefix}_borders`, 'border'),
-    ...shapes('latam_roads', 'primary', 'highway'),
-  ];
   const { countries, cities, municipalities } = readNames(folder);
   return {
-    world: { ground: WATER, shapes: landscape('world'), names: [...countries, ...cities] },
+    world: {
+      ground: WATER,
+      shapesOn: readShapes(folder, landscape('world')),
+      names: [...countries, ...cities],
+    },
     latinAmerica: {
       ground: WATER,
-      shapes: [...landscape('latam'), ...shapes('latam_urban', 'builtUp')],
+      shapesOn: readShapes(folder, [...landscape('latam'), ['latam_urban', 'builtUp']]),
       names: [...cities, ...municipalities],
     },
   };

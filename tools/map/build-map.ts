@@ -1,25 +1,21 @@
 import { existsSync } from 'node:fs';
 import { basename } from 'node:path';
-import { tilePath, tilesOf, type Tile } from '@haulnote/contract/map/tile.rule';
+import { tilePath, tilesOf } from '@haulnote/contract/map/tile.rule';
 import { SetupError } from '../../server/src/core/setup-error';
 import type { TilePack } from '../../server/src/modules/map/tile-pack';
-import type { Painter } from '../../server/src/modules/map/painter/draw/painter';
+import {
+  estimatePainting,
+  paintTiles,
+  type TileJob,
+} from '../../server/src/modules/map/painter/paint-tiles';
 import { readOptions, USAGE, type Options } from './options';
-import { openPack, packedSizeOf, writePack } from './pack';
+import { ENTRY_BYTES, openPack, packedSizeOf, writePack } from './pack';
 import { DRAW_LESS, planBase, planRegion, planRemoval, type Plan } from './plan';
 
 type Say = (line: string) => void;
 
-interface Job {
-  tile: Tile;
-  paint: Painter;
-}
-
 /** Every driver downloads the pack with the app, and each server process holds it in memory. */
 const MAX_PACK_BYTES = 100e6;
-const SAMPLE_TILES = 100;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
-const TILES_AT_ONCE = 8;
 const PROGRESS_LINES = 10;
 
 const megabytes = (bytes: number): string => `${(bytes / 1e6).toFixed(1)} MB`;
@@ -37,26 +33,13 @@ const planFor = async (options: Options): Promise<Plan> => {
   return planRegion(await openPack(pack), { file, name, bounds, centre, maxZoom });
 };
 
-/** Draws a sample. Golden-ratio steps spread it evenly, where a fixed step could follow one row. */
-const estimateBytes = async (jobs: Job[]): Promise<number> => {
-  const sample = Array.from(
-    { length: Math.min(SAMPLE_TILES, jobs.length) },
-    (_, index) => jobs[Math.floor(((index * GOLDEN_RATIO) % 1) * jobs.length)] as Job,
-  );
-  const drawn = await Promise.all(sample.map(({ tile, paint }) => paint(tile)));
-  return (packedSizeOf(drawn) * jobs.length) / Math.max(1, sample.length);
-};
-
-const drawInto = async (tiles: TilePack['tiles'], jobs: Job[], say: Say): Promise<void> => {
+const drawInto = async (tiles: TilePack['tiles'], jobs: TileJob[], say: Say): Promise<void> => {
   const stageAt = (count: number): number => Math.floor((count / jobs.length) * PROGRESS_LINES);
-  for (let start = 0; start < jobs.length; start += TILES_AT_ONCE) {
-    const batch = jobs.slice(start, start + TILES_AT_ONCE);
-    const drawn = await Promise.all(
-      batch.map(async ({ tile, paint }) => [tilePath(tile), await paint(tile)] as const),
-    );
-    drawn.forEach(([path, png]) => tiles.set(path, png));
-    const done = start + batch.length;
-    if (stageAt(done) > stageAt(start)) say(`Drawn ${done} of ${jobs.length} tiles`);
+  let done = 0;
+  for await (const { tile, png } of paintTiles(jobs)) {
+    tiles.set(tilePath(tile), png);
+    done++;
+    if (stageAt(done) > stageAt(done - 1)) say(`Drawn ${done} of ${jobs.length} tiles`);
   }
 };
 
@@ -69,7 +52,7 @@ export const buildMap = async (args: string[], say: Say): Promise<void> => {
 
   const tiles = new Map(kept.tiles);
   jobs.forEach(({ tile }) => tiles.delete(tilePath(tile)));
-  const added = await estimateBytes(jobs);
+  const added = (await estimatePainting(jobs)).bytes + jobs.length * ENTRY_BYTES;
   const total = added + packedSizeOf(tiles.values());
   say(
     `Estimate: ${jobs.length} tiles to draw, about ${megabytes(added)}; the pack will be about ${megabytes(total)}.`,

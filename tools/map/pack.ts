@@ -14,7 +14,7 @@ import {
 } from '../../server/src/modules/map/tile-pack';
 
 /** What the archive spends on each file's name and headers. */
-const ENTRY_BYTES = 120;
+export const ENTRY_BYTES = 120;
 
 export const packedSizeOf = (tiles: Iterable<Uint8Array>): number =>
   [...tiles].reduce((total, png) => total + png.length + ENTRY_BYTES, 0);

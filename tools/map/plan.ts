@@ -1,12 +1,19 @@
+import { stat } from 'node:fs/promises';
+import { MEGABYTE } from '@haulnote/contract/core/limits';
 import type { Bounds, MapArea } from '@haulnote/contract/map/map.schema';
-import { cornerTiles, MAX_LATITUDE, zoomsOf } from '@haulnote/contract/map/tile.rule';
+import { firstZoomOf, overlapOf, REGION_LIMITS } from '@haulnote/contract/map/region.rule';
+import { countTiles, WORLD_BOUNDS } from '@haulnote/contract/map/tile.rule';
+import { ApiError } from '../../server/src/core/http/api-error';
 import { SetupError } from '../../server/src/core/setup-error';
-import type { TilePack } from '../../server/src/modules/map/tile-pack';
 import { createPainter, type Painter } from '../../server/src/modules/map/painter/draw/painter';
-import { withoutRegion } from './pack';
+import {
+  readRegionData,
+  type RegionData,
+} from '../../server/src/modules/map/painter/source/osm-data';
+import { readStatedBounds } from '../../server/src/modules/map/painter/source/osm-file';
+import type { TilePack } from '../../server/src/modules/map/tile-pack';
 import { readBaseData } from './base-data';
-import { osmData, roadBoundsOf } from '../../server/src/modules/map/painter/source/osm-data';
-import { readExtract } from '../../server/src/modules/map/painter/source/osm-file';
+import { withoutRegion } from './pack';
 
 export interface Plan {
   /** What stays of the old pack. */
@@ -30,7 +37,7 @@ const MAX_TILES = 50_000;
 
 const WORLD: MapArea = {
   name: 'World',
-  bounds: [-180, -MAX_LATITUDE, 180, MAX_LATITUDE],
+  bounds: WORLD_BOUNDS,
   minZoom: 0,
   maxZoom: 5,
 };
@@ -41,22 +48,28 @@ const BRAZIL: MapArea[] = [
   { name: 'Brazil', bounds: [-44.2, -23.2, -41.9, -22.3], minZoom: 10, maxZoom: 11 },
 ];
 
-const countTiles = (area: MapArea): number =>
-  zoomsOf(area)
-    .map(zoom => cornerTiles(area.bounds, zoom))
-    .reduce((total, [from, to]) => total + (to.x - from.x + 1) * (to.y - from.y + 1), 0);
-
-const overlapOf = (wanted: Bounds, held: Bounds, option: string): Bounds => {
-  const [west, south] = [Math.max(wanted[0], held[0]), Math.max(wanted[1], held[1])];
-  const [east, north] = [Math.min(wanted[2], held[2]), Math.min(wanted[3], held[3])];
-  if (west < east && south < north) return [west, south, east, north];
+const partWithin = (wanted: Bounds, held: Bounds, option: string): Bounds => {
+  const part = overlapOf(wanted, held);
+  if (part) return part;
   const covered = held.map(edge => edge.toFixed(3)).join();
   throw new SetupError(`${option} lies outside the region, which covers ${covered}.`);
 };
 
-/** From the level at which the region is about one tile wide; further out it would be a speck. */
-const firstZoomOf = ([west, , east]: Bounds): number =>
-  Math.min(11, Math.max(9, Math.ceil(Math.log2(360 / (east - west)))));
+const readRegion = async ({ file, bounds }: RegionOptions): Promise<RegionData> => {
+  const found = await stat(file).catch(() => null);
+  if (!found?.isFile()) throw new SetupError(`There is no file at ${file}.`);
+  if (found.size > REGION_LIMITS.fileBytes) {
+    throw new SetupError(
+      `${file} is larger than ${REGION_LIMITS.fileBytes / MEGABYTE} MB. Cut your region out of it first: see docs/maps.md.`,
+    );
+  }
+  try {
+    const covered = (await readStatedBounds(file)) ?? WORLD_BOUNDS;
+    return await readRegionData(file, { part: bounds && partWithin(bounds, covered, '--bounds') });
+  } catch (error) {
+    throw error instanceof ApiError ? new SetupError(`${file}: ${error.message}`) : error;
+  }
+};
 
 const refuseBaseName = (name: string): void => {
   if ([WORLD, ...BRAZIL].some(area => area.name === name)) {
@@ -85,17 +98,13 @@ export const planRemoval = (pack: TilePack, name: string): Plan => {
 };
 
 export const planRegion = async (pack: TilePack, options: RegionOptions): Promise<Plan> => {
-  const { file, name, maxZoom } = options;
+  const { name, maxZoom } = options;
   refuseBaseName(name);
-  const extract = await readExtract(file);
-  const roadBounds = roadBoundsOf(extract);
-  if (!roadBounds) throw new SetupError(`${file} holds no roads.`);
-
-  const covered = extract.bounds ?? roadBounds;
-  const bounds = options.bounds ? overlapOf(options.bounds, covered, '--bounds') : covered;
+  const data = await readRegion(options);
+  const { bounds } = data.extent;
   const areas: MapArea[] = [{ name, bounds, minZoom: firstZoomOf(bounds), maxZoom }];
   if (options.centre) {
-    const centre = overlapOf(options.centre, bounds, '--centre');
+    const centre = partWithin(options.centre, bounds, '--centre');
     areas.push({ name, bounds: centre, minZoom: maxZoom + 1, maxZoom: maxZoom + 1 });
   }
 
@@ -107,12 +116,11 @@ export const planRegion = async (pack: TilePack, options: RegionOptions): Promis
       `${name} is too large: the pack would have ${needed} tiles, and the limit is ${most}. ${DRAW_LESS}`,
     );
   }
-  const data = osmData(extract, bounds);
   return {
     kept,
     drawings: areas.map(area => ({
       area,
-      paint: createPainter(data, area, { bounds, pack: kept }),
+      paint: createPainter(data, area, kept),
     })),
   };
 };

@@ -18,6 +18,7 @@ export const AUDIT_SUBJECTS = [
   'site',
   'shipper',
   'occurrence_type',
+  'map_region',
   'company',
   'company_key',
 ] as const;
@@ -37,6 +38,7 @@ export const AUDIT_VERBS = [
   'closed',
   'sent_again',
   'sent_back',
+  'drawing_started',
   'approved',
   'rejected',
   'corrected',

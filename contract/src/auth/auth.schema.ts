@@ -3,6 +3,7 @@ import { LIMITS } from '../core/limits';
 import { Email, NullableNumber, NullableString } from '../core/value.schema';
 import { LANGUAGES } from '../core/language';
 import { CategoryLimits } from '../expenses/expense.schema';
+import { MapManifest } from '../map/map.schema';
 
 export const STAFF_ROLES = ['operator', 'admin'] as const;
 export type Role = 'driver' | (typeof STAFF_ROLES)[number];
@@ -58,7 +59,13 @@ export const Company = v.object({
 });
 export type Company = v.InferOutput<typeof Company>;
 
-export const Profile = v.object({ driver: Driver, vehicle: v.nullable(Vehicle), company: Company });
+export const Profile = v.object({
+  driver: Driver,
+  vehicle: v.nullable(Vehicle),
+  company: Company,
+  /** What the company's own map regions cover. Left out if it has none. */
+  streets: v.optional(MapManifest),
+});
 export type Profile = v.InferOutput<typeof Profile>;
 
 export const TowerSession = v.object({

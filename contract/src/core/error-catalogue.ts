@@ -8,6 +8,11 @@ const error = (status: number, message: string): { status: number; message: stri
 /** Every error that the server answers with. A released code keeps its name and its status. */
 export const ERRORS = {
   bad_request: error(400, 'The request cannot be read.'),
+  extract_damaged: error(
+    400,
+    'The file is damaged, cut short or not an OpenStreetMap .osm.pbf file. Download it again.',
+  ),
+  extract_without_roads: error(400, 'The file, or the chosen part of it, holds no roads.'),
   invalid_input: error(400, 'A field breaks a rule.'),
 
   invalid_credentials: error(401, 'Invalid credentials'),
@@ -35,6 +40,8 @@ export const ERRORS = {
   driver_changed: error(409, 'This trip is not assigned to that driver.'),
   driver_inactive: error(409, 'A deactivated driver cannot be invited.'),
   edit_conflict: error(409, 'Someone else has changed the same fields.'),
+  extract_busy: error(409, 'A map extract is still being read or drawn.'),
+  extract_not_estimated: error(409, 'This map extract has no estimate yet.'),
   id_reused: error(409, 'This id was already used for something else.'),
   import_not_ready: error(409, 'Nothing was imported. The preview says why.'),
   invitation_expired: error(409, 'This invitation has expired.'),
@@ -51,6 +58,7 @@ export const ERRORS = {
   stop_return_decided: error(409, 'Goods of this stop have gone out again or back to the shipper.'),
   stop_resolved: error(409, 'The driver has recorded this stop. Reopen it to change it.'),
   taken: error(409, 'Another record has this value.'),
+  too_many_regions: error(409, 'The company has as many map regions as it may.'),
   trip_already_finished: error(409, 'This trip has already been ended.'),
   trip_already_started: error(409, 'This trip has already been started.'),
   trip_cancelled: error(409, 'The trip was cancelled. The Control Tower has kept this record.'),
@@ -60,6 +68,8 @@ export const ERRORS = {
   trip_not_started: error(409, 'Start the trip first.'),
   trip_taken: error(409, 'This trip now belongs to another driver.'),
 
+  extract_too_large: error(413, 'This map extract is too large. Get one of a smaller area.'),
+  region_too_large: error(413, 'This holds too much for one region. Draw a smaller part of it.'),
   too_large: error(413, 'A JSON body may be at most 1 MB.'),
   too_many_bytes: error(413, 'This import is too large.'),
   too_many_files: error(413, 'This import has too many files.'),

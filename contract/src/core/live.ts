@@ -16,6 +16,7 @@ export type Topic =
   | 'occurrence-types'
   | 'company'
   | 'company-keys'
+  | 'map-regions'
   | 'tasks'
   | `task:${string}`
   | 'audit';

@@ -1,4 +1,5 @@
 import type { Point } from '../core/place.util';
+import type { MapArea } from './map.schema';
 
 export interface Pin extends Point {
   id: string;
@@ -15,9 +16,24 @@ export interface ZoomLabels {
   zoomOut: string;
 }
 
-/** What the app posts to its map page, as JSON. The page posts back the id of a pressed pin. */
+/** The company's own regions, and which of their tiles the phone has. */
+export interface HeldStreets {
+  areas: MapArea[];
+  keys: string[];
+}
+
+/** What the app posts to its map page, as JSON. */
 export interface MapPageUpdate {
   frame?: Point[];
   pins?: Pin[];
   zoomLabels?: ZoomLabels;
+  heldStreets?: HeldStreets;
+  /** Answers `wantedTile`. It is empty if the file could not be read. */
+  tile?: { key: string; base64: string };
+}
+
+/** What the page posts back, as JSON. */
+export interface MapPageEvent {
+  pressedPin?: string;
+  wantedTile?: string;
 }

@@ -1,8 +1,6 @@
 import * as v from 'valibot';
 import { defineRoute } from '../core/route';
-import { MapManifest } from './map.schema';
-
-const TileNumber = v.pipe(v.string(), v.digits(), v.maxLength(7));
+import { MapManifest, TileParams } from './map.schema';
 
 export const getMapManifest = defineRoute({
   method: 'GET',
@@ -17,6 +15,6 @@ export const getMapTile = defineRoute({
   path: '/map/tiles/:z/:x/:y.png',
   summary: "One map tile; with the manifest's version it may be cached for good",
   access: 'public',
-  params: v.object({ z: TileNumber, x: TileNumber, y: TileNumber }),
+  params: TileParams,
   query: v.object({ version: v.optional(v.string()) }),
 });

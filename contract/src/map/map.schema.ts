@@ -19,3 +19,7 @@ export const MapManifest = v.object({
   areas: v.array(MapArea),
 });
 export type MapManifest = v.InferOutput<typeof MapManifest>;
+
+const TileNumber = v.pipe(v.string(), v.digits(), v.maxLength(7));
+
+export const TileParams = v.object({ z: TileNumber, x: TileNumber, y: TileNumber });

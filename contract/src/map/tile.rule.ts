@@ -12,8 +12,18 @@ export const TILE_SIZE = 256;
 /** Web Mercator ends at this latitude. */
 export const MAX_LATITUDE = 85.0511;
 
+export const WORLD_BOUNDS: Bounds = [-180, -MAX_LATITUDE, 180, MAX_LATITUDE];
+
 export const tilePath = ({ z, x, y }: Record<keyof Tile, number | string>): string =>
   `tiles/${z}/${x}/${y}.png`;
+
+export const keyOfTile = ({ z, x, y }: Record<keyof Tile, number | string>): string =>
+  `${z}-${x}-${y}`;
+
+export const tileOfKey = (key: string): Tile => {
+  const [z = 0, x = 0, y = 0] = key.split('-').map(Number);
+  return { z, x, y };
+};
 
 /** Web Mercator: both run from 0 to 1, starting in the north-west. */
 export const project = ({ lat, lng }: Point): { x: number; y: number } => {
@@ -48,13 +58,18 @@ const tilesWithin = (bounds: Bounds, z: number): Tile[] => {
 export const tilesOf = (area: MapArea): Tile[] =>
   zoomsOf(area).flatMap(z => tilesWithin(area.bounds, z));
 
-const holds = ({ bounds, minZoom, maxZoom }: MapArea, { z, x, y }: Tile): boolean => {
+export const countTiles = (area: MapArea): number =>
+  zoomsOf(area)
+    .map(zoom => cornerTiles(area.bounds, zoom))
+    .reduce((total, [from, to]) => total + (to.x - from.x + 1) * (to.y - from.y + 1), 0);
+
+export const holds = ({ bounds, minZoom, maxZoom }: MapArea, { z, x, y }: Tile): boolean => {
   if (z < minZoom || z > maxZoom) return false;
   const [first, last] = cornerTiles(bounds, z);
   return x >= first.x && x <= last.x && y >= first.y && y <= last.y;
 };
 
-/** A tile of the pack, and where to lay it (in pixels) so that it fills the wanted one. */
+/** A tile that exists, and where to lay it (in pixels) so that it fills the wanted one. */
 export interface TileSource {
   tile: Tile;
   left: number;
@@ -63,11 +78,11 @@ export interface TileSource {
 }
 
 /** The wanted tile itself, or else the nearest coarser one, scaled up. */
-export const sourceOf = (areas: MapArea[], wanted: Tile): TileSource | null => {
+export const nearestSource = (exists: (tile: Tile) => boolean, wanted: Tile): TileSource | null => {
   for (let z = wanted.z; z >= 0; z--) {
     const scale = 2 ** (wanted.z - z);
     const tile = { z, x: Math.floor(wanted.x / scale), y: Math.floor(wanted.y / scale) };
-    if (areas.some(area => holds(area, tile))) {
+    if (exists(tile)) {
       return {
         tile,
         left: (tile.x * scale - wanted.x) * TILE_SIZE,
@@ -78,3 +93,9 @@ export const sourceOf = (areas: MapArea[], wanted: Tile): TileSource | null => {
   }
   return null;
 };
+
+export const isCovered = (areas: MapArea[], tile: Tile): boolean =>
+  areas.some(area => holds(area, tile));
+
+export const sourceOf = (areas: MapArea[], wanted: Tile): TileSource | null =>
+  nearestSource(tile => isCovered(areas, tile), wanted);

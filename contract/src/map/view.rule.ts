@@ -24,6 +24,11 @@ export const boundsOf = (points: Point[]): Bounds =>
     [180, 90, -180, -90],
   );
 
+export const cornersOf = ([west, south, east, north]: Bounds): Point[] => [
+  { lat: south, lng: west },
+  { lat: north, lng: east },
+];
+
 export const centreOf = ([west, south, east, north]: Bounds): Point => ({
   lat: (south + north) / 2,
   lng: (west + east) / 2,
@@ -53,11 +58,8 @@ export const fanOut = <P extends Point>(pins: P[]): (P & { shift: { x: number; y
   });
 };
 
-/** What a map with nothing on it shows: the region that was added to the pack last. */
+/** What a map with nothing on it shows: the region that was added last. */
 export const homeFrame = (areas: MapArea[]): Point[] =>
   areas
     .filter(({ name }) => name === areas[areas.length - 1]?.name)
-    .flatMap(({ bounds: [west, south, east, north] }) => [
-      { lat: south, lng: west },
-      { lat: north, lng: east },
-    ]);
+    .flatMap(({ bounds }) => cornersOf(bounds));

@@ -1,5 +1,6 @@
-import { clear, createStore, del, get, keys, set } from 'idb-keyval';
+import { clear, createStore, del, delMany, get, keys, set } from 'idb-keyval';
 import type { Files, MediaCache, Transfer } from '../../../src/core/device.interface';
+import { controls } from './controls';
 import { refuseIfFull } from './storage';
 
 const documents = createStore('haulnote-documents', 'files');
@@ -22,6 +23,14 @@ const read = async (path: string): Promise<Blob> => {
   return blob;
 };
 
+const readBase64 = async (path: string): Promise<string> => {
+  const bytes = new Uint8Array(await (await read(path)).arrayBuffer());
+  return btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
+};
+
+const pathsIn = async (folder: string): Promise<string[]> =>
+  (await keys<string>(documents)).filter(path => path.startsWith(`${folder}/`));
+
 const request = ({ url, headers, deadlineMs }: Transfer, init?: RequestInit): Promise<Response> =>
   fetch(url, {
     headers,
@@ -33,12 +42,11 @@ const request = ({ url, headers, deadlineMs }: Transfer, init?: RequestInit): Pr
 export const files: Files = {
   keep: copyIn,
   writeBase64: (path, base64) => copyIn(`data:image/png;base64,${base64}`, path),
+  readBase64,
   sizeOf: async path => (await get<Blob>(path, documents))?.size ?? null,
-  list: async folder =>
-    (await keys<string>(documents))
-      .filter(path => path.startsWith(`${folder}/`))
-      .map(path => path.slice(folder.length + 1)),
-  remove: path => del(path, documents),
+  list: async folder => (await pathsIn(folder)).map(path => path.slice(folder.length + 1)),
+  remove: async path => delMany([path, ...(await pathsIn(path))], documents),
+  freeBytes: async () => (controls.get().isStorageFull ? 0 : Infinity),
   uriOf: async path => URL.createObjectURL(await read(path)),
   upload: async transfer => {
     const body = new FormData();

@@ -8,11 +8,13 @@ import { useText } from '../../../src/shared/i18n/text.hook';
 export const MapFrame = (props: MapProps): ReactNode => {
   const t = useText(mapText);
   const frame = useRef<HTMLIFrameElement>(null);
-  const onLoad = useMapPage(props, message => frame.current?.contentWindow?.postMessage(message));
+  const { onLoad, onMessage } = useMapPage(props, message =>
+    frame.current?.contentWindow?.postMessage(message),
+  );
 
   // After every render, which includes the one that follows a load.
   useEffect(() => {
-    const ReactNativeWebView = { postMessage: props.onPinPress };
+    const ReactNativeWebView = { postMessage: onMessage };
     Object.assign(frame.current?.contentWindow ?? {}, { ReactNativeWebView });
   });
 
@@ -21,7 +23,7 @@ export const MapFrame = (props: MapProps): ReactNode => {
       ref={frame}
       title={t('map')}
       src="/map/index.html"
-      onLoad={() => onLoad()}
+      onLoad={onLoad}
       style={{ flex: 1, width: '100%', minHeight: 0, border: 0 }}
     />
   );

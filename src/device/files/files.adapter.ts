@@ -35,11 +35,18 @@ export const files: Files = {
 
   writeBase64: (path, base64) => create(path, target => fs.writeFile(target, base64, 'base64')),
 
+  readBase64: path => fs.readFile(inDocuments(path), 'base64'),
+
   sizeOf: async path => ((await fs.exists(inDocuments(path))) ? sizeAt(inDocuments(path)) : null),
 
   list: async folder => ((await fs.exists(inDocuments(folder))) ? fs.ls(inDocuments(folder)) : []),
 
   remove: path => discard(inDocuments(path)),
+
+  freeBytes: async () => {
+    const disk = await fs.df();
+    return Number(Platform.OS === 'ios' ? disk.free : disk.internal_free);
+  },
 
   uriOf: async path => uriOfPath(inDocuments(path)),
 

@@ -1,7 +1,8 @@
 import type { MapArea, MapManifest } from '@haulnote/contract/map/map.schema';
-import { tilePath, tilesOf } from '@haulnote/contract/map/tile.rule';
+import { keyOfTile, tilePath, tilesOf } from '@haulnote/contract/map/tile.rule';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
+import type { OwnStreets } from '../../shared/device-views.interface';
 
 export interface TileFiles {
   areas: MapArea[];
@@ -16,6 +17,11 @@ const bundledFolder = (): string =>
 
 export const mapFolderUrl = (): string =>
   fileUrl(isAndroid() ? '/android_asset/map' : bundledFolder());
+
+const ANY_TILE = { z: '{z}', x: '{x}', y: '{y}' };
+
+export const urlTemplateOf = ({ pathOf }: OwnStreets): string =>
+  `${fileUrl(fs.dirs.DocumentDir)}/${pathOf(keyOfTile(ANY_TILE))}`;
 
 // On Android, react-native-maps scales up only tiles that are real files, which assets are not.
 const copyOutOfAssets = async ({ version, areas }: MapManifest): Promise<string> => {
@@ -42,6 +48,6 @@ export const prepareTileFiles = async (): Promise<TileFiles> => {
   const folder = isAndroid() ? await copyOutOfAssets(manifest) : bundledFolder();
   return {
     areas: manifest.areas,
-    urlTemplate: `${fileUrl(folder)}/${tilePath({ z: '{z}', x: '{x}', y: '{y}' })}`,
+    urlTemplate: `${fileUrl(folder)}/${tilePath(ANY_TILE)}`,
   };
 };

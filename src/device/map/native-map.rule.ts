@@ -1,6 +1,6 @@
 import type { Point } from '@haulnote/contract/core/place.util';
 import type { MapArea } from '@haulnote/contract/map/map.schema';
-import { TILE_SIZE } from '@haulnote/contract/map/tile.rule';
+import { TILE_SIZE, tileOfKey } from '@haulnote/contract/map/tile.rule';
 import {
   boundsOf,
   centreOf,
@@ -23,6 +23,30 @@ export const tileLayersOf = (areas: MapArea[]): { minimumZ: number; maximumNativ
       minimumZ: (ends[index - 1] ?? -1) + 1,
       maximumNativeZ,
     }));
+
+export interface NativeLayer {
+  source: 'pack' | 'streets';
+  minimumZ: number;
+  maximumNativeZ: number;
+  maximumZ?: number;
+}
+
+/**
+ * The pack's layers with the company's streets among them, so that a sharper tile covers a coarser one.
+ * The phone has only some street tiles of each level, so each level gets a layer.
+ */
+export const stackLayers = (packAreas: MapArea[], streetKeys: string[]): NativeLayer[] => {
+  const pack = tileLayersOf(packAreas).map((layer): NativeLayer => ({ ...layer, source: 'pack' }));
+  const streets = [...new Set(streetKeys.map(key => tileOfKey(key).z))].map((z): NativeLayer => ({
+    source: 'streets',
+    minimumZ: z,
+    maximumNativeZ: z,
+    maximumZ: z + SCALABLE_LEVELS,
+  }));
+  return [...pack, ...streets].sort(
+    (a, b) => a.maximumNativeZ - b.maximumNativeZ || (a.source === 'pack' ? -1 : 1),
+  );
+};
 
 /** Any closer, and the map would be blank there. */
 export const closestZoomAt = (areas: MapArea[], point: Point): number =>

@@ -6,19 +6,20 @@ import {
   MAP_CREDIT,
   MAX_ZOOM,
 } from '@haulnote/contract/map/view.rule';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
 import type { MapProps } from '../../shared/device-views.interface';
 import { palette, space } from '../../shared/theme';
 import { Text } from '../../shared/ui/text.component';
-import type { TileFiles } from './map-folder';
-import { closestZoomAt, cornersToFit, tileLayersOf } from './native-map.rule';
+import { urlTemplateOf, type TileFiles } from './map-folder';
+import { closestZoomAt, cornersToFit, stackLayers } from './native-map.rule';
 import { PositionMarker, StopMarkers, toLatLng } from './native-pins.view';
 
-/** react-native-maps, with the bundled tiles in place of Apple's or Google's. */
+/** react-native-maps, with the bundled tiles and the company's streets in place of Apple's or Google's. */
 export const NativeMap = ({
-  tiles: { areas, urlTemplate },
+  tiles,
+  streets,
   frame,
   pins,
   position,
@@ -28,6 +29,12 @@ export const NativeMap = ({
   const [isReady, setIsReady] = useState(false);
   const [width, setWidth] = useState(0);
   const [closestZoom, setClosestZoom] = useState(MAX_ZOOM);
+  const areas = useMemo(() => [...tiles.areas, ...streets.areas], [tiles, streets.areas]);
+  const layers = useMemo(() => stackLayers(tiles.areas, streets.keys), [tiles, streets.keys]);
+  const urlTemplates = { pack: tiles.urlTemplate, streets: urlTemplateOf(streets) };
+  // iOS stacks layers as they are added, and neither system asks again for a tile that was missing.
+  // So all but the lowest are added afresh when a tile arrives.
+  const newestKey = streets.keys.at(-1);
 
   // Android throws if it is asked to fit before it has a size.
   useEffect(() => {
@@ -55,11 +62,11 @@ export const NativeMap = ({
           setClosestZoom(closestZoomAt(areas, { lat: latitude, lng: longitude }))
         }
       >
-        {tileLayersOf(areas).map((layer, index) => (
+        {layers.map(({ source, ...layer }, index) => (
           <UrlTile
-            key={layer.maximumNativeZ}
+            key={index && `${index} ${newestKey}`}
             {...layer}
-            urlTemplate={urlTemplate}
+            urlTemplate={urlTemplates[source]}
             tileSize={TILE_SIZE}
             zIndex={index}
             shouldReplaceMapContent={index === 0}

@@ -6,10 +6,10 @@ import type { MapProps } from '../../shared/device-views.interface';
 import { mapFolderUrl } from './map-folder';
 import { useMapPage } from './map-page.hook';
 
-/** Leaflet in a WebView, from the bundled files alone. */
+/** Leaflet in a WebView, which reads only the bundled files. */
 export const PageMap = (props: MapProps): ReactNode => {
   const webView = useRef<ComponentRef<typeof WebView>>(null);
-  const onLoad = useMapPage(props, message => webView.current?.postMessage(message));
+  const { onLoad, onMessage } = useMapPage(props, message => webView.current?.postMessage(message));
   // The system may end the page's process to free memory, which leaves the view blank for good.
   const [generation, replaceView] = useReducer((count: number) => count + 1, 0);
   return (
@@ -22,8 +22,8 @@ export const PageMap = (props: MapProps): ReactNode => {
       scrollEnabled={false}
       setBuiltInZoomControls={false}
       textZoom={100}
-      onLoad={() => onLoad()}
-      onMessage={({ nativeEvent }) => props.onPinPress(nativeEvent.data)}
+      onLoad={onLoad}
+      onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
       onRenderProcessGone={() => replaceView()}
       onContentProcessDidTerminate={() => replaceView()}
       style={styles.page}

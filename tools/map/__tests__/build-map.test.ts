@@ -39,6 +39,7 @@ const run = async (...args) => {
 const coloursAround = async (lng, lat) => {
   const { tiles } = await readPack(pack);
   const rgb = await sharp(tiles.get(tilePath(tileAt({ lng, lat }, 15))))
+    .flatten()
     .raw()
     .toBuffer();
   const all = rgb
@@ -120,7 +121,7 @@ test.each([
   ['half a download', [fileOf('half', sound, sound.length - 30)], 'is damaged, cut short or not'],
   ['a changed byte', [fileOf('flipped', flipped)], 'is damaged, cut short or not'],
   ['an XML export', [fileOf('map.osm', '<?xml version="1.0"?><osm/>')], 'not an OpenStreetMap'],
-  ['a huge file', [fileOf('huge', sound, 61e6)], 'larger than 60 MB'],
+  ['a huge file', [fileOf('huge', sound, 525e6)], 'larger than 500 MB'],
   ['a file without roads', [extract('coast', { bounds, ways: [coast] })], 'holds no roads'],
   ['a country', [extract('all', { bounds: [-74, -33, -35, 5], ways: [road] })], 'is too large'],
   ['swapped coordinates', [town, '--bounds=-27.61,-48.51,-27.6,-48.5'], 'lies outside the region'],

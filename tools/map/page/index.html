@@ -4,7 +4,10 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light only" />
-    <meta http-equiv="Content-Security-Policy" content="default-src 'self' file:" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'self' file:; img-src 'self' file: data:"
+    />
     <link rel="stylesheet" href="page.css" />
     <title>Haulnote</title>
   </head>

@@ -16,6 +16,12 @@ const unreachable = (): never => {
   throw new RequestError(0, 'unreachable');
 };
 
+const refuse = (status: number, refusal: unknown): never => {
+  throw v.is(ApiErrorBody, refusal)
+    ? new RequestError(status, refusal.code, refusal.fields, refusal.stored)
+    : unreachable();
+};
+
 let pageOwnerId = '';
 
 /** The server refuses every later request if the cookie has become another account's. */
@@ -33,11 +39,7 @@ const request = async (route: Route, input: AnyInput & { form?: FormData }): Pro
     headers,
     body: form ?? JSON.stringify(body),
   }).catch(unreachable);
-  if (response.ok) return response;
-  const refusal: unknown = await response.json().catch(unreachable);
-  throw v.is(ApiErrorBody, refusal)
-    ? new RequestError(response.status, refusal.code, refusal.fields, refusal.stored)
-    : unreachable();
+  return response.ok ? response : refuse(response.status, await response.json().catch(unreachable));
 };
 
 export const callApi = async <R extends Route>(
@@ -47,6 +49,31 @@ export const callApi = async <R extends Route>(
   const response = await request(route, input);
   setServerClock(response);
   return response.json().catch(unreachable);
+};
+
+export interface UploadControls {
+  form: FormData;
+  signal: AbortSignal;
+  onProgress(share: number): void;
+}
+
+/** For a large file, since `fetch` cannot tell how much of a body has gone. */
+export const uploadForm = async <R extends Route>(
+  route: R,
+  input: InputOf<R> & UploadControls,
+): Promise<ReplyOf<R>> => {
+  const upload = new XMLHttpRequest();
+  upload.open(route.method, urlOf(route, input));
+  upload.responseType = 'json';
+  upload.setRequestHeader(ACCOUNT_HEADER, pageOwnerId);
+  upload.upload.onprogress = ({ loaded, total }) => input.onProgress(loaded / total);
+  input.signal.onabort = () => upload.abort();
+  await new Promise(resolve => {
+    upload.onloadend = resolve;
+    upload.send(input.form);
+  });
+  const { status, response } = upload;
+  return status === 200 && response ? response : refuse(status, response);
 };
 
 export const saveFile = async (route: Route, input: AnyInput): Promise<void> => {

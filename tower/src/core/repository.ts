@@ -7,7 +7,7 @@ import {
   type ReplyOf,
   type Route,
 } from '@haulnote/contract/core/route';
-import { callApi, saveFile } from './api.client';
+import { callApi, saveFile, uploadForm, type UploadControls } from './api.client';
 import { socket } from './live.client';
 import { queryClient } from './query.client';
 
@@ -65,6 +65,10 @@ export const defineWrite = <R extends Route>(
   send: input => callApi(route, input),
   check: body => (route.body ? findProblems(route.body, body) : {}),
 });
+
+export const defineUpload = <R extends Route>(
+  route: R,
+): Call<InputOf<R> & UploadControls, ReplyOf<R>> => ({ send: input => uploadForm(route, input) });
 
 export const defineDownload =
   (route: Route): Download =>

@@ -482,6 +482,44 @@ export interface LocationPointsTable {
   tripId: string;
 }
 
+export interface MapExtractsTable {
+  companyId: string;
+  estimate: ColumnType<
+    import('@haulnote/contract/map/region.schema').RegionEstimate | null,
+    string | null,
+    string | null
+  >;
+  fileBounds: ColumnType<
+    import('@haulnote/contract/map/map.schema').Bounds | null,
+    string | null,
+    string | null
+  >;
+  fileName: string;
+  id: string;
+  part: ColumnType<
+    import('@haulnote/contract/map/map.schema').Bounds | null,
+    string | null,
+    string | null
+  >;
+  regionId: string | null;
+  sizeBytes: number;
+  step: import('@haulnote/contract/map/region.schema').ExtractStep;
+  taskId: string;
+}
+
+export interface MapRegionsTable {
+  bounds: ColumnType<import('@haulnote/contract/map/map.schema').Bounds, string, string>;
+  companyId: string;
+  drawnAt: string;
+  fileName: string;
+  id: string;
+  maxZoom: number;
+  minZoom: number;
+  name: string;
+  sizeBytes: number;
+  version: string;
+}
+
 export interface MediaTable {
   companyId: string;
   id: string;
@@ -979,6 +1017,8 @@ export interface Tables {
   journeyEvents: JourneyEventsTable;
   loadChecks: LoadChecksTable;
   locationPoints: LocationPointsTable;
+  mapExtracts: MapExtractsTable;
+  mapRegions: MapRegionsTable;
   media: MediaTable;
   noteAdditions: NoteAdditionsTable;
   noteStandings: NoteStandingsTable;

@@ -70,6 +70,9 @@ const AUDITED_TYPES = {
   'site.updated': { topics: ['customers'] },
   'shipper.created': { topics: ['shippers'] },
   'shipper.updated': { changesTrips: true, topics: ['shippers'] },
+  'map_region.drawing_started': {},
+  'map_region.updated': { topics: ['map-regions'] },
+  'map_region.removed': { topics: ['map-regions'] },
   'occurrence_type.created': { topics: ['occurrence-types'] },
   'occurrence_type.updated': { topics: ['occurrence-types'] },
   'company.created': {},
@@ -113,6 +116,9 @@ const UNAUDITED_TYPES = {
   'company.sites_planned': { topics: ['customers'] },
   'site.pin_learned': { topics: ['customers'] },
   'company.shippers_planned': { topics: ['shippers'] },
+
+  'map_region.drawn': { topics: ['map-regions'] },
+  'map_extract.discarded': { topics: ['map-regions'] },
 
   'vehicle.odometer_changed': { changesTrips: true, topics: ['vehicles'] },
   'deviation.raised': { topics: ['deviations'] },

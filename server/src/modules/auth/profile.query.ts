@@ -1,6 +1,7 @@
 import type { Driver, Profile, TowerSession } from '@haulnote/contract/auth/auth.schema';
 import type { Database } from '../../core/database/database';
 import { loadCompany } from '../company';
+import { loadStreets } from '../map';
 import { loadVehicle } from '../vehicles';
 import type { AccountRef } from './password.service';
 
@@ -13,11 +14,12 @@ export const loadDriver = (db: Database, id: string): Promise<Driver> =>
 
 export const loadProfile = async (db: Database, driverId: string): Promise<Profile> => {
   const driver = await loadDriver(db, driverId);
-  const [company, vehicle] = await Promise.all([
+  const [company, vehicle, streets] = await Promise.all([
     loadCompany(db, driver.companyId),
     driver.defaultVehicleId ? loadVehicle(db, driver.companyId, driver.defaultVehicleId) : null,
+    loadStreets(db, driver.companyId),
   ]);
-  return { driver, vehicle, company };
+  return { driver, vehicle, company, streets };
 };
 
 export const loadTowerSession = async (

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { closestZoomAt, cornersToFit, tileLayersOf } from '../native-map.rule';
+import { closestZoomAt, cornersToFit, stackLayers, tileLayersOf } from '../native-map.rule';
 
 const areas = [
   { name: 'World', bounds: [-180, -85, 180, 85], minZoom: 0, maxZoom: 5 },
@@ -16,6 +16,14 @@ test('each level at which an area ends gets one layer, coarsest first', () => {
     { minimumZ: 6, maximumNativeZ: 8 },
     { minimumZ: 9, maximumNativeZ: 15 },
   ]);
+});
+
+test('the company’s streets go over a pack layer that is no sharper, and under one that is', () => {
+  const layers = stackLayers(areas, ['16-1-1', '15-1-1', '12-1-1', '15-1-2']);
+
+  expect(layers.map(layer => `${layer.source} ${layer.maximumNativeZ}`).join(', ')).toBe(
+    'pack 5, pack 8, streets 12, pack 15, streets 15, streets 16',
+  );
 });
 
 test('zooming stops before the tiles there can no longer be scaled up', () => {

@@ -37,6 +37,7 @@ export const RECORD_PATHS: Record<AuditSubject, PathOf> = {
   customer: ({ subjectId }) => `/customers/${subjectId}`,
   site: ({ record }) => `/customers/${record.ownerId ?? ''}`,
   shipper: foundIn('/shippers'),
+  map_region: () => '/settings/maps',
   occurrence_type: ({ subjectId }) => `/settings/occurrence-types?q=${subjectId}`,
   company: () => '/settings',
   company_key: () => '/erp-keys',

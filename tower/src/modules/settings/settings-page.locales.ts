@@ -5,18 +5,21 @@ export const settingsPageText = defineText('towerSettingsPage', {
     title: 'Settings',
     company: 'Company',
     occurrenceTypes: 'Occurrence types',
+    maps: 'Maps',
     operators: 'Operators',
   },
   pt: {
     title: 'Configurações',
     company: 'Empresa',
     occurrenceTypes: 'Tipos de ocorrência',
+    maps: 'Mapas',
     operators: 'Operadores',
   },
   es: {
     title: 'Ajustes',
     company: 'Empresa',
     occurrenceTypes: 'Tipos de incidencia',
+    maps: 'Mapas',
     operators: 'Operadores',
   },
 });

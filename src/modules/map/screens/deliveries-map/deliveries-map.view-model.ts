@@ -11,6 +11,7 @@ import { useText } from '../../../../shared/i18n/text.hook';
 import { statusTones, tones } from '../../../../shared/theme';
 import { showToast } from '../../../../shared/ui/toast.component';
 import { useDriverPosition } from '../../hooks/driver-position.hook';
+import { useOwnStreets } from '../../hooks/own-streets.hook';
 import { deliveriesMapText } from '../../map.locales';
 import { tripFrame } from '../../trip-frame.rule';
 
@@ -69,6 +70,7 @@ export const useDeliveriesMapViewModel = ({
   const point = useDriverPosition(location.state === 'granted');
   const position = useMemo(() => point && { ...point, label: t('position') }, [point, t]);
   const pins = usePins(deliveries);
+  const streets = useOwnStreets();
   const whole = tripFrame(pins, point);
   const [frame, setFrame] = useFrame(pins, whole);
   const [isListingUnpinned, setIsListingUnpinned] = useState(false);
@@ -89,7 +91,7 @@ export const useDeliveriesMapViewModel = ({
   };
 
   return {
-    map: { pins, position, frame, onPinPress: openStop },
+    map: { streets, pins, position, frame, onPinPress: openStop },
     location,
     unpinned,
     isListingUnpinned: isListingUnpinned && unpinned.length > 0,

@@ -4,7 +4,7 @@ import { mapText } from '@haulnote/presentation/map/map.locales';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useText } from '../../../shared/i18n/text.hook';
 import { palette, tones, type Tone } from '../../../shared/theme';
-import { useTileSet } from '../hooks/tile-set.hook';
+import { useGround } from '../hooks/ground.hook';
 
 export interface MapViewPin extends Point {
   id: string;
@@ -44,7 +44,7 @@ export const MapView = ({
   onReady,
 }: MapViewProps): ReactNode => {
   const text = useText(mapText);
-  const tileSet = useTileSet();
+  const ground = useGround();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<PinMap | null>(null);
 
@@ -66,8 +66,8 @@ export const MapView = ({
   }, []);
   useEffect(() => fit(), [map, fitKey, hasPins, hasTrack]);
   useEffect(() => {
-    if (tileSet) map?.showTiles(tileSet);
-  }, [map, tileSet]);
+    if (ground) map?.showTiles(ground);
+  }, [map, ground]);
   useEffect(() => {
     map?.showPins(
       pins.map(({ tone, kind = 'stop', ...pin }) => ({ ...pin, kind, colour: tones[tone].solid })),

@@ -12,6 +12,7 @@ import { settingsPageText } from '../settings-page.locales';
 const TABS = [
   ['company', '/settings'],
   ['occurrenceTypes', '/settings/occurrence-types'],
+  ['maps', '/settings/maps'],
   ['operators', '/settings/operators'],
 ] as const;
 

@@ -1,13 +1,13 @@
 import type { ErrorCode } from '@haulnote/contract/core/error-catalogue';
 import type { TextBundle } from '@haulnote/presentation/text/translate';
-import { Box, Button, Group, Input, Progress, Text } from '@mantine/core';
+import { Input, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { RequestError } from '../../../core/request-error';
-import { commonText } from '../../../shared/i18n/common.locales';
 import { describeError } from '../../../shared/i18n/describe-error.util';
 import { useText } from '../../../shared/i18n/text.hook';
 import { useTask } from '../task.hook';
 import { tasksText } from '../tasks.locales';
+import { ProgressRow } from './progress-row.component';
 
 interface Props {
   id: string;
@@ -20,7 +20,6 @@ interface Props {
 /** A background task's bar and Cancel, or why it ended. A task that is done shows nothing. */
 export const TaskProgress = ({ id, label, text }: Props): ReactNode => {
   const t = useText(tasksText);
-  const common = useText(commonText);
   const { status, loadError, cancel, isCancelling } = useTask(id);
   const error = status?.failure
     ? new RequestError(500, status.failure.code as ErrorCode)
@@ -36,18 +35,13 @@ export const TaskProgress = ({ id, label, text }: Props): ReactNode => {
     );
 
   const share = status?.state === 'running' ? (status.progress?.share ?? 0) : 0;
-  const percent = Math.floor(share * 100);
   return (
-    <Group wrap="nowrap">
-      <Box flex={1}>
-        <Text size="sm" fw={700} mb={4}>
-          {status?.state === 'queued' ? t('queued') : label} {percent > 0 && `${percent}%`}
-        </Text>
-        <Progress aria-label={label} value={percent} color="action" animated />
-      </Box>
-      <Button variant="default" size="xs" flex="none" loading={isCancelling} onClick={cancel}>
-        {common('cancel')}
-      </Button>
-    </Group>
+    <ProgressRow
+      label={label}
+      status={status?.state === 'queued' ? t('queued') : undefined}
+      percent={Math.floor(share * 100)}
+      isCancelling={isCancelling}
+      onCancel={cancel}
+    />
   );
 };

@@ -18,7 +18,7 @@ export interface PixelBox {
 
 type Spot = Omit<Label, 'text' | 'kind'>;
 
-const CELL = 3;
+const GAP = 2;
 const SLIDE_STEP = 4;
 const MAX_BEND = 6;
 /** A name may overhang its stretch of street a little. */
@@ -26,7 +26,7 @@ const SHORTEST_STRETCH = 0.85;
 const REPEAT_DISTANCE = 280;
 const DOT_GAP = 6;
 
-const distance = (a: Pixel, b: Pixel): number => Math.hypot(a.x - b.x, a.y - b.y);
+const distance = (a: Pixel, b: Pixel): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 
 const spotsAround = (dot: Pixel, width: number, { size, hasDot }: LabelStyle): Spot[] => {
   const { x, y } = dot;
@@ -65,8 +65,9 @@ const spotsAlong = (line: Pixel[], width: number): Spot[] => {
     .flatMap((end, index) => {
       const start = steps[index] as Pixel;
       const angle = Math.atan((end.y - start.y) / (end.x - start.x));
+      const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
       const strayOf = ({ x, y }: Pixel): number =>
-        Math.abs((y - start.y) * Math.cos(angle) - (x - start.x) * Math.sin(angle));
+        Math.abs((y - start.y) * cos - (x - start.x) * sin);
       const isStraight =
         distance(start, end) > 0.9 * span * SLIDE_STEP &&
         steps.slice(index, index + span).every(step => strayOf(step) <= MAX_BEND);
@@ -78,22 +79,56 @@ const spotsAlong = (line: Pixel[], width: number): Spot[] => {
     .sort((a, b) => a.offCentre - b.offCentre);
 };
 
-/** Points that cover a label and its margin, closer together than the cells they will claim. */
-const footprintOf = ({ x, y, angle }: Spot, width: number, style: LabelStyle): Pixel[] => {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const offsets = (extent: number): number[] => {
-    const length = extent + 2 * style.margin;
-    const count = Math.ceil(length / (CELL - 1));
-    return Array.from({ length: count + 1 }, (_, index) => length * (index / count - 0.5));
-  };
-  const rows = offsets(style.size);
-  return offsets(width).flatMap(along =>
-    rows.map(down => ({ x: x + along * cos - down * sin, y: y + along * sin + down * cos })),
-  );
+/** A label with its margin: a rectangle that is turned about its middle. */
+interface Footprint extends Pixel {
+  cos: number;
+  sin: number;
+  halfWidth: number;
+  halfHeight: number;
+}
+
+const footprintOf = ({ x, y, angle }: Spot, width: number, style: LabelStyle): Footprint => ({
+  x,
+  y,
+  cos: Math.cos(angle),
+  sin: Math.sin(angle),
+  halfWidth: width / 2 + style.margin,
+  halfHeight: style.size / 2 + style.margin,
+});
+
+/** How far a footprint reaches from its middle in the direction of a unit vector. */
+const reachOf = ({ cos, sin, halfWidth, halfHeight }: Footprint, x: number, y: number): number =>
+  halfWidth * Math.abs(cos * x + sin * y) + halfHeight * Math.abs(cos * y - sin * x);
+
+/** Two rectangles are apart exactly when a gap shows along a side of one of them. */
+const overlap = (a: Footprint, b: Footprint): boolean => {
+  const meetAlong = (x: number, y: number): boolean =>
+    Math.abs((a.x - b.x) * x + (a.y - b.y) * y) < reachOf(a, x, y) + reachOf(b, x, y) + GAP;
+  return [a, b].every(({ cos, sin }) => meetAlong(cos, sin) && meetAlong(-sin, cos));
 };
 
-const gridKey = ({ x, y }: Pixel, size: number): number =>
-  Math.floor(x / size) * 2 ** 26 + Math.floor(y / size);
+const boxAround = (footprint: Footprint): PixelBox => {
+  const { x, y } = footprint;
+  const [across, down] = [reachOf(footprint, 1, 0), reachOf(footprint, 0, 1)];
+  return { left: x - across, top: y - down, right: x + across, bottom: y + down };
+};
+
+const isWithin = (inner: PixelBox, outer: PixelBox): boolean =>
+  inner.left > outer.left &&
+  inner.right < outer.right &&
+  inner.top > outer.top &&
+  inner.bottom < outer.bottom;
+
+const keyOfTile = ({ x, y }: Pixel): number => x * 2 ** 26 + y;
+
+const keysOfTilesUnder = ({ left, top, right, bottom }: PixelBox): number[] => {
+  const keys: number[] = [];
+  for (let x = Math.floor(left / TILE_SIZE); x * TILE_SIZE <= right; x++) {
+    for (let y = Math.floor(top / TILE_SIZE); y * TILE_SIZE <= bottom; y++)
+      keys.push(keyOfTile({ x, y }));
+  }
+  return keys;
+};
 
 /**
  * Places names once for a whole zoom level, so that one that crosses tiles is the same in each.
@@ -105,20 +140,18 @@ export const layOutLabels = (
   box: PixelBox,
 ): ((tile: Pixel) => Label[]) => {
   const worldSize = TILE_SIZE * 2 ** zoom;
-  const takenCells = new Set<number>();
   const spotsByText = new Map<string, Spot[]>();
-  const labelsByTile = new Map<number, Label[]>();
-  const isFree = (pixel: Pixel): boolean =>
-    pixel.x > box.left &&
-    pixel.x < box.right &&
-    pixel.y > box.top &&
-    pixel.y < box.bottom &&
-    !takenCells.has(gridKey(pixel, CELL));
-  const place = (label: Label, footprint: Pixel[]): void => {
-    footprint.forEach(pixel => takenCells.add(gridKey(pixel, CELL)));
-    for (const key of new Set(footprint.map(pixel => gridKey(pixel, TILE_SIZE)))) {
-      labelsByTile.set(key, [...(labelsByTile.get(key) ?? []), label]);
-    }
+  const placedByTile = new Map<number, { label: Label; footprint: Footprint }[]>();
+  const placeIfFree = (label: Label, footprint: Footprint): boolean => {
+    const around = boxAround(footprint);
+    if (!isWithin(around, box)) return false;
+    const keys = keysOfTilesUnder(around);
+    const isTakenOn = (key: number): boolean | undefined =>
+      placedByTile.get(key)?.some(other => overlap(other.footprint, footprint));
+    if (keys.some(isTakenOn)) return false;
+    const placed = { label, footprint };
+    keys.forEach(key => placedByTile.set(key, [...(placedByTile.get(key) ?? []), placed]));
+    return true;
   };
 
   for (const { text, kind, path } of names.filter(({ minZoom }) => minZoom <= zoom)) {
@@ -133,13 +166,11 @@ export const layOutLabels = (
     spotsByText.set(text, namesakes);
     // A long street is named again every so often.
     for (const spot of spots) {
-      const isRepeat = namesakes.some(other => distance(other, spot) < REPEAT_DISTANCE);
-      if (isRepeat || !isFree(spot)) continue;
-      const footprint = footprintOf(spot, width, style);
-      if (!footprint.every(isFree)) continue;
-      namesakes.push(spot);
-      place({ ...spot, text, kind }, footprint);
+      const isRepeat = namesakes.findLast(other => distance(other, spot) < REPEAT_DISTANCE);
+      if (isRepeat) continue;
+      const label = { x: spot.x, y: spot.y, angle: spot.angle, dot: spot.dot, text, kind };
+      if (placeIfFree(label, footprintOf(spot, width, style))) namesakes.push(label);
     }
   }
-  return tile => labelsByTile.get(gridKey(tile, 1)) ?? [];
+  return tile => placedByTile.get(keyOfTile(tile))?.map(({ label }) => label) ?? [];
 };

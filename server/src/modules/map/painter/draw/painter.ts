@@ -8,20 +8,18 @@ import {
   zoomsOf,
   type Tile,
 } from '@haulnote/contract/map/tile.rule';
-import { MAX_ZOOM } from '@haulnote/contract/map/view.rule';
 import { createCanvas, loadImage, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
-import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
 import type { TilePack } from '../../tile-pack';
-import type { MapData } from '../source/map-data.interface';
+import type { LngLat, MapData, TileShape } from '../source/map-data.interface';
 import { layOutLabels, type PixelBox } from './label-layout';
 import { drawLabel } from './lettering';
 import { encodeTile } from './png';
 import { LAYERS, type LayerStyle } from './style';
 
-export type Painter = (tile: Tile) => Promise<Buffer>;
+export type Painter = (tile: Tile) => Promise<Uint8Array>;
 
-const UNITS_PER_PIXEL = 16;
-const BLEED_PIXELS = 16;
+/** How far the ground reaches past the outermost roads, as a share of the world: about 800 m. */
+const GROUND_MARGIN = 0.7 / 2 ** 15;
 const NARROWEST_CASED_ROAD = 2;
 const CASING_WIDTH = 1.4;
 
@@ -47,17 +45,26 @@ const wholeTilesBox = (bounds: Bounds, zoom: number): PixelBox => {
   };
 };
 
-const pathOf = (features: LegacyFeature[]): Path2D => {
+const pathOf = (shapes: TileShape[]): Path2D => {
   const path = new Path2D();
-  for (const line of features.flatMap(feature => (feature.type === 1 ? [] : feature.geometry))) {
-    line.forEach(([x, y], index) =>
-      path[index ? 'lineTo' : 'moveTo'](x / UNITS_PER_PIXEL, y / UNITS_PER_PIXEL),
-    );
-  }
+  shapes.forEach(shape => shape.trace(path));
   return path;
 };
 
-const drawShapes = (context: SKRSContext2D, features: LegacyFeature[], zoom: number): void => {
+/** An extract is often cut along a border, so the corners of its bounds hold nothing, and stay clear. */
+const drawGround = (context: SKRSContext2D, tile: Tile, outline: LngLat[]): void => {
+  const worldSize = TILE_SIZE * 2 ** tile.z;
+  context.beginPath();
+  for (const [lng, lat] of [...outline, ...outline.slice(0, 1)]) {
+    const { x, y } = project({ lng, lat });
+    context.lineTo(x * worldSize - tile.x * TILE_SIZE, y * worldSize - tile.y * TILE_SIZE);
+  }
+  context.lineWidth = 2 * GROUND_MARGIN * worldSize;
+  context.fill();
+  context.stroke();
+};
+
+const drawShapes = (context: SKRSContext2D, shapes: TileShape[], zoom: number): void => {
   const stroke = (path: Path2D, colour: string, width: number): void => {
     context.strokeStyle = colour;
     context.lineWidth = width;
@@ -67,12 +74,16 @@ const drawShapes = (context: SKRSContext2D, features: LegacyFeature[], zoom: num
   const surfaces: Parameters<typeof stroke>[] = [];
 
   for (const [layer, { colour, minZoom, widths, casing }] of Object.entries<LayerStyle>(LAYERS)) {
-    const members = features.filter(({ tags }) => tags?.layer === layer);
-    if (zoom < minZoom || !members.length) continue;
+    const members = shapes.filter(shape => shape.layer === layer);
+    if (!members.length) continue;
     const width = widths?.[zoom - minZoom] ?? widths?.at(-1);
     if (!width) {
       context.fillStyle = colour;
-      members.forEach(member => context.fill(pathOf([member]), 'evenodd'));
+      for (const member of members) {
+        context.beginPath();
+        member.trace(context);
+        context.fill('evenodd');
+      }
       if (casing) stroke(pathOf(members), casing, CASING_WIDTH / 2);
     } else if (casing && width >= NARROWEST_CASED_ROAD) {
       const path = pathOf(members);
@@ -85,33 +96,23 @@ const drawShapes = (context: SKRSContext2D, features: LegacyFeature[], zoom: num
   surfaces.forEach(surface => stroke(...surface));
 };
 
-const drawPack = async (context: SKRSContext2D, pack: TilePack, tile: Tile): Promise<void> => {
+const drawBeneath = async (context: SKRSContext2D, pack: TilePack, tile: Tile): Promise<void> => {
   const source = sourceOf(pack.manifest.areas, tile);
   const png = source && pack.tiles.get(tilePath(source.tile));
-  if (png)
-    context.drawImage(await loadImage(png), source.left, source.top, source.size, source.size);
+  if (!png) return;
+  context.globalCompositeOperation = 'destination-over';
+  context.drawImage(await loadImage(png), source.left, source.top, source.size, source.size);
 };
 
-/**
- * Draws an area's tiles. `inset` is for data that stops at some bounds: past them, a tile keeps
- * what the pack already shows there.
- */
+/** Draws an area's tiles. Where the data ends, a tile is clear, or shows the pack that is given. */
 export const createPainter = (
-  { ground, shapes, names }: MapData,
+  { ground, extent, shapesOn, names }: MapData,
   area: MapArea,
-  inset?: { bounds: Bounds; pack: TilePack },
+  beneath?: TilePack,
 ): Painter => {
-  const index = new GeoJSONVT(
-    { type: 'FeatureCollection', features: shapes },
-    {
-      maxZoom: MAX_ZOOM,
-      extent: TILE_SIZE * UNITS_PER_PIXEL,
-      buffer: BLEED_PIXELS * UNITS_PER_PIXEL,
-    },
-  );
   const levels = zoomsOf(area).map(zoom => {
     const whole = wholeTilesBox(area.bounds, zoom);
-    const known = inset ? exactBox(inset.bounds, zoom) : whole;
+    const known = extent ? exactBox(extent.bounds, zoom) : whole;
     const box = {
       left: Math.max(whole.left, known.left),
       top: Math.max(whole.top, known.top),
@@ -129,15 +130,19 @@ export const createPainter = (
     const height = Math.min(TILE_SIZE, level.bottom - origin.y) - top;
 
     const context = createCanvas(TILE_SIZE, TILE_SIZE).getContext('2d');
-    if (inset && Math.min(width, height) < TILE_SIZE) await drawPack(context, inset.pack, tile);
+    context.save();
     context.rect(left, top, width, height);
     context.clip();
-    context.fillStyle = ground;
-    context.fill();
     context.lineCap = 'round';
     context.lineJoin = 'round';
-    drawShapes(context, index.getTile(tile.z, tile.x, tile.y)?.features ?? [], tile.z);
+    context.fillStyle = ground;
+    context.strokeStyle = ground;
+    if (extent) drawGround(context, tile, extent.outline);
+    else context.fill();
+    drawShapes(context, shapesOn(tile), tile.z);
     level.labelsOn(tile).forEach(label => drawLabel(context, label, origin));
+    context.restore();
+    if (beneath) await drawBeneath(context, beneath, tile);
     return encodeTile(context.getImageData(0, 0, TILE_SIZE, TILE_SIZE).data);
   };
 };

@@ -1,15 +1,10 @@
-import type { Geometry } from 'geojson';
-import type { LayerName } from '../draw/style';
-import type { LngLat, Shape } from './map-data.interface';
+import type { LngLat } from './map-data.interface';
 
-export const shapeOf = (layer: LayerName, geometry: Geometry): Shape => ({
-  type: 'Feature',
-  properties: { layer },
-  geometry,
-});
+const isSamePoint = (one?: LngLat, other?: LngLat): boolean =>
+  one?.[0] === other?.[0] && one?.[1] === other?.[1];
 
 export const isRing = (line: LngLat[]): boolean =>
-  line.length > 3 && String(line[0]) === String(line.at(-1));
+  line.length > 3 && isSamePoint(line[0], line.at(-1));
 
 export const isInside = ([x, y]: LngLat, ring: LngLat[]): boolean =>
   ring.reduce((inside, [x1, y1], index) => {

@@ -1,9 +1,16 @@
-import type { Feature, Geometry } from 'geojson';
+import type { Bounds } from '@haulnote/contract/map/map.schema';
+import type { Tile } from '@haulnote/contract/map/tile.rule';
 import type { LabelKind, LayerName } from '../draw/style';
 
 export type LngLat = [lng: number, lat: number];
 
-export type Shape = Feature<Geometry, { layer: LayerName }>;
+export type Pen = Record<'moveTo' | 'lineTo', (x: number, y: number) => void>;
+
+export interface TileShape {
+  layer: LayerName;
+  /** Follows its lines, in the tile's pixels. */
+  trace(pen: Pen): void;
+}
 
 export interface Name {
   text: string;
@@ -16,7 +23,9 @@ export interface Name {
 export interface MapData {
   /** The colour under every shape. */
   ground: string;
-  shapes: Shape[];
+  /** For data that ends somewhere. Nothing is drawn past the bounds, and no ground far past the outline. */
+  extent?: { bounds: Bounds; outline: LngLat[] };
+  shapesOn(tile: Tile): TileShape[];
   /** The most important first: a name that finds no room is left out. */
   names: Name[];
 }

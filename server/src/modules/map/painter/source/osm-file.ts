@@ -1,35 +1,52 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { pipeline, type TransformCallback } from 'node:stream';
+import { inflateSync } from 'node:zlib';
 import type { Bounds } from '@haulnote/contract/map/map.schema';
-import { OSMTransform } from 'osm-pbf-parser-node';
-import { SetupError } from '../../../../core/setup-error';
-import type { LngLat } from './map-data.interface';
+import { overlapOf } from '@haulnote/contract/map/region.rule';
+import { WORLD_BOUNDS } from '@haulnote/contract/map/tile.rule';
+import { OSMTransform, parse } from 'osm-pbf-parser-node';
+import { ApiError } from '../../../../core/http/api-error';
+import { refuseOtherFiles } from '../../extract-file';
+import type { OnProgress } from '../progress.util';
 import type { Tags } from './osm-tags';
 
-interface Member {
-  type: string;
-  ref: number;
-  role: string;
+export interface OsmNode {
+  type: 'node';
+  id: number;
+  lon: number;
+  lat: number;
+  tags?: Tags;
 }
 
-type Element =
-  | { type: undefined; bbox: Record<'left' | 'bottom' | 'right' | 'top', number> | null }
-  | { type: 'node'; id: number; lon: number; lat: number; tags?: Tags }
-  | { type: 'way'; id: number; refs: number[]; tags?: Tags }
-  | { type: 'relation'; members: Member[]; tags?: Tags };
-
-export interface Extract {
-  /** Null when the file does not say. */
-  bounds: Bounds | null;
-  namedPoints: { point: LngLat; tags: Tags }[];
-  ways: Map<number, { line: LngLat[]; tags: Tags }>;
-  multipolygons: { members: Member[]; tags: Tags }[];
+export interface OsmWay {
+  type: 'way';
+  id: number;
+  refs: number[];
+  tags?: Tags;
 }
 
-/** Every node is held in memory. */
-const MAX_FILE_MB = 60;
+export interface OsmRelation {
+  type: 'relation';
+  members: { type: string; ref: number; role: string }[];
+  tags?: Tags;
+}
+
+export type OsmElement = OsmNode | OsmWay | OsmRelation;
+
+type Header = [{ bbox: Record<'left' | 'bottom' | 'right' | 'top', number> | null }];
+
 const NANODEGREES = 1e9;
+
+/** The format's own limit. */
+const MAX_BLOCK_BYTES = 32 * 2 ** 20;
+
+/** With their ways and names, these take about as much memory as one task may. */
+const MAX_NODES = 10_000_000;
+
+export const refuseTooManyNodes = (count: number): void => {
+  if (count > MAX_NODES) throw new ApiError('region_too_large');
+};
 
 // The parser throws on bad data instead of failing its stream, which would end the process.
 class Parser extends OSMTransform {
@@ -42,43 +59,48 @@ class Parser extends OSMTransform {
   }
 }
 
-async function* readBatches(path: string): AsyncGenerator<Element[]> {
-  const file = await stat(path).catch(() => null);
-  if (!file?.isFile()) throw new SetupError(`There is no file at ${path}.`);
-  if (file.size > MAX_FILE_MB * 1e6) {
-    throw new SetupError(
-      `${path} is larger than ${MAX_FILE_MB} MB. Cut your region out of it first: see docs/maps.md.`,
-    );
-  }
+/** The header, then each block as it is packed in the file. */
+async function* readBlocks(path: string): AsyncGenerator<Header | Buffer> {
+  await refuseOtherFiles(path);
   try {
-    yield* pipeline(createReadStream(path), new Parser(), () => {});
+    yield* pipeline(createReadStream(path), new Parser({ writeRaw: true }), () => {});
   } catch {
-    throw new SetupError(
-      `${path} is damaged, cut short or not an OpenStreetMap .osm.pbf file. Download it again.`,
-    );
+    throw new ApiError('extract_damaged');
   }
 }
 
-export const readExtract = async (path: string): Promise<Extract> => {
-  const extract: Extract = { bounds: null, namedPoints: [], ways: new Map(), multipolygons: [] };
-  const nodes = new Map<number, LngLat>();
+const unpack = (block: Buffer): OsmElement[] => {
+  try {
+    return parse(inflateSync(block, { maxOutputLength: MAX_BLOCK_BYTES }), {}) as OsmElement[];
+  } catch {
+    throw new ApiError('extract_damaged');
+  }
+};
 
-  const take = (element: Element): void => {
-    if (element.type === 'node') {
-      const point: LngLat = [element.lon, element.lat];
-      nodes.set(element.id, point);
-      if (element.tags?.name) extract.namedPoints.push({ point, tags: element.tags });
-    } else if (element.type === 'way') {
-      const line = element.refs.map(id => nodes.get(id)).filter(point => point !== undefined);
-      if (line.length > 1) extract.ways.set(element.id, { line, tags: element.tags ?? {} });
-    } else if (element.type === 'relation') {
-      const { members, tags } = element;
-      if (tags?.type === 'multipolygon') extract.multipolygons.push({ members, tags });
-    } else if (element.bbox) {
-      const { left, bottom, right, top } = element.bbox;
-      extract.bounds = [left, bottom, right, top].map(edge => edge / NANODEGREES) as Bounds;
-    }
-  };
-  for await (const batch of readBatches(path)) batch.forEach(take);
-  return extract;
+/** Null when the file does not say. */
+export const readStatedBounds = async (path: string): Promise<Bounds | null> => {
+  for await (const header of readBlocks(path)) {
+    const box = Array.isArray(header) && header[0].bbox;
+    if (!box) break;
+    const edges = [box.left, box.bottom, box.right, box.top];
+    return overlapOf(edges.map(edge => edge / NANODEGREES) as Bounds, WORLD_BOUNDS);
+  }
+  return null;
+};
+
+/** Goes through the file once. A file holds its nodes first, then its ways, then its relations. */
+export const readElements = async (
+  path: string,
+  { fromBlock = 0, onProgress }: { fromBlock?: number; onProgress?: OnProgress },
+  take: (element: OsmElement, block: number) => void,
+): Promise<void> => {
+  const { size } = await stat(path);
+  let [blockNumber, bytesRead] = [0, 0];
+  for await (const block of readBlocks(path)) {
+    if (Array.isArray(block)) continue;
+    if (blockNumber >= fromBlock) for (const element of unpack(block)) take(element, blockNumber);
+    blockNumber++;
+    bytesRead += block.length;
+    onProgress?.(bytesRead / size);
+  }
 };

@@ -80,6 +80,9 @@ export const lineLayerOf = firstMatch(LINES);
 export const areaLayerOf = firstMatch(AREAS);
 export const placeNamingOf = firstMatch(PLACES);
 
+export const multipolygonLayerOf = (tags?: Tags): LayerName | undefined =>
+  tags?.type === 'multipolygon' ? areaLayerOf(tags) : undefined;
+
 /** As on a street sign, so that more names fit their streets. */
 export const abbreviate = (name: string): string =>
   name.replace(/\S+(?= )/g, word => ABBREVIATIONS.get(word) ?? word);

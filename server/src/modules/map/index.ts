@@ -1,0 +1,1 @@
+export { loadStreets } from './streets.query';

@@ -1,0 +1,17 @@
+import { lazyPage } from '../../shared/lazy-page.util';
+import type { TowerModule } from '../../shared/module.interface';
+import { lazySettingsLayout } from '../settings';
+
+export const towerModule: TowerModule = {
+  routes: [
+    {
+      lazy: lazySettingsLayout,
+      children: [
+        {
+          path: 'settings/maps',
+          lazy: lazyPage(() => import('./screens/regions/regions.screen'), 'RegionsScreen'),
+        },
+      ],
+    },
+  ],
+};
