@@ -115,7 +115,16 @@ test('Every page fits a tablet and a phone, and the side bar a short window', as
     await expect(tab).toHaveAttribute('aria-selected', 'true');
     await expectToFit(`settings-${index + 1}`);
   }
-  await visit('/trips/import');
+  for (const [list, sheet] of [
+    ['trips', 'Trip,Customer,Address,Invoice\nT-9,Padaria Sol,Rua A 1,501'],
+    ['vehicles', 'Plate,Model,Capacity\nABC1D23,Sprinter,1500'],
+  ]) {
+    await tower.visit(`/${list}/import`);
+    const file = { name: `${list}.csv`, mimeType: 'text/csv', buffer: Buffer.from(sheet) };
+    await page.locator('input[type=file]').setInputFiles(file);
+    await page.locator('table').first().waitFor();
+    await expectToFit(`${list}-import`);
+  }
   await visit('/invoices/packs');
   await follow(entries.filter({ hasText: 'Gastos' }));
   await openDialog('Revisar', 'expense-review');
