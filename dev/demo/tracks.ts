@@ -5,7 +5,7 @@ import { POINT_EVERY_MINUTES } from '@haulnote/contract/locations/location.rule'
 import type { NewPoint } from '@haulnote/contract/locations/location.schema';
 import { getTrip, listTrips } from '@haulnote/contract/trips/trip.route';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
-import { version } from '../../package.json';
+import app from '../../package.json' with { type: 'json' };
 import { versionHeadersOf } from '../../src/core/versioned.client';
 import type { DemoStep } from './demo.interface';
 import { DEPOT } from './road-day';
@@ -52,7 +52,7 @@ export const seedTracks: DemoStep = async ({ drivers }) => {
   for (const driver of drivers) {
     await driver.call(reportSync, {
       body: { pendingCount: 0, failedCount: 0 },
-      headers: versionHeadersOf(version),
+      headers: versionHeadersOf(app.version),
     });
     for (const { id, startedAt } of await driver.call(listTrips)) {
       if (!startedAt) continue;
