@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { findById } from '../core/find-by-id.util';
 import type { Problems } from '../core/problem';
 import { checkPartialQuantities } from './note.rule';
 import type {
@@ -35,11 +36,10 @@ export interface InvoiceResult {
   stubKey: string | null;
 }
 
-const entryOf = (note: NoteCounts, invoiceId: string) =>
-  note.invoices?.find(({ id }) => id === invoiceId);
+const entryOf = (note: NoteCounts, invoiceId: string) => findById(note.invoices ?? [], invoiceId);
 
 const countOf = (item: OrderedItem, { items }: NoteCounts): string =>
-  items.find(({ id }) => id === item.id)?.deliveredQuantity ?? item.quantity;
+  findById(items, item.id)?.deliveredQuantity ?? item.quantity;
 
 /** How much of an invoice's item a note says was delivered. */
 export const deliveredQuantityOf = (
