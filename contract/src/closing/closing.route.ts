@@ -19,6 +19,7 @@ export const checkIn = defineRoute({
   access: 'operator',
   params: IdParams,
   body: NewCheckIns,
+  listsGoods: true,
   reply: Done,
 });
 

@@ -15,6 +15,8 @@ export interface Route {
   params?: v.GenericSchema;
   query?: v.GenericSchema;
   body?: v.GenericSchema;
+  /** The body may list a whole trip's goods, so it may be larger than others. */
+  listsGoods?: true;
   /** The parts of a multipart body, which the handler reads itself. */
   multipart?: Record<string, 'text' | 'file'>;
   /** Left out when the reply is a file or a page. */

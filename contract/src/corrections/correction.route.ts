@@ -30,6 +30,7 @@ export const enterNote = defineRoute({
   access: 'operator',
   params: IdParams,
   body: OfficeNote,
+  listsGoods: true,
   reply: Done,
 });
 

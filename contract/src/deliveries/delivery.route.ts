@@ -19,6 +19,7 @@ export const createNote = defineRoute({
   summary: 'Record a delivery, or an attempt at one',
   access: 'driver',
   body: NewNote,
+  listsGoods: true,
   reply: Receipt,
 });
 

@@ -58,6 +58,7 @@ export const sendErpTrip = defineRoute({
   summary: 'Create a trip, or correct and add to the one with this code. It is safe to repeat',
   access: 'erp',
   body: ErpTrip,
+  listsGoods: true,
   reply: ErpReceipt,
 });
 
@@ -67,6 +68,7 @@ export const sendErpDeliveries = defineRoute({
   summary: 'Send deliveries to be planned in the Control Tower. It is safe to repeat',
   access: 'erp',
   body: ErpDeliveries,
+  listsGoods: true,
   reply: v.omit(ErpReceipt, ['id']),
 });
 

@@ -67,6 +67,7 @@ export const createTrip = defineRoute({
   summary: 'Plan a trip',
   access: 'operator',
   body: PlannedTrip,
+  listsGoods: true,
   reply: v.object({ id: v.string() }),
 });
 

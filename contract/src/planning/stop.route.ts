@@ -82,6 +82,7 @@ export const addStop = defineRoute({
   access: 'operator',
   params: IdParams,
   body: v.object({ requestId: Id, ...StopPlan.entries, ...reasonEntries }),
+  listsGoods: true,
   reply: v.object({ id: v.string() }),
 });
 
@@ -92,6 +93,7 @@ export const editStop = defineRoute({
   access: 'operator',
   params: IdParams,
   body: v.object({ ...editSchemaOf(StopPlan).entries, ...reasonEntries }),
+  listsGoods: true,
   reply: Done,
 });
 

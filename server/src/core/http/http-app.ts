@@ -13,6 +13,7 @@ import { authorize } from '../access/authorize';
 import type { Endpoint, Services } from '../module';
 import type { Settings } from '../settings';
 import { ApiError, parseOrRefuse } from './api-error';
+import { GOODS_BODY_OPTIONS } from './body-limits';
 import { describeRequest, loggerOptions, type LogSink } from './logger';
 import { toApiError } from './to-api-error';
 import { trustedProxiesOf } from './trusted-proxies';
@@ -84,6 +85,7 @@ export const mountEndpoint = (
     url: route.path,
     schema: Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
     config: { contract: route },
+    ...(route.listsGoods && GOODS_BODY_OPTIONS),
     // The plugin would corrupt a file that merely starts like gzip, and a write's answer is tiny.
     ...((!route.reply || route.method !== 'GET') && { compress: false }),
     // Before the body is read, so that a stranger's upload costs nothing.

@@ -19,14 +19,17 @@ import { transact } from '../../core/transaction';
 import { sendMedia } from '../media';
 import { readChanges } from './changes.service';
 import { createKey, pageKeys, revokeKey } from './company-key.service';
-import { takeDeliveries, takeTrip } from './erp-intake.service';
-import { inIntakeTurn } from './intake-turn.service';
+import { receiveDeliveries, receiveTrip } from './erp-intake.task';
 import { loadTripResult } from './trip-result.query';
 import { findUnknownFields } from './unknown-fields';
 import { explainUnknownField } from './warnings';
 
 // Validation takes out the fields that a schema lacks, so a body is kept as it was sent.
 const sentBodies = new WeakMap<FastifyRequest, unknown>();
+
+const keepSentBody = async (request: FastifyRequest): Promise<void> => {
+  sentBodies.set(request, request.body);
+};
 
 const withUnknownFields = <Receipt extends Pick<ErpReceipt, 'warnings'>>(
   receipt: Receipt,
@@ -43,20 +46,16 @@ export const erpModule: ServerModule = {
   setUp: async app => {
     app.addHook('onRoute', route => {
       if (route.url === sendErpTrip.path || route.url === sendErpDeliveries.path)
-        route.preValidation = async request => {
-          sentBodies.set(request, request.body);
-        };
+        route.preValidation = [route.preValidation ?? [], keepSentBody].flat();
     });
   },
   endpoints: [
-    handle(sendErpTrip, async ({ actor, body, request }, services) => {
-      const receipt = await inIntakeTurn(services, actor, tx => takeTrip(tx, body));
-      return withUnknownFields(receipt, sendErpTrip, request);
-    }),
-    handle(sendErpDeliveries, async ({ actor, body, request }, services) => {
-      const receipt = await inIntakeTurn(services, actor, tx => takeDeliveries(tx, body));
-      return withUnknownFields(receipt, sendErpDeliveries, request);
-    }),
+    handle(sendErpTrip, async (call, services) =>
+      withUnknownFields(await receiveTrip(call, services), sendErpTrip, call.request),
+    ),
+    handle(sendErpDeliveries, async (call, services) =>
+      withUnknownFields(await receiveDeliveries(call, services), sendErpDeliveries, call.request),
+    ),
     handle(getErpTrip, ({ actor, params }, { db }) =>
       loadTripResult(db, actor.companyId, params.id),
     ),

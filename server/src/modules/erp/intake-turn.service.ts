@@ -12,22 +12,38 @@ const RETRY_MS = 100;
 const writers = new Semaphore(2);
 const companyQueues = new Map<string, Mutex>();
 
-/** While a company's long import runs, its requests wait without a connection or another company's turn. */
-export const inIntakeTurn = <Result extends object>(
-  services: Services,
+/** Gives nothing while an import, or another server process, takes in this company's deliveries. */
+export const transactIfFree = <Result>(
+  services: Pick<Services, 'db' | 'live'>,
   actor: Actor,
   run: (tx: Transaction) => Promise<Result>,
+): Promise<Result | undefined> =>
+  writers.runExclusive(() =>
+    transact(services, actor, async tx =>
+      (await tryLockName(tx.db, intakeLockOf(tx.companyId))) ? run(tx) : undefined,
+    ),
+  );
+
+/** Queues a company's requests, and tries each until it gives a result. */
+export const retryInTurn = <Result extends object>(
+  { companyId }: Actor,
+  runIfFree: () => Promise<Result | undefined>,
 ): Promise<Result> => {
-  const queue = companyQueues.get(actor.companyId) ?? new Mutex();
-  companyQueues.set(actor.companyId, queue);
-  const runIfFree = async (tx: Transaction): Promise<Result | undefined> =>
-    (await tryLockName(tx.db, intakeLockOf(tx.companyId))) ? run(tx) : undefined;
+  const queue = companyQueues.get(companyId) ?? new Mutex();
+  companyQueues.set(companyId, queue);
 
   return queue.runExclusive(async () => {
     for (;;) {
-      const result = await writers.runExclusive(() => transact(services, actor, runIfFree));
+      const result = await runIfFree();
       if (result) return result;
       await sleep(RETRY_MS);
     }
   });
 };
+
+/** While a company's long import runs, its requests wait without a connection or another company's turn. */
+export const inIntakeTurn = <Result extends object>(
+  services: Services,
+  actor: Actor,
+  run: (tx: Transaction) => Promise<Result>,
+): Promise<Result> => retryInTurn(actor, () => transactIfFree(services, actor, run));

@@ -1,4 +1,5 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
+import { countGoods, isTooMuchForTrip } from '@haulnote/contract/planning/trip-size.rule';
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
@@ -103,6 +104,8 @@ const finishTrip = (trip: IncomingTrip, country: string, findings: Findings): vo
       'tripCode',
       trip.code,
     );
+  if (trip.code && isTooMuchForTrip(countGoods(trip.deliveries.flatMap(stop => stop.invoices))))
+    findings.error('too_many_goods', trip.origin, 'tripCode', trip.code);
   dropDoubtfulPins(trip, country, findings);
   trip.deliveries.sort(
     (a, b) => (a.sequence ?? Number.MAX_VALUE) - (b.sequence ?? Number.MAX_VALUE),

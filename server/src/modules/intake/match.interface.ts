@@ -59,6 +59,7 @@ export type MatchedStop = Pick<
 export interface FinishedDraft extends Pick<StopDraft, 'move'> {
   stored: MatchedStop;
   edit: StopChange | undefined;
+  gainsGoods: boolean;
   /** Worked out only on writing, since it is as large as all the rest. */
   newSaid: (() => SaidStop) | undefined;
 }

@@ -23,7 +23,10 @@ const findUnnamed = async (
     .select('id')
     .limit(MOST_INVOICES_AT_ONCE + 1)
     .execute();
-  if (found.length > MOST_INVOICES_AT_ONCE) throw new ApiError('too_many_invoices');
+  if (found.length > MOST_INVOICES_AT_ONCE)
+    throw new ApiError('too_many_invoices', {
+      message: `At most ${MOST_INVOICES_AT_ONCE} invoices can be changed at once. Narrow the filters.`,
+    });
   return found.map(({ id }) => id);
 };
 

@@ -2,6 +2,7 @@ import type { TripToRelease } from '@haulnote/contract/planner/planner.route';
 import type { TripName } from '@haulnote/contract/planner/planner.schema';
 import { ApiError } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
+import { refuseOverfullTrips } from '../../shared/trip-size.service';
 import { lockStops, planTrip } from '../planning';
 import { placeStops } from '../stops';
 import { loadDayPlan } from './day-plan.query';
@@ -78,5 +79,6 @@ export const release = async (tx: Transaction, asked: Release): Promise<{ trips:
     placements.push(...stops.map(({ id }, index) => ({ id, tripId, sequence: index + 1 })));
   }
   await placeStops(tx, placements);
+  await refuseOverfullTrips(tx, idsOf(trips));
   return { trips };
 };

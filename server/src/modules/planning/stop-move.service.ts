@@ -3,6 +3,7 @@ import type { WithReason } from '@haulnote/contract/planning/stop.route';
 import type { StopMove } from '@haulnote/contract/planning/stop.schema';
 import type { OneStopEventType } from '../../core/events/event-types';
 import type { Transaction } from '../../core/transaction';
+import { refuseOverfullTrips } from '../../shared/trip-size.service';
 import { closeSequenceGaps, placeStops, setStopsAside } from '../stops';
 import { lockTrip, type LockedTrip } from '../trips';
 import { refuseUnseenLateNotes } from './late-note.service';
@@ -26,6 +27,7 @@ const appendTo = async (tx: Transaction, trip: LockedTrip, ids: string[]): Promi
     tx,
     ids.map((id, index) => ({ id, tripId: trip.id, sequence: first + index })),
   );
+  await refuseOverfullTrips(tx, [trip.id]);
 };
 
 /** Moves all of the stops or none. A stop keeps its id and its evidence wherever it goes. */

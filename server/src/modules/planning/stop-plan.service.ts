@@ -3,9 +3,11 @@ import { withInvoicesMerged } from '@haulnote/contract/planning/invoice-merge.ru
 import type { WithReason } from '@haulnote/contract/planning/stop.route';
 import { planOfStop } from '@haulnote/contract/planning/stop.rule';
 import type { StopPlan } from '@haulnote/contract/planning/stop.schema';
+import { countGoods, hasGrown } from '@haulnote/contract/planning/trip-size.rule';
 import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
 import type { EventValues } from '../../core/events/new-event';
 import type { Transaction } from '../../core/transaction';
+import { refuseOverfullTrips } from '../../shared/trip-size.service';
 import { changesOf } from '../../shared/edit-changes.rule';
 import { noFieldLeft } from '../../shared/no-field-left.util';
 import { refuseDoubtfulPin } from '../address-book';
@@ -91,6 +93,7 @@ export const appendStop = async (
   const sequence = await claimSequence(tx, trip, 1);
   const stop = { fields: fieldsOfPlan(plan), invoices: plan.invoices, tripId, sequence };
   const [id] = (await insertStops(tx, [stop])) as [string];
+  await refuseOverfullTrips(tx, [tripId]);
   tx.record({
     type: 'stop.created',
     subjectId: id,
@@ -123,6 +126,8 @@ export const changeStop = async (
     invoices: changes.invoices,
   };
   await changeStops(tx, [change], { source: 'operator' });
+  if (stop.trip && hasGrown(countGoods(stored.invoices), countGoods(next.invoices)))
+    await refuseOverfullTrips(tx, [stop.trip.id]);
   tx.record({
     type: 'stop.updated',
     subjectId: id,

@@ -5,6 +5,7 @@ import type { PlannedTrip } from '@haulnote/contract/planning/plan.schema';
 import type { EventValues } from '../../core/events/new-event';
 import { ApiError, onViolation, refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
+import { refuseOverfullTrips } from '../../shared/trip-size.service';
 import { changesOf } from '../../shared/edit-changes.rule';
 import {
   checkAssignment,
@@ -28,6 +29,7 @@ const readableDetails = async (
 
 export const planTrip = async (tx: Transaction, plan: PlannedTrip): Promise<{ id: string }> => {
   const id = await insertTrip(tx, plan);
+  if (plan.deliveries.length > 0) await refuseOverfullTrips(tx, [id]);
   tx.record({
     type: 'trip.created',
     subjectId: id,

@@ -29,7 +29,8 @@ export const invoicesText = defineText('towerInvoices', {
     onTrip: 'On trip {{code}}',
     unplanned: 'Waits to be planned',
     onNoStop: 'It is on no stop that is still to be driven.',
-    'error.too_many_invoices': 'These are too many invoices at once. Narrow the filters.',
+    'error.too_many_invoices':
+      'At most 10,000 invoices can be changed at once. Narrow the filters.',
   },
   pt: {
     title: 'Notas fiscais',
@@ -59,7 +60,8 @@ export const invoicesText = defineText('towerInvoices', {
     onTrip: 'Na viagem {{code}}',
     unplanned: 'Aguarda planejamento',
     onNoStop: 'Não está em nenhuma parada ainda por fazer.',
-    'error.too_many_invoices': 'São notas demais de uma vez. Restrinja os filtros.',
+    'error.too_many_invoices':
+      'É possível alterar no máximo 10.000 notas de uma vez. Restrinja os filtros.',
   },
   es: {
     title: 'Facturas',
@@ -89,6 +91,7 @@ export const invoicesText = defineText('towerInvoices', {
     onTrip: 'En el viaje {{code}}',
     unplanned: 'Espera ser planificada',
     onNoStop: 'No está en ninguna parada por hacer.',
-    'error.too_many_invoices': 'Son demasiadas facturas a la vez. Ajusta los filtros.',
+    'error.too_many_invoices':
+      'Se pueden cambiar como máximo 10.000 facturas a la vez. Ajusta los filtros.',
   },
 });

@@ -1,4 +1,3 @@
-import { LIMITS } from '@haulnote/contract/core/limits';
 import { defineText } from '@haulnote/presentation/text/translate';
 
 /** Why a change to a trip or a stop was refused. Each planning form's bundle includes these. */
@@ -9,7 +8,6 @@ export const refusalText = defineText('towerPlanningRefusals', {
     'error.stop_resolved': 'The driver has already recorded this stop. Reopen it to change it.',
     'error.stop_changed': 'Someone else has just moved or reopened this stop. Nothing was changed.',
     'error.trip_closed': 'That trip has finished or was cancelled.',
-    'error.trip_full': `A trip holds at most ${LIMITS.deliveriesPerTrip} stops.`,
     'error.id_reused': 'Your earlier try was saved after all. Close this and edit that stop.',
     'error.late_note_unseen': 'A driver’s note has just arrived. Read it before you move the stop.',
   },
@@ -19,7 +17,6 @@ export const refusalText = defineText('towerPlanningRefusals', {
     'error.stop_resolved': 'O motorista já registrou esta parada. Reabra-a para alterá-la.',
     'error.stop_changed': 'Outra pessoa acabou de mover ou reabrir esta parada. Nada foi alterado.',
     'error.trip_closed': 'Essa viagem foi finalizada ou cancelada.',
-    'error.trip_full': `Uma viagem tem no máximo ${LIMITS.deliveriesPerTrip} paradas.`,
     'error.id_reused': 'A tentativa anterior chegou a ser salva. Feche e edite essa parada.',
     'error.late_note_unseen':
       'O registro de um motorista acabou de chegar. Leia-o antes de mover a parada.',
@@ -30,7 +27,6 @@ export const refusalText = defineText('towerPlanningRefusals', {
     'error.stop_resolved': 'El conductor ya registró esta parada. Reábrela para cambiarla.',
     'error.stop_changed': 'Otra persona acaba de mover o reabrir esta parada. No se cambió nada.',
     'error.trip_closed': 'Ese viaje finalizó o fue cancelado.',
-    'error.trip_full': `Un viaje admite como máximo ${LIMITS.deliveriesPerTrip} paradas.`,
     'error.id_reused': 'El intento anterior sí se guardó. Cierra y edita esa parada.',
     'error.late_note_unseen':
       'Acaba de llegar el registro de un conductor. Léelo antes de mover la parada.',

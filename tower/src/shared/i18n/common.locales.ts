@@ -40,6 +40,7 @@ export const commonText = defineText('towerCommon', {
     'error.forbidden': 'Only an administrator can do this.',
     'error.too_many_rows': 'That is too many rows for XLSX. Narrow the filters, or export CSV.',
     'error.too_large': 'This is larger than the server accepts.',
+    'error.trip_full': 'A trip holds at most 500 stops, 5,000 invoices and 20,000 items.',
     'error.rate_limited': 'Too many tries. Wait a few minutes and try again.',
     'error.edit_conflict': 'Not saved: someone else changed the same field while you were editing.',
     typeForMore: 'Type to find the others',
@@ -83,6 +84,7 @@ export const commonText = defineText('towerCommon', {
     'error.forbidden': 'Só um administrador pode fazer isto.',
     'error.too_many_rows': 'São linhas demais para XLSX. Restrinja os filtros ou exporte em CSV.',
     'error.too_large': 'Isto é maior do que o servidor aceita.',
+    'error.trip_full': 'Uma viagem tem no máximo 500 paradas, 5.000 notas e 20.000 itens.',
     'error.rate_limited': 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
     'error.edit_conflict':
       'Não foi salvo: outra pessoa alterou o mesmo campo enquanto você editava.',
@@ -127,6 +129,8 @@ export const commonText = defineText('towerCommon', {
     'error.forbidden': 'Solo un administrador puede hacerlo.',
     'error.too_many_rows': 'Son demasiadas filas para XLSX. Acota los filtros o exporta en CSV.',
     'error.too_large': 'Es más grande de lo que acepta el servidor.',
+    'error.trip_full':
+      'Un viaje admite como máximo 500 paradas, 5.000 facturas y 20.000 artículos.',
     'error.rate_limited': 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
     'error.edit_conflict': 'No se guardó: otra persona cambió el mismo campo mientras editabas.',
     typeForMore: 'Escribe para encontrar los demás',

@@ -1,3 +1,4 @@
+import { countGoods, hasGrown } from '@haulnote/contract/planning/trip-size.rule';
 import type { StopChange, StopFields } from '../../stops';
 import type { FinishedDraft, MatchedStop, StopDraft } from '../match.interface';
 import { isSameJson } from './said';
@@ -27,6 +28,7 @@ export const finishDraft = (draft: StopDraft): FinishedDraft => {
   return {
     stored: asMatched(stored),
     edit: isEdited ? editOf(draft) : undefined,
+    gainsGoods: isEdited && hasGrown(countGoods(stored.invoices), countGoods(draft.invoices)),
     newSaid: newSaidOf(draft),
     move,
   };

@@ -4,6 +4,7 @@ import { isAnyOf } from '../../../core/database/database';
 import { updateMany } from '../../../core/database/update-many';
 import { ApiError } from '../../../core/http/api-error';
 import type { CompanyTransaction } from '../../../core/transaction';
+import { refuseOverfullTrips } from '../../../shared/trip-size.service';
 import { changeStops, insertStops, placeStops, returnStops, setStopsAside } from '../../stops';
 import type { Destination, Match, FinishedDraft, StopMatch, TripMatch } from '../match.interface';
 import { loadSequences, orderTrips } from './order-trips.service';
@@ -145,6 +146,19 @@ const dropStops = async (
   }
 };
 
+/** The trips that gain goods, but for a new one that was counted whole as it was read. */
+const tripsToCount = ({ trips, drafts }: Round): string[] => {
+  const joined = trips
+    .filter(
+      trip => trip.joiningCount > 0 && (trip.stored || trip.isFollower || !trip.incoming.code),
+    )
+    .map(({ id }) => id);
+  const ofDrafts = drafts.map(draft =>
+    draft.move ? destinationOf(draft)?.id : draft.gainsGoods && draft.stored.tripId,
+  );
+  return [...new Set([...joined, ...ofDrafts])].flatMap(id => id || []);
+};
+
 export const writeRound = async (
   tx: CompanyTransaction,
   round: Round,
@@ -192,5 +206,6 @@ export const writeRound = async (
     };
   });
   await insertStops(tx, newStops, onAdded);
+  await refuseOverfullTrips(tx, tripsToCount(round));
   await orderTrips(tx, tripIds, { orders, joinedIds });
 };

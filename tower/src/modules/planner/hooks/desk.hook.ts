@@ -2,9 +2,10 @@ import { editsOf, editsToMove } from '@haulnote/contract/planner/draft.rule';
 import type { DayPlan, Draft, StopToPlan } from '@haulnote/contract/planner/planner.schema';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { useMemo, useState } from 'react';
+import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.util';
-import { refusalText, useStopSelection, type StopSelection } from '../../stops';
+import { useStopSelection, type StopSelection } from '../../stops';
 import { planViewOf, type PlanView, type VehicleView } from '../plan-view.rule';
 import { planText } from '../plan.locales';
 import { useDraftEditor, type DraftEditor } from './draft-edits.hook';
@@ -35,7 +36,7 @@ export interface Desk {
 
 export const useDesk = (plan: DayPlan, stops: StopToPlan[]): Desk => {
   const t = useText(planText);
-  const refusal = useText(refusalText);
+  const common = useText(commonText);
   const editor = useDraftEditor(plan, stops);
   const suggestion = useSuggestion();
   const [openedId, open] = useState<string | null>(null);
@@ -62,7 +63,7 @@ export const useDesk = (plan: DayPlan, stops: StopToPlan[]): Desk => {
   const move: Desk['move'] = (stopIds, vehicleId, index) => {
     const edits = editsToMove(current.vehicles, stopIds, { vehicleId, index });
     if (edits.some(({ to }) => to.stops.length > LIMITS.deliveriesPerTrip)) {
-      showToast(refusal('error.trip_full'), 'failed');
+      showToast(common('error.trip_full'), 'failed');
       return;
     }
     editor.edit(edits);

@@ -39,7 +39,7 @@ export const TripActions = ({ trip }: { trip: Trip }): ReactNode => {
       {isOpen(trip) && (
         <AddButton
           disabled={isFull}
-          title={isFull ? t('error.trip_full') : undefined}
+          title={isFull ? common('error.trip_full') : undefined}
           onClick={() => open('add')}
         >
           {stopForm('addStop')}
