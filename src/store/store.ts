@@ -10,6 +10,8 @@ export interface DriverStore extends Store<RootState> {
   commit(...keys: StoredKey[]): Promise<void>;
   /** As `commit`, and leaves no trace on disk of what these slices held before. */
   rewrite(...keys: StoredKey[]): Promise<void>;
+  /** Shortens long journals. Call it while the driver is recording nothing, so that no save waits for it. */
+  tidy(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -53,6 +55,7 @@ export const openStore = async (
       await persistor.flush();
       await Promise.all(keys.map(storage.rewrite));
     },
+    tidy: () => storage.tidy().catch(onWriteFailure),
     close: async () => {
       await persistor.flush();
       await storage.lock();

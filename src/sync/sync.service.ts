@@ -154,6 +154,10 @@ export const createSync = ({
     await now();
   };
 
+  const tidyIfIdle = (): void => {
+    if (!engine.isSending() && !store.getState().drafts.openForm) store.tidy();
+  };
+
   const start = (): Unsubscribe => {
     const pullWithProfile = (): void => {
       isProfileStale = true;
@@ -166,6 +170,7 @@ export const createSync = ({
       // Each record of a backlog changes its trip; one pull follows the last of them.
       .on(LIVE_EVENTS.tripChanged, () => engine.isSending() || pull());
     const stops = [
+      every(clock, SYNC_EVERY_MS, tidyIfIdle),
       every(clock, SYNC_EVERY_MS, run),
       online.subscribe(now),
       foreground.subscribe(isForeground => (isForeground ? now() : store.commit())),

@@ -9,6 +9,8 @@ export interface Journal<Value> {
   write(value: Value): Promise<void>;
   /** As `write`, and leaves nothing of earlier values on disk. */
   writeWhole(value: Value): Promise<void>;
+  /** Writes the value whole if a later write would soon have to. */
+  tidy(): Promise<void>;
 }
 
 interface JournalOptions<Value> {
@@ -59,6 +61,13 @@ export const openJournal = <Value>(
     last = { value, changesWeight };
   };
 
+  const tidy = async (): Promise<void> => {
+    const known = onDisk();
+    if (!known?.changesWeight) return;
+    if (known.changesWeight > (MOST_OVERWEIGHT / 2) * encode(known.value).length)
+      await writeWhole(known.value);
+  };
+
   const read = async (): Promise<Value | null> => {
     const known = onDisk();
     if (known) return known.value;
@@ -75,6 +84,7 @@ export const openJournal = <Value>(
 
   return {
     read: () => turn.runExclusive(read),
+    tidy: () => turn.runExclusive(tidy),
     write: value => turn.runExclusive(() => write(value)),
     writeWhole: value => turn.runExclusive(() => writeWhole(value)),
   };

@@ -11,6 +11,7 @@ export interface StorageGuard extends Storage {
   settle(key: string): Promise<void>;
   /** As `settle`, and leaves nothing of the key's earlier values on disk. */
   rewrite(key: string): Promise<void>;
+  tidy(): Promise<void>;
   /** Waits for the writes under way, and lets no more through. */
   lock(): Promise<void>;
 }
@@ -75,6 +76,11 @@ export const guardStorage = (
     removeItem: (key: string) => rows.removeWhere(name => name === key),
     settle,
     rewrite: key => writeLatest(key, true),
+    tidy: () =>
+      disk.runExclusive(async () => {
+        if (isLocked) return;
+        for (const { journal } of Object.values(slices)) await journal.tidy();
+      }),
     unlock: () => {
       isLocked = false;
     },

@@ -72,6 +72,13 @@ export const createTripsRepository = (
     clock.now() - Date.parse(endedAt ?? startedAt ?? '') < RECENT_MS ||
     store.getState().outbox.items.some(({ trip }) => trip?.id === id);
 
+  // After a kill or a failed write the copy can be ahead of the catalog, and a restored server behind the copy.
+  const isHeld = (summary: TripSummary): boolean => {
+    const { catalog, trips } = store.getState();
+    const versions = [catalog.storedRevisions[summary.id], versionOf(trips[summary.id] ?? summary)];
+    return versions.every(version => version === versionOf(summary));
+  };
+
   const recall = async (tripId: string): Promise<boolean> => {
     opened.add(tripId);
     lastOpenedId = tripId;
@@ -185,8 +192,7 @@ export const createTripsRepository = (
 
       const stale = summaries.filter(
         trip =>
-          versionOf(trip) !== storedRevisions[trip.id] &&
-          (isCurrent(trip) || opened.has(trip.id) || trip.id in storedRevisions),
+          !isHeld(trip) && (isCurrent(trip) || opened.has(trip.id) || trip.id in storedRevisions),
       );
       if (!(await fetchTrips(stale))) return repository.pullTrips();
       await logbook.pullIfStale();
