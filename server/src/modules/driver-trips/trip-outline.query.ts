@@ -4,6 +4,7 @@ import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actors';
 import type { Database } from '../../core/database/database';
+import { compiledOnce } from '../../core/database/prepared';
 import { notFound } from '../../core/http/api-error';
 import { lastSignedNoteAt, shippersRequiringStubs } from '../stops';
 import { AS_OF, changesAmong, eventsSince, isOfferedTo, type TripEvent } from '../trips';
@@ -27,6 +28,26 @@ const STOPS = sql<StopRow[]>`to_json(array(
   where trip_id = trips.id order by sequence, entry
 ))`;
 
+interface OutlineRow extends Pick<TripOutline, 'status' | 'asOf' | 'events'> {
+  stops: StopRow[];
+  stubShipperIds: string[] | null;
+}
+
+const selectOutline = compiledOnce<'companyId' | 'driverId' | 'tripId' | 'since', OutlineRow>(
+  (db, { companyId, driverId, tripId, since }) =>
+    db
+      .selectFrom('trips')
+      .select([
+        'status',
+        AS_OF.as('asOf'),
+        STOPS.as('stops'),
+        shippersRequiringStubs(sql.ref('trips.companyId')).as('stubShipperIds'),
+        eventsSince(since).as('events'),
+      ])
+      .where(eb => eb.and({ companyId, id: tripId }))
+      .where(isOfferedTo(driverId)),
+);
+
 /** Read the trip afterwards, so that nothing in it is older than these marks say. */
 export const loadTripOutline = async (
   db: Database,
@@ -34,18 +55,14 @@ export const loadTripOutline = async (
   tripId: string,
   held: Pick<TripMarks, 'since' | 'stopsMark'> = { stopsMark: '0' },
 ): Promise<TripOutline> => {
-  const { status, asOf, stops, stubShipperIds, events } = await db
-    .selectFrom('trips')
-    .select([
-      'status',
-      AS_OF.as('asOf'),
-      STOPS.as('stops'),
-      shippersRequiringStubs(driver.companyId).as('stubShipperIds'),
-      eventsSince(held.since).as('events'),
-    ])
-    .where(eb => eb.and({ companyId: driver.companyId, id: tripId }))
-    .where(isOfferedTo(driver.id))
-    .executeTakeFirstOrThrow(notFound);
+  const [row] = await selectOutline(db, {
+    companyId: driver.companyId,
+    driverId: driver.id,
+    tripId,
+    since: held.since ?? '0',
+  });
+  if (!row) throw notFound();
+  const { status, asOf, stops, stubShipperIds, events } = row;
 
   const [heldReceiversAt, heldStubs] = held.stopsMark.split('.');
   const stubs = digestOf(stubShipperIds?.sort() ?? null);

@@ -11,9 +11,12 @@ import { fieldsOf, revisionOfRow } from './stop-rows';
 /** Read from the notes that stand, so that whoever signed at the wrong stop is forgotten on reopening it. */
 export const lastSignedNoteAt = (siteIdColumn: string): RawBuilder<unknown> => sql`(
   select receiver_name, receiver_doc, received_at
-  from deliveries visit join delivery_notes on delivery_notes.delivery_id = visit.id
+  from deliveries visit, lateral (
+    select * from delivery_notes where delivery_id = visit.id
+      and flag is null and outcome <> 'attempted' and receiver_name <> ''
+    offset 0
+  ) note
   where visit.site_id = ${sql.ref(siteIdColumn)} and visit.status <> 'pending'
-    and flag is null and outcome <> 'attempted' and receiver_name <> ''
   order by visit.planned_at desc, visit.entry desc limit 1
 )`;
 
@@ -24,7 +27,9 @@ export const lastReceiverAt = (
 )`;
 
 /** Null when the company requires the stubs of every shipper. */
-export const shippersRequiringStubs = (companyId: string): RawBuilder<string[] | null> => sql`(
+export const shippersRequiringStubs = (
+  companyId: string | Expression<string>,
+): RawBuilder<string[] | null> => sql`(
   select array(select id from shippers where company_id = companies.id and requires_stubs)
   from companies where id = ${companyId} and not requires_stubs
 )`;

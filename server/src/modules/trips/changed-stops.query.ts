@@ -25,15 +25,18 @@ export interface TripEvent {
 
 /** For a row of `trips`, its events since an earlier `AS_OF`. Null if the trip never stood so. */
 export const eventsSince = (asOf = '0'): RawBuilder<TripEvent[] | null> => {
-  const [revision, reached = '', unnumbered = '0'] = asOf.split('.');
+  // With the values out of its sight, PostgreSQL keeps one plan.
+  const revision = sql`(select split_part(${asOf}, '.', 1)::bigint)`;
+  const reached = sql`split_part(${asOf}, '.', 2)`;
+  const unnumbered = sql`(select nullif(split_part(${asOf}, '.', 3), '')::bigint)`;
   const event = sql`json_build_object('type', type, 'stopIds', stop_ids, 'isRenumbering',
     type = 'stops.renumbered' or changes -> 'sequence' is not null and changes - 'sequence' - 'reason' = '{}')`;
-  return sql`case when ${reachedAt(sql`${revision}::bigint`)} = ${reached}
-    and ${revision}::bigint <= trips.revision and ${unnumbered}::bigint <= ${UNNUMBERED_COUNT}
+  return sql`case when ${reachedAt(revision)} = ${reached}
+    and ${revision} <= trips.revision and ${unnumbered} <= ${UNNUMBERED_COUNT}
   then to_json(array(
-    select ${event} from events where trip_id = trips.id and trip_revision > ${revision}::bigint
+    select ${event} from events where trip_id = trips.id and trip_revision > ${revision}
     union all
-    select ${event} from events where ${IS_UNNUMBERED} and ${unnumbered}::bigint < ${UNNUMBERED_COUNT}
+    select ${event} from events where ${IS_UNNUMBERED} and ${unnumbered} < ${UNNUMBERED_COUNT}
   )) end`;
 };
 
