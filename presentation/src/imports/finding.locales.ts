@@ -117,6 +117,8 @@ export const findingText = defineText('importFindings', {
       'The Control Tower’s value stays, since the file has not changed this one',
     'problem.one_customer': 'A tax id has one customer, so this site goes to {{limit}}',
     'problem.site_stays': 'This site is known under another tax id, and stays with that customer',
+    'problem.old_pin_stays':
+      'The address changes and the pin does not. Check it on the customer’s page',
   },
   pt: {
     'problem.too_many_bytes':
@@ -235,6 +237,8 @@ export const findingText = defineText('importFindings', {
       'Um CNPJ ou CPF tem um só cliente, por isso este local fica com {{limit}}',
     'problem.site_stays':
       'Este local já existe com outro CNPJ ou CPF e continua com aquele cliente',
+    'problem.old_pin_stays':
+      'O endereço muda, mas o ponto no mapa não. Confira na página do cliente',
   },
   es: {
     'problem.too_many_bytes': 'Una importación admite como máximo 50 MB, también al descomprimir',
@@ -358,5 +362,7 @@ export const findingText = defineText('importFindings', {
       'Una identificación fiscal tiene un solo cliente, así que este lugar va a {{limit}}',
     'problem.site_stays':
       'Este lugar ya existe con otra identificación fiscal y sigue con ese cliente',
+    'problem.old_pin_stays':
+      'La dirección cambia, pero el punto del mapa no. Revísalo en la página del cliente',
   },
 });

@@ -34,7 +34,7 @@ export const changesText = defineText('towerImportChanges', {
     entry: 'Entry',
     resembles: 'This may be a correction, or a new entry',
     'resembles.no': 'Add as new',
-    'resembles.yes': 'Correct',
+    'resembles.yes': 'Correct it',
     addedAsNew: 'Added as new',
   },
   pt: {

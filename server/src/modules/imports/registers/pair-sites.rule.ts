@@ -6,7 +6,7 @@ import type { Entry, Known, Values } from './register.interface';
 import type { Comparer } from './values.rule';
 
 /** The street's name and the house's number, with which an address begins in either order. */
-const streetOf = ({ addressText = '' }: Values): { name: string; number: string } => {
+export const streetOf = ({ addressText = '' }: Values): { name: string; number: string } => {
   const words = plainWords(/^[^,]*(, ?(n\S* ?)?\d+)?/i.exec(addressText)?.[0] ?? '');
   return { name: /[^\d ]\D*/.exec(words)?.[0].trim() ?? '', number: /\d+/.exec(words)?.[0] ?? '' };
 };

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { MOST_RECEIVING_PERIODS, SiteFields } from '@haulnote/contract/customers/site.schema';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
@@ -6,7 +7,7 @@ import { readTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
 import { editCustomer, editSite, enterCustomers, enterSites } from '../../customers';
 import { loadAddressBook } from './address-book.query';
 import { joinRepeats, requireOfNew } from './entry-checks';
-import { pairSites } from './pair-sites.rule';
+import { pairSites, streetOf } from './pair-sites.rule';
 import { planCustomers, type SitePlan } from './plan-customers';
 import { fromHoursValue } from './reader/hours.rule';
 import type { Entries, Entry, Known, RegisterPlan, SiteEntry } from './register.interface';
@@ -40,6 +41,14 @@ const refuseLongHours = ({ findings }: Review, entries: readonly Entry[]): void 
   }
 };
 
+const warnOfOldPins = ({ findings }: Review, sites: readonly SitePlan[]): void => {
+  for (const { entry, known, changes } of sites) {
+    const keepsPin = known?.values.coordinates && changes.addressText && !changes.coordinates;
+    if (keepsPin && !isDeepStrictEqual(streetOf(changes), streetOf(known.values)))
+      findings.warn('old_pin_stays', entry.origin, 'addressText', changes.addressText);
+  }
+};
+
 /** A customer cannot end up with two sites of one name at one address. */
 const refuseTwins = (review: Review, sites: readonly SitePlan[]): void => {
   const after = ({ known, changes }: SitePlan): string =>
@@ -64,6 +73,7 @@ export const planSites = async (review: Review, given: Entries): Promise<Registe
     return planEntry(review, entry, pair, fieldsToMerge(review, entry, pair?.known));
   });
   requireOfNew(review, sites, { siteName: 'no_name_column', addressText: 'no_address_column' });
+  warnOfOldPins(review, sites);
   const customerOf = planCustomers(review, sites, book);
   const sitesByCustomer = groupBy(sites, site => customerOf.get(site));
   sitesByCustomer.forEach(own => refuseTwins(review, own));

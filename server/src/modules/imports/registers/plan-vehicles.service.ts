@@ -61,7 +61,7 @@ const pairVehicles = (
   return pairUp(entries, knowns, [sameTracker, ...slips], sure);
 };
 
-/** A plate that is all that a driver's row says of a vehicle adds none. */
+/** A plate that is all that a driver's row says of a vehicle adds or changes none. */
 export const planVehicles = async (
   review: Review,
   given: readonly Entry[],
@@ -76,7 +76,15 @@ export const planVehicles = async (
 
   const plans = entries
     .filter(entry => !isOnlyNamed(entry) || (pairs.has(entry) && !pairs.get(entry)?.doubt))
-    .map(entry => planUnlessInactive(review, entry, pairs.get(entry), 'vehiclePlate'));
+    .map(entry =>
+      planUnlessInactive(
+        review,
+        entry,
+        pairs.get(entry),
+        'vehiclePlate',
+        isOnlyNamed(entry) ? [] : undefined,
+      ),
+    );
   requireOfNew(review, plans, {
     vehiclePlate: 'no_plate_column',
     model: 'no_model_column',

@@ -4,6 +4,7 @@ import type { RegisterChange } from '@haulnote/contract/imports/register.schema'
 import { digest } from '../../../core/access/secrets';
 import type { Database } from '../../../core/database/database';
 import type { Findings } from '../../intake';
+import { withBlankPartsKept } from './blank-parts.rule';
 import type { Pair } from './pair-up.rule';
 import type { Entry, Known, Plan, Values } from './register.interface';
 import type { Comparer } from './values.rule';
@@ -16,6 +17,9 @@ export interface Review extends Comparer {
   findings: Findings;
   changes: RegisterChange[];
 }
+
+/** Another spelling of these changes nothing that anyone sees. */
+const SHOWN_IN_ONE_WAY: ImportField[] = ['taxId', 'phone', 'mobile'];
 
 const labelOf = (values: Values): Pick<RegisterChange, 'name' | 'detail'> => ({
   name: values.driverName ?? values.vehiclePlate ?? values.siteName ?? values.customerName ?? '',
@@ -50,8 +54,7 @@ const mergeField = (
   field: ImportField,
 ): 'take' | 'keep' | 'open' => {
   const [to = '', stored, said] = [entry.values[field], known.values[field], known.said?.[field]];
-  // A tax id is shown in one way, however it was written.
-  const isRespelled = field !== 'taxId' && said === stored && to !== stored;
+  const isRespelled = !SHOWN_IN_ONE_WAY.includes(field) && said === stored && to !== stored;
   if (!isRespelled && review.isSame(field, to, stored)) return 'keep';
   if (review.isSame(field, said, stored)) {
     propose(review, known, { field, to, question: null, isTaken: true });
@@ -66,7 +69,7 @@ const mergeField = (
   return answer ? 'take' : 'keep';
 };
 
-/** The field by which an entry only resembles its pair. One that a person changed too is a conflict instead. */
+/** The field by which an entry only resembles its pair. In a likely pair, one that no sheet set is a conflict instead. */
 const doubtedFieldOf = <Stored extends { id: string }>(
   review: Review,
   entry: Entry,
@@ -74,20 +77,24 @@ const doubtedFieldOf = <Stored extends { id: string }>(
 ): ImportField | undefined =>
   doubt &&
   review.differIn(doubt.field, entry.values, known.values) &&
-  !(doubt.isLikely(known) && review.differIn(doubt.field, known.said ?? {}, known.values))
+  !(
+    doubt.isLikely(known) &&
+    !review.isSame(doubt.field, known.said?.[doubt.field], known.values[doubt.field])
+  )
     ? doubt.field
     : undefined;
 
 /** An entry is new, or changes those of its `fields` that the sheet has changed since it last listed it. */
 export const planEntry = <Stored extends { id: string }, Given extends Entry>(
   review: Review,
-  entry: Given,
+  given: Given,
   pair: Pair<Stored> | undefined,
-  fields: readonly ImportField[] = fieldsOf(entry.values),
+  fields: readonly ImportField[] = fieldsOf(given.values),
 ): Plan<Stored, Given> => {
-  const asNew = { entry, changes: { ...entry.values }, said: { ...entry.values } };
+  const asNew = { entry: given, changes: { ...given.values }, said: { ...given.values } };
   if (!pair) return asNew;
   const { known, doubt } = pair;
+  const entry = { ...given, values: withBlankPartsKept(given, known) };
   const changes: Values = {};
   const said = { ...known.said, ...entry.values };
 
@@ -112,8 +119,9 @@ export const planUnlessInactive = <Stored extends { id: string; active: boolean 
   entry: Entry,
   pair: Pair<Stored> | undefined,
   namedIn: ImportField,
+  fields?: readonly ImportField[],
 ): Plan<Stored> => {
-  if (!pair || pair.known.stored.active) return planEntry(review, entry, pair);
+  if (!pair || pair.known.stored.active) return planEntry(review, entry, pair, fields);
   const { known } = pair;
   review.findings.warn('entry_inactive', entry.origin, namedIn, known.values[namedIn]);
   return { entry, known, id: known.stored.id, changes: {}, said: known.said ?? {} };

@@ -2,7 +2,6 @@ import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import type { EntryKind, EntryList, EntryReport } from '@haulnote/contract/imports/register.schema';
 import { columnText } from '@haulnote/presentation/imports/column.locales';
 import type { ReactNode } from 'react';
-import { usePhoneFormat } from '../../../shared/i18n/phone-format.hook';
 import { useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import type { Column } from '../../../shared/ui/paged-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
@@ -30,14 +29,12 @@ export const EntriesTable = ({ list }: { list: EntryList }): ReactNode => {
   const t = useText(registerText);
   const fieldName = useText(columnText);
   const formatValue = useValueFormat();
-  const formatPhone = usePhoneFormat();
   const written = useIdentifiers();
 
   const show = ({ values }: EntryReport, field?: ImportField): string | undefined => {
     const value = field && values[field];
     if (!field || !value) return undefined;
-    if (field === 'addressText') return written.address(value);
-    return field === 'phone' || field === 'mobile' ? formatPhone(value) : formatValue(field, value);
+    return field === 'addressText' ? written.address(value) : formatValue(field, value);
   };
   const columns = FIELDS[list.kind]
     .filter(fields =>

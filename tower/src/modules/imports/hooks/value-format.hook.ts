@@ -1,11 +1,13 @@
 import { WINDOW_SEPARATOR } from '@haulnote/contract/imports/change.schema';
 import { describeReceivingHours } from '@haulnote/presentation/planning/receiving-hours.util';
+import { usePhoneFormat } from '../../../shared/i18n/phone-format.hook';
 import { useFormat, useIdentifiers, useLanguage } from '../../../shared/i18n/text.hook';
 
 /** An imported field's value as people write it. */
 export const useValueFormat = (): ((field: string, value: string) => string) => {
   const format = useFormat();
   const written = useIdentifiers();
+  const formatPhone = usePhoneFormat();
   const language = useLanguage();
   const amount = (value: string): string =>
     value.replace(/^[\d.]+/, digits => format.number(digits, 4));
@@ -19,6 +21,8 @@ export const useValueFormat = (): ((field: string, value: string) => string) => 
     capacityKg: amount,
     window: instants,
     plannedStart: instants,
+    phone: formatPhone,
+    mobile: formatPhone,
     taxId: written.taxId,
     receivingHours: periods => describeReceivingHours(JSON.parse(periods), language),
   };

@@ -98,6 +98,15 @@ test('another address on a sheet of its own is another site, unless the operator
   });
 });
 
+test('an emptied part of an address is kept, and a move warns of the pin that stays', async () => {
+  const { admin } = await createOffice();
+  const { commit } = importerOf(admin, 'sites', 'Cliente;Endereço;CEP;Coordenadas');
+  await commit(['ACME;Rua do Sol, 7;24900-880;-22.91, -42.82']);
+  expect(await commit(['ACME;Rua do Sol, 7;;'])).toMatchObject(NOTHING_NEW);
+  const moved = await commit(['ACME;Rua do Sol, 700;24900-880;']);
+  expect(problemsIn(moved.warnings)).toEqual(['2 Endereço old_pin_stays']);
+});
+
 test('a site that a person renamed and moved is still the sheet’s, and keeps their corrections', async () => {
   const { admin, commit, customers } = await createOffice();
   await commit([BAKERY]);
@@ -120,6 +129,12 @@ test('hours reach a site that came with a trip, and a trip that names the site o
   expect(await hours.commit(['11.222.333/0001-81;seg a sex 8-18'])).toMatchObject({
     added: 0,
     updated: 1,
+  });
+
+  const respelled = `${stop.Customer};${stop['Tax id']};;${stop.Address}, Brasil;;`;
+  expect(await importerOf(admin, 'sites', TITLES).commit([respelled])).toMatchObject({
+    added: 0,
+    changes: [{ field: 'addressText', question: 'conflict', isTaken: false }],
   });
 
   await importRows(rowOf(2, { Trip: 'R-2', 'Tax id': stop['Tax id'], Address: stop.Address }));
