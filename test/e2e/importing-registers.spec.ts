@@ -87,6 +87,9 @@ test('An office’s own sheets bring in its drivers, trucks and sites, and corre
   await upload(tower, await xlsxOf({ Clientes: sites }, 'clientes.xlsx'));
   await expect(tower.role('row', /Boreal Centro.*04\.252\.011\/0001-10/)).toBeVisible();
   await inspectPage(tower, 'register-sites');
+  await tower.page.setViewportSize({ width: 390, height: 844 });
+  await inspectPage(tower, 'register-sites-narrow');
+  await tower.page.setViewportSize({ width: 1366, height: 768 });
   await tower.button('Import 2 sites and 1 customer').click();
   await expect(tower.role('row', /Recebimento.*hours are left out.*a combinar/)).toBeVisible();
   await inspectPage(tower, 'register-sites-done');

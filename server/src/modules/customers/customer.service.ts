@@ -2,14 +2,16 @@ import type { Edit } from '@haulnote/contract/core/edit.rule';
 import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { sql } from 'kysely';
+import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
-import { ApiError, notFound, onViolation } from '../../core/http/api-error';
+import { updateMany } from '../../core/database/update-many';
+import { ApiError, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { changesOf } from '../../shared/edit-changes.rule';
 import { lockOpenTrips } from '../trips';
 import { selectCustomers } from './customers.query';
-import { passOnCorrection } from './pass-on-correction.service';
+import { changesToRows } from './locked-changes.rule';
+import { passOnCorrections } from './pass-on-correction.service';
 
 const refuseDuplicate = onViolation({
   customers_identity_taken: () =>
@@ -43,31 +45,38 @@ export const addCustomer = async (
   return { id };
 };
 
-export const editCustomer = async (
+/** The edits are by their customers' ids. */
+export const editCustomers = async (
+  tx: Transaction,
+  edits: ReadonlyMap<string, Edit<PlannedCustomer>>,
+): Promise<void> => {
+  const ids = [...edits.keys()];
+  await lockOpenTrips(
+    tx,
+    sql`id in (select trip_id from deliveries where ${isAnyOf('customerId', ids)})`,
+  );
+  const locked = await selectCustomers(tx.db, tx.companyId)
+    .where(isAnyOf('id', ids))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const changed = changesToRows(locked, edits);
+  const rows = [...changed].map(([id, { before, after, changes }]) => {
+    tx.record({
+      type: 'customer.updated',
+      subjectId: id,
+      subjectLabel: after.name,
+      before,
+      after: changes,
+    });
+    return { ...changes, id, identity: taxIdentityOf(after.taxId) };
+  });
+  await updateMany(tx.db, 'customers', rows).catch(refuseDuplicate);
+  await passOnCorrections(tx, changed);
+};
+
+export const editCustomer = (
   tx: Transaction,
   id: string,
   edit: Edit<PlannedCustomer>,
-): Promise<void> => {
-  await lockOpenTrips(tx, sql`id in (select trip_id from deliveries where customer_id = ${id})`);
-  const stored = await selectCustomers(tx.db, tx.companyId)
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
-  const changes = changesOf<PlannedCustomer>(stored, edit);
-  if (!changes) return;
-  const edited = { ...stored, ...changes };
-  await tx.db
-    .updateTable('customers')
-    .set({ ...changes, identity: taxIdentityOf(edited.taxId) })
-    .where('id', '=', id)
-    .execute()
-    .catch(refuseDuplicate);
-  tx.record({
-    type: 'customer.updated',
-    subjectId: id,
-    subjectLabel: edited.name,
-    before: stored,
-    after: changes,
-  });
-  await passOnCorrection(tx, stored, edited);
-};
+): Promise<void> => editCustomers(tx, new Map([[id, edit]]));

@@ -1,4 +1,4 @@
-export { editCustomer, enterCustomers } from './customer.service';
+export { editCustomers, enterCustomers } from './customer.service';
 export { selectCustomers } from './customers.query';
-export { editSite, enterSites } from './site.service';
+export { editSites, enterSites } from './site.service';
 export { selectSitesWithHours } from './sites.query';

@@ -1,58 +1,55 @@
 import type { CompanyCustomer } from '@haulnote/contract/customers/customer.schema';
 import { siteKeysOf } from '@haulnote/contract/imports/place.rule';
 import { sql } from 'kysely';
+import { isAnyOf } from '../../core/database/database';
 import { updateMany } from '../../core/database/update-many';
 import type { Transaction } from '../../core/transaction';
 import { changeStops, loadDeliveries } from '../stops';
 
 type Contact = Pick<CompanyCustomer, 'name' | 'phone' | 'email'>;
 
+type Correction = Record<'before' | 'after', CompanyCustomer>;
+
+const corrected = ({ name, phone, email }: Contact, { before, after }: Correction): Contact => ({
+  name: name === before.name ? after.name : name,
+  phone: phone === before.phone ? after.phone : phone,
+  email: email === before.email ? after.email : email,
+});
+
+const placeOf = (site: Record<'customerId' | 'nameKey' | 'addressKey', string>): string =>
+  `${site.customerId}\n${site.nameKey}\n${site.addressKey}`;
+
 /** A customer's sites and pending stops follow a correction, unless they have a value of their own. */
-export const passOnCorrection = async (
+export const passOnCorrections = async (
   tx: Transaction,
-  before: CompanyCustomer,
-  after: CompanyCustomer,
+  corrections: ReadonlyMap<string, Correction>,
 ): Promise<void> => {
   const { db, companyId } = tx;
-  const corrected = ({ name, phone, email }: Contact): Contact => ({
-    name: name === before.name ? after.name : name,
-    phone: phone === before.phone ? after.phone : phone,
-    email: email === before.email ? after.email : email,
-  });
+  const isTheirs = isAnyOf('customerId', [...corrections.keys()]);
+  const sites = await db.selectFrom('sites').selectAll().where(isTheirs).execute();
+  const pending = await loadDeliveries(db, companyId, sql`${isTheirs} and status = 'pending'`);
+  const correctionOf = (customerId: string): Correction =>
+    corrections.get(customerId) as Correction;
 
-  const sites = await db
-    .selectFrom('sites')
-    .selectAll()
-    .where('customerId', '=', after.id)
-    .execute();
-  const correctedSites = sites
-    .map(site => {
-      const contact = corrected(site);
-      return { id: site.id, ...contact, ...siteKeysOf({ ...site, ...contact }) };
-    })
+  const siteAt = new Map(sites.map(site => [placeOf(site), site.id]));
+  const correctedSites = sites.flatMap(site => {
+    const { id, customerId } = site;
+    const contact = corrected(site, correctionOf(customerId));
+    const keys = siteKeysOf({ ...site, ...contact });
     // A site that has the corrected name already takes over its twin's pending stops.
-    .filter(
-      ({ id, nameKey, addressKey }) =>
-        !sites.some(
-          twin => twin.id !== id && twin.nameKey === nameKey && twin.addressKey === addressKey,
-        ),
-    );
+    const hasTwin = (siteAt.get(placeOf({ customerId, ...keys })) ?? id) !== id;
+    return hasTwin ? [] : { id, ...contact, ...keys };
+  });
   await updateMany(db, 'sites', correctedSites);
 
-  const pending = await loadDeliveries(
-    db,
-    companyId,
-    sql`customer_id = ${after.id} and status = 'pending'`,
-  );
-  const changes = pending.map(({ id, tripId, customer }) => ({
-    id,
-    seenTripId: tripId,
-    fields: {
-      customer: {
-        ...corrected(customer),
-        taxId: after.taxId === before.taxId ? customer.taxId : after.taxId,
-      },
-    },
-  }));
+  const changes = pending.map(({ id, tripId, customerId, customer }) => {
+    const { before, after } = correctionOf(customerId);
+    const taxId = after.taxId === before.taxId ? customer.taxId : after.taxId;
+    return {
+      id,
+      seenTripId: tripId,
+      fields: { customer: { ...corrected(customer, { before, after }), taxId } },
+    };
+  });
   await changeStops(tx, changes, { source: 'operator' });
 };

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Edit } from '@haulnote/contract/core/edit.rule';
+import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { NOWHERE, type Point } from '@haulnote/contract/core/place.util';
 import type { SiteFields } from '@haulnote/contract/customers/site.schema';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
@@ -7,19 +8,20 @@ import { siteKeysOf } from '@haulnote/contract/imports/place.rule';
 import { pinOf } from '@haulnote/contract/planning/stop.rule';
 import { toTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
 import { sql, type SqlBool } from 'kysely';
+import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
 import { updateMany } from '../../core/database/update-many';
 import type { EventValues } from '../../core/events/new-event';
 import { ApiError, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
-import { changesOf } from '../../shared/edit-changes.rule';
 import { refuseDoubtfulPin } from '../address-book';
 import { loadCompany } from '../company';
 import { changeStops, loadDeliveries, type StopChange } from '../stops';
 import { lockOpenTrips } from '../trips';
 import { loadCustomer } from './customers.query';
-import { lockSite } from './sites.query';
+import { changesToRows } from './locked-changes.rule';
+import { selectSitesWithHours } from './sites.query';
 
 const refuseDuplicate = onViolation({
   sites_place_taken: () =>
@@ -131,40 +133,54 @@ const changeFollowing = (
   };
 };
 
-export const editSite = async (
+/** The edits are by their sites' ids. */
+export const editSites = async (
   tx: Transaction,
-  id: string,
-  edit: Edit<SiteFields>,
+  edits: ReadonlyMap<string, Edit<SiteFields>>,
 ): Promise<void> => {
   const { db, companyId } = tx;
+  const ids = [...edits.keys()];
   // Stops are indexed by customer.
-  const isPendingHere = sql<SqlBool>`customer_id = (select customer_id from sites where id = ${id})
-    and site_id = ${id} and status = 'pending'`;
+  const isPendingHere = sql<SqlBool>`customer_id = any(array(select customer_id from sites where ${isAnyOf('id', ids)}))
+    and ${isAnyOf('siteId', ids)} and status = 'pending'`;
   await lockOpenTrips(tx, sql`id in (select trip_id from deliveries where ${isPendingHere})`);
-  const stored = await lockSite(tx, id);
-  const changes = changesOf<SiteFields>(stored, edit);
-  if (!changes) return;
-  if (changes.pin) refuseDoubtfulPin(changes.pin, await loadCompany(db, companyId));
+  const locked = await selectSitesWithHours(db, companyId)
+    .where(isAnyOf('id', ids))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const changed = changesToRows(locked, edits);
+  const pins = [...changed.values()].flatMap(({ changes }) => changes.pin ?? []);
+  if (pins.length > 0) {
+    const company = await loadCompany(db, companyId);
+    pins.forEach(pin => refuseDoubtfulPin(pin, company));
+  }
+  const rows = [...changed].map(([id, { after, changes }]) => ({
+    id,
+    ...columnsOf(after),
+    ...('pin' in changes && pinColumnsOf(after.pin)),
+  }));
+  await updateMany(db, 'sites', rows).catch(refuseDuplicate);
 
-  const edited = { ...stored, ...changes };
-  await updateMany(db, 'sites', [
-    { id, ...columnsOf(edited), ...('pin' in changes && pinColumnsOf(edited.pin)) },
-  ]).catch(refuseDuplicate);
-  tx.record({
-    type: 'site.updated',
-    subjectId: id,
-    subjectLabel: edited.name,
-    before: readable(stored),
-    after: readable(edited),
-  });
-
-  const pending = await loadDeliveries(db, companyId, isPendingHere);
-  if ('receivingHours' in changes)
+  const pendingAt = groupBy(
+    await loadDeliveries(db, companyId, isPendingHere),
+    ({ siteId }) => siteId,
+  );
+  const stopChanges = [...changed].flatMap(([subjectId, { before, after, changes }]) => {
+    const pending = pendingAt.get(subjectId) ?? [];
     tx.record({
-      type: 'stops.hours_changed',
-      subjectId: id,
-      stopIds: pending.map(stop => stop.id),
+      type: 'site.updated',
+      subjectId,
+      subjectLabel: after.name,
+      before: readable(before),
+      after: readable(after),
     });
-  const stopChanges = pending.map(stop => changeFollowing(stop, stored, changes));
+    if ('receivingHours' in changes && pending.length > 0)
+      tx.record({ type: 'stops.hours_changed', subjectId, stopIds: pending.map(({ id }) => id) });
+    return pending.map(stop => changeFollowing(stop, before, changes));
+  });
   await changeStops(tx, stopChanges, { source: 'operator' });
 };
+
+export const editSite = (tx: Transaction, id: string, edit: Edit<SiteFields>): Promise<void> =>
+  editSites(tx, new Map([[id, edit]]));

@@ -5,8 +5,6 @@ import { sql } from 'kysely';
 import { isAnyOf, type Database } from '../../core/database/database';
 import { containsText } from '../../core/database/filters';
 import { paginate } from '../../core/database/paginate';
-import { notFound } from '../../core/http/api-error';
-import type { CompanyTransaction } from '../../core/transaction';
 import { hasWords } from '../../shared/has-words.query';
 import { selectCustomersByText } from '../search';
 import { lastReceiverAt } from '../stops';
@@ -33,12 +31,6 @@ export const selectSitesWithHours = (db: Database, companyId: string) =>
 
 const selectWholeSites = (db: Database, companyId: string) =>
   selectSitesWithHours(db, companyId).select(lastReceiverAt('sites.id').as('lastReceiver'));
-
-export const lockSite = ({ db, companyId }: CompanyTransaction, id: string): Promise<CompanySite> =>
-  selectWholeSites(db, companyId)
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
 
 export const pageSites = async (
   db: Database,

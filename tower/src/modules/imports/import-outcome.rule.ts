@@ -13,3 +13,6 @@ export const notTakenIn = ({ declinedCount, unchangeableCount }: CommonReport): 
 
 export const takenIn = ({ changeCount, declinedCount }: CommonReport): number =>
   changeCount - declinedCount;
+
+/** Whether the files hold anything that the Control Tower lacks. */
+export const hasNews = ({ added, changeCount }: CommonReport): boolean => added + changeCount > 0;

@@ -166,8 +166,7 @@ export const planFleet = async (review: Review, entries: Entries): Promise<Regis
       mobile,
       defaultVehicleId: vehiclePlate && byPlate.get(vehiclePlate)?.id,
     }),
-    add: oneByOne(addDriver),
-    edit: editDriver,
+    ...oneByOne(addDriver, editDriver),
   });
   return {
     lists: [

@@ -4,7 +4,7 @@ import { MOST_RECEIVING_PERIODS, SiteFields } from '@haulnote/contract/customers
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
 import { readTypedPin } from '@haulnote/contract/planning/typed-pin.rule';
-import { editCustomer, editSite, enterCustomers, enterSites } from '../../customers';
+import { editCustomers, editSites, enterCustomers, enterSites } from '../../customers';
 import { loadAddressBook } from './address-book.query';
 import { joinRepeats, requireOfNew } from './entry-checks';
 import { pairSites, streetOf } from './pair-sites.rule';
@@ -92,7 +92,7 @@ export const planSites = async (review: Review, given: Entries): Promise<Registe
       email,
     }),
     add: enterCustomers,
-    edit: editCustomer,
+    edit: editCustomers,
   });
   const ofSites = writesOf(sites, {
     schema: SiteFields,
@@ -114,7 +114,7 @@ export const planSites = async (review: Review, given: Entries): Promise<Registe
           customer: writtenCustomerOf(plan),
         })),
       ),
-    edit: editSite,
+    edit: editSites,
   });
   return {
     lists: [

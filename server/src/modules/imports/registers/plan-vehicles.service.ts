@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 import { addVehicle, editVehicle, selectVehicles } from '../../vehicles';
 import { joinRepeats, refuseTaken, requireOfNew } from './entry-checks';
 import { pairUp, repeatsASheet, type Likeness, type Pairs } from './pair-up.rule';
-import type { Entry, Known, Plan, RegisterPlan } from './register.interface';
+import type { Entry, Known, Plan } from './register.interface';
 import { planUnlessInactive, type Review } from './review';
 import { saidOf } from './said.service';
 import { valuesOf } from './values.rule';
-import { oneByOne, writesOf } from './writes';
+import { oneByOne, writesOf, type Writes } from './writes';
 
 type StoredVehicle = CompanyVehicle & { hasDriven: boolean };
 
@@ -61,7 +61,7 @@ const pairVehicles = (
   return pairUp(entries, knowns, [sameTracker, ...slips], sure);
 };
 
-/** A plate that is all that a driver's row says of a vehicle adds or changes none. */
+/** A plate that is all that a driver's row says of a vehicle adds none. */
 export const planVehicles = async (
   review: Review,
   given: readonly Entry[],
@@ -70,21 +70,17 @@ export const planVehicles = async (
   const entries = joinRepeats(review, given, review.vehicleKeyOf);
   const knowns = await loadVehicles(review);
   const pairs = pairVehicles(review, entries, knowns);
+  // A sheet that still has the former plate does not undo a Mercosur one.
+  for (const [{ values }, { known }] of pairs)
+    if (review.vehicleKeyOf(values) === known.stored.plate)
+      values.vehiclePlate = known.stored.plate;
   const driversRows = new Set(drivers.map(({ origin }) => origin));
   const isOnlyNamed = ({ origin, values }: Entry): boolean =>
     driversRows.has(origin) && Object.keys(values).join() === 'vehiclePlate';
 
   const plans = entries
     .filter(entry => !isOnlyNamed(entry) || (pairs.has(entry) && !pairs.get(entry)?.doubt))
-    .map(entry =>
-      planUnlessInactive(
-        review,
-        entry,
-        pairs.get(entry),
-        'vehiclePlate',
-        isOnlyNamed(entry) ? [] : undefined,
-      ),
-    );
+    .map(entry => planUnlessInactive(review, entry, pairs.get(entry), 'vehiclePlate'));
   requireOfNew(review, plans, {
     vehiclePlate: 'no_plate_column',
     model: 'no_model_column',
@@ -100,9 +96,7 @@ export const planVehicles = async (
   return plans;
 };
 
-export const vehicleWritesOf = (
-  plans: readonly VehiclePlan[],
-): Record<'additions' | 'edits', RegisterPlan['writes']> =>
+export const vehicleWritesOf = (plans: readonly VehiclePlan[]): Writes =>
   writesOf(plans, {
     schema: VehicleFields,
     fieldsOf: ({ changes: { vehiclePlate, model, capacityKg, trackerId } }) => ({
@@ -111,6 +105,5 @@ export const vehicleWritesOf = (
       capacityKg: capacityKg ? Number(capacityKg) : undefined,
       trackerId,
     }),
-    add: oneByOne(addVehicle),
-    edit: editVehicle,
+    ...oneByOne(addVehicle, editVehicle),
   });

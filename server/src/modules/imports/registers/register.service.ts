@@ -16,8 +16,6 @@ export interface RegisterRequest extends ImportRequest {
   register: Register;
 }
 
-const PROGRESS_STEPS = 50;
-
 export const runRegisterImport = (
   services: Pick<Services, 'db' | 'live'>,
   request: RegisterRequest,
@@ -44,10 +42,9 @@ export const runRegisterImport = (
     return {
       report,
       write: async tx => {
-        const writesPerStep = Math.ceil(writes.length / PROGRESS_STEPS);
         for (const [index, write] of writes.entries()) {
           await write(tx);
-          if ((index + 1) % writesPerStep === 0) onProgress((index + 1) / writes.length);
+          onProgress((index + 1) / writes.length);
         }
         await rememberSaid(
           tx,

@@ -119,9 +119,8 @@ export const planUnlessInactive = <Stored extends { id: string; active: boolean 
   entry: Entry,
   pair: Pair<Stored> | undefined,
   namedIn: ImportField,
-  fields?: readonly ImportField[],
 ): Plan<Stored> => {
-  if (!pair || pair.known.stored.active) return planEntry(review, entry, pair, fields);
+  if (!pair || pair.known.stored.active) return planEntry(review, entry, pair);
   const { known } = pair;
   review.findings.warn('entry_inactive', entry.origin, namedIn, known.values[namedIn]);
   return { entry, known, id: known.stored.id, changes: {}, said: known.said ?? {} };

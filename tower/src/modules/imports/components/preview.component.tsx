@@ -10,7 +10,7 @@ import { Fact } from '../../../shared/ui/fact.component';
 import { FilterChips } from '../../../shared/ui/filter-chips.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { useCounted } from '../hooks/counted.hook';
-import { notTakenIn } from '../import-outcome.rule';
+import { hasNews, notTakenIn } from '../import-outcome.rule';
 import { importsText } from '../imports.locales';
 import type { ImportViewModel } from '../screens/import/import.view-model';
 import { ChangesTable, type AnyReport } from './changes-table.component';
@@ -45,7 +45,7 @@ const Verdict = ({ report, remark }: { report: AnyReport; remark?: string }): Re
   if (notTaken > 0) return <Banner tone="unsent">{t('notTaken', counted(notTaken))}</Banner>;
   return (
     <Banner tone="done" icon={IoCheckmarkCircleOutline}>
-      {t(report.added + report.changeCount > 0 ? 'ready' : 'nothingNew')}
+      {t(hasNews(report) ? 'ready' : 'nothingNew')}
       {remark && ` ${remark}`}
       {report.warningCount > 0 && ` ${t('seeWarnings', { count: report.warningCount })}`}
     </Banner>

@@ -103,6 +103,7 @@ test('a corrected name, licence or plate corrects, and a blank cell erases nothi
   });
   expect(await plates()).toEqual(['ABC1C34', 'KLM4E65', 'RIO2A18']);
   expect(await commit(corrected)).toMatchObject(NOTHING_NEW);
+  expect(await commit(['Ana Sousa;11111111111;;;ABC-1234;;'])).toMatchObject(NOTHING_NEW);
 });
 
 test('the next plate on a sheet of its own is another truck, and a namesake another driver', async () => {

@@ -142,3 +142,17 @@ test('hours reach a site that came with a trip, and a trip that names the site o
     { sites: [{ receivingHours: WEEKDAYS }, { receivingHours: WEEKDAYS }] },
   ]);
 });
+
+test('each corrected site passes its own correction on to its pending stop', async () => {
+  const { commit, importRows, trips } = await createOffice();
+  const stops = [rowOf(1), rowOf(2)];
+  const listOf = phones =>
+    stops.map(
+      (stop, index) => `${stop.Customer};${stop['Tax id']};;${stop.Address};${phones[index]};`,
+    );
+  await commit(listOf(['2637-0001', '2637-0002']));
+  await importRows(...stops.map(stop => ({ ...stop, Phone: '' })));
+  await commit(listOf(['2637-0003', '2637-0004']));
+  const [{ deliveries }] = await trips();
+  expect(deliveries.map(({ customer }) => customer.phone)).toEqual(['2637-0003', '2637-0004']);
+});

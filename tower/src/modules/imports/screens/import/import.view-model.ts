@@ -18,6 +18,7 @@ import type { Download } from '../../../../core/repository';
 import { serverNow } from '../../../../core/server-clock';
 import { useSocketEvent } from '../../../../shared/hooks/socket-event.hook';
 import { useUnsavedWork } from '../../../../shared/leaving/unsaved-work.hook';
+import { hasNews } from '../../import-outcome.rule';
 import { importsRepository, type ImportRoutes, type ImportUpload } from '../../imports.repository';
 
 interface Draft extends ImportUpload {
@@ -87,7 +88,7 @@ export const useImportViewModel = <Report extends CommonReport>(
   });
 
   useSocketEvent(importsRepository.progress, setProgress);
-  useUnsavedWork(() => preview.data !== undefined && !commit.isSuccess);
+  useUnsavedWork(() => preview.data !== undefined && hasNews(preview.data) && !commit.isSuccess);
 
   const { layouts, trips, leftOut } = draft.choices;
   const change = (next: Draft): void => {
