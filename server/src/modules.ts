@@ -31,6 +31,7 @@ import { openapiModule } from './modules/openapi/openapi.module';
 import { plannerModule } from './modules/planner/planner.module';
 import { packsModule } from './modules/packs/packs.module';
 import { planningModule } from './modules/planning/planning.module';
+import { privacyModule } from './modules/privacy/privacy.module';
 import { problemsModule } from './modules/problems/problems.module';
 import { proofModule } from './modules/proof/proof.module';
 import { reportsModule } from './modules/reports/reports.module';
@@ -76,6 +77,7 @@ export const MODULES: readonly ServerModule[] = [
   plannerModule,
   packsModule,
   planningModule,
+  privacyModule,
   problemsModule,
   proofModule,
   regionsModule,

@@ -80,6 +80,7 @@ test('only these routes are open to anyone', () => {
     'GET /map/manifest',
     'GET /map/tiles/:z/:x/:y.png',
     'GET /openapi.json',
+    'GET /privacy',
     'GET /t/:token',
     'POST /a/:token',
     'POST /auth/invitation',

@@ -27,6 +27,7 @@ const ID_MEANINGS = {
   accounts: 'spareId',
   operators: 'spareId',
   customers: 'customerId',
+  people: 'customerId',
   sites: 'siteId',
   shippers: 'shipperId',
   vehicles: 'vehicleId',

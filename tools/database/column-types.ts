@@ -21,6 +21,11 @@ export const COLUMN_TYPES: Record<string, string> = {
   'companies.category_limits': contract('expenses/expense.schema', 'CategoryLimits'),
   'companies.driving_rules': contract('auth/auth.schema', "Company['drivingRules']"),
   'companies.language': contract('core/language', 'Language'),
+  'companies.picture_months': contract(
+    'privacy/privacy.schema',
+    "PrivacySettings['pictureMonths']",
+  ),
+  'companies.privacy_notices': `Partial<Record<${contract('core/language', 'Language')}, string>>`,
   'company_keys.role': contract('erp/company-key.route', 'KeyRole'),
   'company_paces.pace': contract('arrivals/pace.rule', 'Pace'),
   'deliveries.return_reason': contract('deliveries/delivery.schema', 'ReturnReason'),

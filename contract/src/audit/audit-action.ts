@@ -21,6 +21,7 @@ export const AUDIT_SUBJECTS = [
   'map_region',
   'company',
   'company_key',
+  'person',
 ] as const;
 
 export const AUDIT_VERBS = [
@@ -49,6 +50,8 @@ export const AUDIT_VERBS = [
   'reactivated',
   'password_reset',
   'revoked',
+  'exported',
+  'erased',
 ] as const;
 
 export type AuditAction = `${(typeof AUDIT_SUBJECTS)[number]}.${(typeof AUDIT_VERBS)[number]}`;

@@ -56,6 +56,8 @@ export const Company = v.object({
   tracksTrips: v.optional(v.boolean()),
   /** Receivers get a tracking link by SMS when their trip starts. */
   sendsTrackingLinks: v.optional(v.boolean()),
+  /** A picture or a message that was fetched before this may since have been erased. */
+  lastErasureAt: v.nullish(v.string()),
 });
 export type Company = v.InferOutput<typeof Company>;
 

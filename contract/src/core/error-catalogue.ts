@@ -42,6 +42,11 @@ export const ERRORS = {
   edit_conflict: error(409, 'Someone else has changed the same fields.'),
   extract_busy: error(409, 'A map extract is still being read or drawn.'),
   extract_not_estimated: error(409, 'This map extract has no estimate yet.'),
+  erasure_blocked: error(
+    409,
+    'This person cannot be erased yet. What is held about them says why.',
+  ),
+  holdings_changed: error(409, 'What is held about this person has changed. Nothing was erased.'),
   id_reused: error(409, 'This id was already used for something else.'),
   import_not_ready: error(409, 'Nothing was imported. The preview says why.'),
   invitation_expired: error(409, 'This invitation has expired.'),
@@ -67,6 +72,8 @@ export const ERRORS = {
   trip_not_ended: error(409, 'The trip must end before it is checked in.'),
   trip_not_started: error(409, 'Start the trip first.'),
   trip_taken: error(409, 'This trip now belongs to another driver.'),
+
+  file_removed: error(410, 'This file was removed, by an erasure or because of its age.'),
 
   extract_too_large: error(413, 'This map extract is too large. Get one of a smaller area.'),
   region_too_large: error(413, 'This holds too much for one region. Draw a smaller part of it.'),

@@ -178,6 +178,8 @@ export const Note = v.object({
   madeToStand: v.nullish(MadeToStand, null),
   /** Set on a note that an operator recorded for the driver. It has no signature or place. */
   enteredByOffice: v.nullish(OfficeEntry),
+  /** When its receiver and its pictures were erased. */
+  erasedAt: v.nullish(v.string()),
   /** As they were named when the note arrived. */
   driverName: v.nullish(v.string(), null),
   tripCode: v.nullish(v.string(), null),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { documentEntries } from '../core/export.schema';
 import { pageEntries } from '../core/page.schema';
-import { Day, Id, NullableNumber, text } from '../core/value.schema';
+import { Day, Id, NullableNumber, NullableString, text } from '../core/value.schema';
 import { Shipper } from '../deliveries/revision.schema';
 
 export const MOST_PACK_INVOICES = 10_000;
@@ -72,6 +72,8 @@ export const Pack = v.object({
   invoiceCount: NullableNumber,
   sizeBytes: NullableNumber,
   misfits: v.array(Misfit),
+  /** When its zip went, with a picture or a person that it held. */
+  removedAt: NullableString,
 });
 export type Pack = v.InferOutput<typeof Pack>;
 

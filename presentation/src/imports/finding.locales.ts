@@ -80,6 +80,9 @@ export const findingText = defineText('importFindings', {
     'problem.too_many_stops': 'A trip takes at most {{limit}} deliveries',
     'problem.trip_kept':
       'The trip has started or closed, and keeps its own vehicle, driver and start',
+    'problem.entry_erased':
+      'This person’s data was erased, so the row is left out. If they are back, add them by hand',
+    'problem.person_erased': 'This customer’s data was erased, so this delivery is not taken again',
     'problem.trip_stays_cancelled':
       'This trip was cancelled, and stays so. To plan it again, give it a code',
     'problem.signed_late': 'A driver has signed for it, so it is left as it is. See its late note',
@@ -198,6 +201,10 @@ export const findingText = defineText('importFindings', {
     'problem.too_many_stops': 'Uma viagem aceita no máximo {{limit}} entregas',
     'problem.trip_kept':
       'A viagem já começou ou foi encerrada, e mantém seu veículo, motorista e saída',
+    'problem.entry_erased':
+      'Os dados desta pessoa foram apagados, e a linha fica de fora. Se ela voltou, cadastre-a manualmente',
+    'problem.person_erased':
+      'Os dados deste cliente foram apagados, e esta entrega não é importada de novo',
     'problem.trip_stays_cancelled':
       'Esta viagem foi cancelada e continua assim. Para planejá-la de novo, dê-lhe um código',
     'problem.signed_late':
@@ -322,6 +329,10 @@ export const findingText = defineText('importFindings', {
     'problem.too_many_stops': 'Un viaje admite como máximo {{limit}} entregas',
     'problem.trip_kept':
       'El viaje ya empezó o se cerró, y conserva su vehículo, conductor y salida',
+    'problem.entry_erased':
+      'Los datos de esta persona se borraron, y la fila queda fuera. Si ha vuelto, añádela a mano',
+    'problem.person_erased':
+      'Los datos de este cliente se borraron, y esta entrega no se importa de nuevo',
     'problem.trip_stays_cancelled':
       'Este viaje se canceló y sigue así. Para planificarlo de nuevo, dale un código',
     'problem.signed_late':

@@ -30,3 +30,9 @@ export const officeRemarkOf = (
   const { authorName: author, reason } = enteredByOffice;
   return withReason(t('officeEntry', { author, at: format.timestamp(receivedAt) }), reason);
 };
+
+/** Says that a note has lost its receiver and its pictures, and when. */
+export const erasureRemarkOf = (
+  { erasedAt }: Pick<Note, 'erasedAt'>,
+  { t, format }: ProofWords,
+): string | null => (erasedAt ? t('erased', { at: format.timestamp(erasedAt) }) : null);

@@ -62,6 +62,9 @@ export const proofText = defineText('proof', {
     linkNotSent: 'Not sent yet',
     acceptance: 'Acceptance by message',
     notAPicture: 'This file could not be read as a picture.',
+    fileRemoved: 'This picture was removed.',
+    erased: 'Personal details and pictures were erased from this proof on {{at}}.',
+    placeErased: 'Erased',
     fileMissing: 'This file is missing from the server’s media folder.',
     missedEdit:
       'This stop was edited without the driver’s knowing. The record is of the stop as it was before.',
@@ -126,6 +129,9 @@ export const proofText = defineText('proof', {
     linkNotSent: 'Ainda não enviado',
     acceptance: 'Aceite por mensagem',
     notAPicture: 'Não foi possível ler este arquivo como imagem.',
+    fileRemoved: 'Esta imagem foi removida.',
+    erased: 'Os dados pessoais e as imagens deste comprovante foram apagados em {{at}}.',
+    placeErased: 'Apagado',
     fileMissing: 'Este arquivo não está na pasta de mídia do servidor.',
     missedEdit:
       'Esta parada foi alterada sem o motorista saber. O registro é da parada como era antes.',
@@ -190,6 +196,9 @@ export const proofText = defineText('proof', {
     linkNotSent: 'Aún no enviado',
     acceptance: 'Aceptación por mensaje',
     notAPicture: 'No se pudo leer este archivo como imagen.',
+    fileRemoved: 'Esta imagen se eliminó.',
+    erased: 'Los datos personales y las imágenes de este comprobante se borraron el {{at}}.',
+    placeErased: 'Borrado',
     fileMissing: 'Este archivo falta en la carpeta de archivos del servidor.',
     missedEdit:
       'Esta parada se modificó sin que el conductor lo supiera. El registro es de la parada como era antes.',

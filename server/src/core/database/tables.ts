@@ -31,6 +31,7 @@ export interface AccountsTable {
   createdAt: Generated<string>;
   defaultVehicleId: string | null;
   email: string;
+  erasedAt: string | null;
   id: Generated<string>;
   licenceNumber: Generated<string>;
   mobile: Generated<string>;
@@ -138,7 +139,16 @@ export interface CompaniesTable {
   expenseLimit: string;
   id: Generated<string>;
   language: import('@haulnote/contract/core/language').Language;
+  lastErasureAt: string | null;
   name: string;
+  pictureMonths:
+    import('@haulnote/contract/privacy/privacy.schema').PrivacySettings['pictureMonths'] | null;
+  privacyContact: Generated<string>;
+  privacyNotices: ColumnType<
+    Partial<Record<import('@haulnote/contract/core/language').Language, string>>,
+    string | undefined,
+    string
+  >;
   requiresStubs: Generated<boolean>;
   sendsTrackingLinks: Generated<boolean>;
   stubIsSignature: Generated<boolean>;
@@ -231,6 +241,7 @@ export interface DeliveryNotesTable {
     string | null,
     string | null
   >;
+  erasedAt: string | null;
   flag: import('@haulnote/contract/trips/record.schema').NoteFlag | null;
   id: string;
   invoices: ColumnType<
@@ -313,6 +324,11 @@ export interface DrivingWatchesTable {
   driverId: string;
   since: string;
   tripId: string;
+}
+
+export interface ErasedRowsTable {
+  companyId: string;
+  digest: string;
 }
 
 export interface EventsTable {
@@ -521,10 +537,12 @@ export interface MapRegionsTable {
 }
 
 export interface MediaTable {
+  awaitsDeletion: Generated<boolean>;
   companyId: string;
   id: string;
   mime: string;
   receivedAt: Generated<string>;
+  removedAt: string | null;
   sha256: string;
   sharedWith: string | null;
   sizeBytes: number;
@@ -580,6 +598,7 @@ export interface PackInvoicesTable {
 
 export interface PacksTable {
   authorName: string;
+  awaitsDeletion: Generated<boolean>;
   companyId: string;
   createdAt: Generated<string>;
   fromDay: string;
@@ -590,6 +609,8 @@ export interface PacksTable {
     string | undefined,
     string
   >;
+  oldestPictureAt: string | null;
+  removedAt: string | null;
   shipperId: string | null;
   sizeBytes: number | null;
   taskId: string;
@@ -1005,6 +1026,7 @@ export interface Tables {
   draftStops: DraftStopsTable;
   draftTrips: DraftTripsTable;
   drivingWatches: DrivingWatchesTable;
+  erasedRows: ErasedRowsTable;
   events: EventsTable;
   expenses: ExpensesTable;
   formerDrivers: FormerDriversTable;

@@ -79,6 +79,20 @@ const AUDITED_TYPES = {
   'company.updated': { changesTrips: true, topics: ['company'] },
   'company_key.created': { topics: ['company-keys'] },
   'company_key.revoked': { topics: ['company-keys'] },
+  'person.exported': {},
+  'person.erased': {
+    changesTrips: true,
+    topics: [
+      'company',
+      'accounts',
+      'customers',
+      'conversations',
+      'deviations',
+      'expenses',
+      'returned-stops',
+      'tasks',
+    ],
+  },
 } as const satisfies Partial<Record<AuditAction, Consequences>>;
 
 const conversationTopic = (driverId: string): Topic => `conversation:${driverId}`;

@@ -25,7 +25,10 @@ const send = (message: MessageFromTask): void => {
 };
 
 // The server holds the sockets, and passes these on.
-const live = { emit: (...emitted) => send({ type: 'emit', emitted }) } as Live;
+const live = {
+  emit: (...emitted) => send({ type: 'emit', emitted }),
+  dropSessions: ids => send({ type: 'sessions_ended', ids }),
+} as Live;
 
 const connect = (url: string): Connections => {
   // A lost connection fails the query that needs it.

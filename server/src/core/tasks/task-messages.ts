@@ -17,6 +17,7 @@ export type TaskOutcome =
 export type MessageFromTask =
   | { type: 'progress'; progress: unknown }
   | { type: 'emit'; emitted: Parameters<Live['emit']> }
+  | { type: 'sessions_ended'; ids: readonly string[] }
   | (TaskOutcome & { residentBytes: number });
 
 /** The exit code of a process that is past its memory. It is also Node's own, on Windows. */

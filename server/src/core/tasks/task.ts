@@ -3,7 +3,7 @@ import type { Services } from '../module';
 /** How long one run takes. Longer tasks leave processes free for shorter ones. */
 export type TaskLength = 'moment' | 'seconds' | 'minutes';
 
-/** What a task has in its own process. Its `live` can only emit. */
+/** What a task has in its own process. Its `live` has no `io`. */
 export interface TaskContext<Progress = never> extends Pick<
   Services,
   'settings' | 'db' | 'pool' | 'live'

@@ -69,8 +69,8 @@ export const recordRequest = async (
   const note = await lockNote(tx, request.noteId);
   if (note.driverId !== tx.actor.id) throw notFound();
   const reply = { id: request.id, flag: note.flag };
-  // A resend that crossed the receiver's answer has nothing left to do.
-  if (note.acceptedAt) return { reply };
+  // A resend that crossed the receiver's answer, or their erasure, has nothing left to do.
+  if (note.acceptedAt || note.erasedAt) return { reply };
 
   await replaceLink(tx, note, request, messaging);
   return note.isCancelled
@@ -89,7 +89,7 @@ export const recordOfficeRequest = async (
     throw new ApiError('stop_changed', {
       message: 'This is not a late note that was made to stand.',
     });
-  const phone = note.acceptancePhone;
+  const phone = note.erasedAt ? null : note.acceptancePhone;
   if (phone && lacksLink(acceptanceStageOf(note, Date.now())))
     await replaceLink(tx, note, { id: randomUUID(), noteId, phone }, messaging);
 };

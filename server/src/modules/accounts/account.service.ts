@@ -51,6 +51,7 @@ export const lockAccount = async (
     .selectAll()
     .where(eb => eb.and({ companyId: tx.companyId, id }))
     .where('role', 'in', roles)
+    .where('erasedAt', 'is', null)
     .executeTakeFirstOrThrow(notFound);
 };
 

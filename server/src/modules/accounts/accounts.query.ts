@@ -44,7 +44,9 @@ export const pageDrivers = (
   companyId: string,
   { q, status, after }: DriverFilter,
 ): Promise<Page<CompanyDriver>> => {
-  let drivers = selectDrivers(db, companyId).where(hasWords('accounts', q));
+  let drivers = selectDrivers(db, companyId)
+    .where('erasedAt', 'is', null)
+    .where(hasWords('accounts', q));
   if (status === 'unsent') {
     const holding = db.selectFrom('syncReports').select('driverId').where('pendingCount', '>', 0);
     drivers = drivers.where('id', 'in', holding);
@@ -63,6 +65,7 @@ export const pageOperators = (
       .select(['id', 'name', 'email', 'active', 'role'])
       .where('companyId', '=', companyId)
       .where('role', '!=', 'driver')
+      .where('erasedAt', 'is', null)
       .where(hasWords('accounts', q))
       .$castTo<CompanyOperator>(),
     { ...BY_NAME, after },

@@ -18,6 +18,7 @@ export const loadCompany = (db: Database, companyId: string): Promise<Company> =
       'stubIsSignature',
       'tracksTrips',
       'sendsTrackingLinks',
+      'lastErasureAt',
     ])
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow();

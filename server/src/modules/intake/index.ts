@@ -1,4 +1,6 @@
 export { checkAccessKey } from './access-key-check';
+export { forgetSaidContact, forgetSaidPlace } from './erased-orders.service';
+export { entryKeyOf, loadErasedTest, rememberErased } from './erased-rows.service';
 export { createFindings, explainProblem, wholeFile, type Findings } from './findings';
 export { forgetWithdrawnInvoice } from './forget-withdrawn.service';
 export { groupRows } from './group-rows';

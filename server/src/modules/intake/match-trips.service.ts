@@ -5,6 +5,7 @@ import { LIMITS } from '@haulnote/contract/core/limits';
 import { inBatches, sideBySide } from '../../core/database/batches';
 import type { Database } from '../../core/database/database';
 import { loadKnownPins, type KnownPin } from '../address-book';
+import { loadErasureFilter, type ErasureFilter } from './erased-orders.service';
 import { datedCodeOf, findDestinations } from './find-destinations';
 import { createFindings, type Findings } from './findings';
 import { loadFleet, type Fleet } from './fleet.query';
@@ -105,12 +106,13 @@ const findParts = async (db: Database, { company, trips, choices }: Intake) => {
 interface SharedByParts extends Pick<Match, 'findings' | 'knownPinOf'> {
   fleet: Fleet;
   log: ChangeLog;
+  withoutErased: ErasureFilter;
 }
 
 const matchPart = (
   intake: Intake,
   plan: StoredPlan,
-  { fleet, log, findings, knownPinOf }: SharedByParts,
+  { fleet, log, findings, knownPinOf, withoutErased }: SharedByParts,
 ): Pick<Match, 'trips' | 'drafts'> => {
   const drafts = createDrafts(log, findings);
   const index = indexPlan(plan);
@@ -124,7 +126,10 @@ const matchPart = (
     const onlyAdds = pairings.every(pairing => isErpAddition(pairing, copyOf));
     const heading = mergeHeading({ ...destination, onlyAdds }, log, findings);
     const matching = { drafts, destination, copyOf, knownPinOf };
-    const stops = pairings.map(pairing => matchStop(matching, pairing));
+    const stops = pairings.map(pairing => {
+      const live = withoutErased(pairing, destination);
+      return live ? matchStop(matching, live) : { ...pairing, action: 'kept' as const };
+    });
     const order = onlyAdds ? 'kept' : mergeOrder(destination, stops, log);
     const undecidedStopIds = askAboutLeftOut(destination, pairings, { index, drafts, isListed });
 
@@ -153,7 +158,8 @@ export const matchTrips = async (db: Database, intake: Intake): Promise<Match> =
   const findings = createFindings();
   const log = createChangeLog(choices.answers);
 
-  const shared = { fleet, log, findings, knownPinOf };
+  const withoutErased = await loadErasureFilter(db, company.id, findings);
+  const shared = { fleet, log, findings, knownPinOf, withoutErased };
   const loadNextPart = async () => {
     const part = parts.shift();
     return (

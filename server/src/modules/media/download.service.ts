@@ -22,14 +22,19 @@ export const openStoredFile = (
     throw new ApiError('file_missing');
   });
 
-const headersOf = (mime: string, sizeBytes: number): Record<string, number | string> => {
+const headersOf = (
+  { role }: Actor,
+  mime: string,
+  sizeBytes: number,
+): Record<string, number | string> => {
   const isInline = SHOWN_INLINE.includes(mime);
   return {
     'content-type': isInline || mime === 'application/pdf' ? mime : 'application/octet-stream',
     'content-length': sizeBytes,
     'content-disposition': isInline ? 'inline' : 'attachment',
     'content-security-policy': "default-src 'none'; sandbox",
-    'cache-control': 'private, max-age=86400, immutable',
+    // A phone has a cache of its own, and could not empty its system's after an erasure.
+    'cache-control': role === 'driver' ? 'no-store' : 'private, max-age=86400, immutable',
     vary: 'cookie, authorization',
   };
 };
@@ -51,11 +56,13 @@ export const sendMedia = async (
     .executeTakeFirstOrThrow(notFound);
   if (actor.role === 'driver' && ![media.uploaderId, media.sharedWith].includes(actor.id))
     throw notFound();
+  if (media.removedAt) throw new ApiError('file_removed');
 
   if (size === 'thumbnail' && SHOWN_INLINE.includes(media.mime)) {
     const thumbnail = await readThumbnail(services, { actor, reply }, media);
-    if (thumbnail) return reply.headers(headersOf('image/jpeg', thumbnail.length)).send(thumbnail);
+    if (thumbnail)
+      return reply.headers(headersOf(actor, 'image/jpeg', thumbnail.length)).send(thumbnail);
   }
   const file = await openStoredFile(mediaPathOf(settings.MEDIA_DIR, media), log, { storageKey });
-  return reply.headers(headersOf(media.mime, media.sizeBytes)).send(file.createReadStream());
+  return reply.headers(headersOf(actor, media.mime, media.sizeBytes)).send(file.createReadStream());
 };

@@ -1,3 +1,4 @@
 export { openStoredFile, sendMedia } from './download.service';
-export { keepIncoming, mediaPathOf, removeStoredFile } from './media-files';
+export { keepIncoming, mediaPathOf } from './media-files';
 export { checkOwnMedia } from './media.query';
+export { deleteRemovedMedia, removeMedia } from './removal.service';

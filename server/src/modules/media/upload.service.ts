@@ -8,6 +8,7 @@ import type { Services } from '../../core/module';
 import { idReused } from '../../shared/write-once.service';
 import { withScratchFile } from '../../core/scratch-files';
 import { keepIncoming, mediaPathOf, writeIncoming, type IncomingFile } from './media-files';
+import { lockContent } from './removal.service';
 
 const readParts = async (
   request: FastifyRequest,
@@ -35,7 +36,7 @@ const readParts = async (
   return { ...parseOrRefuse(IdParams, { id }), file };
 };
 
-/** Takes a file whatever the state of its trip. The file is on disk before its row exists. */
+/** Takes a file whatever the state of its trip. The file is on disk before its row commits. */
 export const receiveUpload = (
   { preparedDb, settings }: Services,
   actor: Actor,
@@ -45,13 +46,18 @@ export const receiveUpload = (
     const { id, file } = await readParts(request, path);
     const { sha256, sizeBytes, mime } = file;
     const { companyId } = actor;
-    await keepIncoming(file, mediaPathOf(settings.MEDIA_DIR, { companyId, sha256 }));
-    const stored = await preparedDb
-      .insertInto('media')
-      .values({ id, companyId, uploaderId: actor.id, sha256, sizeBytes, mime })
-      .onConflict(first => first.column('id').doUpdateSet(eb => ({ mime: eb.ref('media.mime') })))
-      .returning(['uploaderId', 'sha256'])
-      .executeTakeFirstOrThrow();
-    if (stored.uploaderId !== actor.id || stored.sha256 !== sha256) throw idReused();
+    await preparedDb.transaction().execute(async transaction => {
+      await lockContent(transaction, { companyId, sha256 });
+      const stored = await transaction
+        .insertInto('media')
+        .values({ id, companyId, uploaderId: actor.id, sha256, sizeBytes, mime })
+        .onConflict(first => first.column('id').doUpdateSet(eb => ({ mime: eb.ref('media.mime') })))
+        .returning(['uploaderId', 'sha256', 'removedAt'])
+        .executeTakeFirstOrThrow();
+      if (stored.uploaderId !== actor.id || stored.sha256 !== sha256) throw idReused();
+      // A repeat must not bring back a picture that has been removed.
+      if (!stored.removedAt)
+        await keepIncoming(file, mediaPathOf(settings.MEDIA_DIR, { companyId, sha256 }));
+    });
     return { id, storageKey: id, sizeBytes };
   });

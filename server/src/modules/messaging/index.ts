@@ -2,4 +2,11 @@ export { gatewayOf, hasGateway } from './gateway/gateway.service';
 export { isWorthRetrying } from './gateway/sender.interface';
 export { newLinkToken } from './link-token.util';
 export { inOneSegment } from './one-segment.rule';
-export { GLYPHS, sendReceiverPage, sendUnknownLinkPage, type ReceiverPage } from './page/page.view';
+export {
+  browserLanguageOf,
+  GLYPHS,
+  privacyLinkOf,
+  sendReceiverPage,
+  sendUnknownLinkPage,
+  type ReceiverPage,
+} from './page/page.view';

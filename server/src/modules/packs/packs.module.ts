@@ -1,5 +1,5 @@
 import { createPack, getPackFile, listPacks, offerPack } from '@haulnote/contract/packs/pack.route';
-import { notFound } from '../../core/http/api-error';
+import { ApiError, notFound } from '../../core/http/api-error';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { asDownload } from '../../shared/download.util';
@@ -22,10 +22,11 @@ export const packsModule: ServerModule = {
       transact(services, actor, tx => startPack(tx, services, body)),
     ),
     handle(getPackFile, async ({ actor: { companyId }, params, reply }, { db, settings, log }) => {
-      const { id, shipper, from, to, sizeBytes } = await selectPacks(db, companyId)
+      const { id, shipper, from, to, sizeBytes, removedAt } = await selectPacks(db, companyId)
         .where('id', '=', params.id)
         .where('sizeBytes', 'is not', null)
         .executeTakeFirstOrThrow(notFound);
+      if (removedAt) throw new ApiError('file_removed');
       const file = await openStoredFile(packPathOf(settings.MEDIA_DIR, companyId, id), log, {
         packId: id,
       });

@@ -17,7 +17,7 @@ export const selectPacks = (
   db
     .selectFrom('packs')
     .select(['id', 'taskId', 'fromDay as from', 'toDay as to', 'authorName', 'createdAt'])
-    .select(['invoiceCount', 'sizeBytes', 'misfits'])
+    .select(['invoiceCount', 'sizeBytes', 'misfits', 'removedAt'])
     .select(
       sql<
         Pack['shipper']

@@ -3,7 +3,6 @@ import type { NewPack, Pack } from '@haulnote/contract/packs/pack.schema';
 import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import { OPEN_TASK_STATES } from '@haulnote/contract/tasks/task.schema';
 import { admits } from '../../core/access/authorize';
-import { lockName } from '../../core/database/lock-name';
 import { ApiError, forbidden, invalid, onViolation } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import type { Transaction } from '../../core/transaction';
@@ -11,6 +10,7 @@ import { loadCompany } from '../company';
 import { loadOffer, settleChoice, type PackScope } from './pack-choice.query';
 import { checkPackSize } from './pack-size.rule';
 import { packTask } from './pack.task';
+import { lockPacks } from './removal.service';
 
 /** Any operator can give it the first time. Changing it takes an administrator, as other settings do. */
 const settleCarrierTaxId = async (
@@ -54,7 +54,7 @@ export const startPack = async (
   { id, carrierTaxId, language, ...choice }: NewPack,
 ): Promise<Pick<Pack, 'id' | 'taskId'>> => {
   const { db, companyId } = tx;
-  await lockName(db, `packs ${companyId}`);
+  await lockPacks(db, companyId);
   const repeated = await selectPacks(tx)
     .select(['id', 'taskId'])
     .where('id', '=', id)

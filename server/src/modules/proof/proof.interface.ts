@@ -16,6 +16,7 @@ export interface Letterhead extends FormatSettings {
 export interface ProofFile extends NoteFile {
   sha256: string;
   mime: string;
+  removedAt?: string | null;
   /** Null for a stub that is withheld, since the same photo shows another shipper's. */
   path: string | null;
 }

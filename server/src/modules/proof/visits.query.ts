@@ -21,7 +21,7 @@ export const loadVisitReader = async (
   const [media, named] = await Promise.all([
     db
       .selectFrom('media')
-      .select(['id', 'sha256', 'mime'])
+      .select(['id', 'sha256', 'mime', 'removedAt'])
       .where('companyId', '=', companyId)
       .where(isAnyOf('id', storageKeys))
       .execute(),
@@ -34,9 +34,9 @@ export const loadVisitReader = async (
   ]);
   const namesByNote = new Map(named.map(({ id, names }) => [id, names]));
   const storedByKey = new Map(
-    media.map(({ id, sha256, mime }) => [
+    media.map(({ id, sha256, mime, removedAt }) => [
       id,
-      { sha256, mime, path: mediaPathOf(settings.MEDIA_DIR, { companyId, sha256 }) },
+      { sha256, mime, removedAt, path: mediaPathOf(settings.MEDIA_DIR, { companyId, sha256 }) },
     ]),
   );
 

@@ -13,7 +13,7 @@ export const lastSignedNoteAt = (siteIdColumn: string): RawBuilder<unknown> => s
   select receiver_name, receiver_doc, received_at
   from deliveries visit, lateral (
     select * from delivery_notes where delivery_id = visit.id
-      and flag is null and outcome <> 'attempted' and receiver_name <> ''
+      and flag is null and outcome <> 'attempted' and receiver_name <> '' and erased_at is null
     offset 0
   ) note
   where visit.site_id = ${sql.ref(siteIdColumn)} and visit.status <> 'pending'

@@ -4,6 +4,7 @@ export {
   loadDeliveries,
   shippersRequiringStubs,
 } from './deliveries.query';
+export { eraseFromRevisions } from './erase-revisions.service';
 export { asInstant, IS_LATE_NOTE } from './notes.query';
 export { nameShipper } from './name-shipper.service';
 export { bareNumberOf } from './invoice-identity.rule';

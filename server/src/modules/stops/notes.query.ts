@@ -65,6 +65,7 @@ export const loadNotes = (
       'distanceMetres',
       'missedEdit',
       'enteredByOffice',
+      'erasedAt',
       'revisionNumber',
       'isRevisionLost',
       'items',

@@ -41,4 +41,5 @@ export const RECORD_PATHS: Record<AuditSubject, PathOf> = {
   occurrence_type: ({ subjectId }) => `/settings/occurrence-types?q=${subjectId}`,
   company: () => '/settings',
   company_key: () => '/erp-keys',
+  person: () => '/settings/personal-data',
 };

@@ -6,6 +6,9 @@ export const packsText = defineText('towerPacks', {
     subtitle: 'One zip for a shipper, with a PDF for each invoice.',
     add: 'New pack',
     make: 'Make the pack',
+    wasRemoved: 'Removed',
+    removed:
+      'Removed on {{at}}, since it held erased data or pictures past their time. You can make it again.',
     making: 'Making the pack',
     period: 'Period',
     made: 'Made',
@@ -38,6 +41,9 @@ export const packsText = defineText('towerPacks', {
     subtitle: 'Um zip para o embarcador, com um PDF para cada nota.',
     add: 'Novo lote',
     make: 'Gerar o lote',
+    wasRemoved: 'Removido',
+    removed:
+      'Removido em {{at}}, pois continha dados apagados ou imagens fora do prazo. Você pode gerá-lo de novo.',
     making: 'Gerando o lote',
     period: 'Período',
     made: 'Gerado',
@@ -71,6 +77,9 @@ export const packsText = defineText('towerPacks', {
     subtitle: 'Un zip para el remitente, con un PDF por factura.',
     add: 'Nuevo lote',
     make: 'Generar el lote',
+    wasRemoved: 'Eliminado',
+    removed:
+      'Eliminado el {{at}}, porque contenía datos borrados o imágenes fuera de plazo. Puedes generarlo de nuevo.',
     making: 'Generando el lote',
     period: 'Período',
     made: 'Generado',

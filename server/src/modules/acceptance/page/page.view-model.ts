@@ -9,7 +9,7 @@ import type { Language } from '@haulnote/contract/core/language';
 import { translator } from '@haulnote/presentation/text/translate';
 import { isAnyOf, type Database } from '../../../core/database/database';
 import { loadCompany } from '../../company';
-import { GLYPHS, type ReceiverPage } from '../../messaging';
+import { GLYPHS, privacyLinkOf, type ReceiverPage } from '../../messaging';
 import { loadDeliveries } from '../../stops';
 import { acceptanceText } from '../acceptance.locales';
 import type { Link } from '../link.query';
@@ -115,6 +115,7 @@ export const describeLink = async (db: Database, link: Link): Promise<PageView> 
     title: t(`${standing}.title`),
     hint: t(`${standing}.hint`, { carrier, answeredAt: answeredAt && format.dateTime(answeredAt) }),
     emblem: EMBLEMS[standing],
+    privacy: privacyLinkOf(companyId, language),
     delivery: delivery && note && describeDelivery(delivery, note, language, format),
     ...(standing === 'open' && {
       question: {

@@ -4,6 +4,7 @@ import type { Services } from '../../../core/module';
 import { createFindings } from '../../intake';
 import { previewOrCommit, type PreparedImport } from '../preview-or-commit.service';
 import type { ImportRequest } from '../upload.service';
+import { withoutErased } from './erased-entries.service';
 import { planFleet } from './plan-fleet.service';
 import { planSites } from './plan-sites.service';
 import { readRegister, type RegisterReading } from './reader/register.reader';
@@ -36,7 +37,8 @@ export const runRegisterImport = (
       findings: createFindings(),
       changes: [],
     };
-    const plan = await (register === 'sites' ? planSites : planFleet)(review, reading);
+    const entries = await withoutErased(review, reading);
+    const plan = await (register === 'sites' ? planSites : planFleet)(review, entries);
     const report = reportRegister(reading, review, plan);
     const { writes, lists } = plan;
     return {

@@ -40,6 +40,8 @@ button:active, a:active { opacity: 0.65 }
 .estimate strong { font-size: 24px; font-weight: 800; letter-spacing: -0.3px }
 .estimate small, .updated { font-size: 12.5px; color: ${palette.secondary}; text-align: center }
 .updated a { display: inline-block; padding: 0 10px; font-size: 15px; font-weight: 700; line-height: 48px; color: ${palette.link} }
+.links { text-align: center }
+.links a { display: inline-block; padding: 0 10px; font-size: 13.5px; line-height: 48px; color: ${palette.link} }
 footer { position: sticky; bottom: 0; padding-block: 10px; background: ${palette.card};
   border-top: 1px solid ${palette.border} }
 footer a { display: grid; place-content: center; min-height: 54px; font-size: 13px; line-height: 1.25;

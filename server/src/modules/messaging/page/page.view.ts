@@ -1,8 +1,12 @@
 import { createHash } from 'node:crypto';
+import type { Language } from '@haulnote/contract/core/language';
+import { urlOf } from '@haulnote/contract/core/route';
+import { showPrivacyNotice } from '@haulnote/contract/privacy/notice.route';
 import type { Tone } from '@haulnote/presentation/look/palette';
+import { privacyText } from '@haulnote/presentation/privacy/privacy.locales';
 import { LOCALES } from '@haulnote/presentation/text/format';
 import { pickLanguage, translator } from '@haulnote/presentation/text/translate';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import Mustache from 'mustache';
 import { PAGE_STYLE } from './page.style';
 import { unknownLinkText } from './unknown-link.locales';
@@ -14,6 +18,7 @@ export interface ReceiverPage {
   title: string;
   hint: string;
   emblem: { tone: Tone; path: string } | null;
+  privacy?: { href: string; label: string };
 }
 
 const RING = 'M12 3a9 9 0 1 0 .01 0';
@@ -49,6 +54,7 @@ const TEMPLATE = `<!doctype html>
       <p>{{hint}}</p>
     </div>
     {{>details}}
+    {{#privacy}}<p class="links"><a href="{{href}}">{{label}}</a></p>{{/privacy}}
   </main>
   {{>footer}}
 </body>
@@ -71,9 +77,17 @@ export const sendReceiverPage = (
   parts?: { details: string; footer: string },
 ): FastifyReply => reply.headers(HEADERS).send(Mustache.render(TEMPLATE, view, parts));
 
+export const privacyLinkOf = (company: string, language: Language): ReceiverPage['privacy'] => ({
+  href: urlOf(showPrivacyNotice, { query: { company, language } }),
+  label: translator(privacyText, language)('notice'),
+});
+
+export const browserLanguageOf = ({ headers }: FastifyRequest): Language =>
+  pickLanguage(headers['accept-language']?.split(/[\s,;]+/) ?? []);
+
 /** No company is known, so it speaks the browser's language. */
 export const sendUnknownLinkPage = (reply: FastifyReply): FastifyReply => {
-  const language = pickLanguage(reply.request.headers['accept-language']?.split(/[\s,;]+/) ?? []);
+  const language = browserLanguageOf(reply.request);
   const t = translator(unknownLinkText, language);
   return sendReceiverPage(reply.status(404), {
     locale: LOCALES[language],

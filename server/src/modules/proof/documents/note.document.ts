@@ -4,6 +4,7 @@ import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
 import { stayFactsOf } from '@haulnote/presentation/arrivals/stay-facts.util';
 import { statusTones } from '@haulnote/presentation/look/state-tones';
 import {
+  erasureRemarkOf,
   officeRemarkOf,
   revisionRemarkOf,
   standingRemarkOf,
@@ -14,7 +15,7 @@ import { printSignature, type LoadedPicture } from './pictures.document';
 import type { Sheet } from './sheet.util';
 
 const placeOf = ({ t, format }: Sheet, { note }: Visit): Fact => {
-  if (!isLocated(note)) return [t('place'), t('noLocation')];
+  if (!isLocated(note)) return [t('place'), t(note.erasedAt ? 'placeErased' : 'noLocation')];
   const distance = note.distanceMetres === null ? t('noPin') : format.distance(note.distanceMetres);
   const point = `${note.lat.toFixed(5)}, ${note.lng.toFixed(5)}`;
   return [joined(t('place'), t('distance')), joined(point, distance)];
@@ -62,6 +63,8 @@ const printRemarks = (sheet: Sheet, { note }: Visit): void => {
   const { paper, t } = sheet;
   const [ofRevision, ofStanding] = [revisionRemarkOf(note, sheet), standingRemarkOf(note, sheet)];
   const ofOffice = officeRemarkOf(note, sheet);
+  const ofErasure = erasureRemarkOf(note, sheet);
+  if (ofErasure) paragraph(paper, 'strong', ofErasure);
   if (ofOffice) paragraph(paper, 'body', ofOffice);
   if (ofRevision) paragraph(paper, 'strong', ofRevision);
   if (ofStanding) paragraph(paper, 'body', ofStanding);

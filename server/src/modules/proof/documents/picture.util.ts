@@ -13,7 +13,7 @@ export interface Picture {
   height: number;
 }
 
-export type PictureFault = 'stubWithheld' | 'fileMissing' | 'notAPicture';
+export type PictureFault = 'stubWithheld' | 'fileRemoved' | 'fileMissing' | 'notAPicture';
 
 /** `weight` is a picture's share of the document's bytes, and `longSide` its most pixels. */
 const SIZES: Record<FileRole, { weight: number; longSide: number }> = {
@@ -65,10 +65,11 @@ const shrinkToFit = async (path: string, wanted: number, mostBytes: number): Pro
 };
 
 export const loadPicture = async (
-  { path, mime, role }: ProofFile,
+  { path, mime, role, removedAt }: ProofFile,
   budget: PictureBudget,
 ): Promise<Picture | PictureFault> => {
   if (!path) return 'stubWithheld';
+  if (removedAt) return 'fileRemoved';
   if (!existsSync(path)) return 'fileMissing';
   // The type comes from the file's bytes, and is never an image type for an SVG.
   if (!mime.startsWith('image/')) return 'notAPicture';

@@ -9,7 +9,7 @@ import { translator } from '@haulnote/presentation/text/translate';
 import type { Database } from '../../../core/database/database';
 import { loadSituations } from '../../arrivals';
 import { loadCompany } from '../../company';
-import { GLYPHS, type ReceiverPage } from '../../messaging';
+import { GLYPHS, privacyLinkOf, type ReceiverPage } from '../../messaging';
 import type { StoredLink } from '../link.service';
 import { findTrackedStop, type TrackedStop } from '../tracked-stop.query';
 import { linkEndOf, trackingStageOf, type TrackingStage } from '../tracking-stage.rule';
@@ -50,7 +50,7 @@ const findExpected = async (
 };
 
 const describeHeadline = (
-  { name: carrier, language }: Company,
+  { id, name: carrier, language }: Company,
   headline: Headline,
   at?: string,
 ): ReceiverPage => {
@@ -61,6 +61,7 @@ const describeHeadline = (
     title: t(`${headline}.title`),
     hint: t(`${headline}.hint`, { carrier, at }),
     emblem: EMBLEMS[headline],
+    privacy: privacyLinkOf(id, language),
   };
 };
 

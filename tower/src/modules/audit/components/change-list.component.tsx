@@ -1,4 +1,5 @@
 import type { CompanyAuditEntry } from '@haulnote/contract/audit/audit.route';
+import { isErased } from '@haulnote/contract/privacy/erased.rule';
 import { describeReceivingHours } from '@haulnote/presentation/planning/receiving-hours.util';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { Text } from '@mantine/core';
@@ -37,6 +38,7 @@ const useValueWords = (): ((field: string, value: unknown) => string) => {
   };
   return (field, value) => {
     if (value === null || value === '') return t('none');
+    if (isErased(value)) return String(value);
     if (typeof value === 'boolean') return t(value ? 'yes' : 'no');
     if (typeof value === 'number') return format.number(value);
     return byField[field]?.(String(value)) ?? String(value);

@@ -1,4 +1,5 @@
 import { isLocated, NOWHERE } from '@haulnote/contract/core/place.util';
+import { isErased } from '@haulnote/contract/privacy/erased.rule';
 import type { DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
 import { drivingText } from '@haulnote/presentation/journey/driving.locales';
 import { Anchor, Group, Text } from '@mantine/core';
@@ -28,6 +29,7 @@ export const DeviationFacts = ({ deviation, onLeave }: DeviationFactsProps): Rea
   const { explanation, details } = useWording(deviation);
   const { tripId, delivery, context, closedAt, closedByName: name } = deviation;
   const place = { ...NOWHERE, ...context };
+  const noPlace = isErased(deviation.driverName) ? deviation.driverName : t('noPlace');
   const link = (to: string, words: string, title?: string): ReactNode => (
     <Anchor component={Link} to={to} title={title} onClick={onLeave}>
       {words}
@@ -62,7 +64,7 @@ export const DeviationFacts = ({ deviation, onLeave }: DeviationFactsProps): Rea
         )}
         {deviation.subject === 'problem_report' && (
           <Fact label={t('coordinates')}>
-            {isLocated(place) ? `${place.lat.toFixed(5)}, ${place.lng.toFixed(5)}` : t('noPlace')}
+            {isLocated(place) ? `${place.lat.toFixed(5)}, ${place.lng.toFixed(5)}` : noPlace}
           </Fact>
         )}
         {context.odometer !== undefined && (

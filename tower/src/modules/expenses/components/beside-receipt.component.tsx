@@ -4,7 +4,7 @@ import { Center, Grid, Image, Stack, Text } from '@mantine/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useText } from '../../../shared/i18n/text.hook';
 import { palette } from '../../../shared/theme';
-import { mediaRepository } from '../../media';
+import { RemovedPicture, usePicture } from '../../media';
 import { reviewText } from '../review.locales';
 
 export interface ExpenseDialogProps {
@@ -15,21 +15,28 @@ export interface ExpenseDialogProps {
   onClose(): void;
 }
 
+const Receipt = ({ storageKey }: { storageKey: string }): ReactNode => {
+  const field = useText(expenseText);
+  const { url, isRemoved, checkRemoval } = usePicture(storageKey);
+  if (isRemoved) return <RemovedPicture width={140} height={100} />;
+  return (
+    <a href={url} target="_blank" rel="noreferrer">
+      <Image src={url} alt={field('receipt')} fit="contain" mah={400} onError={checkRemoval} />
+    </a>
+  );
+};
+
 export const BesideReceipt = ({
   receiptKey,
   children,
 }: PropsWithChildren<{ receiptKey: string | null }>): ReactNode => {
   const t = useText(reviewText);
-  const field = useText(expenseText);
-  const url = receiptKey && mediaRepository.urlOf(receiptKey);
   return (
     <Grid>
       <Grid.Col span={{ base: 12, xs: 5 }}>
         <Center h="100%" mih={80} p="xs" bg={palette.well} bdrs="md">
-          {url ? (
-            <a href={url} target="_blank" rel="noreferrer">
-              <Image src={url} alt={field('receipt')} fit="contain" mah={400} />
-            </a>
+          {receiptKey ? (
+            <Receipt storageKey={receiptKey} />
           ) : (
             <Text c="dimmed">{t('noReceipt')}</Text>
           )}

@@ -3,7 +3,8 @@ import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { palette } from '../../../shared/theme';
 import { Dialog } from '../../../shared/ui/dialog.component';
-import { mediaRepository } from '../media.repository';
+import { usePicture } from '../picture.hook';
+import { RemovedPicture } from './removed-picture.component';
 
 interface MediaThumbProps {
   storageKey: string;
@@ -22,13 +23,15 @@ export const MediaThumb = ({
   fit = 'cover',
 }: MediaThumbProps): ReactNode => {
   const [isOpen, { open, close }] = useDisclosure();
-  const picture = { src: mediaRepository.urlOf(storageKey), alt: label, bg: palette.card };
+  const { url, thumbnailUrl, isRemoved, checkRemoval } = usePicture(storageKey);
+  if (isRemoved) return <RemovedPicture width={width} height={height} />;
+  const picture = { src: url, alt: label, bg: palette.card, onError: checkRemoval };
   return (
     <>
       <UnstyledButton onClick={open} bdrs="md" display="block">
         <Image
           {...picture}
-          src={mediaRepository.thumbnailUrlOf(storageKey)}
+          src={thumbnailUrl}
           loading="lazy"
           w={width}
           h={height}

@@ -10,12 +10,20 @@ import { packsText } from '../packs.locales';
 import { packsRepository } from '../packs.repository';
 
 /** A pack's progress, and then what it holds and what its OCOREN file had no room for. */
-export const PackContents = ({ id, taskId, invoiceCount, sizeBytes, misfits }: Pack): ReactNode => {
+export const PackContents = ({
+  id,
+  taskId,
+  invoiceCount,
+  sizeBytes,
+  misfits,
+  removedAt,
+}: Pack): ReactNode => {
   const t = useText(packsText);
   const fact = useText(invoiceText);
   const format = useFormat();
   if (invoiceCount === null || sizeBytes === null)
     return <TaskProgress id={taskId} label={t('making')} text={packsText} />;
+  if (removedAt) return <Text c="dimmed">{t('removed', { at: format.dateTime(removedAt) })}</Text>;
   return (
     <Group wrap="nowrap">
       <Box flex={1}>

@@ -1,4 +1,4 @@
-import { Anchor, Button, Card, Stack, Title } from '@mantine/core';
+import { Anchor, Button, Card, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { IoAlbumsOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
@@ -27,11 +27,17 @@ export const InvoicePacks = ({ invoiceId }: { invoiceId: string }): ReactNode =>
     <Card>
       <Stack gap={6}>
         <Title order={2}>{t('title')}</Title>
-        {data.rows.map(({ id, createdAt, authorName }) => (
-          <Anchor key={id} href={packsRepository.urlOf(id)} download>
-            {format.dateTime(createdAt)} · {authorName}
-          </Anchor>
-        ))}
+        {data.rows.map(({ id, createdAt, authorName, removedAt }) =>
+          removedAt ? (
+            <Text key={id} c="dimmed">
+              {format.dateTime(createdAt)} · {t('wasRemoved')}
+            </Text>
+          ) : (
+            <Anchor key={id} href={packsRepository.urlOf(id)} download>
+              {format.dateTime(createdAt)} · {authorName}
+            </Anchor>
+          ),
+        )}
       </Stack>
     </Card>
   );

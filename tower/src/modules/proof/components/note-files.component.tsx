@@ -3,11 +3,10 @@ import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.sch
 import { filesOfNote } from '@haulnote/contract/proof/note-files.rule';
 import { labelFiles } from '@haulnote/presentation/proof/file-labels.util';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { IoDocumentOutline } from 'react-icons/io5';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
-import { mediaRepository, MediaThumb } from '../../media';
+import { FileButton, MediaThumb } from '../../media';
 
 const WIDE = 176;
 const SQUARE = 88;
@@ -49,17 +48,9 @@ export const NoteFiles = ({
         );
       })}
       {documents.map(({ id, storageKey, name, sizeBytes }) => (
-        <Button
-          key={id}
-          component="a"
-          href={mediaRepository.urlOf(storageKey)}
-          download={name ?? ''}
-          variant="default"
-          size="xs"
-          leftSection={<IoDocumentOutline aria-hidden />}
-        >
+        <FileButton key={id} storageKey={storageKey} name={name}>
           {name ?? t('file')} · {format.fileSize(sizeBytes)}
-        </Button>
+        </FileButton>
       ))}
     </Group>
   );

@@ -5,6 +5,7 @@ import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.sch
 import { arrivalText } from '@haulnote/presentation/arrivals/arrival.locales';
 import { stayFactsOf } from '@haulnote/presentation/arrivals/stay-facts.util';
 import {
+  erasureRemarkOf,
   officeRemarkOf,
   revisionRemarkOf,
   standingRemarkOf,
@@ -37,9 +38,11 @@ export const NoteProof = ({ note, invoices = [] }: NoteProofProps): ReactNode =>
   const revisionRemark = revisionRemarkOf(note, { t, format });
   const standingRemark = standingRemarkOf(note, { t, format });
   const officeRemark = officeRemarkOf(note, { t, format });
+  const erasureRemark = erasureRemarkOf(note, { t, format });
+  const noPlace = note.erasedAt ? 'placeErased' : 'noLocation';
   const distance =
     note.distanceMetres === null
-      ? t(isLocated(note) ? 'noPin' : 'noLocation')
+      ? t(isLocated(note) ? 'noPin' : noPlace)
       : format.distance(note.distanceMetres);
 
   return (
@@ -60,6 +63,7 @@ export const NoteProof = ({ note, invoices = [] }: NoteProofProps): ReactNode =>
           {officeRemark}
         </Banner>
       )}
+      {erasureRemark && <Banner tone="neutral">{erasureRemark}</Banner>}
       {revisionRemark && <Banner tone="occurrence">{revisionRemark}</Banner>}
       {standingRemark && <Text c="dimmed">{standingRemark}</Text>}
       <TypedText>{note.text}</TypedText>

@@ -1,5 +1,6 @@
 import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import { isLocated } from '@haulnote/contract/core/place.util';
+import { isErased } from '@haulnote/contract/privacy/erased.rule';
 import type { CompanyJourneyEvent } from '@haulnote/contract/journey/journey.route';
 import { JOURNEY_TYPES } from '@haulnote/contract/journey/journey.schema';
 import { ACTIVITIES } from '@haulnote/contract/journey/logbook.rule';
@@ -74,7 +75,9 @@ export const JourneysScreen = (): ReactNode => {
             </Text>
           )}
           {event.flag && <Pill tone="occurrence">{term(`flag.${event.flag}`)}</Pill>}
-          {!isLocated(event) && !event.correction && <Pill tone="unsent">{t('noLocation')}</Pill>}
+          {!isLocated(event) && !event.correction && !isErased(event.driverName) && (
+            <Pill tone="unsent">{t('noLocation')}</Pill>
+          )}
           <EntryOrigin entry={event} />
         </Group>
       ),

@@ -1,0 +1,1 @@
+export { readRetentionDays } from './retention.service';

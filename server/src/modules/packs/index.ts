@@ -1,0 +1,7 @@
+export {
+  deleteRemovedPacks,
+  IS_KEPT_PACK,
+  isMakingPack,
+  lockPacks,
+  removePacks,
+} from './removal.service';

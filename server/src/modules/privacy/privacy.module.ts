@@ -1,0 +1,62 @@
+import { DONE } from '@haulnote/contract/core/value.schema';
+import { showPrivacyNotice } from '@haulnote/contract/privacy/notice.route';
+import {
+  countOldPictures,
+  erasePerson,
+  exportPerson,
+  findPeople,
+  getHoldings,
+  getPrivacySettings,
+  updatePrivacySettings,
+} from '@haulnote/contract/privacy/privacy.route';
+import { pickLanguage } from '@haulnote/presentation/text/translate';
+import { handle, type ServerModule } from '../../core/module';
+import { forCaller } from '../../core/tasks/for-caller';
+import { transact } from '../../core/transaction';
+import { sendDownload } from '../../shared/download-task.service';
+import { browserLanguageOf } from '../messaging';
+import { erasePersonTask } from './erasure/erase.task';
+import { exportPersonTask } from './export/export.task';
+import { sendNotice } from './notice/notice.view';
+import { describeNotice } from './notice/notice.view-model';
+import { loadHoldings } from './people/holdings.query';
+import { loadScope } from './people/scope.query';
+import { searchPeople } from './people/search.query';
+import { removeOldPicturesJob } from './retention/old-pictures.job';
+import { countPicturesByAge } from './retention/old-pictures.query';
+import { deleteRemovedFilesJob } from './retention/removed-files.job';
+import { editPrivacySettings, loadPrivacySettings } from './settings.service';
+
+export const privacyModule: ServerModule = {
+  endpoints: [
+    handle(showPrivacyNotice, async ({ query, request, reply }, services) => {
+      const language = pickLanguage([query.language ?? '', browserLanguageOf(request)]);
+      return sendNotice(reply, await describeNotice(services, query.company, language));
+    }),
+    handle(getPrivacySettings, ({ actor }, { db }) => loadPrivacySettings(db, actor.companyId)),
+    handle(updatePrivacySettings, ({ actor, body }, services) =>
+      transact(services, actor, tx => editPrivacySettings(tx, body)).then(() => DONE),
+    ),
+    handle(countOldPictures, ({ actor }, { db }) => countPicturesByAge(db, actor.companyId)),
+    handle(findPeople, ({ actor, query }, { db }) => searchPeople(db, actor.companyId, query.q)),
+    handle(getHoldings, async ({ actor, params, query }, { db }) =>
+      loadHoldings(db, await loadScope(db, actor.companyId, { ...params, ...query }), actor.id),
+    ),
+    handle(exportPerson, (call, services) => {
+      const { actor, params, query } = call;
+      return sendDownload(call, services, exportPersonTask, {
+        actor,
+        person: { ...params, ...query },
+      });
+    }),
+    handle(erasePerson, (call, { tasks }) => {
+      const { actor, params, query, body: seen } = call;
+      return tasks.run(
+        erasePersonTask,
+        { actor, person: { ...params, ...query }, seen },
+        forCaller(call),
+      );
+    }),
+  ],
+  jobs: [removeOldPicturesJob, deleteRemovedFilesJob],
+};
