@@ -4,6 +4,7 @@ import { chatFeature } from './modules/chat/chat.feature';
 import { breakWarningFeature } from './modules/journey/break-warning.feature';
 import { locationFeature } from './modules/locations/location.feature';
 import { streetsFeature } from './modules/map/streets.feature';
+import { erasureFeature } from './modules/privacy/erasure.feature';
 import { noticesFeature } from './modules/trips/notices/notices.feature';
 import { createSession, type Session, type SessionParts } from './session/session.service';
 import type { Feature } from './session/workspace';
@@ -11,6 +12,7 @@ import type { Feature } from './session/workspace';
 const FEATURES: readonly Feature[] = [
   locationFeature,
   chatFeature,
+  erasureFeature,
   breakWarningFeature,
   noticesFeature,
   streetsFeature,

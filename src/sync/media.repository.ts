@@ -15,6 +15,8 @@ export interface MediaRepository {
   uriOf(media: LocalFile | string, size?: MediaSize): Promise<string>;
   /** Moves the files of released items to the cache, so that they still show offline. */
   retire(items: OutboxItem[]): Promise<void>;
+  /** Empties the cache, so that each picture is asked for again. */
+  forgetCopies(): void;
   /** Deletes the files that nothing stored points at. Safe only before any form can open. */
   sweep(): Promise<void>;
 }
@@ -26,6 +28,7 @@ export const createMediaRepository = (
   driverId: string,
 ): MediaRepository => {
   const folder = `media/${driverId}`;
+  let forgetting: Promise<unknown> | undefined;
 
   const create = async (
     mime: string,
@@ -57,6 +60,7 @@ export const createMediaRepository = (
           ({ file, storageKey }) => file?.id === media || storageKey === media,
         )?.file;
       if (own) return files.uriOf(own.path);
+      await forgetting;
       return (await mediaCache.find(media)) ?? api.download(media, size);
     },
 
@@ -67,6 +71,10 @@ export const createMediaRepository = (
             file && storageKey && mediaCache.adopt(file.path, storageKey).catch(ignore),
         ),
       );
+    },
+
+    forgetCopies: () => {
+      forgetting = mediaCache.clear().catch(ignore);
     },
 
     sweep: async () => {

@@ -8,10 +8,17 @@ import { coalesced, ignore } from '../../core/async.util';
 import type { PushMessage } from '../../core/device.interface';
 import { readKnown } from '../../core/known-values';
 import type { Feature } from '../../session/workspace';
+import { onErasure } from '../catalog';
 import { createNotifier } from './notifier.service';
 import { fetchMissed } from './repositories/history.repository';
 import { selectUnread } from './store/chat.selector';
-import { historyFetched, lastInSequence, marksMoved, messageArrived } from './store/chat.slice';
+import {
+  historyFetched,
+  historyOutdated,
+  lastInSequence,
+  marksMoved,
+  messageArrived,
+} from './store/chat.slice';
 
 /** Keeps the conversation and its read marks in step with the server. The outbox does the sending. */
 export const chatFeature: Feature = ({ api, socket, store, sync, device }) => {
@@ -86,6 +93,10 @@ export const chatFeature: Feature = ({ api, socket, store, sync, device }) => {
   const stops = [
     device.push.onMessage(receivePush),
     store.subscribe(followStore),
+    onErasure(store, () => {
+      store.dispatch(historyOutdated());
+      catchUp();
+    }),
     // A working socket brings everything, so an ordinary sync costs the server no history query.
     sync.onRun(async () => (hasFetchFailed ? catchUp() : undefined)),
     // A socket that died while the app was suspended still looks connected for a while.

@@ -1,4 +1,5 @@
 import type { MediaSize } from '@haulnote/contract/media/media.route';
+import { privacyText } from '@haulnote/presentation/privacy/privacy.locales';
 import { useEffect, useState, type ReactNode } from 'react';
 import {
   ActivityIndicator,
@@ -8,7 +9,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { asFailure, Failure } from '../../core/failure';
 import type { LocalFile } from '../../store/outbox/outbox.interface';
+import { useAppSelector } from '../../store/store.hook';
 import { useWorkspace } from '../app.context';
 import { useSignal } from '../hooks/signal.hook';
 import { commonText } from '../i18n/common.locales';
@@ -39,38 +42,44 @@ export const MediaImage = ({
   const t = useText(commonText);
   const { media, device } = useWorkspace();
   const isOnline = useSignal(device.online);
-  const [uri, setUri] = useState<string | null>();
+  const lastErasureAt = useAppSelector(({ catalog }) => catalog.profile?.company.lastErasureAt);
+  const privacy = useText(privacyText);
+  const [found, setFound] = useState<string | Failure>();
+  const isRemoved = found instanceof Failure && found.code === 'file_removed';
 
   useEffect(() => {
     let isWanted = true;
     media
       .uriOf(source, size)
-      .catch(() => null)
-      .then(found => isWanted && setUri(found));
+      .catch(asFailure)
+      .then(result => isWanted && setFound(result));
     return () => {
       isWanted = false;
     };
-  }, [media, source, size, isOnline]);
+  }, [media, source, size, isOnline, lastErasureAt]);
 
   return (
     <View style={[styles.frame, style]}>
-      {uri ? (
+      {typeof found === 'string' ? (
         <Image
-          source={{ uri }}
+          source={{ uri: found }}
           accessible
           accessibilityLabel={label}
           resizeMode={fit}
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-      {uri === undefined && (
+      {found === undefined && (
         <ActivityIndicator aria-label={t('loading')} color={palette.decorative} />
       )}
-      {uri === null && (
+      {found instanceof Failure && (
         <>
-          <Icon name="cloud-offline-outline" colour={palette.muted} />
+          <Icon
+            name={isRemoved ? 'eye-off-outline' : 'cloud-offline-outline'}
+            colour={palette.muted}
+          />
           <Text variant="meta" centred>
-            {t(isOnline ? 'imageFailed' : 'imageUnavailable')}
+            {isRemoved ? privacy('removed') : t(isOnline ? 'imageFailed' : 'imageUnavailable')}
           </Text>
         </>
       )}

@@ -60,6 +60,9 @@ export const chatSlice = createSlice({
         messages,
       );
     },
+    historyOutdated: state => {
+      state.isFetched = false;
+    },
     marksMoved: (state, { payload }: PayloadAction<ReadMarks>) => advance(state, payload),
     conversationSeen: state => {
       const seq = state.isFetched ? lastInSequence(state.messages)?.seq : 0;
@@ -68,6 +71,7 @@ export const chatSlice = createSlice({
   },
 });
 
-export const { messageArrived, historyFetched, marksMoved, conversationSeen } = chatSlice.actions;
+export const { messageArrived, historyFetched, historyOutdated, marksMoved, conversationSeen } =
+  chatSlice.actions;
 
 export const chatStorage: SliceStorage<ChatState> = { isKeptAfterSignOut: false, migrations: {} };

@@ -11,6 +11,7 @@ import { Logo } from '../../../../shared/ui/logo.component';
 import { Text } from '../../../../shared/ui/text.component';
 import { Touchable } from '../../../../shared/ui/touchable.component';
 import { authText } from '../../auth.locales';
+import { PrivacyLink } from '../../components/privacy-link.component';
 import { ServerForm } from '../../components/server-form.component';
 import { InvitationScreen } from '../invitation/invitation.screen';
 import { styles } from './sign-in.style';
@@ -89,6 +90,7 @@ export const SignInScreen = (): ReactNode => {
             <Icon name="server-outline" size={14} />
             <Text variant="label">{t('server')}</Text>
           </Touchable>
+          <PrivacyLink />
         </View>
       </views.FormScroll>
     </SafeAreaView>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useApp } from '../../../../shared/app.context';
 import { Screen } from '../../../../shared/components/screen.component';
+import { usePrivacyNotice } from '../../../../shared/hooks/privacy-notice.hook';
 import { commonText } from '../../../../shared/i18n/common.locales';
 import { useText } from '../../../../shared/i18n/text.hook';
 import { layout, palette } from '../../../../shared/theme';
@@ -30,6 +31,7 @@ export const ProfileScreen = (): ReactNode => {
   const { device, preferences } = useApp();
   const { profile, vehicle, pendingItems, sheet, showSheet, chooseLanguage, signOut } =
     useProfileViewModel();
+  const notice = usePrivacyNotice(profile?.company.id);
   const languages = [null, ...LANGUAGES].map(value => ({
     value,
     label: value ? LANGUAGE_NAMES[value] : t('phoneLanguage'),
@@ -97,6 +99,9 @@ export const ProfileScreen = (): ReactNode => {
               label={t('permissions')}
               onPress={() => device.permissions.openSettings()}
             />
+            {notice && (
+              <Row icon="document-text-outline" label={notice.label} onPress={notice.open} />
+            )}
           </RowGroup>
         </Section>
         <Button

@@ -1,0 +1,4 @@
+import type { Feature } from '../../session/workspace';
+import { onErasure } from '../catalog';
+
+export const erasureFeature: Feature = ({ store, media }) => onErasure(store, media.forgetCopies);
