@@ -15,6 +15,7 @@ export default {
   journey: ['accounts', 'timesheets', 'trips'],
   planner: ['accounts', 'map', 'stops', 'tasks'],
   packs: ['invoices', 'shippers', 'tasks'],
+  privacy: ['settings'],
   proof: ['media'],
   regions: ['map', 'settings', 'tasks'],
   search: ['stops'],

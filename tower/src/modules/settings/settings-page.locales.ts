@@ -4,6 +4,7 @@ export const settingsPageText = defineText('towerSettingsPage', {
   en: {
     title: 'Settings',
     company: 'Company',
+    personalData: 'Personal data',
     occurrenceTypes: 'Occurrence types',
     maps: 'Maps',
     operators: 'Operators',
@@ -11,6 +12,7 @@ export const settingsPageText = defineText('towerSettingsPage', {
   pt: {
     title: 'Configurações',
     company: 'Empresa',
+    personalData: 'Dados pessoais',
     occurrenceTypes: 'Tipos de ocorrência',
     maps: 'Mapas',
     operators: 'Operadores',
@@ -18,6 +20,7 @@ export const settingsPageText = defineText('towerSettingsPage', {
   es: {
     title: 'Ajustes',
     company: 'Empresa',
+    personalData: 'Datos personales',
     occurrenceTypes: 'Tipos de incidencia',
     maps: 'Mapas',
     operators: 'Operadores',

@@ -14,6 +14,7 @@ const TABS = [
   ['occurrenceTypes', '/settings/occurrence-types'],
   ['maps', '/settings/maps'],
   ['operators', '/settings/operators'],
+  ['personalData', '/settings/personal-data'],
 ] as const;
 
 export const SettingsPage = (): ReactNode => {

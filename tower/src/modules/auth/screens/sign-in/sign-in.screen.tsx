@@ -9,6 +9,7 @@ import { Banner } from '../../../../shared/ui/banner.component';
 import { Dialog } from '../../../../shared/ui/dialog.component';
 import { Logo } from '../../../../shared/ui/logo.component';
 import { authText } from '../../auth.locales';
+import { PrivacyLink } from '../../components/privacy-link.component';
 import { useSignInViewModel } from './sign-in.view-model';
 
 export const SignInScreen = ({ notice }: { notice?: string }): ReactNode => {
@@ -57,6 +58,7 @@ export const SignInScreen = ({ notice }: { notice?: string }): ReactNode => {
         <Text c="dimmed" ta="center">
           {t('forgotten')}
         </Text>
+        <PrivacyLink />
       </Stack>
     </Center>
   );
