@@ -101,6 +101,8 @@ const planCustomer = (
     namesCustomer ? ['customerName', 'taxId'] : ['taxId'],
   );
   if (!namesCustomer) plan.said.customerName = shared.customerName ?? known.said?.customerName;
+  // A contact is merged only for the site, and one that was erased must not be stored again here.
+  Object.assign(plan.said, { phone: known.said?.phone, email: known.said?.email });
   return { ...plan, changes: { ...plan.changes, ...valuesOf(shared) } };
 };
 
