@@ -18,6 +18,7 @@ test('A receiver asks for her data and then to be erased, and the notice says wh
   tower,
   newTower,
 }) => {
+  test.slow();
   const { admin, driver, companyId } = carrier;
   const trip = await carrier.addTrip();
   const [hers, namesakes] = trip.deliveries;

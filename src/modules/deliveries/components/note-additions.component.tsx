@@ -48,7 +48,7 @@ export const NoteAdditions = ({ note, tripId }: { note: Note; tripId: string }):
       <Additions title={t('addedLater')} additions={own} />
       <Additions title={ofCorrection('byOffice')} additions={ofOffice} />
       <DraftMark draftKey={`addition/${note.id}`} />
-      {note.driverId === driverId && (
+      {note.driverId === driverId && !note.erasedAt && (
         <Button
           variant="outline"
           icon="camera-outline"

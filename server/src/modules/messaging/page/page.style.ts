@@ -21,7 +21,7 @@ section { display: grid; gap: 8px; padding: 16px; background: ${palette.card};
   border: 1px solid ${palette.border}; border-radius: 14px }
 .verdict { display: grid; gap: 8px; justify-items: center; padding: 24px 8px 12px }
 .verdict, form p { text-align: center; text-wrap: balance }
-.verdict:only-child { margin-top: 14vh }
+.verdict:only-child, .verdict:has(+ .links) { margin-top: 14vh }
 .verdict svg { width: 72px; height: 72px; margin-bottom: 4px; padding: 18px; border-radius: 50%; fill: none;
   stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round }
 .row { display: flex; gap: 12px; align-items: baseline; justify-content: space-between }
