@@ -22,8 +22,10 @@ const recordEntries = { id: v.string(), name: v.string(), email: v.string(), act
  * Empty for a driver who has none. Sign-in takes an address, so such a driver gets into the app by
  * invitation only, and needs a new one after signing out.
  */
-export const DriverEmail = v.lazy(typed =>
-  typeof typed === 'string' && !typed.trim() ? text() : Email,
+export const DriverEmail = v.pipe(
+  text(),
+  v.toLowerCase(),
+  v.check(typed => typed === '' || v.is(Email, typed), 'not_an_email'),
 );
 
 /** How a driver gets into the app. With the last three they cannot, until they are invited. */
