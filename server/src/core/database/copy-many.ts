@@ -28,19 +28,20 @@ const cellOf = (value: unknown): string => {
 function* chunksOf<Row>(rows: readonly Row[], fields: readonly string[]): Generator<string> {
   // Many a column repeats the row above, and is then not written out again.
   const above: unknown[] = fields.map(() => null);
-  const cells = above.map(cellOf);
-  const lineOf = (row: Row): string => {
-    fields.forEach((field, column) => {
-      const value = row[field as keyof Row];
-      if (value !== above[column]) cells[column] = cellOf((above[column] = value));
-    });
-    return `${cells.join('\t')}\n`;
-  };
-  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK)
-    yield rows
-      .slice(start, start + ROWS_PER_CHUNK)
-      .map(lineOf)
-      .join('');
+  const ends = fields.map((_, column) => (column < fields.length - 1 ? '\t' : '\n'));
+  const cells = ends.map(end => cellOf(null) + end);
+  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
+    const chunk: (string | undefined)[] = [];
+    for (const row of rows.slice(start, start + ROWS_PER_CHUNK)) {
+      for (let column = 0; column < fields.length; column++) {
+        const value = row[fields[column] as keyof Row];
+        if (value !== above[column]) cells[column] = cellOf(value) + ends[column];
+        above[column] = value;
+        chunk.push(cells[column]);
+      }
+    }
+    yield chunk.join('');
+  }
 }
 
 /**

@@ -3,5 +3,5 @@ export { learnSitePin } from './learn-pin.service';
 export { doubtOfPin, kmBetween, refuseDoubtfulPin } from './pin-doubt.rule';
 export { loadKnownPins, setSitePin, type KnownPin } from './pins.service';
 export { addShippers, type KnownShipper } from './shippers.service';
-export { addSites, completeSites } from './sites.service';
+export { completeSites, matchSites } from './sites.service';
 export type { Site } from './sites.query';

@@ -24,6 +24,8 @@ export interface Sites {
   ofStops: Site[];
   /** What the stops told of known sites, for `completeSites`. */
   gains: (Partial<Site> & { id: string })[];
+  /** Adds the sites and customers that the company does not know yet, which settles their ids. */
+  save(): Promise<void>;
 }
 
 interface NewSite {
@@ -104,11 +106,8 @@ const insertSites = async (tx: CompanyTransaction, batch: NewSite[]): Promise<vo
   contested.forEach((site, index) => Object.assign(site, stored[index]));
 };
 
-/**
- * Finds each stop's site, and adds the sites and customers that the company does not know yet.
- * `pinSourceOf` says who gave a stop's pin, or null if the site is to learn nothing from it.
- */
-export const addSites = async (
+/** Finds each stop's site. `pinSourceOf` says who gave its pin, or null if the site is to learn nothing from it. */
+export const matchSites = async (
   tx: CompanyTransaction,
   stops: readonly StopAtSite[],
   pinSourceOf: (index: number) => PinSource | null,
@@ -133,20 +132,21 @@ export const addSites = async (
     return Object.assign(site, gained);
   });
 
-  // In one order, so that two plans with the same customers cannot deadlock.
-  const inOrder = [...added.values()].sort(
-    (a, b) => Number(a.placeKey > b.placeKey) - Number(a.placeKey < b.placeKey),
-  );
-  if (added.size > 0)
-    await givingWayToIntake(tx, () => inBatches(inOrder, batch => insertSites(tx, batch)));
-  if (added.size + gains.size > 0)
-    tx.record({
-      type: 'company.sites_planned',
-      subjectId: tx.companyId,
-      after: { added: added.size, completed: gains.size },
-    });
-
-  return { ofStops, gains: [...gains.keys()].sort().map(id => ({ id, ...gains.get(id) })) };
+  const save = async (): Promise<void> => {
+    // In one order, so that two plans with the same customers cannot deadlock.
+    const inOrder = [...added.values()].sort(
+      (a, b) => Number(a.placeKey > b.placeKey) - Number(a.placeKey < b.placeKey),
+    );
+    if (added.size > 0)
+      await givingWayToIntake(tx, () => inBatches(inOrder, batch => insertSites(tx, batch)));
+    if (added.size + gains.size > 0)
+      tx.record({
+        type: 'company.sites_planned',
+        subjectId: tx.companyId,
+        after: { added: added.size, completed: gains.size },
+      });
+  };
+  return { ofStops, gains: [...gains.keys()].sort().map(id => ({ id, ...gains.get(id) })), save };
 };
 
 /** It locks the sites, so a long import calls it last. */

@@ -9,12 +9,17 @@ import {
   type TripReport,
 } from '@haulnote/contract/imports/import.schema';
 import Big from 'big.js';
-import { countStops, type Match, type StopMatch, type TripMatch } from '../intake';
+import {
+  countStops,
+  MOST_CHANGES_SHOWN,
+  type Match,
+  type StopMatch,
+  type TripMatch,
+} from '../intake';
 import type { Reading } from './reader/import.reader';
 
 const MOST_FINDINGS = 200;
-export const MOST_CHANGES = 300;
-const MOST_TRIPS = 100;
+export const MOST_TRIPS = 100;
 const MOST_STOPS = 3000;
 const LONGEST_REMARKS = 600;
 
@@ -88,26 +93,25 @@ const reportTrip = (trip: TripMatch, stops: StopReport[]): TripReport => {
   };
 };
 
-const fingerprintOf = ({ trips, changes, findings }: Match): string => {
-  const hash = createHash('sha256');
+const fingerprintOf = ({ trips, changesDigest, findings }: Match): string => {
+  const hash = createHash('sha256').update(changesDigest);
   for (const { code, stored, stops } of trips)
     hash.update(`${code}${stored?.id}${stops.map(({ action }) => action).join()}`);
-  for (const { id, isTaken } of changes) hash.update(`${id}${isTaken}`);
   return hash.update(String(findings.warnings.length)).digest('base64url');
 };
 
-const reportChanges = ({ changes }: Match) => {
+const reportChanges = ({ changes, changeCount }: Match) => {
   const asking = (question: string | null) =>
     changes.filter(change => change.question === question);
   return {
-    changeCount: changes.length,
+    changeCount,
     declinedCount: changes.filter(({ isTaken }) => !isTaken).length,
     questionCounts: Object.fromEntries(
       CHANGE_QUESTIONS.map(question => [question, asking(question).length]),
     ),
     changes: [...CHANGE_QUESTIONS, null]
       .flatMap(asking)
-      .slice(0, MOST_CHANGES)
+      .slice(0, MOST_CHANGES_SHOWN)
       .map(({ origin, ...change }) => change),
   };
 };

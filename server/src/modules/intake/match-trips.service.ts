@@ -11,7 +11,14 @@ import { createFindings, type Findings } from './findings';
 import { loadFleet, type Fleet } from './fleet.query';
 import type { IncomingStop } from './intake.interface';
 import { matchStop } from './match-stops';
-import type { Destination, Intake, Match, StopMatch, TripMatch } from './match.interface';
+import type {
+  Destination,
+  Intake,
+  Match,
+  MatchedStop,
+  StopMatch,
+  TripMatch,
+} from './match.interface';
 import { createChangeLog, type ChangeLog } from './merge/change-log';
 import { createDrafts } from './merge/drafts';
 import { asMatched, finishDraft } from './merge/finish-draft';
@@ -19,6 +26,7 @@ import { askAboutLeftOut, dropEmptiedStops } from './merge/left-out';
 import { mergeHeading, mergeOrder } from './merge/merge-trip';
 import { isClosed, isErpAddition, pairStops } from './pair-stops';
 import { indexBy, indexPlan } from './plan-index';
+import { createTextSharer } from './share-texts';
 import { splitIntake } from './split-intake';
 import type { StoredPlan } from './stored-plan.interface';
 import { findStops, loadStoredPlan, loadStoredTrips } from './stored-plan.query';
@@ -119,6 +127,7 @@ const matchPart = (
   const destinations = findDestinations(intake, { plan, index, fleet });
   const { byDestination, copyOf, isListed } = pairStops(destinations, index);
 
+  const matched = new Map(plan.stops.map(stop => [stop.id, asMatched(stop)]));
   const sizes = new Map<string, number>();
   const matches = destinations.map((destination, place): TripMatch => {
     const { code, stored } = destination;
@@ -140,11 +149,15 @@ const matchPart = (
     const trip = { ...destination, joiningCount, isFollower: !stored && sizes.has(code) };
     if (code && joiningCount > 0) sizes.set(code, size);
     const unsettled = findUnsettled(trip, size, fleet, findings);
-    for (const stop of stops as StopMatch[]) stop.stored &&= asMatched(stop.stored);
+    for (const stop of stops as StopMatch[]) stop.stored &&= matched.get(stop.stored.id);
     return { ...trip, ...heading, stops, order, onlyAdds, undecidedStopIds, unsettled };
   });
   dropEmptiedStops({ index, drafts, isListed });
-  return { trips: matches, drafts: Array.from(drafts.all.values(), finishDraft) };
+  const finished = Array.from(drafts.all.values(), draft =>
+    finishDraft(draft, matched.get(draft.stored.id) as MatchedStop),
+  );
+  createTextSharer()([...matched.values(), ...finished.map(({ edit }) => edit)]);
+  return { trips: matches, drafts: finished };
 };
 
 /** Holds incoming trips against what the company has, and against what their source said before. It writes nothing. */
@@ -188,7 +201,7 @@ export const matchTrips = async (db: Database, intake: Intake): Promise<Match> =
   return {
     trips: matches,
     drafts: matchedParts.flatMap(({ drafts }) => drafts),
-    changes: log.changes,
+    ...log.finish(),
     findings,
     isReady: matches.every(({ unsettled }) => unsettled.length === 0),
     knownPinOf,

@@ -8,7 +8,7 @@ import type { KnownPin } from '../address-book';
 import type { InvoiceToWrite, StopChange, StopFields } from '../stops';
 import type { Findings } from './findings';
 import type { IncomingInvoice, IncomingStop, IncomingTrip } from './intake.interface';
-import type { Change } from './merge/change-log';
+import type { Changes } from './merge/change-log';
 import type { SaidInvoice, SaidStop, SaidTrip } from './merge/said';
 import type { StoredStop, StoredTrip } from './stored-plan.interface';
 
@@ -98,10 +98,9 @@ export interface TripMatch extends Destination {
   undecidedStopIds: string[];
 }
 
-export interface Match {
+export interface Match extends Changes {
   trips: TripMatch[];
   drafts: FinishedDraft[];
-  changes: Change[];
   /** Each warning names something that the source says and that cannot be taken. */
   findings: Findings;
   isReady: boolean;

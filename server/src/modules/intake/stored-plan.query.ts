@@ -8,6 +8,7 @@ import {
   IS_SHOWN_REVISION,
   loadGoodsToRedeliver,
   type RevisionRow,
+  type StopFields,
 } from '../stops';
 import { selectTripSummaries } from '../trips';
 import { dayOf } from './group-rows';
@@ -79,6 +80,17 @@ export const findStops = async (
   return { stops: rows, cluesByTrip: incoming.map((_, place) => cluesOf(place)) };
 };
 
+const loadFirstFields = async (db: Database, ids: string[]): Promise<Map<string, StopFields>> => {
+  if (ids.length === 0) return new Map();
+  const firsts = await db
+    .selectFrom('stopRevisions')
+    .selectAll()
+    .where(isAnyOf('deliveryId', ids))
+    .where('number', '=', 0)
+    .execute();
+  return new Map(firsts.map(first => [first.deliveryId, fieldsOf(first)]));
+};
+
 const loadStops = async (db: Database, companyId: string, ids: string[]): Promise<StoredStop[]> => {
   const { rows } = await sql<StopRow>`
     select found.* from unnest(${ids}::uuid[]) wanted, lateral (
@@ -95,18 +107,10 @@ const loadStops = async (db: Database, companyId: string, ids: string[]): Promis
   const idsOf = (isWanted: (row: StopRow) => boolean): string[] =>
     rows.filter(isWanted).map(({ deliveryId }) => deliveryId);
 
-  const firsts = await db
-    .selectFrom('stopRevisions')
-    .selectAll()
-    .where(
-      isAnyOf(
-        'deliveryId',
-        idsOf(({ shownRevision }) => shownRevision > 0),
-      ),
-    )
-    .where('number', '=', 0)
-    .execute();
-  const firstFields = new Map(firsts.map(first => [first.deliveryId, fieldsOf(first)]));
+  const firstFields = await loadFirstFields(
+    db,
+    idsOf(({ shownRevision }) => shownRevision > 0),
+  );
   const goods = await loadGoodsToRedeliver(
     db,
     companyId,

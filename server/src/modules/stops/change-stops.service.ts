@@ -3,7 +3,7 @@ import { inBatches, mapInSlices, sideBySide } from '../../core/database/batches'
 import { isAnyOf } from '../../core/database/database';
 import { ApiError } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
-import { addSites, completeSites, type Site } from '../address-book';
+import { completeSites, matchSites, type Site } from '../address-book';
 import { expectGoodsBack } from './goods-left-aboard.service';
 import { openInvoiceRegister } from './register-invoices.service';
 import { loadRevisions } from './revisions.query';
@@ -69,9 +69,10 @@ const findSites = async (
   source: Source,
 ): Promise<Map<string, Site | undefined>> => {
   const described = changes.filter(({ fields }) => Object.keys(fields).length > 0);
-  const sites = await addSites(tx, described.map(fieldsAfter), index =>
+  const sites = await matchSites(tx, described.map(fieldsAfter), index =>
     described[index]?.fields.lat === undefined ? null : source,
   );
+  await sites.save();
   await completeSites(tx, sites.gains);
   return new Map(described.map(({ id }, index) => [id, sites.ofStops[index]]));
 };

@@ -1,13 +1,12 @@
 import { mapInSlices, sideBySide } from '../../core/database/batches';
-import { copyMany } from '../../core/database/copy-many';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
-import { addSites, completeSites, type Site } from '../address-book';
+import { completeSites, matchSites, type Site } from '../address-book';
 import { openInvoiceRegister, type InvoiceRegister } from './register-invoices.service';
-import { insertBareStops, type FirstRevision } from './revisions.service';
+import { insertFirstRevisions, type FirstRevision } from './revisions.service';
 import { recordForEachTrip } from './stop-events.service';
 import { columnsOf, fillFromSite } from './stop-rows';
-import type { NewStop, RevisionRow } from './stop.interface';
+import type { NewStop } from './stop.interface';
 
 // Sites and invoices are matched for this many stops at a time, so that memory stays flat.
 const STOPS_PER_ROUND = 1000;
@@ -28,48 +27,54 @@ const firstRevisionOf = (stop: NewStop, site: Site, register: InvoiceRegister): 
 };
 
 /**
- * Adds stops with their customers, sites, shippers and invoices, and gives their ids. PostgreSQL stores
- * one round's stops while the next round's sites are matched, and its revisions while the next are built.
+ * Adds stops with their customers, sites, shippers and invoices, and gives their ids. The rounds
+ * overlap, so that PostgreSQL always has rows to store while this process builds others.
  */
 export const insertStops = async (
   tx: CompanyTransaction,
   stops: readonly NewStop[],
   onProgress?: (stopsWritten: number) => void,
 ): Promise<string[]> => {
+  const roundFrom = (start: number): NewStop[] => stops.slice(start, start + STOPS_PER_ROUND);
+  const matchSitesFrom = (start: number) =>
+    matchSites(
+      tx,
+      roundFrom(start).map(({ fields }) => fields),
+      () => 'file',
+    );
+
   const added: AddedStop[] = [];
   const siteGains = [];
-  let storeLastStops = async (): Promise<RevisionRow[]> => [];
+  let storeLastRound = async (): Promise<void> => {};
+  let sites = await matchSitesFrom(0);
+  await sites.save();
 
-  while (added.length < stops.length) {
-    const round = stops.slice(added.length, added.length + STOPS_PER_ROUND);
-    const [lastRevisions, sites] = await sideBySide(
-      storeLastStops(),
-      addSites(
-        tx,
-        round.map(({ fields }) => fields),
-        () => 'file',
-      ),
+  for (let start = 0; start < stops.length; start += STOPS_PER_ROUND) {
+    const round = roundFrom(start);
+    const [, nextSites] = await sideBySide(
+      storeLastRound(),
+      matchSitesFrom(start + STOPS_PER_ROUND),
     );
     const register = await openInvoiceRegister(
       tx,
       round.flatMap(({ invoices }) => invoices),
     );
     const [, firsts] = await sideBySide(
-      copyMany(tx.db, 'stopRevisions', lastRevisions),
+      nextSites.save(),
       mapInSlices(round, (stop, index) =>
         firstRevisionOf(stop, sites.ofStops[index] as Site, register),
       ),
     );
-    storeLastStops = async () => {
-      const revisions = await insertBareStops(tx, firsts);
+    storeLastRound = async () => {
+      await insertFirstRevisions(tx, firsts);
       await register.save();
-      return revisions;
+      added.push(...firsts.map(({ id, tripId }) => ({ id, tripId })));
+      onProgress?.(added.length);
     };
-    added.push(...firsts.map(({ id, tripId }) => ({ id, tripId })));
     siteGains.push(sites.gains);
-    onProgress?.(added.length);
+    sites = nextSites;
   }
-  await copyMany(tx.db, 'stopRevisions', await storeLastStops());
+  await storeLastRound();
   for (const gains of siteGains) await completeSites(tx, gains);
   recordForEachTrip(tx, 'stops.added', added);
   return added.map(({ id }) => id);

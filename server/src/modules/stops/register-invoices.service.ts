@@ -1,6 +1,7 @@
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import type { RevisionItem } from '@haulnote/contract/deliveries/revision.schema';
 import { sql, type Selectable } from 'kysely';
+import { sideBySide } from '../../core/database/batches';
 import { copyMany } from '../../core/database/copy-many';
 import type { InvoicesTable } from '../../core/database/tables';
 import { updateMany } from '../../core/database/update-many';
@@ -103,8 +104,10 @@ export const openInvoiceRegister = async (
   allInvoices: readonly InvoiceToWrite[],
 ): Promise<InvoiceRegister> => {
   const { db, companyId } = tx;
-  const shipperOf = await addShippers(tx, allInvoices);
-  const byNumber = await loadByNumber(tx, allInvoices);
+  const [shipperOf, byNumber] = await sideBySide(
+    addShippers(tx, allInvoices),
+    loadByNumber(tx, allInvoices),
+  );
   const added: InvoiceRow[] = [];
   const corrected = new Set<InvoiceRow>();
 

@@ -21,11 +21,11 @@ export interface FirstRevision {
   content: Omit<RevisionRow, 'deliveryId' | 'companyId' | 'number' | 'editedAt'>;
 }
 
-/** As `insertFirstRevisions`, but it leaves the rows of `stop_revisions` for the caller to store. */
-export const insertBareStops = async (
+/** Stores new stops, whose sites and invoices are known already. */
+export const insertFirstRevisions = async (
   tx: CompanyTransaction,
   stops: readonly FirstRevision[],
-): Promise<RevisionRow[]> => {
+): Promise<void> => {
   const { db, companyId } = tx;
   const rows = stops.map(
     ({
@@ -57,14 +57,8 @@ export const insertBareStops = async (
   );
   await copyMany(db, 'deliveries', rows);
   await listInvoicesOfNewStops(tx, revisions);
-  return revisions;
+  await copyMany(db, 'stopRevisions', revisions);
 };
-
-/** Stores new stops, whose sites and invoices are known already. */
-export const insertFirstRevisions = async (
-  tx: CompanyTransaction,
-  stops: readonly FirstRevision[],
-): Promise<void> => copyMany(tx.db, 'stopRevisions', await insertBareStops(tx, stops));
 
 /** The columns of a stop that follow the revision which it shows. */
 export const showing = ({ number, customerId, siteId }: RevisionRow) => ({

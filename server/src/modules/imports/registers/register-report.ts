@@ -3,7 +3,8 @@ import type { Finding, StopAction, StopCounts } from '@haulnote/contract/imports
 import type { RegisterReport } from '@haulnote/contract/imports/register.schema';
 import { digest } from '../../../core/access/secrets';
 import type { CommonReading } from '../reader/reader.interface';
-import { MOST_CHANGES, reportFindings } from '../report';
+import { MOST_CHANGES_SHOWN } from '../../intake';
+import { reportFindings } from '../report';
 import type { Plan, RegisterPlan } from './register.interface';
 import type { Review } from './review';
 import { isEmpty } from './values.rule';
@@ -61,7 +62,7 @@ export const reportRegister = (
     questionCounts: Object.fromEntries(
       ChangeQuestion.options.map(question => [question, asking(question).length]),
     ),
-    changes: [...ChangeQuestion.options, null].flatMap(asking).slice(0, MOST_CHANGES),
+    changes: [...ChangeQuestion.options, null].flatMap(asking).slice(0, MOST_CHANGES_SHOWN),
     ...reportFindings(errors, warnings),
     layouts: reading.layouts,
     lists: lists

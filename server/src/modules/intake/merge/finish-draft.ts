@@ -23,10 +23,10 @@ const newSaidOf = ({ stored, said, restate }: StopDraft): FinishedDraft['newSaid
   return isSameJson(said, restate?.()) ? restate : () => said;
 };
 
-export const finishDraft = (draft: StopDraft): FinishedDraft => {
+export const finishDraft = (draft: StopDraft, matched: MatchedStop): FinishedDraft => {
   const { stored, isEdited, move } = draft;
   return {
-    stored: asMatched(stored),
+    stored: matched,
     edit: isEdited ? editOf(draft) : undefined,
     gainsGoods: isEdited && hasGrown(countGoods(stored.invoices), countGoods(draft.invoices)),
     newSaid: newSaidOf(draft),

@@ -30,7 +30,8 @@ export const mergeValue = (
   ask: Ask,
   isDefault = false,
 ): Merged<Value> => {
-  if (given === said || given === stored) return { result: stored, said: given };
+  if (given === stored) return { result: given, said: given };
+  if (given === said) return { result: stored, said: given };
   const isConflict = stored !== said && !(said === undefined && isDefault);
   const { isTaken, isSettled } = ask({
     from: stored,
