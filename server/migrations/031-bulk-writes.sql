@@ -32,6 +32,9 @@ execute function check_trips();
 drop index deliveries_by_driver;
 create index deliveries_by_driver on deliveries (trip_driver_id, planned_at, entry) where trip_driver_id is not null;
 
+-- An identity is only ever looked up, and comparing by a language's rules is slow.
+alter table customers alter column identity type text collate "C";
+
 -- `translate` gives the same text, several times slower.
 create or replace function search_key(text) returns text language sql immutable parallel safe
 return regexp_replace(fold($1), '[./()''’%_\\-]', '', 'g');

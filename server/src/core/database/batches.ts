@@ -1,8 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Mutex } from 'async-mutex';
 
 const ROWS_PER_STATEMENT = 1000;
 
 const ROWS_PER_SLICE = 25;
+const MOST_ROWS_UNSLICED = 100;
 
 // One connection runs statements in turn, but the next ones can be built meanwhile.
 const BATCHES_AHEAD = 2;
@@ -32,15 +34,21 @@ export const sideBySide = <A, B>(first: Promise<A>, second: Promise<B>): Promise
   return Promise.all([first, second]).finally(() => Promise.allSettled([first, second]));
 };
 
+// One list after another, so that the first statement is ready as soon as it can be.
+const slicing = new Mutex();
+
 /** As `map`, but it pauses often, so that a writer beside it can hand PostgreSQL its next statement. */
 export const mapInSlices = async <Row, Result>(
   rows: readonly Row[],
   convert: (row: Row, index: number) => Result,
 ): Promise<Result[]> => {
-  const results: Result[] = [];
-  for (const row of rows) {
-    results.push(convert(row, results.length));
-    if (results.length % ROWS_PER_SLICE === 0) await nextTurn();
-  }
-  return results;
+  if (rows.length <= MOST_ROWS_UNSLICED) return rows.map(convert);
+  return slicing.runExclusive(async () => {
+    const results: Result[] = [];
+    for (const row of rows) {
+      if (results.length % ROWS_PER_SLICE === 0) await nextTurn();
+      results.push(convert(row, results.length));
+    }
+    return results;
+  });
 };

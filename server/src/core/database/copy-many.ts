@@ -2,14 +2,12 @@ import { pipeline } from 'node:stream/promises';
 import { CompiledQuery, type PostgresPoolClient } from 'kysely';
 import type { PoolClient } from 'pg';
 import copyStreams from 'pg-copy-streams';
+import { mapInSlices } from './batches';
 import type { Database } from './database';
 import { toSnakeCase, type NewRow } from './insert-many';
 import type { Tables } from './tables';
 
 const FROM_CLIENT = ' from stdin';
-
-// PostgreSQL stores one chunk while the next is being written out.
-const ROWS_PER_CHUNK = 100;
 
 const SPECIALS = /[\\\t\n\r]/g;
 
@@ -25,24 +23,21 @@ const cellOf = (value: unknown): string => {
   return typeof value === 'string' ? escape(value) : String(value);
 };
 
-function* chunksOf<Row>(rows: readonly Row[], fields: readonly string[]): Generator<string> {
+/** Written out beforehand, so that PostgreSQL never waits for a row in the middle of a statement. */
+const bytesOf = async <Row>(rows: readonly Row[], fields: readonly string[]): Promise<Buffer> => {
   // Many a column repeats the row above, and is then not written out again.
   const above: unknown[] = fields.map(() => null);
-  const ends = fields.map((_, column) => (column < fields.length - 1 ? '\t' : '\n'));
-  const cells = ends.map(end => cellOf(null) + end);
-  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
-    const chunk: (string | undefined)[] = [];
-    for (const row of rows.slice(start, start + ROWS_PER_CHUNK)) {
-      for (let column = 0; column < fields.length; column++) {
-        const value = row[fields[column] as keyof Row];
-        if (value !== above[column]) cells[column] = cellOf(value) + ends[column];
-        above[column] = value;
-        chunk.push(cells[column]);
-      }
-    }
-    yield chunk.join('');
-  }
-}
+  const cells = above.map(cellOf);
+  const lines = await mapInSlices(rows, row => {
+    fields.forEach((field, column) => {
+      const value = row[field as keyof Row];
+      if (value !== above[column]) cells[column] = cellOf(value);
+      above[column] = value;
+    });
+    return Buffer.from(`${cells.join('\t')}\n`);
+  });
+  return Buffer.concat(lines);
+};
 
 /**
  * Adds rows with `COPY`, which PostgreSQL reads far quicker than `insertMany`'s JSON. It has no
@@ -57,7 +52,7 @@ export const copyMany = async <Name extends keyof Tables>(
   const fields = Object.keys(rows[0]);
   const columns = fields.map(field => `"${toSnakeCase(field)}"`).join();
   const statement = `copy ${toSnakeCase(table)} (${columns})${FROM_CLIENT}`;
-  await db.executeQuery(CompiledQuery.raw(statement, [chunksOf(rows, fields)]));
+  await db.executeQuery(CompiledQuery.raw(statement, [await bytesOf(rows, fields)]));
 };
 
 /** A statement with a name is prepared once for each connection. */
@@ -68,7 +63,7 @@ export const withCopy = (client: PoolClient, nameOf?: StatementNamer): PostgresP
   const query = async (statement: string, parameters: unknown[]) => {
     if (!statement.endsWith(FROM_CLIENT))
       return client.query({ name: nameOf?.(statement), text: statement, values: parameters });
-    await pipeline(parameters[0] as Iterable<string>, client.query(copyStreams.from(statement)));
+    await pipeline(parameters, client.query(copyStreams.from(statement)));
     return { command: 'COPY', rows: [] };
   };
   // Kysely's other form of `query` takes a cursor, and no cursor is set up.

@@ -98,6 +98,13 @@ export interface TripMatch extends Destination {
   undecidedStopIds: string[];
 }
 
+/** A new stop, once it has its id. */
+export interface Addition {
+  id: string;
+  match: StopMatch;
+  trip: TripMatch;
+}
+
 export interface Match extends Changes {
   trips: TripMatch[];
   drafts: FinishedDraft[];

@@ -238,7 +238,7 @@ export const pairStops = (destinations: readonly Destination[], index: PlanIndex
     return pairings;
   };
 
-  destinations.forEach(findCopies);
+  if (!index.isEmpty) destinations.forEach(findCopies);
   return {
     byDestination: destinations.map(pairDestination),
     copyOf,

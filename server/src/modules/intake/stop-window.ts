@@ -28,19 +28,26 @@ export const dateWindow = ({ from, to }: DeliveryWindow, tripStart: string): Del
   };
 };
 
+/** Gives the instant of a wall time, or of a time that ends in an offset. */
+export const createInstantFinder = (timeZone: string): ((time: string) => string) => {
+  // Converting between zones is slow, and a day's plan has few distinct times.
+  const instants = new Map<string, string>();
+  return time => {
+    const instant =
+      instants.get(time) ??
+      (time.length > WALL_TIME_LENGTH
+        ? new Date(time).toISOString()
+        : fromWallTime(time, timeZone));
+    instants.set(time, instant);
+    return instant;
+  };
+};
+
 /** Turns the windows of a trip's stops into instants, once the instant of its start is settled. */
 export const createWindowPlacer = (
   timeZone: string,
 ): ((trip: IncomingTrip, plannedStart: string) => void) => {
-  // Converting between zones is slow, and a day's windows have few distinct ends.
-  const instants = new Map<string, string>();
-  const instantOf = (end: string): string => {
-    const instant =
-      instants.get(end) ??
-      (end.length > WALL_TIME_LENGTH ? new Date(end).toISOString() : fromWallTime(end, timeZone));
-    instants.set(end, instant);
-    return instant;
-  };
+  const instantOf = createInstantFinder(timeZone);
   return ({ deliveries }, plannedStart) => {
     let tripStart: string | undefined;
     for (const stop of deliveries) {

@@ -9,31 +9,51 @@ import { columnsOf, fillFromSite } from './stop-rows';
 import type { NewStop } from './stop.interface';
 
 // Sites and invoices are matched for this many stops at a time, so that memory stays flat.
-const STOPS_PER_ROUND = 1000;
+export const STOPS_PER_ROUND = 1000;
 
 interface AddedStop {
   id: string;
   tripId: string | null;
 }
 
-const firstRevisionOf = (stop: NewStop, site: Site, register: InvoiceRegister): FirstRevision => {
-  const { id = timeOrderedId(), tripId = null, sequence, plannedAt, tripDriverId } = stop;
-  const content = Object.assign(fillFromSite(columnsOf(stop.fields), site), {
-    customerId: site.customerId,
-    siteId: site.id,
-    invoices: register.identify(stop.invoices, site.customerId),
+/** A round of stops that is ready to be stored. `start` is the place of its first among all. */
+interface BuiltRound {
+  start: number;
+  firsts: FirstRevision[];
+  register: InvoiceRegister;
+}
+
+const buildRevisions = async (
+  tx: CompanyTransaction,
+  stops: readonly NewStop[],
+  sites: readonly Site[],
+): Promise<Omit<BuiltRound, 'start'>> => {
+  const register = await openInvoiceRegister(
+    tx,
+    stops.flatMap(({ invoices }) => invoices),
+  );
+  const firsts = await mapInSlices(stops, (stop, index) => {
+    const { id = timeOrderedId(), tripId = null, sequence, plannedAt, tripDriverId } = stop;
+    const site = sites[index] as Site;
+    const content = Object.assign(fillFromSite(columnsOf(stop.fields), site), {
+      customerId: site.customerId,
+      siteId: site.id,
+      invoices: register.identify(stop.invoices, site.customerId),
+    });
+    return { id, tripId, sequence, plannedAt, tripDriverId, content };
   });
-  return { id, tripId, sequence, plannedAt, tripDriverId, content };
+  return { firsts, register };
 };
 
 /**
  * Adds stops with their customers, sites, shippers and invoices, and gives their ids. The rounds
  * overlap, so that PostgreSQL always has rows to store while this process builds others.
+ * `besideRound` runs while the stops from `start` to `end` are being stored.
  */
 export const insertStops = async (
   tx: CompanyTransaction,
   stops: readonly NewStop[],
-  onProgress?: (stopsWritten: number) => void,
+  besideRound: (start: number, end: number) => Promise<void> = async () => {},
 ): Promise<string[]> => {
   const roundFrom = (start: number): NewStop[] => stops.slice(start, start + STOPS_PER_ROUND);
   const matchSitesFrom = (start: number) =>
@@ -44,37 +64,34 @@ export const insertStops = async (
     );
 
   const added: AddedStop[] = [];
+  const store = async (round?: BuiltRound): Promise<void> => {
+    if (!round) return;
+    const { start, firsts, register } = round;
+    await sideBySide(
+      insertFirstRevisions(tx, firsts).then(register.save),
+      besideRound(start, start + firsts.length),
+    );
+    added.push(...firsts.map(({ id, tripId }) => ({ id, tripId })));
+  };
+
   const siteGains = [];
-  let storeLastRound = async (): Promise<void> => {};
+  let unstored: BuiltRound | undefined;
   let sites = await matchSitesFrom(0);
   await sites.save();
-
   for (let start = 0; start < stops.length; start += STOPS_PER_ROUND) {
-    const round = roundFrom(start);
     const [, nextSites] = await sideBySide(
-      storeLastRound(),
+      store(unstored),
       matchSitesFrom(start + STOPS_PER_ROUND),
     );
-    const register = await openInvoiceRegister(
-      tx,
-      round.flatMap(({ invoices }) => invoices),
-    );
-    const [, firsts] = await sideBySide(
+    const [built] = await sideBySide(
+      buildRevisions(tx, roundFrom(start), sites.ofStops),
       nextSites.save(),
-      mapInSlices(round, (stop, index) =>
-        firstRevisionOf(stop, sites.ofStops[index] as Site, register),
-      ),
     );
-    storeLastRound = async () => {
-      await insertFirstRevisions(tx, firsts);
-      await register.save();
-      added.push(...firsts.map(({ id, tripId }) => ({ id, tripId })));
-      onProgress?.(added.length);
-    };
+    unstored = { start, ...built };
     siteGains.push(sites.gains);
     sites = nextSites;
   }
-  await storeLastRound();
+  await store(unstored);
   for (const gains of siteGains) await completeSites(tx, gains);
   recordForEachTrip(tx, 'stops.added', added);
   return added.map(({ id }) => id);

@@ -1,6 +1,6 @@
 import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
 import { sql } from 'kysely';
-import { inBatches } from '../../core/database/batches';
+import { inBatches, sideBySide } from '../../core/database/batches';
 import { copyMany } from '../../core/database/copy-many';
 import { updateMany } from '../../core/database/update-many';
 import type { CompanyTransaction } from '../../core/transaction';
@@ -55,9 +55,10 @@ export const insertFirstRevisions = async (
   const revisions = stops.map(({ id, content }) =>
     Object.assign(content, { deliveryId: id, companyId, number: 0, editedAt: null }),
   );
-  await copyMany(db, 'deliveries', rows);
-  await listInvoicesOfNewStops(tx, revisions);
-  await copyMany(db, 'stopRevisions', revisions);
+  await sideBySide(
+    copyMany(db, 'deliveries', rows).then(() => listInvoicesOfNewStops(tx, revisions)),
+    copyMany(db, 'stopRevisions', revisions),
+  );
 };
 
 /** The columns of a stop that follow the revision which it shows. */

@@ -1,7 +1,7 @@
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { isAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
 import type { PlannedInvoice, PlannedItem } from '@haulnote/contract/planning/plan.schema';
-import Big from 'big.js';
+import { withCents } from '../../../shared/decimals.util';
 import { checkAccessKey, type Findings } from '../../intake';
 import type { RowValues } from './row-values';
 import { readPadded } from './stop.reader';
@@ -53,7 +53,7 @@ export const readInvoice = (
   const invoice = {
     number: withoutGrouping(row.code('invoiceNumber')),
     accessKey,
-    totalValue: value && Big(value).toFixed(2),
+    totalValue: value && withCents(value),
     issuedAt: row.moment('issuedAt').slice(0, 10) || null,
     shipper: readShipper(row, country),
     series: row.code('series') || null,

@@ -4,10 +4,9 @@ import { copyMany } from '../../../core/database/copy-many';
 import { isAnyOf } from '../../../core/database/database';
 import { insertMany } from '../../../core/database/insert-many';
 import type { CompanyTransaction } from '../../../core/transaction';
-import type { Match, TripMatch } from '../match.interface';
+import type { Addition, Match, TripMatch } from '../match.interface';
 import { isSameJson, saidOfInvoice, saidOfStop, type SaidStop, type SaidTrip } from '../merge/said';
 import { isClosed } from '../pair-stops';
-import type { Addition } from './write-round.service';
 
 const saidOfAddition = ({ match: { stop, arriving = [] }, trip }: Addition): SaidStop =>
   saidOfStop(
@@ -38,15 +37,18 @@ const insertSaid = async <Stop extends { id: string }>(
   await copyMany(db, 'stopSources', rows);
 };
 
-/** Stores what the source has said of each stop and trip. It locks neither. */
+export const rememberAdded = (
+  tx: CompanyTransaction,
+  additions: readonly Addition[],
+): Promise<void> => insertSaid(tx, additions, saidOfAddition);
+
+/** Stores what the source has said of each stored stop, and of each trip. It locks neither. */
 export const rememberSaid = async (
   tx: CompanyTransaction,
   { drafts, trips }: Match,
-  additions: readonly Addition[],
   orders: Map<TripMatch, string[]>,
 ): Promise<void> => {
   const { db, companyId } = tx;
-  await inBatches(additions, batch => insertSaid(tx, batch, saidOfAddition));
   const restated = drafts.flatMap(({ stored: { id }, newSaid }) =>
     newSaid ? { id, newSaid } : [],
   );

@@ -6,9 +6,9 @@ import { insertMany } from '../../../core/database/insert-many';
 import { timeOrderedId } from '../../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../../core/transaction';
 import { refuseTakenCode } from '../../trips';
-import type { Match, FinishedDraft, StopMatch, TripMatch } from '../match.interface';
+import type { Addition, Match, FinishedDraft, StopMatch, TripMatch } from '../match.interface';
 import { rememberSaid } from './remember-said.service';
-import { destinationOf, writeRound, type Addition, type Round } from './write-round.service';
+import { destinationOf, writeRound, type Round } from './write-round.service';
 
 const STOPS_THAT_OUTDATE_STATISTICS = 2000;
 
@@ -104,6 +104,6 @@ export const writeMatch = async (
   };
 
   await insertTrips(tx, match);
-  await sideBySide(write(unlocked, idle), rememberSaid(tx, match, additions, orders));
+  await sideBySide(write(unlocked, idle), rememberSaid(tx, match, orders));
   await write(running);
 };

@@ -6,14 +6,9 @@ import { ApiError } from '../../../core/http/api-error';
 import type { CompanyTransaction } from '../../../core/transaction';
 import { refuseOverfullTrips } from '../../../shared/trip-size.service';
 import { changeStops, insertStops, placeStops, returnStops, setStopsAside } from '../../stops';
-import type { Destination, Match, FinishedDraft, StopMatch, TripMatch } from '../match.interface';
+import type { Addition, Destination, Match, FinishedDraft, TripMatch } from '../match.interface';
 import { loadSequences, orderTrips } from './order-trips.service';
-
-export interface Addition {
-  id: string;
-  match: StopMatch;
-  trip: TripMatch;
-}
+import { rememberAdded } from './remember-said.service';
 
 /** The part of a match that is written under one set of locks. */
 export interface Round {
@@ -205,7 +200,10 @@ export const writeRound = async (
       invoices: arriving.map(({ invoice }) => invoice),
     };
   });
-  await insertStops(tx, newStops, onAdded);
+  await insertStops(tx, newStops, async (start, end) => {
+    await rememberAdded(tx, round.additions.slice(start, end));
+    onAdded(end);
+  });
   await refuseOverfullTrips(tx, tripsToCount(round));
   await orderTrips(tx, tripIds, { orders, joinedIds });
 };

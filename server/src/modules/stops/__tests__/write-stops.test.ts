@@ -6,7 +6,7 @@ import { plannedStop } from '../../../../../test/support/records';
 import { serverForSuite } from '../../../../../test/support/suite';
 import { transact } from '../../../core/transaction';
 import { changeStops } from '../change-stops.service';
-import { insertStops } from '../insert-stops.service';
+import { insertStops, STOPS_PER_ROUND } from '../insert-stops.service';
 
 const server = await serverForSuite();
 
@@ -96,4 +96,25 @@ test('a stop without a trip waits to be planned, and an invoice that goes out ag
     id,
     invoices: [{ id: trip.deliveries[0].invoices[0].id }],
   });
+});
+
+test('a site and an invoice that recur in later rounds of a long write are stored once', async () => {
+  const { companyId } = await arrange();
+  const recurringAt = [0, STOPS_PER_ROUND, 2 * STOPS_PER_ROUND];
+  const stops = Array.from({ length: 2 * STOPS_PER_ROUND + 1 }, (_, place) => {
+    const { invoices, ...fields } = plannedStop(recurringAt.includes(place) ? 9 : place + 10);
+    return { fields, invoices };
+  });
+  const ids = await transact(server.services, { companyId }, tx => insertStops(tx, stops));
+  const stored = await server.services.db
+    .selectFrom('stopRevisions')
+    .innerJoin('stopInvoices', 'stopInvoices.deliveryId', 'stopRevisions.deliveryId')
+    .innerJoin('invoiceStates', 'invoiceStates.id', 'invoiceId')
+    .innerJoin('sites', 'sites.id', 'siteId')
+    .select(['stopRevisions.deliveryId', 'siteId', 'invoiceId', 'sites.name'])
+    .execute();
+  const byId = new Map(stored.map(({ deliveryId, ...row }) => [deliveryId, row]));
+  expect(ids.map(id => byId.get(id)?.name)).toEqual(stops.map(stop => stop.fields.customer.name));
+  const [first, ...later] = recurringAt.map(place => byId.get(ids[place]));
+  expect(later).toEqual([first, first]);
 });

@@ -8,6 +8,7 @@ import type { KnownTitles } from './titles';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEAD_LENGTH = 65_536;
+const LONGEST_COPIED_TEXT = 12;
 // A spreadsheet may save every one of its rows, filled or not.
 const SHEET_ROWS = 2 ** 20 + 1;
 
@@ -22,6 +23,10 @@ const separatorOf = (text: string, titles: KnownTitles): string => {
   });
   return SEPARATORS[scores.indexOf(Math.max(...scores))] as string;
 };
+
+// V8 keeps a longer cell as a view of the file's text, which then could never be freed.
+const detached = (cell: string): string =>
+  cell.length > LONGEST_COPIED_TEXT ? Buffer.from(cell).toString() : cell;
 
 export const readCsv = (
   file: string,
@@ -42,7 +47,7 @@ export const readCsv = (
       row++;
       // Many a cell repeats the one above, and then the two are one string.
       const cells = data.map(
-        (raw, at) => (raw === above.data[at] && above.cells[at]) || cleanCell(raw),
+        (raw, at) => (raw === above.data[at] && above.cells[at]) || detached(cleanCell(raw)),
       );
       above = { data, cells };
       if (errors.length > 0)
