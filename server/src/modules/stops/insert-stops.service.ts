@@ -3,7 +3,7 @@ import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
 import { completeSites, matchSites, type Site } from '../address-book';
 import { openInvoiceRegister, type InvoiceRegister } from './register-invoices.service';
-import { insertFirstRevisions, type FirstRevision } from './revisions.service';
+import { insertFirstRevisions } from './revisions.service';
 import { recordForEachTrip } from './stop-events.service';
 import { columnsOf, fillFromSite } from './stop-rows';
 import type { NewStop } from './stop.interface';
@@ -16,18 +16,12 @@ interface AddedStop {
   tripId: string | null;
 }
 
-/** A round of stops that is ready to be stored. `start` is the place of its first among all. */
-interface BuiltRound {
-  start: number;
-  firsts: FirstRevision[];
-  register: InvoiceRegister;
-}
-
-const buildRevisions = async (
+const insertRound = async (
   tx: CompanyTransaction,
   stops: readonly NewStop[],
   sites: readonly Site[],
-): Promise<Omit<BuiltRound, 'start'>> => {
+  finish: () => Promise<void>,
+): Promise<AddedStop[]> => {
   const register = await openInvoiceRegister(
     tx,
     stops.flatMap(({ invoices }) => invoices),
@@ -42,18 +36,19 @@ const buildRevisions = async (
     });
     return { id, tripId, sequence, plannedAt, tripDriverId, content };
   });
-  return { firsts, register };
+  await insertFirstRevisions(tx, firsts);
+  await sideBySide(register.save(), finish());
+  return firsts.map(({ id, tripId }) => ({ id, tripId }));
 };
 
 /**
- * Adds stops with their customers, sites, shippers and invoices, and gives their ids. The rounds
- * overlap, so that PostgreSQL always has rows to store while this process builds others.
- * `besideRound` runs while the stops from `start` to `end` are being stored.
+ * Adds stops with their customers, sites, shippers and invoices, and gives their ids.
+ * `finishRound` runs beside the last write for the stops from `start` to `end`.
  */
 export const insertStops = async (
   tx: CompanyTransaction,
   stops: readonly NewStop[],
-  besideRound: (start: number, end: number) => Promise<void> = async () => {},
+  finishRound: (start: number, end: number) => Promise<void> = async () => {},
 ): Promise<string[]> => {
   const roundFrom = (start: number): NewStop[] => stops.slice(start, start + STOPS_PER_ROUND);
   const matchSitesFrom = (start: number) =>
@@ -64,34 +59,21 @@ export const insertStops = async (
     );
 
   const added: AddedStop[] = [];
-  const store = async (round?: BuiltRound): Promise<void> => {
-    if (!round) return;
-    const { start, firsts, register } = round;
-    await sideBySide(
-      insertFirstRevisions(tx, firsts).then(register.save),
-      besideRound(start, start + firsts.length),
-    );
-    added.push(...firsts.map(({ id, tripId }) => ({ id, tripId })));
-  };
-
   const siteGains = [];
-  let unstored: BuiltRound | undefined;
+  // Sites run ahead of their stops, so that PostgreSQL has rows to store while this process builds others.
   let sites = await matchSitesFrom(0);
   await sites.save();
+  let nextSites = await matchSitesFrom(STOPS_PER_ROUND);
   for (let start = 0; start < stops.length; start += STOPS_PER_ROUND) {
-    const [, nextSites] = await sideBySide(
-      store(unstored),
-      matchSitesFrom(start + STOPS_PER_ROUND),
+    const round = roundFrom(start);
+    const [written, laterSites] = await sideBySide(
+      insertRound(tx, round, sites.ofStops, () => finishRound(start, start + round.length)),
+      nextSites.save().then(() => matchSitesFrom(start + 2 * STOPS_PER_ROUND)),
     );
-    const [built] = await sideBySide(
-      buildRevisions(tx, roundFrom(start), sites.ofStops),
-      nextSites.save(),
-    );
-    unstored = { start, ...built };
+    added.push(...written);
     siteGains.push(sites.gains);
-    sites = nextSites;
+    [sites, nextSites] = [nextSites, laterSites];
   }
-  await store(unstored);
   for (const gains of siteGains) await completeSites(tx, gains);
   recordForEachTrip(tx, 'stops.added', added);
   return added.map(({ id }) => id);

@@ -10,7 +10,7 @@ import type { RevisionRow } from './stop.interface';
 // PostgreSQL reads this text as the transaction's time.
 const TRANSACTION_TIME = 'now';
 
-export interface FirstRevision {
+interface FirstRevision {
   id: string;
   tripId: string | null;
   sequence?: number;
