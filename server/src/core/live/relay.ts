@@ -6,6 +6,14 @@ export type Emit = (rooms: string | string[], event: string, payload?: unknown) 
 
 type Emitted = Parameters<Emit>;
 
+/** Passes on together all that is emitted in one go, as after a commit. */
+export const emitInBatches = (send: (batch: Emitted[]) => void): Emit => {
+  const unsent: Emitted[] = [];
+  return (...emitted) => {
+    if (unsent.push(emitted) === 1) queueMicrotask(() => send(unsent.splice(0)));
+  };
+};
+
 /**
  * This process's sockets hear at once. The other processes get all that one commit says as one
  * message, where the adapter alone would ask PostgreSQL once for each event, and wait for it.
@@ -14,12 +22,11 @@ export const createRelay = (io: Server): Emit => {
   const emitHere = ([rooms, ...event]: Emitted): unknown => io.local.to(rooms).emit(...event);
   io.on(RELAYED, (batch: Emitted[]) => batch.forEach(emitHere));
 
-  const unsent: Emitted[] = [];
+  const emitElsewhere = emitInBatches(batch => io.serverSideEmit(RELAYED, batch));
   return (...emitted) => {
     // Socket.IO reads an empty list of rooms as "everyone".
     if (emitted[0].length === 0) return;
     emitHere(emitted);
-    if (unsent.push(emitted) === 1)
-      queueMicrotask(() => io.serverSideEmit(RELAYED, unsent.splice(0)));
+    emitElsewhere(...emitted);
   };
 };

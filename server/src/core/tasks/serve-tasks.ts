@@ -1,6 +1,7 @@
 import { rmSync } from 'node:fs';
 import { createDatabase, createPool } from '../database/database';
 import type { Live } from '../live/live';
+import { emitInBatches } from '../live/relay';
 import { importTask, type TaskContext } from './task';
 import {
   OUT_OF_MEMORY_EXIT,
@@ -26,7 +27,7 @@ const send = (message: MessageFromTask): void => {
 
 // The server holds the sockets, and passes these on.
 const live = {
-  emit: (...emitted) => send({ type: 'emit', emitted }),
+  emit: emitInBatches(batch => send({ type: 'emit', batch })),
   dropSessions: ids => send({ type: 'sessions_ended', ids }),
 } as Live;
 

@@ -16,7 +16,7 @@ export type TaskOutcome =
 
 export type MessageFromTask =
   | { type: 'progress'; progress: unknown }
-  | { type: 'emit'; emitted: Parameters<Live['emit']> }
+  | { type: 'emit'; batch: Parameters<Live['emit']>[] }
   | { type: 'sessions_ended'; ids: readonly string[] }
   | (TaskOutcome & { residentBytes: number });
 

@@ -82,7 +82,7 @@ export const startTaskProcess = ({ live, log }: Pick<Services, 'live' | 'log'>):
   });
 
   child.on('message', (message: MessageFromTask) => {
-    if (message.type === 'emit') live.emit(...message.emitted);
+    if (message.type === 'emit') message.batch.forEach(emitted => live.emit(...emitted));
     else if (message.type === 'sessions_ended') live.dropSessions(message.ids);
     else if (message.type === 'progress') current?.onProgress?.(message.progress);
     else current?.end(message);

@@ -106,9 +106,15 @@ const findParts = async (db: Database, { company, trips, choices }: Intake) => {
   });
   const namedTrips = await loadStoredTrips(db, company.id, codes.flat());
   const tripsCalled = indexBy(namedTrips, ({ code }) => [code]);
-  const namedIds = codes.map(ofTrip => ofTrip.flatMap(tripsCalled).map(({ id }) => id));
+  const namedBy = new Map(
+    trips.map((trip, place) => [trip, codes[place]?.flatMap(tripsCalled) ?? []]),
+  );
+  const namedIds = Array.from(namedBy.values(), named => named.map(({ id }) => id));
   const found = await findStops(db, company.id, trips, namedIds);
-  return { namedTrips, parts: splitIntake(trips, codes, found) };
+  return splitIntake(trips, codes, found).map(part => ({
+    ...part,
+    namedTrips: [...new Set(part.trips.flatMap(trip => namedBy.get(trip) ?? []))],
+  }));
 };
 
 interface SharedByParts extends Pick<Match, 'findings' | 'knownPinOf'> {
@@ -164,10 +170,7 @@ const matchPart = (
 export const matchTrips = async (db: Database, intake: Intake): Promise<Match> => {
   const { company, trips, choices } = intake;
   const fleet = await loadFleet(db, company.id, trips, Object.values(choices.trips));
-  const [{ namedTrips, parts }, knownPinOf] = await sideBySide(
-    findParts(db, intake),
-    loadPinFinder(db, intake),
-  );
+  const [parts, knownPinOf] = await sideBySide(findParts(db, intake), loadPinFinder(db, intake));
   const findings = createFindings();
   const log = createChangeLog(choices.answers);
 
@@ -178,7 +181,7 @@ export const matchTrips = async (db: Database, intake: Intake): Promise<Match> =
     return (
       part && {
         trips: part.trips,
-        plan: await loadStoredPlan(db, company.id, part.stopIds, namedTrips),
+        plan: await loadStoredPlan(db, company.id, part.stopIds, part.namedTrips),
       }
     );
   };

@@ -9,7 +9,7 @@ export interface IntakePart {
 }
 
 // Few enough to be freed by the garbage collector's quick passes.
-export const STOPS_PER_PART = 250;
+export const STOPS_PER_PART = 100;
 
 /** Groups the trips that share a clue or a stored stop. A group is known by the place of its first trip. */
 const groupTrips = ({ stops, cluesByTrip }: FoundStops, codesByTrip: readonly string[][]) => {

@@ -1,3 +1,4 @@
+import { LIMITS } from '@haulnote/contract/core/limits';
 import { isAccessKey } from '@haulnote/contract/deliveries/access-key.rule';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { inBatches } from '../../core/database/batches';
@@ -16,7 +17,6 @@ import type { IncomingTrip } from './intake.interface';
 import { assumeSaid } from './merge/first-release';
 import { lookupKeyOf, type SaidStop, type SaidTrip } from './merge/said';
 import { createTextSharer } from './share-texts';
-import { STOPS_PER_PART } from './split-intake';
 import type { StoredPlan, StoredStop, StoredTrip } from './stored-plan.interface';
 
 type StopRow = RevisionRow &
@@ -118,7 +118,7 @@ const loadStops = async (db: Database, companyId: string, ids: string[]): Promis
   );
 
   // A small part's stops are freed too soon for this to pay.
-  const shareTexts = ids.length > 2 * STOPS_PER_PART ? createTextSharer() : undefined;
+  const shareTexts = ids.length > LIMITS.deliveriesPerTrip ? createTextSharer() : undefined;
   return rows.map(row => {
     shareTexts?.(row);
     const { deliveryId: id, invoices, editedAt, digests } = row;

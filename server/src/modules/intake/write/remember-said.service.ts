@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { inBatches, mapInSlices } from '../../../core/database/batches';
 import { copyMany } from '../../../core/database/copy-many';
-import { isAnyOf } from '../../../core/database/database';
 import { insertMany } from '../../../core/database/insert-many';
 import type { CompanyTransaction } from '../../../core/transaction';
 import type { Addition, Match, TripMatch } from '../match.interface';
@@ -25,37 +24,41 @@ const saidOfTrip = (trip: TripMatch, listedIds: readonly string[]): SaidTrip => 
   };
 };
 
-const insertSaid = async <Stop extends { id: string }>(
+const rowOf = (companyId: string, deliveryId: string, said: SaidStop) => ({
+  deliveryId,
+  companyId,
+  lookupKey: said.lookupKey,
+  said,
+});
+
+export const rememberAdded = async (
   { db, companyId }: CompanyTransaction,
-  stops: readonly Stop[],
-  saidOf: (stop: Stop) => SaidStop,
+  additions: readonly Addition[],
 ): Promise<void> => {
-  const rows = await mapInSlices(stops, stop => {
-    const said = saidOf(stop);
-    return { deliveryId: stop.id, companyId, lookupKey: said.lookupKey, said };
-  });
+  const rows = await mapInSlices(additions, added =>
+    rowOf(companyId, added.id, saidOfAddition(added)),
+  );
   await copyMany(db, 'stopSources', rows);
 };
 
-export const rememberAdded = (
-  tx: CompanyTransaction,
-  additions: readonly Addition[],
-): Promise<void> => insertSaid(tx, additions, saidOfAddition);
-
 /** Stores what the source has said of each stored stop, and of each trip. It locks neither. */
 export const rememberSaid = async (
-  tx: CompanyTransaction,
+  { db, companyId }: CompanyTransaction,
   { drafts, trips }: Match,
   orders: Map<TripMatch, string[]>,
 ): Promise<void> => {
-  const { db, companyId } = tx;
   const restated = drafts.flatMap(({ stored: { id }, newSaid }) =>
     newSaid ? { id, newSaid } : [],
   );
   await inBatches(restated, async batch => {
-    const ids = batch.map(({ id }) => id);
-    await db.deleteFrom('stopSources').where(isAnyOf('deliveryId', ids)).execute();
-    await insertSaid(tx, batch, ({ newSaid }) => newSaid());
+    const rows = await mapInSlices(batch, ({ id, newSaid }) => rowOf(companyId, id, newSaid()));
+    await insertMany(db, 'stopSources', rows)
+      .onConflict(known =>
+        known
+          .column('deliveryId')
+          .doUpdateSet({ said: sql`excluded.said`, lookupKey: sql`excluded.lookup_key` }),
+      )
+      .execute();
   });
 
   const tripRows = new Map<string, { tripId: string; companyId: string; said: SaidTrip }>();
