@@ -13,14 +13,13 @@ const BATCHES_AHEAD = 2;
 export const inBatches = async <Row>(
   rows: readonly Row[],
   write: (batch: Row[]) => Promise<unknown>,
+  size = ROWS_PER_STATEMENT,
 ): Promise<void> => {
   const errors: unknown[] = [];
   let taken = 0;
   const keepWriting = async (): Promise<void> => {
     while (taken < rows.length && errors.length === 0) {
-      await write(rows.slice(taken, (taken += ROWS_PER_STATEMENT))).catch(error =>
-        errors.push(error),
-      );
+      await write(rows.slice(taken, (taken += size))).catch(error => errors.push(error));
     }
   };
   // Every writer must have stopped before the rollback, or one could write after it.

@@ -124,7 +124,7 @@ export const groupRows = (
   findings: Findings,
 ): IncomingTrip[] => {
   const trips = new Map<string, IncomingTrip>();
-  const stops = new Map<string, IncomingStop>();
+  const stopsByTrip = new Map<IncomingTrip, Map<string, IncomingStop>>();
   const tripKeyOf = createTripKeys();
   const placeInvoice = createInvoiceGrouper(findings);
 
@@ -132,7 +132,8 @@ export const groupRows = (
     const { origin } = row;
     const tripKey = tripKeyOf(row.trip);
     const placeKey = placeKeyOf(row.stop);
-    const stopKey = `${tripKey}\n${placeKey}${row.visitKey ?? ''}`;
+    const keyOnTrip = placeKey + (row.visitKey ?? '');
+    const stopKey = `${tripKey}\n${keyOnTrip}`;
     const invoice = row.invoice && placeInvoice(row, row.invoice, stopKey);
     if (invoice === 'elsewhere') continue;
 
@@ -140,11 +141,13 @@ export const groupRows = (
     trips.set(tripKey, trip);
     mergeTrip(trip, row, findings);
 
-    let stop = stops.get(stopKey);
+    const stops = stopsByTrip.get(trip) ?? new Map<string, IncomingStop>();
+    stopsByTrip.set(trip, stops);
+    let stop = stops.get(keyOnTrip);
     if (stop) mergeStop(stop, row, findings);
     else {
       stop = Object.assign(row.stop, { origin, key: placeKey, invoices: [] });
-      stops.set(stopKey, stop);
+      stops.set(keyOnTrip, stop);
       trip.deliveries.push(stop);
     }
     // A push would reserve room for 17, and most stops have one.

@@ -2,7 +2,7 @@ import { mapInSlices, sideBySide } from '../../core/database/batches';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
 import { completeSites, matchSites, type Site } from '../address-book';
-import { openInvoiceRegister, type InvoiceRegister } from './register-invoices.service';
+import { openInvoiceRegister } from './register-invoices.service';
 import { insertFirstRevisions } from './revisions.service';
 import { recordForEachTrip } from './stop-events.service';
 import { columnsOf, fillFromSite } from './stop-rows';

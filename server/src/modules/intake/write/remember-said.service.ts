@@ -7,6 +7,9 @@ import type { Addition, Match, TripMatch } from '../match.interface';
 import { isSameJson, saidOfInvoice, saidOfStop, type SaidStop, type SaidTrip } from '../merge/said';
 import { isClosed } from '../pair-stops';
 
+// A larger statement's text would wait for a full garbage collection, when memory is at its peak.
+const RESTATED_AT_A_TIME = 100;
+
 const saidOfAddition = ({ match: { stop, arriving = [] }, trip }: Addition): SaidStop =>
   saidOfStop(
     stop,
@@ -50,7 +53,7 @@ export const rememberSaid = async (
   const restated = drafts.flatMap(({ stored: { id }, newSaid }) =>
     newSaid ? { id, newSaid } : [],
   );
-  await inBatches(restated, async batch => {
+  const restate = async (batch: typeof restated): Promise<void> => {
     const rows = await mapInSlices(batch, ({ id, newSaid }) => rowOf(companyId, id, newSaid()));
     await insertMany(db, 'stopSources', rows)
       .onConflict(known =>
@@ -59,7 +62,8 @@ export const rememberSaid = async (
           .doUpdateSet({ said: sql`excluded.said`, lookupKey: sql`excluded.lookup_key` }),
       )
       .execute();
-  });
+  };
+  await inBatches(restated, restate, RESTATED_AT_A_TIME);
 
   const tripRows = new Map<string, { tripId: string; companyId: string; said: SaidTrip }>();
   for (const trip of trips) {
