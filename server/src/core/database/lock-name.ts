@@ -1,10 +1,14 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from './database';
 
 /** Waits until no other transaction, in any process, holds this name, and holds it until the commit. */
 export const lockName = async (transaction: Database, name: string): Promise<void> => {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(transaction);
 };
+
+/** For the `from` of a statement that must wait for `lockName`, but not for others like itself. */
+export const shareName = (name: string): RawBuilder<unknown> =>
+  sql`pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`;
 
 const tryingWith =
   (lockFunction: string) =>

@@ -7,10 +7,8 @@ import { removeStoredFile, type StoredFile } from './media-files';
 const FILES_PER_READ = 500;
 
 /** An upload and a deletion of the same content take turns, or the new row could lose its file. */
-export const lockContent = (
-  transaction: Database,
-  { companyId, sha256 }: StoredFile,
-): Promise<void> => lockName(transaction, `media ${companyId} ${sha256}`);
+export const contentLockOf = ({ companyId, sha256 }: StoredFile): string =>
+  `media ${companyId} ${sha256}`;
 
 /** Marks these rows of `media` as removed, and counts them. `deleteRemovedMedia` follows the commit. */
 export const removeMedia = async (
@@ -33,7 +31,7 @@ const deleteUnlessShared = (
   { id, ...file }: StoredFile & { id: string },
 ): Promise<void> =>
   db.transaction().execute(async transaction => {
-    await lockContent(transaction, file);
+    await lockName(transaction, contentLockOf(file));
     const sharer = await transaction
       .selectFrom('media')
       .select('id')

@@ -2,13 +2,21 @@ import { LIMITS } from '@haulnote/contract/core/limits';
 import { IdParams } from '@haulnote/contract/core/value.schema';
 import type { StoredMedia } from '@haulnote/contract/media/media.route';
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actors';
+import { lockName, shareName } from '../../core/database/lock-name';
 import { ApiError, invalid, parseOrRefuse } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { idReused } from '../../shared/write-once.service';
 import { withScratchFile } from '../../core/scratch-files';
-import { keepIncoming, mediaPathOf, writeIncoming, type IncomingFile } from './media-files';
-import { lockContent } from './removal.service';
+import {
+  keepIncoming,
+  mediaPathOf,
+  writeIncoming,
+  type IncomingFile,
+  type StoredFile,
+} from './media-files';
+import { contentLockOf } from './removal.service';
 
 const readParts = async (
   request: FastifyRequest,
@@ -36,28 +44,55 @@ const readParts = async (
   return { ...parseOrRefuse(IdParams, { id }), file };
 };
 
-/** Takes a file whatever the state of its trip. The file is on disk before its row commits. */
+/** One statement. It waits for a deletion of the same content, and any later one sees its row. */
+const insertOnce = (
+  { preparedDb }: Services,
+  { id: uploaderId, companyId }: Actor,
+  id: string,
+  { sha256, sizeBytes, mime }: IncomingFile,
+): Promise<{ uploaderId: string; sha256: string; isNew: boolean }> =>
+  preparedDb
+    .insertInto('media')
+    .values({
+      id: sql`(select ${id}::uuid from ${shareName(contentLockOf({ companyId, sha256 }))})`,
+      companyId,
+      uploaderId,
+      sha256,
+      sizeBytes,
+      mime,
+    })
+    .onConflict(first => first.column('id').doUpdateSet(eb => ({ mime: eb.ref('media.mime') })))
+    .returning(['uploaderId', 'sha256', sql<boolean>`xmax = 0`.as('isNew')])
+    .executeTakeFirstOrThrow();
+
+/** The first try may have died before it kept its file. A picture that has been removed does not come back. */
+const keepAgain = (
+  { db, settings }: Services,
+  id: string,
+  file: IncomingFile & StoredFile,
+): Promise<void> =>
+  db.transaction().execute(async transaction => {
+    await lockName(transaction, contentLockOf(file));
+    const { removedAt } = await transaction
+      .selectFrom('media')
+      .select('removedAt')
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    if (!removedAt) await keepIncoming(file, mediaPathOf(settings.MEDIA_DIR, file));
+  });
+
+/** Takes a file whatever the state of its trip. It is on disk before the sender gets the key for its record. */
 export const receiveUpload = (
-  { preparedDb, settings }: Services,
+  services: Services,
   actor: Actor,
   request: FastifyRequest,
 ): Promise<StoredMedia> =>
-  withScratchFile(settings.MEDIA_DIR, async path => {
-    const { id, file } = await readParts(request, path);
-    const { sha256, sizeBytes, mime } = file;
-    const { companyId } = actor;
-    await preparedDb.transaction().execute(async transaction => {
-      await lockContent(transaction, { companyId, sha256 });
-      const stored = await transaction
-        .insertInto('media')
-        .values({ id, companyId, uploaderId: actor.id, sha256, sizeBytes, mime })
-        .onConflict(first => first.column('id').doUpdateSet(eb => ({ mime: eb.ref('media.mime') })))
-        .returning(['uploaderId', 'sha256', 'removedAt'])
-        .executeTakeFirstOrThrow();
-      if (stored.uploaderId !== actor.id || stored.sha256 !== sha256) throw idReused();
-      // A repeat must not bring back a picture that has been removed.
-      if (!stored.removedAt)
-        await keepIncoming(file, mediaPathOf(settings.MEDIA_DIR, { companyId, sha256 }));
-    });
-    return { id, storageKey: id, sizeBytes };
+  withScratchFile(services.settings.MEDIA_DIR, async path => {
+    const { id, file: incoming } = await readParts(request, path);
+    const file = { ...incoming, companyId: actor.companyId };
+    const stored = await insertOnce(services, actor, id, file);
+    if (stored.uploaderId !== actor.id || stored.sha256 !== file.sha256) throw idReused();
+    if (stored.isNew) await keepIncoming(file, mediaPathOf(services.settings.MEDIA_DIR, file));
+    else await keepAgain(services, id, file);
+    return { id, storageKey: id, sizeBytes: file.sizeBytes };
   });

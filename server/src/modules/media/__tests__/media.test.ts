@@ -1,15 +1,19 @@
+import { createHash, randomBytes } from 'node:crypto';
 import { readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { getMedia, uploadMedia } from '@haulnote/contract/media/media.route';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { uploadForm } from '../../../../../dev/api-client';
 import { drawCargoPhoto } from '../../../../../dev/demo/pictures';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { openHeadlessPhone } from '../../../../../test/support/headless-phone';
 import { noteItems, startItem } from '../../../../../test/support/outbox-items';
 import { serverForSuite } from '../../../../../test/support/suite';
+import { lockName } from '../../../core/database/lock-name';
 import { sweepScratchFiles } from '../../../core/scratch-files';
+import { removeStoredFile } from '../media-files';
+import { contentLockOf } from '../removal.service';
 
 const server = await serverForSuite({ LOG_LEVEL: 'silent' });
 const carrier = await createCarrier(server);
@@ -54,6 +58,38 @@ test('the Tower reads a driver’s photo, and a colleague does not', async () =>
   const params = { storageKey: await driver.upload(await drawCargoPhoto(1)) };
   expect((await admin.fetch(getMedia, { params })).headers.get('content-type')).toBe('image/jpeg');
   expect((await (await carrier.addDriver()).fetch(getMedia, { params })).status).toBe(404);
+});
+
+const newContent = () => {
+  const bytes = randomBytes(64);
+  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  return { bytes, file: { companyId: carrier.companyId, sha256 } };
+};
+
+const download = async storageKey =>
+  Buffer.from(await (await admin.fetch(getMedia, { params: { storageKey } })).arrayBuffer());
+
+test('a second try keeps the file that a killed first one did not', async () => {
+  const { bytes, file } = newContent();
+  const storageKey = await driver.upload(bytes);
+  await removeStoredFile(server.environment.MEDIA_DIR, file);
+  await driver.upload(bytes, storageKey);
+  expect(await download(storageKey)).toEqual(bytes);
+});
+
+test('an upload keeps its file though the same content is being deleted', async () => {
+  const { db, pool } = server.services;
+  const { bytes, file } = newContent();
+  const isWaiting = `select from pg_stat_activity
+    where datname = current_database() and wait_event = 'advisory' and query ~ 'into "media"'`;
+  let uploading;
+  await db.transaction().execute(async deletion => {
+    await lockName(deletion, contentLockOf(file));
+    uploading = driver.upload(bytes);
+    await vi.waitUntil(async () => (await pool.query(isWaiting)).rowCount, 20_000);
+    await removeStoredFile(server.environment.MEDIA_DIR, file);
+  });
+  expect(await download(await uploading)).toEqual(bytes);
 });
 
 test('half an upload that a killed process left is swept, and one under way is not', async () => {
