@@ -4,6 +4,8 @@ import { learnPaces } from './pace.service';
 import { loadSituation } from './situations.query';
 import { watchTiming } from './timing-watch.service';
 
+const MOST_OF_A_MINUTE_MS = 40_000;
+
 export const arrivalsModule: ServerModule = {
   endpoints: [
     handle(getTripSituation, async ({ actor, params }, { db }) => ({
@@ -12,7 +14,11 @@ export const arrivalsModule: ServerModule = {
     })),
   ],
   jobs: [
-    { name: 'watch_timing', cron: '* * * * *', run: services => watchTiming(services) },
+    {
+      name: 'watch_timing',
+      cron: '* * * * *',
+      run: services => watchTiming(services, Date.now(), MOST_OF_A_MINUTE_MS),
+    },
     { name: 'learn_paces', cron: '*/5 * * * *', run: learnPaces },
   ],
 };

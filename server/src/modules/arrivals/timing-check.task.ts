@@ -53,7 +53,8 @@ const storeTroubles = async (
   troubles: readonly TripTrouble[],
   at: string,
 ): Promise<void> => {
-  const isSame = sql`trip_id = "tripId" and kind = found_kind and delivery_id is not distinct from "deliveryId"`;
+  const isSame = sql`trip_id = "tripId" and kind = found_kind
+    and coalesce(delivery_id, trip_id) = coalesce("deliveryId", "tripId")`;
   const { rows: changes } = await sql<Change>`
     with found (found_kind, facts) as (
       select * from jsonb_to_recordset(${JSON.stringify(troubles)}) as (
@@ -66,7 +67,7 @@ const storeTroubles = async (
       returning id, trip_id, kind, 'deviation.revised' as type
     ), measured as (
       update deviations set figure = minutes, context = context || facts from found
-      where ${isSame} and ${IS_RUNNING} and figure <> minutes
+      where ${isAnyOf('trip_id', tripIds)} and ${isSame} and ${IS_RUNNING} and figure <> minutes
       returning id, trip_id, kind, null as type
     ), raised as (
       insert into deviations (company_id, trip_id, driver_id, delivery_id, kind, subject, subject_id, occurred_at, figure, context)

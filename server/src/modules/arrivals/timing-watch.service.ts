@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HORIZON_HOURS } from '@haulnote/contract/arrivals/expected-times.rule';
 import { LONG_WAIT_MINUTES } from '@haulnote/contract/arrivals/timing.rule';
 import { groupBy } from '@haulnote/contract/core/group-by.util';
@@ -11,6 +12,8 @@ const TRIPS_AT_A_TIME = 100;
 
 // A task's process is not worth its memory for a check that drivers would not notice.
 const MOST_TRIPS_IN_THIS_PROCESS = 200;
+
+const MOST_MS_PER_TRIP = 4;
 
 // The next check is due by then.
 const PATIENCE_MS = 60_000;
@@ -51,19 +54,35 @@ const findWatchedTrips = async (db: Database, at: string): Promise<WatchedTrip[]
   return rows;
 };
 
-/** Raises the deviations of timing, keeps their minutes right, and closes those that have ceased to be true. */
+/**
+ * Raises the deviations of timing, keeps their minutes right, and closes those that have ceased to be true.
+ * A large fleet's check is spread over `spreadMs`, since all at once it would take a core from drivers' writes.
+ */
 export const watchTiming = async (
   { db, live, tasks }: Pick<Services, 'db' | 'live' | 'tasks'>,
   now = Date.now(),
+  spreadMs = 0,
 ): Promise<void> => {
+  const startedAt = Date.now();
   const watched = await findWatchedTrips(db, new Date(now).toISOString());
-  const isHeavy = watched.length > MOST_TRIPS_IN_THIS_PROCESS;
+  const msPerTrip = Math.min(spreadMs / watched.length, MOST_MS_PER_TRIP);
+  let dueAt = startedAt;
+
+  const checkInTurn = async (companyId: string, trips: WatchedTrip[]): Promise<void> => {
+    await sleep(Math.max(0, dueAt - Date.now()));
+    dueAt += trips.length * msPerTrip;
+    const check = { trips, now: now + Date.now() - startedAt };
+    await tasks.run(timingCheckTask, check, {
+      companyId,
+      signal: AbortSignal.timeout(PATIENCE_MS),
+    });
+  };
 
   for (const [companyId, all] of groupBy(watched, trip => trip.companyId))
     for (let start = 0; start < all.length; start += TRIPS_AT_A_TIME) {
-      const check = { trips: all.slice(start, start + TRIPS_AT_A_TIME), now };
-      await (isHeavy
-        ? tasks.run(timingCheckTask, check, { companyId, signal: AbortSignal.timeout(PATIENCE_MS) })
-        : checkTiming(check, { db, live, companyId }));
+      const trips = all.slice(start, start + TRIPS_AT_A_TIME);
+      await (watched.length > MOST_TRIPS_IN_THIS_PROCESS
+        ? checkInTurn(companyId, trips)
+        : checkTiming({ trips, now }, { db, live, companyId }));
     }
 };
