@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { fileTypeFromFile } from 'file-type';
+import { fileTypeFromBuffer } from 'file-type';
 
 export interface MediaContent {
   sha256: string;
@@ -36,22 +36,27 @@ export const removeStoredFile = async (mediaDir: string, file: StoredFile): Prom
   await rm(thumbnailPathOf(mediaDir, file), { force: true });
 };
 
+// A file's type shows within its first bytes.
+const TELLING_BYTES = 65_536;
+
 export const writeIncoming = async (
   path: string,
   chunks: AsyncIterable<Buffer> | Iterable<Buffer>,
 ): Promise<IncomingFile> => {
   const hash = createHash('sha256');
+  const head: Buffer[] = [];
   let sizeBytes = 0;
   async function* measured(): AsyncGenerator<Buffer> {
     for await (const chunk of chunks) {
       hash.update(chunk);
+      if (sizeBytes < TELLING_BYTES) head.push(chunk);
       sizeBytes += chunk.length;
       yield chunk;
     }
   }
   await writeFile(path, measured(), { flush: true });
   // A damaged file is still evidence.
-  const type = await fileTypeFromFile(path).catch(() => undefined);
+  const type = await fileTypeFromBuffer(Buffer.concat(head)).catch(() => undefined);
   return {
     path,
     sizeBytes,
