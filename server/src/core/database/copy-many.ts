@@ -4,7 +4,8 @@ import type { PoolClient } from 'pg';
 import copyStreams from 'pg-copy-streams';
 import { mapInSlices } from './batches';
 import type { Database } from './database';
-import { toSnakeCase, type NewRow } from './insert-many';
+import { toSnakeCase } from './snake-case';
+import type { NewRow } from './insert-many';
 import type { Tables } from './tables';
 
 const FROM_CLIENT = ' from stdin';

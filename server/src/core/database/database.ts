@@ -1,15 +1,9 @@
 import type { Socket } from 'node:net';
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  sql,
-  type Expression,
-  type SqlBool,
-} from 'kysely';
+import { Kysely, sql, type Expression, type SqlBool } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../setup-error';
 import { withCopy, type StatementNamer } from './copy-many';
+import { CamelCaseRows, SnakeCaseDialect } from './snake-case';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -49,14 +43,12 @@ export const createPool = (
   return pool;
 };
 
-const CAMEL_CASE = new CamelCasePlugin({ maintainNestedObjectKeys: true });
-
 export const createDatabase = (pool: pg.Pool, nameOf?: StatementNamer): Database =>
   new Kysely<Tables>({
-    dialect: new PostgresDialect({
+    dialect: new SnakeCaseDialect({
       pool: { connect: async () => withCopy(await pool.connect(), nameOf), end: () => pool.end() },
     }),
-    plugins: [CAMEL_CASE],
+    plugins: [new CamelCaseRows({ maintainNestedObjectKeys: true })],
   });
 
 export const unreachableDatabase = (url: string, cause: unknown): SetupError => {
@@ -67,8 +59,13 @@ export const unreachableDatabase = (url: string, cause: unknown): SetupError => 
   );
 };
 
-/** `column = any(ids)`: one parameter however long the list, and valid when it is empty. */
+/**
+ * One parameter however long the list, and valid when it is empty. A single id is sent as such,
+ * or PostgreSQL would expect ten and plan a prepared statement afresh each time.
+ */
 export const isAnyOf = (column: string, ids: readonly string[]): Expression<SqlBool> =>
-  sql<SqlBool>`${sql.ref(column)} = any(${ids}::uuid[])`;
+  ids.length === 1
+    ? sql<SqlBool>`${sql.ref(column)} = ${ids[0]}::uuid`
+    : sql<SqlBool>`${sql.ref(column)} = any(${ids}::uuid[])`;
 
 export const NOW = sql<string>`now()`;

@@ -6,8 +6,6 @@ interface Waiter<Item, Result> {
   reject(error: unknown): void;
 }
 
-const LARGEST_GROUP = 100;
-
 /**
  * Lets concurrent callers share one commit, and so one wait for the disk. Nobody waits for a group
  * to fill: it holds whatever arrived while the last one was written, and in the `restMs` after that.
@@ -15,14 +13,14 @@ const LARGEST_GROUP = 100;
  */
 export const groupCommits = <Item, Result>(
   commit: (items: Item[]) => Promise<Result[]>,
-  restMs = 0,
+  { largestGroup = 100, restMs = 0 } = {},
 ): ((item: Item) => Promise<Result>) => {
   const waiting: Waiter<Item, Result>[] = [];
   let isWriting = false;
 
   const drain = async (): Promise<void> => {
     while (waiting.length > 0) {
-      const group = waiting.splice(0, LARGEST_GROUP);
+      const group = waiting.splice(0, largestGroup);
       await commit(group.map(({ item }) => item)).then(
         results => group.forEach(({ resolve }, index) => resolve(results[index] as Result)),
         error => group.forEach(({ reject }) => reject(error)),

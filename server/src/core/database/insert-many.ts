@@ -6,10 +6,8 @@ import {
   type Selectable,
 } from 'kysely';
 import type { Database } from './database';
+import { toSnakeCase } from './snake-case';
 import type { Tables } from './tables';
-
-export const toSnakeCase = (name: string): string =>
-  name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
 /** A row as it is read, so a JSON column takes its value and not a string. */
 export type NewRow<Table> = {

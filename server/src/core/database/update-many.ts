@@ -1,6 +1,6 @@
 import { sql, type Selectable } from 'kysely';
 import type { Database } from './database';
-import { toSnakeCase } from './insert-many';
+import { toSnakeCase } from './snake-case';
 import type { Tables } from './tables';
 
 /**

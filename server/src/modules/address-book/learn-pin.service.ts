@@ -1,5 +1,5 @@
 import { metresBetween, NOWHERE, type Place, type Point } from '@haulnote/contract/core/place.util';
-import type { NotNull } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { CompanyTransaction } from '../../core/transaction';
 
 type Signing = Point & { tripId: string };
@@ -35,12 +35,12 @@ const loadSignings = async ({ db }: CompanyTransaction, siteId: string): Promise
     .leftJoin('planSettings', 'planSettings.companyId', 'deliveries.companyId')
     .select(['note.lat', 'note.lng', 'note.tripId', 'depotLat', 'depotLng'])
     .where('siteId', '=', siteId)
-    .where('status', '<>', 'pending')
+    .where('status', '<>', sql.lit('pending'))
     .where('note.flag', 'is', null)
-    .where('note.outcome', 'in', ['delivered', 'partial'])
+    .where(sql<boolean>`note.outcome in ('delivered', 'partial')`)
     .where('note.lat', 'is not', null)
     .orderBy('plannedAt', 'desc')
-    .limit(RECENT_SIGNINGS)
+    .limit(sql.lit(RECENT_SIGNINGS))
     .$narrowType<{ lat: NotNull; lng: NotNull }>()
     .execute();
   return notes.filter(note => !isSameSpot(note, { lat: note.depotLat, lng: note.depotLng }));

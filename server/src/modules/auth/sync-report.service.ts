@@ -15,7 +15,7 @@ interface SyncReport extends CallingApp {
 export type SaveSyncReport = (report: SyncReport) => Promise<void>;
 
 // They are most of a large fleet's writes, and nobody waits for one.
-const REST_MS = 10;
+const GROUPING = { largestGroup: 1000, restMs: 10 };
 
 /** Every phone reports each minute, so the Tower hears only of new counts, a new version and a silence's end. */
 export const createSyncReportStore = ({ preparedDb, live }: Services): SaveSyncReport =>
@@ -39,4 +39,4 @@ export const createSyncReportStore = ({ preparedDb, live }: Services): SaveSyncR
     const towers = new Set(rows.filter(row => row.isNews).map(row => ROOMS.tower(row.companyId)));
     live.emit([...towers], LIVE_EVENTS.changed, ['sync-reports'] satisfies Topic[]);
     return reports.map(() => undefined);
-  }, REST_MS);
+  }, GROUPING);

@@ -2,7 +2,7 @@ import type { TapHistory } from '@haulnote/contract/arrivals/tap.rule';
 import { mergeLogbooks, openVisitsOf } from '@haulnote/contract/journey/logbook-parts.rule';
 import { LOGBOOK_MARGIN_MS, type Logbook } from '@haulnote/contract/journey/logbook.schema';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../../core/database/database';
+import { isAnyOf, type Database } from '../../core/database/database';
 import { IS_ENDED_BY_OFFICE, isOfferedTo, TAP_HISTORY } from '../trips';
 
 /** Gives an empty logbook for a driver who has none. */
@@ -97,7 +97,7 @@ export const loadLogbooks = (
 ): Promise<LogbookOf> => {
   const since = new Date(from - LOGBOOK_MARGIN_MS).toISOString();
   const until = to === undefined ? 'infinity' : new Date(to + LOGBOOK_MARGIN_MS).toISOString();
-  const isTheirs = sql`driver_id = any(${driverIds}::uuid[])`;
+  const isTheirs = isAnyOf('driverId', driverIds);
   return loadParts(
     db,
     sql`
