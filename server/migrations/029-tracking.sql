@@ -27,10 +27,17 @@ create table tracking_links (
 create index tracking_links_by_stop on tracking_links (delivery_id);
 create index tracking_links_by_expiry on tracking_links (expires_at);
 
--- A stop gets one message, however many trips carry it.
+-- A stop's latest message.
 create table tracking_messages (
   delivery_id uuid primary key references deliveries on delete cascade,
+  id uuid not null unique default gen_random_uuid(),
   company_id uuid not null references companies,
-  state text not null default 'waiting' check (state in ('waiting', 'sent', 'failed')),
-  send_by timestamptz not null
+  -- The trip that it announces, and the revision of the stop that names its receiver.
+  trip_id uuid not null,
+  revision_number integer not null,
+  state text not null check (state in ('waiting', 'sent', 'failed', 'needless')),
+  send_by timestamptz not null,
+  claimed_at timestamptz
 );
+
+create index tracking_messages_waiting on tracking_messages (send_by) where state = 'waiting';

@@ -90,6 +90,6 @@ export const COLUMN_TYPES: Record<string, string> = {
   'stop_taps.type': contract('arrivals/arrival.schema', 'StopTapType'),
   'trip_corrections.kind': contract('corrections/correction.schema', "TripCorrection['kind']"),
   'trip_corrections.step': contract('corrections/correction.schema', 'TripStep'),
-  'tracking_messages.state': contract('tracking/tracking.route', 'TrackingMessageState'),
+  'tracking_messages.state': `${contract('tracking/tracking.route', 'TrackingMessageState')} | 'needless'`,
   'trips.status': contract('trips/trip.schema', 'TripStatus'),
 };

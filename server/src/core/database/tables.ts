@@ -907,10 +907,14 @@ export interface TrackingLinksTable {
 }
 
 export interface TrackingMessagesTable {
+  claimedAt: string | null;
   companyId: string;
   deliveryId: string;
+  id: Generated<string>;
+  revisionNumber: number;
   sendBy: string;
-  state: Generated<import('@haulnote/contract/tracking/tracking.route').TrackingMessageState>;
+  state: import('@haulnote/contract/tracking/tracking.route').TrackingMessageState | 'needless';
+  tripId: string;
 }
 
 export interface TripCorrectionsTable {

@@ -9,7 +9,14 @@ import { queueJob } from '../../core/jobs';
 import type { Job, Services } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { loadCompany } from '../company';
-import { gatewayOf, inOneSegment, isWorthRetrying, newLinkToken } from '../messaging';
+import {
+  ABANDONED_BEFORE,
+  gatewayOf,
+  inOneSegment,
+  IS_UNCLAIMED,
+  isWorthRetrying,
+  newLinkToken,
+} from '../messaging';
 import { acceptanceText } from './acceptance.locales';
 import { flagAcceptance } from './deviation.service';
 import { lockNote } from './lock-note.service';
@@ -18,11 +25,6 @@ const LINK_HOURS = 24;
 
 // A message that has not left by then is given up, so that the driver can get another proof.
 const OVERDUE_BEFORE = sql<string>`now() - interval '5 minutes'`;
-
-// Longer than any try at sending, so a claim this old belongs to a process that died.
-const ABANDONED_BEFORE = sql<string>`now() - interval '2 minutes'`;
-
-const IS_UNCLAIMED = sql<boolean>`(claimed_at is null or claimed_at < ${ABANDONED_BEFORE})`;
 
 interface Claim {
   id: string;

@@ -1,3 +1,4 @@
+export { ABANDONED_BEFORE, IS_UNCLAIMED } from './claim.query';
 export { gatewayOf, hasGateway } from './gateway/gateway.service';
 export { isWorthRetrying } from './gateway/sender.interface';
 export { newLinkToken } from './link-token.util';

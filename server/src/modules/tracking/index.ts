@@ -1,1 +1,1 @@
-export { announceStart } from './announce-start.job';
+export { announceStart } from './announce.job';

@@ -1,9 +1,11 @@
 import { findMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
 import { translator } from '@haulnote/presentation/text/translate';
+import { sql } from 'kysely';
 import { NOW } from '../../core/database/database';
+import { queueJob } from '../../core/jobs';
 import type { Job, Services } from '../../core/module';
 import { loadCompany } from '../company';
-import { gatewayOf, inOneSegment, isWorthRetrying } from '../messaging';
+import { gatewayOf, inOneSegment, IS_UNCLAIMED, isWorthRetrying } from '../messaging';
 import { createLink } from './link.service';
 import { findTrackedStop } from './tracked-stop.query';
 import { trackingStageOf } from './tracking-stage.rule';
@@ -12,14 +14,21 @@ import { trackingText } from './tracking.locales';
 /** `needless`: the stop was resolved, left its trip or lost its number while the message waited. */
 type Sending = 'sent' | 'failed' | 'needless';
 
+interface Claim {
+  id: string;
+  companyId: string;
+  deliveryId: string;
+}
+
+const SHOWN_REVISION = sql<number>`(select shown_revision from deliveries where id = delivery_id)`;
+
 const sendLink = async (
   { db, environment }: Services,
-  companyId: string,
-  id: string,
+  { id, companyId, deliveryId }: Claim,
 ): Promise<Sending> => {
   const [{ name, country, language }, stop] = await Promise.all([
     loadCompany(db, companyId),
-    findTrackedStop(db, companyId, id),
+    findTrackedStop(db, companyId, deliveryId),
   ]);
   const phone = stop && findMobileNumber(stop.customer.phone, country);
   if (!phone || trackingStageOf(stop) !== 'on_the_way') return 'needless';
@@ -32,35 +41,54 @@ const sendLink = async (
   return 'sent';
 };
 
-export const sendTrackingLinkJob: Job<{ deliveryId: string }> = {
+export const sendTrackingLinkJob: Job<{ id: string }> = {
   name: 'send_tracking_link',
   maxAttempts: 3,
   usesGateway: true,
   // A driver waits at the door for an acceptance message, so those go first.
   priority: 1,
-  run: async (services, { deliveryId }, { isLastAttempt }) => {
-    const { db, log } = services;
-    const message = await db
-      .selectFrom('trackingMessages')
-      .select(eb => ['companyId', eb('sendBy', '<', NOW).as('isOverdue')])
-      .where(eb => eb.and({ deliveryId, state: 'waiting' }))
+  run: async (services, { id }, { isLastAttempt }) => {
+    const whileWaiting = services.db
+      .updateTable('trackingMessages')
+      .where(eb => eb.and({ id, state: 'waiting' }));
+    const claim = await whileWaiting
+      // The message goes to the receiver that the stop has by now.
+      .set({ claimedAt: NOW, revisionNumber: SHOWN_REVISION })
+      .where(IS_UNCLAIMED)
+      .where('sendBy', '>=', NOW)
+      .returning(['id', 'companyId', 'deliveryId'])
       .executeTakeFirst();
-    if (!message) return;
+    if (!claim) return;
 
-    const state = message.isOverdue
-      ? 'failed'
-      : await sendLink(services, message.companyId, deliveryId).catch((error): Sending => {
-          if (!isLastAttempt && isWorthRetrying(error)) throw error;
-          log.warn({ err: error, deliveryId }, 'tracking message not sent');
-          return 'failed';
-        });
-    if (state === 'needless')
-      await db.deleteFrom('trackingMessages').where('deliveryId', '=', deliveryId).execute();
-    else
-      await db
-        .updateTable('trackingMessages')
-        .set({ state })
-        .where('deliveryId', '=', deliveryId)
-        .execute();
+    const state = await sendLink(services, claim).catch(async (error): Promise<Sending> => {
+      if (!isLastAttempt && isWorthRetrying(error)) {
+        await whileWaiting.set({ claimedAt: null }).execute();
+        throw error;
+      }
+      services.log.warn({ err: error, deliveryId: claim.deliveryId }, 'tracking message not sent');
+      return 'failed';
+    });
+    await whileWaiting.set({ state }).execute();
+  },
+};
+
+/** Gives up overdue messages, and queues again any whose process was killed. */
+export const rescueTrackingLinksJob: Job = {
+  name: 'rescue_tracking_links',
+  cron: '* * * * *',
+  run: async ({ db }) => {
+    const isStranded = sql<boolean>`state = 'waiting' and ${IS_UNCLAIMED}`;
+    await db
+      .updateTable('trackingMessages')
+      .set({ state: 'failed' })
+      .where(isStranded)
+      .where('sendBy', '<', NOW)
+      .execute();
+    const stranded = await db
+      .selectFrom('trackingMessages')
+      .select('id')
+      .where(isStranded)
+      .execute();
+    for (const { id } of stranded) await queueJob(db, sendTrackingLinkJob, { id }, id);
   },
 };

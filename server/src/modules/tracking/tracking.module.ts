@@ -8,11 +8,11 @@ import { notFound } from '../../core/http/api-error';
 import { publicUrlOf } from '../../core/http/same-origin';
 import { handle, type ServerModule } from '../../core/module';
 import { sendUnknownLinkPage } from '../messaging';
-import { announceStartJob } from './announce-start.job';
+import { announceChangesJob, announceTripJob } from './announce.job';
 import { createLink, findLink, sweepLinks } from './link.service';
 import { sendPage } from './page/page.view';
 import { describeLink } from './page/page.view-model';
-import { sendTrackingLinkJob } from './send-link.job';
+import { rescueTrackingLinksJob, sendTrackingLinkJob } from './send-link.job';
 import { findTrackedStop } from './tracked-stop.query';
 import { loadTripTracking } from './trip-tracking.query';
 
@@ -34,8 +34,10 @@ export const trackingModule: ServerModule = {
     }),
   ],
   jobs: [
-    announceStartJob,
+    announceTripJob,
+    announceChangesJob,
     sendTrackingLinkJob,
+    rescueTrackingLinksJob,
     { name: 'sweep_tracking_links', cron: '23 4 * * *', run: sweepLinks },
   ],
 };

@@ -27,7 +27,9 @@ export const loadTripTracking = async (
     .selectFrom('trackingMessages')
     .innerJoin('deliveries', 'deliveries.id', 'deliveryId')
     .select(['deliveryId', STATE.as('state')])
-    .where('tripId', '=', tripId)
+    .where('deliveries.tripId', '=', tripId)
+    .where('trackingMessages.tripId', '=', tripId)
+    .where('state', '<>', 'needless')
     .execute();
   return { driverMobile: toMobileNumber(mobile ?? '', country), messages };
 };

@@ -169,6 +169,16 @@ test('a passing fault is tried again, and the link of either try works', async (
   expect(await answer(linkIn(sent()[0], server), 'accepted')).toContain('Delivery accepted');
 });
 
+test('with no clear answer the receiver gets two copies at most, and their link works', async () => {
+  const { phone, request, sent, note, messageBecomes } = await arrange();
+  gatewayAnswers.set(phone, () => 504);
+  await request();
+  await messageBecomes('failed');
+  expect(sent()).toEqual([sent()[0], sent()[0]]);
+  await answer(linkIn(sent()[1], server), 'accepted');
+  expect(await note()).toMatchObject({ acceptanceStatus: 'accepted', acceptanceMessage: 'sent' });
+});
+
 test('a refused message is shown as failed, never as sent', async () => {
   const { phone, request, sent, messageBecomes } = await arrange();
   gatewayAnswers.set(phone, () => 400);

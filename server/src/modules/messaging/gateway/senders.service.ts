@@ -1,6 +1,12 @@
 import { createTransport } from 'nodemailer';
 import type { HttpSettings, SmtpSettings } from './gateway.schema';
-import { SEND_DEADLINE_MS, SendFailure, type Sender, type TextMessage } from './sender.interface';
+import {
+  SEND_DEADLINE_MS,
+  SendFailure,
+  type FailureOutcome,
+  type Sender,
+  type TextMessage,
+} from './sender.interface';
 
 const fill = (template: string, { phone, text }: TextMessage): string => {
   const values = { phone, text, digits: phone.slice(1) };
@@ -11,6 +17,18 @@ const fill = (template: string, { phone, text }: TextMessage): string => {
 };
 
 const PASSING_REFUSALS = [408, 429];
+const GATEWAY_TIMEOUT = 504;
+
+const outcomeOfStatus = (status: number): FailureOutcome => {
+  if (status === GATEWAY_TIMEOUT) return 'unknown';
+  return status >= 500 || PASSING_REFUSALS.includes(status) ? 'postponed' : 'refused';
+};
+
+const CONNECTING = ['connect', 'getaddrinfo', 'ECONNREFUSED', 'EDNS', 'UND_ERR_CONNECT_TIMEOUT'];
+
+/** With no answer, only a connection that never opened shows that nothing was sent. */
+const outcomeOfSilence = ({ code, syscall }: NodeJS.ErrnoException): FailureOutcome =>
+  CONNECTING.some(sign => sign === code || sign === syscall) ? 'postponed' : 'unknown';
 
 export const httpSender =
   (settings: HttpSettings): Sender =>
@@ -29,10 +47,13 @@ export const httpSender =
       redirect: 'manual',
       signal: AbortSignal.timeout(SEND_DEADLINE_MS),
     }).catch(error => {
-      throw new SendFailure(error.cause?.code ?? error.name, false);
+      throw new SendFailure(
+        error.cause?.code ?? error.name,
+        outcomeOfSilence(error.cause ?? error),
+      );
     });
     await body?.cancel();
-    if (!ok) throw new SendFailure(status, status < 500 && !PASSING_REFUSALS.includes(status));
+    if (!ok) throw new SendFailure(status, outcomeOfStatus(status));
   };
 
 export const smtpSender =
@@ -52,6 +73,8 @@ export const smtpSender =
         text: message.text,
       })
       .catch(error => {
-        throw new SendFailure(error.responseCode ?? error.code, error.responseCode >= 500);
+        throw error.responseCode
+          ? new SendFailure(error.responseCode, error.responseCode >= 500 ? 'refused' : 'postponed')
+          : new SendFailure(error.code, outcomeOfSilence(error));
       });
   };

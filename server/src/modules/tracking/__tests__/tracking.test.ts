@@ -1,5 +1,6 @@
 import { getDriver, updateDriver } from '@haulnote/contract/accounts/driver.route';
 import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
+import { editStop, moveStops } from '@haulnote/contract/planning/stop.route';
 import {
   createErpTrackingLink,
   createTrackingLink,
@@ -19,9 +20,8 @@ import { editOf } from '../../../../../test/support/edits';
 import { minutesFromNow, report } from '../../../../../test/support/points';
 import { plannedStop } from '../../../../../test/support/records';
 import { serverForSuite } from '../../../../../test/support/suite';
-import { queueJob } from '../../../core/jobs';
-import { announceStartJob } from '../announce-start.job';
-import { sendTrackingLinkJob } from '../send-link.job';
+import { announceChangesJob, announceTripJob } from '../announce.job';
+import { rescueTrackingLinksJob, sendTrackingLinkJob } from '../send-link.job';
 import { trackingStageOf } from '../tracking-stage.rule';
 
 let gatewayAnswer = Promise.resolve(202);
@@ -38,6 +38,13 @@ const read = async ({ url }) =>
   (await (await fetch(linkIn({ text: url }, server))).text())
     .replace(/<style>.*<\/style>/s, '')
     .replace(/(<[^>]+>|\s)+/g, ' ');
+
+const messageOf = stop =>
+  db
+    .selectFrom('trackingMessages')
+    .select('id')
+    .where('deliveryId', '=', stop.id)
+    .executeTakeFirst();
 
 const arrange = async (company = {}, phones = ['', '', '']) => {
   gateway.sent.length = 0;
@@ -134,8 +141,8 @@ test.each(['en', 'pt', 'es'])(
     );
     await driver.start(trip);
     await expect.poll(states).toEqual(['sent']);
-    await announceStartJob.run(server.services, { companyId, tripId: trip.id });
-    await sendTrackingLinkJob.run(server.services, { deliveryId: trip.deliveries[0].id }, {});
+    await announceTripJob.run(server.services, { companyId, tripId: trip.id });
+    await sendTrackingLinkJob.run(server.services, await messageOf(trip.deliveries[0]), {});
     expect(gateway.sent).toEqual([
       { to: '+5521998760002', text: expect.stringMatching(ONE_SEGMENT) },
     ]);
@@ -143,6 +150,74 @@ test.each(['en', 'pt', 'es'])(
     expect(await silent.states()).toEqual([]);
   },
 );
+
+test('a stop gets a message when it joins a running trip, gets another mobile or goes out again', async () => {
+  const { admin, driver, trip, stops, addTrip, states } = await arrange(
+    { sendsTrackingLinks: true },
+    ['(21) 99876-0201', '(21) 2637-0001', '(21) 99876-0203'],
+  );
+  const sentAfter = async (count: number) => {
+    await Promise.all([1, 2].map(() => announceChangesJob.run(server.services)));
+    await expect.poll(() => gateway.sent.length).toBe(count);
+    await expect.poll(states).not.toContain('waiting');
+    return gateway.sent
+      .splice(0)
+      .map(({ to }) => to.slice(-4))
+      .sort();
+  };
+  const setPhone = (stop, phone) =>
+    admin.call(editStop, {
+      params: stop,
+      body: { from: { customer: stop.customer }, to: { customer: { ...stop.customer, phone } } },
+    });
+  const move = (stop, to) =>
+    admin.call(moveStops, {
+      body: { stops: [{ id: stop.id, tripId: stop.tripId }], to: { tripId: to.id } },
+    });
+  await driver.start(trip);
+  expect(await sentAfter(2)).toEqual(['0201', '0203']);
+  const first = await messageOf(stops[0]);
+
+  const extra = plannedStop(4);
+  const next = await addTrip({
+    deliveries: [{ ...extra, customer: { ...extra.customer, phone: '(21) 99876-0204' } }],
+  });
+  await move(next.deliveries[0], trip);
+  await setPhone(stops[1], '(21) 99876-0202');
+  await setPhone(stops[2], '(21) 2637-0003 / 99876-0203');
+  expect(await sentAfter(2)).toEqual(['0202', '0204']);
+
+  await move(stops[0], next);
+  for (const stop of [stops[1], stops[2], { ...next.deliveries[0], tripId: trip.id }])
+    await driver.note(stop);
+  await driver.end(trip);
+  await driver.start(next);
+  expect(await sentAfter(1)).toEqual(['0201']);
+  expect(await messageOf(stops[0])).not.toEqual(first);
+});
+
+test('a message that a killed process had claimed still goes out, once', async () => {
+  const { driver, trip, stops, states } = await arrange({ sendsTrackingLinks: true }, [
+    '(21) 99876-0301',
+  ]);
+  await driver.start(trip);
+  await expect.poll(states).toEqual(['sent']);
+  gateway.sent.length = 0;
+  const claimed = minutes =>
+    db
+      .updateTable('trackingMessages')
+      .set({ state: 'waiting', claimedAt: minutesFromNow(minutes) })
+      .where('deliveryId', '=', stops[0].id)
+      .execute();
+
+  await claimed(0);
+  await sendTrackingLinkJob.run(server.services, await messageOf(stops[0]), {});
+  expect(gateway.sent).toEqual([]);
+  await claimed(-3);
+  await Promise.all([1, 2].map(() => rescueTrackingLinksJob.run(server.services)));
+  await expect.poll(states).toEqual(['sent']);
+  expect(gateway.sent).toHaveLength(1);
+});
 
 test('a gateway that hangs delays no other job, piles up none, and its overdue messages fail unsent', async () => {
   const phones = Array.from({ length: 10 }, (_, index) => `(21) 99876-010${index}`);
@@ -155,7 +230,7 @@ test('a gateway that hangs delays no other job, piles up none, and its overdue m
   await second.driver.start(second.trip);
   await expect.poll(second.states).toEqual(['waiting']);
 
-  await queueJob(db, sendTrackingLinkJob, { deliveryId: second.stops[0].id }, second.stops[0].id);
+  await rescueTrackingLinksJob.run(server.services);
   const countJobs = async () =>
     (
       await pool.query(`select from graphile_worker.jobs where task_identifier = $1`, [
