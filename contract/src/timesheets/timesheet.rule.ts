@@ -1,3 +1,4 @@
+import type { DrivingRules } from '../auth/auth.schema';
 import type { OrUnknown } from '../core/unknown-value';
 import { minutesBetween } from '../journey/journey.rule';
 import type { JourneyType } from '../journey/journey.schema';
@@ -7,17 +8,13 @@ import { checkPeriods, type GapReason } from './gaps.rule';
 import { isWithin, type CalendarDay, type Span } from './month.rule';
 import { overtimeIn } from './overtime.rule';
 
-export const FIGURES = [
-  'driving',
-  'otherWork',
-  'waiting',
-  'worked',
-  'meals',
-  'rest',
-  'overtime',
-  'night',
-] as const;
+const LOGGED_FIGURES = ['driving', 'otherWork', 'waiting', 'worked', 'meals', 'rest'] as const;
+export const FIGURES = [...LOGGED_FIGURES, 'overtime', 'night'] as const;
 export type Figure = (typeof FIGURES)[number];
+
+/** Overtime and night hours are counted by Brazil's law. The other presets' laws define neither. */
+export const figuresUnder = (rules: DrivingRules): readonly Figure[] =>
+  rules === 'brazil' ? FIGURES : LOGGED_FIGURES;
 
 export type Minutes = Record<Figure, number>;
 

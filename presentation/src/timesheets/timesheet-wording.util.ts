@@ -1,5 +1,5 @@
 import type { Language } from '@haulnote/contract/core/language';
-import type { TimesheetDay } from '@haulnote/contract/timesheets/timesheet.rule';
+import type { Figure, TimesheetDay } from '@haulnote/contract/timesheets/timesheet.rule';
 import type { Tone } from '../look/palette';
 import { localeOf } from '../text/format';
 import type { TranslateOf } from '../text/translate';
@@ -49,3 +49,6 @@ export const remarksOn = (day: TimesheetDay, t: Words): { label: string; tone: T
 
 export const describeGaps = ({ gaps }: TimesheetDay, t: Words): string =>
   gaps.map(reason => t(`gap.${reason}`)).join(' ');
+
+export const describeMethod = (figures: readonly Figure[], t: Words): string =>
+  figures.includes('overtime') ? `${t('method')} ${t('overtimeMethod')}` : t('method');

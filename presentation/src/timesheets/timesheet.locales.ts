@@ -35,7 +35,9 @@ export const timesheetText = defineText('timesheet', {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     method:
-      'Worked is driving, other work and waiting. Overtime is work past 8 hours in the shifts begun on one day, even after midnight, and night is work from 22:00 to 05:00. An incomplete day counts only the hours that are known.',
+      'Worked is driving, other work and waiting. Driving runs up to the known arrival at each stop. An incomplete day counts only the hours that are known.',
+    overtimeMethod:
+      'Overtime is work past 8 hours in the shifts begun on one day, even after midnight, and night is work from 22:00 to 05:00.',
     partlyInferred:
       'Some times of this day are inferred from arrivals, saved notes or the end of a trip.',
     timeZone: 'Times are those of {{timeZone}}.',
@@ -77,7 +79,9 @@ export const timesheetText = defineText('timesheet', {
     previousMonth: 'Mês anterior',
     nextMonth: 'Próximo mês',
     method:
-      'Trabalho é a soma de direção, outros serviços e espera. Extras são as horas além de 8 nas jornadas iniciadas no mesmo dia, mesmo após a meia-noite, e noturnas as trabalhadas das 22:00 às 05:00. Um dia incompleto conta só as horas conhecidas.',
+      'Trabalho é a soma de direção, outros serviços e espera. A direção vai até a chegada conhecida a cada parada. Um dia incompleto conta só as horas conhecidas.',
+    overtimeMethod:
+      'Extras são as horas além de 8 nas jornadas iniciadas no mesmo dia, mesmo após a meia-noite, e noturnas as trabalhadas das 22:00 às 05:00.',
     partlyInferred:
       'Alguns horários deste dia foram deduzidos de chegadas, registros de entrega ou do fim da viagem.',
     timeZone: 'Os horários são os de {{timeZone}}.',
@@ -119,7 +123,9 @@ export const timesheetText = defineText('timesheet', {
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',
     method:
-      'Trabajo es la suma de conducción, otras tareas y espera. Extras son las horas que pasan de 8 en las jornadas iniciadas el mismo día, aun tras la medianoche, y nocturnas las trabajadas de 22:00 a 05:00. Un día incompleto cuenta solo las horas conocidas.',
+      'Trabajo es la suma de conducción, otras tareas y espera. La conducción cuenta hasta la llegada conocida a cada parada. Un día incompleto cuenta solo las horas conocidas.',
+    overtimeMethod:
+      'Extras son las horas que pasan de 8 en las jornadas iniciadas el mismo día, aun tras la medianoche, y nocturnas las trabajadas de 22:00 a 05:00.',
     partlyInferred:
       'Algunas horas de este día se deducen de llegadas, notas de entrega o el fin de un viaje.',
     timeZone: 'Las horas son las de {{timeZone}}.',

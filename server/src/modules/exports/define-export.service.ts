@@ -87,7 +87,7 @@ export const defineExport = <Row, Filter extends { after?: string }>(
   ): Promise<Download> => {
     const company = await loadCompany(db, companyId);
     const { format, language = company.language } = query;
-    const columns = source.columns(language);
+    const columns = source.columns(language, company);
     const sheet: Sheet = {
       language,
       columns: headingsOf(columns),

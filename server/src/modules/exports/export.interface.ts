@@ -1,3 +1,4 @@
+import type { Company } from '@haulnote/contract/auth/auth.schema';
 import type { Page } from '@haulnote/contract/core/page.schema';
 import type { Language } from '@haulnote/contract/core/language';
 import type { Database } from '../../core/database/database';
@@ -17,7 +18,7 @@ export interface ExportSource<Row, Filter = { after?: string }> {
   name: string;
   /** The end of the file's name, in place of today's date. */
   period?(filter: Filter): string | undefined;
-  columns(language: Language): ExportColumn<Row>[];
+  columns(language: Language, company: Company): ExportColumn<Row>[];
   /** The list's own query, for the page after `filter.after`. */
   page(
     db: Database,

@@ -1,5 +1,6 @@
+import type { Company } from '@haulnote/contract/auth/auth.schema';
 import type { Language } from '@haulnote/contract/core/language';
-import { FIGURES, type TimesheetDay } from '@haulnote/contract/timesheets/timesheet.rule';
+import { figuresUnder, type TimesheetDay } from '@haulnote/contract/timesheets/timesheet.rule';
 import { translator } from '@haulnote/presentation/text/translate';
 import { describeGaps, remarksOn } from '@haulnote/presentation/timesheets/timesheet-wording.util';
 import { timesheetText } from '@haulnote/presentation/timesheets/timesheet.locales';
@@ -12,7 +13,10 @@ export const driverDaysOf = ({ driver, days }: DriverTimesheet): DriverDay[] =>
   days.filter(day => !day.isEmpty).map(day => ({ ...day, driver }));
 
 /** In whole minutes, which add up exactly where decimal hours would not. */
-export const timesheetColumns = (language: Language): ExportColumn<DriverDay>[] => {
+export const timesheetColumns = (
+  language: Language,
+  { drivingRules }: Company,
+): ExportColumn<DriverDay>[] => {
   const t = translator(timesheetText, language);
   return [
     { title: t('driver'), value: row => row.driver.name },
@@ -20,7 +24,7 @@ export const timesheetColumns = (language: Language): ExportColumn<DriverDay>[] 
     { title: t('day'), kind: 'day', value: row => row.day },
     { title: t('start'), kind: 'time', value: ({ work }) => work?.from },
     { title: t('end'), kind: 'time', value: ({ work }) => work?.to },
-    ...FIGURES.map((figure): ExportColumn<DriverDay> => ({
+    ...figuresUnder(drivingRules).map((figure): ExportColumn<DriverDay> => ({
       title: t('inMinutes', { figure: t(figure) }),
       kind: 'number',
       value: row => row.minutes[figure],

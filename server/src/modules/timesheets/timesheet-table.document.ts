@@ -1,4 +1,4 @@
-import { FIGURES, type Timesheet } from '@haulnote/contract/timesheets/timesheet.rule';
+import type { Figure, Timesheet } from '@haulnote/contract/timesheets/timesheet.rule';
 import { palette, tones } from '@haulnote/presentation/look/palette';
 import type { TranslateOf } from '@haulnote/presentation/text/translate';
 import {
@@ -14,6 +14,7 @@ export interface Sheet {
   paper: Paper;
   t: TranslateOf<typeof timesheetText>;
   format: TimesheetFormat;
+  figures: readonly Figure[];
 }
 
 interface Row {
@@ -66,8 +67,11 @@ const printRow = (
   rule(paper);
 };
 
-export const printDays = ({ paper, t, format }: Sheet, { days, minutes }: Timesheet): void => {
-  const headings = (['start', 'end', ...FIGURES] as const).map(key => t(key));
+export const printDays = (
+  { paper, t, format, figures }: Sheet,
+  { days, minutes }: Timesheet,
+): void => {
+  const headings = (['start', 'end', ...figures] as const).map(key => t(key));
   const edges = rightEdgesOf(paper, headings);
   printRow(paper, edges, {
     title: t('day'),
@@ -79,7 +83,7 @@ export const printDays = ({ paper, t, format }: Sheet, { days, minutes }: Timesh
       title: format.day(day.day) + (day.hasInferred ? '*' : ''),
       cells: [
         ...format.workTimes(day),
-        ...FIGURES.map(figure => (day.minutes[figure] > 0 ? hoursOf(day.minutes[figure]) : '')),
+        ...figures.map(figure => (day.minutes[figure] > 0 ? hoursOf(day.minutes[figure]) : '')),
       ],
       remark: remarksOn(day, t)[0]?.label,
       style: 'body',
@@ -87,7 +91,7 @@ export const printDays = ({ paper, t, format }: Sheet, { days, minutes }: Timesh
     });
   printRow(paper, edges, {
     title: t('total'),
-    cells: ['', '', ...FIGURES.map(figure => hoursOf(minutes[figure]))],
+    cells: ['', '', ...figures.map(figure => hoursOf(minutes[figure]))],
     style: 'strong',
     fill: palette.well,
   });

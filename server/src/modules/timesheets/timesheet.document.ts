@@ -2,11 +2,15 @@ import { PassThrough, type Readable } from 'node:stream';
 import type { Language } from '@haulnote/contract/core/language';
 import type { LogbookEvent } from '@haulnote/contract/journey/logbook.schema';
 import { isWithin } from '@haulnote/contract/timesheets/month.rule';
+import { figuresUnder } from '@haulnote/contract/timesheets/timesheet.rule';
 import { logbookText } from '@haulnote/presentation/journey/logbook.locales';
 import { createFormat, LOCALES } from '@haulnote/presentation/text/format';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { translator } from '@haulnote/presentation/text/translate';
-import { createTimesheetFormat } from '@haulnote/presentation/timesheets/timesheet-wording.util';
+import {
+  createTimesheetFormat,
+  describeMethod,
+} from '@haulnote/presentation/timesheets/timesheet-wording.util';
 import { timesheetText } from '@haulnote/presentation/timesheets/timesheet.locales';
 import {
   GAP,
@@ -82,7 +86,11 @@ const printTimesheet = (
   paper.y += GAP / 2;
   printDays(sheet, timesheet);
   paper.y += GAP / 2;
-  paragraph(paper, 'small', `${t('method')} ${t('timeZone', { timeZone: company.timeZone })}`);
+  paragraph(
+    paper,
+    'small',
+    `${describeMethod(sheet.figures, t)} ${t('timeZone', { timeZone: company.timeZone })}`,
+  );
   if (timesheet.days.some(day => day.hasInferred))
     paragraph(paper, 'small', `* ${t('partlyInferred')}`);
   printNotes(sheet, t('incompleteDays', { count: incompleteDays }), gapNotes(sheet, timesheet));
@@ -113,7 +121,12 @@ export const printTimesheetBook = (
     lang: LOCALES[language],
     info: { Title: t('one'), Author: company.name, Creator: 'Haulnote' },
   });
-  const sheet = { paper, t, format: createTimesheetFormat(language, company.timeZone) };
+  const sheet = {
+    paper,
+    t,
+    format: createTimesheetFormat(language, company.timeZone),
+    figures: figuresUnder(company.drivingRules),
+  };
   const issued = t('issued', { at: createFormat({ ...company, language }).timestamp(now) });
   // A page that holds only the signatures must still say whose they are.
   let owner = '';

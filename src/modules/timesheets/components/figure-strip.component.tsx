@@ -7,17 +7,19 @@ import { useText } from '../../../shared/i18n/text.hook';
 import { layout, palette, space } from '../../../shared/theme';
 import { Card } from '../../../shared/ui/card.component';
 import { Text } from '../../../shared/ui/text.component';
+import { useFigures } from '../hooks/figures.hook';
 
-const LEADING: Figure[] = ['worked', 'overtime', 'night'];
-const PARTS: Figure[] = ['driving', 'otherWork', 'waiting', 'meals', 'rest'];
+const BY_IMPORTANCE: Figure[] = ['worked', 'overtime', 'night', 'driving', 'otherWork'];
 
 export const FigureStrip = ({ minutes }: { minutes: Minutes }): ReactNode => {
   const t = useText(timesheetText);
-  const parts = PARTS.filter(figure => minutes[figure] > 0);
+  const figures = useFigures();
+  const leading = BY_IMPORTANCE.filter(figure => figures.includes(figure)).slice(0, 3);
+  const parts = figures.filter(figure => !leading.includes(figure) && minutes[figure] > 0);
   return (
     <Card>
       <View style={styles.strip}>
-        {LEADING.map((figure, index) => (
+        {leading.map((figure, index) => (
           <View key={figure} accessible style={[styles.block, index > 0 && styles.divided]}>
             <Text variant="figure" maxFontSizeMultiplier={1.2}>
               {hoursOf(minutes[figure])}

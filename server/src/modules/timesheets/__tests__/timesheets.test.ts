@@ -74,3 +74,13 @@ test('the PDF holds the same figures, what is missing, each correction and the p
   expect(alone.text).toContain('Zé Parado · Assinatura e data');
   expect(alone.text).not.toContain(driver.name);
 });
+
+test('Brazil’s overtime and night hours are on no sheet under another preset', async () => {
+  const european = await createCarrier(server, { drivingRules: 'eu' });
+  const query = { month, driverId: european.driver.id };
+  const csv = await (await european.admin.fetch(exportTimesheets, { query })).text();
+  const { text } = await openPdf(await european.admin.fetch(printTimesheets, { query }));
+  expect(csv).toContain('Meals (min),Rest (min),Remarks');
+  expect(text).toContain('Worked Meals Rest');
+  expect(text).not.toMatch(/overtime|night/i);
+});

@@ -1,3 +1,4 @@
+import { describeMethod } from '@haulnote/presentation/timesheets/timesheet-wording.util';
 import { timesheetText } from '@haulnote/presentation/timesheets/timesheet.locales';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -11,12 +12,14 @@ import { SkeletonList } from '../../../../shared/ui/skeleton.component';
 import { Text } from '../../../../shared/ui/text.component';
 import { DayCard } from '../../components/day-card.component';
 import { FigureStrip } from '../../components/figure-strip.component';
+import { useFigures } from '../../hooks/figures.hook';
 import { hoursText } from '../../hours.locales';
 import { useHoursViewModel } from './hours.view-model';
 
 export const HoursScreen = (): ReactNode => {
   const t = useText(hoursText);
   const words = useText(timesheetText);
+  const figures = useFigures();
   const { month, isPresentMonth, timesheet, days, format, isWhole, isLoading, step, refresh } =
     useHoursViewModel();
   const retry = { label: t('retry'), onPress: refresh };
@@ -53,7 +56,7 @@ export const HoursScreen = (): ReactNode => {
             <DayCard key={day.day} day={day} format={format} />
           ))}
         </View>
-        <Text variant="meta">{words('method')}</Text>
+        <Text variant="meta">{describeMethod(figures, words)}</Text>
       </>
     );
   };

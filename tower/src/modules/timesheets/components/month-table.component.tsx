@@ -1,8 +1,4 @@
-import {
-  FIGURES,
-  type Timesheet,
-  type TimesheetDay,
-} from '@haulnote/contract/timesheets/timesheet.rule';
+import type { Timesheet, TimesheetDay } from '@haulnote/contract/timesheets/timesheet.rule';
 import { hoursOf, remarksOn } from '@haulnote/presentation/timesheets/timesheet-wording.util';
 import { timesheetText } from '@haulnote/presentation/timesheets/timesheet.locales';
 import { Anchor, Group, Table } from '@mantine/core';
@@ -12,6 +8,7 @@ import { palette, tones } from '../../../shared/theme';
 import { FittingTable } from '../../../shared/ui/fitting-table.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { useFigureColumns } from '../hooks/figure-columns.hook';
+import { useFigures } from '../hooks/figures.hook';
 import { useTimesheetFormat } from '../hooks/timesheet-format.hook';
 import { timesheetsText } from '../timesheets.locales';
 
@@ -25,7 +22,8 @@ export const MonthTable = ({ timesheet, onOpen }: MonthTableProps): ReactNode =>
   const t = useText(timesheetsText);
   const words = useText(timesheetText);
   const format = useTimesheetFormat();
-  const figures = useFigureColumns();
+  const figures = useFigures();
+  const columns = useFigureColumns();
   const { days, minutes, incompleteDays } = timesheet;
 
   const rowOf = (day: TimesheetDay): ReactNode => (
@@ -45,7 +43,7 @@ export const MonthTable = ({ timesheet, onOpen }: MonthTableProps): ReactNode =>
       {format.workTimes(day).map((time, index) => (
         <Table.Td key={index}>{time}</Table.Td>
       ))}
-      {figures.map(({ title, render }) => (
+      {columns.map(({ title, render }) => (
         <Table.Td key={title} ta="right">
           {render(day)}
         </Table.Td>
@@ -69,7 +67,7 @@ export const MonthTable = ({ timesheet, onOpen }: MonthTableProps): ReactNode =>
           {(['day', 'start', 'end'] as const).map(key => (
             <Table.Th key={key}>{words(key)}</Table.Th>
           ))}
-          {figures.map(({ title }) => (
+          {columns.map(({ title }) => (
             <Table.Th key={title} ta="right">
               {title}
             </Table.Th>
@@ -80,7 +78,7 @@ export const MonthTable = ({ timesheet, onOpen }: MonthTableProps): ReactNode =>
       <Table.Tbody>
         <Table.Tr h={44} fw={800} fz={16} bg={palette.well}>
           <Table.Td colSpan={3}>{words('total')}</Table.Td>
-          {FIGURES.map(figure => (
+          {figures.map(figure => (
             <Table.Td key={figure} ta="right">
               {hoursOf(minutes[figure])}
             </Table.Td>

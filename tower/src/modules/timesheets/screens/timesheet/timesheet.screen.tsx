@@ -1,3 +1,4 @@
+import { describeMethod } from '@haulnote/presentation/timesheets/timesheet-wording.util';
 import { timesheetText } from '@haulnote/presentation/timesheets/timesheet.locales';
 import { Card, Skeleton, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -9,10 +10,12 @@ import { DayDialog } from '../../components/day-dialog.component';
 import { MonthStepper } from '../../components/month-stepper.component';
 import { MonthTable } from '../../components/month-table.component';
 import { TimesheetDownloads } from '../../components/timesheet-downloads.component';
+import { useFigures } from '../../hooks/figures.hook';
 import { useTimesheetViewModel } from './timesheet.view-model';
 
 export const TimesheetScreen = (): ReactNode => {
   const words = useText(timesheetText);
+  const figures = useFigures();
   const { driverId, month, query, timesheet, openDay, showMonth, showDay } =
     useTimesheetViewModel();
 
@@ -46,7 +49,7 @@ export const TimesheetScreen = (): ReactNode => {
         </Loaded>
       </Card>
       <Text size="xs" c="dimmed">
-        {words('method')}
+        {describeMethod(figures, words)}
       </Text>
     </Page>
   );
