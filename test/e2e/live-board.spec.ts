@@ -193,6 +193,7 @@ test('Every kind of deviation arrives on the board live, with its figure', async
     ...TIMING_KINDS,
     'acceptance_expired',
     'acceptance_failed',
+    'possible_breach',
     'goods_difference',
     'stub_not_returned',
   ];

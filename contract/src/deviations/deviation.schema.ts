@@ -36,6 +36,7 @@ export const DEVIATION_KINDS = [
   'unseen_stop',
   'unseen_edit',
   'driving_breach',
+  'possible_breach',
   'start_postponed',
   'not_loaded',
   ...TIMING_KINDS,
@@ -80,6 +81,9 @@ const DeviationContext = v.partial(
     /** The driving-time rule that was broken. */
     rule: v.picklist(LIMIT_RULES),
     limitMinutes: v.number(),
+    /** What a possible breach lacks: these stops' arrivals, or any record after this time. */
+    untimedStops: v.number(),
+    unrecordedSince: NullableString,
     /** Later journey notes showed that there was no breach. */
     disproved: v.boolean(),
     /** When a window closes, or a trip was to start. */

@@ -24,6 +24,7 @@ const HANDLING: Record<DeviationKind, Handling> = {
   late_start: { severity: 'high', needsComment: false },
   not_loaded: { severity: 'high', needsComment: true },
   driving_breach: { severity: 'high', needsComment: true },
+  possible_breach: { severity: 'high', needsComment: false },
   refused: { severity: 'high', needsComment: true },
   acceptance_declined: { severity: 'high', needsComment: true },
   acceptance_failed: { severity: 'normal', needsComment: true },

@@ -65,13 +65,12 @@ const addPeriod = (count: Count, { tripId, activity, from, to }: Period): void =
 const after = (since: number | null, minutes: number): number | null =>
   since === null ? null : since + Math.round(minutes * MINUTE_MS);
 
-/** Reads one driver's clocks from their logbook. */
-export const readDrivingClocks = (
-  logbook: Logbook,
+export const clocksOf = (
+  allPeriods: readonly Period[],
   preset: DrivingPreset,
   now: number,
 ): DrivingClocks => {
-  const periods = periodsOf(logbook, now).filter(
+  const periods = allPeriods.filter(
     ({ from, to }, index, all) => to > from || index === all.length - 1,
   );
   const counts: Count[] = [];
@@ -130,3 +129,10 @@ export const readDrivingClocks = (
     ),
   };
 };
+
+/** Reads one driver's clocks from their logbook. */
+export const readDrivingClocks = (
+  logbook: Logbook,
+  preset: DrivingPreset,
+  now: number,
+): DrivingClocks => clocksOf(periodsOf(logbook, now), preset, now);

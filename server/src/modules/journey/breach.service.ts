@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Breach } from '@haulnote/contract/journey/driving-clock.rule';
+import { isDeepStrictEqual } from 'node:util';
+import type { JudgedBreach } from '@haulnote/contract/journey/breach.rule';
 import type { DrivingPreset } from '@haulnote/contract/journey/driving-presets';
 import { sql, type Selectable, type UpdateObject } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
@@ -12,38 +13,54 @@ export interface Findings {
   driverId: string;
   tripIds: string[];
   preset: DrivingPreset;
-  breaches: Breach[];
+  breaches: JudgedBreach[];
   /** What ended before this was settled earlier, and is left alone. */
   since: number;
   /** A breach that begins after this is not raised yet. */
   provenUntil: number;
 }
 
-type Raised = Pick<Selectable<DeviationsTable>, 'tripId' | 'figure' | 'context' | 'occurredAt'>;
+type Verdict = Pick<Selectable<DeviationsTable>, 'kind' | 'figure' | 'context' | 'occurredAt'>;
+
+type Raised = Verdict & Pick<Selectable<DeviationsTable>, 'closedBy'>;
+
+const verdictOn = ({ rule, limitMinutes, minutes, at, missing }: JudgedBreach): Verdict => ({
+  kind: missing ? 'possible_breach' : 'driving_breach',
+  figure: String(minutes),
+  context: { rule, limitMinutes, ...missing },
+  occurredAt: new Date(at).toISOString(),
+});
 
 const isUnder = ({ context }: Raised, limit: DrivingPreset['limits'][number]): boolean =>
   limit.rule === context.rule && limit.limitMinutes === context.limitMinutes;
 
 // A late event can move a breach, so it is known by the count that it falls in.
-const isAbout = (deviation: Raised, breach: Breach): boolean => {
+const isAbout = (deviation: Raised, breach: JudgedBreach): boolean => {
   const at = Date.parse(deviation.occurredAt);
   return isUnder(deviation, breach) && breach.since <= at && at < breach.until;
 };
 
+/** Whoever closed a possible breach has not dealt with a certain one, so that is raised anew. */
+const isOvertaken = (deviation: Raised, breaches: readonly JudgedBreach[]): boolean =>
+  deviation.kind === 'possible_breach' &&
+  deviation.closedBy !== null &&
+  breaches.some(breach => !breach.missing && isAbout(deviation, breach));
+
 /** Withdrawing and restoring never touch an operator's own closing. */
 const revisionOf = (
   deviation: Raised,
-  breach: Breach | undefined,
+  breach: JudgedBreach | undefined,
   { preset, since }: Findings,
 ): UpdateObject<Tables, 'deviations'> | null => {
   const { disproved, ...context } = deviation.context;
   const at = Date.parse(deviation.occurredAt);
   if (breach) {
-    if (!disproved && Number(deviation.figure) === breach.minutes && at === breach.at) return null;
+    const verdict = verdictOn(breach);
+    const isSameTime = Number(deviation.figure) === breach.minutes && at === breach.at;
+    if (isSameTime && isDeepStrictEqual(deviation.context, verdict.context)) return null;
     return {
-      figure: String(breach.minutes),
-      occurredAt: new Date(breach.at).toISOString(),
-      context: JSON.stringify(context),
+      ...verdict,
+      context: JSON.stringify(verdict.context),
       closedAt: sql`case when closed_by is not null then closed_at end`,
     };
   }
@@ -64,16 +81,17 @@ export const reconcileBreaches = async (
   const { driverId, tripIds, since, provenUntil } = findings;
   const raised = await tx.db
     .selectFrom('deviations')
-    .select(['id', 'tripId', 'figure', 'context', 'occurredAt'])
+    .select(['id', 'tripId', 'kind', 'figure', 'context', 'occurredAt', 'closedBy'])
     .where(isAnyOf('tripId', tripIds))
     .where('driverId', '=', driverId)
-    .where('kind', '=', 'driving_breach')
+    .where('kind', 'in', ['driving_breach', 'possible_breach'])
     .orderBy(sql`context->'disproved' is not null`)
     .orderBy('occurredAt')
     .execute();
   const unraised = new Set(findings.breaches);
 
   for (const deviation of raised) {
+    if (isOvertaken(deviation, findings.breaches)) continue;
     const breach = [...unraised].find(found => isAbout(deviation, found));
     if (breach) unraised.delete(breach);
     const revision = revisionOf(deviation, breach, findings);
@@ -82,18 +100,15 @@ export const reconcileBreaches = async (
     tx.record({ type: 'deviation.revised', subjectId: deviation.id, tripId: deviation.tripId });
   }
 
-  for (const { tripId, rule, limitMinutes, minutes, at, until } of unraised) {
-    if (until < since || at >= provenUntil) continue;
+  for (const breach of unraised) {
+    if (breach.until < since || breach.at >= provenUntil) continue;
     await raiseDeviation(tx, {
-      kind: 'driving_breach',
-      tripId,
+      ...verdictOn(breach),
+      tripId: breach.tripId,
       driverId,
       subject: 'journey_event',
       // One event can begin breaches of several rules, so its own id would not do.
       subjectId: randomUUID(),
-      occurredAt: new Date(at).toISOString(),
-      figure: minutes,
-      context: { rule, limitMinutes },
     });
   }
 };

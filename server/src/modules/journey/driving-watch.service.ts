@@ -1,3 +1,4 @@
+import { judgeBreaches } from '@haulnote/contract/journey/breach.rule';
 import {
   readDrivingClocks,
   type DrivingClocks,
@@ -11,6 +12,7 @@ import { NOW } from '../../core/database/database';
 import type { Job } from '../../core/module';
 import { transact, type CompanyTransaction } from '../../core/transaction';
 import { reconcileBreaches } from './breach.service';
+import { loadDoubts } from './doubts.query';
 import { loadLogbook } from './logbook.query';
 
 // Long enough for the rest of an offline day's events to arrive, and the pace at which a breach's figure grows.
@@ -95,12 +97,14 @@ export const checkDrivingTime = async (
   const logbook = await loadLogbook(tx.db, driverId, { from: changedAt });
   const since = settledUntil(logbook, changedAt);
   const clocks = readDrivingClocks(logbook, preset, now);
+  const tripIds = logbook.trips.map(({ id }) => id);
+  const doubts = clocks.breaches.length > 0 && (await loadDoubts(tx.db, driverId, tripIds));
   await reconcileBreaches(tx, {
     driverId,
     preset,
     since,
-    tripIds: logbook.trips.map(({ id }) => id),
-    breaches: clocks.breaches,
+    tripIds,
+    breaches: doubts ? judgeBreaches(logbook, doubts, preset, now) : [],
     provenUntil: upTo === 'now' ? now : (clocks.current?.from ?? now),
   });
   await watchNextLimit(tx, driverId, clocks);

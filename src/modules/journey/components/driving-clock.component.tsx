@@ -26,6 +26,9 @@ const tapAfter = (type: JourneyType): 'startBreak' | 'endBreak' | 'startDriving'
   return isPause(type) ? 'endBreak' : 'startDriving';
 };
 
+const hasUntappedVisit = ({ deliveries }: Trip): boolean =>
+  deliveries.some(({ notes }) => notes.some(({ arrivalSource }) => arrivalSource !== 'tap'));
+
 const Meter = ({ gauge }: { gauge: Gauge }): ReactNode => {
   const t = useText(journeyText);
   const words = useText(drivingText);
@@ -71,6 +74,7 @@ const RunningClock = ({
   const advice = adviceOf(clocks, now);
   const type = current?.type ?? 'driving_end';
   const tap = tapAfter(type);
+  const isNearLimit = type === 'driving_start' && advice.tone !== 'neutral';
 
   const headline = (): string => {
     if (!current || type === 'driving_end') return t('notDriving');
@@ -107,6 +111,7 @@ const RunningClock = ({
               usedMinutes > 0 && (rule !== 'break' || type !== 'driving_start'),
           )
           .map(gauge => <Meter key={gauge.rule} gauge={gauge} />)}
+      {isNearLimit && hasUntappedVisit(trip) && <Text variant="meta">{t('stopsCount')}</Text>}
       {advice.key === 'done.break' && restCompleteAt !== null && (
         <Text variant="meta">{t('until.day', { time: time(restCompleteAt) })}</Text>
       )}

@@ -27,6 +27,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_stop': 'Stop that the driver never saw',
     'title.unseen_edit': 'Edit that the driver never saw',
     'title.driving_breach': 'Driving-time limit passed',
+    'title.possible_breach': 'Possible driving-time breach',
     'title.start_postponed': 'Second trip started',
     'title.window_at_risk': 'Will miss its window',
     'title.window_missed': 'Window missed',
@@ -72,6 +73,12 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.unseen_edit':
       'The stop was edited, and the driver recorded it as it was before. Check what was really delivered.',
     'why.driving_breach': 'The journey notes add up to {{figure}}, where the limit is {{limit}}.',
+    'why.possible_breach':
+      'The count is {{figure}}, where the limit is {{limit}}, but the driver may have been stopped for some of it. Ask them, and add what is missing to their timesheet.',
+    upTo: 'up to {{duration}}',
+    untimedStops_one: 'Arrival unknown at {{count}} stop',
+    untimedStops_other: 'Arrival unknown at {{count}} stops',
+    unrecordedSince: 'Nothing recorded after {{time}}',
     'subject.start': 'Trip start',
     'subject.end': 'Trip end',
     'subject.odometer': 'Odometer reading',
@@ -117,6 +124,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_stop': 'Parada que o motorista não viu',
     'title.unseen_edit': 'Alteração que o motorista não viu',
     'title.driving_breach': 'Limite de jornada excedido',
+    'title.possible_breach': 'Possível excesso de jornada',
     'title.start_postponed': 'Segunda viagem iniciada',
     'title.window_at_risk': 'Vai perder a janela',
     'title.window_missed': 'Janela perdida',
@@ -166,6 +174,12 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.unseen_edit':
       'A parada foi alterada, e o motorista a registrou como era antes. Confira o que foi entregue de fato.',
     'why.driving_breach': 'Os registros de jornada somam {{figure}}, e o limite é de {{limit}}.',
+    'why.possible_breach':
+      'A contagem é de {{figure}}, e o limite é de {{limit}}, mas o motorista pode ter ficado parado em parte desse tempo. Pergunte a ele e complete a folha de ponto.',
+    upTo: 'até {{duration}}',
+    untimedStops_one: 'Chegada desconhecida em {{count}} parada',
+    untimedStops_other: 'Chegada desconhecida em {{count}} paradas',
+    unrecordedSince: 'Nada registrado após {{time}}',
     'subject.start': 'Início da viagem',
     'subject.end': 'Fim da viagem',
     'subject.odometer': 'Leitura do hodômetro',
@@ -211,6 +225,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_stop': 'Parada que el conductor no vio',
     'title.unseen_edit': 'Cambio que el conductor no vio',
     'title.driving_breach': 'Límite de jornada superado',
+    'title.possible_breach': 'Posible exceso de jornada',
     'title.start_postponed': 'Segundo viaje iniciado',
     'title.window_at_risk': 'No llegará en su franja',
     'title.window_missed': 'Franja incumplida',
@@ -259,6 +274,12 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.unseen_edit':
       'La parada se modificó y el conductor la registró como era antes. Comprueba qué se entregó realmente.',
     'why.driving_breach': 'Los registros de jornada suman {{figure}}, y el límite es de {{limit}}.',
+    'why.possible_breach':
+      'La cuenta es de {{figure}}, y el límite es de {{limit}}, pero el conductor pudo estar detenido parte de ese tiempo. Pregúntale y completa su hoja de horas.',
+    upTo: 'hasta {{duration}}',
+    untimedStops_one: 'Llegada desconocida en {{count}} parada',
+    untimedStops_other: 'Llegada desconocida en {{count}} paradas',
+    unrecordedSince: 'Nada registrado después de {{time}}',
     'subject.start': 'Inicio del viaje',
     'subject.end': 'Fin del viaje',
     'subject.odometer': 'Lectura del odómetro',

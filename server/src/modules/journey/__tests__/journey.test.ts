@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { closeDeviations } from '@haulnote/contract/deviations/deviation.route';
 import { exportJourneyEvents, listJourneyEvents } from '@haulnote/contract/journey/journey.route';
 import { linesOf } from '@haulnote/contract/journey/logbook-lines.rule';
 import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
@@ -18,7 +19,7 @@ const { db } = server.services;
 const onTheRoadFor = async (minutes, { stops = 0, ...settings } = {}) => {
   const carrier = await createCarrier(server, settings);
   const breaches = async () =>
-    (await carrier.deviations()).filter(({ kind }) => kind === 'driving_breach');
+    (await carrier.deviations()).filter(({ kind }) => kind.endsWith('_breach'));
   /** Runs the job as it would five minutes on. */
   const watch = async () => {
     await db
@@ -63,11 +64,18 @@ test('a driver still at the wheel is flagged once; late events move the breach, 
   await watch();
   await watch();
   const [{ id }] = await breaches();
-  expect(await breaches()).toMatchObject([{ occurredAt: at(330), closedAt: null }]);
+  expect(await breaches()).toMatchObject([
+    {
+      kind: 'possible_breach',
+      occurredAt: at(330),
+      closedAt: null,
+      context: { unrecordedSince: at(0) },
+    },
+  ]);
 
   await log([390, 'rest'], [110, 'driving_start'], [100, 'waiting']);
   expect(await breaches()).toMatchObject([
-    { id, figure: '380', occurredAt: at(340), closedAt: null },
+    { id, kind: 'driving_breach', figure: '380', occurredAt: at(340), closedAt: null },
   ]);
 
   await log([200, 'rest'], [240, 'driving_start']);
@@ -273,6 +281,54 @@ test('a plain day of eight stops and no extra tap is half driving, and breaks no
   const day = await lines();
   expect([minutesOf(day, 'driving_start'), minutesOf(day, 'unloading')]).toEqual([260, 240]);
   expect(await breaches()).toEqual([]);
+});
+
+test.each([
+  [
+    'unlocked only to write each note',
+    [0],
+    { kind: 'possible_breach', context: { untimedStops: 2 } },
+  ],
+  ['seen coming to each stop', [2, 0], { kind: 'driving_breach' }],
+])('a long day with a phone that is %s', async (_, minutesBefore, verdict) => {
+  const { driver, trip, log, at, breaches, watch } = await onTheRoadFor(400, { stops: 2 });
+  await log([0, 'driving_start']);
+  for (const [index, stop] of trip.deliveries.entries()) {
+    const minute = 170 * (index + 1);
+    for (const before of minutesBefore)
+      await report(driver, trip, {
+        lat: stop.lat + before / 100,
+        lng: stop.lng,
+        at: at(minute - before),
+      });
+    await driver.note(stop, { createdAt: at(minute + 2) });
+  }
+  await log([360, 'driving_end']);
+  await watch();
+  expect(await breaches()).toMatchObject([{ ...verdict, figure: '356' }]);
+});
+
+test('a possible breach that the office closed is raised again once it is certain', async () => {
+  const { admin, log, breaches, watch } = await onTheRoadFor(400);
+  await log([0, 'driving_start']);
+  await watch();
+  await admin.call(closeDeviations, { body: { deviations: await breaches(), comment: '' } });
+  await log([390, 'waiting']);
+  await log([395, 'rest']);
+  const [certain, possible] = (await breaches()).sort((a, b) => a.kind.localeCompare(b.kind));
+  expect(certain).toMatchObject({ kind: 'driving_breach', figure: '390', closedAt: null });
+  expect([possible.kind, possible.context.disproved]).toEqual(['possible_breach', undefined]);
+});
+
+test('the office’s end of a silent trip proves no breach, and the driver’s own does', async () => {
+  const { admin, driver, trip, log, at, breaches, watch } = await onTheRoadFor(500);
+  await log([0, 'driving_start']);
+  await officeActions(admin.call).end(trip, 0, { end: { odometer: 12_080, at: at(400) } });
+  await watch();
+  expect(await breaches()).toMatchObject([{ kind: 'possible_breach', figure: '400' }]);
+  await driver.end(trip, { at: at(350) });
+  await watch();
+  expect(await breaches()).toMatchObject([{ kind: 'driving_breach', figure: '350' }]);
 });
 
 test('a phone that comes back after the office ended its trip keeps its stops and its own end', async () => {

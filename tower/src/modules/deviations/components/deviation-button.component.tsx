@@ -63,6 +63,7 @@ const ICONS: Record<DeviationKind, IconType> = {
   unseen_stop: IoEyeOffOutline,
   unseen_edit: IoEyeOffOutline,
   driving_breach: IoHourglassOutline,
+  possible_breach: IoHourglassOutline,
   start_postponed: IoSwapHorizontalOutline,
   window_at_risk: IoAlarmOutline,
   window_missed: IoAlarmOutline,

@@ -98,11 +98,19 @@ export const useWording = ({
         };
       }
       case 'driving_breach':
+      case 'possible_breach': {
+        const { rule, limitMinutes = 0, untimedStops: count = 0, unrecordedSince } = context;
+        const duration = format.duration(value);
         return {
-          figure: format.duration(value),
-          limit: format.duration(context.limitMinutes ?? 0),
-          details: [context.rule && driving(`rule.${context.rule}`)],
+          figure: kind === 'possible_breach' ? t('upTo', { duration }) : duration,
+          limit: format.duration(limitMinutes),
+          details: [
+            rule && driving(`rule.${rule}`),
+            count > 0 && t('untimedStops', { count }),
+            unrecordedSince && t('unrecordedSince', { time: format.dateTime(unrecordedSince) }),
+          ],
         };
+      }
       case 'window_at_risk':
       case 'window_missed':
       case 'long_wait':
