@@ -3,7 +3,7 @@ export default {
   acceptance: ['company', 'deviations', 'messaging', 'stops'],
   accounts: ['auth', 'company', 'vehicles'],
   'address-book': [],
-  arrivals: ['stops', 'trips'],
+  arrivals: ['journey', 'stops', 'trips'],
   audit: [],
   auth: ['company', 'map', 'vehicles'],
   board: ['arrivals', 'auth', 'company', 'deviations', 'trips'],

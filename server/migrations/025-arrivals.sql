@@ -24,8 +24,9 @@ alter table delivery_notes
   add column seconds_at_stop bigint generated always as (extract(epoch from created_at - arrived_at)) stored,
   add column is_on_time boolean generated always as (coalesce(arrived_at, created_at) <= due_at) stored;
 
+-- A tap is the driver's word. An inferred arrival follows the positions, which may come after the note.
 create trigger refuse_change_of_times before update of arrived_at, arrival_source, due_at on delivery_notes
-for each statement execute function refuse_change();
+for each row when (old.arrival_source = 'tap') execute function refuse_change();
 
 create table company_paces (
   company_id uuid primary key references companies,

@@ -71,7 +71,7 @@ begin
   return null;
 end $$;
 
-create trigger mark_for_reports after insert or update of flag on delivery_notes for each row
+create trigger mark_for_reports after insert or update of flag, arrived_at on delivery_notes for each row
 execute function mark_note_for_reports();
 
 create function mark_expense_for_reports() returns trigger language plpgsql as $$

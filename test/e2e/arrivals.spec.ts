@@ -58,6 +58,7 @@ test('A driver goes to a stop with a window next and marks the arrival, and the 
   await expect(await openStop(tower, 'Customer 4')).toContainText(
     /Arrival, marked by the driver.*so far/,
   );
+  await expect(stopRow(tower, 'Customer 4')).toContainText('At the stop');
   await expect(await openStop(tower, 'Customer 2')).toContainText('Expected');
   await inspectPhoneScreen(phone, 'next-stop-arrived');
   await expect(phone.text('Customer 4').nth(1)).toBeInViewport({ ratio: 1 });

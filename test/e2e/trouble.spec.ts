@@ -81,7 +81,9 @@ test('Trouble comes first', async ({ server, carrier, phone, tower }) => {
   await expect(tower.role('group', 'Trips in progress')).toContainText('60');
   const rows = tower.page.locator('tbody tr');
   await expect(rows.nth(0)).toHaveText(/^T-1.*Breakdown1 open/);
-  await expect(rows.nth(1)).toHaveText(/^L-1.*To Customer 4About.*late.*Will miss its window/);
+  await expect(rows.nth(1)).toHaveText(
+    /^L-1.*To Customer 4Rough guess.*late.*Will miss its window/,
+  );
   await expect(rows.nth(2)).toHaveText(/^Q-1.*At Aurora, 2 h 4\d min.*Long wait at a stop/);
   await expect(tower.role('link', 'Deviations 3')).toBeVisible();
   await expect(list.button('1 urgent')).toBeVisible();

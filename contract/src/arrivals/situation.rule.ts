@@ -6,8 +6,8 @@ import { USUAL_PACE, type Pace } from './pace.rule';
 import type { AtStop, TripSituation } from './situation.schema';
 import { chosenStopIdOf, tappedArrivalOf, withFirst, type TapHistory } from './tap.rule';
 
-/** A vehicle that is seen at a stop other than its next one for less than this is passing by. */
-const PASSING_MS = 4 * 60_000;
+/** A vehicle that is seen at a stop for less than this may be passing by. */
+const PASSING_MS = { nextStop: 90_000, otherStop: 4 * 60_000 };
 
 export interface RunningTrip extends Omit<Progress, 'arrivedAt'> {
   /** Those that need a visit, in working order. */
@@ -35,7 +35,8 @@ const seenStay = (stops: readonly StopAhead[], points: readonly TimedPoint[]): S
   const stop = last && stops.find(each => isAt(last, each));
   const since = stop && stayStartOf(points, stop);
   if (!since) return null;
-  const isPassing = stop !== stops[0] && Date.parse(last.at) - Date.parse(since) < PASSING_MS;
+  const passingMs = PASSING_MS[stop === stops[0] ? 'nextStop' : 'otherStop'];
+  const isPassing = Date.parse(last.at) - Date.parse(since) < passingMs;
   return isPassing ? null : { stop, since, source: 'positions' };
 };
 

@@ -30,6 +30,7 @@ export const BoardTrip = v.object({
   atStop: v.nullable(AtStop),
   /** The first stop that the driver has not reached. */
   nextStop: v.nullable(ExpectedStop),
+  isEstimateRough: v.boolean(),
   syncReport: v.nullable(SyncReport),
 });
 export type BoardTrip = v.InferOutput<typeof BoardTrip>;

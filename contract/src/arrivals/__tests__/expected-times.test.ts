@@ -52,8 +52,14 @@ test('waiting for a window moves the stop and all that follow', () => {
 });
 
 test('a queue and a meal push the later stops back', () => {
-  expect(outlookAt('10:10', TWO, seenAt(120, '10:00'))).toEqual(['arrived', '11:45–12:55']);
-  expect(outlookAt('12:40', TWO, seenAt(120, '10:00'))).toEqual(['arrived', '14:30–16:50']);
+  expect(outlookAt('10:10', TWO, seenAt(120, '10:00', '10:02'))).toEqual([
+    'arrived',
+    '11:45–12:55',
+  ]);
+  expect(outlookAt('12:40', TWO, seenAt(120, '10:00', '10:02'))).toEqual([
+    'arrived',
+    '14:30–16:50',
+  ]);
   const logged = { type: 'meal_break', at: at('08:00') };
   expect(outlookAt('08:10', [TWO[0]], { logged })).toEqual(['10:15–11:45']);
 });
@@ -71,6 +77,11 @@ test('with too little to go on, it says what is missing', () => {
   ]);
 });
 
+test('one position near the next stop is no arrival, however long the phone is silent after it', () => {
+  expect(situationAt('12:00', TWO, seenAt(120, '10:00')).atStop).toBeNull();
+  expect(troublesAt('12:00', TWO, seenAt(120, '10:00'))).toEqual([]);
+});
+
 test('passing another stop is no arrival, but staying there makes it the first', () => {
   expect(situationAt('09:00', TWO, seenAt(240, '08:58', '09:00')).atStop).toBeNull();
   const { stops } = situationAt('09:00', TWO, seenAt(240, '08:56', '09:00'));
@@ -84,15 +95,15 @@ test('a window is at risk past five minutes, in doubt below, and met by arriving
   expect(troublesAt('08:00', closing('09:54'))).toEqual([['window_at_risk', 6]]);
   expect(troublesAt('12:00', closing('13:00'))).toEqual([['window_at_risk', null]]);
   expect(troublesAt('12:00', closing('11:30'))).toEqual([['window_missed', 30]]);
-  expect(troublesAt('12:00', closing('11:30'), seenAt(120, '11:30'))).toEqual([]);
-  expect(troublesAt('12:00', closing('11:30'), seenAt(120, '11:40'))).toEqual([
+  expect(troublesAt('12:00', closing('11:30'), seenAt(120, '11:30', '11:32'))).toEqual([]);
+  expect(troublesAt('12:00', closing('11:30'), seenAt(120, '11:40', '11:42'))).toEqual([
     ['window_missed', 10],
   ]);
 });
 
 test('a wait is long past an hour, and a start late past half an hour', () => {
-  expect(troublesAt('11:00', TWO, seenAt(120, '10:00'))).toEqual([]);
-  expect(troublesAt('11:01', TWO, seenAt(120, '10:00'))).toEqual([['long_wait', 61]]);
+  expect(troublesAt('11:00', TWO, seenAt(120, '10:00', '10:02'))).toEqual([]);
+  expect(troublesAt('11:01', TWO, seenAt(120, '10:00', '10:02'))).toEqual([['long_wait', 61]]);
   const lateness = time =>
     startTroubles(at('08:00'), Date.parse(at(time))).map(each => each.minutes);
   expect(['08:30', '08:31'].map(lateness)).toEqual([[], [31]]);

@@ -111,6 +111,7 @@ const UNAUDITED_TYPES = {
   'problem_report.recorded': { changesTrips: true },
   'note.added_to': { changesTrips: true },
   'note.acceptance_changed': { changesTrips: true },
+  'note.arrival_inferred': { changesTrips: true },
 
   // The writers of stops record these, one for each trip. An audited event may say who asked and why.
   'stops.added': { changesTrips: true, hasNewStops: true, topics: ['returned-stops'] },

@@ -1,5 +1,6 @@
 import { getTripSituation } from '@haulnote/contract/arrivals/situation.route';
 import { handle, type ServerModule } from '../../core/module';
+import { applyLatePositions } from './late-positions.service';
 import { learnPaces } from './pace.service';
 import { loadSituation } from './situations.query';
 import { watchTiming } from './timing-watch.service';
@@ -19,6 +20,7 @@ export const arrivalsModule: ServerModule = {
       cron: '* * * * *',
       run: services => watchTiming(services, Date.now(), MOST_OF_A_MINUTE_MS),
     },
+    { name: 'apply_late_positions', cron: '* * * * *', run: applyLatePositions },
     { name: 'learn_paces', cron: '*/5 * * * *', run: learnPaces },
   ],
 };

@@ -8,9 +8,20 @@ import { createSiteCalendar, windowFor } from '@haulnote/contract/arrivals/windo
 import type { ReceivingPeriod } from '@haulnote/contract/customers/site.schema';
 import type { NewNote } from '@haulnote/contract/deliveries/note.schema';
 import { sql } from 'kysely';
-import type { Transaction } from '../../core/transaction';
+import type { Database } from '../../core/database/database';
 import { asInstant, type RevisionRow } from '../stops';
 import { TAP_HISTORY } from '../trips';
+
+interface Reader {
+  db: Database;
+  /** The note's driver. */
+  actor: { id: string };
+}
+
+type TimedNote = Pick<
+  NewNote,
+  'id' | 'deliveryId' | 'createdAt' | 'arrivedAt' | 'arrivalSource' | 'lat' | 'lng'
+>;
 
 interface VisitFacts {
   setOutAt: string | null;
@@ -22,10 +33,10 @@ interface VisitFacts {
 
 // Points are read as the phone dated them, so that a wrong clock cannot stretch the time at the stop.
 const loadVisitFacts = async (
-  { db, actor }: Transaction,
+  { db, actor }: Reader,
   tripId: string,
   siteId: string,
-  savedAt: string,
+  { id, createdAt: savedAt }: TimedNote,
 ): Promise<VisitFacts> => {
   const isTheirs = sql`trip_id = trips.id and driver_id = ${actor.id}`;
   const { rows } = await sql<VisitFacts>`
@@ -38,25 +49,25 @@ const loadVisitFacts = async (
       (select time_zone from companies where id = trips.company_id)
     from trips, lateral (
       select coalesce(max(created_at), trips.started_at) as set_out_at from delivery_notes
-      where ${isTheirs} and created_at <= ${savedAt}
+      where ${isTheirs} and created_at <= ${savedAt} and id <> ${id}
     ) previous
     where id = ${tripId}`.execute(db);
   return rows[0] as VisitFacts;
 };
 
-/** The arrival and the deadline that a new note keeps for good. */
+/** A note's arrival and deadline, by the taps and positions that the server has. */
 export const timesOfNote = async (
-  tx: Transaction,
+  reader: Reader,
   tripId: string,
-  note: NewNote,
-  revision: RevisionRow,
+  note: TimedNote,
+  revision: Pick<RevisionRow, 'siteId' | 'windowTo' | 'lat' | 'lng'>,
 ): Promise<Partial<Arrival> & { dueAt: string | null }> => {
   const { createdAt, deliveryId } = note;
-  const facts = await loadVisitFacts(tx, tripId, revision.siteId, createdAt);
+  const facts = await loadVisitFacts(reader, tripId, revision.siteId, note);
   const { history, hours, timeZone } = facts;
 
   const tap = history && tappedArrivalOf(history);
-  const told: NewNote =
+  const told: TimedNote =
     !note.arrivedAt && tap?.deliveryId === deliveryId
       ? { ...note, arrivedAt: tap.at, arrivalSource: 'tap' }
       : note;

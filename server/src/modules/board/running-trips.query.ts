@@ -60,9 +60,12 @@ const rankRunningTrips = (
   });
 };
 
-const whereaboutsOf = (situation?: TripSituation): Pick<BoardTrip, 'atStop' | 'nextStop'> => ({
+const whereaboutsOf = (
+  situation?: TripSituation,
+): Pick<BoardTrip, 'atStop' | 'nextStop' | 'isEstimateRough'> => ({
   atStop: situation?.atStop ?? null,
   nextStop: situation?.stops.find(({ noEtaReason }) => noEtaReason !== 'arrived') ?? null,
+  isEstimateRough: !situation?.isPaceLearned,
 });
 
 export const pageRunningTrips = async (

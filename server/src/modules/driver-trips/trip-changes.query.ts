@@ -16,7 +16,12 @@ import { driverViewOfTrip } from './driver-view.rule';
 import { loadNotices } from './notices.query';
 import { loadTripOutline } from './trip-outline.query';
 
-const NOTE_TYPES: EventType[] = ['note.recorded', 'note.added_to', 'note.acceptance_changed'];
+const NOTE_TYPES: EventType[] = [
+  'note.recorded',
+  'note.added_to',
+  'note.acceptance_changed',
+  'note.arrival_inferred',
+];
 
 const isAboutNotes = ({ type }: TripEvent): boolean => NOTE_TYPES.includes(type);
 

@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { minutesFromNow } from '../../../../../test/support/points';
 import { serverForSuite } from '../../../../../test/support/suite';
 import { loadTripResult } from '../../erp/trip-result.query';
+import { applyLatePositions } from '../late-positions.service';
 import { learnPaces } from '../pace.service';
 import { watchTiming } from '../timing-watch.service';
 import { DEPOT, minutesBetween, onTheRoad, windowOf } from './on-the-road';
@@ -23,7 +24,7 @@ const setHours = (admin, { siteId }, from, to) =>
     },
   });
 
-test('a note keeps its arrival and how that is known, whatever arrives later', async () => {
+test('a note says how its arrival is known, and late positions correct any but a tap', async () => {
   const { driver, stops, trip, seeAt, readTrip } = await onTheRoad(server, [{}, {}, {}, {}]);
   const [tappedAt, openedAt] = [minutesFromNow(-200), minutesFromNow(-32)];
   await driver.tap(stops[0], { at: tappedAt });
@@ -33,7 +34,6 @@ test('a note keeps its arrival and how that is known, whatever arrives later', a
   await driver.note(stops[1], { ...opening, createdAt: minutesFromNow(-60) });
   await driver.note(stops[2], { ...opening, arrivedAt: openedAt, createdAt: minutesFromNow(-30) });
   await driver.note(stops[3]);
-  await seeAt(stops[2], -50);
 
   const arrivals = [
     { arrivedAt: tappedAt, arrivalSource: 'tap' },
@@ -44,6 +44,20 @@ test('a note keeps its arrival and how that is known, whatever arrives later', a
   expect((await readTrip(trip)).deliveries).toMatchObject(
     arrivals.map(arrival => ({ ...arrival, notes: [arrival] })),
   );
+
+  await seeAt(stops[0], -220);
+  await seeAt(DEPOT, -90);
+  const [backAt, lateAt] = [await seeAt(stops[1], -70), await seeAt(stops[2], -50)];
+  await applyLatePositions(server.services);
+  const { deliveries, revision } = await readTrip(trip);
+  expect(deliveries).toMatchObject([
+    arrivals[0],
+    { arrivedAt: backAt, arrivalSource: 'positions' },
+    { arrivedAt: lateAt, arrivalSource: 'positions' },
+    arrivals[3],
+  ]);
+  await applyLatePositions(server.services);
+  expect((await readTrip(trip)).revision).toBe(revision);
   await expect(db.updateTable('deliveryNotes').set({ arrivedAt: null }).execute()).rejects.toThrow(
     'never changed',
   );
@@ -103,10 +117,11 @@ test('a tap puts the trip at the stop and in the logbook, until it is taken back
   expect(await logged()).toEqual(['driving_start', 'unloading', 'driving_start']);
 });
 
-test('positions put the trip at a stop, unless the driver was setting out from there', async () => {
+test('positions put the trip at a stop, unless the driver was passing or setting out', async () => {
   const { stops, seeAt, situation } = await onTheRoad(server);
   const since = await seeAt(stops[0], -40);
-  await seeAt(stops[0], -20);
+  expect((await situation()).atStop).toBeNull();
+  await seeAt(stops[0], -38);
   expect((await situation()).atStop).toMatchObject({ since, source: 'positions' });
 
   await seeAt(stops[0], -10, { beforeNavigation: true });

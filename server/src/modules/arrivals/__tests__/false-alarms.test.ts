@@ -35,6 +35,7 @@ test('“Arrived” before a drive is no wait, on the board or on the proof', as
   expect((await situation()).atStop).toBeNull();
 
   const arrivedAt = await seeAt(stops[0], -10);
+  await seeAt(stops[0], -8);
   expect((await situation()).atStop).toMatchObject({ since: arrivedAt, source: 'positions' });
   expect(await alarmsOn(road)).toEqual([]);
 

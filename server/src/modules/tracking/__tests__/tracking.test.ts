@@ -73,17 +73,20 @@ test('the page follows its stop through the trip, and shows nobody else’s busi
   expect(await read(link)).toContain('Transportes Serra Mar Your delivery is being prepared');
   expect(await read(link)).not.toContain('99876');
 
-  await driver.start(trip);
+  await driver.start(trip, { at: minutesFromNow(-5) });
   const page = await read(link);
   expect(page).toMatch(
     /2 stops before yours. Expected at about .*\d:\d\d.* – .*Customer 3.*\(21\) 99876-5432/,
   );
   expect(page).not.toMatch(/Customer [12]|Rice|1003|1,?250|RIO2A18|-22\.|Davi/);
 
-  await driver.note(stops[0]);
-  await driver.note(stops[1]);
+  await driver.note(stops[0], { createdAt: minutesFromNow(-4) });
+  await driver.note(stops[1], { createdAt: minutesFromNow(-3) });
   expect(await read(link)).toContain('Yours is the next stop');
-  await report(driver, trip, { at: minutesFromNow(0), lat: stops[2].lat, lng: stops[2].lng });
+  const { lat, lng } = stops[2];
+  await report(driver, trip, { at: minutesFromNow(-2), lat, lng });
+  expect(await read(link)).toContain('Yours is the next stop');
+  await report(driver, trip, { at: minutesFromNow(0), lat, lng });
   expect(await read(link)).toContain('The driver has arrived');
   await driver.note(stops[2], { outcome: 'attempted', occurrenceCode: '21' });
   expect(await read(link)).toContain('We could not deliver');

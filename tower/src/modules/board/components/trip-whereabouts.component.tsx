@@ -10,7 +10,12 @@ import { tones } from '../../../shared/theme';
 import { TwoLines } from '../../../shared/ui/text.component';
 import { boardText } from '../board.locales';
 
-const Expectation = ({ eta, noEtaReason, lateMinutes }: ExpectedStop): ReactNode => {
+const Expectation = ({
+  eta,
+  noEtaReason,
+  lateMinutes,
+  isRough,
+}: ExpectedStop & { isRough: boolean }): ReactNode => {
   const t = useText(boardText);
   const arrival = useText(arrivalText);
   const format = useFormat();
@@ -18,7 +23,7 @@ const Expectation = ({ eta, noEtaReason, lateMinutes }: ExpectedStop): ReactNode
   if (!eta) return noEtaReason && arrival(`noEta.${noEtaReason}`);
   return (
     <>
-      {arrival('about', { range: describeRange(eta, format, now) })}
+      {arrival(isRough ? 'roughly' : 'about', { range: describeRange(eta, format, now) })}
       {lateMinutes > 0 && (
         <Text span inherit fw={700} c={tones.occurrence.ink}>
           {` · ${t('late')}`}
@@ -29,7 +34,8 @@ const Expectation = ({ eta, noEtaReason, lateMinutes }: ExpectedStop): ReactNode
 };
 
 /** The stop at which the driver is and for how long, or else the next one and when. */
-export const TripWhereabouts = ({ trip: { atStop, nextStop } }: { trip: BoardTrip }): ReactNode => {
+export const TripWhereabouts = ({ trip }: { trip: BoardTrip }): ReactNode => {
+  const { atStop, nextStop, isEstimateRough } = trip;
   const t = useText(boardText);
   const arrival = useText(arrivalText);
   const format = useFormat();
@@ -44,7 +50,7 @@ export const TripWhereabouts = ({ trip: { atStop, nextStop } }: { trip: BoardTri
   }
   if (!nextStop) return <Text c="dimmed">{t('noStopsLeft')}</Text>;
   return (
-    <TwoLines detail={<Expectation {...nextStop} />}>
+    <TwoLines detail={<Expectation {...nextStop} isRough={isEstimateRough} />}>
       {t('toStop', { name: nextStop.customerName })}
     </TwoLines>
   );

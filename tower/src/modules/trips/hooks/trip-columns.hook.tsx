@@ -55,6 +55,9 @@ export const useTripColumns = (trip: Trip): StopColumn<TripStopRow>[] => {
 
   const status = ({ stop, departure }: TripStopRow): ReactNode => {
     if (departure) return <Pill tone="neutral">{stopWords('left')}</Pill>;
+    const atStop = outlook?.situation?.atStop;
+    if (stop.status === 'pending' && atStop?.deliveryId === stop.id)
+      return <Pill tone="action">{arrival('atStop')}</Pill>;
     const stage = stageOf(stop);
     if (stage === 'pending' && missing.some(line => line.stop.id === stop.id))
       return <Pill tone="occurrence">{loading('notLoaded')}</Pill>;
@@ -84,7 +87,8 @@ export const useTripColumns = (trip: Trip): StopColumn<TripStopRow>[] => {
       const eta = !row.departure && expected.get(row.id)?.eta;
       if (!eta || !outlook) return null;
       const middle = (Date.parse(eta.from) + Date.parse(eta.to)) / 2;
-      const title = `${arrival('expected')}: ${describeRange(eta, format, Date.parse(outlook.at))}`;
+      const label = outlook.situation?.isPaceLearned ? 'expected' : 'expectedRoughly';
+      const title = `${arrival(label)}: ${describeRange(eta, format, Date.parse(outlook.at))}`;
       return stopCell(`≈ ${format.time(middle)}`, { title });
     },
   };
