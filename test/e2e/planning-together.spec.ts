@@ -21,6 +21,13 @@ test('A plan is accepted, undone and released by keyboard while colleagues chang
   const press = async (...keys) => {
     for (const key of keys) await page.keyboard.press(key);
   };
+  const leaveAndReturn = async () => {
+    await tower.role('link', 'Vehicles').dispatchEvent('click');
+    await expect(tower.role('heading', 'Vehicles')).toBeVisible();
+    await expect(tower.role('group', 'Waiting')).toBeHidden();
+    await page.goBack();
+    await expect(tower.role('group', 'Waiting')).toBeVisible();
+  };
 
   await tower.visit(`/plan?day=${PLAN_DAY}`);
   await expect(page.getByRole('navigation').getByRole('link').last()).toBeInViewport({ ratio: 1 });
@@ -31,16 +38,15 @@ test('A plan is accepted, undone and released by keyboard while colleagues chang
   await colleague.addStops([stopWeighing(5, 50)]);
   await expect(tower.text('1 more stop is waiting. Suggest again to include it.')).toBeVisible();
   await inspectPage(tower, 'plan-overtaken');
-  await tower.role('link', 'Vehicles').dispatchEvent('click');
-  await expect(tower.button('Keep working')).toBeFocused();
-  await press('Enter');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await leaveAndReturn();
+  await tower.button('Accept').focus();
   await press('Enter');
   await expectDrafted(3);
 
   const { vehicles } = await colleague.plan();
   const [loaded, empty] =
     vehicles[0].draft.stops.length > 0 ? [carrier.vehicle, van] : [van, carrier.vehicle];
+  await leaveAndReturn();
   await drop(ids[1]);
   await colleague.addStops([stopWeighing(6, 70)]);
   await expect(tower.role('group', 'Waiting')).toContainText('120 kg');

@@ -3,7 +3,7 @@ import type { Location } from 'react-router';
 
 interface Work {
   isUnsaved(): boolean;
-  filter?: string;
+  outlivesPage: boolean;
 }
 
 const mounted = new Set<Work>();
@@ -17,22 +17,20 @@ export const askBeforeUnload = (isUnsaved: () => boolean): void =>
 askBeforeUnload(() => [...mounted].some(work => work.isUnsaved()));
 
 export const wouldLoseWork = (from: Location, to: Location): boolean =>
-  [...mounted].some(({ isUnsaved, filter = '' }) => {
-    const [before, after] = [from, to].map(({ search }) => new URLSearchParams(search).get(filter));
-    return (from.pathname !== to.pathname || before !== after) && isUnsaved();
-  });
+  from.pathname !== to.pathname &&
+  [...mounted].some(work => !work.outlivesPage && work.isUnsaved());
 
 /**
  * Asks before the page is left, reloaded or closed. Every `useApiForm` does this by itself.
- * `filter` names a filter in the address whose change loses the work too.
+ * Work that `outlivesPage` is lost only with the tab, so leaving the page asks nothing.
  */
-export const useUnsavedWork = (isUnsaved: () => boolean, filter?: string): void => {
+export const useUnsavedWork = (isUnsaved: () => boolean, { outlivesPage = false } = {}): void => {
   const isUnsavedNow = useEffectEvent(isUnsaved);
   useEffect(() => {
-    const work = { isUnsaved: () => isUnsavedNow(), filter };
+    const work = { isUnsaved: () => isUnsavedNow(), outlivesPage };
     mounted.add(work);
     return () => {
       mounted.delete(work);
     };
-  }, [filter]);
+  }, [outlivesPage]);
 };

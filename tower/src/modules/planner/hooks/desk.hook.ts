@@ -2,6 +2,7 @@ import { editsOf, editsToMove } from '@haulnote/contract/planner/draft.rule';
 import type { DayPlan, Draft, StopToPlan } from '@haulnote/contract/planner/planner.schema';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { useMemo, useState } from 'react';
+import { useKeptState } from '../../../shared/hooks/kept-state.hook';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.util';
@@ -38,8 +39,8 @@ export const useDesk = (plan: DayPlan, stops: StopToPlan[]): Desk => {
   const t = useText(planText);
   const common = useText(commonText);
   const editor = useDraftEditor(plan, stops);
-  const suggestion = useSuggestion();
-  const [openedId, open] = useState<string | null>(null);
+  const suggestion = useSuggestion(plan.day);
+  const [openedId, open] = useKeptState<string | null>(`plan vehicle ${plan.day}`, null);
   const [announcement, announce] = useState('');
   const { offer } = suggestion;
   const isEditable = !suggestion.taskId;

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { queryClient } from '../../../core/query.client';
 import { RequestError } from '../../../core/request-error';
+import { useKeptState } from '../../../shared/hooks/kept-state.hook';
 import { describeError } from '../../../shared/i18n/describe-error.util';
 import { showToast } from '../../../shared/ui/toast.util';
 import { estimateText } from '../estimate.locales';
@@ -31,7 +32,7 @@ const NO_HISTORY: History = { done: [], undone: [] };
 
 export const useDraftEditor = ({ day, vehicles }: DayPlan, stops: StopToPlan[]): DraftEditor => {
   const [sending, setSending] = useState<Step[]>([]);
-  const [history, setHistory] = useState(NO_HISTORY);
+  const [history, setHistory] = useKeptState(`plan history ${day}`, NO_HISTORY);
   const queryKey = plannerRepository.day.keyOf({ query: { day } });
 
   const { mutate } = useMutation({

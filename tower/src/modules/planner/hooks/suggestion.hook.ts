@@ -1,5 +1,6 @@
 import type { LeftOutReason, Suggestion } from '@haulnote/contract/planner/planner.schema';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useKeptState } from '../../../shared/hooks/kept-state.hook';
 import { useUnsavedWork } from '../../../shared/leaving/unsaved-work.hook';
 import { useTask } from '../../tasks';
 
@@ -14,12 +15,12 @@ export interface SuggestionState {
   close(outcome: 'accepted' | 'discarded'): void;
 }
 
-export const useSuggestion = (): SuggestionState => {
-  const [taskId, setTaskId] = useState<string | null>(null);
-  const [accepted, setAccepted] = useState<Suggestion | null>(null);
+export const useSuggestion = (day: string): SuggestionState => {
+  const [taskId, setTaskId] = useKeptState<string | null>(`plan search ${day}`, null);
+  const [accepted, setAccepted] = useKeptState<Suggestion | null>(`plan accepted ${day}`, null);
   const { status } = useTask<Suggestion>(taskId);
   const offer = (taskId && status?.result) || null;
-  useUnsavedWork(() => offer !== null, 'day');
+  useUnsavedWork(() => offer !== null, { outlivesPage: true });
   const leftOut = (offer ?? accepted)?.leftOut;
   return {
     taskId: status?.state === 'cancelled' ? null : taskId,
