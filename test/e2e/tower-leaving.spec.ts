@@ -60,6 +60,9 @@ test('Back closes a dialog, typed work is never left without a question, and no 
   await tower.role('link', 'Trips').click();
   await expect(tower.role('heading', 'Trips')).toBeVisible();
   expect(await asksBeforeUnload(tower)).toBe(true);
+  await tower.text(carrier.admin.name).click();
+  await tower.role('menuitem', 'Sign out').click();
+  await tower.button('Keep working').click();
 
   await tower.role('link', /^Import/).click();
   await page.locator('input[type=file]').setInputFiles({

@@ -8,11 +8,18 @@ interface Work {
 
 const mounted = new Set<Work>();
 
-/** Has the browser ask before a reload or the tab's closing, whenever `isUnsaved` says so. */
-export const askBeforeUnload = (isUnsaved: () => boolean): void =>
-  addEventListener('beforeunload', event => {
-    if (isUnsaved()) event.preventDefault();
-  });
+const checks: (() => boolean)[] = [];
+
+/** Asks before a reload, the tab's closing or a sign-out, whenever `isUnsaved` says so. */
+export const askBeforeUnload = (isUnsaved: () => boolean): void => {
+  checks.push(isUnsaved);
+};
+
+export const hasUnsavedWork = (): boolean => checks.some(isUnsaved => isUnsaved());
+
+addEventListener('beforeunload', event => {
+  if (hasUnsavedWork()) event.preventDefault();
+});
 
 askBeforeUnload(() => [...mounted].some(work => work.isUnsaved()));
 

@@ -5,6 +5,8 @@ import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { IoCheckmark, IoChevronDown, IoKeyOutline, IoLogOutOutline } from 'react-icons/io5';
 import { chooseLanguage, useLanguage, useText } from '../../../shared/i18n/text.hook';
+import { DiscardQuestion } from '../../../shared/leaving/discard-question.component';
+import { hasUnsavedWork } from '../../../shared/leaving/unsaved-work.hook';
 import { useSession } from '../../../shared/session.context';
 import { authText } from '../auth.locales';
 import { useSignOut } from '../hooks/sign-out.hook';
@@ -15,7 +17,9 @@ export const AccountMenu = (): ReactNode => {
   const spoken = useLanguage();
   const { account, company } = useSession();
   const [isChangingPassword, passwordDialog] = useDisclosure();
+  const [isAsking, question] = useDisclosure();
   const signOut = useSignOut();
+  const askOrSignOut = (): void => (hasUnsavedWork() ? question.open() : signOut());
   return (
     <>
       <Menu position="bottom-end" width={220} shadow="md">
@@ -51,12 +55,17 @@ export const AccountMenu = (): ReactNode => {
           <Menu.Item leftSection={<IoKeyOutline aria-hidden />} onClick={passwordDialog.open}>
             {t('changePassword')}
           </Menu.Item>
-          <Menu.Item color="failed" leftSection={<IoLogOutOutline aria-hidden />} onClick={signOut}>
+          <Menu.Item
+            color="failed"
+            leftSection={<IoLogOutOutline aria-hidden />}
+            onClick={askOrSignOut}
+          >
             {t('signOut')}
           </Menu.Item>
         </Menu.Dropdown>
       </Menu>
       {isChangingPassword && <PasswordDialog onClose={passwordDialog.close} />}
+      {isAsking && <DiscardQuestion onKeep={question.close} onDiscard={signOut} />}
     </>
   );
 };
