@@ -72,7 +72,8 @@ export const kindText = defineText('towerDeviationKinds', {
       'The trip ended before the phone learned of this stop. It left the trip, to be planned again.',
     'why.unseen_edit':
       'The stop was edited, and the driver recorded it as it was before. Check what was really delivered.',
-    'why.driving_breach': 'The journey notes add up to {{figure}}, where the limit is {{limit}}.',
+    'why.driving_breach':
+      'The journey notes add up to {{figure}}, where the usual limit is {{limit}}. Check whether a legal exception applies, such as an extended day or a reduced rest.',
     'why.possible_breach':
       'The count is {{figure}}, where the limit is {{limit}}, but the driver may have been stopped for some of it. Ask them, and add what is missing to their timesheet.',
     upTo: 'up to {{duration}}',
@@ -173,7 +174,8 @@ export const kindText = defineText('towerDeviationKinds', {
       'A viagem terminou antes de o celular receber esta parada. Ela saiu da viagem para ser replanejada.',
     'why.unseen_edit':
       'A parada foi alterada, e o motorista a registrou como era antes. Confira o que foi entregue de fato.',
-    'why.driving_breach': 'Os registros de jornada somam {{figure}}, e o limite é de {{limit}}.',
+    'why.driving_breach':
+      'Os registros de jornada somam {{figure}}, e o limite normal é de {{limit}}. Verifique se cabe alguma exceção legal, como jornada estendida ou descanso reduzido.',
     'why.possible_breach':
       'A contagem é de {{figure}}, e o limite é de {{limit}}, mas o motorista pode ter ficado parado em parte desse tempo. Pergunte a ele e complete a folha de ponto.',
     upTo: 'até {{duration}}',
@@ -273,7 +275,8 @@ export const kindText = defineText('towerDeviationKinds', {
       'El viaje terminó antes de que el teléfono recibiera esta parada. Salió del viaje para planificarse de nuevo.',
     'why.unseen_edit':
       'La parada se modificó y el conductor la registró como era antes. Comprueba qué se entregó realmente.',
-    'why.driving_breach': 'Los registros de jornada suman {{figure}}, y el límite es de {{limit}}.',
+    'why.driving_breach':
+      'Los registros de jornada suman {{figure}}, y el límite habitual es de {{limit}}. Comprueba si aplica alguna excepción legal, como una jornada ampliada o un descanso reducido.',
     'why.possible_breach':
       'La cuenta es de {{figure}}, y el límite es de {{limit}}, pero el conductor pudo estar detenido parte de ese tiempo. Pregúntale y completa su hoja de horas.',
     upTo: 'hasta {{duration}}',
