@@ -1,7 +1,7 @@
 export { intakeLockOf } from './intake-lock.service';
 export { learnSitePin } from './learn-pin.service';
 export { doubtOfPin, kmBetween, refuseDoubtfulPin } from './pin-doubt.rule';
-export { loadKnownPins, setSitePin, type KnownPin } from './pins.service';
+export { filterByConfirmedAddress, loadKnownPins, setSitePin, type KnownPin } from './pins.service';
 export { addShippers, type KnownShipper } from './shippers.service';
 export { completeSites, matchSites } from './sites.service';
 export type { Site } from './sites.query';

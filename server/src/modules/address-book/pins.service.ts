@@ -1,4 +1,5 @@
 import { isLocated, type Point } from '@haulnote/contract/core/place.util';
+import { addressKeyIn } from '@haulnote/contract/imports/place.rule';
 import { sql, type SqlBool } from 'kysely';
 import type { CompanyTransaction } from '../../core/transaction';
 import { loadSitesByPlace, type Site } from './sites.query';
@@ -31,6 +32,20 @@ export const loadKnownPins = async (
       });
   }
   return pins;
+};
+
+/** Those of these stops at whose address an operator has set a pin. It reads all the company's sites once. */
+export const filterByConfirmedAddress = async <Stop extends { key: string }>(
+  { db, companyId }: Pick<CompanyTransaction, 'db' | 'companyId'>,
+  stops: readonly Stop[],
+): Promise<Stop[]> => {
+  const confirmed = await db
+    .selectFrom('sites')
+    .select('addressKey')
+    .where(eb => eb.and({ companyId, pinSource: 'operator' }))
+    .execute();
+  const addressKeys = new Set(confirmed.map(({ addressKey }) => addressKey));
+  return stops.filter(({ key }) => addressKeys.has(addressKeyIn(key)));
 };
 
 /** An operator's pin, which no file replaces. */

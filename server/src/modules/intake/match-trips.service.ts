@@ -4,7 +4,7 @@ import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import { inBatches, sideBySide } from '../../core/database/batches';
 import type { Database } from '../../core/database/database';
-import { loadKnownPins, type KnownPin } from '../address-book';
+import { filterByConfirmedAddress, loadKnownPins, type KnownPin } from '../address-book';
 import { loadErasureFilter, type ErasureFilter } from './erased-orders.service';
 import { datedCodeOf, findDestinations } from './find-destinations';
 import { createFindings, type Findings } from './findings';
@@ -30,6 +30,9 @@ import { createTextSharer } from './share-texts';
 import { splitIntake } from './split-intake';
 import type { StoredPlan } from './stored-plan.interface';
 import { findStops, loadStoredPlan, loadStoredTrips } from './stored-plan.query';
+
+// For more stops than this, one pass over the company's sites is quicker than a look-up for each.
+const MOST_PIN_LOOKUPS = 500;
 
 export const countStops = (stops: readonly StopMatch[]): StopCounts => {
   const counts = { added: 0, updated: 0, kept: 0 };
@@ -82,14 +85,14 @@ const loadPinFinder = async (
   { company, trips }: Intake,
 ): Promise<Match['knownPinOf']> => {
   const stops = trips.flatMap(({ deliveries }) => deliveries);
+  const book = { db, companyId: company.id };
   const used = new Map<IncomingStop, KnownPin>();
   // Only an operator's pin counts before a stop's own.
   for (const [onlyConfirmed, alike] of groupBy(stops, ({ lat }) => lat !== null)) {
-    await inBatches(alike, async batch => {
+    const isMany = onlyConfirmed && alike.length > MOST_PIN_LOOKUPS;
+    await inBatches(isMany ? await filterByConfirmedAddress(book, alike) : alike, async batch => {
       const placeKeys = batch.map(({ key }) => key);
-      const known = await loadKnownPins({ db, companyId: company.id }, placeKeys, {
-        onlyConfirmed,
-      });
+      const known = await loadKnownPins(book, placeKeys, { onlyConfirmed });
       for (const stop of batch) {
         const pin = known.get(stop.key);
         if (pin) used.set(stop, pin);

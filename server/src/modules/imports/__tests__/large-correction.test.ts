@@ -1,7 +1,7 @@
 import { commitImport } from '@haulnote/contract/imports/import.route';
 import { expect, test } from 'vitest';
 import { csvOf, importForm, rowOf } from '../../../../../test/support/import-files';
-import { createImporter } from '../../../../../test/support/importer';
+import { createImporter, NO_INVOICE } from '../../../../../test/support/importer';
 import { serverForSuite } from '../../../../../test/support/suite';
 
 const server = await serverForSuite();
@@ -35,4 +35,17 @@ test('a correction with more changes than a preview lists is counted, guarded an
     updated: STOPS,
     questionCounts: { conflict: 0 },
   });
+});
+
+test('an operator’s pin counts before that of a long file', async () => {
+  const { importRows, preview, trips } = await createImporter(server);
+  await importRows(rowOf(1, { Trip: 'Earlier', ...NO_INVOICE }));
+  const [{ deliveries }] = await trips();
+  await server.services.db
+    .updateTable('sites')
+    .set({ pinSource: 'operator' })
+    .where('id', '=', deliveries[0].siteId)
+    .execute();
+  const [first, second] = (await preview(fileOf(10))).trips[0].stops;
+  expect([first.pin, second.pin]).toEqual(['known', 'given']);
 });
