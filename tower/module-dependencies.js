@@ -16,7 +16,7 @@ export default {
   planner: ['accounts', 'map', 'stops', 'tasks'],
   packs: ['invoices', 'shippers', 'tasks'],
   privacy: ['settings'],
-  proof: ['media'],
+  proof: ['media', 'shippers'],
   regions: ['map', 'settings', 'tasks'],
   search: ['stops'],
   settlement: ['accounts', 'trips'],

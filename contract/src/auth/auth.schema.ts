@@ -67,6 +67,8 @@ export const Profile = v.object({
   company: Company,
   /** What the company's own map regions cover. Left out if it has none. */
   streets: v.optional(MapManifest),
+  /** Then invoices that name no shipper must not share a photo of their stubs. */
+  hasSeveralShippers: v.optional(v.boolean()),
 });
 export type Profile = v.InferOutput<typeof Profile>;
 

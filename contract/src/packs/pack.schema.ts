@@ -47,6 +47,8 @@ export const PackOffer = v.object({
   changedCount: v.number(),
   /** Of the stubs that the company or the shipper requires. */
   missingStubCount: v.number(),
+  /** Those that name no shipper, and are taken to be the only shipper's. */
+  unnamedCount: v.number(),
   carrierTaxId: v.string(),
 });
 export type PackOffer = v.InferOutput<typeof PackOffer>;

@@ -34,23 +34,38 @@ export const filesOfNote = (note: Note): NoteFile[] => {
   return files;
 };
 
-/** Invoices that name no shipper count as one shipper's: a carrier with one is never asked for it. */
-export const shipperKeyOf = ({ shipper }: Pick<RevisionInvoice, 'shipper'>): string =>
-  shipper?.taxId || shipper?.name || '';
+type ShippedInvoice = Pick<RevisionInvoice, 'id' | 'shipper'>;
 
-export const haveOneShipper = (invoices: readonly Pick<RevisionInvoice, 'shipper'>[]): boolean =>
-  new Set(invoices.map(shipperKeyOf)).size <= 1;
+/**
+ * An invoice that names no shipper could be anybody's, so it stands alone. A carrier with only one
+ * shipper is never asked for it, and there such invoices belong together.
+ */
+export const groupByShipper = <Invoice extends ShippedInvoice>(
+  invoices: readonly Invoice[],
+  hasSeveralShippers: boolean,
+): Invoice[][] => [
+  ...groupBy(
+    invoices,
+    ({ id, shipper }) => shipper?.taxId || shipper?.name || (hasSeveralShippers ? id : ''),
+  ).values(),
+];
 
-/** The invoices whose only stub photos show another shipper's stub too, and so cannot go in their proofs. */
+export const haveOneShipper = (
+  invoices: readonly ShippedInvoice[],
+  hasSeveralShippers: boolean,
+): boolean => groupByShipper(invoices, hasSeveralShippers).length <= 1;
+
+/** The invoices whose only stub photos may show another shipper's stub too, and so cannot go in their proofs. */
 export const invoicesWithSharedStub = (
   invoices: readonly RevisionInvoice[],
   note: Note,
+  hasSeveralShippers: boolean,
 ): RevisionInvoice[] => {
   const photographedTogether = filesOfNote(note).map(({ invoiceIds }) =>
     invoices.filter(({ id }) => invoiceIds?.includes(id)),
   );
   return invoices.filter(invoice => {
     const stubs = photographedTogether.filter(shown => shown.includes(invoice));
-    return stubs.length > 0 && !stubs.some(haveOneShipper);
+    return stubs.length > 0 && !stubs.some(shown => haveOneShipper(shown, hasSeveralShippers));
   });
 };

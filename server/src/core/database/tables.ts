@@ -450,6 +450,7 @@ export interface InvoiceStatesTable {
   state: import('@haulnote/contract/invoices/invoice.schema').InvoiceState;
   totalValue: string;
   volumes: number | null;
+  wasSentShort: Generated<boolean>;
   weightKg: string | null;
 }
 

@@ -1,6 +1,6 @@
 import type { Driver, Profile, TowerSession } from '@haulnote/contract/auth/auth.schema';
 import type { Database } from '../../core/database/database';
-import { loadCompany } from '../company';
+import { hasSeveralShippers, loadCompany } from '../company';
 import { loadStreets } from '../map';
 import { loadVehicle } from '../vehicles';
 import type { AccountRef } from './password.service';
@@ -14,12 +14,13 @@ export const loadDriver = (db: Database, id: string): Promise<Driver> =>
 
 export const loadProfile = async (db: Database, driverId: string): Promise<Profile> => {
   const driver = await loadDriver(db, driverId);
-  const [company, vehicle, streets] = await Promise.all([
+  const [company, vehicle, streets, hasSeveral] = await Promise.all([
     loadCompany(db, driver.companyId),
     driver.defaultVehicleId ? loadVehicle(db, driver.companyId, driver.defaultVehicleId) : null,
     loadStreets(db, driver.companyId),
+    hasSeveralShippers(db, driver.companyId),
   ]);
-  return { driver, vehicle, company, streets };
+  return { driver, vehicle, company, streets, hasSeveralShippers: hasSeveral || undefined };
 };
 
 export const loadTowerSession = async (

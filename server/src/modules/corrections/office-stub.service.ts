@@ -2,10 +2,10 @@ import type { OfficeEntry } from '@haulnote/contract/corrections/correction.sche
 import type { OfficeStub } from '@haulnote/contract/corrections/office-entry.schema';
 import { resolvingNoteOf } from '@haulnote/contract/deliveries/delivery.rule';
 import { receivedInvoices } from '@haulnote/contract/deliveries/invoice-result.rule';
-import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
 import { NOW } from '../../core/database/database';
 import { notFound, refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
+import { loadOneShipperTest } from '../company';
 import { checkOwnMedia } from '../media';
 import { loadStop, lockStops, stopChanged } from '../planning';
 import { refreshInvoiceResults } from '../stops';
@@ -50,7 +50,8 @@ export const attachStub = async (
     stub.invoiceIds.includes(id),
   );
   if (invoices.length < stub.invoiceIds.length) refuseProblems({ invoiceIds: 'unknown' });
-  if (!haveOneShipper(invoices)) refuseProblems({ invoiceIds: 'several_shippers' });
+  const areOfOneShipper = await loadOneShipperTest(db, companyId, invoices);
+  if (!areOfOneShipper(invoices)) refuseProblems({ invoiceIds: 'several_shippers' });
   await checkOwnMedia(tx, { storageKey: stub.storageKey });
 
   await insertStub(tx, { ...stub, noteId }, await officeEntryOf(tx, reason));

@@ -1,3 +1,4 @@
+import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import type { Outcome } from '@haulnote/contract/deliveries/note.schema';
 import type { InvoiceProof } from '../proof';
 import type { OcorenOccurrence } from './ocoren.writer';
@@ -19,7 +20,13 @@ export interface Occurrence extends OcorenOccurrence {
   key: string;
 }
 
-type VisitNote = InvoiceProof['visits'][number]['note'];
+type VisitNote = InvoiceProof['visits'][number]['note'] & { timeZone: string };
+
+/** A note that replaces another of the same stop, day and outcome tells the shipper nothing new. */
+const keyOf = ({ id, deliveryId, outcome, createdAt, timeZone }: VisitNote): string =>
+  outcome === 'attempted'
+    ? id
+    : `${deliveryId} ${toWallTime(createdAt, timeZone).slice(0, 10)} ${outcome}`;
 
 /** Goods that come back are only a part of their invoice once the receiver has kept some. */
 const refusalRemarkAfter = (earlier: readonly VisitNote[]): OcorenOccurrence['remark'] =>
@@ -28,12 +35,12 @@ const refusalRemarkAfter = (earlier: readonly VisitNote[]): OcorenOccurrence['re
     : REMARKS.refused;
 
 const occurrencesOfNote = (note: VisitNote, earlier: readonly VisitNote[]): Occurrence[] => {
-  const { id, outcome, occurrenceCode, occurrenceLabel, receiverName, createdAt: at } = note;
+  const { outcome, occurrenceCode, occurrenceLabel, receiverName, createdAt: at } = note;
   const remark = outcome === 'refused' ? refusalRemarkAfter(earlier) : REMARKS[outcome];
   const occurrences: Occurrence[] = [];
   if (occurrenceCode || outcome !== 'delivered')
     occurrences.push({
-      key: id,
+      key: `${keyOf(note)} ${occurrenceCode}`,
       at,
       remark,
       code: occurrenceCode ?? '',
@@ -44,7 +51,7 @@ const occurrencesOfNote = (note: VisitNote, earlier: readonly VisitNote[]): Occu
       visit => visit.outcome !== 'delivered' && visit.tripId !== note.tripId,
     );
     const code = cameBack ? REDELIVERED : DELIVERED;
-    occurrences.push({ key: `${id} delivered`, at, remark, code, text: receiverName ?? '' });
+    occurrences.push({ key: keyOf(note), at, remark, code, text: receiverName ?? '' });
   }
   return occurrences;
 };
@@ -55,7 +62,7 @@ export const occurrencesOf = (
   returnedAt: string | null,
 ): Occurrence[] => {
   const notes = visits
-    .map(({ note }) => note)
+    .map(({ note, timeZone = 'UTC' }) => ({ ...note, timeZone }))
     .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
   const occurrences = notes.flatMap((note, index) =>
     occurrencesOfNote(note, notes.slice(0, index)),

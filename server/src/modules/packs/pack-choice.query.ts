@@ -98,7 +98,9 @@ export const selectPackInvoices = (db: Database, scope: PackScope): Invoices => 
 export const loadOffer = async (db: Database, scope: PackScope): Promise<PackOffer> => {
   const counts = await db
     .selectFrom(
-      selectPackInvoices(db, scope).select(['changedSinceSent', 'lacksStub']).as('offered'),
+      selectPackInvoices(db, scope)
+        .select(['changedSinceSent', 'lacksStub', 'shipperId'])
+        .as('offered'),
     )
     .select([
       sql<number>`count(*)`.as('count'),
@@ -106,6 +108,7 @@ export const loadOffer = async (db: Database, scope: PackScope): Promise<PackOff
       sql<number>`count(*) filter (where lacks_stub and ${scope.requiresStubs})`.as(
         'missingStubCount',
       ),
+      sql<number>`count(*) filter (where shipper_id is null)`.as('unnamedCount'),
     ])
     .executeTakeFirstOrThrow();
   return { ...counts, from: scope.from, to: scope.to, carrierTaxId: scope.carrier.taxId };

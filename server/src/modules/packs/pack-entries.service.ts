@@ -5,26 +5,29 @@ import type { Services } from '../../core/module';
 import { plainFileName } from '../../shared/download.util';
 import { loadInvoiceSummaries } from '../invoices';
 import { loadInvoiceProofs, type InvoiceProof } from '../proof';
+import { withLastResult } from './last-result.rule';
 import { occurrencesOf, type Occurrence } from './occurrences.rule';
 import { writeOccurrence } from './ocoren.writer';
 import type { PackEntry, PackOrder } from './pack.interface';
 
 const INVOICES_PER_ROUND = 200;
 
-/** Says whether an earlier pack's OCOREN file told of an occurrence. */
-const loadSentTest = async (
+/** By invoice, the keys of the occurrences that stood when this shipper last had it in a pack. */
+const loadToldKeys = async (
   db: Database,
+  { shipper, scope }: PackOrder,
   invoiceIds: readonly string[],
-): Promise<(invoiceId: string, occurrence: Occurrence) => boolean> => {
-  const packed = await db
+): Promise<Map<string, string[]>> => {
+  if (!shipper || scope === 'all') return new Map();
+  const oldestFirst = await db
     .selectFrom('packInvoices')
+    .innerJoin('packs', 'packs.id', 'packId')
     .select(['invoiceId', 'occurrenceKeys'])
     .where(isAnyOf('invoiceId', invoiceIds))
+    .where('shipperId', '=', shipper.id)
+    .orderBy('createdAt')
     .execute();
-  const sent = new Set(
-    packed.flatMap(({ invoiceId, occurrenceKeys }) => occurrenceKeys.map(key => invoiceId + key)),
-  );
-  return (invoiceId, { key }) => sent.has(invoiceId + key);
+  return new Map(oldestFirst.map(({ invoiceId, occurrenceKeys }) => [invoiceId, occurrenceKeys]));
 };
 
 /** Two invoices can have one number, and some file systems ignore case. */
@@ -42,17 +45,21 @@ const toOcoren = (
   { carrier, shipper, timeZone }: PackOrder,
   summary: InvoiceSummary,
   occurrences: readonly Occurrence[],
-): Pick<PackEntry, 'ocorenLines' | 'misfits'> => {
+  toldKeys: readonly string[] = [],
+): Pick<PackEntry, 'ocorenLines' | 'occurrenceKeys' | 'misfits'> => {
   const invoice = { ...summary, shipperTaxId: shipper?.taxId ?? '' };
-  const written = occurrences.map(({ key, ...occurrence }) => ({
+  const news = occurrences.filter(({ key }) => !toldKeys.includes(key));
+  const written = news.map(({ key, ...occurrence }) => ({
     key,
     ...writeOccurrence(carrier.taxId, invoice, {
       ...occurrence,
       at: toWallTime(occurrence.at, timeZone),
     }),
   }));
+  const leftOutKeys = written.filter(({ line }) => !line).map(({ key }) => key);
   return {
-    ocorenLines: written.flatMap(({ key, line }) => (line ? { key, line } : [])),
+    ocorenLines: written.flatMap(({ line }) => line ?? []),
+    occurrenceKeys: occurrences.map(({ key }) => key).filter(key => !leftOutKeys.includes(key)),
     misfits: [...new Set(written.flatMap(({ misfits }) => misfits))],
   };
 };
@@ -66,25 +73,25 @@ export async function* readEntries(
   order: PackOrder,
   invoiceIds: readonly string[],
 ): AsyncGenerator<{ entry: PackEntry; proof: InvoiceProof }> {
-  const { companyId, language, hasOcoren, scope } = order;
+  const { companyId, language, hasOcoren } = order;
   const nameOf = createNamer();
   for (let first = 0; first < invoiceIds.length; first += INVOICES_PER_ROUND) {
     const ids = invoiceIds.slice(first, first + INVOICES_PER_ROUND);
-    const [summaries, proofs, wasSent] = await Promise.all([
+    const [summaries, proofs, toldKeysOf] = await Promise.all([
       loadInvoiceSummaries(sources.db, companyId, ids),
       loadInvoiceProofs(sources, companyId, ids, language),
-      loadSentTest(sources.db, scope === 'all' ? [] : ids),
+      loadToldKeys(sources.db, order, ids),
     ]);
     const proofOf = new Map(proofs.map(proof => [proof.invoice.id, proof]));
     for (const summary of summaries) {
       const proof = proofOf.get(summary.id);
       if (!proof) continue;
-      const news = occurrencesOf(proof, summary.returnedAt).filter(
-        occurrence => hasOcoren && !wasSent(summary.id, occurrence),
-      );
+      const occurrences = hasOcoren ? occurrencesOf(proof, summary.returnedAt) : [];
+      const ocoren = toOcoren(order, summary, occurrences, toldKeysOf.get(summary.id));
       const entry = {
-        ...summary,
-        ...toOcoren(order, summary, news),
+        ...withLastResult(summary, proof),
+        ...ocoren,
+        isShort: ocoren.occurrenceKeys.length < occurrences.length || withholdsStub(proof),
         fileName: nameOf(summary),
         lacksStub: summary.lacksStub || withholdsStub(proof),
       };

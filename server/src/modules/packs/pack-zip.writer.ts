@@ -39,7 +39,7 @@ const writeIndex = ({ language, timeZone }: PackOrder, entries: PackEntry[]): Pr
 /** Gives the names that did not fit. A file without occurrences is not valid, and is left out. */
 const addOcoren = (zip: ZipFile, order: PackOrder, entries: readonly PackEntry[]): string[] => {
   const { shipper, timeZone, sequence } = order;
-  const lines = entries.flatMap(({ ocorenLines }) => ocorenLines.map(({ line }) => line));
+  const lines = entries.flatMap(({ ocorenLines }) => ocorenLines);
   if (!shipper || lines.length === 0) return [];
   const madeAt = toWallTime(Date.now(), timeZone);
   const { text, misfitNames } = writeOcoren({ ...order, shipper, madeAt, lines });

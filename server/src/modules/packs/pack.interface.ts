@@ -14,6 +14,10 @@ export interface PackOrder extends PackScope {
 /** One invoice as a pack holds it. */
 export interface PackEntry extends InvoiceSummary {
   fileName: string;
-  ocorenLines: { key: string; line: string }[];
+  ocorenLines: string[];
+  /** Its occurrences that the shipper has been told of, by this pack or an earlier one. */
+  occurrenceKeys: string[];
   misfits: MisfitCause[];
+  /** A line did not fit, or its stub is withheld. */
+  isShort: boolean;
 }

@@ -4,6 +4,7 @@ import type { Misfit } from '@haulnote/contract/packs/pack.schema';
 import { insertMany } from '../../core/database/insert-many';
 import { updateMany } from '../../core/database/update-many';
 import { defineBackgroundTask } from '../../core/tasks/background-task';
+import { hasSeveralShippers } from '../company';
 import { keepIncoming } from '../media';
 import { selectPackInvoices } from './pack-choice.query';
 import { readEntries } from './pack-entries.service';
@@ -21,6 +22,7 @@ interface PackedInvoice {
   fileName: string;
   occurrenceKeys: string[];
   digest: string | null;
+  isShort: boolean;
 }
 
 interface MadePack {
@@ -37,8 +39,10 @@ export const packTask = defineBackgroundTask<PackOrder, MadePack>({
 
   run: async (order, context) => {
     const { db, scratchDir, report } = context;
+    // A second shipper may have come while the task waited for its turn.
+    const isOnlyShipper = !(await hasSeveralShippers(db, order.companyId));
     // The digests are read before the proofs, so an invoice that changes meanwhile is offered again.
-    const chosen = await selectPackInvoices(db, order)
+    const chosen = await selectPackInvoices(db, { ...order, isOnlyShipper })
       .select(['id', 'proofDigest'])
       .orderBy('provenAt')
       .orderBy('id')
@@ -53,10 +57,11 @@ export const packTask = defineBackgroundTask<PackOrder, MadePack>({
       readEntries(context, order, [...digestOf.keys()]),
       written => report({ share: written / chosen.length }),
     );
-    const contents = entries.map(({ id, fileName, ocorenLines }): PackedInvoice => ({
+    const contents = entries.map(({ id, fileName, occurrenceKeys, isShort }): PackedInvoice => ({
       invoiceId: id,
       fileName,
-      occurrenceKeys: ocorenLines.map(({ key }) => key),
+      occurrenceKeys,
+      isShort,
       digest: digestOf.get(id) ?? null,
     }));
     await writeFile(join(scratchDir, CONTENTS), JSON.stringify(contents));
@@ -70,12 +75,22 @@ export const packTask = defineBackgroundTask<PackOrder, MadePack>({
     await insertMany(
       db,
       'packInvoices',
-      contents.map(({ digest: _, ...invoice }) => ({ ...invoice, packId, companyId })),
+      contents.map(({ invoiceId, fileName, occurrenceKeys }) => ({
+        packId,
+        companyId,
+        invoiceId,
+        fileName,
+        occurrenceKeys,
+      })),
     ).execute();
     await updateMany(
       db,
       'invoiceStates',
-      contents.map(({ invoiceId, digest }) => ({ id: invoiceId, sentDigest: digest })),
+      contents.map(({ invoiceId, digest, isShort }) => ({
+        id: invoiceId,
+        sentDigest: digest,
+        wasSentShort: isShort,
+      })),
     );
     await db
       .updateTable('packs')

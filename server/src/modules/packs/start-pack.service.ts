@@ -13,15 +13,17 @@ import { packTask } from './pack.task';
 import { lockPacks } from './removal.service';
 
 /** Any operator can give it the first time. Changing it takes an administrator, as other settings do. */
-const settleCarrierTaxId = async (
-  tx: Transaction,
-  { carrier }: PackScope,
-  typed = carrier.taxId,
-): Promise<string> => {
+const settleCarrierTaxId = async (tx: Transaction, given?: string): Promise<void> => {
+  const carrier = await tx.db
+    .selectFrom('companies')
+    .select(['name', 'taxId'])
+    .where('id', '=', tx.companyId)
+    .executeTakeFirstOrThrow();
+  const typed = given ?? carrier.taxId;
   const problem = problemOfCarrierTaxId(typed);
   if (problem) throw invalid({ carrierTaxId: problem });
   const taxId = taxIdentityOf(typed) as string;
-  if (taxId === carrier.taxId) return taxId;
+  if (taxId === carrier.taxId) return;
   if (carrier.taxId && !admits('admin', tx.actor)) throw forbidden();
   await tx.db.updateTable('companies').set({ taxId }).where('id', '=', tx.companyId).execute();
   tx.record({
@@ -31,7 +33,6 @@ const settleCarrierTaxId = async (
     before: { taxId: carrier.taxId || null },
     after: { taxId },
   });
-  return taxId;
 };
 
 const selectPacks = ({ db, companyId }: Transaction) =>
@@ -61,21 +62,21 @@ export const startPack = async (
     .executeTakeFirst();
   if (repeated) return repeated;
 
+  const company = await loadCompany(db, companyId);
+  const hasOcoren = usesOcoren(company.country);
+  // First, since a corrected tax id offers again the invoices whose lines the old one kept out.
+  if (hasOcoren) await settleCarrierTaxId(tx, carrierTaxId);
   const scope = await settleChoice(db, companyId, choice);
   if (!scope) throw invalid({ shipperId: 'required' });
   await refuseSecondPack(tx, scope);
   const { count } = await loadOffer(db, scope);
   checkPackSize(count);
 
-  const company = await loadCompany(db, companyId);
-  const hasOcoren = usesOcoren(company.country);
-  const taxId = hasOcoren ? await settleCarrierTaxId(tx, scope, carrierTaxId) : '';
   const { sequence } = await selectPacks(tx)
     .select(({ fn }) => fn.countAll<number>().as('sequence'))
     .executeTakeFirstOrThrow();
   const taskId = await backgroundTasks.start(tx, packTask, {
     ...scope,
-    carrier: { ...scope.carrier, taxId },
     packId: id,
     language: language ?? company.language,
     hasOcoren,

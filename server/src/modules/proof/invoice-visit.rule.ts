@@ -1,4 +1,5 @@
 import type { OfficeEntry } from '@haulnote/contract/corrections/correction.schema';
+import type { OneShipperTest } from '../company';
 import type { ProofFile, Visit } from './proof.interface';
 
 /** The office's reasons are the carrier's own business, and may name other shippers. */
@@ -8,8 +9,6 @@ const withoutReason = <Entered extends { enteredByOffice?: OfficeEntry | null }>
   ...entered,
   enteredByOffice: entered.enteredByOffice && { ...entered.enteredByOffice, reason: '' },
 });
-
-export type OneShipperTest = (invoices: Visit['invoices']) => boolean;
 
 /** What a visit may tell the shipper of one invoice, or nothing if the invoice was not part of it. */
 export const visitOfInvoice = (

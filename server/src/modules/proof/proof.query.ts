@@ -2,12 +2,11 @@ import { groupBy } from '@haulnote/contract/core/group-by.util';
 import type { Language } from '@haulnote/contract/core/language';
 import { lateNoteOf, resolvingNoteOf, stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.schema';
-import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
 import { isAnyOf } from '../../core/database/database';
-import { loadCompany } from '../company';
+import { loadCompany, loadOneShipperTest } from '../company';
 import { carriesAnyOf } from '../search';
 import { loadDeliveries } from '../stops';
-import { visitOfInvoice, type OneShipperTest } from './invoice-visit.rule';
+import { visitOfInvoice } from './invoice-visit.rule';
 import type { InvoiceProof, Letterhead, ProofStop, StopsProof, Visit } from './proof.interface';
 import { loadVisitReader, type ProofSources } from './visits.query';
 
@@ -68,21 +67,10 @@ export const loadStopsProof = async (
   return { letterhead: asOnDayOf(letterhead, stops.flatMap(({ visits }) => visits)[0]), stops };
 };
 
-/** Invoices that were signed without a shipper may since have been given different ones. */
-const loadOneShipperTest = async (
-  { db }: ProofSources,
-  stops: readonly Delivery[],
-): Promise<OneShipperTest> => {
-  const ids = stops.flatMap(({ invoices }) => invoices.map(({ id }) => id));
-  const rows = await db
-    .selectFrom('invoices')
-    .select(['id', 'shipperId'])
-    .where(isAnyOf('id', ids))
-    .execute();
-  const shipperIdOf = new Map(rows.map(({ id, shipperId }) => [id, shipperId]));
-  return invoices =>
-    haveOneShipper(invoices) && new Set(invoices.map(({ id }) => shipperIdOf.get(id))).size <= 1;
-};
+const invoicesEverNotedAt = ({ invoices, notes }: Delivery): { id: string }[] => [
+  ...invoices,
+  ...notes.flatMap(({ revision }) => revision?.invoices ?? []),
+];
 
 type Standing = Pick<InvoiceProof, 'returnedAt'> & {
   /** A visit may have brought only a part. */
@@ -115,7 +103,7 @@ export const loadInvoiceProofs = async (
   const [letterhead, visitOf, areOfOneShipper, standings] = await Promise.all([
     loadLetterhead(services, companyId, language),
     loadVisitReader(services, companyId, stops),
-    loadOneShipperTest(services, stops),
+    loadOneShipperTest(services.db, companyId, stops.flatMap(invoicesEverNotedAt)),
     loadStandings(services, invoiceIds),
   ]);
   const planned = new Map(stops.flatMap(({ invoices }) => invoices.map(each => [each.id, each])));

@@ -1,4 +1,3 @@
-import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaImage } from '../../../shared/components/media-image.component';
@@ -22,16 +21,14 @@ const StubSheet = ({
   invoice,
   taking,
   total,
-  hasOtherShippers,
 }: {
   invoice: InvoiceLabel;
   taking: StubTaking;
   total: number;
-  hasOtherShippers: boolean;
 }): ReactNode => {
   const t = useText(stubsText);
   const common = useText(commonText);
-  const { lastPhoto, isBusy } = taking;
+  const { lastPhoto, isBusy, hasOtherShippers } = taking;
   return (
     <Sheet title={t('stubOf', { number: invoice.number })} onClose={taking.stop}>
       <Text>{t('step', { place: taking.place, total })}</Text>
@@ -143,14 +140,7 @@ export const StubsField = ({
           )}
         </View>
       )}
-      {awaited && (
-        <StubSheet
-          invoice={awaited}
-          taking={taking}
-          total={total}
-          hasOtherShippers={!haveOneShipper(options.invoices)}
-        />
-      )}
+      {awaited && <StubSheet invoice={awaited} taking={taking} total={total} />}
     </Field>
   );
 };

@@ -1,5 +1,4 @@
-import { groupBy } from '@haulnote/contract/core/group-by.util';
-import { shipperKeyOf } from '@haulnote/contract/proof/note-files.rule';
+import { groupByShipper } from '@haulnote/contract/proof/note-files.rule';
 import { pickErrorOf } from '../../../core/device-error.rule';
 import type { PickedFile } from '../../../core/device.interface';
 import { useWorkspace } from '../../../shared/app.context';
@@ -9,6 +8,8 @@ import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
 import { showToast } from '../../../shared/ui/toast.component';
 import type { LocalFile } from '../../../store/outbox/outbox.interface';
+import { useAppSelector } from '../../../store/store.hook';
+import { selectProfile } from '../../catalog';
 import { hasStub, stubsOfInvoices } from '../draft/draft-results.rule';
 import type { InvoiceLabel, NoteDraft } from '../draft/note-draft.interface';
 
@@ -28,6 +29,7 @@ export interface StubTaking {
   /** The invoice that the driver is being asked for, and its place among them all. */
   awaited: InvoiceLabel | undefined;
   place: number;
+  hasOtherShippers: boolean;
   /** These two count only the awaited invoice's shipper. */
   hasMore: boolean;
   lastPhoto: LocalFile | undefined;
@@ -58,7 +60,10 @@ export const useStubTaking = ({
   const common = useText(commonText);
   const { device, media } = useWorkspace();
   const { isAttaching, attach } = useAttaching(keepDraft);
-  const idsByShipper = [...groupBy(invoices, shipperKeyOf).values()].map(ofShipper =>
+  const hasSeveralShippers = useAppSelector(
+    state => selectProfile(state)?.hasSeveralShippers === true,
+  );
+  const idsByShipper = groupByShipper(invoices, hasSeveralShippers).map(ofShipper =>
     ofShipper.map(({ id }) => id),
   );
   const ids = idsByShipper.flat();
@@ -97,6 +102,7 @@ export const useStubTaking = ({
     missingCount: missingIds.length,
     awaited: invoices.find(({ id }) => id === missingIds[awaitedIndex]),
     place: ids.findIndex(id => id === awaitedStubId) + 1,
+    hasOtherShippers: idsByShipper.length > 1,
     hasMore: leftOfShipper > 1,
     lastPhoto,
     isBusy: isAttaching,

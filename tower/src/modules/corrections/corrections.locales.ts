@@ -42,7 +42,8 @@ export const correctionsText = defineText('towerCorrections', {
     'problem.uploading': 'Wait for the picture to upload',
     'problem.picture_required': 'Choose a picture',
     'problem.invoice_required': 'Tick at least one invoice',
-    'problem.several_shippers': 'Use one picture for each shipper',
+    'problem.several_shippers':
+      'Use one picture for each shipper, and for each invoice that names none',
     'problem.never_had_stop': 'This stop was on no trip of this driver',
     'error.stop_changed': 'Someone has just changed this stop. Close this and look at it again.',
     'error.stop_resolved': 'This stop has just been recorded. Close this to see its note.',
@@ -92,7 +93,8 @@ export const correctionsText = defineText('towerCorrections', {
     'problem.uploading': 'Aguarde o envio da imagem',
     'problem.picture_required': 'Escolha uma imagem',
     'problem.invoice_required': 'Marque ao menos uma nota',
-    'problem.several_shippers': 'Use uma imagem para cada embarcador',
+    'problem.several_shippers':
+      'Use uma imagem para cada embarcador e para cada nota sem embarcador',
     'problem.never_had_stop': 'Esta parada não esteve em viagem deste motorista',
     'error.stop_changed': 'Alguém acabou de alterar esta parada. Feche e confira de novo.',
     'error.stop_resolved': 'Esta parada acabou de ser registrada. Feche para ver o registro.',
@@ -142,7 +144,8 @@ export const correctionsText = defineText('towerCorrections', {
     'problem.uploading': 'Espera a que se suba la imagen',
     'problem.picture_required': 'Elige una imagen',
     'problem.invoice_required': 'Marca al menos una factura',
-    'problem.several_shippers': 'Usa una imagen por remitente',
+    'problem.several_shippers':
+      'Usa una imagen por remitente, y una por cada factura sin remitente',
     'problem.never_had_stop': 'Esta parada no estuvo en ningún viaje de este conductor',
     'error.stop_changed': 'Alguien acaba de cambiar esta parada. Cierra y revísala de nuevo.',
     'error.stop_resolved': 'Esta parada acaba de registrarse. Cierra para ver el registro.',

@@ -21,6 +21,8 @@ export const packsText = defineText('towerPacks', {
     count_other: '{{total}} invoices',
     changed_one: '{{count}} was sent before, and its result or stub has changed.',
     changed_other: '{{count}} were sent before, and their results or stubs have changed.',
+    unnamed_one: '{{count}} names no shipper, and goes in as your only shipper’s.',
+    unnamed_other: '{{count}} name no shipper, and go in as your only shipper’s.',
     missingStubs_one: '{{count}} lacks its stub. It is offered again when the stub arrives.',
     missingStubs_other: '{{count}} lack their stubs. Each is offered again when its stub arrives.',
     carrierTaxId: 'Your company’s CNPJ',
@@ -56,6 +58,8 @@ export const packsText = defineText('towerPacks', {
     count_other: '{{total}} notas',
     changed_one: '{{count}} já foi enviada, e seu resultado ou canhoto mudou.',
     changed_other: '{{count}} já foram enviadas, e seus resultados ou canhotos mudaram.',
+    unnamed_one: '{{count}} não indica embarcador e entra como do seu único embarcador.',
+    unnamed_other: '{{count}} não indicam embarcador e entram como do seu único embarcador.',
     missingStubs_one: '{{count}} está sem canhoto. Ela é oferecida de novo quando ele chegar.',
     missingStubs_other:
       '{{count}} estão sem canhoto. Cada uma é oferecida de novo quando o seu chegar.',
@@ -92,6 +96,8 @@ export const packsText = defineText('towerPacks', {
     count_other: '{{total}} facturas',
     changed_one: '{{count}} ya se envió, y su resultado o su talón cambió.',
     changed_other: '{{count}} ya se enviaron, y sus resultados o talones cambiaron.',
+    unnamed_one: '{{count}} no indica remitente y entra como de tu único remitente.',
+    unnamed_other: '{{count}} no indican remitente y entran como de tu único remitente.',
     missingStubs_one: '{{count}} no tiene talón. Se ofrece de nuevo cuando llegue.',
     missingStubs_other:
       '{{count}} no tienen talón. Cada una se ofrece de nuevo cuando llegue el suyo.',

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { addToNote } from '@haulnote/contract/deliveries/delivery.route';
 import { assignShipper, getInvoice } from '@haulnote/contract/invoices/invoice.route';
 import { createPack, getPackFile, listPacks, offerPack } from '@haulnote/contract/packs/pack.route';
-import { createShipper, listShippers } from '@haulnote/contract/shippers/shipper.route';
+import { getInvoiceProof } from '@haulnote/contract/proof/proof.route';
+import {
+  createShipper,
+  updateShipper,
+  listShippers,
+} from '@haulnote/contract/shippers/shipper.route';
 import { expect, test } from 'vitest';
 import { drawStubs } from '../../../../../dev/demo/pictures';
 import { createCarrier } from '../../../../../test/support/carrier';
@@ -10,7 +15,11 @@ import { closingActions } from '../../../../../test/support/closing-actions';
 import { CARRIER_TAX_ID, makePack, occurrencesIn, unzip } from '../../../../../test/support/packs';
 import { openPdf } from '../../../../../test/support/pdf';
 import { now, plannedStop } from '../../../../../test/support/records';
-import { refusingTelevisions, stopOfTwoShippers } from '../../../../../test/support/shippers';
+import {
+  ELECTRONICS,
+  refusingTelevisions,
+  stopOfTwoShippers,
+} from '../../../../../test/support/shippers';
 import { stopActions } from '../../../../../test/support/stop-actions';
 import { serverForSuite } from '../../../../../test/support/suite';
 
@@ -179,4 +188,73 @@ test('a pack outlives the record of the task that made it', async () => {
   await server.services.db.deleteFrom('backgroundTasks').where('id', '=', taskId).execute();
   expect((await admin.call(listPacks)).rows).toMatchObject([{ id, invoiceCount: 1 }]);
   expect(Object.keys(await download({ id }))).toContain('index.xlsx');
+});
+
+test('among several shippers, invoices that name none share nothing until they are given the same one', async () => {
+  const plan = { ...plannedStop(2), invoices: [unnamed(2, '11'), unnamed(2, '22')] };
+  const day = await onTheRoad([plan, stopOfTwoShippers()]);
+  const { admin, driver, stops, pack } = day;
+  const [shipperId] = day.shipperIds;
+  const [first, second] = stops[0].invoices;
+  const name = invoice =>
+    admin.call(assignShipper, { body: { shipperId, invoices: [invoice], match: {} } });
+  const stubKey = await driver.upload(await drawStubs(['11', '22']));
+  await driver.deliver(stops[0], {
+    invoices: [first, second].map(({ id }) => ({ id, stubKey })),
+    text: 'Wine left at dock 2',
+    photos: 1,
+  });
+  const alone = await openPdf(await admin.fetch(getInvoiceProof, { params: first }));
+  expect(alone.jpegs).toHaveLength(1);
+  expect(alone.text).not.toContain('Wine');
+
+  await name(first);
+  expect((await pdfOf(await pack({ shipperId }), 11)).jpegs).toHaveLength(1);
+  await name(second);
+  const files = await pack({ shipperId });
+  expect((await pdfOf(files, 11)).jpegs).toHaveLength(3);
+  expect(occurrencesIn(files)).toEqual(['22 01 00']);
+});
+
+test('an invoice that went out as the only shipper’s is still owed to the shipper that it turns out to have', async () => {
+  const invoices = [plannedStop(1).invoices[0], unnamed(1, '11'), unnamed(1, '22')];
+  const day = await onTheRoad([{ ...plannedStop(1), invoices }]);
+  const { admin, driver, stops, pack, offer } = day;
+  const name = (place, shipperId) =>
+    admin.call(assignShipper, {
+      body: { shipperId, invoices: [stops[0].invoices[place]], match: {} },
+    });
+  await driver.deliver(stops[0]);
+  expect(await offer()).toMatchObject({ count: 3, unnamedCount: 2 });
+  await pack();
+
+  const other = await admin.call(createShipper, { body: ELECTRONICS });
+  await name(1, day.shipperIds[0]);
+  await name(2, other.id);
+  expect(await offer({ shipperId: day.shipperIds[0] })).toMatchObject({ count: 0 });
+  expect(occurrencesIn(await pack({ shipperId: other.id }))).toEqual(['22 01 00']);
+});
+
+test('a line that a tax id kept out is named, and is offered again once that tax id is mended', async () => {
+  const invoices = [{ ...unnamed(1, '11'), shipper: { name: 'Adega', taxId: '' } }];
+  const { admin, driver, stops, pack, offer, shipperIds } = await onTheRoad([
+    { ...plannedStop(1), invoices },
+  ]);
+  const lastMisfits = async () => (await admin.call(listPacks)).rows[0].misfits;
+  await driver.deliver(stops[0]);
+  expect(occurrencesIn(await pack({ carrierTaxId: '12ABC34501DE35' }))).toEqual([]);
+  expect(await lastMisfits()).toMatchObject([
+    { cause: 'carrier_tax_id', examples: ['11'] },
+    { cause: 'shipper_tax_id', examples: ['11'] },
+  ]);
+  expect(await offer()).toMatchObject({ count: 0 });
+
+  expect(occurrencesIn(await pack())).toEqual([]);
+  expect(await lastMisfits()).toMatchObject([{ cause: 'shipper_tax_id' }]);
+  await admin.call(updateShipper, {
+    params: { id: shipperIds[0] },
+    body: { from: { taxId: '' }, to: { taxId: ELECTRONICS.taxId } },
+  });
+  expect(occurrencesIn(await pack())).toEqual(['11 01 00']);
+  expect(await offer()).toMatchObject({ count: 0 });
 });

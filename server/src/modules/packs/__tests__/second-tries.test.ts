@@ -79,7 +79,11 @@ const textOf = async (files, number) =>
 test('an invoice delivered in two parts counts once and whole, and each pack tells what is new', async () => {
   const { admin, driver, readTrip, find, totals, pack, offered, goOutAgain } = await afterPartial();
   const second = await goOutAgain();
-  expect(occurrencesIn(await pack())).toEqual(['1001 35 02']);
+  const whileOutAgain = await pack();
+  expect(occurrencesIn(whileOutAgain)).toEqual(['1001 35 02']);
+  const index = Object.values(await unzip(whileOutAgain['index.xlsx'])).join();
+  expect(index).toMatch(/Partial.*Ana Conceição/s);
+  expect(index).not.toContain('Pending');
   expect(await totals()).toEqual({ count: 1, ...WHOLE });
 
   await stopActions(admin).edit(second.deliveries[0], ({ invoices: [invoice] }) => ({
@@ -210,7 +214,20 @@ test('the driver’s own proof follows the office’s into the next pack, once i
   const note = await driver.deliver(stop);
   expect(await offered()).toBe(0);
   await office.prefer(stop, note);
-  const signed = await textOf(await pack(), 1001);
+  const files = await pack();
+  expect(occurrencesIn(files)).toEqual([]);
+  const signed = await textOf(files, 1001);
   expect(signed).toContain('Ana Conceição');
   expect(signed).not.toContain('Seu Jorge');
+});
+
+test('a result that is corrected and then restored is told each time', async () => {
+  const { admin, driver, stop, pack } = await onTheRoad();
+  const told = [];
+  for (const record of [driver.deliver, driver.note, driver.deliver]) {
+    const note = await record(stop);
+    told.push(...occurrencesIn(await pack()));
+    await stopActions(admin).reopen(stop, note, 'Wrong result');
+  }
+  expect(told).toEqual(['1001 01 00', '1001 03 01', '1001 01 00']);
 });

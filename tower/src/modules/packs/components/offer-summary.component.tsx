@@ -6,7 +6,12 @@ import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { packsText } from '../packs.locales';
 
-export const OfferSummary = ({ count, changedCount, missingStubCount }: PackOffer): ReactNode => {
+export const OfferSummary = ({
+  count,
+  changedCount,
+  missingStubCount,
+  unnamedCount,
+}: PackOffer): ReactNode => {
   const t = useText(packsText);
   const format = useFormat();
   if (count === 0) return <Banner tone="neutral">{t('error.nothing_to_pack')}</Banner>;
@@ -16,6 +21,7 @@ export const OfferSummary = ({ count, changedCount, missingStubCount }: PackOffe
     <Banner tone="action" icon={IoAlbumsOutline}>
       {t('count', { count, total: format.number(count) })}
       {changedCount > 0 && <Text size="xs">{t('changed', { count: changedCount })}</Text>}
+      {unnamedCount > 0 && <Text size="xs">{t('unnamed', { count: unnamedCount })}</Text>}
       {missingStubCount > 0 && (
         <Text size="xs">{t('missingStubs', { count: missingStubCount })}</Text>
       )}

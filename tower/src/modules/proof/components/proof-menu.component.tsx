@@ -8,6 +8,7 @@ import { IoChevronDown, IoDocumentTextOutline } from 'react-icons/io5';
 import { useDownload } from '../../../shared/hooks/download.hook';
 import { useText } from '../../../shared/i18n/text.hook';
 import { tones } from '../../../shared/theme';
+import { useHasSeveralShippers } from '../../shippers';
 import { proofRepository } from '../proof.repository';
 
 /** Offers the proof of a whole stop, and that of each of its invoices. */
@@ -16,7 +17,11 @@ export const ProofMenu = ({ stop }: { stop: Delivery }): ReactNode => {
   const ofStop = useDownload(proofRepository.ofStop);
   const ofInvoice = useDownload(proofRepository.ofInvoice);
   const note = resolvingNoteOf(stop);
-  const withSharedStub = note ? invoicesWithSharedStub(stop.invoices, note) : [];
+  const hasSeveralShippers = useHasSeveralShippers();
+  const areShippersNamed = stop.invoices.every(({ shipper }) => shipper);
+  const withSharedStub = note
+    ? invoicesWithSharedStub(stop.invoices, note, hasSeveralShippers)
+    : [];
 
   return (
     <Menu position="bottom-end" shadow="md" width={360} withInitialFocusPlaceholder={false}>
@@ -48,7 +53,7 @@ export const ProofMenu = ({ stop }: { stop: Delivery }): ReactNode => {
               .join(' · ')}
             {withSharedStub.includes(invoice) && (
               <Text size="xs" c={tones.occurrence.ink}>
-                {t('stubShared')}
+                {t(areShippersNamed ? 'stubShared' : 'stubSharedUnnamed')}
               </Text>
             )}
           </Menu.Item>
