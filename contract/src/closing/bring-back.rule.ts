@@ -15,6 +15,28 @@ const withKey = (line: Omit<BringBackLine, 'key'>): BringBackLine => ({
   key: lineKeyOf({ ...line, invoiceId: line.invoice.id }),
 });
 
+/** Stands for all the goods of a stop that lists no invoices. */
+export const goodsWithoutInvoice = (stopId: string): RevisionInvoice =>
+  v.parse(RevisionInvoice, {
+    id: stopId,
+    number: '',
+    accessKey: '',
+    totalValue: '0.00',
+    issuedAt: null,
+    items: [],
+  });
+
+export const hasInvoice = ({
+  invoice,
+  stopId,
+}: Pick<BringBackLine, 'invoice' | 'stopId'>): boolean => invoice.id !== stopId;
+
+export const goodsOfStop = ({
+  id,
+  invoices,
+}: Pick<Delivery, 'id' | 'invoices'>): RevisionInvoice[] =>
+  invoices.length > 0 ? invoices : [goodsWithoutInvoice(id)];
+
 /** Nobody knows what a part of an invoice is worth or weighs, or how it is packed. */
 const partOf = (invoice: RevisionInvoice, quantities: readonly string[]): RevisionInvoice => ({
   ...invoice,
@@ -35,8 +57,13 @@ const shortfallsOf = ({ items }: Invoice): string[] =>
 
 /** What a stop's standing note left with the driver. */
 export const bringBackFromStop = (stop: Delivery): BringBackLine[] => {
-  const noteId = resolvingNoteOf(stop)?.id ?? null;
-  const origin = { stopId: stop.id, noteId, customerName: stop.customer.name };
+  const note = resolvingNoteOf(stop);
+  const origin = { stopId: stop.id, noteId: note?.id ?? null, customerName: stop.customer.name };
+  if (stop.invoices.length === 0 && note?.outcome === 'refused') {
+    const { outcome: cause, occurrenceLabel } = note;
+    const invoice = goodsWithoutInvoice(stop.id);
+    return [withKey({ ...origin, kind: 'goods', invoice, cause, occurrenceLabel })];
+  }
 
   const goodsOf = (result: Invoice): BringBackLine[] => {
     const { outcome: cause, occurrenceLabel = null } = result;
@@ -72,7 +99,7 @@ export const bringBackOf = ({
   const resolved = deliveries.filter(({ status }) => status !== 'pending');
   // A stop that was handed back may have been put on the trip again, and delivered.
   const recorded = new Set(
-    resolved.flatMap(stop => stop.invoices.map(({ id }) => `${stop.id}:${id}`)),
+    resolved.flatMap(stop => goodsOfStop(stop).map(({ id }) => `${stop.id}:${id}`)),
   );
   return [
     ...resolved.flatMap(bringBackFromStop),

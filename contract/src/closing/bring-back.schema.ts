@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { NullableString } from '../core/value.schema';
 import { RevisionInvoice } from '../deliveries/revision.schema';
 
-const UNDELIVERED_CAUSES = ['handed_back', 'taken_off', 'cancelled'] as const;
+const UNDELIVERED_CAUSES = ['handed_back', 'taken_off', 'moved', 'cancelled'] as const;
 export type UndeliveredCause = (typeof UNDELIVERED_CAUSES)[number];
 
 const RETURN_CAUSES = ['refused', 'partial', ...UNDELIVERED_CAUSES] as const;

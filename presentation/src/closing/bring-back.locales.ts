@@ -4,6 +4,7 @@ export const bringBackText = defineText('bringBack', {
   en: {
     title: 'Bring back',
     invoice: 'Invoice {{number}}',
+    noInvoice: 'No invoice',
     stubs_one: '{{count}} signed stub',
     stubs_other: '{{count}} signed stubs',
     volumes: 'Volumes',
@@ -12,6 +13,7 @@ export const bringBackText = defineText('bringBack', {
     'cause.partial': 'Partial',
     'cause.handed_back': 'Handed back',
     'cause.taken_off': 'Taken off the trip',
+    'cause.moved': 'Moved to another trip',
     'cause.cancelled': 'Trip cancelled',
     'cause.unknown': 'Not delivered',
     receivedOf: '{{received}} of {{expected}} received',
@@ -19,6 +21,7 @@ export const bringBackText = defineText('bringBack', {
   pt: {
     title: 'Levar de volta',
     invoice: 'NF {{number}}',
+    noInvoice: 'Sem nota',
     stubs_one: '{{count}} canhoto assinado',
     stubs_other: '{{count}} canhotos assinados',
     volumes: 'Volumes',
@@ -27,6 +30,7 @@ export const bringBackText = defineText('bringBack', {
     'cause.partial': 'Parcial',
     'cause.handed_back': 'Parada devolvida',
     'cause.taken_off': 'Retirada da viagem',
+    'cause.moved': 'Passou para outra viagem',
     'cause.cancelled': 'Viagem cancelada',
     'cause.unknown': 'Não entregue',
     receivedOf: '{{received}} de {{expected}} recebidos',
@@ -34,6 +38,7 @@ export const bringBackText = defineText('bringBack', {
   es: {
     title: 'Traer de vuelta',
     invoice: 'Factura {{number}}',
+    noInvoice: 'Sin factura',
     stubs_one: '{{count}} talón firmado',
     stubs_other: '{{count}} talones firmados',
     volumes: 'Bultos',
@@ -42,6 +47,7 @@ export const bringBackText = defineText('bringBack', {
     'cause.partial': 'Parcial',
     'cause.handed_back': 'Parada devuelta',
     'cause.taken_off': 'Retirada del viaje',
+    'cause.moved': 'Pasó a otro viaje',
     'cause.cancelled': 'Viaje cancelado',
     'cause.unknown': 'No entregada',
     receivedOf: '{{received}} de {{expected}} recibidos',

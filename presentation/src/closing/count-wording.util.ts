@@ -4,6 +4,11 @@ import type { Format } from '../text/format';
 import type { TranslateOf } from '../text/translate';
 import type { bringBackText } from './bring-back.locales';
 
+export const titleOfGoods = (
+  number: string | undefined,
+  t: TranslateOf<typeof bringBackText>,
+): string => (number ? t('invoice', { number }) : t('noInvoice'));
+
 /** An invoice without items is counted in volumes, or as one whole. */
 export const nameOfCount = (
   { description }: Count,

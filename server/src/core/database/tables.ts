@@ -479,6 +479,7 @@ export interface LoadChecksTable {
   companyId: string;
   driverId: string;
   flag: import('@haulnote/contract/trips/record.schema').LateFlag | null;
+  goodsDigests: Generated<string[]>;
   id: string;
   loadedInvoiceIds: string[];
   missingInvoiceIds: string[];
@@ -738,6 +739,7 @@ export interface ReturnDecisionsTable {
   destination: import('@haulnote/contract/closing/closing.schema').Destination | null;
   id: Generated<number>;
   invoiceId: string;
+  nextDeliveryId: string | null;
   tripId: string;
 }
 

@@ -85,7 +85,9 @@ export const recordCheckIns = async (
 
   const lines = counted.map(({ line }) => line);
   const numbersOf = (kind: ClosingLine['kind']): string | null =>
-    lines.flatMap(line => (line.kind === kind ? line.invoice.number : [])).join(', ') || null;
+    lines
+      .flatMap(line => (line.kind === kind ? line.invoice.number || line.customerName : []))
+      .join(', ') || null;
   tx.record({
     type: lines.some(receivedOf) ? 'check_in.corrected' : 'check_in.created',
     subjectId: tripId,

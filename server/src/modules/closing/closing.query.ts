@@ -1,4 +1,9 @@
-import { bringBackOf, isSameCount, lineKeyOf } from '@haulnote/contract/closing/bring-back.rule';
+import {
+  bringBackOf,
+  goodsWithoutInvoice,
+  isSameCount,
+  lineKeyOf,
+} from '@haulnote/contract/closing/bring-back.rule';
 import type { UndeliveredStop } from '@haulnote/contract/closing/bring-back.schema';
 import type { ClosingLine } from '@haulnote/contract/closing/closing.schema';
 import { groupBy } from '@haulnote/contract/core/group-by.util';
@@ -7,13 +12,15 @@ import type { Database } from '../../core/database/database';
 import { notFound } from '../../core/http/api-error';
 import { loadDeliveries } from '../stops';
 
+const WITHOUT_INVOICE = sql`${JSON.stringify(goodsWithoutInvoice(''))}::jsonb || jsonb_build_object('id', invoice_id)`;
+
 export const loadUndelivered = async (db: Database, tripId: string): Promise<UndeliveredStop[]> => {
   const { rows } = await sql<UndeliveredStop>`
     select returned.delivery_id as id, max(name) as customer_name, min(cause) as cause,
-      jsonb_agg(invoice - 'shipperId' order by place) as invoices
+      jsonb_agg(coalesce(invoice - 'shipperId', ${WITHOUT_INVOICE}) order by place) as invoices
     from returned_invoices returned
     join stop_revisions on stop_revisions.delivery_id = returned.delivery_id and number = revision_number
-    join jsonb_array_elements(invoices) with ordinality listed (invoice, place) on invoice ->> 'id' = invoice_id::text
+    left join jsonb_array_elements(invoices) with ordinality listed (invoice, place) on invoice ->> 'id' = invoice_id::text
     where trip_id = ${tripId} and note_id is null
     group by returned.delivery_id, entry order by entry`.execute(db);
   return rows;

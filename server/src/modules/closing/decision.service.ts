@@ -4,7 +4,12 @@ import type { ClosingLine, NewDecision } from '@haulnote/contract/closing/closin
 import { insertMany } from '../../core/database/insert-many';
 import type { Transaction } from '../../core/transaction';
 import { closingChanged, lockClosing } from './lock-closing.service';
-import { keepOnDroppedStops, sendOutAgain, withdrawFromNextStops } from './next-stop.service';
+import {
+  keepOnDroppedStops,
+  sendOutAgain,
+  sendWholeStopsAgain,
+  withdrawFromNextStops,
+} from './next-stop.service';
 
 const VERBS = { out_again: 'sent_again', to_shipper: 'sent_back' } as const;
 
@@ -35,6 +40,7 @@ export const recordDecision = async (
       lines.filter(({ destination }) => destination === 'out_again'),
     );
   if (to === 'to_shipper') await keepOnDroppedStops(tx, lines);
+  const nextStopIdOf = await sendWholeStopsAgain(tx, to === 'out_again' ? lines : []);
 
   const rows = lines.map(({ stopId, invoice }) => ({
     companyId,
@@ -42,6 +48,7 @@ export const recordDecision = async (
     deliveryId: stopId,
     invoiceId: invoice.id,
     destination: to,
+    nextDeliveryId: nextStopIdOf.get(stopId) ?? null,
     createdBy: actor.id,
   }));
   await insertMany(db, 'returnDecisions', rows).execute();
@@ -49,7 +56,7 @@ export const recordDecision = async (
     tx.record({
       type: `return.${to ? VERBS[to] : 'reopened'}`,
       subjectId: invoice.id,
-      subjectLabel: invoice.number,
+      subjectLabel: invoice.number || customerName,
       tripId,
       stopIds: [stopId],
       after: { trip: trip.code, customer: customerName },

@@ -1,4 +1,4 @@
-import { invoiceToRedeliver } from '@haulnote/contract/closing/bring-back.rule';
+import { hasInvoice, invoiceToRedeliver } from '@haulnote/contract/closing/bring-back.rule';
 import { receivedOf } from '@haulnote/contract/closing/closing.rule';
 import type { ClosingLine } from '@haulnote/contract/closing/closing.schema';
 import { groupBy } from '@haulnote/contract/core/group-by.util';
@@ -35,12 +35,13 @@ export const withdrawFromNextStops = async (
     const stop = await selectPendingStops(tx).where('id', '=', stopId).executeTakeFirstOrThrow();
     const invoices = ofStop.map(({ invoice }) => invoice);
     const ids = invoices.map(({ id }) => id);
-    const isEmptied = holdsOnly(stop, ids);
+    const isWholeStop = !ofStop.every(hasInvoice);
+    const isEmptied = isWholeStop || holdsOnly(stop, ids);
     // An invoice that no note is about would be on no stop at all, so a dropped one keeps it.
     const isOrigin = ofStop.some(line => line.stopId === stopId);
     if (isOrigin && !isEmptied)
       await addStopForGoods(tx, { originId: stopId, invoices }, 'dropped');
-    if (!isOrigin || !isEmptied) await takeInvoicesOff(tx, stop, ids);
+    if (!isWholeStop && (!isOrigin || !isEmptied)) await takeInvoicesOff(tx, stop, ids);
     if (!isEmptied) continue;
 
     if (stop.tripId) await returnStops(tx, stop.tripId, [stopId], 'dropped');
@@ -65,7 +66,7 @@ export const keepOnDroppedStops = async (
     )
     .execute();
   const carriedIds = new Set(carried.map(({ invoiceId }) => invoiceId));
-  const loose = lines.filter(({ invoice }) => !carriedIds.has(invoice.id));
+  const loose = lines.filter(line => hasInvoice(line) && !carriedIds.has(line.invoice.id));
   for (const [originId, ofStop] of groupBy(loose, ({ stopId }) => stopId))
     await addStopForGoods(tx, { originId, invoices: ofStop.map(line => line.invoice) }, 'dropped');
 };
@@ -95,7 +96,7 @@ export const sendOutAgain = async (
   tripId: string,
   lines: readonly ClosingLine[],
 ): Promise<void> => {
-  const unplanned = lines.filter(({ nextStop }) => !nextStop);
+  const unplanned = lines.filter(line => hasInvoice(line) && !line.nextStop);
   for (const [originId, ofStop] of groupBy(unplanned, ({ stopId }) => stopId)) {
     const invoices = ofStop.flatMap(line => invoiceToRedeliver(line, receivedOf(line)) ?? []);
     const ids = invoices.map(({ id }) => id);
@@ -123,6 +124,19 @@ export const sendOutAgain = async (
   }
 };
 
+/** Does the same for goods without an invoice, and gives the new stops by the ones that were refused. */
+export const sendWholeStopsAgain = async (
+  tx: Transaction,
+  lines: readonly ClosingLine[],
+): Promise<Map<string, string>> => {
+  const added = new Map<string, string>();
+  for (const { stopId, noteId } of lines.filter(line => !hasInvoice(line) && !line.nextStop)) {
+    if (noteId) added.set(stopId, await addStopForGoods(tx, { originId: stopId, invoices: [] }));
+    else await setStopsAside(tx, [stopId], 'removed');
+  }
+  return added;
+};
+
 /** A stop that has not left yet carries what was counted, and no more. */
 export const passOnCount = async (
   tx: Transaction,
@@ -133,6 +147,7 @@ export const passOnCount = async (
   if (line.destination !== 'out_again' || !nextStop || nextStop.hasLeft) return;
   const invoice = invoiceToRedeliver(line, received);
   if (!invoice) return withdrawFromNextStops(tx, [line]);
+  if (!hasInvoice(line)) return;
   const stop = await selectPendingStops(tx).where('id', '=', nextStop.id).executeTakeFirstOrThrow();
   await putGoodsOn(tx, stop, { originId, invoices: [invoice] });
 };

@@ -1,13 +1,31 @@
+import { issuerTaxIdOf } from '@haulnote/contract/deliveries/access-key.rule';
+import { describesGoods, digestOfGoods } from '@haulnote/contract/deliveries/goods.rule';
 import { sql } from 'kysely';
 import type { CompanyTransaction } from '../../core/transaction';
-import type { RevisionRow } from './stop.interface';
+import type { InvoiceInRevision, RevisionRow } from './stop.interface';
 
-/** An invoice that gives way to another was only misnamed, so it leaves no goods behind. */
+/** A corrected number makes another invoice of the same goods. In doubt, it is safer to expect them back. */
+const isRenumbered = (before: InvoiceInRevision, after: InvoiceInRevision): boolean => {
+  if (issuerTaxIdOf(before.accessKey) && issuerTaxIdOf(after.accessKey))
+    return before.accessKey === after.accessKey;
+  return (
+    describesGoods(before) &&
+    before.totalValue === after.totalValue &&
+    digestOfGoods(before) === digestOfGoods(after)
+  );
+};
+
+const onlyIn = (revision: RevisionRow, other: RevisionRow): InvoiceInRevision[] =>
+  revision.invoices.filter(({ id }) => !other.invoices.some(invoice => invoice.id === id));
+
 const takenOffIds = (before: RevisionRow, after: RevisionRow): string[] => {
-  const beforeIds = before.invoices.map(({ id }) => id);
-  const afterIds = after.invoices.map(({ id }) => id);
-  const isReplacement = afterIds.some(id => !beforeIds.includes(id));
-  return isReplacement ? [] : beforeIds.filter(id => !afterIds.includes(id));
+  const added = new Set(onlyIn(after, before));
+  return onlyIn(before, after).flatMap(gone => {
+    const renumbered = [...added].find(invoice => isRenumbered(gone, invoice));
+    if (!renumbered) return gone.id;
+    added.delete(renumbered);
+    return [];
+  });
 };
 
 /**

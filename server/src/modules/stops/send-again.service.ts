@@ -41,7 +41,7 @@ export const addStopForGoods = async (
   tx: CompanyTransaction,
   goods: ReturnedGoods,
   returnReason?: 'dropped',
-): Promise<void> => {
+): Promise<string> => {
   const content = {
     ...(await loadNewest(tx, goods.originId)),
     windowFrom: null,
@@ -51,6 +51,7 @@ export const addStopForGoods = async (
   const stop = { id: randomUUID(), tripId: null, returnReason, content };
   await insertFirstRevisions(tx, [stop]);
   recordForEachTrip(tx, 'stops.added', [stop]);
+  return stop.id;
 };
 
 const changeInvoices = async (

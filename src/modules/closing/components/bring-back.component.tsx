@@ -3,7 +3,11 @@ import type { BringBackLine } from '@haulnote/contract/closing/bring-back.schema
 import { countsOf } from '@haulnote/contract/closing/closing.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { bringBackText } from '@haulnote/presentation/closing/bring-back.locales';
-import { nameOfCount, withUnit } from '@haulnote/presentation/closing/count-wording.util';
+import {
+  nameOfCount,
+  titleOfGoods,
+  withUnit,
+} from '@haulnote/presentation/closing/count-wording.util';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -22,7 +26,7 @@ const GoodsCard = ({ line }: { line: BringBackLine }): ReactNode => {
     <Card style={styles.goods}>
       <View>
         <View style={styles.heading}>
-          <Text variant="title">{t('invoice', { number: invoice.number })}</Text>
+          <Text variant="title">{titleOfGoods(invoice.number, t)}</Text>
           {cause && <Pill tone="occurrence" label={t(`cause.${cause}`)} />}
         </View>
         <Text variant="meta">{line.customerName}</Text>

@@ -1,3 +1,4 @@
+import { goodsOfStop } from '@haulnote/contract/closing/bring-back.rule';
 import { handBackDelivery } from '@haulnote/contract/deliveries/delivery.route';
 import { isResolved } from '@haulnote/contract/trips/trip.rule';
 import type { RecordKind } from '../../../store/outbox/record-kind.interface';
@@ -26,12 +27,12 @@ export const handBackKind: RecordKind<{ deliveryId: string; at: string }> = {
   showInTrip: ({ deliveries, undelivered = [] }, { payload }) => {
     const stop = deliveries.find(({ id }) => id === payload.deliveryId);
     if (!stop || isResolved(stop)) return {};
-    const { id, customer, invoices } = stop;
+    const { id, customer } = stop;
     return {
       deliveries: deliveries.filter(other => other !== stop),
       undelivered: [
         ...undelivered.filter(other => other.id !== id),
-        { id, customerName: customer.name, cause: 'handed_back', invoices },
+        { id, customerName: customer.name, cause: 'handed_back', invoices: goodsOfStop(stop) },
       ],
     };
   },

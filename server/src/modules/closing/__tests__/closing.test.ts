@@ -263,3 +263,71 @@ test('a stop that is handed back twice is decided on its second trip, and the fi
   expect(await day.waiting()).toEqual([]);
   await day.expectCheckedIn(true);
 });
+
+const causesOf = async ({ lines }) =>
+  (await lines()).map(({ invoice, cause }) => `${invoice.number} ${cause}`.trim());
+
+test('an invoice that is swapped for other goods is expected back, and a corrected number is not', async () => {
+  const { trip, office, closing } = await onTheRoad([plannedStopWithInvoices(1, 4)]);
+  await office.edit(trip.deliveries[0], ({ invoices: [misnumbered, , , keyless] }) => ({
+    invoices: [
+      { ...misnumbered, number: '1010' },
+      { ...plannedStop(7).invoices[0], id: null },
+      { ...keyless, number: '55', accessKey: '', totalValue: '80.00', items: [] },
+    ],
+  }));
+  expect(await causesOf(closing)).toEqual(['2001 taken_off', '3001 taken_off', '4001 taken_off']);
+});
+
+test('a stop that is moved to a later trip is expected back, unless it changed trucks before any count', async () => {
+  const day = await onTheRoad([1, 2].map(plannedStop));
+  const { driver, trip, office, closing } = day;
+  const next = await day.addTrip({ stops: 0 });
+  await office.move(trip.deliveries, { tripId: next.id });
+  await driver.end(trip);
+  expect(await causesOf(closing)).toEqual(['1001 moved', '1002 moved']);
+  await closing.receive('1001', ['9', '2.5']);
+  await day.expectCheckedIn(false);
+  expect((await day.readTrip(next)).deliveries[0].invoices[0].items[0].quantity).toBe('9');
+
+  await driver.start(next);
+  expect(await causesOf(closing)).toEqual(['1001 moved']);
+  await day.expectCheckedIn(true);
+});
+
+test('a stop that was taken off and put back is in the load of a trip that is then cancelled', async () => {
+  const { admin, trip, office, closing } = await onTheRoad([plannedStop(1)]);
+  await office.move(trip.deliveries, 'returned');
+  await office.move([{ id: trip.deliveries[0].id, tripId: null }], { tripId: trip.id });
+  await admin.call(cancelCompanyTrip, { params: trip, body: {} });
+  expect(await causesOf(closing)).toEqual(['1001 cancelled']);
+});
+
+test('the goods of stops without invoices come back, and go out again or back like any others', async () => {
+  const day = await onTheRoad([1, 2, 3].map(n => ({ ...plannedStop(n), invoices: [] })));
+  const { admin, driver, trip, closing } = day;
+  const [refused, handedBack, delivered] = trip.deliveries;
+  const sendAll = async to => {
+    const lines = (await closing.lines()).map(({ key, destination }) => ({
+      key,
+      from: destination,
+    }));
+    await admin.call(decideReturns, { params: trip, body: { lines, to } });
+  };
+  await driver.note(refused);
+  await day.handBack(handedBack);
+  await driver.deliver(delivered);
+  await driver.end(trip);
+  expect(await causesOf(closing)).toEqual(['refused', 'handed_back']);
+  expect(await closing.lines()).toMatchObject(
+    bringBackOf(await driver.call(getTrip, { params: trip })),
+  );
+
+  await closing.receiveTheRest();
+  await day.expectCheckedIn(false);
+  for (const to of ['out_again', 'to_shipper', 'out_again']) {
+    await sendAll(to);
+    await day.expectCheckedIn(true);
+    expect(await day.waiting()).toEqual(to === 'out_again' ? [[], []] : []);
+  }
+});

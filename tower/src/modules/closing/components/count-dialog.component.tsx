@@ -1,3 +1,4 @@
+import { hasInvoice } from '@haulnote/contract/closing/bring-back.rule';
 import { countsOf, receivedOf } from '@haulnote/contract/closing/closing.rule';
 import type { ClosingLine } from '@haulnote/contract/closing/closing.schema';
 import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
@@ -56,7 +57,7 @@ export const CountDialog = ({ tripId, line, onClose }: CountDialogProps): ReactN
 
   return (
     <FormDialog
-      title={t('countTitle', { number: line.invoice.number })}
+      title={hasInvoice(line) ? t('countTitle', { number: line.invoice.number }) : t('goods')}
       size="lg"
       form={form}
       onClose={onClose}

@@ -36,7 +36,7 @@ const GoodsRow = ({ line, actions }: { line: ClosingLine; actions: ClosingAction
     <Table.Tr className="goods-row" style={{ verticalAlign: 'top' }}>
       <Table.Td style={{ overflowWrap: 'anywhere' }}>
         <Anchor component={Link} to={`/deliveries/${line.stopId}`}>
-          {invoice.number}
+          {invoice.number || words('noInvoice')}
         </Anchor>
         <Text size="xs">{line.customerName}</Text>
         <Text size="xs" c="dimmed">

@@ -71,7 +71,7 @@ export const NextStep = ({
         )}
       </Stack>
       <ActionMenu
-        label={common('actionsFor', { name: line.invoice.number })}
+        label={common('actionsFor', { name: line.invoice.number || line.customerName })}
         actions={[
           { label: t('countAndHistory'), icon: IoCreateOutline, run: () => actions.count(line) },
           canChange && {

@@ -1,7 +1,10 @@
 import type { Deviation } from '@haulnote/contract/deviations/deviation.schema';
 import { arrivalText } from '@haulnote/presentation/arrivals/arrival.locales';
 import { bringBackText } from '@haulnote/presentation/closing/bring-back.locales';
-import { describeDifference } from '@haulnote/presentation/closing/count-wording.util';
+import {
+  describeDifference,
+  titleOfGoods,
+} from '@haulnote/presentation/closing/count-wording.util';
 import { drivingText } from '@haulnote/presentation/journey/driving.locales';
 import { termText } from '@haulnote/presentation/text/term.locales';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -66,7 +69,7 @@ export const useWording = ({
         const { invoiceNumber: number, counts = [] } = context;
         const shown = kind === 'goods_difference' ? counts.slice(0, DIFFERENCES_SHOWN) : [];
         return {
-          figure: goods('invoice', { number }),
+          figure: titleOfGoods(number, goods),
           details: [
             ...shown.map(count => describeDifference(count, goods, format)),
             counts.length > DIFFERENCES_SHOWN && `+${counts.length - DIFFERENCES_SHOWN}`,
