@@ -9,7 +9,9 @@ create table load_checks (
   vehicle_id uuid not null,
   at timestamptz not null,
   loaded_invoice_ids uuid[] not null,
-  missing_invoice_ids uuid[] not null
+  missing_invoice_ids uuid[] not null,
+  -- What each loaded invoice held when it was ticked.
+  goods_digests text[] not null default '{}'
 );
 
 create index load_checks_by_trip on load_checks (trip_id, received_at);

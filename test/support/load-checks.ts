@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { digestOfGoods } from '@haulnote/contract/deliveries/goods.rule';
 import { now } from './records';
 
 const invoiceIdsOf = stops => stops.flatMap(({ invoices }) => invoices.map(({ id }) => id));
@@ -11,6 +12,9 @@ export const loadCheckBody = (trip, missingStops = []) => ({
   at: now(),
   loadedInvoiceIds: invoiceIdsOf(trip.deliveries.filter(stop => !missingStops.includes(stop))),
   missingInvoiceIds: invoiceIdsOf(missingStops),
+  goodsDigests: trip.deliveries.flatMap(stop =>
+    missingStops.includes(stop) ? [] : stop.invoices.map(digestOfGoods),
+  ),
 });
 
 export const loadCheckItem = (trip, missingStops = []) => {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Id, Instant } from '../core/value.schema';
+import { Id, Instant, text } from '../core/value.schema';
 import { recordEntries } from '../trips/record.schema';
 
 /** What a driver found on the vehicle. It says nothing of an invoice that is in neither list. */
@@ -10,6 +10,8 @@ export const NewLoadCheck = v.object({
   at: Instant,
   loadedInvoiceIds: v.array(Id),
   missingInvoiceIds: v.array(Id),
+  /** For each loaded invoice in turn, its `digestOfGoods` when it was ticked. */
+  goodsDigests: v.optional(v.array(text())),
 });
 export type NewLoadCheck = v.InferOutput<typeof NewLoadCheck>;
 
@@ -19,6 +21,7 @@ export const LoadCheck = v.object({
   at: v.string(),
   loadedInvoiceIds: v.array(v.string()),
   missingInvoiceIds: v.array(v.string()),
+  goodsDigests: v.optional(v.array(v.string())),
 });
 export type LoadCheck = v.InferOutput<typeof LoadCheck>;
 

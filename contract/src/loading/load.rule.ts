@@ -1,5 +1,6 @@
 import { needsVisit } from '../deliveries/delivery.rule';
 import type { Delivery, Invoice } from '../deliveries/delivery.schema';
+import { digestOfGoods } from '../deliveries/goods.rule';
 import type { Trip } from '../trips/trip.schema';
 import type { LoadCheck } from './load-check.schema';
 
@@ -25,11 +26,28 @@ export const linesToLoad = (trip: LoadedTrip): LoadLine[] => [
   ).values(),
 ];
 
+/** A tick is for the goods that the driver saw, so it stops counting when the office changes them. */
+export interface Tick {
+  id: string;
+  goodsDigest?: string;
+}
+
+const ticksOf = ({ loadedInvoiceIds, goodsDigests }: LoadCheck): Tick[] =>
+  loadedInvoiceIds.map((id, index) => ({ id, goodsDigest: goodsDigests?.[index] }));
+
+export const createTickTest = (ticks: readonly Tick[]): ((line: LoadLine) => boolean) => {
+  const tickOf = new Map(ticks.map(tick => [tick.id, tick]));
+  return ({ invoice }) => {
+    const tick = tickOf.get(invoice.id);
+    return tick !== undefined && (!tick.goodsDigest || tick.goodsDigest === digestOfGoods(invoice));
+  };
+};
+
 export interface LoadState {
   check: LoadCheck;
   loaded: LoadLine[];
   missing: LoadLine[];
-  /** These reached the phone after the check. */
+  /** These reached the phone after the check, or their goods have changed since. */
   unchecked: LoadLine[];
   /** Invoices that were loaded, and that the office has since taken off the trip. */
   takenOffCount: number;
@@ -49,9 +67,10 @@ export const loadStateOf = (trip: LoadedTrip): LoadState | null => {
   );
   const takenOffCount = [...loaded].filter(id => !onTrip.has(id)).length;
   const state: LoadState = { check, loaded: [], missing: [], unchecked: [], takenOffCount };
+  const isTicked = createTickTest(ticksOf(check));
   for (const line of linesToLoad(trip)) {
     if (missing.has(line.invoice.id)) state.missing.push(line);
-    else if (loaded.has(line.invoice.id)) state.loaded.push(line);
+    else if (isTicked(line)) state.loaded.push(line);
     else state.unchecked.push(line);
   }
   return state;

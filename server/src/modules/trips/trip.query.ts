@@ -176,6 +176,7 @@ export const loadTrip = async (
         ? db
             .selectFrom('loadChecks')
             .select([...RECORD_COLUMNS, 'vehicleId', 'at', 'loadedInvoiceIds', 'missingInvoiceIds'])
+            .select('goodsDigests')
             .where('tripId', '=', tripId)
             .orderBy('receivedAt')
             .execute()

@@ -4,6 +4,7 @@ import { moveStops } from '@haulnote/contract/planning/stop.route';
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
 import { loadCheckBody } from '../../../../../test/support/load-checks';
+import { stopActions, withMoreRice } from '../../../../../test/support/stop-actions';
 import { serverForSuite } from '../../../../../test/support/suite';
 
 const server = await serverForSuite();
@@ -89,4 +90,17 @@ test('a check of the former vehicle, or by the former driver, is kept and does n
   expect((await readTrip(other)).loadChecks).toMatchObject([{ flag: 'after_reassignment' }]);
   expect(loadStateOf(await readTrip(other))).toBeNull();
   expect(await openShortages()).toEqual([]);
+});
+
+test('goods that are added to a ticked invoice are not loaded, even if the check arrives after the edit', async () => {
+  const { admin, trip, stops, check, readTrip } = await atTheDock();
+  await stopActions(admin).edit(stops[0], withMoreRice);
+  await stopActions(admin).edit(stops[1], ({ invoices: [invoice] }) => ({
+    invoices: [{ ...invoice, totalValue: '1250.51', remark: 'Fragile' }],
+  }));
+  await check([]);
+  expect(loadStateOf(await readTrip(trip))).toMatchObject({
+    loaded: [{ invoice: { number: '1003' } }, { invoice: { number: '1002' } }],
+    unchecked: [{ invoice: { number: '1001' } }],
+  });
 });

@@ -1,4 +1,11 @@
-import { linesToLoad, loadStateOf, type LoadLine } from '@haulnote/contract/loading/load.rule';
+import { digestOfGoods } from '@haulnote/contract/deliveries/goods.rule';
+import {
+  createTickTest,
+  linesToLoad,
+  loadStateOf,
+  type LoadLine,
+  type Tick,
+} from '@haulnote/contract/loading/load.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
@@ -14,7 +21,7 @@ import { selectIsWithdrawn } from '../../../catalog';
 import { loadCheckText } from '../../load-check.locales';
 
 interface LoadDraft extends Draft {
-  tickedIds: string[];
+  ticks: Required<Tick>[];
 }
 
 interface LoadCheckViewModel extends Pick<Submission, 'isSaving' | 'saveError'> {
@@ -30,6 +37,11 @@ interface LoadCheckViewModel extends Pick<Submission, 'isSaving' | 'saveError'> 
 
 const idsOf = (lines: readonly LoadLine[]): string[] => lines.map(({ invoice }) => invoice.id);
 
+const tickOf = ({ invoice }: LoadLine): Required<Tick> => ({
+  id: invoice.id,
+  goodsDigest: digestOfGoods(invoice),
+});
+
 export const useLoadCheckViewModel = (trip: Trip): LoadCheckViewModel => {
   const t = useText(loadCheckText);
   const navigation = useNavigation();
@@ -42,14 +54,17 @@ export const useLoadCheckViewModel = (trip: Trip): LoadCheckViewModel => {
 
   const { form, change, keepDraft, submit, isSaving, saveError } = useRecordForm<LoadDraft>({
     draftKey: `load/${trip.id}/${trip.vehicleId}`,
-    blank: () => ({ tickedIds: idsOf(loadStateOf(trip)?.loaded ?? []) }),
+    blank: () => ({ ticks: loadStateOf(trip)?.loaded.map(tickOf) ?? [] }),
     check: () => ({}),
-    save: ({ id, tickedIds }) => {
+    save: ({ id, ticks }) => {
+      const missingInvoiceIds = idsOf(reported.current);
+      const loaded = ticks.filter(tick => !missingInvoiceIds.includes(tick.id));
       const payload = {
         vehicleId: trip.vehicleId,
         at: isoNow(clock),
-        loadedInvoiceIds: tickedIds,
-        missingInvoiceIds: idsOf(reported.current).filter(each => !tickedIds.includes(each)),
+        loadedInvoiceIds: loaded.map(tick => tick.id),
+        goodsDigests: loaded.map(tick => tick.goodsDigest),
+        missingInvoiceIds,
       };
       return outbox.save([
         { id, kind: 'load_check', trip: { id: trip.id, code: trip.code }, payload },
@@ -60,8 +75,7 @@ export const useLoadCheckViewModel = (trip: Trip): LoadCheckViewModel => {
       showToast(t('saved'));
     },
   });
-  const ticked = new Set(useWatch({ control: form.control, name: 'tickedIds' }));
-  const isTicked = ({ invoice }: LoadLine): boolean => ticked.has(invoice.id);
+  const isTicked = createTickTest(useWatch({ control: form.control, name: 'ticks' }));
   const unticked = lines.filter(line => !isTicked(line));
 
   const saveWith = (missing: LoadLine[]): void => {
@@ -77,10 +91,11 @@ export const useLoadCheckViewModel = (trip: Trip): LoadCheckViewModel => {
     isTicked,
     tickedCount: lines.length - unticked.length,
     isTripGone: isWithdrawn || trip.status === 'cancelled',
-    tick: ({ invoice: { id } }, isLoaded) => {
-      const before = form.getValues('tickedIds');
-      if (before.includes(id) === isLoaded) return;
-      change({ tickedIds: isLoaded ? [...before, id] : before.filter(each => each !== id) });
+    tick: (line, isLoaded) => {
+      const before = form.getValues('ticks');
+      if (createTickTest(before)(line) === isLoaded) return;
+      const others = before.filter(({ id }) => id !== line.invoice.id);
+      change({ ticks: isLoaded ? [...others, tickOf(line)] : others });
       keepDraft();
     },
     finish: () => (unticked.length > 0 ? setAsked(unticked) : saveWith([])),
