@@ -12,7 +12,7 @@ export default {
   company: ['trips'],
   corrections: [
     'arrivals',
-    'company',
+    'company', 'deviations',
     'driver-records',
     'media',
     'notes',

@@ -38,6 +38,7 @@ export const DEVIATION_KINDS = [
   'driving_breach',
   'possible_breach',
   'start_postponed',
+  'no_final_reading',
   'not_loaded',
   ...TIMING_KINDS,
 ] as const;

@@ -44,6 +44,7 @@ const HANDLING: Record<DeviationKind, Handling> = {
   duplicate_note: { severity: 'normal', needsComment: false },
   after_cancellation: { severity: 'normal', needsComment: false },
   after_reassignment: { severity: 'normal', needsComment: false },
+  no_final_reading: { severity: 'normal', needsComment: false },
   start_postponed: { severity: 'normal', needsComment: false },
 
   no_location: { severity: 'low', needsComment: false },

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { ApiError, refuseProblems } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
 import type { Answer } from '../../shared/write-once.service';
+import { closeMissingReadingDeviation } from '../deviations';
 import { acknowledgeRecord, lockDriverTrip, type DriverTransaction } from '../driver-records';
 import { addCorrection, loadCorrections, lockTrip } from '../trips';
 
@@ -96,6 +97,7 @@ export const changeReadings = async (
 
   await tx.db.updateTable('trips').set(after).where('id', '=', tripId).execute();
   await passReadingToVehicle(tx, tripId);
+  if (after.endOdometer !== null) await closeMissingReadingDeviation(tx, tripId, reason);
   tx.record({
     type: 'trip.corrected',
     subjectId: tripId,

@@ -108,3 +108,12 @@ export const closeRecountedDeviation = async (
     .execute();
   for (const { id } of closed) tx.record({ type: 'deviation.revised', subjectId: id, tripId });
 };
+
+export const closeMissingReadingDeviation = async (tx: Transaction, tripId: string, comment: string): Promise<void> => {
+  const raised = await tx.db
+    .selectFrom('deviations')
+    .select('id')
+    .where(eb => eb.and({ tripId, kind: 'no_final_reading' }))
+    .executeTakeFirst();
+  if (raised) await recordClosings(tx, [raised.id], comment);
+};

@@ -1,3 +1,3 @@
-export { closeLateDeviation, closeRecountedDeviation } from './closing.service';
+export { closeLateDeviation, closeMissingReadingDeviation, closeRecountedDeviation } from './closing.service';
 export { raiseDeviation, type NewDeviation } from './raise-deviation.service';
 export { SEVERITY, SEVERITY_WEIGHT } from './severity.query';

@@ -141,5 +141,7 @@ export const recordEnd = async (
     })
     .where('id', '=', id)
     .execute();
-  return endOdometer === null ? acknowledgeRecord(tx, record) : accept(tx, record, endOdometer);
+  if (endOdometer !== null) return accept(tx, record, endOdometer);
+  await flagRecord(tx, record, 'no_final_reading');
+  return acknowledgeRecord(tx, record);
 };

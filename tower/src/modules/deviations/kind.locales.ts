@@ -28,6 +28,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_edit': 'Edit that the driver never saw',
     'title.driving_breach': 'Driving-time limit passed',
     'title.possible_breach': 'Possible driving-time breach',
+    'title.no_final_reading': 'No final reading',
     'title.start_postponed': 'Second trip started',
     'title.window_at_risk': 'Will miss its window',
     'title.window_missed': 'Window missed',
@@ -39,6 +40,8 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.long_wait': 'The driver had been at this stop for {{figure}} with no note.',
     'why.late_start': 'No start had been received {{figure}} after the planned time.',
     due: 'Due by {{time}}',
+    'why.no_final_reading':
+      'The driver’s final reading does not fit the start that the office set, so the trip has no distance. Correct the odometer on the trip’s page.',
     'why.start_postponed':
       'The driver started this trip while another of theirs was running. Its records arrive, and it starts by itself once the other is ended, cancelled or reassigned.',
     'why.far_from_pin': 'The driver was {{figure}} from the stop’s pin when recording this note.',
@@ -126,6 +129,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_edit': 'Alteração que o motorista não viu',
     'title.driving_breach': 'Limite de jornada excedido',
     'title.possible_breach': 'Possível excesso de jornada',
+    'title.no_final_reading': 'Sem odômetro final',
     'title.start_postponed': 'Segunda viagem iniciada',
     'title.window_at_risk': 'Vai perder a janela',
     'title.window_missed': 'Janela perdida',
@@ -139,6 +143,8 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.late_start':
       'O início da viagem não tinha sido recebido {{figure}} após o horário previsto.',
     due: 'Prazo: {{time}}',
+    'why.no_final_reading':
+      'A leitura final do motorista não bate com a inicial que o escritório definiu, e a viagem ficou sem distância. Corrija o odômetro na página da viagem.',
     'why.start_postponed':
       'O motorista iniciou esta viagem com outra em andamento. Os registros chegam, e ela começa sozinha quando a outra for encerrada, cancelada ou transferida.',
     'why.far_from_pin':
@@ -228,6 +234,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_edit': 'Cambio que el conductor no vio',
     'title.driving_breach': 'Límite de jornada superado',
     'title.possible_breach': 'Posible exceso de jornada',
+    'title.no_final_reading': 'Sin odómetro final',
     'title.start_postponed': 'Segundo viaje iniciado',
     'title.window_at_risk': 'No llegará en su franja',
     'title.window_missed': 'Franja incumplida',
@@ -241,6 +248,8 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.late_start':
       'El inicio del viaje no se había recibido {{figure}} después de la hora prevista.',
     due: 'Plazo: {{time}}',
+    'why.no_final_reading':
+      'La lectura final del conductor no cuadra con la inicial que fijó la oficina, y el viaje quedó sin distancia. Corrige el odómetro en la página del viaje.',
     'why.start_postponed':
       'El conductor inició este viaje con otro en curso. Sus registros llegan, y empieza solo cuando el otro se finaliza, se cancela o se reasigna.',
     'why.far_from_pin':

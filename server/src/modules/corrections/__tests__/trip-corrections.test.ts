@@ -72,7 +72,7 @@ test('the office corrects a reading once, and the vehicle follows only its lates
 });
 
 test('a start that the office raises meanwhile does not refuse an offline driver’s end', async () => {
-  const { admin, driver, addTrip, readTrip } = await createCarrier(server);
+  const { admin, driver, addTrip, readTrip, deviations } = await createCarrier(server);
   const office = officeActions(admin.call);
   const trip = await addTrip({ stops: 0 });
   const marks = async () =>
@@ -88,6 +88,7 @@ test('a start that the office raises meanwhile does not refuse an offline driver
     corrections: [{ step: 'start' }, { step: 'end', kind: 'kept', odometer: 12_150 }],
   });
   expect(await marks()).toEqual([true, false]);
+  expect(await deviations()).toMatchObject([{ kind: 'no_final_reading', closedAt: null }]);
 
   await office.correct(await readTrip(trip), { endOdometer: 21_150 });
   expect(await readTrip(trip)).toMatchObject({
@@ -97,6 +98,7 @@ test('a start that the office raises meanwhile does not refuse an offline driver
     corrections: [{}, {}, { kind: 'corrected', formerOdometer: 12_150 }],
   });
   expect(await marks()).toEqual([true, true]);
+  expect(await deviations()).toMatchObject([{ closedAt: expect.any(String) }]);
 });
 
 test('deliveries are listed under whoever delivered them', async () => {
