@@ -25,8 +25,39 @@ const rememberingWords = (font: Font): Font => {
   return font;
 };
 
-/** A font for all documents. PDFKit takes a parsed one, though its typings name only files. */
-export const parseFont = (file: string): string => {
-  const bytes = readFileSync(resolve(`@expo-google-fonts/noto-sans/${file}`));
-  return rememberingWords(createFont(bytes) as Font) as unknown as string;
+/** PDFKit takes a parsed font, though its typings name only files. */
+export type PaperFont = Font & string;
+
+const parsed = new Map<string, PaperFont>();
+
+const fontOf = (file: string): PaperFont => {
+  if (!parsed.has(file)) {
+    const bytes = readFileSync(resolve(file));
+    parsed.set(file, rememberingWords(createFont(bytes) as Font) as PaperFont);
+  }
+  return parsed.get(file) as PaperFont;
+};
+
+// PDF's built-in fonts lack many letters that names hold.
+export const REGULAR = fontOf('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf');
+export const BOLD = fontOf('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf');
+
+// Each is read only when the ones before it lack a character.
+const FALLBACKS = [
+  '@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf',
+  '@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf',
+  '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
+  '@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
+];
+
+const has = (font: Font, character: string): boolean =>
+  font.hasGlyphForCodePoint(character.codePointAt(0) as number);
+
+export const canSpell = (font: Font, text: string): boolean =>
+  text.match(/[^\p{ASCII}\s]/gu)?.every(character => has(font, character)) ?? true;
+
+export const fontFor = (character: string, preferred: PaperFont): PaperFont => {
+  if (canSpell(preferred, [...character][0] ?? '')) return preferred;
+  const file = FALLBACKS.find(each => has(fontOf(each), character));
+  return file ? fontOf(file) : preferred;
 };

@@ -1,12 +1,9 @@
 import { palette, tones, type Tone } from '@haulnote/presentation/look/palette';
 import PDFDocument from 'pdfkit';
-import { parseFont } from './font.util';
+import { BOLD, canSpell, REGULAR } from './font.util';
+import { heightOfMixedText, printMixedText } from './mixed-text.util';
 
 export type Paper = PDFKit.PDFDocument;
-
-// PDF's built-in fonts lack many letters that names hold.
-const REGULAR = parseFont('400Regular/NotoSans_400Regular.ttf');
-const BOLD = parseFont('700Bold/NotoSans_700Bold.ttf');
 
 export const MARGIN = 44;
 export const WIDTH = 595 - 2 * MARGIN;
@@ -34,6 +31,31 @@ export const newPaper = (options: PDFKit.PDFDocumentOptions): Paper =>
 export const pen = (paper: Paper, style: Style, colour: string = STYLES[style].colour): Paper =>
   paper.font(STYLES[style].font).fontSize(STYLES[style].size).fillColor(colour);
 
+type Words = Pick<Cell, 'text' | 'style' | 'colour'>;
+
+/** For whatever users typed, which may be in any script. */
+export const write = (
+  paper: Paper,
+  { text, style = 'body', colour = STYLES[style].colour }: Words,
+  [left, top]: [number, number],
+  box: PDFKit.Mixins.TextOptions,
+): Paper => {
+  if (canSpell(STYLES[style].font, text))
+    return pen(paper, style, colour).text(text, left, top, box);
+  paper.y = top;
+  printMixedText(paper, text, { ...STYLES[style], colour }, left, box);
+  return paper;
+};
+
+const heightOf = (
+  paper: Paper,
+  { text, style = 'body' }: Words,
+  box: PDFKit.Mixins.TextOptions,
+): number =>
+  canSpell(STYLES[style].font, text)
+    ? pen(paper, style).heightOfString(text, box)
+    : heightOfMixedText(text, STYLES[style], box);
+
 export const joined = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
@@ -45,7 +67,7 @@ export const makeRoom = (paper: Paper, height: number): void => {
 };
 
 export const paragraph = (paper: Paper, style: Style, text: string): Paper =>
-  pen(paper, style).text(text, MARGIN, paper.y, { width: WIDTH });
+  write(paper, { text, style }, [MARGIN, paper.y], { width: WIDTH });
 
 export const rule = (paper: Paper, y: number = paper.y): Paper =>
   paper
@@ -65,7 +87,10 @@ export const printFrame = (paper: Paper, { carrier, title, footer }: Frame): voi
   const { height, margins } = paper.page;
   const oneLine = { width: WIDTH, height: 16, ellipsis: true };
   const half = { ...oneLine, width: WIDTH / 2 };
-  pen(paper, 'heading').text(carrier, MARGIN, 38, { ...oneLine, width: WIDTH * 0.68 });
+  write(paper, { text: carrier, style: 'heading' }, [MARGIN, 38], {
+    ...oneLine,
+    width: WIDTH * 0.68,
+  });
   pen(paper, 'heading', palette.link).text(title, MARGIN, 38, { ...oneLine, align: 'right' });
   rule(paper, 60);
   pen(paper, 'small')
@@ -79,7 +104,9 @@ export const band = (paper: Paper, tone: Tone, text: string): void => {
   makeRoom(paper, 150);
   const top = paper.y + GAP;
   paper.roundedRect(MARGIN, top, WIDTH, 24, 6).fill(tones[tone].tint);
-  pen(paper, 'heading', tones[tone].ink).text(text, MARGIN + GAP, top + 4, { lineBreak: false });
+  write(paper, { text, style: 'heading', colour: tones[tone].ink }, [MARGIN + GAP, top + 4], {
+    lineBreak: false,
+  });
   paper.y = top + 24 + GAP / 2;
 };
 
@@ -98,10 +125,7 @@ const boxOf = ({ share, align }: Cell): PDFKit.Mixins.TextOptions => ({
 });
 
 export const heightOfRow = (paper: Paper, cells: Cell[], padding = 3): number =>
-  Math.max(
-    ...cells.map(cell => pen(paper, cell.style ?? 'body').heightOfString(cell.text, boxOf(cell))),
-  ) +
-  2 * padding;
+  Math.max(...cells.map(cell => heightOf(paper, cell, boxOf(cell)))) + 2 * padding;
 
 /** Cells side by side, kept together on one page. */
 export const row = (paper: Paper, cells: Cell[], padding = 3): void => {
@@ -110,7 +134,7 @@ export const row = (paper: Paper, cells: Cell[], padding = 3): void => {
   const top = paper.y;
   let left = MARGIN;
   for (const cell of cells) {
-    pen(paper, cell.style ?? 'body', cell.colour).text(cell.text, left, top + padding, boxOf(cell));
+    write(paper, cell, [left, top + padding], boxOf(cell));
     left += WIDTH * cell.share;
   }
   paper.y = top + height;

@@ -19,10 +19,10 @@ import {
   MARGIN,
   newPaper,
   paragraph,
-  pen,
   printFrame,
   signatureLines,
   WIDTH,
+  write,
 } from '../../shared/paper.util';
 import { printDays, type Sheet } from './timesheet-table.document';
 import { hasHours, type DriverTimesheet, type TimesheetBook } from './timesheets.query';
@@ -76,7 +76,7 @@ const printTimesheet = (
   const { paper, t, format } = sheet;
   const { driver, workedDays, incompleteDays } = timesheet;
   const oneLine = { width: WIDTH, height: 24, ellipsis: true };
-  pen(paper.addPage(), 'title').text(driver.name, MARGIN, paper.y, oneLine);
+  write(paper.addPage(), { text: driver.name, style: 'title' }, [MARGIN, paper.y], oneLine);
   const licence = driver.licenceNumber && `${t('licence')} ${driver.licenceNumber}`;
   paragraph(
     paper,

@@ -162,3 +162,15 @@ test('JPEGs with padding bytes or without an end marker print as pictures', asyn
   for (const jpeg of jpegs)
     expect(Math.abs((await meanOf(jpeg)) - (await meanOf(whole)))).toBeLessThan(2);
 });
+
+test('names in other scripts print as they were written', async () => {
+  const plan = plannedStop(1);
+  plan.customer.name = 'Empório 龍鳳超市 さくら';
+  const { driver, stop, print } = await onTheRoad(plan);
+  await driver.deliver(stop, { receiverName: '김민준', text: 'محمد 👍' });
+
+  const { text, size } = await print(stop.invoices[0]);
+  for (const words of ['Empório 龍鳳超市 さくら', '김민준', 'محمد', '👍'])
+    expect(text).toContain(words);
+  expect(size).toBeLessThan(60_000);
+});
