@@ -12,7 +12,8 @@ export default {
   company: ['trips'],
   corrections: [
     'arrivals',
-    'company', 'deviations',
+    'company',
+    'deviations',
     'driver-records',
     'media',
     'notes',

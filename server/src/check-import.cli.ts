@@ -18,7 +18,7 @@ const FLAGS: Record<string, string> = {
   no_invoice_column: '--column TITLE=invoiceNumber',
 };
 
-const BOOKKEEPING = ['origin', 'key', 'isValueMissing'];
+const BOOKKEEPING = ['origin', 'key', 'isValueMissing', 'isFree'];
 
 const USAGE = `Usage: npm run -s import:check -- [OPTION]... FILE...
 Prints as JSON what an import would read from CSV, XLSX, NF-e XML and zip files.

@@ -19,3 +19,9 @@ export const describesGoods = ({
   totalValue,
 }: RevisionInvoice): boolean =>
   [items.length, volumes, weightKg, totalValue].some(figure => Number(figure) > 0);
+
+export type Valued = Pick<RevisionInvoice, 'totalValue' | 'isFree'>;
+
+/** Null when nobody gave it. */
+export const knownValueOf = ({ totalValue, isFree }: Valued): string | null =>
+  isFree || Number(totalValue) > 0 ? totalValue : null;

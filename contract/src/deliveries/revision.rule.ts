@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { dequal } from 'dequal/lite';
 import * as v from 'valibot';
 import { issuerTaxIdOf } from './access-key.rule';
+import { knownValueOf } from './goods.rule';
 import { StopRevision, type RevisionInvoice, type RevisionItem } from './revision.schema';
 
 /** A stop's revision alone, as a draft keeps it. */
@@ -23,7 +24,7 @@ export type RevisionField = keyof ReturnType<typeof stopFieldsOf>;
 const invoiceFieldsOf = (invoice: RevisionInvoice) => ({
   number: invoice.number,
   accessKey: invoice.accessKey,
-  totalValue: Number(invoice.totalValue),
+  totalValue: knownValueOf(invoice) && Number(invoice.totalValue),
   issuedAt: invoice.issuedAt,
   shipper: invoice.shipper,
   series: invoice.series,

@@ -40,6 +40,8 @@ export const RevisionInvoice = v.object({
   number: v.string(),
   accessKey: v.string(),
   totalValue: v.string(),
+  /** Without this, a `totalValue` of zero means that nobody gave one. */
+  isFree: v.optional(v.boolean()),
   /** The stop carries only what came back of the invoice, and `totalValue` is that of the whole. */
   isPart: v.optional(v.boolean()),
   issuedAt: NullableString,
@@ -52,8 +54,8 @@ export const RevisionInvoice = v.object({
 });
 export type RevisionInvoice = v.InferOutput<typeof RevisionInvoice>;
 
-/** As the server keeps it, with every field but the rare `isPart` spelt out. */
-export type StoredInvoice = RevisionInvoice & Required<Omit<RevisionInvoice, 'isPart'>>;
+/** As the server keeps it, with every field but the rare `isPart` and `isFree` spelt out. */
+export type StoredInvoice = RevisionInvoice & Required<Omit<RevisionInvoice, 'isPart' | 'isFree'>>;
 
 /** All that a driver is shown of a stop at one time. A `Delivery` can stand wherever one is read. */
 export const StopRevision = v.object({

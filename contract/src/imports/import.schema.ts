@@ -157,6 +157,8 @@ export const StopReport = v.object({
   invoiceNumbers: v.array(v.string()),
   itemCount: v.number(),
   totalValue: v.string(),
+  /** All its invoices are. */
+  isFree: v.boolean(),
   /** Its instructions and its invoices' remarks, cut short. */
   remarks: v.string(),
 });

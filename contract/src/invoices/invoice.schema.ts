@@ -44,7 +44,15 @@ export type InvoiceFilter = v.InferOutput<typeof InvoiceFilter>;
 
 /** An invoice on the stop that it waits on, or else on the stop of its last result. */
 export const InvoiceSummary = v.object({
-  ...v.pick(Invoice, ['id', 'number', 'accessKey', 'totalValue', 'issuedAt', 'deliveryId']).entries,
+  ...v.pick(Invoice, [
+    'id',
+    'number',
+    'accessKey',
+    'totalValue',
+    'isFree',
+    'issuedAt',
+    'deliveryId',
+  ]).entries,
   series: NullableString,
   shipper: v.nullable(Shipper),
   weightKg: NullableString,

@@ -57,6 +57,8 @@ export const PlannedInvoice = v.object({
   number: requiredText(),
   accessKey: v.optional(text(), ''),
   totalValue: v.optional(Money, '0'),
+  /** Its value of zero is true, and does not stand for a missing one. */
+  isFree: v.optional(v.boolean()),
   issuedAt: orNull(Day),
   shipper: orNull(PlannedShipper),
   series: orNull(text()),

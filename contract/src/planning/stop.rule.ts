@@ -19,6 +19,7 @@ export const planOfInvoice = (invoice: RevisionInvoice): EditedInvoice => ({
   number: invoice.number,
   accessKey: invoice.accessKey,
   totalValue: invoice.totalValue,
+  isFree: invoice.isFree ?? false,
   issuedAt: invoice.issuedAt,
   shipper: invoice.shipper ?? null,
   series: invoice.series ?? null,

@@ -19,6 +19,7 @@ const keptId = { id: orNull(Id) };
 export const EditedInvoice = v.object({
   ...PlannedInvoice.entries,
   ...keptId,
+  isFree: v.optional(v.boolean(), false),
   items: v.pipe(
     v.array(v.object({ ...PlannedItem.entries, ...keptId })),
     v.maxLength(LIMITS.itemsPerInvoice),
@@ -63,6 +64,8 @@ export const StopSummary = v.object({
   /** Those that fell short, where a stop with several was delivered in part. */
   shortInvoices: v.array(v.object({ number: v.string(), outcome: v.picklist(RESOLVING_OUTCOMES) })),
   totalValue: v.string(),
+  /** All its invoices are. */
+  isFree: v.boolean(),
   driverName: NullableString,
   /** Its late note, while it is pending and has one. */
   lateNoteId: NullableString,

@@ -1,3 +1,4 @@
+import { knownValueOf, type Valued } from '@haulnote/contract/deliveries/goods.rule';
 import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import { MEGABYTE } from '@haulnote/contract/core/limits';
 import type { Language } from '@haulnote/contract/core/language';
@@ -17,8 +18,8 @@ export interface Format {
   /** The one that `number` writes, and so the one by which typed numbers are read. */
   decimalMark(): '.' | ',';
   money(amount: string, currency?: string): string;
-  /** Empty for zero, which is what an invoice holds when nobody gave its value. */
-  invoiceValue(amount: string): string;
+  /** Empty when nobody gave the value. */
+  invoiceValue(invoice: Valued): string;
   /** An odometer's kilometres, or a dash for a reading that is missing. */
   reading(km: number | null): string;
   distance(metres: number): string;
@@ -97,7 +98,8 @@ export const createFormat = ({ language, currency, timeZone }: FormatSettings): 
     number,
     decimalMark: () => (number(0.5).includes(',') ? ',' : '.'),
     money: (amount, code = currency) => amounts(code).format(Number(amount)),
-    invoiceValue: amount => (Number(amount) > 0 ? amounts(currency).format(Number(amount)) : ''),
+    invoiceValue: invoice =>
+      knownValueOf(invoice) ? amounts(currency).format(Number(invoice.totalValue)) : '',
     reading: km => (km === null ? '—' : number(km)),
     distance: metres =>
       metres < 1000 ? `${number(metres, 0)} m` : `${number(metres / 1000, 1)} km`,

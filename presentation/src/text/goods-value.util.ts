@@ -5,10 +5,10 @@ import type { TranslateOf } from './translate';
 
 /** What a stop's goods of one invoice are worth. Empty when nobody gave the invoice's value. */
 export const describeGoodsValue = (
-  { totalValue, isPart }: Pick<RevisionInvoice, 'totalValue' | 'isPart'>,
+  invoice: Pick<RevisionInvoice, 'totalValue' | 'isFree' | 'isPart'>,
   term: TranslateOf<typeof termText>,
   format: Format,
 ): string => {
-  const value = format.invoiceValue(totalValue);
-  return value && isPart ? term('partOfValue', { value }) : value;
+  const value = format.invoiceValue(invoice);
+  return value && invoice.isPart ? term('partOfValue', { value }) : value;
 };

@@ -109,7 +109,11 @@ export const closeRecountedDeviation = async (
   for (const { id } of closed) tx.record({ type: 'deviation.revised', subjectId: id, tripId });
 };
 
-export const closeMissingReadingDeviation = async (tx: Transaction, tripId: string, comment: string): Promise<void> => {
+export const closeMissingReadingDeviation = async (
+  tx: Transaction,
+  tripId: string,
+  comment: string,
+): Promise<void> => {
   const raised = await tx.db
     .selectFrom('deviations')
     .select('id')

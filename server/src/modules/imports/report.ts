@@ -56,6 +56,7 @@ const reportStop = (change: StopMatch, match: Match): StopReport => {
     invoiceNumbers: invoices.map(({ number }) => number),
     itemCount: invoices.reduce((count, { items }) => count + items.length, 0),
     totalValue: invoices.reduce((sum, { totalValue }) => sum.plus(totalValue), Big(0)).toFixed(2),
+    isFree: invoices.length > 0 && invoices.every(({ isFree }) => isFree),
     remarks: [...new Set([instructions, ...invoices.map(({ remark }) => remark)])]
       .filter(Boolean)
       .join(' · ')

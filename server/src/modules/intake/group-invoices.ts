@@ -70,6 +70,7 @@ const mergeAmounts = (
     return before;
   };
   invoice.totalValue = merged('totalValue')?.toFixed(2) ?? '';
+  invoice.isFree ||= given.isFree;
   invoice.weightKg = merged('weightKg')?.toFixed() ?? null;
   invoice.volumes = merged('volumes')?.toNumber() ?? invoice.volumes;
 };

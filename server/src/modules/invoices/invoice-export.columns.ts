@@ -1,3 +1,4 @@
+import { knownValueOf } from '@haulnote/contract/deliveries/goods.rule';
 import type { Language } from '@haulnote/contract/core/language';
 import { invoiceStageOf } from '@haulnote/contract/invoices/invoice.rule';
 import type { InvoiceSummary } from '@haulnote/contract/invoices/invoice.schema';
@@ -29,7 +30,7 @@ export const invoiceColumns = (language: Language): ExportColumn<InvoiceSummary>
     {
       title: label('value'),
       kind: 'money',
-      value: ({ totalValue }) => (Number(totalValue) > 0 ? totalValue : null),
+      value: knownValueOf,
     },
     { title: t('weight'), kind: 'number', value: invoice => invoice.weightKg },
     { title: t('volumes'), kind: 'number', value: invoice => invoice.volumes },

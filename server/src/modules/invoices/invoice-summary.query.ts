@@ -18,6 +18,10 @@ export const loadInvoiceSummaries = async (
 ): Promise<InvoiceSummary[]> => {
   const { rows } = await sql<InvoiceSummary>`
     select listed.id, invoices.number, series, access_key, issued_at, state, lacks_stub, listed.returned_at,
+      listed.total_value = 0 and exists (
+        select from stop_revisions revision where revision.delivery_id = listed.delivery_id
+          and (revision.number = shown_revision or carried.invoice_id is null)
+          and revision.invoices @> jsonb_build_array(jsonb_build_object('id', listed.id, 'isFree', true))) as is_free,
       listed.total_value, listed.weight_kg, listed.volumes, listed.delivery_id, deliveries.trip_id,
       (select json_build_object('name', name, 'taxId', tax_id) from shippers where id = listed.shipper_id) as shipper,
       (select requires_stubs from companies where id = ${companyId})

@@ -1,3 +1,4 @@
+import { knownValueOf } from '@haulnote/contract/deliveries/goods.rule';
 import { shortInvoicesOf } from '@haulnote/presentation/planning/short-invoices.util';
 import { correctionText } from '@haulnote/presentation/corrections/correction.locales';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
@@ -31,7 +32,7 @@ export const stopColumns = (language: Language): ExportColumn<StopSummary>[] => 
     {
       title: t('value'),
       kind: 'money',
-      value: ({ totalValue }) => (Number(totalValue) > 0 ? totalValue : null),
+      value: knownValueOf,
     },
     { title: t('status'), value: statusOf },
     { title: t('recorded'), kind: 'time', value: stop => stop.recordedAt },

@@ -68,6 +68,7 @@ const toRevisionInvoice = (
     id: _id,
     items: _items,
     isPart: _isPart,
+    isFree: _isFree,
     number,
     accessKey,
     totalValue,
@@ -165,6 +166,7 @@ export const openInvoiceRegister = async (
         identifyItems(invoice, unclaimedItemIds),
         shipper,
       );
+      if (invoice.isFree && Number(invoice.totalValue) === 0) written.isFree = true;
       const isPart = invoice.isPart ?? earlier.find(each => each.id === id)?.isPart;
       return isPart ? { ...written, isPart } : written;
     });

@@ -99,6 +99,7 @@ export const loadStopSummaries = async (
         from jsonb_array_elements(invoices) invoice where invoice -> 'isPart' is null)`.as(
         'totalValue',
       ),
+      sql<boolean>`invoices <> '[]' and not invoices @? '$[*] ? (!exists(@.isFree))'`.as('isFree'),
       sql<string | null>`case when note.flag is not null then note.id end`.as('lateNoteId'),
       sql<StopSummary['lateOutcome']>`case when note.flag is not null then note.outcome end`.as(
         'lateOutcome',

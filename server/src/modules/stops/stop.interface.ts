@@ -12,9 +12,10 @@ export type StopFields = Required<Omit<PlannedDelivery, 'invoices'>>;
 /** A row that replaces another names its id, since a phone may have counted against it. */
 type WithKeptId<Row> = Required<Row> & { id?: string | null };
 
-export interface InvoiceToWrite extends WithKeptId<PlannedInvoice> {
+export interface InvoiceToWrite extends WithKeptId<Omit<PlannedInvoice, 'isFree'>> {
   items: WithKeptId<PlannedItem>[];
   isPart?: boolean;
+  isFree?: boolean;
 }
 
 export type RevisionRow = Selectable<StopRevisionsTable>;

@@ -62,7 +62,7 @@ const RefuseToggle = ({
 };
 
 const InvoiceResultRow = ({
-  invoice: { id, number, items, shipper, totalValue, isPart },
+  invoice: { id, number, items, shipper, totalValue, isFree, isPart },
   result: { outcome, occurrenceCode, hasWrongCount },
   form,
   setting,
@@ -82,7 +82,7 @@ const InvoiceResultRow = ({
   const facts = [
     shipper?.name,
     items.length > 0 && t('items', { count: items.length }),
-    describeGoodsValue({ totalValue, isPart }, term, format),
+    describeGoodsValue({ totalValue, isFree, isPart }, term, format),
   ];
 
   const toggleRefusal = (): void => {

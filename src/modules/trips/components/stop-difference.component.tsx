@@ -53,7 +53,7 @@ const STOP_VALUES: Record<
 const INVOICE_VALUES: Record<InvoiceField, (invoice: RevisionInvoice, format: Format) => Shown> = {
   number: ({ number }) => number,
   accessKey: () => null,
-  totalValue: ({ totalValue }, format) => format.invoiceValue(totalValue),
+  totalValue: (invoice, format) => format.invoiceValue(invoice),
   issuedAt: ({ issuedAt }, format) => issuedAt && format.day(issuedAt),
   shipper: ({ shipper }) => shipper?.name || shipper?.taxId,
   series: ({ series }) => series,

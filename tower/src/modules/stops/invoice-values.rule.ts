@@ -10,6 +10,7 @@ import {
   isAccessKey,
   problemOfTypedKey,
 } from '@haulnote/contract/deliveries/access-key.rule';
+import { knownValueOf } from '@haulnote/contract/deliveries/goods.rule';
 import type { Shipper } from '@haulnote/contract/deliveries/revision.schema';
 import type { EditedInvoice } from '@haulnote/contract/planning/stop.schema';
 
@@ -22,7 +23,7 @@ export interface Conventions {
 
 type OptionalField = 'issuedAt' | 'series' | 'weightKg' | 'volumes' | 'remark';
 
-export type InvoiceValues = Omit<EditedInvoice, OptionalField | 'shipper'> &
+export type InvoiceValues = Omit<EditedInvoice, OptionalField | 'shipper' | 'isFree'> &
   Record<OptionalField, string> & { shipper: Shipper };
 
 export const BLANK_ITEM = { id: null, description: '', quantity: '', unit: '' };
@@ -46,7 +47,7 @@ export const toInvoiceValues = (
   { language }: Conventions,
 ): InvoiceValues => ({
   ...invoice,
-  totalValue: Number(invoice.totalValue) > 0 ? toTypedNumber(invoice.totalValue, language) : '',
+  totalValue: toTypedNumber(knownValueOf(invoice) ?? '', language),
   issuedAt: invoice.issuedAt ?? '',
   shipper: invoice.shipper ?? BLANK_INVOICE.shipper,
   series: invoice.series ?? '',
@@ -76,10 +77,13 @@ export const readInvoiceValues = (
   };
 
   const { shipper, weightKg, volumes } = values;
+  const typedValue = values.totalValue.trim();
+  const totalValue = readNumber('totalValue', withoutCurrency(typedValue || '0'), 2);
   const invoice: EditedInvoice = {
     ...values,
     accessKey: readKey(values.accessKey),
-    totalValue: readNumber('totalValue', withoutCurrency(values.totalValue.trim() || '0'), 2),
+    totalValue,
+    isFree: typedValue !== '' && Number(totalValue) === 0,
     issuedAt: values.issuedAt || null,
     shipper: shipper.name.trim() || shipper.taxId.trim() ? { ...shipper } : null,
     series: values.series.trim() || null,

@@ -54,6 +54,7 @@ export const readInvoice = (
     number: withoutGrouping(row.code('invoiceNumber')),
     accessKey,
     totalValue: value && withCents(value),
+    isFree: value !== '' && Number(value) === 0,
     issuedAt: row.moment('issuedAt').slice(0, 10) || null,
     shipper: readShipper(row, country),
     series: row.code('series') || null,

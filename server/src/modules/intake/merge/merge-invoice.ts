@@ -58,11 +58,8 @@ export const mergeInvoice = (
 ): { invoice: InvoiceToWrite; said: SaidInvoice } => {
   const { said, stored, given } = versions;
   const { origin } = given;
-  const hadNoValue = said.values.totalValue === undefined && Number(stored.totalValue) === 0;
-  const propose: Propose = change => {
-    const from = change.field === 'totalValue' && hadNoValue ? undefined : change.from;
-    return proposeForStop({ invoiceNumber: stored.number, origin, ...change, from });
-  };
+  const propose: Propose = change =>
+    proposeForStop({ invoiceNumber: stored.number, origin, ...change });
   const values = {
     said: said.values,
     stored: valuesOfInvoice(stored),
@@ -72,11 +69,8 @@ export const mergeInvoice = (
     propose,
     origin,
     saidBy: said.kind,
-    // The server reads a shipper out of the access key, and writes zero for no value.
-    isDefault: field =>
-      field === 'shipperName' ||
-      field === 'shipperTaxId' ||
-      (field === 'totalValue' && Number(stored.totalValue) === 0),
+    // The server reads a shipper out of the access key.
+    isDefault: field => field === 'shipperName' || field === 'shipperTaxId',
   });
   const { items, said: saidItems } = mergeItems(versions, propose);
   return {

@@ -1,3 +1,4 @@
+import { knownValueOf } from '@haulnote/contract/deliveries/goods.rule';
 import { hasRightCheckDigit } from '@haulnote/contract/deliveries/access-key.rule';
 import { WINDOW_SEPARATOR } from '@haulnote/contract/imports/change.schema';
 import { nameIdentityOf, taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
@@ -59,10 +60,10 @@ export const stopOfValues = (values: StopValues): StopFields => {
   };
 };
 
-export const valuesOfInvoice = (invoice: InvoiceToWrite & { isValueMissing?: boolean }) => ({
+export const valuesOfInvoice = (invoice: InvoiceToWrite) => ({
   invoiceNumber: invoice.number,
   accessKey: invoice.accessKey || undefined,
-  totalValue: invoice.isValueMissing ? undefined : withCents(invoice.totalValue),
+  totalValue: knownValueOf(invoice) ? withCents(invoice.totalValue) : undefined,
   issuedAt: invoice.issuedAt ?? undefined,
   shipperName: invoice.shipper?.name || undefined,
   shipperTaxId: invoice.shipper?.taxId || undefined,
@@ -80,6 +81,7 @@ export const invoiceOfValues = (values: InvoiceValues): Omit<InvoiceToWrite, 'it
     number: values.invoiceNumber ?? '',
     accessKey: values.accessKey ?? '',
     totalValue: values.totalValue ?? '0.00',
+    isFree: values.totalValue === '0.00',
     issuedAt: values.issuedAt ?? null,
     shipper: shipper.name || shipper.taxId ? shipper : null,
     series: values.series ?? null,

@@ -35,7 +35,7 @@ const printHeading = (sheet: Sheet, invoice: Invoice): void => {
   );
   facts(paper, [
     [t('shipper'), shipper && `${shipper.name}\n${taxId(shipper.taxId)}`.trim()],
-    [t('value'), `${format.invoiceValue(invoice.totalValue)}\n${load}`.trim()],
+    [t('value'), `${format.invoiceValue(invoice)}\n${load}`.trim()],
     [t('invoiceDate'), issuedAt && format.day(issuedAt)],
   ]);
   paper.y -= GAP / 2;

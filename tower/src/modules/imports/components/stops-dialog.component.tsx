@@ -46,7 +46,7 @@ export const StopsDialog = ({
     {
       title: t('value'),
       align: 'right',
-      render: stop => format.invoiceValue(stop.totalValue) || '—',
+      render: stop => format.invoiceValue(stop) || '—',
     },
     {
       title: t('pin'),

@@ -14,7 +14,7 @@ export const TotalsLine = ({ totals }: { totals: InvoiceTotals | null | undefine
   const label = useText(proofText);
   const figures = totals && [
     t('count', { count: totals.count, total: format.number(totals.count) }),
-    format.invoiceValue(totals.totalValue),
+    format.invoiceValue(totals),
     totals.weightKg && `${format.number(totals.weightKg)} kg`,
     totals.volumes && label('volumes', { count: totals.volumes }),
   ];

@@ -21,7 +21,7 @@ export const StopConflicts = ({ form }: { form: EditForm<StopValues, StopPlan> }
   const invoiceLine = (invoice: EditedInvoice): string =>
     line([
       label('invoice', { number: invoice.number }),
-      format.invoiceValue(invoice.totalValue),
+      format.invoiceValue(invoice),
       words.issue(invoice),
       words.cargo(invoice),
       invoice.remark,

@@ -50,7 +50,7 @@ export const useChangeRows = (before: StopRevision, after: StopRevision): Change
   ): Record<InvoiceField, [label: string, Words]> => ({
     number: [fieldLabel('invoiceNumber'), invoice.number],
     accessKey: [fieldLabel('accessKey'), invoice.accessKey],
-    totalValue: [label('value'), format.invoiceValue(invoice.totalValue)],
+    totalValue: [label('value'), format.invoiceValue(invoice)],
     issuedAt: [fieldLabel('issuedAt'), invoice.issuedAt && format.day(invoice.issuedAt)],
     shipper: [
       fieldLabel('shipper'),
@@ -91,11 +91,11 @@ export const useChangeRows = (before: StopRevision, after: StopRevision): Change
     ...difference.addedInvoices.map((invoice): ChangeRow => [
       titleOf(invoice),
       t('absent'),
-      format.invoiceValue(invoice.totalValue) || invoice.number,
+      format.invoiceValue(invoice) || invoice.number,
     ]),
     ...difference.removedInvoices.map((invoice): ChangeRow => [
       titleOf(invoice),
-      format.invoiceValue(invoice.totalValue) || invoice.number,
+      format.invoiceValue(invoice) || invoice.number,
       t('absent'),
     ]),
   ];

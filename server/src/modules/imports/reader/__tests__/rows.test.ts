@@ -180,3 +180,10 @@ test.each([
     stops: [{}],
   });
 });
+
+test('a value of zero is a free invoice, and a blank one is not', async () => {
+  const { stops } = await read([
+    csvOf(['0', '', '12.50'].map((value, n) => rowOf(n + 1, { Value: value }))),
+  ]);
+  expect(stops.map(({ invoices }) => invoices[0].isFree)).toEqual([true, false, false]);
+});

@@ -46,8 +46,8 @@ export const useDeliveryColumns = (selection: Selection | undefined): Column<Sto
     {
       title: label('invoices'),
       width: 160,
-      render: ({ invoiceNumbers, totalValue }) => (
-        <TwoLines detail={format.invoiceValue(totalValue)}>
+      render: ({ invoiceNumbers, ...stop }) => (
+        <TwoLines detail={format.invoiceValue(stop)}>
           <Text lineClamp={2}>{invoiceNumbers.join(', ') || '—'}</Text>
         </TwoLines>
       ),

@@ -31,7 +31,7 @@ const InvoiceFacts = ({ invoice }: { invoice: InvoiceResult }): ReactNode => {
         </Fact>
         <Fact label={label('address')}>{written.address(invoice.addressText)}</Fact>
         <SimpleGrid cols={2} verticalSpacing="sm">
-          <Fact label={label('value')}>{format.invoiceValue(invoice.totalValue)}</Fact>
+          <Fact label={label('value')}>{format.invoiceValue(invoice)}</Fact>
           <Fact label={label('invoiceDate')}>
             {invoice.issuedAt && format.day(invoice.issuedAt)}
           </Fact>

@@ -67,7 +67,7 @@ export const useInvoiceColumns = ({
       title: label('value'),
       align: 'right',
       sorting: sortingBy('highest', 'lowest'),
-      render: ({ totalValue }) => format.invoiceValue(totalValue) || '—',
+      render: invoice => format.invoiceValue(invoice) || '—',
     },
     {
       title: fact('result'),
