@@ -19,13 +19,16 @@ const iso = (time: string | RawBuilder<unknown>): RawBuilder<string> =>
 
 const IS_OF_PART = sql`trip_id = part.trip_id and driver_id = part.driver_id`;
 
+// `is true` keeps PostgreSQL from also reading the index of the driver's whole history, for each trip.
+const IS_EVENT_OF_PART = sql`trip_id = part.trip_id and (driver_id = part.driver_id) is true`;
+
 // Nothing happened later than it was received, which keeps a fast phone clock from inventing hours.
 const EVENTS = sql`
   select json_agg(json_build_object(
     'id', id, 'tripId', trip_id, 'type', type, 'at', ${iso('least(at, received_at)')},
     'note', note, 'correction', correction
   ) order by at, received_at)
-  from journey_events where ${IS_OF_PART}`;
+  from journey_events where ${IS_EVENT_OF_PART}`;
 
 // A fast clock moves a visit back whole.
 const ARRIVED_AT = "arrived_at - greatest(created_at - received_at, '0')";

@@ -42,6 +42,9 @@ export const selectStopIdsByInvoice = (
 export const shipperContains = (typed: string): RawBuilder<SqlBool> =>
   sql<SqlBool>`strpos(search_key(name || ' ' || tax_id), search_key(${typed})) > 0`;
 
+// A common text fills its few places among this many of the first names.
+const FIRST_CUSTOMERS = 2000;
+
 /** A few customers by name or tax id. Names that start with the text come first. */
 export const selectCustomersByText = (
   db: Database,
@@ -50,17 +53,23 @@ export const selectCustomersByText = (
   most: number,
 ): SelectQueryBuilder<Tables, 'customers', object> => {
   const startsAlike = sql<SqlBool>`starts_with(sort_name, fold(${typed}))`;
-  // Two walks of an index that stop early cost far less than ranking every match.
-  const matching = db
-    .selectFrom('customers')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where(/[\p{L}\p{N}]/u.test(typed) ? hasWords('customers', typed) : sql.lit(false))
-    .orderBy(sql`sort_name`)
-    .limit(most);
+  const matches = /[\p{L}\p{N}]/u.test(typed) ? hasWords('customers', typed) : sql.lit(false);
+  const ours = sql`select id, sort_name, search_text from customers where company_id = ${companyId}`;
+  const firstAmong = (customers: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`(select id from (${customers}) customers where ${matches} order by sort_name limit ${most})`;
+  const ifEnough = (found: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`(select array_agg(id) from ${found} found having count(*) = ${most})`;
+
+  const starting = firstAmong(sql`${ours} and ${startsAlike}`);
+  const early = firstAmong(sql`${ours} order by sort_name limit ${FIRST_CUSTOMERS}`);
+  // The offset makes PostgreSQL find the matches before it sorts, not walk every name in order.
+  const anywhere = firstAmong(sql`${ours} and ${matches} offset 0`);
   return db
     .selectFrom('customers')
-    .where(sql<SqlBool>`id = any(array${matching.where(startsAlike)} || array${matching})`)
+    .where(
+      sql<SqlBool>`id = any(coalesce(
+        ${ifEnough(starting)}, array${starting} || coalesce(${ifEnough(early)}, array${anywhere})))`,
+    )
     .orderBy(startsAlike, 'desc')
     .orderBy(sql`sort_name`)
     .limit(most);

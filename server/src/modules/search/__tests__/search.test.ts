@@ -57,6 +57,21 @@ test.each(['joao MERCADO', '11222333000181'])(
   },
 );
 
+test('among thousands, names that start alike come first, and then the others in order', async () => {
+  const large = await createCarrier(server);
+  await server.services.pool.query(
+    `insert into customers (company_id, name, tax_id, phone)
+    select $1::uuid, 'Bazar ' || n, '', '' from generate_series(3100, 1000, -1) n
+    union all select $1, name, '', '' from unnest('{Zara, Padaria 1999, Adega 1999}'::text[]) name`,
+    [large.companyId],
+  );
+  const namesFor = async q =>
+    (await large.admin.call(search, { query: { q } })).customers.map(({ name }) => name);
+  expect(await namesFor('baz')).toEqual(['Bazar 1000', 'Bazar 1001', 'Bazar 1002']);
+  expect(await namesFor('zar')).toEqual(['Zara', 'Bazar 1000', 'Bazar 1001']);
+  expect(await namesFor('1999')).toEqual(['Adega 1999', 'Bazar 1999', 'Padaria 1999']);
+});
+
 test('a code finds its own trip first, and a plate the vehicle’s latest', async () => {
   expect(idsOf((await find('rj 0412')).trips)).toEqual([trip.id, later.id]);
   expect(await find('rio-2a18')).toMatchObject({
