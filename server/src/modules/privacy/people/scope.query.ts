@@ -131,8 +131,9 @@ export const loadScope = async (
   const subject = { ...person, companyId };
   const found = await FINDERS[person.kind](db, subject);
   const own = { siteIds: [], stopIds: [], noteIds: [], tripIds: [], ...found };
+  const isOwnPlace = own.siteIds.length > 0 ? isAnyOf('siteId', own.siteIds) : sql`false`;
   const { rows: sightings } = await sql<Sighting>`
-    select distinct name, document, phone, email, address from ${sightingsOf(companyId)} sightings
+    select distinct name, document, phone, email, address from ${sightingsOf(companyId, isOwnPlace)} sightings
     where ${isOwnSighting(subject, own)} and num_nonnulls(name, document, phone, email, instructions) > 0
   `.execute(db);
   if (sightings.length === 0) throw notFound();

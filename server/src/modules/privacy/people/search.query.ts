@@ -31,12 +31,13 @@ export const searchPeople = async (
 ): Promise<{ people: Person[]; hasMore: boolean }> => {
   const conditions = conditionsOf(typed);
   if (conditions.length === 0) return { people: [], hasMore: false };
+  const matches = sql.join(conditions, sql` or `);
   const { rows } = await sql<Person>`
     select kind, id, contact_key, name, document, phone, email,
       (select json_build_object('name', name, 'addressText', address_text) from sites where id = site_id) as site
     from (
-      select distinct on (kind, person_key) * from ${sightingsOf(companyId)} sightings
-      where ${sql.join(conditions, sql` or `)}
+      select distinct on (kind, person_key) * from ${sightingsOf(companyId, matches)} sightings
+      where ${matches}
       order by kind, person_key, age, phone is null, id
     ) people
     order by fold(name), kind, id, contact_key limit ${LIMITS.pageSize + 1}`.execute(db);

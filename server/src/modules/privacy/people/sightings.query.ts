@@ -1,5 +1,5 @@
 import { ERASED } from '@haulnote/contract/privacy/erased.rule';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 /** How one record describes a person. */
 export type Sighting = Record<'name' | 'document' | 'phone' | 'email' | 'address', string | null>;
@@ -48,9 +48,10 @@ const placesOf = (companyId: string): RawBuilder<unknown> => sql`(
 
 /**
  * Every description of a person that the company holds, present or former. The rows of one person share
- * their `kind` and `person_key`.
+ * their `kind` and `person_key`. Sites and stops are described only where they meet `isWantedPlace`, which
+ * spares most of the work.
  */
-export const sightingsOf = (companyId: string): RawBuilder<unknown> => sql`(
+export const sightingsOf = (companyId: string, isWantedPlace: Expression<unknown>): RawBuilder<unknown> => sql`(
   select kind, id, coalesce(person_key, id::text) as person_key, contact_key, site_id, age,
     ${sql.join(['name', 'document', 'phone', 'email', 'address', 'instructions'].map(unlessErased))}
   from (
@@ -66,7 +67,7 @@ export const sightingsOf = (companyId: string): RawBuilder<unknown> => sql`(
     select subject, id, null, '', null, 3, name, document, phone, email, null, null
     from ${editsOf(companyId)} edits where subject <> 'site'
     union all
-    select described.* from ${placesOf(companyId)} place
+    select described.* from (select * from ${placesOf(companyId)} places where ${isWantedPlace}) place
     join (select sites.id, customer_id, sites.name = customers.name as is_customers
       from sites join customers on customers.id = customer_id where sites.company_id = ${companyId}) site
       on site.id = site_id
