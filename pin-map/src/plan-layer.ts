@@ -6,6 +6,7 @@ import {
   circleMarker,
   divIcon,
   DomUtil,
+  featureGroup,
   layerGroup,
   marker,
   polyline,
@@ -79,7 +80,13 @@ const numberedMarkerOf = (dot: PlanDot): Layer => {
 export const createPlanLayer = (map: LeafletMap, onDotPress: (id: string) => void): PlanLayer => {
   const renderer = canvas({ tolerance: 3 });
   const drawn = layerGroup([], { attribution: TOWN_CREDIT }).addTo(map);
-  let shownDots: PlanDot[] = [];
+  const shownDots = new Map<Layer, PlanDot>();
+  const dotOf = (layer: Layer): PlanDot => shownDots.get(layer) as PlanDot;
+  // They share one tooltip, since giving each its own takes longer than drawing it.
+  const drawnDots = featureGroup()
+    .bindTooltip(layer => elementOf(dotOf(layer).label), { direction: 'top', offset: [0, -8] })
+    .on('click', ({ propagatedFrom }) => onDotPress(dotOf(propagatedFrom).id))
+    .addTo(map);
   map.getContainer().classList.add('map-planning');
 
   const circleOf = (dot: PlanDot): Layer => {
@@ -101,8 +108,9 @@ export const createPlanLayer = (map: LeafletMap, onDotPress: (id: string) => voi
 
   return {
     show: ({ dots, routes, depot }) => {
-      shownDots = dots;
       drawn.clearLayers();
+      drawnDots.clearLayers().closeTooltip();
+      shownDots.clear();
       for (const { points, colour: color, isFaded } of routes)
         polyline(points, {
           renderer,
@@ -111,17 +119,16 @@ export const createPlanLayer = (map: LeafletMap, onDotPress: (id: string) => voi
           opacity: isFaded ? 0.15 : 0.75,
           interactive: false,
         }).addTo(drawn);
-      for (const dot of dots)
-        (dot.number ? numberedMarkerOf(dot) : circleOf(dot))
-          .bindTooltip(() => elementOf(dot.label), { direction: 'top', offset: [0, -8] })
-          .on('click', () => onDotPress(dot.id))
-          .addTo(drawn);
+      for (const dot of dots) {
+        const layer = dot.number ? numberedMarkerOf(dot) : circleOf(dot);
+        shownDots.set(layer.addTo(drawnDots), dot);
+      }
       if (depot)
         markerOf(depot, elementOf(depot.label, 'map-pin map-pin-vehicle map-pin-depot')).addTo(
           drawn,
         );
     },
     drawArea: onDrawn =>
-      startLasso(map, isInside => onDrawn(shownDots.filter(isInside).map(({ id }) => id))),
+      startLasso(map, isInside => onDrawn([...shownDots.values()].filter(isInside).map(({ id }) => id))),
   };
 };

@@ -10,7 +10,8 @@ import {
   Text,
   UnstyledButton,
 } from '@mantine/core';
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
+import { memo, useCallback, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { IoBusOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -23,6 +24,8 @@ import type { VehicleView } from '../plan-view.rule';
 import { planText } from '../plan.locales';
 import { LockButton } from './lock-button.component';
 import { WarningPills } from './warning-pills.component';
+
+const USUAL_CARD_HEIGHT = 70;
 
 interface TargetProps extends PropsWithChildren {
   desk: Desk;
@@ -143,6 +146,45 @@ const VehicleCard = ({ desk, vehicle }: { desk: Desk; vehicle: VehicleView }): R
   );
 };
 
+// Measuring and scrolling the list leave its cards as they are.
+const SteadyVehicleCard = memo(VehicleCard);
+
+/** Draws only the cards in view, since every tick and move draws them again. */
+const VehicleCards = ({ desk }: { desk: Desk }): ReactNode => {
+  const { vehicles } = desk.view;
+  const list = useRef<HTMLDivElement>(null);
+  const [focusedIndex, setFocusedIndex] = useState(0);
+  const virtualizer = useVirtualizer({
+    count: vehicles.length,
+    getScrollElement: () => list.current,
+    getItemKey: useCallback((index: number) => vehicles[index]?.id ?? index, [vehicles]),
+    estimateSize: () => USUAL_CARD_HEIGHT,
+    overscan: 4,
+    // The card with the focus stays, however far it is scrolled away.
+    rangeExtractor: range =>
+      [...new Set(defaultRangeExtractor(range)).add(Math.min(focusedIndex, range.count - 1))].sort(
+        (a, b) => a - b,
+      ),
+  });
+  return (
+    <Box ref={list} flex={1} style={{ overflowY: 'auto', overflowAnchor: 'none' }}>
+      <div style={{ height: virtualizer.getTotalSize(), position: 'relative' }}>
+        {virtualizer.getVirtualItems().map(({ key, index, start }) => (
+          <div
+            key={key}
+            ref={virtualizer.measureElement}
+            data-index={index}
+            style={{ position: 'absolute', top: start, width: '100%' }}
+            onFocus={() => setFocusedIndex(index)}
+          >
+            <SteadyVehicleCard desk={desk} vehicle={vehicles[index] as VehicleView} />
+          </div>
+        ))}
+      </div>
+    </Box>
+  );
+};
+
 export const VehicleList = ({
   desk,
   onDayChange,
@@ -164,18 +206,15 @@ export const VehicleList = ({
           </Anchor>
         </div>
       ))}
-      <Box flex={1} style={{ overflowY: 'auto' }}>
-        {vehicles.map(vehicle => (
-          <VehicleCard key={vehicle.id} desk={desk} vehicle={vehicle} />
-        ))}
-        {vehicles.length === 0 && (
-          <EmptyState icon={IoBusOutline} title={t('noVehicles')} hint={t('noVehiclesHint')}>
-            <Button component={Link} to="/vehicles" variant="default">
-              {t('vehicles')}
-            </Button>
-          </EmptyState>
-        )}
-      </Box>
+      {vehicles.length > 0 ? (
+        <VehicleCards desk={desk} />
+      ) : (
+        <EmptyState icon={IoBusOutline} title={t('noVehicles')} hint={t('noVehiclesHint')}>
+          <Button component={Link} to="/vehicles" variant="default">
+            {t('vehicles')}
+          </Button>
+        </EmptyState>
+      )}
     </section>
   );
 };
