@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { dayPlanOf } from '@haulnote/contract/planner/day-plan.rule';
 import { editsOf, editsToMove } from '@haulnote/contract/planner/draft.rule';
 import {
   editDrafts,
@@ -31,7 +32,7 @@ export const stopWeighing = (n: number, kg: number | null, fields = {}) => {
 
 /** What an operator does on the To plan page, over HTTP. */
 export const plannerOf = ({ services }, { companyId, admin }, day = PLAN_DAY) => {
-  const plan = () => admin.call(getDayPlan, { query: { day } });
+  const plan = () => admin.call(getDayPlan, { query: { day } }).then(dayPlanOf);
   const stops = async () => (await admin.call(listStopsToPlan, { query: { day } })).stops;
   const save = edits => admin.attempt(editDrafts, { body: { day, edits } });
 

@@ -4,7 +4,7 @@ import { defineRoute } from '../core/route';
 import { Day, Done, Id, IdParams, text } from '../core/value.schema';
 import { TripDetails } from '../planning/company-trip.schema';
 import {
-  DayPlan,
+  DayPlanParts,
   DraftEdit,
   PlanSettings,
   StopToPlan,
@@ -37,7 +37,7 @@ export const getDayPlan = defineRoute({
   summary: 'A day’s vehicles with their draft trips',
   access: 'operator',
   query: DayQuery,
-  reply: DayPlan,
+  reply: DayPlanParts,
 });
 
 export const savePlanSettings = defineRoute({

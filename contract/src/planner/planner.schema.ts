@@ -109,6 +109,26 @@ export const DayPlan = v.object({
 });
 export type DayPlan = v.InferOutput<typeof DayPlan>;
 
+/** A vehicle's id, plate, model and capacity, then the id and name of a usual driver. It has a row for each of those. */
+const FleetRow = v.tuple([
+  v.string(),
+  v.string(),
+  v.string(),
+  v.number(),
+  NullableString,
+  NullableString,
+]);
+export type FleetRow = v.InferOutput<typeof FleetRow>;
+
+/** A day's plan as it is sent, for `dayPlanOf` to put together. In parts, a large fleet takes half the room. */
+export const DayPlanParts = v.object({
+  ...v.omit(DayPlan, ['vehicles']).entries,
+  fleet: v.array(FleetRow),
+  drafts: v.array(v.object({ vehicleId: v.string(), driverName: NullableString, draft: Draft })),
+  trips: v.array(v.object({ ...TripName.entries, vehicleId: v.string() })),
+});
+export type DayPlanParts = v.InferOutput<typeof DayPlanParts>;
+
 /** All that an estimate needs of a trip, its stops aside. An end that is null adds no driving. */
 export const TripTerms = v.object({
   origin: v.nullable(PlanPlace),

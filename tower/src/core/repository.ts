@@ -45,6 +45,12 @@ export const defineRead = <R extends Route>(
   topicsOf: input => (Array.isArray(topics) ? topics : topics(input)),
 });
 
+/** The same read, whose reply is converted before anything holds it. */
+export const withReplyAs = <Input, Reply, Converted>(
+  convert: (reply: Reply) => Converted,
+  read: Read<Input, Reply>,
+): Read<Input, Converted> => ({ ...read, send: input => read.send(input).then(convert) });
+
 /** Starts a read for the component that is about to ask for it. */
 export const prefetch = <Input>(read: Read<Input, unknown>, input: NoInfer<Input>): void => {
   queryClient.prefetchQuery({

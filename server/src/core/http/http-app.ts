@@ -1,4 +1,4 @@
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import type { Route } from '@haulnote/contract/core/route';
@@ -25,6 +25,15 @@ declare module 'fastify' {
   }
 }
 
+const COMPRESSION: FastifyCompressOptions = { threshold: 1024, encodings: ['gzip'] };
+
+const compressionOf = ({ method, path, reply }: Route): FastifyCompressOptions | false => {
+  // The plugin would corrupt a file that merely starts like gzip, and a write's answer is tiny.
+  if (!reply || method !== 'GET') return false;
+  // A phone pays for every byte. An office would wait longer for tighter packing than for the tenth that it saves.
+  return path.startsWith('/tower/') ? { ...COMPRESSION, zlibOptions: { level: 1 } } : COMPRESSION;
+};
+
 const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
   const { status, headers, body } = toApiError(error, request.log);
   request.log.info({ ...describeRequest(request), status, code: body.code }, 'request refused');
@@ -44,11 +53,7 @@ export const createHttpApp = async (
     frameworkErrors: refuse,
   });
   await app.register(multipart);
-  await app.register(compress, {
-    threshold: 1024,
-    encodings: ['gzip'],
-    globalDecompression: false,
-  });
+  await app.register(compress, { ...COMPRESSION, globalDecompression: false });
   discardUnreadBodies(app);
   app.decorateRequest('actor', null);
 
@@ -86,8 +91,7 @@ export const mountEndpoint = (
     schema: Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
     config: { contract: route },
     ...(route.listsGoods && GOODS_BODY_OPTIONS),
-    // The plugin would corrupt a file that merely starts like gzip, and a write's answer is tiny.
-    ...((!route.reply || route.method !== 'GET') && { compress: false }),
+    compress: compressionOf(route),
     // Before the body is read, so that a stranger's upload costs nothing.
     onRequest: async (request, reply) => {
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');

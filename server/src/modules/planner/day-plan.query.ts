@@ -1,38 +1,46 @@
 import { groupBy } from '@haulnote/contract/core/group-by.util';
+import { dayPlanOf } from '@haulnote/contract/planner/day-plan.rule';
 import { dayAt } from '@haulnote/contract/planner/day.rule';
-import type { DayPlan } from '@haulnote/contract/planner/planner.schema';
+import type { DayPlan, DayPlanParts, FleetRow } from '@haulnote/contract/planner/planner.schema';
 import { OPEN_STATUSES } from '@haulnote/contract/planning/company-trip.rule';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { withinDays } from '../../core/database/filters';
+import { withJsonMember, type JsonText } from '../../core/http/json-text';
 import { loadCompany } from '../company';
 import { loadWorkingDay } from './settings.service';
 
-const OF_USUAL_DRIVERS = sql`from accounts usual
-  where usual.company_id = vehicles.company_id and usual.default_vehicle_id = vehicles.id and usual.active`;
-
-/** Until its draft says otherwise, a vehicle goes with its usual driver, if it has just one. */
-const DRIVER_ID = sql`case when draft.vehicle_id is not null then draft.driver_id
-  else (select (array_agg(usual.id))[1] ${OF_USUAL_DRIVERS} having count(*) = 1) end`;
-
-const loadVehicles = (db: Database, companyId: string, day: string) =>
-  db
+const loadFleet = async (db: Database, companyId: string): Promise<JsonText<FleetRow[]>> => {
+  const rows = db
     .selectFrom('vehicles')
-    .leftJoin('draftTrips as draft', join =>
-      join
-        .onRef('draft.companyId', '=', 'vehicles.companyId')
-        .onRef('draft.vehicleId', '=', 'vehicles.id')
-        .on('draft.day', '=', day),
-    )
     .leftJoin('accounts as driver', join =>
-      join.on('driver.id', '=', DRIVER_ID.$castTo<string>()).on('driver.active', '=', true),
+      join
+        .onRef('driver.defaultVehicleId', '=', 'vehicles.id')
+        .on('driver.companyId', '=', companyId)
+        .on('driver.active', '=', true),
     )
-    .select(['vehicles.id', 'plate', 'model', 'capacityKg', 'startTime', 'isLocked'])
-    .select(['driver.id as driverId', 'driver.name as driverName'])
-    .select(sql<boolean>`exists (select ${OF_USUAL_DRIVERS})`.as('hasDrivers'))
+    .select(
+      sql`json_build_array(vehicles.id, plate, model, capacity_kg, driver.id, name)`.as('row'),
+    )
     .where('vehicles.companyId', '=', companyId)
     .where('vehicles.active', '=', true)
-    .orderBy('plate')
+    .orderBy('plate');
+  const { fleet } = await db
+    .selectNoFrom(sql<string>`array_to_json(array${rows})::text`.as('fleet'))
+    .executeTakeFirstOrThrow();
+  return fleet;
+};
+
+const loadDrafts = (db: Database, companyId: string, day: string) =>
+  db
+    .selectFrom('draftTrips')
+    .leftJoin('accounts as driver', join =>
+      join.onRef('driver.id', '=', 'driverId').on('driver.active', '=', true),
+    )
+    .select(['vehicleId', 'startTime', 'isLocked'])
+    .select(['driver.id as driverId', 'driver.name as driverName'])
+    .where('draftTrips.companyId', '=', companyId)
+    .where('day', '=', day)
     .execute();
 
 const loadDraftedStops = (db: Database, companyId: string) =>
@@ -65,35 +73,43 @@ const loadOpenTrips = (
     .orderBy('plannedStart')
     .execute();
 
-export const loadDayPlan = async (
+export const loadDayPlanParts = async (
   db: Database,
   companyId: string,
   askedDay?: string,
-): Promise<DayPlan> => {
+): Promise<JsonText<DayPlanParts>> => {
   const workingDay = await loadWorkingDay(db, await loadCompany(db, companyId), askedDay);
-  const vehicles = await loadVehicles(db, companyId, workingDay.day);
-  const drafted = await loadDraftedStops(db, companyId);
-  const tripsOf = groupBy(await loadOpenTrips(db, companyId, workingDay), trip => trip.vehicleId);
+  const [fleet, drafts, drafted, trips] = await Promise.all([
+    loadFleet(db, companyId),
+    loadDrafts(db, companyId, workingDay.day),
+    loadDraftedStops(db, companyId),
+    loadOpenTrips(db, companyId, workingDay),
+  ]);
   const byDay = groupBy(drafted, stop => stop.day);
   const stopsOf = groupBy(byDay.get(workingDay.day) ?? [], stop => stop.vehicleId);
   byDay.delete(workingDay.day);
 
-  return {
+  const parts = {
     ...workingDay,
-    vehicles: vehicles.map(({ driverId, startTime, isLocked, ...vehicle }) => ({
-      ...vehicle,
+    drafts: drafts.map(({ vehicleId, driverName, driverId, startTime, isLocked }) => ({
+      vehicleId,
+      driverName,
       draft: {
         driverId,
         startTime,
-        isLocked: Boolean(isLocked) && stopsOf.has(vehicle.id),
-        stops: (stopsOf.get(vehicle.id) ?? []).map(stop => ({
+        isLocked: isLocked && stopsOf.has(vehicleId),
+        stops: (stopsOf.get(vehicleId) ?? []).map(stop => ({
           id: stop.id,
           isLocked: stop.isLocked,
         })),
       },
-      trips: (tripsOf.get(vehicle.id) ?? []).map(({ id, code }) => ({ id, code })),
     })),
+    trips,
     editedStopIds: drafted.filter(stop => stop.isEdited).map(({ id }) => id),
     otherDays: [...byDay].map(([day, stops]) => ({ day, stopIds: stops.map(({ id }) => id) })),
   };
+  return withJsonMember(parts, 'fleet', fleet);
 };
+
+export const loadDayPlan = async (db: Database, companyId: string, day: string): Promise<DayPlan> =>
+  dayPlanOf(JSON.parse(await loadDayPlanParts(db, companyId, day)));

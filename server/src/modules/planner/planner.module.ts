@@ -12,11 +12,12 @@ import {
   suggestTrips,
 } from '@haulnote/contract/planner/planner.route';
 import { changeHandler } from '../../core/change-handler';
+import { asJsonReply } from '../../core/http/json-text';
 import { handle, type ServerModule } from '../../core/module';
 import { transact } from '../../core/transaction';
 import { writeOnce } from '../../shared/write-once.service';
 import { bestOrderTask } from './best-order.task';
-import { loadDayPlan } from './day-plan.query';
+import { loadDayPlanParts } from './day-plan.query';
 import { changeDrafts } from './drafts.service';
 import { release } from './release.service';
 import { loadDraftOutlook, startBestOrder, startSuggestion } from './search.service';
@@ -32,7 +33,9 @@ export const plannerModule: ServerModule = {
     handle(listStopsToPlan, ({ actor, query }, services) =>
       loadWaitingStops(services, actor.companyId, query.day),
     ),
-    handle(getDayPlan, ({ actor, query }, { db }) => loadDayPlan(db, actor.companyId, query.day)),
+    handle(getDayPlan, async ({ actor, query, reply }, { db }) =>
+      asJsonReply(reply, await loadDayPlanParts(db, actor.companyId, query.day)),
+    ),
     handle(savePlanSettings, async ({ actor, body }, services) => {
       await transact(services, actor, tx => changePlanSettings(tx, body));
       return DONE;

@@ -13,7 +13,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Services } from '../../core/module';
 import { loadCompany } from '../company';
 import { IS_RETURNED } from '../planning';
-import { IS_LATE_NOTE, IS_SHOWN_REVISION, selectWhereabouts } from '../stops';
+import { IS_LATE_NOTE, IS_SHOWN_REVISION, RETURN_REASON } from '../stops';
 import { approximatePlaces } from './places/approximate-place.query';
 import { loadWorkingDay } from './settings.service';
 
@@ -24,7 +24,10 @@ export const IS_WAITING = sql<SqlBool>`(${IS_RETURNED} and deliveries.status = '
 export const HAS_LATE_NOTE = sql<boolean>`exists (
   select from delivery_notes where delivery_id = deliveries.id and ${IS_LATE_NOTE})`;
 
-const OF_INVOICES = sql`from jsonb_array_elements(stop_revisions.invoices) invoice`;
+const WEIGHT = sql<Pick<StopToPlan, 'grams' | 'isWeightKnown'>>`(
+  select round(coalesce(sum((invoice ->> 'weightKg')::numeric), 0) * 1000)::float8 as grams,
+    bool_and(invoice ->> 'weightKg' is not null) is true as is_weight_known
+  from jsonb_array_elements(stop_revisions.invoices) invoice)`;
 
 /** `until` is as in `windowsOf`. */
 export const loadStopsToPlan = async (
@@ -37,9 +40,21 @@ export const loadStopsToPlan = async (
     until,
   }: { where: Expression<SqlBool>; orderBy: Expression<unknown>; clock: DayClock; until: number },
 ): Promise<StopToPlan[]> => {
-  const rows = await selectWhereabouts(services.db, company.id)
+  // They are chosen first, so that nothing more is read of those that are cut off.
+  const chosen = services.db
+    .selectFrom('deliveries')
+    .select(['id', 'shownRevision', RETURN_REASON.as('returnReason'), IS_WAITING.as('isWaiting')])
+    .select(sql`row_number() over (order by ${orderBy})`.as('position'))
+    .where('companyId', '=', company.id)
+    .where(where)
+    .orderBy('position')
+    .limit(MOST_STOPS_TO_PLAN + 1);
+  const rows = await services.db
+    .selectFrom(chosen.as('deliveries'))
     .innerJoin('stopRevisions', join => join.on(IS_SHOWN_REVISION))
     .innerJoin('sites', 'sites.id', 'stopRevisions.siteId')
+    .crossJoinLateral(WEIGHT.as('weight'))
+    .select(['deliveries.id', 'returnReason', 'isWaiting', 'grams', 'isWeightKnown'])
     .select([
       'shownRevision as revision',
       'stopRevisions.name as customerName',
@@ -48,35 +63,34 @@ export const loadStopsToPlan = async (
       'windowTo',
       'sites.receivingHours',
       sql<string[]>`jsonb_path_query_array(invoices, '$[*].number')`.as('invoiceNumbers'),
-      sql<number>`(select round(coalesce(sum((invoice ->> 'weightKg')::numeric), 0) * 1000)::float8 ${OF_INVOICES})`.as(
-        'grams',
-      ),
-      sql<boolean>`(select bool_and(invoice ->> 'weightKg' is not null) is true ${OF_INVOICES})`.as(
-        'isWeightKnown',
-      ),
       HAS_LATE_NOTE.as('hasLateNote'),
-      IS_WAITING.as('isWaiting'),
     ])
     .select(({ fn }) => [
       fn.coalesce('stopRevisions.addressParts', 'sites.addressParts').as('address'),
       fn.coalesce('stopRevisions.lat', 'sites.lat').as('lat'),
       fn.coalesce('stopRevisions.lng', 'sites.lng').as('lng'),
     ])
-    .where(where)
-    .orderBy(orderBy)
-    .limit(MOST_STOPS_TO_PLAN + 1)
+    .orderBy('position')
     .execute();
 
   const unpinned = rows.flatMap(({ lat, address }) => (lat === null && address) || []);
   const approximate = await approximatePlaces(services, company, unpinned);
   const planned = { day: clock.day, timeZone: company.timeZone };
-  return rows.map(({ isWaiting, ...row }) => {
-    const { tripId, tripCode, address, lat, lng, windowFrom, windowTo, receivingHours, ...stop } =
-      row;
+  // Each field is named, since copying thousands of rows with `...` takes longer than reading them.
+  return rows.map(row => {
+    const { address, windowFrom, windowTo, receivingHours, isWaiting } = row;
     const window = windowFrom && windowTo ? { from: windowFrom, to: windowTo } : null;
     const renewed = window && isWaiting ? renewedWindow(window, planned, Date.now()) : null;
     return {
-      ...stop,
+      id: row.id,
+      revision: row.revision,
+      customerName: row.customerName,
+      addressText: row.addressText,
+      invoiceNumbers: row.invoiceNumbers,
+      returnReason: row.returnReason,
+      grams: row.grams,
+      isWeightKnown: row.isWeightKnown,
+      hasLateNote: row.hasLateNote,
       isWindowRenewed: renewed !== null,
       district: address?.district ?? null,
       city: address?.city ?? null,

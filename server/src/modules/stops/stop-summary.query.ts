@@ -12,6 +12,10 @@ type WithOptionalTrip = {
   [Name in keyof Tables]: Name extends 'trips' ? Nullable<Tables[Name]> : Tables[Name];
 };
 
+/** Of a row of `deliveries`. One that was returned and still names a trip is on a cancelled one. */
+export const RETURN_REASON = sql<ReturnReason | null>`case when deliveries.trip_id is not null and returned_at is not null
+  then 'cancelled' else return_reason end`;
+
 /** A company's stops and where each one is, for the caller to narrow and add to. */
 export const selectWhereabouts = (
   db: Database,
@@ -24,9 +28,7 @@ export const selectWhereabouts = (
       'deliveries.id',
       'deliveries.tripId',
       'trips.code as tripCode',
-      sql<ReturnReason | null>`case when trips.id is not null and returned_at is not null then 'cancelled' else return_reason end`.as(
-        'returnReason',
-      ),
+      RETURN_REASON.as('returnReason'),
     ])
     .where('deliveries.companyId', '=', companyId);
 

@@ -1,3 +1,4 @@
+import { dayPlanOf } from '@haulnote/contract/planner/day-plan.rule';
 import {
   editDrafts,
   findDraftOrder,
@@ -10,13 +11,16 @@ import {
   suggestTrips,
 } from '@haulnote/contract/planner/planner.route';
 import { countReturnedStops } from '@haulnote/contract/planning/stop.route';
-import { defineRead, defineWrite } from '../../core/repository';
+import { defineRead, defineWrite, withReplyAs } from '../../core/repository';
 
 export const plannerRepository = {
   // A late note is announced by the deviation that it raises.
   stops: defineRead(listStopsToPlan, ['returned-stops', 'customers', 'deviations', 'company']),
   waitingCount: defineRead(countReturnedStops, ['returned-stops']),
-  day: defineRead(getDayPlan, ['drafts', 'returned-stops', 'vehicles', 'accounts', 'company']),
+  day: withReplyAs(
+    dayPlanOf,
+    defineRead(getDayPlan, ['drafts', 'returned-stops', 'vehicles', 'accounts', 'company']),
+  ),
   tripOutlook: defineRead(getTripOutlook, ({ params }) => [`trip:${params.id}`, 'customers']),
   saveSettings: defineWrite(savePlanSettings),
   editDrafts: defineWrite(editDrafts),

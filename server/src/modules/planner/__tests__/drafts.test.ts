@@ -49,6 +49,33 @@ test('a draft is no trip until it is released, and a repeated release makes it o
   expect([await planner.stops(), await planner.draftedIds()]).toEqual([[], []]);
 });
 
+test('a vehicle goes with its only usual driver until its draft says otherwise', async () => {
+  const { planner, ids, vehicle, driver, addDriver, addVehicle, addTrip } = await morning();
+  const [own, spare] = [await addVehicle('RIO3B19'), await addVehicle('RIO4C20')];
+  const name = 'Zé "Rápido" \\ 100%s';
+  const only = await addDriver({ name, defaultVehicleId: own.id });
+  const former = await addDriver({ defaultVehicleId: own.id });
+  await server.services.pool.query('update accounts set active = false where id = $1', [former.id]);
+  await addDriver();
+  const trip = await addTrip({ plannedStart: atPlanTime('09:00') });
+  const draft = { driverId: null, startTime: null, isLocked: false, stops: [] };
+  const idle = { model: 'Iveco Daily', capacityKg: 1500, driverName: null, draft, trips: [] };
+  const listed = ({ id, plate }, facts) => ({ ...idle, id, plate, hasDrivers: true, ...facts });
+  expect((await planner.plan()).vehicles).toEqual([
+    listed(vehicle, { trips: [{ id: trip.id, code: trip.code }] }),
+    listed(own, { driverName: name, draft: { ...draft, driverId: only.id } }),
+    listed(spare, { hasDrivers: false }),
+  ]);
+
+  const stops = [{ id: ids[0], isLocked: true }];
+  const chosen = { driverId: driver.id, startTime: '08:30', isLocked: true, stops };
+  await planner.change(({ id }) => (id === spare.id ? chosen : { driverId: null }));
+  expect((await planner.plan()).vehicles.slice(1)).toEqual([
+    listed(own, {}),
+    listed(spare, { hasDrivers: false, driverName: driver.name, draft: chosen }),
+  ]);
+});
+
 test('of two planners who take one stop, one gets it, also across days', async () => {
   const carrier = await morning();
   const { planner, ids, vehicle } = carrier;
