@@ -152,10 +152,15 @@ execute function restate_invoices_of_stop();
 
 create index invoice_states_by_day on invoice_states (company_id, listed_at, id);
 create index invoice_states_by_value on invoice_states (company_id, total_value, id);
-create index invoice_states_by_shipper on invoice_states (shipper_id, listed_at, id);
 create index invoice_states_by_driver on invoice_states (driver_id, listed_at, id) where driver_id is not null;
-create index invoice_states_by_state on invoice_states (company_id, state, listed_at, id) where state <> 'delivered';
-create index invoice_states_lacking_stubs on invoice_states (company_id, listed_at, id) where lacks_stub;
+-- The rows of these three lie scattered through the table, so each holds what the totals need.
+create index invoice_states_by_shipper on invoice_states (company_id, shipper_id, listed_at, id)
+  include (state, lacks_stub, note_id, total_value, weight_kg, volumes);
+create index invoice_states_by_state on invoice_states (company_id, state, listed_at, id)
+  include (lacks_stub, note_id, total_value, weight_kg, volumes) where state <> 'delivered';
+create index invoice_states_lacking_stubs on invoice_states (company_id, listed_at, id)
+  include (state, note_id, total_value, weight_kg, volumes) where lacks_stub;
+
 create index invoice_states_by_proof on invoice_states (company_id, proven_at) where proven_at is not null;
 create index invoice_states_unsent on invoice_states (company_id, shipper_id, proven_at)
   where proven_at is not null and sent_digest is null;
