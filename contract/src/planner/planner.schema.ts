@@ -109,21 +109,20 @@ export const DayPlan = v.object({
 });
 export type DayPlan = v.InferOutput<typeof DayPlan>;
 
-/** A vehicle's id, plate, model and capacity, then the id and name of a usual driver. It has a row for each of those. */
-const FleetRow = v.tuple([
-  v.string(),
-  v.string(),
-  v.string(),
-  v.number(),
-  NullableString,
-  NullableString,
-]);
-export type FleetRow = v.InferOutput<typeof FleetRow>;
+/** The columns of a table, in which a vehicle has a row for each of its usual drivers, or one without a driver. */
+const Fleet = v.object({
+  ids: v.array(v.string()),
+  plates: v.array(v.string()),
+  models: v.array(v.string()),
+  capacitiesKg: v.array(v.number()),
+  driverIds: v.array(NullableString),
+  driverNames: v.array(NullableString),
+});
 
 /** A day's plan as it is sent, for `dayPlanOf` to put together. In parts, a large fleet takes half the room. */
 export const DayPlanParts = v.object({
   ...v.omit(DayPlan, ['vehicles']).entries,
-  fleet: v.array(FleetRow),
+  fleet: Fleet,
   drafts: v.array(v.object({ vehicleId: v.string(), driverName: NullableString, draft: Draft })),
   trips: v.array(v.object({ ...TripName.entries, vehicleId: v.string() })),
 });

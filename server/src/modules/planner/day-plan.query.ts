@@ -1,7 +1,7 @@
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { dayPlanOf } from '@haulnote/contract/planner/day-plan.rule';
 import { dayAt } from '@haulnote/contract/planner/day.rule';
-import type { DayPlan, DayPlanParts, FleetRow } from '@haulnote/contract/planner/planner.schema';
+import type { DayPlan, DayPlanParts } from '@haulnote/contract/planner/planner.schema';
 import { OPEN_STATUSES } from '@haulnote/contract/planning/company-trip.rule';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
@@ -10,7 +10,12 @@ import { withJsonMember, type JsonText } from '../../core/http/json-text';
 import { loadCompany } from '../company';
 import { loadWorkingDay } from './settings.service';
 
-const loadFleet = async (db: Database, companyId: string): Promise<JsonText<FleetRow[]>> => {
+const valuesOf = (column: string) => sql`coalesce(json_agg(${sql.ref(column)}), '[]')`;
+
+const loadFleet = async (
+  db: Database,
+  companyId: string,
+): Promise<JsonText<DayPlanParts['fleet']>> => {
   const rows = db
     .selectFrom('vehicles')
     .leftJoin('accounts as driver', join =>
@@ -19,14 +24,20 @@ const loadFleet = async (db: Database, companyId: string): Promise<JsonText<Flee
         .on('driver.companyId', '=', companyId)
         .on('driver.active', '=', true),
     )
-    .select(
-      sql`json_build_array(vehicles.id, plate, model, capacity_kg, driver.id, name)`.as('row'),
-    )
+    .select(['vehicles.id', 'plate', 'model', 'capacityKg', 'driver.id as driverId', 'driver.name'])
     .where('vehicles.companyId', '=', companyId)
     .where('vehicles.active', '=', true)
     .orderBy('plate');
   const { fleet } = await db
-    .selectNoFrom(sql<string>`array_to_json(array${rows})::text`.as('fleet'))
+    .selectFrom(rows.as('rows'))
+    .select(
+      sql<string>`json_build_object(
+        'ids', ${valuesOf('id')}, 'plates', ${valuesOf('plate')},
+        'models', ${valuesOf('model')}, 'capacitiesKg', ${valuesOf('capacityKg')},
+        'driverIds', ${valuesOf('driverId')}, 'driverNames', ${valuesOf('name')})::text`.as(
+        'fleet',
+      ),
+    )
     .executeTakeFirstOrThrow();
   return fleet;
 };
