@@ -129,6 +129,8 @@ export const createPlanLayer = (map: LeafletMap, onDotPress: (id: string) => voi
         );
     },
     drawArea: onDrawn =>
-      startLasso(map, isInside => onDrawn([...shownDots.values()].filter(isInside).map(({ id }) => id))),
+      startLasso(map, isInside =>
+        onDrawn([...shownDots.values()].filter(isInside).map(({ id }) => id)),
+      ),
   };
 };

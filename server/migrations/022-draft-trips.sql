@@ -35,6 +35,9 @@ create table draft_stops (
 
 create index draft_stops_by_draft on draft_stops (company_id, day, vehicle_id);
 
+-- To plan asks of every waiting stop whether a late note names it. An ordinary note adds nothing here.
+create index delivery_notes_flagged on delivery_notes (delivery_id) where flag is not null;
+
 -- A stop that no longer waits leaves its draft, whoever planned, withdrew or resolved it.
 create function leave_draft() returns trigger language plpgsql as $$
 begin

@@ -27,11 +27,13 @@ declare module 'fastify' {
 
 const COMPRESSION: FastifyCompressOptions = { threshold: 1024, encodings: ['gzip'] };
 
+// A phone pays for every byte. An office would wait longer for tighter packing than for the tenth that it saves.
+const QUICK_COMPRESSION = { ...COMPRESSION, zlibOptions: { level: 1, chunkSize: 128 * 1024 } };
+
 const compressionOf = ({ method, path, reply }: Route): FastifyCompressOptions | false => {
   // The plugin would corrupt a file that merely starts like gzip, and a write's answer is tiny.
   if (!reply || method !== 'GET') return false;
-  // A phone pays for every byte. An office would wait longer for tighter packing than for the tenth that it saves.
-  return path.startsWith('/tower/') ? { ...COMPRESSION, zlibOptions: { level: 1 } } : COMPRESSION;
+  return path.startsWith('/tower/') ? QUICK_COMPRESSION : COMPRESSION;
 };
 
 const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply => {

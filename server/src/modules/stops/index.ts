@@ -21,7 +21,12 @@ export { IS_SHOWN_REVISION, loadRevisions, shownColumn } from './revisions.query
 export { addStopForGoods, putGoodsOn, takeInvoicesOff } from './send-again.service';
 export { refreshInvoiceResults } from './stop-invoices.service';
 export { fieldsOf, revisionOfRow } from './stop-rows';
-export { loadStopSummaries, RETURN_REASON, selectFormerStops, selectWhereabouts } from './stop-summary.query';
+export {
+  loadStopSummaries,
+  RETURN_REASON,
+  selectFormerStops,
+  selectWhereabouts,
+} from './stop-summary.query';
 export type {
   InvoiceInRevision,
   InvoiceToWrite,

@@ -51,7 +51,10 @@ const placesOf = (companyId: string): RawBuilder<unknown> => sql`(
  * their `kind` and `person_key`. Sites and stops are described only where they meet `isWantedPlace`, which
  * spares most of the work.
  */
-export const sightingsOf = (companyId: string, isWantedPlace: Expression<unknown>): RawBuilder<unknown> => sql`(
+export const sightingsOf = (
+  companyId: string,
+  isWantedPlace: Expression<unknown>,
+): RawBuilder<unknown> => sql`(
   select kind, id, coalesce(person_key, id::text) as person_key, contact_key, site_id, age,
     ${sql.join(['name', 'document', 'phone', 'email', 'address', 'instructions'].map(unlessErased))}
   from (
