@@ -128,13 +128,18 @@ test('A stub photo is shared between the invoices of one shipper alone', async (
     invoices: [rice, beans, televisions],
     ...stop
   } = stopOfTwoShippers();
-  const invoices = [rice, televisions, beans, { ...beans, number: '48215' }];
+  const unnamed = ['11', '22'].map(number => ({ ...beans, number, shipper: null }));
+  const invoices = [rice, televisions, beans, { ...beans, number: '48215' }, ...unnamed];
   await onTheRoad(carrier, phone, { deliveries: [{ ...stop, invoices }] });
   await phone.button('Record delivery').click();
   await phone.button('Photograph the stubs').click();
   await phone.addPhotos(1, phone.page.getByRole('dialog').locator(phone.button('Take photo')));
   await phone.button('All of this shipper’s are in it').click();
   await expect(phone.text('Stub of invoice 7781')).toBeVisible();
+  await expect(phone.button('It is in the last photo')).toHaveCount(0);
+  await phone.button('Skip').click();
+  await phone.addPhotos(1, phone.page.getByRole('dialog').locator(phone.button('Take photo')));
+  await expect(phone.text('Stub of invoice 22')).toBeVisible();
   await expect(phone.button('It is in the last photo')).toHaveCount(0);
   await phone.button('Skip').click();
   await expect(phone.text(/48213, 48214, 48215$/)).toBeVisible();
