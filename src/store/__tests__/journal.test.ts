@@ -85,3 +85,40 @@ test('a value with a change missing is not read as an older one', async () => {
   disk.rows.delete('driver/value#+0');
   await expect(launch().read()).rejects.toThrow('incomplete');
 });
+
+test('a value that is removed while it is being read is next written whole', async () => {
+  const { storage } = createFakeDevice('');
+  const journalIn = rows => openJournal(rows, 'value', { onlyGrows: true });
+  await journalIn(openRows(storage, 'driver')).write(['first']);
+
+  const rows = openRows(storage, 'driver');
+  const journal = journalIn(rows);
+  const { getMany } = storage;
+  let removal;
+  storage.getMany = async keys => {
+    const found = await getMany(keys);
+    removal ??= rows.removeWhere(() => true);
+    return found;
+  };
+  await journal.read();
+  await removal;
+  await journal.write(['first', 'second']);
+  expect(await journalIn(openRows(storage, 'driver')).read()).toEqual(['first', 'second']);
+});
+
+test('old changes that could not be removed are gone after the next removal of anything', async () => {
+  const { storage, disk } = createFakeDevice('');
+  const failing = { ...storage, removeMany: () => Promise.reject(new Error('Killed')) };
+  const journal = openJournal(openRows(failing, 'driver'), 'value', { onlyGrows: true });
+  await journal.write([]);
+  await journal.write(['Ana']);
+  await journal.write(['Ana', 'Conceição']);
+  await journal.writeWhole([]);
+  await journal.write(['kept']);
+
+  const rows = openRows(storage, 'driver');
+  await rows.read('value');
+  await rows.removeWhere(() => false);
+  expect([...disk.rows.values()].join()).not.toContain('Conceição');
+  expect(await openJournal(openRows(storage, 'driver'), 'value').read()).toEqual(['kept']);
+});

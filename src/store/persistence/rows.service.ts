@@ -17,6 +17,7 @@ export interface Rows {
   isKnown(name: string): boolean;
   /** Only for a value that `isKnown`, and a change of at most `PIECE_LENGTH`. */
   appendChange(name: string, change: string): Promise<void>;
+  /** Also removes the old changes that a kill or a failure left behind a whole copy. */
   removeWhere(isUnwanted: (name: string) => boolean): Promise<void>;
 }
 
@@ -113,10 +114,18 @@ export const openRows = (storage: KeyValueStorage, driverId: string): Rows => {
     known.add(name);
   };
 
+  const nameIn = (key: string): string => key.slice(prefix.length, key.lastIndexOf('#'));
+
+  const isLeftOver = (key: string): boolean => {
+    const count = known.has(nameIn(key)) && counts.get(nameIn(key));
+    const place = /#\+(\d+)$/.exec(key);
+    return Boolean(count && place && Number(place[1]) >= count.changes);
+  };
+
   const removeWhere: Rows['removeWhere'] = async isUnwanted => {
     [...known].filter(isUnwanted).forEach(name => known.delete(name));
     const keys = (await storage.getAllKeys()).filter(
-      key => key.startsWith(prefix) && isUnwanted(key.slice(prefix.length, key.lastIndexOf('#'))),
+      key => key.startsWith(prefix) && (isUnwanted(nameIn(key)) || isLeftOver(key)),
     );
     // A value is gone with its first row, so a kill between two batches leaves none half there.
     const isHead = (key: string): boolean => key.endsWith('#0');
@@ -124,7 +133,8 @@ export const openRows = (storage: KeyValueStorage, driverId: string): Rows => {
   };
 
   return {
-    read,
+    // A value that was removed while it was being read must not count as known.
+    read: name => turn.runExclusive(() => read(name)),
     isKnown: name => known.has(name),
     write: (name, whole) => turn.runExclusive(() => write(name, whole)),
     appendChange: (name, change) => turn.runExclusive(() => appendChange(name, change)),
