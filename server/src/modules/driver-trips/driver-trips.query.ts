@@ -36,7 +36,7 @@ export const loadDriverView = async (
   const onlyIf = isOfferedTo(driver.id);
   const trip = await loadTrip(db, driver.companyId, tripId, { onlyIf, stopIds });
   const [notices, undelivered, checkedIn] = await Promise.all([
-    loadNotices(db, trip, stopIds),
+    loadNotices(db, tripId, stopIds),
     trip.startedAt ? loadUndelivered(db, tripId) : [],
     isOpen(trip) ? [] : loadKeysReceivedInFull(db, tripId),
   ]);

@@ -1,5 +1,3 @@
-import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
-import type { TripSummary } from '@haulnote/contract/trips/trip.schema';
 import type { Notice } from '@haulnote/contract/trips/notice.schema';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
@@ -44,7 +42,7 @@ const loadStopEvents = async (db: Database, tripId: string): Promise<StopEvent[]
   return rows;
 };
 
-/** The trip's signed stops whose rest waits in the Tower, because the trip was over before its driver knew. */
+/** The trip's signed stops whose rest waits in the Tower, because the trip was full or was not running. */
 const loadReturnedRests = async (db: Database, tripId: string): Promise<Notice[]> => {
   const { rows } = await sql<Pick<Notice, 'id' | 'deliveryId' | 'customerName' | 'at'>>`
     select rest.id, deliveries.id as delivery_id, ${shownColumn('name')} as customer_name, note.received_at as at
@@ -59,10 +57,10 @@ const loadReturnedRests = async (db: Database, tripId: string): Promise<Notice[]
 /** With `stopIds`, only those stops' notices have the revision that an edit replaced. */
 export const loadNotices = async (
   db: Database,
-  trip: TripSummary,
+  tripId: string,
   stopIds?: readonly string[],
 ): Promise<Notice[]> => {
-  const notices = noticesOf(await loadStopEvents(db, trip.id));
+  const notices = noticesOf(await loadStopEvents(db, tripId));
   const edits = notices.filter(
     ({ kind, deliveryId }) => kind === 'edited' && (stopIds?.includes(deliveryId) ?? true),
   );
@@ -74,5 +72,5 @@ export const loadNotices = async (
     const replaced = notice.kind === 'edited' && revisionsOf(notice.deliveryId)?.[editsSince];
     return replaced ? { ...notice, before: revisionOfRow(replaced) } : notice;
   });
-  return isOpen(trip) ? ofEvents : [...ofEvents, ...(await loadReturnedRests(db, trip.id))];
+  return [...ofEvents, ...(await loadReturnedRests(db, tripId))];
 };

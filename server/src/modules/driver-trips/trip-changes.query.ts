@@ -10,6 +10,7 @@ import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { Actor } from '../../core/access/actors';
 import type { Database } from '../../core/database/database';
 import type { EventType } from '../../core/events/event-types';
+import { loadUndelivered } from '../closing';
 import { isOfferedTo, loadTrip, stopsNamedBy, type TripEvent } from '../trips';
 import { loadDriverView } from './driver-trips.query';
 import { driverViewOfTrip } from './driver-view.rule';
@@ -35,20 +36,36 @@ const contentOf = (stop: Delivery, isRewritten: boolean): Pick<StopChange, 'visi
     : { visit: { status, editedAt, receivingHours, notes } };
 };
 
-/** Most of a day is notes and taps, after which the trip's other records need not be read. */
-const loadAfterVisits = async (
+/** A part of the driver's trip: some of its stops, and of its records those of `lists`, or else all. */
+interface Reading {
+  trip: Trip;
+  lists?: RecordList[];
+}
+
+/**
+ * Most of a day is notes and taps, after which the trip's other records need not be read.
+ * Null after a note that missed an edit, which can leave a rest and changes what is to come back.
+ */
+const readAfterVisits = async (
   db: Database,
   driver: Actor,
   tripId: string,
-  { stopIds, hasTaps, hasNotices }: { stopIds: string[]; hasTaps: boolean; hasNotices: boolean },
-): Promise<Trip> => {
+  { stopIds, hasTaps, marks }: { stopIds: string[]; hasTaps: boolean; marks: TripMarks },
+): Promise<Reading | null> => {
   const trip = await loadTrip(db, driver.companyId, tripId, {
     onlyIf: isOfferedTo(driver.id),
     stopIds,
     recordTables: hasTaps ? ['stop_taps'] : [],
   });
-  const notices = hasNotices ? await loadNotices(db, trip, stopIds) : [];
-  return driverViewOfTrip({ ...trip, notices }, driver.id);
+  if (trip.deliveries.some(({ notes }) => notes.some(note => note.missedEdit))) return null;
+
+  // A visit can only take from these two, so they are read only for a phone that holds some.
+  const notices = marks.noticeCount === '0' ? [] : await loadNotices(db, tripId, stopIds);
+  const undelivered = marks.undelivered ? await loadUndelivered(db, tripId) : [];
+  return {
+    trip: driverViewOfTrip({ ...trip, notices, undelivered }, driver.id),
+    lists: hasTaps ? ['undelivered', 'stopTaps'] : ['undelivered'],
+  };
 };
 
 /** What turns the driver's copy of a trip into the present one. Null when it must be fetched whole. */
@@ -73,11 +90,11 @@ export const loadTripChanges = async (
     leftStopIds.length === 0 &&
     events.every(event => isAboutNotes(event) || isTap(event));
   const hasTaps = events.some(isTap);
-  const hasNotices = marks.noticeCount !== '0';
-  const trip = isOnlyVisits
-    ? await loadAfterVisits(db, driver, tripId, { stopIds, hasTaps, hasNotices })
-    : await loadDriverView(db, driver, tripId, stopIds);
-  const listsAfterVisits: RecordList[] = hasTaps ? ['stopTaps'] : [];
+  const afterVisits =
+    isOnlyVisits && (await readAfterVisits(db, driver, tripId, { stopIds, hasTaps, marks }));
+  const { trip, lists }: Reading = afterVisits || {
+    trip: await loadDriverView(db, driver, tripId, stopIds),
+  };
 
   const contents = new Map(
     trip.deliveries.map(stop => [stop.id, contentOf(stop, rewritten.has(stop.id))]),
@@ -89,6 +106,6 @@ export const loadTripChanges = async (
     { ...trip, ...newMarks },
     marks,
     { outlines: stops, stops: changed, leftStopIds },
-    isOnlyVisits ? listsAfterVisits : undefined,
+    lists,
   );
 };

@@ -6,9 +6,9 @@ import { createValues } from '../../../../test/faults/values';
 import { createWeather } from '../../../../test/faults/weather';
 import { createCarrier } from '../../../../test/support/carrier';
 import { openHeadlessPhone } from '../../../../test/support/headless-phone';
-import { plannedStop } from '../../../../test/support/records';
+import { plannedStop, plannedStopWithInvoices } from '../../../../test/support/records';
 import { startRestorableServer } from '../../../../test/support/restorable-server';
-import { stopActions } from '../../../../test/support/stop-actions';
+import { stopActions, withMoreRice } from '../../../../test/support/stop-actions';
 import { ownPartOf } from '../../../../test/support/trip-copies';
 import { happeningsOf } from './happenings';
 
@@ -166,4 +166,45 @@ test('notes, another truck’s receiver, a new order and a removal bring no stop
   expect(replies.join()).toContain('Seu Jorge');
   expect(replies.join()).not.toContain('Rice 5 kg');
   await expectCopyIsWhole(world);
+});
+
+test('goods that were delivered after all leave the list of what is to come back', async () => {
+  const world = await openWorld();
+  const { admin, driver, phone, trips, readTrip } = world;
+  const office = stopActions(admin);
+  const [trip] = trips;
+  const expectToBringBack = async count => {
+    await expectCopyIsWhole(world);
+    expect(phone.state.trips[trip.id].undelivered).toHaveLength(count);
+  };
+
+  await office.edit(trip.deliveries[0], () => ({
+    invoices: plannedStopWithInvoices(900, 2).invoices,
+  }));
+  const [shrunk, removed] = (await readTrip(trip)).deliveries;
+  await office.edit(shrunk, ({ invoices }) => ({ invoices: invoices.slice(1) }));
+  await expectToBringBack(1);
+  await driver.deliver(shrunk, { seenEditedAt: shrunk.editedAt });
+  await expectToBringBack(0);
+
+  await office.move([removed], 'returned');
+  await office.move([{ ...removed, tripId: null }], { tripId: trip.id });
+  await expectCopyIsWhole(world);
+  await driver.deliver(removed);
+  await expectToBringBack(0);
+});
+
+test('a rest that a postponed trip cannot take is announced at once', async () => {
+  const world = await openWorld();
+  const { admin, driver, phone, trips } = world;
+  const [, postponed] = trips;
+  const [stop] = postponed.deliveries;
+  await driver.start(postponed).catch(isRefusal);
+  await stopActions(admin).edit(stop, withMoreRice);
+  await driver.deliver(stop, { seenEditedAt: null });
+  await expectCopyIsWhole(world);
+  expect(phone.state.trips[postponed.id]).toMatchObject({
+    status: 'available',
+    notices: [{ kind: 'rest_returned', deliveryId: stop.id }],
+  });
 });
