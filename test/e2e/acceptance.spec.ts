@@ -61,10 +61,9 @@ test('An expired link asks for a resend, and the new link can be declined', asyn
   server,
   page,
 }) => {
-  const trip = await deliverByMessage(carrier, phone);
+  await deliverByMessage(carrier, phone);
   await expect(phone.text('Pending — link sent')).toBeVisible();
   await expireLinks(server, carrier);
-  await carrier.changeTrip(trip, { code: trip.code });
   await expect(phone.text('Expired — resend')).toBeVisible();
   const receiver = findersOf(page);
   await page.goto(linkIn(gateway.sent[0], server));
