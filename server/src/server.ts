@@ -6,7 +6,7 @@ import { drainOnClose } from './core/http/drain-on-close';
 import { createHttpApp, mountEndpoint } from './core/http/http-app';
 import type { LogSink } from './core/http/logger';
 import { cutSilentCallers } from './core/http/unfinished-requests';
-import { startJobs } from './core/jobs';
+import { freeAbandonedJobs, startJobs } from './core/jobs';
 import { createLive } from './core/live/live';
 import { acceptSockets } from './core/live/sockets';
 import type { Services } from './core/module';
@@ -85,11 +85,10 @@ export const startServer = async (
   );
   cutSilentCallers(app, timeouts);
   drainOnClose(app, live, timeouts.requestGraceMs);
-  const jobs = await startJobs(
-    services,
-    backgroundPool,
-    MODULES.flatMap(module => module.jobs ?? []),
-  );
+  const jobs = await startJobs(services, backgroundPool, [
+    freeAbandonedJobs,
+    ...MODULES.flatMap(module => module.jobs ?? []),
+  ]);
   backgroundTasks.watch();
   silenceWatch.start();
 

@@ -1,7 +1,7 @@
 import { getHealth } from '@haulnote/contract/core/health.route';
 import { createCustomer, listCustomers } from '@haulnote/contract/customers/customer.route';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { queueJob, startJobs } from '../../server/src/core/jobs';
+import { freeAbandonedJobs, queueJob, startJobs } from '../../server/src/core/jobs';
 import { TIMEOUTS } from '../../server/src/core/timeouts';
 import { startServer } from '../../server/src/server';
 import { createCarrier } from '../support/carrier';
@@ -57,7 +57,7 @@ test('while PostgreSQL is silent /health says so and every request is answered, 
   expect((await admin.call(listCustomers)).rows).toMatchObject([{ id }]);
 });
 
-test('jobs run again after a silence in which one could not be marked as done', async () => {
+test('jobs run again after a silence in which one could not be marked as done, and that one after two minutes', async () => {
   const done = [];
   const job = {
     name: 'sample',
@@ -74,4 +74,16 @@ test('jobs run again after a silence in which one could not be marked as done', 
   await recovery();
   await queueJob(db, job, { when: 'after' });
   await expect.poll(() => done).toEqual(['before', 'after']);
+
+  const locked = `graphile_worker.jobs where task_identifier = 'sample' and locked_at is not null`;
+  const countLocked = async () => (await pool.query(`select from ${locked}`)).rowCount;
+  await expect.poll(countLocked).toBe(1);
+  await freeAbandonedJobs.run(server.services);
+  expect(await countLocked()).toBe(1);
+  await pool.query(
+    `update graphile_worker._private_jobs set locked_at = now() - interval '121 seconds'
+    where id in (select id from ${locked})`,
+  );
+  await queueJob(db, freeAbandonedJobs, {});
+  await expect.poll(() => done).toEqual(['before', 'after', 'before']);
 });

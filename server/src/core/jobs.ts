@@ -71,6 +71,22 @@ const keepRunning = async (
   };
 };
 
+/**
+ * Frees the jobs that a killed or cut-off runner held, which would otherwise wait four hours.
+ * A queued job takes seconds, and a scheduled one has no second attempt, so none runs twice at once.
+ */
+export const freeAbandonedJobs: Job = {
+  name: 'free_abandoned_jobs',
+  cron: '* * * * *',
+  run: async ({ db }) => {
+    await sql`
+      select graphile_worker.force_unlock_workers(array(
+        select locked_by from graphile_worker.jobs
+        group by locked_by having max(locked_at) < now() - interval '2 minutes'
+      ))`.execute(db);
+  },
+};
+
 export const startJobs = async (
   services: Services,
   pgPool: pg.Pool,

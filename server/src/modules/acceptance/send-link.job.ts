@@ -106,10 +106,7 @@ export const sendLinkJob: Job<{ id: string }> = {
   },
 };
 
-/**
- * Gives up overdue messages, and queues again those of a process that was killed, whose jobs the
- * runner would free only after four hours.
- */
+/** Gives up overdue messages, and queues again those that a killed process had claimed. */
 export const rescueLinksJob: Job = {
   name: 'rescue_acceptance_links',
   cron: '* * * * *',
