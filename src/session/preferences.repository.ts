@@ -9,6 +9,8 @@ export interface Preferences {
   permissionAnswers: Partial<Record<PermissionName, PermissionState>>;
   /** Lets this phone alone accept an invitation again after a lost reply. Dropped once a reply comes. */
   phoneKey?: string;
+  /** Gives this phone its own tries at a password, once it has signed in. */
+  deviceKey?: string;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {

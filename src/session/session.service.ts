@@ -8,6 +8,7 @@ import {
 import { followRegionOf } from '@haulnote/presentation/text/format';
 import { i18n, pickLanguage } from '@haulnote/presentation/text/translate';
 import { Mutex } from 'async-mutex';
+import { v4 as uuid } from 'uuid';
 import { ignore } from '../core/async.util';
 import { systemClock, type Clock } from '../core/clock';
 import type { DeviceServices, Unsubscribe } from '../core/device.interface';
@@ -126,13 +127,15 @@ export const createSession = ({
 
   const signInAt = (
     serverUrl: string,
-    ask: (connection: ServerConnection) => Promise<ReplyOf<typeof login>>,
+    ask: (connection: ServerConnection, deviceKey: string) => Promise<ReplyOf<typeof login>>,
   ): Promise<void> =>
     turn.runExclusive(async () => {
       if (active) return;
-      const { driver, ...tokens } = await ask(connectionTo(serverUrl));
+      const { deviceKey = uuid() } = state.preferences;
+      const { driver, ...tokens } = await ask(connectionTo(serverUrl), deviceKey);
       const signIn: SignIn = { driverId: driver.id, serverUrl, tokens };
-      await storePreferences(serverUrl === connectionTo().serverUrl ? {} : { serverUrl });
+      const isChosenServer = serverUrl === connectionTo().serverUrl;
+      await storePreferences(isChosenServer ? { deviceKey } : { deviceKey, serverUrl });
       await signIns.write(signIn);
       isSignInLost = false;
       await enter(signIn).catch(showUnreadable);
@@ -163,11 +166,15 @@ export const createSession = ({
       return () => listeners.delete(listener);
     },
 
-    signIn: body =>
-      signInAt(connectionTo().serverUrl, connection => callServer(connection, login, { body })),
+    signIn: credentials =>
+      signInAt(connectionTo().serverUrl, (connection, deviceKey) =>
+        callServer(connection, login, { body: { ...credentials, deviceKey } }),
+      ),
 
-    acceptInvitation: async (serverUrl, body) => {
-      await signInAt(serverUrl, connection => callServer(connection, acceptInvitation, { body }));
+    acceptInvitation: async (serverUrl, answer) => {
+      await signInAt(serverUrl, (connection, deviceKey) =>
+        callServer(connection, acceptInvitation, { body: { ...answer, deviceKey } }),
+      );
       await setPreferences({ phoneKey: undefined }).catch(ignore);
     },
 

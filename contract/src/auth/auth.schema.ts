@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LIMITS } from '../core/limits';
-import { Email, NullableNumber, NullableString } from '../core/value.schema';
+import { Email, Id, NullableNumber, NullableString } from '../core/value.schema';
 import { LANGUAGES } from '../core/language';
 import { CategoryLimits } from '../expenses/expense.schema';
 import { MapManifest } from '../map/map.schema';
@@ -13,7 +13,10 @@ export type DrivingRules = (typeof DRIVING_RULES)[number];
 
 export const Secret = v.pipe(v.string(), v.nonEmpty('required'), v.maxLength(LIMITS.shortText));
 
-export const Credentials = v.object({ email: Email, password: Secret });
+/** A secret that a phone or browser makes up and keeps. Once it has signed in, nobody else's guesses can lock it out. */
+export const DeviceKey = v.optional(Id);
+
+export const Credentials = v.object({ email: Email, password: Secret, deviceKey: DeviceKey });
 export type Credentials = v.InferOutput<typeof Credentials>;
 
 export const Tokens = v.object({ token: v.string(), refreshToken: v.string() });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { login } from '../auth/auth.route';
-import { Secret } from '../auth/auth.schema';
+import { DeviceKey, Secret } from '../auth/auth.schema';
 import { defineRoute } from '../core/route';
 import { Id, NewPassword } from '../core/value.schema';
 
@@ -15,6 +15,7 @@ export const InvitationAnswer = v.object({
   ...InvitationClaim.entries,
   /** Left out by a driver with no e-mail address, who could not sign in with it. */
   password: v.optional(NewPassword),
+  deviceKey: DeviceKey,
 });
 export type InvitationAnswer = v.InferOutput<typeof InvitationAnswer>;
 

@@ -16,6 +16,7 @@ import { DONE } from '@haulnote/contract/core/value.schema';
 import { setSessionCookie } from '../../core/access/session-cookie';
 import { isOverHttps } from '../../core/http/same-origin';
 import { handle, type ServerModule } from '../../core/module';
+import { callerOf } from './caller.rule';
 import { sweepPasswordTries } from './password-tries.service';
 import { replacePassword, signIn } from './password.service';
 import { loadDriver, loadProfile, loadTowerSession } from './profile.query';
@@ -40,7 +41,8 @@ export const authModule: ServerModule = {
   },
   endpoints: [
     handle(login, async ({ body, request }, services) => {
-      const attempt = { ...body, address: request.ip, roles: ['driver'] as const };
+      const caller = callerOf(request, services.settings);
+      const attempt = { ...body, caller, roles: ['driver'] as const };
       const { account, session } = await signIn(services, attempt, openDriverSession);
       return { ...session, driver: await loadDriver(services.db, account.id) };
     }),
@@ -59,7 +61,8 @@ export const authModule: ServerModule = {
     }),
 
     handle(openTowerSession, async ({ body, request, reply }, services) => {
-      const attempt = { ...body, address: request.ip, roles: STAFF_ROLES };
+      const caller = callerOf(request, services.settings);
+      const attempt = { ...body, caller, roles: STAFF_ROLES };
       const { account, session } = await signIn(services, attempt, openStaffSession);
       const secure = isOverHttps(request, services.settings.PUBLIC_URL);
       setSessionCookie(reply, session, { secure, maxAge: STAFF_SESSION_HOURS * 3600 });

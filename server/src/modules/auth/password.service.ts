@@ -3,9 +3,9 @@ import type { Actor } from '../../core/access/actors';
 import { hashPassword, isRightPassword } from '../../core/access/secrets';
 import type { Database } from '../../core/database/database';
 import { ApiError, invalid } from '../../core/http/api-error';
-import { isProxyAssumed } from '../../core/http/trusted-proxies';
 import type { Services } from '../../core/module';
 import { transact } from '../../core/transaction';
+import type { Caller } from './caller.rule';
 import { endSessions } from './end-sessions.service';
 import { limitSignIn, limitTries } from './password-tries.service';
 import { voidInvitation } from './void-invitation.service';
@@ -17,8 +17,14 @@ const invalidCredentials = (): ApiError => new ApiError('invalid_credentials');
 const wrongPassword = (): ApiError => invalid({ currentPassword: 'wrong_password' });
 
 export const signIn = async <Session>(
-  { db, pool, settings }: Services,
-  { email, password, address, roles }: Credentials & { address: string; roles: readonly Role[] },
+  { db, pool }: Services,
+  {
+    email,
+    password,
+    deviceKey,
+    caller,
+    roles,
+  }: Credentials & { caller: Caller; roles: readonly Role[] },
   openSession: (db: Database, account: AccountRef) => Promise<Session>,
 ): Promise<{ account: AccountRef; session: Session }> => {
   const selectAccount = (from: Database) =>
@@ -28,15 +34,11 @@ export const signIn = async <Session>(
       .where(eb => eb.and({ email, active: true }))
       .where('role', 'in', roles);
 
-  const passwordHash = (await selectAccount(db).executeTakeFirst())?.passwordHash ?? undefined;
+  const found = await selectAccount(db).executeTakeFirst();
+  const passwordHash = found?.passwordHash ?? undefined;
   const isRight = await limitSignIn(
     pool,
-    {
-      address,
-      isAddressDoubtful: isProxyAssumed(settings),
-      login: `${roles} ${email}`,
-      passwordHash,
-    },
+    { caller, deviceKey, accountId: found?.id, login: `${roles} ${email}`, passwordHash },
     () => isRightPassword(passwordHash, password),
   );
   if (!passwordHash || !isRight) throw invalidCredentials();

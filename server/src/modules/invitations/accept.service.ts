@@ -9,7 +9,7 @@ import { digest, hashPassword } from '../../core/access/secrets';
 import { invalid } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { transact } from '../../core/transaction';
-import { endSessions, limitGuesses, loadDriver, openDriverSession } from '../auth';
+import { endSessions, limitGuesses, loadDriver, openDriverSession, rememberDevice } from '../auth';
 import { loadCompany } from '../company';
 import { findInvitation, type FoundInvitation } from './invitation.query';
 import { usableOrRefuse } from './usable.rule';
@@ -33,12 +33,13 @@ export const describeInvitee = async (
 export const accept = async (
   services: Services,
   address: string,
-  { password, ...claim }: InvitationAnswer,
+  { password, deviceKey, ...claim }: InvitationAnswer,
 ): Promise<Tokens & { driver: Driver }> => {
   const { driverId: id, companyId, name, email } = await openInvitation(services, address, claim);
   if (email && !password) throw invalid({ password: 'required' });
   const passwordHash = password ? await hashPassword(password) : null;
   const driver: Actor = { id, companyId, name, role: 'driver', sessionId: '' };
+  await rememberDevice(services.pool, { accountId: id, deviceKey });
 
   return transact(services, driver, async tx => {
     // This locks the account, so what is read next is not about to be accepted, replaced or voided.

@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { resetPassword } from '@haulnote/contract/accounts/account.route';
 import { changePassword, login } from '@haulnote/contract/auth/auth.route';
 import { openTowerSession } from '@haulnote/contract/auth/tower-session.route';
 import { afterAll, expect, test } from 'vitest';
 import { createApiClient } from '../../../../../dev/api-client';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { openHeadlessPhone } from '../../../../../test/support/headless-phone';
 import { serverForSuite } from '../../../../../test/support/suite';
+import { createHttpApp } from '../../../core/http/http-app';
 import { startServer } from '../../../server';
+import { callerOf } from '../caller.rule';
 import {
   FAILURES_PER_NETWORK,
   sweepPasswordTries,
@@ -25,8 +29,8 @@ afterAll(withUnnamedProxy.stop);
 
 const from = (address, { url } = server) => createApiClient(url, { 'x-forwarded-for': address });
 
-const signIn = async (client, { email, password }, route = login) =>
-  (await client.attempt(route, { body: { email, password } })).status;
+const signIn = async (client, { email, password, deviceKey }, route = login) =>
+  (await client.attempt(route, { body: { email, password, deviceKey } })).status;
 
 const times = (length, act) => Promise.all(Array.from({ length }, (_, index) => act(index)));
 
@@ -69,8 +73,52 @@ test('behind an unnamed HTTPS proxy, a stranger neither locks the administrator 
   expect(await signInFrom('198.51.100.9')).toBe(200);
 });
 
-test('if that proxy passes on invented addresses, guessing still stops, and the office still signs in', async () => {
-  const { driver } = await createCarrier(server);
+test('once a sign-in has shown that this proxy names its callers, many strangers lock out no new address', async () => {
+  const { admin, driver } = await createCarrier(server);
+  await signIn(from('198.51.100.20', withUnnamedProxy), admin, openTowerSession);
+  await times(TRIES_FROM_NEW_NETWORKS / TRIES_PER_PASSWORD, n =>
+    spendTries(() => from(`10.2.0.${n}`, withUnnamedProxy), driver),
+  );
+  expect(await signIn(from('198.51.100.21', withUnnamedProxy), driver)).toBe(200);
+});
+
+test('behind a proxy that names nobody, a stranger locks out no browser or phone that has signed in before', async () => {
+  const { admin, driver } = await createCarrier(server);
+  const anyone = createApiClient(withUnnamedProxy.url);
+  const inBrowser = { ...admin, deviceKey: randomUUID() };
+  await signIn(anyone, inBrowser, openTowerSession);
+  const phone = await openHeadlessPhone(withUnnamedProxy.url, driver);
+  await phone.restart();
+  await phone.session.signOut();
+
+  await spendTries(() => anyone, admin, openTowerSession);
+  await spendTries(() => anyone, driver);
+  expect(await signIn(anyone, { ...admin, deviceKey: randomUUID() }, openTowerSession)).toBe(429);
+  expect(await signIn(anyone, { ...driver, deviceKey: inBrowser.deviceKey })).toBe(429);
+  expect(await signIn(anyone, inBrowser, openTowerSession)).toBe(200);
+  await phone.session.signIn({ email: driver.email, password: driver.password });
+  expect(phone.session.getState().phase).toBe('signed_in');
+
+  await times(TRIES_PER_PASSWORD, () =>
+    signIn(anyone, { ...inBrowser, password: 'wrong' }, openTowerSession),
+  );
+  expect(await signIn(anyone, inBrowser, openTowerSession)).toBe(429);
+});
+
+test('with a HOST that lets other machines in, an unnamed proxy nearby is heard but stays in doubt', async () => {
+  const settings = { ...withUnnamedProxy.services.settings, HOST: '0.0.0.0' };
+  const app = await createHttpApp(settings);
+  app.get('/', async request => callerOf(request, settings));
+  const headers = { 'x-forwarded-for': '192.0.2.7, 198.51.100.7' };
+  const callerBehind = async remoteAddress =>
+    (await app.inject({ url: '/', headers, remoteAddress })).json();
+  expect(await callerBehind('172.17.0.1')).toEqual({ address: '198.51.100.7', source: 'anyone' });
+  expect(await callerBehind('203.0.113.7')).toEqual({ address: '203.0.113.7', source: 'anyone' });
+});
+
+test('if an unnamed proxy passes on invented addresses, guessing still stops, and the office still signs in', async () => {
+  const { admin, driver } = await createCarrier(server);
+  await signIn(createApiClient(withUnnamedProxy.url), admin, openTowerSession);
   const office = from('198.51.100.10', withUnnamedProxy);
   await signIn(office, driver);
   const guesses = await times(TRIES_FROM_NEW_NETWORKS + 5, n =>
