@@ -12,7 +12,7 @@ import { expect, test } from 'vitest';
 import { rowOf } from '../support/import-files';
 import { createImporter } from '../support/importer';
 import { erpOf, erpTripOf, itemsOf, loadedStop, loadedStops } from '../support/large-trips';
-import { plannerOf, stopWeighing } from '../support/planner';
+import { DEPOT, plannerOf, stopWeighing } from '../support/planner';
 import { now, plannedStop } from '../support/records';
 import { stopActions } from '../support/stop-actions';
 import { serverForSuite } from '../support/suite';
@@ -33,20 +33,6 @@ const withItems =
   ({ invoices: [first, ...others] }) => ({
     invoices: [{ ...first, items: itemsOf(count) }, ...others],
   });
-
-test('an ERP sends the largest trip, safely twice, and the Tower, the phone and the feed read it whole', async () => {
-  const { erp, admin, driver } = await arrange();
-  const body = erpTripOf(loadedStops(500, 10, 4));
-  const params = await erp.call(sendErpTrip, { body });
-  expect(params).toMatchObject({ added: 500, warnings: [] });
-  expect(await erp.call(sendErpTrip, { body })).toMatchObject({ id: params.id, kept: 500 });
-
-  const most = { invoices: LIMITS.invoicesPerTrip, items: LIMITS.itemsPerTrip };
-  expect(goodsOf(await admin.call(getCompanyTrip, { params }))).toEqual(most);
-  expect(goodsOf(await driver.call(getTrip, { params }))).toEqual(most);
-  expect(goodsOf(await erp.call(getErpTrip, { params }))).toEqual(most);
-  expect((await erp.call(listErpChanges)).trips).toMatchObject([{ id: params.id }]);
-});
 
 test('a driver’s note may count every item of the largest stop', async () => {
   const { driver, addTrip, readTrip } = await arrange();
@@ -79,18 +65,29 @@ test('a full trip takes no more goods from an ERP, a file, an operator or a move
   expect(goodsOf(await readTrip(trip))).toEqual(goodsOf(trip));
 });
 
-test('no trip is planned or released with too many invoices', async () => {
+test('no trip is planned, drafted, suggested or released with too many goods', async () => {
   const carrier = await arrange();
   const { admin, vehicle } = carrier;
-  const deliveries = [
-    stopWeighing(1, 1, loadedStop(1, LIMITS.invoicesPerTrip, 0)),
-    stopWeighing(2, 1),
-  ];
-  const body = { code: 'R-1', vehicleId: vehicle.id, plannedStart: now(), deliveries };
+  const manyInvoices = [loadedStop(1, LIMITS.invoicesPerTrip, 0), plannedStop(2)];
+  const body = {
+    code: 'R-1',
+    vehicleId: vehicle.id,
+    plannedStart: now(),
+    deliveries: manyInvoices,
+  };
   await expect(admin.call(createTrip, { body })).rejects.toThrow(FULL);
 
+  const deliveries = [1, 2, 3, 4, 5, 6].map(n => stopWeighing(n, 1, loadedStop(n, 5, 800)));
   const planner = plannerOf(server, carrier);
-  await planner.move(await planner.addStops(deliveries), vehicle);
+  await admin.call(savePlanSettings, { body: { from: { depot: null }, to: { depot: DEPOT } } });
+  const stopIds = await planner.addStops(deliveries);
+  expect((await planner.move(stopIds, vehicle)).body.message).toContain(FULL);
+  const { edits, leftOut } = await planner.suggest();
+  expect(leftOut).toMatchObject([{ reason: 'no_room' }]);
+  expect((await planner.save(edits)).status).toBe(200);
+
+  const [id] = await planner.draftedIds();
+  await carrier.stops.edit({ id }, withItems(801));
   expect((await planner.release(await planner.readRelease())).body.message).toContain(FULL);
   expect(await carrier.trips()).toEqual([]);
 });
@@ -101,6 +98,21 @@ test('a larger trip that is already stored opens and can be corrected, but canno
   await expect(stops.edit(trip.deliveries[0], withItems(901))).rejects.toThrow(FULL);
   await stops.edit(trip.deliveries[0], withItems(899));
   expect(goodsOf(await admin.call(getCompanyTrip, { params: trip })).items).toBe(25 * 900 - 1);
+});
+
+// It comes after the other tests with tasks, since a task's process that has grown is not used again.
+test('an ERP sends the largest trip, safely twice, and the Tower, the phone and the feed read it whole', async () => {
+  const { erp, admin, driver } = await arrange();
+  const body = erpTripOf(loadedStops(500, 10, 4));
+  const params = await erp.call(sendErpTrip, { body });
+  expect(params).toMatchObject({ added: 500, warnings: [] });
+  expect(await erp.call(sendErpTrip, { body })).toMatchObject({ id: params.id, kept: 500 });
+
+  const most = { invoices: LIMITS.invoicesPerTrip, items: LIMITS.itemsPerTrip };
+  expect(goodsOf(await admin.call(getCompanyTrip, { params }))).toEqual(most);
+  expect(goodsOf(await driver.call(getTrip, { params }))).toEqual(most);
+  expect(goodsOf(await erp.call(getErpTrip, { params }))).toEqual(most);
+  expect((await erp.call(listErpChanges)).trips).toMatchObject([{ id: params.id }]);
 });
 
 test.each([

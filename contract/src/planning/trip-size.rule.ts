@@ -12,6 +12,11 @@ export const countGoods = (invoices: readonly { items: readonly unknown[] }[]): 
   items: invoices.reduce((sum, { items }) => sum + items.length, 0),
 });
 
+export const sumGoods = (counts: readonly GoodsCount[]): GoodsCount => ({
+  invoices: counts.reduce((sum, { invoices }) => sum + invoices, 0),
+  items: counts.reduce((sum, { items }) => sum + items, 0),
+});
+
 /** A trip is always read whole, by the Tower, the phone and an ERP, so its goods have a limit. */
 export const isTooMuchForTrip = ({ invoices, items }: GoodsCount): boolean =>
   invoices > LIMITS.invoicesPerTrip || items > LIMITS.itemsPerTrip;

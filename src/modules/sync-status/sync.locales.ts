@@ -42,7 +42,7 @@ export const syncText = defineText('sync', {
       'A stop is pending again. Discard this item, record that stop and end the trip again.',
     'cause.file_missing': 'The file is no longer on this phone.',
     'cause.too_large':
-      'The file is larger than the server accepts. Discard it, and the rest goes up.',
+      'The file is larger than the server accepts (10 MB at most). Discard it, and the rest goes up.',
     'cause.id_reused':
       'The server already holds another version of this item. Ask the Control Tower before you discard it.',
     syncStatus: 'Sync status, {{count}} pending',
@@ -107,7 +107,8 @@ export const syncText = defineText('sync', {
     'cause.deliveries_pending':
       'Uma parada voltou a ficar pendente. Descarte este item, registre a parada e encerre a viagem de novo.',
     'cause.file_missing': 'O arquivo não está mais neste celular.',
-    'cause.too_large': 'O arquivo é maior do que o servidor aceita. Descarte-o e o resto sobe.',
+    'cause.too_large':
+      'O arquivo é maior do que o servidor aceita (no máximo 10 MB). Descarte-o e o resto sobe.',
     'cause.id_reused':
       'O servidor já tem outra versão deste item. Fale com a Torre de Controle antes de descartar.',
     syncStatus: 'Sincronização, pendentes: {{count}}',
@@ -174,7 +175,7 @@ export const syncText = defineText('sync', {
       'Una parada vuelve a estar pendiente. Descarta este elemento, registra la parada y finaliza de nuevo.',
     'cause.file_missing': 'El archivo ya no está en este teléfono.',
     'cause.too_large':
-      'El archivo supera lo que acepta el servidor. Descártalo y el resto se envía.',
+      'El archivo supera lo que acepta el servidor (10 MB como máximo). Descártalo y el resto se envía.',
     'cause.id_reused':
       'El servidor ya tiene otra versión de este elemento. Consulta a la Torre de Control antes de descartarlo.',
     syncStatus: 'Sincronización, pendientes: {{count}}',

@@ -4,6 +4,7 @@ import { isAnyOf } from '../../core/database/database';
 import { insertMany } from '../../core/database/insert-many';
 import { ApiError, onViolation } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
+import { loadGoodsCounter, refuseTooManyGoods } from '../../shared/trip-size.service';
 import { checkAssignment } from '../trips';
 import { loadDayPlan } from './day-plan.query';
 import { lockPlan } from './lock-plan.service';
@@ -79,6 +80,14 @@ const outstandingEdits = async (
   });
 };
 
+/** A draft whose stops have grown past the limit can still give some up. */
+const refuseOverfullDrafts = async ({ db }: Transaction, edits: DraftEdit[]): Promise<void> => {
+  const gaining = edits
+    .filter(({ from, to }) => to.stops.some(({ id }) => from.stops.every(held => held.id !== id)))
+    .map(({ to }) => to.stops.map(({ id }) => id));
+  refuseTooManyGoods(gaining.map(await loadGoodsCounter(db, gaining.flat())));
+};
+
 export const changeDrafts = async (
   tx: Transaction,
   { day, edits: asked }: { day: string; edits: DraftEdit[] },
@@ -112,6 +121,7 @@ export const changeDrafts = async (
     }),
   );
 
+  await refuseOverfullDrafts(tx, edits);
   await deleteDrafts(tx, day, edits);
   await insertMany(db, 'draftTrips', drafts).execute();
   if (stops.length > 0)

@@ -15,7 +15,9 @@ import type {
   Suggestion,
 } from '@haulnote/contract/planner/planner.schema';
 import { symmetricMatrixOf } from '@haulnote/contract/planner/travel.rule';
+import { isTooMuchForTrip, sumGoods } from '@haulnote/contract/planning/trip-size.rule';
 import { defineBackgroundTask } from '../../core/tasks/background-task';
+import { loadGoodsCounter, type GoodsCounter } from '../../shared/trip-size.service';
 import { searchOptionsOf } from './search-options';
 import { planTrips } from './solver/solver';
 import type { Plan, PlanProblem, SearchOptions } from './solver/solver.interface';
@@ -52,14 +54,22 @@ const problemOf = (plan: DayPlan, vehicles: DayVehicle[], stops: RoutedStop[]): 
   };
 };
 
-/** Drops the last unlocked stops of a trip that has more than a trip may hold. */
-const withinStopLimit = (stopIds: string[], locked: Set<string>): string[] => {
-  let room = LIMITS.deliveriesPerTrip - locked.size;
-  return stopIds.filter(id => locked.has(id) || room-- > 0);
+/** Drops the unlocked stops that would make a trip hold more than it may. */
+const withinLimits = (stopIds: string[], locked: Set<string>, goodsOf: GoodsCounter): string[] => {
+  const kept = new Set(locked);
+  let goods = goodsOf([...locked]);
+  for (const id of stopIds.filter(each => !locked.has(each))) {
+    const withStop = sumGoods([goods, goodsOf([id])]);
+    if (kept.size >= LIMITS.deliveriesPerTrip || isTooMuchForTrip(withStop)) continue;
+    kept.add(id);
+    goods = withStop;
+  }
+  return stopIds.filter(id => kept.has(id));
 };
 
 const suggest = async (
   { plan, stops }: SuggestionInput,
+  goodsOf: GoodsCounter,
   options: SearchOptions,
 ): Promise<Suggestion> => {
   const routable = new Set(stops.filter(stop => !obstacleOf(stop)).map(({ id }) => id));
@@ -81,7 +91,7 @@ const suggest = async (
   const stopsOf = (vehicle: DayVehicle): DayVehicle['draft']['stops'] => {
     const locked = new Set(lockedIdsOf(vehicle));
     const order = trips.find(({ vehicleId }) => vehicleId === vehicle.id)?.stopIds ?? [];
-    return withinStopLimit(order, locked).map(id => ({ id, isLocked: locked.has(id) }));
+    return withinLimits(order, locked, goodsOf).map(id => ({ id, isLocked: locked.has(id) }));
   };
   const planned = new Set(vehicles.flatMap(stopsOf).map(({ id }) => id));
   const solverReasons = new Map(unplanned.map(({ stopId, reason }) => [stopId, reason]));
@@ -104,5 +114,9 @@ export const suggestTask = defineBackgroundTask<SuggestionInput, Suggestion>({
   file: import.meta.url,
   length: 'seconds',
   access: 'operator',
-  run: (input, context) => suggest(input, searchOptionsOf(input.stops.length, context)),
+  run: async (input, context) => {
+    const stopIds = input.stops.map(({ id }) => id);
+    const goodsOf = await loadGoodsCounter(context.db, stopIds);
+    return suggest(input, goodsOf, searchOptionsOf(stopIds.length, context));
+  },
 });

@@ -39,7 +39,8 @@ export const commonText = defineText('towerCommon', {
     'error.unauthorized': 'Your session had ended. Try again.',
     'error.forbidden': 'Only an administrator can do this.',
     'error.too_many_rows': 'That is too many rows for XLSX. Narrow the filters, or export CSV.',
-    'error.too_large': 'This is larger than the server accepts.',
+    'error.too_large':
+      'This is larger than the server accepts. A file, or a trip with its goods, may be at most 10 MB.',
     'error.trip_full': 'A trip holds at most 500 stops, 5,000 invoices and 20,000 items.',
     'error.rate_limited': 'Too many tries. Wait a few minutes and try again.',
     'error.edit_conflict': 'Not saved: someone else changed the same field while you were editing.',
@@ -83,7 +84,8 @@ export const commonText = defineText('towerCommon', {
     'error.unauthorized': 'Sua sessão havia terminado. Tente de novo.',
     'error.forbidden': 'Só um administrador pode fazer isto.',
     'error.too_many_rows': 'São linhas demais para XLSX. Restrinja os filtros ou exporte em CSV.',
-    'error.too_large': 'Isto é maior do que o servidor aceita.',
+    'error.too_large':
+      'Isto é maior do que o servidor aceita. Um arquivo, ou uma viagem com sua carga, pode ter até 10 MB.',
     'error.trip_full': 'Uma viagem tem no máximo 500 paradas, 5.000 notas e 20.000 itens.',
     'error.rate_limited': 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
     'error.edit_conflict':
@@ -128,7 +130,8 @@ export const commonText = defineText('towerCommon', {
     'error.unauthorized': 'Tu sesión había terminado. Inténtalo de nuevo.',
     'error.forbidden': 'Solo un administrador puede hacerlo.',
     'error.too_many_rows': 'Son demasiadas filas para XLSX. Acota los filtros o exporta en CSV.',
-    'error.too_large': 'Es más grande de lo que acepta el servidor.',
+    'error.too_large':
+      'Es más grande de lo que acepta el servidor. Un archivo, o un viaje con su carga, admite hasta 10 MB.',
     'error.trip_full':
       'Un viaje admite como máximo 500 paradas, 5.000 facturas y 20.000 artículos.',
     'error.rate_limited': 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
