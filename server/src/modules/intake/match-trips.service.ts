@@ -24,6 +24,7 @@ import { createDrafts } from './merge/drafts';
 import { asMatched, finishDraft } from './merge/finish-draft';
 import { askAboutLeftOut, dropEmptiedStops } from './merge/left-out';
 import { mergeHeading, mergeOrder } from './merge/merge-trip';
+import { reportOverfullTrips } from './overfull-trips';
 import { isClosed, isErpAddition, pairStops } from './pair-stops';
 import { indexBy, indexPlan } from './plan-index';
 import { createTextSharer } from './share-texts';
@@ -162,6 +163,7 @@ const matchPart = (
     return { ...trip, ...heading, stops, order, onlyAdds, undecidedStopIds, unsettled };
   });
   dropEmptiedStops({ index, drafts, isListed });
+  reportOverfullTrips(matches, { plan, drafts, findings });
   const finished = Array.from(drafts.all.values(), draft =>
     finishDraft(draft, matched.get(draft.stored.id) as MatchedStop),
   );
