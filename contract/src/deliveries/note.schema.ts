@@ -25,7 +25,6 @@ export const OUTCOMES = [...RESOLVING_OUTCOMES, 'attempted'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
 const ACCEPTANCE_STATUSES = ['none', 'pending', 'accepted', 'declined'] as const;
-export type AcceptanceStatus = (typeof ACCEPTANCE_STATUSES)[number];
 
 /** What became of the message that carries the link. */
 const MESSAGE_STATES = ['queued', 'sent', 'failed', 'unavailable', 'withheld'] as const;
