@@ -35,7 +35,7 @@ export const packsText = defineText('towerPacks', {
       'Make one when a shipper asks for its proofs. The next offers only what has not been sent.',
     'problem.not_a_cnpj': 'This is not a valid CNPJ. Check its 14 characters.',
     'error.nothing_to_pack': 'No invoice of this period is left to send.',
-    'error.too_many_invoices': 'These are too many invoices for one pack. Choose a shorter period.',
+    'error.too_many_invoices': 'A pack holds at most 10,000 invoices. Choose a shorter period.',
     'error.pack_in_progress': 'A pack for this shipper is still being made. Wait for it to finish.',
   },
   pt: {
@@ -73,7 +73,7 @@ export const packsText = defineText('towerPacks', {
       'Gere um quando o embarcador pedir os comprovantes. O próximo oferece só o que não foi enviado.',
     'problem.not_a_cnpj': 'Este CNPJ não é válido. Confira os 14 caracteres.',
     'error.nothing_to_pack': 'Não resta nenhuma nota deste período para enviar.',
-    'error.too_many_invoices': 'São notas demais para um lote. Escolha um período mais curto.',
+    'error.too_many_invoices': 'Um lote tem no máximo 10.000 notas. Escolha um período mais curto.',
     'error.pack_in_progress': 'Um lote deste embarcador ainda está sendo gerado. Aguarde o fim.',
   },
   es: {
@@ -111,7 +111,8 @@ export const packsText = defineText('towerPacks', {
       'Genera uno cuando un remitente pida sus comprobantes. El siguiente ofrece solo lo que no se ha enviado.',
     'problem.not_a_cnpj': 'Este CNPJ no es válido. Revisa sus 14 caracteres.',
     'error.nothing_to_pack': 'No queda ninguna factura de este período por enviar.',
-    'error.too_many_invoices': 'Son demasiadas facturas para un lote. Elige un período más corto.',
+    'error.too_many_invoices':
+      'Un lote admite como máximo 10.000 facturas. Elige un período más corto.',
     'error.pack_in_progress':
       'Aún se está generando un lote de este remitente. Espera a que termine.',
   },
