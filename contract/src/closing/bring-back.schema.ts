@@ -3,7 +3,6 @@ import { NullableString } from '../core/value.schema';
 import { RevisionInvoice } from '../deliveries/revision.schema';
 
 const UNDELIVERED_CAUSES = ['handed_back', 'taken_off', 'moved', 'cancelled'] as const;
-export type UndeliveredCause = (typeof UNDELIVERED_CAUSES)[number];
 
 const RETURN_CAUSES = ['refused', 'partial', ...UNDELIVERED_CAUSES] as const;
 export type ReturnCause = (typeof RETURN_CAUSES)[number];
