@@ -1,4 +1,5 @@
 import { resetPassword } from '@haulnote/contract/accounts/account.route';
+import { openTowerSession } from '@haulnote/contract/auth/tower-session.route';
 import { listVehicles } from '@haulnote/contract/vehicles/vehicle.route';
 import { createCarrier } from '../support/carrier';
 import { expect, test } from './support/fixtures';
@@ -6,7 +7,7 @@ import { inspectPage } from './support/inspect';
 
 const password = 'the next password';
 
-test('A form outlives its session for the same operator, and for nobody else', async ({
+test('A form outlives its session for the same operator, and for nobody else, and guesses lock no known browser out', async ({
   carrier,
   newTower,
 }) => {
@@ -41,6 +42,13 @@ test('A form outlives its session for the same operator, and for nobody else', a
   await tower.role('menuitem', 'Sign out').click();
   await expect(tower.button('Sign in')).toBeVisible();
   await expect(tower.page.getByText(carrier.vehicle.plate)).toHaveCount(0);
+
+  const guess = { email: colleague.email, password: 'a guess' };
+  const statusOfGuess = async () =>
+    (await carrier.admin.attempt(openTowerSession, { body: guess })).status;
+  await expect.poll(statusOfGuess, { intervals: [0] }).toBe(429);
+  await tower.page.reload();
+  await signIn(colleague);
 });
 
 test('Open tabs drop everything when someone else signs in from another', async ({

@@ -78,7 +78,12 @@ test('jobs run again after a silence in which one could not be marked as done', 
 
 test('a job that a dead runner took two minutes ago runs again, and a live runner keeps its own', async () => {
   const done = [];
-  const job = { name: 'taken', run: async (_, { runner }) => void done.push(runner) };
+  const job = {
+    name: 'taken',
+    run: async (_, { runner }) => {
+      done.push(runner);
+    },
+  };
   for (const [runner, seconds] of Object.entries({ live: 0, dead: 121 })) {
     await queueJob(db, job, { runner });
     await pool.query(
