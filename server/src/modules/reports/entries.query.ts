@@ -36,8 +36,9 @@ export const pageEntries = async (
   // One visit carries a trip's count, yet the trip is behind every row that has a share of it.
   const isOfRow =
     lists === 'trips' && row
-      ? sql`(trip_id, day) in (
-          select trip_id, day from report_facts where company_id = ${companyId} and ${isInPeriod} and ${isAskedFor})`
+      ? sql`exists (
+          select from (select * from report_facts where trip_id = facts.trip_id offset 0) shares
+          where day = facts.day and ${isAskedFor})`
       : isAskedFor;
 
   const found = sql<Found>`(

@@ -45,9 +45,12 @@ const rankRows = async (
   const name = sql`(${NAMES[by]} where id = row_id)`;
   const rule = sort === 'name' ? null : FIGURE_RULES[sort];
   const divisor = rule?.per ? sql`nullif(sum(${sql.ref(rule.per)}::float8), 0)` : sql`1`;
-  const rank = rule
-    ? sql`sum(${sql.ref(rule.of)}::float8) / ${divisor}`
-    : sql`fold(${name}) collate "C"`;
+  // Folding tens of thousands of names would take longer than summing their facts.
+  const sortName =
+    by === 'customer'
+      ? sql`(select sort_name from customers where id = row_id)`
+      : sql`fold(${name}) collate "C"`;
+  const rank = rule ? sql`sum(${sql.ref(rule.of)}::float8) / ${divisor}` : sortName;
   const inOrder = sql`order by rank ${sql.raw(order)} nulls last, row_id`;
   const { rows } = await sql<Pick<ReportRow, 'id' | 'name'>>`
     select row_id as id, ${name} as name from (
