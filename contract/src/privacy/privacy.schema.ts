@@ -52,6 +52,7 @@ export const ERASURE_OBSTACLES = [
   'own_account',
   'open_trip',
   'unsent_work',
+  'out_of_touch',
   'open_stop',
   'pack_in_progress',
 ] as const;
@@ -68,6 +69,8 @@ export const Holdings = v.object({
   }),
   /** Someone else's record bears the name, so it stays in text that is not about this person's own work. */
   hasNamesake: v.boolean(),
+  /** What their record is called today. It may have been found by a former name, and have passed to someone else. */
+  presentName: NullableString,
   /** What a driver's phone last said that it had not sent. */
   unsentCount: v.number(),
   obstacle: v.nullable(v.picklist(ERASURE_OBSTACLES)),

@@ -21,6 +21,8 @@ export const erasureText = defineText('towerErasure', {
       'Their account, name, licence and contacts, also in the audit trail, and their chat, receipts, remarks and positions.',
     'goes.operator':
       'Their account, name and e-mail address, also in the audit trail, on messages and on proofs.',
+    renamed: 'Today this record is called “{{name}}”. Erase it only if that is the same person.',
+    mentionsGo: 'Their details are also cut out of messages and remarks.',
     packsGo: 'Proof packs that name them are deleted whole.',
     stays: 'What stays.',
     'stays.customer': 'The invoices, goods, times and outcomes.',
@@ -52,6 +54,8 @@ export const erasureText = defineText('towerErasure', {
       'This driver has a trip that is planned or under way. End, cancel or reassign it first.',
     'obstacle.unsent_work':
       'This driver’s phone still holds unsent records. Let it send them, or deactivate the driver if the phone is lost.',
+    'obstacle.out_of_touch':
+      'The office closed or reassigned a trip that concerns this person. Its driver’s phone has not synced since, and may hold unsent records. Let it sync, or deactivate the driver if the phone is lost.',
     'obstacle.open_stop':
       'One of their stops is still to be delivered, or its trip is under way. Deliver or cancel the stop, and let the trip end.',
     'obstacle.pack_in_progress': 'A proof pack is being made. Try again when it is ready.',
@@ -78,6 +82,8 @@ export const erasureText = defineText('towerErasure', {
     'goes.driver':
       'Conta, nome, habilitação e contatos, também na auditoria, e suas conversas, recibos, observações e posições.',
     'goes.operator': 'Conta, nome e e-mail, também na auditoria, nas mensagens e nos comprovantes.',
+    renamed: 'Hoje este registro se chama “{{name}}”. Só apague se for a mesma pessoa.',
+    mentionsGo: 'Os dados também saem de mensagens e observações.',
     packsGo: 'Os lotes de comprovantes que citam a pessoa são excluídos por inteiro.',
     stays: 'O que fica.',
     'stays.customer': 'As notas fiscais, mercadorias, horários e resultados.',
@@ -111,6 +117,8 @@ export const erasureText = defineText('towerErasure', {
       'Este motorista tem uma viagem planejada ou em andamento. Encerre, cancele ou transfira a viagem antes.',
     'obstacle.unsent_work':
       'O celular deste motorista ainda tem registros não enviados. Espere o envio, ou desative o motorista se o celular foi perdido.',
+    'obstacle.out_of_touch':
+      'O escritório encerrou, cancelou ou transferiu uma viagem ligada a esta pessoa. O celular do motorista não sincroniza desde então e pode ter registros não enviados. Espere a sincronização, ou desative o motorista se o celular foi perdido.',
     'obstacle.open_stop':
       'Uma das paradas ainda será entregue, ou a viagem dela está em andamento. Entregue ou cancele a parada e espere o fim da viagem.',
     'obstacle.pack_in_progress':
@@ -139,6 +147,8 @@ export const erasureText = defineText('towerErasure', {
       'Su cuenta, nombre, licencia y contactos, también en la auditoría, y su chat, recibos, observaciones y posiciones.',
     'goes.operator':
       'Su cuenta, nombre y correo, también en la auditoría, en los mensajes y en los comprobantes.',
+    renamed: 'Hoy este registro se llama «{{name}}». Bórralo solo si es la misma persona.',
+    mentionsGo: 'Sus datos también se quitan de mensajes y observaciones.',
     packsGo: 'Los lotes de comprobantes que la nombran se eliminan enteros.',
     stays: 'Qué queda.',
     'stays.customer': 'Las facturas, mercancías, horas y resultados.',
@@ -171,6 +181,8 @@ export const erasureText = defineText('towerErasure', {
       'Este conductor tiene un viaje planificado o en curso. Termínalo, cancélalo o reasígnalo antes.',
     'obstacle.unsent_work':
       'El teléfono de este conductor aún tiene registros sin enviar. Espera a que los envíe, o desactiva al conductor si el teléfono se perdió.',
+    'obstacle.out_of_touch':
+      'La oficina cerró o reasignó un viaje relacionado con esta persona. El teléfono del conductor no se sincroniza desde entonces y puede tener registros sin enviar. Espera a que se sincronice, o desactiva al conductor si el teléfono se perdió.',
     'obstacle.open_stop':
       'Una de sus paradas está por entregar, o su viaje está en curso. Entrega o cancela la parada y espera a que termine el viaje.',
     'obstacle.pack_in_progress':

@@ -227,7 +227,9 @@ export const playBusyDay = async (server, gateway) => {
   });
   await vi.waitUntil(() => gateway.sent.length > 0, 20_000);
   await office.attach(signed, await pictureOf('receiver', operator), bakery.invoices);
+  const doorstep = await pictureOf('customer');
   await sign(home, 'customer', {
+    attachments: [{ id: doorstep, kind: 'photo', storageKey: doorstep }],
     outcome: 'partial',
     occurrenceCode: '35',
     items: [{ id: home.invoices[0].items[0].id, deliveredQuantity: '6' }],

@@ -49,6 +49,16 @@ beforeAll(async () => {
 
 const EVERY_DETAIL = Object.values(PEOPLE).flatMap(({ details }) => details);
 
+const NAMES = {
+  receiver: /zuleica|48\.?291\.?736|99731-?4682/i,
+  contact: /98642.?9753|heloisa@/i,
+  site: /casimiro|colibris/i,
+  customer: /iracema q|529\.?982\.?247|99817-2635/i,
+  driver: /vasconcelos/i,
+  operator: /gumercinda/i,
+  nobody: /teobaldo|rita lobo/i,
+};
+
 const picturesOf = async person =>
   (await mediaFilesOf(server, day)).filter(({ name }) =>
     day.pictures[person].some(hash => name.startsWith(hash)),
@@ -61,6 +71,9 @@ const exportOf = async kind => {
   );
   const files = await unzip(Buffer.from(await response.arrayBuffer()));
   return {
+    text: Object.entries(files)
+      .flatMap(([name, bytes]) => (name.endsWith('.json') ? String(bytes) : []))
+      .join(),
     read: name => JSON.parse(files[`${name}.json`]),
     pictureCount: Object.keys(files).filter(name => /^files\/.*\.png$/.test(name)).length,
   };
@@ -75,11 +88,16 @@ test('every table with text holds one of the day’s people, or is known to hold
   expect([...new Set(unexplained)]).toEqual([]);
 });
 
-test('an export has a person’s present and former details, records and pictures', async () => {
+test('an export has a person’s present and former details, records and pictures, and nobody else’s', async () => {
   const exports = {};
   for (const kind of Object.keys(PEOPLE)) {
     exports[kind] = await exportOf(kind);
-    expect(exports[kind].pictureCount, kind).toBe(day.pictures[kind].length);
+    // The customer gets the photo of her delivery, and not its receiver's signature.
+    expect(exports[kind].pictureCount, kind).toBe(
+      kind === 'customer' ? 1 : day.pictures[kind].length,
+    );
+    for (const [other, names] of Object.entries(NAMES))
+      if (other !== kind) expect(exports[kind].text, kind).not.toMatch(names);
     expect(exports[kind].read('mentions'), kind).toContainEqual(
       expect.stringContaining('took it for'),
     );
@@ -90,6 +108,9 @@ test('an export has a person’s present and former details, records and picture
   ]);
   expect(customer.read('deliveries')).toMatchObject(
     [0, 1].map(revision => ({ revision, phone: '(21) 99817-2635' })),
+  );
+  expect(receiver.read('mentions')).toContain(
+    'ZULEICA BRANDAO (482917365, 21997314682) took it for […], […]. Ring […], […], […], […], […].',
   );
   expect(contact.read('details')).toMatchObject([{ email: 'heloisa@padaria.example' }]);
   expect(driver.read('details').map(({ name }) => name)).toContain('Wandeco Vasconcelos');

@@ -15,6 +15,7 @@ import { loadDetails } from '../people/details.query';
 import { findObstacle } from '../people/holdings.query';
 import { newReference, type PersonRequest } from '../people/request';
 import {
+  everNamedAt,
   holdsProofOf,
   isOwnMedia,
   loadScope,
@@ -86,7 +87,11 @@ const erase = async (erasure: Erasure): Promise<{ reference: string }> => {
   // This reads all of the company's text, so it comes before any driver has to wait.
   const rewritten = await eraseMentions(erasure);
   const offering = await findStopsOffering(tx, scope);
-  const stopIds = distinct([...scope.stopIds, ...offering, ...rewritten.map(row => row.stopId)]);
+  const stopIds = distinct([
+    ...everNamedAt(scope),
+    ...offering,
+    ...rewritten.map(row => row.stopId),
+  ]);
   const otherTripIds = distinct([...scope.tripIds, ...rewritten.map(row => row.tripId)]);
   await lockOpenTrips(
     tx,

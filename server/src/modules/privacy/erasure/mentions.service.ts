@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { mentionSearchesOf } from '../people/mentions.query';
 import { standingAlone } from '../people/pattern.rule';
+import { everNamedAt } from '../people/scope.query';
 import { runAll, type Erasure } from './erasure';
 
 /** Where a row is shown that lost a mention. */
@@ -28,9 +29,7 @@ const dropPlannerSearches = async (erasure: Erasure, stopIds: string[]): Promise
 /** An import is listed under its file's name. */
 const eraseFromFileNames = (erasure: Erasure): Promise<void> => {
   const { scope, details, marker } = erasure;
-  const patterns = details.flatMap(({ pattern, isUnique }) =>
-    isUnique ? standingAlone(pattern) : [],
-  );
+  const patterns = details.flatMap(({ elsewhere }) => (elsewhere ? standingAlone(elsewhere) : []));
   return runAll(
     erasure,
     ...patterns.map(
@@ -77,7 +76,7 @@ export const eraseMentions = async (erasure: Erasure): Promise<Rewritten[]> => {
   const rewritten = found.flat();
   await eraseFromFileNames(erasure);
   await dropPlannerSearches(erasure, [
-    ...scope.stopIds,
+    ...everNamedAt(scope),
     ...rewritten.flatMap(({ stopId }) => stopId ?? []),
   ]);
   return rewritten;

@@ -3,7 +3,7 @@ import { isAnyOf } from '../../../core/database/database';
 import { forgetSaidContact, forgetSaidPlace } from '../../intake';
 import { eraseFromRevisions } from '../../stops';
 import { WHOLE_TEXT } from '../people/pattern.rule';
-import { isOwnRevision } from '../people/scope.query';
+import { everNamedAt, isOwnRevision } from '../people/scope.query';
 import { CONTACT_KEY } from '../people/sightings.query';
 import {
   blankEntriesOf,
@@ -20,7 +20,7 @@ import { forgetSheetEntries } from './sheets.service';
 const NO_CONTACT = sql`phone = '', email = null`;
 
 const ownRevisionsOf = ({ scope }: Erasure): RawBuilder<SqlBool> =>
-  sql`${isAnyOf('deliveryId', scope.stopIds)} and ${isOwnRevision(scope)}`;
+  sql`${isAnyOf('deliveryId', everNamedAt(scope))} and ${isOwnRevision(scope)}`;
 
 const blankRevisions = (erasure: Erasure, detail: 'contact' | 'site' | 'taxId'): Promise<void> =>
   eraseFromRevisions(erasure.tx, ownRevisionsOf(erasure), detail, erasure.marker);
@@ -47,12 +47,13 @@ export const eraseContact = async (erasure: Erasure): Promise<void> => {
 };
 
 /** A load check's deviation names the customer of each invoice that was not found. */
-const blankMissingInvoices = ({
-  scope: { companyId, stopIds },
-  marker,
-}: Erasure): RawBuilder<unknown> => {
-  const isOwn = sql`invoice ->> 'id' in (
-    select jsonb_array_elements(invoices) ->> 'id' from stop_revisions where ${isAnyOf('deliveryId', stopIds)})`;
+const blankMissingInvoices = (erasure: Erasure): RawBuilder<unknown> => {
+  const { scope, marker } = erasure;
+  const { companyId, stopIds, correctedStopIds } = scope;
+  const isOf = (ids: string[]) => sql`invoice ->> 'id' in (
+    select jsonb_array_elements(invoices) ->> 'id' from stop_revisions where ${isAnyOf('deliveryId', ids)})`;
+  const isOwn = sql`(${isOf(stopIds)} or ${isOf(correctedStopIds)}
+    and invoice ->> 'customerName' = any(${scope.sightings.map(({ name }) => name)}::text[]))`;
   const listed = sql`jsonb_array_elements(context -> 'invoices') with ordinality listed (invoice, place)`;
   return sql`update deviations set context = jsonb_set(context, '{invoices}', (
       select jsonb_agg(
@@ -60,6 +61,13 @@ const blankMissingInvoices = ({
       from ${listed}))
     where company_id = ${companyId} and context ? 'invoices' and (select bool_or(${isOwn}) from ${listed})`;
 };
+
+/** Of a row of `audited_events`: it is no later than the edit that gave its stop to someone else. */
+const isUpToCorrection = ({ scope }: Erasure): RawBuilder<SqlBool> => sql`(
+  stop_ids[1] = any(${scope.correctedStopIds}::uuid[]) and date_trunc('milliseconds', at) <= coalesce((
+    select edited_at from stop_revisions where delivery_id = stop_ids[1]
+      and number = 1 + (select max(number) from stop_revisions where delivery_id = stop_ids[1] and ${isOwnRevision(scope)})
+  ), 'infinity'))`;
 
 /** The stops keep their goods, times and outcomes, and lose whom and where they were for. */
 export const eraseSites = async (erasure: Erasure): Promise<void> => {
@@ -81,12 +89,14 @@ export const eraseSites = async (erasure: Erasure): Promise<void> => {
       where ${ofStops}`,
     sql`update delivery_notes set ${markKeys(erasure, 'names', ['customer'])}, ${mark(erasure, 'text')}, lat = null, lng = null
       where ${isAnyOf('id', noteIds)}`,
-    sql`delete from tracking_links where ${ofStops}
+    sql`delete from tracking_links where ${isAnyOf('deliveryId', everNamedAt(scope))}
       and customer_id in (select customer_id from stop_revisions where ${ownRevisionsOf(erasure)})`,
     blankMissingInvoices(erasure),
     blankEntriesOf(erasure, [...siteIds, ...stopIds]),
+    sql`${blankEntriesOf(erasure, scope.correctedStopIds)} and ${isUpToCorrection(erasure)}`,
     sql`update audited_events set ${markKeys(erasure, 'changes', ['customer'])}
-      where company_id = ${companyId} and split_part(type, '.', 1) = 'return' and stop_ids[1] = any(${stopIds}::uuid[])`,
+      where company_id = ${companyId} and split_part(type, '.', 1) = 'return'
+        and (stop_ids[1] = any(${stopIds}::uuid[]) or ${isUpToCorrection(erasure)})`,
   );
 };
 

@@ -1,9 +1,9 @@
 import type { PersonKind } from '@haulnote/contract/privacy/privacy.schema';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../../core/database/database';
-import { isOwnRevision, type Scope } from '../people/scope.query';
+import { everNamedAt, isOwnMedia, isOwnRevision, isPlace, type Scope } from '../people/scope.query';
 
-/** Each becomes a file of the export. None holds another person's details. */
+/** Each becomes a file of the export. Only typed text can hold another person's details. */
 type Sections = Record<string, RawBuilder<object>>;
 
 const TRIP = sql`(select code from trips where trips.id = trip_id) as trip`;
@@ -12,14 +12,37 @@ const NOTE_FACTS = sql`created_at as recorded_at, outcome, occurrence_label as o
 
 const NOTE_FILES = sql`to_json(array(select distinct files_of_note(delivery_notes))) as files`;
 
+const PHOTOS = sql`(
+  select note_id, storage_key from attachments where kind = 'photo'
+  union all select note_id, storage_key from note_additions where kind = 'photo') photos`;
+
+/** The fields of the sections that hold what someone typed. */
+export const TYPED_FIELDS = new Set([
+  'body',
+  'closingComment',
+  'correction',
+  'instructions',
+  'note',
+  'remark',
+  'reviewComment',
+  'text',
+]);
+
+/** The rows of `media` to hand over. A signature, a signed stub or a scanned document is the receiver's alone. */
+export const isExportedMedia = (scope: Scope): RawBuilder<SqlBool> =>
+  isPlace(scope)
+    ? sql`${isOwnMedia(scope)} and id in (select storage_key from ${PHOTOS} where ${isAnyOf('noteId', scope.noteIds)})`
+    : isOwnMedia(scope);
+
 const ofPlace = (scope: Scope): Sections => ({
   sites: sql`select name, address_text, address_parts, phone, email, lat, lng, receiving_hours, instructions
     from sites where ${isAnyOf('id', scope.siteIds)}`,
   deliveries: sql`select delivery_id, number as revision, edited_at, name, tax_id, phone, email, address_text,
       lat, lng, reference, instructions, window_from, window_to, invoices
-    from stop_revisions where ${isAnyOf('deliveryId', scope.stopIds)} and ${isOwnRevision(scope)}
+    from stop_revisions where ${isAnyOf('deliveryId', everNamedAt(scope))} and ${isOwnRevision(scope)}
     order by delivery_id, number`,
-  'delivery-notes': sql`select delivery_id, ${NOTE_FACTS}, text, acceptance_status, accepted_at, ${NOTE_FILES}
+  'delivery-notes': sql`select delivery_id, ${NOTE_FACTS}, text, acceptance_status, accepted_at,
+      to_json(array(select storage_key from ${PHOTOS} where note_id = delivery_notes.id)) as files
     from delivery_notes where ${isAnyOf('id', scope.noteIds)} order by created_at`,
 });
 

@@ -24,7 +24,10 @@ const searchOf = (scope: Scope, details: readonly Detail[], typed: TypedText): M
     sql` or `,
   );
   const inOwnRows = anyOf(details.map(({ pattern }) => pattern));
-  const inOtherRows = anyOf(details.flatMap(({ pattern, isUnique }) => (isUnique ? pattern : [])));
+  const inOtherRows = anyOf(details.flatMap(({ elsewhere }) => elsewhere ?? []));
+  const maybeInOtherRows = anyOf(
+    details.flatMap(({ pattern, elsewhere }) => (elsewhere ? pattern : [])),
+  );
   const byRow = (own: string, other: string): RawBuilder<string> =>
     sql`(case when ${isOwn} then ${own}::text else ${other}::text end)`;
 
@@ -33,7 +36,7 @@ const searchOf = (scope: Scope, details: readonly Detail[], typed: TypedText): M
   return {
     ...typed,
     pattern: byRow(standingAlone(inOwnRows), standingAlone(inOtherRows)),
-    mayMention: sql`company_id = ${companyId} and (${excerpt}) ~ ${byRow(inOwnRows, inOtherRows)}`,
+    mayMention: sql`company_id = ${companyId} and (${excerpt}) ~ ${byRow(inOwnRows, maybeInOtherRows)}`,
   };
 };
 

@@ -10,7 +10,10 @@ export interface Scope extends PersonRef, OwnRecords {
   sightings: Sighting[];
 }
 
-type OwnRecords = Record<'siteIds' | 'stopIds' | 'noteIds' | 'tripIds', string[]>;
+interface OwnRecords extends Record<'siteIds' | 'stopIds' | 'noteIds' | 'tripIds', string[]> {
+  /** Stops that were corrected to someone else. Only their earlier versions are the person's. */
+  correctedStopIds: string[];
+}
 
 type Subject = PersonRef & { companyId: string };
 
@@ -25,6 +28,13 @@ export const isOwnRevision = ({
   stop_revisions.company_id = ${companyId} and (customer_id = ${id} or ${isAnyOf('siteId', siteIds)})
   ${kind === 'contact' ? sql`and ${CONTACT_KEY} = ${contactKey}` : sql``})`;
 
+export const isPlace = ({ kind }: Scope): boolean => kind === 'customer' || kind === 'site';
+
+export const everNamedAt = ({ stopIds, correctedStopIds }: Scope): string[] => [
+  ...stopIds,
+  ...correctedStopIds,
+];
+
 const collect = async (db: Database, ids: RawBuilder<unknown>): Promise<string[]> => {
   const { rows } = await sql<{ id: string }>`
     select distinct id from (${ids}) found (id) where id is not null`.execute(db);
@@ -34,7 +44,7 @@ const collect = async (db: Database, ids: RawBuilder<unknown>): Promise<string[]
 const withStops = async (
   db: Database,
   notes: RawBuilder<unknown>,
-): Promise<Partial<OwnRecords>> => {
+): Promise<Pick<OwnRecords, 'noteIds' | 'stopIds'>> => {
   const noteIds = await collect(db, notes);
   const stops = sql`select delivery_id from delivery_notes where ${isAnyOf('id', noteIds)}`;
   return { noteIds, stopIds: await collect(db, stops) };
@@ -47,14 +57,21 @@ const ofPlace = async (db: Database, subject: Subject): Promise<Partial<OwnRecor
     sql`select id from sites where company_id = ${companyId} and (id = ${id} or customer_id = ${id})`,
   );
   const isOwn = isOwnRevision({ ...subject, siteIds });
-  const stopIds = await collect(db, sql`select delivery_id from stop_revisions where ${isOwn}`);
-  if (kind === 'contact') return { siteIds, stopIds };
+  const named = await collect(db, sql`select delivery_id from stop_revisions where ${isOwn}`);
+  if (kind === 'contact') return { siteIds, stopIds: named };
   const noteIds = await collect(
     db,
     sql`select id from delivery_notes join stop_revisions using (delivery_id)
-      where ${isAnyOf('deliveryId', stopIds)} and number = revision_number and ${isOwn}`,
+      where ${isAnyOf('deliveryId', named)} and number = revision_number and ${isOwn}`,
   );
-  return { siteIds, stopIds, noteIds };
+  const stopIds = await collect(
+    db,
+    sql`select delivery_id from stop_revisions where ${isAnyOf('deliveryId', named)} and ${isOwn}
+        and number = (select shown_revision from deliveries where deliveries.id = delivery_id)
+      union all select delivery_id from delivery_notes where ${isAnyOf('id', noteIds)}`,
+  );
+  const own = new Set(stopIds);
+  return { siteIds, stopIds, noteIds, correctedStopIds: named.filter(stopId => !own.has(stopId)) };
 };
 
 // Most notes are ruled out by the name, which is far quicker to compare than the key.
@@ -82,7 +99,12 @@ const ofDriver = async (db: Database, { companyId, id }: Subject): Promise<Parti
       union all select trip_id from former_drivers where company_id = ${companyId} and driver_id = ${id}`,
   );
   const notes = sql`select id from delivery_notes where company_id = ${companyId} and driver_id = ${id}`;
-  return { tripIds, ...(await withStops(db, notes)) };
+  const { noteIds, stopIds } = await withStops(db, notes);
+  const addedTo = await withStops(
+    db,
+    sql`select note_id from note_additions where author_id = ${id}`,
+  );
+  return { tripIds, noteIds, stopIds: [...new Set([...stopIds, ...addedTo.stopIds])] };
 };
 
 const SHOWS_ITS_AUTHOR =
@@ -130,7 +152,14 @@ export const loadScope = async (
 ): Promise<Scope> => {
   const subject = { ...person, companyId };
   const found = await FINDERS[person.kind](db, subject);
-  const own = { siteIds: [], stopIds: [], noteIds: [], tripIds: [], ...found };
+  const own = {
+    siteIds: [],
+    stopIds: [],
+    correctedStopIds: [],
+    noteIds: [],
+    tripIds: [],
+    ...found,
+  };
   const isOwnPlace = own.siteIds.length > 0 ? isAnyOf('siteId', own.siteIds) : sql`false`;
   const { rows: sightings } = await sql<Sighting>`
     select distinct name, document, phone, email, address from ${sightingsOf(companyId, isOwnPlace)} sightings
@@ -143,15 +172,34 @@ export const loadScope = async (
 const filesOfNotes = (noteIds: readonly string[]): RawBuilder<unknown> =>
   sql`select files_of_note(note) from delivery_notes note where ${isAnyOf('note.id', noteIds)}`;
 
-/** The rows of `media` that are the person's own. A delivery's pictures are its receiver's, whoever took them. */
+/** As `files_of_note` on all of a company's other notes that are not erased, but far quicker. */
+const filesOfOtherNotes = (
+  companyId: string,
+  noteIds: readonly string[],
+): RawBuilder<unknown> => sql`
+  select storage_key from (
+    select company_id, id as note_id, signature_key as storage_key from delivery_notes
+    union all select company_id, id, (jsonb_path_query(invoices, '$[*].stubKey') #>> '{}')::uuid from delivery_notes
+    union all select company_id, note_id, storage_key from attachments
+    union all select company_id, note_id, storage_key from note_additions
+  ) files where company_id = ${companyId} and not ${isAnyOf('noteId', noteIds)}
+    and note_id not in (select id from delivery_notes where company_id = ${companyId} and erased_at is not null)`;
+
+/**
+ * The rows of `media` that are the person's own. A delivery's pictures are its receiver's, whoever took them,
+ * and one that is on someone else's proof too stays for them.
+ */
 export const isOwnMedia = (scope: Scope): RawBuilder<SqlBool> => {
   const { companyId, kind, id, noteIds } = scope;
   if (kind === 'operator') return sql`false`;
   const ofDriversOwn = sql`
     select id from media where company_id = ${companyId} and uploader_id = ${id}
     union select media_key from chat_messages where conversation_id = ${id}
-    except ${filesOfNotes(noteIds)}`;
-  const ids = kind === 'driver' ? ofDriversOwn : filesOfNotes(noteIds);
+    except ${filesOfOtherNotes(companyId, [])}`;
+  const ids =
+    kind === 'driver'
+      ? ofDriversOwn
+      : sql`${filesOfNotes(noteIds)} except ${filesOfOtherNotes(companyId, noteIds)}`;
   return sql`(media.removed_at is null and media.id = any(array(${ids})))`;
 };
 

@@ -56,7 +56,7 @@ const Reach = ({ person, counts }: { person: Person } & Pick<Holdings, 'counts'>
 
 const Confirmation = ({
   person,
-  holdings: { counts, hasNamesake, unsentCount },
+  holdings: { counts, hasNamesake, presentName, unsentCount },
   onRefused,
   onErased,
   onClose,
@@ -75,8 +75,12 @@ const Confirmation = ({
   });
   return (
     <Stack component="form" gap="sm" onSubmit={form.submit}>
+      {presentName && presentName !== person.name && (
+        <Banner tone="unsent">{t('renamed', { name: presentName })}</Banner>
+      )}
       <Text>
-        <b>{t('goes')}</b> {t(`goes.${person.kind}`)} {counts.packs > 0 && t('packsGo')}
+        <b>{t('goes')}</b> {t(`goes.${person.kind}`)} {t('mentionsGo')}{' '}
+        {counts.packs > 0 && t('packsGo')}
       </Text>
       <Text>
         <b>{t('stays')}</b> {t(`stays.${person.kind}`)} {t('copiesStay')}
