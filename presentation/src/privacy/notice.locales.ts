@@ -22,7 +22,7 @@ A message’s number and text pass through the carrier’s messaging provider. I
 Ask the carrier for a copy of your data, or to correct or erase it. The law may require it to keep some records for a time.`,
     location: 'When location is read',
     'location.records':
-      'The driver’s phone sends its location with the start and end of a trip, a delivery, a journey event and a problem report.',
+      'The driver’s phone sends its location with the start and end of a trip, a delivery, a journey event and a problem report, and when the driver opens the app or starts navigating during a trip.',
     'tracking.off':
       'During a trip it also sends it about every 2 minutes, but only while the app is on screen.',
     'tracking.on':
@@ -30,7 +30,7 @@ Ask the carrier for a copy of your data, or to correct or erase it. The law may 
     'tracking.unknown':
       'During a trip it also sends it about every 2 minutes while the app is on screen. If the carrier tracks trips, that goes on behind other apps and with the screen locked until the trip ends, and the app says so first.',
     'location.others':
-      'Phones are not tracked between trips. A vehicle’s own tracker may also report its position during a trip. The pages for receivers never read a location.',
+      'The app’s map shows drivers their own location without sending it. Phones are not tracked between trips. A vehicle’s own tracker may also report its position during a trip. The pages for receivers never read a location.',
     keeping: 'How long it is kept',
     'pictures.kept': 'Photos, signatures and attached files are kept with no time limit.',
     'pictures.removed': 'Photos, signatures and attached files are removed after {{period}}.',
@@ -61,7 +61,7 @@ O número e o texto de cada mensagem passam pelo provedor de mensagens da transp
 Peça à transportadora uma cópia dos seus dados, ou que os corrija ou apague. A lei pode obrigá-la a guardar alguns registros por um prazo.`,
     location: 'Quando a localização é lida',
     'location.records':
-      'O celular do motorista envia a localização no início e no fim da viagem, em cada entrega, em cada evento de jornada e ao informar um problema.',
+      'O celular do motorista envia a localização no início e no fim da viagem, em cada entrega, em cada evento de jornada, ao informar um problema e, durante a viagem, ao abrir o aplicativo ou iniciar a navegação.',
     'tracking.off':
       'Durante a viagem, também a envia a cada 2 minutos, aproximadamente, mas só com o aplicativo na tela.',
     'tracking.on':
@@ -69,7 +69,7 @@ Peça à transportadora uma cópia dos seus dados, ou que os corrija ou apague. 
     'tracking.unknown':
       'Durante a viagem, também a envia a cada 2 minutos, aproximadamente, com o aplicativo na tela. Se a transportadora rastreia as viagens, isso continua com outro aplicativo aberto ou a tela bloqueada até o fim da viagem, e o aplicativo avisa antes.',
     'location.others':
-      'Os celulares não são rastreados entre viagens. O rastreador do veículo também pode informar sua posição durante a viagem. As páginas para recebedores nunca leem a localização.',
+      'O mapa do aplicativo mostra ao motorista onde ele está, sem enviar essa localização. Os celulares não são rastreados entre viagens. O rastreador do veículo também pode informar sua posição durante a viagem. As páginas para recebedores nunca leem a localização.',
     keeping: 'Por quanto tempo é guardado',
     'pictures.kept': 'Fotos, assinaturas e arquivos anexos são guardados sem prazo.',
     'pictures.removed': 'Fotos, assinaturas e arquivos anexos são removidos depois de {{period}}.',
@@ -100,7 +100,7 @@ El número y el texto de cada mensaje pasan por el proveedor de mensajería del 
 Pida al transportista una copia de sus datos, o que los corrija o los borre. La ley puede obligarle a guardar algunos registros durante un plazo.`,
     location: 'Cuándo se lee la ubicación',
     'location.records':
-      'El teléfono del conductor envía su ubicación al iniciar y terminar un viaje, en cada entrega, en cada evento de jornada y al informar de un problema.',
+      'El teléfono del conductor envía su ubicación al iniciar y terminar un viaje, en cada entrega, en cada evento de jornada, al informar de un problema y, durante un viaje, al abrir la aplicación o iniciar la navegación.',
     'tracking.off':
       'Durante el viaje también la envía cada 2 minutos, aproximadamente, pero solo con la aplicación en pantalla.',
     'tracking.on':
@@ -108,7 +108,7 @@ Pida al transportista una copia de sus datos, o que los corrija o los borre. La 
     'tracking.unknown':
       'Durante el viaje también la envía cada 2 minutos, aproximadamente, con la aplicación en pantalla. Si el transportista rastrea los viajes, eso sigue con otra aplicación abierta o la pantalla bloqueada hasta el fin del viaje, y la aplicación avisa antes.',
     'location.others':
-      'Los teléfonos no se rastrean entre viajes. El rastreador del vehículo también puede informar de su posición durante un viaje. Las páginas para receptores nunca leen la ubicación.',
+      'El mapa de la aplicación muestra al conductor dónde está, sin enviar esa ubicación. Los teléfonos no se rastrean entre viajes. El rastreador del vehículo también puede informar de su posición durante un viaje. Las páginas para receptores nunca leen la ubicación.',
     keeping: 'Cuánto tiempo se guarda',
     'pictures.kept': 'Las fotos, las firmas y los archivos adjuntos se guardan sin plazo.',
     'pictures.removed':
