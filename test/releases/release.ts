@@ -80,6 +80,7 @@ export const upgradeServer = async release => {
   }
   return {
     ...server,
+    headers,
     send: senderTo(server.url, headers),
     download: async (caller, path) => {
       const response = await fetch(server.url + path, { headers: headers[caller] });
