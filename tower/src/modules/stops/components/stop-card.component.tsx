@@ -14,6 +14,7 @@ import { AcceptanceMark } from './acceptance-mark.component';
 import { StopDetail } from './stop-detail.component';
 import { StopMenu, type StopMenuProps } from './stop-menu.component';
 import { WhereaboutsLink } from './whereabouts.component';
+import './stop-card.css';
 
 interface StopCardProps extends StopMenuProps {
   /** The trip whose page shows the card. */
@@ -35,7 +36,7 @@ export const StopCard = memo(
     const isOnTrip = stop.tripId === tripId;
     return (
       <Card component="article" aria-label={customer.name} style={{ overflowWrap: 'anywhere' }}>
-        <Group wrap="nowrap" align="flex-start" gap="sm">
+        <Group className="stop-card-head" wrap="nowrap" align="flex-start" gap="sm">
           {isOnTrip && (
             <Center
               miw={30}
@@ -65,7 +66,7 @@ export const StopCard = memo(
               {words.contact(customer)}
             </Text>
           </Box>
-          <Group gap="xs" justify="flex-end">
+          <Group className="stop-card-buttons" gap="xs" justify="flex-end">
             <Slot name="deliveryActions" delivery={stop} />
           </Group>
           {!departure && <StopMenu {...menu} />}
