@@ -11,8 +11,6 @@ import { inventDay, type PastDay } from './past-day';
 import { drawSignature } from './pictures';
 import { RECEIVERS } from './road-day';
 
-// A month to report on, and the one before it to compare with.
-const DAYS = 60;
 const SUNDAY = 0;
 
 /** In the order of the drivers. Each odometer is where today's demo takes over. */
@@ -35,11 +33,11 @@ type PastTrip = PastDay &
 
 type Rows<Table extends keyof Tables> = Insertable<Tables[Table]>[];
 
-const inventTrips = (crew: Crew, index: number): PastTrip[] => {
+const inventTrips = (crew: Crew, index: number, pastDays: number): PastTrip[] => {
   const truck = TRUCKS[index] as (typeof TRUCKS)[number];
   const today = dayjs(toWallTime(Date.now(), TIME_ZONE));
   let startOdometer = truck.odometer;
-  return Array.from({ length: DAYS }, (_, ago) => today.subtract(ago + 2, 'day'))
+  return Array.from({ length: pastDays }, (_, ago) => today.subtract(ago + 2, 'day'))
     .filter(date => date.day() !== SUNDAY)
     .map(date => {
       const [day, km] = [date.format('YYYY-MM-DD'), randomInt(60, 130)];
@@ -127,14 +125,21 @@ const insertNotes = async (tx: CompanyTransaction, trips: PastTrip[]): Promise<v
         arrival: arrivedAt,
         at: createdAt,
         ...(['delivered', 'partial'].includes(outcome) && {
-          signature: signatureKey,
+          signature: randomUUID(),
+          drawing: signatureKey,
           receiver: RECEIVERS[index % RECEIVERS.length],
         }),
       })),
     ),
   );
   const { rows } = await sql<{ id: string }>`
-    with note as (
+    with visit as (
+      select * from json_to_recordset(${JSON.stringify(visits)}) listed (trip uuid, place int, outcome text, reason text,
+        arrival timestamptz, at timestamptz, signature uuid, drawing uuid, receiver text)
+    ), picture as (
+      insert into media (id, company_id, uploader_id, mime, size_bytes, sha256, received_at)
+      select signature, company_id, uploader_id, mime, size_bytes, sha256, at from visit join media on id = drawing
+    ), note as (
       insert into delivery_notes (id, company_id, trip_id, driver_id, delivery_id, outcome, occurrence_code,
         occurrence_label, receiver_name, signature_key, acceptance_status, lat, lng, created_at, received_at,
         arrived_at, arrival_source, due_at, items)
@@ -143,8 +148,7 @@ const insertNotes = async (tx: CompanyTransaction, trips: PastTrip[]): Promise<v
         arrival, case when arrival is not null then 'tap' end, window_to,
         case outcome when 'partial' then jsonb_build_array(
           jsonb_build_object('id', invoices #> '{0,items,0,id}', 'deliveredQuantity', '1')) else '[]' end
-      from json_to_recordset(${JSON.stringify(visits)}) visit (
-        trip uuid, place int, outcome text, reason text, arrival timestamptz, at timestamptz, signature uuid, receiver text)
+      from visit
       join deliveries stop on stop.trip_id = trip and sequence = place
       join stop_revisions on delivery_id = stop.id
       left join occurrence_types type on type.company_id = stop.company_id and code = reason
@@ -156,7 +160,7 @@ const insertNotes = async (tx: CompanyTransaction, trips: PastTrip[]): Promise<v
 };
 
 /** Past trips for reports and timesheets. They are written in bulk, since playing them would take a minute. */
-export const seedHistory: DemoStep = async ({ server: { services }, drivers }) => {
+export const seedHistory: DemoStep = async ({ server: { services }, drivers, size }) => {
   const crews = await Promise.all(
     drivers.map(async (driver, index) => ({
       ...(await services.db
@@ -168,7 +172,9 @@ export const seedHistory: DemoStep = async ({ server: { services }, drivers }) =
       signatureKey: await driver.upload(await drawSignature(index)),
     })),
   );
-  const trips = crews.flatMap(inventTrips).sort((a, b) => a.startedAt.localeCompare(b.startedAt));
+  const trips = crews
+    .flatMap((crew, index) => inventTrips(crew, index, size.pastDays))
+    .sort((a, b) => a.startedAt.localeCompare(b.startedAt));
   const { companyId } = crews[0] as Crew;
   // The notes come apart and raise no event, so that the trips count as closed long ago.
   for (const insert of [insertTrips, insertNotes])

@@ -78,7 +78,7 @@ export const morningStops = (length: number): PlannedDelivery[] =>
   });
 
 /** Leaves a morning to plan: a depot, idle vehicles and waiting stops, some of them with a window. */
-export const seedMorning: DemoStep = async ({ server: { services }, drivers, operator }) => {
+export const seedMorning: DemoStep = async ({ server: { services }, drivers, operator, size }) => {
   const { companyId } = await services.db
     .selectFrom('accounts')
     .select('companyId')
@@ -91,7 +91,7 @@ export const seedMorning: DemoStep = async ({ server: { services }, drivers, ope
   const inHours = (hours: number): string =>
     dayjs().startOf('hour').add(hours, 'hour').toISOString();
   const window = { from: inHours(1), to: inHours(5) };
-  const stops = morningStops(90).map(({ invoices, ...fields }, n) => ({
+  const stops = morningStops(size.waitingStops).map(({ invoices, ...fields }, n) => ({
     fields: { ...fields, window: n % 8 === 3 ? window : null },
     invoices,
   }));

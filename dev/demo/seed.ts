@@ -10,6 +10,7 @@ import { seedAdvances } from './advances';
 import { backdateArrivals } from './arrivals';
 import { insertCarrier, type DemoAccount } from './carrier';
 import { seedChat } from './chat';
+import type { DemoSize } from './demo.interface';
 import { seedHistory } from './history';
 import { seedMorning } from './morning';
 import { MINUTES_PER_STOP, playRoadDay, type RoadDay } from './road-day';
@@ -117,7 +118,10 @@ const withWindows = (stops: PlannedDelivery[], start: Dayjs): PlannedDelivery[] 
     };
   });
 
-export const seedOnce = async (server: RunningServer): Promise<void> => {
+// A month to report on, and the one before it to compare with.
+const FULL_SIZE: DemoSize = { pastDays: 60, waitingStops: 90 };
+
+export const seedOnce = async (server: RunningServer, size = FULL_SIZE): Promise<void> => {
   const { url, services } = server;
   const { db } = services;
   if (
@@ -174,5 +178,5 @@ export const seedOnce = async (server: RunningServer): Promise<void> => {
     seedHistory,
     backdateArrivals,
   ])
-    await step({ server, drivers, operator });
+    await step({ server, drivers, operator, size });
 };

@@ -31,17 +31,28 @@ const findCutOff = () => {
   return document.documentElement.scrollWidth > innerWidth ? ['the page', ...cutOff] : cutOff;
 };
 
+const SHORT_NAME = 'Empório Dona Zica';
+
+/** A few days of the demo, with all other names as long as real ones get. */
+const seedCarrier = async server => {
+  await seedOnce(server, { pastDays: 3, waitingStops: 6 });
+  const account = accounts.find(({ role }) => role === 'admin');
+  const lengthen = (table, ending) => `update ${table} set name = name || ' ${ending}'
+    where name <> '${SHORT_NAME}' and company_id = (select company_id from accounts where email = '${account.email}');`;
+  // A stop's name is otherwise fixed.
+  await server.services.pool.query(`set local haulnote.erasing = 'on';
+    ${['customers', 'sites', 'stop_revisions'].map(table => lengthen(table, 'Hortifrutigranjeiros Ltda.')).join('')}
+    ${lengthen('accounts', 'de Albuquerque Vasconcelos Guimarães')}
+    ${lengthen('shippers', 'Indústria e Distribuidora de Laticínios S.A.')}`);
+  return signInStaff(server.url, account);
+};
+
 test('Every page fits a tablet and a phone, and the side bar a short window', async ({
   server,
   newTower,
 }) => {
   test.slow();
-  await seedOnce(server);
-  const admin = await signInStaff(
-    server.url,
-    accounts.find(({ role }) => role === 'admin'),
-  );
-  const tower = await newTower(admin, { locale: 'es' });
+  const tower = await newTower(await seedCarrier(server), { locale: 'pt-BR' });
   const { page } = tower;
   const sizes = [
     [390, 844],
@@ -58,36 +69,82 @@ test('Every page fits a tablet and a phone, and the side bar a short window', as
       await page.setViewportSize({ width, height });
       await expect
         .configure({ soft: true })
-        .poll(() => page.evaluate(findCutOff), `${name} at ${width}`)
+        .poll(() => page.evaluate(findCutOff), { message: `${name} at ${width}`, intervals: [50] })
         .toEqual([]);
       if (process.env.SCREENSHOTS)
         await page.screenshot({ path: `${process.env.SCREENSHOTS}/${width}/${name}.png` });
     }
   };
-  const visit = async (path, name = path.slice(1).replaceAll('/', '-')) => {
-    await tower.visit(path);
+  // Loading the Tower anew would cost more than all the checks of a page.
+  const goTo = async path => {
+    const heading = await page.locator('h1').first().elementHandle();
+    await page.evaluate(url => {
+      history.pushState({ idx: history.state.idx + 1 }, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, `/tower${path}`);
+    await heading.waitForElementState('hidden');
+  };
+  const visit = async (path, name) => {
+    await goTo(path);
     await expectToFit(name);
   };
-  // The side bar is folded away at these widths.
-  const follow = async entry => {
-    await entry.dispatchEvent('click');
-    await expect(entry).toHaveAttribute('aria-current', 'page');
+  const openRow = async name => {
+    const link = page.locator(`main :is(td, nav) a[href*="/${name}/"]`).first();
+    await link.click();
+    await link.waitFor({ state: 'hidden' });
+    await expectToFit(`${name}-one`);
   };
-  const tripPath = async code => {
-    const trips = server.services.db.selectFrom('trips').select('id').where('code', '=', code);
-    return `/trips/${(await trips.executeTakeFirst()).id}`;
+  const openTabs = async name => {
+    for (const [index, tab] of (await page.locator('[role=tab]').all()).slice(1).entries()) {
+      await tab.click();
+      await expect(tab).toHaveAttribute('aria-selected', 'true');
+      await expectToFit(`${name}-${index + 1}`);
+    }
   };
   const openDialog = async (button, name) => {
+    const dialog = page.locator('[role=dialog]');
     await tower.button(button).first().click();
-    await page.getByRole('dialog').waitFor();
+    await dialog.waitFor();
     await expectToFit(name);
+    await page.keyboard.press('Escape');
+    await dialog.waitFor({ state: 'hidden' });
+  };
+  const previewImport = async (list, sheet) => {
+    await goTo(`/${list}/import`);
+    const file = { name: `${list}.csv`, mimeType: 'text/csv', buffer: Buffer.from(sheet) };
+    await page.locator('input[type=file]').setInputFiles(file);
+    await page.locator('table').first().waitFor();
+    await expectToFit(`${list}-import`);
+    await page.evaluate(() => history.back());
+    await tower.button('Descartar alterações').click();
+    await page.locator(`main a[href$="/${list}/import"]`).first().waitFor();
+  };
+  const findPerson = async () => {
+    await tower.role('tab', 'Dados pessoais').click();
+    await tower.field('Nome, documento, telefone ou e-mail').fill('Paulo Henrique');
+    await page.keyboard.press('Enter');
+    await page.locator('table').waitFor();
+    await expectToFit('people');
+    await openDialog('Apagar', 'erasure');
+    await openDialog('Editar aviso', 'privacy-notice');
+  };
+  const beyond = {
+    chat: openRow,
+    customers: openRow,
+    invoices: openRow,
+    timesheets: openRow,
+    drivers: () => openDialog(/^Convidar /, 'invitation'),
+    expenses: () => openDialog('Analisar', 'expense-review'),
+    settings: name => openTabs(name).then(findPerson),
+    trips: name =>
+      previewImport(name, 'Trip,Customer,Address,Invoice\nT-9,Padaria Sol,Rua A 1,501'),
+    vehicles: name => previewImport(name, 'Plate,Model,Capacity\nABC1D23,Sprinter,1500'),
   };
 
   await tower.visit('/shippers');
-  await loaded();
   const entries = page.locator('.side-bar a');
-  await entries.filter({ hasText: 'Remitentes' }).waitFor();
-  for (const language of ['English', 'Português', 'Español']) {
+  await entries.filter({ hasText: 'Embarcadores' }).waitFor();
+  for (const language of ['English', 'Español', 'Português']) {
     await page.locator('header [aria-haspopup=menu]').last().click();
     await tower.role('menuitem', new RegExp(`^${language}`)).click();
     await expect(page.getByRole('menu')).toBeHidden();
@@ -100,43 +157,31 @@ test('Every page fits a tablet and a phone, and the side bar a short window', as
 
   for (const entry of await entries.all()) {
     const name = (await entry.getAttribute('href')).split('/')[2] || 'board';
-    await follow(entry);
+    // The side bar is folded away at these widths.
+    await entry.dispatchEvent('click');
+    await expect(entry).toHaveAttribute('aria-current', 'page');
     await expectToFit(name);
-    if (!['chat', 'customers', 'invoices', 'timesheets'].includes(name)) continue;
-    const rowLink = page.locator(`main :is(td, nav) a[href*="/${name}/"]`).first();
-    await rowLink.click();
-    await expect(rowLink).toBeHidden();
-    await expectToFit(`${name}-one`);
+    await beyond[name]?.(name);
   }
-  await follow(entries.filter({ hasText: 'Ajustes' }));
-  await loaded();
-  for (const [index, tab] of (await page.getByRole('tab').all()).slice(1).entries()) {
-    await tab.click();
-    await expect(tab).toHaveAttribute('aria-selected', 'true');
-    await expectToFit(`settings-${index + 1}`);
-  }
-  for (const [list, sheet] of [
-    ['trips', 'Trip,Customer,Address,Invoice\nT-9,Padaria Sol,Rua A 1,501'],
-    ['vehicles', 'Plate,Model,Capacity\nABC1D23,Sprinter,1500'],
-  ]) {
-    await tower.visit(`/${list}/import`);
-    const file = { name: `${list}.csv`, mimeType: 'text/csv', buffer: Buffer.from(sheet) };
-    await page.locator('input[type=file]').setInputFiles(file);
-    await page.locator('table').first().waitFor();
-    await expectToFit(`${list}-import`);
-  }
-  await visit('/invoices/packs');
-  await follow(entries.filter({ hasText: 'Gastos' }));
-  await openDialog('Revisar', 'expense-review');
 
+  const tripPath = async code => {
+    const trips = server.services.db.selectFrom('trips').select('id').where('code', '=', code);
+    return `/trips/${(await trips.executeTakeFirst()).id}`;
+  };
   const finished = await tripPath('LA-1041');
+  const { rows: partials } = await server.services.pool.query(
+    `select deliveries.id from deliveries join trips on trips.id = trip_id where code = 'LA-1043' and deliveries.status = 'partial'`,
+  );
+  await visit(`/deliveries/${partials[0].id}`, 'delivery');
+  await visit('/invoices/packs', 'packs');
   await visit(`${finished}/settlement`, 'settlement');
   await visit(`${finished}/closing`, 'closing');
   await openDialog('Contar…', 'closing-count');
   await visit(await tripPath('LA-1043'), 'trip');
   await page.setViewportSize({ width: 390, height: 844 });
-  await expect(tower.role('grid', 'Paradas').getByText('Empório Dona Zica')).toBeInViewport({
+  await expect(tower.role('grid', 'Paradas').getByText(SHORT_NAME)).toBeInViewport({
     ratio: 0.5,
   });
-  await openDialog('Añadir parada', 'trip-add-stop');
+  await openDialog('Adicionar parada', 'trip-add-stop');
+  await openTabs('trip');
 });
