@@ -95,6 +95,14 @@ export const encodeExtract = ({ bounds, ways, relations = [] }) => {
   ]);
 };
 
+/** A node whose tags lack the zero that should end them. */
+export const UNENDED_TAGS_BLOCK = dataBlocks([{}], (pbf, _nodes, _first, numberOf) =>
+  pbf.writeMessage(2, () => {
+    for (const field of [1, 8, 9]) pbf.writePackedSVarint(field, [1]);
+    pbf.writePackedVarint(10, ['place', 'town'].map(numberOf));
+  }),
+)[0];
+
 export const writeExtract = (path, content) => {
   writeFileSync(path, encodeExtract(content));
   return path;

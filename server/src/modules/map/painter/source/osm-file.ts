@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { pipeline, type TransformCallback } from 'node:stream';
+import { createContext, Script } from 'node:vm';
 import { inflateSync } from 'node:zlib';
 import type { Bounds } from '@haulnote/contract/map/map.schema';
 import { overlapOf } from '@haulnote/contract/map/region.rule';
@@ -41,6 +42,8 @@ const NANODEGREES = 1e9;
 /** The format's own limit. */
 const MAX_BLOCK_BYTES = 32 * 2 ** 20;
 
+const CHUNK_BYTES = 2 ** 20;
+
 /** With their ways and names, these take about as much memory as one task may. */
 const MAX_NODES = 10_000_000;
 
@@ -48,14 +51,38 @@ export const refuseTooManyNodes = (count: number): void => {
   if (count > MAX_NODES) throw new ApiError('region_too_large');
 };
 
-// The parser throws on bad data instead of failing its stream, which would end the process.
+/** A usual block takes a tenth of a second, and the largest that the format allows a few seconds. */
+const BLOCK_DEADLINE_MS = 60_000;
+
+const stepHolder = createContext();
+const stepCall = new Script('step()');
+
+/** Some damage sends the parser round a loop for ever, which no timer could interrupt. A script's timeout can. */
+const withDeadline = <Result>(timeout: number, step: () => Result): Result =>
+  stepCall.runInContext(Object.assign(stepHolder, { step }), { timeout });
+
+const damagedBy = (cause: unknown): ApiError =>
+  Object.assign(new ApiError('extract_damaged'), { cause });
+
 class Parser extends OSMTransform {
+  private bytesSinceBlock = 0;
+
+  override push(block: unknown): boolean {
+    this.bytesSinceBlock = 0;
+    return super.push(block);
+  }
+
   override _transform(chunk: Buffer, encoding: BufferEncoding, done: TransformCallback): void {
+    // After a damaged length the parser would gather the rest of the file, copying it all for each chunk.
+    if (this.bytesSinceBlock > MAX_BLOCK_BYTES) return done(new Error('A block has no end'));
+    this.bytesSinceBlock += chunk.length;
     try {
-      super._transform(chunk, encoding, done);
+      withDeadline(BLOCK_DEADLINE_MS, () => super._transform(chunk, encoding, () => {}));
     } catch (error) {
-      done(error as Error);
+      // The parser throws on bad data instead of failing its stream, which would end the process.
+      return done(error as Error);
     }
+    done();
   }
 }
 
@@ -63,17 +90,22 @@ class Parser extends OSMTransform {
 async function* readBlocks(path: string): AsyncGenerator<Header | Buffer> {
   await refuseOtherFiles(path);
   try {
-    yield* pipeline(createReadStream(path), new Parser({ writeRaw: true }), () => {});
-  } catch {
-    throw new ApiError('extract_damaged');
+    yield* pipeline(
+      createReadStream(path, { highWaterMark: CHUNK_BYTES }),
+      new Parser({ writeRaw: true }),
+      () => {},
+    );
+  } catch (error) {
+    throw damagedBy(error);
   }
 }
 
-const unpack = (block: Buffer): OsmElement[] => {
+const unpack = (block: Buffer, deadlineMs: number): OsmElement[] => {
   try {
-    return parse(inflateSync(block, { maxOutputLength: MAX_BLOCK_BYTES }), {}) as OsmElement[];
-  } catch {
-    throw new ApiError('extract_damaged');
+    const bytes = inflateSync(block, { maxOutputLength: MAX_BLOCK_BYTES });
+    return withDeadline(deadlineMs, () => parse(bytes, {}) as OsmElement[]);
+  } catch (error) {
+    throw damagedBy(error);
   }
 };
 
@@ -88,17 +120,24 @@ export const readStatedBounds = async (path: string): Promise<Bounds | null> => 
   return null;
 };
 
+interface Reading {
+  fromBlock?: number;
+  onProgress?: OnProgress;
+  blockDeadlineMs?: number;
+}
+
 /** Goes through the file once. A file holds its nodes first, then its ways, then its relations. */
 export const readElements = async (
   path: string,
-  { fromBlock = 0, onProgress }: { fromBlock?: number; onProgress?: OnProgress },
+  { fromBlock = 0, onProgress, blockDeadlineMs = BLOCK_DEADLINE_MS }: Reading,
   take: (element: OsmElement, block: number) => void,
 ): Promise<void> => {
   const { size } = await stat(path);
   let [blockNumber, bytesRead] = [0, 0];
   for await (const block of readBlocks(path)) {
     if (Array.isArray(block)) continue;
-    if (blockNumber >= fromBlock) for (const element of unpack(block)) take(element, blockNumber);
+    if (blockNumber >= fromBlock)
+      for (const element of unpack(block, blockDeadlineMs)) take(element, blockNumber);
     blockNumber++;
     bytesRead += block.length;
     onProgress?.(bytesRead / size);
