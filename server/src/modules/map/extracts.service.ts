@@ -139,11 +139,13 @@ export const startDrawing = async (
   await renewFile(services, extract);
 
   const regionId = extract.regionId ?? randomUUID();
-  const order = { extractId: id, part, regionId, fileName, area: { ...estimate.area, name } };
+  const area = { ...estimate.area, name };
+  const order = { extractId: id, part, regionId, fileName, area };
   const taskId = await services.backgroundTasks.start(tx, drawTask, order);
   await tx.db
     .updateTable('mapExtracts')
-    .set({ taskId, step: 'draw' })
+    // With the name, so that a second try need not ask for it again.
+    .set({ taskId, step: 'draw', estimate: JSON.stringify({ ...estimate, area }) })
     .where('id', '=', id)
     .execute();
   tx.record({ type: 'map_region.drawing_started', subjectId: regionId, subjectLabel: name });

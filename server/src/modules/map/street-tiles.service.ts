@@ -2,6 +2,7 @@ import { holds, type Tile } from '@haulnote/contract/map/tile.rule';
 import type { Services } from '../../core/module';
 import { openStoredFile } from '../media';
 import { readTile, regionFolderOf, regionPathOf } from './region-file';
+import { stackTiles } from './stack-tiles';
 import { loadRegions, manifestOf, type StoredRegion } from './streets.query';
 
 export interface StreetTiles {
@@ -9,17 +10,6 @@ export interface StreetTiles {
   /** Gives nothing where no region reaches. */
   read(tile: Tile): Promise<Buffer | undefined>;
 }
-
-/** The one that shows the most, and so is the largest, goes on top. The others show where it is clear. */
-const stack = async (pngs: Buffer[]): Promise<Buffer | undefined> => {
-  const [lowest, ...above] = pngs.sort((a, b) => a.length - b.length);
-  if (!above.length) return lowest;
-  const { default: sharp } = await import('sharp');
-  return sharp(lowest)
-    .composite(above.map(input => ({ input })))
-    .png({ palette: true, dither: 0 })
-    .toBuffer();
-};
 
 /** A company's regions as one map. */
 export const openStreetTiles = async (
@@ -37,7 +27,7 @@ export const openStreetTiles = async (
     version: manifestOf(regions).version,
     read: async tile => {
       const holders = regions.filter(region => holds(region, tile));
-      return stack(await Promise.all(holders.map(region => readFrom(region, tile))));
+      return stackTiles(await Promise.all(holders.map(region => readFrom(region, tile))));
     },
   };
 };

@@ -126,6 +126,23 @@ test('a tile is clear past the bounds and far from the roads, so that other maps
   expect(await colourAt(admin, -51.2099, -30.027)).toBe(HIGHWAY);
 });
 
+test('a region that reaches round its neighbour hides none of the neighbour’s streets', async () => {
+  const { admin } = await createCarrier(server);
+  const fuller = [-30.0236, -30.0239, -30.0242, -30.0261, -30.0264].map(lat => ({
+    tags: { highway: 'residential', name: 'Rua da Divisa' },
+    line: [
+      [-51.23, lat],
+      [-51.2, lat + 0.0004],
+    ],
+  }));
+  await addRegion(admin, encodeExtract({ bounds, ways: fuller }));
+  expect(await colourAt(admin, -51.215, -30.025)).toBe(LAND_COLOUR);
+
+  await addRegion(admin, north);
+  expect(await colourAt(admin, -51.215, -30.025)).toBe(HIGHWAY);
+  expect(await colourAt(admin, -51.215, -30.024)).not.toBe(LAND_COLOUR);
+});
+
 test('a region is renamed, replaced and removed, and its old files outlast a running backup', async () => {
   const { admin, driver, companyId } = await createCarrier(server);
   const folder = regionFolderOf(MEDIA_DIR, companyId);
@@ -241,7 +258,10 @@ test('a cancelled drawing keeps nothing, and one whose region is removed does no
   expect(second.body.code).toBe('extract_busy');
   expect(await admin.call(listRegions)).toMatchObject({
     regions: [region],
-    extract: { taskState: 'cancelled', estimate: extract.estimate },
+    extract: {
+      taskState: 'cancelled',
+      estimate: { ...extract.estimate, area: { ...extract.estimate.area, name: 'Slow' } },
+    },
   });
 
   const again = await beginDrawing(admin, extract);

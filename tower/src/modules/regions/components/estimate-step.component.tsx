@@ -24,7 +24,7 @@ export const EstimateStep = ({
   const format = useFormat();
   const extentOf = useExtentText();
   const form = useApiForm({
-    initial: { name: replaced?.name ?? suggestedNameOf(extract) },
+    initial: { name: replaced?.name ?? (area.name || suggestedNameOf(extract)) },
     check: regionsRepository.draw.check,
     send: body => regionsRepository.draw.send({ params: { id: extract.id }, body }),
     onDone: () => {},
