@@ -21,7 +21,7 @@ export interface Ground {
 }
 
 /** Scaled up by this many levels, the pack's names and roads are blots that would drown the streets and pins. */
-const LEVELS_TO_FADE = 4;
+const LEVELS_TO_FADE = 3;
 
 const sourceIn = ({ areas, has }: TileSet, wanted: Tile): TileSource | null =>
   nearestSource(has ?? (tile => isCovered(areas, tile)), wanted);
