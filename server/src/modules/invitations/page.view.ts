@@ -1,13 +1,19 @@
 import type { Language } from '@haulnote/contract/core/language';
 import { invitationLinkOf } from '@haulnote/contract/invitations/invitation.rule';
 import { createFormat, LOCALES } from '@haulnote/presentation/text/format';
-import { pickLanguage, translator } from '@haulnote/presentation/text/translate';
+import { translator } from '@haulnote/presentation/text/translate';
 import type { FastifyReply } from 'fastify';
 import { ApiError } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { limitGuesses } from '../auth';
 import { loadCompany } from '../company';
-import { GLYPHS, sendReceiverPage, type ReceiverPage } from '../messaging';
+import {
+  browserLanguageOf,
+  GLYPHS,
+  privacyLinkOf,
+  sendReceiverPage,
+  type ReceiverPage,
+} from '../messaging';
 import { invitationText } from './invitation.locales';
 import { findInvitation } from './invitation.query';
 import { refusalOf } from './usable.rule';
@@ -52,22 +58,22 @@ export const sendInvitationPage = async (
     error => (error instanceof ApiError ? ('rate_limited' as const) : Promise.reject(error)),
   );
   if (!invitation || invitation === 'rate_limited') {
-    const page = describeRefusal(
-      invitation ?? 'invitation_unknown',
-      pickLanguage(request.headers['accept-language']?.split(/[\s,;]+/) ?? []),
-    );
+    const page = describeRefusal(invitation ?? 'invitation_unknown', browserLanguageOf(request));
     return sendReceiverPage(reply.status(invitation ? 429 : 404), page);
   }
 
   const company = await loadCompany(db, invitation.companyId);
   const { name: carrier, language } = company;
+  const privacy = privacyLinkOf(invitation.companyId, language);
   const refusal = refusalOf(invitation);
-  if (refusal) return sendReceiverPage(reply, { ...describeRefusal(refusal, language), carrier });
+  if (refusal)
+    return sendReceiverPage(reply, { ...describeRefusal(refusal, language), carrier, privacy });
 
   const t = translator(invitationText, language);
   const page = {
     locale: LOCALES[language],
     carrier,
+    privacy,
     title: t('title.open'),
     hint: t('hint.open'),
     emblem: { tone: 'action', path: GLYPHS.truck } as const,

@@ -77,7 +77,10 @@ const addDriver = (admin, fields = {}) =>
 const accessOf = async (admin, params) => (await admin.call(getDriver, { params })).access;
 
 test('an operator invites a driver, who chooses a password once, and no code is kept or logged', async () => {
-  const { admin, addStaff } = await createCarrier(server, { name: 'Rota <Sul>', language: 'en' });
+  const { admin, addStaff, companyId } = await createCarrier(server, {
+    name: 'Rota <Sul>',
+    language: 'en',
+  });
   const operator = await addStaff('operator');
   const email = 'bia@example.com';
   const bia = await addDriver(admin, { email });
@@ -89,6 +92,7 @@ test('an operator invites a driver, who chooses a password once, and no code is 
   const page = await readPage(invitation);
   expect(page).toMatch(/Rota &lt;Sul&gt;.*Use an invitation/s);
   expect(page).not.toContain('Bia');
+  expect(page).toMatch(new RegExp(`<a href="[^"]*privacy[^"]*${companyId}[^"]*">Privacy notice`));
   const claim = { code: invitation.code.toLowerCase(), phoneKey: randomUUID() };
   expect(await stranger.call(checkInvitation, { body: claim })).toEqual({
     carrier: 'Rota <Sul>',
