@@ -1,9 +1,10 @@
 import type { IssuedInvitations } from '@haulnote/contract/invitations/invitation.route';
 import { Button, Group, Stack, Text } from '@mantine/core';
-import { useClipboard } from '@mantine/hooks';
-import type { ReactNode } from 'react';
+import { useClipboard, useDisclosure, useWindowEvent } from '@mantine/hooks';
+import { useState, type ReactNode } from 'react';
 import { IoChatbubbleOutline, IoCheckmark, IoCopyOutline, IoPrintOutline } from 'react-icons/io5';
 import { useText } from '../../../shared/i18n/text.hook';
+import { useUnsavedWork } from '../../../shared/leaving/unsaved-work.hook';
 import { Banner } from '../../../shared/ui/banner.component';
 import { ConfirmDialog, Dialog } from '../../../shared/ui/dialog.component';
 import { UnsentWarning } from '../components/phone-status.component';
@@ -37,8 +38,20 @@ const IssuedDialog = ({
   const notTexted = invitations.filter(({ driverId }) => states[driverId] !== 'sent');
   const cards = notTexted.length > 0 ? notTexted : invitations;
 
+  // One invitation may have been scanned off the screen. Of many, only a card or an SMS reaches its driver.
+  const [hasPrinted, setHasPrinted] = useState(false);
+  useWindowEvent('afterprint', () => setHasPrinted(true));
+  const wouldLoseSome = !only && !hasPrinted && notTexted.length > 0;
+  useUnsavedWork(() => wouldLoseSome);
+  const [isAsking, question] = useDisclosure();
+
   return (
-    <Dialog title={t('issued', { count })} size={600} closeOnClickOutside={false} onClose={onClose}>
+    <Dialog
+      title={t('issued', { count })}
+      size={600}
+      closeOnClickOutside={false}
+      onClose={wouldLoseSome ? question.open : onClose}
+    >
       <Stack gap="sm">
         {only && <InvitationCard invitation={only} />}
         {only && <UnsentWarning driverId={only.driverId} />}
@@ -71,6 +84,17 @@ const IssuedDialog = ({
         </Group>
       </Stack>
       <PrintedCards invitations={cards} />
+      {isAsking && (
+        <ConfirmDialog
+          title={t('notHandedOver', { count: notTexted.length })}
+          label={t('closeAnyway')}
+          tone="failed"
+          onConfirm={onClose}
+          onCancel={question.close}
+        >
+          <Text>{t('notHandedOverEffect')}</Text>
+        </ConfirmDialog>
+      )}
     </Dialog>
   );
 };

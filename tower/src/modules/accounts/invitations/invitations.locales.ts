@@ -33,6 +33,11 @@ export const invitationsText = defineText('towerInvitations', {
     noGateway: 'This server has no SMS gateway, so it sends nothing.',
     notHttps:
       'Phones refuse this link, because the server’s address does not start with https://. Tell whoever runs the server.',
+    notHandedOver_one: '{{count}} invitation was neither printed nor sent',
+    notHandedOver_other: '{{count}} invitations were neither printed nor sent',
+    notHandedOverEffect:
+      'If you close now, whoever has no card or SMS is still listed as invited, and you must invite them again.',
+    closeAnyway: 'Close anyway',
     copyLink: 'Copy link',
     copied: 'Copied',
     print_one: 'Print the card',
@@ -86,6 +91,11 @@ export const invitationsText = defineText('towerInvitations', {
     noGateway: 'Este servidor não tem gateway de SMS e por isso não envia nada.',
     notHttps:
       'Os celulares recusam este link, pois o endereço do servidor não começa com https://. Avise quem cuida do servidor.',
+    notHandedOver_one: '{{count}} convite não foi impresso nem enviado',
+    notHandedOver_other: '{{count}} convites não foram impressos nem enviados',
+    notHandedOverEffect:
+      'Se você fechar agora, quem ficou sem cartão ou SMS continua na lista como convidado, e será preciso convidar de novo.',
+    closeAnyway: 'Fechar mesmo assim',
     copyLink: 'Copiar link',
     copied: 'Copiado',
     print_one: 'Imprimir o cartão',
@@ -139,6 +149,11 @@ export const invitationsText = defineText('towerInvitations', {
     noGateway: 'Este servidor no tiene pasarela de SMS, así que no envía nada.',
     notHttps:
       'Los teléfonos rechazan este enlace, porque la dirección del servidor no empieza por https://. Avisa a quien lo administra.',
+    notHandedOver_one: '{{count}} invitación no se imprimió ni se envió',
+    notHandedOver_other: '{{count}} invitaciones no se imprimieron ni se enviaron',
+    notHandedOverEffect:
+      'Si cierras ahora, quien no tenga tarjeta ni SMS seguirá en la lista como invitado, y tendrás que invitarlo de nuevo.',
+    closeAnyway: 'Cerrar de todos modos',
     copyLink: 'Copiar enlace',
     copied: 'Copiado',
     print_one: 'Imprimir la tarjeta',
