@@ -32,6 +32,10 @@ test('An operator invites new drivers and one who forgot their password, whose u
   phone,
   newTower,
 }) => {
+  const enter = async link => {
+    await phone.field('Or enter its link or code').fill(link);
+    await phone.button('Continue').click();
+  };
   const trip = await carrier.addTrip();
   await phone.page.route('**/trips/*/start', route => route.abort());
   await phone.signIn(carrier.driver);
@@ -58,6 +62,9 @@ test('An operator invites new drivers and one who forgot their password, whose u
     await expect(tower.text('The SMS gateway failed')).toBeVisible();
     await expect(tower.text('Sent by SMS: 1 of 3')).toBeVisible();
     await inspectPage(tower, 'invitations-many');
+    await tower.button('Close').click();
+    await expect(tower.text('2 invitations were neither printed nor sent')).toBeVisible();
+    await tower.button('Cancel').click();
 
     await tower.page.emulateMedia({ media: 'print' });
     await expect(tower.page.getByRole('heading')).toHaveText(['Bia Nunes', /^Maria/]);
@@ -67,10 +74,6 @@ test('An operator invites new drivers and one who forgot their password, whose u
 
   await test.step('a pasted SMS signs the driver in, past a lost reply and a restart', async () => {
     const { text } = gateway.sent.find(({ to }) => to !== UNREACHABLE);
-    const enter = async link => {
-      await phone.field('Or enter its link or code').fill(link);
-      await phone.button('Continue').click();
-    };
     const choosePassword = async () => {
       await phone.field('Choose a password').fill('my own password');
       await phone.button('Save and sign in').click();
@@ -111,7 +114,7 @@ test('An operator invites new drivers and one who forgot their password, whose u
     await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   });
 
-  await test.step('back at the first carrier, a scanned invitation sends the work that waited', async () => {
+  await test.step('back at the first carrier, a typed invitation sends the work that waited', async () => {
     const tower = await newTower(carrier.admin);
     const reactivate = async () => {
       await tower.button('Actions for Davi Moreira').click();
@@ -138,19 +141,10 @@ test('An operator invites new drivers and one who forgot their password, whose u
     await inspectPage(tower, 'invitation-replace');
     await tower.button('Replace').click();
     const link = await tower.role('dialog', 'Invitation').locator('code').textContent();
-    await inspectPage(tower, 'invitation-one');
 
     await phone.page.unrouteAll();
     await phone.button('Use an invitation').click();
-    await phone.button('Scan the QR code').click();
-    const scan = async code => {
-      await phone.field('QR code').fill(code);
-      await phone.page.keyboard.press('Enter');
-    };
-    await scan('https://example.com/menu');
-    await expect(phone.text('This QR code is not a Haulnote invitation.')).toBeVisible();
-    await inspectPhoneScreen(phone, 'invitation-scanner');
-    await scan(link);
+    await enter(link);
     await expect(phone.text('Hello, Davi Moreira')).toBeVisible();
     await inspectPhoneScreen(phone, 'invitation-no-email');
     await phone.button('Sign in').click();

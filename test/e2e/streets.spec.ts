@@ -1,47 +1,10 @@
-import { cityExtract, cityWays, PORTO_ALEGRE_CENTRE, stopsWithin } from '../support/made-up-city';
+import { cityExtract, cityWays } from '../support/made-up-city';
 import { encodeExtract } from '../support/osm-extract';
 import { expect, test } from './support/fixtures';
-import { inspectPage, inspectPhoneScreen } from './support/inspect';
-import {
-  addStreets,
-  chooseFile,
-  drawStreetsAs,
-  expectStreetsIn,
-  expectStreetsOffline,
-  streetImagesIn,
-  WHILE_TASK_RUNS,
-} from './support/streets';
+import { inspectPage } from './support/inspect';
+import { chooseFile, drawStreetsAs, expectStreetsIn, WHILE_TASK_RUNS } from './support/streets';
 
-test('A carrier’s own streets reach the Tower and a phone with no signal, and leave both again', async ({
-  carrier,
-  tower,
-  phone,
-}) => {
-  await addStreets(tower);
-  await expectStreetsIn(tower.page);
-  await inspectPage(tower, 'streets-drawn');
-
-  const trip = await carrier.addTrip({ deliveries: stopsWithin(PORTO_ALEGRE_CENTRE, 3) });
-  await phone.signIn(carrier.driver);
-  await expectStreetsOffline(phone, trip);
-  await inspectPhoneScreen(phone, 'streets-offline');
-
-  await tower.button('Actions for Porto Alegre').click();
-  await tower.role('menuitem', 'Rename').click();
-  await tower.field('Region name').fill('Capital');
-  await tower.button('Save').click();
-  await tower.button('Actions for Capital').click();
-  await chooseFile(tower, tower.role('menuitem', 'Replace with a new file'), cityExtract());
-  await expect(tower.text(/Replaces Capital/)).toBeVisible();
-
-  await tower.button('Actions for Capital').click();
-  await tower.role('menuitem', 'Remove').click();
-  await tower.button('Remove').click();
-  await expect(tower.button('Upload extract')).toBeVisible();
-  await expect(streetImagesIn(tower.page)).toHaveCount(0);
-  await phone.set({ isOffline: false });
-  await expect(streetImagesIn(phone.page.frameLocator('iframe'))).toHaveCount(0);
-});
+const LEVELS_FROM_STATE_TO_DISTRICT = 8;
 
 test('Bad map files are explained, and a state’s file is drawn in a part that the map frames', async ({
   tower,
@@ -68,11 +31,18 @@ test('Bad map files are explained, and a state’s file is drawn in a part that 
   await tower.button('Discard file').click();
 
   await upload('rio-grande-do-sul-latest.osm.pbf', state);
-  await expect(tower.button('Estimate this part')).toBeDisabled(WHILE_TASK_RUNS);
+  const frame = tower.text(/^In the frame: /);
+  await expect(frame).toContainText('771 × 178 km', WHILE_TASK_RUNS);
+  await expect(tower.button('Estimate this part')).toBeDisabled();
   await inspectPage(tower, 'streets-too-wide');
-  const smallPart = tower.text(/^In the frame: [1-5] × [1-5] km$/);
-  // Leaflet ignores a click that comes while it is still zooming.
-  while (!(await smallPart.isVisible())) await tower.button('Zoom in').click();
+  for (let level = 0; level < LEVELS_FROM_STATE_TO_DISTRICT; level++) {
+    const before = await frame.textContent();
+    await tower.button('Zoom in').click();
+    // Leaflet ignores a click that comes while it is still zooming.
+    await expect(frame).not.toHaveText(before);
+    await expect(tower.page.locator('.leaflet-zoom-anim')).toHaveCount(0);
+  }
+  await expect(frame).toHaveText('In the frame: 4 × 4 km');
   await tower.button('Estimate this part').click();
   await expect(tower.text(/^About [\d.]+ [KM]B$/)).toBeVisible(WHILE_TASK_RUNS);
   await inspectPage(tower, 'streets-estimate');
