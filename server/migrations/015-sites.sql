@@ -27,29 +27,67 @@ return trim(regexp_replace(
   lower(regexp_replace(normalize($1, nfkd), '[\u0300-\u036f]', '', 'g')),
   '[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+', ' ', 'g'));
 
+-- The steps of `addressKeyOf`.
+create function address_key_of(address text) returns text language plpgsql immutable parallel safe as $$
+declare
+  short_forms constant jsonb := '{
+    "rua":"r", "avenida":"av", "avda":"av", "alameda":"al", "estrada":"estr", "est":"estr", "rodovia":"rod",
+    "travessa":"tv", "trav":"tv", "praca":"pc", "pca":"pc", "largo":"lgo", "doutor":"dr", "doctor":"dr",
+    "doutora":"dra", "professor":"prof", "professora":"profa", "presidente":"pres", "governador":"gov",
+    "senador":"sen", "deputado":"dep", "prefeito":"pref", "vereador":"ver", "engenheiro":"eng", "coronel":"cel",
+    "general":"gen", "gal":"gen", "gral":"gen", "marechal":"mal", "almirante":"alm", "capitao":"cap",
+    "tenente":"ten", "padre":"pe", "santa":"sta", "santo":"sto", "jardim":"jd", "vila":"vl", "parque":"pq",
+    "apartamento":"ap", "apto":"ap", "apartment":"ap", "apt":"ap", "bloco":"bl", "loja":"lj", "sala":"sl",
+    "quadra":"qd", "lote":"lt", "calle":"c", "cl":"c", "carrera":"cra", "carretera":"ctra", "plaza":"pza",
+    "colonia":"col", "avenue":"av", "ave":"av", "street":"st", "road":"rd", "drive":"dr", "lane":"ln",
+    "boulevard":"blvd", "highway":"hwy", "suite":"ste"}';
+  word text;
+  key text := '';
+begin
+  address := regexp_replace(address, '([0-9])\.([0-9]{3})', '\1\2', 'g');
+  address := regexp_replace(address, '([0-9]{5})-([0-9]{3})', '\1\2', 'g');
+  address := plain_words(regexp_replace(address, '[0-9]+', ' \& ', 'g'));
+  address := regexp_replace(address, ' (n ?o|nro?|num|numero)(?= \d{1,5}\y)', '', 'g');
+  address := regexp_replace(address, '^(\D\S* .+) n(?= \d{1,5}\y)', '\1');
+  address := regexp_replace(address, ' (s no?|s[ei][mn] numero)(?= |$)', ' sn');
+  foreach word in array string_to_array(address, ' ') loop
+    key := key || ' ' || coalesce(short_forms ->> word, word);
+  end loop;
+  return substr(key, 2, 500);
+end $$;
+
 -- A site's id follows from its customer and address, so that stops get theirs in one rewrite of the table.
 create function first_site_id(customer_id uuid, address_key text) returns uuid language sql immutable parallel safe
 return overlay(md5(customer_id::text || address_key) placing '40008' from 13)::uuid;
 
 alter table deliveries add column site_id uuid not null
-  generated always as (first_site_id(customer_id, left(plain_words(address_text), 500))) stored;
+  generated always as (first_site_id(customer_id, address_key_of(address_text))) stored;
 alter table deliveries alter column site_id drop expression;
 
+-- A pin was kept for each spelling of an address. Of those that become one site, an operator's wins.
+with spellings as (
+  select site_id, customer_id, address_text, max(entry) as entry from deliveries group by 1, 2, 3
+), visited as (
+  select distinct on (site_id) site_id, customer_id, address_text from spellings order by site_id, entry desc
+), pinned as (
+  select distinct on (1) coalesce(site_id, first_site_id(pin.customer_id, address_key_of(address_key))) as site_id,
+    pin.customer_id, address_key, lat, lng, is_confirmed
+  from customer_pins pin
+  left join spellings on spellings.customer_id = pin.customer_id and left(plain_words(address_text), 500) = address_key
+  order by 1, is_confirmed desc, entry desc nulls last
+)
 insert into sites (
   id, company_id, customer_id, name, address_text, name_key, address_key, phone, email, lat, lng, pin_source
 )
 select site_id, customers.company_id, customers.id, name, coalesce(address_text, address_key),
-  left(plain_words(name), 200), coalesce(address_key, left(plain_words(address_text), 500)), phone, email,
+  left(plain_words(name), 200), address_key_of(coalesce(address_text, address_key collate "default")), phone, email,
   lat, lng, case is_confirmed when true then 'operator' when false then 'file' end
-from (
-  select distinct on (site_id) site_id, customer_id, address_text from deliveries order by site_id, entry desc
-) visited
-full join (select first_site_id(customer_id, address_key) as site_id, * from customer_pins) pinned
-  using (site_id, customer_id)
+from visited
+full join pinned using (site_id, customer_id)
 join customers on customers.id = customer_id;
 
 drop table customer_pins;
-drop function first_site_id, plain_words;
+drop function first_site_id, address_key_of, plain_words;
 
 alter table sites
   add constraint sites_place_taken unique (company_id, address_key, name_key, customer_id);

@@ -1,14 +1,12 @@
 import { LIMITS } from '../core/limits';
 import { plainWords } from '../core/plain-words.util';
 import { customerIdentityOf } from '../planning/customer.rule';
+import { addressKeyOf } from './address-key.rule';
 
 export interface CustomerPlace {
   customer: { name: string; taxId: string };
   addressText: string;
 }
-
-export const addressKeyOf = (addressText: string): string =>
-  plainWords(addressText).slice(0, LIMITS.address);
 
 export const nameKeyOf = (name: string): string => plainWords(name).slice(0, LIMITS.shortText);
 

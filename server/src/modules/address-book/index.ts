@@ -3,5 +3,5 @@ export { learnSitePin } from './learn-pin.service';
 export { doubtOfPin, kmBetween, refuseDoubtfulPin } from './pin-doubt.rule';
 export { filterByConfirmedAddress, loadKnownPins, setSitePin, type KnownPin } from './pins.service';
 export { addShippers, type KnownShipper } from './shippers.service';
-export { completeSites, matchSites } from './sites.service';
+export { completeSites, matchSites, type StopAtSite } from './sites.service';
 export type { Site } from './sites.query';

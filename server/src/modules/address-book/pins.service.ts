@@ -2,7 +2,8 @@ import { isLocated, type Point } from '@haulnote/contract/core/place.util';
 import { addressKeyIn } from '@haulnote/contract/imports/place.rule';
 import { sql, type SqlBool } from 'kysely';
 import type { CompanyTransaction } from '../../core/transaction';
-import { loadSitesByPlace, type Site } from './sites.query';
+import { doorOf, type DescribedStop } from './alike-sites.rule';
+import { loadSiteIndex, type Site } from './sites.query';
 
 export type KnownPin = Point & { isConfirmed: boolean };
 
@@ -12,20 +13,31 @@ export const pinnedSiteOf = (sites: readonly Site[]): (Site & Point) | undefined
   return pinned.find(({ pinSource }) => pinSource === 'operator') ?? pinned[0];
 };
 
-/** The pins on record for these places, by `placeKeyOf`. */
-export const loadKnownPins = async (
+/** The pins on record for these stops. `keyOf` gives a stop's `placeKeyOf`, which the caller may have already. */
+export const loadKnownPins = async <Stop extends DescribedStop>(
   tx: Pick<CompanyTransaction, 'db' | 'companyId'>,
-  placeKeys: readonly string[],
-  { onlyConfirmed = false } = {},
-): Promise<Map<string, KnownPin>> => {
+  stops: readonly Stop[],
+  { keyOf, onlyConfirmed = false }: { keyOf(stop: Stop): string; onlyConfirmed?: boolean },
+): Promise<Map<Stop, KnownPin>> => {
   const which = onlyConfirmed
     ? sql<SqlBool>`pin_source = 'operator'`
     : sql<SqlBool>`lat is not null`;
-  const pins = new Map<string, KnownPin>();
-  for (const [placeKey, sites] of await loadSitesByPlace(tx, placeKeys, which)) {
-    const site = pinnedSiteOf(sites);
+  const pinned = await loadSiteIndex(tx, stops.map(keyOf), which);
+  // A site without a pin may be as like such a stop, and then neither is surely its site.
+  const onlyAlike = stops.filter(
+    stop => !pinned.byPlace.has(keyOf(stop)) && pinned.alikeTo(stop, keyOf(stop)).length > 0,
+  );
+  const all = await loadSiteIndex(tx, onlyAlike.map(keyOf));
+  const sure = new Set(onlyAlike.filter(stop => all.alikeTo(stop, keyOf(stop)).length > 0));
+
+  const pins = new Map<Stop, KnownPin>();
+  for (const stop of stops) {
+    const sites = sure.has(stop)
+      ? pinned.alikeTo(stop, keyOf(stop))
+      : pinned.byPlace.get(keyOf(stop));
+    const site = sites && pinnedSiteOf(sites);
     if (site)
-      pins.set(placeKey, {
+      pins.set(stop, {
         lat: site.lat,
         lng: site.lng,
         isConfirmed: site.pinSource === 'operator',
@@ -34,7 +46,7 @@ export const loadKnownPins = async (
   return pins;
 };
 
-/** Those of these stops at whose address an operator has set a pin. It reads all the company's sites once. */
+/** Those of these stops at whose street and number an operator has set a pin. It reads all the company's sites once. */
 export const filterByConfirmedAddress = async <Stop extends { key: string }>(
   { db, companyId }: Pick<CompanyTransaction, 'db' | 'companyId'>,
   stops: readonly Stop[],
@@ -44,8 +56,8 @@ export const filterByConfirmedAddress = async <Stop extends { key: string }>(
     .select('addressKey')
     .where(eb => eb.and({ companyId, pinSource: 'operator' }))
     .execute();
-  const addressKeys = new Set(confirmed.map(({ addressKey }) => addressKey));
-  return stops.filter(({ key }) => addressKeys.has(addressKeyIn(key)));
+  const doors = new Set(confirmed.map(({ addressKey }) => doorOf(addressKey)));
+  return stops.filter(({ key }) => doors.has(doorOf(addressKeyIn(key))));
 };
 
 /** An operator's pin, which no file replaces. */

@@ -1,5 +1,6 @@
 import { isLocated } from '@haulnote/contract/core/place.util';
 import { addressKeyIn, nameKeyOf, placeKeyOf } from '@haulnote/contract/imports/place.rule';
+import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer, PlannedDelivery } from '@haulnote/contract/planning/plan.schema';
 import { inBatches, mapInSlices } from '../../core/database/batches';
 import { copyMany } from '../../core/database/copy-many';
@@ -10,12 +11,15 @@ import type { CompanyTransaction } from '../../core/transaction';
 import { addCustomers } from './customers.service';
 import { givingWayToIntake } from './intake-lock.service';
 import { pinnedSiteOf } from './pins.service';
-import { loadSitesByPlace, type Site } from './sites.query';
+import { loadSiteIndex, type Site, type StoredSite } from './sites.query';
 
-type StopAtSite = Pick<
+export type StopAtSite = Pick<
   PlannedDelivery,
   'customer' | 'addressText' | 'addressParts' | 'lat' | 'lng'
->;
+> & {
+  /** A stop whose tax id was taken away is not to stay with that customer. */
+  hadTaxId?: boolean;
+};
 
 type PinSource = NonNullable<Site['pinSource']>;
 
@@ -57,13 +61,14 @@ const blankSiteOf = (
   const { lat = null, lng = null, pinSource = null } = pinnedSiteOf(neighbours) ?? {};
   const { name } = stop.customer;
   const { addressText } = stop;
+  const nameKey = nameKeyOf(name);
   return {
     id: timeOrderedId(),
     companyId,
     customerId: '',
     name,
     addressText,
-    nameKey: nameKeyOf(name),
+    nameKey,
     addressKey: addressKeyIn(placeKey),
     addressParts: null,
     phone: '',
@@ -71,9 +76,17 @@ const blankSiteOf = (
     lat,
     lng,
     pinSource,
-    instructions: null,
+    instructions: neighbours.find(site => site.nameKey === nameKey)?.instructions ?? null,
     receivingHours: neighbours.find(site => site.receivingHours?.length)?.receivingHours ?? null,
   };
+};
+
+/** A tax id that is new to the site makes a customer of its own, and so a site too. */
+const onlyNamesakeIn = (alike: StoredSite[], stop: StopAtSite): Site | undefined => {
+  const [site, another] = alike.filter(({ nameKey }) => nameKey === nameKeyOf(stop.customer.name));
+  if (!site || another) return undefined;
+  const taxIdentity = taxIdentityOf(stop.customer.taxId);
+  return site.taxIdentity === taxIdentity || !(taxIdentity || stop.hadTaxId) ? site : undefined;
 };
 
 const insertSites = async (tx: CompanyTransaction, batch: NewSite[]): Promise<void> => {
@@ -113,19 +126,27 @@ export const matchSites = async (
   pinSourceOf: (index: number) => PinSource | null,
 ): Promise<Sites> => {
   const placeKeys = await mapInSlices(stops, placeKeyOf);
-  const byPlace = await loadSitesByPlace(tx, placeKeys);
+  const { byPlace, alikeTo } = await loadSiteIndex(tx, placeKeys);
   const added = new Map<Site, NewSite>();
   const gains = new Map<string, Partial<Site>>();
 
-  const ofStops = await mapInSlices(stops, (stop, index) => {
-    const placeKey = placeKeys[index] as string;
+  const findOrAdd = (stop: StopAtSite, placeKey: string): Site => {
     const neighbours = byPlace.get(placeKey) ?? [];
-    const blank = blankSiteOf(tx.companyId, stop, placeKey, neighbours);
-    const site = neighbours.find(({ nameKey }) => nameKey === blank.nameKey) ?? blank;
-    if (site === blank) {
-      byPlace.set(placeKey, [...neighbours, site]);
-      added.set(site, { site, customer: stop.customer, placeKey });
-    }
+    const ownKey = neighbours.length > 0 && nameKeyOf(stop.customer.name);
+    const same = neighbours.find(({ nameKey }) => nameKey === ownKey);
+    if (same) return same;
+    const alike = alikeTo(stop, placeKey);
+    const namesake = onlyNamesakeIn(alike, stop);
+    if (namesake) return namesake;
+
+    const site = blankSiteOf(tx.companyId, stop, placeKey, [...neighbours, ...alike]);
+    byPlace.set(placeKey, [...neighbours, site]);
+    added.set(site, { site, customer: stop.customer, placeKey });
+    return site;
+  };
+
+  const ofStops = await mapInSlices(stops, (stop, index) => {
+    const site = findOrAdd(stop, placeKeys[index] as string);
     const gained = gainsOf(site, stop, pinSourceOf(index));
     if (!added.has(site) && Object.keys(gained).length > 0)
       gains.set(site.id, { ...gains.get(site.id), ...gained });

@@ -1,5 +1,5 @@
 import type { CompanyCustomer } from '@haulnote/contract/customers/customer.schema';
-import { siteKeysOf } from '@haulnote/contract/imports/place.rule';
+import { nameKeyOf, siteKeysOf } from '@haulnote/contract/imports/place.rule';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../core/database/database';
 import { updateMany } from '../../core/database/update-many';
@@ -10,8 +10,12 @@ type Contact = Pick<CompanyCustomer, 'name' | 'phone' | 'email'>;
 
 type Correction = Record<'before' | 'after', CompanyCustomer>;
 
+/** A file may have written the former name in capitals, or without its accents. */
+const isFormerName = (name: string, { before, after }: Correction): boolean =>
+  after.name !== before.name && nameKeyOf(name) === nameKeyOf(before.name);
+
 const corrected = ({ name, phone, email }: Contact, { before, after }: Correction): Contact => ({
-  name: name === before.name ? after.name : name,
+  name: isFormerName(name, { before, after }) ? after.name : name,
   phone: phone === before.phone ? after.phone : phone,
   email: email === before.email ? after.email : email,
 });

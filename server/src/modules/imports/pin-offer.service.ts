@@ -23,10 +23,10 @@ export const findPinOffers = async (
     companyId,
     sql`trip_id = ${tripId} and status <> 'pending'`,
   );
-  const known = await loadKnownPins({ db, companyId }, stops.map(placeKeyOf));
+  const known = await loadKnownPins({ db, companyId }, stops, { keyOf: placeKeyOf });
   return stops.flatMap(stop => {
     const place = offeredPinOf(stop);
-    return place && missesPlace(known.get(placeKeyOf(stop)) ?? NOWHERE, place) ? stop.id : [];
+    return place && missesPlace(known.get(stop) ?? NOWHERE, place) ? stop.id : [];
   });
 };
 

@@ -92,12 +92,8 @@ const loadPinFinder = async (
   for (const [onlyConfirmed, alike] of groupBy(stops, ({ lat }) => lat !== null)) {
     const isMany = onlyConfirmed && alike.length > MOST_PIN_LOOKUPS;
     await inBatches(isMany ? await filterByConfirmedAddress(book, alike) : alike, async batch => {
-      const placeKeys = batch.map(({ key }) => key);
-      const known = await loadKnownPins(book, placeKeys, { onlyConfirmed });
-      for (const stop of batch) {
-        const pin = known.get(stop.key);
-        if (pin) used.set(stop, pin);
-      }
+      const known = await loadKnownPins(book, batch, { keyOf: ({ key }) => key, onlyConfirmed });
+      known.forEach((pin, stop) => used.set(stop, pin));
     });
   }
   return stop => used.get(stop);

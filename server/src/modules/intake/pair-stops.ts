@@ -1,4 +1,5 @@
-import { addressKeyOf, placeKeyOf } from '@haulnote/contract/imports/place.rule';
+import { addressKeyOf } from '@haulnote/contract/imports/address-key.rule';
+import { placeKeyOf } from '@haulnote/contract/imports/place.rule';
 import { nameIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { InvoiceToWrite, StopFields } from '../stops';
 import { dayOf } from './group-rows';

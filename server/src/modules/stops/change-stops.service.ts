@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
+import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import { inBatches, mapInSlices, sideBySide } from '../../core/database/batches';
 import { isAnyOf } from '../../core/database/database';
 import { ApiError } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
-import { completeSites, matchSites, type Site } from '../address-book';
+import { completeSites, matchSites, type Site, type StopAtSite } from '../address-book';
 import { expectGoodsBack } from './goods-left-aboard.service';
 import { openInvoiceRegister } from './register-invoices.service';
 import { loadRevisions } from './revisions.query';
@@ -65,11 +66,11 @@ const withChanges = (fields: StopFields, changes: Partial<StopFields>): StopFiel
 const findSites = async (
   tx: CompanyTransaction,
   changes: readonly StopChange[],
-  fieldsAfter: (change: StopChange) => StopFields,
+  describe: (change: StopChange) => StopAtSite,
   source: Source,
 ): Promise<Map<string, Site | undefined>> => {
   const described = changes.filter(({ fields }) => Object.keys(fields).length > 0);
-  const sites = await matchSites(tx, described.map(fieldsAfter), index =>
+  const sites = await matchSites(tx, described.map(describe), index =>
     described[index]?.fields.lat === undefined ? null : source,
   );
   await sites.save();
@@ -89,7 +90,11 @@ const prepareRevisions = async (
   );
   const fieldsAfter = ({ id, fields }: StopChange): StopFields =>
     withChanges(fieldsOf(revisionsOf(id)[0]), fields);
-  const sites = await findSites(tx, changes, fieldsAfter, source);
+  const describe = (change: StopChange): StopAtSite => ({
+    ...fieldsAfter(change),
+    hadTaxId: taxIdentityOf(revisionsOf(change.id)[0].taxId) !== null,
+  });
+  const sites = await findSites(tx, changes, describe, source);
   const register = await openInvoiceRegister(
     tx,
     changes.flatMap(({ invoices = [] }) => invoices),

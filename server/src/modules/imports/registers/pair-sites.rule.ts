@@ -1,4 +1,4 @@
-import { plainWords } from '@haulnote/contract/core/plain-words.util';
+import { addressKeyOf } from '@haulnote/contract/imports/address-key.rule';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import type { AddressBook, StoredSite } from './address-book.query';
 import { pairUp, repeatsASheet, type Likeness, type Pairs } from './pair-up.rule';
@@ -7,7 +7,7 @@ import type { Comparer } from './values.rule';
 
 /** The street's name and the house's number, with which an address begins in either order. */
 export const streetOf = ({ addressText = '' }: Values): { name: string; number: string } => {
-  const words = plainWords(/^[^,]*(, ?(n\S* ?)?\d+)?/i.exec(addressText)?.[0] ?? '');
+  const words = addressKeyOf(/^[^,]*(, ?(n\S* ?)?[\d.]+)?/i.exec(addressText)?.[0] ?? '');
   return { name: /[^\d ]\D*/.exec(words)?.[0].trim() ?? '', number: /\d+/.exec(words)?.[0] ?? '' };
 };
 

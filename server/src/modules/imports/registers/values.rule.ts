@@ -1,6 +1,7 @@
 import { fieldsOf } from '@haulnote/contract/core/edit.rule';
 import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import { toMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
+import { addressKeyOf } from '@haulnote/contract/imports/address-key.rule';
 import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { Values } from './register.interface';
@@ -21,7 +22,7 @@ const MEANINGS: Partial<Record<ImportField, (value: string, country: string) => 
   driverName: plainWords,
   customerName: plainWords,
   siteName: plainWords,
-  addressText: plainWords,
+  addressText: addressKeyOf,
   model: plainWords,
   taxId: taxIdentityOf,
   mobile: toMobileNumber,

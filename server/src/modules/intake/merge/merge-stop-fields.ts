@@ -1,4 +1,4 @@
-import { addressKeyOf } from '@haulnote/contract/imports/place.rule';
+import { addressKeyOf } from '@haulnote/contract/imports/address-key.rule';
 import type { KnownPin } from '../../address-book';
 import type { IncomingStop } from '../intake.interface';
 import type { StoredStop } from '../stored-plan.interface';

@@ -3,6 +3,7 @@ import { siteKeysOf } from '@haulnote/contract/imports/place.rule';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { RELEASES, upgradeServer } from '../../../../../test/releases/release';
+import { ADDRESS_SPELLINGS } from '../../../../../test/support/address-spellings';
 import { starterOccurrences } from '../../company/starter-occurrences.locales';
 import { loadDeliveries } from '../deliveries.query';
 import { refreshInvoiceResults } from '../stop-invoices.service';
@@ -33,4 +34,36 @@ test('the migration from 1.0.0 gives the results, sites and occurrences that the
   const sites = await all('sites', 'id');
   expect(sites).toMatchObject(sites.map(siteKeysOf));
   expect(await all('occurrenceTypes', 'code')).toMatchObject(starterOccurrences(language));
+});
+
+test('the migration makes one site of an address’s spellings, with an operator’s pin', async () => {
+  const release = RELEASES.find(({ version }) => version === '1.0.0');
+  const spellings = ADDRESS_SPELLINGS.flat().map(text => `'${text}'`);
+  const dump = `${release.dump};
+    set search_path = public;
+    with customer as (
+      insert into customers (company_id, identity, name, tax_id, phone)
+      select id, 'name:spelt', 'Spelt', '', '' from companies limit 1 returning company_id, id
+    ), stops as (
+      insert into deliveries (company_id, customer_id, sequence, address_text, return_reason, returned_at)
+      select company_id, id, 1, unnest(array[${spellings}]), 'removed', now() from customer
+    )
+    insert into customer_pins (company_id, customer_id, address_key, lat, lng, is_confirmed)
+    select * from customer, (values
+      ('avenida ipiranga 1200', -30.1, -51, false), ('av ipiranga no 1 200', -30.2, -51, true),
+      ('rua sem visita 9', -30.3, -51, true)) pin;`;
+  const { db } = (await upgradeServer({ ...release, dump })).services;
+  const sites = await db
+    .selectFrom('sites')
+    .selectAll()
+    .where('name', '=', 'Spelt')
+    .orderBy('lat')
+    .execute();
+
+  expect(sites).toHaveLength(ADDRESS_SPELLINGS.length + 1);
+  expect(sites).toMatchObject(sites.map(siteKeysOf));
+  expect(sites.filter(({ lat }) => lat)).toMatchObject([
+    { addressKey: 'r sem visita 9', lat: -30.3 },
+    { addressKey: 'av ipiranga 1200', lat: -30.2, pinSource: 'operator' },
+  ]);
 });

@@ -1,5 +1,5 @@
 import type { AddressParts } from '@haulnote/contract/deliveries/revision.schema';
-import { addressKeyOf } from '@haulnote/contract/imports/place.rule';
+import { addressKeyOf } from '@haulnote/contract/imports/address-key.rule';
 import { useState } from 'react';
 import type { ApiForm } from '../../../shared/forms/api-form.hook';
 
