@@ -135,8 +135,11 @@ alter table delivery_notes
   add column withdrawn_invoice_ids uuid[] not null default '{}',
   add column invoices jsonb not null default '[]';
 
-update delivery_notes set is_revision_lost = true
-from deliveries where deliveries.id = delivery_id and edited_at is not null and (missed_edit or edited_at > received_at);
+-- An edit is dated before it waits for a note's lock, so it is compared with the start of the note's write.
+update delivery_notes note set is_revision_lost = true
+from deliveries where deliveries.id = delivery_id and edited_at is not null and (
+  missed_edit or edited_at > least(note.received_at, (select received_at from client_writes where id = note.id))
+);
 
 insert into stop_invoices (
   delivery_id, invoice_id, company_id, is_shown, total_value, note_id, driver_id, recorded_at, outcome, occurrence_code
