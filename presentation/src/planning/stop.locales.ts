@@ -30,7 +30,7 @@ export const stopText = defineText('stops', {
     plannedStart: 'Saída prevista',
     driver: 'Motorista',
     customer: 'Cliente',
-    taxId: 'CNPJ ou CPF',
+    taxId: 'CNPJ/CPF',
     address: 'Endereço',
     invoices: 'Notas fiscais',
     invoice: 'NF {{number}}',

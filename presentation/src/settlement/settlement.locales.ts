@@ -55,7 +55,7 @@ export const settlementText = defineText('settlement', {
     distance: 'Distancia',
     litres: 'Combustible comprado',
     kmPerLitre: 'Km por litro',
-    costPerKm: 'Coste por km',
+    costPerKm: 'Costo por km',
     even: 'Nada que liquidar',
     unreviewed_one: '{{count}} gasto espera revisión, así que el saldo puede cambiar.',
     unreviewed_other: '{{count}} gastos esperan revisión, así que el saldo puede cambiar.',

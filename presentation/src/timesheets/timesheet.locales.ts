@@ -85,7 +85,7 @@ export const timesheetText = defineText('timesheet', {
     partlyInferred:
       'Alguns horários deste dia foram deduzidos de chegadas, registros de entrega ou do fim da viagem.',
     timeZone: 'Os horários são os de {{timeZone}}.',
-    corrections: 'Correções da Torre',
+    corrections: 'Correções do escritório',
     issued: 'Emitida em {{at}}',
     signedBy: '{{name}} · Assinatura e data',
     nobody: 'Nenhum motorista tem horas neste mês.',
@@ -129,7 +129,7 @@ export const timesheetText = defineText('timesheet', {
     partlyInferred:
       'Algunas horas de este día se deducen de llegadas, notas de entrega o el fin de un viaje.',
     timeZone: 'Las horas son las de {{timeZone}}.',
-    corrections: 'Correcciones de la Torre',
+    corrections: 'Correcciones de la oficina',
     issued: 'Emitida el {{at}}',
     signedBy: '{{name}} · Firma y fecha',
     nobody: 'Ningún conductor tiene horas en este mes.',

@@ -48,7 +48,7 @@ export const authText = defineText('auth', {
     email: 'Correo',
     password: 'Contraseña',
     signIn: 'Entrar',
-    invalidCredentials: 'Credenciales no válidas',
+    invalidCredentials: 'Correo o contraseña no válidos',
     cannotStore: 'Este teléfono no pudo guardar el acceso. Libera espacio e inténtalo de nuevo.',
     expired: 'Tu sesión terminó. Vuelve a entrar para enviar lo guardado en este teléfono.',
     askForInvitation: '¿Eres nuevo u olvidaste tu contraseña? Pide una invitación a tu empresa.',

@@ -32,7 +32,7 @@ export const loadCheckText = defineText('loadCheck', {
     stop: 'Parada {{sequence}} · {{name}}',
     volumes_one: '{{count}} volume',
     volumes_other: '{{count}} volumes',
-    scanned: 'Nota {{number}} carregada, para a parada {{sequence}}.',
+    scanned: 'NF {{number}} carregada, para a parada {{sequence}}.',
     finish: 'Concluir a conferência',
     missingTitle_one: '{{count}} nota não foi marcada',
     missingTitle_other: '{{count}} notas não foram marcadas',

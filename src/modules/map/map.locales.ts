@@ -45,7 +45,7 @@ export const deliveriesMapText = defineText('deliveriesMap', {
     unpinned_other: '{{count}} paradas sin punto en el mapa',
     showUnpinned: 'Ver',
     noStops: 'Este viaje no tiene paradas',
-    noStopsHint: 'Aparecen aquí cuando la Torre de Control las agrega.',
+    noStopsHint: 'Aparecen aquí cuando la Torre de Control las añade.',
     noPinsHint: 'Abre una parada para navegar hasta su dirección.',
     showStops: 'Ver paradas',
   },

@@ -21,7 +21,7 @@ export const phoneStatusText = defineText('towerPhoneStatus', {
   },
   pt: {
     neverSynced: 'Nunca sincronizou',
-    lastSync: 'Última sincronização {{when}}',
+    lastSync: 'Sincronizou {{when}}',
     app: 'App {{appVersion}}',
     appTooOld: 'App {{appVersion}} desatualizado',
     appNewer: 'App {{appVersion}}: atualize o servidor',
@@ -41,7 +41,7 @@ export const phoneStatusText = defineText('towerPhoneStatus', {
   },
   es: {
     neverSynced: 'Nunca sincronizó',
-    lastSync: 'Última sincronización {{when}}',
+    lastSync: 'Sincronizó {{when}}',
     app: 'App {{appVersion}}',
     appTooOld: 'App {{appVersion}} desactualizada',
     appNewer: 'App {{appVersion}}: actualice el servidor',

@@ -35,7 +35,7 @@ export const authText = defineText('towerAuth', {
     signOut: 'Cerrar sesión',
     sessionEnded: 'Tu sesión terminó. Entra para seguir donde estabas.',
     forgotten: '¿Olvidaste tu contraseña? Un administrador puede restablecerla.',
-    'error.invalid_credentials': 'Credenciales no válidas',
+    'error.invalid_credentials': 'Correo o contraseña no válidos',
     changePassword: 'Cambiar contraseña',
     currentPassword: 'Contraseña actual',
     newPassword: 'Nueva contraseña',

@@ -58,7 +58,7 @@ export const closingText = defineText('towerClosing', {
     nothing: 'Nada a conferir',
     nothingHint: 'Nenhuma mercadoria ficou no caminhão, e não há canhotos a receber.',
     lateNotes:
-      'Uma parada desta viagem tem um registro tardio. Valide-o ou descarte-o antes, pois isso muda o que se espera aqui.',
+      'Uma parada desta viagem tem um registro tardio. Valide-o ou desconsidere-o antes, pois isso muda o que se espera aqui.',
     goods: 'Mercadoria que voltou',
     stubs: 'Canhotos assinados',
     stubsIn: '{{received}} de {{expected}} recebidos',
@@ -124,7 +124,7 @@ export const closingText = defineText('towerClosing', {
     countAndHistory: 'Recuento e historial',
     countTitle: 'Contar la factura {{number}}',
     comment: 'Comentario (opcional)',
-    commentHint: 'Un recuento distinto aparece en Desviaciones.',
+    commentHint: 'Un recuento distinto aparece en Desvíos.',
     history: 'Historial',
     countedInFull: 'Recibida completa',
     'send.out_again': 'Reentrega',

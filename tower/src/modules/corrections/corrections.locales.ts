@@ -18,9 +18,9 @@ export const correctionsText = defineText('towerCorrections', {
     'hint.replace':
       'The driver’s own note has arrived. It will stand in place of the office’s, which is kept.',
     pending_one:
-      '{{count}} pending stop will join the returned stops. If it was delivered, record it first.',
+      '{{count}} pending stop will wait in To plan. If it was delivered, record it first.',
     pending_other:
-      '{{count}} pending stops will join the returned stops. Record first any that were delivered.',
+      '{{count}} pending stops will wait in To plan. Record first any that were delivered.',
     'at.start': 'Started at',
     'at.end': 'Ended at',
     'reading.start': 'Starting reading (km)',
@@ -69,9 +69,9 @@ export const correctionsText = defineText('towerCorrections', {
     'hint.replace':
       'O registro do próprio motorista chegou. Ele valerá no lugar do lançamento do escritório, que fica guardado.',
     pending_one:
-      '{{count}} parada pendente irá para as devolvidas. Se foi entregue, registre-a antes.',
+      '{{count}} parada pendente irá para “A planejar”. Se foi entregue, registre-a antes.',
     pending_other:
-      '{{count}} paradas pendentes irão para as devolvidas. Registre antes as que foram entregues.',
+      '{{count}} paradas pendentes irão para “A planejar”. Registre antes as que foram entregues.',
     'at.start': 'Iniciada em',
     'at.end': 'Encerrada em',
     'reading.start': 'Leitura inicial (km)',
@@ -120,9 +120,9 @@ export const correctionsText = defineText('towerCorrections', {
     'hint.replace':
       'Llegó el registro del propio conductor. Valdrá en lugar del de la oficina, que se conserva.',
     pending_one:
-      '{{count}} parada pendiente pasará a las devueltas. Si se entregó, regístrala antes.',
+      '{{count}} parada pendiente pasará a “Por planificar”. Si se entregó, regístrala antes.',
     pending_other:
-      '{{count}} paradas pendientes pasarán a las devueltas. Registra antes las que se entregaron.',
+      '{{count}} paradas pendientes pasarán a “Por planificar”. Registra antes las que se entregaron.',
     'at.start': 'Iniciado el',
     'at.end': 'Finalizado el',
     'reading.start': 'Lectura inicial (km)',

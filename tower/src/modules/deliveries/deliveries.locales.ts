@@ -3,7 +3,7 @@ import { defineText } from '@haulnote/presentation/text/translate';
 export const deliveriesText = defineText('towerDeliveries', {
   en: {
     title: 'Deliveries',
-    returned: 'Returned',
+    returned: 'To plan',
     dropped: 'Dropped',
     invoiceHint: 'Invoice number or access key',
     allCustomers: 'All customers',
@@ -22,7 +22,7 @@ export const deliveriesText = defineText('towerDeliveries', {
   },
   pt: {
     title: 'Entregas',
-    returned: 'Devolvida',
+    returned: 'A planejar',
     dropped: 'Descartada',
     invoiceHint: 'Número da NF ou chave de acesso',
     allCustomers: 'Todos os clientes',
@@ -41,7 +41,7 @@ export const deliveriesText = defineText('towerDeliveries', {
   },
   es: {
     title: 'Entregas',
-    returned: 'Devuelta',
+    returned: 'Por planificar',
     dropped: 'Descartada',
     invoiceHint: 'N.º de factura o clave de acceso',
     allCustomers: 'Todos los clientes',

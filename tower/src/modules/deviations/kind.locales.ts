@@ -48,7 +48,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.expense_over_limit':
       'The driver entered {{figure}}, above the company’s limit of {{limit}}.',
     'why.silence':
-      'The phone sent no location for {{figure}}. It sends one only while the app is on screen and has signal.',
+      'The phone sent no location for {{figure}}. It needs signal and, unless your company tracks phones, the app on screen.',
     'why.no_location': 'Location was not allowed on the phone, or there was no GPS fix in time.',
     'why.acceptance_declined':
       'The receiver declined this delivery through the link. The driver’s note still stands.',
@@ -152,7 +152,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.expense_over_limit':
       'O motorista lançou {{figure}}, acima do limite de {{limit}} da empresa.',
     'why.silence':
-      'O celular ficou {{figure}} sem enviar a posição. Ele só envia com o aplicativo na tela e com sinal.',
+      'O celular ficou {{figure}} sem enviar a posição. Ele precisa de sinal e, se a empresa não rastreia os celulares, do aplicativo na tela.',
     'why.no_location':
       'A localização não estava permitida no celular, ou o GPS não respondeu a tempo.',
     'why.acceptance_declined':
@@ -257,7 +257,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'why.expense_over_limit':
       'El conductor anotó {{figure}}, por encima del límite de {{limit}} de la empresa.',
     'why.silence':
-      'El teléfono estuvo {{figure}} sin enviar su posición. Solo la envía con la aplicación en pantalla y con señal.',
+      'El teléfono estuvo {{figure}} sin enviar su posición. Necesita señal y, si la empresa no rastrea los teléfonos, la aplicación en pantalla.',
     'why.no_location':
       'La ubicación no estaba permitida en el teléfono, o el GPS no respondió a tiempo.',
     'why.acceptance_declined':

@@ -45,7 +45,8 @@ export const erpText = defineText('towerErp', {
     revoked: 'Revogada',
     revoke: 'Revogar',
     revokeTitle: 'Revogar “{{name}}”?',
-    revokeHint: 'Ela para de funcionar na hora e para sempre. As viagens que criou continuam.',
+    revokeHint:
+      'Ela deixa de funcionar na hora, e não é possível desfazer. As viagens que criou continuam.',
     shownOnce: 'Copie a chave agora. Ela não pode ser mostrada de novo.',
     copy: 'Copiar',
     copied: 'Copiada',

@@ -4,7 +4,7 @@ import { nounText } from '../../shared/i18n/noun.locales';
 export const importsText = defineText('towerImports', {
   en: {
     ...nounText.en,
-    title: 'Import trips',
+    title: 'Import trips and invoices',
     subtitle: 'Nothing is saved until you confirm, and importing a file again adds nothing twice.',
     template: 'Template',
     drop: 'Drop the day’s files here',
@@ -122,7 +122,7 @@ export const importsText = defineText('towerImports', {
   },
   pt: {
     ...nounText.pt,
-    title: 'Importar viagens',
+    title: 'Importar viagens e notas',
     subtitle: 'Nada é salvo até você confirmar, e importar um arquivo de novo não duplica nada.',
     template: 'Modelo',
     drop: 'Solte aqui os arquivos do dia',
@@ -240,7 +240,7 @@ export const importsText = defineText('towerImports', {
   },
   es: {
     ...nounText.es,
-    title: 'Importar viajes',
+    title: 'Importar viajes y facturas',
     subtitle: 'Nada se guarda hasta que confirmes, y volver a importar un archivo no duplica nada.',
     template: 'Plantilla',
     drop: 'Suelta aquí los archivos del día',

@@ -59,7 +59,7 @@ export const invoicesText = defineText('towerInvoices', {
     openStop: 'Abrir a parada',
     onTrip: 'Na viagem {{code}}',
     unplanned: 'Aguarda planejamento',
-    onNoStop: 'Não está em nenhuma parada ainda por fazer.',
+    onNoStop: 'Não está em nenhuma parada pendente.',
     'error.too_many_invoices':
       'É possível alterar no máximo 10.000 notas de uma vez. Restrinja os filtros.',
   },
@@ -89,7 +89,7 @@ export const invoicesText = defineText('towerInvoices', {
     history: 'Historial',
     openStop: 'Abrir la parada',
     onTrip: 'En el viaje {{code}}',
-    unplanned: 'Espera ser planificada',
+    unplanned: 'Espera planificación',
     onNoStop: 'No está en ninguna parada por hacer.',
     'error.too_many_invoices':
       'Se pueden cambiar como máximo 10.000 facturas a la vez. Ajusta los filtros.',

@@ -34,7 +34,7 @@ export const methodText = defineText('reportMethods', {
     timeAtStop:
       'O tempo médio entre a chegada do motorista e o registro salvo, incluindo tentativas. Se o motorista não marcou a chegada, ela é deduzida, e a parada pode ter sido mais longa.',
     distance:
-      'O odômetro final menos o inicial, já corrigidos, das viagens finalizadas no período.',
+      'O hodômetro final menos o inicial, já corrigidos, das viagens finalizadas no período.',
     kmPerLitre:
       'A distância das viagens finalizadas no período, dividida pelos litros comprados nelas e não rejeitados. Um tanque dura várias viagens, então a viagem conta se o veículo foi abastecido nela ou nos 14 dias anteriores. Um período maior dá um número mais fiel.',
     costPerKm:

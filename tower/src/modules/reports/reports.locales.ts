@@ -79,7 +79,7 @@ export const reportsText = defineText('towerReports', {
       'A distância, o combustível e o custo de uma viagem são divididos igualmente entre suas visitas.',
     empty: 'Nada aconteceu neste período',
     emptyHint:
-      'Os números aparecem conforme os motoristas entregam e finalizam viagens. Tente outro período.',
+      'Os números aparecem conforme os motoristas entregam e encerram viagens. Tente outro período.',
     tooLong: 'Este período é longo demais',
     tooLongHint: 'Escolha até {{years}} anos.',
     adding: 'Somando o seu histórico',

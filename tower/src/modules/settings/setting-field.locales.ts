@@ -43,7 +43,7 @@ export const settingFieldText = defineText('towerSettingFields', {
   es: {
     code: 'Código',
     label: 'Descripción',
-    requiresPhoto: 'Necesita foto',
+    requiresPhoto: 'Requiere foto',
     country: 'País',
     currency: 'Moneda',
     timeZone: 'Zona horaria',

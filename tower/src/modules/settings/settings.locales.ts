@@ -27,13 +27,16 @@ export const settingsText = defineText('towerSettings', {
     yes: 'Yes',
     no: 'No',
     everyOutcome: 'Every outcome',
-    'hint.requiresStubs': 'Drivers photograph the signed stub of every invoice that they deliver.',
-    'hint.stubIsSignature': 'With a photo of every stub, nobody has to sign on the screen.',
+    'hint.requiresStubs':
+      'When on, drivers photograph the signed stub of every invoice that they deliver.',
+    'hint.stubIsSignature': 'When on, a photo of every stub replaces signing on the screen.',
     'problem.no_outcome': 'Choose at least one outcome',
     'error.last_occurrence_type':
       'Drivers need an active occurrence type for a partial delivery, a refusal and an attempt.',
-    'hint.tracksTrips': 'Positions also come from behind a navigation app. Drivers are told first.',
-    'hint.sendsTrackingLinks': 'Each stop with a mobile number gets one when its trip starts.',
+    'hint.tracksTrips':
+      'When on, positions also come from behind a navigation app. Drivers are told first.',
+    'hint.sendsTrackingLinks':
+      'When on, each stop with a mobile number gets one when its trip starts.',
   },
   pt: {
     ...rowText.pt,
@@ -59,14 +62,17 @@ export const settingsText = defineText('towerSettings', {
     yes: 'Sim',
     no: 'Não',
     everyOutcome: 'Todos os resultados',
-    'hint.requiresStubs': 'O motorista fotografa o canhoto assinado de toda nota entregue.',
-    'hint.stubIsSignature': 'Com a foto de todos os canhotos, ninguém precisa assinar na tela.',
+    'hint.requiresStubs':
+      'Se ativado, o motorista fotografa o canhoto assinado de toda nota entregue.',
+    'hint.stubIsSignature':
+      'Se ativado, a foto de todos os canhotos dispensa a assinatura na tela.',
     'problem.no_outcome': 'Escolha ao menos um resultado',
     'error.last_occurrence_type':
       'Os motoristas precisam de um tipo de ocorrência ativo para entrega parcial, recusa e tentativa.',
     'hint.tracksTrips':
-      'As posições chegam mesmo com o app de navegação aberto. O motorista é avisado antes.',
-    'hint.sendsTrackingLinks': 'Cada parada com celular recebe um quando a viagem começa.',
+      'Se ativado, as posições chegam mesmo com o app de navegação aberto. O motorista é avisado antes.',
+    'hint.sendsTrackingLinks':
+      'Se ativado, cada parada com celular recebe um quando a viagem começa.',
   },
   es: {
     ...rowText.es,
@@ -93,13 +99,16 @@ export const settingsText = defineText('towerSettings', {
     yes: 'Sí',
     no: 'No',
     everyOutcome: 'Todos los resultados',
-    'hint.requiresStubs': 'El conductor fotografía el talón firmado de cada factura que entrega.',
-    'hint.stubIsSignature': 'Con la foto de cada talón, nadie tiene que firmar en la pantalla.',
+    'hint.requiresStubs':
+      'Si se activa, el conductor fotografía el talón firmado de cada factura que entrega.',
+    'hint.stubIsSignature':
+      'Si se activa, la foto de cada talón sustituye la firma en la pantalla.',
     'problem.no_outcome': 'Elige al menos un resultado',
     'error.last_occurrence_type':
       'Los conductores necesitan un tipo de incidencia activo para entrega parcial, rechazo e intento.',
     'hint.tracksTrips':
-      'Las posiciones llegan también con la app de navegación abierta. Se avisa antes al conductor.',
-    'hint.sendsTrackingLinks': 'Cada parada con móvil recibe un enlace al empezar su viaje.',
+      'Si se activa, las posiciones llegan también con la app de navegación abierta. Se avisa antes al conductor.',
+    'hint.sendsTrackingLinks':
+      'Si se activa, cada parada con móvil recibe un enlace al empezar su viaje.',
   },
 });

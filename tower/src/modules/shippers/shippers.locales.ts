@@ -28,7 +28,7 @@ export const shippersText = defineText('towerShippers', {
     stub: 'Canhoto assinado',
     required: 'Obrigatório',
     optional: 'Opcional',
-    taxIdHint: 'A chave de acesso de uma nota acha o embarcador por ele.',
+    taxIdHint: 'Liga cada nota a este embarcador, pela chave de acesso.',
     stubsHint: 'O motorista fotografa o canhoto assinado de cada nota dele.',
     companyRequires:
       'Sua empresa exige de todos os embarcadores, qualquer que seja a escolha aqui.',
@@ -45,7 +45,7 @@ export const shippersText = defineText('towerShippers', {
     stub: 'Talón firmado',
     required: 'Obligatorio',
     optional: 'Opcional',
-    taxIdHint: 'La clave de acceso de una factura encuentra a su remitente por ella.',
+    taxIdHint: 'Une cada factura a este remitente, por su clave de acceso.',
     stubsHint: 'El conductor fotografía el talón firmado de cada una de sus facturas.',
     companyRequires: 'Tu empresa los exige a todos los remitentes, elijas lo que elijas aquí.',
     empty: 'Aún no hay remitentes',

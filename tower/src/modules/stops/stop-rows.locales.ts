@@ -14,7 +14,7 @@ export const stopRowsText = defineText('towerStopRows', {
   pt: {
     stops_one: '{{count}} parada',
     stops_other: '{{count}} paradas',
-    find: 'Cliente, endereço ou nota',
+    find: 'Cliente, endereço ou NF',
     selected_one: '{{count}} selecionada',
     selected_other: '{{count}} selecionadas',
     clearSelection: 'Limpar a seleção',

@@ -20,7 +20,7 @@ export const stopTrackingText = defineText('towerStopTracking', {
     copied: 'Copied',
   },
   pt: {
-    turn: 'Vez',
+    turn: 'Na rota',
     next: 'Próxima parada',
     ahead_one: '{{count}} parada antes',
     ahead_other: '{{count}} paradas antes',

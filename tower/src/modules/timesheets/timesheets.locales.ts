@@ -34,7 +34,7 @@ export const timesheetsText = defineText('towerTimesheets', {
     openDay: 'Abrir {{day}}',
     noEntries: 'Nada foi registrado neste dia.',
     noTrip: 'Todo evento pertence a uma viagem, e este motorista não teve nenhuma perto deste dia.',
-    add: 'Incluir evento',
+    add: 'Adicionar evento',
     correct: 'Corrigir',
     correctNamed: 'Corrigir {{event}} das {{time}}',
     correctTitle: 'Corrigir evento',
