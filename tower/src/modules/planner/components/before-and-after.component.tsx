@@ -24,6 +24,8 @@ export const BeforeAndAfter = ({ figures, ...totals }: BeforeAndAfterProps): Rea
   };
   const missesWindows = totals.before.missedWindows + totals.after.missedWindows > 0;
   const shown: typeof figures = missesWindows ? [...figures, 'missedWindows'] : figures;
+  const isFirstPlan = totals.before.stopCount === 0;
+  const moments = isFirstPlan ? (['after'] as const) : (['before', 'after'] as const);
   return (
     <Table
       w="auto"
@@ -35,16 +37,16 @@ export const BeforeAndAfter = ({ figures, ...totals }: BeforeAndAfterProps): Rea
     >
       <Table.Thead>
         <Table.Tr>
-          <Table.Td />
+          {!isFirstPlan && <Table.Td />}
           {shown.map(figure => (
             <Table.Th key={figure}>{t(`figure.${figure}`)}</Table.Th>
           ))}
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
-        {(['before', 'after'] as const).map(moment => (
+        {moments.map(moment => (
           <Table.Tr key={moment} fw={moment === 'after' ? 800 : undefined}>
-            <Table.Th scope="row">{t(moment)}</Table.Th>
+            {!isFirstPlan && <Table.Th scope="row">{t(moment)}</Table.Th>}
             {shown.map(figure => (
               <Table.Td key={figure}>
                 {totals[moment].stopCount > 0 ? wordingOf[figure](totals[moment][figure]) : '—'}

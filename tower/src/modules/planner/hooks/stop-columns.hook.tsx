@@ -57,7 +57,7 @@ export const useStopColumns = (desk: Desk): Column[] => {
 
   const customer: Column = {
     title: stopWords('customer'),
-    width: '1.8fr',
+    width: '2.2fr',
     sortKey: nameOf,
     render: stop => (
       <Anchor
@@ -68,18 +68,20 @@ export const useStopColumns = (desk: Desk): Column[] => {
         c={palette.text}
         tabIndex={-1}
         draggable={false}
-        title={`${stop.customerName}\n${stop.addressText}`}
+        title={[stop.customerName, stop.addressText, invoicesOf(stop)].join('\n')}
       >
         {stop.customerName}
       </Anchor>
     ),
   };
+  const listed = opened?.stops ?? view.waiting;
+  const isOneCity = new Set(listed.map(({ city }) => city).filter(Boolean)).size === 1;
   const area: Column = {
     title: t('district'),
-    width: '1.2fr',
+    width: '1fr',
     sortKey: areaOf,
     render: stop => {
-      const name = areaOf(stop) || stop.addressText;
+      const name = (isOneCity && stop.district) || areaOf(stop) || stop.addressText;
       const precision = stop.place?.precision ?? 'pin';
       return precision === 'pin'
         ? stopCell(name, { title: stop.addressText })
@@ -115,12 +117,11 @@ export const useStopColumns = (desk: Desk): Column[] => {
     sortKey: stop => remarkOf(stop).text,
     render: stop => stopCell(remarkOf(stop).text, remarkOf(stop)),
   };
-  const listed = opened?.stops ?? view.waiting;
-  const ending = [
-    weight,
-    ...(listed.some(({ windows }) => windows.length > 0) ? [receiving] : []),
-    ...(listed.some(stop => remarkOf(stop).text) ? [remark] : []),
-  ];
+  const hasHours = listed.some(({ windows }) => windows.length > 0);
+  const hasRemarks = listed.some(stop => remarkOf(stop).text);
+  const ending = [weight, ...(hasHours ? [receiving] : []), ...(hasRemarks ? [remark] : [])];
+  // With both, one column gives its room to the customer's name, whose tooltip holds the same.
+  const unlessCrowded = (column: Column): Column[] => (hasHours && hasRemarks ? [] : [column]);
 
   const columnsOfTrip = ({ stops, estimate, draft }: VehicleView): Column[] => [
     {
@@ -130,7 +131,7 @@ export const useStopColumns = (desk: Desk): Column[] => {
       render: stop => stopCell(String(stops.indexOf(stop) + 1)),
     },
     customer,
-    area,
+    ...unlessCrowded(area),
     {
       title: t('arrival'),
       width: '76px',
@@ -151,5 +152,5 @@ export const useStopColumns = (desk: Desk): Column[] => {
       ),
     },
   ];
-  return opened ? columnsOfTrip(opened) : [customer, area, invoices, ...ending];
+  return opened ? columnsOfTrip(opened) : [customer, area, ...unlessCrowded(invoices), ...ending];
 };
