@@ -15,7 +15,7 @@ export const AppBar = ({ title, subtitle, left, children }: AppBarProps): ReactN
   <View style={[styles.surface, { paddingTop: useSafeAreaInsets().top }]}>
     <View style={styles.content}>
       {left}
-      <View style={[layout.fill, !left && styles.indented]}>
+      <View style={[layout.fill, styles.titles, !left && styles.indented]}>
         <Text variant="bar" role="heading" maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: 2,
   },
+  titles: { paddingVertical: space.xs },
   indented: { paddingLeft: space.md },
 });

@@ -1,3 +1,4 @@
+import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
 import { describeGoodsValue } from '@haulnote/presentation/text/goods-value.util';
 import { termText } from '@haulnote/presentation/text/term.locales';
@@ -64,12 +65,17 @@ const RefuseToggle = ({
 const InvoiceResultRow = ({
   invoice: { id, number, items, shipper, totalValue, isFree, isPart },
   result: { outcome, occurrenceCode, hasWrongCount },
+  namesShipper,
   form,
   setting,
   refusedIds,
   tries,
   onChange,
-}: FormParts & { invoice: RevisionInvoice; result: ShownResult }): ReactNode => {
+}: FormParts & {
+  invoice: RevisionInvoice;
+  result: ShownResult;
+  namesShipper: boolean;
+}): ReactNode => {
   const t = useText(noteFormText);
   const stop = useText(stopText);
   const format = useFormat();
@@ -80,7 +86,7 @@ const InvoiceResultRow = ({
   const canCount = items.length > 0 && !isRefused;
   const isOpen = canCount && wasOpened;
   const facts = [
-    shipper?.name,
+    namesShipper && shipper?.name,
     items.length > 0 && t('items', { count: items.length }),
     describeGoodsValue({ totalValue, isFree, isPart }, term, format),
   ];
@@ -146,6 +152,7 @@ export const InvoiceResultsField = ({
   ...parts
 }: FormParts & { invoices: RevisionInvoice[]; results: ShownResult[] }): ReactNode => {
   const t = useText(noteFormText);
+  const namesShipper = !haveOneShipper(invoices);
   const lastChanged = results
     .map(({ outcome, hasWrongCount }) => outcome !== 'delivered' || hasWrongCount)
     .lastIndexOf(true);
@@ -161,7 +168,13 @@ export const InvoiceResultsField = ({
           const result = results[index];
           return (
             result && (
-              <InvoiceResultRow key={invoice.id} invoice={invoice} result={result} {...parts} />
+              <InvoiceResultRow
+                key={invoice.id}
+                invoice={invoice}
+                result={result}
+                namesShipper={namesShipper}
+                {...parts}
+              />
             )
           );
         })}

@@ -33,7 +33,7 @@ export const LoadRow = ({ line, isTicked, onTick }: LoadRowProps): ReactNode => 
       />
       <View style={layout.lead}>
         <Text variant="title">{t('invoice', { number })}</Text>
-        <Text>{t('stop', { sequence, name: customer.name })}</Text>
+        <Text numberOfLines={2}>{t('stop', { sequence, name: customer.name })}</Text>
       </View>
       <View style={styles.figures}>
         {volumes ? <Text variant="label">{t('volumes', { count: volumes })}</Text> : null}

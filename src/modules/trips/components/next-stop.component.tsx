@@ -42,7 +42,12 @@ export const NextStop = ({
         <Text variant="label">{trips('left', { count: stopsLeft })}</Text>
         <ArrivalButton key={delivery.id} trip={trip} delivery={delivery} isCompact />
       </View>
-      <StopHeading delivery={delivery} onOpen={onOpen} mark={<StopMark delivery={delivery} />}>
+      <StopHeading
+        delivery={delivery}
+        onOpen={onOpen}
+        lines={2}
+        mark={<StopMark delivery={delivery} />}
+      >
         <StopBriefing delivery={delivery} />
       </StopHeading>
       <DraftMark deliveryId={delivery.id} />

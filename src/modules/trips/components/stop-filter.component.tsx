@@ -31,41 +31,45 @@ const CHIPS: [StopChip, IconName][] = [
 export const StopFilter = ({ chip, countOf, onChip, ...search }: StopFilterProps): ReactNode => {
   const t = useText(tripsText);
   const term = useText(termText);
+  const chips = CHIPS.filter(([key]) => key === chip || countOf(key) > 0);
+  const areStopsAlike = chip === 'all' && chips.length <= 2;
   return (
     <View style={styles.filter}>
       <StopSearch {...search} />
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('stops')}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.bleed}
-        contentContainerStyle={styles.chips}
-      >
-        {CHIPS.filter(([key]) => key === chip || countOf(key) > 0).map(([key, icon]) => {
-          const { solid, ink } = tones[key === 'all' ? 'neutral' : statusTones[key]];
-          const isChosen = key === chip;
-          return (
-            <Touchable
-              key={key}
-              role="radio"
-              aria-checked={isChosen}
-              onPress={() => onChip(key)}
-              style={layout.centred}
-            >
-              <View
-                style={[styles.chip, isChosen && { backgroundColor: solid, borderColor: solid }]}
+      {!areStopsAlike && (
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label={t('stops')}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.bleed}
+          contentContainerStyle={styles.chips}
+        >
+          {chips.map(([key, icon]) => {
+            const { solid, ink } = tones[key === 'all' ? 'neutral' : statusTones[key]];
+            const isChosen = key === chip;
+            return (
+              <Touchable
+                key={key}
+                role="radio"
+                aria-checked={isChosen}
+                onPress={() => onChip(key)}
+                style={layout.centred}
               >
-                <Icon name={icon} size={16} colour={isChosen ? palette.onFill : ink} />
-                <Text variant="label" colour={isChosen ? palette.onFill : palette.text}>
-                  {key === 'all' ? t('all') : term(`status.${key}`)} {countOf(key)}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+                <View
+                  style={[styles.chip, isChosen && { backgroundColor: solid, borderColor: solid }]}
+                >
+                  <Icon name={icon} size={16} colour={isChosen ? palette.onFill : ink} />
+                  <Text variant="label" colour={isChosen ? palette.onFill : palette.text}>
+                    {key === 'all' ? t('all') : term(`status.${key}`)} {countOf(key)}
+                  </Text>
+                </View>
+              </Touchable>
+            );
+          })}
+        </ScrollView>
+      )}
     </View>
   );
 };

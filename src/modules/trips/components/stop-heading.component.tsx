@@ -18,11 +18,19 @@ export interface StopProps {
 interface StopHeadingProps extends StopProps {
   /** Follows the customer's name. */
   mark?: ReactNode;
+  /** Cuts the name and the address short, at this many lines each. */
+  lines?: number;
   children?: ReactNode;
 }
 
 /** A stop's number, customer and address. It opens Delivery detail. */
-export const StopHeading = ({ delivery, onOpen, mark, children }: StopHeadingProps): ReactNode => {
+export const StopHeading = ({
+  delivery,
+  onOpen,
+  mark,
+  lines,
+  children,
+}: StopHeadingProps): ReactNode => {
   const t = useText(stopText);
   const country = useCountry();
   const { invoices } = delivery;
@@ -41,12 +49,12 @@ export const StopHeading = ({ delivery, onOpen, mark, children }: StopHeadingPro
         </View>
         <View style={layout.grow}>
           <View style={styles.name}>
-            <Text variant="title" style={layout.shrink}>
+            <Text variant="title" numberOfLines={lines} style={layout.shrink}>
               {delivery.customer.name}
             </Text>
             {mark}
           </View>
-          <Text>{formatAddress(delivery.addressText, country)}</Text>
+          <Text numberOfLines={lines}>{formatAddress(delivery.addressText, country)}</Text>
           {invoices.length > 0 && (
             <Text variant="meta" numberOfLines={2}>
               {t('invoices', {

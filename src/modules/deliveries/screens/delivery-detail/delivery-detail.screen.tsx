@@ -32,6 +32,8 @@ import { deliveriesText } from '../../deliveries.locales';
 import { styles } from './delivery-detail.style';
 import { useDeliveryDetailViewModel } from './delivery-detail.view-model';
 
+const LONG_NAME_LENGTH = 40;
+
 const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }): ReactNode => {
   const t = useText(deliveriesText);
   const stop = useText(stopText);
@@ -39,6 +41,7 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
   const model = useDeliveryDetailViewModel(trip, delivery);
   const { customer, invoices, notes } = delivery;
   const lateNote = lateNoteOf(delivery);
+  const awaitsVisit = model.canRecord && !lateNote;
 
   return (
     <Screen
@@ -55,7 +58,10 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
     >
       <ScrollView contentContainerStyle={layout.page}>
         <View style={layout.spread}>
-          <Text variant="figure" style={layout.lead}>
+          <Text
+            variant={customer.name.length > LONG_NAME_LENGTH ? 'heading' : 'figure'}
+            style={layout.lead}
+          >
             {customer.name}
           </Text>
           {(delivery.status === 'pending' || isUnknown(delivery.status)) && (
@@ -64,7 +70,6 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
         </View>
         <DraftMark deliveryId={delivery.id} />
         <StopNotice delivery={delivery} />
-        {model.canRecord && !lateNote && <StopTaps trip={trip} delivery={delivery} />}
         {lateNote && isOpen(trip) && <LateNoteBanner note={lateNote} />}
         {[...notes].reverse().map(note => (
           <NoteCard key={note.id} stop={delivery} note={note} onResend={model.resenderOf(note)} />
@@ -104,7 +109,8 @@ const DeliveryDetail = ({ trip, delivery }: { trip: Trip; delivery: Delivery }):
               />
             </View>
           )}
-          {model.canRecord && !lateNote && (
+          {awaitsVisit && <StopTaps trip={trip} delivery={delivery} />}
+          {awaitsVisit && (
             <Button
               variant="outline"
               tone="unsent"
