@@ -1,4 +1,3 @@
-import { haveOneShipper } from '@haulnote/contract/proof/note-files.rule';
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
 import { describeGoodsValue } from '@haulnote/presentation/text/goods-value.util';
 import { termText } from '@haulnote/presentation/text/term.locales';
@@ -152,7 +151,7 @@ export const InvoiceResultsField = ({
   ...parts
 }: FormParts & { invoices: RevisionInvoice[]; results: ShownResult[] }): ReactNode => {
   const t = useText(noteFormText);
-  const namesShipper = !haveOneShipper(invoices);
+  const namesShipper = new Set(invoices.map(({ shipper }) => shipper?.name)).size > 1;
   const lastChanged = results
     .map(({ outcome, hasWrongCount }) => outcome !== 'delivered' || hasWrongCount)
     .lastIndexOf(true);

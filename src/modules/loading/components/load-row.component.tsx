@@ -1,4 +1,5 @@
 import type { LoadLine } from '@haulnote/contract/loading/load.rule';
+import { shorten } from '@haulnote/presentation/text/shorten.util';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
@@ -33,7 +34,7 @@ export const LoadRow = ({ line, isTicked, onTick }: LoadRowProps): ReactNode => 
       />
       <View style={layout.lead}>
         <Text variant="title">{t('invoice', { number })}</Text>
-        <Text numberOfLines={2}>{t('stop', { sequence, name: customer.name })}</Text>
+        <Text>{t('stop', { sequence, name: shorten(customer.name, 40) })}</Text>
       </View>
       <View style={styles.figures}>
         {volumes ? <Text variant="label">{t('volumes', { count: volumes })}</Text> : null}

@@ -45,7 +45,7 @@ export const NextStop = ({
       <StopHeading
         delivery={delivery}
         onOpen={onOpen}
-        lines={2}
+        isBrief
         mark={<StopMark delivery={delivery} />}
       >
         <StopBriefing delivery={delivery} />

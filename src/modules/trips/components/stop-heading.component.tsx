@@ -1,6 +1,7 @@
 import { stageOf } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { formatAddress } from '@haulnote/presentation/text/identifiers';
+import { shorten } from '@haulnote/presentation/text/shorten.util';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCountry, useText } from '../../../shared/i18n/text.hook';
@@ -18,8 +19,8 @@ export interface StopProps {
 interface StopHeadingProps extends StopProps {
   /** Follows the customer's name. */
   mark?: ReactNode;
-  /** Cuts the name and the address short, at this many lines each. */
-  lines?: number;
+  /** Cuts a very long name or address short. The stop's screen has them whole. */
+  isBrief?: boolean;
   children?: ReactNode;
 }
 
@@ -28,12 +29,13 @@ export const StopHeading = ({
   delivery,
   onOpen,
   mark,
-  lines,
+  isBrief,
   children,
 }: StopHeadingProps): ReactNode => {
   const t = useText(stopText);
   const country = useCountry();
-  const { invoices } = delivery;
+  const { invoices, customer } = delivery;
+  const address = formatAddress(delivery.addressText, country);
   return (
     <Touchable onPress={() => onOpen(delivery.id)} style={styles.heading}>
       <View style={layout.row}>
@@ -49,12 +51,12 @@ export const StopHeading = ({
         </View>
         <View style={layout.grow}>
           <View style={styles.name}>
-            <Text variant="title" numberOfLines={lines} style={layout.shrink}>
-              {delivery.customer.name}
+            <Text variant="title" style={layout.shrink}>
+              {isBrief ? shorten(customer.name, 40) : customer.name}
             </Text>
             {mark}
           </View>
-          <Text numberOfLines={lines}>{formatAddress(delivery.addressText, country)}</Text>
+          <Text>{isBrief ? shorten(address, 72) : address}</Text>
           {invoices.length > 0 && (
             <Text variant="meta" numberOfLines={2}>
               {t('invoices', {

@@ -18,6 +18,7 @@ import { itemsOf } from '../../../../store/outbox/item.rule';
 import { selectPendingItems } from '../../../../store/outbox/outbox.selector';
 import { useAppSelector } from '../../../../store/store.hook';
 import { BringBack } from '../../../closing';
+import { tripsText } from '../../../trips';
 import { Lines } from '../../components/lines.component';
 import { withTripMoney } from '../../components/with-trip-money.component';
 import { expensesText } from '../../expenses.locales';
@@ -48,6 +49,7 @@ const BalanceCard = ({ account }: { account: Account }): ReactNode => {
 export const SettlementScreen = withTripMoney(function Settlement({ money, trip }) {
   const t = useText(expensesText);
   const field = useText(expenseText);
+  const trips = useText(tripsText);
   const words = useText(settlementText);
   const format = useFormat();
   const navigation = useNavigation();
@@ -62,7 +64,7 @@ export const SettlementScreen = withTripMoney(function Settlement({ money, trip 
 
   return (
     <Screen
-      title={words('title')}
+      title={trip?.status === 'finished' ? trips('summary') : words('title')}
       subtitle={money.code}
       footer={<Button label={t('done')} onPress={navigation.goBack} />}
     >
