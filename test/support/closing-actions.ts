@@ -7,7 +7,7 @@ import { createAdvance, createPayment } from '@haulnote/contract/settlement/sett
 
 /** What an operator does to close one trip, over the API. Invoices go by their numbers. */
 export const closingActions = ({ call }, params) => {
-  const lines = () => call(getClosing, { params });
+  const lines = async () => (await call(getClosing, { params })).lines;
   const line = async (number, kind = 'goods') =>
     (await lines()).find(each => each.invoice.number === number && each.kind === kind);
   const count = (seen, to) => ({ key: seen.key, from: receivedOf(seen), to });

@@ -1,7 +1,6 @@
-import * as v from 'valibot';
 import { defineRoute } from '../core/route';
 import { Done, IdParams } from '../core/value.schema';
-import { ClosingLine, NewCheckIns, NewDecision } from './closing.schema';
+import { Closing, NewCheckIns, NewDecision } from './closing.schema';
 
 export const getClosing = defineRoute({
   method: 'GET',
@@ -9,7 +8,7 @@ export const getClosing = defineRoute({
   summary: 'The goods and stubs that a trip was to bring back, and what became of each',
   access: 'operator',
   params: IdParams,
-  reply: v.array(ClosingLine),
+  reply: Closing,
 });
 
 export const checkIn = defineRoute({

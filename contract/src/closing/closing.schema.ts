@@ -60,3 +60,10 @@ export const NewDecision = v.object({
   to: DestinationOrNone,
 });
 export type NewDecision = v.InferOutput<typeof NewDecision>;
+
+export const Closing = v.object({
+  lines: v.array(ClosingLine),
+  /** The trip ended under release 1.0.0, so what seems left to do was done outside Haulnote. */
+  isClosedOnPaper: v.boolean(),
+});
+export type Closing = v.InferOutput<typeof Closing>;

@@ -41,6 +41,7 @@ export interface Slots {
   tripDeviations: { trip: Trip };
   tripCorrections: { trip: Trip };
   tripSettlement: { trip: Trip };
+  closedTripActions: object;
   deliveryActions: { delivery: Delivery };
   invoiceListActions: object;
   invoicePacks: { invoiceId: string };

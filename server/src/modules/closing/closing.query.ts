@@ -112,3 +112,12 @@ export const loadClosingLines = async (
     };
   });
 };
+
+export const isClosedOnPaper = async (db: Database, tripId: string): Promise<boolean> => {
+  const { rows } = await sql`
+    select from trips
+    where id = ${tripId} and status in ('finished', 'cancelled')
+      and not exists (select from unclosed_trips where trip_id = ${tripId})
+      and (awaits_check_in(id) or awaits_settlement(id))`.execute(db);
+  return rows.length > 0;
+};

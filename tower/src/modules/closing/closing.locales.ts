@@ -4,6 +4,9 @@ import { unclosedText } from '../trips';
 export const closingText = defineText('towerClosing', {
   en: {
     ...unclosedText.en,
+    'state.undecided': 'Goods await a decision',
+    closedOnPaper:
+      'This trip ended before Haulnote kept closings, so it is taken as closed on paper. Its balance may already be paid.',
     title: 'Closing {{code}}',
     'state.closed': 'Closed',
     backToTrip: 'Back to trip',
@@ -50,6 +53,9 @@ export const closingText = defineText('towerClosing', {
   },
   pt: {
     ...unclosedText.pt,
+    'state.undecided': 'Mercadoria sem destino',
+    closedOnPaper:
+      'Esta viagem terminou antes de o Haulnote guardar fechamentos, e conta como fechada no papel. O saldo pode já ter sido pago.',
     title: 'Fechamento de {{code}}',
     'state.closed': 'Fechada',
     backToTrip: 'Voltar à viagem',
@@ -96,6 +102,9 @@ export const closingText = defineText('towerClosing', {
   },
   es: {
     ...unclosedText.es,
+    'state.undecided': 'Mercancía sin destino',
+    closedOnPaper:
+      'Este viaje terminó antes de que Haulnote guardara los cierres, y se da por cerrado en papel. Puede que su saldo ya esté pagado.',
     title: 'Cierre de {{code}}',
     'state.closed': 'Cerrado',
     backToTrip: 'Volver al viaje',

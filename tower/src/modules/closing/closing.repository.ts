@@ -2,7 +2,7 @@ import { checkIn, decideReturns, getClosing } from '@haulnote/contract/closing/c
 import { defineRead, defineWrite } from '../../core/repository';
 
 export const closingRepository = {
-  lines: defineRead(getClosing, ({ params }) => [`trip:${params.id}`, 'returned-stops']),
+  one: defineRead(getClosing, ({ params }) => [`trip:${params.id}`, 'returned-stops']),
   checkIn: defineWrite(checkIn),
   decide: defineWrite(decideReturns),
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { bringBackOf } from '@haulnote/contract/closing/bring-back.rule';
-import { checkIn, decideReturns } from '@haulnote/contract/closing/closing.route';
+import { checkIn, decideReturns, getClosing } from '@haulnote/contract/closing/closing.route';
 import { isLineClosed } from '@haulnote/contract/closing/closing.rule';
 import { handBackDelivery } from '@haulnote/contract/deliveries/delivery.route';
 import { cancelCompanyTrip } from '@haulnote/contract/planning/planning.route';
@@ -330,4 +330,17 @@ test('the goods of stops without invoices come back, and go out again or back li
     await day.expectCheckedIn(true);
     expect(await day.waiting()).toEqual(to === 'out_again' ? [[], []] : []);
   }
+});
+
+test('only a trip that ended before closings were kept is closed on paper', async () => {
+  const { admin, driver, trip } = await onTheRoad([plannedStop(1)]);
+  const isClosedOnPaper = async () =>
+    (await admin.call(getClosing, { params: trip })).isClosedOnPaper;
+  await driver.note(trip.deliveries[0]);
+  expect(await isClosedOnPaper()).toBe(false);
+  await driver.end(trip);
+  expect(await isClosedOnPaper()).toBe(false);
+
+  await server.services.db.deleteFrom('unclosedTrips').where('tripId', '=', trip.id).execute();
+  expect(await isClosedOnPaper()).toBe(true);
 });

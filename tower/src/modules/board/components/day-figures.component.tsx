@@ -1,5 +1,5 @@
 import type { BoardFigures } from '@haulnote/contract/board/board.schema';
-import { Card, Group, SimpleGrid, Skeleton, Text } from '@mantine/core';
+import { Anchor, Card, Group, SimpleGrid, Skeleton, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
 import {
@@ -8,6 +8,7 @@ import {
   IoLocationOutline,
   IoNavigateOutline,
 } from 'react-icons/io5';
+import { Link } from 'react-router';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import type { Tone } from '../../../shared/theme';
 import { IconDisc } from '../../../shared/ui/empty-state.component';
@@ -21,9 +22,10 @@ interface FigureProps {
   label: string;
   value: number;
   hint: string;
+  link?: ReactNode;
 }
 
-const Figure = ({ icon, tone, label, value, hint }: FigureProps): ReactNode => (
+const Figure = ({ icon, tone, label, value, hint, link }: FigureProps): ReactNode => (
   <Card role="group" aria-label={label} py="xs" mih={HEIGHT}>
     <Group gap="sm" wrap="nowrap">
       <IconDisc icon={icon} tone={tone} size={40} />
@@ -36,6 +38,7 @@ const Figure = ({ icon, tone, label, value, hint }: FigureProps): ReactNode => (
         </Text>
         <Text size="xs" c="dimmed">
           {hint}
+          {link && <> · {link}</>}
         </Text>
       </div>
     </Group>
@@ -76,6 +79,13 @@ export const DayFigures = ({ figures }: { figures: BoardFigures | undefined }): 
         label={t('finished')}
         value={tripsFinished}
         hint={t('finishedHint', { number: number(tripsFinished + tripsInProgress + tripsToStart) })}
+        link={
+          tripsFinished > 0 && (
+            <Anchor component={Link} to="/trips?status=not_checked_in" inherit underline="always">
+              {t('checkIn')}
+            </Anchor>
+          )
+        }
       />
     </SimpleGrid>
   );

@@ -43,7 +43,7 @@ const Tables = ({
 
 export const ClosingScreen = (): ReactNode => {
   const t = useText(closingText);
-  const { id, trip: query, lines, states, uncounted, counting, actions } = useClosingViewModel();
+  const { id, trip: query, closing, states, uncounted, counting, actions } = useClosingViewModel();
 
   const badges = states.map(state => (
     <Pill key={state} tone={state === 'closed' ? 'done' : 'unsent'}>
@@ -55,13 +55,14 @@ export const ClosingScreen = (): ReactNode => {
       <Button variant="default" component={Link} to={`/trips/${id}`}>
         {t('backToTrip')}
       </Button>
+      {states.includes('closed') && uncounted.length === 0 && <Slot name="closedTripActions" />}
       {uncounted.length > 0 && (
         <Button
           leftSection={<IoCheckmarkDoneOutline size={18} aria-hidden />}
           disabled={actions.isDisabled}
           onClick={() => actions.receiveInFull(uncounted)}
         >
-          {t(uncounted.length === lines.data?.length ? 'allHere' : 'restHere')}
+          {t(uncounted.length === closing.data?.lines.length ? 'allHere' : 'restHere')}
         </Button>
       )}
     </>
@@ -78,9 +79,12 @@ export const ClosingScreen = (): ReactNode => {
         >
           {isOpen(trip) && <Banner tone="neutral">{t('error.trip_not_ended')}</Banner>}
           {trip.deliveries.some(lateNoteOf) && <Banner tone="unsent">{t('lateNotes')}</Banner>}
+          {closing.data?.isClosedOnPaper && <Banner tone="neutral">{t('closedOnPaper')}</Banner>}
           <Grid>
             <Grid.Col span={{ base: 12, lg: 8.5 }}>
-              <Loaded query={lines}>{all => <Tables lines={all} actions={actions} />}</Loaded>
+              <Loaded query={closing}>
+                {({ lines }) => <Tables lines={lines} actions={actions} />}
+              </Loaded>
             </Grid.Col>
             <Grid.Col span={{ base: 12, lg: 3.5 }}>
               <Slot name="tripSettlement" trip={trip} />

@@ -1,6 +1,6 @@
 import { expectedCountsOf } from '@haulnote/contract/closing/bring-back.rule';
 import { isLineClosed, receivedOf } from '@haulnote/contract/closing/closing.rule';
-import type { ClosingLine, Destination } from '@haulnote/contract/closing/closing.schema';
+import type { Closing, ClosingLine, Destination } from '@haulnote/contract/closing/closing.schema';
 import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import { isTripSettled } from '@haulnote/contract/settlement/settlement.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
@@ -25,19 +25,22 @@ export interface ClosingActions {
 interface ClosingViewModel {
   id: string;
   trip: UseQueryResult<Trip>;
-  lines: UseQueryResult<ClosingLine[]>;
+  closing: UseQueryResult<Closing>;
   /** Empty until the trip has ended and loaded. */
-  states: ('not_checked_in' | 'not_settled' | 'closed')[];
+  states: ('not_checked_in' | 'undecided' | 'not_settled' | 'closed')[];
   uncounted: ClosingLine[];
   /** As it stood when its dialog opened. */
   counting: ClosingLine | null;
   actions: ClosingActions;
 }
 
-const statesOf = (trip?: Trip, lines?: ClosingLine[]): ClosingViewModel['states'] => {
-  if (!trip || !lines || isOpen(trip)) return [];
-  const open = [
-    ...(lines.every(isLineClosed) ? [] : ['not_checked_in' as const]),
+const statesOf = (trip?: Trip, closing?: Closing): ClosingViewModel['states'] => {
+  if (!trip || !closing || isOpen(trip)) return [];
+  const { lines, isClosedOnPaper } = closing;
+  if (isClosedOnPaper) return ['closed'];
+  const isCounted = lines.every(receivedOf);
+  const open: ClosingViewModel['states'] = [
+    ...(lines.every(isLineClosed) ? [] : ([isCounted ? 'undecided' : 'not_checked_in'] as const)),
     ...(isTripSettled(trip) ? [] : ['not_settled' as const]),
   ];
   return open.length > 0 ? open : ['closed'];
@@ -47,7 +50,7 @@ export const useClosingViewModel = (): ClosingViewModel => {
   const { id = '' } = useParams();
   const params = { id };
   const trip = useLiveQuery(tripsRepository.one, { params });
-  const lines = useLiveQuery(closingRepository.lines, { params });
+  const closing = useLiveQuery(closingRepository.one, { params });
   const checkIn = useRequest(closingRepository.checkIn, { text: closingText });
   const decision = useRequest(closingRepository.decide, { text: closingText });
   const [counting, count] = useState<ClosingLine | null>(null);
@@ -64,9 +67,9 @@ export const useClosingViewModel = (): ClosingViewModel => {
   return {
     id,
     trip,
-    lines,
-    states: statesOf(trip.data, lines.data),
-    uncounted: lines.data?.filter(line => !receivedOf(line)) ?? [],
+    closing,
+    states: statesOf(trip.data, closing.data),
+    uncounted: closing.data?.lines.filter(line => !receivedOf(line)) ?? [],
     counting,
     actions: {
       isDisabled: !trip.data || isOpen(trip.data) || checkIn.isPending || decision.isPending,
