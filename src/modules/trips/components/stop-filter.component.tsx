@@ -34,7 +34,7 @@ export const StopFilter = ({ chip, countOf, onChip, ...search }: StopFilterProps
   const chips = CHIPS.filter(([key]) => key === chip || countOf(key) > 0);
   const areStopsAlike = chip === 'all' && chips.length <= 2;
   return (
-    <View style={styles.filter}>
+    <View style={areStopsAlike ? styles.searchAlone : styles.filter}>
       <StopSearch {...search} />
       {!areStopsAlike && (
         <ScrollView
@@ -76,6 +76,7 @@ export const StopFilter = ({ chip, countOf, onChip, ...search }: StopFilterProps
 
 const styles = StyleSheet.create({
   filter: { gap: space.xs },
+  searchAlone: { marginBottom: space.sm },
   bleed: { marginHorizontal: -space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
   chip: {

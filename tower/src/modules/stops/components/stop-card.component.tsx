@@ -61,10 +61,6 @@ export const StopCard = memo(
               {departure && <WhereaboutsLink stop={departure} />}
               {!isLocated(stop) && <Pill tone="neutral">{t('noPin')}</Pill>}
             </Group>
-            <Text c={palette.secondary}>{written.address(stop.addressText)}</Text>
-            <Text size="xs" c="dimmed">
-              {words.contact(customer)}
-            </Text>
           </Box>
           <Group className="stop-card-buttons" gap="xs" justify="flex-end">
             <Slot name="deliveryActions" delivery={stop} />
@@ -72,6 +68,12 @@ export const StopCard = memo(
           {!departure && <StopMenu {...menu} />}
           {onClose && <CloseButton size={30} aria-label={common('close')} onClick={onClose} />}
         </Group>
+        <Box pl={isOnTrip ? 42 : 0}>
+          <Text c={palette.secondary}>{written.address(stop.addressText)}</Text>
+          <Text size="xs" c="dimmed">
+            {words.contact(customer)}
+          </Text>
+        </Box>
         <StopDetail stop={stop} tripId={tripId} onAction={menu.onAction} />
       </Card>
     );
