@@ -1,6 +1,6 @@
 import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import { tellingWordsOf } from '../people/name.rule';
-import { anyOf, phrasePattern, standingAlone, wordsOf } from '../people/pattern.rule';
+import { anyOf, phrasePattern, standingAlone } from '../people/pattern.rule';
 
 const LEFT_OUT = '[…]';
 const LONGEST_NAME = 12;
@@ -9,7 +9,7 @@ const EMAIL = '[\\w.+-]{1,64}@[\\w-]+(?:\\.[\\w-]+)+';
 const PHONE_OR_DOCUMENT =
   '(?:\\+|\\((?=\\d{2,3}\\)))?\\d(?:[ .()-]{0,2}\\d){7,}(?:/\\d{4}-?\\d\\d)?';
 
-const plainWordsOf = (text: string): string[] => wordsOf(text).map(plainWords);
+const keyOf = (text: string): string => plainWords(text.replace(/['’]/g, ''));
 
 /** The longest first. */
 const phrasesIn = (words: string[]): string[] =>
@@ -23,13 +23,11 @@ export const leavingOutOthers = (
   otherNames: readonly string[],
 ): ((text: string) => string) => {
   const isOwn = new RegExp(`^${anyOf(ownPatterns)}$`);
-  const names = new Set(
-    otherNames
-      .filter(name => tellingWordsOf(name).length > 0)
-      .map(name => plainWordsOf(name).join(' ')),
-  );
+  const names = new Set(otherNames.map(keyOf));
   return text => {
-    const named = phrasesIn(plainWordsOf(text)).filter(phrase => names.has(phrase));
+    const named = phrasesIn(keyOf(text).split(' ')).filter(
+      phrase => names.has(phrase) && tellingWordsOf(phrase).length > 0,
+    );
     const anybodys = anyOf([EMAIL, ...ownPatterns, PHONE_OR_DOCUMENT, ...named.map(phrasePattern)]);
     return text.replace(new RegExp(standingAlone(anybodys), 'g'), detail =>
       isOwn.test(detail) ? detail : LEFT_OUT,
