@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { stopActions } from '../support/stop-actions';
 import { expect, test } from './support/fixtures';
 import { inspectPage } from './support/inspect';
 import { act, choose } from './support/tower-dialogs';
@@ -79,6 +81,41 @@ test('Back closes a dialog, typed work is never left without a question, and no 
   await expect(tower.role('heading', 'Trips')).toBeVisible();
 });
 
+test('Back closes a dialog on the first page of a new tab, and on one reached from elsewhere', async ({
+  carrier,
+  tower,
+}) => {
+  const trip = await carrier.addTrip({ stops: 1 });
+  await carrier.driver.start(trip);
+  const id = randomUUID();
+  await carrier.driver.spend(trip, { id });
+  const back = page => page.evaluate(() => history.back());
+  const expectBackToClose = async page => {
+    await expect(page.getByLabel('Comment for the driver')).toBeFocused();
+    await back(page);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page).toHaveURL(/expenses$/);
+  };
+
+  await tower.visit(`/expenses?expense=${id}`);
+  const [tab] = await Promise.all([
+    tower.page.context().waitForEvent('page'),
+    tower.page.evaluate(() => open(location.href, '_blank', 'noopener')),
+  ]);
+  await expectBackToClose(tab);
+  // With nowhere to go, the page stays as it is.
+  await back(tab);
+  await expect.poll(() => tab.evaluate(() => navigation.canGoBack)).toBe(false);
+  await expect(tab).toHaveURL(/expenses$/);
+  await tab.getByRole('button', { name: 'Review', exact: true }).click();
+  await expectBackToClose(tab);
+  await tab.close();
+
+  await expectBackToClose(tower.page);
+  await back(tower.page);
+  await expect(tower.page).toHaveURL('about:blank');
+});
+
 test('The keyboard skips to the page, and its focus moves on when a row or a button goes', async ({
   carrier,
   tower,
@@ -141,4 +178,38 @@ test('The keyboard skips to the page, and its focus moves on when a row or a but
   await tower.role('link', /^Back to/).click();
   await act(tower, trip.code, 'Cancel trip');
   await expect(page.getByRole('dialog')).toContainText('This trip is already finished.');
+
+  const [planned, next] = [
+    await carrier.addTrip({ stops: 3 }),
+    await carrier.addTrip({ stops: 0 }),
+  ];
+  const moveToNext = async () => {
+    await page.getByRole('dialog').locator(tower.field('Trip')).pressSequentially(next.code);
+    await expect(page.getByRole('option')).toHaveText([new RegExp(`^${next.code}`)]);
+    await press('ArrowDown');
+    await press('Enter');
+    await page.getByRole('dialog').locator(tower.button('Move to a trip')).press('Enter');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  };
+  await tower.visit(`/trips/${planned.id}?stop=${planned.deliveries[0].id}`);
+  await tower.button('Actions for Customer 1').press('Enter');
+  await tower.role('menuitem', 'Move to a trip').press('Enter');
+  await moveToNext();
+  await expect(tower.text(`Now on ${next.code}`)).toBeVisible();
+  await expect(tower.role('checkbox', 'Select all')).toBeFocused();
+
+  await stopActions(carrier.admin).move(planned.deliveries.slice(1), 'returned');
+  // On a visit's first page, where opening a dialog adds a step to the history.
+  await tower.visit('/deliveries?status=returned');
+  const ticks = page.locator('tbody').getByRole('checkbox');
+  await expect(ticks).toHaveCount(2);
+  await ticks.first().press('Space');
+  await tower.button('Move to a trip').press('Enter');
+  await page.getByRole('dialog').locator(tower.button('Cancel')).press('Enter');
+  await expect(ticks.first()).toBeChecked();
+  await expect(tower.button('Move to a trip')).toBeFocused();
+  await press('Enter');
+  await moveToNext();
+  await expect(ticks).toHaveCount(1);
+  await expect(tower.role('checkbox', 'Select all on this page')).toBeFocused();
 });

@@ -24,7 +24,8 @@ export const SelectionBar = ({ rows, chosen, choose, moves }: Selection): ReactN
       </Text>
       {moves.map((move, index) => (
         <Button
-          key={move}
+          // Replaced when it runs out of stops, so that the keyboard's focus moves on and does not wait for it.
+          key={`${move}-${count === 0}`}
           variant={index === 0 ? 'filled' : 'default'}
           disabled={count === 0}
           onClick={() => setKind(move)}

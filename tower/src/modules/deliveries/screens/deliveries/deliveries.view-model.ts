@@ -1,9 +1,8 @@
 import { StopFilter } from '@haulnote/contract/planning/stop.route';
 import type { StopSummary } from '@haulnote/contract/planning/stop.schema';
-import { useState } from 'react';
-import { useLocation } from 'react-router';
 import type { Download } from '../../../../core/repository';
 import { useFilteredList, type FilteredList } from '../../../../shared/lists/list.hook';
+import { useTicks } from '../../../../shared/lists/ticks.hook';
 import type { MoveKind } from '../../../stops';
 import { deliveriesRepository } from '../../deliveries.repository';
 
@@ -28,8 +27,7 @@ interface DeliveriesViewModel extends FilteredList<StopFilter, StopSummary> {
 
 export const useDeliveriesViewModel = (): DeliveriesViewModel => {
   const { filters, setFilters, page } = useFilteredList(deliveriesRepository.list, StopFilter);
-  const visit = useLocation().key;
-  const [ticks, setTicks] = useState({ visit, ids: [] as string[] });
+  const [tickedIds, setTickedIds] = useTicks();
   const rows = (!page.isPlaceholderData && page.data?.rows) || [];
   const moves = filters.status && rows.length > 0 ? MOVES[filters.status] : undefined;
   return {
@@ -40,8 +38,8 @@ export const useDeliveriesViewModel = (): DeliveriesViewModel => {
     selection: moves && {
       rows,
       moves,
-      chosen: rows.filter(({ id }) => ticks.visit === visit && ticks.ids.includes(id)).reverse(),
-      choose: chosen => setTicks({ visit, ids: chosen.map(({ id }) => id) }),
+      chosen: rows.filter(({ id }) => tickedIds.includes(id)).reverse(),
+      choose: chosen => setTickedIds(chosen.map(({ id }) => id)),
     },
   };
 };

@@ -4,10 +4,9 @@ import {
   type InvoiceSummary,
   type InvoiceTotals,
 } from '@haulnote/contract/invoices/invoice.schema';
-import { useState } from 'react';
-import { useLocation } from 'react-router';
 import type { Download } from '../../../../core/repository';
 import { useFilteredList, type FilteredList } from '../../../../shared/lists/list.hook';
+import { useTicks } from '../../../../shared/lists/ticks.hook';
 import { useHasSeveralShippers } from '../../../shippers';
 import type { UnnamedInvoices } from '../../invoices.interface';
 import { invoicesRepository } from '../../invoices.repository';
@@ -26,9 +25,7 @@ export const useInvoicesViewModel = (): InvoicesViewModel => {
   const list = useFilteredList(invoicesRepository.list, InvoiceFilter);
   const { order: _order, after: _after, ...match } = list.filters;
   const totals = useTotals(match);
-  const visit = useLocation().key;
-  const [ticks, setTicks] = useState({ visit, ids: [] as string[] });
-  const ids = ticks.visit === visit ? ticks.ids : [];
+  const [ids, setIds] = useTicks();
   const ticked = (list.page.data?.rows ?? []).flatMap(({ id }) => (ids.includes(id) ? { id } : []));
   const chosen =
     ticked.length > 0 ? { invoices: ticked, count: ticked.length } : { count: totals?.count ?? 0 };
@@ -38,7 +35,6 @@ export const useInvoicesViewModel = (): InvoicesViewModel => {
     exportList: invoicesRepository.export,
     hasSeveralShippers: useHasSeveralShippers(),
     unnamed: match.shipperId === NO_SHIPPER ? { match, ...chosen } : undefined,
-    tick: (id, isTicked) =>
-      setTicks({ visit, ids: isTicked ? [...ids, id] : ids.filter(other => other !== id) }),
+    tick: (id, isTicked) => setIds(isTicked ? [...ids, id] : ids.filter(other => other !== id)),
   };
 };
