@@ -93,7 +93,13 @@ test('A new carrier', async ({ server, phone, newTower }) => {
   await test.step('one sheet brings in the drivers and their trucks', async () => {
     await tower.role('link', 'Drivers').click();
     await expect(tower.text('No drivers yet')).toBeVisible();
-    await tower.role('link', 'Import from a sheet').click();
+    await expect(tower.role('link', 'Import from a sheet')).toHaveAttribute(
+      'href',
+      /drivers\/import$/,
+    );
+    await tower.visit('/');
+    await expect(tower.role('link', 'Add your streets')).toHaveAttribute('href', /settings\/maps$/);
+    await tower.role('link', 'Import your fleet').click();
     await upload(tower, fileOf('frota.csv', FLEET));
     await tower.button('Import 2 drivers and 2 vehicles').click();
     await tower.role('link', 'Invite the drivers').click();

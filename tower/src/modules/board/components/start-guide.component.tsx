@@ -4,9 +4,11 @@ import { Fragment, type ReactNode } from 'react';
 import { IoBusOutline, IoCheckmark, IoCubeOutline, IoPersonOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useText } from '../../../shared/i18n/text.hook';
+import { useIsAdmin } from '../../../shared/session.context';
 import { IconDisc } from '../../../shared/ui/empty-state.component';
 import { Pill } from '../../../shared/ui/pill.component';
 import { boardText } from '../board.locales';
+import { StartExtras } from './start-extras.component';
 
 const STEPS = [
   { name: 'vehicle', icon: IoBusOutline, to: '/vehicles' },
@@ -16,6 +18,7 @@ const STEPS = [
 
 export const StartGuide = ({ has }: Pick<BoardFigures, 'has'>): ReactNode => {
   const t = useText(boardText);
+  const isAdmin = useIsAdmin();
   const next = STEPS.find(({ name }) => !has[name]);
   return (
     <Card padding="xl" w="100%" maw={720} mx="auto" mt="xl">
@@ -50,6 +53,7 @@ export const StartGuide = ({ has }: Pick<BoardFigures, 'has'>): ReactNode => {
           </Group>
         </Fragment>
       ))}
+      {isAdmin && <StartExtras />}
     </Card>
   );
 };
