@@ -61,6 +61,10 @@ test('A typed stop loses a stale pin, keeps its details, and is checked as an im
   const trip = await carrier.addTrip({ deliveries: BRANCHES });
   const added = async () => (await carrier.readTrip(trip)).deliveries[2];
   await carrier.driver.start(trip);
+  await tower.visit('/invoices');
+  await tower.page.getByRole('main').locator(tower.role('link', 'Shippers')).click();
+  await expect(tower.role('heading', 'Shippers')).toBeVisible();
+  await expect(tower.button(/^Edit /)).toHaveCount(1);
   await tower.visit(`/trips/${trip.id}`);
   await tower.button('Add stop').click();
   await expect(tower.text('Shippers')).toBeHidden();

@@ -1,4 +1,5 @@
 export { ShipperSelect } from './components/shipper-select.component';
+export { ShippersLink } from './components/shippers-link.component';
 export {
   useHasSeveralShippers,
   useShipperName,

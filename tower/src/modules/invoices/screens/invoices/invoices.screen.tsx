@@ -13,7 +13,7 @@ import { Page } from '../../../../shared/ui/page.component';
 import { PagedTable } from '../../../../shared/ui/paged-table.component';
 import { SearchBox } from '../../../../shared/ui/search-box.component';
 import { DriverDaysFilter } from '../../../accounts';
-import { ShipperSelect } from '../../../shippers';
+import { ShipperSelect, ShippersLink } from '../../../shippers';
 import { AssignShipperButton } from '../../components/assign-shipper.component';
 import { TotalsLine } from '../../components/totals-line.component';
 import { invoicesText } from '../../invoices.locales';
@@ -34,6 +34,7 @@ export const InvoicesScreen = (): ReactNode => {
       title={t('title')}
       actions={
         <>
+          <ShippersLink />
           <ExportMenu download={exportList} filters={filters} />
           <Slot name="invoiceListActions" />
         </>
