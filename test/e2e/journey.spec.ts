@@ -84,6 +84,19 @@ test('A journey event keeps to the time rules, and its pause shows on the phone 
   await expect(tower.role('link', trip.code)).toHaveCount(1);
 });
 
+test('Last year’s journey event shows its year in the Tower', async ({ carrier, tower }) => {
+  const { at, log } = await startedAgo(carrier, 367 * 24 * 60);
+  await log([20, 'loading']);
+  const year = toWallTime(at(20), 'America/Sao_Paulo').slice(0, 4);
+  await tower.visit('/journeys');
+  await expect(
+    tower
+      .role('row', /Loading/)
+      .getByRole('link')
+      .first(),
+  ).toContainText(year);
+});
+
 test('Starting and ending a trip log the driving, and an event picked at this minute follows a tapped one', async ({
   carrier,
   phone,

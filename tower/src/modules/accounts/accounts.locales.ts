@@ -67,7 +67,7 @@ export const accountsText = defineText('towerAccounts', {
     editOperator: 'Editar operador',
     you: 'Você',
     vehicleHint: 'Opcional. As viagens deste veículo sem motorista definido aparecem para ele.',
-    'roleHint.operator': 'Conduz as viagens e gerencia veículos e clientes.',
+    'roleHint.operator': 'Coordena as viagens e gerencia veículos e clientes.',
     'roleHint.admin': 'Também gerencia contas e configurações, e consulta a auditoria.',
     roleSignsOut: 'A troca de função desconecta {{name}}.',
     password: 'Senha',

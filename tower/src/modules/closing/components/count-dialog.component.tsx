@@ -62,7 +62,9 @@ export const CountDialog = ({ tripId, line, onClose }: CountDialogProps): ReactN
       form={form}
       onClose={onClose}
     >
-      <Text>{[line.customerName, line.invoice.shipper?.name].filter(Boolean).join(' · ')}</Text>
+      <Text fw={700}>
+        {[line.customerName, line.invoice.shipper?.name].filter(Boolean).join(' · ')}
+      </Text>
       <Table verticalSpacing={4} horizontalSpacing="xs">
         <Table.Thead>
           <Table.Tr>

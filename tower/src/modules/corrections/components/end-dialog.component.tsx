@@ -9,7 +9,7 @@ import { v4 as uuid } from 'uuid';
 import { serverNow } from '../../../core/server-clock';
 import { useApiForm } from '../../../shared/forms/api-form.hook';
 import { TextField } from '../../../shared/forms/fields.component';
-import { useText } from '../../../shared/i18n/text.hook';
+import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
 import { Banner } from '../../../shared/ui/banner.component';
 import { UnsentWarning } from '../../accounts';
@@ -19,6 +19,7 @@ import { CorrectionDialog } from './correction-dialog.component';
 
 export const EndDialog = ({ trip, onClose }: { trip: Trip; onClose(): void }): ReactNode => {
   const t = useText(correctionsText);
+  const format = useFormat();
   const { timeZone } = useSession().company;
   const lacksStart = !trip.startedAt;
   const [initial] = useState(() => ({
@@ -51,6 +52,8 @@ export const EndDialog = ({ trip, onClose }: { trip: Trip; onClose(): void }): R
     onDone: onClose,
   });
   const count = trip.deliveryCount - trip.resolvedCount;
+  const startHint =
+    trip.startOdometer !== null && t('startedWith', { km: format.number(trip.startOdometer) });
   return (
     <CorrectionDialog action="end" subject={trip.code} form={form} onClose={onClose}>
       {count > 0 && <Banner tone="occurrence">{t('pending', { count })}</Banner>}
@@ -67,6 +70,7 @@ export const EndDialog = ({ trip, onClose }: { trip: Trip; onClose(): void }): R
             form={form}
             name={`${step}.odometer`}
             label={t(`reading.${step}`)}
+            description={startHint}
             inputMode="numeric"
             data-autofocus
           />

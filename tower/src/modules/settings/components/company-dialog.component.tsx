@@ -2,7 +2,7 @@ import { DRIVING_RULES, type Company } from '@haulnote/contract/auth/auth.schema
 import { COUNTRIES, CURRENCIES } from '@haulnote/contract/company/company.schema';
 import { LANGUAGES } from '@haulnote/contract/core/language';
 import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
-import { SimpleGrid } from '@mantine/core';
+import { Divider, SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FieldConflicts } from '../../../shared/forms/conflict-notice.component';
 import { CheckField, SelectField, TextField } from '../../../shared/forms/fields.component';
@@ -73,6 +73,9 @@ export const CompanyDialog = ({ row, onClose }: { row: Company; onClose(): void 
           description={limit && t('hint.expenseLimit', { limit: format.money(limit, currency) })}
           inputMode="decimal"
         />
+      </SimpleGrid>
+      <Divider my={4} />
+      <SimpleGrid cols={{ base: 1, xs: 2 }} verticalSpacing="sm">
         {YES_NO_SETTINGS.map(setting => (
           <CheckField
             key={setting}

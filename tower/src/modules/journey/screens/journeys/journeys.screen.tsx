@@ -36,7 +36,7 @@ export const JourneysScreen = (): ReactNode => {
   const columns: Column<CompanyJourneyEvent>[] = [
     {
       title: t('time'),
-      width: 160,
+      width: 195,
       render: ({ at, driverId, struckBy }) => (
         <Anchor
           component={Link}
