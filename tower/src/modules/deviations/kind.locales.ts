@@ -129,7 +129,7 @@ export const kindText = defineText('towerDeviationKinds', {
     'title.unseen_edit': 'Alteração que o motorista não viu',
     'title.driving_breach': 'Limite de jornada excedido',
     'title.possible_breach': 'Possível excesso de jornada',
-    'title.no_final_reading': 'Sem odômetro final',
+    'title.no_final_reading': 'Sem hodômetro final',
     'title.start_postponed': 'Segunda viagem iniciada',
     'title.window_at_risk': 'Vai perder a janela',
     'title.window_missed': 'Janela perdida',
@@ -144,7 +144,7 @@ export const kindText = defineText('towerDeviationKinds', {
       'O início da viagem não tinha sido recebido {{figure}} após o horário previsto.',
     due: 'Prazo: {{time}}',
     'why.no_final_reading':
-      'A leitura final do motorista não bate com a inicial que o escritório definiu, e a viagem ficou sem distância. Corrija o odômetro na página da viagem.',
+      'A leitura final do motorista não bate com a inicial que o escritório definiu, e a viagem ficou sem distância. Corrija o hodômetro na página da viagem.',
     'why.start_postponed':
       'O motorista iniciou esta viagem com outra em andamento. Os registros chegam, e ela começa sozinha quando a outra for encerrada, cancelada ou transferida.',
     'why.far_from_pin':

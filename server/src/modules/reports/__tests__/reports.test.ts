@@ -83,6 +83,10 @@ describe('October', async () => {
     expect(trips.slice(1)).toEqual([
       'SHARED,Finished,Caio Teles,TRK2B22,2026-10-24 23:00:00,2026-10-24 23:00:00,2026-10-25 06:00:00,5000,5300,300,4,4,0,',
     ]);
+    const [headers] = await linesOf(
+      carrier.admin.fetch(exportTrips, { query: { language: 'pt' } }),
+    );
+    expect(headers).toMatch(/Saída prevista.*Hodômetro inicial.Hodômetro final/);
   });
 
   test('another time zone or currency counts everything again', async () => {
