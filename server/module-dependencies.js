@@ -1,6 +1,6 @@
 // The modules that each module may import, through their index.ts. The linter refuses a cycle.
 export default {
-  acceptance: ['company', 'deviations', 'messaging', 'stops'],
+  acceptance: ['company', 'deviations', 'driver-records', 'messaging', 'stops'],
   accounts: ['auth', 'company', 'vehicles'],
   'address-book': [],
   arrivals: ['journey', 'stops', 'trips'],

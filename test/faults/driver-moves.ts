@@ -66,6 +66,7 @@ export const makeMove = async (version, workspace, values, ledger) => {
   const turn = {
     version,
     values,
+    driverId: workspace.driverId,
     at: new Date(workspace.clock.now()).toISOString(),
     /** The trip in progress, and one of its pending stops. */
     trip,

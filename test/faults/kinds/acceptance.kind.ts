@@ -5,10 +5,11 @@ import type { SimulatedKind } from '../record-kinds';
 export const kind: SimulatedKind = {
   name: 'acceptance',
   schema: requestAcceptance.body,
-  moves: ({ trip, values, save }) =>
+  moves: ({ trip, driverId, values, save }) =>
     (trip?.deliveries ?? [])
       .flatMap(({ notes }) => notes)
-      .filter(({ acceptancePhone }) => acceptancePhone)
+      // A request is read back from its note, which names only its own driver.
+      .filter(note => note.acceptancePhone && note.driverId === driverId)
       .map(note => ({
         weight: 10,
         make: () => save('acceptance', trip, { noteId: note.id, phone: values.phone() }),

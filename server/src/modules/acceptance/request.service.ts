@@ -8,6 +8,7 @@ import { ApiError, notFound } from '../../core/http/api-error';
 import { queueJob } from '../../core/jobs';
 import type { Transaction } from '../../core/transaction';
 import type { Answer } from '../../shared/write-once.service';
+import { findTripsWithStop } from '../driver-records';
 import { flagAcceptance } from './deviation.service';
 import { lockNote, type LockedNote } from './lock-note.service';
 import { checkMessageLimits } from './message-limit.service';
@@ -67,7 +68,9 @@ export const recordRequest = async (
   messaging: Messaging,
 ): Promise<Answer<Receipt>> => {
   const note = await lockNote(tx, request.noteId);
-  if (note.driverId !== tx.actor.id) throw notFound();
+  // A driver who took the stop over sees its note, and can send its link again.
+  if (note.driverId !== tx.actor.id && (await findTripsWithStop(tx, note.deliveryId)).length === 0)
+    throw notFound();
   const reply = { id: request.id, flag: note.flag };
   // A resend that crossed the receiver's answer, or their erasure, has nothing left to do.
   if (note.acceptedAt || note.erasedAt) return { reply };

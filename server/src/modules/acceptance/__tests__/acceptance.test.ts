@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sendWithheldLink } from '@haulnote/contract/acceptance/acceptance.route';
 import { createNote, requestAcceptance } from '@haulnote/contract/deliveries/delivery.route';
+import { editTrip } from '@haulnote/contract/planning/planning.route';
 import { editStop, makeNoteStand } from '@haulnote/contract/planning/stop.route';
 import { afterAll, expect, test } from 'vitest';
 import { startLocalGateway } from '../../../../../dev/sms-gateway';
@@ -67,6 +68,19 @@ const arrange = async (company = {}, noteFields = _stop => ({})) => {
   };
   return { ...carrier, trip, phone, note, request, sent, messageBecomes, sendLink };
 };
+
+test('a driver who takes a trip over can send its earlier link again', async () => {
+  const { admin, driver, addDriver, trip, note, request, messageBecomes } = await arrange();
+  const relief = await addDriver();
+  await admin.call(editTrip, {
+    params: trip,
+    body: { from: { driverId: driver.id }, to: { driverId: relief.id } },
+  });
+  const phone = newPhone();
+  expect((await request({ phone }, relief)).status).toBe(200);
+  await messageBecomes('sent');
+  expect(await note()).toMatchObject({ driverId: driver.id, acceptancePhone: phone });
+});
 
 test('a link lasts 24 hours, opening it changes nothing, and its first answer is final', async () => {
   const { note, sendLink, request, sent, deviations } = await arrange();
