@@ -34,6 +34,7 @@ const openPhone = async (rows = {}) => {
       },
       removeMany: async keys => keys.forEach(key => delete rows[key]),
     },
+    mediaCache: { clear: async () => {} },
     files: {
       list: async () => [],
       writeBase64: async () => 3,

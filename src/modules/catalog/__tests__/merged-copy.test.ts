@@ -178,13 +178,10 @@ test('goods that were delivered after all leave the list of what is to come back
     expect(phone.state.trips[trip.id].undelivered).toHaveLength(count);
   };
 
-  await office.edit(trip.deliveries[0], () => ({
-    invoices: plannedStopWithInvoices(900, 2).invoices,
-  }));
-  const [shrunk, removed] = (await readTrip(trip)).deliveries;
-  await office.edit(shrunk, ({ invoices }) => ({ invoices: invoices.slice(1) }));
+  const [swapped, removed] = (await readTrip(trip)).deliveries;
+  await office.edit(swapped, () => ({ invoices: plannedStopWithInvoices(900, 2).invoices }));
   await expectToBringBack(1);
-  await driver.deliver(shrunk, { seenEditedAt: shrunk.editedAt });
+  await driver.deliver(swapped, { seenEditedAt: swapped.editedAt });
   await expectToBringBack(0);
 
   await office.move([removed], 'returned');
