@@ -196,6 +196,7 @@ test('Every kind of deviation arrives on the board live, with its figure', async
     'possible_breach',
     'goods_difference',
     'stub_not_returned',
+    'no_final_reading',
   ];
   const raised = (await carrier.deviations()).map(({ kind }) => kind);
   expect([...raised, ...raisedElsewhere].sort()).toEqual(DEVIATION_KINDS.toSorted());
