@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { judgeBreaches } from '@haulnote/contract/journey/breach.rule';
 import {
   readDrivingClocks,
@@ -17,6 +18,10 @@ import { loadLogbook } from './logbook.query';
 
 // Long enough for the rest of an offline day's events to arrive, and the pace at which a breach's figure grows.
 const RECHECK_MS = 2 * MINUTE_MS;
+
+// Between two drivers' checks, and in all, so that a large fleet's checks leave room for its writes.
+const REST_MS = 10;
+const MOST_REST_MS = 8000;
 
 /** A change to a driver's logbook, which can affect nothing before `since`. */
 interface LogbookChange {
@@ -114,16 +119,18 @@ export const checkDrivingTime = async (
 export const drivingWatchJob: Job<void> = {
   name: 'check_driving_time',
   cron: '* * * * *',
-  run: async services => {
-    const due = await services.db
+  run: async ({ preparedDb: db, live, log }) => {
+    const due = await db
       .selectFrom('drivingWatches')
       .selectAll()
       .where('checkAt', '<', NOW)
       .orderBy('checkAt')
       .execute();
-    for (const watch of due)
-      await transact(services, watch, tx => checkDrivingTime(tx, watch, 'now')).catch(err =>
-        services.log.error({ err, driverId: watch.driverId }, 'driving time check failed'),
+    for (const watch of due) {
+      await transact({ db, live }, watch, tx => checkDrivingTime(tx, watch, 'now')).catch(err =>
+        log.error({ err, driverId: watch.driverId }, 'driving time check failed'),
       );
+      await sleep(Math.min(REST_MS, MOST_REST_MS / due.length));
+    }
   },
 };
