@@ -11,6 +11,9 @@ const REST_FACTOR = 3;
 const SHORTEST_REST_MS = 50;
 const LONGEST_REST_MS = 1500;
 
+// What a page is about is fetched and drawn before its side panels.
+const HEAD_START_MS = 150;
+
 export const socket = io({ transports: ['websocket'], autoConnect: false });
 
 const reloading = new Map<Query, { isOutdated: boolean }>();
@@ -40,8 +43,15 @@ const reload = async (query: Query): Promise<void> => {
   reloading.delete(query);
 };
 
-const reloadWhere = (predicate: (query: Query) => boolean): void =>
-  queryClient.getQueryCache().findAll({ predicate }).forEach(reload);
+const isMain = (query: Query): boolean => query.meta?.isMain === true && query.isActive();
+
+const reloadWhere = (predicate: (query: Query) => boolean): void => {
+  const queries = queryClient.getQueryCache().findAll({ predicate });
+  const hasMain = queries.some(isMain);
+  for (const query of queries)
+    if (hasMain && !isMain(query)) setTimeout(reload, HEAD_START_MS, query);
+    else reload(query);
+};
 
 const topicsOf = (query: Query): Topic[] => (query.meta?.topics as Topic[] | undefined) ?? [];
 

@@ -9,8 +9,8 @@ const MOST_OF_A_MINUTE_MS = 40_000;
 
 export const arrivalsModule: ServerModule = {
   endpoints: [
-    handle(getTripSituation, async ({ actor, params }, { db }) => ({
-      situation: await loadSituation(db, actor.companyId, params.id),
+    handle(getTripSituation, async ({ actor, params }, { preparedDb }) => ({
+      situation: await loadSituation(preparedDb, actor.companyId, params.id),
       at: new Date().toISOString(),
     })),
   ],

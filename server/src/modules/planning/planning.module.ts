@@ -47,8 +47,8 @@ export const planningModule: ServerModule = {
     handle(getCompanyTrip, ({ actor, params }, { db }) =>
       loadCompanyTrip(db, actor.companyId, params.id),
     ),
-    handle(getTripChanges, ({ actor, params, query }, { db }) =>
-      loadCompanyTrip(db, actor.companyId, params.id, query.since),
+    handle(getTripChanges, ({ actor, params, query }, { preparedDb }) =>
+      loadCompanyTrip(preparedDb, actor.companyId, params.id, query.since),
     ),
     handle(createTrip, ({ actor, body }, services) =>
       transact(services, actor, tx => planTrip(tx, body)),

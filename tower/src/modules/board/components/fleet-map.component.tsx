@@ -54,11 +54,10 @@ export const FleetMap = (): ReactNode => {
       }),
     [vehicles, heard, now],
   );
+  const bounds = useMemo(() => boundsOf(pins), [pins]);
   if (isPending) return <Skeleton h="100%" radius="lg" />;
 
-  const frame = boundsOf(pins)
-    .map(degrees => Math.round(degrees / FRAME_STEP_DEGREES))
-    .join();
+  const frame = bounds.map(degrees => Math.round(degrees / FRAME_STEP_DEGREES)).join();
   const fitKey = view.heldAt ?? `${view.resets} ${frame}`;
   const hold = (): void => setView({ ...view, heldAt: fitKey });
 

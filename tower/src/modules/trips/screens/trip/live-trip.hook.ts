@@ -10,7 +10,7 @@ const WHOLE_RELOAD_MS = 60_000;
 export const useLiveTrip = (id: string): UseQueryResult<CompanyTrip> =>
   useQuery({
     queryKey: ['live-trip', id],
-    meta: { topics: tripsRepository.changes.topicsOf({ params: { id }, query: {} }) },
+    meta: { topics: tripsRepository.changes.topicsOf({ params: { id }, query: {} }), isMain: true },
     refetchInterval: WHOLE_RELOAD_MS,
     queryFn: async ({ client, queryKey }) => {
       const held = client.getQueryData<CompanyTrip & { wholeAt: number }>(queryKey);
