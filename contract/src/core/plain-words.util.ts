@@ -1,8 +1,9 @@
+const withoutAccents = (text: string): string =>
+  /[^ -~]/.test(text) ? text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '') : text;
+
+// Any run of other characters, but for a lone space, which is right as it is.
+const GAPS = /[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]{2,}|[^ a-z0-9\u00c0-\u1fff\u3040-\ud7ff]/g;
+
 /** Text without case, accents or punctuation, its words one space apart. */
 export const plainWords = (typed: string): string =>
-  typed
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/g, ' ')
-    .trim();
+  withoutAccents(typed).toLowerCase().replace(GAPS, ' ').trim();
