@@ -2,7 +2,12 @@ import type { Server } from 'socket.io';
 
 const RELAYED = 'relayed';
 
-export type Emit = (rooms: string | string[], event: string, payload?: unknown) => void;
+export type Emit = (
+  rooms: string | string[],
+  event: string,
+  payload?: unknown,
+  except?: string | string[],
+) => void;
 
 type Emitted = Parameters<Emit>;
 
@@ -19,7 +24,8 @@ export const emitInBatches = (send: (batch: Emitted[]) => void): Emit => {
  * message, where the adapter alone would ask PostgreSQL once for each event, and wait for it.
  */
 export const createRelay = (io: Server): Emit => {
-  const emitHere = ([rooms, ...event]: Emitted): unknown => io.local.to(rooms).emit(...event);
+  const emitHere = ([rooms, event, payload, except = []]: Emitted): unknown =>
+    io.local.to(rooms).except(except).emit(event, payload);
   io.on(RELAYED, (batch: Emitted[]) => batch.forEach(emitHere));
 
   const emitElsewhere = emitInBatches(batch => io.serverSideEmit(RELAYED, batch));

@@ -87,8 +87,8 @@ export const postMessage = (
   const write = { id: sent.id, route, targetId: driverId, body: sent };
   return writeOnce(services, actor, write, async tx => {
     const message = await appendMessage(tx, driverId, sent);
-    tx.afterCommit(({ io }) =>
-      io.to(ROOMS.account(driverId)).except(fromSocket).emit(CHAT_EVENTS.message, message),
+    tx.afterCommit(live =>
+      live.emit(ROOMS.account(driverId), CHAT_EVENTS.message, message, fromSocket),
     );
     return { reply: message };
   });

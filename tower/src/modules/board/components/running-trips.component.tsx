@@ -20,7 +20,8 @@ import { fleetSize } from '../fleet-size.util';
 import { PositionAge } from './position-age.component';
 import { TripWhereabouts } from './trip-whereabouts.component';
 
-const LONGEST_REST_MS = 1000;
+// Ranking reads the whole fleet: a second for 1,000 trips, and about three for 10,000.
+const restMs = (): number => Math.min(fleetSize(), Math.sqrt(1000 * fleetSize()));
 const ROWS_IN_VIEW = 5;
 
 /** Follows the live feed by itself, so that a moving fleet does not redraw the table. */
@@ -36,11 +37,7 @@ export const RunningTrips = (): ReactNode => {
   const t = useText(boardText);
   const [filters, setFilters] = useUrlFilters(BoardFilter);
   const [openId, setOpenId] = useState<string | null>(null);
-  const trips = useLiveQuery(
-    boardRepository.trips,
-    { query: filters },
-    { restMs: () => Math.min(fleetSize(), LONGEST_REST_MS) },
-  );
+  const trips = useLiveQuery(boardRepository.trips, { query: filters }, { restMs });
 
   // On a return to the board every row is drawn at once, so that its scroll position can be restored.
   const [firstRows] = useState(trips.isPending ? ROWS_IN_VIEW : undefined);
