@@ -68,4 +68,11 @@ export const isAnyOf = (column: string, ids: readonly string[]): Expression<SqlB
     ? sql<SqlBool>`${sql.ref(column)} = ${ids[0]}::uuid`
     : sql<SqlBool>`${sql.ref(column)} = any(${ids}::uuid[])`;
 
+/**
+ * Checks the company of a row that is found by other means. As a plain comparison, it would let a plan
+ * that was prepared while the company was small read all of its rows, a running import's included.
+ */
+export const isOfCompany = (table: string, companyId: string): Expression<SqlBool> =>
+  sql<SqlBool>`(${sql.ref(`${table}.companyId`)} = ${companyId}) is true`;
+
 export const NOW = sql<string>`now()`;

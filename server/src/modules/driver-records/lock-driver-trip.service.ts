@@ -1,5 +1,6 @@
 import type { LateFlag } from '@haulnote/contract/trips/record.schema';
 import { sql, type Selectable, type SqlBool } from 'kysely';
+import { isOfCompany } from '../../core/database/database';
 import type { TripsTable } from '../../core/database/tables';
 import { ApiError, notFound } from '../../core/http/api-error';
 import type { Transaction } from '../../core/transaction';
@@ -21,7 +22,7 @@ export const lockDriverTrip = async (
   const row = db
     .selectFrom('trips')
     .where('id', '=', tripId)
-    .where('companyId', '=', actor.companyId);
+    .where(isOfCompany('trips', actor.companyId));
   const { isOffered, ...trip } = await row
     .selectAll()
     .select(sql<SqlBool>`${isOfferedTo(actor.id)}`.as('isOffered'))

@@ -2,7 +2,7 @@ import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../core/access/actors';
-import type { Database } from '../../core/database/database';
+import { isOfCompany, type Database } from '../../core/database/database';
 import { compiledOnce } from '../../core/database/prepared';
 import { loadKeysReceivedInFull, loadUndelivered } from '../closing';
 import { AS_OF, IS_OPEN_OR_RECENT, isOfferedTo, loadTrip, selectTripSummaries } from '../trips';
@@ -17,6 +17,8 @@ const IS_EMPTIED_IMPORT = sql<SqlBool>`(trips.status = 'available'
 
 export const listDriverTrips = compiledOnce<'id' | 'companyId', TripSummary>((db, driver) =>
   selectTripSummaries(db, driver.companyId)
+    .clearWhere()
+    .where(isOfCompany('trips', driver.companyId))
     .select(AS_OF.as('asOf'))
     // With the id out of its sight, PostgreSQL keeps one plan and stops making one for each call.
     .where(isOfferedTo(sql`(select ${driver.id}::uuid)`))

@@ -3,7 +3,7 @@ import type { StopOutline, TripMarks } from '@haulnote/contract/trips/trip-chang
 import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actors';
-import type { Database } from '../../core/database/database';
+import { isOfCompany, type Database } from '../../core/database/database';
 import { compiledOnce } from '../../core/database/prepared';
 import { notFound } from '../../core/http/api-error';
 import { lastSignedNoteAt, shippersRequiringStubs } from '../stops';
@@ -44,7 +44,8 @@ const selectOutline = compiledOnce<'companyId' | 'driverId' | 'tripId' | 'since'
         shippersRequiringStubs(sql.ref('trips.companyId')).as('stubShipperIds'),
         eventsSince(since).as('events'),
       ])
-      .where(eb => eb.and({ companyId, id: tripId }))
+      .where('id', '=', tripId)
+      .where(isOfCompany('trips', companyId))
       .where(isOfferedTo(driverId)),
 );
 

@@ -3,7 +3,7 @@ import { withOutcome } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import { sql, type Expression, type InferResult, type RawBuilder, type SqlBool } from 'kysely';
-import type { Database } from '../../core/database/database';
+import { isOfCompany, type Database } from '../../core/database/database';
 import { loadNotes } from './notes.query';
 import { IS_SHOWN_REVISION, loadRevisions } from './revisions.query';
 import { fieldsOf, revisionOfRow } from './stop-rows';
@@ -40,7 +40,7 @@ const selectStops = (db: Database, companyId: string, which: Expression<SqlBool>
       db
         .selectFrom('deliveries')
         .selectAll()
-        .where('companyId', '=', companyId)
+        .where(isOfCompany('deliveries', companyId))
         .where(which)
         .as('deliveries'),
     )

@@ -1,7 +1,7 @@
 import type { TripMoney } from '@haulnote/contract/settlement/settlement.rule';
 import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql, type Expression, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { isAnyOf, type Database } from '../../core/database/database';
+import { isAnyOf, isOfCompany, type Database } from '../../core/database/database';
 import type { AccountsTable, Tables } from '../../core/database/tables';
 import { notFound } from '../../core/http/api-error';
 import { loadDeliveries } from '../stops';
@@ -158,6 +158,8 @@ export const loadTrip = async (
   )
     .select(['startLat', 'startLng', 'endLat', 'endLng', 'model', 'capacityKg', 'lastOdometer'])
     .select(filledAmong(recordTables).as('filledTables'))
+    .clearWhere()
+    .where(isOfCompany('trips', companyId))
     .where('trips.id', '=', tripId)
     .where(onlyIf)
     .executeTakeFirstOrThrow(notFound);
