@@ -13,20 +13,23 @@ export const idReused = (): ApiError => new ApiError('id_reused');
 /**
  * Runs a client's write once. A repeat gets the first answer, whatever has become of the trip
  * since; a racing repeat waits on the primary key until the first has committed.
+ * `likelyAnswer` is stored with the id, which saves a statement when it proves right.
  */
 export const writeOnce = async <Reply>(
   services: Services,
   actor: Actor,
   sent: ClientWrite,
   write: (tx: Transaction) => Promise<Answer<Reply>>,
+  likelyAnswer?: Answer<Reply>,
 ): Promise<Reply> => {
   const { id } = sent;
+  const claim = { id, ...fingerprintOf(sent), answer: JSON.stringify(likelyAnswer) };
   const db = actor.role === 'driver' ? services.preparedDb : services.db;
 
   const answer = await transact({ db, live: services.live }, actor, async tx => {
     const { numInsertedOrUpdatedRows: isFirst } = await tx.db
       .insertInto('clientWrites')
-      .values({ id, companyId: actor.companyId, accountId: actor.id, ...fingerprintOf(sent) })
+      .values({ ...claim, companyId: actor.companyId, accountId: actor.id })
       .onConflict(existing => existing.doNothing())
       .executeTakeFirstOrThrow();
     if (!isFirst) {
@@ -39,6 +42,7 @@ export const writeOnce = async <Reply>(
       return first.answer as Answer<Reply>;
     }
     const fresh = await write(tx);
+    if (JSON.stringify(fresh) === claim.answer) return fresh;
     await tx.db
       .updateTable('clientWrites')
       .set({ answer: JSON.stringify(fresh) })

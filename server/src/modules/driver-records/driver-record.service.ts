@@ -56,7 +56,13 @@ export const driverRecordHandler =
     const phoneTime = v.is(Instant, header) ? header : undefined;
     const route = request.routeOptions.config.contract as Route;
     const sent = { id: body.id, route, targetId: (params as { id?: string }).id, body };
-    return writeOnce(services, actor, sent, tx => store({ ...tx, phoneTime }, body, params));
+    return writeOnce(
+      services,
+      actor,
+      sent,
+      tx => store({ ...tx, phoneTime }, body, params),
+      answerOf({ id: body.id, flag: null }),
+    );
   };
 
 export const flagRecord = (
