@@ -14,14 +14,20 @@ const startRunner = (
 ): Promise<Runner> => {
   const toTask =
     (job: Job): Task =>
-    (payload, { job: { attempts, max_attempts } }) =>
-      job
+    async (payload, { job: { attempts, max_attempts }, addJob }) => {
+      if (job.delaySeconds && '_cron' in (payload as object)) {
+        const runAt = new Date(Date.now() + job.delaySeconds * 1000);
+        await addJob(job.name, {}, { runAt, maxAttempts: 1 });
+        return;
+      }
+      await job
         .run(services, payload as never, { isLastAttempt: attempts >= max_attempts })
         .catch(error => {
           services.log.error({ err: error, job: job.name }, 'job failed');
           // The runner stores and logs this message, and the real one may quote a customer's data.
           throw new Error(`${job.name} failed`);
         });
+    };
 
   return run({
     pgPool,

@@ -67,6 +67,8 @@ export interface Job<Payload = never> {
   name: string;
   /** Runs on this schedule, once however many processes there are. */
   cron?: string;
+  /** Starts this long after its schedule, so that the minute's larger jobs do not all run at once. */
+  delaySeconds?: number;
   maxAttempts?: number;
   /** It waits on the message gateway, so it runs on workers of its own and can delay no other job. */
   usesGateway?: boolean;

@@ -119,6 +119,7 @@ export const checkDrivingTime = async (
 export const drivingWatchJob: Job<void> = {
   name: 'check_driving_time',
   cron: '* * * * *',
+  delaySeconds: 40,
   run: async ({ preparedDb: db, live, log }) => {
     const due = await db
       .selectFrom('drivingWatches')

@@ -8,6 +8,7 @@ const PATIENCE_MS = 50_000;
 export const restateJob: Job = {
   name: 'restate-reports',
   cron: '* * * * *',
+  delaySeconds: 53,
   run: async ({ db }) => {
     const marked = await db.selectFrom('reportMarks').select('companyId').distinct().execute();
     for (const { companyId } of marked) await catchUp(db, companyId, PATIENCE_MS / marked.length);
