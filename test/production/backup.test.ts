@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { listCustomers } from '@haulnote/contract/customers/customer.route';
 import { listRegions } from '@haulnote/contract/map/region.route';
-import { getStreetTiles, TILES_PER_BATCH } from '@haulnote/contract/map/streets.route';
+import { getStreetTiles, TILES_PER_BATCH } from '@haulnote/contract/map/street-batch.route';
 import { tileKeysAround } from '@haulnote/contract/map/trip-tiles.rule';
 import { getMedia } from '@haulnote/contract/media/media.route';
 import { getTrip } from '@haulnote/contract/trips/trip.route';

@@ -12,6 +12,7 @@ const DRIVER_WORDS = [
   'load-state',
   'logbook',
   'map',
+  'privacy',
   'problem',
   'problem-type',
   'settlement',

@@ -1,4 +1,4 @@
-import { getStreetTiles, TILES_PER_BATCH } from '@haulnote/contract/map/streets.route';
+import { getStreetTiles, TILES_PER_BATCH } from '@haulnote/contract/map/street-batch.route';
 import { coalesced } from '../../core/async.util';
 import type { Feature } from '../../session/workspace';
 import { selectLastSyncAt } from '../catalog';

@@ -8,11 +8,8 @@ import {
   renameRegion,
   uploadExtract,
 } from '@haulnote/contract/map/region.route';
-import {
-  getStreetsManifest,
-  getStreetTile,
-  getStreetTiles,
-} from '@haulnote/contract/map/streets.route';
+import { getStreetTiles } from '@haulnote/contract/map/street-batch.route';
+import { getStreetsManifest, getStreetTile } from '@haulnote/contract/map/streets.route';
 import { keyOfTile, tileOfKey } from '@haulnote/contract/map/tile.rule';
 import { changeHandler } from '../../core/change-handler';
 import { notFound } from '../../core/http/api-error';

@@ -10,11 +10,8 @@ import {
   renameRegion,
   uploadExtract,
 } from '@haulnote/contract/map/region.route';
-import {
-  getStreetsManifest,
-  getStreetTile,
-  getStreetTiles,
-} from '@haulnote/contract/map/streets.route';
+import { getStreetTiles } from '@haulnote/contract/map/street-batch.route';
+import { getStreetsManifest, getStreetTile } from '@haulnote/contract/map/streets.route';
 import { keyOfTile, project, tileAt } from '@haulnote/contract/map/tile.rule';
 import { LAND_COLOUR } from '@haulnote/contract/map/view.rule';
 import { cancelTask, getTask } from '@haulnote/contract/tasks/task.route';
