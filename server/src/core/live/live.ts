@@ -32,9 +32,6 @@ export const createLive = (
 ): Live => {
   const io: Server = new Server(http, {
     serveClient: false,
-    // Each ping wakes a phone's radio. This stays under the minute after which proxies cut an idle connection.
-    pingInterval: 45_000,
-    pingTimeout: 15_000,
     maxHttpBufferSize: LIMITS.jsonBodyBytes,
     adapter: createLiveAdapter(pool, { onError, onResume: () => reconnectAll(io) }),
   });
