@@ -23,9 +23,12 @@ const addTo = async (stop, note, { trip, at, values, keepFile, save }) => {
 export const kind: SimulatedKind = {
   name: 'note_addition',
   schema: NewNoteAddition,
+  // A moved stop shows a colleague's notes too, and the app offers no way to add to those.
   moves: turn =>
     (turn.trip?.deliveries ?? []).flatMap(stop =>
-      stop.notes.map(note => ({ weight: 6, make: () => addTo(stop, note, turn) })),
+      stop.notes
+        .filter(({ driverId }) => driverId === turn.driverId)
+        .map(note => ({ weight: 6, make: () => addTo(stop, note, turn) })),
     ),
   sentWith: ({ file, payload }) => ({
     tripId: tripIdByNote.get(payload.noteId),
