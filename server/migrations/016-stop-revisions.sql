@@ -135,10 +135,11 @@ alter table delivery_notes
   add column withdrawn_invoice_ids uuid[] not null default '{}',
   add column invoices jsonb not null default '[]';
 
--- An edit is dated before it waits for a note's lock, so it is compared with the start of the note's write.
+-- An edit is dated before it takes its lock, so a note can overtake it. No driver has seen an edit that young.
 update delivery_notes note set is_revision_lost = true
 from deliveries where deliveries.id = delivery_id and edited_at is not null and (
-  missed_edit or edited_at > least(note.received_at, (select received_at from client_writes where id = note.id))
+  missed_edit or edited_at > note.received_at
+  or (outcome = 'attempted' or flag is not null) and edited_at > note.received_at - interval '5 seconds'
 );
 
 insert into stop_invoices (

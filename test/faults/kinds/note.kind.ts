@@ -6,6 +6,9 @@ import type { SimulatedKind } from '../record-kinds';
 
 const CODES_WITHOUT_PHOTO = ['03', '04', '05'];
 
+// The upgrade cannot tell whether a note this soon after an edit had seen it.
+const OVERTAKING_MS = 5000;
+
 /** The first item is short, and any other may be. */
 const shortCounts = ({ invoices }, { random, decimal }) =>
   Object.fromEntries(
@@ -116,7 +119,10 @@ export const kind: SimulatedKind = {
     // A revision is lost only if release 1.0.0 edited the stop since.
     seenEditedAt: (seenEditedAt, note) => {
       const { editedAt } = note.revision ?? note.stop;
-      return note.isRevisionLost ? editedAt > (seenEditedAt ?? '') : editedAt === seenEditedAt;
+      if (!note.isRevisionLost) return editedAt === seenEditedAt;
+      const mayHaveOvertaken =
+        !stands(note) && Date.parse(note.receivedAt) - Date.parse(editedAt) <= OVERTAKING_MS;
+      return editedAt > (seenEditedAt ?? '') || mayHaveOvertaken;
     },
   },
 };
