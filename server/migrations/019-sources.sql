@@ -21,13 +21,9 @@ alter table trips drop constraint trips_code_taken;
 create unique index trips_code_taken on trips (company_id, code) where status <> 'cancelled';
 create index trips_by_code on trips (company_id, code);
 
--- A writer that gives a new stop its trip's start and driver saves a lookup for every row.
+-- A new stop's writer gives it its trip's start and driver. With a trigger before each row, `COPY` could not batch them.
 drop trigger join_trip on deliveries;
 
 create trigger join_trip before update of trip_id on deliveries for each row
 when (new.trip_id is not null)
-execute function join_trip();
-
-create trigger join_first_trip before insert on deliveries for each row
-when (new.trip_id is not null and new.planned_at = now())
 execute function join_trip();

@@ -36,18 +36,29 @@ export const sideBySide = <A, B>(first: Promise<A>, second: Promise<B>): Promise
 // One list after another, so that the first statement is ready as soon as it can be.
 const slicing = new Mutex();
 
-/** As `map`, but it pauses often, so that a writer beside it can hand PostgreSQL its next statement. */
+/** Converts rows a slice at a time. It pauses between them, so that a writer beside it can hand PostgreSQL its next statement. */
+export const eachSlice = async <Row, Result>(
+  rows: readonly Row[],
+  convert: (slice: readonly Row[], start: number) => Result,
+): Promise<Result[]> => {
+  if (rows.length <= MOST_ROWS_UNSLICED) return [convert(rows, 0)];
+  return slicing.runExclusive(async () => {
+    const results: Result[] = [];
+    for (let start = 0; start < rows.length; start += ROWS_PER_SLICE) {
+      await nextTurn();
+      results.push(convert(rows.slice(start, start + ROWS_PER_SLICE), start));
+    }
+    return results;
+  });
+};
+
+/** As `map`, with the pauses of `eachSlice`. */
 export const mapInSlices = async <Row, Result>(
   rows: readonly Row[],
   convert: (row: Row, index: number) => Result,
 ): Promise<Result[]> => {
-  if (rows.length <= MOST_ROWS_UNSLICED) return rows.map(convert);
-  return slicing.runExclusive(async () => {
-    const results: Result[] = [];
-    for (const row of rows) {
-      if (results.length % ROWS_PER_SLICE === 0) await nextTurn();
-      results.push(convert(row, results.length));
-    }
-    return results;
-  });
+  const slices = await eachSlice(rows, (slice, start) =>
+    slice.map((row, index) => convert(row, start + index)),
+  );
+  return ([] as Result[]).concat(...slices);
 };

@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { CompiledQuery, type PostgresPoolClient } from 'kysely';
 import type { PoolClient } from 'pg';
 import copyStreams from 'pg-copy-streams';
-import { mapInSlices } from './batches';
+import { eachSlice } from './batches';
 import type { Database } from './database';
 import { toSnakeCase } from './snake-case';
 import type { NewRow } from './insert-many';
@@ -10,12 +10,12 @@ import type { Tables } from './tables';
 
 const FROM_CLIENT = ' from stdin';
 
-const SPECIALS = /[\\\t\n\r]/g;
+const SPECIAL = /[\\\t\n\r]/;
 
 const escape = (text: string): string =>
-  text.search(SPECIALS) < 0
-    ? text
-    : text.replace(SPECIALS, special => JSON.stringify(special).slice(1, -1));
+  SPECIAL.test(text)
+    ? text.replace(new RegExp(SPECIAL, 'g'), special => JSON.stringify(special).slice(1, -1))
+    : text;
 
 const cellOf = (value: unknown): string => {
   if (value === null || value === undefined) return '\\N';
@@ -29,15 +29,17 @@ const bytesOf = async <Row>(rows: readonly Row[], fields: readonly string[]): Pr
   // Many a column repeats the row above, and is then not written out again.
   const above: unknown[] = fields.map(() => null);
   const cells = above.map(cellOf);
-  const lines = await mapInSlices(rows, row => {
-    fields.forEach((field, column) => {
-      const value = row[field as keyof Row];
+  const lineOf = (row: Row): string => {
+    for (let column = 0; column < fields.length; column++) {
+      const value = row[fields[column] as keyof Row];
       if (value !== above[column]) cells[column] = cellOf(value);
       above[column] = value;
-    });
-    return Buffer.from(`${cells.join('\t')}\n`);
-  });
-  return Buffer.concat(lines);
+    }
+    return cells.join('\t');
+  };
+  return Buffer.concat(
+    await eachSlice(rows, slice => Buffer.from(`${slice.map(lineOf).join('\n')}\n`)),
+  );
 };
 
 /**

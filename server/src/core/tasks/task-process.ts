@@ -47,10 +47,11 @@ const PRIORITY_STEPS_DOWN = 5;
 // A process gives little memory back, so one that has grown is not kept warm.
 const MOST_WARM_BYTES = 300 * 2 ** 20;
 
-const forkWorker = (): ChildProcess => {
+const forkWorker = (heapFloor?: number): ChildProcess => {
+  const floor = heapFloor ? [`--initial-old-space-size=${heapFloor}`] : [];
   const loader = PATHS.taskWorker.endsWith('.ts') ? ['--import', 'tsx'] : [];
   const child = fork(PATHS.taskWorker, {
-    execArgv: [...HEAP_FLAGS, ...loader],
+    execArgv: [...HEAP_FLAGS, ...floor, ...loader],
     // With an arena for each thread, glibc keeps much of what picture work has freed.
     env: { MALLOC_ARENA_MAX: '2', ...process.env },
     serialization: 'advanced',
@@ -68,8 +69,11 @@ const errorOfExit = ({ cause }: Exit): ApiError =>
     : new ApiError('server_error');
 
 /** A process, because a thread that ran out of memory could take the server with it. */
-export const startTaskProcess = ({ live, log }: Pick<Services, 'live' | 'log'>): TaskProcess => {
-  const child = forkWorker();
+export const startTaskProcess = (
+  { live, log }: Pick<Services, 'live' | 'log'>,
+  heapFloor?: number,
+): TaskProcess => {
+  const child = forkWorker(heapFloor);
   let isAlive = true;
   let current: { end(ending: Ending): void; onProgress?(progress: unknown): void } | undefined;
 

@@ -19,6 +19,8 @@ export type StopAtSite = Pick<
 > & {
   /** A stop whose tax id was taken away is not to stay with that customer. */
   hadTaxId?: boolean;
+  /** Its `placeKeyOf`, if that is known already. */
+  key?: string;
 };
 
 type PinSource = NonNullable<Site['pinSource']>;
@@ -125,7 +127,7 @@ export const matchSites = async (
   stops: readonly StopAtSite[],
   pinSourceOf: (index: number) => PinSource | null,
 ): Promise<Sites> => {
-  const placeKeys = await mapInSlices(stops, placeKeyOf);
+  const placeKeys = await mapInSlices(stops, stop => stop.key ?? placeKeyOf(stop));
   const { byPlace, alikeTo } = await loadSiteIndex(tx, placeKeys);
   const added = new Map<Site, NewSite>();
   const gains = new Map<string, Partial<Site>>();

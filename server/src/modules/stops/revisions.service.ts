@@ -2,6 +2,7 @@ import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema
 import { sql } from 'kysely';
 import { inBatches, sideBySide } from '../../core/database/batches';
 import { copyMany } from '../../core/database/copy-many';
+import { isAnyOf, type Database } from '../../core/database/database';
 import { updateMany } from '../../core/database/update-many';
 import type { CompanyTransaction } from '../../core/transaction';
 import { listInvoicesOfNewStops, relistInvoices } from './stop-invoices.service';
@@ -21,12 +22,21 @@ interface FirstRevision {
   content: Omit<RevisionRow, 'deliveryId' | 'companyId' | 'number' | 'editedAt'>;
 }
 
+/** The start and driver of the trips that these stops join without saying them. */
+const loadTripsOf = async (db: Database, stops: readonly FirstRevision[]) => {
+  const ids = new Set(stops.flatMap(({ tripId, plannedAt }) => (!plannedAt && tripId) || []));
+  const query = db.selectFrom('trips').select(['id', 'plannedStart', 'driverId']);
+  const trips = ids.size > 0 ? await query.where(isAnyOf('id', [...ids])).execute() : [];
+  return new Map<string | null, (typeof trips)[number]>(trips.map(trip => [trip.id, trip]));
+};
+
 /** Stores new stops, whose sites and invoices are known already. */
 export const insertFirstRevisions = async (
   tx: CompanyTransaction,
   stops: readonly FirstRevision[],
 ): Promise<void> => {
   const { db, companyId } = tx;
+  const trips = await loadTripsOf(db, stops);
   const rows = stops.map(
     ({
       id,
@@ -42,8 +52,8 @@ export const insertFirstRevisions = async (
       companyId,
       tripId,
       sequence,
-      plannedAt: plannedAt ?? TRANSACTION_TIME,
-      tripDriverId,
+      plannedAt: plannedAt ?? trips.get(tripId)?.plannedStart ?? TRANSACTION_TIME,
+      tripDriverId: tripDriverId ?? trips.get(tripId)?.driverId,
       returnReason,
       restOfNoteId,
       returnedAt: tripId ? undefined : TRANSACTION_TIME,

@@ -33,7 +33,8 @@ export interface NewStop extends Partial<Placement> {
   /** When it is meant to go out. On a trip, give that trip's start and driver, or neither. */
   plannedAt?: string;
   tripDriverId?: string | null;
-  fields: StopFields;
+  /** With its `placeKeyOf`, if that is known already. */
+  fields: StopFields & { key?: string };
   invoices: readonly InvoiceToWrite[];
 }
 

@@ -34,6 +34,20 @@ test('a task uses the database from a process of lower priority, which stays war
   expect(await start('describe').outcome).toEqual(first);
 });
 
+test('a task with a heap floor gets a process of its own, in place of an idle one', async () => {
+  const tasks = createTaskRunner(services);
+  const options = { companyId: 'a', signal: new AbortController().signal };
+  const pidOf = async task => (await tasks.run(task, 'describe', options)).pid;
+  const roomyTask = { ...sampleTask, heapFloor: 100 };
+
+  const [plain, roomy] = [await pidOf(sampleTask), await pidOf(roomyTask)];
+  expect(roomy).not.toBe(plain);
+  expectGone(plain);
+  expect(await pidOf(roomyTask)).toBe(roomy);
+  expect(await pidOf(sampleTask)).not.toBe(roomy);
+  await tasks.stop();
+});
+
 test('a task that is asked to finish early gives its best so far, even if asked before its turn', async () => {
   const asked = new AbortController();
   const running = start('improveUntilAsked', { finishEarly: asked.signal });
