@@ -1,4 +1,6 @@
+import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import type { Server } from 'socket.io';
+import { throttleTopics } from './topic-throttle';
 
 const RELAYED = 'relayed';
 
@@ -24,8 +26,13 @@ export const emitInBatches = (send: (batch: Emitted[]) => void): Emit => {
  * message, where the adapter alone would ask PostgreSQL once for each event, and wait for it.
  */
 export const createRelay = (io: Server): Emit => {
-  const emitHere = ([rooms, event, payload, except = []]: Emitted): unknown =>
-    io.local.to(rooms).except(except).emit(event, payload);
+  const announce = throttleTopics((room, topics) =>
+    io.local.to(room).emit(LIVE_EVENTS.changed, topics),
+  );
+  const emitHere = ([rooms, event, payload, except = []]: Emitted): void => {
+    if (event !== LIVE_EVENTS.changed) io.local.to(rooms).except(except).emit(event, payload);
+    else for (const room of [rooms].flat()) announce(room, payload as Topic[]);
+  };
   io.on(RELAYED, (batch: Emitted[]) => batch.forEach(emitHere));
 
   const emitElsewhere = emitInBatches(batch => io.serverSideEmit(RELAYED, batch));
