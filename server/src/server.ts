@@ -1,6 +1,10 @@
 import { createActors } from './core/access/actors';
 import { openDatabase } from './core/database/open-database';
-import { createPreparedDatabase } from './core/database/prepared';
+import {
+  createPipeline,
+  createPreparedDatabase,
+  PREPARED_POOL_OPTIONS,
+} from './core/database/prepared';
 import { createSilenceWatch } from './core/database/silence-watch';
 import { drainOnClose } from './core/http/drain-on-close';
 import { createHttpApp, mountEndpoint } from './core/http/http-app';
@@ -52,7 +56,9 @@ export const startServer = async (
   const db = await openDatabase(pool, settings.DATABASE_URL);
 
   const backgroundPool = silenceWatch.createPool(BACKGROUND_POOL_SIZE);
-  const preparedDb = createPreparedDatabase(pool);
+  // Apart from the office's, so that no number of slow lists can keep a driver waiting.
+  const preparedPool = silenceWatch.createPool(settings.DATABASE_POOL_SIZE, PREPARED_POOL_OPTIONS);
+  const preparedDb = createPreparedDatabase(preparedPool);
   const actors = createActors(preparedDb);
   const live = createLive(app.server, backgroundPool, actors, onConnectionError);
   const { log } = app;
@@ -67,6 +73,8 @@ export const startServer = async (
     timeouts,
     db,
     preparedDb,
+    pipeline: createPipeline(preparedPool),
+    preparedPool,
     pool,
     actors,
     live,
@@ -98,7 +106,7 @@ export const startServer = async (
     clearTimeout(cutOff);
     await tasks.stop();
     await live.io.close();
-    await Promise.all([pool.end(), backgroundPool.end()]);
+    await Promise.all([pool.end(), preparedPool.end(), backgroundPool.end()]);
     await silenceWatch.stop();
   };
 

@@ -25,12 +25,13 @@ const dialect: GeneratorDialect = new PostgresDialect();
 const readMigratedSchema = async (): Promise<DatabaseMetadata> => {
   const name = `haulnote_types_${randomUUID().replaceAll('-', '')}`;
   await createDatabaseIfMissing(siblingUrl(name));
-  const db = createDatabase(createPool(siblingUrl(name), 1, () => {}));
+  const pool = createPool(siblingUrl(name), 1, () => {});
+  const db = createDatabase(pool);
   try {
     await migrate(db);
     return await dialect.introspector.introspect({ db: db.withoutPlugins() });
   } finally {
-    await db.destroy();
+    await pool.end();
     await withMaintenanceClient(client => client.query(`drop database ${name} with (force)`));
   }
 };

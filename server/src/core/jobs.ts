@@ -11,6 +11,7 @@ const startRunner = (
   services: Services,
   pgPool: pg.Pool,
   jobs: readonly Job[],
+  stopping: AbortSignal,
 ): Promise<Runner> => {
   const toTask =
     (job: Job): Task =>
@@ -21,7 +22,7 @@ const startRunner = (
         return;
       }
       await job
-        .run(services, payload as never, { isLastAttempt: attempts >= max_attempts })
+        .run(services, payload as never, { isLastAttempt: attempts >= max_attempts, stopping })
         .catch(error => {
           services.log.error({ err: error, job: job.name }, 'job failed');
           // The runner stores and logs this message, and the real one may quote a customer's data.
@@ -54,15 +55,17 @@ const keepRunning = async (
   jobs: readonly Job[],
 ): Promise<{ stop(): Promise<void> }> => {
   const warn = (err: Error): void => services.log.warn({ err }, 'jobs interrupted');
-  let runner: Runner | void = await startRunner(services, pgPool, jobs);
-  let isWanted = true;
+  const shutdown = new AbortController();
+  const start = (): Promise<Runner> => startRunner(services, pgPool, jobs, shutdown.signal);
+  const isWanted = (): boolean => !shutdown.signal.aborted;
+  let runner: Runner | void = await start();
 
   const replaceWhenStopped = async (): Promise<void> => {
-    while (isWanted) {
+    while (isWanted()) {
       await runner?.promise.catch(warn);
       runner = undefined;
-      if (isWanted) await sleep(RESTART_MS);
-      if (isWanted) runner = await startRunner(services, pgPool, jobs).catch(warn);
+      if (isWanted()) await sleep(RESTART_MS);
+      if (isWanted()) runner = await start().catch(warn);
     }
     await runner?.stop();
   };
@@ -70,7 +73,7 @@ const keepRunning = async (
 
   return {
     stop: async () => {
-      isWanted = false;
+      shutdown.abort();
       await runner?.stop().catch(warn);
       await replacing;
     },

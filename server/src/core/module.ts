@@ -5,6 +5,7 @@ import type { Socket } from 'socket.io';
 import type { GenericSchema, InferOutput } from 'valibot';
 import type { Actor, Actors } from './access/actors';
 import type { Database } from './database/database';
+import type { Transactor } from './database/prepared';
 import type { ApiError } from './http/api-error';
 import type { Live } from './live/live';
 import type { Environment, Settings } from './settings';
@@ -19,8 +20,11 @@ export interface Services {
   environment: Environment;
   timeouts: Timeouts;
   db: Database;
-  /** For requests that repeat a few look-ups by id, which take longer to plan than to run. */
+  /** For requests that repeat a few look-ups by id, which take longer to plan than to run. It has its own connections. */
   preparedDb: Database;
+  /** Transactions on those connections. */
+  pipeline: Transactor;
+  preparedPool: pg.Pool;
   pool: pg.Pool;
   actors: Actors;
   live: Live;
@@ -74,7 +78,13 @@ export interface Job<Payload = never> {
   usesGateway?: boolean;
   /** Lower goes first. The default is 0. */
   priority?: number;
-  run(services: Services, payload: Payload, attempt: { isLastAttempt: boolean }): Promise<void>;
+  run(services: Services, payload: Payload, attempt: JobAttempt): Promise<void>;
+}
+
+interface JobAttempt {
+  isLastAttempt: boolean;
+  /** The server is shutting down, and waits for the job. A long one leaves the rest to its next run. */
+  stopping: AbortSignal;
 }
 
 export interface ServerModule {

@@ -47,7 +47,7 @@ const SettingsSchema = v.object({
     address(/^postgres(ql)?:\/\//, 'postgres://user:password@localhost:5432/haulnote'),
     '',
   ),
-  DATABASE_POOL_SIZE: v.optional(wholeNumber(2, 500), '10'),
+  DATABASE_POOL_SIZE: v.optional(wholeNumber(2, 500), '8'),
   TASK_PROCESSES: v.optional(wholeNumber(2, 64), taskProcessesForMachine),
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.optional(wholeNumber(0, 65_535), '3000'),

@@ -1,10 +1,10 @@
 import type { Actor } from './access/actors';
 import type { Database } from './database/database';
+import type { Transactor } from './database/prepared';
 import { announceEvents } from './events/announce-events';
 import { appendEvents, type Author } from './events/append-events';
 import type { NewEvent } from './events/new-event';
 import type { Live } from './live/live';
-import type { Services } from './module';
 
 /** One transaction, and what to tell people once it has committed. */
 export interface Transaction<By extends Author = Actor> {
@@ -20,7 +20,7 @@ export interface Transaction<By extends Author = Actor> {
 export type CompanyTransaction = Transaction<Author>;
 
 export const transact = async <By extends Author, Result>(
-  { db, live }: Pick<Services, 'db' | 'live'>,
+  { db, live }: { db: Transactor; live: Live },
   actor: By,
   run: (tx: Transaction<By>) => Promise<Result>,
 ): Promise<Result> => {

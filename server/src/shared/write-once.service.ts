@@ -24,7 +24,7 @@ export const writeOnce = async <Reply>(
 ): Promise<Reply> => {
   const { id } = sent;
   const claim = { id, ...fingerprintOf(sent), answer: JSON.stringify(likelyAnswer) };
-  const db = actor.role === 'driver' ? services.preparedDb : services.db;
+  const db = actor.role === 'driver' ? services.pipeline : services.db;
 
   const answer = await transact({ db, live: services.live }, actor, async tx => {
     const { numInsertedOrUpdatedRows: isFirst } = await tx.db

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { NOW, type Database } from '../database/database';
-import { compiledOnce } from '../database/prepared';
+import { compiledOnce } from '../database/compiled-once';
 import type { Actor } from './actors';
 import { digest } from './secrets';
 
@@ -59,8 +59,11 @@ export const createSessionCache = (db: Database, recheckMs = RECHECK_MS): Sessio
     const at = performance.now();
     const { snapshot, accountIds } = await loadChanges(db, checked.snapshot);
     const changed = new Set(accountIds);
-    for (const [token, { accountId }] of [...cache.entries()])
-      if (!accountId || changed.has(accountId)) cache.delete(token);
+    const outdated: string[] = [];
+    cache.forEach(({ accountId }, token) => {
+      if (!accountId || changed.has(accountId)) outdated.push(token);
+    });
+    outdated.forEach(token => cache.delete(token));
     checked = { at, snapshot };
   };
 

@@ -27,10 +27,18 @@ export const inBatches = async <Row>(
   if (errors.length > 0) throw errors[0];
 };
 
-/** Runs two writers of one transaction, so that each builds a statement while the other's runs. */
-export const sideBySide = <A, B>(first: Promise<A>, second: Promise<B>): Promise<[A, B]> => {
-  // As above, neither may still be writing when the other's failure rolls back.
-  return Promise.all([first, second]).finally(() => Promise.allSettled([first, second]));
+/**
+ * Waits for several strands of one transaction, so that none idles while another's statement runs.
+ * PostgreSQL runs their statements in the order in which they were begun.
+ */
+export const sideBySide = <Strands extends unknown[]>(
+  ...strands: Strands
+): Promise<{ [Place in keyof Strands]: Awaited<Strands[Place]> }> => {
+  // As above, none may still be writing when another's failure rolls back.
+  return Promise.all(strands).catch(async error => {
+    await Promise.allSettled(strands);
+    throw error;
+  });
 };
 
 // One list after another, so that the first statement is ready as soon as it can be.

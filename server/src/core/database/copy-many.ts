@@ -1,11 +1,12 @@
 import { pipeline } from 'node:stream/promises';
-import { CompiledQuery, type PostgresPoolClient } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { PoolClient } from 'pg';
 import copyStreams from 'pg-copy-streams';
 import { eachSlice } from './batches';
-import type { Database } from './database';
+import type { Database, SendStatement } from './connection';
+import { isPipelined } from './prepared';
 import { toSnakeCase } from './snake-case';
-import type { NewRow } from './insert-many';
+import { insertMany, type NewRow } from './insert-many';
 import type { Tables } from './tables';
 
 const FROM_CLIENT = ' from stdin';
@@ -44,7 +45,8 @@ const bytesOf = async <Row>(rows: readonly Row[], fields: readonly string[]): Pr
 
 /**
  * Adds rows with `COPY`, which PostgreSQL reads far quicker than `insertMany`'s JSON. It has no
- * `on conflict` or `returning`, and takes any object or array as a JSON column's value.
+ * `on conflict` or `returning`, and takes any object or array as a JSON column's value. A pipeline
+ * cannot carry it, and gets an insert.
  */
 export const copyMany = async <Name extends keyof Tables>(
   db: Database,
@@ -52,23 +54,21 @@ export const copyMany = async <Name extends keyof Tables>(
   rows: readonly NewRow<Tables[Name]>[],
 ): Promise<void> => {
   if (!rows[0]) return;
+  if (isPipelined(db)) {
+    await insertMany(db, table, rows).execute();
+    return;
+  }
   const fields = Object.keys(rows[0]);
   const columns = fields.map(field => `"${toSnakeCase(field)}"`).join();
   const statement = `copy ${toSnakeCase(table)} (${columns})${FROM_CLIENT}`;
   await db.executeQuery(CompiledQuery.raw(statement, [await bytesOf(rows, fields)]));
 };
 
-/** A statement with a name is prepared once for each connection. */
-export type StatementNamer = (statement: string) => string | undefined;
-
 /** Kysely knows no `COPY`, so its rows travel as the statement's one parameter as far as here. */
-export const withCopy = (client: PoolClient, nameOf?: StatementNamer): PostgresPoolClient => {
-  const query = async (statement: string, parameters: unknown[]) => {
-    if (!statement.endsWith(FROM_CLIENT))
-      return client.query({ name: nameOf?.(statement), text: statement, values: parameters });
+export const withCopy =
+  (client: PoolClient): SendStatement =>
+  async (statement, parameters) => {
+    if (!statement.endsWith(FROM_CLIENT)) return client.query(statement, parameters);
     await pipeline(parameters, client.query(copyStreams.from(statement)));
     return { command: 'COPY', rows: [] };
   };
-  // Kysely's other form of `query` takes a cursor, and no cursor is set up.
-  return { query, release: () => client.release() } as unknown as PostgresPoolClient;
-};

@@ -1,12 +1,10 @@
-import type { Socket } from 'node:net';
-import { Kysely, sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../setup-error';
-import { withCopy, type StatementNamer } from './copy-many';
-import { CamelCaseRows, SnakeCaseDialect } from './snake-case';
-import type { Tables } from './tables';
+import { databaseOn, type Database } from './connection';
+import { withCopy } from './copy-many';
 
-export type Database = Kysely<Tables>;
+export type { Database };
 
 const { TIMESTAMPTZ, DATE, INT8 } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -21,7 +19,7 @@ export const createPool = (
   connectionString: string,
   max: number,
   onError: (error: Error) => void,
-  createSocket?: () => Socket,
+  options: pg.PoolConfig = {},
 ): pg.Pool => {
   const pool = new pg.Pool({
     connectionString,
@@ -32,10 +30,10 @@ export const createPool = (
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
-    stream: createSocket,
     // On a large table, compiling a query costs far more than running it. PgBouncer would refuse
     // this as a startup option.
     onConnect: client => client.query('set jit = off'),
+    ...options,
   });
   // Unheard, a cut connection would end the process.
   pool.on('error', onError);
@@ -43,12 +41,10 @@ export const createPool = (
   return pool;
 };
 
-export const createDatabase = (pool: pg.Pool, nameOf?: StatementNamer): Database =>
-  new Kysely<Tables>({
-    dialect: new SnakeCaseDialect({
-      pool: { connect: async () => withCopy(await pool.connect(), nameOf), end: () => pool.end() },
-    }),
-    plugins: [new CamelCaseRows({ maintainNestedObjectKeys: true })],
+export const createDatabase = (pool: pg.Pool): Database =>
+  databaseOn(async () => {
+    const client = await pool.connect();
+    return { query: withCopy(client), release: () => client.release() };
   });
 
 export const unreachableDatabase = (url: string, cause: unknown): SetupError => {

@@ -5,7 +5,7 @@ import {
   type InsertResult,
   type Selectable,
 } from 'kysely';
-import type { Database } from './database';
+import type { Database } from './connection';
 import { toSnakeCase } from './snake-case';
 import type { Tables } from './tables';
 

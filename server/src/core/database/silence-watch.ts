@@ -4,7 +4,7 @@ import { createPool } from './database';
 
 export interface SilenceWatch {
   /** A pool whose connections are cut when the database goes silent. */
-  createPool(size: number): pg.Pool;
+  createPool(size: number, options?: pg.PoolConfig): pg.Pool;
   start(): void;
   stop(): Promise<void>;
 }
@@ -27,7 +27,8 @@ export const createSilenceWatch = (
     sockets.add(socket.once('close', () => sockets.delete(socket)));
     return socket;
   };
-  const createWatchedPool = (size: number): pg.Pool => createPool(url, size, onError, createSocket);
+  const createWatchedPool = (size: number, options?: pg.PoolConfig): pg.Pool =>
+    createPool(url, size, onError, { ...options, stream: createSocket });
 
   const ownPool = createWatchedPool(1);
   let beats: NodeJS.Timeout | undefined;

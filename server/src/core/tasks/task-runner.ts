@@ -43,7 +43,7 @@ export const createTaskRunner = (
     withScratchDir(settings.MEDIA_DIR, async scratchDir => {
       options.signal.throwIfAborted();
       const order = { name, file, input, settings, scratchDir, companyId: options.companyId };
-      const taskProcess = 
+      const taskProcess =
         warmProcesses.take({ name, heapFloor }) ?? startTaskProcess(services, heapFloor);
       const result = (await taskProcess
         .run(order, options)

@@ -1,5 +1,6 @@
 import { metresBetween, NOWHERE, type Place, type Point } from '@haulnote/contract/core/place.util';
 import { sql, type NotNull } from 'kysely';
+import { compiledOnce } from '../../core/database/compiled-once';
 import type { CompanyTransaction } from '../../core/transaction';
 
 type Signing = Point & { tripId: string };
@@ -27,9 +28,8 @@ const agreedSpotOf = (signings: readonly Signing[]): Point | undefined => {
     });
 };
 
-/** Where the site's latest deliveries were signed. Notes saved back at the depot do not count. */
-const loadSignings = async ({ db }: CompanyTransaction, siteId: string): Promise<Signing[]> => {
-  const notes = await db
+const loadLatestSignings = compiledOnce((db, { siteId }: { siteId: string }) =>
+  db
     .selectFrom('deliveries')
     .innerJoin('deliveryNotes as note', 'note.deliveryId', 'deliveries.id')
     .leftJoin('planSettings', 'planSettings.companyId', 'deliveries.companyId')
@@ -41,8 +41,12 @@ const loadSignings = async ({ db }: CompanyTransaction, siteId: string): Promise
     .where('note.lat', 'is not', null)
     .orderBy('plannedAt', 'desc')
     .limit(sql.lit(RECENT_SIGNINGS))
-    .$narrowType<{ lat: NotNull; lng: NotNull }>()
-    .execute();
+    .$narrowType<{ lat: NotNull; lng: NotNull }>(),
+);
+
+/** Where the site's latest deliveries were signed. Notes saved back at the depot do not count. */
+const loadSignings = async ({ db }: CompanyTransaction, siteId: string): Promise<Signing[]> => {
+  const notes = await loadLatestSignings(db, { siteId });
   return notes.filter(note => !isSameSpot(note, { lat: note.depotLat, lng: note.depotLng }));
 };
 

@@ -8,6 +8,7 @@ import { createSiteCalendar, windowFor } from '@haulnote/contract/arrivals/windo
 import type { ReceivingPeriod } from '@haulnote/contract/customers/site.schema';
 import type { NewNote } from '@haulnote/contract/deliveries/note.schema';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../core/database/compiled-once';
 import type { Database } from '../../core/database/database';
 import { asInstant, type RevisionRow } from '../stops';
 import { TAP_HISTORY } from '../trips';
@@ -32,15 +33,13 @@ interface VisitFacts {
 }
 
 // Points are read as the phone dated them, so that a wrong clock cannot stretch the time at the stop.
-const loadVisitFacts = async (
-  { db, actor }: Reader,
-  tripId: string,
-  siteId: string,
-  { id, createdAt: savedAt }: TimedNote,
-): Promise<VisitFacts> => {
-  const isTheirs = sql`trip_id = trips.id and driver_id = ${actor.id}`;
-  const { rows } = await sql<VisitFacts>`
-    select set_out_at, case when driver_id = ${actor.id} then ${TAP_HISTORY} end as history,
+const loadVisitFacts = compiledOnce<
+  'driverId' | 'tripId' | 'siteId' | 'id' | 'savedAt',
+  VisitFacts
+>((_, { driverId, tripId, siteId, id, savedAt }) => {
+  const isTheirs = sql`trip_id = trips.id and driver_id = ${driverId}`;
+  return sql`
+    select set_out_at, case when driver_id = ${driverId} then ${TAP_HISTORY} end as history,
       to_json(array(
         select json_build_object('at', ${asInstant('phone_at')}, 'lat', lat, 'lng', lng) from location_points
         where ${isTheirs} and phone_at > set_out_at and phone_at <= ${savedAt} order by phone_at
@@ -51,19 +50,19 @@ const loadVisitFacts = async (
       select coalesce(max(created_at), trips.started_at) as set_out_at from delivery_notes
       where ${isTheirs} and created_at <= ${savedAt} and id <> ${id}
     ) previous
-    where id = ${tripId}`.execute(db);
-  return rows[0] as VisitFacts;
-};
+    where id = ${tripId}`;
+});
 
 /** A note's arrival and deadline, by the taps and positions that the server has. */
 export const timesOfNote = async (
-  reader: Reader,
+  { db, actor }: Reader,
   tripId: string,
   note: TimedNote,
   revision: Pick<RevisionRow, 'siteId' | 'windowTo' | 'lat' | 'lng'>,
 ): Promise<Partial<Arrival> & { dueAt: string | null }> => {
-  const { createdAt, deliveryId } = note;
-  const facts = await loadVisitFacts(reader, tripId, revision.siteId, note);
+  const { id, createdAt, deliveryId } = note;
+  const visit = { driverId: actor.id, tripId, siteId: revision.siteId, id, savedAt: createdAt };
+  const [facts] = (await loadVisitFacts(db, visit)) as [VisitFacts];
   const { history, hours, timeZone } = facts;
 
   const tap = history && tappedArrivalOf(history);

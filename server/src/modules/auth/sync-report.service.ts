@@ -1,6 +1,6 @@
 import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import { sql } from 'kysely';
-import { groupCommits } from '../../core/database/group-commits';
+import { groupCalls } from '../../core/database/group-calls';
 import { ROOMS } from '../../core/live/rooms';
 import type { Services } from '../../core/module';
 import type { CallingApp } from './version-check.service';
@@ -19,7 +19,7 @@ const GROUPING = { largestGroup: 1000, restMs: 10 };
 
 /** Every phone reports each minute, so the Tower hears only of new counts, a new version and a silence's end. */
 export const createSyncReportStore = ({ preparedDb, live }: Services): SaveSyncReport =>
-  groupCommits(async reports => {
+  groupCalls(async reports => {
     const latest = [...new Map(reports.map(report => [report.driverId, report])).values()];
     // In key order, so that two processes cannot deadlock. The subquery still sees the row as it was.
     const { rows } = await sql<{ companyId: string; isNews: boolean }>`

@@ -4,7 +4,7 @@ import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actors';
 import { isOfCompany, type Database } from '../../core/database/database';
-import { compiledOnce } from '../../core/database/prepared';
+import { compiledOnce } from '../../core/database/compiled-once';
 import { notFound } from '../../core/http/api-error';
 import { lastSignedNoteAt, shippersRequiringStubs } from '../stops';
 import { AS_OF, changesAmong, eventsSince, isOfferedTo, type TripEvent } from '../trips';

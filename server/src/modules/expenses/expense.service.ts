@@ -1,6 +1,7 @@
 import { checkExpense, isOverLimit, limitOf } from '@haulnote/contract/expenses/expense.rule';
 import type { NewExpense } from '@haulnote/contract/expenses/expense.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
+import { sideBySide } from '../../core/database/batches';
 import { refuseProblems } from '../../core/http/api-error';
 import type { Answer } from '../../shared/write-once.service';
 import { loadCompany } from '../company';
@@ -17,11 +18,13 @@ export const recordExpense = async (
   tx: DriverTransaction,
   expense: NewExpense,
 ): Promise<Answer<Receipt>> => {
-  const trip = await lockStartedTrip(tx, expense.tripId);
+  const [trip, company] = await sideBySide(
+    lockStartedTrip(tx, expense.tripId),
+    loadCompany(tx.db, tx.companyId),
+  );
   refuseProblems(checkExpense(expense));
   await checkOwnMedia(tx, { receiptKey: expense.receiptKey });
 
-  const company = await loadCompany(tx.db, tx.companyId);
   const { id, amount, currency = company.currency, createdAt = new Date().toISOString() } = expense;
   const flag = trip.lateFlag;
   await tx.db

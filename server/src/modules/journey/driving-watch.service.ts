@@ -9,6 +9,7 @@ import { MINUTE_MS } from '@haulnote/contract/journey/journey.rule';
 import { marksOf } from '@haulnote/contract/journey/logbook-marks.rule';
 import type { Logbook } from '@haulnote/contract/journey/logbook.schema';
 import { sql } from 'kysely';
+import { sideBySide } from '../../core/database/batches';
 import { NOW } from '../../core/database/database';
 import type { Job } from '../../core/module';
 import { transact, type CompanyTransaction } from '../../core/transaction';
@@ -81,19 +82,21 @@ export const checkDrivingTime = async (
 ): Promise<void> => {
   const { driverId } = change;
   // The clocks run across trips, so a trip's lock does not cover them.
-  const { drivingRules } = await tx.db
-    .selectFrom('companies')
-    .select([
-      'drivingRules',
-      sql`pg_advisory_xact_lock(hashtextextended(${`logbook ${driverId}`}, 0))`.as('lock'),
-    ])
-    .where('id', '=', tx.companyId)
-    .executeTakeFirstOrThrow();
-  const unsettled = await tx.db
-    .deleteFrom('drivingWatches')
-    .where('driverId', '=', driverId)
-    .returning('since')
-    .execute();
+  const [{ drivingRules }, unsettled] = await sideBySide(
+    tx.db
+      .selectFrom('companies')
+      .select([
+        'drivingRules',
+        sql`pg_advisory_xact_lock(hashtextextended(${`logbook ${driverId}`}, 0))`.as('lock'),
+      ])
+      .where('id', '=', tx.companyId)
+      .executeTakeFirstOrThrow(),
+    tx.db
+      .deleteFrom('drivingWatches')
+      .where('driverId', '=', driverId)
+      .returning('since')
+      .execute(),
+  );
   const preset = DRIVING_PRESETS[drivingRules];
   if (!preset) return;
 
@@ -120,7 +123,7 @@ export const drivingWatchJob: Job<void> = {
   name: 'check_driving_time',
   cron: '* * * * *',
   delaySeconds: 40,
-  run: async ({ preparedDb: db, live, log }) => {
+  run: async ({ db, pipeline, live, log }, _, { stopping }) => {
     const due = await db
       .selectFrom('drivingWatches')
       .selectAll()
@@ -128,8 +131,9 @@ export const drivingWatchJob: Job<void> = {
       .orderBy('checkAt')
       .execute();
     for (const watch of due) {
-      await transact({ db, live }, watch, tx => checkDrivingTime(tx, watch, 'now')).catch(err =>
-        log.error({ err, driverId: watch.driverId }, 'driving time check failed'),
+      if (stopping.aborted) return;
+      await transact({ db: pipeline, live }, watch, tx => checkDrivingTime(tx, watch, 'now')).catch(
+        err => log.error({ err, driverId: watch.driverId }, 'driving time check failed'),
       );
       await sleep(Math.min(REST_MS, MOST_REST_MS / due.length));
     }

@@ -2,6 +2,7 @@ import type { TapHistory } from '@haulnote/contract/arrivals/tap.rule';
 import { mergeLogbooks, openVisitsOf } from '@haulnote/contract/journey/logbook-parts.rule';
 import { LOGBOOK_MARGIN_MS, type Logbook } from '@haulnote/contract/journey/logbook.schema';
 import { sql, type RawBuilder } from 'kysely';
+import { compiledForOneId } from '../../core/database/compiled-once';
 import { isAnyOf, type Database } from '../../core/database/database';
 import { IS_ENDED_BY_OFFICE, isOfferedTo, TAP_HISTORY } from '../trips';
 
@@ -78,8 +79,7 @@ const withOpenVisit = ({ history, ...part }: Part): Logbook =>
   history ? { ...part, visits: [...part.visits, ...openVisitsOf(part.tripId, history)] } : part;
 
 /** `parts` selects each `driver_id` and `trip_id` once. A driver's part in a trip is always read whole. */
-const loadParts = async (db: Database, parts: RawBuilder<unknown>): Promise<LogbookOf> => {
-  const { rows } = await sql<Part>`
+const selectParts = (parts: RawBuilder<unknown>): RawBuilder<Part> => sql`
     select part.*, coalesce((${EVENTS}), '[]') as events, coalesce((${VISITS}), '[]') as visits,
       json_build_array(json_build_object(
         'id', id, 'code', code, 'startedAt', ${iso(START)},
@@ -87,23 +87,18 @@ const loadParts = async (db: Database, parts: RawBuilder<unknown>): Promise<Logb
       )) as trips,
       case when status = 'in_progress' and trips.driver_id = part.driver_id then ${TAP_HISTORY} end as history
     from (${parts}) part join trips on trips.id = part.trip_id
-    order by started_at, id`.execute(db);
-  return driverId =>
-    mergeLogbooks(rows.filter(row => row.driverId === driverId).map(withOpenVisit));
-};
+    order by started_at, id`;
 
-/** These drivers' logbooks, with every trip that bears on these times. */
-export const loadLogbooks = (
-  db: Database,
-  driverIds: readonly string[],
-  { from, to }: Times,
-): Promise<LogbookOf> => {
-  const since = new Date(from - LOGBOOK_MARGIN_MS).toISOString();
-  const until = to === undefined ? 'infinity' : new Date(to + LOGBOOK_MARGIN_MS).toISOString();
-  const isTheirs = isAnyOf('driverId', driverIds);
-  return loadParts(
-    db,
-    sql`
+const logbooksOf =
+  (parts: readonly Part[]): LogbookOf =>
+  driverId =>
+    mergeLogbooks(parts.filter(part => part.driverId === driverId).map(withOpenVisit));
+
+const loadPartsBetween = compiledForOneId<Part, 'since' | 'until'>(
+  (_, driverIds, { since, until }) => {
+    const isTheirs = isAnyOf('driverId', driverIds);
+    return selectParts(
+      sql`
       select driver_id, trip_id from journey_events where ${isTheirs} and at between ${since} and ${until}
       union
       select driver_id, id from trips
@@ -111,7 +106,19 @@ export const loadLogbooks = (
       union
       select driver_id, trip_id from trip_losses
       where ${isTheirs} and at >= ${since} and (select started_at from trips where id = trip_id) <= ${until}`,
-  );
+    );
+  },
+);
+
+/** These drivers' logbooks, with every trip that bears on these times. */
+export const loadLogbooks = async (
+  db: Database,
+  driverIds: readonly string[],
+  { from, to }: Times,
+): Promise<LogbookOf> => {
+  const since = new Date(from - LOGBOOK_MARGIN_MS).toISOString();
+  const until = to === undefined ? 'infinity' : new Date(to + LOGBOOK_MARGIN_MS).toISOString();
+  return logbooksOf(await loadPartsBetween(db, driverIds, { since, until }));
 };
 
 export const loadLogbook = async (db: Database, driverId: string, times: Times): Promise<Logbook> =>
@@ -122,9 +129,10 @@ export const loadLogbooksAround = (
   db: Database,
   events: readonly { driverId: string; tripId: string }[],
 ): Promise<LogbookOf> =>
-  loadParts(
-    db,
+  selectParts(
     sql`select distinct * from unnest(
       ${events.map(({ driverId }) => driverId)}::uuid[], ${events.map(({ tripId }) => tripId)}::uuid[]
     ) given (driver_id, trip_id)`,
-  );
+  )
+    .execute(db)
+    .then(({ rows }) => logbooksOf(rows));

@@ -2,7 +2,7 @@ import type { NewPoint, TripPosition } from '@haulnote/contract/locations/locati
 import { sql } from 'kysely';
 import type { Services } from '../../core/module';
 import { isOfferedTo, wasOfferedTo } from '../trips';
-import { groupCommits } from '../../core/database/group-commits';
+import { groupCalls } from '../../core/database/group-calls';
 import type { PositionFeed } from './position-feed.service';
 
 export interface PointReport {
@@ -60,15 +60,18 @@ const STORE_POINTS = sql`
   from admitted left join moved using (trip_id)`;
 
 /** Access is decided report by report inside the statement, so a refusal fails nobody else. */
-export const createPointStore = ({ db, pool }: Services, feed: PositionFeed): StorePoints => {
+export const createPointStore = (
+  { db, preparedPool }: Services,
+  feed: PositionFeed,
+): StorePoints => {
   const statement = {
     name: 'store_points',
     text: STORE_POINTS.compile(db).sql,
     query_timeout: DEADLINE_MS,
   };
 
-  return groupCommits(async reports => {
-    const { rows } = await pool.query<Admitted>({
+  return groupCalls(async reports => {
+    const { rows } = await preparedPool.query<Admitted>({
       ...statement,
       values: [JSON.stringify(reports)],
     });

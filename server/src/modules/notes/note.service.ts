@@ -4,6 +4,7 @@ import type { NewNote } from '@haulnote/contract/deliveries/note.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
 import { isResolved } from '@haulnote/contract/trips/trip.rule';
 import { sql, type Expression } from 'kysely';
+import { sideBySide } from '../../core/database/batches';
 import type { Answer } from '../../shared/write-once.service';
 import { timesOfNote } from '../arrivals';
 import {
@@ -13,12 +14,7 @@ import {
   type DriverTransaction,
 } from '../driver-records';
 import { checkDrivingTimeSoon } from '../journey';
-import {
-  loadRevisions,
-  refreshInvoiceResults,
-  resolveSignedStop,
-  type RevisionRow,
-} from '../stops';
+import { refreshInvoiceResults, resolveSignedStop, type RevisionRow } from '../stops';
 import type { LockedTrip } from '../trips';
 import { lockDriverStop } from './lock-driver-stop.service';
 import { checkNewNote } from './note-check.service';
@@ -44,11 +40,13 @@ export const recordNote = async (
   const { attachments, items, invoices = [], seenEditedAt, ...fields } = note;
   const { id, outcome, deliveryId } = note;
   const stop = await lockDriverStop(tx, deliveryId, note.tripId);
-  const { trip, delivery } = stop;
-  const revisions = (await loadRevisions(db, [deliveryId]))(deliveryId);
+  const { trip, delivery, revisions } = stop;
   const seen = findSeenRevision(revisions, note);
   const { revision, missedEdit } = seen;
-  const occurrenceOf = await checkNewNote(tx, note, seen, trip.createdAt);
+  const [occurrenceOf, times] = await sideBySide(
+    checkNewNote(tx, note, seen, trip.createdAt),
+    timesOfNote(tx, trip.id, note, revision),
+  );
   const labelOf = (code: string | null): string | null => occurrenceOf(code)?.label ?? null;
 
   // An attempt whose photos were slow may arrive after the delivery that followed it.
@@ -56,45 +54,44 @@ export const recordNote = async (
   const flag = stop.lateFlag ?? (isSecond ? 'duplicate_note' : null);
   const distanceMetres = metresBetween(note, revision);
 
-  await db
-    .insertInto('deliveryNotes')
-    .values({
-      ...fields,
-      ...(await timesOfNote(tx, trip.id, note, revision)),
-      companyId,
-      flag,
-      distanceMetres,
-      missedEdit,
-      revisionNumber: revision.number,
-      isRevisionLost: seen.isLost,
-      names: namesAt(stop, revision, tx.actor.id),
-      tripId: trip.id,
+  const insertNote = db.insertInto('deliveryNotes').values({
+    ...fields,
+    ...times,
+    companyId,
+    flag,
+    distanceMetres,
+    missedEdit,
+    revisionNumber: revision.number,
+    isRevisionLost: seen.isLost,
+    names: namesAt(stop, revision, tx.actor.id),
+    tripId: trip.id,
+    driverId: tx.actor.id,
+    items: JSON.stringify(outcome === 'partial' ? items : []),
+    invoices: JSON.stringify(
+      invoices.map(invoice => ({ ...invoice, occurrenceLabel: labelOf(invoice.occurrenceCode) })),
+    ),
+    occurrenceLabel: labelOf(note.occurrenceCode),
+    acceptanceStatus: note.acceptancePhone ? 'pending' : 'none',
+    acceptanceMessage: note.acceptancePhone && flag ? 'withheld' : null,
+  });
+  const attached = attachments.map((file, position) => ({
+    ...file,
+    companyId,
+    noteId: id,
+    position,
+  }));
+  await sideBySide(
+    insertNote.execute(),
+    attached.length > 0 && db.insertInto('attachments').values(attached).execute(),
+    !flag && outcome !== 'attempted'
+      ? resolveSignedStop(tx, { noteId: id, outcome, signed: revision, newest: revisions[0] })
+      : missedEdit && refreshInvoiceResults(tx, deliveryId),
+    checkDrivingTimeSoon(tx, {
       driverId: tx.actor.id,
-      items: JSON.stringify(outcome === 'partial' ? items : []),
-      invoices: JSON.stringify(
-        invoices.map(invoice => ({ ...invoice, occurrenceLabel: labelOf(invoice.occurrenceCode) })),
-      ),
-      occurrenceLabel: labelOf(note.occurrenceCode),
-      acceptanceStatus: note.acceptancePhone ? 'pending' : 'none',
-      acceptanceMessage: note.acceptancePhone && flag ? 'withheld' : null,
-    })
-    .execute();
-  if (attachments.length > 0) {
-    await db
-      .insertInto('attachments')
-      .values(
-        attachments.map((attachment, position) => ({
-          ...attachment,
-          companyId,
-          noteId: id,
-          position,
-        })),
-      )
-      .execute();
-  }
-  if (!flag && outcome !== 'attempted')
-    await resolveSignedStop(tx, { noteId: id, outcome, signed: revision, newest: revisions[0] });
-  else if (missedEdit) await refreshInvoiceResults(tx, deliveryId);
+      tripId: trip.id,
+      since: trip.startedAt ?? note.createdAt,
+    }),
+  );
 
   const record: DriverRecord = {
     id,
@@ -108,10 +105,5 @@ export const recordNote = async (
   if (isFarFromPin(distanceMetres)) await flagRecord(tx, record, 'far_from_pin', distanceMetres);
   if (missedEdit && outcome !== 'attempted') await flagRecord(tx, record, 'unseen_edit');
   if (!flag && outcome !== 'delivered') await flagRecord(tx, record, outcome);
-  await checkDrivingTimeSoon(tx, {
-    driverId: tx.actor.id,
-    tripId: trip.id,
-    since: trip.startedAt ?? note.createdAt,
-  });
   return acknowledgeRecord(tx, record);
 };

@@ -1,5 +1,6 @@
 import type { NewStopTap } from '@haulnote/contract/arrivals/arrival.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
+import { sideBySide } from '../../core/database/batches';
 import { skewSecondsOf } from '../../shared/clock-skew.rule';
 import type { Answer } from '../../shared/write-once.service';
 import { answerOf, type DriverTransaction } from '../driver-records';
@@ -21,13 +22,13 @@ export const recordStopTap = async (
   const { id, tripId, deliveryId, type, at } = tap;
   const driverId = tx.actor.id;
   const { trip, lateFlag: flag } = await lockDriverStop(tx, deliveryId, tripId);
-  await tx.db
-    .insertInto('stopTaps')
-    .values({ ...tap, companyId: tx.companyId, driverId, flag, serverAt: byServerClock(at, tx) })
-    .execute();
-
-  if (type !== 'next')
-    await checkDrivingTimeSoon(tx, { driverId, tripId, since: trip.startedAt ?? at });
+  await sideBySide(
+    tx.db
+      .insertInto('stopTaps')
+      .values({ ...tap, companyId: tx.companyId, driverId, flag, serverAt: byServerClock(at, tx) })
+      .execute(),
+    type !== 'next' && checkDrivingTimeSoon(tx, { driverId, tripId, since: trip.startedAt ?? at }),
+  );
   tx.record({ type: 'trip.stop_tapped', subjectId: id, tripId, after: { type, flag } });
   return answerOf({ id, flag });
 };

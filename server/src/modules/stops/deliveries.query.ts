@@ -3,8 +3,10 @@ import { withOutcome } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.schema';
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import { sql, type Expression, type InferResult, type RawBuilder, type SqlBool } from 'kysely';
-import { isOfCompany, type Database } from '../../core/database/database';
-import { loadNotes } from './notes.query';
+import { sideBySide } from '../../core/database/batches';
+import { compiledForOneId } from '../../core/database/compiled-once';
+import { isAnyOf, isOfCompany, type Database } from '../../core/database/database';
+import { loadNotes, type StoredNote } from './notes.query';
 import { IS_SHOWN_REVISION, loadRevisions } from './revisions.query';
 import { fieldsOf, revisionOfRow } from './stop-rows';
 
@@ -108,9 +110,12 @@ const deliveryOf = (row: StopRow, notes: Note[] = []): Delivery => {
 };
 
 /** A note carries its own revision unless its stop shows that one. */
-const loadNotesOf = async (db: Database, stops: readonly StopRow[]): Promise<Note[]> => {
+const withRevisions = async (
+  db: Database,
+  stops: readonly StopRow[],
+  notes: readonly StoredNote[],
+): Promise<Note[]> => {
   const shownNumberOf = new Map(stops.map(({ deliveryId, number }) => [deliveryId, number]));
-  const notes = await loadNotes(db, [...shownNumberOf.keys()]);
   const apart = new Set(
     notes.filter(note => note.revisionNumber !== shownNumberOf.get(note.deliveryId)),
   );
@@ -127,13 +132,46 @@ const loadNotesOf = async (db: Database, stops: readonly StopRow[]): Promise<Not
   });
 };
 
+const deliveriesOf = async (
+  db: Database,
+  stops: readonly StopRow[],
+  stored: readonly StoredNote[],
+): Promise<Delivery[]> => {
+  const notes = groupBy(await withRevisions(db, stops, stored), ({ deliveryId }) => deliveryId);
+  return stops.map(stop => deliveryOf(stop, notes.get(stop.deliveryId)));
+};
+
+const withNotes = async (db: Database, stops: readonly StopRow[]): Promise<Delivery[]> =>
+  deliveriesOf(
+    db,
+    stops,
+    await loadNotes(
+      db,
+      stops.map(({ deliveryId }) => deliveryId),
+    ),
+  );
+
 /** Whole stops, in sequence, for the rows of `deliveries` that match. */
 export const loadDeliveries = async (
   db: Database,
   companyId: string,
   which: Expression<SqlBool>,
-): Promise<Delivery[]> => {
-  const stops = await selectStops(db, companyId, which).execute();
-  const notes = groupBy(await loadNotesOf(db, stops), ({ deliveryId }) => deliveryId);
-  return stops.map(stop => deliveryOf(stop, notes.get(stop.deliveryId)));
-};
+): Promise<Delivery[]> => withNotes(db, await selectStops(db, companyId, which).execute());
+
+const loadStopRows = compiledForOneId((db, ids, { companyId }: { companyId: string }) =>
+  selectStops(db, companyId, isAnyOf('deliveries.id', ids)),
+);
+
+export const loadStopsById = async (
+  db: Database,
+  companyId: string,
+  ids: readonly string[],
+): Promise<Delivery[]> => withNotes(db, await loadStopRows(db, ids, { companyId }));
+
+/** A locked stop cannot gain a note between the two reads, so neither waits for the other. */
+export const loadLockedStops = async (
+  db: Database,
+  companyId: string,
+  ids: readonly string[],
+): Promise<Delivery[]> =>
+  deliveriesOf(db, ...(await sideBySide(loadStopRows(db, ids, { companyId }), loadNotes(db, ids))));

@@ -2,6 +2,7 @@ export {
   lastReceiverAt,
   lastSignedNoteAt,
   loadDeliveries,
+  loadStopsById,
   shippersRequiringStubs,
 } from './deliveries.query';
 export { eraseFromRevisions } from './erase-revisions.service';

@@ -6,7 +6,8 @@ import type {
 } from '@haulnote/contract/deliveries/note.schema';
 import { LATE_NOTE_FLAGS } from '@haulnote/contract/trips/record.schema';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { isAnyOf, type Database } from '../../core/database/database';
+import { compiledForOneId } from '../../core/database/compiled-once';
+import { isAnyOf } from '../../core/database/database';
 
 /** `isLateNote`, for a row of `delivery_notes`. */
 export const IS_LATE_NOTE = sql<SqlBool>`(outcome <> 'attempted' and flag = any(${LATE_NOTE_FLAGS}))`;
@@ -34,11 +35,10 @@ const MADE_TO_STAND = sql<MadeToStand | null>`(
   from note_standings where note_id = delivery_notes.id
 )`;
 
+export type StoredNote = Omit<Note, 'revision'> & { revisionNumber: number };
+
 /** These stops' notes, in the order that they arrived. */
-export const loadNotes = (
-  db: Database,
-  stopIds: readonly string[],
-): Promise<(Omit<Note, 'revision'> & { revisionNumber: number })[]> =>
+export const loadNotes = compiledForOneId<StoredNote>((db, stopIds) =>
   db
     .selectFrom('deliveryNotes')
     .select([
@@ -80,5 +80,5 @@ export const loadNotes = (
       MADE_TO_STAND.as('madeToStand'),
     ])
     .where(isAnyOf('deliveryId', stopIds))
-    .orderBy('receivedAt')
-    .execute();
+    .orderBy('receivedAt'),
+);

@@ -1,4 +1,5 @@
 import type { DeliveryStatus } from '@haulnote/contract/deliveries/delivery.schema';
+import { sideBySide } from '../../core/database/batches';
 import type { CompanyTransaction } from '../../core/transaction';
 import { learnSitePin } from '../address-book';
 import { restoreWithdrawnInvoices, withdrawDeliveredInvoices } from './moved-invoices.service';
@@ -31,13 +32,15 @@ const show = async (
   revision: RevisionRow,
   status: DeliveryStatus,
 ): Promise<void> => {
-  await tx.db
-    .updateTable('deliveries')
-    .set({ status, ...showing(revision) })
-    .where('id', '=', revision.deliveryId)
-    .execute();
-  await refreshInvoiceResults(tx, revision.deliveryId);
-  await learnSitePin(tx, revision.siteId);
+  await sideBySide(
+    tx.db
+      .updateTable('deliveries')
+      .set({ status, ...showing(revision) })
+      .where('id', '=', revision.deliveryId)
+      .execute(),
+    refreshInvoiceResults(tx, revision.deliveryId),
+    learnSitePin(tx, revision.siteId),
+  );
 };
 
 /**

@@ -1,5 +1,6 @@
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { compiledForOneId } from '../../core/database/compiled-once';
 import { isAnyOf, type Database } from '../../core/database/database';
 import type { RevisionRow } from './stop.interface';
 
@@ -13,18 +14,21 @@ export const shownColumn = <Column extends keyof RevisionRow>(
 ): RawBuilder<RevisionRow[Column]> =>
   sql`(select ${sql.ref(`stopRevisions.${column}`)} from stop_revisions where ${IS_SHOWN_REVISION})`;
 
+const selectRevisions = compiledForOneId<RevisionRow>((db, stopIds) =>
+  db
+    .selectFrom('stopRevisions')
+    .selectAll()
+    .where(isAnyOf('deliveryId', stopIds))
+    .orderBy('number', 'desc'),
+);
+
 /** Each stop's revisions, newest first. */
 export const loadRevisions = async (
   db: Database,
   stopIds: readonly string[],
 ): Promise<(stopId: string) => [RevisionRow, ...RevisionRow[]]> => {
-  const revisions = db
-    .selectFrom('stopRevisions')
-    .selectAll()
-    .where(isAnyOf('deliveryId', stopIds))
-    .orderBy('number', 'desc');
   const byStop = groupBy(
-    stopIds.length > 0 ? await revisions.execute() : [],
+    stopIds.length > 0 ? await selectRevisions(db, stopIds) : [],
     row => row.deliveryId,
   );
   return stopId => byStop.get(stopId) as [RevisionRow, ...RevisionRow[]];

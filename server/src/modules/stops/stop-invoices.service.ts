@@ -3,12 +3,13 @@ import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.s
 import type { Note } from '@haulnote/contract/deliveries/note.schema';
 import type { RevisionInvoice } from '@haulnote/contract/deliveries/revision.schema';
 import { sql, type Selectable } from 'kysely';
+import { sideBySide } from '../../core/database/batches';
 import { copyMany } from '../../core/database/copy-many';
 import { isAnyOf, type Database } from '../../core/database/database';
 import { insertMany, type NewRow } from '../../core/database/insert-many';
 import type { StopInvoicesTable } from '../../core/database/tables';
 import type { CompanyTransaction } from '../../core/transaction';
-import { loadDeliveries } from './deliveries.query';
+import { loadLockedStops } from './deliveries.query';
 import type { RevisionRow } from './stop.interface';
 
 const rowOf = (companyId: string, deliveryId: string, invoice: RevisionInvoice) => ({
@@ -59,12 +60,14 @@ const replaceRows = async (
   stopIds: readonly string[],
   rows: readonly NewRow<StopInvoicesTable>[],
 ): Promise<void> => {
-  const former = await db
-    .deleteFrom('stopInvoices')
-    .where(isAnyOf('deliveryId', stopIds))
-    .returning('invoiceId')
-    .execute();
-  if (rows.length > 0) await insertMany(db, 'stopInvoices', rows).execute();
+  const [former] = await sideBySide(
+    db
+      .deleteFrom('stopInvoices')
+      .where(isAnyOf('deliveryId', stopIds))
+      .returning('invoiceId')
+      .execute(),
+    rows.length > 0 && insertMany(db, 'stopInvoices', rows).execute(),
+  );
 
   // The insert restates its own invoices in `invoice_states`. A trigger on the delete would do each twice.
   const kept = new Set(rows.map(({ invoiceId }) => invoiceId));
@@ -77,7 +80,7 @@ export const refreshInvoiceResults = async (
   { db, companyId }: CompanyTransaction,
   ...stopIds: string[]
 ): Promise<void> => {
-  const stops = await loadDeliveries(db, companyId, isAnyOf('id', stopIds));
+  const stops = await loadLockedStops(db, companyId, stopIds);
   await replaceRows(
     db,
     stopIds,

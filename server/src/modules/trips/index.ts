@@ -12,5 +12,5 @@ export { IS_ENDED_BY_OFFICE, loadCorrections } from './corrections.query';
 export { checkAssignment, insertTrip, refuseTakenCode } from './insert-trip.service';
 export { lockOpenTrips, lockTrip, type LockedTrip } from './lock-trip.service';
 export { IS_OPEN_OR_RECENT, isOfferedTo, wasOfferedTo } from './trip-access.query';
-export { loadTrip, loadTripMoney, selectTripSummaries } from './trip.query';
+export { loadTrip, loadTripMoney, selectSummariesWhere, selectTripSummaries } from './trip.query';
 export { TAP_HISTORY } from './tap-history.query';

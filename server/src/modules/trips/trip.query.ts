@@ -1,10 +1,10 @@
 import type { TripMoney } from '@haulnote/contract/settlement/settlement.rule';
 import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql, type Expression, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { isAnyOf, isOfCompany, type Database } from '../../core/database/database';
+import { isOfCompany, type Database } from '../../core/database/database';
 import type { AccountsTable, Tables } from '../../core/database/tables';
 import { notFound } from '../../core/http/api-error';
-import { loadDeliveries } from '../stops';
+import { loadDeliveries, loadStopsById } from '../stops';
 import { DEPARTED_COUNT, IS_ENDED_BY_OFFICE, loadCorrections } from './corrections.query';
 
 const RECORD_COLUMNS = ['id', 'tripId', 'driverId', 'flag', 'receivedAt'] as const;
@@ -30,15 +30,14 @@ const IS_START_POSTPONED = sql<boolean>`(trips.status = 'available' and (
   where trip_id = trips.id and kind = 'start_postponed' and (driver_id = trips.driver_id) is not false
 ))`;
 
-/** A company's trips as summaries, for the caller to narrow and order. */
-export const selectTripSummaries = (
-  db: Database,
-  companyId: string,
-): SelectQueryBuilder<
+type TripSummaries = SelectQueryBuilder<
   Tables & { drivers: Nullable<AccountsTable> },
   'trips' | 'vehicles' | 'drivers',
   TripSummary
-> =>
+>;
+
+/** Trips as summaries, for a caller whose condition names their company. */
+export const selectSummariesWhere = (db: Database, which: Expression<SqlBool>): TripSummaries =>
   db
     .selectFrom('trips')
     .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
@@ -65,7 +64,11 @@ export const selectTripSummaries = (
       DEPARTED_COUNT.as('departedCount'),
       IS_ENDED_BY_OFFICE.as('isEndedByOffice'),
     ])
-    .where('trips.companyId', '=', companyId);
+    .where(which);
+
+/** A company's trips as summaries, for the caller to narrow and order. */
+export const selectTripSummaries = (db: Database, companyId: string): TripSummaries =>
+  selectSummariesWhere(db, sql`trips.company_id = ${companyId}`);
 
 /** The trip's stops, and those that have left it but hold evidence recorded on it. */
 export const isOrWasOn = (
@@ -152,14 +155,12 @@ export const loadTrip = async (
   }: TripReading = {},
 ): Promise<Trip> => {
   // The revision is read first, so the rest is never older than it says.
-  const { model, capacityKg, lastOdometer, filledTables, ...trip } = await selectTripSummaries(
+  const { model, capacityKg, lastOdometer, filledTables, ...trip } = await selectSummariesWhere(
     db,
-    companyId,
+    isOfCompany('trips', companyId),
   )
     .select(['startLat', 'startLng', 'endLat', 'endLng', 'model', 'capacityKg', 'lastOdometer'])
     .select(filledAmong(recordTables).as('filledTables'))
-    .clearWhere()
-    .where(isOfCompany('trips', companyId))
     .where('trips.id', '=', tripId)
     .where(onlyIf)
     .executeTakeFirstOrThrow(notFound);
@@ -173,7 +174,9 @@ export const loadTrip = async (
       has('trip_corrections') ? loadCorrections(db, tripId) : [],
       stopIds?.length === 0
         ? []
-        : loadDeliveries(db, companyId, stopIds ? isAnyOf('deliveries.id', stopIds) : stops),
+        : stopIds
+          ? loadStopsById(db, companyId, stopIds)
+          : loadDeliveries(db, companyId, stops),
       has('load_checks')
         ? db
             .selectFrom('loadChecks')

@@ -20,6 +20,21 @@ test('of ten racing starts by one driver, one wins', async () => {
   expect(answers.filter(({ body }) => body.code === 'active_trip_exists')).toHaveLength(9);
 });
 
+test('drivers of several companies who ask at once each get their own trips, in order', async () => {
+  const carriers = await Promise.all([1, 2, 3].map(() => createCarrier(server)));
+  const plan = ({ addTrip }, day) => addTrip({ plannedStart: `2027-01-${day}T10:00:00.000Z` });
+  const [later, earlier, other] = [
+    await plan(carriers[0], 19),
+    await plan(carriers[0], 18),
+    await plan(carriers[1], 18),
+  ];
+  const lists = await Promise.all(
+    [...carriers, ...carriers].map(({ driver }) => driver.call(listTrips)),
+  );
+  const expected = [[earlier.id, later.id], [other.id], []];
+  expect(lists.map(list => list.map(({ id }) => id))).toEqual([...expected, ...expected]);
+});
+
 test('a vehicle’s trip is offered to its drivers alone, and the first start claims it', async () => {
   const carrier = await createCarrier(server);
   const drivers = [carrier.driver, await carrier.addDriver()];

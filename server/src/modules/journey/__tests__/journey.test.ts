@@ -27,7 +27,11 @@ const onTheRoadFor = async (minutes, { stops = 0, ...settings } = {}) => {
       .set({ checkAt: sql`check_at - interval '5 minutes'` })
       .where('driverId', '=', carrier.driver.id)
       .execute();
-    await Promise.all([drivingWatchJob.run(server.services), drivingWatchJob.run(server.services)]);
+    const attempt = { stopping: new AbortController().signal };
+    await Promise.all([
+      drivingWatchJob.run(server.services, undefined, attempt),
+      drivingWatchJob.run(server.services, undefined, attempt),
+    ]);
   };
   const day = await startedAgo(carrier, minutes, { stops });
   const correct = async (minute, type, fields = {}) => {

@@ -7,7 +7,7 @@ import { createCarrier } from '../../../../../test/support/carrier';
 import { minutesFromNow, pointAt, report } from '../../../../../test/support/points';
 import { connectSocket } from '../../../../../test/support/socket';
 import { serverForSuite } from '../../../../../test/support/suite';
-import { groupCommits } from '../../../core/database/group-commits';
+import { groupCalls } from '../../../core/database/group-calls';
 import { readRetentionDays, sweepPoints } from '../retention.service';
 
 const server = await serverForSuite({ LOCATION_RETENTION_DAYS: '30' });
@@ -105,7 +105,7 @@ test('the Tower of the trip’s company hears its newest position, and is asked 
 
 test('callers share a commit and wait for it, and a failed one does not stop the next', async () => {
   const groups = [];
-  const store = groupCommits(async (items: number[]) => {
+  const store = groupCalls(async (items: number[]) => {
     groups.push(items);
     if (items.includes(0)) throw new Error('connection lost');
     return items.map(item => item * 2);
