@@ -18,7 +18,8 @@ export const arrivalsModule: ServerModule = {
     {
       name: 'watch_timing',
       cron: '* * * * *',
-      run: services => watchTiming(services, Date.now(), MOST_OF_A_MINUTE_MS),
+      run: (services, _, { stopping }) =>
+        watchTiming(services, Date.now(), { spreadMs: MOST_OF_A_MINUTE_MS, stopping }),
     },
     { name: 'apply_late_positions', cron: '* * * * *', run: applyLatePositions },
     { name: 'learn_paces', cron: '*/5 * * * *', run: learnPaces },

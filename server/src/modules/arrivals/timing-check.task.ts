@@ -1,29 +1,28 @@
 import type { TripSituation } from '@haulnote/contract/arrivals/situation.schema';
-import {
-  startTroubles,
-  troublesOf,
-  type TimingTrouble,
-} from '@haulnote/contract/arrivals/timing.rule';
+import { startTroubles, troublesOf } from '@haulnote/contract/arrivals/timing.rule';
 import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import { TIMING_KINDS, type TimingKind } from '@haulnote/contract/deviations/deviation.schema';
-import { sql } from 'kysely';
-import { isAnyOf } from '../../core/database/database';
+import { sql, type RawBuilder } from 'kysely';
+import { isAnyOf, type Database } from '../../core/database/database';
 import { ROOMS } from '../../core/live/rooms';
 import type { Services } from '../../core/module';
 import { defineTask } from '../../core/tasks/task';
 import { transact, type CompanyTransaction } from '../../core/transaction';
 import { loadSituationsWhere } from './situations.query';
+import {
+  changesOfTroubles,
+  type RunningTrouble,
+  type TripTrouble,
+  type TroubleChanges,
+} from './trouble-changes.rule';
 
-export interface WatchedTrip {
+interface CheckedTrip {
   id: string;
-  companyId: string;
   driverId: string | null;
   /** Null once it has started, or if it was planned for a day with no hour. */
   startDueAt: string | null;
-  wasInTrouble: boolean;
+  running: RunningTrouble[];
 }
-
-type TripTrouble = TimingTrouble & { tripId: string; driverId: string | null };
 
 interface Change {
   id: string;
@@ -33,11 +32,31 @@ interface Change {
   type: 'deviation.raised' | 'deviation.revised' | null;
 }
 
+const IS_UNENDED = sql`deviations.context ->> 'endedAt' is null`;
+
 // Worded as the partial index is, so that the planner can use it.
-export const IS_RUNNING = sql`kind in (${sql.join(TIMING_KINDS.map(sql.lit))}) and deviations.context ->> 'endedAt' is null`;
+export const IS_RUNNING = sql`kind in (${sql.join(TIMING_KINDS.map(sql.lit))}) and ${IS_UNENDED}`;
+
+const loadCheckedTrips = async (db: Database, ids: readonly string[]): Promise<CheckedTrip[]> => {
+  const { rows } = await sql<CheckedTrip>`
+    select trips.id,
+      coalesce(driver_id, (
+        select id from accounts where company_id = trips.company_id and default_vehicle_id = vehicle_id
+        order by active desc, id limit 1)) as driver_id,
+      case when status = 'available' and (planned_start at time zone time_zone)::time <> '00:00'
+        then planned_start end as start_due_at,
+      to_json(array(
+        select json_build_object('id', id, 'tripId', trip_id, 'kind', kind, 'deliveryId', delivery_id,
+          'minutes', figure, 'context', context)
+        from deviations where trip_id = trips.id and ${IS_RUNNING})) as running
+    from trips join companies on companies.id = company_id where ${isAnyOf('trips.id', ids)}`.execute(
+    db,
+  );
+  return rows;
+};
 
 const troublesOnTrip = (
-  { id, driverId, startDueAt }: WatchedTrip,
+  { id, driverId, startDueAt }: CheckedTrip,
   situation: TripSituation | undefined,
   now: number,
 ): TripTrouble[] =>
@@ -46,35 +65,34 @@ const troublesOnTrip = (
     ...(startDueAt && !situation ? startTroubles(startDueAt, now) : []),
   ].map(trouble => ({ ...trouble, tripId: id, driverId }));
 
-/** Makes these trips' running deviations those that were found. A doubt about another deadline keeps none open. */
-const storeTroubles = async (
+const asRows = (troubles: readonly TripTrouble[]): RawBuilder<unknown> => sql`
+  jsonb_to_recordset(${JSON.stringify(troubles)}) as found (id uuid, kind text, context jsonb,
+    "tripId" uuid, "driverId" uuid, "deliveryId" uuid, minutes integer, "occurredAt" timestamptz)`;
+
+const storeChanges = async (
   tx: CompanyTransaction,
-  tripIds: readonly string[],
-  troubles: readonly TripTrouble[],
+  { endedIds, measured, raised }: TroubleChanges,
   at: string,
 ): Promise<void> => {
-  const isSame = sql`trip_id = "tripId" and kind = found_kind
-    and coalesce(delivery_id, trip_id) = coalesce("deliveryId", "tripId")`;
   const { rows: changes } = await sql<Change>`
-    with found (found_kind, facts) as (
-      select * from jsonb_to_recordset(${JSON.stringify(troubles)}) as (
-        kind text, context jsonb, "tripId" uuid, "driverId" uuid, "deliveryId" uuid, minutes integer, "occurredAt" timestamptz)
-    ), ended as (
+    with ended as (
       update deviations
       set context = context || jsonb_build_object('endedAt', ${at}::text), closed_at = coalesce(closed_at, ${at})
-      where ${isAnyOf('trip_id', tripIds)} and ${IS_RUNNING}
-        and not exists (select from found where ${isSame} and (minutes is not null or context @> facts))
+      where ${isAnyOf('id', endedIds)} and ${IS_UNENDED}
       returning id, trip_id, kind, 'deviation.revised' as type
     ), measured as (
-      update deviations set figure = minutes, context = context || facts from found
-      where ${isAnyOf('trip_id', tripIds)} and ${isSame} and ${IS_RUNNING} and figure <> minutes
-      returning id, trip_id, kind, null as type
+      update deviations set figure = minutes, context = deviations.context || found.context from ${asRows(measured)}
+      where ${isAnyOf(
+        'deviations.id',
+        measured.map(({ id }) => id),
+      )} and deviations.id = found.id and ${IS_UNENDED}
+      returning deviations.id, trip_id, deviations.kind, null as type
     ), raised as (
       insert into deviations (company_id, trip_id, driver_id, delivery_id, kind, subject, subject_id, occurred_at, figure, context)
-      select ${tx.companyId}, "tripId", "driverId", "deliveryId", found_kind,
+      select ${tx.companyId}, "tripId", "driverId", "deliveryId", kind,
         case when "deliveryId" is null then 'start' else 'stop' end, gen_random_uuid(), "occurredAt", minutes,
-        facts || '{"endedAt": null}'
-      from found where minutes is not null and "driverId" is not null
+        context || '{"endedAt": null}'
+      from ${asRows(raised)}
       on conflict do nothing
       returning id, trip_id, kind, 'deviation.raised' as type
     )
@@ -89,21 +107,25 @@ const storeTroubles = async (
 };
 
 interface TimingCheck {
-  trips: WatchedTrip[];
+  tripIds: string[];
   now: number;
 }
 
 export const checkTiming = async (
-  { trips, now }: TimingCheck,
+  { tripIds: ids, now }: TimingCheck,
   context: Pick<Services, 'db' | 'live'> & { companyId: string },
 ): Promise<void> => {
   const { db, companyId } = context;
-  const ids = trips.map(({ id }) => id);
+  const trips = await loadCheckedTrips(db, ids);
   const situations = await loadSituationsWhere(db, isAnyOf('trips.id', ids), now);
   const troubles = trips.flatMap(trip => troublesOnTrip(trip, situations.get(trip.id), now));
-  if (troubles.length > 0 || trips.some(trip => trip.wasInTrouble))
+  const changes = changesOfTroubles(
+    trips.flatMap(({ running }) => running),
+    troubles,
+  );
+  if (Object.values(changes).some(list => list.length > 0))
     await transact(context, { companyId }, tx =>
-      storeTroubles(tx, ids, troubles, new Date(now).toISOString()),
+      storeChanges(tx, changes, new Date(now).toISOString()),
     );
 };
 

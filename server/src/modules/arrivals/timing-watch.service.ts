@@ -6,7 +6,12 @@ import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
 import type { Services } from '../../core/module';
 import { shownColumn } from '../stops';
-import { checkTiming, IS_RUNNING, timingCheckTask, type WatchedTrip } from './timing-check.task';
+import { checkTiming, IS_RUNNING, timingCheckTask } from './timing-check.task';
+
+interface WatchedTrip {
+  id: string;
+  companyId: string;
+}
 
 const TRIPS_AT_A_TIME = 100;
 
@@ -23,14 +28,7 @@ const findWatchedTrips = async (db: Database, at: string): Promise<WatchedTrip[]
   const now = sql`${at}::timestamptz`;
   const longAgo = sql`${now} - make_interval(mins => ${LONG_WAIT_MINUTES})`;
   const { rows } = await sql<WatchedTrip>`
-    select trips.id, company_id,
-      coalesce(driver_id, (
-        select id from accounts where company_id = trips.company_id and default_vehicle_id = vehicle_id
-        order by active desc, id limit 1)) as driver_id,
-      case when status = 'available' and (planned_start at time zone time_zone)::time <> '00:00'
-        then planned_start end as start_due_at,
-      trips.id in (select trip_id from deviations where ${IS_RUNNING}) as was_in_trouble
-    from (
+    select trips.id, company_id from (
       select trip_id as id from deviations where ${IS_RUNNING}
       union
       select due.id from companies, lateral (
@@ -50,7 +48,7 @@ const findWatchedTrips = async (db: Database, at: string): Promise<WatchedTrip[]
             limit 1))
       ) due
     ) watched
-    join trips using (id) join companies on companies.id = company_id`.execute(db);
+    join trips using (id)`.execute(db);
   return rows;
 };
 
@@ -61,17 +59,17 @@ const findWatchedTrips = async (db: Database, at: string): Promise<WatchedTrip[]
 export const watchTiming = async (
   { db, live, tasks }: Pick<Services, 'db' | 'live' | 'tasks'>,
   now = Date.now(),
-  spreadMs = 0,
+  { spreadMs = 0, stopping }: { spreadMs?: number; stopping?: AbortSignal } = {},
 ): Promise<void> => {
   const startedAt = Date.now();
   const watched = await findWatchedTrips(db, new Date(now).toISOString());
   const msPerTrip = Math.min(spreadMs / watched.length, MOST_MS_PER_TRIP);
   let dueAt = startedAt;
 
-  const checkInTurn = async (companyId: string, trips: WatchedTrip[]): Promise<void> => {
+  const checkInTurn = async (companyId: string, tripIds: string[]): Promise<void> => {
     await sleep(Math.max(0, dueAt - Date.now()));
-    dueAt += trips.length * msPerTrip;
-    const check = { trips, now: now + Date.now() - startedAt };
+    dueAt += tripIds.length * msPerTrip;
+    const check = { tripIds, now: now + Date.now() - startedAt };
     await tasks.run(timingCheckTask, check, {
       companyId,
       signal: AbortSignal.timeout(PATIENCE_MS),
@@ -80,9 +78,10 @@ export const watchTiming = async (
 
   for (const [companyId, all] of groupBy(watched, trip => trip.companyId))
     for (let start = 0; start < all.length; start += TRIPS_AT_A_TIME) {
-      const trips = all.slice(start, start + TRIPS_AT_A_TIME);
+      if (stopping?.aborted) return;
+      const tripIds = all.slice(start, start + TRIPS_AT_A_TIME).map(({ id }) => id);
       await (watched.length > MOST_TRIPS_IN_THIS_PROCESS
-        ? checkInTurn(companyId, trips)
-        : checkTiming({ trips, now }, { db, live, companyId }));
+        ? checkInTurn(companyId, tripIds)
+        : checkTiming({ tripIds, now }, { db, live, companyId }));
     }
 };

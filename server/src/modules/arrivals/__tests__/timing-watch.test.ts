@@ -78,10 +78,8 @@ test('a late start names the vehicle’s driver, and closes at the start or the 
   expect(statesOf(await watch(carrier))).toEqual(['late_start closed', 'late_start closed']);
 });
 
-test('every trip of a fleet too large to check in the server’s own process is checked once', async () => {
-  const carrier = await createCarrier(server);
-  const { companyId, vehicle, driver } = carrier;
-  const trips = Array.from({ length: 250 }, (_, n) => ({
+const addLateTrips = async ({ companyId, vehicle, driver }, length) => {
+  const trips = Array.from({ length }, (_, n) => ({
     companyId,
     code: `F-${n}`,
     vehicleId: vehicle.id,
@@ -89,5 +87,53 @@ test('every trip of a fleet too large to check in the server’s own process is 
     plannedStart: minutesFromNow(-90),
   }));
   await server.services.db.insertInto('trips').values(trips).execute();
+  return trips;
+};
+
+test('every trip of a fleet too large to check in the server’s own process is checked once', async () => {
+  const carrier = await createCarrier(server);
+  const trips = await addLateTrips(carrier, 250);
   expect(statesOf(await watch(carrier))).toEqual(trips.map(() => 'late_start open'));
+});
+
+test('a large fleet’s check reads each trip in its turn, and leaves the rest at a shutdown', async () => {
+  const carrier = await createCarrier(server);
+  const { db } = server.services;
+  const relief = await carrier.addDriver();
+  const late = await addLateTrips(carrier, 250);
+  const change = (trips, fields) =>
+    db
+      .updateTable('trips')
+      .set(fields)
+      .where(
+        'code',
+        'in',
+        trips.map(({ code }) => code),
+      )
+      .where('companyId', '=', carrier.companyId)
+      .execute();
+
+  const shutdown = new AbortController();
+  const checked = [];
+  const run = async (task, input, { companyId }) => {
+    if (companyId !== carrier.companyId) return;
+    await change(late.slice(0, 50), { status: 'cancelled', closedAt: minutesFromNow(0) });
+    await change(late.slice(50), { driverId: relief.id });
+    await task.run(input, { ...server.services, companyId });
+    checked.push(...input.tripIds);
+    if (checked.length === 200) shutdown.abort();
+  };
+  await watchTiming({ ...server.services, tasks: { run } }, Date.now(), {
+    stopping: shutdown.signal,
+  });
+
+  expect(checked).toHaveLength(200);
+  const raised = await db
+    .selectFrom('deviations')
+    .innerJoin('trips', 'trips.id', 'tripId')
+    .select(['status', 'deviations.driverId'])
+    .distinct()
+    .where('tripId', 'in', checked)
+    .execute();
+  expect(raised).toEqual([{ status: 'available', driverId: relief.id }]);
 });
