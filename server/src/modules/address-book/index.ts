@@ -1,5 +1,5 @@
 export { intakeLockOf } from './intake-lock.service';
-export { learnSitePin } from './learn-pin.service';
+export { findPinToLearn, learnSitePin } from './learn-pin.service';
 export { doubtOfPin, kmBetween, refuseDoubtfulPin } from './pin-doubt.rule';
 export { filterByConfirmedAddress, loadKnownPins, setSitePin, type KnownPin } from './pins.service';
 export { addShippers, type KnownShipper } from './shippers.service';

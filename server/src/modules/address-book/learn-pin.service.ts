@@ -50,25 +50,35 @@ const loadSignings = async ({ db }: CompanyTransaction, siteId: string): Promise
   return notes.filter(note => !isSameSpot(note, { lat: note.depotLat, lng: note.depotLng }));
 };
 
-/** Gives a site the pin that its standing notes agree on. One from an operator or a file is left alone. */
-export const learnSitePin = async (tx: CompanyTransaction, id: string): Promise<void> => {
-  // A driver's note never waits for an import that holds the site. The next note catches up.
-  const site = await tx.db
+const selectLearningSite = ({ db }: CompanyTransaction, id: string) =>
+  db
     .selectFrom('sites')
     .select(['lat', 'lng'])
     .where('id', '=', id)
-    .where(eb => eb('pinSource', 'is', null).or('pinSource', '=', 'learned'))
-    .forNoKeyUpdate()
-    .skipLocked()
-    .executeTakeFirst();
-  if (!site) return;
+    .where(eb => eb('pinSource', 'is', null).or('pinSource', '=', 'learned'));
 
-  const spot = agreedSpotOf(await loadSignings(tx, id));
-  const { lat, lng } = spot ?? NOWHERE;
-  if (lat === site.lat && lng === site.lng) return;
+/** The pin that a site's standing notes agree on, if it is news. One from an operator or a file is left alone. */
+export const findPinToLearn = async (
+  tx: CompanyTransaction,
+  id: string,
+): Promise<Place | undefined> => {
+  const site = await selectLearningSite(tx, id).executeTakeFirst();
+  if (!site) return undefined;
+  const { lat, lng } = agreedSpotOf(await loadSignings(tx, id)) ?? NOWHERE;
+  return lat === site.lat && lng === site.lng ? undefined : { lat, lng };
+};
+
+/** It locks the site, which a plan does after its invoices. So write the stop's invoices first. */
+export const learnSitePin = async (
+  tx: CompanyTransaction,
+  id: string,
+  pin: Place,
+): Promise<void> => {
+  // A driver's note never waits for an import that holds the site. The next note catches up.
+  if (!(await selectLearningSite(tx, id).forNoKeyUpdate().skipLocked().executeTakeFirst())) return;
   await tx.db
     .updateTable('sites')
-    .set({ lat, lng, pinSource: spot ? 'learned' : null })
+    .set({ ...pin, pinSource: pin.lat === null ? null : 'learned' })
     .where('id', '=', id)
     .execute();
   tx.record({ type: 'site.pin_learned', subjectId: id });

@@ -80,18 +80,23 @@ export const recordNote = async (
     noteId: id,
     position,
   }));
+  const watchDriving = (): Promise<void> =>
+    checkDrivingTimeSoon(tx, {
+      driverId: tx.actor.id,
+      tripId: trip.id,
+      since: trip.startedAt ?? note.createdAt,
+    });
+  // An edit may have moved goods to another trip, whose lock everyone takes before the driver's watch.
+  const mayLockOtherTrips = revision !== revisions[0];
   await sideBySide(
     insertNote.execute(),
     attached.length > 0 && db.insertInto('attachments').values(attached).execute(),
     !flag && outcome !== 'attempted'
       ? resolveSignedStop(tx, { noteId: id, outcome, signed: revision, newest: revisions[0] })
       : missedEdit && refreshInvoiceResults(tx, deliveryId),
-    checkDrivingTimeSoon(tx, {
-      driverId: tx.actor.id,
-      tripId: trip.id,
-      since: trip.startedAt ?? note.createdAt,
-    }),
+    !mayLockOtherTrips && watchDriving(),
   );
+  if (mayLockOtherTrips) await watchDriving();
 
   const record: DriverRecord = {
     id,

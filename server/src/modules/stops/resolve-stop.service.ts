@@ -1,7 +1,7 @@
 import type { DeliveryStatus } from '@haulnote/contract/deliveries/delivery.schema';
 import { sideBySide } from '../../core/database/batches';
 import type { CompanyTransaction } from '../../core/transaction';
-import { learnSitePin } from '../address-book';
+import { findPinToLearn, learnSitePin } from '../address-book';
 import { restoreWithdrawnInvoices, withdrawDeliveredInvoices } from './moved-invoices.service';
 import { addRest, takeBackRest, type SignedStop } from './rest.service';
 import { loadRevisions } from './revisions.query';
@@ -32,15 +32,16 @@ const show = async (
   revision: RevisionRow,
   status: DeliveryStatus,
 ): Promise<void> => {
-  await sideBySide(
+  const [, , pin] = await sideBySide(
     tx.db
       .updateTable('deliveries')
       .set({ status, ...showing(revision) })
       .where('id', '=', revision.deliveryId)
       .execute(),
     refreshInvoiceResults(tx, revision.deliveryId),
-    learnSitePin(tx, revision.siteId),
+    findPinToLearn(tx, revision.siteId),
   );
+  if (pin) await learnSitePin(tx, revision.siteId, pin);
 };
 
 /**
