@@ -4,6 +4,7 @@ import { acceptanceStageOf } from '@haulnote/contract/deliveries/note.rule';
 import type { MessageState } from '@haulnote/contract/deliveries/note.schema';
 import { toMobileNumber } from '@haulnote/contract/deliveries/phone.rule';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
+import { sql } from 'kysely';
 import { ApiError, notFound } from '../../core/http/api-error';
 import { queueJob } from '../../core/jobs';
 import type { Transaction } from '../../core/transaction';
@@ -43,7 +44,8 @@ const replaceLink = async (
     .updateTable('acceptanceRequests')
     .set({ state: 'replaced' })
     .where('noteId', '=', noteId)
-    .where('state', '<>', 'replaced')
+    // A prepared statement can use the partial index only if this is no parameter.
+    .where('state', '<>', sql.lit('replaced'))
     .execute();
   const acceptanceMessage = firstStateOf(note, phone, messaging);
   if (acceptanceMessage === 'queued') {

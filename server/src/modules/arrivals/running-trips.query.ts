@@ -107,10 +107,10 @@ export const loadRecentPoints = async (
   const { rows } = await sql<{ id: string; points: TimedPoint[] }>`
     select id, to_json(array(
       select json_build_object('at', ${asInstant('at')}, 'lat', lat, 'lng', lng) from location_points
-      where trip_id = trips.id and driver_id = trips.driver_id and at > set_out_at order by at
+      where trip_id = given.id and driver_id = trip.driver_id and at > set_out_at order by at
     )) as points
     from unnest(${trips.map(({ id }) => id)}::uuid[], ${trips.map(({ setOutAt }) => setOutAt)}::timestamptz[])
-      given (id, set_out_at)
-    join trips using (id)`.execute(db);
+      given (id, set_out_at),
+      lateral (select driver_id from trips where id = given.id offset 0) trip`.execute(db);
   return new Map(rows.map(({ id, points }) => [id, points]));
 };

@@ -48,7 +48,9 @@ const loadReturnedRests = async (db: Database, tripId: string): Promise<Notice[]
     select rest.id, deliveries.id as delivery_id, ${shownColumn('name')} as customer_name, note.received_at as at
     from deliveries
       join delivery_notes note on note.delivery_id = deliveries.id and note.flag is null
-      join deliveries rest on rest.rest_of_note_id = note.id
+      cross join lateral (
+        select id, entry, return_reason from deliveries where rest_of_note_id = note.id offset 0
+      ) rest
     where deliveries.trip_id = ${tripId} and rest.return_reason = 'unseen'
     order by rest.entry`.execute(db);
   return rows.map(row => ({ ...row, kind: 'rest_returned', reason: null, isPlanning: false }));
