@@ -43,7 +43,7 @@ test('An operator sees a stop’s stubs, takes one invoice’s proof and asks fo
   await expect(tower.text(/Added later by Davi Moreira/)).toBeVisible();
 
   await tower.button('Proof PDF').click();
-  await expect(tower.role('menuitem', /7781/)).toContainText('Without its stub');
+  await expect(tower.role('menuitem', /7781/)).toContainText('Prints without its stub');
   await inspectPage(tower, 'proof-menu');
   const [download] = await Promise.all([
     tower.page.waitForEvent('download'),

@@ -42,7 +42,7 @@ export const proofText = defineText('proof', {
     officeEntry: 'Entered by the office ({{author}}) on {{at}}.',
     stubWithheld:
       'This stub may have been photographed together with another shipper’s, so the photo is not printed. The carrier keeps it.',
-    stubShared: 'Without its stub: the photo shows another shipper’s too.',
+    stubShared: 'Prints without its stub: the photo shows another shipper’s too.',
     stubSharedUnnamed:
       'Its stub shares a photo, which is printed only once those invoices have the same shipper.',
     hashes: 'SHA-256 of the original files',
@@ -111,7 +111,7 @@ export const proofText = defineText('proof', {
     officeEntry: 'Lançado pelo escritório ({{author}}) em {{at}}.',
     stubWithheld:
       'Este canhoto pode ter sido fotografado junto com o de outro embarcador, por isso a foto não é impressa. A transportadora a mantém guardada.',
-    stubShared: 'Sem o canhoto: a foto também mostra o de outro embarcador.',
+    stubShared: 'Sai sem o canhoto: a foto também mostra o de outro embarcador.',
     stubSharedUnnamed:
       'O canhoto está na foto de outras notas, que só é impressa quando todas têm o mesmo embarcador.',
     hashes: 'SHA-256 dos arquivos originais',
@@ -180,7 +180,7 @@ export const proofText = defineText('proof', {
     officeEntry: 'Ingresado por la oficina ({{author}}) el {{at}}.',
     stubWithheld:
       'Este talón pudo fotografiarse junto con el de otro remitente, por lo que la foto no se imprime. El transportista la conserva.',
-    stubShared: 'Sin su talón: la foto también muestra el de otro remitente.',
+    stubShared: 'Sale sin su talón: la foto también muestra el de otro remitente.',
     stubSharedUnnamed:
       'Su talón comparte una foto, que solo se imprime cuando esas facturas tienen el mismo remitente.',
     hashes: 'SHA-256 de los archivos originales',

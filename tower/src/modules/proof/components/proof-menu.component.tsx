@@ -24,7 +24,7 @@ export const ProofMenu = ({ stop }: { stop: Delivery }): ReactNode => {
     : [];
 
   return (
-    <Menu position="bottom-end" shadow="md" width={360} withInitialFocusPlaceholder={false}>
+    <Menu position="bottom-end" shadow="md" width={420} withInitialFocusPlaceholder={false}>
       <Menu.Target>
         <Button
           variant="default"
@@ -37,7 +37,7 @@ export const ProofMenu = ({ stop }: { stop: Delivery }): ReactNode => {
           {t('download')}
         </Button>
       </Menu.Target>
-      <Menu.Dropdown mah="50vh" style={{ overflowY: 'auto' }}>
+      <Menu.Dropdown mah="50vh" maw="calc(100vw - 16px)" style={{ overflowY: 'auto' }}>
         <Menu.Item onClick={() => ofStop.mutate({ params: { id: stop.id } })}>
           {t('wholeStop')}
         </Menu.Item>
