@@ -6,6 +6,7 @@ export const tripsText = defineText('towerTrips', {
   en: {
     ...nounText.en,
     ...refusalText.en,
+    noReading: 'No reading',
     title: 'Trips',
     code: 'Trip',
     tripCode: 'Trip code',
@@ -50,6 +51,7 @@ export const tripsText = defineText('towerTrips', {
   pt: {
     ...nounText.pt,
     ...refusalText.pt,
+    noReading: 'Sem leitura',
     title: 'Viagens',
     code: 'Viagem',
     tripCode: 'Código da viagem',
@@ -94,6 +96,7 @@ export const tripsText = defineText('towerTrips', {
   es: {
     ...nounText.es,
     ...refusalText.es,
+    noReading: 'Sin lectura',
     title: 'Viajes',
     code: 'Viaje',
     tripCode: 'Código del viaje',

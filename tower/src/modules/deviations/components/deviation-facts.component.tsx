@@ -68,7 +68,9 @@ export const DeviationFacts = ({ deviation, onLeave }: DeviationFactsProps): Rea
           </Fact>
         )}
         {context.odometer !== undefined && (
-          <Fact label={t('odometer')}>{format.number(context.odometer)} km</Fact>
+          <Fact label={t(deviation.kind === 'no_final_reading' ? 'driversReading' : 'odometer')}>
+            {format.number(context.odometer)} km
+          </Fact>
         )}
         <Fact label={t(deviation.kind === 'silence' ? 'silentSince' : 'happened')}>
           {format.dateTime(deviation.occurredAt)}

@@ -19,7 +19,8 @@ export const TripFacts = ({ trip }: { trip: Trip }): ReactNode => {
   const t = useText(tripsText);
   const format = useFormat();
   const reading = (at: string | null, km: number | null): ReactNode =>
-    at && withDetail(format.dateTime(at), `${format.reading(km)} km`);
+    at &&
+    withDetail(format.dateTime(at), km === null ? t('noReading') : `${format.reading(km)} km`);
   return (
     <Card py="xs">
       <SimpleGrid cols={{ base: 2, sm: 3, lg: 6 }}>
