@@ -4,6 +4,7 @@ import {
   Card,
   Checkbox,
   createTheme,
+  Input,
   InputWrapper,
   Modal,
   Table,
@@ -44,6 +45,8 @@ export const theme = createTheme({
     Card: Card.extend({ defaultProps: { withBorder: true, radius: 'lg', padding: 'md' } }),
     // With the default radius, a checkbox would pass for a radio button.
     Checkbox: Checkbox.extend({ defaultProps: { radius: 'sm' } }),
+    // In red, the placeholder of an empty field would pass for a wrong value.
+    Input: Input.extend({ styles: { wrapper: { '--input-placeholder-color': palette.muted } } }),
     InputWrapper: InputWrapper.extend({
       defaultProps: { inputWrapperOrder: ['label', 'input', 'description', 'error'] },
       styles: { label: { color: palette.secondary, fontSize: 13, fontWeight: 600 } },

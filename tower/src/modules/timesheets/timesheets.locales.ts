@@ -20,6 +20,7 @@ export const timesheetsText = defineText('towerTimesheets', {
     isRemoval: 'This event did not happen',
     reason: 'Reason',
     reasonHint: 'The driver sees it. What they logged is kept.',
+    addedReasonHint: 'The driver sees it.',
     saved: 'Logbook updated',
     'problem.long_before_trip': 'This is more than a day before the trip started',
     'error.edit_conflict':
@@ -44,6 +45,7 @@ export const timesheetsText = defineText('towerTimesheets', {
     isRemoval: 'Este evento não aconteceu',
     reason: 'Motivo',
     reasonHint: 'O motorista vê o motivo. O registro original é mantido.',
+    addedReasonHint: 'O motorista vê o motivo.',
     saved: 'Jornada atualizada',
     'problem.long_before_trip': 'Isso é mais de um dia antes do início da viagem',
     'error.edit_conflict':
@@ -68,6 +70,7 @@ export const timesheetsText = defineText('towerTimesheets', {
     isRemoval: 'Este evento no ocurrió',
     reason: 'Motivo',
     reasonHint: 'El conductor ve el motivo. Su registro original se conserva.',
+    addedReasonHint: 'El conductor ve el motivo.',
     saved: 'Jornada actualizada',
     'problem.long_before_trip': 'Es más de un día antes del inicio del viaje',
     'error.edit_conflict':

@@ -47,13 +47,14 @@ export const StubDialog = ({ stop, onClose }: { stop: Delivery; onClose(): void 
         error={error}
         onChange={onChange}
       >
-        <Stack gap={6} my={6}>
+        <Stack gap="xs" my={6}>
           {invoices.map(({ id, number, shipper }) => (
             <Checkbox
               key={id}
               value={id}
               label={t('invoice', { number })}
               description={shipper?.name}
+              styles={{ description: { marginTop: 0 } }}
             />
           ))}
         </Stack>

@@ -83,6 +83,9 @@ export const CorrectionDialog = ({
     >
       {!form.isSending && notice}
       <BesideReceipt receiptKey={expense.receiptKey}>
+        <Text fw={700}>
+          {expense.driverName} · {expense.tripCode} · {expense.vehiclePlate}
+        </Text>
         <SimpleGrid cols={2} spacing="sm">
           <SelectField
             form={form}

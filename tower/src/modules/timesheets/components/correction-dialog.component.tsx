@@ -105,7 +105,12 @@ export const CorrectionDialog = ({
         disabled={isRemoval}
       />
       {original && <CheckField form={form} name="isRemoval" label={t('isRemoval')} />}
-      <TextField form={form} name="reason" label={t('reason')} description={t('reasonHint')} />
+      <TextField
+        form={form}
+        name="reason"
+        label={t('reason')}
+        description={t(original ? 'reasonHint' : 'addedReasonHint')}
+      />
     </FormDialog>
   );
 };
