@@ -19,9 +19,7 @@ import { erasePersonTask } from './erasure/erase.task';
 import { exportPersonTask } from './export/export.task';
 import { sendNotice } from './notice/notice.view';
 import { describeNotice } from './notice/notice.view-model';
-import { loadHoldings } from './people/holdings.query';
-import { loadScope } from './people/scope.query';
-import { searchPeople } from './people/search.query';
+import { findPeopleTask, holdingsTask } from './people/people.task';
 import { removeOldPicturesJob } from './retention/old-pictures.job';
 import { countPicturesByAge } from './retention/old-pictures.query';
 import { deleteRemovedFilesJob } from './retention/removed-files.job';
@@ -38,10 +36,13 @@ export const privacyModule: ServerModule = {
       transact(services, actor, tx => editPrivacySettings(tx, body)).then(() => DONE),
     ),
     handle(countOldPictures, ({ actor }, { db }) => countPicturesByAge(db, actor.companyId)),
-    handle(findPeople, ({ actor, query }, { db }) => searchPeople(db, actor.companyId, query.q)),
-    handle(getHoldings, async ({ actor, params, query }, { db }) =>
-      loadHoldings(db, await loadScope(db, actor.companyId, { ...params, ...query }), actor.id),
+    handle(findPeople, (call, { tasks }) =>
+      tasks.run(findPeopleTask, call.query.q, forCaller(call)),
     ),
+    handle(getHoldings, (call, { tasks }) => {
+      const { actor, params, query } = call;
+      return tasks.run(holdingsTask, { actor, person: { ...params, ...query } }, forCaller(call));
+    }),
     handle(exportPerson, (call, services) => {
       const { actor, params, query } = call;
       return sendDownload(call, services, exportPersonTask, {

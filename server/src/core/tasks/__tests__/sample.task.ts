@@ -19,6 +19,7 @@ const ACTS = {
     if (!finishEarly.aborted) await once(finishEarly, 'abort');
     return 'best so far';
   },
+  waitInSql: ({ pool }: TaskContext) => pool.query('select pg_sleep(600)'),
   spin: () => {
     for (;;);
   },

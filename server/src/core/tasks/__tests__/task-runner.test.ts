@@ -34,6 +34,20 @@ test('a task uses the database from a process of lower priority, which stays war
   expect(await start('describe').outcome).toEqual(first);
 });
 
+test('a task’s statement ends with it when its caller leaves', async () => {
+  const sleepers = async () =>
+    (
+      await services.pool.query(
+        `select from pg_stat_activity where datname = current_database() and wait_event = 'PgSleep'`,
+      )
+    ).rowCount;
+  const { leave, outcome } = start('waitInSql');
+  await expect.poll(sleepers).toBe(1);
+  leave();
+  expect(await outcome).toBe('left');
+  await expect.poll(sleepers).toBe(0);
+});
+
 test('a task with a heap floor gets a process of its own, in place of an idle one', async () => {
   const tasks = createTaskRunner(services);
   const options = { companyId: 'a', signal: new AbortController().signal };
