@@ -18,6 +18,7 @@ export const arrivalsModule: ServerModule = {
     {
       name: 'watch_timing',
       cron: '* * * * *',
+      delaySeconds: 8,
       run: (services, _, { stopping }) =>
         watchTiming(services, Date.now(), { spreadMs: MOST_OF_A_MINUTE_MS, stopping }),
     },
