@@ -47,11 +47,10 @@ const PRIORITY_STEPS_DOWN = 5;
 // A process gives little memory back, so one that has grown is not kept warm.
 const MOST_WARM_BYTES = 300 * 2 ** 20;
 
-const forkWorker = (heapFloor?: number): ChildProcess => {
-  const floor = heapFloor ? [`--initial-old-space-size=${heapFloor}`] : [];
+const forkWorker = (): ChildProcess => {
   const loader = PATHS.taskWorker.endsWith('.ts') ? ['--import', 'tsx'] : [];
   const child = fork(PATHS.taskWorker, {
-    execArgv: [...HEAP_FLAGS, ...floor, ...loader],
+    execArgv: [...HEAP_FLAGS, ...loader],
     // With an arena for each thread, glibc keeps much of what picture work has freed.
     env: { MALLOC_ARENA_MAX: '2', ...process.env },
     serialization: 'advanced',
@@ -69,11 +68,8 @@ const errorOfExit = ({ cause }: Exit): ApiError =>
     : new ApiError('server_error');
 
 /** A process, because a thread that ran out of memory could take the server with it. */
-export const startTaskProcess = (
-  { live, log }: Pick<Services, 'live' | 'log'>,
-  heapFloor?: number,
-): TaskProcess => {
-  const child = forkWorker(heapFloor);
+export const startTaskProcess = ({ live, log }: Pick<Services, 'live' | 'log'>): TaskProcess => {
+  const child = forkWorker();
   let isAlive = true;
   let current: { end(ending: Ending): void; onProgress?(progress: unknown): void } | undefined;
 

@@ -39,15 +39,14 @@ export const createTaskRunner = (
   const runs = new Map<AbortController, Promise<unknown>>();
   let isStopped = false;
 
-  const runInProcess: TaskRunner['run'] = ({ name, file, heapFloor }, input, options) =>
+  const runInProcess: TaskRunner['run'] = ({ name, file }, input, options) =>
     withScratchDir(settings.MEDIA_DIR, async scratchDir => {
       options.signal.throwIfAborted();
       const order = { name, file, input, settings, scratchDir, companyId: options.companyId };
-      const taskProcess =
-        warmProcesses.take({ name, heapFloor }) ?? startTaskProcess(services, heapFloor);
+      const taskProcess = warmProcesses.take(name) ?? startTaskProcess(services);
       const result = (await taskProcess
         .run(order, options)
-        .finally(() => warmProcesses.keep(taskProcess, { name, heapFloor }))) as never;
+        .finally(() => warmProcesses.keep(taskProcess, name))) as never;
       await options.onResult?.(result, scratchDir);
       return result;
     });

@@ -22,8 +22,6 @@ export interface Task<Input, Result, Progress = never> {
   /** `import.meta.url` of the `.task.ts` file that declares it. */
   file: string;
   length: TaskLength | ((input: Input) => TaskLength);
-  /** For a task that holds much: up to this heap, in MB, its process makes no full garbage collection. */
-  heapFloor?: number;
   run(input: Input, context: TaskContext<Progress>): Promise<Result>;
 }
 

@@ -11,8 +11,6 @@ export const importTask = defineTask({
   name: 'import',
   file: import.meta.url,
   length: lengthOf,
-  // A little more than the largest file's rows take.
-  heapFloor: 150,
   run: async (request, context: TaskContext<number>) =>
     (await import('./import.service')).runImport(context, request, context.report),
 });
