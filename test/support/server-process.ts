@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-export const BUILT_SERVER = ['server/dist/serve.cli.js'];
+const BUILT_SERVER = ['server/dist/serve.cli.js'];
 
 export const SOURCE_SERVER = ['--import', 'tsx', 'server/src/serve.cli.ts'];
 

@@ -22,7 +22,7 @@ const recordEntries = { id: v.string(), name: v.string(), email: v.string(), act
  * Empty for a driver who has none. Sign-in takes an address, so such a driver gets into the app by
  * invitation only, and needs a new one after signing out.
  */
-export const DriverEmail = v.pipe(
+const DriverEmail = v.pipe(
   text(),
   v.toLowerCase(),
   v.check(typed => typed === '' || v.is(Email, typed), 'not_an_email'),

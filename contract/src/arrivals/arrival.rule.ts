@@ -2,7 +2,7 @@ import { isLocated, metresBetween, type Place, type Point } from '../core/place.
 import { isFarFromPin } from '../deliveries/note.rule';
 import type { ArrivalSource } from './arrival.schema';
 
-export const AT_STOP_METRES = 200;
+const AT_STOP_METRES = 200;
 
 /** No queue or yard is longer than this. */
 const DRIVEN_ON_METRES = 2000;

@@ -24,7 +24,7 @@ export const USUAL_PACE: Pace = {
   legSeconds: 480,
 };
 
-export const FEWEST_STRETCHES = 20;
+const FEWEST_STRETCHES = 20;
 
 // A shorter stretch is two notes written together, and one with a longer halt holds a rest.
 const SHORTEST_SECONDS = 60;

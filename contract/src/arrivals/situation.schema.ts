@@ -3,7 +3,7 @@ import { DeliveryWindow } from '../deliveries/revision.schema';
 import { ARRIVAL_SOURCES, Eta } from './arrival.schema';
 
 /** Why a pending stop has no expected time. */
-export const NO_ETA_REASONS = [
+const NO_ETA_REASONS = [
   'arrived',
   'no_position',
   'old_position',

@@ -2,7 +2,7 @@ import type { Deviation, TimingKind } from '../deviations/deviation.schema';
 import type { ExpectedStop, TripSituation } from './situation.schema';
 
 export const LONG_WAIT_MINUTES = 60;
-export const LATE_START_MINUTES = 30;
+const LATE_START_MINUTES = 30;
 
 /** An estimate this close to a window's end could flip from one minute to the next. */
 const DOUBTFUL_MINUTES = 5;

@@ -101,7 +101,7 @@ export const NoteInvoice = v.object({
 });
 export type NoteInvoice = v.InferOutput<typeof NoteInvoice>;
 
-export const ADDITION_KINDS = ['photo', 'stub'] as const;
+const ADDITION_KINDS = ['photo', 'stub'] as const;
 export type AdditionKind = (typeof ADDITION_KINDS)[number];
 
 export const NewNoteAddition = v.object({

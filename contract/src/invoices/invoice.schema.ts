@@ -12,7 +12,7 @@ export const LISTED_STATES = [...DELIVERY_STATUSES, 'returned', 'withdrawn'] as 
 export const InvoiceState = v.picklist([...LISTED_STATES, 'unconfirmed']);
 export type InvoiceState = v.InferOutput<typeof InvoiceState>;
 
-export const INVOICE_ORDERS = ['newest', 'oldest', 'highest', 'lowest'] as const;
+const INVOICE_ORDERS = ['newest', 'oldest', 'highest', 'lowest'] as const;
 export type InvoiceOrder = (typeof INVOICE_ORDERS)[number];
 
 /** As a filter's `shipperId`, it finds the invoices that name no shipper. */

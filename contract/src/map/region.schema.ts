@@ -23,7 +23,7 @@ export const RegionEstimate = v.object({
 });
 export type RegionEstimate = v.InferOutput<typeof RegionEstimate>;
 
-export const EXTRACT_STEPS = ['estimate', 'draw'] as const;
+const EXTRACT_STEPS = ['estimate', 'draw'] as const;
 export type ExtractStep = (typeof EXTRACT_STEPS)[number];
 
 /** An uploaded OpenStreetMap file, on its way to becoming a region. A company has one at a time. */

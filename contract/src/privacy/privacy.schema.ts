@@ -17,14 +17,7 @@ export const PrivacySettings = v.object({
 export type PrivacySettings = v.InferOutput<typeof PrivacySettings>;
 
 /** A `site` goes by a name other than its customer's. A `contact` is a phone or an e-mail address at a site. */
-export const PERSON_KINDS = [
-  'customer',
-  'site',
-  'contact',
-  'receiver',
-  'driver',
-  'operator',
-] as const;
+const PERSON_KINDS = ['customer', 'site', 'contact', 'receiver', 'driver', 'operator'] as const;
 export type PersonKind = (typeof PERSON_KINDS)[number];
 
 /** A contact has its site's id, and a receiver that of a note which they signed. */
@@ -48,7 +41,7 @@ export const Person = v.object({
 });
 export type Person = v.InferOutput<typeof Person>;
 
-export const ERASURE_OBSTACLES = [
+const ERASURE_OBSTACLES = [
   'own_account',
   'open_trip',
   'unsent_work',

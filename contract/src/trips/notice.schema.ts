@@ -6,7 +6,7 @@ import { StopRevision } from '../deliveries/revision.schema';
  * `moved` is off this trip, `dropped` is given up, and `rest` is a stop for goods that a note did not
  * cover. `rest_returned` names the signed stop, when those goods wait in the Tower instead.
  */
-export const NOTICE_KINDS = [
+const NOTICE_KINDS = [
   'edited',
   'added',
   'dropped',

@@ -16,7 +16,7 @@ const WITHIN_NUMBER = '[ .()/-]{0,2}';
 // Enough to tell one phone from another, and the part that people never leave out.
 const LOCAL_DIGITS = 8;
 
-export const MATCHES_NOTHING = '$.';
+const MATCHES_NOTHING = '$.';
 export const WHOLE_TEXT = '^.+$';
 
 export const wordsOf = (text: string): string[] =>

@@ -105,7 +105,7 @@ export const readMoment = (typed: string, order: Layout['dateOrder']): string | 
 export const SHEET_ERROR = /^(#(N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?]|#+)|Err:\d{3})$/u;
 
 /** What people and programs write for "nothing". */
-export const FILLER =
+const FILLER =
   /^((R?\$ ?)?[-–—_.?*]+|n[/.][ad]\.?|null?|nan|nat|none|undefined|\(?(blank|empty|vazio|vac[ií]o|em branco)\)?|n[aã]o (informad[oa]|tem|possui|consta)|sem (informa[cç][aã]o|dados)|sin (informaci[oó]n|datos?)|no (tiene|aplica)|00?\/00?\/0+|0000-00-00[ 0:]*|\/ ?\/)$/i;
 
 export const isBlank = (text: string): boolean =>
