@@ -13,7 +13,7 @@ import { cutSilentCallers } from './core/http/unfinished-requests';
 import { freeAbandonedJobs, startJobs } from './core/jobs';
 import { createLive } from './core/live/live';
 import { acceptSockets } from './core/live/sockets';
-import type { Services } from './core/module';
+import type { ServerModule, Services } from './core/module';
 import { readSettings, type Environment, type Settings } from './core/settings';
 import { SetupError } from './core/setup-error';
 import { createBackgroundTasks } from './core/tasks/background-tasks';
@@ -42,6 +42,7 @@ export const startServer = async (
   environment: Environment,
   logSink?: LogSink,
   timeouts: Timeouts = TIMEOUTS,
+  modules: readonly ServerModule[] = MODULES,
 ): Promise<RunningServer> => {
   const settings = readSettings(environment);
   const app = await createHttpApp(settings, logSink);
@@ -65,7 +66,7 @@ export const startServer = async (
   const tasks = createTaskRunner({ settings, live, log });
   const backgroundTasks = createBackgroundTasks(
     { settings, db, live, log, tasks },
-    MODULES.flatMap(module => module.backgroundTasks ?? []),
+    modules.flatMap(module => module.backgroundTasks ?? []),
   );
   const services: Services = {
     settings,
@@ -83,19 +84,19 @@ export const startServer = async (
     log,
   };
 
-  for (const module of MODULES) await module.setUp?.(app, services);
-  MODULES.flatMap(module => module.endpoints ?? []).forEach(endpoint =>
-    mountEndpoint(app, services, endpoint),
-  );
+  for (const module of modules) await module.setUp?.(app, services);
+  modules
+    .flatMap(module => module.endpoints ?? [])
+    .forEach(endpoint => mountEndpoint(app, services, endpoint));
   acceptSockets(
     services,
-    MODULES.flatMap(module => module.socketEvents ?? []),
+    modules.flatMap(module => module.socketEvents ?? []),
   );
   cutSilentCallers(app, timeouts);
   drainOnClose(app, live, timeouts.requestGraceMs);
   const jobs = await startJobs(services, backgroundPool, [
     freeAbandonedJobs,
-    ...MODULES.flatMap(module => module.jobs ?? []),
+    ...modules.flatMap(module => module.jobs ?? []),
   ]);
   backgroundTasks.watch();
   silenceWatch.start();

@@ -22,7 +22,7 @@ const { rows: tables } = await pool.query(
 
 /** Every stored row that is, or points at, one of these records. */
 const rowsTouching = async ids => {
-  // Or else the minute's job might store a report's sums between two readings.
+  // Or else reading a report would store its sums between two readings.
   for (const { id } of (await pool.query('select id from companies')).rows)
     await catchUp(server.services.db, id);
   const everyRow = tables

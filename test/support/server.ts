@@ -23,10 +23,10 @@ export const createTestStorage = async () => {
 };
 
 /** The real server in this process, on storage of its own. */
-export const startTestServer = async (settings = {}, logSink?, timeouts = {}) => {
+export const startTestServer = async (settings = {}, logSink?, timeouts = {}, modules?) => {
   const storage = await createTestStorage();
   const environment = { ...storage.environment, ...settings };
-  const server = await startServer(environment, logSink, { ...TIMEOUTS, ...timeouts });
+  const server = await startServer(environment, logSink, { ...TIMEOUTS, ...timeouts }, modules);
   return { ...server, environment, stop: () => server.stop().then(storage.remove) };
 };
 
