@@ -19,7 +19,11 @@ test('the migration from 1.0.0 gives the results, sites and occurrences that the
   expect(new Set(migrated.map(({ outcome }) => outcome))).toEqual(
     new Set(['delivered', 'partial', 'refused', null]),
   );
-  await refreshInvoiceResults({ db, companyId }, ...stops.map(({ id }) => id));
+  await db
+    .transaction()
+    .execute(locked =>
+      refreshInvoiceResults({ db: locked, companyId }, ...stops.map(({ id }) => id)),
+    );
   expect(await all('stopInvoices', 'invoiceId')).toEqual(migrated);
 
   expect(stops.filter(stop => resolvingNoteOf(stop)?.isRevisionLost)).toMatchObject([
