@@ -4,7 +4,7 @@ import { startTestServer } from './server';
 const forEachTable = (statement: string) => `
   do $$ declare each record; begin
     for each in
-      select relname as name, string_agg(quote_ident(attname), ', ') as columns
+      select relname as name, string_agg(quote_ident(attname), ', ' order by attnum) as columns
       from pg_class join pg_attribute on attrelid = pg_class.oid
       where relnamespace = 'public'::regnamespace and relkind = 'r'
         and attnum > 0 and not attisdropped and attgenerated = ''
