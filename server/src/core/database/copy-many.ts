@@ -1,46 +1,26 @@
 import { pipeline } from 'node:stream/promises';
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type { PoolClient } from 'pg';
 import copyStreams from 'pg-copy-streams';
 import { eachSlice } from './batches';
 import type { Database, SendStatement } from './connection';
+import { createCopyWriter } from './copy-format';
 import { isPipelined } from './prepared';
 import { toSnakeCase } from './snake-case';
 import { insertMany, type NewRow } from './insert-many';
 import type { Tables } from './tables';
 
-const FROM_CLIENT = ' from stdin';
+const FROM_CLIENT = ' from stdin (format binary)';
 
-const SPECIAL = /[\\\t\n\r]/;
+const typesByTable = new Map<string, Map<string, string>>();
 
-const escape = (text: string): string =>
-  SPECIAL.test(text)
-    ? text.replace(new RegExp(SPECIAL, 'g'), special => JSON.stringify(special).slice(1, -1))
-    : text;
-
-const cellOf = (value: unknown): string => {
-  if (value === null || value === undefined) return '\\N';
-  // JSON holds no raw tab or line break.
-  if (typeof value === 'object') return JSON.stringify(value).replaceAll('\\', '\\\\');
-  return typeof value === 'string' ? escape(value) : String(value);
-};
-
-/** Written out beforehand, so that PostgreSQL never waits for a row in the middle of a statement. */
-const bytesOf = async <Row>(rows: readonly Row[], fields: readonly string[]): Promise<Buffer> => {
-  // Many a column repeats the row above, and is then not written out again.
-  const above: unknown[] = fields.map(() => null);
-  const cells = above.map(cellOf);
-  const lineOf = (row: Row): string => {
-    for (let column = 0; column < fields.length; column++) {
-      const value = row[fields[column] as keyof Row];
-      if (value !== above[column]) cells[column] = cellOf(value);
-      above[column] = value;
-    }
-    return cells.join('\t');
-  };
-  return Buffer.concat(
-    await eachSlice(rows, slice => Buffer.from(`${slice.map(lineOf).join('\n')}\n`)),
-  );
+const loadColumnTypes = async (db: Database, table: string): Promise<Map<string, string>> => {
+  const { rows } = await sql<{ name: string; type: string }>`
+    select attname as name, typname as type from pg_attribute join pg_type on pg_type.oid = atttypid
+    where attrelid = ${table}::regclass`.execute(db);
+  const types = new Map(rows.map(({ name, type }) => [name, type]));
+  typesByTable.set(table, types);
+  return types;
 };
 
 /**
@@ -58,10 +38,17 @@ export const copyMany = async <Name extends keyof Tables>(
     await insertMany(db, table, rows).execute();
     return;
   }
-  const fields = Object.keys(rows[0]);
-  const columns = fields.map(field => `"${toSnakeCase(field)}"`).join();
-  const statement = `copy ${toSnakeCase(table)} (${columns})${FROM_CLIENT}`;
-  await db.executeQuery(CompiledQuery.raw(statement, [await bytesOf(rows, fields)]));
+  const name = toSnakeCase(table);
+  const types = typesByTable.get(name) ?? (await loadColumnTypes(db, name));
+  const columns = Object.keys(rows[0]).map(field => {
+    const column = toSnakeCase(field);
+    return { field: field as never, column, type: types.get(column) ?? column };
+  });
+  // Written out beforehand, so that PostgreSQL never waits for a row in the middle of a statement.
+  const { add, finish } = createCopyWriter(columns);
+  await eachSlice(rows, slice => slice.forEach(add));
+  const statement = `copy ${name} (${columns.map(({ column }) => `"${column}"`).join()})${FROM_CLIENT}`;
+  await db.executeQuery(CompiledQuery.raw(statement, [finish()]));
 };
 
 /** Kysely knows no `COPY`, so its rows travel as the statement's one parameter as far as here. */

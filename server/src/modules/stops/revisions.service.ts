@@ -2,14 +2,11 @@ import type { ReturnReason } from '@haulnote/contract/deliveries/delivery.schema
 import { sql } from 'kysely';
 import { inBatches, sideBySide } from '../../core/database/batches';
 import { copyMany } from '../../core/database/copy-many';
-import { isAnyOf, type Database } from '../../core/database/database';
+import { isAnyOf, NOW, type Database } from '../../core/database/database';
 import { updateMany } from '../../core/database/update-many';
 import type { CompanyTransaction } from '../../core/transaction';
 import { listInvoicesOfNewStops, relistInvoices } from './stop-invoices.service';
 import type { RevisionRow } from './stop.interface';
-
-// PostgreSQL reads this text as the transaction's time.
-const TRANSACTION_TIME = 'now';
 
 interface FirstRevision {
   id: string;
@@ -30,13 +27,19 @@ const loadTripsOf = async (db: Database, stops: readonly FirstRevision[]) => {
   return new Map<string | null, (typeof trips)[number]>(trips.map(trip => [trip.id, trip]));
 };
 
+const loadNow = async (db: Database): Promise<string> =>
+  (await db.selectNoFrom(NOW.as('now')).executeTakeFirstOrThrow()).now;
+
 /** Stores new stops, whose sites and invoices are known already. */
 export const insertFirstRevisions = async (
   tx: CompanyTransaction,
   stops: readonly FirstRevision[],
 ): Promise<void> => {
   const { db, companyId } = tx;
-  const trips = await loadTripsOf(db, stops);
+  const [trips, now] = await sideBySide(
+    loadTripsOf(db, stops),
+    stops.some(({ tripId }) => !tripId) ? loadNow(db) : undefined,
+  );
   const rows = stops.map(
     ({
       id,
@@ -52,11 +55,11 @@ export const insertFirstRevisions = async (
       companyId,
       tripId,
       sequence,
-      plannedAt: plannedAt ?? trips.get(tripId)?.plannedStart ?? TRANSACTION_TIME,
+      plannedAt: plannedAt ?? trips.get(tripId)?.plannedStart ?? now,
       tripDriverId: tripDriverId ?? trips.get(tripId)?.driverId,
       returnReason,
       restOfNoteId,
-      returnedAt: tripId ? undefined : TRANSACTION_TIME,
+      returnedAt: tripId ? undefined : now,
       customerId: content.customerId,
       siteId: content.siteId,
     }),
