@@ -34,11 +34,13 @@ interface Exit {
 
 type Ending = Exit | Extract<MessageFromTask, { residentBytes: number }>;
 
-// Left alone, V8 lets garbage grow to several times the live data.
 const HEAP_FLAGS = [
   '--max-old-space-size=512',
-  '--max-semi-space-size=8',
-  '--heap-growing-percent=15',
+  '--max-semi-space-size=16',
+  // Left alone, V8 lets garbage grow to several times the live data.
+  '--heap-growing-percent=30',
+  // Or it would take a long task's passing rows for lasting ones, which only a full collection frees.
+  '--no-allocation-site-pretenuring',
 ];
 
 // Not the lowest there is: on a busy machine an import would crawl while it holds trips' locks.
