@@ -1,10 +1,25 @@
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { PlannedCustomer } from '@haulnote/contract/planning/plan.schema';
-import { sql, type SqlBool } from 'kysely';
-import { insertMany } from '../../core/database/insert-many';
+import { sql } from 'kysely';
+import { copyMany } from '../../core/database/copy-many';
+import { insertMany, type NewRow } from '../../core/database/insert-many';
+import type { CustomersTable } from '../../core/database/tables';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
+import { ApiError, onViolation } from '../../core/http/api-error';
 import type { CompanyTransaction } from '../../core/transaction';
+
+type NewCustomer = NewRow<CustomersTable> & { id: string };
+
+// More than a trip's stops, so only an import or an ERP brings more at once.
+const MOST_INSERTED = 500;
+
+const refuseRivalCustomer = onViolation({
+  customers_identity_taken: () =>
+    new ApiError('changed_meanwhile', {
+      message: 'One of these customers was added meanwhile. Try again.',
+    }),
+});
 
 /** Finds the customers that were entered with no tax id and have no site yet, each only once. */
 const openSitelessCustomers = async (
@@ -34,6 +49,39 @@ const openSitelessCustomers = async (
   };
 };
 
+/** The ids of the customers that have these rows' tax ids, by identity. */
+const loadKnownIds = async (
+  { db, companyId }: CompanyTransaction,
+  customers: readonly NewCustomer[],
+): Promise<Map<string | null | undefined, string>> => {
+  const identities = customers.flatMap(({ identity }) => identity ?? []);
+  if (identities.length === 0) return new Map();
+  const { rows } = await sql<{ id: string; identity: string }>`
+    select found.* from unnest(${identities}::text[]) wanted, lateral (
+      select id, identity from customers where company_id = ${companyId} and identity = wanted offset 0
+    ) found`.execute(db);
+  return new Map(rows.map(({ id, identity }) => [identity, id]));
+};
+
+/** As `loadKnownIds`, having stored the others. An upsert would lock every known customer until the commit. */
+const insertUnknown: typeof loadKnownIds = async (tx, customers) => {
+  const { numInsertedOrUpdatedRows: addedCount } = await insertMany(tx.db, 'customers', customers)
+    .onConflict(known => known.constraint('customers_identity_taken').doNothing())
+    .executeTakeFirstOrThrow();
+  return Number(addedCount) === customers.length ? new Map() : loadKnownIds(tx, customers);
+};
+
+/** Twice as quick, but it fails if a person enters one of these tax ids in the same moment. */
+const copyUnknown: typeof loadKnownIds = async (tx, customers) => {
+  const ids = await loadKnownIds(tx, customers);
+  const unknown = customers.filter(({ id, identity }) => {
+    if (identity && !ids.has(identity)) ids.set(identity, id);
+    return !identity || ids.get(identity) === id;
+  });
+  await copyMany(tx.db, 'customers', unknown).catch(refuseRivalCustomer);
+  return ids;
+};
+
 /**
  * Gives the customer of each new site. Without a real tax id that is a new customer, unless one
  * of that name is still waiting for its first site.
@@ -42,7 +90,7 @@ export const addCustomers = async (
   tx: CompanyTransaction,
   customers: readonly PlannedCustomer[],
 ): Promise<{ id: string; isNew: boolean }[]> => {
-  const { db, companyId } = tx;
+  const { companyId } = tx;
   const takeSiteless = await openSitelessCustomers(tx, customers);
   const sitelessIds = new Set<string>();
   const rows = customers.map(customer => {
@@ -52,25 +100,12 @@ export const addCustomers = async (
     if (sitelessId) sitelessIds.add(sitelessId);
     return { id: sitelessId ?? timeOrderedId(), companyId, identity, name, taxId, phone, email };
   });
+
   const newRows = rows.filter(({ id }) => !sitelessIds.has(id));
-  const planned = rows.map(({ id }) => ({ id, isNew: !sitelessIds.has(id) }));
-  if (newRows.length === 0) return planned;
-
-  // An upsert would lock every known customer until a long import ends.
-  const { numInsertedOrUpdatedRows: addedCount } = await insertMany(db, 'customers', newRows)
-    .onConflict(known => known.constraint('customers_identity_taken').doNothing())
-    .executeTakeFirstOrThrow();
-  if (Number(addedCount) === newRows.length) return planned;
-
-  const stored = await db
-    .selectFrom('customers')
-    .select(['id', 'identity'])
-    .where('companyId', '=', companyId)
-    .where(sql<SqlBool>`identity = any(${rows.map(({ identity }) => identity)})`)
-    .execute();
-  const idOf = new Map(stored.map(({ id, identity }) => [identity, id]));
+  const store = newRows.length > MOST_INSERTED ? copyUnknown : insertUnknown;
+  const storedIds = newRows.length > 0 ? await store(tx, newRows) : undefined;
   return rows.map(row => {
-    const id = idOf.get(row.identity) ?? row.id;
+    const id = storedIds?.get(row.identity) ?? row.id;
     return { id, isNew: id === row.id && !sitelessIds.has(id) };
   });
 };

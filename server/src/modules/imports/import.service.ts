@@ -1,5 +1,6 @@
 import type { ImportReport } from '@haulnote/contract/imports/import.schema';
 import type { Services } from '../../core/module';
+import { sortNewNames } from '../address-book';
 import { matchTrips, writeMatch } from '../intake';
 import { previewOrCommit } from './preview-or-commit.service';
 import { readImport } from './reader/import.reader';
@@ -17,7 +18,11 @@ export const runImport = (
     return {
       report,
       write: async tx => {
-        await writeMatch(tx, match, onProgress);
+        await writeMatch(tx, match, share => {
+          onProgress(share);
+          // Should it fail, the import's own statements sort them.
+          if (share < 1) sortNewNames(services.db).catch(() => {});
+        });
         const written = match.trips.filter(
           ({ id, stops }) => id && stops.some(({ action }) => action !== 'kept'),
         );

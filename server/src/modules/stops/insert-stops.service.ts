@@ -1,7 +1,7 @@
 import { mapInSlices, sideBySide } from '../../core/database/batches';
 import { timeOrderedId } from '../../core/database/time-ordered-id';
 import type { CompanyTransaction } from '../../core/transaction';
-import { completeSites, matchSites, type Site } from '../address-book';
+import { completeSites, matchSites, type Site, type Sites } from '../address-book';
 import { openInvoiceRegister } from './register-invoices.service';
 import { insertFirstRevisions } from './revisions.service';
 import { recordForEachTrip } from './stop-events.service';
@@ -51,29 +51,34 @@ export const insertStops = async (
   finishRound: (start: number, end: number) => Promise<void> = async () => {},
 ): Promise<string[]> => {
   const roundFrom = (start: number): NewStop[] => stops.slice(start, start + STOPS_PER_ROUND);
-  const matchSitesFrom = (start: number) =>
-    matchSites(
-      tx,
-      roundFrom(start).map(({ fields }) => fields),
-      () => 'file',
-    );
+  const siteGains: Sites['gains'][] = [];
+  const saveSitesFrom = async (start: number): Promise<Site[]> => {
+    const fields = roundFrom(start).map(stop => stop.fields);
+    const { ofStops, gains, save } = await matchSites(tx, fields, () => 'file');
+    await save();
+    siteGains.push(gains);
+    return ofStops;
+  };
+
+  // Sites run ahead of their stops, so that PostgreSQL has rows to store while this process builds others.
+  const sitesByRound: Promise<Site[]>[] = [];
+  let sitesSaved: Promise<unknown> = Promise.resolve();
+  for (let start = 0; start < stops.length; start += STOPS_PER_ROUND) {
+    const sites = sitesSaved.then(() => saveSitesFrom(start));
+    sitesByRound.push(sites);
+    sitesSaved = sites;
+  }
 
   const added: AddedStop[] = [];
-  const siteGains = [];
-  // Sites run ahead of their stops, so that PostgreSQL has rows to store while this process builds others.
-  let sites = await matchSitesFrom(0);
-  await sites.save();
-  let nextSites = await matchSitesFrom(STOPS_PER_ROUND);
-  for (let start = 0; start < stops.length; start += STOPS_PER_ROUND) {
-    const round = roundFrom(start);
-    const [written, laterSites] = await sideBySide(
-      insertRound(tx, round, sites.ofStops, () => finishRound(start, start + round.length)),
-      nextSites.save().then(() => matchSitesFrom(start + 2 * STOPS_PER_ROUND)),
-    );
-    added.push(...written);
-    siteGains.push(sites.gains);
-    [sites, nextSites] = [nextSites, laterSites];
-  }
+  const insertRounds = async (): Promise<void> => {
+    for (let sites = sitesByRound.shift(); sites; sites = sitesByRound.shift()) {
+      const start = added.length;
+      const round = roundFrom(start);
+      const finish = (): Promise<void> => finishRound(start, start + round.length);
+      added.push(...(await insertRound(tx, round, await sites, finish)));
+    }
+  };
+  await sideBySide(sitesSaved, insertRounds());
   for (const gains of siteGains) await completeSites(tx, gains);
   recordForEachTrip(tx, 'stops.added', added);
   return added.map(({ id }) => id);

@@ -53,7 +53,7 @@ export const importsText = defineText('towerImports', {
     saveAnswers: 'Save my answers',
     nothingChanged: 'Nothing was changed',
     'error.changed_meanwhile':
-      'A trip changed while this was being saved, and nothing was imported. Check the preview again.',
+      'A trip or a customer changed while this was being saved, and nothing was imported. Check the preview again.',
     seeTrips: 'See the trips',
     importMore: 'Import more files',
     added: 'New stops',
@@ -171,7 +171,7 @@ export const importsText = defineText('towerImports', {
     saveAnswers: 'Salvar minhas respostas',
     nothingChanged: 'Nada foi alterado',
     'error.changed_meanwhile':
-      'Uma viagem mudou enquanto isto era salvo, e nada foi importado. Confira a prévia de novo.',
+      'Uma viagem ou um cliente mudou enquanto isto era salvo, e nada foi importado. Confira a prévia de novo.',
     seeTrips: 'Ver as viagens',
     importMore: 'Importar mais arquivos',
     added: 'Paradas novas',
@@ -289,7 +289,7 @@ export const importsText = defineText('towerImports', {
     saveAnswers: 'Guardar mis respuestas',
     nothingChanged: 'No se cambió nada',
     'error.changed_meanwhile':
-      'Un viaje cambió mientras se guardaba y no se importó nada. Revisa de nuevo la vista previa.',
+      'Un viaje o un cliente cambió mientras se guardaba y no se importó nada. Revisa de nuevo la vista previa.',
     seeTrips: 'Ver los viajes',
     importMore: 'Importar más archivos',
     added: 'Paradas nuevas',
