@@ -14,6 +14,8 @@ interface Entry {
   actor: Promise<Actor | undefined>;
   /** Missing while it loads, and for a token that is nobody's. */
   accountId?: string;
+  /** How many checks there had been when it was asked for. */
+  checkCount: number;
 }
 
 // Ending a session clears the cache in every process. This bounds a missed signal, and any other change.
@@ -54,21 +56,24 @@ export const createSessionCache = (db: Database, recheckMs = RECHECK_MS): Sessio
   const cache = new LRUCache<string, Entry>({ max: MOST_SESSIONS, ttl: LONGEST_MS });
   let checked: { at: number; snapshot: string | null } = { at: -Infinity, snapshot: null };
   let checking: Promise<void> | undefined;
+  let checkCount = 0;
+  // By account, the last check that found it changed. Going through all entries would stall a large fleet.
+  const changedInCheck = new Map<string, number>();
 
-  const forgetChanged = async (): Promise<void> => {
+  const isOutdated = (entry: Entry): boolean =>
+    entry.checkCount < (entry.accountId ? (changedInCheck.get(entry.accountId) ?? 0) : checkCount);
+
+  const checkForChanges = async (): Promise<void> => {
     const at = performance.now();
     const { snapshot, accountIds } = await loadChanges(db, checked.snapshot);
-    const changed = new Set(accountIds);
-    const outdated: string[] = [];
-    cache.forEach(({ accountId }, token) => {
-      if (!accountId || changed.has(accountId)) outdated.push(token);
-    });
-    outdated.forEach(token => cache.delete(token));
+    checkCount++;
+    for (const accountId of accountIds) changedInCheck.set(accountId, checkCount);
     checked = { at, snapshot };
   };
 
   const load = (token: string): Entry => {
     const entry: Entry = {
+      checkCount,
       actor: findSession(db, { tokenHash: digest(token) }).then(([found]) => {
         if (!found) return undefined;
         const { msLeft, ...actor } = found;
@@ -89,8 +94,9 @@ export const createSessionCache = (db: Database, recheckMs = RECHECK_MS): Sessio
   return {
     find: async token => {
       if (performance.now() - checked.at >= recheckMs)
-        await (checking ??= forgetChanged().finally(() => (checking = undefined)));
-      return (cache.get(token) ?? load(token)).actor;
+        await (checking ??= checkForChanges().finally(() => (checking = undefined)));
+      const known = cache.get(token);
+      return (known && !isOutdated(known) ? known : load(token)).actor;
     },
     clear: () => cache.clear(),
   };
