@@ -1,4 +1,5 @@
 import { Kysely, type PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
 import { CamelCaseRows, SnakeCaseDialect } from './snake-case';
 import type { Tables } from './tables';
 
@@ -9,7 +10,7 @@ export type SendStatement = (
   parameters: unknown[],
 ) => Promise<{ command: string; rows: unknown[] }>;
 
-export interface Connection {
+interface Connection {
   query: SendStatement;
   release(): void;
 }
@@ -25,3 +26,18 @@ export const databaseOn = (connect: () => Promise<Connection>): Database =>
     }),
     plugins: PLUGINS,
   });
+
+/** The tables on a pool, whose statements go the way that `senderOf` gives for each of its clients. */
+export const databaseOnPool = (
+  pool: pg.Pool,
+  senderOf: (client: pg.PoolClient) => SendStatement,
+): Database => {
+  // Kysely keeps what it learns of each connection until a full collection, so a client has only one.
+  const connections = new WeakMap<pg.PoolClient, Connection>();
+  return databaseOn(async () => {
+    const client = await pool.connect();
+    if (!connections.has(client))
+      connections.set(client, { query: senderOf(client), release: () => client.release() });
+    return connections.get(client) as Connection;
+  });
+};

@@ -1,7 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../setup-error';
-import { databaseOn, type Database } from './connection';
+import { databaseOnPool, type Database } from './connection';
 import { withCopy } from './copy-many';
 
 export type { Database };
@@ -15,11 +15,16 @@ types.setTypeParser(TIMESTAMPTZ, value => parseTimestamp(value).toISOString());
 types.setTypeParser(DATE, value => value);
 types.setTypeParser(INT8, Number);
 
+export interface PoolOptions extends pg.PoolConfig {
+  /** Runs first on each new connection. */
+  setUpSql?: string;
+}
+
 export const createPool = (
   connectionString: string,
   max: number,
   onError: (error: Error) => void,
-  options: pg.PoolConfig = {},
+  { setUpSql = '', ...options }: PoolOptions = {},
 ): pg.Pool => {
   const pool = new pg.Pool({
     connectionString,
@@ -32,7 +37,7 @@ export const createPool = (
     keepAliveInitialDelayMillis: 30_000,
     // On a large table, compiling a query costs far more than running it. PgBouncer would refuse
     // this as a startup option.
-    onConnect: client => client.query('set jit = off'),
+    onConnect: client => client.query(`set jit = off; ${setUpSql}`),
     ...options,
   });
   // Unheard, a cut connection would end the process.
@@ -41,11 +46,7 @@ export const createPool = (
   return pool;
 };
 
-export const createDatabase = (pool: pg.Pool): Database =>
-  databaseOn(async () => {
-    const client = await pool.connect();
-    return { query: withCopy(client), release: () => client.release() };
-  });
+export const createDatabase = (pool: pg.Pool): Database => databaseOnPool(pool, withCopy);
 
 export const unreachableDatabase = (url: string, cause: unknown): SetupError => {
   const { message, code } = cause as NodeJS.ErrnoException;

@@ -1,10 +1,10 @@
 import { Socket } from 'node:net';
 import pg from 'pg';
-import { createPool } from './database';
+import { createPool, type PoolOptions } from './database';
 
 export interface SilenceWatch {
   /** A pool whose connections are cut when the database goes silent. */
-  createPool(size: number, options?: pg.PoolConfig): pg.Pool;
+  createPool(size: number, options?: PoolOptions): pg.Pool;
   start(): void;
   stop(): Promise<void>;
 }
@@ -27,7 +27,7 @@ export const createSilenceWatch = (
     sockets.add(socket.once('close', () => sockets.delete(socket)));
     return socket;
   };
-  const createWatchedPool = (size: number, options?: pg.PoolConfig): pg.Pool =>
+  const createWatchedPool = (size: number, options?: PoolOptions): pg.Pool =>
     createPool(url, size, onError, { ...options, stream: createSocket });
 
   const ownPool = createWatchedPool(1);

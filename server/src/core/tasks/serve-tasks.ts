@@ -1,5 +1,4 @@
 import { rmSync } from 'node:fs';
-import type pg from 'pg';
 import { createDatabase, createPool } from '../database/database';
 import type { Live } from '../live/live';
 import { emitInBatches } from '../live/relay';
@@ -33,13 +32,12 @@ const live = {
 } as Live;
 
 // Otherwise a killed task's statement would run on to its end. PostgreSQL on Windows cannot check.
-const onConnect = (client: pg.ClientBase): Promise<unknown> =>
-  client.query(`set jit = off;
-    select set_config('client_connection_check_interval', '500', false) where version() !~ 'Visual|mingw|msvc|windows'`);
+const NOTICE_LOST_CLIENT = `
+  select set_config('client_connection_check_interval', '500', false) where version() !~ 'Visual|mingw|msvc|windows'`;
 
 const connect = (url: string): Connections => {
   // A lost connection fails the query that needs it.
-  const pool = createPool(url, POOL_SIZE, () => {}, { onConnect });
+  const pool = createPool(url, POOL_SIZE, () => {}, { setUpSql: NOTICE_LOST_CLIENT });
   return { pool, db: createDatabase(pool) };
 };
 
