@@ -39,14 +39,18 @@ export const createTaskRunner = (
   const runs = new Map<AbortController, Promise<unknown>>();
   let isStopped = false;
 
-  const runInProcess: TaskRunner['run'] = ({ name, file }, input, options) =>
+  const runInProcess: TaskRunner['run'] = (task, input, options) =>
     withScratchDir(settings.MEDIA_DIR, async scratchDir => {
+      const { name, file } = task;
+      await warmProcesses.waitIfOneIsDue();
       options.signal.throwIfAborted();
       const order = { name, file, input, settings, scratchDir, companyId: options.companyId };
       const taskProcess = warmProcesses.take(name) ?? startTaskProcess(services);
-      const result = (await taskProcess
+      const running = taskProcess
         .run(order, options)
-        .finally(() => warmProcesses.keep(taskProcess, name))) as never;
+        .finally(() => warmProcesses.keep(taskProcess, name));
+      if (lengthOf(task, input) === 'moment') warmProcesses.expectAfter(running);
+      const result = (await running) as never;
       await options.onResult?.(result, scratchDir);
       return result;
     });
