@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileTypeFromBuffer } from 'file-type';
+import { sideBySide } from '../../core/database/batches';
 
 export interface MediaContent {
   sha256: string;
@@ -65,15 +66,22 @@ export const writeIncoming = async (
   };
 };
 
-/** Puts a file in its place for good: it survives a power cut from here on. */
+/** Puts a file in its place for good: it survives a power cut from here on. `isWanted` is settled meanwhile. */
 export const keepIncoming = async (
   file: Pick<IncomingFile, 'path'>,
   target: string,
+  isWanted: Promise<boolean> | true = true,
 ): Promise<void> => {
-  await mkdir(dirname(target), { recursive: true });
-  await rename(file.path, target);
-  // Windows cannot sync a folder.
-  if (process.platform === 'win32') return;
-  const folder = await open(dirname(target), 'r');
-  await folder.sync().finally(() => folder.close());
+  const opening = mkdir(dirname(target), { recursive: true }).then(() =>
+    // Windows cannot sync a folder.
+    process.platform === 'win32' ? undefined : open(dirname(target), 'r'),
+  );
+  try {
+    const [folder, isKept] = await sideBySide(opening, isWanted);
+    if (!isKept) return;
+    await rename(file.path, target);
+    await folder?.sync();
+  } finally {
+    opening.then(folder => folder?.close()).catch(() => {});
+  }
 };

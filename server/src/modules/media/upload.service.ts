@@ -8,7 +8,7 @@ import { lockName, shareName } from '../../core/database/lock-name';
 import { ApiError, invalid, parseOrRefuse } from '../../core/http/api-error';
 import type { Services } from '../../core/module';
 import { idReused } from '../../shared/write-once.service';
-import { withScratchFile } from '../../core/scratch-files';
+import { newScratchPath, removeScratch } from '../../core/scratch-files';
 import {
   keepIncoming,
   mediaPathOf,
@@ -82,17 +82,26 @@ const keepAgain = (
   });
 
 /** Takes a file whatever the state of its trip. It is on disk before the sender gets the key for its record. */
-export const receiveUpload = (
+export const receiveUpload = async (
   services: Services,
   actor: Actor,
   request: FastifyRequest,
-): Promise<StoredMedia> =>
-  withScratchFile(services.settings.MEDIA_DIR, async path => {
+): Promise<StoredMedia> => {
+  const { MEDIA_DIR } = services.settings;
+  const path = await newScratchPath(MEDIA_DIR);
+  let isMoved = false;
+  try {
     const { id, file: incoming } = await readParts(request, path);
-    const file = { ...incoming, companyId: actor.companyId };
-    const stored = await insertOnce(services, actor, id, file);
-    if (stored.uploaderId !== actor.id || stored.sha256 !== file.sha256) throw idReused();
-    if (stored.isNew) await keepIncoming(file, mediaPathOf(services.settings.MEDIA_DIR, file));
-    else await keepAgain(services, id, file);
+    const file = Object.assign(incoming, { companyId: actor.companyId });
+    const isNew = insertOnce(services, actor, id, file).then(stored => {
+      if (stored.uploaderId !== actor.id || stored.sha256 !== file.sha256) throw idReused();
+      return stored.isNew;
+    });
+    await keepIncoming(file, mediaPathOf(MEDIA_DIR, file), isNew);
+    isMoved = await isNew;
+    if (!isMoved) await keepAgain(services, id, file);
     return { id, storageKey: id, sizeBytes: file.sizeBytes };
-  });
+  } finally {
+    if (!isMoved) await removeScratch(path);
+  }
+};
