@@ -4,6 +4,7 @@ import { LONG_WAIT_MINUTES } from '@haulnote/contract/arrivals/timing.rule';
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
+import { createGiveWay } from '../../core/give-way';
 import type { Services } from '../../core/module';
 import { shownColumn } from '../stops';
 import { checkTiming, IS_RUNNING, timingCheckTask } from './timing-check.task';
@@ -19,6 +20,8 @@ const TRIPS_AT_A_TIME = 100;
 const MOST_TRIPS_IN_THIS_PROCESS = 200;
 
 const MOST_MS_PER_TRIP = 4;
+
+const MOST_GIVING_WAY_MS = 12_000;
 
 // The next check is due by then.
 const PATIENCE_MS = 60_000;
@@ -64,11 +67,13 @@ export const watchTiming = async (
   const startedAt = Date.now();
   const watched = await findWatchedTrips(db, new Date(now).toISOString());
   const msPerTrip = Math.min(spreadMs / watched.length, MOST_MS_PER_TRIP);
+  const giveWay = createGiveWay(MOST_GIVING_WAY_MS);
   let dueAt = startedAt;
 
   const checkInTurn = async (companyId: string, tripIds: string[]): Promise<void> => {
+    if (spreadMs > 0) await giveWay();
     await sleep(Math.max(0, dueAt - Date.now()));
-    dueAt += tripIds.length * msPerTrip;
+    dueAt = Date.now() + tripIds.length * msPerTrip;
     const check = { tripIds, now: now + Date.now() - startedAt };
     await tasks.run(timingCheckTask, check, {
       companyId,

@@ -1,8 +1,11 @@
+import { createGiveWay } from '../../core/give-way';
 import type { Job } from '../../core/module';
 import { catchUp } from './restate.service';
 
 // Under the minute, so that a long history never has two of these jobs at it.
 const PATIENCE_MS = 50_000;
+
+const MOST_GIVING_WAY_MS = 10_000;
 
 /** Leaves a report little to catch up on when it is opened. */
 export const restateJob: Job = {
@@ -11,6 +14,8 @@ export const restateJob: Job = {
   delaySeconds: 53,
   run: async ({ db }) => {
     const marked = await db.selectFrom('reportMarks').select('companyId').distinct().execute();
-    for (const { companyId } of marked) await catchUp(db, companyId, PATIENCE_MS / marked.length);
+    const giveWay = createGiveWay(MOST_GIVING_WAY_MS);
+    for (const { companyId } of marked)
+      await catchUp(db, companyId, PATIENCE_MS / marked.length, giveWay);
   },
 };
