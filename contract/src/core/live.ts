@@ -21,6 +21,8 @@ export type Topic =
   | `task:${string}`
   | 'audit';
 
+export const isOfOneRecord = (topic: Topic): boolean => topic.includes(':');
+
 export const LIVE_EVENTS = {
   /** To the Tower, with a list of topics. */
   changed: 'changed',

@@ -1,4 +1,4 @@
-import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
+import { isOfOneRecord, LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import type { Query } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 import { queryClient, suspendSession } from './query.client';
@@ -18,6 +18,19 @@ export const socket = io({ transports: ['websocket'], autoConnect: false });
 
 const reloading = new Map<Query, { isOutdated: boolean }>();
 
+/** How long each query rested last, and until when a further change continues that streak. */
+const streaks = new WeakMap<Query, { restMs: number; endsAt: number }>();
+
+const topicsOf = (query: Query): Topic[] => (query.meta?.topics as Topic[] | undefined) ?? [];
+
+/** A list that keeps changing goes on slowing down. What is about one trip or chat starts afresh. */
+const firstRestOf = (query: Query): number => {
+  const streak = streaks.get(query);
+  const goesOn =
+    streak && performance.now() < streak.endsAt && !topicsOf(query).some(isOfOneRecord);
+  return goesOn ? 2 * streak.restMs : SHORTEST_REST_MS;
+};
+
 const leastRestOf = ({ meta: { restMs = 0 } = {} }: Query): number =>
   Number(typeof restMs === 'function' ? restMs() : restMs);
 
@@ -32,12 +45,13 @@ const reload = async (query: Query): Promise<void> => {
   reloading.set(query, state);
   // A fetch that is already under way may have read the data before this change.
   await query.promise?.catch(() => undefined);
-  for (let busyRestMs = SHORTEST_REST_MS; state.isOutdated; busyRestMs *= 2) {
+  for (let busyRestMs = firstRestOf(query); state.isOutdated; busyRestMs *= 2) {
     state.isOutdated = false;
     const startedAt = performance.now();
     await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     const costRestMs = (performance.now() - startedAt) * REST_FACTOR;
     const earnedRestMs = Math.min(LONGEST_REST_MS, Math.max(costRestMs, busyRestMs));
+    streaks.set(query, { restMs: busyRestMs, endsAt: performance.now() + LONGEST_REST_MS });
     await new Promise(resolve => setTimeout(resolve, Math.max(leastRestOf(query), earnedRestMs)));
   }
   reloading.delete(query);
@@ -52,8 +66,6 @@ const reloadWhere = (predicate: (query: Query) => boolean): void => {
     if (hasMain && !isMain(query)) setTimeout(reload, HEAD_START_MS, query);
     else reload(query);
 };
-
-const topicsOf = (query: Query): Topic[] => (query.meta?.topics as Topic[] | undefined) ?? [];
 
 let isWanted = false;
 

@@ -18,6 +18,9 @@ export interface Live {
 
 const RECONNECT_SPACING_MS = 5;
 
+// Each one wakes a phone's radio. Proxies cut a socket that has been quiet for a minute.
+const PING_MS = 45_000;
+
 /** A client that reconnects proves its session again and fetches what it missed. */
 const reconnectAll = (io: Server): void =>
   [...io.sockets.sockets.values()].forEach((socket, index) =>
@@ -32,6 +35,7 @@ export const createLive = (
 ): Live => {
   const io: Server = new Server(http, {
     serveClient: false,
+    pingInterval: PING_MS,
     maxHttpBufferSize: LIMITS.jsonBodyBytes,
     adapter: createLiveAdapter(pool, { onError, onResume: () => reconnectAll(io) }),
   });

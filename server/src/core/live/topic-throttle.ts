@@ -1,10 +1,8 @@
-import type { Topic } from '@haulnote/contract/core/live';
+import { isOfOneRecord, type Topic } from '@haulnote/contract/core/live';
 
 type Announce = (room: string, topics: Topic[]) => void;
 
 const PACE = { freeRepeats: 20, restMs: 250 };
-
-const isOfOneRecord = (topic: Topic): boolean => topic.includes(':');
 
 /**
  * A large fleet changes its lists dozens of times a second, and every open Tower would hear of each.
