@@ -1,6 +1,6 @@
 import type { Deviation, DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
-import { isAnyOf, type Database } from '../../core/database/database';
-import { loadDeliveries } from '../stops';
+import { type Database } from '../../core/database/database';
+import { loadStopsById } from '../stops';
 
 /** Adds the record that a deviation is about. A note comes inside its stop. */
 export const withEvidence = async (
@@ -10,7 +10,7 @@ export const withEvidence = async (
 ): Promise<DeviationDetail> => {
   const { deliveryId, subjectId: id } = deviation;
   const [[delivery = null], expense = null, journeyEvent = null] = await Promise.all([
-    deliveryId ? loadDeliveries(db, companyId, isAnyOf('id', [deliveryId])) : [],
+    deliveryId ? loadStopsById(db, companyId, [deliveryId]) : [],
     db
       .selectFrom('expenses')
       .select([

@@ -1,10 +1,9 @@
 import type { Language } from '@haulnote/contract/core/language';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { translator } from '@haulnote/presentation/text/translate';
-import { isAnyOf } from '../../core/database/database';
 import { notFound } from '../../core/http/api-error';
 import { defineDownloadTask, type Download } from '../../shared/download-task.service';
-import { loadDeliveries } from '../stops';
+import { loadStopsById } from '../stops';
 import { loadTrip } from '../trips';
 import { drawInvoiceProof, drawStopsProof } from './draw-proof.service';
 import type { Letterhead } from './proof.interface';
@@ -38,7 +37,7 @@ export const stopProofTask = defineDownloadTask({
   length: 'moment',
   run: async ({ id, language }: ProofRequest, context) => {
     const { db, companyId } = context;
-    const [stop] = await loadDeliveries(db, companyId, isAnyOf('deliveries.id', [id]));
+    const [stop] = await loadStopsById(db, companyId, [id]);
     if (!stop) throw notFound();
     const proof = await loadStopsProof(context, companyId, [stop], language);
     // Never named like an invoice's proof, which is the one that may go to a shipper.

@@ -5,7 +5,7 @@ import {
 } from '@haulnote/contract/closing/bring-back.rule';
 import { planOfInvoice } from '@haulnote/contract/planning/stop.rule';
 import { isAnyOf, type Database } from '../../core/database/database';
-import { loadDeliveries } from './deliveries.query';
+import { loadStopsById } from './deliveries.query';
 import type { InvoiceToWrite } from './stop.interface';
 
 /**
@@ -18,7 +18,7 @@ export const loadGoodsToRedeliver = async (
   stopIds: readonly string[],
 ): Promise<Map<string, InvoiceToWrite[]>> => {
   if (stopIds.length === 0) return new Map();
-  const stops = await loadDeliveries(db, companyId, isAnyOf('id', stopIds));
+  const stops = await loadStopsById(db, companyId, stopIds);
   const invoiceIds = stops.flatMap(({ invoices }) => invoices.map(({ id }) => id));
   const checkIns = await db
     .selectFrom('checkIns')

@@ -1,7 +1,7 @@
 import type { Delivery, ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
 import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
-import { isAnyOf, type Database } from '../../core/database/database';
-import { loadDeliveries } from '../stops';
+import { type Database } from '../../core/database/database';
+import { loadStopsById } from '../stops';
 
 export interface TrackedStop extends Delivery {
   returnReason: ReturnReason | null;
@@ -15,7 +15,7 @@ export const findTrackedStop = async (
   id: string,
 ): Promise<TrackedStop | undefined> => {
   const [[stop], whereabouts] = await Promise.all([
-    loadDeliveries(db, companyId, isAnyOf('id', [id])),
+    loadStopsById(db, companyId, [id]),
     db
       .selectFrom('deliveries')
       .leftJoin('trips', 'trips.id', 'deliveries.tripId')

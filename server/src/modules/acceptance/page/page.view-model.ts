@@ -7,10 +7,10 @@ import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Language } from '@haulnote/contract/core/language';
 import { translator } from '@haulnote/presentation/text/translate';
-import { isAnyOf, type Database } from '../../../core/database/database';
+import { type Database } from '../../../core/database/database';
 import { loadCompany } from '../../company';
 import { GLYPHS, privacyLinkOf, type ReceiverPage } from '../../messaging';
-import { loadDeliveries } from '../../stops';
+import { loadStopsById } from '../../stops';
 import { acceptanceText } from '../acceptance.locales';
 import type { Link } from '../link.query';
 
@@ -104,9 +104,7 @@ export const describeLink = async (db: Database, link: Link): Promise<PageView> 
 
   // A replaced link may have gone to a wrong number, and an old one may be found by anyone.
   const showsDelivery = !link.hasExpired && standing !== 'replaced' && standing !== 'withdrawn';
-  const [delivery] = showsDelivery
-    ? await loadDeliveries(db, companyId, isAnyOf('id', [link.deliveryId]))
-    : [];
+  const [delivery] = showsDelivery ? await loadStopsById(db, companyId, [link.deliveryId]) : [];
   const note = delivery?.notes.find(({ id }) => id === link.noteId);
 
   return {
