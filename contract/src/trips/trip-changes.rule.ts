@@ -1,3 +1,4 @@
+import { extended } from '../core/extended.util';
 import { digestOf } from '../core/digest.util';
 import { changesOfList, markOfList, withListChanges } from '../core/list-changes.rule';
 import { withOutcome } from '../deliveries/delivery.rule';
@@ -108,18 +109,16 @@ export const changesOfTrip = (
 ): TripChanges => {
   const { notices = [] } = trip;
   const renewed = idsWithNewNotices(ofStops);
-  return {
-    ...progressOf(trip),
+  const records = forEachList(name =>
+    lists.includes(name) ? changesOfList<unknown>(trip[name] ?? [], marks[name]) : undefined,
+  ) as Pick<TripChanges, RecordList>;
+  return extended(Object.assign(progressOf(trip), records, ofStops), {
     stopsMark: trip.stopsMark,
     litresOfOthers: lists.includes('expenses') ? trip.litresOfOthers : undefined,
     details: changesOfList(detailsOf(trip), marks.details),
-    ...(forEachList(name =>
-      lists.includes(name) ? changesOfList<unknown>(trip[name] ?? [], marks[name]) : undefined,
-    ) as Pick<TripChanges, RecordList>),
-    ...ofStops,
     notices: notices.flatMap((item, at) => (renewed.has(item.deliveryId) ? { at, item } : [])),
     check: checkOf(outlines, notices),
-  };
+  });
 };
 
 const changedStop = (held: Delivery | undefined, change: StopChange): Delivery | null => {

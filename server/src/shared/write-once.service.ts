@@ -1,3 +1,4 @@
+import { extended } from '@haulnote/contract/core/extended.util';
 import type { ErrorCode } from '@haulnote/contract/core/error-catalogue';
 import type { Actor } from '../core/access/actors';
 import { ApiError } from '../core/http/api-error';
@@ -23,13 +24,18 @@ export const writeOnce = async <Reply>(
   likelyAnswer?: Answer<Reply>,
 ): Promise<Reply> => {
   const { id } = sent;
-  const claim = { id, ...fingerprintOf(sent), answer: JSON.stringify(likelyAnswer) };
+  const claim = extended(fingerprintOf(sent), {
+    id,
+    answer: JSON.stringify(likelyAnswer),
+    companyId: actor.companyId,
+    accountId: actor.id,
+  });
   const db = actor.role === 'driver' ? services.pipeline : services.db;
 
   const answer = await transact({ db, live: services.live }, actor, async tx => {
     const { numInsertedOrUpdatedRows: isFirst } = await tx.db
       .insertInto('clientWrites')
-      .values({ ...claim, companyId: actor.companyId, accountId: actor.id })
+      .values(claim)
       .onConflict(existing => existing.doNothing())
       .executeTakeFirstOrThrow();
     if (!isFirst) {

@@ -1,3 +1,4 @@
+import { extended } from '@haulnote/contract/core/extended.util';
 import type { LateFlag } from '@haulnote/contract/trips/record.schema';
 import { sql, type Selectable, type SqlBool } from 'kysely';
 import { isOfCompany } from '../../core/database/database';
@@ -31,8 +32,9 @@ export const lockDriverTrip = async (
   // A separate statement sees a claim that committed while this one waited for the lock.
   if (!isOffered)
     await row.select('id').where(wasOfferedTo(actor.id)).executeTakeFirstOrThrow(notFound);
-  if (trip.status === 'cancelled') return { ...trip, lateFlag: 'after_cancellation' };
-  return { ...trip, lateFlag: isOffered ? null : 'after_reassignment' };
+  if (trip.status === 'cancelled')
+    return extended(trip, { lateFlag: 'after_cancellation' as const });
+  return extended(trip, { lateFlag: isOffered ? null : ('after_reassignment' as const) });
 };
 
 const isStartPostponed = async ({ db, actor }: Transaction, tripId: string): Promise<boolean> => {

@@ -1,3 +1,4 @@
+import { extended } from '@haulnote/contract/core/extended.util';
 import type { Delivery } from '@haulnote/contract/deliveries/delivery.schema';
 import { changesOfTrip } from '@haulnote/contract/trips/trip-changes.rule';
 import type {
@@ -63,7 +64,7 @@ const readAfterVisits = async (
   const notices = marks.noticeCount === '0' ? [] : await loadNotices(db, tripId, stopIds);
   const undelivered = marks.undelivered ? await loadUndelivered(db, tripId) : [];
   return {
-    trip: driverViewOfTrip({ ...trip, notices, undelivered }, driver.id),
+    trip: driverViewOfTrip(extended(trip, { notices, undelivered }), driver.id),
     lists: hasTaps ? ['undelivered', 'stopTaps'] : ['undelivered'],
   };
 };
@@ -103,7 +104,7 @@ export const loadTripChanges = async (
     hasNewReceiver || named.has(outline.id) ? { at, ...outline, ...contents.get(outline.id) } : [],
   );
   return changesOfTrip(
-    { ...trip, ...newMarks },
+    extended(trip, newMarks),
     marks,
     { outlines: stops, stops: changed, leftStopIds },
     lists,

@@ -1,3 +1,4 @@
+import { extended } from '@haulnote/contract/core/extended.util';
 import { metresBetween } from '@haulnote/contract/core/place.util';
 import { isFarFromPin } from '@haulnote/contract/deliveries/note.rule';
 import type { NewNote } from '@haulnote/contract/deliveries/note.schema';
@@ -54,26 +55,28 @@ export const recordNote = async (
   const flag = stop.lateFlag ?? (isSecond ? 'duplicate_note' : null);
   const distanceMetres = metresBetween(note, revision);
 
-  const insertNote = db.insertInto('deliveryNotes').values({
-    ...fields,
-    ...times,
-    companyId,
-    flag,
-    distanceMetres,
-    missedEdit,
-    revisionNumber: revision.number,
-    isRevisionLost: seen.isLost,
-    names: namesAt(stop, revision, tx.actor.id),
-    tripId: trip.id,
-    driverId: tx.actor.id,
-    items: JSON.stringify(outcome === 'partial' ? items : []),
-    invoices: JSON.stringify(
-      invoices.map(invoice => ({ ...invoice, occurrenceLabel: labelOf(invoice.occurrenceCode) })),
-    ),
-    occurrenceLabel: labelOf(note.occurrenceCode),
-    acceptanceStatus: note.acceptancePhone ? 'pending' : 'none',
-    acceptanceMessage: note.acceptancePhone && flag ? 'withheld' : null,
-  });
+  const insertNote = db.insertInto('deliveryNotes').values(
+    extended(Object.assign(fields, times), {
+      companyId,
+      flag,
+      distanceMetres,
+      missedEdit,
+      revisionNumber: revision.number,
+      isRevisionLost: seen.isLost,
+      names: namesAt(stop, revision, tx.actor.id),
+      tripId: trip.id,
+      driverId: tx.actor.id,
+      items: JSON.stringify(outcome === 'partial' ? items : []),
+      invoices: JSON.stringify(
+        invoices.map(invoice =>
+          extended(invoice, { occurrenceLabel: labelOf(invoice.occurrenceCode) }),
+        ),
+      ),
+      occurrenceLabel: labelOf(note.occurrenceCode),
+      acceptanceStatus: note.acceptancePhone ? 'pending' : 'none',
+      acceptanceMessage: note.acceptancePhone && flag ? 'withheld' : null,
+    }),
+  );
   const attached = attachments.map((file, position) => ({
     ...file,
     companyId,

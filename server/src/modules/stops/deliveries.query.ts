@@ -1,3 +1,4 @@
+import { extended } from '@haulnote/contract/core/extended.util';
 import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { withOutcome } from '@haulnote/contract/deliveries/delivery.rule';
 import type { Delivery, Invoice } from '@haulnote/contract/deliveries/delivery.schema';
@@ -69,44 +70,47 @@ const selectStops = (db: Database, companyId: string, which: Expression<SqlBool>
 type StopRow = InferResult<ReturnType<typeof selectStops>>[number];
 
 const invoicesOf = ({ deliveryId, invoices, stubShipperIds }: StopRow): Invoice[] =>
-  invoices.map(({ shipperId, ...invoice }) => ({
-    ...invoice,
-    deliveryId,
-    items: invoice.items.map(item => ({ ...item, invoiceId: invoice.id, deliveredQuantity: null })),
-    stubRequired: stubShipperIds?.some(id => id === shipperId) ?? true,
-    outcome: null,
-    occurrenceCode: null,
-    occurrenceLabel: null,
-    stubKey: null,
-  }));
+  invoices.map(({ shipperId, ...invoice }) =>
+    extended(invoice, {
+      deliveryId,
+      items: invoice.items.map(item =>
+        extended(item, { invoiceId: invoice.id, deliveredQuantity: null }),
+      ),
+      stubRequired: stubShipperIds?.some(id => id === shipperId) ?? true,
+      outcome: null,
+      occurrenceCode: null,
+      occurrenceLabel: null,
+      stubKey: null,
+    }),
+  );
 
 const deliveryOf = (row: StopRow, notes: Note[] = []): Delivery => {
   const { deliveryId: id, tripId, sequence, status, customerId, siteId, editedAt, restOfId } = row;
   const fields = fieldsOf(row);
-  const customer = {
+  const customer = extended(fields.customer, {
     id: customerId,
-    ...fields.customer,
     lastReceiverName: row.lastReceiver?.name ?? null,
     lastReceiverDoc: row.lastReceiver?.doc ?? null,
-  };
-  return withOutcome({
-    id,
-    tripId,
-    sequence,
-    status,
-    customerId,
-    siteId,
-    editedAt,
-    restOfId,
-    ...fields,
-    customer,
-    invoices: invoicesOf(row),
-    receivingHours: row.receivingHours,
-    arrivedAt: null,
-    arrivalSource: null,
-    eta: null,
-    notes,
   });
+  return withOutcome(
+    extended(fields, {
+      id,
+      tripId,
+      sequence,
+      status,
+      customerId,
+      siteId,
+      editedAt,
+      restOfId,
+      customer,
+      invoices: invoicesOf(row),
+      receivingHours: row.receivingHours,
+      arrivedAt: null,
+      arrivalSource: null,
+      eta: null,
+      notes,
+    }),
+  );
 };
 
 /** A note carries its own revision unless its stop shows that one. */
@@ -128,7 +132,7 @@ const withRevisions = async (
     const own =
       apart.has(stored) &&
       revisionsOf(note.deliveryId).find(({ number }) => number === revisionNumber);
-    return { ...note, revision: own ? revisionOfRow(own) : null };
+    return extended(note, { revision: own ? revisionOfRow(own) : null });
   });
 };
 

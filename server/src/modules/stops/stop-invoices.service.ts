@@ -37,11 +37,12 @@ const rowsOfStop = (companyId: string, stop: Delivery): Selectable<StopInvoicesT
   const signed = stop.notes
     .filter(({ outcome }) => outcome !== 'attempted')
     .flatMap(({ revision }) => revision?.invoices ?? [])
-    .map(invoice => ({ ...rowOf(companyId, stop.id, invoice), isShown: false, ...resultOf() }));
-  const shown = stop.invoices.map(invoice => ({
-    ...rowOf(companyId, stop.id, invoice),
-    ...resultOf(invoice, standing),
-  }));
+    .map(invoice =>
+      Object.assign(rowOf(companyId, stop.id, invoice), resultOf(), { isShown: false }),
+    );
+  const shown = stop.invoices.map(invoice =>
+    Object.assign(rowOf(companyId, stop.id, invoice), resultOf(invoice, standing)),
+  );
   return [...new Map([...signed, ...shown].map(row => [row.invoiceId, row])).values()];
 };
 

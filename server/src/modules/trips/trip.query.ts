@@ -1,3 +1,4 @@
+import { extended } from '@haulnote/contract/core/extended.util';
 import type { TripMoney } from '@haulnote/contract/settlement/settlement.rule';
 import type { Trip, TripSummary } from '@haulnote/contract/trips/trip.schema';
 import { sql, type Expression, type Nullable, type SelectQueryBuilder, type SqlBool } from 'kysely';
@@ -216,8 +217,7 @@ export const loadTrip = async (
         : { expenses: [], advances: [], payments: [] },
     ]);
   const vehicle = { id: trip.vehicleId, plate: trip.vehiclePlate, model, capacityKg, lastOdometer };
-  return {
-    ...trip,
+  return extended(Object.assign(trip, money), {
     vehicle,
     corrections,
     deliveries,
@@ -225,6 +225,5 @@ export const loadTrip = async (
     stopTaps,
     problemReports,
     journeyEvents,
-    ...money,
-  };
+  });
 };
