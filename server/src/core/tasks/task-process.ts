@@ -38,7 +38,7 @@ const HEAP_FLAGS = [
   '--max-old-space-size=512',
   '--max-semi-space-size=16',
   // Left alone, V8 lets garbage grow to several times the live data.
-  '--heap-growing-percent=30',
+  '--heap-growing-percent=20',
   // Or it would take a long task's passing rows for lasting ones, which only a full collection frees.
   '--no-allocation-site-pretenuring',
 ];
