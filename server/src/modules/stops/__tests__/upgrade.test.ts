@@ -71,3 +71,22 @@ test('the migration makes one site of an address’s spellings, with an operator
     { addressKey: 'av ipiranga 1200', lat: -30.2, pinSource: 'operator' },
   ]);
 });
+
+test.for([
+  ['1 second', true],
+  ['6 seconds', false],
+])('an attempt that came %s after an edit may have missed it: %s', async ([delay, isLost]) => {
+  const release = RELEASES.find(({ version }) => version === '1.0.0');
+  const dump = `${release.dump};
+    set search_path = public;
+    update deliveries set edited_at = received_at - interval '${delay}'
+    from delivery_notes where delivery_id = deliveries.id and outcome = 'attempted';`;
+  const { db } = (await upgradeServer({ ...release, dump })).services;
+  const attempts = await db
+    .selectFrom('deliveryNotes')
+    .select('isRevisionLost')
+    .distinct()
+    .where('outcome', '=', 'attempted')
+    .execute();
+  expect(attempts).toEqual([{ isRevisionLost: isLost }]);
+});
