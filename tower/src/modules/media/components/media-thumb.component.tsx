@@ -24,6 +24,7 @@ export const MediaThumb = ({
 }: MediaThumbProps): ReactNode => {
   const [isOpen, { open, close }] = useDisclosure();
   const { url, thumbnailUrl, isRemoved, checkRemoval } = usePicture(storageKey);
+  const [isLoaded, { open: markLoaded }] = useDisclosure();
   if (isRemoved) return <RemovedPicture width={width} height={height} />;
   const picture = { src: url, alt: label, bg: palette.card, onError: checkRemoval };
   return (
@@ -33,6 +34,8 @@ export const MediaThumb = ({
           {...picture}
           src={thumbnailUrl}
           loading="lazy"
+          bg={isLoaded ? palette.card : palette.border}
+          onLoad={markLoaded}
           w={width}
           h={height}
           fit={fit}
