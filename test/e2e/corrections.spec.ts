@@ -1,5 +1,6 @@
 import { toWallTime } from '@haulnote/contract/core/company-time.util';
 import { drawCargoPhoto } from '../../dev/demo/pictures';
+import { officeActions } from '../support/office-actions';
 import { plannedStop, plannedStopWithInvoices } from '../support/records';
 import { expect, test } from './support/fixtures';
 import { inspectPage, inspectPhoneScreen } from './support/inspect';
@@ -151,4 +152,23 @@ test('After a breakdown the stops move to a new trip, and the first says that th
     /2 \/ 214 stops left the trip/,
   ]);
   await inspectPage(tower, 'trip-after-rescue');
+});
+
+test('A final reading that does not fit shows beside the start that the office set', async ({
+  carrier,
+  tower,
+}) => {
+  const trip = await carrier.addTrip({ stops: 0 });
+  await carrier.driver.start(trip);
+  await officeActions(carrier.admin.call).correct(await carrier.readTrip(trip), {
+    startOdometer: 21_000,
+  });
+  await carrier.driver.end(trip, { odometer: 12_150 });
+
+  await tower.visit('/deviations');
+  await tower.button(/^No final reading/).click();
+  await expect(tower.page.getByRole('dialog')).toContainText(
+    /Starting reading\s*21,000 km\s*Driver’s reading\s*12,150 km/,
+  );
+  await inspectPage(tower, 'deviation-no-final-reading');
 });

@@ -142,5 +142,7 @@ export const DeviationDetail = v.object({
     ]),
   ),
   journeyEvent: v.nullable(v.pick(JourneyEvent, ['type', 'note', 'lat', 'lng'])),
+  /** The trip's, as it stands now. */
+  startOdometer: v.nullable(v.number()),
 });
 export type DeviationDetail = v.InferOutput<typeof DeviationDetail>;

@@ -1,5 +1,5 @@
 import type { Deviation, DeviationDetail } from '@haulnote/contract/deviations/deviation.schema';
-import { type Database } from '../../core/database/database';
+import type { Database } from '../../core/database/database';
 import { loadStopsById } from '../stops';
 
 /** Adds the record that a deviation is about. A note comes inside its stop. */
@@ -8,8 +8,8 @@ export const withEvidence = async (
   companyId: string,
   deviation: Deviation,
 ): Promise<DeviationDetail> => {
-  const { deliveryId, subjectId: id } = deviation;
-  const [[delivery = null], expense = null, journeyEvent = null] = await Promise.all([
+  const { deliveryId, tripId, subjectId: id } = deviation;
+  const [[delivery = null], expense = null, journeyEvent = null, trip] = await Promise.all([
     deliveryId ? loadStopsById(db, companyId, [deliveryId]) : [],
     db
       .selectFrom('expenses')
@@ -30,6 +30,13 @@ export const withEvidence = async (
       .select(['type', 'note', 'lat', 'lng'])
       .where(eb => eb.and({ companyId, id }))
       .executeTakeFirst(),
+    db.selectFrom('trips').select('startOdometer').where('id', '=', tripId).executeTakeFirst(),
   ]);
-  return { ...deviation, delivery, expense, journeyEvent };
+  return {
+    ...deviation,
+    delivery,
+    expense,
+    journeyEvent,
+    startOdometer: trip?.startOdometer ?? null,
+  };
 };

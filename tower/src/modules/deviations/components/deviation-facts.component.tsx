@@ -67,6 +67,9 @@ export const DeviationFacts = ({ deviation, onLeave }: DeviationFactsProps): Rea
             {isLocated(place) ? `${place.lat.toFixed(5)}, ${place.lng.toFixed(5)}` : noPlace}
           </Fact>
         )}
+        {deviation.kind === 'no_final_reading' && deviation.startOdometer !== null && (
+          <Fact label={t('startingReading')}>{format.number(deviation.startOdometer)} km</Fact>
+        )}
         {context.odometer !== undefined && (
           <Fact label={t(deviation.kind === 'no_final_reading' ? 'driversReading' : 'odometer')}>
             {format.number(context.odometer)} km
