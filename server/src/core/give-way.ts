@@ -16,15 +16,17 @@ const readCpuTimes = (): { idle: number; all: number } => {
 
 /**
  * A pause for the steps of a scheduled job, whose statements run at the same priority as drivers'.
- * It lasts while this machine's cores are busy, but all its pauses together only `patienceMs`.
+ * It lasts while this machine's cores are busy, for `patienceMs` in all. Even on an idle machine it
+ * takes one look, so there is none while the job `isHurried`.
  */
 export const createGiveWay = (
   patienceMs: number,
+  isHurried: () => boolean,
   readTimes = readCpuTimes,
 ): (() => Promise<void>) => {
   let looksLeft = patienceMs / LOOK_MS;
   return async () => {
-    for (; looksLeft > 0; looksLeft--) {
+    for (; looksLeft > 0 && !isHurried(); looksLeft--) {
       const before = readTimes();
       await sleep(LOOK_MS);
       const after = readTimes();

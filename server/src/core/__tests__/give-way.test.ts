@@ -17,14 +17,22 @@ const machineOf = idleShares => {
 
 test('a job waits until the cores have room', async () => {
   const { machine, readTimes } = machineOf([0, 0.1, 0.6]);
-  await createGiveWay(10_000, readTimes)();
+  await createGiveWay(10_000, () => false, readTimes)();
   expect(machine.looks).toBe(3);
 });
 
 test('a machine that stays busy holds a job up only once', async () => {
   const { machine, readTimes } = machineOf([0]);
-  const giveWay = createGiveWay(300, readTimes);
+  const giveWay = createGiveWay(300, () => false, readTimes);
   await giveWay();
   await giveWay();
   expect(machine.looks).toBe(3);
+});
+
+test('a job that has to hurry leaves its pause, and takes no other', async () => {
+  const { machine, readTimes } = machineOf([0]);
+  const giveWay = createGiveWay(10_000, () => machine.looks >= 2, readTimes);
+  await giveWay();
+  await giveWay();
+  expect(machine.looks).toBe(2);
 });

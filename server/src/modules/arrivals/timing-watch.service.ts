@@ -67,13 +67,20 @@ export const watchTiming = async (
   const startedAt = Date.now();
   const watched = await findWatchedTrips(db, new Date(now).toISOString());
   const msPerTrip = Math.min(spreadMs / watched.length, MOST_MS_PER_TRIP);
-  const giveWay = createGiveWay(MOST_GIVING_WAY_MS);
   let dueAt = startedAt;
+  let dueWithoutPausesAt = startedAt;
+  // Each company takes a turn of its own, so the looks alone could fill the minute.
+  const giveWay = createGiveWay(
+    MOST_GIVING_WAY_MS,
+    () => stopping?.aborted || Date.now() - dueWithoutPausesAt >= MOST_GIVING_WAY_MS,
+  );
 
   const checkInTurn = async (companyId: string, tripIds: string[]): Promise<void> => {
     if (spreadMs > 0) await giveWay();
     await sleep(Math.max(0, dueAt - Date.now()));
+    if (stopping?.aborted) return;
     dueAt = Date.now() + tripIds.length * msPerTrip;
+    dueWithoutPausesAt += tripIds.length * msPerTrip;
     const check = { tripIds, now: now + Date.now() - startedAt };
     await tasks.run(timingCheckTask, check, {
       companyId,

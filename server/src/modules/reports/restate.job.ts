@@ -12,9 +12,13 @@ export const restateJob: Job = {
   name: 'restate-reports',
   cron: '* * * * *',
   delaySeconds: 53,
-  run: async ({ db }) => {
+  run: async ({ db }, _, { stopping }) => {
+    const deadline = Date.now() + PATIENCE_MS;
     const marked = await db.selectFrom('reportMarks').select('companyId').distinct().execute();
-    const giveWay = createGiveWay(MOST_GIVING_WAY_MS);
+    const giveWay = createGiveWay(
+      MOST_GIVING_WAY_MS,
+      () => stopping.aborted || Date.now() >= deadline,
+    );
     for (const { companyId } of marked)
       await catchUp(db, companyId, PATIENCE_MS / marked.length, giveWay);
   },

@@ -137,3 +137,18 @@ test('a large fleet’s check reads each trip in its turn, and leaves the rest a
     .execute();
   expect(raised).toEqual([{ status: 'available', driverId: relief.id }]);
 });
+
+test('a shutdown during a pause starts no further check', async () => {
+  await addLateTrips(await createCarrier(server), 250);
+  const shutdown = new AbortController();
+  let runs = 0;
+  const run = async () => {
+    runs++;
+    setImmediate(() => shutdown.abort());
+  };
+  await watchTiming({ ...server.services, tasks: { run } }, Date.now(), {
+    spreadMs: 1,
+    stopping: shutdown.signal,
+  });
+  expect(runs).toBe(1);
+});
