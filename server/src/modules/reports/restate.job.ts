@@ -19,7 +19,8 @@ export const restateJob: Job = {
       MOST_GIVING_WAY_MS,
       () => stopping.aborted || Date.now() >= deadline,
     );
+    const mayGoOn = (): Promise<boolean> => giveWay().then(() => !stopping.aborted);
     for (const { companyId } of marked)
-      await catchUp(db, companyId, PATIENCE_MS / marked.length, giveWay);
+      if (!stopping.aborted) await catchUp(db, companyId, PATIENCE_MS / marked.length, mayGoOn);
   },
 };

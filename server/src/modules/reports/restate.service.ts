@@ -68,13 +68,13 @@ const findMark = async (
 
 /**
  * Brings a company's facts up to every change that was committed before this call.
- * It gives false if its patience ran out first, and keeps what it has done.
+ * It gives false if it was stopped or its patience ran out first, and keeps what it has done.
  */
 export const catchUp = async (
   db: Database,
   companyId: string,
   patienceMs = Infinity,
-  betweenRounds?: () => Promise<void>,
+  mayGoOn = async (): Promise<boolean> => true,
 ): Promise<boolean> => {
   const deadline = Date.now() + patienceMs;
   const newest = await findMark(db, companyId, 'desc');
@@ -87,7 +87,7 @@ export const catchUp = async (
       await restateTrips(round, companyId, await takeMarkedTrips(round, companyId));
     });
     if (((await findMark(db, companyId, 'asc')) ?? Infinity) > newest) return true;
-    await betweenRounds?.();
+    if (!(await mayGoOn())) break;
   }
   return false;
 };
