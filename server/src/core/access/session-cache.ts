@@ -12,7 +12,7 @@ export interface SessionCache {
 
 interface Entry {
   actor: Promise<Actor | undefined>;
-  /** Missing while it loads, and for a token that is nobody's. */
+  /** Missing while it loads. */
   accountId?: string;
   /** How many checks there had been when it was asked for. */
   checkCount: number;
@@ -75,7 +75,11 @@ export const createSessionCache = (db: Database, recheckMs = RECHECK_MS): Sessio
     const entry: Entry = {
       checkCount,
       actor: findSession(db, { tokenHash: digest(token) }).then(([found]) => {
-        if (!found) return undefined;
+        if (!found) {
+          // Or a flood of made-up tokens would push out real sessions.
+          cache.delete(token);
+          return undefined;
+        }
         const { msLeft, ...actor } = found;
         if (cache.peek(token) === entry)
           cache.set(
