@@ -56,7 +56,9 @@ export const authModule: ServerModule = {
     ),
     handle(reportSync, async ({ actor: { id, companyId }, body, request }) => {
       const save = request.server.getDecorator<SaveSyncReport>(SAVE_SYNC_REPORT);
-      await save(Object.assign({ driverId: id, companyId }, body, callingAppOf(request.headers)));
+      await save(
+        Object.assign({}, body, callingAppOf(request.headers), { driverId: id, companyId }),
+      );
       return DONE;
     }),
 
