@@ -9,13 +9,19 @@ const MOST_ROWS_UNSLICED = 100;
 // One connection runs statements in turn, but the next ones can be built meanwhile.
 const BATCHES_AHEAD = 2;
 
+const AFTER_ANOTHER_FAILED = '25P02';
+
+/** Once one statement has failed, those beside it fail too, and their errors may arrive first. */
+const causeAmong = (errors: readonly { code?: string }[]): unknown =>
+  errors.find(error => error?.code !== AFTER_ANOTHER_FAILED) ?? errors[0];
+
 /** Splits a long insert in a transaction, so that no statement's copy of its rows is large. */
 export const inBatches = async <Row>(
   rows: readonly Row[],
   write: (batch: Row[]) => Promise<unknown>,
   size = ROWS_PER_STATEMENT,
 ): Promise<void> => {
-  const errors: unknown[] = [];
+  const errors: { code?: string }[] = [];
   let taken = 0;
   const keepWriting = async (): Promise<void> => {
     while (taken < rows.length && errors.length === 0) {
@@ -24,7 +30,7 @@ export const inBatches = async <Row>(
   };
   // Every writer must have stopped before the rollback, or one could write after it.
   await Promise.all(Array.from({ length: BATCHES_AHEAD }, keepWriting));
-  if (errors.length > 0) throw errors[0];
+  if (errors.length > 0) throw causeAmong(errors);
 };
 
 /**
@@ -36,8 +42,8 @@ export const sideBySide = <Strands extends unknown[]>(
 ): Promise<{ [Place in keyof Strands]: Awaited<Strands[Place]> }> => {
   // As above, none may still be writing when another's failure rolls back.
   return Promise.all(strands).catch(async error => {
-    await Promise.allSettled(strands);
-    throw error;
+    const outcomes = await Promise.allSettled(strands);
+    throw causeAmong([error, ...outcomes.flatMap(each => ('reason' in each ? each.reason : []))]);
   });
 };
 
