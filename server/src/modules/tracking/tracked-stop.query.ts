@@ -1,6 +1,6 @@
 import type { Delivery, ReturnReason } from '@haulnote/contract/deliveries/delivery.schema';
 import type { TripStatus } from '@haulnote/contract/trips/trip.schema';
-import { type Database } from '../../core/database/database';
+import type { Database } from '../../core/database/database';
 import { loadStopsById } from '../stops';
 
 export interface TrackedStop extends Delivery {

@@ -7,7 +7,7 @@ import { createFormat, LOCALES, type Format } from '@haulnote/presentation/text/
 import { termText } from '@haulnote/presentation/text/term.locales';
 import type { Language } from '@haulnote/contract/core/language';
 import { translator } from '@haulnote/presentation/text/translate';
-import { type Database } from '../../../core/database/database';
+import type { Database } from '../../../core/database/database';
 import { loadCompany } from '../../company';
 import { GLYPHS, privacyLinkOf, type ReceiverPage } from '../../messaging';
 import { loadStopsById } from '../../stops';
