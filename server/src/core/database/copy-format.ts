@@ -39,16 +39,18 @@ const sinceEpoch = (value: string): number => {
   return Number.isNaN(time) ? refuse(value, 'time') : time - EPOCH_MS;
 };
 
+// So low that it makes any byte negative.
+const NO_DIGIT = -256;
 const HEX_DIGITS = Int16Array.from({ length: 128 }, (_, code) => {
   const digit = parseInt(String.fromCharCode(code), 16);
-  return Number.isNaN(digit) ? NONE : digit;
+  return Number.isNaN(digit) ? NO_DIGIT : digit;
 });
 const UUID_PAIRS = [0, 2, 4, 6, 9, 11, 14, 16, 19, 21, 24, 26, 28, 30, 32, 34];
 
 const uuid = (output: Output, value: string): void => {
   for (const at of UUID_PAIRS) {
-    const high = HEX_DIGITS[value.charCodeAt(at)] ?? NONE;
-    const byte = (high << 4) | (HEX_DIGITS[value.charCodeAt(at + 1)] ?? NONE);
+    const high = HEX_DIGITS[value.charCodeAt(at)] ?? NO_DIGIT;
+    const byte = 16 * high + (HEX_DIGITS[value.charCodeAt(at + 1)] ?? NO_DIGIT);
     output.bytes[output.end++] = byte < 0 ? refuse(value, 'uuid') : byte;
   }
 };
