@@ -91,7 +91,7 @@ export interface CopyWriter<Row> {
   finish(): Buffer;
 }
 
-/** Writes rows in the binary format of `COPY`, which spares PostgreSQL a fifth of its work on them. */
+/** Writes rows in the binary format of `COPY`, which spares PostgreSQL the parsing of ids and escapes. */
 export const createCopyWriter = <Row>(
   columns: readonly { field: keyof Row; type: string }[],
 ): CopyWriter<Row> => {
