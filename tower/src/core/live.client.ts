@@ -1,4 +1,9 @@
-import { isOfOneRecord, LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
+import {
+  isOfOneRecord,
+  LIVE_EVENTS,
+  MOST_WATCHED_TOPICS,
+  type Topic,
+} from '@haulnote/contract/core/live';
 import type { Query } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 import { queryClient, suspendSession } from './query.client';
@@ -67,6 +72,20 @@ const reloadWhere = (predicate: (query: Query) => boolean): void => {
     else reload(query);
 };
 
+let watched = '';
+
+const watchWhatIsInView = (): void => {
+  const inView = queryClient.getQueryCache().findAll({ type: 'active' }).flatMap(topicsOf);
+  const topics = [...new Set(inView.filter(isOfOneRecord))].slice(-MOST_WATCHED_TOPICS);
+  if (!socket.connected || topics.join() === watched) return;
+  watched = topics.join();
+  socket.emit(LIVE_EVENTS.watch, topics);
+};
+
+queryClient.getQueryCache().subscribe(({ type }) => {
+  if (type === 'observerAdded' || type === 'observerRemoved') queueMicrotask(watchWhatIsInView);
+});
+
 let isWanted = false;
 
 const connectIfWanted = (): unknown => isWanted && socket.connect();
@@ -75,8 +94,12 @@ socket.on(LIVE_EVENTS.changed, (changed: Topic[]) =>
   reloadWhere(query => topicsOf(query).some(topic => changed.includes(topic))),
 );
 
-// Whatever happened while the connection was down was announced to nobody.
-socket.on('connect', () => reloadWhere(query => topicsOf(query).length > 0));
+socket.on('connect', () => {
+  watched = '';
+  watchWhatIsInView();
+  // Whatever happened while the connection was down was announced to nobody.
+  reloadWhere(query => topicsOf(query).length > 0);
+});
 
 socket.on('disconnect', reason => reason === 'io server disconnect' && connectIfWanted());
 

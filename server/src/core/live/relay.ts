@@ -1,6 +1,7 @@
-import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
+import { isOfOneRecord, LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import type { Server } from 'socket.io';
-import { throttleTopics } from './topic-throttle';
+import { gatherTopics, type Announce } from './gather-topics';
+import { announceHere } from './tower-feed';
 
 const RELAYED = 'relayed';
 
@@ -26,20 +27,29 @@ export const emitInBatches = (send: (batch: Emitted[]) => void): Emit => {
  * message, where the adapter alone would ask PostgreSQL once for each event, and wait for it.
  */
 export const createRelay = (io: Server): Emit => {
-  const announce = throttleTopics((room, topics) =>
-    io.local.to(room).emit(LIVE_EVENTS.changed, topics),
-  );
   const emitHere = ([rooms, event, payload, except = []]: Emitted): void => {
     if (event !== LIVE_EVENTS.changed) io.local.to(rooms).except(except).emit(event, payload);
-    else for (const room of [rooms].flat()) announce(room, payload as Topic[]);
+    else for (const room of [rooms].flat()) announceHere(io, room, payload as Topic[]);
   };
   io.on(RELAYED, (batch: Emitted[]) => batch.forEach(emitHere));
 
   const emitElsewhere = emitInBatches(batch => io.serverSideEmit(RELAYED, batch));
+  const announcers = new Map<string, Announce>();
+  // A Tower on another process may be watching any one record.
+  const announceElsewhere = (room: string, topics: Topic[]): void => {
+    const announce =
+      announcers.get(room) ??
+      gatherTopics(gathered => emitElsewhere(room, LIVE_EVENTS.changed, gathered), isOfOneRecord);
+    announcers.set(room, announce);
+    announce(topics);
+  };
+
   return (...emitted) => {
+    const [rooms, event, payload] = emitted;
     // Socket.IO reads an empty list of rooms as "everyone".
-    if (emitted[0].length === 0) return;
+    if (rooms.length === 0) return;
     emitHere(emitted);
-    emitElsewhere(...emitted);
+    if (event !== LIVE_EVENTS.changed) emitElsewhere(...emitted);
+    else for (const room of [rooms].flat()) announceElsewhere(room, payload as Topic[]);
   };
 };

@@ -7,6 +7,7 @@ import { isCrossOrigin } from '../http/same-origin';
 import { toApiError } from '../http/to-api-error';
 import type { Services, SocketEvent } from '../module';
 import { ROOMS } from './rooms';
+import { openTowerFeed } from './tower-feed';
 
 const identify = async (
   { actors, settings }: Services,
@@ -35,6 +36,7 @@ export const acceptSockets = (services: Services, events: readonly SocketEvent[]
   io.on('connection', socket => {
     const actor: Actor = socket.data.actor;
     const audience = actor.role === 'driver' ? ROOMS.drivers : ROOMS.tower;
+    if (actor.role !== 'driver') openTowerFeed(socket);
     socket.join([
       audience(actor.companyId),
       ROOMS.account(actor.id),

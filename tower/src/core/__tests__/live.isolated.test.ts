@@ -50,3 +50,15 @@ test('one trip shows each change at once, however many came before', async () =>
     await vi.advanceTimersByTimeAsync(500);
   }
 });
+
+test('the server is told which records are in view, and again after a reconnect', async () => {
+  const told = [];
+  socket.on('watch', topics => told.push(topics));
+  socket.connected = true;
+  await open('trip:7');
+  await open('expenses');
+  await open('conversation:8');
+  socket.emit('connect');
+  const both = ['trip:7', 'conversation:8'];
+  expect(told).toEqual([['trip:7'], both, both]);
+});
