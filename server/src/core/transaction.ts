@@ -1,6 +1,6 @@
 import type { Actor } from './access/actors';
 import type { Database } from './database/database';
-import type { Transactor } from './database/prepared';
+import { forLastStatement, type Transactor } from './database/prepared';
 import { announceEvents } from './events/announce-events';
 import { appendEvents, type Author } from './events/append-events';
 import type { NewEvent } from './events/new-event';
@@ -35,7 +35,8 @@ export const transact = async <By extends Author, Result>(
       record: event => events.push(event),
       afterCommit: effect => effects.push(effect),
     };
-    return { result: await run(tx), changedTrips: await appendEvents(tx.db, actor, events) };
+    const result = await run(tx);
+    return { result, changedTrips: await appendEvents(forLastStatement(tx.db), actor, events) };
   });
 
   announceEvents(live, actor.companyId, events, changedTrips);

@@ -1,6 +1,7 @@
 import { extended } from '@haulnote/contract/core/extended.util';
 import type { ErrorCode } from '@haulnote/contract/core/error-catalogue';
 import type { Actor } from '../core/access/actors';
+import { sideBySide } from '../core/database/batches';
 import { ApiError } from '../core/http/api-error';
 import type { Services } from '../core/module';
 import { transact, type Transaction } from '../core/transaction';
@@ -10,6 +11,20 @@ import { fingerprintOf, isRetryOf, type ClientWrite } from './write-fingerprint.
 export type Answer<Reply> = { reply: Reply } | { refusal: { code: ErrorCode; message?: string } };
 
 export const idReused = (): ApiError => new ApiError('id_reused');
+
+const loadFirstAnswer = async <Reply>(
+  { preparedDb }: Services,
+  actor: Actor,
+  sent: ClientWrite,
+): Promise<Answer<Reply>> => {
+  const first = await preparedDb
+    .selectFrom('clientWrites')
+    .selectAll()
+    .where('id', '=', sent.id)
+    .executeTakeFirstOrThrow();
+  if (first.accountId !== actor.id || !isRetryOf(sent, first)) throw idReused();
+  return first.answer as Answer<Reply>;
+};
 
 /**
  * Runs a client's write once. A repeat gets the first answer, whatever has become of the trip
@@ -32,29 +47,22 @@ export const writeOnce = async <Reply>(
   });
   const db = actor.role === 'driver' ? services.pipeline : services.db;
 
-  const answer = await transact({ db, live: services.live }, actor, async tx => {
-    const { numInsertedOrUpdatedRows: isFirst } = await tx.db
-      .insertInto('clientWrites')
-      .values(claim)
-      .onConflict(existing => existing.doNothing())
-      .executeTakeFirstOrThrow();
-    if (!isFirst) {
-      const first = await tx.db
-        .selectFrom('clientWrites')
-        .selectAll()
-        .where('id', '=', id)
-        .executeTakeFirstOrThrow();
-      if (first.accountId !== actor.id || !isRetryOf(sent, first)) throw idReused();
-      return first.answer as Answer<Reply>;
-    }
-    const fresh = await write(tx);
-    if (JSON.stringify(fresh) === claim.answer) return fresh;
-    await tx.db
-      .updateTable('clientWrites')
-      .set({ answer: JSON.stringify(fresh) })
-      .where('id', '=', id)
-      .execute();
+  const writeFirst = async (tx: Transaction): Promise<Answer<Reply>> => {
+    // A repeat's claim fails, and with it the statements that were sent behind it.
+    const claiming = tx.db.insertInto('clientWrites').values(claim).execute();
+    const [, fresh] = await sideBySide(claiming, write(tx)).catch(async error => {
+      await claiming;
+      throw error;
+    });
+    const answer = JSON.stringify(fresh);
+    if (answer !== claim.answer)
+      await tx.db.updateTable('clientWrites').set({ answer }).where('id', '=', id).execute();
     return fresh;
+  };
+
+  const answer = await transact({ db, live: services.live }, actor, writeFirst).catch(error => {
+    if (error?.constraint !== 'client_writes_pkey') throw error;
+    return loadFirstAnswer<Reply>(services, actor, sent);
   });
 
   if ('refusal' in answer) throw new ApiError(answer.refusal.code, answer.refusal);

@@ -28,9 +28,16 @@ const sendPrepared =
   (text, values) =>
     client.query({ name: nameOf(text), text, values });
 
-const pipelinedDatabases = new WeakSet<Database>();
+const pipelines = new WeakMap<Database, { isNextLast: boolean }>();
 
-export const isPipelined = (db: Database): boolean => pipelinedDatabases.has(db);
+export const isPipelined = (db: Database): boolean => pipelines.has(db);
+
+/** Says that a transaction has at most one more statement, so that a pipeline can send the commit with it. */
+export const forLastStatement = (db: Database): Database => {
+  const pipeline = pipelines.get(db);
+  if (pipeline) pipeline.isNextLast = true;
+  return db;
+};
 
 /** The database on a pool with `PREPARED_POOL_OPTIONS`, with each statement prepared once for a connection. */
 export const createPreparedDatabase = (pool: pg.Pool): Database =>
@@ -42,22 +49,30 @@ const runPipelined = async <Result>(
 ): Promise<Result> => {
   const send = sendPrepared(client);
   const { stream } = client.connection;
+  const pipeline = { isNextLast: false };
   let isOpen = true;
+  let committing: Promise<pg.QueryResult> | undefined;
   const query: SendStatement = async (statement, parameters) => {
     if (!isOpen) throw new Error('The transaction has ended.');
     // Waking PostgreSQL costs more than most statements, so those of one turn leave together.
     stream.cork();
     process.nextTick(() => stream.uncork());
-    return send(statement, parameters);
+    const sent = send(statement, parameters);
+    if (!pipeline.isNextLast) return sent;
+    isOpen = false;
+    committing = client.query('commit');
+    return (await Promise.all([sent, committing]))[0];
   };
   const connection = { query, release: () => {} };
   const db = databaseOn(async () => connection);
-  pipelinedDatabases.add(db);
+  pipelines.set(db, pipeline);
 
-  await client.query('begin');
+  // Kysely sets itself up at its first use, and a second statement could overtake that one meanwhile.
+  await Promise.all([client.query('begin'), db.connection().execute(async () => {})]);
   const result = await run(db).finally(() => (isOpen = false));
+  const { command } = await (committing ?? client.query('commit'));
   // After a failed statement, PostgreSQL answers a commit by rolling back.
-  if ((await client.query('commit')).command !== 'COMMIT') throw new Error('A statement failed.');
+  if (command !== 'COMMIT') throw new Error('A statement failed.');
   return result;
 };
 

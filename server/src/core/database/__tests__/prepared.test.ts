@@ -6,6 +6,7 @@ import { serverForSuite } from '../../../../../test/support/suite';
 import { sideBySide } from '../batches';
 import { compiledOnce } from '../compiled-once';
 import { copyMany } from '../copy-many';
+import { forLastStatement } from '../prepared';
 
 const server = await serverForSuite({ DATABASE_POOL_SIZE: '2' });
 const { pool, pipeline, preparedDb } = server.services;
@@ -33,6 +34,19 @@ test('statements run in the order in which they were begun, however they were bu
   expect(await storedMarks()).toEqual(['compiled', 'built', 'raw', 'copied', 'last']);
 });
 
+test('a statement that is begun a moment after the first does not overtake it', async () => {
+  const expected = [];
+  for (let ticks = 0; ticks < 15; ticks++) {
+    expected.push(`first ${ticks}`, `second ${ticks}`);
+    await inPipeline(async db => {
+      const first = mark(db, `first ${ticks}`);
+      for (let tick = 0; tick < ticks; tick++) await null;
+      await sideBySide(first, mark(db, `second ${ticks}`));
+    });
+  }
+  expect(await storedMarks()).toEqual(expected);
+});
+
 test('a failed statement undoes those beside it, and is the error that the caller sees', async () => {
   const writing = inPipeline(db => sideBySide(mark(db, 'a'), mark(db, 'a'), mark(db, 'b')));
   await expect(writing).rejects.toMatchObject({ constraint: 'marks_mark_key' });
@@ -46,6 +60,28 @@ test('a transaction whose failure was swallowed does not pass for committed', as
     await mark(db, 'a').catch(() => {});
   });
   await expect(writing).rejects.toThrow('A statement failed.');
+  expect(await storedMarks()).toEqual([]);
+});
+
+test('a commit that is sent with the last statement keeps all, or nothing if that statement fails', async () => {
+  const markBoth = (first, last) =>
+    inPipeline(async db => {
+      await mark(db, first);
+      await mark(forLastStatement(db), last);
+    });
+  await markBoth('a', 'b');
+  await expect(markBoth('c', 'a')).rejects.toMatchObject({ constraint: 'marks_mark_key' });
+  await inPipeline(async db => forLastStatement(await mark(db, 'd').then(() => db)));
+  expect(await storedMarks()).toEqual(['a', 'b', 'd']);
+});
+
+test('a commit that fails behind the last statement fails the transaction', async () => {
+  await pool.query('alter table marks add unique (entry) deferrable initially deferred');
+  const writing = inPipeline(async db => {
+    await mark(db, 'a');
+    await sql`insert into marks values (1, 'b')`.execute(forLastStatement(db));
+  });
+  await expect(writing).rejects.toMatchObject({ constraint: 'marks_entry_key' });
   expect(await storedMarks()).toEqual([]);
 });
 
