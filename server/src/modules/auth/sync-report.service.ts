@@ -15,7 +15,7 @@ interface SyncReport extends CallingApp {
 export type SaveSyncReport = (report: SyncReport) => Promise<void>;
 
 // They are most of a large fleet's writes, and nobody waits for one.
-const GROUPING = { largestGroup: 1000, restMs: 10 };
+const GROUPING = { largestGroup: 1000, restMs: 20 };
 
 /** Every phone reports each minute, so the Tower hears only of new counts, a new version and a silence's end. */
 export const createSyncReportStore = ({ preparedDb, live }: Services): SaveSyncReport =>

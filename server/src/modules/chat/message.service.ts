@@ -6,6 +6,7 @@ import {
 } from '@haulnote/contract/chat/chat.schema';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/access/actors';
+import { sideBySide } from '../../core/database/batches';
 import { NOW } from '../../core/database/database';
 import { invalid } from '../../core/http/api-error';
 import { ROOMS } from '../../core/live/rooms';
@@ -45,7 +46,7 @@ const appendMessage = async (
 
   // The row stays locked until the commit, so no reader sees a number before all lower ones.
   const unreadCount = authorRole === 'driver' ? 1 : 0;
-  const { lastSeq } = await db
+  const counting = db
     .insertInto('conversations')
     .values({ id: driverId, companyId, lastSeq: 1, lastReceivedAt: NOW, unreadCount })
     .onConflict(existing =>
@@ -55,16 +56,14 @@ const appendMessage = async (
         unreadCount: eb('conversations.unreadCount', '+', unreadCount),
       })),
     )
-    .returning('lastSeq')
     .executeTakeFirstOrThrow();
-  tx.record({ type: 'conversation.message_sent', subjectId: driverId, after: { seq: lastSeq } });
-  return db
+  const inserting = db
     .insertInto('chatMessages')
     .values({
       id,
       companyId,
       conversationId: driverId,
-      seq: lastSeq,
+      seq: db.selectFrom('conversations').select('lastSeq').where('id', '=', driverId),
       authorRole,
       authorId: actor.id,
       authorName: actor.name,
@@ -74,6 +73,10 @@ const appendMessage = async (
     })
     .returning(MESSAGE_COLUMNS)
     .executeTakeFirstOrThrow();
+  const [, message] = await sideBySide(counting, inserting);
+  const { seq } = message;
+  tx.record({ type: 'conversation.message_sent', subjectId: driverId, after: { seq } });
+  return message;
 };
 
 /** Stores a message once, and hands it to the driver's phones, less the one that it came from. */

@@ -29,7 +29,7 @@ const selectLists = compiledOnce((db, { askers }: { askers: string }) => {
 });
 
 // Every phone asks each minute, and it takes less to read a few lists than to start a statement.
-const GROUPING = { restMs: 20 };
+const GROUPING = { restMs: 40 };
 
 export const createTripLister = (db: Database): ListDriverTrips =>
   groupCalls(async drivers => {

@@ -107,7 +107,7 @@ export const checkDrivingTime = async (
   const clocks = readDrivingClocks(logbook, preset, now);
   const tripIds = logbook.trips.map(({ id }) => id);
   const doubts = clocks.breaches.length > 0 && (await loadDoubts(tx.db, driverId, tripIds));
-  await reconcileBreaches(tx, {
+  const reconciling = reconcileBreaches(tx, {
     driverId,
     preset,
     since,
@@ -115,7 +115,7 @@ export const checkDrivingTime = async (
     breaches: doubts ? judgeBreaches(logbook, doubts, preset, now) : [],
     provenUntil: upTo === 'now' ? now : (clocks.current?.from ?? now),
   });
-  await watchNextLimit(tx, driverId, clocks);
+  await sideBySide(reconciling, watchNextLimit(tx, driverId, clocks));
 };
 
 /** Reads only the drivers whose limit has come, however many are on the road. */

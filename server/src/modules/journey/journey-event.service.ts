@@ -1,5 +1,6 @@
 import type { NewJourneyEvent } from '@haulnote/contract/journey/journey.schema';
 import type { Receipt } from '@haulnote/contract/trips/record.schema';
+import { sideBySide } from '../../core/database/batches';
 import type { Answer } from '../../shared/write-once.service';
 import { acknowledgeRecord, lockStartedTrip, type DriverTransaction } from '../driver-records';
 import { checkDrivingTime } from './driving-watch.service';
@@ -11,12 +12,14 @@ export const recordJourneyEvent = async (
 ): Promise<Answer<Receipt>> => {
   const trip = await lockStartedTrip(tx, event.tripId);
   const flag = trip.lateFlag;
-  await tx.db
-    .insertInto('journeyEvents')
-    .values({ ...event, companyId: tx.companyId, driverId: tx.actor.id, flag })
-    .execute();
-  const change = { driverId: tx.actor.id, tripId: trip.id, since: event.at };
-  await checkDrivingTime(tx, change, 'last_event');
+  const driverId = tx.actor.id;
+  await sideBySide(
+    tx.db
+      .insertInto('journeyEvents')
+      .values({ ...event, companyId: tx.companyId, driverId, flag })
+      .execute(),
+    checkDrivingTime(tx, { driverId, tripId: trip.id, since: event.at }, 'last_event'),
+  );
   return acknowledgeRecord(tx, {
     id: event.id,
     subject: 'journey_event',

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { fileTypeFromBuffer } from 'file-type';
 import { sideBySide } from '../../core/database/batches';
 
@@ -40,6 +42,9 @@ export const removeStoredFile = async (mediaDir: string, file: StoredFile): Prom
 // A file's type shows within its first bytes.
 const TELLING_BYTES = 65_536;
 
+// Chunks that arrive during a write go to the disk together, so a photo needs few trips there.
+const GATHERED_BYTES = 2 ** 20;
+
 export const writeIncoming = async (
   path: string,
   chunks: AsyncIterable<Buffer> | Iterable<Buffer>,
@@ -55,7 +60,7 @@ export const writeIncoming = async (
       yield chunk;
     }
   }
-  await writeFile(path, measured(), { flush: true });
+  await pipeline(measured, createWriteStream(path, { flush: true, highWaterMark: GATHERED_BYTES }));
   // A damaged file is still evidence.
   const type = await fileTypeFromBuffer(Buffer.concat(head)).catch(() => undefined);
   return {
