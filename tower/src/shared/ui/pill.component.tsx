@@ -1,27 +1,15 @@
 import { termText } from '@haulnote/presentation/text/term.locales';
-import { Box } from '@mantine/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useText } from '../i18n/text.hook';
 import { statusTones, tones, type Tone } from '../theme';
+import './pill.css';
 
 export const Pill = ({ tone, children }: PropsWithChildren<{ tone: Tone }>): ReactNode => {
   const { tint, edge, ink } = tones[tone];
   return (
-    <Box
-      component="span"
-      display="inline-block"
-      px={8}
-      py={1}
-      fz={12}
-      fw={700}
-      bg={tint}
-      c={ink}
-      bd={`1px solid ${edge}`}
-      bdrs="xl"
-      style={{ whiteSpace: 'nowrap' }}
-    >
+    <span className="pill" style={{ background: tint, borderColor: edge, color: ink }}>
       {children}
-    </Box>
+    </span>
   );
 };
 

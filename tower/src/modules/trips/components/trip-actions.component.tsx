@@ -3,7 +3,7 @@ import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
 import { isResolved } from '@haulnote/contract/trips/trip.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { Button } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { IoArrowRedoOutline, IoBanOutline } from 'react-icons/io5';
 import { commonText } from '../../../shared/i18n/common.locales';
 import { useText } from '../../../shared/i18n/text.hook';
@@ -16,7 +16,7 @@ import { AddStopDialog, MoveDialog, stopFormText, toStopToMove } from '../../sto
 import { tripsText } from '../trips.locales';
 import { CancelTripDialog, EditTripDialog } from './trip-dialogs.component';
 
-export const TripActions = ({ trip }: { trip: Trip }): ReactNode => {
+export const TripActions = memo(({ trip }: { trip: Trip }): ReactNode => {
   const t = useText(tripsText);
   const stopForm = useText(stopFormText);
   const common = useText(commonText);
@@ -78,4 +78,4 @@ export const TripActions = ({ trip }: { trip: Trip }): ReactNode => {
       )}
     </>
   );
-};
+});

@@ -1,6 +1,6 @@
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import { Card, SimpleGrid, Text } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { TripProgress } from './trip-progress.component';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
 import { Fact } from '../../../shared/ui/fact.component';
@@ -15,7 +15,7 @@ const withDetail = (value: string, detail: string): ReactNode => (
   </>
 );
 
-export const TripFacts = ({ trip }: { trip: Trip }): ReactNode => {
+export const TripFacts = memo(({ trip }: { trip: Trip }): ReactNode => {
   const t = useText(tripsText);
   const format = useFormat();
   const reading = (at: string | null, km: number | null): ReactNode =>
@@ -37,4 +37,4 @@ export const TripFacts = ({ trip }: { trip: Trip }): ReactNode => {
       </SimpleGrid>
     </Card>
   );
-};
+});

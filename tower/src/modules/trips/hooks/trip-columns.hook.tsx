@@ -13,7 +13,6 @@ import { describeRange } from '@haulnote/presentation/arrivals/time-range.util';
 import { writtenWeight } from '@haulnote/presentation/loading/load-wording.util';
 import { loadingText } from '@haulnote/presentation/loading/loading.locales';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
-import { Text } from '@mantine/core';
 import { useMemo, type ReactNode } from 'react';
 import { serverNow } from '../../../core/server-clock';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
@@ -106,9 +105,9 @@ export const useTripColumns = (trip: Trip): StopColumn<TripStopRow>[] => {
       width: '1.1fr',
       sortKey: nameOf,
       render: ({ name }) => (
-        <Text span inherit fw={600} title={name}>
+        <span style={{ fontWeight: 600 }} title={name}>
           {name}
-        </Text>
+        </span>
       ),
     },
     {

@@ -1,4 +1,3 @@
-import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { palette, tones, type Tone } from '../../../../shared/theme';
 
@@ -7,7 +6,10 @@ export const stopCell = (
   text: string,
   { title = text, tone }: { title?: string; tone?: Tone } = {},
 ): ReactNode => (
-  <Text span inherit title={title} c={tone ? tones[tone].ink : palette.secondary} fw={tone && 700}>
+  <span
+    title={title}
+    style={tone ? { color: tones[tone].ink, fontWeight: 700 } : { color: palette.secondary }}
+  >
     {text}
-  </Text>
+  </span>
 );

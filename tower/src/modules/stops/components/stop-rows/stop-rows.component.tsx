@@ -1,5 +1,6 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
 import {
+  memo,
   useEffect,
   useEffectEvent,
   useId,
@@ -33,6 +34,19 @@ const Row = ({ carriedIds, onStopsDrop, ...props }: RowProps): ReactNode => {
   const half = useStopDrop(row, onStopsDrop);
   return <div ref={row} role="row" className="stop-row" data-drop={half} {...props} />;
 };
+
+const Cells = <Stop extends { id: string }>({
+  stop,
+  columns,
+}: Pick<StopRowsProps<Stop>, 'columns'> & { stop: Stop }): ReactNode =>
+  columns.map(({ title, isNumeric, render }) => (
+    <div key={title} role="gridcell" data-numeric={isNumeric}>
+      {render(stop)}
+    </div>
+  ));
+
+// Scrolling draws the list again for each row that comes into view.
+const KeptCells = memo(Cells) as typeof Cells;
 
 /** Compact rows to tick, sort and drag, by mouse or keyboard. It fills a flex column and draws only the rows in view. */
 export const StopRows = <Stop extends { id: string }>(props: StopRowsProps<Stop>): ReactNode => {
@@ -161,11 +175,7 @@ export const StopRows = <Stop extends { id: string }>(props: StopRowsProps<Stop>
                   />
                 )}
               </div>
-              {columns.map(({ title, isNumeric, render }) => (
-                <div key={title} role="gridcell" data-numeric={isNumeric}>
-                  {render(stop)}
-                </div>
-              ))}
+              <KeptCells stop={stop} columns={columns} />
             </Row>
           );
         })}
