@@ -14,12 +14,21 @@ type NewCustomer = NewRow<CustomersTable> & { id: string };
 // More than a trip's stops, so only an import or an ERP brings more at once.
 const MOST_INSERTED = 500;
 
-const refuseRivalCustomer = onViolation({
-  customers_identity_taken: () =>
-    new ApiError('changed_meanwhile', {
+class RivalCustomerError extends ApiError {
+  constructor() {
+    super('changed_meanwhile', {
       message: 'One of these customers was added meanwhile. Try again.',
-    }),
+    });
+  }
+}
+
+const refuseRivalCustomer = onViolation({
+  customers_identity_taken: () => new RivalCustomerError(),
 });
+
+/** Runs a transaction that may add many customers, and once more if a person entered one of them meanwhile. */
+export const outlastingRivalCustomer = <Result>(run: () => Promise<Result>): Promise<Result> =>
+  run().catch(error => (error instanceof RivalCustomerError ? run() : Promise.reject(error)));
 
 /** Finds the customers that were entered with no tax id and have no site yet, each only once. */
 const openSitelessCustomers = async (

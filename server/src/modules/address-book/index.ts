@@ -1,3 +1,4 @@
+export { outlastingRivalCustomer } from './customers.service';
 export { intakeLockOf } from './intake-lock.service';
 export { findPinToLearn, learnSitePin } from './learn-pin.service';
 export { doubtOfPin, kmBetween, refuseDoubtfulPin } from './pin-doubt.rule';

@@ -4,7 +4,7 @@ import type { Actor } from '../../core/access/actors';
 import { tryLockName } from '../../core/database/lock-name';
 import type { Services } from '../../core/module';
 import { transact, type Transaction } from '../../core/transaction';
-import { intakeLockOf } from '../address-book';
+import { intakeLockOf, outlastingRivalCustomer } from '../address-book';
 
 const RETRY_MS = 100;
 
@@ -19,8 +19,10 @@ export const transactIfFree = <Result>(
   run: (tx: Transaction) => Promise<Result>,
 ): Promise<Result | undefined> =>
   writers.runExclusive(() =>
-    transact(services, actor, async tx =>
-      (await tryLockName(tx.db, intakeLockOf(tx.companyId))) ? run(tx) : undefined,
+    outlastingRivalCustomer(() =>
+      transact(services, actor, async tx =>
+        (await tryLockName(tx.db, intakeLockOf(tx.companyId))) ? run(tx) : undefined,
+      ),
     ),
   );
 

@@ -1,13 +1,13 @@
 import type { ImportReport } from '@haulnote/contract/imports/import.schema';
 import type { Services } from '../../core/module';
-import { sortNewNames } from '../address-book';
+import { outlastingRivalCustomer, sortNewNames } from '../address-book';
 import { matchTrips, writeMatch } from '../intake';
 import { previewOrCommit } from './preview-or-commit.service';
 import { readImport } from './reader/import.reader';
 import { reportImport } from './report';
 import type { ImportRequest } from './upload.service';
 
-export const runImport = (
+const tryImport = (
   services: Pick<Services, 'db' | 'live'>,
   request: ImportRequest,
   onProgress: (share: number) => void,
@@ -33,3 +33,6 @@ export const runImport = (
       },
     };
   });
+
+export const runImport: typeof tryImport = (...order) =>
+  outlastingRivalCustomer(() => tryImport(...order));

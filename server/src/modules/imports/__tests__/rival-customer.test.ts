@@ -3,6 +3,7 @@ import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { csvOf, importForm, rowOf } from '../../../../../test/support/import-files';
+import { untilWaiting } from '../../../../../test/support/lock-waiters';
 import { createImporter } from '../../../../../test/support/importer';
 import { serverForSuite } from '../../../../../test/support/suite';
 
@@ -19,7 +20,7 @@ const fileOf = (length: number, Value: number) => [
 ];
 
 test(
-  'a file that corrects and adds many stops says why it is refused when one of its customers is entered meanwhile',
+  'a file that corrects and adds many stops goes in whole when one of its customers is entered meanwhile',
   { timeout: 120_000 },
   async () => {
     const { admin, companyId, commit } = await createImporter(server);
@@ -31,11 +32,14 @@ test(
       await sql`insert into customers (company_id, name, tax_id, phone, identity)
         values (${companyId}, 'Entered', ${taxId}, '', ${taxIdentityOf(taxId)})`.execute(holder);
       importing = admin.attempt(commitImport, importForm(fileOf(KNOWN + ADDED, 20)));
-      const waiters = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
-      await expect
-        .poll(async () => (await waiters.execute(holder)).rows, { timeout: 60_000 })
-        .toHaveLength(1);
+      await untilWaiting(server.services.pool);
     });
-    expect(await importing).toMatchObject({ status: 409, body: { code: 'changed_meanwhile' } });
+    expect(await importing).toMatchObject({ status: 200, body: { added: ADDED, updated: KNOWN } });
+    const { rows } =
+      await sql`select (select count(*) from customers where company_id = ${companyId}) as customers,
+      (select count(*) from deliveries where company_id = ${companyId}) as stops`.execute(
+        server.services.db,
+      );
+    expect(rows).toEqual([{ customers: KNOWN + ADDED, stops: KNOWN + ADDED }]);
   },
 );
