@@ -1,9 +1,7 @@
-import { fromWallTime, toWallTime } from '../core/company-time.util';
+import { DAY_MS, fromWallTime, toWallTime } from '../core/company-time.util';
 import type { ReceivingPeriod } from '../customers/site.schema';
 import type { DeliveryWindow } from '../deliveries/revision.schema';
 import { periodsOnWeekday } from './hours.rule';
-
-const DAY_MS = 86_400_000;
 
 /** The periods of a site's hours that touch the day which lies this many days ahead, in order. */
 export type SiteCalendar = (

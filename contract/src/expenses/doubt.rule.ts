@@ -1,3 +1,4 @@
+import { DAY_MS } from '../core/company-time.util';
 import { LONG_TRIP_KM } from '../trips/trip.rule';
 import type { Trip } from '../trips/trip.schema';
 import type { ExpenseFacts } from './expense.schema';
@@ -8,8 +9,6 @@ export type TripSpan = Pick<Trip, 'startedAt' | 'endedAt' | 'startOdometer' | 'e
 export type Doubt = 'date' | 'odometer';
 
 type Doubted = Pick<ExpenseFacts, Doubt>;
-
-const DAY_MS = 86_400_000;
 
 // A truck may be filled on Friday for Monday, and a receipt may turn up some days after the trip.
 const DAYS_BEFORE_START = 5;

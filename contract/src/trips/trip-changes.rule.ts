@@ -112,7 +112,7 @@ export const changesOfTrip = (
   const records = forEachList(name =>
     lists.includes(name) ? changesOfList<unknown>(trip[name] ?? [], marks[name]) : undefined,
   ) as Pick<TripChanges, RecordList>;
-  return extended(Object.assign(progressOf(trip), records, ofStops), {
+  return extended(extended(progressOf(trip), records), ofStops, {
     stopsMark: trip.stopsMark,
     litresOfOthers: lists.includes('expenses') ? trip.litresOfOthers : undefined,
     details: changesOfList(detailsOf(trip), marks.details),

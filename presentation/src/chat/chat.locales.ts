@@ -1,3 +1,4 @@
+import { DAY_MS } from '@haulnote/contract/core/company-time.util';
 import type { Format } from '../text/format';
 import { defineText, translator } from '../text/translate';
 
@@ -40,8 +41,6 @@ export const conversationText = defineText('conversation', {
     read: 'Leído',
   },
 });
-
-const DAY_MS = 86_400_000;
 
 export const describeDay = (at: string, now: number, format: Format): string => {
   const date = format.date(at);

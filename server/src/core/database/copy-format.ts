@@ -1,3 +1,5 @@
+import { DAY_MS } from '@haulnote/contract/core/company-time.util';
+
 /** Bytes that grow as they are written. */
 interface Output {
   bytes: Buffer;
@@ -11,7 +13,6 @@ const HEADER = Buffer.from('PGCOPY\n\xff\r\n\0\0\0\0\0\0\0\0\0', 'latin1');
 const NONE = -1;
 const FIXED_BYTES = 32;
 const EPOCH_MS = Date.UTC(2000, 0);
-const DAY_MS = 86_400_000;
 
 const makeRoom = (output: Output, size: number): void => {
   if (output.end + size <= output.bytes.length) return;

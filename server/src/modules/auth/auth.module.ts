@@ -1,3 +1,4 @@
+import { extended } from '@haulnote/contract/core/extended.util';
 import {
   changePassword,
   getProfile,
@@ -56,9 +57,7 @@ export const authModule: ServerModule = {
     ),
     handle(reportSync, async ({ actor: { id, companyId }, body, request }) => {
       const save = request.server.getDecorator<SaveSyncReport>(SAVE_SYNC_REPORT);
-      await save(
-        Object.assign({}, body, callingAppOf(request.headers), { driverId: id, companyId }),
-      );
+      await save(extended(body, callingAppOf(request.headers), { driverId: id, companyId }));
       return DONE;
     }),
 

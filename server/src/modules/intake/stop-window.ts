@@ -1,8 +1,7 @@
-import { fromWallTime, toWallTime } from '@haulnote/contract/core/company-time.util';
+import { DAY_MS, fromWallTime, toWallTime } from '@haulnote/contract/core/company-time.util';
 import type { DeliveryWindow } from '@haulnote/contract/deliveries/revision.schema';
 import type { IncomingTrip } from './intake.interface';
 
-const DAY_MS = 86_400_000;
 const EVENING = '18:00';
 const WALL_TIME_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 

@@ -56,7 +56,7 @@ export const recordNote = async (
   const distanceMetres = metresBetween(note, revision);
 
   const insertNote = db.insertInto('deliveryNotes').values(
-    extended(Object.assign(fields, times), {
+    extended(fields, times, {
       companyId,
       flag,
       distanceMetres,

@@ -217,7 +217,7 @@ export const loadTrip = async (
         : { expenses: [], advances: [], payments: [] },
     ]);
   const vehicle = { id: trip.vehicleId, plate: trip.vehiclePlate, model, capacityKg, lastOdometer };
-  return extended(Object.assign(trip, money), {
+  return extended(trip, money, {
     vehicle,
     corrections,
     deliveries,

@@ -1,8 +1,7 @@
+import { DAY_MS } from '@haulnote/contract/core/company-time.util';
 import type { LogbookLine } from '@haulnote/contract/journey/logbook-lines.rule';
 import type { LogbookTrip } from '@haulnote/contract/journey/logbook.schema';
 import type { Span } from '@haulnote/contract/timesheets/month.rule';
-
-const DAY_MS = 24 * 3_600_000;
 
 /** How far from this day the driver's part in a trip lies: nothing if they overlap. */
 const distanceOf = (trip: LogbookTrip, lines: readonly LogbookLine[], day: Span): number => {

@@ -12,7 +12,10 @@ await pool.query(`
   create table inserted (like copied);
   alter table inserted alter entry add generated always as identity`);
 
-const text = fc.string({ unit: 'grapheme', size: 'medium' }).filter(each => !each.includes('\0'));
+const text = fc.oneof(
+  fc.string({ unit: 'grapheme', size: 'medium' }).filter(each => !each.includes('\0')),
+  fc.string({ unit: fc.constantFrom('\t', '\n', '\r', '\\', '"', 'N', '.') }),
+);
 const time = fc
   .date({ min: new Date('1900-01-01'), max: new Date('2200-01-01'), noInvalidDate: true })
   .map(date => date.toISOString());

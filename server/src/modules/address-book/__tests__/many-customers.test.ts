@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { untilWaiting } from '../../../../../test/support/lock-waiters';
 import { serverForSuite } from '../../../../../test/support/suite';
 import { transact } from '../../../core/transaction';
 import { addCustomers } from '../customers.service';
@@ -40,16 +41,10 @@ test('among many customers, a known or repeated tax id is one customer, and no t
 
 test('many customers are refused whole if a person enters one of them meanwhile, and pass the next time', async () => {
   const { add, count } = await arrange();
-  const countWaiting = async () =>
-    (
-      await pool.query(
-        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      )
-    ).rowCount;
   let refusal;
   await add([MANY[7]], async () => {
     refusal = add(MANY).catch(error => error);
-    await expect.poll(countWaiting).toBe(1);
+    await untilWaiting(pool);
   });
   expect(await refusal).toMatchObject({ code: 'changed_meanwhile' });
   expect(await count()).toBe(1);

@@ -14,6 +14,7 @@ import { createCustomer } from '@haulnote/contract/customers/customer.route';
 import { expect, test } from 'vitest';
 import { createApiClient, signInDriver } from '../../../../../dev/api-client';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { untilWaiting } from '../../../../../test/support/lock-waiters';
 import { connectSocket } from '../../../../../test/support/socket';
 import { serverForSuite } from '../../../../../test/support/suite';
 
@@ -99,9 +100,7 @@ test('a sign-in that overlaps a password reset gets no session', async () => {
     .where('id', '=', driver.id)
     .execute();
   const signingIn = stranger.attempt(login, { body: driver });
-  const waiting =
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  await expect.poll(async () => (await pool.query(waiting)).rowCount).toBe(1);
+  await untilWaiting(pool);
   await reset.commit().execute();
   expect((await signingIn).status).toBe(401);
 });

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createApiClient } from '../../../../../dev/api-client';
 import { editOf } from '../../../../../test/support/edits';
+import { untilWaiting } from '../../../../../test/support/lock-waiters';
 import { csvOf, importForm, rowOf } from '../../../../../test/support/import-files';
 import { createImporter } from '../../../../../test/support/importer';
 import { plannedStop } from '../../../../../test/support/records';
@@ -38,10 +39,7 @@ const importSlowly = async (carrier, meanwhile, moreRows = []) => {
       holder,
     );
     importing = carrier.admin.attempt(commitImport, importForm(files));
-    const waiters = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
-    await expect
-      .poll(async () => (await waiters.execute(holder)).rows, { timeout: 30_000 })
-      .toHaveLength(1);
+    await untilWaiting(server.services.pool);
     await meanwhile(trip.deliveries);
   });
   return importing;

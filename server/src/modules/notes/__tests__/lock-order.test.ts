@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { untilWaiting } from '../../../../../test/support/lock-waiters';
 import { plannedStop } from '../../../../../test/support/records';
 import { stopActions } from '../../../../../test/support/stop-actions';
 import { serverForSuite } from '../../../../../test/support/suite';
@@ -9,11 +10,6 @@ import { lockTrip } from '../../trips';
 
 const server = await serverForSuite();
 const { services } = server;
-
-const WAITING = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-
-const untilWaiting = (count: number) =>
-  expect.poll(async () => (await services.pool.query(WAITING)).rowCount).toBe(count);
 
 test('a note whose invoice moved to the driver’s next trip goes in beside that trip’s records', async () => {
   const { companyId, driver, admin, addTrip, readTrip } = await createCarrier(server);
@@ -29,9 +25,9 @@ test('a note whose invoice moved to the driver’s next trip goes in beside that
   const sent = await transact(services, { companyId }, async tx => {
     await lockTrip(tx, next.id);
     const tap = driver.tap(other);
-    await untilWaiting(1);
+    await untilWaiting(services.pool, 1);
     const note = driver.deliver(seen, { seenEditedAt: null });
-    await untilWaiting(2);
+    await untilWaiting(services.pool, 2);
     return [tap, note];
   });
 
@@ -49,7 +45,7 @@ test('a note goes in beside a plan that lists its invoice again and gives its si
   await transact(services, { companyId }, tx =>
     insertStops(tx, [{ fields, invoices }], async () => {
       note = driver.deliver(trip.deliveries[0]);
-      await untilWaiting(1);
+      await untilWaiting(services.pool, 1);
     }),
   );
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createCarrier } from '../../../../../test/support/carrier';
+import { untilWaiting } from '../../../../../test/support/lock-waiters';
 import { serverForSuite } from '../../../../../test/support/suite';
 import { restateJob } from '../restate.job';
 
@@ -18,9 +19,7 @@ test('a shutdown ends the job after its round, and the next run does the rest', 
   const blocker = await pool.connect();
   await blocker.query('begin; lock report_facts');
   const running = restateJob.run(server.services, {}, { stopping: shutdown.signal });
-  const waiting = `select from pg_locks where relation = 'report_facts'::regclass and not granted
-    and database = (select oid from pg_database where datname = current_database())`;
-  await expect.poll(async () => (await pool.query(waiting)).rowCount).toBe(1);
+  await untilWaiting(pool);
   shutdown.abort();
   await blocker.query('commit').finally(() => blocker.release());
   await running;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@haulnote/contract/core/company-time.util';
 import { cleanText, Day } from '@haulnote/contract/core/value.schema';
 import type { Layout } from '@haulnote/contract/imports/import.schema';
 import { plainWords } from '@haulnote/contract/core/plain-words.util';
@@ -61,7 +62,6 @@ const TIME =
 // Days since 1899-12-30, from 1982 to 2064, or a bare time of day.
 const SERIAL = /^([345]\d{4}([.,]\d+)?|0[.,]\d+)$/;
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 const twoDigits = (value: string | number): string => String(value).padStart(2, '0');
 
