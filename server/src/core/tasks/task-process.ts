@@ -49,12 +49,18 @@ const PRIORITY_STEPS_DOWN = 5;
 // A process gives little memory back, so one that has grown is not kept warm.
 const MOST_WARM_BYTES = 300 * 2 ** 20;
 
+const NATIVE_LIMITS = {
+  // With an arena for each thread, glibc keeps much of what picture work has freed.
+  MALLOC_ARENA_MAX: '2',
+  // Or each picture would be spread over every core, the one that is left for requests included.
+  VIPS_CONCURRENCY: '1',
+};
+
 const forkWorker = (): ChildProcess => {
   const loader = PATHS.taskWorker.endsWith('.ts') ? ['--import', 'tsx'] : [];
   const child = fork(PATHS.taskWorker, {
     execArgv: [...HEAP_FLAGS, ...loader],
-    // With an arena for each thread, glibc keeps much of what picture work has freed.
-    env: { MALLOC_ARENA_MAX: '2', ...process.env },
+    env: { ...NATIVE_LIMITS, ...process.env },
     serialization: 'advanced',
     stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
   });
