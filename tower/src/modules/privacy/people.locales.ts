@@ -10,7 +10,8 @@ export const peopleText = defineText('towerPeople', {
       'Find a customer, a contact, a receiver, a driver or an operator. You can then export what is held about them, or erase it.',
     nobody: 'Nobody matches',
     nobodyHint: 'Try a part of the name, or their document or phone.',
-    hasMore: 'These are the first {{count}}. Type more to narrow them down.',
+    hasMore:
+      'These are the first {{count}}. Add more of the name, or their place’s name or street.',
     separate:
       'Each row is exported and erased by itself. Rows with one name may be different people.',
     person: 'Person',
@@ -35,7 +36,8 @@ export const peopleText = defineText('towerPeople', {
       'Busque um cliente, contato, recebedor, motorista ou operador. Depois você pode exportar ou apagar o que está guardado sobre a pessoa.',
     nobody: 'Ninguém encontrado',
     nobodyHint: 'Tente uma parte do nome, o documento ou o telefone.',
-    hasMore: 'Estes são os {{count}} primeiros. Digite mais para refinar.',
+    hasMore:
+      'Estes são os {{count}} primeiros. Acrescente mais do nome, ou o nome ou a rua do local.',
     separate:
       'Cada linha é exportada e apagada separadamente. Linhas com o mesmo nome podem ser pessoas diferentes.',
     person: 'Pessoa',
@@ -60,7 +62,8 @@ export const peopleText = defineText('towerPeople', {
       'Busca a un cliente, contacto, receptor, conductor u operador. Después puedes exportar o borrar lo que se guarda de esa persona.',
     nobody: 'No se encontró a nadie',
     nobodyHint: 'Prueba con una parte del nombre, el documento o el teléfono.',
-    hasMore: 'Estos son los {{count}} primeros. Escribe más para acotar.',
+    hasMore:
+      'Estos son los {{count}} primeros. Añade más del nombre, o el nombre o la calle de su lugar.',
     separate:
       'Cada fila se exporta y se borra por separado. Filas con el mismo nombre pueden ser personas distintas.',
     person: 'Persona',

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { setAccountActive } from '@haulnote/contract/accounts/account.route';
 import { listDrivers } from '@haulnote/contract/accounts/driver.route';
 import { reportSync } from '@haulnote/contract/auth/auth.route';
+import { LIMITS } from '@haulnote/contract/core/limits';
 import { createCustomer, updateCustomer } from '@haulnote/contract/customers/customer.route';
 import { addToNote, requestAcceptance } from '@haulnote/contract/deliveries/delivery.route';
 import { getMedia } from '@haulnote/contract/media/media.route';
 import { listStops } from '@haulnote/contract/planning/stop.route';
-import { erasePerson } from '@haulnote/contract/privacy/privacy.route';
+import { erasePerson, findPeople } from '@haulnote/contract/privacy/privacy.route';
 import { expect, test } from 'vitest';
 import { drawCargoPhoto, drawSignature } from '../../../../../dev/demo/pictures';
 import { replyTo } from '../../../../../test/support/chat';
@@ -72,6 +73,30 @@ test('a person is found as people type them, also by details that were edited aw
   expect(await find('+552134567788')).toMatchObject([
     { kind: 'customer', id, name: 'Lúcia Prado' },
   ]);
+});
+
+test('one of more namesakes than a page holds is reached by their site', async () => {
+  const count = LIMITS.pageSize + 2;
+  const deliveries = Array.from({ length: count }, (_, index) => ({
+    ...plannedStop(index + 1),
+    addressText: index === 0 ? 'Travessa do Ipê, 4' : `Rua Larga, ${index}`,
+  }));
+  const { admin, driver, stops, find } = await onTheRoad({ deliveries });
+  for (const [index, stop] of stops.entries())
+    await driver.deliver(stop, { receiverName: index === 1 ? 'Zélia Ipê' : 'Zélia' });
+  const search = q => admin.call(findPeople, { query: { q } });
+  expect(await search('zelia')).toMatchObject({ people: { length: 50 }, hasMore: true });
+  expect(await search('customer')).toMatchObject({ people: { length: 50 }, hasMore: true });
+
+  expect(await find('zelia ipe')).toMatchObject([
+    { name: 'Zélia Ipê', site: { name: 'Customer 2' } },
+    { name: 'Zélia', site: { name: 'Customer 1' } },
+  ]);
+  expect(await find(`zelia customer ${count}`)).toMatchObject([
+    { kind: 'receiver', site: { name: `Customer ${count}` } },
+  ]);
+  expect(await find('customer travessa')).toMatchObject([{ kind: 'customer', name: 'Customer 1' }]);
+  expect(await find('travessa')).toEqual([]);
 });
 
 test('namesakes are listed and erased apart, and a file that they share stays for the other', async () => {

@@ -46,9 +46,9 @@ export const otherNamesOf = ({
   noteIds,
 }: Scope): RawBuilder<{ name: string }> => sql`
   select name from accounts where company_id = ${companyId} and id <> ${id}
-  union select name from customers where company_id = ${companyId} and id <> ${id}
-  union select name from sites where company_id = ${companyId} and not ${isAnyOf('id', siteIds)}
-  union select receiver_name from delivery_notes
+  union all select name from customers where company_id = ${companyId} and id <> ${id}
+  union all select name from sites where company_id = ${companyId} and not ${isAnyOf('id', siteIds)}
+  union all select distinct receiver_name from delivery_notes
     where company_id = ${companyId} and receiver_name is not null
       and not ${isAnyOf('id', kind === 'driver' || kind === 'operator' ? [] : noteIds)}`;
 

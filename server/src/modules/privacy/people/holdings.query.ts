@@ -67,12 +67,8 @@ const presentNameOf = ({ kind, id }: Scope): RawBuilder<string | null> => sql`co
   (select name from customers where id = ${id}),
   (select name from sites where id = ${id} and ${kind === 'site'}))`;
 
-export const loadHoldings = async (
-  db: Database,
-  scope: Scope,
-  actorId: string,
-): Promise<Holdings> => {
-  const { unsentCount, presentName, ...counts } = await db
+const loadCounts = (db: Database, scope: Scope) =>
+  db
     .selectNoFrom([
       sql<number>`(select count(*) from media where ${isOwnMedia(scope)})`.as('pictures'),
       sql<number>`(select count(*) from chat_messages where conversation_id = ${scope.id})`.as(
@@ -85,11 +81,22 @@ export const loadHoldings = async (
       unsentCountOf(scope).as('unsentCount'),
     ])
     .executeTakeFirstOrThrow();
+
+export const loadHoldings = async (
+  db: Database,
+  scope: Scope,
+  actorId: string,
+): Promise<Holdings> => {
+  const [{ unsentCount, presentName, ...counts }, isNameShared, obstacle] = await Promise.all([
+    loadCounts(db, scope),
+    hasNamesake(db, scope),
+    findObstacle(db, scope, actorId),
+  ]);
   return {
     counts: { stops: scope.stopIds.length, notes: scope.noteIds.length, ...counts },
-    hasNamesake: await hasNamesake(db, scope),
+    hasNamesake: isNameShared,
     presentName,
     unsentCount,
-    obstacle: await findObstacle(db, scope, actorId),
+    obstacle,
   };
 };

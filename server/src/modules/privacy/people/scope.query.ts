@@ -160,9 +160,12 @@ export const loadScope = async (
     tripIds: [],
     ...found,
   };
-  const isOwnPlace = own.siteIds.length > 0 ? isAnyOf('siteId', own.siteIds) : sql`false`;
+  const isWanted = {
+    place: own.siteIds.length > 0 ? isAnyOf('siteId', own.siteIds) : sql`false`,
+    note: person.kind === 'receiver' ? isAnyOf('id', own.noteIds) : sql`false`,
+  };
   const { rows: sightings } = await sql<Sighting>`
-    select distinct name, document, phone, email, address from ${sightingsOf(companyId, isOwnPlace)} sightings
+    select distinct name, document, phone, email, address from ${sightingsOf(companyId, isWanted)} sightings
     where ${isOwnSighting(subject, own)} and num_nonnulls(name, document, phone, email, instructions) > 0
   `.execute(db);
   if (sightings.length === 0) throw notFound();
@@ -172,17 +175,19 @@ export const loadScope = async (
 const filesOfNotes = (noteIds: readonly string[]): RawBuilder<unknown> =>
   sql`select files_of_note(note) from delivery_notes note where ${isAnyOf('note.id', noteIds)}`;
 
-/** As `files_of_note` on all of a company's other notes that are not erased, but far quicker. */
-const filesOfOtherNotes = (
+/** Those of these files that no other note has, unless it is erased. `files_of_note` on every note is far slower. */
+const onNoOtherNote = (
+  files: RawBuilder<unknown>,
   companyId: string,
   noteIds: readonly string[],
 ): RawBuilder<unknown> => sql`
-  select storage_key from (
+  with own (id) as materialized (${files})
+  select id from own except select storage_key from (
     select company_id, id as note_id, signature_key as storage_key from delivery_notes
     union all select company_id, id, (jsonb_path_query(invoices, '$[*].stubKey') #>> '{}')::uuid from delivery_notes
     union all select company_id, note_id, storage_key from attachments
     union all select company_id, note_id, storage_key from note_additions
-  ) files where company_id = ${companyId} and not ${isAnyOf('noteId', noteIds)}
+  ) files where storage_key in (select id from own) and company_id = ${companyId} and not ${isAnyOf('noteId', noteIds)}
     and note_id not in (select id from delivery_notes where company_id = ${companyId} and erased_at is not null)`;
 
 /**
@@ -194,12 +199,11 @@ export const isOwnMedia = (scope: Scope): RawBuilder<SqlBool> => {
   if (kind === 'operator') return sql`false`;
   const ofDriversOwn = sql`
     select id from media where company_id = ${companyId} and uploader_id = ${id}
-    union select media_key from chat_messages where conversation_id = ${id}
-    except ${filesOfOtherNotes(companyId, [])}`;
+    union select media_key from chat_messages where conversation_id = ${id}`;
   const ids =
     kind === 'driver'
-      ? ofDriversOwn
-      : sql`${filesOfNotes(noteIds)} except ${filesOfOtherNotes(companyId, noteIds)}`;
+      ? onNoOtherNote(ofDriversOwn, companyId, [])
+      : onNoOtherNote(filesOfNotes(noteIds), companyId, noteIds);
   return sql`(media.removed_at is null and media.id = any(array(${ids})))`;
 };
 

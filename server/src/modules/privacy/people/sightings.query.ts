@@ -46,48 +46,90 @@ const placesOf = (companyId: string): RawBuilder<unknown> => sql`(
   select id, 3, name, document, phone, email, address, instructions
   from ${editsOf(companyId)} edits where subject = 'site')`;
 
+const TEXT_FIELDS = [
+  'name',
+  'document',
+  'phone',
+  'email',
+  'address',
+  'instructions',
+  'whereabouts',
+];
+
+const asSightings = (rows: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
+  select kind, id, coalesce(person_key, id::text) as person_key, contact_key, site_id, age,
+    ${sql.join(TEXT_FIELDS.map(unlessErased))}
+  from (${rows}) found (kind, id, person_key, contact_key, site_id, age, ${sql.join(TEXT_FIELDS.map(sql.ref))}))`;
+
+/** Accounts and customers as they are today. */
+const registeredOf = (companyId: string, narrowing = sql``): RawBuilder<unknown> => sql`
+  select kind, id, null::text, '', (select id from sites where customer_id = registered.id limit 1), 0,
+    name, document, phone, email, null::text, instructions, null::text
+  from (
+    (select * from (
+      select case role when 'driver' then role else 'operator' end as kind, id, sort_name, name,
+        licence_number as document, mobile as phone, email, null::text as instructions
+      from accounts where company_id = ${companyId} and erased_at is null) account ${narrowing})
+    union all
+    (select * from (
+      select 'customer', id, sort_name, name, tax_id as document, phone, email, null::text as instructions
+      from customers where company_id = ${companyId}) customer ${narrowing})
+  ) registered`;
+
+/** The first accounts and customers that are wanted, which takes no look at the history. */
+export const firstRegisteredOf = (
+  companyId: string,
+  isWanted: Expression<unknown>,
+  count: number,
+): RawBuilder<unknown> =>
+  asSightings(
+    registeredOf(companyId, sql`where ${isWanted} order by sort_name, id limit ${count}`),
+  );
+
+/** Each note's receiver, and whoever was sent a link that another has replaced. */
+const signersOf = (companyId: string): RawBuilder<unknown> => sql`(
+  select id, delivery_id, current_date - created_at::date as age, acceptance_phone,
+    receiver_name as name, receiver_doc as document, acceptance_phone as phone, null as email, null as instructions
+  from delivery_notes where company_id = ${companyId} and erased_at is null
+  union all
+  select note_id, delivery_id, current_date - created_at::date + 1, acceptance_phone,
+    receiver_name, receiver_doc, phone, null, null
+  from acceptance_requests request join delivery_notes note on note.id = note_id
+  where request.company_id = ${companyId} and state = 'replaced')`;
+
 /**
  * Every description of a person that the company holds, present or former. The rows of one person share
- * their `kind` and `person_key`. Sites and stops are described only where they meet `isWantedPlace`, which
- * spares most of the work.
+ * their `kind` and `person_key`. Places and notes are described only if they are wanted, which spares most
+ * of the work.
  */
 export const sightingsOf = (
   companyId: string,
-  isWantedPlace: Expression<unknown>,
-): RawBuilder<unknown> => sql`(
-  select kind, id, coalesce(person_key, id::text) as person_key, contact_key, site_id, age,
-    ${sql.join(['name', 'document', 'phone', 'email', 'address', 'instructions'].map(unlessErased))}
-  from (
-    select case role when 'driver' then role else 'operator' end as kind, id, null::text as person_key,
-      ''::text as contact_key, null::uuid as site_id, 0 as age, name, licence_number as document, mobile as phone,
-      email, null::text as address, null::text as instructions
-    from accounts where company_id = ${companyId} and erased_at is null
+  isWanted: Record<'place' | 'note', Expression<unknown>>,
+): RawBuilder<unknown> =>
+  asSightings(sql`${registeredOf(companyId)}
     union all
-    select 'customer', id, null, '', (select id from sites where customer_id = customers.id limit 1), 0,
-      name, tax_id, phone, email, null, null
-    from customers where company_id = ${companyId}
-    union all
-    select subject, id, null, '', null, 3, name, document, phone, email, null, null
+    select subject, id, null, '', null, 3, name, document, phone, email, null, null, null
     from ${editsOf(companyId)} edits where subject <> 'site'
     union all
-    select described.* from (select * from ${placesOf(companyId)} places where ${isWantedPlace}) place
+    select described.* from (
+      select * from ${placesOf(companyId)} places, lateral (select address as whereabouts) site where ${isWanted.place}
+    ) place
     join (select sites.id, customer_id, sites.name = customers.name as is_customers
       from sites join customers on customers.id = customer_id where sites.company_id = ${companyId}) site
       on site.id = site_id
     cross join lateral (values
       (case when is_customers then 'customer' else 'site' end, case when is_customers then customer_id else site_id end,
-        null, '', site_id, age, name, case when is_customers then document end, phone, email, address, null),
-      ('customer', customer_id, null, '', site_id, 4, null, document, null, null, null, null),
+        null, '', site_id, age, name, case when is_customers then document end, phone, email, address, null, address),
+      ('customer', customer_id, null, '', site_id, 4, null, document, null, null, null, null, null),
       ('contact', site_id, site_id || ${CONTACT_KEY}, ${CONTACT_KEY}, site_id, age,
-        null, null, phone, email, null, instructions)
+        null, null, phone, email, null, instructions, address)
     ) described
     union all
-    select 'receiver', id, ${RECEIVER_KEY}, '', (select site_id from deliveries where deliveries.id = delivery_id),
-      current_date - created_at::date, receiver_name, receiver_doc, acceptance_phone, null, null, null
-    from delivery_notes where company_id = ${companyId} and erased_at is null
-    union all
-    select 'receiver', note_id, ${RECEIVER_KEY}, '', (select site_id from deliveries where deliveries.id = delivery_id),
-      current_date - created_at::date + 1, receiver_name, receiver_doc, phone, null, null, null
-    from acceptance_requests request join delivery_notes note on note.id = note_id
-    where request.company_id = ${companyId} and state = 'replaced'
-  ) found)`;
+    select 'receiver', note.id, ${RECEIVER_KEY}, '', stop.site_id, age, receiver_name, receiver_doc, note.phone,
+      null, null, null, sites.name || ' ' || address_text
+    from (
+      select id, delivery_id, age, name as receiver_name, document as receiver_doc, phone, acceptance_phone
+      from ${signersOf(companyId)} signers where ${isWanted.note} offset 0
+    ) note
+    join deliveries stop on stop.id = delivery_id
+    left join sites on sites.id = stop.site_id`);
