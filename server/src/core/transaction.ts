@@ -27,7 +27,7 @@ export const transact = async <By extends Author, Result>(
   const events: NewEvent[] = [];
   const effects: ((live: Live) => void)[] = [];
 
-  const { result, changedTrips } = await db.transaction().execute(async transaction => {
+  const [result, changedTrips] = await db.transaction().execute(async transaction => {
     const tx: Transaction<By> = {
       db: transaction,
       actor,
@@ -35,8 +35,7 @@ export const transact = async <By extends Author, Result>(
       record: event => events.push(event),
       afterCommit: effect => effects.push(effect),
     };
-    const result = await run(tx);
-    return { result, changedTrips: await appendEvents(forLastStatement(tx.db), actor, events) };
+    return [await run(tx), await appendEvents(forLastStatement(tx.db), actor, events)] as const;
   });
 
   announceEvents(live, actor.companyId, events, changedTrips);
