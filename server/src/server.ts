@@ -106,7 +106,7 @@ export const startServer = async (
     await Promise.all([app.close(), jobs.stop(), backgroundTasks.stop()]);
     clearTimeout(cutOff);
     await tasks.stop();
-    await live.io.close();
+    await live.close();
     await Promise.all([pool.end(), preparedPool.end(), backgroundPool.end()]);
     await silenceWatch.stop();
   };

@@ -7,8 +7,10 @@ import { listTrips } from '@haulnote/contract/trips/trip.route';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../../dev/api-client';
 import { startLocalGateway } from '../../dev/sms-gateway';
+import { ROOMS } from '../../server/src/core/live/rooms';
 import { transact } from '../../server/src/core/transaction';
 import { endSessions } from '../../server/src/modules/auth/end-sessions.service';
+import { startServer } from '../../server/src/server';
 import { launchSession } from '../../src/launch';
 import { selectPendingCount } from '../../src/store/outbox/outbox.selector';
 import { createCarrier } from '../support/carrier';
@@ -150,4 +152,29 @@ test('chat, the live board and an ended session cross between processes, and eac
   await transact(first.services, carrier, tx => endSessions(tx, driver.id));
   await expect.poll(() => phone.connected).toBe(false);
   await expect.poll(() => throughSecond.attempt(listTrips)).toMatchObject({ status: 401 });
+});
+
+test('a repeat tells the Tower, since its first try may have committed and told nobody', async () => {
+  const { driver, admin, addTrip } = await createCarrier(first);
+  const trip = await addTrip();
+  await driver.start(trip);
+  const sent = { id: randomUUID(), createdAt: now() };
+  await driver.spend(trip, sent);
+  const tower = await connectSocket(first.url, admin);
+  await driver.spend(trip, sent);
+  await expect
+    .poll(() => tower.heard)
+    .toContainEqual(['changed', expect.arrayContaining(['expenses', `trip:${trip.id}`])]);
+});
+
+test('a process that stops passes on the topics that it was holding back', async () => {
+  const { admin, companyId } = await createCarrier(first);
+  const tower = await connectSocket(first.url, admin);
+  const { services, stop } = await startServer(first.environment);
+  for (const topic of [...Array(20).fill('trips'), 'vehicles'])
+    services.live.emit(ROOMS.tower(companyId), 'changed', [topic]);
+  await stop();
+  await expect
+    .poll(() => tower.heard)
+    .toContainEqual(['changed', expect.arrayContaining(['vehicles'])]);
 });

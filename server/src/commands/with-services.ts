@@ -31,6 +31,6 @@ export const withServices = async (
   });
   // The pool serves in order, so the notifications to the servers have gone out before this.
   await pool.query('select');
-  await live.io.close();
+  await live.close();
   await pool.end();
 };

@@ -1,8 +1,10 @@
 import { extended } from '@haulnote/contract/core/extended.util';
 import type { ErrorCode } from '@haulnote/contract/core/error-catalogue';
+import { LIVE_EVENTS, type Topic } from '@haulnote/contract/core/live';
 import type { Actor } from '../core/access/actors';
 import { sideBySide } from '../core/database/batches';
 import { ApiError } from '../core/http/api-error';
+import { ROOMS } from '../core/live/rooms';
 import type { Services } from '../core/module';
 import { transact, type Transaction } from '../core/transaction';
 import { fingerprintOf, isRetryOf, type ClientWrite } from './write-fingerprint.rule';
@@ -24,6 +26,19 @@ const loadFirstAnswer = async <Reply>(
     .executeTakeFirstOrThrow();
   if (first.accountId !== actor.id || !isRetryOf(sent, first)) throw idReused();
   return first.answer as Answer<Reply>;
+};
+
+/** The first try may have committed without learning so, and then told nobody. */
+const announceAgain = (
+  { live }: Services,
+  { companyId }: Actor,
+  { targetId, body }: ClientWrite,
+): void => {
+  const { tripId = targetId } = body as { tripId?: string };
+  const topics: Topic[] = ['trips', 'returned-stops', 'deviations', 'expenses', 'conversations'];
+  if (tripId) topics.push(`trip:${tripId}`);
+  if (targetId) topics.push(`conversation:${targetId}`);
+  live.emit(ROOMS.tower(companyId), LIVE_EVENTS.changed, topics);
 };
 
 /**
@@ -62,6 +77,7 @@ export const writeOnce = async <Reply>(
 
   const answer = await transact({ db, live: services.live }, actor, writeFirst).catch(error => {
     if (error?.constraint !== 'client_writes_pkey') throw error;
+    announceAgain(services, actor, sent);
     return loadFirstAnswer<Reply>(services, actor, sent);
   });
 

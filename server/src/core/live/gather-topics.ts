@@ -2,6 +2,12 @@ import type { Topic } from '@haulnote/contract/core/live';
 
 export type Announce = (topics: readonly Topic[]) => void;
 
+export interface Gatherer {
+  announce: Announce;
+  /** Lets out what is held. */
+  flush(): void;
+}
+
 const PACE = { freeMessages: 10, restMs: 250 };
 
 /**
@@ -12,13 +18,13 @@ export const gatherTopics = (
   announce: Announce,
   isUrgent: (topic: Topic) => boolean,
   { freeMessages, restMs } = PACE,
-): Announce => {
+): Gatherer => {
   const held = new Set<Topic>();
   let freeLeft = freeMessages;
   let isResting = false;
 
   const flush = (): void => {
-    announce([...held]);
+    if (held.size > 0) announce([...held]);
     held.clear();
   };
 
@@ -33,9 +39,12 @@ export const gatherTopics = (
     }, restMs).unref();
   };
 
-  return topics => {
-    for (const topic of topics) held.add(topic);
-    if (!isResting) rest();
-    if (freeLeft-- > 0 || topics.some(isUrgent)) flush();
+  return {
+    flush,
+    announce: topics => {
+      for (const topic of topics) held.add(topic);
+      if (!isResting) rest();
+      if (freeLeft-- > 0 || topics.some(isUrgent)) flush();
+    },
   };
 };

@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIMITS } from '@haulnote/contract/core/limits';
 import type pg from 'pg';
 import { Server } from 'socket.io';
@@ -14,6 +15,8 @@ export interface Live {
   io: Server;
   emit: Emit;
   dropSessions(sessionIds: readonly string[]): void;
+  /** First tells the other processes all that they have yet to hear. */
+  close(): Promise<void>;
 }
 
 const RECONNECT_SPACING_MS = 5;
@@ -40,10 +43,16 @@ export const createLive = (
     adapter: createLiveAdapter(pool, { onError, onResume: () => reconnectAll(io) }),
   });
   io.on(SESSIONS_ENDED, actors.forgetAll);
+  const { emit, flush } = createRelay(io);
 
   return {
     io,
-    emit: createRelay(io),
+    emit,
+    close: async () => {
+      flush();
+      await nextTurn();
+      await io.close();
+    },
     dropSessions: sessionIds => {
       if (sessionIds.length === 0) return;
       actors.forgetAll();

@@ -17,7 +17,7 @@ export const openTowerFeed = (socket: Socket): void => {
   socket.data.announce = gatherTopics(
     topics => socket.emit(LIVE_EVENTS.changed, topics),
     topic => watched.includes(topic),
-  );
+  ).announce;
 };
 
 /** Reaches the room's Towers that are connected to this process. */

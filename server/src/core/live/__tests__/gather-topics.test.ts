@@ -6,7 +6,7 @@ afterEach(() => vi.useRealTimers());
 
 const listen = () => {
   const heard = [];
-  const announce = gatherTopics(
+  const { announce } = gatherTopics(
     topics => heard.push(topics.join()),
     topic => topic === 'trip:watched',
     { freeMessages: 2, restMs: 100 },
