@@ -156,7 +156,7 @@ export const ChangesTable = ({
   const columns: Column<Change>[] = [
     {
       title: t('trips' in report ? 'where' : 'entry'),
-      width: 200,
+      width: 280,
       render: change => (
         <TwoLines fw={600} detail={placeOf(change).detail}>
           {placeOf(change).name}
@@ -165,7 +165,7 @@ export const ChangesTable = ({
     },
     {
       title: t('what'),
-      width: 170,
+      width: 150,
       render: change => (
         <TwoLines
           detail={
