@@ -59,7 +59,8 @@ export const findingText = defineText('importFindings', {
     'problem.other_document': 'Not an NF-e invoice but another document: {{limit}}',
     'problem.summary_document':
       'Only the summary of an NF-e, with no address or items. Use the full XML',
-    'problem.cancellation_event': 'The cancellation of an NF-e, not an invoice',
+    'problem.cancellation_event':
+      'The cancellation of an NF-e. Leave it out, and take that invoice off its stop if it was imported',
     'problem.cancelled_invoice': 'This invoice was cancelled',
     'problem.unauthorised_invoice':
       'The tax authority did not authorise this invoice (status {{limit}})',
@@ -86,6 +87,11 @@ export const findingText = defineText('importFindings', {
     'problem.trip_stays_cancelled':
       'This trip was cancelled, and stays so. To plan it again, give it a code',
     'problem.signed_late': 'A driver has signed for it, so it is left as it is. See its late note',
+    'problem.address_kept': 'The stop keeps the address that a spreadsheet or your ERP gave it',
+    'problem.rest_waits':
+      'Already signed for, with further goods waiting as another stop. Correct that stop in the Control Tower',
+    'problem.other_vehicle':
+      'Stays on trip {{limit}}, which has another vehicle. Change that trip’s vehicle, or give these stops another trip',
     'problem.already_resolved': 'Already resolved on trip {{limit}}, and left as it is',
     'problem.already_planned': 'Already on trip {{limit}}, and left as it is',
     'problem.already_returned': 'Was taken off its trip, and is left as it is',
@@ -181,7 +187,8 @@ export const findingText = defineText('importFindings', {
     'problem.no_value': 'A nota está sem valor e é importada assim',
     'problem.other_document': 'Não é uma NF-e, e sim outro documento: {{limit}}',
     'problem.summary_document': 'É só o resumo da NF-e, sem endereço nem itens. Use o XML completo',
-    'problem.cancellation_event': 'É o cancelamento de uma NF-e, não uma nota',
+    'problem.cancellation_event':
+      'É o cancelamento de uma NF-e. Deixe o arquivo de fora e, se a nota já foi importada, tire-a da parada',
     'problem.cancelled_invoice': 'Esta nota foi cancelada',
     'problem.unauthorised_invoice': 'A SEFAZ não autorizou esta nota (status {{limit}})',
     'problem.trip_conflict': 'A linha {{limit}} diz outra coisa para a mesma viagem',
@@ -209,6 +216,11 @@ export const findingText = defineText('importFindings', {
       'Esta viagem foi cancelada e continua assim. Para planejá-la de novo, dê-lhe um código',
     'problem.signed_late':
       'Um motorista já registrou a entrega; fica como está. Veja o registro tardio',
+    'problem.address_kept': 'A parada mantém o endereço que veio de uma planilha ou do seu ERP',
+    'problem.rest_waits':
+      'Já foi assinada, e há mais mercadoria aguardando em outra parada. Corrija essa parada na Torre de Controle',
+    'problem.other_vehicle':
+      'Continua na viagem {{limit}}, que tem outro veículo. Troque o veículo dela ou indique outra viagem para estas paradas',
     'problem.already_resolved': 'Já concluída na viagem {{limit}}; fica como está',
     'problem.already_planned': 'Já está na viagem {{limit}}; fica como está',
     'problem.already_returned': 'Foi retirada da viagem; fica como está',
@@ -308,7 +320,8 @@ export const findingText = defineText('importFindings', {
     'problem.other_document': 'No es una factura NF-e, sino otro documento: {{limit}}',
     'problem.summary_document':
       'Es solo el resumen de una NF-e, sin dirección ni artículos. Usa el XML completo',
-    'problem.cancellation_event': 'Es la anulación de una NF-e, no una factura',
+    'problem.cancellation_event':
+      'Es la anulación de una NF-e. Omite el archivo y, si la factura ya se importó, quítala de su parada',
     'problem.cancelled_invoice': 'Esta factura fue anulada',
     'problem.unauthorised_invoice':
       'La autoridad fiscal no autorizó esta factura (estado {{limit}})',
@@ -337,6 +350,12 @@ export const findingText = defineText('importFindings', {
       'Este viaje se canceló y sigue así. Para planificarlo de nuevo, dale un código',
     'problem.signed_late':
       'Un conductor ya registró la entrega; queda como está. Revisa su registro tardío',
+    'problem.address_kept':
+      'La parada conserva la dirección que le dio una hoja de cálculo o tu ERP',
+    'problem.rest_waits':
+      'Ya está firmada, y hay más mercancía esperando en otra parada. Corrige esa parada en la Torre de Control',
+    'problem.other_vehicle':
+      'Sigue en el viaje {{limit}}, que tiene otro vehículo. Cambia su vehículo o indica otro viaje para estas paradas',
     'problem.already_resolved': 'Ya resuelta en el viaje {{limit}}; queda como está',
     'problem.already_planned': 'Ya está en el viaje {{limit}}; queda como está',
     'problem.already_returned': 'Se retiró de su viaje; queda como está',

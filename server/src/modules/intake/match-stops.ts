@@ -5,13 +5,14 @@ import type { Decision, Propose } from './merge/change-log';
 import { forgetInvoice, newDraftOf, takeOffInvoice, type Drafts } from './merge/drafts';
 import { confirmByDigests } from './merge/first-release';
 import { mergeInvoice } from './merge/merge-invoice';
-import { mergeStopFields } from './merge/merge-stop-fields';
+import { fillStopFields, isSameAddress, mergeStopFields } from './merge/merge-stop-fields';
 import {
   isSameJson,
   saidOfInvoice,
   saidOfStop,
   saidOfVisit,
   unknownOfInvoice,
+  yieldsTo,
   type SaidStop,
 } from './merge/said';
 import { stopOfValues, valuesOfStop } from './merge/values';
@@ -117,8 +118,12 @@ const fetchInvoice = (
   const draft = drafts.of(holder);
   const wasMovedByPerson = target && findSaid(target.said.invoices, given);
   const said =
-    findSaid(draft.said.invoices, stored) ?? wasMovedByPerson ?? unknownOfInvoice(stored);
-  const isMoving = !wasMovedByPerson && proposeMove(matching, holder, stop, given).isTaken;
+    findSaid(draft.said.invoices, stored) ??
+    wasMovedByPerson ??
+    unknownOfInvoice(stored, holder.isRest);
+  const stays =
+    wasMovedByPerson || (yieldsTo(holder.said, stop) && isBoundFor(holder, matching.destination));
+  const isMoving = !stays && proposeMove(matching, holder, stop, given).isTaken;
   const merged = mergeInvoice({ said, stored, given }, drafts.proposeEdit(draft, given.origin));
   if (isMoving) {
     takeOffInvoice(draft, stored);
@@ -163,15 +168,23 @@ const offerAgain = (draft: StopDraft, given: IncomingInvoice, propose: Propose):
   else draft.said.invoices = [...draft.said.invoices, now];
 };
 
-/** Merges the stop's own fields, and the invoices that it has. */
-const mergeContent = (
-  { knownPinOf, copyOf, destination }: Matching,
+const mergeOwnFields = (
+  { knownPinOf, copyOf, destination, drafts }: Matching,
   pairing: Pairing,
   draft: StopDraft,
   propose: Propose,
 ): void => {
   const { stop, invoices } = pairing;
-  const { stored } = draft;
+  const { stored, said } = draft;
+  if (yieldsTo(said, stop)) {
+    if (!isSameAddress(said.values.addressText, stop.addressText))
+      drafts.warn('address_kept', stop.origin, 'addressText', stop.addressText);
+    // A second time, a blank may be a person's doing.
+    if (invoices.every(given => findSaid(said.invoices, given)?.kind === 'xml')) return;
+    const filled = fillStopFields({ stop, stored, said }, propose);
+    if (draft.isEdited) draft.fields = stopOfValues(filled);
+    return;
+  }
   const day = dayOf(destination.incoming.plannedStart);
   if (stored.digests) draft.said = confirmByDigests(draft.said, stored.digests, stop, day);
 
@@ -187,7 +200,19 @@ const mergeContent = (
   );
   if (draft.isEdited) draft.fields = stopOfValues(merged.result);
   Object.assign(draft.said, saidOfVisit(stop, destination.incoming), { values: merged.said });
+};
 
+/** Merges the stop's own fields, and the invoices that it has. */
+const mergeContent = (
+  matching: Matching,
+  pairing: Pairing,
+  draft: StopDraft,
+  propose: Propose,
+): void => {
+  const { copyOf } = matching;
+  const { invoices } = pairing;
+  const { stored } = draft;
+  mergeOwnFields(matching, pairing, draft, propose);
   for (const given of invoices) {
     const copy = copyOf(given);
     if (copy?.stop !== stored) continue;
@@ -195,7 +220,8 @@ const mergeContent = (
       offerAgain(draft, given, propose);
       continue;
     }
-    const said = findSaid(draft.said.invoices, given) ?? unknownOfInvoice(copy.invoice);
+    const said =
+      findSaid(draft.said.invoices, given) ?? unknownOfInvoice(copy.invoice, stored.isRest);
     const mergedInvoice = mergeInvoice({ said, stored: copy.invoice, given }, propose);
     if (!draft.said.invoices.includes(said))
       draft.said.invoices = [...draft.said.invoices, mergedInvoice.said];
@@ -209,6 +235,10 @@ const addStop = (matching: Matching, { stop, invoices }: Pairing): StopMatch<Sto
   // A flattened list keeps room for 17, and most stops have one invoice.
   return { stop, invoices, arriving: arriving.slice(), action: isWanted ? 'added' : 'kept' };
 };
+
+const hasOtherItems = ({ invoices }: SaidStop, given: IncomingInvoice): boolean =>
+  given.items.length > 0 &&
+  !isSameJson(findSaid(invoices, given)?.items, saidOfInvoice(given).items);
 
 /** What was signed for stays as it is. The merge is only tried, to learn whether to warn. */
 const keepStop = (
@@ -229,7 +259,10 @@ const keepStop = (
     differs = true;
     return { isTaken: false, isSettled: false };
   });
-  if (differs) drafts.leaveUnchanged(stored, stop, invoices[0]);
+  const corrected =
+    stored.hasPendingRest && invoices.find(given => hasOtherItems(stored.said, given));
+  if (corrected) drafts.warn('rest_waits', corrected.origin, 'invoiceNumber', corrected.number);
+  else if (differs) drafts.leaveUnchanged(stored, stop, invoices[0]);
   return { stop, invoices, stored, action: 'kept' };
 };
 

@@ -5,7 +5,7 @@ import type { InvoiceToWrite, StopFields } from '../stops';
 import { dayOf } from './group-rows';
 import type { IncomingInvoice, IncomingStop } from './intake.interface';
 import type { Destination } from './match.interface';
-import { kindOf, lookupKeyOf, type SaidInvoice } from './merge/said';
+import { kindOf, lookupKeyOf, yieldsTo, type SaidInvoice } from './merge/said';
 import { mayBeOneInvoice, valuesOfInvoice, valuesOfStop } from './merge/values';
 import { descriptionsOf, indexBy, wasOn, type InvoiceCopy, type PlanIndex } from './plan-index';
 import type { StoredStop } from './stored-plan.interface';
@@ -121,7 +121,9 @@ export const pairStops = (destinations: readonly Destination[], index: PlanIndex
   /** Step 1: the stops that have its invoices, where the source last put them. */
   const findUnmoved = (stop: IncomingStop, destination: Destination): StoredStop[] => {
     const unmoved = holdersOf(stop).filter(
-      holder => isBoundFor(holder, destination) && isSameVisit(holder, stop),
+      holder =>
+        isBoundFor(holder, destination) &&
+        (yieldsTo(holder.said, stop) || isSameVisit(holder, stop)),
     );
     const unshared = unmoved.filter(holder => isFreeFor(holder, stop));
     return unshared.length > 0 ? unshared : unmoved.slice(0, 1);

@@ -80,13 +80,16 @@ const isCopy = (
 /**
  * An invoice that went out twice has two copies. The one on the source's own trip comes first, so
  * that yesterday's file speaks of yesterday's visit, and there a resolved one comes before its rest.
+ * With no trip named, so does any that a source listed.
  */
 const rankOf = ({ stop, invoice }: InvoiceCopy, tripId: string | null): number => {
   const isPending = stop.status === 'pending';
+  const wasListed = stop.said.invoices.length > 0;
   const fits = [
     !isPending && wasOn(stop, tripId),
     isPending && !stop.isDropped && wasOn(stop, tripId),
-    isPending && !stop.isDropped && (tripId !== null || stop.said.kind !== undefined),
+    isPending && !stop.isDropped && (tripId !== null || wasListed),
+    !stop.isDropped && wasListed,
     !stop.isDropped,
     true,
   ];

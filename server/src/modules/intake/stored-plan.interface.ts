@@ -13,6 +13,7 @@ export interface StoredStop {
   tripId: string | null;
   tripCode: string | null;
   tripStatus: TripSummary['status'] | null;
+  tripVehicleId: string | null;
   /** The trip that it is on, and those that it has left. */
   tripIds: string[];
   sequence: number;
@@ -21,6 +22,9 @@ export interface StoredStop {
   isDropped: boolean;
   /** A driver has signed for it, so only an operator who sees that may plan it. */
   hasLateNote: boolean;
+  /** Goods that its driver had not seen wait as another stop. */
+  hasPendingRest: boolean;
+  isRest: boolean;
   fields: StopFields;
   /** As it was first stored, with its site's defaults, if it has been edited since. */
   firstFields: StopFields | undefined;

@@ -9,12 +9,11 @@ import {
   IS_SHOWN_REVISION,
   loadGoodsToRedeliver,
   type RevisionRow,
-  type StopFields,
 } from '../stops';
 import { selectTripSummaries } from '../trips';
 import { dayOf } from './group-rows';
 import type { IncomingTrip } from './intake.interface';
-import { assumeSaid } from './merge/first-release';
+import { assumeSaid, assumeSaidOfTyped } from './merge/first-release';
 import { lookupKeyOf, type SaidStop, type SaidTrip } from './merge/said';
 import { createTextSharer } from './share-texts';
 import type { StoredPlan, StoredStop, StoredTrip } from './stored-plan.interface';
@@ -22,6 +21,7 @@ import type { StoredPlan, StoredStop, StoredTrip } from './stored-plan.interface
 type StopRow = RevisionRow &
   Omit<StoredStop, 'id' | 'fields' | 'firstFields' | 'goodsToRedeliver' | 'said'> & {
     said: SaidStop | null;
+    plannedAt: string;
   };
 
 export interface FoundStops {
@@ -80,7 +80,10 @@ export const findStops = async (
   return { stops: rows, cluesByTrip: incoming.map((_, place) => cluesOf(place)) };
 };
 
-const loadFirstFields = async (db: Database, ids: string[]): Promise<Map<string, StopFields>> => {
+const loadFirstRevisions = async (
+  db: Database,
+  ids: string[],
+): Promise<Map<string, RevisionRow>> => {
   if (ids.length === 0) return new Map();
   const firsts = await db
     .selectFrom('stopRevisions')
@@ -88,15 +91,28 @@ const loadFirstFields = async (db: Database, ids: string[]): Promise<Map<string,
     .where(isAnyOf('deliveryId', ids))
     .where('number', '=', 0)
     .execute();
-  return new Map(firsts.map(first => [first.deliveryId, fieldsOf(first)]));
+  return new Map(firsts.map(first => [first.deliveryId, first]));
+};
+
+const assumedOf = (row: StopRow, first: RevisionRow = row): SaidStop => {
+  const { digests, plannedAt } = row;
+  const { invoices, editedAt } = first;
+  return digests
+    ? assumeSaid({ fields: fieldsOf(first), invoices, editedAt, plannedAt, digests })
+    : assumeSaidOfTyped(fieldsOf(row));
 };
 
 const loadStops = async (db: Database, companyId: string, ids: string[]): Promise<StoredStop[]> => {
   const { rows } = await sql<StopRow>`
     select found.* from unnest(${ids}::uuid[]) wanted, lateral (
       select stop_revisions.*, trip_id, sequence, deliveries.status, shown_revision, sources as digests,
-        trips.code as trip_code, trips.status as trip_status,
-        return_reason is not distinct from 'dropped' as is_dropped,
+        planned_at, trips.code as trip_code, trips.status as trip_status, trips.vehicle_id as trip_vehicle_id,
+        deliveries.status <> 'pending' and exists (
+          select from delivery_notes note join deliveries rest on rest.rest_of_note_id = note.id
+          where note.delivery_id = deliveries.id and rest.status = 'pending' and rest.return_reason is distinct from 'dropped'
+          offset 0
+        ) as has_pending_rest,
+        return_reason is not distinct from 'dropped' as is_dropped, rest_of_note_id is not null as is_rest,
         (select said from stop_sources where delivery_id = deliveries.id),
         (select count(*) > 0 from delivery_notes
           where delivery_id = deliveries.id and ${IS_LATE_NOTE}) as has_late_note,
@@ -107,7 +123,7 @@ const loadStops = async (db: Database, companyId: string, ids: string[]): Promis
   const idsOf = (isWanted: (row: StopRow) => boolean): string[] =>
     rows.filter(isWanted).map(({ deliveryId }) => deliveryId);
 
-  const firstFields = await loadFirstFields(
+  const firsts = await loadFirstRevisions(
     db,
     idsOf(({ shownRevision }) => shownRevision > 0),
   );
@@ -121,24 +137,27 @@ const loadStops = async (db: Database, companyId: string, ids: string[]): Promis
   const shareTexts = ids.length > LIMITS.deliveriesPerTrip ? createTextSharer() : undefined;
   return rows.map(row => {
     shareTexts?.(row);
-    const { deliveryId: id, invoices, editedAt, digests } = row;
-    const fields = fieldsOf(row);
+    const { deliveryId: id, invoices, digests } = row;
+    const first = firsts.get(id);
     return {
       id,
       tripId: row.tripId,
       tripCode: row.tripCode,
       tripStatus: row.tripStatus,
+      tripVehicleId: row.tripVehicleId,
       tripIds: row.tripIds,
       sequence: row.sequence,
       status: row.status,
       shownRevision: row.shownRevision,
       isDropped: row.isDropped,
       hasLateNote: row.hasLateNote,
-      fields,
-      firstFields: firstFields.get(id),
+      hasPendingRest: row.hasPendingRest,
+      isRest: row.isRest,
+      fields: fieldsOf(row),
+      firstFields: first && fieldsOf(first),
       invoices,
       goodsToRedeliver: goods.get(id),
-      said: row.said ?? assumeSaid({ fields, invoices, editedAt, digests }),
+      said: row.said ?? assumedOf(row, first),
       digests: row.said ? null : digests,
     };
   });

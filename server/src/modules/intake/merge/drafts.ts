@@ -7,7 +7,7 @@ import { findSaid } from '../pair-stops';
 import type { ChangeLog, Propose } from './change-log';
 
 /** The stored stops as an import is about to leave them. */
-export interface Drafts {
+export interface Drafts extends Pick<Findings, 'warn'> {
   all: Map<StoredStop, StopDraft>;
   of(stored: StoredStop): StopDraft;
   /** Proposes a change to where the stop or one of its invoices goes. */
@@ -39,6 +39,7 @@ export const takeOffInvoice = (draft: StopDraft, invoice: InvoiceToWrite): void 
 export const createDrafts = (log: ChangeLog, findings: Findings): Drafts => {
   const drafts: Drafts = {
     all: new Map(),
+    warn: findings.warn,
     of: stored => {
       const draft = drafts.all.get(stored) ?? newDraftOf(stored);
       drafts.all.set(stored, draft);

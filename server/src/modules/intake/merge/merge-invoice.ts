@@ -1,16 +1,10 @@
 import type { InvoiceToWrite } from '../../stops';
 import type { IncomingInvoice } from '../intake.interface';
 import type { Propose } from './change-log';
-import { mergeFields, mergeValue } from './merge-values';
-import { isSameJson, kindOf, type SaidInvoice } from './said';
-import {
-  amountOf,
-  invoiceOfValues,
-  itemsByKey,
-  valuesOfInvoice,
-  type InvoiceField,
-  type Item,
-} from './values';
+import { mergeItems } from './merge-items';
+import { mergeFields } from './merge-values';
+import { kindOf, type SaidInvoice } from './said';
+import { invoiceOfValues, valuesOfInvoice, type InvoiceField } from './values';
 
 interface InvoiceVersions {
   said: SaidInvoice;
@@ -18,45 +12,10 @@ interface InvoiceVersions {
   given: IncomingInvoice;
 }
 
-/** An item that stays keeps its id, since a phone may have counted against it. */
-const mergeItems = (
-  { said, stored, given }: InvoiceVersions,
-  propose: Propose,
-): { items: Item[]; said: SaidInvoice['items'] } => {
-  if (given.items.length === 0) return { items: stored.items, said: said.items };
-  const saidAmounts = new Map(said.items);
-  const storedItems = itemsByKey(stored.items);
-  const givenItems = itemsByKey(given.items);
-  const items: Item[] = [];
-  const saidNow: SaidInvoice['items'] = [];
-  let isChanged = false;
-
-  for (const key of new Set([...givenItems.keys(), ...storedItems.keys()])) {
-    const [before, after] = [storedItems.get(key), givenItems.get(key)];
-    const amounts = {
-      said: saidAmounts.get(key),
-      stored: before && amountOf(before),
-      given: after && amountOf(after),
-    };
-    const merged = mergeValue(amounts, change =>
-      propose({ field: 'quantity', item: (after ?? before)?.description, ...change }),
-    );
-    const item = merged.result === amounts.stored ? before : after && { ...after, id: before?.id };
-    isChanged ||= item !== before;
-    if (item) items.push(item);
-    if (merged.said !== undefined) saidNow.push([key, merged.said]);
-  }
-  return {
-    items: isChanged ? items : stored.items,
-    said: isSameJson(saidNow, said.items) ? said.items : saidNow,
-  };
-};
-
 export const mergeInvoice = (
-  versions: InvoiceVersions,
+  { said, stored, given }: InvoiceVersions,
   proposeForStop: Propose,
 ): { invoice: InvoiceToWrite; said: SaidInvoice } => {
-  const { said, stored, given } = versions;
   const { origin } = given;
   const propose: Propose = change =>
     proposeForStop({ invoiceNumber: stored.number, origin, ...change });
@@ -72,14 +31,19 @@ export const mergeInvoice = (
     // The server reads a shipper out of the access key.
     isDefault: field => field === 'shipperName' || field === 'shipperTaxId',
   });
-  const { items, said: saidItems } = mergeItems(versions, propose);
+  const goods = mergeItems({ said, stored: stored.items, given: given.items }, propose);
   return {
     // A spread would give each invoice a hidden class of its own, several times its size.
     invoice: Object.assign(invoiceOfValues(merged.result), {
       id: stored.id,
       isPart: stored.isPart,
-      items,
+      items: goods.items,
     }),
-    said: { kind: kindOf(origin), values: merged.said, items: saidItems },
+    said: {
+      kind: kindOf(origin),
+      values: merged.said,
+      items: goods.said,
+      mayLackItems: goods.mayLackItems,
+    },
   };
 };

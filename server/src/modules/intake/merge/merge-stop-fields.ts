@@ -5,7 +5,7 @@ import type { StoredStop } from '../stored-plan.interface';
 import type { Propose } from './change-log';
 import { mergeFields, type FieldRules, type Merged, type Versions } from './merge-values';
 import { isSameJson, type SaidStop } from './said';
-import { pinValueOf, valuesOfStop, type StopField, type StopValues } from './values';
+import { pinValueOf, valuesOfStop, type StopField, type StopValues, type Value } from './values';
 
 const OWN_FIELDS = [
   'customerName',
@@ -85,6 +85,28 @@ interface StopToMerge {
   /** The source only adds goods to the stop, so what it leaves blank stands as it said before. */
   onlyAdds: boolean;
 }
+
+/** Files join different parts into an address, so one that goes on from the other is the same. */
+export const isSameAddress = (a: Value, b: Value): boolean => {
+  const [first = '', second = ''] = [a, b].map(address => `${addressKeyOf(address ?? '')} `).sort();
+  return second.startsWith(first);
+};
+
+/** For a source that only fills blanks. What the other source said stays on record as it is. */
+export const fillStopFields = (
+  { stop, stored, said }: Pick<StopToMerge, 'stop' | 'stored' | 'said'>,
+  propose: Propose,
+): StopValues => {
+  const [values, given] = [valuesOfStop(stored.fields) as StopValues, valuesOfStop(stop)];
+  const first = stored.firstFields && valuesOfStop(stored.firstFields);
+  const isThere = isSameAddress(values.addressText, given.addressText);
+  for (const field of isThere ? [...OWN_FIELDS, ...ADDRESS_PARTS] : OWN_FIELDS) {
+    const wasNeverFilled = !values[field] && said.values[field] === undefined && !first?.[field];
+    if (wasNeverFilled && given[field] && propose({ field, to: given[field] }).isTaken)
+      values[field] = given[field];
+  }
+  return values;
+};
 
 export const mergeStopFields = (
   { stop, stored, said, knownPin, onlyAdds }: StopToMerge,

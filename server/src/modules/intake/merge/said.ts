@@ -22,6 +22,8 @@ export interface SaidInvoice {
   kind?: SourceKind;
   values: InvoiceValues;
   items: [key: string, amount: Value][];
+  /** It may have listed further items, which were delivered or which a person removed. */
+  mayLackItems?: true;
 }
 
 /** What the source last said of a stop. Where the stop differs from this, a person changed it. */
@@ -59,10 +61,21 @@ export const asUnknown = <Field extends string>(values: Values<Field>): Values<F
     Object.entries(values).flatMap(([field, value]) => (value ? [[field, null]] : [])),
   ) as Values<Field>;
 
-export const unknownOfInvoice = (invoice: InvoiceToWrite): SaidInvoice => ({
-  values: asUnknown(valuesOfInvoice(invoice)),
+// A part of an invoice must not take the amounts of the whole unasked.
+const UNKNOWN_AMOUNTS = { totalValue: null, weightKg: null, volumes: null };
+
+export const unknownOfInvoice = (invoice: InvoiceToWrite, isRest = false): SaidInvoice => ({
+  values: {
+    ...asUnknown(valuesOfInvoice(invoice)),
+    ...((invoice.isPart || isRest) && UNKNOWN_AMOUNTS),
+  },
   items: Array.from(itemsByKey(invoice.items).keys(), key => [key, null]),
+  mayLackItems: invoice.items.length > 0 || undefined,
 });
+
+/** An XML invoice has the details of a sale, so it does not overrule a sheet's or an ERP's plan of the visit. */
+export const yieldsTo = ({ kind }: SaidStop, { origin }: IncomingStop): boolean =>
+  kind !== undefined && kind !== 'xml' && kindOf(origin) === 'xml';
 
 const OTHER_COLUMN_FOR: Partial<Record<ImportField, ImportField>> = {
   coordinates: 'lat',

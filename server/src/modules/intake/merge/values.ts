@@ -104,6 +104,8 @@ export const itemsByKey = (items: readonly Item[]): Map<string, Item> => {
   return keyed;
 };
 
+export const descriptionOfKey = (key: string): string => key.replace(/\n\d+$/, '');
+
 /** A quantity means nothing without its unit, so the two merge as one value. */
 export const amountOf = ({ id, description, quantity, unit, ...rest }: Item): string => {
   noFieldLeft(rest);
