@@ -38,6 +38,8 @@ export const Person = v.object({
   email: NullableString,
   /** Where they receive goods, or last signed for them. */
   site: v.nullable(v.object({ name: v.string(), addressText: v.string() })),
+  /** Some of the typed words are only in their site's name or address, so it may well be someone else. */
+  isByPlace: v.boolean(),
 });
 export type Person = v.InferOutput<typeof Person>;
 

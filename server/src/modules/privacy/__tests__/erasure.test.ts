@@ -89,13 +89,20 @@ test('one of more namesakes than a page holds is reached by their site', async (
   expect(await search('customer')).toMatchObject({ people: { length: 50 }, hasMore: true });
 
   expect(await find('zelia ipe')).toMatchObject([
-    { name: 'Zélia Ipê', site: { name: 'Customer 2' } },
-    { name: 'Zélia', site: { name: 'Customer 1' } },
+    { name: 'Zélia Ipê', site: { name: 'Customer 2' }, isByPlace: false },
+    { name: 'Zélia', site: { name: 'Customer 1' }, isByPlace: true },
   ]);
   expect(await find(`zelia customer ${count}`)).toMatchObject([
     { kind: 'receiver', site: { name: `Customer ${count}` } },
   ]);
-  expect(await find('customer travessa')).toMatchObject([{ kind: 'customer', name: 'Customer 1' }]);
+  expect(await find('customer travessa')).toMatchObject([
+    { kind: 'customer', name: 'Customer 1', document: stops[0].customer.taxId },
+  ]);
+  expect(await find('zelia rua larga, 2')).toMatchObject([
+    { site: { addressText: 'Rua Larga, 2' } },
+    { site: { name: 'Customer 2' } },
+  ]);
+  expect(await find(`nobody at all ${stops[0].customer.taxId}`)).toEqual([]);
   expect(await find('travessa')).toEqual([]);
 });
 

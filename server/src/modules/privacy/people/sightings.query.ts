@@ -112,24 +112,26 @@ export const sightingsOf = (
     from ${editsOf(companyId)} edits where subject <> 'site'
     union all
     select described.* from (
-      select * from ${placesOf(companyId)} places, lateral (select address as whereabouts) site where ${isWanted.place}
+      select * from ${placesOf(companyId)} places, lateral (select concat_ws(' ', name, address) as whereabouts) site
+      where ${isWanted.place}
     ) place
     join (select sites.id, customer_id, sites.name = customers.name as is_customers
       from sites join customers on customers.id = customer_id where sites.company_id = ${companyId}) site
       on site.id = site_id
     cross join lateral (values
       (case when is_customers then 'customer' else 'site' end, case when is_customers then customer_id else site_id end,
-        null, '', site_id, age, name, case when is_customers then document end, phone, email, address, null, address),
+        null, '', site_id, age, name, case when is_customers then document end, phone, email, address, null, whereabouts),
       ('customer', customer_id, null, '', site_id, 4, null, document, null, null, null, null, null),
       ('contact', site_id, site_id || ${CONTACT_KEY}, ${CONTACT_KEY}, site_id, age,
-        null, null, phone, email, null, instructions, address)
+        null, null, phone, email, null, instructions, whereabouts)
     ) described
     union all
     select 'receiver', note.id, ${RECEIVER_KEY}, '', stop.site_id, age, receiver_name, receiver_doc, note.phone,
-      null, null, null, sites.name || ' ' || address_text
+      null, null, null, concat_ws(' ', sites.name, sites.address_text, (
+        select name || ' ' || address_text from stop_revisions where delivery_id = stop.id and number = shown_revision))
     from (
       select id, delivery_id, age, name as receiver_name, document as receiver_doc, phone, acceptance_phone
       from ${signersOf(companyId)} signers where ${isWanted.note} offset 0
     ) note
-    join deliveries stop on stop.id = delivery_id
+    join deliveries stop on stop.id = note.delivery_id
     left join sites on sites.id = stop.site_id`);

@@ -1,12 +1,16 @@
 import type { Person } from '@haulnote/contract/privacy/privacy.schema';
-import { Button, Group } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useIdentifiers, useText } from '../../../shared/i18n/text.hook';
 import { usePhoneFormat } from '../../../shared/i18n/phone-format.hook';
+import { tones } from '../../../shared/theme';
 import { RowsTable, type Column } from '../../../shared/ui/paged-table.component';
 import { TwoLines } from '../../../shared/ui/text.component';
 import { peopleText } from '../people.locales';
 import { ExportButton } from './export-button.component';
+
+// A tax id or a phone number fits on one line.
+const NUMBER_WIDTH = 180;
 
 interface PeopleTableProps {
   people: readonly Person[];
@@ -28,19 +32,28 @@ export const PeopleTable = ({ people, onErase }: PeopleTableProps): ReactNode =>
     },
     {
       title: t('document'),
+      width: NUMBER_WIDTH,
       render: ({ person: { document, kind } }) =>
         (document && kind === 'customer' ? written.taxId(document) : document) ?? '—',
     },
     {
       title: t('contact'),
+      width: NUMBER_WIDTH,
       render: ({ person: { phone, email } }) => (
         <TwoLines detail={phone && email}>{phone ? formatPhone(phone) : email}</TwoLines>
       ),
     },
     {
       title: t('place'),
-      render: ({ person: { site } }) => (
-        <TwoLines detail={site && written.address(site.addressText)}>{site?.name}</TwoLines>
+      render: ({ person: { site, isByPlace } }) => (
+        <>
+          <TwoLines detail={site && written.address(site.addressText)}>{site?.name}</TwoLines>
+          {isByPlace && (
+            <Text size="xs" fw={600} c={tones.unsent.ink}>
+              {t('byPlace')}
+            </Text>
+          )}
+        </>
       ),
     },
     {

@@ -118,12 +118,12 @@ export const PersonalDataScreen = (): ReactNode => {
                 <EmptyState icon={IoSearchOutline} title={t('nobody')} hint={t('nobodyHint')} />
               ) : (
                 <>
-                  <PeopleTable people={people} onErase={showDialog} />
                   {people.length > 1 && (
-                    <Text c="dimmed" size="xs" p="md">
+                    <Text c="dimmed" size="xs" px="md" pb="xs">
                       {t(hasMore ? 'hasMore' : 'separate', { count: people.length })}
                     </Text>
                   )}
+                  <PeopleTable people={people} onErase={showDialog} />
                 </>
               )
             }
