@@ -52,7 +52,7 @@ export const NoteDialog = ({ stop, onClose }: { stop: Delivery; onClose(): void 
       isWide
       onClose={onClose}
     >
-      <SimpleGrid cols={2} verticalSpacing="xs">
+      <SimpleGrid cols={{ base: 1, xs: 2 }} verticalSpacing="xs">
         <TextField
           form={form}
           name="createdAt"

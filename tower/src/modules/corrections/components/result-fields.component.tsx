@@ -13,6 +13,7 @@ import { correctionsText } from '../corrections.locales';
 import type { NoteValues } from '../note-values.rule';
 import { OccurrenceSelect } from './occurrence-select.component';
 import { StubPicker } from './stub-picker.component';
+import './result-fields.css';
 
 interface ResultFieldsProps {
   form: ApiForm<NoteValues>;
@@ -41,17 +42,20 @@ export const ResultFields = ({ form, index, invoice }: ResultFieldsProps): React
       bd={`1px solid ${palette.border}`}
       bdrs="md"
     >
-      <Group gap="xs" wrap="nowrap">
-        <Box flex={1}>
+      <Group gap="xs">
+        <Box flex="1 1 100px">
           <TwoLines fw={600} detail={invoice?.shipper?.name}>
             {title}
           </TwoLines>
         </Box>
         {invoice && outcome.value !== 'refused' && (
-          <StubPicker form={form} name={`${path}.stubKey`} height={36} />
+          <div className="result-stub">
+            <StubPicker form={form} name={`${path}.stubKey`} height={36} />
+          </div>
         )}
         <SegmentedControl
           aria-label={title}
+          w={{ base: '100%', xs: 'auto' }}
           data={outcomes.map(value => ({ value, label: term(`status.${value}`) }))}
           value={outcome.value}
           onChange={chosen => {

@@ -86,7 +86,7 @@ export const CorrectionDialog = ({
         <Text fw={700}>
           {expense.driverName} · {expense.tripCode} · {expense.vehiclePlate}
         </Text>
-        <SimpleGrid cols={2} spacing="sm">
+        <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
           <SelectField
             form={form}
             name="category"

@@ -41,6 +41,7 @@ const ItemFields = ({
     form,
     name: `${name}.${row}.${key}` as const,
     label: row === 0 && t(key),
+    placeholder: row === 0 ? undefined : t(key),
     'aria-label': `${t(key)} ${row + 1}`,
   });
 
@@ -56,10 +57,10 @@ const ItemFields = ({
   return (
     <>
       {fields.map(({ key }, row) => (
-        <Group key={key} gap="xs" align="flex-start" wrap="nowrap">
-          <TextField {...named('description', row)} flex={1} />
-          <TextField {...named('quantity', row)} w={140} inputMode="decimal" />
-          <TextField {...named('unit', row)} w={100} />
+        <Group key={key} gap="xs" align="flex-start">
+          <TextField {...named('description', row)} flex={{ base: '100%', xs: 1 }} />
+          <TextField {...named('quantity', row)} w={{ base: 110, xs: 140 }} inputMode="decimal" />
+          <TextField {...named('unit', row)} w={{ base: 80, xs: 100 }} />
           <RemoveButton
             aria-label={t('removeItem', { number: row + 1 })}
             mt={row === 0 ? LABEL_HEIGHT : 0}
