@@ -15,3 +15,10 @@
     max-width: none;
   }
 }
+
+/* Here the footer stacks its field over its buttons, and a field's hint and error still show above it. */
+@media (width < 48em) {
+  [role='dialog']:has(.dialog-footer input) {
+    scroll-padding-bottom: 220px;
+  }
+}
