@@ -67,6 +67,10 @@ test('A driver is told offline what to bring back, and the Tower checks it in an
   await tower.button('Mark settled').click();
   await expect(tower.text('Closed')).toBeVisible();
   await inspectPage(tower, 'closing-closed');
+  await tower.role('link', 'Back to trip').click();
+  await tower.role('link', 'See closing').waitFor();
+  await expect(tower.text('Closed')).toBeVisible();
+  await tower.role('link', 'See closing').click();
   await expect(phone.text('Settled')).toBeVisible();
   await expect(phone.text('1 signed stub')).toBeVisible();
   await expect(phone.text('Invoice 1002')).toBeHidden();

@@ -29,6 +29,7 @@ export interface Slots {
   headerAlerts: object;
   boardDeviations: object;
   tripListActions: object;
+  tripBadges: { trip: Trip };
   tripActions: { trip: Trip };
   tripWarnings: { trip: Trip };
   /** Above the trip page's list of stops. */

@@ -1,4 +1,4 @@
 import type { Fillings } from '../../shared/module.interface';
-import { CloseTripButton } from './components/close-trip-button.component';
+import { ClosedBadge, CloseTripButton } from './components/close-trip-button.component';
 
-export const slots: Fillings = { tripActions: CloseTripButton };
+export const slots: Fillings = { tripBadges: ClosedBadge, tripActions: CloseTripButton };

@@ -1,8 +1,7 @@
 import { expectedCountsOf } from '@haulnote/contract/closing/bring-back.rule';
-import { isLineClosed, receivedOf } from '@haulnote/contract/closing/closing.rule';
+import { receivedOf } from '@haulnote/contract/closing/closing.rule';
 import type { Closing, ClosingLine, Destination } from '@haulnote/contract/closing/closing.schema';
 import { isOpen } from '@haulnote/contract/planning/company-trip.rule';
-import { isTripSettled } from '@haulnote/contract/settlement/settlement.rule';
 import type { Trip } from '@haulnote/contract/trips/trip.schema';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -10,6 +9,7 @@ import { useParams } from 'react-router';
 import { useLiveQuery } from '../../../../shared/hooks/live-query.hook';
 import { useRequest } from '../../../../shared/hooks/request.hook';
 import { tripsRepository } from '../../../trips';
+import { statesOf, type ClosingState } from '../../closing-state.rule';
 import { closingText } from '../../closing.locales';
 import { closingRepository } from '../../closing.repository';
 
@@ -26,25 +26,12 @@ interface ClosingViewModel {
   id: string;
   trip: UseQueryResult<Trip>;
   closing: UseQueryResult<Closing>;
-  /** Empty until the trip has ended and loaded. */
-  states: ('not_checked_in' | 'undecided' | 'not_settled' | 'closed')[];
+  states: ClosingState[];
   uncounted: ClosingLine[];
   /** As it stood when its dialog opened. */
   counting: ClosingLine | null;
   actions: ClosingActions;
 }
-
-const statesOf = (trip?: Trip, closing?: Closing): ClosingViewModel['states'] => {
-  if (!trip || !closing || isOpen(trip)) return [];
-  const { lines, isClosedOnPaper } = closing;
-  if (isClosedOnPaper) return ['closed'];
-  const isCounted = lines.every(receivedOf);
-  const open: ClosingViewModel['states'] = [
-    ...(lines.every(isLineClosed) ? [] : ([isCounted ? 'undecided' : 'not_checked_in'] as const)),
-    ...(isTripSettled(trip) ? [] : ['not_settled' as const]),
-  ];
-  return open.length > 0 ? open : ['closed'];
-};
 
 export const useClosingViewModel = (): ClosingViewModel => {
   const { id = '' } = useParams();

@@ -18,7 +18,12 @@ const TripPage = ({ latest, children }: PropsWithChildren<{ latest: CompanyTrip 
     <div className="trip-page">
       <Page
         title={trip.code}
-        badge={<StatusPill status={tripStageOf(trip)} />}
+        badge={
+          <>
+            <StatusPill status={tripStageOf(trip)} />
+            <Slot name="tripBadges" trip={trip} />
+          </>
+        }
         actions={<TripActions trip={trip} />}
       >
         <TripFacts trip={trip} />
