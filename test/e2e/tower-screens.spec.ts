@@ -5,8 +5,8 @@ import { expect, test } from './support/fixtures';
 
 /** Runs in the page: words and controls that reach past the side of the window, or of a box that hides them. */
 const findCutOff = () => {
-  // Maps and charts pan, and on a phone the grid of stops scrolls sideways.
-  const exempt = `.leaflet-container, svg, [aria-hidden=true]${innerWidth < 768 ? ', .stop-rows' : ''}`;
+  // Maps and charts pan, and on a phone the planner's grid of stops scrolls sideways.
+  const exempt = `.leaflet-container, svg, [aria-hidden=true]${innerWidth < 768 ? ', .plan-desk .stop-rows' : ''}`;
   const hasWords = ({ childNodes }) =>
     [...childNodes].some(node => node.nodeType === Node.TEXT_NODE && node.textContent.trim());
   const isCutOff = element => {
@@ -182,6 +182,24 @@ test('Every page fits a tablet and a phone, and the side bar a short window', as
   await expect(tower.role('grid', 'Paradas').getByText(SHORT_NAME)).toBeInViewport({
     ratio: 0.5,
   });
+  const stopRow = tower.role('grid', 'Paradas').getByRole('row').filter({ hasText: SHORT_NAME });
+  await expect(stopRow.getByText('Entregue')).toBeInViewport({ ratio: 0.5 });
   await openDialog('Adicionar parada', 'trip-add-stop');
+  await tower.role('grid', 'Paradas').getByText('Tentativa').click();
+  await openDialog('Registrar entrega', 'trip-record-delivery');
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await tower.button('Registrar entrega').click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByText('Parcial').last().click();
+  const count = dialog.locator('[inputmode=decimal]').last();
+  await count.fill('9999');
+  await dialog.getByRole('button', { name: 'Registrar entrega' }).click();
+  const error = dialog.getByText(/^Deve ser \d+ ou menos/);
+  await error.waitFor();
+  await count.evaluate(field => field.scrollIntoView({ block: 'end' }));
+  const { y, height } = await error.boundingBox();
+  expect(y + height).toBeLessThanOrEqual((await page.locator('.dialog-footer').boundingBox()).y);
+  await tower.button('Cancelar').click();
   await openTabs('trip');
 });

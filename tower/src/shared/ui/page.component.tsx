@@ -13,7 +13,7 @@ export const Page = ({ title, badge, subtitle, actions, children }: PageProps): 
   useDocumentTitle(`${title} · Haulnote`);
   return (
     <Stack gap="md">
-      <Group justify="space-between" mih={36}>
+      <Group className="page-head" justify="space-between" mih={36}>
         <div>
           <Group gap="sm">
             <Title order={1}>{title}</Title>
@@ -21,7 +21,9 @@ export const Page = ({ title, badge, subtitle, actions, children }: PageProps): 
           </Group>
           {subtitle && <Text c="dimmed">{subtitle}</Text>}
         </div>
-        <Group gap="xs">{actions}</Group>
+        <Group className="page-actions" gap="xs">
+          {actions}
+        </Group>
       </Group>
       {children}
     </Stack>

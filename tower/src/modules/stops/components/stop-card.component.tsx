@@ -53,7 +53,7 @@ export const StopCard = memo(
             </Center>
           )}
           <Box flex={1} miw="30%">
-            <Group gap="xs" style={{ rowGap: 0 }}>
+            <Group gap="xs" mb={4} style={{ rowGap: 4 }}>
               <Title order={2}>{customer.name}</Title>
               {isOnTrip && <StatusPill status={stage} />}
               <AcceptanceMark stop={stop} />

@@ -13,6 +13,7 @@ import { describeRange } from '@haulnote/presentation/arrivals/time-range.util';
 import { writtenWeight } from '@haulnote/presentation/loading/load-wording.util';
 import { loadingText } from '@haulnote/presentation/loading/loading.locales';
 import { stopText } from '@haulnote/presentation/planning/stop.locales';
+import { useMatches } from '@mantine/core';
 import { useMemo, type ReactNode } from 'react';
 import { serverNow } from '../../../core/server-clock';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
@@ -48,6 +49,7 @@ export const useTripColumns = (trip: Trip): StopColumn<TripStopRow>[] => {
   const listWords = useText(tripStopsText);
   const format = useFormat();
   const written = useIdentifiers();
+  const isNarrow = useMatches({ base: true, sm: false }, { getInitialValueInEffect: false });
   const missing = useMemo(() => loadStateOf(trip)?.missing ?? [], [trip]);
   const { data: outlook } = useLiveQuery(stopsRepository.situation, { params: { id: trip.id } });
   const expected = new Map(outlook?.situation?.stops.map(stop => [stop.deliveryId, stop]));
@@ -92,7 +94,7 @@ export const useTripColumns = (trip: Trip): StopColumn<TripStopRow>[] => {
     },
   };
 
-  return [
+  const identity: StopColumn<TripStopRow>[] = [
     {
       title: '#',
       width: '32px',
@@ -110,6 +112,18 @@ export const useTripColumns = (trip: Trip): StopColumn<TripStopRow>[] => {
         </span>
       ),
     },
+  ];
+  const standing: StopColumn<TripStopRow> = {
+    title: t('status'),
+    width: '124px',
+    sortKey: statusOf,
+    render: status,
+  };
+  // The rest is a tap away, in the open stop.
+  if (isNarrow) return [...identity, standing];
+
+  return [
+    ...identity,
     {
       title: t('address'),
       width: '1fr',
@@ -128,7 +142,7 @@ export const useTripColumns = (trip: Trip): StopColumn<TripStopRow>[] => {
       render: row => stopCell(invoicesOf(row)),
     },
     ...(totalOf(trip.deliveries, 'weightKg').sum === null ? [] : [weight]),
-    { title: t('status'), width: '124px', sortKey: statusOf, render: status },
+    standing,
     ...(trip.startedAt ? [time] : []),
   ];
 };

@@ -56,11 +56,6 @@
   content: none;
 }
 
-/* Any narrower, and the customer's column would vanish, so the list scrolls sideways. */
-.trip-desk .stop-rows > * {
-  min-width: 660px;
-}
-
 /* An open stop leaves the list its headings and four rows. */
 .trip-tab:has(.trip-open-stop) .stop-rows {
   flex: none;
@@ -78,6 +73,35 @@
   box-shadow: none;
 }
 
+/* On a phone the menu stands beside the title, and the buttons fill their lines. */
+@media (width < 36em) {
+  .trip-page .page-head {
+    position: relative;
+    row-gap: 10px;
+
+    > :first-child {
+      align-content: center;
+      min-height: 36px;
+      padding-right: 46px;
+    }
+  }
+
+  .trip-page .page-actions {
+    width: 100%;
+
+    > .mantine-Button-root {
+      flex-grow: 1;
+      padding-inline: 10px;
+    }
+
+    > .mantine-ActionIcon-root {
+      position: absolute;
+      top: 0;
+      right: 0;
+    }
+  }
+}
+
 /* On a desk the page fills the window below the header, and only its lists scroll. */
 @media (width >= 78em) {
   .trip-page > * {
@@ -88,5 +112,23 @@
     flex: 1 0 420px;
     grid-template: minmax(0, 1fr) / minmax(0, 1fr) max(320px, 28%);
     contain: size;
+  }
+
+  /* The stop's name and its cross stay in view while the rest scrolls. */
+  .trip-open-stop {
+    scroll-padding-top: 100px;
+  }
+
+  .trip-open-stop > .mantine-Card-root {
+    overflow: visible;
+  }
+
+  .trip-open-stop .stop-card-head {
+    position: sticky;
+    top: 0;
+    z-index: 2;
+    margin: -8px -16px 0;
+    padding: 8px 16px 0;
+    background: var(--mantine-color-white);
   }
 }
