@@ -45,9 +45,11 @@ export const TripPanel = ({ trip, tab, onTab }: TripPanelProps): ReactNode => {
             <Tabs.Tab value="stops">{t('stops')}</Tabs.Tab>
             <Tabs.Tab value="timeline">{t('timeline')}</Tabs.Tab>
           </Tabs.List>
-          <Group gap="xs" flex={1} justify="flex-end" py={7}>
-            {tab === 'stops' && tools}
-          </Group>
+          {tab === 'stops' && (
+            <Group gap="xs" flex="1 1 300px" justify="flex-end" py={7}>
+              {tools}
+            </Group>
+          )}
         </div>
         <Tabs.Panel value="stops" className="trip-tab">
           <TripStops trip={trip} list={list} focusList={focusList} />

@@ -4,6 +4,7 @@ import { IoSearchOutline } from 'react-icons/io5';
 import { useText } from '../../../../shared/i18n/text.hook';
 import type { StopSelection } from '../../hooks/stop-selection.hook';
 import { stopRowsText } from '../../stop-rows.locales';
+import './list-tools.css';
 
 export const StopFinder = ({
   typed,
@@ -48,9 +49,9 @@ export const SelectionBar = ({
     onCleared();
   };
   return (
-    <Group gap={6} ml="auto" flex="none" wrap="nowrap">
-      <Text size="xs" fw={700} role="status">
-        {t('selected', { count: selection.ids.length })} · {weight}
+    <Group className="selection-bar" gap={6} ml="auto" justify="flex-end">
+      <Text size="xs" fw={700} lh={1.2} ta="right" role="status">
+        <span>{t('selected', { count: selection.ids.length })} ·</span> <span>{weight}</span>
       </Text>
       {children}
       <CloseButton aria-label={t('clearSelection')} onClick={clear} />
