@@ -113,7 +113,7 @@ export const GoodsTable = ({
       <FittingTable layout="fixed" miw={680}>
         <Table.Thead>
           <Table.Tr>
-            <Table.Th>{t('invoice')}</Table.Th>
+            <Table.Th w="21%">{t('invoice')}</Table.Th>
             <Table.Th>{t('item')}</Table.Th>
             <Table.Th w={96} ta="right">
               {t('expected')}
@@ -121,7 +121,7 @@ export const GoodsTable = ({
             <Table.Th w={96} ta="right">
               {t('received')}
             </Table.Th>
-            <Table.Th w={220}>{t('next')}</Table.Th>
+            <Table.Th w={204}>{t('next')}</Table.Th>
           </Table.Tr>
         </Table.Thead>
         <Table.Tbody>

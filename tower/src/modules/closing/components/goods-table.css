@@ -1,3 +1,8 @@
+/* The count beside it brings the gap, and item names need the room. */
+.fitting-table:not([data-layout='cards']) .goods-row > td:nth-child(2) {
+  padding-right: 0;
+}
+
 /* In a card, each item stays on one line with its two counts. */
 .fitting-table[data-layout='cards'] .goods-row > td {
   flex-basis: 100%;

@@ -23,7 +23,7 @@ const StubRow = ({ line, actions }: { line: ClosingLine; actions: ClosingActions
   };
   return (
     <Table.Tr>
-      <Table.Td>
+      <Table.Td w="21%">
         <Anchor component={Link} to={`/deliveries/${line.stopId}`}>
           {line.invoice.number}
         </Anchor>
@@ -32,7 +32,7 @@ const StubRow = ({ line, actions }: { line: ClosingLine; actions: ClosingActions
       <Table.Td ta="right" fz="xs" c="dimmed">
         {last && `${last.authorName} · ${format.dateTime(last.at)}`}
       </Table.Td>
-      <Table.Td w={220}>
+      <Table.Td w={204}>
         <Group gap={6} wrap="nowrap" justify={last && 'space-between'}>
           {last && (
             <Pill tone={isHere ? 'done' : 'failed'}>{t(isHere ? 'received' : 'missing')}</Pill>
