@@ -26,7 +26,10 @@ const moveFocusOn = (): void => {
   const last = marks.findLast(({ layer }) => layer.isConnected);
   if (!last) return;
   // A busy button refuses the focus, and takes it at the change that enables it again.
-  (last.element.isConnected ? last.element : controlNear(last.place))?.focus();
+  const next = last.element.isConnected ? last.element : controlNear(last.place);
+  // After signing in, the skip link is nearest. Following it starts on the page itself.
+  if (next?.matches('.skip-link')) next.click();
+  else next?.focus();
 };
 
 /** For someone at the keyboard, passes the focus on when its holder leaves the page or is busy for a while. */
