@@ -32,7 +32,7 @@ const AppVersion = ({ report }: { report: SyncReport }): ReactNode => {
   if (isAppTooOld) return <Pill tone="failed">{t('appTooOld', { appVersion })}</Pill>;
   if (isAppNewer) return <Pill tone="failed">{t('appNewer', { appVersion })}</Pill>;
   return (
-    <Text size="xs" c="dimmed" ml={4}>
+    <Text size="xs" c="dimmed">
       {t('app', { appVersion })}
     </Text>
   );
@@ -45,7 +45,7 @@ export const PhoneStatus = ({ report }: { report: SyncReport | null }): ReactNod
   const { reportedAt, pendingCount, failedCount } = report;
   return (
     <div>
-      <Group gap={4}>
+      <Group gap={6} style={{ rowGap: 2 }}>
         <Freshness report={report} />
         {pendingCount > 0 && <Pill tone="unsent">{t('pending', { count: pendingCount })}</Pill>}
         {failedCount > 0 && <Pill tone="failed">{t('failed', { count: failedCount })}</Pill>}

@@ -56,7 +56,11 @@ export const RunningTrips = (): ReactNode => {
       { title: t('now'), render: trip => <TripWhereabouts trip={trip} /> },
       { title: t('progress'), width: 130, render: trip => <TripProgress trip={trip} /> },
       { title: t('lastPosition'), render: trip => <LastPosition trip={trip} /> },
-      { title: t('phone'), render: ({ syncReport }) => <PhoneStatus report={syncReport} /> },
+      {
+        title: t('phone'),
+        width: 190,
+        render: ({ syncReport }) => <PhoneStatus report={syncReport} />,
+      },
       {
         title: t('deviations'),
         render: ({ id, worstDeviation: worst, openDeviations: count }) =>
