@@ -48,7 +48,7 @@ export const TripTrack = ({ trip }: { trip: Trip }): ReactNode => {
   }, [deliveries, position, id, plate, term]);
 
   return (
-    <Card p="sm" component="section" aria-label={t('track')}>
+    <Card component="section" aria-label={t('track')}>
       <Group justify="space-between" mb="xs">
         <Title order={2}>{t('track')}</Title>
         {isRunning && track && <PositionAge at={position?.at} />}
