@@ -55,6 +55,15 @@ const KINDS: [NoticeKind, KindTest][] = [
   ['edited', onPendingStop('stops.updated')],
 ];
 
+const changesOf = (events: readonly StopEvent[]): StopEvent[][] => [
+  ...groupBy(events, ({ changeKey }) => changeKey).values(),
+];
+
+const isEdit = ({ type }: StopEvent): boolean => type === 'stops.updated';
+
+const reasonOf = (change: readonly StopEvent[]): string | null =>
+  change.find(({ reason }) => reason)?.reason ?? null;
+
 /** Reopening a stop outdates whatever its driver was told of it before. */
 const sinceLastReopening = (changes: StopEvent[][]): StopEvent[][] => {
   const last = changes.findLastIndex(events => events.some(({ type }) => type === 'stop.reopened'));
@@ -62,7 +71,7 @@ const sinceLastReopening = (changes: StopEvent[][]): StopEvent[][] => {
 };
 
 const noticesOfStop = (events: StopEvent[]): FoundNotice[] => {
-  const changes = sinceLastReopening([...groupBy(events, ({ changeKey }) => changeKey).values()]);
+  const changes = sinceLastReopening(changesOf(events));
   return changes.flatMap((ofChange, index) => {
     const [kind] = KINDS.find(([, fits]) => ofChange.some(fits)) ?? [];
     if (!kind) return [];
@@ -75,10 +84,28 @@ const noticesOfStop = (events: StopEvent[]): FoundNotice[] => {
       customerName,
       at,
       isPlanning,
-      reason: ofChange.find(({ reason }) => reason)?.reason ?? null,
-      editsSince: fromHereOn.filter(({ type }) => type === 'stops.updated').length,
+      reason: reasonOf(ofChange),
+      editsSince: fromHereOn.filter(isEdit).length,
     };
   });
+};
+
+/** A stop whose note stands on a revision that `unseenEdits` later ones replaced. */
+export interface SignedBeforeEdits {
+  deliveryId: string;
+  unseenEdits: number;
+}
+
+/** A signed stop's edits are no notices, so its rest tells what the office said of those that the driver missed. */
+export const reasonOfUnseenEdits = (
+  events: readonly StopEvent[],
+  { deliveryId, unseenEdits }: SignedBeforeEdits,
+): string | null => {
+  const edits = changesOf(events.filter(event => event.deliveryId === deliveryId)).filter(change =>
+    change.some(isEdit),
+  );
+  const unseen = edits.slice(Math.max(0, edits.length - unseenEdits));
+  return [...new Set(unseen.flatMap(edit => reasonOf(edit) ?? []))].join(' · ') || null;
 };
 
 /** What a driver is told of a trip's events, oldest first. */

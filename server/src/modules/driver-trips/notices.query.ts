@@ -2,7 +2,12 @@ import type { Notice } from '@haulnote/contract/trips/notice.schema';
 import { sql } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { loadRevisions, revisionOfRow, shownColumn } from '../stops';
-import { noticesOf, type StopEvent } from './notice.rule';
+import {
+  noticesOf,
+  reasonOfUnseenEdits,
+  type SignedBeforeEdits,
+  type StopEvent,
+} from './notice.rule';
 
 // The stops that a trip was made with are no news. One transaction's rows share one `now()`.
 const loadStopEvents = async (db: Database, tripId: string): Promise<StopEvent[]> => {
@@ -42,18 +47,25 @@ const loadStopEvents = async (db: Database, tripId: string): Promise<StopEvent[]
   return rows;
 };
 
-/** The trip's signed stops whose rest waits in the Tower, because the trip was full or was not running. */
-const loadReturnedRests = async (db: Database, tripId: string): Promise<Notice[]> => {
-  const { rows } = await sql<Pick<Notice, 'id' | 'deliveryId' | 'customerName' | 'at'>>`
-    select rest.id, deliveries.id as delivery_id, ${shownColumn('name')} as customer_name, note.received_at as at
+interface Rest extends SignedBeforeEdits, Pick<Notice, 'id' | 'customerName' | 'at'> {
+  /** It waits in the Tower, because the trip was full or was not running. */
+  isReturned: boolean;
+}
+
+/** The rests of the trip's signed stops. */
+const loadRests = async (db: Database, tripId: string): Promise<Rest[]> => {
+  const { rows } = await sql<Rest>`
+    select rest.id, deliveries.id as delivery_id, ${shownColumn('name')} as customer_name, note.received_at as at,
+      (rest.return_reason = 'unseen') is true as is_returned,
+      (select max(number) from stop_revisions where delivery_id = deliveries.id) - note.revision_number as unseen_edits
     from deliveries
       join delivery_notes note on note.delivery_id = deliveries.id and note.flag is null
       cross join lateral (
         select id, entry, return_reason from deliveries where rest_of_note_id = note.id offset 0
       ) rest
-    where deliveries.trip_id = ${tripId} and rest.return_reason = 'unseen'
+    where deliveries.trip_id = ${tripId}
     order by rest.entry`.execute(db);
-  return rows.map(row => ({ ...row, kind: 'rest_returned', reason: null, isPlanning: false }));
+  return rows;
 };
 
 /** With `stopIds`, only those stops' notices have the revision that an edit replaced. */
@@ -62,7 +74,10 @@ export const loadNotices = async (
   tripId: string,
   stopIds?: readonly string[],
 ): Promise<Notice[]> => {
-  const notices = noticesOf(await loadStopEvents(db, tripId));
+  const events = await loadStopEvents(db, tripId);
+  const rests = await loadRests(db, tripId);
+  const restReasons = new Map(rests.map(rest => [rest.id, reasonOfUnseenEdits(events, rest)]));
+  const notices = noticesOf(events);
   const edits = notices.filter(
     ({ kind, deliveryId }) => kind === 'edited' && (stopIds?.includes(deliveryId) ?? true),
   );
@@ -71,8 +86,21 @@ export const loadNotices = async (
     edits.map(({ deliveryId }) => deliveryId),
   );
   const ofEvents = notices.map(({ editsSince, ...notice }) => {
+    if (notice.kind === 'rest')
+      return { ...notice, reason: restReasons.get(notice.deliveryId) ?? null };
     const replaced = notice.kind === 'edited' && revisionsOf(notice.deliveryId)?.[editsSince];
     return replaced ? { ...notice, before: revisionOfRow(replaced) } : notice;
   });
-  return [...ofEvents, ...(await loadReturnedRests(db, tripId))];
+  const ofReturnedRests = rests
+    .filter(({ isReturned }) => isReturned)
+    .map(({ id, deliveryId, customerName, at }): Notice => ({
+      id,
+      kind: 'rest_returned',
+      deliveryId,
+      customerName,
+      at,
+      reason: restReasons.get(id) ?? null,
+      isPlanning: false,
+    }));
+  return [...ofEvents, ...ofReturnedRests];
 };

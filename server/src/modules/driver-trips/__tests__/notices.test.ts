@@ -84,13 +84,28 @@ test('goods that a note did not cover are told as a rest', async () => {
   expect(await told()).toEqual([['rest', 'Customer 1', null]]);
 });
 
+test('a rest tells the reasons of the edits that the driver missed, and of no other', async () => {
+  const { office, driver, trip, told } = await runningTrip(2);
+  const [stop, other] = trip.deliveries;
+  await office.edit(stop, () => ({ addressText: 'Rua Nova, 1' }), 'Wrong door');
+  const [seen] = (await driver.call(getTrip, { params: trip })).deliveries;
+  await office.edit(stop, withMoreRice, 'They ordered more');
+  await office.edit(other, () => ({ addressText: 'Rua Nova, 2' }), 'They moved');
+  await office.edit(stop, () => ({ instructions: 'Back door' }), 'The front is shut');
+  await driver.deliver(stop, { seenEditedAt: seen.editedAt });
+  expect(await told()).toEqual([
+    ['edited', 'Customer 2', 'They moved'],
+    ['rest', 'Customer 1', 'They ordered more · The front is shut'],
+  ]);
+});
+
 test('a driver who ended the trip before hearing of a rest is told of it all the same', async () => {
   const { office, driver, trip, told } = await runningTrip(1);
   const [stop] = trip.deliveries;
-  await office.edit(stop, withMoreRice);
+  await office.edit(stop, withMoreRice, 'They ordered more');
   await driver.deliver(stop, { seenEditedAt: null });
   await driver.end(trip, { knownDeliveryIds: [stop.id] });
-  expect(await told()).toEqual([['rest_returned', 'Customer 1', null]]);
+  expect(await told()).toEqual([['rest_returned', 'Customer 1', 'They ordered more']]);
 });
 
 test('to a driver who takes a trip over, earlier changes are planning and a note made to stand is not', async () => {
