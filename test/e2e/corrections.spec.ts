@@ -78,6 +78,9 @@ test('The office stands in for a lost phone, and gives way to the driver’s sig
   await dialog.locator(tower.role('group', 'Invoice 2001')).getByText('Partial').click();
   await tower.field('Occurrence').click();
   await tower.page.getByRole('option').first().click();
+  for (const count of await dialog.locator('[inputmode=decimal]').all()) await count.fill('0');
+  await dialog.getByRole('button', { name: 'Record delivery' }).click();
+  await expect(tower.field('Rice 5 kg')).toHaveAccessibleDescription(/choose Refused/);
   await tower.field('Rice 5 kg').fill('7');
   await saveWithReason(tower, 'Record delivery', 'office-note');
   await expect(main).toContainText(/7 of 10 CX.*Entered by the office \(Olívia Ramos\)/);

@@ -1,5 +1,11 @@
+import { findById } from '../core/find-by-id.util';
 import type { Problems } from '../core/problem';
-import { checkInvoiceResults, invoiceResultOf } from '../deliveries/invoice-result.rule';
+import {
+  checkInvoiceResults,
+  invoiceResultOf,
+  isNothingDelivered,
+} from '../deliveries/invoice-result.rule';
+import type { DeliveredItem } from '../deliveries/note.schema';
 import type { RevisionInvoice } from '../deliveries/revision.schema';
 import { checkEndOdometer } from '../trips/trip.rule';
 import type { OdometerEdit, OfficeEnd, OfficeNote } from './office-entry.schema';
@@ -22,6 +28,29 @@ export const checkEnteredTime = (
   return Date.parse(at) < start - TOLERANCE_MS ? { [field]: 'before_trip_start' } : {};
 };
 
+/** The driver's form makes a refusal of an invoice counted down to nothing, so the office cannot call it partial. */
+export const problemOfPartialInvoice = (
+  invoice: Pick<RevisionInvoice, 'id' | 'items'>,
+  items: readonly DeliveredItem[],
+): 'nothing_delivered' | undefined =>
+  isNothingDelivered([invoice], { outcome: 'partial', items }) ? 'nothing_delivered' : undefined;
+
+const checkSomethingDelivered = (
+  invoices: readonly RevisionInvoice[],
+  note: OfficeNote,
+): Problems => {
+  if (note.outcome !== 'partial') return {};
+  const problems: Problems = isNothingDelivered(invoices, note)
+    ? { outcome: 'nothing_delivered' }
+    : {};
+  note.invoices.forEach(({ id, outcome }, index) => {
+    const invoice = outcome === 'partial' && findById(invoices, id);
+    const problem = invoice && problemOfPartialInvoice(invoice, note.items);
+    if (problem) problems[`invoices.${index}.outcome`] = problem;
+  });
+  return problems;
+};
+
 /** The office has no signature or photo to give, so it names the receiver and explains what fell short. */
 export const checkOfficeNote = (
   invoices: readonly RevisionInvoice[],
@@ -36,6 +65,7 @@ export const checkOfficeNote = (
   return {
     ...(needsOccurrence && { occurrenceCode: 'occurrence_required' }),
     ...(note.outcome !== 'refused' && !note.receiverName && { receiverName: 'required' }),
+    ...checkSomethingDelivered(invoices, note),
     ...checkInvoiceResults(invoices, note),
   };
 };

@@ -2,9 +2,12 @@ import { readWallTime } from '@haulnote/contract/core/company-time.util';
 import type { Language } from '@haulnote/contract/core/language';
 import { findProblems, hasProblems, type Problems } from '@haulnote/contract/core/problem';
 import { readTypedNumber, toTypedNumber } from '@haulnote/contract/core/typed-number.rule';
-import { checkOfficeNote } from '@haulnote/contract/corrections/office-entry.rule';
+import {
+  checkOfficeNote,
+  problemOfPartialInvoice,
+} from '@haulnote/contract/corrections/office-entry.rule';
 import { OfficeNote } from '@haulnote/contract/corrections/office-entry.schema';
-import type { Delivery, Item } from '@haulnote/contract/deliveries/delivery.schema';
+import type { Delivery, Invoice, Item } from '@haulnote/contract/deliveries/delivery.schema';
 import { checkPartialQuantities } from '@haulnote/contract/deliveries/note.rule';
 import type { DeliveredItem, InvoiceOutcome } from '@haulnote/contract/deliveries/note.schema';
 
@@ -87,19 +90,17 @@ export const readNoteValues = (
   };
 };
 
-const checkCounts = (
-  items: readonly Item[],
-  result: ResultValues,
-  language: Language,
-): Problems => {
-  const counts = readCounts(items, result, language);
+const checkCounts = (invoice: Invoice, result: ResultValues, language: Language): Problems => {
+  const counts = readCounts(invoice.items, result, language);
   const ofTyping: Problems = Object.fromEntries(
     counts.flatMap(({ problem }, row) => (problem ? [[`counts.${row}`, problem]] : [])),
   );
   if (counts.length === 0 || hasProblems(ofTyping)) return ofTyping;
   // A problem of the whole list shows under its first item.
+  const ofInvoice = problemOfPartialInvoice(invoice, counts);
+  if (ofInvoice) return { 'counts.0': ofInvoice };
   return Object.fromEntries(
-    Object.entries(checkPartialQuantities(counts, items)).map(([path, problem]) => [
+    Object.entries(checkPartialQuantities(counts, invoice.items)).map(([path, problem]) => [
       `counts.${path.split('.')[1] ?? 0}`,
       problem,
     ]),
@@ -107,11 +108,11 @@ const checkCounts = (
 };
 
 const checkResult = (
-  items: readonly Item[],
+  invoice: Invoice | undefined,
   result: ResultValues,
   language: Language,
 ): Problems => ({
-  ...checkCounts(items, result, language),
+  ...(invoice && checkCounts(invoice, result, language)),
   ...(result.outcome !== 'delivered' &&
     !result.occurrenceCode && { occurrenceCode: 'occurrence_required' }),
   ...(result.outcome !== 'refused' && result.stubKey === UPLOADING && { stubKey: 'uploading' }),
@@ -121,7 +122,7 @@ export const checkNoteValues = (stop: Delivery, values: NoteValues, locale: Loca
   const note = readNoteValues(stop, values, locale);
   const ofResults: Problems = Object.fromEntries(
     values.results.flatMap((result, index) =>
-      Object.entries(checkResult(stop.invoices[index]?.items ?? [], result, locale.language)).map(
+      Object.entries(checkResult(stop.invoices[index], result, locale.language)).map(
         ([path, problem]) => [`results.${index}.${path}`, problem],
       ),
     ),

@@ -181,6 +181,32 @@ test('a stop that moved on goes back to the trip of the driver who is named', as
   expect(await readStop(stop)).toMatchObject({ tripId: trip.id, status: 'delivered' });
 });
 
+test('an invoice of which nothing was delivered is refused, not partial, and the office’s entry raises no deviation', async () => {
+  const { driver, office, trip, readStop, deviations } = await withTrip({
+    deliveries: [plannedStopWithInvoices(1, 2)],
+  });
+  const [stop] = trip.deliveries;
+  const [short, untouched] = stop.invoices;
+  await driver.start(trip);
+  const none = ({ items }) => items.map(({ id }) => ({ id, deliveredQuantity: '0' }));
+  const record = (outcome, items = [{ id: short.items[0].id, deliveredQuantity: '8' }]) =>
+    office.record(stop, {
+      outcome: 'partial',
+      occurrenceCode: '04',
+      items: [...items, ...none(untouched)],
+      invoices: [{ id: untouched.id, outcome }],
+    });
+
+  await expect(record('partial')).rejects.toThrow(/invoices.0.outcome.*nothing_delivered/);
+  await expect(record('refused', none(short))).rejects.toThrow(/nothing_delivered/);
+  await record('refused');
+  expect((await readStop(stop)).invoices).toMatchObject([
+    { outcome: 'partial' },
+    { outcome: 'refused' },
+  ]);
+  expect(await deviations()).toEqual([]);
+});
+
 test('what cannot be true, lacks a reason or rests on an old view is refused', async () => {
   const { admin, driver, office, trip } = await withTrip();
   const [stop, signed] = trip.deliveries;
