@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { learnPaces } from '../../server/src/modules/arrivals';
 import type { DemoStep } from './demo.interface';
 
 /** The days were played in seconds. This dates each arrival as if it had come when it happened. */
@@ -16,4 +17,12 @@ export const backdateArrivals: DemoStep = async ({ server: { services }, drivers
         where id in (${ids})`,
   ])
     await statement.execute(services.db);
+};
+
+/** The history came all at once. Left to the job, its pace would move every expected time minutes later. */
+export const learnDemoPace: DemoStep = async ({ server: { services }, drivers }) => {
+  const ids = drivers.map(({ id }) => id);
+  const company = services.db.selectFrom('accounts').select('companyId').where('id', 'in', ids);
+  await services.db.deleteFrom('companyPaces').where('companyId', 'in', company).execute();
+  await learnPaces(services);
 };

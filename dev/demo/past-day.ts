@@ -5,6 +5,7 @@ import type { PlannedDelivery } from '@haulnote/contract/planning/plan.schema';
 import dayjs from 'dayjs';
 import { randomInt } from 'node:crypto';
 import { TIME_ZONE } from './carrier';
+import { MINUTES_PER_STOP } from './road-day';
 import { cityStops } from './stops';
 
 type PastVisit = Pick<NewNote, 'outcome' | 'occurrenceCode' | 'createdAt' | 'arrivedAt'>;
@@ -17,8 +18,7 @@ export interface PastDay {
 }
 
 const SHOPS = 12;
-const MINUTES_PER_STOP = 55;
-const STOPS_BEFORE_LUNCH = 4;
+const STOPS_BEFORE_LUNCH = 9;
 const LUNCH_MINUTES = 60;
 const REFUSAL_CODES = ['03', '03', '04', '05', '08'];
 
@@ -43,7 +43,10 @@ export const inventDay = (day: string): PastDay => {
     (index + 1) * MINUTES_PER_STOP + (index < STOPS_BEFORE_LUNCH ? 0 : LUNCH_MINUTES);
 
   const firstShop = randomInt(SHOPS);
-  const shops = Array.from({ length: randomInt(6, 9) }, (_, index) => (firstShop + index) % SHOPS);
+  const shops = Array.from(
+    { length: randomInt(10, SHOPS + 1) },
+    (_, index) => (firstShop + index) % SHOPS,
+  );
   const stops = cityStops(...shops).map((plan, index) => {
     const arrival = turnOf(index);
     const closing = arrival + (oneIn(12) ? -15 : 90);
@@ -56,7 +59,7 @@ export const inventDay = (day: string): PastDay => {
     const visit = {
       ...inventResult(),
       arrivedAt: oneIn(25) ? null : at(arrival),
-      createdAt: at(arrival + randomInt(8, 32)),
+      createdAt: at(arrival + randomInt(8, 17)),
     };
     return {
       plan: { ...plan, window: oneIn(5) ? null : { from: at(closing - 180), to: at(closing) } },
@@ -64,11 +67,11 @@ export const inventDay = (day: string): PastDay => {
     };
   });
 
-  const afterLunch = turnOf(STOPS_BEFORE_LUNCH) - 20;
+  const afterLunch = turnOf(STOPS_BEFORE_LUNCH) - 8;
   const end = turnOf(stops.length) + randomInt(25);
   const journey: [number, JourneyType][] = [
     [0, 'loading'],
-    [25, 'driving_start'],
+    [15, 'driving_start'],
     [afterLunch - LUNCH_MINUTES, 'meal_break'],
     [afterLunch, 'driving_start'],
     [end, 'driving_end'],

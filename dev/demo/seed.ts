@@ -7,7 +7,7 @@ import { insertTrip } from '../../server/src/modules/trips/insert-trip.service';
 import accounts from '../accounts.json' with { type: 'json' };
 import { signInDriver, signInStaff } from '../api-client';
 import { seedAdvances } from './advances';
-import { backdateArrivals } from './arrivals';
+import { backdateArrivals, learnDemoPace } from './arrivals';
 import { insertCarrier, type DemoAccount } from './carrier';
 import { seedChat } from './chat';
 import type { DemoSize } from './demo.interface';
@@ -177,6 +177,7 @@ export const seedOnce = async (server: RunningServer, size = FULL_SIZE): Promise
     seedMorning,
     seedHistory,
     backdateArrivals,
+    learnDemoPace,
   ])
     await step({ server, drivers, operator, size });
 };

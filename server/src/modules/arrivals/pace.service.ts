@@ -27,11 +27,14 @@ const loadStretches = async (db: Database, companyId: string): Promise<Stretch[]
   }));
 };
 
-/** Learns the pace of each company that has a trip on the road, at most once an hour. */
+/**
+ * Learns the pace of each company that has an open trip, at most once an hour. One that has not left
+ * counts, or its expected times would start on an older pace and jump minutes later.
+ */
 export const learnPaces = async ({ db }: Pick<Services, 'db'>): Promise<void> => {
   const { rows: due } = await sql<{ companyId: string }>`
     select id as company_id from companies
-    where exists (select from trips where company_id = companies.id and status = 'in_progress')
+    where exists (select from trips where company_id = companies.id and status in ('available', 'in_progress'))
       and not exists (
         select from company_paces where company_id = companies.id and learned_at > now() - interval '1 hour')`.execute(
     db,

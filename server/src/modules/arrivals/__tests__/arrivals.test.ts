@@ -1,3 +1,4 @@
+import { getTripSituation } from '@haulnote/contract/arrivals/situation.route';
 import { randomUUID } from 'node:crypto';
 import { updateSite } from '@haulnote/contract/customers/site.route';
 import { getOwnLogbook } from '@haulnote/contract/journey/own-logbook.route';
@@ -197,4 +198,19 @@ test('a company’s own slow stops put its expected times later', async () => {
   expect([assumed.isPaceLearned, learned.isPaceLearned]).toEqual([false, true]);
   expect(minutesToLast(assumed)).toBeLessThan(5);
   expect(minutesToLast(learned)).toBeGreaterThan(43);
+});
+
+test('the first trip after a pause sets out on the learned pace', async () => {
+  const together = Array.from({ length: 22 }, () => DEPOT);
+  const { admin, driver, trip, stops, addTrip } = await onTheRoad(server, together);
+  for (const [index, stop] of stops.entries())
+    await driver.deliver(stop, { createdAt: minutesFromNow(50 * (index - 21)) });
+  await driver.end(trip);
+  const next = await addTrip();
+  await db.deleteFrom('companyPaces').execute();
+  await learnPaces(server.services);
+
+  await driver.start(next);
+  const { situation } = await admin.call(getTripSituation, { params: next });
+  expect(situation.isPaceLearned).toBe(true);
 });
