@@ -49,6 +49,8 @@ export const PackOffer = v.object({
   missingStubCount: v.number(),
   /** Those that name no shipper, and are taken to be the only shipper's. */
   unnamedCount: v.number(),
+  /** Those that an OCOREN file cannot hold, as neither their shipper nor their key gives a CNPJ. */
+  withoutCnpjCount: v.number(),
   carrierTaxId: v.string(),
 });
 export type PackOffer = v.InferOutput<typeof PackOffer>;

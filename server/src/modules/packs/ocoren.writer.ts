@@ -43,6 +43,10 @@ const numberField = (digits: string, width: number, leastWidth = 1): string | nu
 const taxIdField = (taxId: string): string | null =>
   numberField(taxIdentityOf(taxId) ?? '', 14, 14);
 
+/** The CNPJ in an invoice's key, or else its shipper's. Null if the file cannot take it. */
+export const issuerField = (accessKey: string, shipperTaxId: string): string | null =>
+  taxIdField(issuerTaxIdOf(accessKey) || shipperTaxId);
+
 const partsOf = (at: WallTime): Record<'ddmm' | 'year' | 'hhmm', string> => ({
   ddmm: at.slice(8, 10) + at.slice(5, 7),
   year: at.slice(0, 4),
@@ -58,12 +62,14 @@ export const writeOccurrence = (
   const issuer = issuerTaxIdOf(accessKey);
   const needed = {
     carrier_tax_id: taxIdField(carrierTaxId),
-    shipper_tax_id: taxIdField(issuer || shipperTaxId),
+    shipper_tax_id: issuerField(accessKey, shipperTaxId),
     // An invoice without a series has series 0.
     series: numberField(bareNumberOf(series || (issuer ? accessKey.slice(22, 25) : '0')), 3),
     number: numberField(bareNumberOf(number), 8),
     code: numberField(code, 2, 2),
   };
+  // The carrier is not asked for a tax id while no line could be written anyway.
+  if (!carrierTaxId && !needed.shipper_tax_id) return { line: null, misfits: ['shipper_tax_id'] };
   const misfits = (Object.keys(needed) as (keyof typeof needed)[]).filter(field => !needed[field]);
   if (misfits.length > 0) return { line: null, misfits };
 

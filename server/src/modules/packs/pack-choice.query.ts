@@ -9,6 +9,7 @@ import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../core/database/database';
 import { withinDays } from '../../core/database/filters';
 import type { Tables } from '../../core/database/tables';
+import { issuerField } from './ocoren.writer';
 
 /** A choice with nothing left open. */
 export interface PackScope extends Required<Omit<PackChoice, 'shipperId'>> {
@@ -95,6 +96,18 @@ export const selectPackInvoices = (db: Database, scope: PackScope): Invoices => 
     .limit(MOST_PACK_INVOICES + 1);
 };
 
+const countWithoutCnpj = async (db: Database, scope: PackScope): Promise<number> => {
+  const { shipper } = scope;
+  if (shipper && issuerField('', shipper.taxId)) return 0;
+  const invoices = await db
+    .selectFrom('invoices')
+    .select('accessKey')
+    .where('id', 'in', selectPackInvoices(db, scope).select('id'))
+    .execute();
+  return invoices.filter(({ accessKey }) => !shipper || !issuerField(accessKey, shipper.taxId))
+    .length;
+};
+
 export const loadOffer = async (db: Database, scope: PackScope): Promise<PackOffer> => {
   const counts = await db
     .selectFrom(
@@ -111,5 +124,11 @@ export const loadOffer = async (db: Database, scope: PackScope): Promise<PackOff
       sql<number>`count(*) filter (where shipper_id is null)`.as('unnamedCount'),
     ])
     .executeTakeFirstOrThrow();
-  return { ...counts, from: scope.from, to: scope.to, carrierTaxId: scope.carrier.taxId };
+  return {
+    ...counts,
+    withoutCnpjCount: await countWithoutCnpj(db, scope),
+    from: scope.from,
+    to: scope.to,
+    carrierTaxId: scope.carrier.taxId,
+  };
 };

@@ -1,4 +1,8 @@
-import { problemOfCarrierTaxId, usesOcoren } from '@haulnote/contract/packs/pack.rule';
+import {
+  needsCarrierTaxId,
+  problemOfCarrierTaxId,
+  usesOcoren,
+} from '@haulnote/contract/packs/pack.rule';
 import type { NewPack, Pack } from '@haulnote/contract/packs/pack.schema';
 import { taxIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import { OPEN_TASK_STATES } from '@haulnote/contract/tasks/task.schema';
@@ -12,16 +16,19 @@ import { checkPackSize } from './pack-size.rule';
 import { packTask } from './pack.task';
 import { lockPacks } from './removal.service';
 
+const checkCarrierTaxId = (typed: string): void => {
+  const problem = problemOfCarrierTaxId(typed);
+  if (problem) throw invalid({ carrierTaxId: problem });
+};
+
 /** Any operator can give it the first time. Changing it takes an administrator, as other settings do. */
-const settleCarrierTaxId = async (tx: Transaction, given?: string): Promise<void> => {
+const settleCarrierTaxId = async (tx: Transaction, typed: string): Promise<void> => {
+  checkCarrierTaxId(typed);
   const carrier = await tx.db
     .selectFrom('companies')
     .select(['name', 'taxId'])
     .where('id', '=', tx.companyId)
     .executeTakeFirstOrThrow();
-  const typed = given ?? carrier.taxId;
-  const problem = problemOfCarrierTaxId(typed);
-  if (problem) throw invalid({ carrierTaxId: problem });
   const taxId = taxIdentityOf(typed) as string;
   if (taxId === carrier.taxId) return;
   if (carrier.taxId && !admits('admin', tx.actor)) throw forbidden();
@@ -65,12 +72,13 @@ export const startPack = async (
   const company = await loadCompany(db, companyId);
   const hasOcoren = usesOcoren(company.country);
   // First, since a corrected tax id offers again the invoices whose lines the old one kept out.
-  if (hasOcoren) await settleCarrierTaxId(tx, carrierTaxId);
+  if (hasOcoren && carrierTaxId) await settleCarrierTaxId(tx, carrierTaxId);
   const scope = await settleChoice(db, companyId, choice);
   if (!scope) throw invalid({ shipperId: 'required' });
   await refuseSecondPack(tx, scope);
-  const { count } = await loadOffer(db, scope);
-  checkPackSize(count);
+  const offer = await loadOffer(db, scope);
+  checkPackSize(offer.count);
+  if (needsCarrierTaxId(company.country, offer)) checkCarrierTaxId(offer.carrierTaxId);
 
   const { sequence } = await selectPacks(tx)
     .select(({ fn }) => fn.countAll<number>().as('sequence'))
@@ -100,7 +108,7 @@ export const startPack = async (
     type: 'pack.created',
     subjectId: id,
     subjectLabel: `${shipper?.name || shipper?.taxId || ''} ${from} – ${to}`.trim(),
-    after: { invoices: count },
+    after: { invoices: offer.count },
   });
   return { id, taskId };
 };

@@ -25,6 +25,11 @@ export const packsText = defineText('towerPacks', {
     unnamed_other: '{{count}} name no shipper, and go in as your only shipper’s.',
     missingStubs_one: '{{count}} lacks its stub. It is offered again when the stub arrives.',
     missingStubs_other: '{{count}} lack their stubs. Each is offered again when its stub arrives.',
+    noOcoren: 'This pack will have no OCOREN file',
+    outOfOcoren_one: '{{count}} invoice will be left out of the OCOREN file',
+    outOfOcoren_other: '{{count}} invoices will be left out of the OCOREN file',
+    shipperCnpjHint: 'The file needs the shipper’s CNPJ of 14 digits. The PDFs go in all the same.',
+    enterCnpj: 'Enter the shipper’s CNPJ',
     carrierTaxId: 'Your company’s CNPJ',
     carrierTaxIdHint: 'The OCOREN file names the carrier by it. You are asked only once.',
     sentAs: 'OCOREN file from CNPJ {{taxId}}',
@@ -63,6 +68,12 @@ export const packsText = defineText('towerPacks', {
     missingStubs_one: '{{count}} está sem canhoto. Ela é oferecida de novo quando ele chegar.',
     missingStubs_other:
       '{{count}} estão sem canhoto. Cada uma é oferecida de novo quando o seu chegar.',
+    noOcoren: 'Este lote sairá sem o arquivo OCOREN',
+    outOfOcoren_one: '{{count}} nota ficará fora do arquivo OCOREN',
+    outOfOcoren_other: '{{count}} notas ficarão fora do arquivo OCOREN',
+    shipperCnpjHint:
+      'O arquivo exige o CNPJ de 14 dígitos do embarcador. Os PDFs entram no lote mesmo assim.',
+    enterCnpj: 'Informar o CNPJ do embarcador',
     carrierTaxId: 'CNPJ da sua empresa',
     carrierTaxIdHint: 'O arquivo OCOREN identifica a transportadora por ele. É pedido só uma vez.',
     sentAs: 'Arquivo OCOREN do CNPJ {{taxId}}',
@@ -101,6 +112,12 @@ export const packsText = defineText('towerPacks', {
     missingStubs_one: '{{count}} no tiene talón. Se ofrece de nuevo cuando llegue.',
     missingStubs_other:
       '{{count}} no tienen talón. Cada una se ofrece de nuevo cuando llegue el suyo.',
+    noOcoren: 'Este lote saldrá sin el archivo OCOREN',
+    outOfOcoren_one: '{{count}} factura quedará fuera del archivo OCOREN',
+    outOfOcoren_other: '{{count}} facturas quedarán fuera del archivo OCOREN',
+    shipperCnpjHint:
+      'El archivo exige el CNPJ de 14 dígitos del remitente. Los PDF entran en el lote igualmente.',
+    enterCnpj: 'Indicar el CNPJ del remitente',
     carrierTaxId: 'CNPJ de tu empresa',
     carrierTaxIdHint: 'El archivo OCOREN identifica al transportista con él. Se pide una sola vez.',
     sentAs: 'Archivo OCOREN del CNPJ {{taxId}}',

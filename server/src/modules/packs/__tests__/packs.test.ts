@@ -258,3 +258,18 @@ test('a line that a tax id kept out is named, and is offered again once that tax
   expect(occurrencesIn(await pack())).toEqual(['11 01 00']);
   expect(await offer()).toMatchObject({ count: 0 });
 });
+
+test('a pack that can hold no OCOREN file says so beforehand, and needs no tax id of the carrier', async () => {
+  const shipper = { name: 'Adega', taxId: '' };
+  const { admin, driver, stops, pack, offer } = await onTheRoad([
+    { ...plannedStop(1), invoices: [{ ...unnamed(1, '11'), shipper }] },
+  ]);
+  await driver.deliver(stops[0]);
+  expect(await offer()).toMatchObject({ count: 1, withoutCnpjCount: 1, carrierTaxId: '' });
+
+  const files = await pack({ carrierTaxId: undefined });
+  expect(Object.keys(files).sort()).toEqual(['PDF/11.pdf', 'index.xlsx']);
+  expect((await admin.call(listPacks)).rows[0].misfits).toEqual([
+    { cause: 'shipper_tax_id', count: 1, examples: ['11'] },
+  ]);
+});

@@ -1,9 +1,14 @@
 import { findProblems } from '@haulnote/contract/core/problem';
-import { problemOfCarrierTaxId, usesOcoren } from '@haulnote/contract/packs/pack.rule';
+import {
+  needsCarrierTaxId,
+  problemOfCarrierTaxId,
+  usesOcoren,
+} from '@haulnote/contract/packs/pack.rule';
 import { PackChoice } from '@haulnote/contract/packs/pack.schema';
 import { proofText } from '@haulnote/presentation/proof/proof.locales';
 import { Anchor, SimpleGrid, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
+import { Link } from 'react-router';
 import { v4 as uuid } from 'uuid';
 import * as v from 'valibot';
 import { useApiForm, type ApiForm } from '../../../shared/forms/api-form.hook';
@@ -12,6 +17,7 @@ import { FormDialog } from '../../../shared/forms/form-dialog.component';
 import { useLiveQuery } from '../../../shared/hooks/live-query.hook';
 import { useIdentifiers, useLanguage, useText } from '../../../shared/i18n/text.hook';
 import { useSession } from '../../../shared/session.context';
+import { Banner } from '../../../shared/ui/banner.component';
 import { ShipperSelect, useHasSeveralShippers } from '../../shippers';
 import { packsText } from '../packs.locales';
 import { packsRepository } from '../packs.repository';
@@ -57,7 +63,12 @@ export const PackDialog = ({ onClose }: { onClose(): void }): ReactNode => {
     },
     send: values =>
       packsRepository.create.send({
-        body: { ...choiceOf(values), id, language, carrierTaxId: values.carrierTaxId || undefined },
+        body: {
+          ...choiceOf(values),
+          id,
+          language,
+          carrierTaxId: asksTaxId ? values.carrierTaxId : undefined,
+        },
       }),
     onDone: onClose,
     text: packsText,
@@ -70,8 +81,11 @@ export const PackDialog = ({ onClose }: { onClose(): void }): ReactNode => {
     { enabled: v.is(PackChoice, query), restMs: OFFER_REST_MS },
   );
   const offer = data?.offer;
-  const hasOcoren = Boolean(offer) && usesOcoren(company.country);
-  const asksTaxId = hasOcoren && (isChangingTaxId || !offer?.carrierTaxId);
+  const hasOcoren = usesOcoren(company.country);
+  const needsTaxId = offer ? needsCarrierTaxId(company.country, offer) : false;
+  // With nothing on offer it can still be changed, which offers again what the old one kept out.
+  const showsTaxId = hasOcoren && (needsTaxId || offer?.count === 0);
+  const asksTaxId = offer?.carrierTaxId ? showsTaxId && isChangingTaxId : needsTaxId;
 
   return (
     <FormDialog title={t('add')} submitLabel={t('make')} size={500} form={form} onClose={onClose}>
@@ -92,6 +106,17 @@ export const PackDialog = ({ onClose }: { onClose(): void }): ReactNode => {
       </SimpleGrid>
       <CheckField form={form} name="includesSent" label={t('includeSent')} />
       {offer && <OfferSummary {...offer} />}
+      {offer && hasOcoren && offer.withoutCnpjCount > 0 && (
+        <Banner tone="unsent">
+          {needsTaxId ? t('outOfOcoren', { count: offer.withoutCnpjCount }) : t('noOcoren')}
+          <Text size="xs">
+            {t('shipperCnpjHint')}{' '}
+            <Anchor component={Link} to="/shippers" inherit c="inherit" underline="always">
+              {t('enterCnpj')}
+            </Anchor>
+          </Text>
+        </Banner>
+      )}
       {asksTaxId && (
         <TextField
           form={form}
@@ -101,7 +126,7 @@ export const PackDialog = ({ onClose }: { onClose(): void }): ReactNode => {
           autoComplete="off"
         />
       )}
-      {offer && hasOcoren && !asksTaxId && account.role === 'admin' && (
+      {offer?.carrierTaxId && showsTaxId && !asksTaxId && account.role === 'admin' && (
         <Text size="xs" c="dimmed">
           {t('sentAs', { taxId: written.taxId(offer.carrierTaxId) })} ·{' '}
           <Anchor
