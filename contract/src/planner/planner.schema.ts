@@ -55,6 +55,8 @@ export const StopToPlan = v.object({
   city: NullableString,
   invoiceNumbers: v.array(v.string()),
   returnReason: v.nullable(v.picklist(RETURN_REASONS)),
+  /** It carries an invoice that came back from another stop. */
+  isRedelivery: v.boolean(),
   /** Its window passed on an earlier day. It is planned in the same hours, and gets them when released. */
   isWindowRenewed: v.boolean(),
 });

@@ -24,6 +24,11 @@ export const IS_WAITING = sql<SqlBool>`(${IS_RETURNED} and deliveries.status = '
 export const HAS_LATE_NOTE = sql<boolean>`exists (
   select from delivery_notes where delivery_id = deliveries.id and ${IS_LATE_NOTE})`;
 
+const IS_REDELIVERY = sql<boolean>`exists (
+  select from stop_invoices carried join stop_invoices earlier using (invoice_id)
+  where carried.delivery_id = deliveries.id and carried.is_shown
+    and earlier.outcome in ('refused', 'partial') offset 0)`;
+
 const WEIGHT = sql<Pick<StopToPlan, 'grams' | 'isWeightKnown'>>`(
   select round(coalesce(sum((invoice ->> 'weightKg')::numeric), 0) * 1000)::float8 as grams,
     bool_and(invoice ->> 'weightKg' is not null) is true as is_weight_known
@@ -64,6 +69,7 @@ export const loadStopsToPlan = async (
       'sites.receivingHours',
       sql<string[]>`jsonb_path_query_array(invoices, '$[*].number')`.as('invoiceNumbers'),
       HAS_LATE_NOTE.as('hasLateNote'),
+      IS_REDELIVERY.as('isRedelivery'),
     ])
     .select(({ fn }) => [
       fn.coalesce('stopRevisions.addressParts', 'sites.addressParts').as('address'),
@@ -91,6 +97,7 @@ export const loadStopsToPlan = async (
       grams: row.grams,
       isWeightKnown: row.isWeightKnown,
       hasLateNote: row.hasLateNote,
+      isRedelivery: row.isRedelivery,
       isWindowRenewed: renewed !== null,
       district: address?.district ?? null,
       city: address?.city ?? null,

@@ -51,7 +51,7 @@ export const planFormText = defineText('towerPlanForms', {
     vehicle: 'Veículo',
     code: 'Código',
     automatic: 'Automático',
-    nobodyDrives: 'Sem motorista, nenhum celular a mostra.',
+    nobodyDrives: 'Sem motorista, a viagem não aparece em nenhum celular.',
     'problem.no_depot': 'Clique no mapa onde fica o depósito ou cole a latitude e a longitude.',
     'problem.not_work_hours': 'Informe até 24 horas.',
     'problem.not_stop_minutes': 'Informe minutos inteiros, até 480.',

@@ -3,6 +3,7 @@ import { bringBackOf } from '@haulnote/contract/closing/bring-back.rule';
 import { checkIn, decideReturns, getClosing } from '@haulnote/contract/closing/closing.route';
 import { isLineClosed } from '@haulnote/contract/closing/closing.rule';
 import { handBackDelivery } from '@haulnote/contract/deliveries/delivery.route';
+import { listStopsToPlan } from '@haulnote/contract/planner/planner.route';
 import { cancelCompanyTrip } from '@haulnote/contract/planning/planning.route';
 import { getStop } from '@haulnote/contract/planning/stop.route';
 import { getTrip } from '@haulnote/contract/trips/trip.route';
@@ -110,6 +111,11 @@ test('the office expects what the phone lists, and checks it all in at once when
   await closing.send('1005', 'out_again');
   await day.expectCheckedIn(true);
   expect(await day.waiting()).toEqual([['1004: 10 2.5'], ['1005: 10 2.5'], ['1002: 4']]);
+  expect((await day.admin.call(listStopsToPlan, { query: {} })).stops).toMatchObject([
+    { invoiceNumbers: ['1004'], isRedelivery: false },
+    { invoiceNumbers: ['1005'], isRedelivery: false },
+    { invoiceNumbers: ['1002'], isRedelivery: true },
+  ]);
   const again = await day.admin.call(getStop, { params: (await closing.line('1002')).nextStop });
   expect(again.invoices[0].id).toBe(short.invoices[0].id);
   expect((await day.deviations()).filter(({ context }) => context.counts)).toEqual([]);

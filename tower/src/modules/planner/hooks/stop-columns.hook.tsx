@@ -52,7 +52,8 @@ export const useStopColumns = (desk: Desk): Column[] => {
       return { text: t(`reason.${reason}`), tone: 'occurrence' };
     if (view.editedStopIds.includes(stop.id)) return { text: t('edited'), tone: 'action' };
     if (stop.isWindowRenewed) return { text: t('windowRenewed'), tone: 'action' };
-    return { text: stop.returnReason ? stopWords(`returned.${stop.returnReason}`) : '' };
+    if (stop.returnReason) return { text: stopWords(`returned.${stop.returnReason}`) };
+    return { text: stop.isRedelivery ? t('redelivery') : '' };
   };
 
   const customer: Column = {
