@@ -7,6 +7,8 @@ const GROUPED = { '.': /^[1-9]\d{0,2}(\.\d{3})+$/, ',': /^[1-9]\d{0,2}(,\d{3})+$
 
 type Mark = keyof typeof GROUPED;
 
+const NEGATIVE = /^[-−–][.,]?\d/;
+
 const otherMark = (mark: Mark): Mark => (mark === '.' ? ',' : '.');
 
 /** A decimal mark, or a language, which stands for its usual one. */
@@ -41,7 +43,7 @@ export const readTypedNumber = (
   if (!typed) return { problem: 'required' };
   const mark = decimalMarkOf(numberStyle);
   const value = readWith(typed, mark) ?? readWith(typed, otherMark(mark));
-  if (value === null) return { problem: 'not_a_number' };
+  if (value === null) return { problem: NEGATIVE.test(typed) ? 'negative' : 'not_a_number' };
   if ((value.split('.')[1] ?? '').length <= maxDecimals) return { value };
   return { problem: maxDecimals === 0 ? 'not_whole' : `too_many_decimals:${maxDecimals}` };
 };

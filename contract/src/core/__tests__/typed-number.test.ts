@@ -37,7 +37,9 @@ test.each([
   ['2.000', 'en', { problem: 'too_many_decimals:2' }],
   ['250,5', 'en', { value: '250.5' }],
   ['1.2.3', 'pt', { problem: 'not_a_number' }],
-  ['-5', 'en', { problem: 'not_a_number' }],
+  ['-5', 'en', { problem: 'negative' }],
+  ['−1', 'pt', { problem: 'negative' }],
+  ['-', 'pt', { problem: 'not_a_number' }],
   [' ', 'en', { problem: 'required' }],
 ])('the amount “%s” in %s gives %o', (typed, spoken, reading) => {
   expect(readTypedNumber(typed, spoken, 2)).toEqual(reading);

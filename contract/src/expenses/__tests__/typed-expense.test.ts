@@ -33,7 +33,7 @@ test.each([
   ['en', 'amount', '0', 'amount_out_of_range'],
   ['en', 'amount', '100000.01', 'amount_out_of_range'],
   ['en', 'amount', '9'.repeat(30), 'amount_out_of_range'],
-  ['en', 'amount', '-5', 'not_a_number'],
+  ['en', 'amount', '-5', 'negative'],
   ['en', 'amount', '', 'required'],
   ['en', 'category', '', 'required'],
   ['en', 'litres', '0', 'litres_required'],
