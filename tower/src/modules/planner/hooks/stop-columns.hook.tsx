@@ -79,7 +79,7 @@ export const useStopColumns = (desk: Desk): Column[] => {
   const isOneCity = new Set(listed.map(({ city }) => city).filter(Boolean)).size === 1;
   const area: Column = {
     title: t('district'),
-    width: '1fr',
+    width: '1.6fr',
     sortKey: areaOf,
     render: stop => {
       const name = (isOneCity && stop.district) || areaOf(stop) || stop.addressText;
