@@ -191,7 +191,10 @@ test('Every page fits a tablet and a phone, and the side bar a short window', as
   await page.setViewportSize({ width: 390, height: 844 });
   await tower.button('Registrar entrega').click();
   const dialog = page.getByRole('dialog');
-  await dialog.getByText('Parcial').last().click();
+  const outcomes = dialog.getByRole('radiogroup').last();
+  await outcomes.scrollIntoViewIfNeeded();
+  await expect(outcomes.getByText('Recusada')).toBeInViewport({ ratio: 0.9 });
+  await outcomes.getByText('Parcial').click();
   const count = dialog.locator('[inputmode=decimal]').last();
   await count.fill('9999');
   await dialog.getByRole('button', { name: 'Registrar entrega' }).click();
