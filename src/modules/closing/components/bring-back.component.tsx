@@ -11,7 +11,7 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '../../../shared/i18n/text.hook';
-import { layout, space } from '../../../shared/theme';
+import { layout, space, statusTones } from '../../../shared/theme';
 import { Card, Section } from '../../../shared/ui/card.component';
 import { FirstFew } from '../../../shared/ui/first-few.component';
 import { IconDisc } from '../../../shared/ui/icon.component';
@@ -27,7 +27,12 @@ const GoodsCard = ({ line }: { line: BringBackLine }): ReactNode => {
       <View>
         <View style={styles.heading}>
           <Text variant="title">{titleOfGoods(invoice.number, t)}</Text>
-          {cause && <Pill tone="occurrence" label={t(`cause.${cause}`)} />}
+          {cause && (
+            <Pill
+              tone={cause === 'refused' ? statusTones.refused : 'occurrence'}
+              label={t(`cause.${cause}`)}
+            />
+          )}
         </View>
         <Text variant="meta">{line.customerName}</Text>
       </View>
