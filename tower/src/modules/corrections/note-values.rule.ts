@@ -96,15 +96,14 @@ const checkCounts = (invoice: Invoice, result: ResultValues, language: Language)
     counts.flatMap(({ problem }, row) => (problem ? [[`counts.${row}`, problem]] : [])),
   );
   if (counts.length === 0 || hasProblems(ofTyping)) return ofTyping;
+  const { items: lacksShortfall, ...ofItems } = checkPartialQuantities(counts, invoice.items);
+  if (hasProblems(ofItems))
+    return Object.fromEntries(
+      Object.entries(ofItems).map(([path, problem]) => [`counts.${path.split('.')[1]}`, problem]),
+    );
   // A problem of the whole list shows under its first item.
-  const ofInvoice = problemOfPartialInvoice(invoice, counts);
-  if (ofInvoice) return { 'counts.0': ofInvoice };
-  return Object.fromEntries(
-    Object.entries(checkPartialQuantities(counts, invoice.items)).map(([path, problem]) => [
-      `counts.${path.split('.')[1] ?? 0}`,
-      problem,
-    ]),
-  );
+  const ofList = problemOfPartialInvoice(invoice, counts) ?? lacksShortfall;
+  return ofList ? { 'counts.0': ofList } : {};
 };
 
 const checkResult = (

@@ -92,7 +92,7 @@ export const PackDialog = ({ onClose }: { onClose(): void }): ReactNode => {
       {hasSeveralShippers && (
         <ShipperSelect label={label('shipper')} {...shipperField} value={query.shipperId} />
       )}
-      <SimpleGrid cols={2}>
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
         {(['from', 'to'] as const).map(end => (
           <TextField
             key={end}
