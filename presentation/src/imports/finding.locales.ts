@@ -92,6 +92,7 @@ export const findingText = defineText('importFindings', {
       'Already signed for, with further goods waiting as another stop. Correct that stop in the Control Tower',
     'problem.other_vehicle':
       'Stays on trip {{limit}}, which has another vehicle. Change that trip’s vehicle, or give these stops another trip',
+    'problem.stays_waiting': 'Stays under To plan. To put it on this vehicle, give the trip a code',
     'problem.already_resolved': 'Already resolved on trip {{limit}}, and left as it is',
     'problem.already_planned': 'Already on trip {{limit}}, and left as it is',
     'problem.already_returned': 'Was taken off its trip, and is left as it is',
@@ -221,6 +222,8 @@ export const findingText = defineText('importFindings', {
       'Já foi assinada, e há mais mercadoria aguardando em outra parada. Corrija essa parada na Torre de Controle',
     'problem.other_vehicle':
       'Continua na viagem {{limit}}, que tem outro veículo. Troque o veículo dela ou indique outra viagem para estas paradas',
+    'problem.stays_waiting':
+      'Continua em A planejar. Para colocá-la neste veículo, dê um código à viagem',
     'problem.already_resolved': 'Já concluída na viagem {{limit}}; fica como está',
     'problem.already_planned': 'Já está na viagem {{limit}}; fica como está',
     'problem.already_returned': 'Foi retirada da viagem; fica como está',
@@ -356,6 +359,8 @@ export const findingText = defineText('importFindings', {
       'Ya está firmada, y hay más mercancía esperando en otra parada. Corrige esa parada en la Torre de Control',
     'problem.other_vehicle':
       'Sigue en el viaje {{limit}}, que tiene otro vehículo. Cambia su vehículo o indica otro viaje para estas paradas',
+    'problem.stays_waiting':
+      'Sigue en Por planificar. Para ponerla en este vehículo, dale un código al viaje',
     'problem.already_resolved': 'Ya resuelta en el viaje {{limit}}; queda como está',
     'problem.already_planned': 'Ya está en el viaje {{limit}}; queda como está',
     'problem.already_returned': 'Se retiró de su viaje; queda como está',

@@ -57,6 +57,7 @@ const originOf = (delivery: string, invoice: string): Origin => ({
       weightKg: `${invoice}.weightKg`,
       volumes: `${invoice}.volumes`,
       remark: `${invoice}.remark`,
+      description: `${invoice}.items`,
       quantity: `${invoice}.items`,
     },
   },

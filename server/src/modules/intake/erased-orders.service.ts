@@ -54,7 +54,7 @@ const forgetSaid = async (
   fields: StopField[],
 ): Promise<void> => {
   const unknown = JSON.stringify(Object.fromEntries(fields.map(field => [field, null])));
-  await sql`update stop_sources set said = jsonb_set(said::jsonb, '{values}', (said::jsonb -> 'values') || ${unknown}::jsonb)
+  await sql`update stop_sources set said = jsonb_set(said::jsonb - 'others', '{values}', (said::jsonb -> 'values') || ${unknown}::jsonb)
     where ${isAnyOf('deliveryId', stopIds)}`.execute(db);
 };
 

@@ -7,7 +7,8 @@ import type { IncomingStop, IncomingTrip } from './intake.interface';
 import type { Destination, Intake } from './match.interface';
 import { confirmByDigests } from './merge/first-release';
 import { isHeadingChanged } from './merge/merge-trip';
-import { isSameJson, kindOf, saidOfInvoice } from './merge/said';
+import { isRepeatedInvoice, isSameJson, kindOf } from './merge/said';
+import { wordOf } from './merge/source-words';
 import { valuesOfStop } from './merge/values';
 import type { PlanIndex } from './plan-index';
 import { createInstantFinder, createWindowPlacer } from './stop-window';
@@ -33,11 +34,12 @@ const givenBy = (
 };
 
 const isAsSaid = ({ said, digests }: StoredStop, stop: IncomingStop, day: string): boolean => {
-  const { values, invoices } = digests ? confirmByDigests(said, digests, stop, day) : said;
+  const known = digests ? confirmByDigests(said, digests, stop, day) : said;
+  const { values } = wordOf(known, kindOf(stop.origin)) ?? known;
   return (
     values.addressText === stop.addressText &&
     isSameJson(values, valuesOfStop(stop)) &&
-    stop.invoices.map(saidOfInvoice).every(given => invoices.some(each => isSameJson(each, given)))
+    stop.invoices.every(given => known.invoices.some(each => isRepeatedInvoice(each, given)))
   );
 };
 

@@ -1,36 +1,22 @@
 import { dayOf } from './group-rows';
 import type { IncomingInvoice, IncomingStop } from './intake.interface';
-import type { ArrivingInvoice, Destination, Match, StopDraft, StopMatch } from './match.interface';
-import type { Decision, Propose } from './merge/change-log';
-import { forgetInvoice, newDraftOf, takeOffInvoice, type Drafts } from './merge/drafts';
-import { confirmByDigests } from './merge/first-release';
+import type { ArrivingInvoice, Destination, StopDraft, StopMatch } from './match.interface';
+import type { Decision } from './merge/change-log';
+import { newDraftOf, takeOffInvoice } from './merge/drafts';
+import {
+  addInvoice,
+  mergeContent,
+  replaceInvoice,
+  saidBefore,
+  wordOn,
+  type Matching,
+} from './merge/merge-stop';
 import { mergeInvoice } from './merge/merge-invoice';
-import { fillStopFields, isSameAddress, mergeStopFields } from './merge/merge-stop-fields';
-import {
-  isSameJson,
-  saidOfInvoice,
-  saidOfStop,
-  saidOfVisit,
-  unknownOfInvoice,
-  yieldsTo,
-  type SaidStop,
-} from './merge/said';
-import { stopOfValues, valuesOfStop } from './merge/values';
-import {
-  findSaid,
-  isBoundFor,
-  isChangeable,
-  isErpAddition,
-  type Pairing,
-  type Pairings,
-} from './pair-stops';
+import { isSameJson, saidOfInvoice, saidOfStop, yieldsTo, type SaidStop } from './merge/said';
+import { valuesOfStop } from './merge/values';
+import { findSaid, isBoundFor, isChangeable, type Pairing } from './pair-stops';
 import type { InvoiceCopy } from './plan-index';
 import type { StoredStop } from './stored-plan.interface';
-
-interface Matching extends Pick<Match, 'knownPinOf'>, Pick<Pairings, 'copyOf'> {
-  drafts: Drafts;
-  destination: Destination;
-}
 
 /** Goods on a truck that has left, and a stop that a person placed, move only if an operator agrees. */
 const proposeMove = (
@@ -118,115 +104,20 @@ const fetchInvoice = (
   const draft = drafts.of(holder);
   const wasMovedByPerson = target && findSaid(target.said.invoices, given);
   const said =
-    findSaid(draft.said.invoices, stored) ??
-    wasMovedByPerson ??
-    unknownOfInvoice(stored, holder.isRest);
+    findSaid(draft.said.invoices, stored) ?? wasMovedByPerson ?? saidBefore(stored, copy);
   const stays =
     wasMovedByPerson || (yieldsTo(holder.said, stop) && isBoundFor(holder, matching.destination));
   const isMoving = !stays && proposeMove(matching, holder, stop, given).isTaken;
-  const merged = mergeInvoice({ said, stored, given }, drafts.proposeEdit(draft, given.origin));
+  const merged = mergeInvoice(
+    { said, stored, given, isRest: holder.isRest },
+    drafts.proposeEdit(draft, given.origin),
+  );
   if (isMoving) {
     takeOffInvoice(draft, stored);
     return [merged];
   }
   replaceInvoice(draft, merged, wasMovedByPerson ? drafts.of(target) : draft);
   return [];
-};
-
-/** `listedOn` is the stop for which the source lists it, if it was ever the source's. */
-const replaceInvoice = (
-  draft: StopDraft,
-  { invoice, said }: Required<ArrivingInvoice>,
-  listedOn: StopDraft,
-): void => {
-  const before = findSaid(listedOn.said.invoices, invoice);
-  draft.invoices = draft.invoices.map(each => (each.id === invoice.id ? invoice : each));
-  listedOn.said.invoices = listedOn.said.invoices.map(each => (each === before ? said : each));
-};
-
-const addInvoice = (draft: StopDraft, { invoice, said }: ArrivingInvoice): void => {
-  draft.invoices = [...draft.invoices, invoice];
-  draft.said.invoices = [...draft.said.invoices, said ?? saidOfInvoice(invoice)];
-  draft.isEdited = true;
-};
-
-/** An invoice that a person took off stays off. It is offered again once the source has changed it. */
-const offerAgain = (draft: StopDraft, given: IncomingInvoice, propose: Propose): void => {
-  const [before, now] = [findSaid(draft.said.invoices, given), saidOfInvoice(given)];
-  if (isSameJson(before, now)) return;
-  const { number, origin } = given;
-  const { isTaken, isSettled } = propose({
-    field: 'invoice',
-    invoiceNumber: number,
-    origin,
-    to: number,
-    question: 'conflict',
-  });
-  if (!isSettled) return;
-  forgetInvoice(draft, given);
-  if (isTaken) addInvoice(draft, { invoice: given });
-  else draft.said.invoices = [...draft.said.invoices, now];
-};
-
-const mergeOwnFields = (
-  { knownPinOf, copyOf, destination, drafts }: Matching,
-  pairing: Pairing,
-  draft: StopDraft,
-  propose: Propose,
-): void => {
-  const { stop, invoices } = pairing;
-  const { stored, said } = draft;
-  if (yieldsTo(said, stop)) {
-    if (!isSameAddress(said.values.addressText, stop.addressText))
-      drafts.warn('address_kept', stop.origin, 'addressText', stop.addressText);
-    // A second time, a blank may be a person's doing.
-    if (invoices.every(given => findSaid(said.invoices, given)?.kind === 'xml')) return;
-    const filled = fillStopFields({ stop, stored, said }, propose);
-    if (draft.isEdited) draft.fields = stopOfValues(filled);
-    return;
-  }
-  const day = dayOf(destination.incoming.plannedStart);
-  if (stored.digests) draft.said = confirmByDigests(draft.said, stored.digests, stop, day);
-
-  const merged = mergeStopFields(
-    {
-      stop,
-      stored,
-      said: draft.said,
-      knownPin: knownPinOf(stop),
-      onlyAdds: isErpAddition(pairing, copyOf),
-    },
-    propose,
-  );
-  if (draft.isEdited) draft.fields = stopOfValues(merged.result);
-  Object.assign(draft.said, saidOfVisit(stop, destination.incoming), { values: merged.said });
-};
-
-/** Merges the stop's own fields, and the invoices that it has. */
-const mergeContent = (
-  matching: Matching,
-  pairing: Pairing,
-  draft: StopDraft,
-  propose: Propose,
-): void => {
-  const { copyOf } = matching;
-  const { invoices } = pairing;
-  const { stored } = draft;
-  mergeOwnFields(matching, pairing, draft, propose);
-  for (const given of invoices) {
-    const copy = copyOf(given);
-    if (copy?.stop !== stored) continue;
-    if (!copy.invoice) {
-      offerAgain(draft, given, propose);
-      continue;
-    }
-    const said =
-      findSaid(draft.said.invoices, given) ?? unknownOfInvoice(copy.invoice, stored.isRest);
-    const mergedInvoice = mergeInvoice({ said, stored: copy.invoice, given }, propose);
-    if (!draft.said.invoices.includes(said))
-      draft.said.invoices = [...draft.said.invoices, mergedInvoice.said];
-    replaceInvoice(draft, mergedInvoice, draft);
-  }
 };
 
 const addStop = (matching: Matching, { stop, invoices }: Pairing): StopMatch<StoredStop> => {
@@ -236,9 +127,8 @@ const addStop = (matching: Matching, { stop, invoices }: Pairing): StopMatch<Sto
   return { stop, invoices, arriving: arriving.slice(), action: isWanted ? 'added' : 'kept' };
 };
 
-const hasOtherItems = ({ invoices }: SaidStop, given: IncomingInvoice): boolean =>
-  given.items.length > 0 &&
-  !isSameJson(findSaid(invoices, given)?.items, saidOfInvoice(given).items);
+const hasOtherItems = (said: SaidStop, given: IncomingInvoice): boolean =>
+  given.items.length > 0 && !isSameJson(wordOn(said, given)?.items, saidOfInvoice(given).items);
 
 /** What was signed for stays as it is. The merge is only tried, to learn whether to warn. */
 const keepStop = (

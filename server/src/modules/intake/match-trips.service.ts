@@ -25,11 +25,12 @@ import { asMatched, finishDraft } from './merge/finish-draft';
 import { askAboutLeftOut, dropEmptiedStops } from './merge/left-out';
 import { mergeHeading, mergeOrder } from './merge/merge-trip';
 import { reportOverfullTrips } from './overfull-trips';
-import { isClosed, isErpAddition, pairStops, type Pairing } from './pair-stops';
+import { isClosed, isErpAddition, pairStops } from './pair-stops';
 import { indexBy, indexPlan } from './plan-index';
 import { createTextSharer } from './share-texts';
 import { splitIntake } from './split-intake';
 import type { StoredPlan } from './stored-plan.interface';
+import { warnOfUnmovedStops } from './unmoved-stops';
 import { findStops, loadStoredPlan, loadStoredTrips } from './stored-plan.query';
 
 // For more stops than this, one pass over the company's sites is quicker than a look-up for each.
@@ -54,27 +55,6 @@ const checkFleet = (
   if (!driver || values.driverId !== undefined) return false;
   tell(fleet.driverIds.has(driver) ? 'ambiguous_driver' : 'unknown_driver', 'driver', driver);
   return true;
-};
-
-/** Without a trip's code nothing moves, whatever vehicle the source names. */
-const warnOfOtherVehicle = (
-  { incoming, code, given }: Destination,
-  pairings: readonly Pairing[],
-  findings: Findings,
-): void => {
-  if (code || !incoming.vehiclePlate) return;
-  for (const { stored } of pairings) {
-    if (stored?.status !== 'pending' || !stored.tripId) continue;
-    if (stored.tripStatus === 'cancelled')
-      findings.warn('trip_stays_cancelled', incoming.origin, 'tripCode', stored.tripCode ?? '');
-    else if (stored.tripVehicleId !== given.vehicleId)
-      findings.warn(
-        `other_vehicle:${stored.tripCode}`,
-        incoming.origin,
-        'vehiclePlate',
-        incoming.vehiclePlate,
-      );
-  }
 };
 
 /** What stands between a trip and its being written. What the file got wrong is an error too. */
@@ -161,7 +141,7 @@ const matchPart = (
     const pairings = byDestination[place] ?? [];
     const onlyAdds = pairings.every(pairing => isErpAddition(pairing, copyOf));
     const heading = mergeHeading({ ...destination, onlyAdds }, log, findings);
-    warnOfOtherVehicle(destination, pairings, findings);
+    warnOfUnmovedStops(destination, pairings, findings);
     const matching = { drafts, destination, copyOf, knownPinOf };
     const stops = pairings.map(pairing => {
       const live = withoutErased(pairing, destination);

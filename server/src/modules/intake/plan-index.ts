@@ -9,6 +9,8 @@ import type { StoredPlan, StoredStop } from './stored-plan.interface';
 export interface InvoiceCopy {
   stop: StoredStop;
   invoice?: InvoiceInRevision;
+  /** For goods that the office sent out again: the earlier stop on which a source listed the invoice. */
+  listedOn?: StoredStop;
 }
 
 /** Answers questions about what is stored. */
@@ -80,16 +82,13 @@ const isCopy = (
 /**
  * An invoice that went out twice has two copies. The one on the source's own trip comes first, so
  * that yesterday's file speaks of yesterday's visit, and there a resolved one comes before its rest.
- * With no trip named, so does any that a source listed.
  */
 const rankOf = ({ stop, invoice }: InvoiceCopy, tripId: string | null): number => {
   const isPending = stop.status === 'pending';
-  const wasListed = stop.said.invoices.length > 0;
   const fits = [
     !isPending && wasOn(stop, tripId),
     isPending && !stop.isDropped && wasOn(stop, tripId),
-    isPending && !stop.isDropped && (tripId !== null || wasListed),
-    !stop.isDropped && wasListed,
+    isPending && !stop.isDropped && (tripId !== null || stop.said.kind !== undefined),
     !stop.isDropped,
     true,
   ];
@@ -119,7 +118,11 @@ export const indexPlan = ({ stops }: StoredPlan): PlanIndex => {
         ? { stop: holder }
         : [];
     });
-    return copies.sort((a, b) => rankOf(a, tripId) - rankOf(b, tripId))[0];
+    const [best, ...others] = copies.sort((a, b) => rankOf(a, tripId) - rankOf(b, tripId));
+    if (!best || others.length === 0) return best;
+    const isListed = ({ stop: { said } }: InvoiceCopy): boolean =>
+      said.invoices.some(({ values }) => mayBeOneInvoice(given, values));
+    return isListed(best) ? best : { ...best, listedOn: others.find(isListed)?.stop };
   };
 
   return {

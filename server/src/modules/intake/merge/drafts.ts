@@ -19,8 +19,8 @@ export interface Drafts extends Pick<Findings, 'warn'> {
 }
 
 export const newDraftOf = (stored: StoredStop): StopDraft => {
-  const { kind, day, lookupKey, tripId, values, invoices } = stored.said;
-  const said = { kind, day, lookupKey, tripId, values, invoices };
+  const { kind, day, lookupKey, tripId, values, invoices, others } = stored.said;
+  const said = { kind, day, lookupKey, tripId, values, invoices, others };
   return { stored, fields: stored.fields, invoices: stored.invoices, said, isEdited: false };
 };
 

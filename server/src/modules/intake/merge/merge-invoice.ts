@@ -1,37 +1,48 @@
 import type { InvoiceToWrite } from '../../stops';
 import type { IncomingInvoice } from '../intake.interface';
-import type { Propose } from './change-log';
+import type { Proposal, Propose } from './change-log';
 import { mergeItems } from './merge-items';
 import { mergeFields } from './merge-values';
 import { kindOf, type SaidInvoice } from './said';
+import { othersThan, valuesSaidFor, wordOf } from './source-words';
 import { invoiceOfValues, valuesOfInvoice, type InvoiceField } from './values';
 
 interface InvoiceVersions {
   said: SaidInvoice;
   stored: InvoiceToWrite;
   given: IncomingInvoice;
+  /** It is on a stop that holds only what an earlier note left. */
+  isRest?: boolean;
 }
 
+const AMOUNTS: Proposal['field'][] = ['quantity', 'totalValue', 'weightKg', 'volumes'];
+
 export const mergeInvoice = (
-  { said, stored, given }: InvoiceVersions,
+  { said, stored, given, isRest }: InvoiceVersions,
   proposeForStop: Propose,
 ): { invoice: InvoiceToWrite; said: SaidInvoice } => {
   const { origin } = given;
-  const propose: Propose = change =>
-    proposeForStop({ invoiceNumber: stored.number, origin, ...change });
-  const values = {
-    said: said.values,
-    stored: valuesOfInvoice(stored),
-    given: valuesOfInvoice(given),
+  const kind = kindOf(origin);
+  const own = wordOf(said, kind);
+  const propose: Propose = change => {
+    // The source may mean the whole invoice, of which some has been delivered.
+    const isInDoubt = (stored.isPart || isRest) && AMOUNTS.includes(change.field);
+    const question = isInDoubt ? 'conflict' : change.question;
+    return proposeForStop({ invoiceNumber: stored.number, origin, ...change, question });
   };
+  const now = { stored: valuesOfInvoice(stored), given: valuesOfInvoice(given) };
+  const values = { said: valuesSaidFor(kind, said, now), ...now };
   const merged = mergeFields(Object.keys(values.given) as InvoiceField[], values, {
     propose,
     origin,
-    saidBy: said.kind,
+    saidBy: own ? kind : said.kind,
     // The server reads a shipper out of the access key.
     isDefault: field => field === 'shipperName' || field === 'shipperTaxId',
   });
-  const goods = mergeItems({ said, stored: stored.items, given: given.items }, propose);
+  const goods = mergeItems(
+    { said: own ?? said, stored: stored.items, given: given.items },
+    propose,
+  );
   return {
     // A spread would give each invoice a hidden class of its own, several times its size.
     invoice: Object.assign(invoiceOfValues(merged.result), {
@@ -40,10 +51,11 @@ export const mergeInvoice = (
       items: goods.items,
     }),
     said: {
-      kind: kindOf(origin),
+      kind,
       values: merged.said,
-      items: goods.said,
-      mayLackItems: goods.mayLackItems,
+      items: goods.said.items,
+      mayLackItems: goods.said.mayLackItems,
+      others: othersThan(kind, said, { values: said.values, items: said.items }),
     },
   };
 };

@@ -1,100 +1,104 @@
-import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import type { Propose } from './change-log';
 import { mergeValue } from './merge-values';
-import { isSameJson, type SaidInvoice } from './said';
-import { amountOf, descriptionOfKey, itemsByKey, type Item, type Value } from './values';
+import { pairLines, type Line } from './pair-lines';
+import { isSameJson, type InvoiceWord } from './said';
+import { amountOf, type Item } from './values';
 
 interface ItemVersions {
-  said: SaidInvoice;
+  said: InvoiceWord;
   stored: Item[];
   given: Item[];
 }
 
-/** One item, by its key in each version that has it. */
-interface ItemKeys {
-  said: string;
-  stored: string;
-  given: string;
+type ItemLine = Line & { item: Item };
+
+/** One item, in each version that has it. */
+interface Lines {
+  said?: Line;
+  stored?: ItemLine;
+  given?: ItemLine;
 }
 
-const firstWordOf = ({ description }: Item): string | undefined =>
-  plainWords(description).split(' ')[0];
+const lineOf = (item: Item): ItemLine => ({
+  description: item.description,
+  amount: amountOf(item),
+  item,
+});
 
-/**
- * An item that the source or a person has reworded is still that item. Taken for a new one, it would
- * be delivered again after an offline driver had signed for it.
- */
-const pairItems = (
-  said: Map<string, Value>,
-  stored: Map<string, Item>,
-  given: Map<string, Item>,
-): ItemKeys[] => {
-  const unpaired = new Set(
-    [...stored]
-      .filter(([key]) => !given.has(key))
-      .map(([key, item]) => ({ key, word: firstWordOf(item), amount: amountOf(item) })),
+/** The source and a person may each have reworded an item, so both are traced from what was said. */
+const alignLines = (versions: ItemVersions): Lines[] => {
+  const said = versions.said.items.map(([description, amount]) => ({ description, amount }));
+  const [stored, given] = [versions.stored.map(lineOf), versions.given.map(lineOf)];
+  const saidOf = pairLines(given, said);
+  const storedOfSaid = pairLines(said, stored);
+  const traced = new Set(storedOfSaid.values());
+  const storedOfNew = pairLines(
+    given.filter(line => !storedOfSaid.has(saidOf.get(line) as Line)),
+    stored.filter(line => !traced.has(line)),
   );
-  const alike = (key: string): ItemKeys => ({ said: key, stored: key, given: key });
-  const pair = ([key, item]: [string, Item]): ItemKeys => {
-    if (stored.has(key)) return alike(key);
-    const [word, amounts] = [firstWordOf(item), [amountOf(item), said.get(key)]];
-    // The source listed one of the two wordings before, and not the other.
-    const candidates = [...unpaired].filter(other => said.has(other.key) !== said.has(key));
-    const namesakes = candidates.filter(other => other.word === word);
-    const hasAmount = ({ amount }: { amount: string }): boolean => amounts.includes(amount);
-    const found = namesakes.find(hasAmount) ?? namesakes[0] ?? candidates.find(hasAmount);
-    if (!found) return alike(key);
-    unpaired.delete(found);
-    return { said: said.has(key) ? key : found.key, stored: found.key, given: key };
-  };
-  return [...given].map(pair).concat([...unpaired].map(({ key }) => alike(key)));
+
+  const listed = given.map((line): Lines => {
+    const before = saidOf.get(line);
+    return {
+      said: before,
+      stored: (before && storedOfSaid.get(before)) ?? storedOfNew.get(line),
+      given: line,
+    };
+  });
+  const taken = new Set(listed.map(lines => lines.stored));
+  const saidOfStored = new Map([...storedOfSaid].map(([before, line]) => [line, before]));
+  const unlisted = stored.filter(line => !taken.has(line));
+  return [...listed, ...unlisted.map(line => ({ said: saidOfStored.get(line), stored: line }))];
 };
 
-/** An item that stays keeps its id, since a phone may have counted against it. */
-export const mergeItems = (
-  { said, stored, given }: ItemVersions,
+/** Gives the item as it is to be stored, and as it is to be remembered. Either may be nothing. */
+const mergeLines = (
+  { said, stored, given }: Lines,
   propose: Propose,
-): Pick<SaidInvoice, 'mayLackItems'> & { items: Item[]; said: SaidInvoice['items'] } => {
-  if (given.length === 0)
-    return { items: stored, said: said.items, mayLackItems: said.mayLackItems };
-  const saidAmounts = new Map(said.items);
-  const storedItems = itemsByKey(stored);
-  const givenItems = itemsByKey(given);
-  const items: Item[] = [];
-  const saidNow: SaidInvoice['items'] = [];
+): { item?: Item; said?: InvoiceWord['items'][number] } => {
+  const { description: storedWording } = (stored ?? given) as ItemLine;
+  const wording = mergeValue(
+    {
+      said: said?.amount === null ? null : said?.description,
+      stored: storedWording,
+      given: given?.description ?? storedWording,
+    },
+    change => propose({ field: 'description', ...change }),
+  );
+  const description = wording.result as string;
+  const amount = mergeValue(
+    { said: said?.amount, stored: stored?.amount, given: given?.amount },
+    change => propose({ field: 'quantity', item: description, ...change }),
+  );
 
-  for (const keys of pairItems(saidAmounts, storedItems, givenItems)) {
-    const [before, after] = [storedItems.get(keys.stored), givenItems.get(keys.given)];
-    const saidAmount =
-      saidAmounts.has(keys.said) || !said.mayLackItems ? saidAmounts.get(keys.said) : null;
-    const wording = mergeValue(
-      {
-        said: saidAmount === null ? null : descriptionOfKey(keys.said),
-        stored: descriptionOfKey(keys.stored),
-        given: descriptionOfKey(keys.given),
-      },
-      change => propose({ field: 'description', ...change }),
-    );
-    const description = wording.result as string;
-    const storedAmount = before && amountOf(before);
-    const amount = mergeValue(
-      { said: saidAmount, stored: storedAmount, given: after && amountOf(after) },
-      change => propose({ field: 'quantity', item: description, ...change }),
-    );
+  // It keeps its id, since a phone may have counted against it.
+  const counted =
+    amount.result === stored?.amount
+      ? stored?.item
+      : given && { ...given.item, id: stored?.item.id };
+  const item =
+    counted && counted.description !== description ? { ...counted, description } : counted;
+  if (amount.said === undefined) return { item };
+  // An open question about words that are not on record stays open as an unknown item.
+  return { item, said: wording.said ? [wording.said, amount.said] : [description, null] };
+};
 
-    const counted = amount.result === storedAmount ? before : after && { ...after, id: before?.id };
-    if (counted)
-      items.push(counted.description === description ? counted : { ...counted, description });
-    const isWordingHeard = wording.said === descriptionOfKey(keys.given);
-    if (amount.said !== undefined)
-      saidNow.push([
-        isWordingHeard ? keys.given : keys.said,
-        wording.said === null ? null : amount.said,
-      ]);
-  }
+export const mergeItems = (
+  versions: ItemVersions,
+  propose: Propose,
+): { items: Item[]; said: Omit<InvoiceWord, 'values'> } => {
+  const { said, stored, given } = versions;
+  const { mayLackItems } = said;
+  if (given.length === 0) return { items: stored, said: { items: said.items, mayLackItems } };
+  const unknown = mayLackItems && { description: '', amount: null };
+  const merged = alignLines(versions).map(lines =>
+    mergeLines({ ...lines, said: lines.said ?? unknown }, propose),
+  );
+  const items = merged.flatMap(({ item }) => item ?? []);
+  const saidNow = merged.flatMap(each => (each.said ? [each.said] : []));
   const kept = new Set(stored);
   return {
     items: items.length === kept.size && items.every(item => kept.has(item)) ? stored : items,
-    said: isSameJson(saidNow, said.items) ? said.items : saidNow,
+    said: { items: isSameJson(saidNow, said.items) ? said.items : saidNow },
   };
 };

@@ -4,7 +4,8 @@ import type { IncomingStop } from '../intake.interface';
 import type { StoredStop } from '../stored-plan.interface';
 import type { Propose } from './change-log';
 import { mergeFields, type FieldRules, type Merged, type Versions } from './merge-values';
-import { isSameJson, type SaidStop } from './said';
+import { isSameJson, kindOf, type SaidStop } from './said';
+import { valuesSaidFor, wordOf } from './source-words';
 import { pinValueOf, valuesOfStop, type StopField, type StopValues, type Value } from './values';
 
 const OWN_FIELDS = [
@@ -112,16 +113,19 @@ export const mergeStopFields = (
   { stop, stored, said, knownPin, onlyAdds }: StopToMerge,
   propose: Propose,
 ): Merged<StopValues> => {
-  const versions = {
-    said: said.values,
+  const kind = kindOf(stop.origin);
+  const word = wordOf(said, kind);
+  const given: StopValues = valuesOfStop(stop);
+  const now = {
     stored: valuesOfStop(stored.fields),
-    given: onlyAdds ? { ...said.values, ...withoutBlanks(valuesOfStop(stop)) } : valuesOfStop(stop),
+    given: onlyAdds ? { ...(word ?? said).values, ...withoutBlanks(given) } : given,
   };
+  const versions = { said: valuesSaidFor(kind, said, now), ...now };
   const first = stored.firstFields ? valuesOfStop(stored.firstFields) : versions.stored;
   const rules: Rules = {
     propose,
     origin: stop.origin,
-    saidBy: said.kind,
+    saidBy: word ? kind : said.kind,
     isDefault: field => versions.stored[field] === first[field],
   };
   const own = mergeFields(OWN_FIELDS, versions, rules);

@@ -2,10 +2,10 @@ import type { ImportField } from '@haulnote/contract/imports/import.schema';
 import { customerIdentityOf } from '@haulnote/contract/planning/customer.rule';
 import type { InvoiceToWrite } from '../../stops';
 import { dayOf } from '../group-rows';
-import type { IncomingStop, IncomingTrip, Origin } from '../intake.interface';
+import type { IncomingInvoice, IncomingStop, IncomingTrip, Origin } from '../intake.interface';
+import { wordOf, type Words } from './source-words';
 import {
   amountOf,
-  itemsByKey,
   valuesOfInvoice,
   valuesOfStop,
   type InvoiceValues,
@@ -16,25 +16,24 @@ import {
 
 export type SourceKind = 'sheet' | 'xml' | 'erp';
 
-// These three are stored as JSON. A kind is missing where no source is on record.
+// These are stored as JSON. A kind is missing where no source is on record.
 
-export interface SaidInvoice {
-  kind?: SourceKind;
+export interface InvoiceWord {
   values: InvoiceValues;
-  items: [key: string, amount: Value][];
+  items: [description: string, amount: Value][];
   /** It may have listed further items, which were delivered or which a person removed. */
   mayLackItems?: true;
 }
 
+export type SaidInvoice = Words<InvoiceWord>;
+
 /** What the source last said of a stop. Where the stop differs from this, a person changed it. */
-export interface SaidStop {
-  kind?: SourceKind;
+export interface SaidStop extends Words<{ values: StopValues }> {
   /** Null for no trip, and missing when it is not on record. */
   tripId?: string | null;
   day?: string;
   /** Its `lookupKeyOf`, if the source named no trip. */
   lookupKey?: string;
-  values: StopValues;
   invoices: SaidInvoice[];
 }
 
@@ -52,7 +51,7 @@ export const kindOf = ({ row, source }: Origin): SourceKind => {
 export const saidOfInvoice = (invoice: InvoiceToWrite & { origin?: Origin }): SaidInvoice => ({
   kind: invoice.origin && kindOf(invoice.origin),
   values: valuesOfInvoice(invoice),
-  items: Array.from(itemsByKey(invoice.items), ([key, item]) => [key, amountOf(item)]),
+  items: invoice.items.map(item => [item.description, amountOf(item)]),
 });
 
 /** Stands for a source that is not on record: any value that is filled in may be a person's. */
@@ -61,21 +60,24 @@ export const asUnknown = <Field extends string>(values: Values<Field>): Values<F
     Object.entries(values).flatMap(([field, value]) => (value ? [[field, null]] : [])),
   ) as Values<Field>;
 
-// A part of an invoice must not take the amounts of the whole unasked.
-const UNKNOWN_AMOUNTS = { totalValue: null, weightKg: null, volumes: null };
-
-export const unknownOfInvoice = (invoice: InvoiceToWrite, isRest = false): SaidInvoice => ({
-  values: {
-    ...asUnknown(valuesOfInvoice(invoice)),
-    ...((invoice.isPart || isRest) && UNKNOWN_AMOUNTS),
-  },
-  items: Array.from(itemsByKey(invoice.items).keys(), key => [key, null]),
+export const unknownOfInvoice = (invoice: InvoiceToWrite): SaidInvoice => ({
+  values: asUnknown(valuesOfInvoice(invoice)),
+  items: invoice.items.map(({ description }) => [description, null]),
   mayLackItems: invoice.items.length > 0 || undefined,
 });
 
-/** An XML invoice has the details of a sale, so it does not overrule a sheet's or an ERP's plan of the visit. */
-export const yieldsTo = ({ kind }: SaidStop, { origin }: IncomingStop): boolean =>
-  kind !== undefined && kind !== 'xml' && kindOf(origin) === 'xml';
+/** Whether this kind of source said just the same of the invoice last time. */
+export const isRepeatedInvoice = (
+  said: SaidInvoice | undefined,
+  given: IncomingInvoice,
+): boolean => {
+  const [before, now] = [said && wordOf(said, kindOf(given.origin)), saidOfInvoice(given)];
+  return isSameJson(before?.values, now.values) && isSameJson(before?.items, now.items);
+};
+
+/** An XML invoice has the details of a sale, so it does not overrule another source's plan of the visit. */
+export const yieldsTo = ({ kind, invoices }: SaidStop, { origin }: IncomingStop): boolean =>
+  (kind ? kind !== 'xml' : invoices.length > 0) && kindOf(origin) === 'xml';
 
 const OTHER_COLUMN_FOR: Partial<Record<ImportField, ImportField>> = {
   coordinates: 'lat',

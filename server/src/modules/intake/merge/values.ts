@@ -93,19 +93,6 @@ export const invoiceOfValues = (values: InvoiceValues): Omit<InvoiceToWrite, 'it
 
 export type Item = InvoiceToWrite['items'][number];
 
-/** By description. The second line of one description has a key of its own. */
-export const itemsByKey = (items: readonly Item[]): Map<string, Item> => {
-  const keyed = new Map<string, Item>();
-  for (const item of items) {
-    let key = item.description;
-    for (let line = 2; keyed.has(key); line++) key = `${item.description}\n${line}`;
-    keyed.set(key, item);
-  }
-  return keyed;
-};
-
-export const descriptionOfKey = (key: string): string => key.replace(/\n\d+$/, '');
-
 /** A quantity means nothing without its unit, so the two merge as one value. */
 export const amountOf = ({ id, description, quantity, unit, ...rest }: Item): string => {
   noFieldLeft(rest);

@@ -12,7 +12,7 @@ import { expect, test } from 'vitest';
 import { drawCargoPhoto, drawSignature } from '../../../../../dev/demo/pictures';
 import { replyTo } from '../../../../../test/support/chat';
 import { editOf } from '../../../../../test/support/edits';
-import { rowOf } from '../../../../../test/support/import-files';
+import { rowOf, xmlOf } from '../../../../../test/support/import-files';
 import { createImporter, NO_INVOICE } from '../../../../../test/support/importer';
 import {
   columnsHolding,
@@ -247,6 +247,18 @@ test('every trip that shows the person gets a new revision, and none is opened a
   expect(
     (await pool.query('select from unclosed_trips where trip_id = $1', [trip.id])).rowCount,
   ).toBe(0);
+});
+
+test('erasure reaches what each kind of source said', async () => {
+  const { commit, importRows, trips, driver, erase } = await arrange();
+  await commit([xmlOf(9317)]);
+  await importRows(rowOf(9317, { Latitude: -22.9, Longitude: -42.8 }));
+  const [trip] = await trips();
+  await driver.start(trip);
+  await driver.deliver(trip.deliveries[0]);
+  await driver.end(trip);
+  await erase('customer', 'Customer 9317');
+  expect(await columnsHolding(server, ['Customer 9317', 'São João, 9317'])).toEqual([]);
 });
 
 test('a file cannot bring an erased order back, though the customer can order again', async () => {
