@@ -1,3 +1,4 @@
+import { createWriteStream } from 'node:fs';
 import { readdir, writeFile } from 'node:fs/promises';
 import { connect } from 'node:net';
 import { join } from 'node:path';
@@ -18,7 +19,20 @@ vi.mock('node:fs/promises', async importOriginal => {
   const files = await importOriginal();
   return { ...files, writeFile: vi.fn(files.writeFile) };
 });
-const { writeFile: reallyWrite } = await vi.importActual('node:fs/promises');
+vi.mock('node:fs', async importOriginal => {
+  const files = await importOriginal();
+  return { ...files, createWriteStream: vi.fn(files.createWriteStream) };
+});
+const realDisk = await vi.importActual('node:fs');
+
+/** The next upload meets a disk that does these things its own way. */
+const withNextDisk = calls =>
+  vi.mocked(createWriteStream).mockImplementationOnce((path, options) =>
+    realDisk.createWriteStream(path, {
+      ...options,
+      fs: { ...realDisk, writev: undefined, ...calls },
+    }),
+  );
 
 const SILENCE_MS = 1000;
 
@@ -80,11 +94,15 @@ test.each([
 ])(
   'a disk that says %s is answered and logged, and the connection serves the next request',
   async (code, route, { headers }) => {
-    vi.mocked(writeFile).mockImplementationOnce(async (_, chunks) => {
-      // A read-only disk fails before any of the file is read, and a full one midway.
-      if (code !== 'EROFS') await chunks.next().then(() => chunks.return());
-      throw Object.assign(new Error(code), { code, syscall: 'write' });
-    });
+    const fault = Object.assign(new Error(code), { code, syscall: 'write' });
+    const fail = (...order) => order.at(-1)(fault);
+    // A read-only disk fails before any of the file is read, and a full one midway.
+    if (route === uploadMedia) withNextDisk(code === 'EROFS' ? { open: fail } : { write: fail });
+    else
+      vi.mocked(writeFile).mockImplementationOnce(async (_, chunks) => {
+        await chunks.next().then(() => chunks.return());
+        throw fault;
+      });
     const connection = openConnection();
     await connection.send(await post(route, headers, fileOf(LIMITS.fileBytes)));
     await connection.send(await post(uploadMedia, headers, fileOf(100)));
@@ -143,9 +161,7 @@ test('a slow upload, a slow disk, a slow download and a quiet socket all outlast
 
   const ontoSlowDisk = openConnection(impatient);
   const wakeDisk = await new Promise(resolve => {
-    vi.mocked(writeFile).mockImplementationOnce((...order) =>
-      new Promise(resolve).then(() => reallyWrite(...order)),
-    );
+    withNextDisk({ open: (...order) => resolve(() => realDisk.open(...order)) });
     ontoSlowDisk.socket.write(large);
   });
 
