@@ -7,8 +7,7 @@ import type { IncomingStop, IncomingTrip } from './intake.interface';
 import type { Destination, Intake } from './match.interface';
 import { confirmByDigests } from './merge/first-release';
 import { isHeadingChanged } from './merge/merge-trip';
-import { isRepeatedInvoice, isSameJson, kindOf } from './merge/said';
-import { wordOf } from './merge/source-words';
+import { isRepeatedInvoice, isSameJson, kindOf, recall } from './merge/said';
 import { valuesOfStop } from './merge/values';
 import type { PlanIndex } from './plan-index';
 import { createInstantFinder, createWindowPlacer } from './stop-window';
@@ -35,7 +34,7 @@ const givenBy = (
 
 const isAsSaid = ({ said, digests }: StoredStop, stop: IncomingStop, day: string): boolean => {
   const known = digests ? confirmByDigests(said, digests, stop, day) : said;
-  const { values } = wordOf(known, kindOf(stop.origin)) ?? known;
+  const { values } = recall(known, stop);
   return (
     values.addressText === stop.addressText &&
     isSameJson(values, valuesOfStop(stop)) &&
@@ -114,13 +113,12 @@ export const findDestinations = (
 
   /** The same file or request again never undoes a cancellation. */
   const isMended = (incoming: IncomingTrip, given: TripChoice, cancelled: StoredTrip): boolean => {
-    if (isHeadingChanged(given, cancelled)) return true;
+    if (isHeadingChanged({ given, incoming }, cancelled)) return true;
     if (kindOf(incoming.origin) === 'erp') return false;
     placeWindows(incoming, given.plannedStart ?? cancelled.plannedStart);
     const { length } = incoming.deliveries;
-    return (
-      countRepeats(incoming, cancelled) < Math.max(length, cancelled.said?.stopIds.length ?? 0)
-    );
+    const listedCount = cancelled.said ? recall(cancelled.said, incoming).stopIds.length : 0;
+    return countRepeats(incoming, cancelled) < Math.max(length, listedCount);
   };
 
   return trips.map(incoming => {

@@ -6,6 +6,7 @@ import type { PlannedInvoice } from '@haulnote/contract/planning/plan.schema';
 import Big from 'big.js';
 import type { Findings } from './findings';
 import type { IncomingInvoice, IncomingRow, Origin, Source } from './intake.interface';
+import { kindOf } from './merge/said';
 
 interface SeenInvoice {
   invoice: IncomingInvoice;
@@ -75,6 +76,16 @@ const mergeAmounts = (
   invoice.volumes = merged('volumes')?.toNumber() ?? invoice.volumes;
 };
 
+/** Each may come alone next time, and is then held against its own word. */
+const keepParts = (invoice: IncomingInvoice, given: PlannedInvoice, origin: Origin): void => {
+  if (kindOf(origin) !== 'xml' || kindOf(invoice.origin) === 'xml') return;
+  const [xml] = (invoice.parts ??= [
+    { ...given, items: [], origin, isValueMissing: false },
+    { ...invoice, items: [...invoice.items] },
+  ]);
+  if (xml.origin.source === origin.source) xml.items.push(...given.items);
+};
+
 const mergeInvoice = (
   seen: SeenInvoice,
   given: PlannedInvoice,
@@ -82,6 +93,7 @@ const mergeInvoice = (
   findings: Findings,
 ): void => {
   const { invoice } = seen;
+  keepParts(invoice, given, origin);
   if (differ(invoice.issuedAt, given.issuedAt))
     findings.error(
       `invoice_conflict:${invoice.origin.row}`,

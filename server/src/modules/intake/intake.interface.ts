@@ -44,6 +44,8 @@ export interface IncomingInvoice extends PlannedInvoice {
   origin: Origin;
   /** Its source gave no value, and `totalValue` is zero for want of one. */
   isValueMissing: boolean;
+  /** What its XML file and its sheet each say, if it came in both. */
+  parts?: [xml: IncomingInvoice, sheet: IncomingInvoice];
 }
 
 export interface IncomingStop extends StopHeading {

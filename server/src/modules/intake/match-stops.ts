@@ -28,7 +28,9 @@ const proposeMove = (
   const isPlanned = from.tripStatus === 'available' || from.tripStatus === 'in_progress';
   const wasPlacedBySource = from.digests
     ? from.tripIds.length === 1
-    : from.said.tripId === from.tripId;
+    : [from.said, ...Object.values(from.said.others ?? {})].some(
+        word => word?.tripId === from.tripId,
+      );
   const isAnotherTrip = destination.isNamed && from.tripId !== destination.id;
   const isPersons =
     (isAnotherTrip && !wasPlacedBySource) || (invoice && !findSaid(from.said.invoices, invoice));
@@ -54,7 +56,7 @@ const proposeMove = (
 /** An invoice that came back goes out again for another trip, day or order. A plain repeat only offers it. */
 const redeliver = (
   { drafts, destination }: Matching,
-  { stop: from, invoice: stored }: InvoiceCopy,
+  { stop: from, invoice: stored, listedOn = from }: InvoiceCopy,
   stop: IncomingStop,
   given: IncomingInvoice,
 ): ArrivingInvoice[] => {
@@ -80,8 +82,13 @@ const redeliver = (
     isTakenByDefault:
       destination.stored?.status !== 'in_progress' && (destination.isNamed || isNewOrder),
   });
-  const said = findSaid(from.said.invoices, stored);
-  const versions = { said: said?.kind ? said : saidOfInvoice(stored), stored: goods, given };
+  const said = findSaid(listedOn.said.invoices, stored);
+  const versions = {
+    said: said?.kind ? said : saidOfInvoice(stored),
+    stored: goods,
+    given,
+    isRest: from.isRest,
+  };
   return isTaken ? [mergeInvoice(versions, propose)] : [];
 };
 

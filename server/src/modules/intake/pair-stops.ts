@@ -5,7 +5,7 @@ import type { InvoiceToWrite, StopFields } from '../stops';
 import { dayOf } from './group-rows';
 import type { IncomingInvoice, IncomingStop } from './intake.interface';
 import type { Destination } from './match.interface';
-import { kindOf, lookupKeyOf, yieldsTo, type SaidInvoice } from './merge/said';
+import { kindOf, lookupKeyOf, recall, yieldsTo, type SaidInvoice } from './merge/said';
 import { mayBeOneInvoice, valuesOfInvoice, valuesOfStop } from './merge/values';
 import { descriptionsOf, indexBy, wasOn, type InvoiceCopy, type PlanIndex } from './plan-index';
 import type { StoredStop } from './stored-plan.interface';
@@ -48,15 +48,18 @@ export const isErpAddition = (
 
 /** Whether listing the stop for this destination asks for no move. */
 export const isBoundFor = (stored: StoredStop, destination: Destination): boolean => {
-  const { id, isNamed } = destination;
-  if (!isNamed || stored.tripId === id || stored.said.tripId === id) return true;
+  const { id, isNamed, incoming } = destination;
+  if (!isNamed || stored.tripId === id || recall(stored.said, incoming).tripId === id) return true;
   const isPast = isClosed(destination) || stored.status !== 'pending';
   return wasOn(stored, id) && (isPast || stored.said.tripId === undefined);
 };
 
 /** Whether the trip's source listed this stop, as against a person having put it there. */
-export const createListedTest = ({ stored }: Destination): ((stop: StoredStop) => boolean) => {
-  const listedIds = stored?.said && new Set(stored.said.stopIds);
+export const createListedTest = ({
+  stored,
+  incoming,
+}: Destination): ((stop: StoredStop) => boolean) => {
+  const listedIds = stored?.said && new Set(recall(stored.said, incoming).stopIds);
   return ({ id, digests, tripIds }) =>
     listedIds ? listedIds.has(id) : digests !== null && tripIds.length === 1;
 };

@@ -2,6 +2,7 @@ import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
 import { sendErpTrip } from '@haulnote/contract/erp/erp.route';
 import { expect, test } from 'vitest';
 import { createApiClient } from '../../../../../dev/api-client';
+import { rowOf } from '../../../../../test/support/import-files';
 import { createImporter, numbersOf } from '../../../../../test/support/importer';
 import { plannedStop } from '../../../../../test/support/records';
 import { serverForSuite } from '../../../../../test/support/suite';
@@ -10,8 +11,8 @@ const server = await serverForSuite();
 
 const HEADING = { code: 'R-1', vehiclePlate: 'RIO2A18', plannedStart: '2027-01-18T07:30:00-03:00' };
 
-const connectErp = async () => {
-  const { admin, readTrip } = await createImporter(server);
+const connectErp = async (carrier?) => {
+  const { admin, readTrip } = carrier ?? (await createImporter(server));
   const { secret } = await admin.call(createCompanyKey, { body: { name: 'Billing' } });
   const erp = createApiClient(server.url, { authorization: `Bearer ${secret}` });
   return async (deliveries, heading = {}) =>
@@ -59,4 +60,26 @@ test('further invoices in another order leave the stops in theirs', async () => 
   expect(numbersOf(after)).toEqual(['1001,1005', '1002,1004', '1003']);
   const reordered = await send([3, 2, 1].map(n => plannedStop(n)));
   expect(numbersOf(reordered)).toEqual(['1003', '1002,1004', '1001,1005']);
+});
+
+test('a repeated request undoes nothing that a sheet has corrected, and a changed one is taken', async () => {
+  const carrier = await createImporter(server);
+  const send = await connectErp(carrier);
+  const withRice = quantity => {
+    const stop = plannedStop(1);
+    const items = [{ description: 'Rice', quantity, unit: 'CX' }];
+    return [{ ...stop, invoices: [{ ...stop.invoices[0], items }] }, plannedStop(2)];
+  };
+  await send(withRice('10'));
+  await carrier.importRows(
+    rowOf(1, { 'Planned start': '2027-01-18 09:30', Item: 'Rice', Quantity: 12 }),
+    rowOf(2, { Trip: 'R-2' }),
+  );
+  const corrected = await carrier.trips();
+  expect(corrected).toMatchObject([{ plannedStart: '2027-01-18T12:30:00.000Z' }, { code: 'R-2' }]);
+  await send(withRice('10'));
+  expect(await carrier.trips()).toEqual(corrected);
+  expect((await send(withRice('8'))).deliveries).toMatchObject([
+    { invoices: [{ items: [{ quantity: '8' }] }] },
+  ]);
 });

@@ -30,7 +30,7 @@ const arrange = async (items = { Rice: 10, Salt: 2 }) => {
 test.each([
   [{ 'Rice 1 kg': 10 }, { 'Rice T1 1kg': 10 }, []],
   [{ 'Rice 1 kg': 10 }, { 'Rice 1 kg, white': 12 }, ['Rice 1 kg, white 2']],
-  [{ 'White rice': 10 }, { 'Polished rice': 10 }, []],
+  [{ 'White rice': 10 }, { 'Brown rice': 10 }, ['Brown rice 10']],
   [{ 'Salt refined': 2 }, { 'SALT REF.': 2 }, []],
   [{ Rice: 10 }, { Beans: 10, 'Rice T1': 10 }, ['Beans 10']],
   [{ 'Rice 1 kg': 10 }, { 'Rice 5 kg': 10 }, ['Rice 5 kg 10']],
@@ -184,4 +184,44 @@ test('a plate without a trip’s code moves nothing, and a warning names the tri
   expect(await warningsFor('KXP2D90')).toMatchObject([{ problem: 'other_vehicle:R-1' }]);
   await changeTrip(trip, { status: 'cancelled' });
   expect(await warningsFor('KXP2D90')).toMatchObject([{ problem: 'trip_stays_cancelled' }]);
+});
+
+test('a refused rest goes out again as the rest, though the next file lists the whole invoice', async () => {
+  const { driver, trip, importRows, deliverUnseen, trips } = await arrange();
+  const raised = { Rice: 13, Salt: 2 };
+  await driver.start(trip);
+  await importRows(...rowsOf(raised));
+  await deliverUnseen();
+  await driver.note((await trips())[0].deliveries[1]);
+  await driver.end(trip);
+  await importRows(...rowsOf(raised, { Trip: 'R-2' }));
+  expect((await trips())[1].deliveries.map(itemsOf)).toEqual([['Rice 3']]);
+});
+
+test('a sheet and an XML invoice that came together are each held against their own word', async () => {
+  const { commit, trips, changeTrip } = await createImporter(server);
+  const sheetOf = Quantity => csvOf(rowsOf({ 'Pão 1': Quantity }, { Value: '', Unit: 'UN' }));
+  const xml = xmlOf(1, { items: 1 });
+  await commit([sheetOf(1.5), xml]);
+  expect((await commit([sheetOf(1.5)])).changes).toEqual([]);
+  for (const files of [[sheetOf(4)], [xml], [sheetOf(4), xml]]) await commit(files);
+  const [trip] = await trips();
+  expect(trip.deliveries).toMatchObject([
+    { invoices: [{ totalValue: '1250.50', items: [{ quantity: '4' }] }] },
+  ]);
+
+  await changeTrip(trip, { status: 'cancelled' });
+  for (const files of [[sheetOf(4)], [sheetOf(4), xml]]) await commit(files);
+  expect(await trips()).toHaveLength(1);
+});
+
+test('a sheet corrects an item that its XML invoice calls something else', async () => {
+  const { commit, importRows, goods } = await arrange();
+  const rowsWith = Bread => rowsOf({ Bread }, { Unit: 'UN' });
+  await importRows(...rowsWith(1.5));
+  await commit([xmlOf(1, { items: 1 })]);
+  for (const count of [3, 4]) {
+    await importRows(...rowsWith(count));
+    expect(await goods()).toEqual([[`Pão 1 ${count}`]]);
+  }
 });

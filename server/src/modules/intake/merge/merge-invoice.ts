@@ -4,7 +4,7 @@ import type { Proposal, Propose } from './change-log';
 import { mergeItems } from './merge-items';
 import { mergeFields } from './merge-values';
 import { kindOf, type SaidInvoice } from './said';
-import { othersThan, valuesSaidFor, wordOf } from './source-words';
+import { othersThan, valuesSaidFor, wordOf, wordsBeside } from './source-words';
 import { invoiceOfValues, valuesOfInvoice, type InvoiceField } from './values';
 
 interface InvoiceVersions {
@@ -15,12 +15,17 @@ interface InvoiceVersions {
   isRest?: boolean;
 }
 
+interface MergedInvoice {
+  invoice: InvoiceToWrite;
+  said: SaidInvoice;
+}
+
 const AMOUNTS: Proposal['field'][] = ['quantity', 'totalValue', 'weightKg', 'volumes'];
 
-export const mergeInvoice = (
+const mergeOneSource = (
   { said, stored, given, isRest }: InvoiceVersions,
   proposeForStop: Propose,
-): { invoice: InvoiceToWrite; said: SaidInvoice } => {
+): MergedInvoice => {
   const { origin } = given;
   const kind = kindOf(origin);
   const own = wordOf(said, kind);
@@ -40,7 +45,12 @@ export const mergeInvoice = (
     isDefault: field => field === 'shipperName' || field === 'shipperTaxId',
   });
   const goods = mergeItems(
-    { said: own ?? said, stored: stored.items, given: given.items },
+    {
+      said: own ?? said,
+      others: wordsBeside(said, kind),
+      stored: stored.items,
+      given: given.items,
+    },
     propose,
   );
   return {
@@ -58,4 +68,13 @@ export const mergeInvoice = (
       others: othersThan(kind, said, { values: said.values, items: said.items }),
     },
   };
+};
+
+/** An XML file and a sheet that come together are taken one after the other. */
+export const mergeInvoice = (versions: InvoiceVersions, propose: Propose): MergedInvoice => {
+  const { given, isRest } = versions;
+  if (!given.parts) return mergeOneSource(versions, propose);
+  const [xml, sheet] = given.parts;
+  const { invoice, said } = mergeOneSource({ ...versions, given: xml }, propose);
+  return mergeOneSource({ said, stored: invoice, given: sheet, isRest }, propose);
 };

@@ -1,11 +1,13 @@
-import type { Propose } from './change-log';
+import type { Decision, Proposal, Propose } from './change-log';
 import { mergeValue } from './merge-values';
 import { pairLines, type Line } from './pair-lines';
 import { isSameJson, type InvoiceWord } from './said';
-import { amountOf, type Item } from './values';
+import { amountOf, type Item, type Value } from './values';
 
 interface ItemVersions {
   said: InvoiceWord;
+  /** What other kinds of source said. `said` is among them when this kind has not spoken yet. */
+  others: InvoiceWord[];
   stored: Item[];
   given: Item[];
 }
@@ -19,16 +21,24 @@ interface Lines {
   given?: ItemLine;
 }
 
-const lineOf = (item: Item): ItemLine => ({
+const lineOf = (item: Item, othersAmount?: Value): ItemLine => ({
   description: item.description,
   amount: amountOf(item),
+  othersAmount,
   item,
 });
 
 /** The source and a person may each have reworded an item, so both are traced from what was said. */
 const alignLines = (versions: ItemVersions): Lines[] => {
-  const said = versions.said.items.map(([description, amount]) => ({ description, amount }));
-  const [stored, given] = [versions.stored.map(lineOf), versions.given.map(lineOf)];
+  const isOthers = versions.others.includes(versions.said);
+  const othersAmounts = new Map(versions.others.flatMap(({ items }) => items));
+  const said = versions.said.items.map(([description, amount]): Line => ({
+    description,
+    amount,
+    othersAmount: isOthers ? amount : undefined,
+  }));
+  const stored = versions.stored.map(item => lineOf(item, othersAmounts.get(item.description)));
+  const given = versions.given.map(item => lineOf(item));
   const saidOf = pairLines(given, said);
   const storedOfSaid = pairLines(said, stored);
   const traced = new Set(storedOfSaid.values());
@@ -57,18 +67,25 @@ const mergeLines = (
   propose: Propose,
 ): { item?: Item; said?: InvoiceWord['items'][number] } => {
   const { description: storedWording } = (stored ?? given) as ItemLine;
+  // No person is behind what another source gave.
+  const ask = (proposal: Proposal): Decision =>
+    propose(
+      stored && stored.amount === stored.othersAmount
+        ? { ...proposal, question: undefined }
+        : proposal,
+    );
   const wording = mergeValue(
     {
       said: said?.amount === null ? null : said?.description,
       stored: storedWording,
       given: given?.description ?? storedWording,
     },
-    change => propose({ field: 'description', ...change }),
+    change => ask({ field: 'description', ...change }),
   );
   const description = wording.result as string;
   const amount = mergeValue(
     { said: said?.amount, stored: stored?.amount, given: given?.amount },
-    change => propose({ field: 'quantity', item: description, ...change }),
+    change => ask({ field: 'quantity', item: description, ...change }),
   );
 
   // It keeps its id, since a phone may have counted against it.

@@ -4,7 +4,7 @@ import type { IncomingStop } from '../intake.interface';
 import type { StoredStop } from '../stored-plan.interface';
 import type { Propose } from './change-log';
 import { mergeFields, type FieldRules, type Merged, type Versions } from './merge-values';
-import { isSameJson, kindOf, type SaidStop } from './said';
+import { isSameJson, kindOf, recall, type SaidStop } from './said';
 import { valuesSaidFor, wordOf } from './source-words';
 import { pinValueOf, valuesOfStop, type StopField, type StopValues, type Value } from './values';
 
@@ -118,7 +118,7 @@ export const mergeStopFields = (
   const given: StopValues = valuesOfStop(stop);
   const now = {
     stored: valuesOfStop(stored.fields),
-    given: onlyAdds ? { ...(word ?? said).values, ...withoutBlanks(given) } : given,
+    given: onlyAdds ? { ...recall(said, stop).values, ...withoutBlanks(given) } : given,
   };
   const versions = { said: valuesSaidFor(kind, said, now), ...now };
   const first = stored.firstFields ? valuesOfStop(stored.firstFields) : versions.stored;

@@ -10,6 +10,7 @@ import { fillStopFields, isSameAddress, mergeStopFields } from './merge-stop-fie
 import {
   isRepeatedInvoice,
   kindOf,
+  recall,
   saidOfInvoice,
   saidOfVisit,
   unknownOfInvoice,
@@ -115,8 +116,16 @@ const mergeOwnFields = (
     propose,
   );
   if (draft.isEdited) draft.fields = stopOfValues(merged.result);
-  const others = othersThan(kindOf(stop.origin), said, { values: said.values });
-  Object.assign(said, saidOfVisit(stop, destination.incoming), { values: merged.said, others });
+  const others = othersThan(kindOf(stop.origin), said, {
+    values: said.values,
+    tripId: said.tripId,
+  });
+  const { tripId } = stored.said.kind ? recall(said, stop) : said;
+  Object.assign(said, saidOfVisit(stop, destination.incoming), {
+    values: merged.said,
+    tripId,
+    others,
+  });
 };
 
 /** Merges the stop's own fields, and the invoices that it has. */

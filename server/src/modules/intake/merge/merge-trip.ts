@@ -5,7 +5,8 @@ import { isClosed } from '../pair-stops';
 import type { StoredStop, StoredTrip } from '../stored-plan.interface';
 import type { ChangeLog, Propose } from './change-log';
 import { mergeValue } from './merge-values';
-import { asUnknown, canSay, type SaidTrip } from './said';
+import { asUnknown, canSay, kindOf, recall, type SaidTrip } from './said';
+import { valuesSaidFor } from './source-words';
 
 type HeadingField = keyof SaidTrip['values'];
 
@@ -29,8 +30,11 @@ const headingOf = ({
 });
 
 /** Whether the source gives another vehicle, driver or start than it did for this trip. */
-export const isHeadingChanged = (given: Destination['given'], stored: StoredTrip): boolean => {
-  const before = stored.said?.values ?? headingOf(stored);
+export const isHeadingChanged = (
+  { given, incoming }: Pick<Destination, 'given' | 'incoming'>,
+  stored: StoredTrip,
+): boolean => {
+  const before = stored.said ? recall(stored.said, incoming).values : headingOf(stored);
   return HEADING_FIELDS.some(field => given[field] && given[field] !== before[field]);
 };
 
@@ -52,7 +56,9 @@ export const mergeHeading = (
   if (!stored || !isWholeTrip) return { changedHeading: {}, saidHeading: given };
 
   const current = headingOf(stored);
-  const saidHeading = { ...(stored.said?.values ?? asUnknown(current)) };
+  const saidHeading = stored.said
+    ? { ...valuesSaidFor(kindOf(incoming.origin), stored.said, { stored: current, given }) }
+    : asUnknown(current);
   const changedHeading: TripMatch['changedHeading'] = {};
   const shown = {
     vehicleId: { from: stored.vehiclePlate, to: incoming.vehiclePlate },
@@ -97,9 +103,10 @@ export const mergeOrder = (
   stops: readonly StopMatch<StoredStop>[],
   log: ChangeLog,
 ): TripMatch['order'] => {
-  const { stored: trip, isWholeTrip } = destination;
+  const { stored: trip, isWholeTrip, incoming } = destination;
   if (!trip || !isWholeTrip || isClosed(destination)) return 'kept';
-  const saidPlaces = trip.said && new Map(trip.said.stopIds.map((id, place) => [id, place]));
+  const saidPlaces =
+    trip.said && new Map(recall(trip.said, incoming).stopIds.map((id, place) => [id, place]));
   const given = stops
     .flatMap(({ stored }) => stored ?? [])
     .filter(

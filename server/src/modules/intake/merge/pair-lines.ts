@@ -1,3 +1,4 @@
+import { groupBy } from '@haulnote/contract/core/group-by.util';
 import { plainWords } from '@haulnote/contract/core/plain-words.util';
 import type { Value } from './values';
 
@@ -5,45 +6,43 @@ import type { Value } from './values';
 export interface Line {
   description: string;
   amount: Value;
+  /** If its words are another source's: the amount that this source gave it. */
+  othersAmount?: Value;
 }
 
-interface Worded {
-  line: Line;
+interface Worded<Each extends Line> {
+  line: Each;
   words: string[];
-  /** The words that start with a digit, such as a pack's size. */
-  sizes: string[];
 }
 
-const SHORTEST_ABBREVIATION = 3;
+const ABBREVIATION = /^[a-z]{3,}$/;
 
-const wordedOf = (line: Line): Worded => {
-  const words = plainWords(line.description)
+const wordedOf = <Each extends Line>(line: Each): Worded<Each> => ({
+  line,
+  words: plainWords(line.description)
     .replace(/(\d) (?=[a-z])/g, '$1')
-    .split(' ');
-  return { line, words, sizes: words.filter(word => /^\d/.test(word)) };
-};
+    .split(' '),
+});
 
-const isSameWord = (a: string, b: string): boolean =>
-  a === b ||
-  (Math.min(a.length, b.length) >= SHORTEST_ABBREVIATION && (a.startsWith(b) || b.startsWith(a)));
+const abbreviates = (short: string, long: string): boolean =>
+  long.startsWith(short) && ABBREVIATION.test(short);
 
-const countShared = (a: string[], b: string[]): number =>
-  a.filter(word => b.some(other => isSameWord(word, other))).length;
-
-/** Zero for other goods. An item may gain or lose words, or change some if it keeps its amount and its size. */
-const likenessOf = (a: Worded, b: Worded): number => {
-  const shared = countShared(a.words, b.words);
-  if (shared === 0) return 0;
-  const hasSameAmount = a.line.amount === b.line.amount;
-  const isResized = a.sizes.length > 0 && b.sizes.length > 0 && countShared(a.sizes, b.sizes) === 0;
+/** Zero for other goods. */
+const likenessOf = (a: Worded<Line>, b: Worded<Line>): number => {
+  const shared = a.words.filter(word =>
+    b.words.some(other => word === other || abbreviates(word, other) || abbreviates(other, word)),
+  ).length;
+  const { amount, othersAmount } = b.line;
+  const hasSameAmount = a.line.amount === amount || a.line.amount === othersAmount;
   const isWithin = shared >= Math.min(a.words.length, b.words.length);
-  if (!isWithin && (!hasSameAmount || isResized)) return 0;
+  if (!isWithin && !(othersAmount && hasSameAmount)) return 0;
   return Number(hasSameAmount) + shared / Math.max(a.words.length, b.words.length);
 };
 
 /**
- * Finds each line in another version of its invoice, also if it was reworded. Taken for a new item, it
- * would be delivered again after an offline driver had signed for it.
+ * Finds each line in another version of its invoice, also if it gained or lost words. Taken for a new
+ * item, it would be delivered again after an offline driver had signed for it. Another source's
+ * may use any words, and is then known by its amount. A tie is not guessed.
  */
 export const pairLines = <A extends Line, B extends Line>(
   lines: readonly A[],
@@ -70,15 +69,25 @@ export const pairLines = <A extends Line, B extends Line>(
       );
 
   const unpaired = [...free].map(wordedOf);
-  lines
+  const candidates = lines
     .filter(line => !pairs.has(line))
     .map(wordedOf)
     .flatMap(a =>
       unpaired
-        .map(b => ({ a, b, likeness: likenessOf(a, b) }))
+        .map(b => ({ line: a.line, other: b.line, likeness: likenessOf(a, b) }))
         .filter(({ likeness }) => likeness > 0),
     )
-    .sort((first, second) => second.likeness - first.likeness)
-    .forEach(({ a, b }) => pair(a.line as A, b.line as B));
+    .sort((first, second) => second.likeness - first.likeness);
+  const decided = new Set<Line>();
+  for (const alike of groupBy(candidates, ({ likeness }) => likeness).values()) {
+    const open = alike.filter(({ line, other }) => !decided.has(line) && !decided.has(other));
+    const claims = groupBy(
+      open.flatMap(({ line, other }): Line[] => [line, other]),
+      line => line,
+    );
+    for (const { line, other } of open)
+      if (claims.get(line)?.length === 1 && claims.get(other)?.length === 1) pair(line, other);
+    for (const line of claims.keys()) decided.add(line);
+  }
   return pairs;
 };

@@ -27,32 +27,54 @@ export interface InvoiceWord {
 
 export type SaidInvoice = Words<InvoiceWord>;
 
-/** What the source last said of a stop. Where the stop differs from this, a person changed it. */
-export interface SaidStop extends Words<{ values: StopValues }> {
+export interface StopWord {
+  values: StopValues;
   /** Null for no trip, and missing when it is not on record. */
   tripId?: string | null;
+}
+
+/** What the source last said of a stop. Where the stop differs from this, a person changed it. */
+export interface SaidStop extends Words<StopWord> {
   day?: string;
   /** Its `lookupKeyOf`, if the source named no trip. */
   lookupKey?: string;
   invoices: SaidInvoice[];
 }
 
-export interface SaidTrip {
+export interface TripWord {
   values: Values<'vehicleId' | 'driverId' | 'plannedStart'>;
   /** The stops that it listed, in their order. */
   stopIds: string[];
 }
+
+export type SaidTrip = Words<TripWord>;
 
 export const kindOf = ({ row, source }: Origin): SourceKind => {
   if (row === null) return 'erp';
   return /\.xml$/i.test(source.file) ? 'xml' : 'sheet';
 };
 
-export const saidOfInvoice = (invoice: InvoiceToWrite & { origin?: Origin }): SaidInvoice => ({
-  kind: invoice.origin && kindOf(invoice.origin),
+/** What this kind of source last said, or else what the last one did. */
+export const recall = <Word>(said: Words<Word>, { origin }: { origin: Origin }): Word =>
+  wordOf(said, kindOf(origin)) ?? said;
+
+const wordOfInvoice = (invoice: InvoiceToWrite): InvoiceWord => ({
   values: valuesOfInvoice(invoice),
   items: invoice.items.map(item => [item.description, amountOf(item)]),
 });
+
+export const saidOfInvoice = (
+  invoice: InvoiceToWrite & Partial<Pick<IncomingInvoice, 'origin' | 'parts'>>,
+): SaidInvoice => {
+  const { origin, parts } = invoice;
+  const { values, items } = wordOfInvoice(parts?.[1] ?? invoice);
+  return {
+    kind: origin && kindOf(origin),
+    values,
+    items,
+    others: parts && { xml: wordOfInvoice(parts[0]) },
+  };
+};
 
 /** Stands for a source that is not on record: any value that is filled in may be a person's. */
 export const asUnknown = <Field extends string>(values: Values<Field>): Values<Field> =>
@@ -71,7 +93,8 @@ export const isRepeatedInvoice = (
   said: SaidInvoice | undefined,
   given: IncomingInvoice,
 ): boolean => {
-  const [before, now] = [said && wordOf(said, kindOf(given.origin)), saidOfInvoice(given)];
+  if (given.parts) return given.parts.every(part => isRepeatedInvoice(said, part));
+  const [before, now] = [said && wordOf(said, kindOf(given.origin)), wordOfInvoice(given)];
   return isSameJson(before?.values, now.values) && isSameJson(before?.items, now.items);
 };
 

@@ -10,6 +10,13 @@ export type Words<Word> = Word & { kind?: SourceKind; others?: OtherWords<Word> 
 export const wordOf = <Word>(said: Words<Word>, kind: SourceKind): Word | undefined =>
   said.kind === kind ? said : said.others?.[kind];
 
+/** What the other kinds have said. */
+export const wordsBeside = <Word>(said: Words<Word>, kind: SourceKind): Word[] => {
+  const own = wordOf(said, kind);
+  const words: (Word | undefined)[] = [said.kind && said, ...Object.values(said.others ?? {})];
+  return words.filter((word): word is Word => word !== undefined && word !== own);
+};
+
 /** The words of the other kinds, once this one has spoken. `last` is the last speaker's. */
 export const othersThan = <Word>(
   kind: SourceKind,
@@ -31,11 +38,11 @@ export const valuesSaidFor = <Field extends string>(
 ): Values<Field> => {
   if (!said.others) return said.values;
   const own = wordOf(said, kind)?.values;
-  const words = [said, ...Object.values(said.others)];
+  const words = wordsBeside(said, kind);
   const values = { ...(own ?? said.values) };
   for (const field of Object.keys(given) as Field[]) {
     const isRepeated = own && own[field] === given[field];
-    if (!isRepeated && words.some(word => word?.values[field] === stored[field]))
+    if (!isRepeated && words.some(word => word.values[field] === stored[field]))
       values[field] = stored[field];
   }
   return values;

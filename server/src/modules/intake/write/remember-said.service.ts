@@ -4,7 +4,16 @@ import { copyMany } from '../../../core/database/copy-many';
 import { insertMany } from '../../../core/database/insert-many';
 import type { CompanyTransaction } from '../../../core/transaction';
 import type { Addition, Match, TripMatch } from '../match.interface';
-import { isSameJson, saidOfInvoice, saidOfStop, type SaidStop, type SaidTrip } from '../merge/said';
+import {
+  isSameJson,
+  kindOf,
+  recall,
+  saidOfInvoice,
+  saidOfStop,
+  type SaidStop,
+  type SaidTrip,
+} from '../merge/said';
+import { othersThan } from '../merge/source-words';
 import { isClosed } from '../pair-stops';
 
 // A larger statement's text would wait for a full garbage collection, when memory is at its peak.
@@ -20,8 +29,15 @@ const saidOfAddition = ({ match: { stop, arriving = [] }, trip }: Addition): Sai
 const saidOfTrip = (trip: TripMatch, listedIds: readonly string[]): SaidTrip => {
   const ids = new Set([...trip.undecidedStopIds, ...listedIds]);
   // While the order is in question, the old one stays on record, so that it is asked about again.
-  const earlier = trip.order === 'open' || trip.onlyAdds ? (trip.stored?.said?.stopIds ?? []) : [];
+  const before = trip.stored?.said;
+  const keepsOrder = before && (trip.order === 'open' || trip.onlyAdds);
+  const earlier = keepsOrder ? recall(before, trip.incoming).stopIds : [];
+  const kind = kindOf(trip.incoming.origin);
   return {
+    kind,
+    others: before
+      ? othersThan(kind, before, { values: before.values, stopIds: before.stopIds })
+      : undefined,
     values: trip.saidHeading,
     stopIds: [...new Set([...earlier.filter(id => ids.has(id)), ...ids])],
   };
