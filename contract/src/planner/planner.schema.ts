@@ -55,7 +55,7 @@ export const StopToPlan = v.object({
   city: NullableString,
   invoiceNumbers: v.array(v.string()),
   returnReason: v.nullable(v.picklist(RETURN_REASONS)),
-  /** It carries an invoice that came back from another stop. */
+  /** It has no `returnReason` of its own, and carries an invoice that came back from another stop. */
   isRedelivery: v.boolean(),
   /** Its window passed on an earlier day. It is planned in the same hours, and gets them when released. */
   isWindowRenewed: v.boolean(),

@@ -24,7 +24,7 @@ export const IS_WAITING = sql<SqlBool>`(${IS_RETURNED} and deliveries.status = '
 export const HAS_LATE_NOTE = sql<boolean>`exists (
   select from delivery_notes where delivery_id = deliveries.id and ${IS_LATE_NOTE})`;
 
-const IS_REDELIVERY = sql<boolean>`exists (
+const IS_REDELIVERY = sql<boolean>`return_reason is null and exists (
   select from stop_invoices carried join stop_invoices earlier using (invoice_id)
   where carried.delivery_id = deliveries.id and carried.is_shown
     and earlier.outcome in ('refused', 'partial') offset 0)`;
