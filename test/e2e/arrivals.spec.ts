@@ -1,7 +1,8 @@
 import { updateSite } from '@haulnote/contract/customers/site.route';
 import { getDeliveryProof } from '@haulnote/contract/proof/proof.route';
+import { createCarrier } from '../support/carrier';
 import { openPdf } from '../support/pdf';
-import { minutesFromNow } from '../support/points';
+import { minutesFromNow, zoneAtNoon } from '../support/points';
 import { plannedStop } from '../support/records';
 import { expect, test } from './support/fixtures';
 import { inspectPage, inspectPhoneScreen } from './support/inspect';
@@ -9,10 +10,15 @@ import { onTheRoad, recordSigned } from './support/on-the-road';
 import { openStop, stopRow } from './support/trip-page';
 
 test('A driver goes to a stop with a window next and marks the arrival, and the Tower follows', async ({
-  carrier,
-  phone,
-  tower,
+  server,
+  newPhone,
+  newTower,
 }) => {
+  // A window across midnight shows its dates, and takes another line.
+  const timeZone = zoneAtNoon();
+  const carrier = await createCarrier(server, { timeZone });
+  const phone = await newPhone({ timezoneId: timeZone });
+  const tower = await newTower(carrier.admin);
   const urgent = {
     ...plannedStop(4),
     window: { from: minutesFromNow(-60), to: minutesFromNow(20) },
