@@ -49,7 +49,10 @@ export const isErpAddition = (
 /** Whether listing the stop for this destination asks for no move. */
 export const isBoundFor = (stored: StoredStop, destination: Destination): boolean => {
   const { id, isNamed, incoming } = destination;
-  if (!isNamed || stored.tripId === id || recall(stored.said, incoming).tripId === id) return true;
+  // A stop that a source withdrew is forgotten for every kind of source.
+  const isWithdrawn = stored.isDropped && stored.said.tripId === null;
+  const isAsSaid = !isWithdrawn && recall(stored.said, incoming).tripId === id;
+  if (!isNamed || stored.tripId === id || isAsSaid) return true;
   const isPast = isClosed(destination) || stored.status !== 'pending';
   return wasOn(stored, id) && (isPast || stored.said.tripId === undefined);
 };

@@ -2,7 +2,7 @@ import { createCompanyKey } from '@haulnote/contract/erp/company-key.route';
 import { sendErpTrip } from '@haulnote/contract/erp/erp.route';
 import { expect, test } from 'vitest';
 import { createApiClient } from '../../../../../dev/api-client';
-import { rowOf } from '../../../../../test/support/import-files';
+import { csvOf, rowOf } from '../../../../../test/support/import-files';
 import { createImporter, numbersOf } from '../../../../../test/support/importer';
 import { plannedStop } from '../../../../../test/support/records';
 import { serverForSuite } from '../../../../../test/support/suite';
@@ -82,4 +82,15 @@ test('a repeated request undoes nothing that a sheet has corrected, and a change
   expect((await send(withRice('8'))).deliveries).toMatchObject([
     { invoices: [{ items: [{ quantity: '8' }] }] },
   ]);
+});
+
+test('a stop that a sheet removed returns when it is listed again, though the ERP spoke last', async () => {
+  const carrier = await createImporter(server);
+  const send = await connectErp(carrier);
+  await carrier.importRows(rowOf(1), rowOf(2));
+  await send([plannedStop(1), plannedStop(2)]);
+  await carrier.commit([csvOf([rowOf(1)])], { answers: { missing: true } });
+  expect((await carrier.trips()).map(numbersOf)).toEqual([['1001']]);
+  await carrier.importRows(rowOf(1), rowOf(2));
+  expect((await carrier.trips()).map(numbersOf)).toEqual([['1001', '1002']]);
 });
